@@ -1,0 +1,39 @@
+import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
+
+export default defineConfig(
+  globalIgnores(['**/dist', '.media', 'src/database/tables.d.ts']),
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    languageOptions: { parserOptions: { tsconfigRootDir: import.meta.dirname } },
+    plugins: { 'import-x': importX },
+    settings: { 'import-x/extensions': ['.ts', '.tsx'], 'import-x/resolver-next': [createNodeResolver()] },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: testFiles,
+    rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
+  },
+  {
+    files: ['src/**'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '\\.\\./(dev|test|bench)/', message: 'src/ must run without dev/, test/ and bench/.' }] },
+      ],
+    },
+  },
+);

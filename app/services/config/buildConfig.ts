@@ -7,7 +7,10 @@ import {
   GOOGLE_WEB_CLIENT_ID,
 } from '@env';
 
+import { parseReleaseApiUrl } from './parseReleaseApiUrl';
+
 interface BuildConfig {
+  /** Has no trailing slash. */
   apiUrl: string | undefined;
   /** Mounting a map on Android without a key crashes. iOS uses Apple Maps and needs none. */
   hasAndroidMapsKey: boolean;
@@ -20,7 +23,7 @@ interface BuildConfig {
 
 /** Settings inlined at build time from the environment or `.env`. An empty setting is undefined. */
 export const buildConfig: Readonly<BuildConfig> = {
-  apiUrl: API_URL,
+  apiUrl: API_URL?.replace(/\/$/, ''),
   hasAndroidMapsKey: Boolean(GOOGLE_MAPS_API_KEY),
   googleWebClientId: GOOGLE_WEB_CLIENT_ID,
   googleIosClientId: GOOGLE_IOS_CLIENT_ID,
@@ -28,9 +31,6 @@ export const buildConfig: Readonly<BuildConfig> = {
   appleRedirectUri: APPLE_REDIRECT_URI,
 };
 
-export function getReleaseApiUrl({ apiUrl }: Pick<BuildConfig, 'apiUrl'> = buildConfig): string {
-  if (!apiUrl || !/^https:\/\/[^\s/]+\S*$/.test(apiUrl)) {
-    throw new Error(`API_URL must be an https URL in a release build, received "${apiUrl ?? ''}"`);
-  }
-  return apiUrl;
+export function getReleaseApiUrl(): string {
+  return parseReleaseApiUrl(buildConfig.apiUrl);
 }

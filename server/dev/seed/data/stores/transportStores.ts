@@ -1,0 +1,103 @@
+import { pictures } from '../demoPictures.ts';
+import { schedules } from '../demoSchedules.ts';
+import type { DemoStore } from '../demoStore.ts';
+
+export const transportStores: DemoStore[] = [
+  {
+    name: 'سنونو للشحن',
+    category: 'travel_shipping',
+    description: 'من برلين إلى الأهل: طرود وأثاث إلى لبنان والأردن والعراق ومصر، من الباب إلى الباب.',
+    address: 'Lahnstraße 52, 12055 Berlin',
+    lat: 52.4682,
+    lng: 13.4528,
+    phone: '+493023125952',
+    hours: schedules.splitShift,
+    pictures: [pictures.cargo, pictures.airTravel, pictures.movers],
+    items: [
+      { title: 'طرد حتى 10 كيلو', price: 59, currency: 'EUR', picture: pictures.cargo },
+      { title: 'كيلو شحن جوي سريع', price: 9.5, currency: 'EUR', picture: pictures.airTravel },
+    ],
+  },
+  {
+    name: 'سفريات ابن بطوطة',
+    category: 'travel_shipping',
+    description: 'تذاكر طيران وتأشيرات، ورحلات عمرة مع مرشد عربي.',
+    address: 'Kantstraße 126, 10625 Berlin',
+    lat: 52.5063,
+    lng: 13.3118,
+    phone: '+493023125926',
+    hours: schedules.office,
+    pictures: [pictures.airTravel],
+    items: [
+      {
+        title: 'رحلة عمرة لعشرة أيام',
+        description: 'تشمل الطيران والفندق والتأشيرة.',
+        price: 1390,
+        currency: 'EUR',
+        picture: pictures.umrah,
+      },
+      { title: 'تذكرة ذهاب وعودة إلى عمّان', price: 349, currency: 'EUR', picture: pictures.airTravel },
+    ],
+  },
+  {
+    name: 'قوافل الصفا للحج والعمرة',
+    category: 'travel_shipping',
+    description: 'رحلات عمرة شهرية من ميونخ، بفنادق قريبة من الحرم.',
+    address: 'Dachauer Straße 37, 80335 München',
+    lat: 48.1457,
+    lng: 11.5587,
+    phone: '+498999998537',
+    hours: schedules.office,
+    pictures: [pictures.umrah],
+    items: [
+      { title: 'عمرة رمضان', price: 1890, currency: 'EUR', picture: pictures.umrah },
+      { title: 'معاملة تأشيرة', price: 140, currency: 'EUR', picture: pictures.paperwork },
+    ],
+  },
+  {
+    name: 'كراج المعلّم جورج',
+    category: 'automotive',
+    description: 'ميكانيك وكهرباء لكل أنواع السيارات، وتجهيز للفحص الفني. السعر قبل التصليح.',
+    address: 'Gradestraße 85, 12347 Berlin',
+    lat: 52.4518,
+    lng: 13.4235,
+    phone: '+493023125985',
+    hours: schedules.workshop,
+    pictures: [pictures.carWorkshop],
+    items: [
+      { title: 'تغيير زيت وفلتر', price: 69, currency: 'EUR', picture: pictures.carWorkshop },
+      { title: 'فحص كمبيوتر وبطارية', price: 29, currency: 'EUR', picture: pictures.carElectrics },
+      { title: 'تبديل أربعة إطارات', price: 40, currency: 'EUR' },
+    ],
+  },
+  {
+    name: 'Fahrschule Salam',
+    category: 'automotive',
+    description: 'مدرسة سلام لتعليم القيادة: دروس نظرية بالعربية، ومدرّبة للسيدات.',
+    address: 'Berliner Straße 87, 13507 Berlin',
+    lat: 52.5875,
+    lng: 13.2852,
+    phone: '+493023125987',
+    hours: schedules.splitShift,
+    pictures: [pictures.drivingSchool],
+    items: [
+      { title: 'درس قيادة عملي', price: 58, currency: 'EUR', picture: pictures.drivingSchool },
+      { title: 'الدورة النظرية بالعربية', price: 249, currency: 'EUR', picture: pictures.languageCourse },
+    ],
+  },
+  {
+    name: 'Autoservice Tigris',
+    category: 'automotive',
+    description: 'ورشة دجلة: كهرباء سيارات وتكييف وصيانة دورية.',
+    address: 'Frankfurter Ring 115, 80807 München',
+    lat: 48.1872,
+    lng: 11.5852,
+    phone: '+498999998615',
+    hours: schedules.workshop,
+    pictures: [pictures.carElectrics],
+    items: [
+      { title: 'تعبئة غاز المكيّف', price: 79, currency: 'EUR', picture: pictures.carWorkshop },
+      { title: 'بطارية مع التركيب', price: 129, currency: 'EUR', picture: pictures.carElectrics },
+    ],
+  },
+];

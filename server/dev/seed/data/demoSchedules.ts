@@ -1,10 +1,10 @@
-import type { DemoHours } from './demoStore.ts';
+import type { OpeningHours } from '../../../src/features/stores/openingHours.ts';
 
-function repeatMondayToFriday(dayHours: string): DemoHours {
+function repeatMondayToFriday(dayHours: string): OpeningHours {
   return { mon: dayHours, tue: dayHours, wed: dayHours, thu: dayHours, fri: dayHours };
 }
 
-function repeatEveryDay(dayHours: string): DemoHours {
+function repeatEveryDay(dayHours: string): OpeningHours {
   return { ...repeatMondayToFriday(dayHours), sat: dayHours, sun: dayHours };
 }
 
@@ -23,4 +23,4 @@ export const schedules = {
   supermarket: { ...repeatMondayToFriday('08:00-20:00'), sat: '08:00-20:00' },
   weekend: { sat: '09:30-17:00', sun: '09:30-14:00' },
   workshop: { ...repeatMondayToFriday('08:00-18:00'), sat: '09:00-14:00' },
-} satisfies Record<string, DemoHours>;
+} satisfies Record<string, OpeningHours>;

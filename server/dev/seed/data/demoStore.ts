@@ -1,23 +1,6 @@
+import type { OpeningHours } from '../../../src/features/stores/openingHours.ts';
+import type { Category } from '../../../src/features/stores/schemas.ts';
 import type { DemoPicture } from '../pictures/renderDemoPicture.ts';
-
-type DemoCategory =
-  | 'restaurant'
-  | 'cafe'
-  | 'bakery_sweets'
-  | 'grocery'
-  | 'butcher'
-  | 'clothing'
-  | 'beauty'
-  | 'health'
-  | 'legal_translation'
-  | 'education'
-  | 'travel_shipping'
-  | 'automotive'
-  | 'electronics'
-  | 'home_services'
-  | 'other';
-
-export type DemoHours = Partial<Record<'mon' | 'tue' | 'wed' | 'thu' | 'fri' | 'sat' | 'sun', string>>;
 
 interface DemoItem {
   title: string;
@@ -30,14 +13,14 @@ interface DemoItem {
 
 export interface DemoStore {
   name: string;
-  category: DemoCategory;
+  category: Category;
   description: string;
   address: string;
   lat: number;
   lng: number;
   /** E.164, from a range that the national regulator reserves for fiction. */
   phone?: string;
-  hours: DemoHours;
+  hours: OpeningHours;
   /** The first picture is the cover. */
   pictures: DemoPicture[];
   items: DemoItem[];

@@ -1,0 +1,35 @@
+import type { Logger } from 'pino';
+
+import { connectDatabase } from '../src/database/connection.ts';
+import type { Dependencies } from '../src/dependencies.ts';
+import { createSmtpMailer } from '../src/integrations/mailer.ts';
+import { createDirectoryStorage } from '../src/integrations/mediaStorage.ts';
+
+interface DevDependencyOptions {
+  databaseUrl: string;
+  mediaDirectory: string;
+  smtpPort: number;
+  logger: Logger;
+}
+
+/** The real database, mailer and storage on local resources, and stand-ins for the services of other companies. */
+export function createDevDependencies({
+  databaseUrl,
+  mediaDirectory,
+  smtpPort,
+  logger,
+}: DevDependencyOptions): Dependencies {
+  return {
+    ...connectDatabase(databaseUrl, logger),
+    logger,
+    settings: { trustedProxies: [], operator: { name: 'Qareeb Development', email: 'support@example.com' } },
+    mailer: createSmtpMailer({
+      host: '127.0.0.1',
+      port: smtpPort,
+      security: 'none',
+      from: 'Qareeb <no-reply@example.com>',
+    }),
+    mediaStorage: createDirectoryStorage(mediaDirectory),
+    getCurrentTime: () => new Date(),
+  };
+}

@@ -1,0 +1,23 @@
+import path from 'node:path';
+
+import { Cli } from 'kysely-codegen';
+
+import { runEntryPoint } from '../src/environment.ts';
+import { dropDatabase } from './databases.ts';
+import { createMigratedDatabase } from './migratedDatabase.ts';
+
+await runEntryPoint(async () => {
+  const databaseUrl = await createMigratedDatabase();
+  await new Cli().generate({
+    url: databaseUrl,
+    dialect: 'postgres',
+    outFile: path.join(import.meta.dirname, '../src/database/tables.d.ts'),
+    includePattern: 'public.*',
+    camelCase: true,
+    dateParser: 'string',
+    typeMapping: { int8: 'number', numeric: 'number' },
+    customImports: { OpeningHours: '../features/stores/openingHours.ts' },
+    overrides: { columns: { 'stores.hours': 'Generated<OpeningHours>' } },
+  });
+  await dropDatabase(databaseUrl);
+});

@@ -1,0 +1,23 @@
+import type { Dependencies } from '../../src/dependencies.ts';
+import { createSeedContext } from './seedContext.ts';
+import { seedOffers } from './seedOffers.ts';
+import { seedRatings } from './seedRatings.ts';
+import { seedStores } from './seedStores.ts';
+import { seedUsers } from './seedUsers.ts';
+
+/** Fills a database that has no users with fictional data. */
+export async function seedDemoData(dependencies: Dependencies): Promise<void> {
+  const existingUser = await dependencies.database.selectFrom('users').select('id').limit(1).executeTakeFirst();
+  if (existingUser) {
+    return;
+  }
+
+  console.log('Creating the demo data…');
+  await dependencies.database.transaction().execute(async transaction => {
+    const context = createSeedContext(dependencies, transaction);
+    const users = await seedUsers(context);
+    const stores = await seedStores(context, users);
+    await seedOffers(context, users, stores);
+    await seedRatings(context, users, stores);
+  });
+}

@@ -1,0 +1,61 @@
+import { computeStoreColumns } from '../../src/features/stores/storeColumns.ts';
+import { indexStoreText } from '../../src/features/textSearch/textIndex.ts';
+import type { DemoStore } from './data/demoStore.ts';
+import { demoStores } from './data/demoStores.ts';
+import type { SeedContext } from './seedContext.ts';
+import type { SeededUsers } from './seedUsers.ts';
+
+export interface SeededStore {
+  id: string;
+  ownerId: string;
+  timeZone: string;
+  /** In the order of `demoStore.items`. */
+  itemIds: string[];
+  demoStore: DemoStore;
+}
+
+async function seedItems(
+  context: SeedContext,
+  store: { id: string; ownerId: string },
+  demoStore: DemoStore,
+): Promise<string[]> {
+  const itemColumns = await Promise.all(
+    demoStore.items.map(async ({ picture, ...fields }, itemIndex) => ({
+      ...fields,
+      storeId: store.id,
+      photoIds: picture ? [await context.savePicture(store.ownerId, picture)] : [],
+      createdAt: new Date(context.now.getTime() - itemIndex),
+    })),
+  );
+  const items = await context.database.insertInto('items').values(itemColumns).returning('id').execute();
+  return items.map(item => item.id);
+}
+
+async function seedStore(context: SeedContext, demoStore: DemoStore, ownerId: string): Promise<SeededStore> {
+  const { database, savePicture } = context;
+  const photoIds = await Promise.all(demoStore.pictures.map(picture => savePicture(ownerId, picture)));
+  const columns = await computeStoreColumns(database, { phone: null, ...demoStore, ownerId, photoIds }, {});
+
+  const store = await database
+    .insertInto('stores')
+    .values({ ...columns, status: 'published' })
+    .returning(['id', 'ownerId', 'timeZone'])
+    .executeTakeFirstOrThrow();
+  const itemIds = await seedItems(context, store, demoStore);
+  await indexStoreText(database, store.id);
+  return { ...store, itemIds, demoStore };
+}
+
+function selectOwnerId({ ownerId, merchantIds }: SeededUsers, storeIndex: number): string {
+  if (storeIndex === 0) {
+    return ownerId;
+  }
+  return storeIndex < demoStores.length / 2 ? merchantIds[0] : merchantIds[1];
+}
+
+/** Returns the stores in the order of `demoStores`. */
+export function seedStores(context: SeedContext, users: SeededUsers): Promise<SeededStore[]> {
+  return Promise.all(
+    demoStores.map((demoStore, storeIndex) => seedStore(context, demoStore, selectOwnerId(users, storeIndex))),
+  );
+}

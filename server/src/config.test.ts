@@ -1,0 +1,31 @@
+import { describe, expect, it } from 'vitest';
+
+import { readConfig } from './config.ts';
+
+const requiredEnvironment = {
+  DATABASE_URL: 'postgres://qareeb@localhost/qareeb',
+  PUBLIC_URL: 'https://api.example.com/',
+  OPERATOR_NAME: 'Example GmbH',
+  OPERATOR_EMAIL: 'support@example.com',
+  SMTP_HOST: 'localhost',
+  MAIL_FROM: 'no-reply@example.com',
+  MEDIA_DIRECTORY: 'media',
+};
+
+describe('readConfig', () => {
+  it.each(Object.keys(requiredEnvironment))('names the missing setting %s', settingName => {
+    expect(() => readConfig({})).toThrow(`${settingName}: Not set`);
+  });
+
+  it('treats an empty variable as unset', () => {
+    expect(readConfig({ ...requiredEnvironment, PORT: '' }).PORT).toBe(3000);
+  });
+
+  it('removes the trailing slash of PUBLIC_URL', () => {
+    expect(readConfig(requiredEnvironment).PUBLIC_URL).toBe('https://api.example.com');
+  });
+
+  it('requires credentials with S3_BUCKET', () => {
+    expect(() => readConfig({ ...requiredEnvironment, S3_BUCKET: 'media' })).toThrow('S3_ACCESS_KEY_ID: Not set');
+  });
+});

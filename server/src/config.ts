@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import { parseEnvironment } from './environment.ts';
+
+export const portSchema = z.coerce.number().int().min(1).max(65_535);
+
+export const databaseConfigSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
+
+const commonConfigSchema = databaseConfigSchema.extend({
+  HOST: z.string().default('0.0.0.0'),
+  PORT: portSchema.default(3000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform(list => list.split(',').map(address => address.trim()))
+    .default([]),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
+  OPERATOR_NAME: z.string(),
+  OPERATOR_EMAIL: z.email(),
+  SMTP_HOST: z.string(),
+  SMTP_PORT: portSchema.default(587),
+  SMTP_SECURITY: z.enum(['tls', 'starttls', 'none']).default('starttls'),
+  SMTP_USER: z.string().optional(),
+  SMTP_PASSWORD: z.string().optional(),
+  MAIL_FROM: z.string(),
+});
+
+const directoryConfigSchema = commonConfigSchema.extend({ MEDIA_DIRECTORY: z.string() });
+
+const s3ConfigSchema = commonConfigSchema.extend({
+  S3_BUCKET: z.string(),
+  S3_REGION: z.string(),
+  S3_ENDPOINT: z.url().optional(),
+  S3_ACCESS_KEY_ID: z.string(),
+  S3_SECRET_ACCESS_KEY: z.string(),
+});
+
+export type Config = z.infer<typeof directoryConfigSchema | typeof s3ConfigSchema>;
+
+export function readConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment<Config>(environment.S3_BUCKET ? s3ConfigSchema : directoryConfigSchema, environment);
+}

@@ -1,0 +1,23 @@
+import type { Disk } from 'flydrive';
+import type { Logger } from 'pino';
+
+import type { DatabaseConnection } from './database/connection.ts';
+import type { Mailer } from './integrations/mailer.ts';
+
+interface Settings {
+  /** The origin of media and share URLs. When it is absent, each request's own origin is used. */
+  publicUrl?: string;
+  /** Addresses or subnets of the proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+  /** The legal entity that the terms and privacy pages name. */
+  operator: { name: string; email: string };
+}
+
+/** Everything that an entry point hands to the routes and jobs. */
+export interface Dependencies extends DatabaseConnection {
+  settings: Settings;
+  logger: Logger;
+  mailer: Mailer;
+  mediaStorage: Disk;
+  getCurrentTime: () => Date;
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { createDigitCodeSchema } from '../../input/digitCodes.ts';
+import { cleanText, convertToWesternDigits, limitCodePoints } from '../../input/text.ts';
+import { displayNameSchema, languageSchema, userSchema } from '../users/schemas.ts';
+import { CODE_DIGIT_COUNTS } from './emailCodes.ts';
+
+const MAX_PASSWORD_LENGTH = 128;
+
+const emailSchema = z
+  .string()
+  .overwrite(email => convertToWesternDigits(cleanText(email)).toLowerCase())
+  .max(254, { abort: true })
+  .check(z.email('email_invalid'));
+
+const newPasswordSchema = limitCodePoints(z.string(), 8, MAX_PASSWORD_LENGTH);
+
+export const signUpSchema = z.object({
+  email: emailSchema,
+  password: newPasswordSchema,
+  displayName: displayNameSchema,
+  language: languageSchema.optional(),
+});
+
+export const signInSchema = z.object({
+  email: emailSchema,
+  password: limitCodePoints(z.string(), 1, MAX_PASSWORD_LENGTH),
+});
+
+export const verifyEmailSchema = z.object({ code: createDigitCodeSchema(CODE_DIGIT_COUNTS.verify) });
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
+
+export type SignUpInput = z.infer<typeof signUpSchema>;
+export type SignInInput = z.infer<typeof signInSchema>;
+export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,63 @@
+import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
+
+import type { Database } from '../../database/connection.ts';
+import { ApiError } from '../../http/apiError.ts';
+import { issueBearerToken } from '../../http/authentication.ts';
+import type { MemberContext, RequestContext } from '../../http/context.ts';
+import { consumeRateLimit, limitFailedAttempts, type RateLimit } from '../../http/rateLimits.ts';
+import { getUser } from '../users/profile.ts';
+import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
+import type { Session, SignInInput, SignUpInput } from './schemas.ts';
+
+const SIGN_UP_LIMIT: RateLimit = { name: 'signUps', maxCount: 100, windowSeconds: 60 * 60 };
+const FAILED_SIGN_IN_LIMIT: RateLimit = { name: 'failedSignIns', maxCount: 10, windowSeconds: 15 * 60 };
+
+async function createSession(database: Database, userId: string, now: Date): Promise<Session> {
+  return { token: await issueBearerToken(database, userId, now), user: await getUser(database, userId) };
+}
+
+export async function signUp(context: RequestContext, { password, ...profile }: SignUpInput): Promise<Session> {
+  await consumeRateLimit(context, SIGN_UP_LIMIT, context.clientIp);
+  await consumeRateLimit(context, CODE_MAIL_LIMIT, profile.email);
+  const passwordHash = await hashPassword(password);
+
+  return context.database.transaction().execute(async transaction => {
+    const { id: userId } = await transaction
+      .insertInto('users')
+      .values({ ...profile, passwordHash, createdAt: context.now })
+      .onConflict(conflict => conflict.column('email').doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new ApiError('email_taken', 'email already belongs to an account'));
+
+    await enqueueCodeMail(transaction, userId, 'verify');
+    return createSession(transaction, userId, context.now);
+  });
+}
+
+async function verifyCredentials(database: Database, { email, password }: SignInInput): Promise<{ userId: string }> {
+  const user = await database
+    .selectFrom('users')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+  if (!user?.passwordHash) {
+    // Hashing takes as long as verifying, so the response time does not reveal whether the account exists.
+    await hashPassword(password);
+  } else if (await verifyPassword(user.passwordHash, password)) {
+    return { userId: user.id };
+  }
+  throw new ApiError('credentials_invalid', 'email and password match no account');
+}
+
+export async function signIn(context: RequestContext, credentials: SignInInput): Promise<Session> {
+  const rateLimitKey = `${credentials.email} ${context.clientIp}`;
+  const { userId } = await limitFailedAttempts(context, FAILED_SIGN_IN_LIMIT, rateLimitKey, () =>
+    verifyCredentials(context.database, credentials),
+  );
+  return createSession(context.database, userId, context.now);
+}
+
+export async function signOut({ database, user }: MemberContext): Promise<void> {
+  await database.deleteFrom('authTokens').where('id', '=', user.tokenId).execute();
+}

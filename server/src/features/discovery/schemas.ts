@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { pageLimitSchema } from '../../http/pagination.ts';
+import { latitudeSchema, longitudeSchema } from '../../input/coordinates.ts';
+import { createQueryNumberSchema, queryBooleanSchema } from '../../input/queryParameters.ts';
+import { createTextSchema } from '../../input/text.ts';
+import { categorySchema, storeSchema } from '../stores/schemas.ts';
+import { matchedItemSchema } from '../textSearch/matchedItems.ts';
+
+const DEFAULT_RADIUS_KM = 5;
+const MAX_RADIUS_KM = 100;
+
+export const searchAreaSchema = z.object({
+  lat: createQueryNumberSchema(latitudeSchema),
+  lng: createQueryNumberSchema(longitudeSchema),
+  radius: createQueryNumberSchema(z.number().positive().max(MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
+});
+
+export const storeSearchSchema = searchAreaSchema.extend({
+  q: createTextSchema({ maxLength: 200 }).optional(),
+  category: categorySchema.optional(),
+  hasOffer: queryBooleanSchema.optional(),
+  openNow: queryBooleanSchema.optional(),
+  limit: pageLimitSchema,
+  cursor: z.string().optional(),
+});
+
+export const storeSummarySchema = storeSchema
+  .pick({
+    id: true,
+    name: true,
+    address: true,
+    thumbnailUrl: true,
+    ratingAvg: true,
+    ratingCount: true,
+    openStatus: true,
+    isPromoted: true,
+  })
+  .extend({ category: categorySchema, lat: z.number(), lng: z.number(), hasOffer: z.boolean() })
+  .meta({ id: 'StoreSummary' });
+
+export const nearbyStoreSchema = storeSummarySchema
+  .extend({ distanceKm: z.number(), matchedItem: matchedItemSchema.nullable() })
+  .meta({ id: 'NearbyStore' });
+
+export type StoreSearch = z.infer<typeof storeSearchSchema>;
+export type StoreSummary = z.infer<typeof storeSummarySchema>;
+export type NearbyStore = z.infer<typeof nearbyStoreSchema>;

@@ -1,0 +1,14 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+/** The condition under which a row of `offers` can be claimed at `now`. */
+export function isOfferActive(now: Date): Expression<SqlBool> {
+  return sql<SqlBool>`(
+    offers.starts_at <= ${now} AND ${now} < offers.ends_at
+    AND (offers.max_claims IS NULL OR offers.claim_count < offers.max_claims)
+  )`;
+}
+
+/** The condition under which a row of `stores` has an active offer at `now`. */
+export function hasActiveOffer(now: Date): Expression<boolean> {
+  return sql<boolean>`EXISTS (SELECT FROM offers WHERE offers.store_id = stores.id AND ${isOfferActive(now)})`;
+}

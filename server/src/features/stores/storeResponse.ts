@@ -1,0 +1,24 @@
+import type { RequestContext } from '../../http/context.ts';
+import { buildCoverUrls, buildPhotoUrl } from '../media/mediaUrls.ts';
+import { computeOpenStatus } from './openStatus.ts';
+import { formatPhone } from './phone.ts';
+import { listMissingFields } from './publishRequirements.ts';
+import type { Store } from './schemas.ts';
+import type { StoreRow } from './storeRows.ts';
+
+export function isPromoted(listing: { promotedUntil: Date | null }, now: Date): boolean {
+  return listing.promotedUntil !== null && listing.promotedUntil > now;
+}
+
+export function toStoreResponse({ baseUrl, now }: RequestContext, store: StoreRow): Store {
+  return {
+    ...store,
+    ...buildCoverUrls(baseUrl, store.photoIds),
+    photos: store.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
+    formattedPhone: store.phone && formatPhone(store.phone),
+    openStatus: computeOpenStatus(store.hours, store.timeZone, now),
+    missingFields: listMissingFields(store),
+    isPromoted: isPromoted(store, now),
+    shareUrl: `${baseUrl}/share/stores/${store.id}`,
+  };
+}

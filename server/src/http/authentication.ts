@@ -1,0 +1,54 @@
+import { randomBytes } from 'node:crypto';
+
+import type { Database } from '../database/connection.ts';
+import type { UserRole } from '../database/tables.js';
+import type { Dependencies } from '../dependencies.ts';
+import { computeSha256 } from '../hashing.ts';
+import { ApiError } from './apiError.ts';
+
+export interface AuthenticatedUser {
+  id: string;
+  email: string;
+  emailVerified: boolean;
+  role: UserRole;
+  /** The `auth_tokens` row that authenticated the request. */
+  tokenId: string;
+}
+
+const TOKEN_BYTE_COUNT = 32;
+
+/** `lastUsedAt` is refreshed at most this often, so that reads rarely write. */
+const LAST_USED_RESOLUTION_MS = 24 * 60 * 60 * 1000;
+
+export async function issueBearerToken(database: Database, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await database
+    .insertInto('authTokens')
+    .values({ userId, tokenHash: computeSha256(token), lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+/** Returns `null` when `authorizationHeader` is absent, and throws `unauthenticated` when it is invalid. */
+export async function authenticateUser(
+  { database, getCurrentTime }: Dependencies,
+  authorizationHeader: string | undefined,
+): Promise<AuthenticatedUser | null> {
+  if (authorizationHeader === undefined) {
+    return null;
+  }
+
+  const token = authorizationHeader.replace(/^Bearer /i, '');
+  const { lastUsedAt, ...user } = await database
+    .selectFrom('authTokens')
+    .innerJoin('users', 'users.id', 'authTokens.userId')
+    .select(['users.id', 'email', 'emailVerified', 'role', 'authTokens.id as tokenId', 'lastUsedAt'])
+    .where('tokenHash', '=', computeSha256(token))
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The bearer token is unknown or revoked'));
+
+  const now = getCurrentTime();
+  if (now.getTime() - lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS) {
+    await database.updateTable('authTokens').set({ lastUsedAt: now }).where('id', '=', user.tokenId).execute();
+  }
+  return user;
+}

@@ -1,0 +1,26 @@
+import path from 'node:path';
+
+import { Disk } from 'flydrive';
+import { FSDriver } from 'flydrive/drivers/fs';
+
+export interface S3Options {
+  bucket: string;
+  region: string;
+  /** The address of an S3-compatible server. AWS is used when it is absent. */
+  endpoint?: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export function createDirectoryStorage(directory: string): Disk {
+  return new Disk(new FSDriver({ location: path.resolve(directory), visibility: 'private' }));
+}
+
+export async function createS3Storage({ bucket, region, endpoint, ...credentials }: S3Options): Promise<Disk> {
+  // The AWS SDK is large, so a server that stores media in a directory does not load it.
+  const { S3Driver } = await import('flydrive/drivers/s3');
+  const forcePathStyle = endpoint !== undefined;
+  return new Disk(
+    new S3Driver({ bucket, region, endpoint, credentials, forcePathStyle, visibility: 'private', supportsACL: false }),
+  );
+}

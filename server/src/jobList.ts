@@ -1,0 +1,4 @@
+import { codeMailJob } from './features/auth/codeMailJob.ts';
+import type { Job } from './jobs/job.ts';
+
+export const jobs: Job[] = [codeMailJob];

@@ -1,0 +1,23 @@
+import { Logger as WorkerLogger, parseCronItems, type RunnerOptions } from 'graphile-worker';
+
+import type { Dependencies } from '../dependencies.ts';
+import type { Job } from './job.ts';
+
+export function createRunnerOptions(dependencies: Dependencies, jobs: Job[]): RunnerOptions {
+  const { pool, logger } = dependencies;
+
+  return {
+    pgPool: pool,
+    concurrency: 3,
+    noHandleSignals: true,
+    logger: new WorkerLogger(
+      () => (level, message) => (level === 'error' ? logger.error(message) : logger.debug(message)),
+    ),
+    taskList: Object.fromEntries(
+      jobs.map(job => [job.name, (payload: unknown) => job.runJob(dependencies, job.payloadSchema.parse(payload))]),
+    ),
+    parsedCronItems: parseCronItems(
+      jobs.flatMap(job => (job.schedule ? [{ task: job.name, match: job.schedule }] : [])),
+    ),
+  };
+}

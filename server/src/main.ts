@@ -1,0 +1,62 @@
+import type { Disk } from 'flydrive';
+
+import { createApp } from './app.ts';
+import { type Config, readConfig } from './config.ts';
+import { connectDatabase } from './database/connection.ts';
+import { migrateDatabase } from './database/migrator.ts';
+import type { Dependencies } from './dependencies.ts';
+import { runEntryPoint } from './environment.ts';
+import { createSmtpMailer } from './integrations/mailer.ts';
+import { createDirectoryStorage, createS3Storage } from './integrations/mediaStorage.ts';
+import { createLogger } from './logger.ts';
+import { startServer, waitForShutdownSignal } from './server.ts';
+
+async function createMediaStorage(config: Config): Promise<Disk> {
+  if ('MEDIA_DIRECTORY' in config) {
+    return createDirectoryStorage(config.MEDIA_DIRECTORY);
+  }
+  return createS3Storage({
+    bucket: config.S3_BUCKET,
+    region: config.S3_REGION,
+    endpoint: config.S3_ENDPOINT,
+    accessKeyId: config.S3_ACCESS_KEY_ID,
+    secretAccessKey: config.S3_SECRET_ACCESS_KEY,
+  });
+}
+
+async function createDependencies(config: Config): Promise<Dependencies> {
+  const logger = createLogger(config.LOG_LEVEL);
+
+  return {
+    ...connectDatabase(config.DATABASE_URL, logger),
+    logger,
+    settings: {
+      publicUrl: config.PUBLIC_URL,
+      trustedProxies: config.TRUSTED_PROXIES,
+      operator: { name: config.OPERATOR_NAME, email: config.OPERATOR_EMAIL },
+    },
+    mailer: createSmtpMailer({
+      host: config.SMTP_HOST,
+      port: config.SMTP_PORT,
+      security: config.SMTP_SECURITY,
+      user: config.SMTP_USER,
+      password: config.SMTP_PASSWORD,
+      from: config.MAIL_FROM,
+    }),
+    mediaStorage: await createMediaStorage(config),
+    getCurrentTime: () => new Date(),
+  };
+}
+
+await runEntryPoint(async () => {
+  const config = readConfig(process.env);
+  const dependencies = await createDependencies(config);
+  await migrateDatabase(dependencies);
+
+  const server = await startServer(createApp(dependencies), dependencies, { host: config.HOST, port: config.PORT });
+  dependencies.logger.info({ url: server.url }, 'Server listening');
+
+  await waitForShutdownSignal();
+  await server.stopServer();
+  await dependencies.pool.end();
+});

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { run as startJobRunner } from 'graphile-worker';
+
+import type { Dependencies } from './dependencies.ts';
+import { jobs } from './jobList.ts';
+import { createRunnerOptions } from './jobs/runnerOptions.ts';
+
+interface ListenAddress {
+  host: string;
+  /** 0 selects a free port. */
+  port: number;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Stops accepting work, and resolves when the work in flight has finished. */
+  stopServer: () => Promise<void>;
+}
+
+export async function startHttpServer(app: RequestListener, address: ListenAddress): Promise<RunningServer> {
+  const httpServer = createServer(app).listen(address);
+  await once(httpServer, 'listening');
+
+  return {
+    url: `http://${address.host}:${(httpServer.address() as AddressInfo).port}`,
+    async stopServer() {
+      await once(httpServer.close(), 'close');
+    },
+  };
+}
+
+/** Starts one instance: the HTTP server and the job runner. */
+export async function startServer(
+  app: RequestListener,
+  dependencies: Dependencies,
+  address: ListenAddress,
+): Promise<RunningServer> {
+  const httpServer = await startHttpServer(app, address);
+  const jobRunner = await startJobRunner(createRunnerOptions(dependencies, jobs));
+
+  return {
+    url: httpServer.url,
+    async stopServer() {
+      await httpServer.stopServer();
+      await jobRunner.stop();
+    },
+  };
+}
+
+export async function waitForShutdownSignal(): Promise<void> {
+  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+}

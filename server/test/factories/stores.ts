@@ -1,0 +1,28 @@
+import { database } from '../testServer.ts';
+import { createPhotoUrl } from './media.ts';
+
+export const BERLIN = { lat: 52.52, lng: 13.405 };
+
+/** Creates a draft that has everything that publishing requires, unless `fields` overrides it. */
+export async function createDraftStore(owner, fields = {}) {
+  const input = {
+    name: 'Jasmine House',
+    category: 'restaurant',
+    ...BERLIN,
+    photos: [await createPhotoUrl(owner)],
+    ...fields,
+  };
+  const { body: store } = await owner.api.post('/stores').send(input).expect(201);
+  return store;
+}
+
+export async function createPublishedStore(owner, fields = {}) {
+  const draft = await createDraftStore(owner, fields);
+  const { body: store } = await owner.api.post(`/stores/${draft.id}/publish`).expect(200);
+  return store;
+}
+
+/** Sets columns that no owner route writes, such as `promotedUntil`. */
+export async function setStoreColumns(store, columns) {
+  await database.updateTable('stores').set(columns).where('id', '=', store.id).execute();
+}

@@ -2,6 +2,10 @@ import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../database/connection.ts';
+import type { Category } from '../stores/schemas.ts';
+import { analyzeText, listTerms } from './analyzer/documents.ts';
+import { splitIntoWords } from './analyzer/segmentation.ts';
+import { listQueryTerms, matchAnyTerm, matchesQueryTerm } from './tsquery.ts';
 
 export const matchedItemSchema = z
   .object({
@@ -17,17 +21,42 @@ export const matchedItemSchema = z
 
 type MatchedItem = z.infer<typeof matchedItemSchema>;
 
+function listMatchedWords(title: string, category: Category | null, queryTerms: string[]): string[] {
+  const isQueried = (term: string): boolean => queryTerms.some(queryTerm => matchesQueryTerm(queryTerm, term));
+  const matchedTexts = analyzeText(title, { category, isStoreName: false })
+    .filter(segment => listTerms(segment).some(isQueried))
+    .flatMap(segment => segment.words.map(word => word.text));
+  return title.split(' ').filter(writtenWord => splitIntoWords(writtenWord).some(text => matchedTexts.includes(text)));
+}
+
 /** Returns the item that matches `tsquery` best for each of `storeIds` that has one, by store id. */
 export async function findMatchedItems(
   database: Database,
   storeIds: string[],
   tsquery: string,
 ): Promise<Map<string, MatchedItem>> {
-  const items = await database
+  // One term is enough, since the store's own text can hold the rest of the query.
+  const queryTerms = listQueryTerms(tsquery);
+  const anyTermQuery = sql`${matchAnyTerm(queryTerms)}::tsquery`;
+
+  const rows = await database
     .selectFrom('items')
-    .select(['id', 'storeId', 'title', 'price', 'currency'])
-    .where(eb => eb('storeId', '=', eb.fn.any(eb.val(storeIds))))
-    .where(sql<SqlBool>`to_tsvector('simple', title) @@ ${tsquery}::tsquery`)
+    .innerJoin('stores', 'stores.id', 'items.storeId')
+    .distinctOn('items.storeId')
+    .select(['items.id', 'items.storeId', 'items.title', 'items.price', 'items.currency', 'stores.category'])
+    .where(eb => eb('items.storeId', '=', eb.fn.any(eb.val(storeIds))))
+    .where(sql<SqlBool>`items.text_terms @@ ${anyTermQuery}`)
+    .orderBy('items.storeId')
+    .orderBy(sql`items.text_terms @@ ${tsquery}::tsquery`, 'desc')
+    .orderBy(sql`ts_rank(items.text_terms, ${anyTermQuery})`, 'desc')
+    .orderBy('items.createdAt')
+    .orderBy('items.id')
     .execute();
-  return new Map(items.map(item => [item.storeId, { ...item, matchedWords: [] }]));
+
+  return new Map(
+    rows.map(({ storeId, category, ...item }) => [
+      storeId,
+      { ...item, matchedWords: listMatchedWords(item.title, category, queryTerms) },
+    ]),
+  );
 }

@@ -1,0 +1,79 @@
+import type { Category } from '../../stores/schemas.ts';
+import type { Sense } from '../vocabulary/entries.ts';
+import type { Group, Section } from '../vocabulary/groups.ts';
+import { getWordEntry, listArabicCandidates } from '../vocabulary/lookup.ts';
+import { isArabicWord } from './normalization.ts';
+import { bindToCategory, type Segment, type Word } from './segmentation.ts';
+import { removeArticle } from './stemming.ts';
+import { getTransliterationCost } from './transliteration.ts';
+
+/** Where a text stands, which decides what its ambiguous words mean. */
+export interface TextContext {
+  category: Category | null;
+  isStoreName: boolean;
+}
+
+type SectionSet = ReadonlySet<Section | null>;
+
+const SHARED_SECTIONS: SectionSet = new Set(['attributes', 'origins', 'nameWords'] as const);
+const PREPARED_FOOD_SECTIONS: SectionSet = new Set(['restaurant', 'cafe', 'bakery_sweets'] as const);
+const INGREDIENT_SECTIONS: SectionSet = new Set(['grocery', 'butcher'] as const);
+const FOOD_SECTIONS: SectionSet = new Set([...PREPARED_FOOD_SECTIONS, ...INGREDIENT_SECTIONS]);
+
+function findTransliteratedSenses(word: Word): Sense[] {
+  if (word.kind !== 'unknown' || isArabicWord(word.text)) {
+    return [];
+  }
+  const latinWord = removeArticle(word.text);
+  return listArabicCandidates(latinWord)
+    .filter(arabicWord => getTransliterationCost(arabicWord, latinWord) === 0)
+    .flatMap(arabicWord => getWordEntry(arabicWord)?.senses ?? [])
+    .map(bindToCategory);
+}
+
+/** A word inside a phrase keeps only its shared senses: طبيب أطفال is about children, but ماء ورد is not flowers. */
+function listSenses(segment: Segment): Sense[] {
+  const wordSenses =
+    segment.words.length > 1
+      ? segment.words.flatMap(word => word.senses).filter(({ group }) => SHARED_SECTIONS.has(group.section))
+      : segment.words.flatMap(findTransliteratedSenses);
+  return [...segment.senses, ...wordSenses];
+}
+
+function appliesOutsideCategory({ group, isCategoryBound }: Sense, { category, isStoreName }: TextContext): boolean {
+  // Names are figurative: a restaurant called "Gold" sells no jewellery, but "Market and Butchery" sells meat.
+  const isRelatedTrade = category === 'other' || (FOOD_SECTIONS.has(category) && FOOD_SECTIONS.has(group.section));
+  return !isCategoryBound && (!isStoreName || isRelatedTrade);
+}
+
+function selectGroups(senses: Sense[], context: TextContext): Group[] {
+  const hasOwnSense = senses.some(({ group }) => group.section === context.category);
+  const selectedSenses = senses.filter(sense => {
+    const { section } = sense.group;
+    if (SHARED_SECTIONS.has(section)) {
+      return section !== 'nameWords' || context.isStoreName;
+    }
+    return hasOwnSense ? section === context.category : appliesOutsideCategory(sense, context);
+  });
+  return selectedSenses.map(sense => sense.group);
+}
+
+function listInheritedGroups(group: Group, category: Category | null): Group[] {
+  if (group.section === category || SHARED_SECTIONS.has(group.section)) {
+    return group.broaderGroups;
+  }
+  // Spinach pies do not make a bakery a source of vegetables.
+  if (INGREDIENT_SECTIONS.has(group.section) && PREPARED_FOOD_SECTIONS.has(category)) {
+    return [];
+  }
+  // The broadest group is a trade: a grocery that lists samoon has bread, but is no bakery.
+  return group.broaderGroups.slice(1);
+}
+
+/** Finds the vocabulary groups that a segment of a store's text stands for, with their broader groups. */
+export function findGroups(segment: Segment, context: TextContext): Group[] {
+  return selectGroups(listSenses(segment), context).flatMap(group => [
+    group,
+    ...listInheritedGroups(group, context.category),
+  ]);
+}

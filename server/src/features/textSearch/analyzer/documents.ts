@@ -1,0 +1,100 @@
+import type { Category } from '../../stores/schemas.ts';
+import type { Group } from '../vocabulary/groups.ts';
+import { groupsBySection } from '../vocabulary/sections.ts';
+import { findGroups, type TextContext } from './concepts.ts';
+import { segmentText, type Word } from './segmentation.ts';
+import { listWordForms, stemWord } from './stemming.ts';
+import { tokenizeText } from './tokenization.ts';
+
+export interface StoreText {
+  name: string;
+  description: string;
+  category: Category | null;
+  itemTitles: string[];
+}
+
+export interface StoreAnalysis {
+  /** The lexemes of `stores.text_terms`. */
+  storeTerms: string[];
+  /** The lexemes of `items.text_terms`, in the order of `itemTitles`. */
+  itemTerms: string[][];
+  /** The terms that are words, for `search_terms`. */
+  wordTerms: string[];
+}
+
+interface SegmentAnalysis {
+  words: Word[];
+  wordTerms: string[];
+  groups: Group[];
+}
+
+/** The trades of each category that has two. A store whose text names neither is taken to have both. */
+const DEFAULT_TRADES: Partial<Record<Category, string>> = {
+  bakery_sweets: 'bakery, sweets',
+  beauty: 'beauty, hairdresser',
+  legal_translation: 'legal, translation',
+  travel_shipping: 'travel, shipping',
+};
+
+/** Marks a term as part of the store's name, which is all that the partial match levels search. */
+export function toNameTerm(term: string): string {
+  return `^${term}`;
+}
+
+function listWordTerms(word: Word): string[] {
+  const forms = listWordForms(word.text);
+  // The stem of a vocabulary word can be another one: مدرسة is a school, and مدرس a teacher.
+  return word.kind === 'vocabulary' ? forms : [...forms, ...forms.map(stemWord)];
+}
+
+export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
+  return segmentText(text).map(segment => ({
+    words: segment.words,
+    wordTerms: segment.words.flatMap(listWordTerms),
+    groups: findGroups(segment, context),
+  }));
+}
+
+export function listTerms({ wordTerms, groups }: SegmentAnalysis): string[] {
+  return [...wordTerms, ...groups.map(group => group.conceptTerm)];
+}
+
+/** An item is not its store's trade: a search for a restaurant shows no dish as the match. */
+function listItemTerms(segment: SegmentAnalysis): string[] {
+  const trades = segment.groups.map(group => group.broaderGroups[0]);
+  return listTerms({ ...segment, groups: segment.groups.filter(group => !trades.includes(group)) });
+}
+
+function listCategoryTerms(category: Category, segments: SegmentAnalysis[]): string[] {
+  const categoryGroups = groupsBySection[category].slice(0, 1);
+  const namesOwnTrade = segments.some(({ groups }) =>
+    groups.some(group => group.section === category && !categoryGroups.includes(group)),
+  );
+  const defaultTrades = namesOwnTrade
+    ? []
+    : analyzeText(DEFAULT_TRADES[category] ?? '', { category, isStoreName: false });
+  return [...categoryGroups.map(group => group.conceptTerm), ...defaultTrades.flatMap(listTerms)];
+}
+
+export function analyzeStore({ name, description, category, itemTitles }: StoreText): StoreAnalysis {
+  const nameSegments = analyzeText(name, { category, isStoreName: true });
+  const descriptionSegments = analyzeText(description, { category, isStoreName: false });
+  const segmentsByItem = itemTitles.map(title => analyzeText(title, { category, isStoreName: false }));
+  const segments = [...nameSegments, ...descriptionSegments, ...segmentsByItem.flat()];
+
+  // Segments hold a compound as its parts, and a prefix or a typo is of the whole.
+  const wholeWords = tokenizeText([name, description, ...itemTitles].join(' '));
+  const wordTerms = new Set([...wholeWords, ...segments.flatMap(segment => segment.wordTerms)]);
+  const storeTerms = new Set([
+    ...wholeWords,
+    ...segments.flatMap(listTerms),
+    ...nameSegments.flatMap(listTerms).map(toNameTerm),
+    ...(category === null ? [] : listCategoryTerms(category, segments)),
+  ]);
+
+  return {
+    storeTerms: [...storeTerms],
+    itemTerms: segmentsByItem.map(itemSegments => [...new Set(itemSegments.flatMap(listItemTerms))]),
+    wordTerms: [...wordTerms],
+  };
+}

@@ -1,0 +1,20 @@
+import { segmentText, type Segment } from './segmentation.ts';
+
+/** Bounds the lookups and the tsquery of a very long text. */
+const MAX_SEGMENT_COUNT = 8;
+
+export interface QueryAnalysis {
+  segments: Segment[];
+  /** The text had filler, so it is a sentence in which other words may be incidental too. */
+  isRequest: boolean;
+}
+
+/** Segments a query and drops its filler. A query of nothing else is kept: it can be a name, or the start of a word. */
+export function analyzeQuery(text: string): QueryAnalysis {
+  const allSegments = segmentText(text);
+  const contentSegments = allSegments.filter(({ kind }) => kind !== 'filler' && kind !== 'particle');
+  return {
+    segments: (contentSegments.length > 0 ? contentSegments : allSegments).slice(0, MAX_SEGMENT_COUNT),
+    isRequest: allSegments.some(({ kind }) => kind === 'filler'),
+  };
+}

@@ -1,0 +1,76 @@
+import { listSpellings } from './latinSpellings.ts';
+import { isArabicWord } from './normalization.ts';
+
+const MAX_COST = 2;
+
+/** The lowest cost of reaching each offset of the Latin word. */
+type CostsByOffset = Map<number, number>;
+
+function recordCost(costs: CostsByOffset, offset: number, cost: number): void {
+  if (cost <= MAX_COST && cost < (costs.get(offset) ?? Infinity)) {
+    costs.set(offset, cost);
+  }
+}
+
+/** Arabic script omits short vowels. After the first syllable, i, o and u are more often long: Amira is not عمرة. */
+function skipShortVowel(costs: CostsByOffset, latinWord: string): CostsByOffset {
+  const nextCosts = new Map(costs);
+  for (const [offset, cost] of costs) {
+    const vowel = /^(?:ou|[aeiou])/.exec(latinWord.slice(offset))?.[0];
+    if (vowel !== undefined) {
+      const isUsuallyShort = vowel === 'a' || vowel === 'e' || offset <= latinWord.search(/[aeiou]/);
+      recordCost(nextCosts, offset + vowel.length, isUsuallyShort ? cost : cost + 1);
+    }
+  }
+  return nextCosts;
+}
+
+function alignLetters(arabicWord: string, latinWord: string): number {
+  let costs: CostsByOffset = new Map([[0, 0]]);
+  for (let index = 0; index < arabicWord.length && costs.size > 0; index += 1) {
+    const startCosts = index === 0 ? costs : skipShortVowel(costs, latinWord);
+    costs = new Map();
+    for (const { letters, cost } of listSpellings(arabicWord, index)) {
+      for (const [offset, startCost] of startCosts) {
+        if (latinWord.startsWith(letters, offset)) {
+          recordCost(costs, offset + letters.length, startCost + cost);
+          // Arabic script writes a doubled consonant once.
+          if (latinWord.startsWith(letters, offset + letters.length)) {
+            recordCost(costs, offset + 2 * letters.length, startCost + cost);
+          }
+        }
+      }
+    }
+  }
+
+  // French spelling adds a silent e: Yasmine.
+  const silentEndingCost = latinWord.endsWith('e') ? costs.get(latinWord.length - 1) : undefined;
+  return Math.min(costs.get(latinWord.length) ?? Infinity, silentEndingCost ?? Infinity);
+}
+
+function foldLatinSpelling(word: string): string {
+  return word
+    .replace(/s?ch/g, 'sh')
+    .replace(/dj/g, 'j')
+    .replace(/q/g, 'k')
+    .replace(/ou?/g, 'u')
+    .replace(/ee|y/g, 'i')
+    .replace(/(?<=[ae])h$|(?<=n)e$/, '')
+    .replace(/e/g, 'a')
+    .replace(/([a-z])\1+/g, '$1');
+}
+
+/**
+ * Verifies letter by letter that two normalized words spell the same Arabic word, at least one of them in Latin
+ * script. The cost counts the unusual spellings that this takes, and is Infinity for different words.
+ */
+export function getTransliterationCost(firstWord: string, secondWord: string): number {
+  const [arabicWord, otherWord] = isArabicWord(firstWord) ? [firstWord, secondWord] : [secondWord, firstWord];
+  if (isArabicWord(otherWord)) {
+    return Infinity;
+  }
+  if (isArabicWord(arabicWord)) {
+    return alignLetters(arabicWord, otherWord.replace(/(?<=.)x/g, 'ks'));
+  }
+  return foldLatinSpelling(firstWord) === foldLatinSpelling(secondWord) ? 0 : Infinity;
+}

@@ -1,0 +1,43 @@
+export const healthGroups = `
+(صحة), (طبي), رعاية صحية | health, healthcare, medical, gesundheit, santé, sağlık
+طبيب, أطباء, (دكتور), دكاترة, دختر, (حكيم), عيادة, مستوصف, مركز طبي, طب, كلينيك | (doctor), (dr), physician, clinic, arzt, ärztin, ärzte, (praxis), arztpraxis, klinik, doktor, médecin, docteur, clinique, cabinet médical, toubib, dokter, läkare
+  طبيب عام, طب عام, دكتور عام, طبيب عائلة, طبيب أسرة, طب أسرة, دكتور عائلة, طبيب منزل | gp, general practitioner, family doctor, hausarzt, hausärztin, allgemeinmedizin, allgemeinarzt, généraliste, médecin généraliste, huisarts, vårdcentral
+  باطنية, باطنة, باطني, طب داخلي, (داخلية) | internist, internal medicine, innere medizin
+  أسنان, (سنان), سنون, ضرس, أضراس, ضروس, طبيب أسنان, دكتور أسنان, دكتور سنان, طب أسنان, عيادة أسنان, حكيم سنان, دونتيست, دانتيست | dentist, dental, dentistry, teeth, tooth, toothache, zahnarzt, zahnärztin, zahnarztpraxis, zahn, zähne, dentiste, dentaire, dents, dişçi, tandarts, tandläkare
+    (تقويم), تقويم أسنان | braces, orthodontist, zahnspange, kieferorthopäde, orthodontiste, orthodontie
+    زراعة أسنان, زرع أسنان, زرعات | implant, implantat, implantologie
+    تبييض, تبييض أسنان, ابتسامة هوليود, فينير | whitening, bleaching, veneers, blanchiment
+    (حشوة), (حشوات), حشو عصب, سحب عصب, علاج عصب, خلع ضرس, (قلع) | (filling), root canal, (füllung), wurzelbehandlung
+    تنظيف أسنان, إزالة جير | teeth cleaning, zahnreinigung, détartrage
+  طبيب أطفال, دكتور أطفال, طب أطفال, عيادة أطفال, بيدياتر | pediatrician, paediatrician, pediatric, kinderarzt, kinderärztin, pédiatre, kinderarts, barnläkare
+  طبيب نسائية, دكتور نسائية, نسائية وتوليد, نساء وتوليد, نسا وولادة, أمراض نساء, توليد, (ولادة), حوامل, متابعة حمل, جينيكولوج, دكتور نسا, طبيب نساء | gynecologist, gynaecologist, obstetrician, pregnancy, frauenarzt, frauenärztin, gynäkologe, gynäkologie, gynécologue
+  (جلدية), طبيب جلد, دكتور جلد, أكزيما, حب الشباب | dermatologist, dermatology, hautarzt, hautärztin, dermatologe, dermatologue
+  (عيون), طبيب عيون, دكتور عيون, رمد | ophthalmologist, eye doctor, augenarzt, ophtalmologue, ophtalmo, oogarts
+  أنف وأذن, أذن وحنجرة, أنف وأذن وحنجرة, أذنية, حنجرة | (ent), hno, orl
+  (عظام), عظمية, مفاصل, كسور | orthopedic, orthopaedic, orthopäde, orthopädie, orthopédiste
+  قلبية, طبيب قلب, دكتور قلب, أمراض قلب, تخطيط قلب | cardiologist, cardiology, kardiologe, cardiologue, ekg, ecg
+  أعصاب, (عصبية) | neurologist, neurologe, neurologue
+  مسالك, بولية, مسالك بولية | urologist, urologe, urologue
+  (سكري), غدد | diabetes, diabetologe, diabète
+  جراح, جراحة | surgeon, chirurg, chirurgie, chirurgien
+  ختان, طهور, (طهارة), (مطهر) | circumcision, beschneidung, circoncision, sünnet
+  زراعة شعر | hair transplant, haartransplantation
+مستشفى, مشفى, مستشفيات, سبيطار, طوارئ, إسعاف | hospital, krankenhaus, hôpital, hastane, ziekenhuis, sjukhus
+صيدلية, صيدلي, صيدلاني, أجزخانة, اجزاخانة, فرمسيان, فارماسي, فرماسي, فارماسيان, فرمشية, (دواء), (أدوية) | pharmacy, pharmacist, chemist, drugstore, apotheke, pharmacie, eczane, apotheek, apotek, farmacia, (medicine), (medikament), (médicament)
+  دواء, دوا, أدوية, وصفة طبية, روشتة, راشيتة | medicine, medication, prescription, medikament, arznei, (rezept), médicament, ordonnance, ilaç
+  فيتامين, فيتامينات, مكملات | vitamin, supplement
+(نفسي), نفساني, طبيب نفسي, دكتور نفسي, معالج نفسي, علاج نفسي, اكتئاب, (قلق) | psychologist, psychiatrist, psychotherapy, mental health, psychologe, psychiater, psychotherapie, psychologue, psychiatre
+علاج طبيعي, علاج فيزيائي, معالج فيزيائي, فيزيائي, فيزيو, ترويض, كيني, (تأهيل) | physiotherapy, physiotherapist, physio, physical therapy, physiotherapie, krankengymnastik, kiné, kinésithérapeute, fysiotherapie
+نظارات, نظارة, نضارات, نضارة, بصريات, عوينات, نظاراتي, (مناظر), نواظر, نضاضر | optician, optics, glasses, eyewear, optiker, optik, brille, opticien, optique, lunettes, gözlük
+  عدسات, عدسات لاصقة | contact lenses, (lenses), kontaktlinsen
+  فحص نظر, كشف نظر, قياس نظر | eye test, sehtest
+مختبر, مخبر, تحاليل, (تحليل), معمل تحاليل, فحص دم | laboratory, lab, blood test, labor, bluttest, laboratoire
+أشعة, سونار, (إيكو), رنين | x ray, ultrasound, röntgen, ultraschall, radiologie, échographie
+تطعيم, تطعيمات, لقاح, لقاحات, تلقيح | vaccine, vaccination, impfung, vaccin
+(تغذية), حمية, رجيم, ريجيم, دايت, تخسيس, تنحيف | nutritionist, nutrition, dietitian, diet, ernährungsberatung, diététicien
+حجامة, (حجام), كاسات هوا | hijama, cupping, schröpfen, hacamat
+(قابلة), داية | midwife, hebamme, sage femme
+تمريض, ممرض, رعاية مسنين, رعاية منزلية | nursing, nurse, home care, pflegedienst, infirmier
+نطق, تخاطب | speech therapy, logopädie, orthophoniste
+سمعيات, سماعات طبية | hearing aid, hörgerät
+`;

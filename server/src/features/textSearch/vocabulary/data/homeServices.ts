@@ -1,0 +1,33 @@
+export const homeServicesGroups = `
+خدمات منزلية, صيانة منزلية, صنايعي, صنايعية, (حرفي), (أسطى), بريكولاج | home services, handyman, handwerker, hausmeister, bricolage, bricoleur, klusjesman, hantverkare
+سباك, سباكة, (سمكري), مواسرجي, مواسيرجي, بلومبي, بلومبيي, سنكري, (صحية), تمديدات صحية, أدوات صحية, تأسيسات صحية, بوريجي | plumber, plumbing, klempner, installateur, sanitär, plombier, plomberie, tesisatçı, loodgieter, rörmokare
+  تسريب, تسرب, تسريبات, تهريب مي | leak, rohrbruch, wasserschaden, fuite
+  مجاري, تسليك, بالوعة, بلاعة, صرف صحي, انسداد | drain, abfluss, rohrreinigung, verstopfung, débouchage
+  حنفية, حنفيات, صنبور, مواسير, ماسورة, أنابيب, بواري, روبيني | (tap), faucet, (pipe), wasserhahn, rohr, robinet
+تدفئة, شوفاج, سخان, سخانات, بويلر, قازان, كيزر, دفاية | heating, boiler, heater, heizung, chauffage, chaudière, chauffagiste
+كهربائي, كهربجي, كهربا, كهرباء, (كهربائية), كهربايي, تريسيان, تمديدات كهربائية | electrician, electrical, (electric), elektriker, elektro, elektroinstallation, électricien, électricité, elektrikçi, elektricien
+  إنارة, إضاءة, ثريات, (نجف), لمبات, أفياش | lighting, socket, beleuchtung, steckdose, éclairage
+دهان, دهانات, دهين, صباغ, صباغة, (صبغ), (نقاش), بويا, بوية, بويجي, طلاء, طراش, بانتير, يدهن, أدهن, يصبغ | painter, painting, paint, decorator, maler, malerarbeiten, streichen, peintre, peinture, boyacı, schilder, målare
+  ورق جدران, ورق حائط | wallpaper, tapete, tapezieren, papier peint
+نجار, نجارة, منجرة | carpenter, carpentry, joiner, tischler, schreiner, tischlerei, menuisier, menuiserie, marangoz, timmerman, snickare
+حداد, حدادة, لحام حديد, تلحيم, سودور | blacksmith, welder, welding, schlosser, metallbau, soudeur, ferronnier
+أقفال, (قفل), مفاتيح, (مفتاح), كوالين, سوارت | locksmith, lock, (keys), schlüsseldienst, schlüssel, serrurier, çilingir
+بلاط, مبلط, بليط, تبليط, (سيراميك), كاشي, زليج, زلايجي, (رخام) | tiler, tile, tiling, fliesen, fliesenleger, carreleur, carrelage
+أرضيات, باركيه, لامينات, لمينيت | flooring, laminate, parquet, laminat, parkett, bodenleger
+جبس, جبصين, جبسين, جبس بورد, جباص, محارة, لياسة, قصارة, تلييس | plasterer, drywall, trockenbau, verputzen, plâtrier, placo
+ترميم, تشطيب, تشطيبات, مقاول, مقاولات, (بناء), تجديد منازل, تجديد شقق, تعمير | renovation, builder, contractor, construction, renovierung, sanierung, (bau), maçon, travaux, tadilat
+ديكور, ديكورات, تصميم داخلي | decor, interior design, innenausbau, décoration
+طاقة شمسية, ألواح شمسية | solar, photovoltaik
+نقل أثاث, نقل عفش, نقليات, ترحيل, (رحيل), (انتقال), (نقل), أنقل, عتال, حمالين, شيالين, ديميناجمون, ينقل, ينقل عفش, ينقل أثاث, أنقل عفش, أنقل أثاث, ترحيل أثاث, ترحيل عفش | moving, mover, removal, man and van, umzug, umzüge, möbeltransport, (transport), déménagement, déménageur, nakliyat, verhuizing, flytt, flyttfirma
+  تفريغ شقق, إخلاء, كراكيب | clearance, entrümpelung, débarras
+(تنظيف), نظافة, تنضيف, نضافة, تنظيفات, تعزيل, شغالة, عاملة نظافة, ميناج, ينظف | cleaning, cleaner, maid, reinigung, putzfrau, putzen, gebäudereinigung, nettoyage, ménage, temizlik, schoonmaak, städning
+تكييف, مكيف, مكيفات, (تبريد), سبلت, كونديشن, كليماتيزور, كليم | air conditioning, air conditioner, hvac, klimaanlage, klima, climatisation, clim
+حدائق, (حديقة), بستاني, جنايني, (جنينة), بستنة, جردينة | gardener, gardening, (garden), gärtner, (garten), jardinier, jardinage
+مكافحة حشرات, حشرات, صراصير, (بق), فئران, مبيدات | pest control, kammerjäger, schädlingsbekämpfung, dératisation
+نوافذ, شبابيك, (شباك), ألمنيوم, ألوميتال, (زجاج), قزاز, أباجورات | (window), glazier, fenster, glaser, rollladen, fenêtre, vitrier
+(أبواب), بيبان | doors, türen, portes
+مطابخ, (مطبخ), كوزينة | (kitchen), (küche), einbauküche, (cuisine), cuisiniste
+حمامات, (حمام), تواليت, مرحاض | bathroom, toilet, badezimmer, (bad), salle de bain
+أسطح, قرميد, (عزل) | roofer, roofing, insulation, dachdecker, couvreur
+تنجيد, منجد, طابسي | upholstery, polsterei, tapissier
+`;

@@ -1,0 +1,61 @@
+import { getConsonantKey, listConsonantKeys } from '../analyzer/consonantKeys.ts';
+import { isArabicWord } from '../analyzer/normalization.ts';
+import { listWordForms, removeArticle, stemWord } from '../analyzer/stemming.ts';
+import { listEntries, type Entry } from './entries.ts';
+
+function getFirstWord(entry: Entry): string {
+  return entry.words[0] ?? '';
+}
+
+function indexByFirstWord(entries: Entry[], getKey: (word: string) => string): Map<string, Entry[]> {
+  const entriesByKey = new Map<string, Entry[]>();
+  for (const entry of entries) {
+    const key = getKey(getFirstWord(entry));
+    entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
+  }
+  return entriesByKey;
+}
+
+const longestFirstEntries = listEntries().toSorted((first, second) => second.words.length - first.words.length);
+const wordEntries = longestFirstEntries.filter(entry => entry.words.length === 1);
+const phraseEntries = longestFirstEntries.filter(entry => entry.words.length > 1);
+const arabicEntries = wordEntries.filter(entry => entry.kind === 'vocabulary' && isArabicWord(getFirstWord(entry)));
+
+const entryByWord = new Map(wordEntries.map(entry => [getFirstWord(entry), entry]));
+const entriesByStem = indexByFirstWord(wordEntries, stemWord);
+const phrasesByFirstStem = indexByFirstWord(phraseEntries, stemWord);
+const arabicEntriesByConsonantKey = indexByFirstWord(arabicEntries, getConsonantKey);
+
+export function getWordEntry(word: string): Entry | undefined {
+  return entryByWord.get(word);
+}
+
+/** Finds the entries that differ from `word` only by an ending. */
+export function findEntriesByStem(word: string): Entry[] {
+  return entriesByStem.get(stemWord(word)) ?? [];
+}
+
+function matchesPhraseWord(phraseWord: string, word: string | undefined): boolean {
+  const phraseStems = [stemWord(phraseWord), stemWord(removeArticle(phraseWord))];
+  return word !== undefined && listWordForms(word).some(form => phraseStems.includes(stemWord(form)));
+}
+
+/** Finds the longest entry of several words that starts at `startIndex` of `words`, in any inflection. */
+export function findPhraseEntry(words: string[], startIndex: number): Entry | undefined {
+  return listWordForms(words[startIndex] ?? '')
+    .flatMap(form => phrasesByFirstStem.get(stemWord(form)) ?? [])
+    .find(entry =>
+      entry.words.every((phraseWord, index) => index === 0 || matchesPhraseWord(phraseWord, words[startIndex + index])),
+    );
+}
+
+/** Lists the Arabic vocabulary words that have the consonants of `latinWord`. */
+export function listArabicCandidates(latinWord: string): string[] {
+  return listConsonantKeys(latinWord)
+    .flatMap(key => arabicEntriesByConsonantKey.get(key) ?? [])
+    .map(getFirstWord);
+}
+
+export function findEntriesByPrefix(prefix: string): Entry[] {
+  return wordEntries.filter(entry => getFirstWord(entry).startsWith(prefix));
+}

@@ -1,0 +1,41 @@
+import { attributeGroups } from './data/attributes.ts';
+import { automotiveGroups } from './data/automotive.ts';
+import { bakerySweetsGroups } from './data/bakerySweets.ts';
+import { beautyGroups } from './data/beauty.ts';
+import { butcherGroups } from './data/butcher.ts';
+import { cafeGroups } from './data/cafe.ts';
+import { clothingGroups } from './data/clothing.ts';
+import { educationGroups } from './data/education.ts';
+import { electronicsGroups } from './data/electronics.ts';
+import { groceryGroups } from './data/grocery.ts';
+import { healthGroups } from './data/health.ts';
+import { homeServicesGroups } from './data/homeServices.ts';
+import { legalTranslationGroups } from './data/legalTranslation.ts';
+import { nameWordGroups } from './data/nameWords.ts';
+import { originGroups } from './data/origins.ts';
+import { otherGroups } from './data/other.ts';
+import { restaurantGroups } from './data/restaurant.ts';
+import { travelShippingGroups } from './data/travelShipping.ts';
+import { parseGroups, type Group, type Section } from './groups.ts';
+
+/** The first group of a category's section names the category itself. */
+export const groupsBySection: Record<Section, Group[]> = {
+  restaurant: parseGroups('restaurant', restaurantGroups),
+  cafe: parseGroups('cafe', cafeGroups),
+  bakery_sweets: parseGroups('bakery_sweets', bakerySweetsGroups),
+  grocery: parseGroups('grocery', groceryGroups),
+  butcher: parseGroups('butcher', butcherGroups),
+  clothing: parseGroups('clothing', clothingGroups),
+  beauty: parseGroups('beauty', beautyGroups),
+  health: parseGroups('health', healthGroups),
+  legal_translation: parseGroups('legal_translation', legalTranslationGroups),
+  education: parseGroups('education', educationGroups),
+  travel_shipping: parseGroups('travel_shipping', travelShippingGroups),
+  automotive: parseGroups('automotive', automotiveGroups),
+  electronics: parseGroups('electronics', electronicsGroups),
+  home_services: parseGroups('home_services', homeServicesGroups),
+  other: parseGroups('other', otherGroups),
+  attributes: parseGroups('attributes', attributeGroups),
+  origins: parseGroups('origins', originGroups),
+  nameWords: parseGroups('nameWords', nameWordGroups),
+};

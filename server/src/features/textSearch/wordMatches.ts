@@ -1,0 +1,88 @@
+import type { Database } from '../../database/connection.ts';
+import { listConsonantKeys } from './analyzer/consonantKeys.ts';
+import { isArabicWord } from './analyzer/normalization.ts';
+import type { Word } from './analyzer/segmentation.ts';
+import { listQueryForms, stemWord } from './analyzer/stemming.ts';
+import { getTransliterationCost } from './analyzer/transliteration.ts';
+import { listTypoCorrections } from './analyzer/typos.ts';
+import { findTerms, findTermsByPrefix } from './termTable.ts';
+import { PREFIX_WILDCARD } from './tsquery.ts';
+import type { Sense } from './vocabulary/entries.ts';
+import { findEntriesByPrefix, getWordEntry, listArabicCandidates } from './vocabulary/lookup.ts';
+
+/** Up to this many completions are listed in the tsquery, since GIN can skip through exact terms but not a prefix. */
+const MAX_COMPLETION_COUNT = 24;
+const MIN_CONCEPT_PREFIX_LENGTH = 4;
+const MAX_CLOSE_SPELLING_COST = 1;
+/** A shorter vocabulary word is one letter away from too many names. */
+const MIN_MISSPELLED_VOCABULARY_LENGTH = 6;
+
+export interface SpellingMatches {
+  /** The word in any inflection, and its best spellings in the other script. */
+  closeTerms: string[];
+  /** Every spelling that verification accepts. */
+  allTerms: string[];
+}
+
+/** A guessed word is not given the meanings that only context supports: Hakim is a name before it is حكيم, a doctor. */
+function listUnboundConcepts(senses: Sense[]): string[] {
+  return senses.filter(sense => !sense.isCategoryBound).map(sense => sense.group.conceptTerm);
+}
+
+function listConceptsOfWord(word: string): string[] {
+  return listUnboundConcepts(getWordEntry(word)?.senses ?? []);
+}
+
+/** The terms that the vocabulary gives for `word`, which takes no database query. */
+export function listVocabularyTerms(word: Word): string[] {
+  const conceptTerms = word.senses.map(sense => sense.group.conceptTerm);
+  return word.kind === 'unknown' ? conceptTerms : [word.headword, ...conceptTerms];
+}
+
+export async function findSpellingMatches(database: Database, word: Word): Promise<SpellingMatches> {
+  const forms = listQueryForms(word.text);
+  const stems = word.kind === 'unknown' ? forms.map(stemWord) : [];
+  const indexedTerms = await findTerms(database, stems, forms.flatMap(listConsonantKeys));
+  const vocabularyWords = isArabicWord(word.text) || word.kind !== 'unknown' ? [] : forms.flatMap(listArabicCandidates);
+
+  const spellings = [...new Set([...indexedTerms, ...vocabularyWords])]
+    .map(term => ({ term, cost: Math.min(...forms.map(form => getTransliterationCost(form, term))) }))
+    .filter(({ cost }) => cost < Infinity);
+  const otherScriptSpellings = spellings.filter(({ term }) => isArabicWord(term) !== isArabicWord(word.text));
+  const closeCost = Math.min(MAX_CLOSE_SPELLING_COST, ...otherScriptSpellings.map(({ cost }) => cost));
+
+  const listTermsUpToCost = (maxCost: number): string[] =>
+    spellings
+      .filter(({ cost }) => cost <= maxCost)
+      .flatMap(({ term }) => (vocabularyWords.includes(term) ? [term, ...listConceptsOfWord(term)] : [term]));
+  return {
+    closeTerms: [...stems.filter(stem => indexedTerms.includes(stem)), ...listTermsUpToCost(closeCost)],
+    allTerms: listTermsUpToCost(Infinity),
+  };
+}
+
+export async function findCompletions(database: Database, prefix: string): Promise<string[]> {
+  const completions = await findTermsByPrefix(database, prefix, MAX_COMPLETION_COUNT + 1);
+  const terms = completions.length > MAX_COMPLETION_COUNT ? [prefix + PREFIX_WILDCARD] : completions;
+  if (prefix.length < MIN_CONCEPT_PREFIX_LENGTH) {
+    return terms;
+  }
+
+  // Synonyms join in once the prefix can only become one thing.
+  const conceptTerms = new Set(listUnboundConcepts(findEntriesByPrefix(prefix).flatMap(entry => entry.senses)));
+  return conceptTerms.size === 1 ? [...terms, ...conceptTerms] : terms;
+}
+
+export async function findTypoMatches(database: Database, word: Word): Promise<string[]> {
+  if (word.kind === 'unknown') {
+    const corrections = listQueryForms(word.text).flatMap(listTypoCorrections);
+    return [...(await findTerms(database, corrections)), ...corrections.flatMap(listConceptsOfWord)];
+  }
+  if (word.headword.length < MIN_MISSPELLED_VOCABULARY_LENGTH) {
+    return [];
+  }
+
+  // A vocabulary word is spelled correctly, so the typo can only be the store's.
+  const terms = await findTerms(database, listTypoCorrections(word.headword));
+  return terms.filter(term => getWordEntry(term) === undefined);
+}

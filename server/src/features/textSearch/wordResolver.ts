@@ -1,0 +1,47 @@
+import type { Database } from '../../database/connection.ts';
+import type { Word } from './analyzer/segmentation.ts';
+import { removeArticle } from './analyzer/stemming.ts';
+import { findCompletions, findSpellingMatches, findTypoMatches, listVocabularyTerms } from './wordMatches.ts';
+
+/** How far a term may be from the typed word, strictest first. Each tolerance includes the ones before it. */
+export const TOLERANCES = ['exact', 'prefix', 'spelling', 'typo'] as const;
+
+export type Tolerance = (typeof TOLERANCES)[number];
+export type WordResolver = (word: Word, tolerance: Tolerance) => Promise<string[]>;
+
+function memoizeByWord<Result>(findResult: (word: Word) => Promise<Result>): (word: Word) => Promise<Result> {
+  const resultsByWord = new Map<Word, Promise<Result>>();
+  return word => {
+    const result = resultsByWord.get(word) ?? findResult(word);
+    resultsByWord.set(word, result);
+    return result;
+  };
+}
+
+/**
+ * Creates the function that gives the index terms for a word of one query. Each lookup runs once, when a match level
+ * first needs it. Only `lastWord` can be unfinished.
+ */
+export function createWordResolver(database: Database, lastWord: Word | undefined): WordResolver {
+  const findSpellings = memoizeByWord(word => findSpellingMatches(database, word));
+
+  const findersByTolerance: Record<Tolerance, (word: Word) => Promise<string[]>> = {
+    exact: async word => [
+      ...listVocabularyTerms(word),
+      ...(word.kind === 'unknown' ? (await findSpellings(word)).closeTerms : []),
+    ],
+    prefix: memoizeByWord(async word => (word === lastWord ? findCompletions(database, word.text) : [])),
+    spelling: memoizeByWord(async word => {
+      const bareWord = removeArticle(word.text);
+      const completions = word === lastWord && bareWord !== word.text ? await findCompletions(database, bareWord) : [];
+      return [...completions, ...(await findSpellings(word)).allTerms];
+    }),
+    typo: memoizeByWord(word => findTypoMatches(database, word)),
+  };
+
+  return async (word, tolerance) => {
+    const tolerances = TOLERANCES.slice(0, TOLERANCES.indexOf(tolerance) + 1);
+    const termLists = await Promise.all(tolerances.map(included => findersByTolerance[included](word)));
+    return termLists.flat();
+  };
+}

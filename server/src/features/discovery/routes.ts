@@ -1,5 +1,9 @@
+import { z } from 'zod';
+
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
+import { listMapMarkers } from './mapMarkers.ts';
+import { mapMarkerSchema, mapSearchSchema } from './mapSchemas.ts';
 import { nearbyStoreSchema, storeSearchSchema } from './schemas.ts';
 import { searchStores } from './storeSearch.ts';
 
@@ -13,5 +17,15 @@ export const discoveryRoutes = [
     query: storeSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyStoreSchema) },
     handleRequest: (context, { query }) => searchStores(context, query),
+  }),
+  defineRoute({
+    operationId: 'listMapMarkers',
+    summary: 'List at most 200 store and cluster markers that together stand for every matching store in view',
+    method: 'get',
+    path: '/map/markers',
+    access: 'public',
+    query: mapSearchSchema,
+    response: { status: 200, schema: z.object({ data: z.array(mapMarkerSchema) }) },
+    handleRequest: (context, { query }) => listMapMarkers(context, query),
   }),
 ];

@@ -1,14 +1,18 @@
 import { z } from 'zod';
 
-import { pageLimitSchema } from '../../http/pagination.ts';
+import { createCursorSchema, pageLimitSchema } from '../../http/pagination.ts';
 import { latitudeSchema, longitudeSchema } from '../../input/coordinates.ts';
 import { createQueryNumberSchema, queryBooleanSchema } from '../../input/queryParameters.ts';
 import { createTextSchema } from '../../input/text.ts';
+import { timestampInputSchema } from '../../input/timestamps.ts';
 import { categorySchema, storeSchema } from '../stores/schemas.ts';
 import { matchedItemSchema } from '../textSearch/matchedItems.ts';
 
 const DEFAULT_RADIUS_KM = 5;
 const MAX_RADIUS_KM = 100;
+
+/** In ranking order. */
+export const TIERS = ['promoted', 'regular'] as const;
 
 export const searchAreaSchema = z.object({
   lat: createQueryNumberSchema(latitudeSchema),
@@ -16,13 +20,26 @@ export const searchAreaSchema = z.object({
   radius: createQueryNumberSchema(z.number().positive().max(MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
 });
 
-export const storeSearchSchema = searchAreaSchema.extend({
+export const storeFiltersSchema = searchAreaSchema.extend({
   q: createTextSchema({ maxLength: 200 }).optional(),
   category: categorySchema.optional(),
   hasOffer: queryBooleanSchema.optional(),
   openNow: queryBooleanSchema.optional(),
+  promoted: queryBooleanSchema.optional(),
+});
+
+const searchCursorSchema = z.object({
+  tier: z.enum(TIERS),
+  level: z.int().nonnegative(),
+  queryTime: timestampInputSchema,
+  chord: z.number().min(0).max(2),
+  ratingAvg: z.number(),
+  id: z.uuid(),
+});
+
+export const storeSearchSchema = storeFiltersSchema.extend({
   limit: pageLimitSchema,
-  cursor: z.string().optional(),
+  cursor: createCursorSchema(searchCursorSchema),
 });
 
 export const storeSummarySchema = storeSchema
@@ -43,6 +60,9 @@ export const nearbyStoreSchema = storeSummarySchema
   .extend({ distanceKm: z.number(), matchedItem: matchedItemSchema.nullable() })
   .meta({ id: 'NearbyStore' });
 
+export type Tier = (typeof TIERS)[number];
+export type StoreFilters = z.infer<typeof storeFiltersSchema>;
+export type SearchCursor = z.infer<typeof searchCursorSchema>;
 export type StoreSearch = z.infer<typeof storeSearchSchema>;
 export type StoreSummary = z.infer<typeof storeSummarySchema>;
 export type NearbyStore = z.infer<typeof nearbyStoreSchema>;

@@ -1,30 +1,30 @@
-import { sql } from 'kysely';
-
-import type { RequestContext } from '../../http/context.ts';
 import type { Page } from '../../http/pagination.ts';
+import { findMatchedItems } from '../textSearch/matchedItems.ts';
+import { convertChordToKm } from './distance.ts';
 import type { NearbyStore, StoreSearch } from './schemas.ts';
-import { getStoreSummaries } from './storeSummaries.ts';
+import { rankStores } from './storeRanking.ts';
+import { getStoreSummaries, type SummaryContext } from './storeSummaries.ts';
 
-export async function searchStores(context: RequestContext, search: StoreSearch): Promise<Page<NearbyStore>> {
-  const distanceKm = sql<number>`2 * 6371.0088 * asin(sqrt(
-    sind((lat - ${search.lat}) / 2) ^ 2 + cosd(lat) * cosd(${search.lat}) * sind((lng - ${search.lng}) / 2) ^ 2
-  ))`;
-  const matches = await context.database
-    .selectFrom('stores')
-    .select(['id', distanceKm.as('distanceKm')])
-    .where('status', '=', 'published')
-    .where(distanceKm, '<=', search.radius)
-    .orderBy('distanceKm')
-    .limit(search.limit)
-    .execute();
+export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
+  const { data: rankedStores, nextCursor, tsquery } = await rankStores(context.database, search, context.now);
+  const storeIds = rankedStores.map(store => store.id);
+  const [summaries, matchedItems] = await Promise.all([
+    getStoreSummaries(context, storeIds),
+    tsquery ? findMatchedItems(context.database, storeIds, tsquery) : undefined,
+  ]);
 
-  const summaries = await getStoreSummaries(
-    context,
-    matches.map(match => match.id),
-  );
-  const data = matches.flatMap(match => {
-    const summary = summaries.get(match.id);
-    return summary ? [{ ...summary, distanceKm: match.distanceKm, matchedItem: null }] : [];
+  const data = rankedStores.flatMap(({ id, chord, tier }) => {
+    const summary = summaries.get(id);
+    // The summary is absent when the store was unpublished after it was ranked.
+    if (!summary) {
+      return [];
+    }
+    return {
+      ...summary,
+      isPromoted: tier === 'promoted',
+      distanceKm: convertChordToKm(chord),
+      matchedItem: matchedItems?.get(id) ?? null,
+    };
   });
-  return { data, nextCursor: null };
+  return { data, nextCursor };
 }

@@ -7,9 +7,11 @@ import { computeOpenStatus } from '../stores/openStatus.ts';
 import { isPromoted } from '../stores/storeResponse.ts';
 import type { StoreSummary } from './schemas.ts';
 
+export type SummaryContext = Pick<RequestContext, 'database' | 'baseUrl' | 'now'>;
+
 /** Returns the summaries of the published stores among `storeIds`, by id, from one query. */
 export async function getStoreSummaries(
-  { database, baseUrl, now }: RequestContext,
+  { database, baseUrl, now }: SummaryContext,
   storeIds: string[],
 ): Promise<Map<string, StoreSummary>> {
   const stores = await database

@@ -1,0 +1,60 @@
+import type { Database } from '../../database/connection.ts';
+import { createPage, type Page } from '../../http/pagination.ts';
+import { resolveTextQueries } from '../textSearch/textQueries.ts';
+import { type SearchCursor, type StoreSearch, type Tier, TIERS } from './schemas.ts';
+import type { SearchCriteria } from './storeConditions.ts';
+import { findTierMatches, type SortKey } from './tierQueries.ts';
+
+interface RankedStore extends SortKey {
+  tier: Tier;
+}
+
+interface RankedPage extends Page<RankedStore> {
+  /** The text at the level that matched. Absent when the text filters nothing or the page is empty. */
+  tsquery?: string;
+}
+
+function listRemainingTiers({ promoted, cursor }: StoreSearch): Tier[] {
+  const tiers = TIERS.slice(cursor ? TIERS.indexOf(cursor.tier) : 0);
+  return promoted ? tiers.filter(tier => tier === 'promoted') : tiers;
+}
+
+async function rankStoresAtLevel(
+  database: Database,
+  search: StoreSearch & SearchCriteria,
+  level: number,
+): Promise<RankedPage> {
+  const { limit, cursor, queryTime, tsquery } = search;
+  const stores: RankedStore[] = [];
+
+  for (const tier of listRemainingTiers(search)) {
+    const after = cursor?.tier === tier ? cursor : undefined;
+    const count = limit + 1 - stores.length;
+    const matches = await findTierMatches(database, { criteria: search, tier, after, count });
+    stores.push(...matches.map(({ id, chord, ratingAvg }) => ({ id, chord, ratingAvg, tier })));
+    if (stores.length > limit) {
+      break;
+    }
+  }
+  return { ...createPage(stores, limit, (store): SearchCursor => ({ ...store, level, queryTime })), tsquery };
+}
+
+/** Ranks one page at the strictest match level that has a result inside the radius and filters of `search`. */
+export async function rankStores(database: Database, search: StoreSearch, now: Date): Promise<RankedPage> {
+  const { q, cursor } = search;
+  const timedSearch = { ...search, now, queryTime: cursor?.queryTime ?? now };
+  const resolvers = q ? resolveTextQueries(database, q) : [];
+  if (resolvers.length === 0) {
+    return rankStoresAtLevel(database, timedSearch, 0);
+  }
+
+  const levels = [...resolvers.entries()].filter(([level]) => !cursor || level === cursor.level);
+  for (const [level, resolveTsquery] of levels) {
+    const tsquery = await resolveTsquery();
+    const page = tsquery && (await rankStoresAtLevel(database, { ...timedSearch, tsquery }, level));
+    if (page && page.data.length > 0) {
+      return page;
+    }
+  }
+  return { data: [], nextCursor: null };
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+
+import { formatOpenMinutes } from '../../src/features/stores/openingHours.ts';
+import { computeLocationColumns } from '../../src/features/stores/storeColumns.ts';
+import { reindexAllStores } from '../../src/features/textSearch/textIndex.ts';
+import { database } from '../testServer.ts';
+import { BERLIN } from './stores.ts';
+import { createUser } from './users.ts';
+
+/** Inserts a published store for each entry of `storeColumns`, for tests that need more than the API creates quickly. */
+export async function insertStores(storeColumns) {
+  const owner = await createUser();
+  const rows = storeColumns.map(({ lat = BERLIN.lat, lng = BERLIN.lng, hours = {}, ...columns }) => ({
+    id: randomUUID(),
+    ownerId: owner.id,
+    name: 'Jasmine House',
+    category: 'other',
+    status: 'published',
+    photoIds: [randomUUID()],
+    hours,
+    openMinutes: formatOpenMinutes(hours),
+    ...computeLocationColumns(lat, lng),
+    ...columns,
+  }));
+  await database.insertInto('stores').values(rows).execute();
+  await reindexAllStores(database, () => {});
+  return rows;
+}
+
+/** Inserts an offer for each of `stores`, which is active unless `columns` says otherwise. */
+export async function insertOffers(stores, columns = {}) {
+  const offer = { title: 'Free tea', discountType: 'free', value: 0, startsAt: '2020-01-01', endsAt: '2100-01-01' };
+  await database
+    .insertInto('offers')
+    .values(stores.map(store => ({ ...offer, storeId: store.id, ...columns })))
+    .execute();
+}

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Database } from '../../database/connection.ts';
 import type { Category } from '../stores/schemas.ts';
 import { analyzeText, listTerms } from './analyzer/documents.ts';
-import { splitIntoWords } from './analyzer/segmentation.ts';
+import { tokenizeText } from './analyzer/tokenization.ts';
 import { listQueryTerms, matchAnyTerm, matchesQueryTerm } from './tsquery.ts';
 
 export const matchedItemSchema = z
@@ -23,10 +23,10 @@ type MatchedItem = z.infer<typeof matchedItemSchema>;
 
 function listMatchedWords(title: string, category: Category | null, queryTerms: string[]): string[] {
   const isQueried = (term: string): boolean => queryTerms.some(queryTerm => matchesQueryTerm(queryTerm, term));
-  const matchedTexts = analyzeText(title, { category, isStoreName: false })
+  const matchedTokens = analyzeText(title, { category, isStoreName: false })
     .filter(segment => listTerms(segment).some(isQueried))
-    .flatMap(segment => segment.words.map(word => word.text));
-  return title.split(' ').filter(writtenWord => splitIntoWords(writtenWord).some(text => matchedTexts.includes(text)));
+    .flatMap(segment => segment.words.map(word => word.token));
+  return title.split(' ').filter(writtenWord => tokenizeText(writtenWord).some(token => matchedTokens.includes(token)));
 }
 
 /** Returns the item that matches `tsquery` best for each of `storeIds` that has one, by store id. */

@@ -1,8 +1,9 @@
 import type { Database } from '../../database/connection.ts';
+import { listNumberVariants } from './analyzer/brokenPlurals.ts';
 import { listConsonantKeys } from './analyzer/consonantKeys.ts';
 import { isArabicWord } from './analyzer/normalization.ts';
 import type { Word } from './analyzer/segmentation.ts';
-import { listQueryForms, stemWord } from './analyzer/stemming.ts';
+import { listQueryForms, removeArticle, stemWord } from './analyzer/stemming.ts';
 import { getTransliterationCost } from './analyzer/transliteration.ts';
 import { listTypoCorrections } from './analyzer/typos.ts';
 import { findTerms, findTermsByPrefix } from './termTable.ts';
@@ -13,11 +14,17 @@ import { findEntriesByPrefix, getWordEntry, listArabicCandidates } from './vocab
 /** Up to this many completions are listed in the tsquery, since GIN can skip through exact terms but not a prefix. */
 const MAX_COMPLETION_COUNT = 24;
 const MIN_CONCEPT_PREFIX_LENGTH = 4;
-const MAX_CLOSE_SPELLING_COST = 1;
+const USUAL_COST = 0;
+const RARE_COST = 1;
 /** A shorter vocabulary word is one letter away from too many names. */
 const MIN_MISSPELLED_VOCABULARY_LENGTH = 6;
 
-export interface SpellingMatches {
+interface VerifiedSpelling {
+  term: string;
+  cost: number;
+}
+
+interface SpellingMatches {
   /** The word in any inflection, and its best spellings in the other script. */
   closeTerms: string[];
   /** Every spelling that verification accepts. */
@@ -39,26 +46,43 @@ export function listVocabularyTerms(word: Word): string[] {
   return word.kind === 'unknown' ? conceptTerms : [word.headword, ...conceptTerms];
 }
 
-export async function findSpellingMatches(database: Database, word: Word): Promise<SpellingMatches> {
-  const forms = listQueryForms(word.text);
-  const stems = word.kind === 'unknown' ? forms.map(stemWord) : [];
-  const indexedTerms = await findTerms(database, stems, forms.flatMap(listConsonantKeys));
-  const vocabularyWords = isArabicWord(word.text) || word.kind !== 'unknown' ? [] : forms.flatMap(listArabicCandidates);
-
-  const spellings = [...new Set([...indexedTerms, ...vocabularyWords])]
+function verifySpellings(forms: string[], candidates: string[]): VerifiedSpelling[] {
+  return candidates
     .map(term => ({ term, cost: Math.min(...forms.map(form => getTransliterationCost(form, term))) }))
     .filter(({ cost }) => cost < Infinity);
-  const otherScriptSpellings = spellings.filter(({ term }) => isArabicWord(term) !== isArabicWord(word.text));
-  const closeCost = Math.min(MAX_CLOSE_SPELLING_COST, ...otherScriptSpellings.map(({ cost }) => cost));
+}
 
-  const listTermsUpToCost = (maxCost: number): string[] =>
-    spellings
-      .filter(({ cost }) => cost <= maxCost)
-      .flatMap(({ term }) => (vocabularyWords.includes(term) ? [term, ...listConceptsOfWord(term)] : [term]));
+function listTermsUpToCost(spellings: VerifiedSpelling[], maxCost: number): string[] {
+  return spellings.filter(({ cost }) => cost <= maxCost).map(({ term }) => term);
+}
+
+export async function findSpellingMatches(database: Database, word: Word): Promise<SpellingMatches> {
+  const isUnknown = word.kind === 'unknown';
+  const forms = listQueryForms(word.text);
+  const stems = isUnknown ? forms.map(stemWord) : [];
+  const candidates = await findTerms(database, stems, forms.flatMap(listConsonantKeys));
+  const indexedStems = stems.filter(stem => candidates.includes(stem));
+  const spellings = verifySpellings(forms, candidates);
+
+  const hasUsualSpelling =
+    indexedStems.length > 0 ||
+    listTermsUpToCost(spellings, USUAL_COST).some(term => isArabicWord(term) !== isArabicWord(word.text));
+  const closeSpellings = listTermsUpToCost(spellings, hasUsualSpelling ? USUAL_COST : RARE_COST);
+
+  // A concept finds many stores, so it takes a better spelling than a single term does.
+  const vocabularySpellings = verifySpellings(forms, isUnknown ? forms.flatMap(listArabicCandidates) : []);
+  const listConcepts = (maxCost: number): string[] =>
+    listTermsUpToCost(vocabularySpellings, maxCost).flatMap(listConceptsOfWord);
+
   return {
-    closeTerms: [...stems.filter(stem => indexedTerms.includes(stem)), ...listTermsUpToCost(closeCost)],
-    allTerms: listTermsUpToCost(Infinity),
+    closeTerms: [...indexedStems, ...closeSpellings, ...listConcepts(USUAL_COST)],
+    allTerms: isUnknown ? [...spellings.map(({ term }) => term), ...listConcepts(RARE_COST)] : closeSpellings,
   };
+}
+
+export async function findNumberVariants(database: Database, word: Word): Promise<string[]> {
+  const variants = word.kind === 'unknown' ? listNumberVariants(removeArticle(word.text)) : [];
+  return variants.length > 0 ? findTerms(database, variants) : [];
 }
 
 export async function findCompletions(database: Database, prefix: string): Promise<string[]> {

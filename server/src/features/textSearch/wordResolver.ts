@@ -1,7 +1,13 @@
 import type { Database } from '../../database/connection.ts';
 import type { Word } from './analyzer/segmentation.ts';
 import { removeArticle } from './analyzer/stemming.ts';
-import { findCompletions, findSpellingMatches, findTypoMatches, listVocabularyTerms } from './wordMatches.ts';
+import {
+  findCompletions,
+  findNumberVariants,
+  findSpellingMatches,
+  findTypoMatches,
+  listVocabularyTerms,
+} from './wordMatches.ts';
 
 /** How far a term may be from the typed word, strictest first. Each tolerance includes the ones before it. */
 export const TOLERANCES = ['exact', 'prefix', 'spelling', 'typo'] as const;
@@ -33,8 +39,12 @@ export function createWordResolver(database: Database, lastWord: Word | undefine
     prefix: memoizeByWord(async word => (word === lastWord ? findCompletions(database, word.text) : [])),
     spelling: memoizeByWord(async word => {
       const bareWord = removeArticle(word.text);
-      const completions = word === lastWord && bareWord !== word.text ? await findCompletions(database, bareWord) : [];
-      return [...completions, ...(await findSpellings(word)).allTerms];
+      const [completions, numberVariants, spellings] = await Promise.all([
+        word === lastWord && bareWord !== word.text ? findCompletions(database, bareWord) : [],
+        findNumberVariants(database, word),
+        findSpellings(word),
+      ]);
+      return [...completions, ...numberVariants, ...spellings.allTerms];
     }),
     typo: memoizeByWord(word => findTypoMatches(database, word)),
   };

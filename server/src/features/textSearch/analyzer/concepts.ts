@@ -20,6 +20,11 @@ const PREPARED_FOOD_SECTIONS: SectionSet = new Set(['restaurant', 'cafe', 'baker
 const INGREDIENT_SECTIONS: SectionSet = new Set(['grocery', 'butcher'] as const);
 const FOOD_SECTIONS: SectionSet = new Set([...PREPARED_FOOD_SECTIONS, ...INGREDIENT_SECTIONS]);
 
+function isShared({ group }: Sense): boolean {
+  return SHARED_SECTIONS.has(group.section);
+}
+
+/** Finds the senses of a Latin spelling that the vocabulary does not list, such as Chawerma. */
 function findTransliteratedSenses(word: Word): Sense[] {
   if (word.kind !== 'unknown' || isArabicWord(word.text)) {
     return [];
@@ -28,6 +33,7 @@ function findTransliteratedSenses(word: Word): Sense[] {
   return listArabicCandidates(latinWord)
     .filter(arabicWord => getTransliterationCost(arabicWord, latinWord) === 0)
     .flatMap(arabicWord => getWordEntry(arabicWord)?.senses ?? [])
+    .filter(({ group }) => group.section !== 'attributes')
     .map(bindToCategory);
 }
 
@@ -35,27 +41,34 @@ function findTransliteratedSenses(word: Word): Sense[] {
 function listSenses(segment: Segment): Sense[] {
   const wordSenses =
     segment.words.length > 1
-      ? segment.words.flatMap(word => word.senses).filter(({ group }) => SHARED_SECTIONS.has(group.section))
+      ? segment.words.flatMap(word => word.senses).filter(isShared)
       : segment.words.flatMap(findTransliteratedSenses);
   return [...segment.senses, ...wordSenses];
 }
 
-function appliesOutsideCategory({ group, isCategoryBound }: Sense, { category, isStoreName }: TextContext): boolean {
+function isRelatedTrade(section: Section, category: Category | null): boolean {
+  return category === 'other' || (FOOD_SECTIONS.has(category) && FOOD_SECTIONS.has(section));
+}
+
+/** Resolves an ambiguous word to the senses closest to the store's category: زيت in a garage is an oil change. */
+function selectTradeSenses(senses: Sense[], { category, isStoreName }: TextContext): Sense[] {
+  const ownSenses = senses.filter(({ group }) => group.section === category);
+  if (ownSenses.length > 0) {
+    return ownSenses;
+  }
+
+  const unboundSenses = senses.filter(sense => !sense.isCategoryBound);
+  const relatedSenses = unboundSenses.filter(({ group }) => isRelatedTrade(group.section, category));
   // Names are figurative: a restaurant called "Gold" sells no jewellery, but "Market and Butchery" sells meat.
-  const isRelatedTrade = category === 'other' || (FOOD_SECTIONS.has(category) && FOOD_SECTIONS.has(group.section));
-  return !isCategoryBound && (!isStoreName || isRelatedTrade);
+  return relatedSenses.length > 0 || isStoreName ? relatedSenses : unboundSenses;
 }
 
 function selectGroups(senses: Sense[], context: TextContext): Group[] {
-  const hasOwnSense = senses.some(({ group }) => group.section === context.category);
-  const selectedSenses = senses.filter(sense => {
-    const { section } = sense.group;
-    if (SHARED_SECTIONS.has(section)) {
-      return section !== 'nameWords' || context.isStoreName;
-    }
-    return hasOwnSense ? section === context.category : appliesOutsideCategory(sense, context);
-  });
-  return selectedSenses.map(sense => sense.group);
+  const sharedSenses = senses
+    .filter(isShared)
+    .filter(({ group }) => context.isStoreName || group.section !== 'nameWords');
+  const tradeSenses = senses.filter(sense => !isShared(sense));
+  return [...sharedSenses, ...selectTradeSenses(tradeSenses, context)].map(sense => sense.group);
 }
 
 function listInheritedGroups(group: Group, category: Category | null): Group[] {

@@ -17,11 +17,12 @@ const CLASSES_BY_LETTERS: [string, string[]][] = [
   ['س ص ش ز sch', ['s']],
   ['s', ['s', 't']],
   ['z', ['s', 'd']],
-  ['ch', ['s', 'k']],
+  ['ch', ['s', 'k', 'ts']],
+  ['تش', ['ts', 's']],
   ['ك غ k q g ck dsch 5 8', ['k']],
   ['خ ج c 9', ['k', 's']],
   ['dj', ['k', 'dk']],
-  ['ق j', ['k', '']],
+  ['ق j gh', ['k', '']],
   ['2', ['', 'k']],
   ['x', ['ks', 'k']],
   ['ل l', ['l']],
@@ -39,7 +40,7 @@ function listLetterClasses(word: string): string[][] {
   if (!/[a-zا-ي]/.test(word)) {
     return [[word]];
   }
-  return (word.match(/d?sch|dj|[cpt]h|ck|./g) ?? []).map(letter => classesByLetter.get(letter) ?? ['']);
+  return (word.match(/d?sch|dj|[cgpt]h|ck|تش|./g) ?? []).map(letter => classesByLetter.get(letter) ?? ['']);
 }
 
 function collapseRepeats(key: string): string {

@@ -4,7 +4,6 @@ import { groupsBySection } from '../vocabulary/sections.ts';
 import { findGroups, type TextContext } from './concepts.ts';
 import { segmentText, type Word } from './segmentation.ts';
 import { listWordForms, stemWord } from './stemming.ts';
-import { tokenizeText } from './tokenization.ts';
 
 export interface StoreText {
   name: string;
@@ -44,7 +43,7 @@ export function toNameTerm(term: string): string {
 function listWordTerms(word: Word): string[] {
   const forms = listWordForms(word.text);
   // The stem of a vocabulary word can be another one: مدرسة is a school, and مدرس a teacher.
-  return word.kind === 'vocabulary' ? forms : [...forms, ...forms.map(stemWord)];
+  return word.kind === 'vocabulary' ? [word.token, ...forms] : [word.token, ...forms, ...forms.map(stemWord)];
 }
 
 export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
@@ -82,11 +81,8 @@ export function analyzeStore({ name, description, category, itemTitles }: StoreT
   const segmentsByItem = itemTitles.map(title => analyzeText(title, { category, isStoreName: false }));
   const segments = [...nameSegments, ...descriptionSegments, ...segmentsByItem.flat()];
 
-  // Segments hold a compound as its parts, and a prefix or a typo is of the whole.
-  const wholeWords = tokenizeText([name, description, ...itemTitles].join(' '));
-  const wordTerms = new Set([...wholeWords, ...segments.flatMap(segment => segment.wordTerms)]);
+  const wordTerms = new Set(segments.flatMap(segment => segment.wordTerms));
   const storeTerms = new Set([
-    ...wholeWords,
     ...segments.flatMap(listTerms),
     ...nameSegments.flatMap(listTerms).map(toNameTerm),
     ...(category === null ? [] : listCategoryTerms(category, segments)),

@@ -3,7 +3,7 @@ export interface Spelling {
   cost: number;
 }
 
-/** Parses `usual / rare` spellings. A rare spelling costs 1, and `-` stands for a letter that is not written. */
+/** Parses `usual / rare / very rare` spellings, which cost 0, 1 and 2. `-` stands for a letter that is not written. */
 function parseSpellings(text: string): Spelling[] {
   return text
     .split(' / ')
@@ -16,24 +16,24 @@ function parseTable(table: Record<string, string>): Map<string, Spelling[]> {
 
 /** Each Arabic letter by English, French, German and Arabizi convention. */
 const spellingsByLetter = parseTable({
-  ا: 'a aa 2 a2 / e o ah ai',
+  ا: 'a aa 2 a2 / e o u ah ai au / -',
   ب: 'b p',
   ت: 't / th',
   ث: 'th t / s',
-  ج: 'j g dj dsch / dg ch sch tch c',
+  ج: 'j g dj dsch / dg ch sch tch',
   ح: 'h 7 / ch',
   خ: 'kh ch 5 / k h x 7',
   د: 'd / dh',
   ذ: 'dh th z d',
   ر: 'r / rh',
   ز: 'z / s',
-  س: 's / c z',
-  ش: 'sh ch sch / s ti',
-  ص: 's 9 / c',
+  س: 's / z',
+  ش: 'sh ch sch / ti',
+  ص: 's 9',
   ض: 'd dh / z th',
   ط: 't 6 / th',
-  ظ: 'z dh d th',
-  ع: '3 a aa e i o u ou / -',
+  ظ: 'z dh th / d',
+  ع: '3 a aa e i o u ou',
   غ: 'gh g 8 / 3',
   ف: 'f ph v',
   ق: 'q k c g ck 2 8 9 / gh -',
@@ -42,23 +42,33 @@ const spellingsByLetter = parseTable({
   م: 'm',
   ن: 'n',
   ه: 'h',
-  و: 'w u o ou oo ow uw / v eau',
-  ي: 'y i ee ie iy ij ea / e j',
+  و: 'w u o ou oo ow uw wu woo wou / v au eau ew',
+  ي: 'y i ee ie iy ij / e j ea igh',
 });
 
-const initialSpellingsByLetter = parseTable({ ا: 'e i o u ou' });
-
-// Normalization has folded ة into ه and ى into ي.
-const finalSpellingsByLetter = parseTable({ ا: 'ah e', ه: 'a e at et / i', ي: 'a e / ah', ع: '-' });
+/** Further spellings of the letter that a pattern matches. The patterns are sticky, to test one position of a word. */
+const CONTEXT_SPELLINGS: [RegExp, Spelling[]][] = [
+  [/^ا/y, parseSpellings('e i o u ou / -')],
+  // Before a long vowel, the letter only carries it: Iman, Adel, and English words such as Time.
+  [/^ا[وي]|ع[اوي]/y, parseSpellings('-')],
+  [/ا[وي]/y, parseSpellings('a / -')],
+  [/(?<=.)ع./y, parseSpellings('a / -')],
+  [/تش/y, parseSpellings('-')],
+  [/ع$/y, parseSpellings('-')],
+  [/ا$/y, parseSpellings('ah e')],
+  // Normalization has folded ة into ه and ى into ي.
+  [/ه$/y, parseSpellings('a e at et / i t')],
+  [/ي$/y, parseSpellings('a e / ah')],
+];
 
 /** The spellings of the letter at `index` of `arabicWord`. */
 export function listSpellings(arabicWord: string, index: number): Spelling[] {
-  const letter = arabicWord.charAt(index);
-  const spellings = spellingsByLetter.get(letter) ?? [];
-  if (index === 0) {
-    // Before a long vowel, an initial alef or ain only carries it: Iman, Adel.
-    const carrierSpellings = /^[اع][اوي]/.test(arabicWord) ? parseSpellings('-') : [];
-    return [...spellings, ...(initialSpellingsByLetter.get(letter) ?? []), ...carrierSpellings];
+  let spellings = spellingsByLetter.get(arabicWord.charAt(index)) ?? [];
+  for (const [pattern, contextSpellings] of CONTEXT_SPELLINGS) {
+    pattern.lastIndex = index;
+    if (pattern.test(arabicWord)) {
+      spellings = spellings.concat(contextSpellings);
+    }
   }
-  return index === arabicWord.length - 1 ? [...spellings, ...(finalSpellingsByLetter.get(letter) ?? [])] : spellings;
+  return spellings;
 }

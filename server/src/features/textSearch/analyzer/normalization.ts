@@ -1,21 +1,25 @@
 import { convertToWesternDigits } from '../../../input/text.ts';
 
 /** Letters that keyboards and writers use interchangeably. NFKD has already split hamza and accents from the rest. */
-const LETTER_FOLDS: [RegExp, string][] = [
-  [/[ىیےې]/g, 'ي'],
-  [/[ةەہھ]/g, 'ه'],
-  [/[کگڭݣ]/g, 'ك'],
-  [/[ڤڥڢ]/g, 'ف'],
-  [/[ڨڧ]/g, 'ق'],
-  [/چ/g, 'ج'],
-  [/پ/g, 'ب'],
-  [/ٱ/g, 'ا'],
-  [/ß/g, 'ss'],
-  [/ı/g, 'i'],
-  [/ø/g, 'o'],
-  [/œ/g, 'oe'],
-  [/æ/g, 'ae'],
-];
+const VARIANTS_BY_LETTER = {
+  ي: 'ىیےې',
+  ه: 'ةەہھ',
+  ك: 'کگڭݣ',
+  ف: 'ڤڥڢ',
+  ق: 'ڨڧ',
+  ج: 'چ',
+  ب: 'پ',
+  ا: 'ٱ',
+  ss: 'ß',
+  i: 'ı',
+  o: 'ø',
+  oe: 'œ',
+  ae: 'æ',
+};
+const VARIANT_PATTERN = new RegExp(`[${Object.values(VARIANTS_BY_LETTER).join('')}]`, 'g');
+const letterByVariant = new Map(
+  Object.entries(VARIANTS_BY_LETTER).flatMap(([letter, variants]) => [...variants].map(variant => [variant, letter])),
+);
 
 const IGNORED_CHARACTER_PATTERN = /[\p{M}\p{Cf}ـء]/gu;
 const APOSTROPHE_PATTERN = /[‘’`ʼʻʾʿ]/g;
@@ -31,7 +35,7 @@ export function normalizeText(text: string): string {
     .replace(APOSTROPHE_PATTERN, "'")
     .replace(CLITIC_PATTERN, ' ')
     .replaceAll("'", '');
-  const foldedText = LETTER_FOLDS.reduce((result, [pattern, letter]) => result.replace(pattern, letter), bareText);
+  const foldedText = bareText.replace(VARIANT_PATTERN, variant => letterByVariant.get(variant) ?? variant);
   return (foldedText.match(WORD_PATTERN) ?? []).join(' ').replace(ELONGATION_PATTERN, '$1');
 }
 

@@ -1,11 +1,14 @@
 import type { Entry, Sense } from '../vocabulary/entries.ts';
+import type { Section } from '../vocabulary/groups.ts';
 import { findEntriesByStem, findPhraseEntry, getWordEntry } from '../vocabulary/lookup.ts';
 import { splitCompound } from './compounds.ts';
-import { listWordForms, stemWord } from './stemming.ts';
+import { listQueryForms, listWordForms, stemWord } from './stemming.ts';
 import { tokenizeText } from './tokenization.ts';
 
 export interface Word {
   text: string;
+  /** The compound that `text` is a part of, or else `text`. */
+  token: string;
   kind: Entry['kind'] | 'unknown';
   /** The word as the vocabulary lists it, which is without attached particles. For an unknown word, `text`. */
   headword: string;
@@ -19,41 +22,55 @@ export interface Segment {
   senses: Sense[];
 }
 
+export function hasSenseIn({ senses }: Segment | Word, section: Section): boolean {
+  return senses.some(({ group }) => group.section === section);
+}
+
 /** A guessed sense is trusted only in a store of its own category. */
 export function bindToCategory(sense: Sense): Sense {
   return { group: sense.group, isCategoryBound: true };
 }
 
 function findInflectedEntries(form: string): Entry[] {
-  const stemEntry = getWordEntry(stemWord(form));
-  return stemEntry ? [stemEntry] : findEntriesByStem(form);
+  const stem = stemWord(form);
+  const entry = getWordEntry(stem) ?? getWordEntry(stem.replace(/ه?$/, 'ات')) ?? getWordEntry(`${stem}s`);
+  if (entry) {
+    return [entry];
+  }
+  // A word with no ending is not an inflection of one that has an ending: مريم is a name, and مريمية is sage.
+  return stem === form ? [] : findEntriesByStem(stem);
 }
 
-function lookUpWord(text: string): Word {
+export function lookUpWord(text: string, token = text): Word {
   const forms = listWordForms(text);
   for (const headword of forms) {
     const entry = getWordEntry(headword);
-    if (entry) {
-      return { text, kind: entry.kind, headword, senses: entry.senses };
+    // Filler is dropped from a query, so it is never guessed from a word's last letters: ليلى is not ل and يلي.
+    if (entry && (entry.kind === 'vocabulary' || listQueryForms(text).includes(headword))) {
+      return { text, token, kind: entry.kind, headword, senses: entry.senses };
     }
   }
 
   const senses = forms.flatMap(findInflectedEntries).flatMap(entry => entry.senses);
-  return { text, kind: 'unknown', headword: text, senses: senses.map(bindToCategory) };
+  return {
+    text,
+    token,
+    kind: 'unknown',
+    headword: text,
+    senses: senses.filter(sense => !sense.isCategoryBound).map(bindToCategory),
+  };
 }
 
 function isKnownWord(word: string): boolean {
-  return findInflectedEntries(word).length > 0;
-}
-
-export function splitIntoWords(text: string): string[] {
-  return tokenizeText(text).flatMap(word => splitCompound(word, isKnownWord));
+  return getWordEntry(word) !== undefined || findInflectedEntries(word).length > 0;
 }
 
 /** Splits a document or a query into words and phrases, and looks each one up in the vocabulary. */
 export function segmentText(text: string): Segment[] {
-  const wordTexts = splitIntoWords(text);
-  const words = wordTexts.map(lookUpWord);
+  const words = tokenizeText(text).flatMap(token =>
+    splitCompound(token, isKnownWord).map(part => lookUpWord(part, token)),
+  );
+  const wordTexts = words.map(word => word.text);
   const segments: Segment[] = [];
   let nextIndex = 0;
 

@@ -9,7 +9,8 @@ const PREPOSITION_PATTERN = /^و?[بل](?=...)/;
 const VERB_OBJECT_PATTERN = /^ب?([ايتن].{3,})(?:لي|لنا)$/;
 
 // A stem keeps four letters, since shorter ones join unrelated words: بركة is not برك, and عمرة is not عمر.
-const ARABIC_SUFFIX_PATTERN = /(?<=.{4})(?:يات|يين|يه|تي|ات|ين|ون|ه|ي)$/;
+// The ز is the English possessive in Arabic script.
+const ARABIC_SUFFIX_PATTERN = /(?<=.{4})(?:يات|يين|يه|تي|ات|ين|ون|ه|ي|ز)$/;
 const SHORT_FEMININE_SUFFIX_PATTERN = /(?<=^.{3})(?:ات|تي)$/;
 const LATIN_SUFFIX_PATTERN = /(?<=.{4})(?:ies|e[mnrs]|[esy]|(?<=e[lr])n)$/;
 

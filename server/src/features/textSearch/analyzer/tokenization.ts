@@ -6,10 +6,11 @@ const MAX_WORD_LENGTH = 40;
 const NAME_SPLITS: [RegExp, string][] = [
   [/عبد(?=ال)/g, 'عبد '],
   [/(?<=^| )ابو(?=\S{3})/g, 'ابو '],
-  [/(?<=\S{3})الدين(?= |$)/g, ' الدين'],
+  [/(?<=\S{3})(?=(?:الدين|الله)(?: |$))/g, ' '],
   [/\babd(?:ou|[aeiou])(?=l|([a-z])\1)/g, 'abd a'],
   [/\bab(?:ou|u)(?=[a-z]{3})/g, 'abu '],
   [/(?<=[a-z]{3})[aeu][dl]d(?:ine?|een)\b/g, ' aldin'],
+  [/(?<=[a-z]{3})(?:[aeiu]llah|alla)\b/g, ' allah'],
 ];
 
 function truncateWord(word: string): string {

@@ -70,7 +70,7 @@ export function getTransliterationCost(firstWord: string, secondWord: string): n
     return Infinity;
   }
   if (isArabicWord(arabicWord)) {
-    return alignLetters(arabicWord, otherWord.replace(/(?<=.)x/g, 'ks'));
+    return alignLetters(arabicWord, otherWord.replace(/(?<=.)x/g, 'ks').replace(/c(?=[eiy])/g, 's'));
   }
   return foldLatinSpelling(firstWord) === foldLatinSpelling(secondWord) ? 0 : Infinity;
 }

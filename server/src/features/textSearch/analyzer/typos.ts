@@ -68,5 +68,5 @@ export function listTypoCorrections(word: string): string[] {
     ];
   });
   corrections.push(...alphabet.map(insertion => word + insertion));
-  return [...new Set(corrections)].filter(correction => correction !== word);
+  return [...new Set(corrections)].filter(correction => correction !== word && correction.length >= MIN_WORD_LENGTH);
 }

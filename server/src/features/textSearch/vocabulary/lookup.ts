@@ -30,9 +30,8 @@ export function getWordEntry(word: string): Entry | undefined {
   return entryByWord.get(word);
 }
 
-/** Finds the entries that differ from `word` only by an ending. */
-export function findEntriesByStem(word: string): Entry[] {
-  return entriesByStem.get(stemWord(word)) ?? [];
+export function findEntriesByStem(stem: string): Entry[] {
+  return entriesByStem.get(stem) ?? [];
 }
 
 function matchesPhraseWord(phraseWord: string, word: string | undefined): boolean {

@@ -1,17 +1,21 @@
 export const automotiveGroups = `
 سيارة, سيارات, عربيات, عربيتي, طوموبيل, طونوبيل, طوموبيلات, كرهبة, كراهب, موتر, مواتر, مركبة, مركبات, أوتو, لوطو | car, auto, automotive, vehicle, motors, kfz, pkw, wagen, fahrzeug, voiture, automobile, araba, (oto)
-ميكانيكي, ميكانيك, ميكانيكا, مكانيكي, ميكانيسيان, مكنسيان, فيتر, فيترجي, كراج, جراج, قراج, غاراج, كاراج, (ورشة), (ورش), ورشة سيارات, تصليح سيارات, صيانة سيارات, إصلاح سيارات, تصليح عربيات, تصليح عربية | mechanic, garage, car repair, auto repair, (werkstatt), autowerkstatt, kfz werkstatt, mechaniker, autoreparatur, autoservice, mécanicien, mécanique, garagiste, oto tamir, bilverkstad
-  (زيت), تغيير زيت, غيار زيت, تبديل زيت, تبديل دهن, زيت محرك, فيدونج | oil change, ölwechsel, vidange
+ميكانيكي, ميكانيك, ميكانيكا, مكانيكي, ميكانيسيان, مكنسيان, فيتر, فيترجي, كراج, جراج, قراج, غاراج, كاراج, (ورشة), (ورش), ورشة سيارات, تصليح سيارات, صيانة سيارات, إصلاح سيارات, تصليح عربيات, تصليح عربية, يصلح سيارة, أصلح سيارة, يصلح عربية, أصلح عربية, مصلح سيارات, ميكانيكي سيارات | mechanic, garage, car repair, auto repair, (werkstatt), autowerkstatt, kfz werkstatt, mechaniker, autoreparatur, autoservice, mécanicien, mécanique, garagiste, oto tamir, bilverkstad
+  (زيت), تغيير زيت, غيار زيت, تبديل زيت, تبديل دهن, زيت محرك, فيدونج, أغير زيت, يغير زيت, أبدل زيت | oil change, ölwechsel, vidange
   فرامل, فرام, (بريك), بريكات, مكابح, فرانات, فحمات, تيل فرامل | brake, bremse, frein
   محرك, محركات, موتور, ماتور, (مكينة) | engine, motor, moteur
   (قير), (جير), فتيس, علبة سرعة, دبرياج, كلتش | gearbox, clutch, getriebe, kupplung, embrayage
   عادم, شكمان, اشطمان, اكزوز, صالنصة | exhaust, auspuff, échappement
+  (مساعدات), (مساعدين), أمورتيسور | shock absorber, stoßdämpfer, amortisseur
+  رادياتير, رديتر, ردياتير | radiator, kühler
+  بوجيهات, بواجي, بلكات | spark plug, zündkerze
+  زجاج سيارات, بربريز, جام سيارة | windscreen, windshield, autoglas, pare brise
   فحص فني, فحص دوري, معاينة فنية, (توف), فحص كمبيوتر | (mot), inspection, tüv, hauptuntersuchung, inspektion, contrôle technique, apk, besiktning
   كهربائي سيارات, كهرباء سيارات, كهربجي سيارات, دينامو | auto electrician, autoelektrik
 إطارات, (إطار), دواليب, (دولاب), (كفرات), (كفر), تواير, تاير, تايرات, كاوتش, كاوتشوك, كوشوك, عجلات, عجال, بنوات, (بنو), روايض, بنشر, بنشرجي, بنجرجي, كومجي | tyre, tire, wheel, puncture, reifen, reifenwechsel, pneu, lastik, banden, däck
   جنوط, (جنط), ترصيص, ميزان دواليب | rims, alignment, felgen, jante
 سمكرة, (سمكري), حدادة سيارات, صواج, تصويج, طولوري, تجليس, دهان سيارات, بخ سيارات, صبغ سيارات, دوكو | bodywork, body shop, karosserie, lackiererei, lackierung, carrosserie, tôlier, kaporta
-غسيل سيارات, مغسلة سيارات, مغسل سيارات, غسل سيارات, (مغسل), (مغسلة), لافاج, كار ووش | car wash, carwash, autowäsche, waschanlage, waschstraße, autopflege, (lavage), lavage auto, oto yıkama, biltvätt
+غسيل سيارات, مغسلة سيارات, مغسل سيارات, غسل سيارات, (مغسل), (مغسلة), لافاج, كار ووش, أغسل سيارة, يغسل سيارة, أغسل عربية, غسيل عربيات | car wash, carwash, autowäsche, waschanlage, waschstraße, autopflege, (lavage), lavage auto, oto yıkama, biltvätt
   (تلميع), بوليش, تظليل, فيميه | detailing, (polish), aufbereitung, politur
 معرض سيارات, معارض سيارات, بيع سيارات, تاجر سيارات, تجارة سيارات, شراء سيارات | car dealer, dealership, car sales, autohaus, autohandel, autohändler, concessionnaire, oto galeri
   سيارات مستعملة, سيارة مستعملة, عربيات مستعملة | used car, gebrauchtwagen, voiture d'occasion

@@ -3,7 +3,8 @@ export const bakerySweetsGroups = `
   حلويات, حلوى, (حلو), (حلا), حلاويات, تحلية, حلويات شرقية, حلويات عربية, حلواني, حلونجي, حلوانجي, باتيسري, باتسري | sweets, (sweet), dessert, süßigkeiten, süßwaren, süßspeisen, süßes, nachtisch, douceurs, patisserie, tatlı, sötsaker, halawiyat, pâtissier, konditorei, konditor, confectionery, pastry shop, pastane, tatlıcı, banketbakkerij, konditori
     كنافة, كنايف, كنافة نابلسية, (نابلسية) | knafeh, kunafa, kanafeh, kunafeh, knafe, konafa, kounafa, künefe, knefe, kenafa
     بقلاوة, بقلاوا, بكلاوة, بقلاوى, مبرومة, بلورية, وربات, كول وشكور, عش البلبل | baklava, baklawa, baqlawa, baklawah
-    معمول, كليجة, كحك, كعك العيد, أقراص بعجوة | maamoul, mamoul, kleicha, kahk
+    معمول, كحك, كعك العيد, أقراص بعجوة | maamoul, mamoul, kahk
+    كليجة | kleicha, klecha
     بسبوسة, (هريسة), نمورة, قلب اللوز, هرايس | basbousa, basboussa, namoura, revani, kalb el louz
     قطايف, قطائف, عصافيري | qatayef, katayef, atayef
     حلاوة الجبن, حلاوة بالجبن, حلاوة جبنة | halawet el jibn
@@ -22,6 +23,14 @@ export const bakerySweetsGroups = `
     من السما | mann al sama
     دهينة | daheen
     بنت الصحن | bint al sahn
+    كاهي | kahi
+    خلية نحل | honeycomb bread
+    غزل البنات, شعر البنات | cotton candy, zuckerwatte
+    ميلفاي, ميل فوي, إكلير | millefeuille, éclair
+    سينابون, لفائف قرفة | cinnamon roll
+    ماكرون | macaron
+    فقاص | fekkas
+    حلاوة المولد, سمسمية | sesame brittle
     أم علي | om ali, umm ali
     مهلبية, محلاية, محلبي, كاسترد | muhallebi, mahalabia, custard
     رز بحليب, رز بلبن, أرز باللبن, أرز بالحليب | rice pudding, milchreis, riz au lait, sütlaç

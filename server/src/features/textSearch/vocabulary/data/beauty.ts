@@ -2,8 +2,8 @@ export const beautyGroups = `
 تجميل وحلاقة, (صالون), (صالونات) | (salon)
 حلاق, حلاقة, حلاقين, (مزين), حفاف, باربر, أحلق, صالون رجالي, كوافير رجالي, يحلق, نحلق, قص شعر, قصة شعر, قصات شعر, أقص شعري, يقص شعر, (قص), (أقص), (قصات), تحسينة | barber, barbershop, barbier, herrenfriseur, friseur, frisör, coiffeur, hairdresser, (berber), kapper, haircut, hair cut, haarschnitt, haare schneiden, (coupe), coupe de cheveux
   لحية, لحى, ذقن, دقن, شنب, شوارب | beard, shave, (bart), rasur, barbe, sakal
-كوافير, كوافيرة, كوافور, كوفير, حلاقة نسائية, حفافة, مصفف شعر, مصففة شعر, صالون نسائي, صالون سيدات, مشغل نسائي | hairdresser, hair salon, hairstylist, friseur, frisör, friseurin, damenfriseur, coiffeur, coiffeuse, coiffure, kuaför, kapper, kapsalon
-  صبغة, (صبغ), صبغات, صبغة شعر, ميش, هايلايت, بالياج | hair colour, hair color, hair dye, (highlights), balayage, färben, strähnen, coloration
+كوافير, كوافيرة, كوافور, كوفير, حلاقة نسائية, حفافة, مصفف شعر, مصففة شعر, صالون نسائي, صالون سيدات, مشغل نسائي, تصفيف شعر, تصفيف, صالون حريمي, كوافيرات | hairdresser, hair salon, hairstylist, friseur, frisör, friseurin, damenfriseur, coiffeur, coiffeuse, coiffure, kuaför, kapper, kapsalon
+  صبغة, (صبغ), صبغات, صبغة شعر, ميش, هايلايت, بالياج, أصبغ شعري | hair colour, hair color, hair dye, (highlights), balayage, färben, strähnen, coloration
   تسريحة, تسريحات, تساريح, سشوار, سيشوار, استشوار, براشينغ | hairstyle, blow dry, frisur, föhnen, brushing, chignon
   كيراتين, كرياتين, بروتين شعر, فرد شعر, تمليس, ليساج | keratin, straightening, glättung, lissage
 باروكة, بواريك, اكستنشن, وصلات شعر | wig, (extensions), perücke, perruque
@@ -29,7 +29,7 @@ export const beautyGroups = `
   (مسك) | musk, moschus, musc
   (عنبر) | amber, ambre
 بخور, مبخرة, مباخر, لبان ذكر | bakhoor, bukhoor, bakhour, incense, weihrauch, räucherwerk, encens
-مستحضرات تجميل, كوزمتك, كوزمتيك, كريمات | cosmetics, kosmetika, cosmétique
+مستحضرات تجميل, كوزمتك, كوزمتيك, (كريمات) | cosmetics, kosmetika, cosmétique
   كحل, إثمد | kohl, kajal
   (أركان), أرغان, أرجان, زيت أركان | argan, arganöl
 صابون, صابون غار, صابون حلبي, صابون بلدي | soap, seife, savon, sabun

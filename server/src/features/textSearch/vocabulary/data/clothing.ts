@@ -14,6 +14,11 @@ export const clothingGroups = `
   قميص, قمصان, بلوزة, بلايز, تيشيرت, كنزة, قمجة | shirt, blouse, hemd, bluse, chemise, pullover
   بنطلون, بنطال, بناطيل, سروال, سراويل, جينز | trousers, pants, jeans, (hose), pantalon
   تنورة, تنانير, جيبة | skirt, jupe
+  جوارب, جرابات, شرابات, تقاشير | socks, socken, chaussettes
+  ملابس رياضية, ترينج, بدلة رياضة | sportswear, tracksuit, trainingsanzug, survêtement
+  ربطة عنق, كرافتة, كرافات | necktie, krawatte, cravate
+  حزام, أحزمة, قشاط | belt, gürtel, ceinture
+  مقاسات كبيرة, قياسات كبيرة | plus size, übergrößen, grande taille
   جاكيت, جاكيتات, معطف, معاطف, قمصلة, كبوط, (فروة), بشت | jacket, coat, jacke, mantel, veste, manteau, bisht
   شماغ, غترة, كوفية, (حطة), يشماغ, عقال | keffiyeh, kufiya, shemagh, ghutra
   طاقية, طواقي, طربوش, قبعة | (cap), (hat), mütze, chapeau

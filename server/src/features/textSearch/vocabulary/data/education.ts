@@ -1,6 +1,8 @@
 export const educationGroups = `
 تعليم, تعلم, أتعلم, يتعلم, تدريس, دراسة, تعليمي | education, learn, learning, teaching, bildung, lernen, enseignement, apprendre, eğitim, onderwijs
 مدرسة, مدارس, معهد, معاهد, أكاديمية, مركز تعليمي, ليكول | school, institute, academy, schule, institut, akademie, école, académie, okul, skola
+  مدرسة سواقة, مدرسة قيادة, مدرسة سياقة, تعليم سواقة, تعليم قيادة, تعليم سياقة, سواقة, سياقة, (قيادة), مدرب سواقة, أوتو إيكول, فارشولة, (رخصة قيادة), (رخصة سواقة), (شهادة سواقة), (بيرمي), أتعلم سواقة, أتعلم قيادة, أتعلم سياقة, دروس سواقة, دروس قيادة, دروس سياقة, مدرب قيادة, مدرب سياقة | driving school, driving, driving lesson, driving instructor, fahrschule, fahrstunde, fahrlehrer, auto école, autoécole, (conduite), sürücü kursu, rijschool, trafikskola, körskola, (führerschein), (driving licence), (permis de conduire)
+رخصة, رخصة قيادة, رخصة سواقة, رخصة سياقة, شهادة سواقة, إجازة سوق, بيرمي, برمي, ليسن | driving licence, driving license, drivers license, führerschein, (permis), permis de conduire, ehliyet, rijbewijs, körkort
 دورة, دورات, كورس, كورسات, درس, دروس, (حصة), حصص, (صف), (صفوف), تعليم, تعلم, أتعلم, يعلم, أعلم, يدرس, أدرس, نتعلم | course, (class), lesson, learn, kurs, unterricht, lernen, cours, apprendre, cursus
 مدرس, (معلم), (أستاذ), أساتذة, مدرسين, معلمة, (آنسة) | teacher, lehrer, lehrerin, professeur, prof, öğretmen
   دروس خصوصية, درس خصوصي, مدرس خصوصي, أستاذ خصوصي, (خصوصي), (تقوية), دروس تقوية, دعم مدرسي, دروس دعم, سوايع, واجبات | tutor, tutoring, tuition, homework, nachhilfe, hausaufgaben, soutien scolaire, cours particuliers, bijles, läxhjälp
@@ -21,9 +23,10 @@ export const educationGroups = `
 كيمياء | chemistry, chemie, chimie
 أحياء, بيولوجيا | biology, biologie
 حضانة, حضانات, (روضة), روضات, رياض أطفال, كيتا, (كريش), جليسة أطفال, مربية | nursery, kindergarten, daycare, preschool, childcare, babysitter, kita, tagesmutter, kinderbetreuung, crèche, garderie, maternelle, förskola
-مدرسة سواقة, مدرسة قيادة, مدرسة سياقة, تعليم سواقة, تعليم قيادة, تعليم سياقة, سواقة, سياقة, (قيادة), مدرب سواقة, أوتو إيكول, فارشولة | driving school, driving, driving lesson, driving instructor, fahrschule, fahrstunde, fahrlehrer, auto école, autoécole, (conduite), sürücü kursu, rijschool, trafikskola, körskola
-  رخصة, رخصة قيادة, رخصة سواقة, رخصة سياقة, شهادة سواقة, إجازة سوق, بيرمي, برمي, ليسن | driving licence, driving license, drivers license, führerschein, (permis), permis de conduire, ehliyet, rijbewijs, körkort
 برمجة, روبوتيك | programming, coding, programmieren, programmation
+محادثة | conversation, konversation
+محو أمية | literacy, alphabetisierung
+بكالوريا, ثانوية عامة, توجيهي | baccalaureate, abitur
 موسيقى, موسيقا, مزيكا, عزف | music, musik, musikschule, musique
   بيانو | piano, klavier
   غيتار, جيتار | guitar, gitarre, guitare

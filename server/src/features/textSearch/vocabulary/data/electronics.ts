@@ -22,10 +22,18 @@ export const electronicsGroups = `
 كاميرا, كاميرات, كمرة, كاميرات مراقبة, (إنذار) | camera, cctv, kamera, videoüberwachung, vidéosurveillance
 بلايستيشن, بلاي ستيشن, بليستيشن, اكس بوكس, ألعاب فيديو | playstation, xbox, ps5, gaming, konsole, console
 طابعة, طابعات, (حبر) | printer, drucker, imprimante
+كيبورد, لوحة مفاتيح, ماوس | keyboard, tastatur, clavier
+فلاشة, هارد, كرت ذاكرة, ميموري | memory card, hard drive, usb, festplatte
+ساعة ذكية | smartwatch
+ريموت, جهاز تحكم | remote control, fernbedienung, télécommande
 أجهزة منزلية, أجهزة كهربائية, أدوات كهربائية, كهربائيات | appliance, haushaltsgeräte, elektrogeräte, électroménager, beyaz eşya
   غسالة, غسالات | washing machine, waschmaschine, lave linge, machine à laver
   جلاية, غسالة صحون | dishwasher, spülmaschine, lave vaisselle
   ثلاجة, تلاجة, (براد), برادات, فريزر, (مجمدة), فريجيدير | fridge, refrigerator, freezer, kühlschrank, frigo, réfrigérateur
+  مكنسة, مكانس, مكنسة كهربائية | vacuum cleaner, staubsauger, aspirateur
+  خلاط, خلاطات | blender, mixer
+  مروحة, مراوح, بنكة | ventilator, ventilateur
+  مكواة, مكوى | bügeleisen
   بوتاجاز, طباخ غاز, مايكرويف, ميكروويف | cooker, stove, microwave, herd, mikrowelle, cuisinière
 فك شفرة, فك قفل, فتح شبكة, ديكوداج | unlock, unlocking, entsperren, déblocage
 `;

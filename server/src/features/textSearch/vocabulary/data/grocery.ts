@@ -1,8 +1,8 @@
 export const groceryGroups = `
-بقالة, بقال, بقاليات, بقالية, سوبرماركت, سوبر ماركت, ماركت, ميني ماركت, مني ماركت, هايبر, دكان, دكانة, دكاكين, حانوت, حوانيت, (سمان), سمانة, تموينات, (أسواق), مواد غذائية, غذائيات, أغذية, مقاضي, سوبيريت, مارشي | grocery, grocer, supermarket, (market), minimarket, mini market, food store, lebensmittel, supermarkt, (markt), feinkost, épicerie, supermarché, supérette, alimentation, (marché), bakkal, kruidenier, livs, livsmedel, mataffär
+بقالة, بقال, بقاليات, بقالية, سوبرماركت, سوبر ماركت, ماركت, ميني ماركت, مني ماركت, هايبر, دكان, دكانة, دكاكين, حانوت, حوانيت, (سمان), سمانة, تموينات, (أسواق), مواد غذائية, غذائيات, أغذية, مقاضي, سوبيريت, مارشي, مول الحانوت, مواد تموينية, منتجات غذائية, جمعية تعاونية | grocery, grocer, supermarket, (market), minimarket, mini market, food store, lebensmittel, supermarkt, (markt), feinkost, épicerie, supermarché, supérette, alimentation, (marché), bakkal, kruidenier, livs, livsmedel, mataffär, mart, foods, convenience store, cash and carry, späti, toko
   خضار, خضروات, خضراوات, خضرة, (خضر), خضري, خضرجي, خضارجي, مخضر | vegetable, veg, greengrocer, gemüse, légume, primeur, sebze, manav, groente, grönsaker
-    بندورة, طماطم, طماطة, طماط, مطيشة, قوطة | tomato, tomate, domates
-    باذنجان, بتنجان, بيتنجان, بادنجان, دنجال | eggplant, aubergine, patlıcan
+    بندورة, طماطم, طماطة, طماط, مطيشة, قوطة, بنادورة, طماطيش, أوطة | tomato, tomate, domates
+    باذنجان, بتنجان, بيتنجان, بادنجان, دنجال, بيذنجان | eggplant, aubergine, patlıcan
     كوسا, كوسة, قرع | zucchini, courgette
     بطاطا, بطاطس, بتيتة | potato, kartoffel, pomme de terre
     (خيار), فقوس | cucumber, gurke, concombre
@@ -14,6 +14,14 @@ export const groceryGroups = `
     كزبرة, قزبر | coriander, koriander, coriandre
     جرجير | arugula, rucola, roquette
     سبانخ, سبانغ, (سلق) | spinach, spinat, épinard
+    جزر, خيزو, زرودية, سفنارية | carrot, karotte, möhre, carotte
+    ملفوف, كرنب, لهانة | cabbage, weißkohl, chou
+    قرنبيط, أرنبيط, قرنابيط, شيفلور | cauliflower, blumenkohl
+    بازلاء, بازيلا, بسلة, بزاليا, جلبانة | peas, erbsen, petits pois
+    خس | lettuce, laitue
+    فطر, مشروم, كمأة, فقع | mushroom, truffle, pilze, champignon
+    خرشوف, أرضي شوكي | artichoke, artischocke, artichaut
+    ذرة | corn, mais
   فواكه, فاكهة, فكهاني, فواكي, (غلة) | fruit, obst, früchte, meyve, frukt
     رمان | pomegranate, granatapfel, (grenade)
     تين, كرموس | fig, feige, figue
@@ -24,9 +32,13 @@ export const groceryGroups = `
     عنب | grapes, trauben
     مشمش | apricot, aprikose, abricot
     موز | banana, banane
+    خوخ, دراق | peach, pfirsich
+    كرز, حب الملوك | cherry, kirsche, cerise
+    شمام | melon
+    صبار, تين شوكي | prickly pear, kaktusfeige
     تفاح | apples, äpfel
     فراولة, فريز | strawberry, erdbeere, fraise
-    أفوكادو | avocado, (avocat), jus d'avocat
+    أفوكادو | avocado, avocat
     جوافة | guava, goyave
     جارنك, جانرك | green plums
   تمر, تمور, بلح, (رطب), عجوة, دقلة, دقلة نور, مجدول, (مجهول) | dates, dattel, datte, medjool, medjoul, deglet nour, ajwa, hurma, dadels, dadlar
@@ -73,7 +85,7 @@ export const groceryGroups = `
     زيت زيتون, زيت بلدي | olive oil, olivenöl, huile d'olive, zeytinyağı, olijfolie, olivolja
   زيتون | olive, oliven, zeytin, olijven
   مونة, مؤونة, عولة | mouneh
-    مخلل, مخللات, طرشي, كبيس | pickle, eingelegtes, turşu, torshi
+    مخلل, مخللات, طرشي, كبيس, مصبرات | pickle, eingelegtes, turşu, torshi
     مكدوس | makdous, makdus
     مربى, مربيات, كونفيتير | (jam), marmelade, confiture
   عمبة, عنبة | amba
@@ -84,6 +96,14 @@ export const groceryGroups = `
   أملو | amlou
   هريسة, شطة, دبس فليفلة | harissa, chili paste
   صلصة, معجون طماطم, رب البندورة | sauce, tomato paste, tomatenmark
+  خل | vinegar, essig, vinaigre
+  ملح | salt, salz
+  خميرة | yeast, hefe, levure
+  شيبس, شبس, شيبسي | crisps, chips
+  مياه معدنية, مياه شرب | mineral water, mineralwasser
+  منظفات, مسحوق غسيل | detergent, waschmittel, lessive
+  حفاضات, حفاظات, بامبرز | nappies, diapers, windeln, couches
+  مستكة, محلب | mastic, mahlab
   ماء ورد, ماء زهر, مي ورد, ماورد, مازهر | rose water, rosenwasser, eau de rose, fleur d'oranger
   رز, أرز, تمن, (روز), بسمتي | rice, reis, riz, basmati, pirinç, rijst
   برغل | bulgur, boulgour

@@ -3,10 +3,11 @@ export const healthGroups = `
 طبيب, أطباء, (دكتور), دكاترة, دختر, (حكيم), عيادة, مستوصف, مركز طبي, طب, كلينيك | (doctor), (dr), physician, clinic, arzt, ärztin, ärzte, (praxis), arztpraxis, klinik, doktor, médecin, docteur, clinique, cabinet médical, toubib, dokter, läkare
   طبيب عام, طب عام, دكتور عام, طبيب عائلة, طبيب أسرة, طب أسرة, دكتور عائلة, طبيب منزل | gp, general practitioner, family doctor, hausarzt, hausärztin, allgemeinmedizin, allgemeinarzt, généraliste, médecin généraliste, huisarts, vårdcentral
   باطنية, باطنة, باطني, طب داخلي, (داخلية) | internist, internal medicine, innere medizin
-  أسنان, (سنان), سنون, ضرس, أضراس, ضروس, طبيب أسنان, دكتور أسنان, دكتور سنان, طب أسنان, عيادة أسنان, حكيم سنان, دونتيست, دانتيست | dentist, dental, dentistry, teeth, tooth, toothache, zahnarzt, zahnärztin, zahnarztpraxis, zahn, zähne, dentiste, dentaire, dents, dişçi, tandarts, tandläkare
+  أسنان, (سنان), سنون, ضرس, أضراس, ضروس, طبيب أسنان, دكتور أسنان, دكتور سنان, طب أسنان, عيادة أسنان, حكيم سنان, دونتيست, دانتيست, أسناني, سناني, ضرسي | dentist, dental, dentistry, teeth, tooth, toothache, zahnarzt, zahnärztin, zahnarztpraxis, zahn, zähne, dentiste, dentaire, dents, dişçi, tandarts, tandläkare
     (تقويم), تقويم أسنان | braces, orthodontist, zahnspange, kieferorthopäde, orthodontiste, orthodontie
     زراعة أسنان, زرع أسنان, زرعات | implant, implantat, implantologie
     تبييض, تبييض أسنان, ابتسامة هوليود, فينير | whitening, bleaching, veneers, blanchiment
+    تيجان, تلبيسة, تلبيسات, طقم أسنان, زيركون | dentures, zahnersatz, prothèse dentaire
     (حشوة), (حشوات), حشو عصب, سحب عصب, علاج عصب, خلع ضرس, (قلع) | (filling), root canal, (füllung), wurzelbehandlung
     تنظيف أسنان, إزالة جير | teeth cleaning, zahnreinigung, détartrage
   طبيب أطفال, دكتور أطفال, طب أطفال, عيادة أطفال, بيدياتر | pediatrician, paediatrician, pediatric, kinderarzt, kinderärztin, pédiatre, kinderarts, barnläkare
@@ -17,6 +18,12 @@ export const healthGroups = `
   (عظام), عظمية, مفاصل, كسور | orthopedic, orthopaedic, orthopäde, orthopädie, orthopédiste
   قلبية, طبيب قلب, دكتور قلب, أمراض قلب, تخطيط قلب | cardiologist, cardiology, kardiologe, cardiologue, ekg, ecg
   أعصاب, (عصبية) | neurologist, neurologe, neurologue
+  هضمية, جهاز هضمي, معدة, قولون, تنظير | gastroenterologist, gastroenterologe
+  صدرية, ربو | pulmonologist, asthma, lungenarzt, pneumologue
+  حساسية | allergy, allergie
+  أورام | oncologist, onkologe
+  عقم, إخصاب, أطفال أنابيب | fertility, ivf, kinderwunsch
+  جراحة تجميل, عمليات تجميل | plastic surgery, schönheitschirurgie, chirurgie esthétique
   مسالك, بولية, مسالك بولية | urologist, urologe, urologue
   (سكري), غدد | diabetes, diabetologe, diabète
   جراح, جراحة | surgeon, chirurg, chirurgie, chirurgien
@@ -26,6 +33,7 @@ export const healthGroups = `
 صيدلية, صيدلي, صيدلاني, أجزخانة, اجزاخانة, فرمسيان, فارماسي, فرماسي, فارماسيان, فرمشية, (دواء), (أدوية) | pharmacy, pharmacist, chemist, drugstore, apotheke, pharmacie, eczane, apotheek, apotek, farmacia, (medicine), (medikament), (médicament)
   دواء, دوا, أدوية, وصفة طبية, روشتة, راشيتة | medicine, medication, prescription, medikament, arznei, (rezept), médicament, ordonnance, ilaç
   فيتامين, فيتامينات, مكملات | vitamin, supplement
+  مسكن, مسكنات, بنادول | painkiller, paracetamol, schmerzmittel
 (نفسي), نفساني, طبيب نفسي, دكتور نفسي, معالج نفسي, علاج نفسي, اكتئاب, (قلق) | psychologist, psychiatrist, psychotherapy, mental health, psychologe, psychiater, psychotherapie, psychologue, psychiatre
 علاج طبيعي, علاج فيزيائي, معالج فيزيائي, فيزيائي, فيزيو, ترويض, كيني, (تأهيل) | physiotherapy, physiotherapist, physio, physical therapy, physiotherapie, krankengymnastik, kiné, kinésithérapeute, fysiotherapie
 نظارات, نظارة, نضارات, نضارة, بصريات, عوينات, نظاراتي, (مناظر), نواظر, نضاضر | optician, optics, glasses, eyewear, optiker, optik, brille, opticien, optique, lunettes, gözlük

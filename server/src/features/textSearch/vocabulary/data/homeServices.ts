@@ -10,6 +10,7 @@ export const homeServicesGroups = `
 دهان, دهانات, دهين, صباغ, صباغة, (صبغ), (نقاش), بويا, بوية, بويجي, طلاء, طراش, بانتير, يدهن, أدهن, يصبغ | painter, painting, paint, decorator, maler, malerarbeiten, streichen, peintre, peinture, boyacı, schilder, målare
   ورق جدران, ورق حائط | wallpaper, tapete, tapezieren, papier peint
 نجار, نجارة, منجرة | carpenter, carpentry, joiner, tischler, schreiner, tischlerei, menuisier, menuiserie, marangoz, timmerman, snickare
+تركيب أثاث, تجميع أثاث, تركيب عفش | furniture assembly, möbelmontage, montage de meubles
 حداد, حدادة, لحام حديد, تلحيم, سودور | blacksmith, welder, welding, schlosser, metallbau, soudeur, ferronnier
 أقفال, (قفل), مفاتيح, (مفتاح), كوالين, سوارت | locksmith, lock, (keys), schlüsseldienst, schlüssel, serrurier, çilingir
 بلاط, مبلط, بليط, تبليط, (سيراميك), كاشي, زليج, زلايجي, (رخام) | tiler, tile, tiling, fliesen, fliesenleger, carreleur, carrelage

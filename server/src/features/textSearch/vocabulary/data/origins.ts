@@ -28,7 +28,7 @@ export const originGroups = `
   ليبي, ليبيا | libyan, libya, libysch, libyen
 سوداني, سودان | sudanese, sudan, sudanesisch, soudanais
 صومالي, صومال | somali, somalia, somalisch
-خليجي, خليج | gulf, khaleeji, golfe
+خليجي, خليج | gulf, khaleeji
   سعودي, سعودية | saudi, saoudien
   إماراتي, إمارات | emirati, emirates
   كويتي, كويت | kuwaiti, kuwait

@@ -11,7 +11,9 @@ export const otherGroups = `
 (ساعات), ساعاتي, ساعة يد | watches, uhren, uhrmacher, montre
 مكتبة, مكتبات, كتبي | bookshop, bookstore, library, buchhandlung, buchladen, bücherei, librairie, kitapçı, boekhandel, bokhandel
   كتب, (كتاب) | book, buch, bücher, livre, kitap, boek
-    رواية, روايات, قصص | novel, (roman)
+    رواية, روايات, قصص, (قصة) | novel, (roman)
+    قاموس, قواميس, معجم, معاجم | dictionary, wörterbuch, dictionnaire
+    جريدة, جرائد, صحف, مجلة, مجلات | newspaper, zeitung
     مصحف, مصاحف | mushaf
   قرطاسية, أدوات مدرسية, دفاتر, وراقة | stationery, schreibwaren, papeterie
 مطبعة, مطابع, طباعة, فوتوكوبي, دعاية وإعلان, لافتات | printing, print, copyshop, druckerei, (druck), imprimerie, matbaa
@@ -19,8 +21,12 @@ export const otherGroups = `
 أثاث, مفروشات, موبيليا, عفش, (فرش), موبل | furniture, möbel, möbelhaus, meuble, ameublement, mobilya, meubels, möbler
   كنب, كنبة, كنبايات, قنفات, أنتريه, (مجالس), (مجلس), جلسات عربية, صالون مغربي, سداري | sofa, couch, majlis, canapé, salon marocain, sedari
   غرف نوم, غرفة نوم, سرير, (تخت), (مراتب), فرشات, دوشك | bedroom, bed, mattress, schlafzimmer, bett, matratze, matelas
+  طاولات, ترابيزة, كراسي, كرسي | (table), chair, tisch, stühle, chaise
+  خزانة, خزائن, كبت, كنتور, (دولاب) | wardrobe, schrank, armoire
 سجاد, سجادة, سجاجيد, زرابي, زربية, زولية, زوالي, موكيت, (بساط) | carpet, rug, teppich, tapis, halı, tapijt, mattor
 ستائر, ستارة, ستاير, برادي, بردات, خوامي | curtain, gardine, vorhang, vorhänge, rideau, rideaux, perde
+بطانية, بطانيات, حرامات, لحاف, شراشف, ملايات, مخدات, وسائد | bedding, blanket, pillow, bettwäsche, couverture
+سجادة صلاة, مصلية, صلاية | prayer mat, gebetsteppich, tapis de prière
 أدوات منزلية, أواني, مواعين, طناجر, (صحون), فناجين, (دلة), دلال قهوة | housewares, kitchenware, haushaltswaren, geschirr, vaisselle
 هدايا, (هدية), كادو, تحف, تذكارات, أنتيكات, (شرقيات) | (gift), souvenir, geschenk, cadeau, cadeaux, hediye
   فوانيس, فانوس, زينة رمضان | lantern, laterne
@@ -39,6 +45,10 @@ export const otherGroups = `
   فنون قتالية, كاراتيه, تايكوندو, جودو | martial arts, karate, judo, kampfsport
   كرة قدم, فوتبول | football, soccer, fußball
   تنس | tennis
+  غولف, جولف | golf
+  كرة سلة | basketball
+  تسلق | climbing, klettern, escalade
+  شطرنج | chess, schach
   يوغا, يوجا | yoga
   تزلج | ski, skiing, skating
   فروسية, ركوب خيل, خيل, خيول | horse riding, reiten, équitation
@@ -63,4 +73,17 @@ export const otherGroups = `
 متحف, متاحف | museum, musée
 بولينغ, بولينج | bowling
 بلياردو | billiards, billard
+ملعب, ملاعب | stadium, playground, spielplatz, stade
+ملاهي, مدينة ألعاب | amusement park, freizeitpark
+حديقة حيوان | zoo
+كازينو, قمار | casino
+ملهى, ديسكو | nightclub, disco
+شرطة, بوليس, مخفر | police, polizei
+محطة وقود, محطة بنزين, بنزين, بنزينة, كازية, وقود | petrol, gas station, fuel, tankstelle
+موقف سيارات, مواقف, باركينغ, باركنج | parking, parkplatz, parkhaus
+مصنع, مصانع, معمل | factory, fabrik, usine
+مزرعة, مزارع | farm, bauernhof, ferme
+مستودع, مخزن, تخزين | storage, warehouse, lagerraum
+قارب, قوارب, يخت | boat, yacht
+تخييم, مخيم | camping
 `;

@@ -1,9 +1,9 @@
 export const restaurantGroups = `
 مطعم, مطاعم, ريستوران, رستوران, ريسطو, (أكل), (أكلات), (طعام), (مأكولات), (ماكلة), (طبخ), (طبيخ), (مطبخ), (أطباق), (وجبة), (غداء), (عشاء), (ناكل), (أتغدى), (نتغدى), (أتعشى), (نتعشى), (جوعان), (جعان) | restaurant, resto, gaststätte, eatery, diner, lokanta, restoran, restaurang, ristorante, restaurante, (food), (cuisine), (kitchen), (meal), (dishes), (eat), (lunch), (dinner), (essen), (küche), (gerichte), (speisen), (manger), (repas), (plats), (yemek), (eten)
   وجبات سريعة, أكل سريع, سناك, فاست فود | fast food, snack, imbiss, takeaway, restauration rapide, snackbar
-  شاورما, شاورمة, شورما, شوارما, شورمة, (كص), دونر, دونير | shawarma, shawerma, shawurma, shwarma, schawarma, schawerma, chawarma, shoarma, döner, gyros
+  شاورما, شاورمة, شورما, شوارما, شورمة, (كص), دونر, دونير, قص عراقي | shawarma, shawerma, shawurma, shwarma, schawarma, schawerma, chawarma, shoarma, döner, gyros
   فلافل, طعمية, فلافيل | falafel, felafel, falafil, taameya, tameya, taamia
-  مشاوي, مشويات, مشوي, شواء, شوا, شواية, مشواة, باربكيو, (على الفحم) | grill, grilled, barbecue, bbq, gegrillt, grillgerichte, grillteller, grillade, mashawi, ızgara, mangal
+  مشاوي, مشويات, مشوي, شواء, شوا, شواية, مشواة, باربكيو, (على الفحم), حاتي, شواي | grill, grilled, barbecue, bbq, gegrillt, grillgerichte, grillteller, grillade, mashawi, ızgara, mangal
     كباب, كبابجي, كفتة, كوفتة | kebab, kabab, kebap, kabob, kofta, kafta, kefta, köfte
     شيش طاووق, طاووق, طاووك, شيش طاوق | shish tawook, tawook, taouk, tawouk, shish taouk
     (تكة), شقف, (أوصال), (معلاق), قطبان, أسياخ, بروشيت | tikka, skewer, spieß, brochette
@@ -14,6 +14,12 @@ export const restaurantGroups = `
   سندويش, ساندويش, سندويشة, ساندوتش, سندوتش, ساندويتش, سندويتش, صندويش, (لفة), (لفات), كسكروت, كاسكروط, شطيرة, شطائر | sandwich, wrap, casse croûte, dürüm, broodje
   تاكوس, طاكوس | tacos
   سوشي | sushi
+  مسقعة, مصقعة, تبسي | moussaka
+  يخنة, يخاني, صالونة | stew, eintopf, ragoût
+  بلاليط | balaleet
+  سليق | saleeg
+  مروزية | mrouzia
+  هوت دوغ, هوت دوج | hot dog, hotdog
   فاهيتا, فاهيتة | fajita
   مكرونة بشاميل, بشاميل, لازانيا | lasagne, lasagna, béchamel
   كاري | curry
@@ -65,7 +71,7 @@ export const restaurantGroups = `
   حواوشي, عرايس لحمة | hawawshi
   ممبار, قباوات, عصبان | mombar, osban
   حمام محشي | stuffed pigeon
-  مسكوف, مسقوف, مزكوف, سمك مسكوف | masgouf, masgoof, masguf, maskouf
+  مسكوف, مسقوف, مزكوف | masgouf, masgoof, masguf, maskouf
   باجة, باتشة, كوارع, مقادم, هركمة, كرعين | pacha, kaware
   تشريب, ثريد, مثرودة | tashreeb, thareed
   كسكس, كسكسي, كسكسو, كوسكوس, سكسو, مفتول | couscous, kuskus, maftoul

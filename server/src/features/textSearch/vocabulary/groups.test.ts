@@ -1,0 +1,26 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseGroups } from './groups.ts';
+
+describe('parseGroups', () => {
+  it('nests groups by indentation', () => {
+    const groups = parseGroups('cafe', 'مشروب | drink\n  شاي | tea\n    كرك | karak\n  عصير | fruit juice');
+
+    expect(groups.map(group => [...group.broaderGroups, group].map(({ conceptTerm }) => conceptTerm))).toEqual([
+      ['+drink'],
+      ['+drink', '+tea'],
+      ['+drink', '+tea', '+karak'],
+      ['+drink', '+fruit_juice'],
+    ]);
+  });
+
+  it('binds a phrase in parentheses to the category', () => {
+    const [group] = parseGroups('cafe', 'شاي, (جاي) | tea');
+
+    expect(group.phrases.map(phrase => phrase.isCategoryBound)).toEqual([false, true, false]);
+  });
+
+  it('rejects a line without a Latin phrase', () => {
+    expect(() => parseGroups('cafe', 'شاي')).toThrow('has no phrase after "|"');
+  });
+});

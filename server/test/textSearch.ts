@@ -1,0 +1,23 @@
+import { indexStoreText } from '../src/features/textSearch/textIndex.ts';
+import { visitorApi } from './apiClient.ts';
+import { BERLIN } from './factories/stores.ts';
+import { database } from './testServer.ts';
+
+export function insertIndexedItem(store, title) {
+  return database.transaction().execute(async transaction => {
+    await transaction.insertInto('items').values({ storeId: store.id, title, price: 5, currency: 'EUR' }).execute();
+    await indexStoreText(transaction, store.id);
+  });
+}
+
+export async function searchByText(q) {
+  const response = await visitorApi
+    .get('/stores')
+    .query({ ...BERLIN, radius: 10, q })
+    .expect(200);
+  return response.body.data;
+}
+
+export async function searchStoreNames(q) {
+  return (await searchByText(q)).map(store => store.name);
+}

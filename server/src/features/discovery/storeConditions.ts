@@ -17,11 +17,11 @@ export interface SearchCriteria extends Omit<StoreFilters, 'q'> {
 
 const eb = expressionBuilder<DB, 'stores'>();
 
-function combineConditions(conditions: (Expression<SqlBool> | false | '' | undefined)[]): Expression<SqlBool> {
+export function combineConditions(conditions: (Expression<SqlBool> | false | '' | undefined)[]): Expression<SqlBool> {
   return eb.and(conditions.filter(condition => typeof condition === 'object'));
 }
 
-function isOpenAt(time: Date): Expression<SqlBool> {
+export function isOpenAt(time: Date): Expression<SqlBool> {
   // 1969-12-29 is a Monday, on which open_minutes starts.
   const localSeconds = sql`date_part('epoch', timezone(stores.time_zone, ${time}::timestamptz) - timestamp '1969-12-29')`;
   return sql`stores.open_minutes @> (floor(${localSeconds} / 60)::integer % ${MINUTES_PER_WEEK})`;

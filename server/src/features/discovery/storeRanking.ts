@@ -14,7 +14,7 @@ interface RankedPage extends Page<RankedStore> {
   tsquery?: string;
 }
 
-function listRemainingTiers({ promoted, cursor }: StoreSearch): Tier[] {
+export function listRemainingTiers({ promoted, cursor }: StoreSearch): Tier[] {
   const tiers = TIERS.slice(cursor ? TIERS.indexOf(cursor.tier) : 0);
   return promoted ? tiers.filter(tier => tier === 'promoted') : tiers;
 }

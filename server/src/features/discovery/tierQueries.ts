@@ -12,7 +12,9 @@ const MIN_INITIAL_RADIUS_KM = 0.1;
 const RADIUS_GROWTH_AFTER_MATCH = 2.5;
 const RADIUS_GROWTH_WITHOUT_MATCH = 8;
 
-/** Orders the stores of one tier: `chord` ascending, `ratingAvg` descending, `id` ascending. */
+const SORT_KEY_ORDER = sql`chord, rating_avg DESC, id`;
+
+/** Orders the stores of one tier. */
 export interface SortKey {
   chord: number;
   ratingAvg: number;
@@ -34,56 +36,42 @@ function isAfterCursor({ criteria, after }: TierQuery): Expression<SqlBool> {
   return sql`(${chord}, -stores.rating_avg, stores.id) > (${after.chord}, ${-after.ratingAvg}, ${after.id})`;
 }
 
-/** Tie-breakers in the ORDER BY would prevent the ordered index scan, so the ties are kept and sorted afterwards. */
-function fetchFirstWithTies(rowCount: number): Expression<unknown> {
-  return sql`FETCH FIRST ${sql.lit(rowCount)} ROWS WITH TIES`;
+/** The chord at which the scan stops: the radius, or with text the last of the nearest candidates. */
+function buildScanLimit(database: Database, { criteria, tier }: TierQuery): Expression<number> {
+  const maxChord = sql.val(convertKmToChord(criteria.radius));
+  if (!criteria.tsquery) {
+    return maxChord;
+  }
+
+  // The few promoted stores count as regular candidates too, which keeps this an index-only scan.
+  const lastCandidateChord = database
+    .selectFrom('stores')
+    .select(buildChord('stores.position', criteria).as('chord'))
+    .where(isCandidate(criteria))
+    .$if(tier === 'promoted', builder => builder.where(isInTier(tier, criteria.queryTime)))
+    .orderBy('chord')
+    .offset(MAX_CANDIDATE_COUNT - 1)
+    .limit(1);
+  return sql`least(${maxChord}, ${lastCandidateChord})`;
 }
 
-/**
- * Reads the position index outwards until it has `count` matches or leaves the radius.
- * `stoppedAtKm` is set when MAX_CANDIDATE_COUNT ended the scan before either.
- */
-async function scanNearestStores(
-  database: Database,
-  query: TierQuery,
-): Promise<{ matches: SortKey[]; stoppedAtKm?: number }> {
+/** Reads the position index outwards, and returns the first `count` stores that match or are past the scan limit. */
+function scanNearestStores(database: Database, query: TierQuery): Promise<(SortKey & { isMatch: SqlBool })[]> {
   const { criteria, tier, count } = query;
-  const maxChord = convertKmToChord(criteria.radius);
-  const isBounded = criteria.tsquery !== undefined;
+  const chord = buildChord('stores.position', criteria);
+  const isMatch = sql<SqlBool>`(${isAfterCursor(query)} AND ${matchesRowFilters(criteria)})`;
 
-  const candidates = database
+  const nearestStores = database
     .selectFrom('stores')
-    .select(['id', 'ratingAvg', buildChord('stores.position', criteria).as('chord')])
-    .select(eb => eb.and([isAfterCursor(query), matchesRowFilters(criteria)]).as('isMatch'))
+    .select(['id', 'ratingAvg', chord.as('chord'), isMatch.as('isMatch')])
     .where(isCandidate(criteria))
     .where(isInTier(tier, criteria.queryTime))
+    // Only the row limit ends an ordered index scan, so the stores past the scan limit must count towards it.
+    .where(eb => eb.or([eb(chord, '>', buildScanLimit(database, query)), isMatch]))
+    // Tie-breakers in this ORDER BY would prevent the ordered index scan.
     .orderBy('chord')
-    .$if(isBounded, builder => builder.modifyEnd(fetchFirstWithTies(MAX_CANDIDATE_COUNT)));
-  const numberedCandidates = database
-    .selectFrom(candidates.as('candidates'))
-    .selectAll()
-    .select(sql<boolean>`${isBounded} AND row_number() OVER () = ${MAX_CANDIDATE_COUNT}`.as('isLastCandidate'));
-  // Stores outside the radius count towards the row limit, which ends the scan. Filtering them out would not.
-  const nearestRows = database
-    .selectFrom(numberedCandidates.as('numberedCandidates'))
-    .selectAll()
-    .where(eb => eb.or([eb.ref('isMatch'), eb.ref('isLastCandidate'), eb('chord', '>', maxChord)]))
-    .orderBy('chord')
-    .modifyEnd(fetchFirstWithTies(count));
-  const rows = await database
-    .selectFrom(nearestRows.as('nearestRows'))
-    .selectAll()
-    .where('chord', '<=', maxChord)
-    .orderBy('chord')
-    .orderBy('ratingAvg', 'desc')
-    .orderBy('id')
-    .execute();
-
-  const lastCandidate = rows.find(row => row.isLastCandidate);
-  return {
-    matches: rows.filter(row => row.isMatch).slice(0, count),
-    stoppedAtKm: lastCandidate && convertChordToKm(lastCandidate.chord),
-  };
+    .modifyEnd(sql`FETCH FIRST ${sql.lit(count)} ROWS WITH TIES`);
+  return database.selectFrom(nearestStores.as('nearestStores')).selectAll().orderBy(SORT_KEY_ORDER).execute();
 }
 
 /** Reads every text match within `radius` through the GIN index, and returns the first `count`. */
@@ -99,9 +87,7 @@ function searchTermIndex(database: Database, query: TierQuery, radius: number): 
     .where(chord, '<=', convertKmToChord(radius))
     .where(isAfterCursor(query))
     .where(matchesRowFilters(criteria))
-    .orderBy('chord')
-    .orderBy('ratingAvg', 'desc')
-    .orderBy('id')
+    .orderBy(SORT_KEY_ORDER)
     .limit(count)
     .execute();
 }
@@ -109,14 +95,18 @@ function searchTermIndex(database: Database, query: TierQuery, radius: number): 
 /** Returns the first `count` matches of one tier that follow `after`. */
 export async function findTierMatches(database: Database, query: TierQuery): Promise<SortKey[]> {
   const { criteria, after, count } = query;
-  const scan = await scanNearestStores(database, query);
-  if (scan.matches.length === count || scan.stoppedAtKm === undefined) {
-    return scan.matches;
+  const maxChord = convertKmToChord(criteria.radius);
+  const scannedStores = await scanNearestStores(database, query);
+  let matches: SortKey[] = scannedStores.filter(store => store.isMatch && store.chord <= maxChord).slice(0, count);
+
+  // Fewer rows than `count` mean that the scan reached the end of the index.
+  const scannedChord = scannedStores[count - 1]?.chord ?? Infinity;
+  if (matches.length === count || scannedChord > maxChord) {
+    return matches;
   }
 
   // The radius grows in steps, so that the rows read depend on the page size and not on the size of the city.
-  let radius = Math.max(scan.stoppedAtKm, convertChordToKm(after?.chord ?? 0), MIN_INITIAL_RADIUS_KM);
-  let { matches } = scan;
+  let radius = Math.max(convertChordToKm(Math.max(scannedChord, after?.chord ?? 0)), MIN_INITIAL_RADIUS_KM);
   do {
     const growth = matches.length > 0 || after ? RADIUS_GROWTH_AFTER_MATCH : RADIUS_GROWTH_WITHOUT_MATCH;
     radius = Math.min(radius * growth, criteria.radius);

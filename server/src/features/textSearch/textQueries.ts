@@ -6,7 +6,7 @@ import { matchAll, matchAny, matchAnyTerm, type Tsquery } from './tsquery.ts';
 import { createWordResolver, TOLERANCES, type Tolerance, type WordResolver } from './wordResolver.ts';
 
 /** Resolves one match level to a tsquery over `stores.text_terms`, or to `null` when the level can match nothing new. */
-export type TextQueryResolver = () => Promise<Tsquery>;
+type TextQueryResolver = () => Promise<Tsquery>;
 
 function isAttribute({ senses }: Segment): boolean {
   return senses.every(({ group }) => group.section === 'attributes' || group.section === 'nameWords');

@@ -1,4 +1,4 @@
-export interface Spelling {
+interface Spelling {
   letters: string;
   cost: number;
 }

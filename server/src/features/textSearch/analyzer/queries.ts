@@ -3,7 +3,7 @@ import { segmentText, type Segment } from './segmentation.ts';
 /** Bounds the lookups and the tsquery of a very long text. */
 const MAX_SEGMENT_COUNT = 8;
 
-export interface QueryAnalysis {
+interface QueryAnalysis {
   segments: Segment[];
   /** The text had filler, so it is a sentence in which other words may be incidental too. */
   isRequest: boolean;

@@ -31,14 +31,14 @@ export function bindToCategory(sense: Sense): Sense {
   return { group: sense.group, isCategoryBound: true };
 }
 
-function findInflectedEntries(form: string): Entry[] {
+function findInflectedSenses(form: string): Sense[] {
   const stem = stemWord(form);
   const entry = getWordEntry(stem) ?? getWordEntry(stem.replace(/ه?$/, 'ات')) ?? getWordEntry(`${stem}s`);
-  if (entry) {
-    return [entry];
-  }
   // A word with no ending is not an inflection of one that has an ending: مريم is a name, and مريمية is sage.
-  return stem === form ? [] : findEntriesByStem(stem);
+  if (entry || stem === form) {
+    return entry?.senses ?? [];
+  }
+  return findEntriesByStem(stem).flatMap(({ senses }) => senses.filter(sense => !sense.isCategoryBound));
 }
 
 export function lookUpWord(text: string, token = text): Word {
@@ -51,18 +51,17 @@ export function lookUpWord(text: string, token = text): Word {
     }
   }
 
-  const senses = forms.flatMap(findInflectedEntries).flatMap(entry => entry.senses);
   return {
     text,
     token,
     kind: 'unknown',
     headword: text,
-    senses: senses.filter(sense => !sense.isCategoryBound).map(bindToCategory),
+    senses: forms.flatMap(findInflectedSenses).map(bindToCategory),
   };
 }
 
 function isKnownWord(word: string): boolean {
-  return getWordEntry(word) !== undefined || findInflectedEntries(word).length > 0;
+  return getWordEntry(word) !== undefined || findInflectedSenses(word).length > 0;
 }
 
 /** Splits a document or a query into words and phrases, and looks each one up in the vocabulary. */

@@ -12,7 +12,7 @@ export const automotiveGroups = `
   زجاج سيارات, بربريز, جام سيارة | windscreen, windshield, autoglas, pare brise
   فحص فني, فحص دوري, معاينة فنية, (توف), فحص كمبيوتر | (mot), inspection, tüv, hauptuntersuchung, inspektion, contrôle technique, apk, besiktning
   كهربائي سيارات, كهرباء سيارات, كهربجي سيارات, دينامو | auto electrician, autoelektrik
-إطارات, (إطار), دواليب, (دولاب), (كفرات), (كفر), تواير, تاير, تايرات, كاوتش, كاوتشوك, كوشوك, عجلات, عجال, بنوات, (بنو), روايض, بنشر, بنشرجي, بنجرجي, كومجي | tyre, tire, wheel, puncture, reifen, reifenwechsel, pneu, lastik, banden, däck
+إطارات, (إطار), دواليب, (دولاب), (كفرات), (كفر), تواير, تاير, تايرات, كاوتش, كاوتشوك, كوشوك, عجلات, عجال, بنوات, (بنو), روايض, بنشر, بنشرجي, بنجرجي, كومجي, بنوة, كوتش, ستبنة, دواليب سيارات, إطارات سيارات, كفرات سيارات, عجلات سيارات, كاوتش عربيات | tyre, tire, wheel, puncture, reifen, reifenwechsel, pneu, lastik, banden, däck
   جنوط, (جنط), ترصيص, ميزان دواليب | rims, alignment, felgen, jante
 سمكرة, (سمكري), حدادة سيارات, صواج, تصويج, طولوري, تجليس, دهان سيارات, بخ سيارات, صبغ سيارات, دوكو | bodywork, body shop, karosserie, lackiererei, lackierung, carrosserie, tôlier, kaporta
 غسيل سيارات, مغسلة سيارات, مغسل سيارات, غسل سيارات, (مغسل), (مغسلة), لافاج, كار ووش, أغسل سيارة, يغسل سيارة, أغسل عربية, غسيل عربيات | car wash, carwash, autowäsche, waschanlage, waschstraße, autopflege, (lavage), lavage auto, oto yıkama, biltvätt
@@ -20,7 +20,7 @@ export const automotiveGroups = `
 معرض سيارات, معارض سيارات, بيع سيارات, تاجر سيارات, تجارة سيارات, شراء سيارات | car dealer, dealership, car sales, autohaus, autohandel, autohändler, concessionnaire, oto galeri
   سيارات مستعملة, سيارة مستعملة, عربيات مستعملة | used car, gebrauchtwagen, voiture d'occasion
 تأجير سيارات, إيجار سيارات, أجار سيارات, كراء سيارات, استئجار سيارة | car rental, car hire, rent a car, autovermietung, mietwagen, location de voiture
-قطع غيار, قطع تبديل, قطع سيارات, أدوات احتياطية, سبير, بياس, تشليح, سكراب | spare parts, (parts), ersatzteile, autoteile, pièces détachées, pièces auto, yedek parça
+قطع غيار, قطع تبديل, قطع سيارات, أدوات احتياطية, سبير, بياس, تشليح, سكراب, قطع غيار سيارات | spare parts, (parts), ersatzteile, autoteile, pièces détachées, pièces auto, yedek parça
 سطحة, ونش, سحب سيارات, قطر سيارات, ديباناج, (كرين) | towing, tow truck, breakdown, abschleppdienst, pannenhilfe, dépanneuse, remorquage
 حادث, حوادث, خبير حوادث, تقدير أضرار, كسيدة | accident, unfall, gutachter, gutachten
 دراجة نارية, موتوسيكل, موتسكل, ماطور, سكوتر | motorcycle, scooter, motorrad, moto

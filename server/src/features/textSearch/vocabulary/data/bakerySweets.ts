@@ -34,13 +34,13 @@ export const bakerySweetsGroups = `
     أم علي | om ali, umm ali
     مهلبية, محلاية, محلبي, كاسترد | muhallebi, mahalabia, custard
     رز بحليب, رز بلبن, أرز باللبن, أرز بالحليب | rice pudding, milchreis, riz au lait, sütlaç
-    كيك, كيكة, كاتو, جاتوه, جاتو, غاتو, قاطو, تورتة, تورت, ترتة, طورطة, كعكة | cake, kuchen, torte, gâteau, gâteaux, taart, tårta
+    كيك, كيكة, كاتو, جاتوه, جاتو, غاتو, قاطو, تورتة, تورت, ترتة, طورطة, كعكة, قالب كاتو, قوالب كاتو, كيكات, كاطو, جاتوهات | cake, kuchen, torte, gâteau, gâteaux, taart, tårta
       تشيز كيك, تشيزكيك | cheesecake, käsekuchen
       كب كيك, مافن | cupcake, muffin
     بسكويت, بسكوت, كوكيز, بيتي فور, بيتيفور, بتيفور, صابلي | biscuit, cookie, keks, petit four, sablé
       برازق | barazek
       غريبة | ghraybeh, ghriba
-    بوظة, آيس كريم, ايسكريم, جيلاتي, دوندرمة, موطا, مثلجات, لاكلاص, (كلاص) | ice cream, icecream, gelato, eis, eiscreme, eisdiele, glace, glacier, dondurma, booza, ijs
+    بوظة, آيس كريم, ايسكريم, جيلاتي, دوندرمة, موطا, مثلجات, لاكلاص, (كلاص), جيلاطي, (كلاس) | ice cream, icecream, gelato, eis, eiscreme, eisdiele, glace, glacier, dondurma, booza, ijs
     شوكولا, شوكولاتة, شوكولاطة, شيكولاتة, شكلاط, جكليت, شوكلت | chocolate, schokolade, chocolat, praline, çikolata
     راحة حلقوم, حلقوم, ملبن, لقوم, نوغا, نوجا | turkish delight, lokum, loukoum, nougat
     سكاكر, (ملبس), بونبون, دراجيه | candy, bonbon, dragée

@@ -1,8 +1,8 @@
 export const beautyGroups = `
 تجميل وحلاقة, (صالون), (صالونات) | (salon)
-حلاق, حلاقة, حلاقين, (مزين), حفاف, باربر, أحلق, صالون رجالي, كوافير رجالي, يحلق, نحلق, قص شعر, قصة شعر, قصات شعر, أقص شعري, يقص شعر, (قص), (أقص), (قصات), تحسينة | barber, barbershop, barbier, herrenfriseur, friseur, frisör, coiffeur, hairdresser, (berber), kapper, haircut, hair cut, haarschnitt, haare schneiden, (coupe), coupe de cheveux
+حلاق, حلاقة, حلاقين, (مزين), حفاف, باربر, أحلق, صالون رجالي, كوافير رجالي, يحلق, نحلق, قص شعر, قصة شعر, قصات شعر, أقص شعري, يقص شعر, (قص), (أقص), (قصات), تحسينة, حلاق رجالي, حلاق رجال, حلاقة رجالية, صالون حلاقة | barber, barbershop, barbier, herrenfriseur, friseur, frisör, coiffeur, hairdresser, (berber), kapper, haircut, hair cut, haarschnitt, haare schneiden, (coupe), coupe de cheveux
   لحية, لحى, ذقن, دقن, شنب, شوارب | beard, shave, (bart), rasur, barbe, sakal
-كوافير, كوافيرة, كوافور, كوفير, حلاقة نسائية, حفافة, مصفف شعر, مصففة شعر, صالون نسائي, صالون سيدات, مشغل نسائي, تصفيف شعر, تصفيف, صالون حريمي, كوافيرات | hairdresser, hair salon, hairstylist, friseur, frisör, friseurin, damenfriseur, coiffeur, coiffeuse, coiffure, kuaför, kapper, kapsalon
+كوافير, كوافيرة, كوافور, كوفير, حلاقة نسائية, حفافة, مصفف شعر, مصففة شعر, صالون نسائي, صالون سيدات, مشغل نسائي, تصفيف شعر, تصفيف, صالون حريمي, كوافيرات, كوافير نسائي, كوافير سيدات, كوافير حريمي | hairdresser, hair salon, hairstylist, friseur, frisör, friseurin, damenfriseur, coiffeur, coiffeuse, coiffure, kuaför, kapper, kapsalon
   صبغة, (صبغ), صبغات, صبغة شعر, ميش, هايلايت, بالياج, أصبغ شعري | hair colour, hair color, hair dye, (highlights), balayage, färben, strähnen, coloration
   تسريحة, تسريحات, تساريح, سشوار, سيشوار, استشوار, براشينغ | hairstyle, blow dry, frisur, föhnen, brushing, chignon
   كيراتين, كرياتين, بروتين شعر, فرد شعر, تمليس, ليساج | keratin, straightening, glättung, lissage

@@ -26,7 +26,7 @@ export const butcherGroups = `
   قديد, خليع, قاورما | khlii, kavurma
   ذبيحة, ذبائح, ذبايح, دبيحة, أضحية, أضاحي, (ضحية), عقيقة, خروف العيد, قربان | qurbani, udhiya, aqiqah, kurban, opferfest, opfertier
 مسمكة, سماك, حوات | fishmonger, fischladen, fischgeschäft, poissonnerie, balıkçı
-  سمك, أسماك, سمج, حوت, مأكولات بحرية, ثمار البحر, فواكه البحر, سي فود | fish, seafood, fisch, meeresfrüchte, poisson, fruits de mer, balık, fisk
+  سمك, أسماك, سمج, حوت, مأكولات بحرية, ثمار البحر, فواكه البحر, سي فود, سمكة | fish, seafood, fisch, meeresfrüchte, poisson, fruits de mer, balık, fisk
     جمبري, روبيان, ربيان, قريدس, قمرون, كروفيت | shrimp, prawn, garnele, crevette
     سردين | sardine
     تونة, تونا | tuna, thunfisch, thon

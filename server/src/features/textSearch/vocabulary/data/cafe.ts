@@ -1,5 +1,5 @@
 export const cafeGroups = `
-مقهى, مقاهي, مقاه, كافيه, كافي, كافيهات, كوفي, كوفي شوب, كوفيشوب, كافتيريا, كافيتريا, قهاوي, قهوجي, جايخانة, صالون شاي, (قهوة), (كهوة), لاونج | café, coffee shop, coffeeshop, coffee house, cafeteria, kaffeehaus, teestube, teehaus, tea house, salon de thé, kahvehane, kafe, koffiehuis, (coffee), (kaffee), lounge
+مقهى, مقاهي, مقاه, كافيه, كافي, كافيهات, كوفي, كوفي شوب, كوفيشوب, كافتيريا, كافيتريا, قهاوي, قهوجي, جايخانة, صالون شاي, (قهوة), (كهوة), لاونج, مقهاية | café, coffee shop, coffeeshop, coffee house, cafeteria, kaffeehaus, teestube, teehaus, tea house, salon de thé, kahvehane, kafe, koffiehuis, (coffee), (kaffee), lounge
   قهوة, كهوة, (بن), قهاوي | coffee, kaffee, café, kahve, koffie, kaffe, qahwa, kahwa, ahwa, gahwa
     قهوة عربية, قهوة عربي, قهوة مرة, قهوة سعودية, قهوة سادة | arabic coffee, arabischer kaffee, café arabe
     قهوة تركية, قهوة تركي, قهوة على الرمل | turkish coffee, mokka, café turc
@@ -26,7 +26,7 @@ export const cafeGroups = `
     ميلك شيك, ميلكشيك | milkshake
     عيران, شنينة, لبن عيران | ayran
     مشروبات غازية, كازوز, كولا, بيبسي, مونادا | soda, cola, soft drink
-  شيشة, أركيلة, أرجيلة, أرغيلة, نرجيلة, نركيلة, نارجيلة, ناركيلة, أراكيل, أراجيل, نراكيل, معسل, مداعة | shisha, sheesha, schischa, chicha, hookah, narghile, nargile, argileh, wasserpfeife, waterpijp, vattenpipa
+  شيشة, أركيلة, أرجيلة, أرغيلة, نرجيلة, نركيلة, نارجيلة, ناركيلة, أراكيل, أراجيل, نراكيل, معسل, مداعة, أرقيلة, نرغيلة, (جوزة) | shisha, sheesha, schischa, chicha, hookah, narghile, nargile, argileh, wasserpfeife, waterpijp, vattenpipa
   طاولة زهر, طاولي | backgammon, tavla
   دومينو, دومنة | domino
   كوتشينة, ورق شدة, طرنيب | card games, kartenspiele

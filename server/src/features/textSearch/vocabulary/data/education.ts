@@ -22,7 +22,7 @@ export const educationGroups = `
 فيزياء | physics, physik, physique
 كيمياء | chemistry, chemie, chimie
 أحياء, بيولوجيا | biology, biologie
-حضانة, حضانات, (روضة), روضات, رياض أطفال, كيتا, (كريش), جليسة أطفال, مربية | nursery, kindergarten, daycare, preschool, childcare, babysitter, kita, tagesmutter, kinderbetreuung, crèche, garderie, maternelle, förskola
+حضانة, حضانات, (روضة), روضات, رياض أطفال, كيتا, (كريش), جليسة أطفال, مربية, حضانة أطفال, روضة أطفال | nursery, kindergarten, daycare, preschool, childcare, babysitter, kita, tagesmutter, kinderbetreuung, crèche, garderie, maternelle, förskola
 برمجة, روبوتيك | programming, coding, programmieren, programmation
 محادثة | conversation, konversation
 محو أمية | literacy, alphabetisierung

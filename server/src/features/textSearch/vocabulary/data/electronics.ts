@@ -1,6 +1,6 @@
 export const electronicsGroups = `
 إلكترونيات, إلكتروني, الكترونيك, أجهزة إلكترونية | electronics, elektronik, électronique, elektronica
-موبايل, موبايلات, موبيل, مبايل, جوال, جوالات, هاتف, هواتف, تلفون, تليفون, تيليفون, تلفونات, (محمول), خليوي, خلوي, (نقال), بورطابل, برطابل, سمارت فون, فون | phone, (mobile), cellphone, cell phone, smartphone, telephone, handy, telefon, mobilfunk, (portable), téléphonie, gsm, telefoon, (mobil)
+موبايل, موبايلات, موبيل, مبايل, جوال, جوالات, هاتف, هواتف, تلفون, تليفون, تيليفون, تلفونات, (محمول), خليوي, خلوي, (نقال), بورطابل, برطابل, سمارت فون, فون, هاتف محمول, هاتف نقال, تلفون محمول, هاتف ذكي | phone, (mobile), cellphone, cell phone, smartphone, telephone, handy, telefon, mobilfunk, (portable), téléphonie, gsm, telefoon, (mobil)
   آيفون, أيفونات, ايفن | iphone
   سامسونج, سامسونغ, سامسونك, سمسونج, جالكسي, غالاكسي | samsung, galaxy
   هواوي | huawei
@@ -17,7 +17,7 @@ export const electronicsGroups = `
   فرمتة, فورمات, سوفت وير, ويندوز, استعادة بيانات | software, windows, data recovery, datenrettung
 تابلت, آيباد, (تاب), (لوحي) | tablet, ipad, tablette
 تلفزيون, تلفاز, تليفزيون, تلفزة, تلفزيونات | tv, television, fernseher, télé, televizyon
-ستلايت, ساتلايت, ستالايت, (دش), صحن لاقط, رسيفر, ريسيفر, رسيفرات, بارابول, قنوات, قنوات عربية, نايل سات | satellite, receiver, iptv, satellit, satellitenschüssel, parabole, uydu, parabol
+ستلايت, ساتلايت, ستالايت, (دش), صحن لاقط, رسيفر, ريسيفر, رسيفرات, بارابول, قنوات, قنوات عربية, نايل سات, أقمار صناعية, طبق فضائي, فضائيات, قناة | satellite, receiver, iptv, satellit, satellitenschüssel, parabole, uydu, parabol
 إنترنت, نت, واي فاي, وايفاي, راوتر, مودم, (شبكات) | internet, wifi, router, wlan, dsl
 كاميرا, كاميرات, كمرة, كاميرات مراقبة, (إنذار) | camera, cctv, kamera, videoüberwachung, vidéosurveillance
 بلايستيشن, بلاي ستيشن, بليستيشن, اكس بوكس, ألعاب فيديو | playstation, xbox, ps5, gaming, konsole, console

@@ -22,13 +22,13 @@ export const groceryGroups = `
     فطر, مشروم, كمأة, فقع | mushroom, truffle, pilze, champignon
     خرشوف, أرضي شوكي | artichoke, artischocke, artichaut
     ذرة | corn, mais
-  فواكه, فاكهة, فكهاني, فواكي, (غلة) | fruit, obst, früchte, meyve, frukt
+  فواكه, فاكهة, فكهاني, فواكي, (غلة), ديسير | fruit, obst, früchte, meyve, frukt
     رمان | pomegranate, granatapfel, (grenade)
     تين, كرموس | fig, feige, figue
     بطيخ, (رقي), دلاح, دلاع, حبحب | watermelon, melone, pastèque
     مانجو, مانجا, مانغا, منجا, مانغو | mango, mangue
     برتقال, برتقان, تشينة | (orange), apfelsine
-    ليمون, (حامض), قارص | lemon, zitrone, citron
+    ليمون, (حامض), قارص, نومي حامض | lemon, zitrone, citron
     عنب | grapes, trauben
     مشمش | apricot, aprikose, abricot
     موز | banana, banane
@@ -59,7 +59,7 @@ export const groceryGroups = `
     حبة البركة, حبة سوداء, سانوج | black seed, schwarzkümmel, nigelle
     لومي, نومي بصرة | dried lime, loomi
   أعشاب, عشاب, ميرمية, مريمية | herb, kräuter, herboristerie
-  مكسرات, (محمصة), محامص, كرزات, بزورات, بزر, تسالي, فواكه جافة, فاكية, (مقلة) | nuts, roastery, nüsse, nuss, rösterei, fruits secs, kuruyemiş, noten, nötter
+  مكسرات, (محمصة), محامص, كرزات, بزورات, بزر, تسالي, فواكه جافة, فاكية, (مقلة), (لب), حب شمسي, زريعة, قلوبات, فصفص | nuts, roastery, nüsse, nuss, rösterei, fruits secs, kuruyemiş, noten, nötter
     فستق, فستق حلبي, فزدق, بيسطاش | pistachio, pistazie, pistache
     لوز | almond, mandel, amande
     جوز, عين الجمل, كركاع | walnut, walnuss, noix
@@ -67,9 +67,10 @@ export const groceryGroups = `
     بندق | hazelnut, haselnuss, noisette
     صنوبر | pine nuts, pinienkerne
     فول سوداني, كاوكاو, فستق عبيد | peanut, erdnuss, cacahuète
+  (بن), (قهوة), قهوة مطحونة | coffee beans, (coffee), (kaffee), kaffeebohnen
   فواكه مجففة, زبيب, مشمش مجفف, ياميش | dried fruit, raisins, trockenfrüchte, rosinen
   ألبان, (لبان), ملبنة, محلبة | dairy, milchprodukte, produits laitiers
-    جبنة, جبن, أجبان, فرماج, فروماج | cheese, käse, fromage, peynir, kaas
+    جبنة, جبن, أجبان, فرماج, فروماج, (رومي), (قريش) | cheese, käse, fromage, peynir, kaas
       حلوم, حلومي | halloumi
       عكاوي | akkawi
       شلل, مشللة | string cheese
@@ -79,7 +80,7 @@ export const groceryGroups = `
     لبن, زبادي, (روب), رايب, ياغورت | yogurt, yoghurt, joghurt, yaourt, laban
     حليب, لبن | milk, milch, lait, süt, melk, mjölk
     قشطة, قشدة, قيمر, كيمر | ashta, kaymak, clotted cream
-    سمن, سمنة, دهن حر | ghee, smen
+    سمن, سمنة, دهن حر, سمن بلدي | ghee, smen
     زبدة | butter, beurre
   زيت, زيوت | oil, öl, huile, olie
     زيت زيتون, زيت بلدي | olive oil, olivenöl, huile d'olive, zeytinyağı, olijfolie, olivolja

@@ -1,6 +1,6 @@
 export const healthGroups = `
 (صحة), (طبي), رعاية صحية | health, healthcare, medical, gesundheit, santé, sağlık
-طبيب, أطباء, (دكتور), دكاترة, دختر, (حكيم), عيادة, مستوصف, مركز طبي, طب, كلينيك | (doctor), (dr), physician, clinic, arzt, ärztin, ärzte, (praxis), arztpraxis, klinik, doktor, médecin, docteur, clinique, cabinet médical, toubib, dokter, läkare
+طبيب, أطباء, دكتور, (د), دكاترة, دختر, (حكيم), عيادة, مستوصف, مركز طبي, طب, كلينيك | doctor, (dr), physician, clinic, arzt, ärztin, ärzte, (praxis), arztpraxis, klinik, doktor, médecin, docteur, clinique, cabinet médical, toubib, dokter, läkare
   طبيب عام, طب عام, دكتور عام, طبيب عائلة, طبيب أسرة, طب أسرة, دكتور عائلة, طبيب منزل | gp, general practitioner, family doctor, hausarzt, hausärztin, allgemeinmedizin, allgemeinarzt, généraliste, médecin généraliste, huisarts, vårdcentral
   باطنية, باطنة, باطني, طب داخلي, (داخلية) | internist, internal medicine, innere medizin
   أسنان, (سنان), سنون, ضرس, أضراس, ضروس, طبيب أسنان, دكتور أسنان, دكتور سنان, طب أسنان, عيادة أسنان, حكيم سنان, دونتيست, دانتيست, أسناني, سناني, ضرسي | dentist, dental, dentistry, teeth, tooth, toothache, zahnarzt, zahnärztin, zahnarztpraxis, zahn, zähne, dentiste, dentaire, dents, dişçi, tandarts, tandläkare
@@ -11,7 +11,7 @@ export const healthGroups = `
     (حشوة), (حشوات), حشو عصب, سحب عصب, علاج عصب, خلع ضرس, (قلع) | (filling), root canal, (füllung), wurzelbehandlung
     تنظيف أسنان, إزالة جير | teeth cleaning, zahnreinigung, détartrage
   طبيب أطفال, دكتور أطفال, طب أطفال, عيادة أطفال, بيدياتر | pediatrician, paediatrician, pediatric, kinderarzt, kinderärztin, pédiatre, kinderarts, barnläkare
-  طبيب نسائية, دكتور نسائية, نسائية وتوليد, نساء وتوليد, نسا وولادة, أمراض نساء, توليد, (ولادة), حوامل, متابعة حمل, جينيكولوج, دكتور نسا, طبيب نساء | gynecologist, gynaecologist, obstetrician, pregnancy, frauenarzt, frauenärztin, gynäkologe, gynäkologie, gynécologue
+  طبيب نسائية, دكتور نسائية, نسائية وتوليد, نساء وتوليد, نسا وولادة, أمراض نساء, توليد, (ولادة), حوامل, متابعة حمل, جينيكولوج, دكتور نسا, طبيب نساء, (نسائية) | gynecologist, gynaecologist, obstetrician, pregnancy, frauenarzt, frauenärztin, gynäkologe, gynäkologie, gynécologue
   (جلدية), طبيب جلد, دكتور جلد, أكزيما, حب الشباب | dermatologist, dermatology, hautarzt, hautärztin, dermatologe, dermatologue
   (عيون), طبيب عيون, دكتور عيون, رمد | ophthalmologist, eye doctor, augenarzt, ophtalmologue, ophtalmo, oogarts
   أنف وأذن, أذن وحنجرة, أنف وأذن وحنجرة, أذنية, حنجرة | (ent), hno, orl
@@ -30,7 +30,7 @@ export const healthGroups = `
   ختان, طهور, (طهارة), (مطهر) | circumcision, beschneidung, circoncision, sünnet
   زراعة شعر | hair transplant, haartransplantation
 مستشفى, مشفى, مستشفيات, سبيطار, طوارئ, إسعاف | hospital, krankenhaus, hôpital, hastane, ziekenhuis, sjukhus
-صيدلية, صيدلي, صيدلاني, أجزخانة, اجزاخانة, فرمسيان, فارماسي, فرماسي, فارماسيان, فرمشية, (دواء), (أدوية) | pharmacy, pharmacist, chemist, drugstore, apotheke, pharmacie, eczane, apotheek, apotek, farmacia, (medicine), (medikament), (médicament)
+صيدلية, صيدلي, صيدلاني, أجزخانة, اجزاخانة, فرمسيان, فارماسي, فرماسي, فارماسيان, فرمشية, (دواء), (أدوية), فارمسي | pharmacy, pharmacist, chemist, drugstore, apotheke, pharmacie, eczane, apotheek, apotek, farmacia, (medicine), (medikament), (médicament)
   دواء, دوا, أدوية, وصفة طبية, روشتة, راشيتة | medicine, medication, prescription, medikament, arznei, (rezept), médicament, ordonnance, ilaç
   فيتامين, فيتامينات, مكملات | vitamin, supplement
   مسكن, مسكنات, بنادول | painkiller, paracetamol, schmerzmittel

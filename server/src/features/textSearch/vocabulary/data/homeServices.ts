@@ -1,13 +1,13 @@
 export const homeServicesGroups = `
 خدمات منزلية, صيانة منزلية, صنايعي, صنايعية, (حرفي), (أسطى), بريكولاج | home services, handyman, handwerker, hausmeister, bricolage, bricoleur, klusjesman, hantverkare
-سباك, سباكة, (سمكري), مواسرجي, مواسيرجي, بلومبي, بلومبيي, سنكري, (صحية), تمديدات صحية, أدوات صحية, تأسيسات صحية, بوريجي | plumber, plumbing, klempner, installateur, sanitär, plombier, plomberie, tesisatçı, loodgieter, rörmokare
+سباك, سباكة, (سمكري), مواسرجي, مواسيرجي, بلومبي, بلومبيي, سنكري, (صحية), تمديدات صحية, أدوات صحية, تأسيسات صحية, بوريجي, فني صحي, معلم صحية | plumber, plumbing, klempner, installateur, sanitär, plombier, plomberie, tesisatçı, loodgieter, rörmokare
   تسريب, تسرب, تسريبات, تهريب مي | leak, rohrbruch, wasserschaden, fuite
   مجاري, تسليك, بالوعة, بلاعة, صرف صحي, انسداد | drain, abfluss, rohrreinigung, verstopfung, débouchage
   حنفية, حنفيات, صنبور, مواسير, ماسورة, أنابيب, بواري, روبيني | (tap), faucet, (pipe), wasserhahn, rohr, robinet
 تدفئة, شوفاج, سخان, سخانات, بويلر, قازان, كيزر, دفاية | heating, boiler, heater, heizung, chauffage, chaudière, chauffagiste
-كهربائي, كهربجي, كهربا, كهرباء, (كهربائية), كهربايي, تريسيان, تمديدات كهربائية | electrician, electrical, (electric), elektriker, elektro, elektroinstallation, électricien, électricité, elektrikçi, elektricien
+كهربائي, كهربجي, كهربا, كهرباء, (كهربائية), كهربايي, تريسيان, تمديدات كهربائية, كهربائي منازل, فني كهرباء, معلم كهرباء | electrician, electrical, (electric), elektriker, elektro, elektroinstallation, électricien, électricité, elektrikçi, elektricien
   إنارة, إضاءة, ثريات, (نجف), لمبات, أفياش | lighting, socket, beleuchtung, steckdose, éclairage
-دهان, دهانات, دهين, صباغ, صباغة, (صبغ), (نقاش), بويا, بوية, بويجي, طلاء, طراش, بانتير, يدهن, أدهن, يصبغ | painter, painting, paint, decorator, maler, malerarbeiten, streichen, peintre, peinture, boyacı, schilder, målare
+دهان, دهانات, دهين, صباغ, صباغة, (صبغ), (نقاش), بويا, بوية, بويجي, طلاء, طراش, بانتير, يدهن, أدهن, يصبغ, دهان منازل, دهان بيوت, معلم دهان | painter, painting, paint, decorator, maler, malerarbeiten, streichen, peintre, peinture, boyacı, schilder, målare
   ورق جدران, ورق حائط | wallpaper, tapete, tapezieren, papier peint
 نجار, نجارة, منجرة | carpenter, carpentry, joiner, tischler, schreiner, tischlerei, menuisier, menuiserie, marangoz, timmerman, snickare
 تركيب أثاث, تجميع أثاث, تركيب عفش | furniture assembly, möbelmontage, montage de meubles
@@ -19,9 +19,9 @@ export const homeServicesGroups = `
 ترميم, تشطيب, تشطيبات, مقاول, مقاولات, (بناء), تجديد منازل, تجديد شقق, تعمير | renovation, builder, contractor, construction, renovierung, sanierung, (bau), maçon, travaux, tadilat
 ديكور, ديكورات, تصميم داخلي | decor, interior design, innenausbau, décoration
 طاقة شمسية, ألواح شمسية | solar, photovoltaik
-نقل أثاث, نقل عفش, نقليات, ترحيل, (رحيل), (انتقال), (نقل), أنقل, عتال, حمالين, شيالين, ديميناجمون, ينقل, ينقل عفش, ينقل أثاث, أنقل عفش, أنقل أثاث, ترحيل أثاث, ترحيل عفش | moving, mover, removal, man and van, umzug, umzüge, möbeltransport, (transport), déménagement, déménageur, nakliyat, verhuizing, flytt, flyttfirma
+نقل أثاث, نقل عفش, نقليات, ترحيل, (رحيل), (انتقال), (نقل), أنقل, عتال, حمالين, شيالين, ديميناجمون, ينقل, ينقل عفش, ينقل أثاث, أنقل عفش, أنقل أثاث, ترحيل أثاث, ترحيل عفش, نقل بيوت, نقل منازل, نقل أغراض, نقل موبيليا | moving, mover, removal, man and van, umzug, umzüge, möbeltransport, (transport), déménagement, déménageur, nakliyat, verhuizing, flytt, flyttfirma
   تفريغ شقق, إخلاء, كراكيب | clearance, entrümpelung, débarras
-(تنظيف), نظافة, تنضيف, نضافة, تنظيفات, تعزيل, شغالة, عاملة نظافة, ميناج, ينظف | cleaning, cleaner, maid, reinigung, putzfrau, putzen, gebäudereinigung, nettoyage, ménage, temizlik, schoonmaak, städning
+(تنظيف), نظافة, تنضيف, نضافة, تنظيفات, تعزيل, شغالة, عاملة نظافة, ميناج, ينظف, تنظيف منازل, تنظيف بيوت, تنظيف شقق, ينضف, تنظف | cleaning, cleaner, maid, reinigung, putzfrau, putzen, gebäudereinigung, nettoyage, ménage, temizlik, schoonmaak, städning
 تكييف, مكيف, مكيفات, (تبريد), سبلت, كونديشن, كليماتيزور, كليم | air conditioning, air conditioner, hvac, klimaanlage, klima, climatisation, clim
 حدائق, (حديقة), بستاني, جنايني, (جنينة), بستنة, جردينة | gardener, gardening, (garden), gärtner, (garten), jardinier, jardinage
 مكافحة حشرات, حشرات, صراصير, (بق), فئران, مبيدات | pest control, kammerjäger, schädlingsbekämpfung, dératisation

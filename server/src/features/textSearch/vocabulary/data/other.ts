@@ -1,6 +1,6 @@
 export const otherGroups = `
 (أخرى), متفرقات | miscellaneous, sonstiges
-مجوهرات, صائغ, صايغ, صاغة, (صياغة), جواهرجي, جوهرجي, مصوغات, (حلي), ذهايبي, بيجوتري | jewellery, jewelry, jeweller, jeweler, goldsmith, juwelier, schmuck, goldschmied, bijouterie, bijoux, bijoutier, kuyumcu, sieraden, smycken
+مجوهرات, صائغ, صايغ, صاغة, (صياغة), جواهرجي, جوهرجي, مصوغات, (حلي), ذهايبي, بيجوتري, جواهر, جواهري | jewellery, jewelry, jeweller, jeweler, goldsmith, juwelier, schmuck, goldschmied, bijouterie, bijoux, bijoutier, kuyumcu, sieraden, smycken
   ذهب, دهب, سبائك, ليرات ذهب | gold, altın, goud, guld
   فضة, فضيات, (نقرة) | silver, silber, gümüş
   خاتم, خواتم, دبلة, (دبل), (محبس), محابس | (ring), trauring, ehering, bague, (alliance)
@@ -17,9 +17,9 @@ export const otherGroups = `
     مصحف, مصاحف | mushaf
   قرطاسية, أدوات مدرسية, دفاتر, وراقة | stationery, schreibwaren, papeterie
 مطبعة, مطابع, طباعة, فوتوكوبي, دعاية وإعلان, لافتات | printing, print, copyshop, druckerei, (druck), imprimerie, matbaa
-مصور, تصوير, استوديو تصوير, فوتوغرافي, مصوراتي, (صور), فوتوغراف | photographer, photography, photo, fotograf, fotografie, fotostudio, foto, photographe
+مصور, تصوير, استوديو تصوير, فوتوغرافي, مصوراتي, (صور), فوتوغراف, يصور, فيديو أعراس | photographer, photography, photo, fotograf, fotografie, fotostudio, foto, photographe
 أثاث, مفروشات, موبيليا, عفش, (فرش), موبل | furniture, möbel, möbelhaus, meuble, ameublement, mobilya, meubels, möbler
-  كنب, كنبة, كنبايات, قنفات, أنتريه, (مجالس), (مجلس), جلسات عربية, صالون مغربي, سداري | sofa, couch, majlis, canapé, salon marocain, sedari
+  كنب, كنبة, كنبايات, قنفات, أنتريه, (مجالس), (مجلس), جلسات عربية, صالون مغربي, سداري, صوفا, صوفاية, أريكة, أرائك, قنفة, فوتوي | sofa, couch, majlis, canapé, salon marocain, sedari
   غرف نوم, غرفة نوم, سرير, (تخت), (مراتب), فرشات, دوشك | bedroom, bed, mattress, schlafzimmer, bett, matratze, matelas
   طاولات, ترابيزة, كراسي, كرسي | (table), chair, tisch, stühle, chaise
   خزانة, خزائن, كبت, كنتور, (دولاب) | wardrobe, schrank, armoire
@@ -32,7 +32,7 @@ export const otherGroups = `
   فوانيس, فانوس, زينة رمضان | lantern, laterne
   مسابح, سبحة, (سبح) | prayer beads, tasbih
 ورد, ورود, زهور, أزهار, بوكيه, باقة ورد, مشتل | florist, flower, bouquet, blume, blumenladen, fleuriste, fleur, çiçekçi, bloemen, blommor
-ألعاب, (لعب), (لعبة) | toy, spielzeug, spielwaren, jouet, oyuncak
+ألعاب, (لعب), (لعبة), ألعاب أطفال, لعب أطفال | toy, spielzeug, spielwaren, jouet, oyuncak
 عقارات, عقار, عقاري, سمسار, سماسرة, مكتب عقاري, دلالية | real estate, estate agent, realtor, (property), immobilien, makler, immobilier, emlak, makelaar
 صالة أفراح, قاعة أفراح, صالة أعراس, قاعة أعراس, قاعة حفلات, صالة حفلات, (قاعة), قاعات, (صالات) | wedding hall, venue, banquet hall, hochzeitssaal, festsaal, eventhalle, salle des fêtes, düğün salonu
 زفة, عراضة, دبكة, دي جي, (فرقة), مطرب, دقايقية | zaffa, zaffe, dabke, dj

@@ -38,7 +38,7 @@ export const restaurantGroups = `
     فتوش | fattoush, fattouch, fatoush
   كبة, كبب, كبيبة | kibbeh, kubba, kebbe, kibbe, kubbeh, içli köfte
   فتة, فتات, تسقية | fatteh, fatta, fatte
-  محاشي, محشي, دولمة, ضولمة | dolma, mahshi, stuffed vegetables
+  محاشي, محشي, دولمة, ضولمة, ملفوف محشي, كوسا محشي | dolma, mahshi, stuffed vegetables
     ورق عنب, يبرق, يالنجي, ورق دوالي, دوالي, ورق عريش | vine leaves, grape leaves, weinblätter, feuilles de vigne, sarma, yalanji
   مندي | mandi, mandy, mendi
   مظبي, مضبي | madhbi, mathbi
@@ -92,7 +92,7 @@ export const restaurantGroups = `
   شوربة, شوربات, حساء, شربة, (مرق), مرقة | soup, suppe, soupe, chorba, çorba, soep, soppa
     حريرة | harira
     بيصارة, بصارة | bissara
-  بطاطا مقلية, بطاطس مقلية, بطاطس محمرة, فريت, فنكر | fries, pommes, frites, patat
+  بطاطا مقلية, بطاطس مقلية, بطاطس محمرة, فريت, فنكر, بطاطا فريت | fries, pommes, frites, patat
   صيادية | sayadieh
   طبخ بيتي, أكل بيتي, طبخ منزلي, طبق اليوم | home cooking, hausmannskost
   بوفيه, بوفيه مفتوح | buffet

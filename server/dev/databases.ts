@@ -9,7 +9,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;

@@ -4,6 +4,7 @@ import { connectDatabase } from '../src/database/connection.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { createSmtpMailer } from '../src/integrations/mailer.ts';
 import { createDirectoryStorage } from '../src/integrations/mediaStorage.ts';
+import { fakeIdentityVerifiers } from './fakeIdentityVerifiers.ts';
 
 interface DevDependencyOptions {
   databaseUrl: string;
@@ -30,6 +31,7 @@ export function createDevDependencies({
       from: 'Qareeb <no-reply@example.com>',
     }),
     mediaStorage: createDirectoryStorage(mediaDirectory),
+    identityVerifiers: fakeIdentityVerifiers,
     getCurrentTime: () => new Date(),
   };
 }

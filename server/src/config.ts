@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { parseEnvironment } from './environment.ts';
+import { identityConfigShape } from './integrations/identity/identityVerifiers.ts';
 
 export const portSchema = z.coerce.number().int().min(1).max(65_535);
 
@@ -23,6 +24,7 @@ const commonConfigSchema = databaseConfigSchema.extend({
   SMTP_USER: z.string().optional(),
   SMTP_PASSWORD: z.string().optional(),
   MAIL_FROM: z.string(),
+  ...identityConfigShape,
 });
 
 const directoryConfigSchema = commonConfigSchema.extend({ MEDIA_DIRECTORY: z.string() });

@@ -2,6 +2,7 @@ import type { Disk } from 'flydrive';
 import type { Logger } from 'pino';
 
 import type { DatabaseConnection } from './database/connection.ts';
+import type { IdentityVerifiers } from './integrations/identity/identityVerifiers.ts';
 import type { Mailer } from './integrations/mailer.ts';
 
 interface Settings {
@@ -19,5 +20,6 @@ export interface Dependencies extends DatabaseConnection {
   logger: Logger;
   mailer: Mailer;
   mediaStorage: Disk;
+  identityVerifiers: IdentityVerifiers;
   getCurrentTime: () => Date;
 }

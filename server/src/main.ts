@@ -6,6 +6,7 @@ import { connectDatabase } from './database/connection.ts';
 import { migrateDatabase } from './database/migrator.ts';
 import type { Dependencies } from './dependencies.ts';
 import { runEntryPoint } from './environment.ts';
+import { createIdentityVerifiers } from './integrations/identity/identityVerifiers.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createDirectoryStorage, createS3Storage } from './integrations/mediaStorage.ts';
 import { createLogger } from './logger.ts';
@@ -44,6 +45,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
       from: config.MAIL_FROM,
     }),
     mediaStorage: await createMediaStorage(config),
+    identityVerifiers: createIdentityVerifiers(config),
     getCurrentTime: () => new Date(),
   };
 }

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { OnboardingGate } from './app/features/onboarding/OnboardingGate';
+import { AppNavigation } from './app/navigation/AppNavigation';
+import { AppProviders } from './app/providers/AppProviders';
+import type { Services } from './app/services/services';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <OnboardingGate>
+        <AppNavigation />
+      </OnboardingGate>
+    </AppProviders>
+  );
+}

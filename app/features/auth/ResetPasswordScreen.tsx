@@ -1,0 +1,3 @@
+export function ResetPasswordScreen(): null {
+  return null;
+}

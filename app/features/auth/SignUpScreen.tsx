@@ -1,0 +1,3 @@
+export function SignUpScreen(): null {
+  return null;
+}

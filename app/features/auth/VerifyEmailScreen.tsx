@@ -1,0 +1,3 @@
+export function VerifyEmailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ClaimTicketScreen(): null {
+  return null;
+}

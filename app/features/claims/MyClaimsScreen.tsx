@@ -1,0 +1,3 @@
+export function MyClaimsScreen(): null {
+  return null;
+}

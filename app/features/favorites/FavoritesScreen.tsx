@@ -1,0 +1,3 @@
+export function FavoritesScreen(): null {
+  return null;
+}

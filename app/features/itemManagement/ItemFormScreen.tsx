@@ -1,0 +1,3 @@
+export function ItemFormScreen(): null {
+  return null;
+}

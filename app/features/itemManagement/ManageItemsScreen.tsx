@@ -1,0 +1,3 @@
+export function ManageItemsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ItemDetailScreen(): null {
+  return null;
+}

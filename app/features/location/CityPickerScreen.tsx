@@ -1,0 +1,3 @@
+export function CityPickerScreen(): null {
+  return null;
+}

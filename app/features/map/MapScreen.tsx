@@ -1,0 +1,3 @@
+export function MapScreen(): null {
+  return null;
+}

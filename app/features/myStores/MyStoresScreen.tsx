@@ -1,0 +1,3 @@
+export function MyStoresScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ManageOffersScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OfferFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OfferDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TutorialScreen(): null {
+  return null;
+}

@@ -1,0 +1,18 @@
+import type { TokenStorage } from '../../services/device/tokenStorage/tokenStorage';
+import type { AppStore } from '../../state/store';
+import { subscribeToValue } from '../../state/subscribeToValue';
+import { endSession, startSession } from './sessionSlices';
+
+/** Restores the session of the previous launch, and from then on mirrors the bearer token to `tokenStorage`. */
+export async function restoreSession(store: AppStore, tokenStorage: TokenStorage): Promise<void> {
+  const user = store.getState().currentUser;
+  // A Keystore entry can become undecryptable, which must sign the user out and not stop the launch.
+  const token = await tokenStorage.readToken().catch(() => null);
+  store.dispatch(user && token ? startSession({ user, token }) : endSession());
+
+  if (token && !user) {
+    // The iOS keychain outlives an uninstall, and the stored user does not.
+    await tokenStorage.writeToken(null);
+  }
+  subscribeToValue(store, state => state.bearerToken, tokenStorage.writeToken);
+}

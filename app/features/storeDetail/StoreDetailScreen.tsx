@@ -1,0 +1,3 @@
+export function StoreDetailScreen(): null {
+  return null;
+}

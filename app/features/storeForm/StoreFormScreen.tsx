@@ -1,0 +1,3 @@
+export function StoreFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,37 @@
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { ar } from 'date-fns/locale/ar';
+import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
+
+import { isolateLtr } from './bidi';
+import { i18n } from './i18n';
+import { type Language, useLanguage } from './language';
+
+interface Formatters {
+  /** Kilometres to one decimal place. */
+  formatDistance: (distanceKm: number) => string;
+  formatPrice: (amount: number, currency: string) => string;
+  /** `isoDate` is a timestamp, shown in the phone's time zone, or a YYYY-MM-DD date. `pattern` is a date-fns pattern. */
+  formatDate: (isoDate: string, pattern?: string) => string;
+  formatRelativeTime: (timestamp: string) => string;
+}
+
+export function createFormatters(language: Language): Formatters {
+  const locale = language === 'ar' ? ar : enGB;
+
+  return {
+    formatDistance: distanceKm => i18n.t('common.kilometers', { lng: language, value: distanceKm.toFixed(1) }),
+    formatPrice(amount, currency) {
+      // The English locale gives Western digits. Arabic differs only in writing the currency after the amount.
+      const englishPrice = amount.toLocaleString('en', { style: 'currency', currency });
+      return language === 'ar' ? isolateLtr(englishPrice.replace(/^(\D+?)\s?(\d.*)$/, '$2\u00A0$1')) : englishPrice;
+    },
+    formatDate: (isoDate, pattern = 'd MMMM yyyy') => format(parseISO(isoDate), pattern, { locale }),
+    formatRelativeTime: timestamp => formatDistanceToNowStrict(parseISO(timestamp), { locale, addSuffix: true }),
+  };
+}
+
+export function useFormatters(): Formatters {
+  return createFormatters(useLanguage());
+}

@@ -1,0 +1,29 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { SignInPromptProvider } from '../features/session/SignInPromptProvider';
+import { useLayoutDirection } from '../i18n/language';
+import { useTheme } from '../ui/theme';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+import { RootEffects } from './RootEffects';
+import { RootStack } from './RootStack';
+
+export function AppNavigation(): ReactElement {
+  const direction = useLayoutDirection();
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme: NavigationTheme = {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer ref={navigationRef} direction={direction} theme={navigationTheme} linking={linking}>
+      <SignInPromptProvider>
+        <RootStack />
+      </SignInPromptProvider>
+      <RootEffects />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,67 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ChangePasswordScreen } from '../features/auth/ChangePasswordScreen';
+import { ForgotPasswordScreen } from '../features/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen';
+import { SignInScreen } from '../features/auth/SignInScreen';
+import { SignUpScreen } from '../features/auth/SignUpScreen';
+import { VerifyEmailScreen } from '../features/auth/VerifyEmailScreen';
+import { ClaimTicketScreen } from '../features/claims/ClaimTicketScreen';
+import { MyClaimsScreen } from '../features/claims/MyClaimsScreen';
+import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
+import { ItemFormScreen } from '../features/itemManagement/ItemFormScreen';
+import { ManageItemsScreen } from '../features/itemManagement/ManageItemsScreen';
+import { ItemDetailScreen } from '../features/items/ItemDetailScreen';
+import { CityPickerScreen } from '../features/location/CityPickerScreen';
+import { MyStoresScreen } from '../features/myStores/MyStoresScreen';
+import { ManageOffersScreen } from '../features/offerManagement/ManageOffersScreen';
+import { OfferFormScreen } from '../features/offerManagement/OfferFormScreen';
+import { RedeemScreen } from '../features/offerManagement/RedeemScreen';
+import { OfferDetailScreen } from '../features/offers/OfferDetailScreen';
+import { TutorialScreen } from '../features/onboarding/TutorialScreen';
+import { SearchScreen } from '../features/search/SearchScreen';
+import { StoreDetailScreen } from '../features/storeDetail/StoreDetailScreen';
+import { StoreFormScreen } from '../features/storeForm/StoreFormScreen';
+import { useCurrentUser } from '../features/session/useCurrentUser';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootStack(): ReactElement {
+  const isSignedIn = useCurrentUser() !== null;
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Tutorial" component={TutorialScreen} />
+      <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="StoreDetail" component={StoreDetailScreen} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+
+      {isSignedIn && (
+        <Stack.Group>
+          <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+          <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+          <Stack.Screen name="Favorites" component={FavoritesScreen} />
+          <Stack.Screen name="MyClaims" component={MyClaimsScreen} />
+          <Stack.Screen name="ClaimTicket" component={ClaimTicketScreen} />
+          <Stack.Screen name="MyStores" component={MyStoresScreen} />
+          <Stack.Screen name="StoreForm" component={StoreFormScreen} />
+          <Stack.Screen name="ManageItems" component={ManageItemsScreen} />
+          <Stack.Screen name="ItemForm" component={ItemFormScreen} />
+          <Stack.Screen name="ManageOffers" component={ManageOffersScreen} />
+          <Stack.Screen name="OfferForm" component={OfferFormScreen} />
+          <Stack.Screen name="Redeem" component={RedeemScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Schemas } from '../services/api/apiTypes';
+
+export type TabRoutes = {
+  Offers: undefined;
+  Map: undefined;
+  Home: undefined;
+  Explore: undefined;
+  Account: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Tutorial: undefined;
+  /** 'browse' moves the search origin; 'profile' sets the profile city. */
+  CityPicker: { purpose: 'browse' | 'profile' };
+  Search: { category?: Schemas['Category']; startsWith?: 'keyboard' | 'voice' | 'results' } | undefined;
+  StoreDetail: { storeId: string; tab?: 'about' | 'items' | 'offers' | 'reviews' };
+  ItemDetail: { itemId: string };
+  OfferDetail: { offerId: string };
+  SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { email: string };
+
+  // The routes below exist for members only.
+  VerifyEmail: undefined;
+  ChangePassword: undefined;
+  Favorites: undefined;
+  MyClaims: undefined;
+  ClaimTicket: { claimId: string };
+  MyStores: undefined;
+  StoreForm: { storeId?: string } | undefined;
+  ManageItems: { storeId: string };
+  ItemForm: { storeId: string; itemId?: string };
+  ManageOffers: { storeId: string };
+  OfferForm: { storeId: string; offerId?: string };
+  Redeem: { storeId: string };
+};
+
+export type StackScreenProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, RouteName>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

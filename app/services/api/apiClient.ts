@@ -1,0 +1,71 @@
+import { createContext } from 'react';
+
+import type { PickedImage } from '../device/imagePicker/imagePicker';
+import { useRequiredContext } from '../useRequiredContext';
+import type { ApiInput, ApiPath, ApiResult, HttpMethod, Schemas } from './apiTypes';
+import { createHttpTransport, type TransportOptions } from './httpTransport';
+
+type ApiMethod<Method extends HttpMethod> = <Path extends ApiPath<Method>>(
+  pathTemplate: Path,
+  input: ApiInput<Method, Path>,
+  signal?: AbortSignal,
+) => Promise<ApiResult<Method, Path>>;
+
+interface UploadOptions {
+  /** `fraction` is from 0 to 1. */
+  onProgress: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+/** Typed by the OpenAPI file: `api.patch('/stores/{id}', { path: { id }, body })`. */
+export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> } & {
+  uploadPhoto: (image: PickedImage, options: UploadOptions) => Promise<Schemas['Media']>;
+};
+
+interface RequestInput {
+  path?: Record<string, string>;
+  query?: object;
+  header?: Record<string, string>;
+  body?: unknown;
+}
+
+export function createApiClient(transportOptions: TransportOptions): ApiClient {
+  const sendRequest = createHttpTransport(transportOptions);
+
+  function createApiMethod<Method extends HttpMethod>(method: Method): ApiMethod<Method> {
+    return (pathTemplate, input, signal) => {
+      const { path = {}, query, header, body } = input as RequestInput;
+      const url = pathTemplate.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
+        encodeURIComponent(String(path[name])),
+      );
+      return sendRequest({ method, url, params: query, headers: header, data: body, signal });
+    };
+  }
+
+  function uploadPhoto(image: PickedImage, { onProgress, signal }: UploadOptions): Promise<Schemas['Media']> {
+    const formData = new FormData();
+    formData.append('file', image);
+    return sendRequest({
+      method: 'post',
+      url: '/media',
+      data: formData,
+      signal,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+  }
+
+  return {
+    get: createApiMethod('get'),
+    post: createApiMethod('post'),
+    put: createApiMethod('put'),
+    patch: createApiMethod('patch'),
+    delete: createApiMethod('delete'),
+    uploadPhoto,
+  };
+}
+
+export const ApiContext = createContext<ApiClient | null>(null);
+
+export function useApi(): ApiClient {
+  return useRequiredContext(ApiContext, 'ApiContext');
+}

@@ -1,0 +1,84 @@
+// A query's key is [pathTemplate, input]. A query subscribes only while its screen has focus, so invalidation
+// refetches what is visible now and the rest when the user returns to it.
+import { useIsFocused } from '@react-navigation/native';
+import {
+  type InfiniteData,
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useApi } from './apiClient';
+import type { ApiInput, ApiPath, ApiResult } from './apiTypes';
+
+type QueryPath = ApiPath<'get'>;
+
+interface Page<Entry> {
+  data: Entry[];
+  nextCursor: string | null;
+}
+
+type PageEntry<Path extends QueryPath> = ApiResult<'get', Path> extends Page<infer Entry> ? Entry : never;
+
+export type PagedQuery<Entry> = UseInfiniteQueryResult<Entry[]>;
+
+interface QueryOptions {
+  /** Shows the result of the previous input until that of the new one arrives. */
+  keepsPreviousData?: boolean;
+}
+
+function flattenPages<Entry>({ pages }: InfiniteData<Page<Entry>>): Entry[] {
+  return pages.flatMap(page => page.data);
+}
+
+/** The query stays idle while `input` is `null`. */
+export function useApiQuery<Path extends QueryPath>(
+  pathTemplate: Path,
+  input: ApiInput<'get', Path> | null,
+  { keepsPreviousData }: QueryOptions = {},
+): UseQueryResult<ApiResult<'get', Path>> {
+  const api = useApi();
+
+  return useQuery({
+    queryKey: [pathTemplate, input],
+    queryFn: input ? ({ signal }) => api.get(pathTemplate, input, signal) : skipToken,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Like useApiQuery, for a list that pages by cursor. `data` holds the entries of every loaded page. */
+export function usePagedApiQuery<Path extends QueryPath>(
+  pathTemplate: Path,
+  input: (ApiInput<'get', Path> & { query?: object }) | null,
+  { keepsPreviousData }: QueryOptions = {},
+): PagedQuery<PageEntry<Path>> {
+  const api = useApi();
+
+  return useInfiniteQuery({
+    queryKey: [pathTemplate, input, 'pages'],
+    queryFn: input
+      ? ({ pageParam: cursor, signal }) =>
+          api.get(pathTemplate, { ...input, query: { ...input.query, cursor } }, signal) as Promise<
+            Page<PageEntry<Path>>
+          >
+      : skipToken,
+    initialPageParam: null as string | null,
+    getNextPageParam: lastPage => lastPage.nextCursor,
+    select: flattenPages,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Returns the function that marks every query as stale. Call it after a write, or for a pull to refresh. */
+export function useInvalidateQueries(): () => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return useCallback(() => queryClient.invalidateQueries(), [queryClient]);
+}

@@ -1,0 +1,36 @@
+import { Platform } from 'react-native';
+
+import { buildConfig } from './config/buildConfig';
+import { NativeCachedImage } from './device/cachedImage/NativeCachedImage';
+import { nativeClipboard } from './device/clipboard/nativeClipboard';
+import { NativeDatePicker } from './device/datePicker/NativeDatePicker';
+import { NativeDirectionContainer } from './device/direction/NativeDirectionContainer';
+import { nativeGeolocation } from './device/geolocation/nativeGeolocation';
+import { createNativeIdentityProviders } from './device/identity/nativeIdentityProviders';
+import { nativeImagePicker } from './device/imagePicker/nativeImagePicker';
+import { NativeMapView } from './device/map/NativeMapView';
+import { nativePermissions } from './device/permissions/nativePermissions';
+import { nativeSharing } from './device/sharing/nativeSharing';
+import { nativeSpeech } from './device/speech/nativeSpeech';
+import { nativeSplash } from './device/splash/nativeSplash';
+import { nativeTokenStorage } from './device/tokenStorage/nativeTokenStorage';
+import type { Services } from './services';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    clipboard: nativeClipboard,
+    geolocation: nativeGeolocation,
+    identityProviders: createNativeIdentityProviders(),
+    imagePicker: nativeImagePicker,
+    permissions: nativePermissions,
+    sharing: nativeSharing,
+    speech: nativeSpeech,
+    splash: nativeSplash,
+    tokenStorage: nativeTokenStorage,
+    CachedImage: NativeCachedImage,
+    DatePicker: NativeDatePicker,
+    DirectionContainer: NativeDirectionContainer,
+    MapView: Platform.OS === 'ios' || buildConfig.hasAndroidMapsKey ? NativeMapView : null,
+  };
+}

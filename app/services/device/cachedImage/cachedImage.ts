@@ -1,0 +1,5 @@
+/** A remote image that fills its parent and is cached on disk. */
+export interface CachedImageProps {
+  url: string;
+  resizeMode: 'cover' | 'contain';
+}

@@ -1,0 +1,7 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+
+import type { Clipboard } from './clipboard';
+
+export const nativeClipboard: Clipboard = {
+  copyText: text => NativeClipboard.setString(text),
+};

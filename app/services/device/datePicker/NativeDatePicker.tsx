@@ -1,0 +1,3 @@
+export function NativeDatePicker(): null {
+  return null;
+}

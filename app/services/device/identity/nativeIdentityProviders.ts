@@ -1,0 +1,3 @@
+export function createNativeIdentityProviders(): object {
+  return {};
+}

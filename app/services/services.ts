@@ -1,0 +1,41 @@
+import { type ComponentType, createContext } from 'react';
+
+import type { CachedImageProps } from './device/cachedImage/cachedImage';
+import type { Clipboard } from './device/clipboard/clipboard';
+import type { DatePickerProps } from './device/datePicker/datePicker';
+import type { DirectionContainerProps } from './device/direction/direction';
+import type { Geolocation } from './device/geolocation/geolocation';
+import type { IdentityProviders } from './device/identity/identity';
+import type { ImagePicker } from './device/imagePicker/imagePicker';
+import type { MapViewProps } from './device/map/map';
+import type { Permissions } from './device/permissions/permissions';
+import type { Sharing } from './device/sharing/sharing';
+import type { Speech } from './device/speech/speech';
+import type { Splash } from './device/splash/splash';
+import type { TokenStorage } from './device/tokenStorage/tokenStorage';
+import { useRequiredContext } from './useRequiredContext';
+
+/** What an entry point hands to the app: the API's address, and each capability that needs a device. */
+export interface Services {
+  apiUrl: string;
+  clipboard: Clipboard;
+  geolocation: Geolocation;
+  identityProviders: IdentityProviders;
+  imagePicker: ImagePicker;
+  permissions: Permissions;
+  sharing: Sharing;
+  speech: Speech;
+  splash: Splash;
+  tokenStorage: TokenStorage;
+  CachedImage: ComponentType<CachedImageProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  DirectionContainer: ComponentType<DirectionContainerProps>;
+  /** `null` on an Android build that has no Maps key. */
+  MapView: ComponentType<MapViewProps> | null;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}

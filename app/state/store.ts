@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
+
+import { searchFiltersSlice } from '../features/discovery/searchFiltersSlice';
+import { locationSlice } from '../features/location/locationSlice';
+import { preferencesSlice } from '../features/preferences/preferencesSlice';
+import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
+import { bearerTokenSlice, currentUserSlice } from '../features/session/sessionSlices';
+
+const rootReducer = combineSlices(
+  bearerTokenSlice,
+  currentUserSlice,
+  locationSlice,
+  preferencesSlice,
+  recentSearchesSlice,
+  searchFiltersSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppStore = Store<RootState>;
+
+/** Each is stored as JSON under `state.<slice name>`. */
+const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'preferences', 'recentSearches'];
+
+/** Resolves once the persisted slices have been read. */
+export function loadStore(): Promise<AppStore> {
+  const listenerMiddleware = createListenerMiddleware();
+  const store = configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: getDefaultMiddleware => getDefaultMiddleware().prepend(listenerMiddleware.middleware),
+    // Only the outermost enhancer dispatches through the middleware, which has to see REMEMBER_REHYDRATED.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers().prepend(
+        rememberEnhancer(AsyncStorage, PERSISTED_SLICE_NAMES, { prefix: 'state.', persistThrottle: 0 }),
+      ),
+  });
+
+  return new Promise(resolve => {
+    listenerMiddleware.startListening({ type: REMEMBER_REHYDRATED, effect: () => resolve(store) });
+  });
+}

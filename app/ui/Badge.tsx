@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { radii, spacing, type Tone, tones, useTheme } from './theme';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+  const { colors } = useTheme();
+  const { background, foreground } = tones[tone];
+
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
+      {icon && <Icon name={icon} size={13} color={foreground} />}
+      <Text variant="labelSmall" weight="semiBold" color={foreground} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 22,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.badge,
+  },
+});

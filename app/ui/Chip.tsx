@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import { Icon, type IconName } from './Icon';
+import { PressableScale } from './PressableScale';
+import { Text } from './Text';
+import { type ColorName, createThemedStyles, radii, spacing } from './theme';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  iconColor?: ColorName;
+  isSelected?: boolean;
+  /** Adds the arrow that announces a list of options. */
+  hasMenu?: boolean;
+}
+
+export function Chip({ label, onPress, icon, iconColor, isSelected, hasMenu }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'text';
+
+  return (
+    <PressableScale
+      aria-label={label}
+      aria-selected={isSelected}
+      hitSlop={spacing.xs}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={17} color={iconColor ?? color} />}
+      <Text weight={isSelected ? 'semiBold' : 'medium'} color={color} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {hasMenu && <Icon name="chevron-down" size={17} color={color} />}
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chip: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { radii, spacing, type Tone, tones, useTheme } from './theme';
+
+interface NoticeProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Usually a TextLink. */
+  action?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Notice({
+  message,
+  tone = 'warning',
+  icon = 'information-outline',
+  action,
+  style,
+}: NoticeProps): ReactElement {
+  const { colors } = useTheme();
+  const { background, foreground } = tones[tone];
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
+      <Icon name={icon} color={foreground} />
+      <Text
+        role={tone === 'error' ? 'alert' : undefined}
+        aria-live="polite"
+        weight="medium"
+        color={foreground}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Card, CardSummary } from './Card';
+import type { IconName } from './Icon';
+import { Photo } from './Photo';
+import { radii, spacing } from './theme';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+export function useRowThumbnailSize(): number {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 84 : 110;
+}
+
+interface RowCardProps {
+  photoUrl: string | null | undefined;
+  placeholderIcon?: IconName;
+  /** Absolutely positioned over the photo. */
+  photoOverlay?: ReactNode;
+  /** Below the text. Buttons belong here, not in `children`. */
+  footer?: ReactNode;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+export function RowCard({
+  photoUrl,
+  placeholderIcon,
+  photoOverlay,
+  footer,
+  onPress,
+  children,
+}: RowCardProps): ReactElement {
+  const thumbnailSize = useRowThumbnailSize();
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Photo
+        url={photoUrl}
+        placeholderIcon={placeholderIcon}
+        style={[styles.photo, { width: thumbnailSize, minHeight: thumbnailSize }]}
+      >
+        {photoOverlay}
+      </Photo>
+      <View style={styles.body}>
+        <CardSummary style={styles.summary}>{children}</CardSummary>
+        {footer}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
+  photo: { borderRadius: radii.control },
+  body: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+  summary: { gap: 2 },
+});

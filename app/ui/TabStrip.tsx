@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PressableScale } from './PressableScale';
+import type { SelectionProps } from './selection';
+import { Text } from './Text';
+import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from './theme';
+
+export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Value>): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View role="tablist" style={styles.strip}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <Text
+              weight={isSelected ? 'bold' : 'medium'}
+              color={isSelected ? 'primary' : 'textSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {option.label}
+            </Text>
+            {isSelected && <View style={styles.indicator} />}
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  strip: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.background,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
+  indicator: {
+    position: 'absolute',
+    start: spacing.md,
+    end: spacing.md,
+    bottom: -1,
+    height: 3,
+    borderTopStartRadius: 3,
+    borderTopEndRadius: 3,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,36 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from '../Icon';
+import { Field, type FieldProps } from './Field';
+import { InputFrame } from './InputFrame';
+import { TextInput, type TextInputProps } from './TextInput';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  icon?: IconName;
+  trailing?: ReactNode;
+}
+
+export function TextField({ label, hint, errorMessage, icon, trailing, ...inputProps }: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} hint={hint} errorMessage={errorMessage}>
+      <InputFrame isFocused={isFocused} hasError={errorMessage !== undefined}>
+        {icon && <Icon name={icon} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={inputProps.multiline && styles.multiline}
+          {...inputProps}
+        />
+        {trailing}
+      </InputFrame>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 92, maxHeight: 200, paddingVertical: 10, verticalAlign: 'top' },
+});

@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useForm } from 'react-hook-form';
+
+import { advanceTime } from '../../../test/launch';
+import { renderScreen } from '../../../test/renderScreen';
+import { ApiError } from '../../services/api/apiError';
+import { Button } from '../Button';
+import { FormErrorNotice } from './FormErrorNotice';
+import { FormExitGuard } from './FormExitGuard';
+import { FormTextField } from './FormTextField';
+import { useFormSubmit } from './useFormSubmit';
+
+function NameForm({ saveValues }) {
+  const form = useForm({ defaultValues: { name: '' } });
+  const submitForm = useFormSubmit(form, saveValues);
+  return (
+    <>
+      <FormTextField control={form.control} name="name" label="Name" isRequired limits={{ minLength: 2 }} />
+      <FormErrorNotice control={form.control} />
+      <FormExitGuard control={form.control} />
+      <Button label="Save" onPress={submitForm} />
+    </>
+  );
+}
+
+function renderForm(saveValues) {
+  return renderScreen(() => <NameForm saveValues={saveValues} />);
+}
+
+async function submitName(name) {
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await advanceTime();
+}
+
+describe('form', () => {
+  it('rejects a value below its limit without saving', async () => {
+    const saveValues = jest.fn();
+    await renderForm(saveValues);
+
+    await submitName('a');
+
+    expect(screen.getByText('Enter at least 2 characters.')).toBeOnTheScreen();
+    expect(saveValues).not.toHaveBeenCalled();
+  });
+
+  it("shows the server's error beside its field", async () => {
+    await renderForm(
+      jest.fn().mockRejectedValue(new ApiError('validation_failed', '', [{ path: 'name', code: 'invalid' }])),
+    );
+
+    await submitName('Jasmine');
+
+    expect(screen.getByText('This value is not valid.')).toBeOnTheScreen();
+  });
+
+  it('shows the retry message and preserves the values after a timeout', async () => {
+    const { onNavigate } = await renderForm(jest.fn().mockRejectedValue(new ApiError('timeout', '')));
+
+    await submitName('Jasmine');
+
+    expect(screen.getByText('The server is taking too long. Try again.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Jasmine')).toBeOnTheScreen();
+    expect(onNavigate).not.toHaveBeenCalled();
+  });
+
+  it('saves once when the button is pressed twice', async () => {
+    const saveValues = jest.fn(() => new Promise(() => {}));
+    await renderForm(saveValues);
+
+    await submitName('Jasmine');
+    await submitName('Jasmine');
+
+    expect(saveValues).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes after a save that succeeds on the second attempt', async () => {
+    const { onNavigate } = await renderForm(
+      jest.fn().mockRejectedValueOnce(new ApiError('timeout', '')).mockResolvedValue(),
+    );
+
+    await submitName('Jasmine');
+    await submitName('Jasmine');
+
+    expect(onNavigate.mock.calls).toEqual([['GO_BACK', undefined]]);
+  });
+});

@@ -1,0 +1,52 @@
+import { useEffect, useRef } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage, getFieldErrorMessage } from '../../i18n/errorMessages';
+import { ApiError } from '../../services/api/apiError';
+
+/** Maps an API field path to the form field that shows its error, where their names differ. */
+type FieldAliases<Values extends FieldValues> = Record<string, FieldPath<Values>>;
+
+function setServerErrors<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  error: unknown,
+  fieldAliases: FieldAliases<Values>,
+): void {
+  form.setError('root', { message: getErrorMessage(error) });
+
+  for (const fieldError of error instanceof ApiError ? error.fieldErrors : []) {
+    const fieldName = fieldAliases[fieldError.path] ?? (fieldError.path as FieldPath<Values>);
+    // An error on a field that the form lacks could never be cleared, and would block every later submit.
+    if (form.getValues(fieldName) !== undefined) {
+      form.setError(fieldName, { message: getFieldErrorMessage(fieldError) });
+    }
+  }
+}
+
+/**
+ * Returns the handler that validates `form` and calls `saveValues`, once at a time.
+ * If that rejects, the form keeps its values and shows the error beside each field and in its FormErrorNotice.
+ */
+export function useFormSubmit<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  saveValues: (values: Values) => Promise<unknown>,
+  fieldAliases: FieldAliases<Values> = {},
+): () => Promise<void> {
+  const { t } = useTranslation();
+  const isSubmittingRef = useRef(false);
+
+  useEffect(() => form.watch(() => form.clearErrors('root')).unsubscribe, [form]);
+
+  return async function submitForm() {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    await form.handleSubmit(
+      values => saveValues(values).catch(error => setServerErrors(form, error, fieldAliases)),
+      () => form.setError('root', { message: t('errors.validation_failed') }),
+    )();
+    isSubmittingRef.current = false;
+  };
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ArtworkName } from '../artwork';
+import { Text } from '../Text';
+import { spacing } from '../theme';
+import { Illustration } from './Illustration';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+interface EmptyStateProps {
+  illustration: ArtworkName;
+  title: string;
+  message: string;
+  /** For a state inside one section of a screen. */
+  isCompact?: boolean;
+  /** The buttons that lead out of the state. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, title, message, isCompact, children }: EmptyStateProps): ReactElement {
+  const isSmall = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} size={isSmall ? 132 : 216} />
+      <Text role="heading" variant={isSmall ? 'title' : 'headline'} isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text color="textSecondary" isCentered>
+        {message}
+      </Text>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xxxl, paddingVertical: spacing.lg },
+  title: { marginTop: spacing.md },
+  actions: { gap: spacing.xs, marginTop: spacing.xl },
+});

@@ -1,0 +1,71 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList, RefreshControl } from 'react-native';
+
+import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { usePagedApiQuery } from '../../services/api/queries';
+import { Text } from '../Text';
+import { PaginatedList } from './PaginatedList';
+
+function ListScreen() {
+  const query = usePagedApiQuery('/me/stores', {});
+  return <PaginatedList query={query} renderItem={entry => <Text>{entry.id}</Text>} emptyState={<Text>Empty</Text>} />;
+}
+
+describe('PaginatedList', () => {
+  it('shows a skeleton while the first page loads', async () => {
+    mockApi.onGet().reply(createPendingReply);
+
+    await renderScreen(ListScreen);
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  it('shows the empty state for an empty list', async () => {
+    mockApi.onGet().reply(200, createPage([]));
+
+    await renderScreen(ListScreen);
+
+    expect(await screen.findByText('Empty')).toBeOnTheScreen();
+  });
+
+  it('loads the list after a failure and a retry', async () => {
+    mockApi
+      .onGet()
+      .networkErrorOnce()
+      .onGet()
+      .reply(200, createPage([{ id: 'first' }]));
+    await renderScreen(ListScreen);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+    expect(await screen.findByText('first')).toBeOnTheScreen();
+  });
+
+  it('requests the next page with the cursor of the last one', async () => {
+    mockApi
+      .onGet()
+      .reply(({ params }) => [
+        200,
+        params.cursor === 'next' ? createPage([{ id: 'second' }]) : createPage([{ id: 'first' }], 'next'),
+      ]);
+    await renderScreen(ListScreen);
+
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+    expect(await screen.findByText('second')).toBeOnTheScreen();
+  });
+
+  it('reloads after a pull', async () => {
+    mockApi
+      .onGet()
+      .replyOnce(200, createPage([]))
+      .onGet()
+      .reply(200, createPage([{ id: 'first' }]));
+    await renderScreen(ListScreen);
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+    expect(await screen.findByText('first')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
+
+import type { PagedQuery } from '../../services/api/queries';
+import { spacing } from '../theme';
+import { NextPageStatus } from './NextPageStatus';
+import { QueryView } from './QueryView';
+import { RowCardSkeleton } from './RowCardSkeleton';
+import { useRefreshControl } from './useRefreshControl';
+
+interface PaginatedListProps<Entry> extends Pick<FlatListProps<Entry>, 'onScroll' | 'contentContainerStyle'> {
+  query: PagedQuery<Entry>;
+  /** Rows get the screen's horizontal gutter; `header` does not. */
+  renderItem: (entry: Entry, index: number) => ReactNode;
+  emptyState: ReactNode;
+  skeleton?: ReactNode;
+  header?: ReactElement;
+  rowGap?: number;
+  /** Replaces `query.refetch` for a pull, when the header shows other queries. */
+  onRefresh?: () => Promise<unknown>;
+  ref?: Ref<FlatList<Entry>>;
+}
+
+/** A virtualized list with paging, pull to refresh, and the loading, empty and error states. */
+export function PaginatedList<Entry extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+  skeleton = <RowCardSkeleton />,
+  header,
+  rowGap = spacing.md,
+  onRefresh,
+  contentContainerStyle,
+  ...listProps
+}: PaginatedListProps<Entry>): ReactElement {
+  const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlatList
+      data={query.data}
+      keyExtractor={entry => entry.id}
+      renderItem={({ item, index }) => (
+        <View style={[styles.row, { paddingBottom: rowGap }]}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <View style={styles.placeholder}>
+          <QueryView query={query} skeleton={skeleton} isCompact={header !== undefined}>
+            {() => emptyState}
+          </QueryView>
+        </View>
+      }
+      ListFooterComponent={<NextPageStatus query={query} />}
+      onEndReached={loadNextPage}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentContainerStyle]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingVertical: spacing.sm },
+  row: { paddingHorizontal: spacing.lg },
+  placeholder: { flexGrow: 1 },
+});

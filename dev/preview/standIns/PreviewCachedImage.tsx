@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import type { CachedImageProps } from '../../../app/services/device/cachedImage/cachedImage';
+
+export function PreviewCachedImage({ url, resizeMode }: CachedImageProps): ReactElement {
+  return <Image source={{ uri: url }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />;
+}

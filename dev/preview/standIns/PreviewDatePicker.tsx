@@ -1,0 +1,3 @@
+export function PreviewDatePicker(): null {
+  return null;
+}

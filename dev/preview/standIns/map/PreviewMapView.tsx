@@ -1,0 +1,3 @@
+export function PreviewMapView(): null {
+  return null;
+}

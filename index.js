@@ -1,0 +1,11 @@
+// The entry point of release builds. Debug builds load dev/index.ts.
+import { AppRegistry } from 'react-native';
+
+import { App } from './App.tsx';
+import { name as appName } from './app.json';
+import { getReleaseApiUrl } from './app/services/config/buildConfig';
+import { createNativeServices } from './app/services/createNativeServices';
+
+const services = createNativeServices(getReleaseApiUrl());
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

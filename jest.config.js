@@ -1,0 +1,23 @@
+const ES_MODULE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['**/*.test.ts?(x)'],
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/build/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  fakeTimers: { enableGlobally: true },
+  clearMocks: true,
+  // The first render in a file transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
+};

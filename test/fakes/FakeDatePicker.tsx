@@ -1,0 +1,3 @@
+export function FakeDatePicker() {
+  return null;
+}

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { Coordinates } from '../../services/device/geolocation/geolocation';
 
@@ -24,7 +25,17 @@ export const locationSlice = createSlice({
   name: 'location',
   initialState,
   reducers: {
-    setDeviceLocation: (state, { payload }: PayloadAction<DeviceLocation>) => ({ ...state, device: payload }),
+    setDeviceLocation(state, { payload: { status, position } }: PayloadAction<DeviceLocation>) {
+      // A user who has just granted permission expects results around the device.
+      if (state.device.status === 'denied' && status === 'located') {
+        state.pickedOrigin = null;
+      }
+      state.device.status = status;
+      // An equal position keeps its identity, so that effects that depend on the origin do not run again.
+      if (!shallowEqual(state.device.position, position)) {
+        state.device.position = position;
+      }
+    },
     setPickedOrigin: (state, { payload }: PayloadAction<PickedOrigin | null>) => ({ ...state, pickedOrigin: payload }),
   },
 });

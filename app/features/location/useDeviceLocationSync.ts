@@ -1,13 +1,28 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useServices } from '../../services/services';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { updatePreferences } from '../preferences/preferencesSlice';
 import { useLocateDevice } from './useLocateDevice';
 
-/** Reads the permission and the position at launch, and again on each return to the foreground. */
+/**
+ * Shows the one automatic location prompt. Once that is answered, it reads the permission and the position at launch
+ * and on each return to the foreground.
+ */
 export function useDeviceLocationSync(): void {
+  const dispatch = useAppDispatch();
+  const { permissions } = useServices();
   const locateDevice = useLocateDevice();
+  const locationAsked = useAppSelector(state => state.preferences.locationAsked);
 
   useEffect(() => {
+    if (!locationAsked) {
+      // locationAsked is set after the answer, so an app that is terminated before it prompts at the next launch.
+      permissions.requestPermission('location').finally(() => dispatch(updatePreferences({ locationAsked: true })));
+      return undefined;
+    }
+
     locateDevice();
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
@@ -15,5 +30,5 @@ export function useDeviceLocationSync(): void {
       }
     });
     return () => subscription.remove();
-  }, [locateDevice]);
+  }, [dispatch, permissions, locateDevice, locationAsked]);
 }

@@ -1,5 +1,33 @@
 import type { ArabicStrings } from '../stringTypes';
 
-export const en = {};
+export const en = {
+  label: 'Photos',
+  add: 'Add photo',
+  cover: 'Cover',
+  coverHint: 'Tap a photo to make it the cover.',
+  makeCover: 'Make photo {{number}} the cover',
+  remove: 'Remove photo {{number}}',
+  retry: 'Retry',
+  retryUpload: 'Retry photo {{number}}',
+  uploading: 'Uploading photo {{number}}',
+  queued: 'Waiting',
+  uploadFailed: 'A photo was not uploaded. {{reason}}',
+  uploadUnfinished: 'Wait until the photos have finished uploading.',
+  pickerFailed: 'Your photos could not be opened. Try again.',
+};
 
-export const ar: ArabicStrings<typeof en> = {};
+export const ar: ArabicStrings<typeof en> = {
+  label: 'الصور',
+  add: 'أضف صورة',
+  cover: 'الغلاف',
+  coverHint: 'اضغط على صورة لتجعلها الغلاف.',
+  makeCover: 'اجعل الصورة {{number}} الغلاف',
+  remove: 'احذف الصورة {{number}}',
+  retry: 'أعد الرفع',
+  retryUpload: 'أعد رفع الصورة {{number}}',
+  uploading: 'جارٍ رفع الصورة {{number}}',
+  queued: 'في الانتظار',
+  uploadFailed: 'لم تُرفع إحدى الصور. {{reason}}',
+  uploadUnfinished: 'انتظر حتى يكتمل رفع الصور.',
+  pickerFailed: 'تعذّر فتح صورك. أعد المحاولة.',
+};

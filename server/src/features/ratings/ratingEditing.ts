@@ -1,0 +1,70 @@
+import type { DatabaseTransaction } from '../../database/connection.ts';
+import { ApiError } from '../../http/apiError.ts';
+import type { MemberContext } from '../../http/context.ts';
+import { getVisibleListing } from './ratedListings.ts';
+import { getVisibleRating } from './ratingQueries.ts';
+import { changeRatings } from './ratingTotals.ts';
+import type { Rating, RatingInput } from './schemas.ts';
+
+/** A replacement keeps `status`, so a hidden rating stays hidden, and `createdAt`, so it keeps its list position. */
+function upsertRating(
+  transaction: DatabaseTransaction,
+  { user, now }: MemberContext,
+  { targetType, targetId, stars, text = '' }: RatingInput,
+): Promise<{ id: string }> {
+  const targetColumn = targetType === 'store' ? { storeId: targetId } : { itemId: targetId };
+  return transaction
+    .insertInto('ratings')
+    .values({ ...targetColumn, userId: user.id, stars, text, createdAt: now })
+    .onConflict(conflict => conflict.columns(['userId', 'targetId']).doUpdateSet({ stars, text, editedAt: now }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+}
+
+export function submitRating(context: MemberContext, input: RatingInput): Promise<Rating> {
+  const userId = context.user.id;
+
+  return context.database.transaction().execute(transaction =>
+    changeRatings(transaction, input, async () => {
+      const listing = await getVisibleListing(transaction, input, userId);
+      if (listing.ownerId === userId) {
+        throw new ApiError('own_listing', `The caller owns ${input.targetType} ${input.targetId}`);
+      }
+
+      const { id } = await upsertRating(transaction, context, input);
+      return getVisibleRating(transaction, id, userId);
+    }),
+  );
+}
+
+export function deleteRating({ database, user }: MemberContext, ratingId: string): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const rating = await getVisibleRating(transaction, ratingId, user.id);
+    if (rating.userId !== user.id) {
+      throw new ApiError('forbidden', `Rating ${ratingId} belongs to another user`);
+    }
+    // Deleting a hidden rating and submitting it again would make it visible.
+    if (rating.status === 'hidden') {
+      throw new ApiError('forbidden', `Rating ${ratingId} is hidden; its author can replace it but not delete it`);
+    }
+
+    await changeRatings(transaction, rating, () =>
+      transaction.deleteFrom('ratings').where('id', '=', ratingId).execute(),
+    );
+  });
+}
+
+export async function saveReply(
+  { database, user, now }: MemberContext,
+  ratingId: string,
+  replyText: string,
+): Promise<Rating> {
+  const rating = await getVisibleRating(database, ratingId, user.id);
+  const listing = await getVisibleListing(database, rating, user.id);
+  if (listing.ownerId !== user.id) {
+    throw new ApiError('forbidden', `The ${rating.targetType} of rating ${ratingId} belongs to another owner`);
+  }
+
+  await database.updateTable('ratings').set({ replyText, repliedAt: now }).where('id', '=', ratingId).execute();
+  return { ...rating, reply: { text: replyText, repliedAt: now } };
+}

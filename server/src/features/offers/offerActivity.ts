@@ -1,4 +1,4 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 /** The condition under which a row of `offers` can be claimed at `now`. */
 export function isOfferActive(now: Date): Expression<SqlBool> {
@@ -11,4 +11,11 @@ export function isOfferActive(now: Date): Expression<SqlBool> {
 /** The condition under which a row of `stores` has an active offer at `now`. */
 export function hasActiveOffer(now: Date): Expression<boolean> {
   return sql<boolean>`EXISTS (SELECT FROM offers WHERE offers.store_id = stores.id AND ${isOfferActive(now)})`;
+}
+
+/** The state of a row of `offers` at `now`. */
+export function buildOfferState(now: Date): RawBuilder<'scheduled' | 'active' | 'ended'> {
+  return sql`CASE
+    WHEN ${isOfferActive(now)} THEN 'active' WHEN ${now} < offers.starts_at THEN 'scheduled' ELSE 'ended'
+  END`;
 }

@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isolateText } from '../../i18n/bidi';
+import { Notice } from '../../ui/Notice';
+
+export function HiddenStoreNotice({ reason }: { reason: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const message = reason ? t('storeForm.hiddenReason', { reason: isolateText(reason) }) : t('errors.store_hidden');
+
+  return <Notice tone="error" icon="shield-alert-outline" message={message} />;
+}

@@ -1,0 +1,24 @@
+import { convertToWesternDigits } from '../../../i18n/digits';
+
+const SPACES_AND_DIRECTION_MARKS = /[\s\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
+/** The hour is lazy, so that 930 is read as 9:30. */
+const TIME_PATTERN = /^(\d{1,2}?)[:.,،٫h]?([0-5]\d)?(am|ص|pm|م)?$/;
+
+function convertTo24Hour(hour: number, meridiem: string | undefined): number {
+  if (meridiem === undefined || hour > 12) {
+    return hour;
+  }
+  return (hour % 12) + (['pm', 'م'].includes(meridiem) ? 12 : 0);
+}
+
+/** Reads `9`, `930`, `9.30`, `٩:٣٠` or `9:30 pm` as HH:MM, up to 24:00. Returns `null` for text that is not a time. */
+export function parseTime(text: string): string | null {
+  const match = TIME_PATTERN.exec(convertToWesternDigits(text).replace(SPACES_AND_DIRECTION_MARKS, '').toLowerCase());
+  if (!match) {
+    return null;
+  }
+  const [, hour, minute = '00', meridiem] = match;
+  const time = `${String(convertTo24Hour(Number(hour), meridiem)).padStart(2, '0')}:${minute}`;
+  return time <= '24:00' ? time : null;
+}

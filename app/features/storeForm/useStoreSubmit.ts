@@ -1,0 +1,74 @@
+import { useEffect, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useApi } from '../../services/api/apiClient';
+import type { Schemas } from '../../services/api/apiTypes';
+import { useInvalidateQueries } from '../../services/api/queries';
+import { useFormSubmit } from '../../ui/forms/useFormSubmit';
+import { showToast } from '../../ui/toast';
+import { useCurrentUser } from '../session/useCurrentUser';
+import { type StoreFormValues, toStoreRequestBody } from './storeFormValues';
+
+type SubmitAction = 'save' | 'publish';
+
+export interface StoreSubmit {
+  /** Absent until the first save of a new store. */
+  savedStore: Schemas['Store'] | undefined;
+  pendingAction: SubmitAction | null;
+  submitStore: (action: SubmitAction) => Promise<void>;
+}
+
+export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStore?: Schemas['Store']): StoreSubmit {
+  const { t } = useTranslation();
+  const api = useApi();
+  const invalidateQueries = useInvalidateQueries();
+  const [savedStore, setSavedStore] = useState(initialStore);
+  const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
+
+  // The refusal of an unverified owner is outdated once they return from the verify screen.
+  const isEmailVerified = useCurrentUser()?.emailVerified;
+  useEffect(() => form.clearErrors('root'), [form, isEmailVerified]);
+
+  async function writeStore(values: StoreFormValues): Promise<Schemas['Store']> {
+    const body = toStoreRequestBody(values);
+    const store = await (savedStore
+      ? api.patch('/stores/{id}', { path: { id: savedStore.id }, body })
+      : api.post('/stores', { body }));
+    // If publishing is refused next, the form stays open on this store, with no unsaved changes.
+    setSavedStore(store);
+    form.resetDefaultValues(values);
+    return store;
+  }
+
+  async function saveStore(values: StoreFormValues): Promise<void> {
+    const { status } = await writeStore(values);
+    invalidateQueries();
+    showToast(t(status === 'draft' ? 'storeForm.draftSaved' : 'storeForm.changesSaved'));
+  }
+
+  async function publishStore(values: StoreFormValues): Promise<void> {
+    const { id } = await writeStore(values);
+    try {
+      await api.post('/stores/{id}/publish', { path: { id } });
+    } finally {
+      invalidateQueries();
+    }
+    showToast(t('storeForm.published'));
+  }
+
+  const submitHandlers = {
+    save: useFormSubmit(form, saveStore, { lat: 'position' }),
+    publish: useFormSubmit(form, publishStore, { lat: 'position' }),
+  };
+
+  async function submitStore(action: SubmitAction): Promise<void> {
+    Keyboard.dismiss();
+    setPendingAction(action);
+    await submitHandlers[action]();
+    setPendingAction(null);
+  }
+
+  return { savedStore, pendingAction, submitStore };
+}

@@ -5,7 +5,7 @@ import type { EmailCodePurpose } from '../../database/tables.js';
 import type { Dependencies } from '../../dependencies.ts';
 import { computeSha256 } from '../../hashing.ts';
 import { ApiError } from '../../http/apiError.ts';
-import type { RequestContext } from '../../http/context.ts';
+import type { MemberContext, RequestContext } from '../../http/context.ts';
 import { limitFailedAttempts, type RateLimit } from '../../http/rateLimits.ts';
 import { generateDigitCode } from '../../input/digitCodes.ts';
 
@@ -22,6 +22,10 @@ interface CodeAttempt {
   code: string;
 }
 
+function computeExpiry(issuedAt: Date): Date {
+  return DateTime.fromJSDate(issuedAt).plus({ minutes: CODE_LIFETIME_MINUTES }).toJSDate();
+}
+
 /** Returns a new code for `recipient`, which replaces the previous one of the same `purpose`. */
 export async function issueEmailCode(
   { database, getCurrentTime }: Dependencies,
@@ -33,7 +37,7 @@ export async function issueEmailCode(
     email: recipient.email,
     codeHash: computeSha256(code),
     attemptCount: 0,
-    expiresAt: DateTime.fromJSDate(getCurrentTime()).plus({ minutes: CODE_LIFETIME_MINUTES }).toJSDate(),
+    expiresAt: computeExpiry(getCurrentTime()),
   };
 
   await database
@@ -42,6 +46,18 @@ export async function issueEmailCode(
     .onConflict(conflict => conflict.columns(['userId', 'purpose']).doUpdateSet(columns))
     .execute();
   return code;
+}
+
+/** Counts the code of a recent sign-up as valid, because its job may not have issued it yet. */
+export async function hasValidVerificationCode({ database, user, now }: MemberContext): Promise<boolean> {
+  const { createdAt, expiresAt, attemptCount } = await database
+    .selectFrom('users')
+    .leftJoin('emailCodes', join => join.onRef('userId', '=', 'users.id').on('purpose', '=', 'verify'))
+    .select(['createdAt', 'expiresAt', 'attemptCount'])
+    .where('users.id', '=', user.id)
+    .executeTakeFirstOrThrow();
+
+  return (expiresAt ?? computeExpiry(createdAt)) > now && (attemptCount ?? 0) < MAX_ATTEMPT_COUNT;
 }
 
 /** Deletes the code and returns its user's id if `attempt` matches it; otherwise counts the attempt and returns `null`. */

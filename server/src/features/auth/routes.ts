@@ -1,7 +1,17 @@
 import { defineRoute } from '../../http/route.ts';
 import { userSchema } from '../users/schemas.ts';
-import { resendVerificationCode, verifyEmail } from './emailVerification.ts';
-import { sessionSchema, signInSchema, signUpSchema, verifyEmailSchema } from './schemas.ts';
+import { correctEmail, resendVerificationCode, verifyEmail } from './emailVerification.ts';
+import { changePassword, requestPasswordReset, resetPassword } from './passwords.ts';
+import {
+  changePasswordSchema,
+  emailInputSchema,
+  resendCodeSchema,
+  resetPasswordSchema,
+  sessionSchema,
+  signInSchema,
+  signUpSchema,
+  verifyEmailSchema,
+} from './schemas.ts';
 import { signIn, signOut, signUp } from './sessions.ts';
 
 export const authRoutes = [
@@ -50,7 +60,50 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/verify/resend',
     access: 'member',
+    body: resendCodeSchema,
     response: { status: 204 },
-    handleRequest: resendVerificationCode,
+    handleRequest: (context, { body }) => resendVerificationCode(context, body),
+  }),
+  defineRoute({
+    operationId: 'correctEmail',
+    summary: "Replace the caller's unverified e-mail address and mail a code to the new one",
+    method: 'put',
+    path: '/me/email',
+    access: 'member',
+    body: emailInputSchema,
+    writeLimit: { name: 'emailCorrections', maxCount: 10, windowSeconds: 60 * 60 },
+    response: { status: 200, schema: userSchema },
+    handleRequest: (context, { body }) => correctEmail(context, body.email),
+  }),
+  defineRoute({
+    operationId: 'requestPasswordReset',
+    summary: 'Mail a password reset code, if the address has an account',
+    method: 'post',
+    path: '/auth/forgot',
+    access: 'public',
+    body: emailInputSchema,
+    response: { status: 204 },
+    handleRequest: (context, { body }) => requestPasswordReset(context, body.email),
+  }),
+  defineRoute({
+    operationId: 'resetPassword',
+    summary: 'Set a new password with the mailed code and revoke every bearer token',
+    method: 'post',
+    path: '/auth/reset',
+    access: 'public',
+    body: resetPasswordSchema,
+    response: { status: 204 },
+    handleRequest: (context, { body }) => resetPassword(context, body),
+  }),
+  defineRoute({
+    operationId: 'changePassword',
+    summary: "Change the caller's password and revoke their other bearer tokens",
+    method: 'put',
+    path: '/me/password',
+    access: 'member',
+    body: changePasswordSchema,
+    writeLimit: { name: 'passwordChanges', maxCount: 10, windowSeconds: 15 * 60 },
+    response: { status: 204 },
+    handleRequest: (context, { body }) => changePassword(context, body),
   }),
 ];

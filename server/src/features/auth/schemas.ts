@@ -14,6 +14,7 @@ const emailSchema = z
   .check(z.email('email_invalid'));
 
 const newPasswordSchema = limitCodePoints(z.string(), 8, MAX_PASSWORD_LENGTH);
+const currentPasswordSchema = limitCodePoints(z.string(), 1, MAX_PASSWORD_LENGTH);
 
 export const signUpSchema = z.object({
   email: emailSchema,
@@ -22,15 +23,31 @@ export const signUpSchema = z.object({
   language: languageSchema.optional(),
 });
 
-export const signInSchema = z.object({
-  email: emailSchema,
-  password: limitCodePoints(z.string(), 1, MAX_PASSWORD_LENGTH),
-});
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 export const verifyEmailSchema = z.object({ code: createDigitCodeSchema(CODE_DIGIT_COUNTS.verify) });
+
+export const resendCodeSchema = z.object({
+  onlyIfExpired: z.boolean().default(false).meta({ description: 'Sends nothing while the last code is still valid.' }),
+});
+
+export const emailInputSchema = z.object({ email: emailSchema });
+
+export const resetPasswordSchema = z.object({
+  email: emailSchema,
+  code: createDigitCodeSchema(CODE_DIGIT_COUNTS.reset),
+  password: newPasswordSchema,
+});
+
+export const changePasswordSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
 
 export type SignUpInput = z.infer<typeof signUpSchema>;
 export type SignInInput = z.infer<typeof signInSchema>;
+export type ResetPasswordInput = z.infer<typeof resetPasswordSchema>;
+export type ChangePasswordInput = z.infer<typeof changePasswordSchema>;
 export type Session = z.infer<typeof sessionSchema>;

@@ -7,6 +7,7 @@ import type { MemberContext, RequestContext } from '../../http/context.ts';
 import { consumeRateLimit, limitFailedAttempts, type RateLimit } from '../../http/rateLimits.ts';
 import { getUser } from '../users/profile.ts';
 import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
+import { createEmailTakenError } from './emailVerification.ts';
 import type { Session, SignInInput, SignUpInput } from './schemas.ts';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'signUps', maxCount: 100, windowSeconds: 60 * 60 };
@@ -27,7 +28,7 @@ export async function signUp(context: RequestContext, { password, ...profile }: 
       .values({ ...profile, passwordHash, createdAt: context.now })
       .onConflict(conflict => conflict.column('email').doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow(() => new ApiError('email_taken', 'email already belongs to an account'));
+      .executeTakeFirstOrThrow(() => createEmailTakenError());
 
     await enqueueCodeMail(transaction, userId, 'verify');
     return createSession(transaction, userId, context.now);

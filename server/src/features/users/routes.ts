@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/route.ts';
+import { getAccountCounts } from './accountCounts.ts';
 import { getUser, updateProfile } from './profile.ts';
-import { profileChangesSchema, userSchema } from './schemas.ts';
+import { accountCountsSchema, profileChangesSchema, userSchema } from './schemas.ts';
 
 export const userRoutes = [
   defineRoute({
@@ -21,5 +22,14 @@ export const userRoutes = [
     body: profileChangesSchema,
     response: { status: 200, schema: userSchema },
     handleRequest: (context, { body }) => updateProfile(context, body),
+  }),
+  defineRoute({
+    operationId: 'getAccountCounts',
+    summary: "Count the caller's stores, open claims and favourites",
+    method: 'get',
+    path: '/me/counts',
+    access: 'member',
+    response: { status: 200, schema: accountCountsSchema },
+    handleRequest: getAccountCounts,
   }),
 ];

@@ -15,6 +15,7 @@ export const userSchema = z
     authProvider: z.enum(['email', 'google', 'apple']),
     role: z.enum(['member', 'admin']),
     emailVerified: z.boolean(),
+    hasPassword: z.boolean(),
     city: z.string().meta({ description: 'The English name of the profile city, or an empty string.' }),
     lat: z.number().nullable(),
     lng: z.number().nullable(),
@@ -38,6 +39,15 @@ export const profileChangesSchema = z
   })
   .partial();
 
+export const accountCountsSchema = z
+  .object({
+    storeCount: z.int(),
+    openClaimCount: z.int().meta({ description: 'Claims that are neither redeemed nor expired.' }),
+    favoriteCount: z.int().meta({ description: 'Favourite stores that are published.' }),
+  })
+  .meta({ id: 'AccountCounts' });
+
+export type AccountCounts = z.infer<typeof accountCountsSchema>;
 export type Language = z.infer<typeof languageSchema>;
 export type User = z.infer<typeof userSchema>;
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;

@@ -1,3 +1,42 @@
-export function AccountScreen(): null {
-  return null;
+import { useScrollToTop } from '@react-navigation/native';
+import { type ComponentRef, type ReactElement, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
+import { useCurrentUser } from '../session/useCurrentUser';
+import { AboutSection } from './AboutSection';
+import { AccessSection } from './AccessSection';
+import { PreferencesSection } from './PreferencesSection';
+import { ProfileHeader } from './ProfileHeader';
+import { ShortcutTiles } from './ShortcutTiles';
+import { VisitorInvitation } from './VisitorInvitation';
+
+export function AccountScreen(): ReactElement {
+  const user = useCurrentUser();
+  const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  useScrollToTop(scrollRef);
+
+  return (
+    <Screen isTabRoot>
+      {/* The key returns the list to its top after a sign-in or a sign-out. */}
+      <ScrollView
+        key={user?.id}
+        ref={scrollRef}
+        style={{ marginTop: insets.top }}
+        contentContainerStyle={styles.content}
+      >
+        {user ? <ProfileHeader user={user} /> : <VisitorInvitation />}
+        {user && <ShortcutTiles />}
+        <PreferencesSection />
+        <AboutSection />
+        {user && <AccessSection user={user} />}
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg },
+});

@@ -8,9 +8,10 @@ export async function restoreSession(store: AppStore, tokenStorage: TokenStorage
   const user = store.getState().currentUser;
   // A Keystore entry can become undecryptable, which must sign the user out and not stop the launch.
   const token = await tokenStorage.readToken().catch(() => null);
-  store.dispatch(user && token ? startSession({ user, token }) : endSession());
 
-  if (token && !user) {
+  if (user) {
+    store.dispatch(token ? startSession({ user, token }) : endSession());
+  } else if (token) {
     // The iOS keychain outlives an uninstall, and the stored user does not.
     await tokenStorage.writeToken(null);
   }

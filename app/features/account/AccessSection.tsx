@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../ui/ListGroup';
+import { ListRow } from '../../ui/ListRow';
+import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
+import type { User } from '../session/sessionSlices';
+import { useSignOut } from '../session/useSignOut';
+
+export function AccessSection({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <>
+      <ListGroup title={t('account.access')}>
+        {user.hasPassword && (
+          <ListRow
+            icon="lock-outline"
+            label={t('auth.changePassword')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        )}
+        <ListRow
+          icon="logout"
+          label={t('account.signOut')}
+          trailing={null}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+      </ListGroup>
+      <ConfirmSheet
+        isVisible={isConfirmingSignOut}
+        title={t('account.signOutTitle')}
+        message={t('account.signOutMessage')}
+        confirmLabel={t('account.signOut')}
+        onConfirm={signOut}
+        onClose={() => setIsConfirmingSignOut(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useApiQuery } from '../../services/api/queries';
+import { Card, CardSummary } from '../../ui/Card';
+import type { IconName } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+import { spacing, type Tone, typography } from '../../ui/theme';
+
+const MIN_TILE_WIDTH = 64;
+
+interface ShortcutTileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  /** Absent while the counts are loading or unavailable. The shortcut works without it. */
+  caption: string | undefined;
+  onPress: () => void;
+}
+
+function ShortcutTile({ icon, tone, label, caption, onPress }: ShortcutTileProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Card onPress={onPress} style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+      <CardSummary style={styles.summary}>
+        <IconTile icon={icon} tone={tone} />
+        <Text variant="label" isCentered style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="caption" color="textSecondary" isCentered style={styles.caption}>
+          {caption}
+        </Text>
+      </CardSummary>
+    </Card>
+  );
+}
+
+export function ShortcutTiles(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: counts } = useApiQuery('/me/counts', {});
+
+  return (
+    <View style={styles.row}>
+      <ShortcutTile
+        icon="storefront-outline"
+        tone="primary"
+        label={t('account.myStores')}
+        caption={counts && t('account.storeCount', { count: counts.storeCount })}
+        onPress={() => navigation.navigate('MyStores')}
+      />
+      <ShortcutTile
+        icon="ticket-confirmation-outline"
+        tone="success"
+        label={t('account.myClaims')}
+        caption={counts && t('account.claimCount', { count: counts.openClaimCount })}
+        onPress={() => navigation.navigate('MyClaims')}
+      />
+      <ShortcutTile
+        icon="heart-outline"
+        tone="landmark"
+        label={t('account.favorites')}
+        caption={counts && t('account.storeCount', { count: counts.favoriteCount })}
+        onPress={() => navigation.navigate('Favorites')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1 },
+  summary: { alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  label: { marginTop: spacing.xs },
+  caption: { minHeight: typography.caption.lineHeight },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { Button } from '../../ui/Button';
+import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
+
+interface SubmitButtonProps<Values extends FieldValues> {
+  control: Control<Values>;
+  label: string;
+  onPress: () => void;
+}
+
+/** A form's button, below the reason for which its last submit failed. */
+export function SubmitButton<Values extends FieldValues>({
+  control,
+  label,
+  onPress,
+}: SubmitButtonProps<Values>): ReactElement {
+  const { isSubmitting } = useFormState({ control });
+
+  return (
+    <>
+      <FormErrorNotice control={control} />
+      <Button label={label} isLoading={isSubmitting} onPress={onPress} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { callApi, createMember, createUniqueEmail, PASSWORD, receiveMailedCode } from './support/api';
+import { getButton, launchApp, openTab, relaunchApp } from './support/app';
+import { expect, test } from './support/test';
+
+function getField(page, label) {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
+async function openAccountAsVisitor(page) {
+  await launchApp(page);
+  await openTab(page, 'Account');
+}
+
+async function submitSignUp(page, email) {
+  await getField(page, 'Name').fill('Layla');
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(PASSWORD);
+  await getButton(page, 'Create account').click();
+}
+
+test('a visitor signs up, corrects a mistyped address and verifies it', async ({ page }) => {
+  const email = createUniqueEmail();
+  await openAccountAsVisitor(page);
+  await getButton(page, 'Create an account').click();
+  await submitSignUp(page, createUniqueEmail());
+
+  await getButton(page, 'Change e-mail').click();
+  await getField(page, 'E-mail').fill(email);
+  await getButton(page, 'Send code').click();
+  await expect(getButton(page, 'Send code')).toBeHidden();
+  await getField(page, 'Verification code').fill(await receiveMailedCode(email));
+
+  await expect(page.getByText('Verified', { exact: true })).toBeVisible();
+});
+
+test('a member who forgot the password resets it and is signed in', async ({ page }) => {
+  const { user } = await createMember('Layla');
+  await openAccountAsVisitor(page);
+  await getButton(page, 'Sign in').click();
+  await getField(page, 'E-mail').fill(user.email);
+
+  await getButton(page, 'Forgot your password?').click();
+  await getButton(page, 'Send code').click();
+  await getField(page, 'Reset code').fill(await receiveMailedCode(user.email, 8));
+  await getField(page, 'New password').fill('another horse');
+  await getButton(page, 'Save and sign in').click();
+
+  await expect(page.getByRole('heading', { name: 'Layla' })).toBeVisible();
+});
+
+test('a sign-out revokes the token and outlasts a relaunch', async ({ page }) => {
+  const session = await createMember();
+  await launchApp(page, { session });
+  await openTab(page, 'Account');
+
+  await getButton(page, 'Sign out').click();
+  const revocation = page.waitForResponse('**/auth/logout');
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await revocation;
+  await relaunchApp(page);
+  await openTab(page, 'Account');
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(callApi('GET', '/me', { session })).rejects.toThrow('401');
+});

@@ -1,3 +1,73 @@
-export function ClaimTicketScreen(): null {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { StackScreenProps } from '../../navigation/routes';
+import { hasErrorCode } from '../../services/api/apiError';
+import { useApiQuery } from '../../services/api/queries';
+import { IconButton } from '../../ui/IconButton';
+import { PatternBackground } from '../../ui/PatternBackground';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Text } from '../../ui/Text';
+import { TextLink } from '../../ui/TextLink';
+import { createThemedStyles, spacing } from '../../ui/theme';
+import { Ticket } from './Ticket';
+import { TicketAction } from './TicketAction';
+import { TicketPlaceholder } from './TicketPlaceholder';
+
+/** The ticket is on screen while the store redeems its code, and then shows that it was accepted. */
+const STATUS_POLL_INTERVAL_MS = 5000;
+
+export function ClaimTicketScreen({ route, navigation }: StackScreenProps<'ClaimTicket'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const claimQuery = useApiQuery(
+    '/me/claims/{id}',
+    { path: { id: route.params.claimId } },
+    { refetchIntervalMs: STATUS_POLL_INTERVAL_MS },
+  );
+  const claim = hasErrorCode(claimQuery.error, 'not_found') ? undefined : claimQuery.data;
+
+  return (
+    <View style={styles.screen}>
+      {isFocused && <StatusBar barStyle="dark-content" />}
+      <PatternBackground />
+      <ScreenHeader>
+        <IconButton icon="close" label={t('common.close')} variant="floating" onPress={navigation.goBack} />
+        <Text role="heading" variant="title" color="onAccent" style={styles.title}>
+          {t('claims.ticketTitle')}
+        </Text>
+      </ScreenHeader>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+        {claim ? <Ticket claim={claim} /> : <TicketPlaceholder error={claimQuery.error} onRetry={claimQuery.refetch} />}
+        <View style={styles.actions}>
+          {claim && <TicketAction claim={claim} />}
+          <TextLink
+            label={t('claims.seeAll')}
+            color="onAccent"
+            onPress={() => navigation.navigate('MyClaims', undefined, { pop: true })}
+            style={styles.link}
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.accent },
+  title: { flex: 1, marginStart: spacing.xs },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.sm,
+  },
+  actions: { gap: spacing.lg },
+  link: { alignSelf: 'center' },
+}));

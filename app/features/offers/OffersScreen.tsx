@@ -1,3 +1,73 @@
-export function OffersScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePagedApiQuery } from '../../services/api/queries';
+import { Chip } from '../../ui/Chip';
+import { Screen } from '../../ui/Screen';
+import { PaginatedList } from '../../ui/states/PaginatedList';
+import { NoOriginState } from '../location/NoOriginState';
+import { OriginChip } from '../location/OriginChip';
+import { useSearchOrigin } from '../location/useSearchOrigin';
+import { useRequireMember } from '../session/useRequireMember';
+import { NoOffersState } from './NoOffersState';
+import { OfferFilterChips } from './OfferFilterChips';
+import { DEFAULT_OFFER_FILTERS } from './offerFilters';
+import { OfferHeroCard } from './OfferHeroCard';
+import { OfferRowCard } from './OfferRowCard';
+
+export function OffersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+  const origin = useSearchOrigin();
+  const [filters, setFilters] = useState(DEFAULT_OFFER_FILTERS);
+
+  const offersQuery = usePagedApiQuery(
+    '/offers',
+    origin && {
+      query: {
+        lat: origin.lat,
+        lng: origin.lng,
+        radius: filters.radiusKm,
+        category: filters.category ?? undefined,
+        discountType: filters.type === 'all' ? undefined : filters.type,
+      },
+    },
+  );
+
+  const headerActions = (
+    <>
+      <View style={styles.originChip}>
+        <OriginChip />
+      </View>
+      <Chip
+        label={t('claims.title')}
+        icon="ticket-confirmation-outline"
+        onPress={() => requireMember(t('claims.signInReason'), () => navigation.navigate('MyClaims'))}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('common.tabs.Offers')} isTabRoot headerActions={headerActions}>
+      <OfferFilterChips filters={filters} onChange={setFilters} />
+      {origin ? (
+        <PaginatedList
+          query={offersQuery}
+          renderItem={(offer, index) =>
+            index === 0 ? <OfferHeroCard offer={offer} /> : <OfferRowCard offer={offer} />
+          }
+          emptyState={<NoOffersState filters={filters} onChange={setFilters} />}
+        />
+      ) : (
+        <NoOriginState />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  originChip: { flexDirection: 'row', maxWidth: '33%' },
+});

@@ -1,5 +1,43 @@
 import type { ArabicStrings } from '../stringTypes';
 
-export const en = {};
+export const en = {
+  title: 'Items',
+  add: 'Add an item',
+  emptyTitle: 'No items yet',
+  emptyMessage: 'Add what you sell, with its price. People who search for it will find your store.',
+  view: 'View as a customer',
+  deleteTitle: 'Delete this item?',
+  deleteMessage: '“{{title}}” will be deleted for good, with its offers and reviews.',
+  deleted: 'Item deleted',
+  newTitle: 'New item',
+  editTitle: 'Edit item',
+  name: 'Item name',
+  namePlaceholder: 'A product or a service',
+  price: 'Price',
+  currency: 'Currency',
+  description: 'Description',
+  descriptionPlaceholder: 'Size, ingredients, or anything that customers ask about',
+  save: 'Save item',
+  saved: 'Item saved',
+};
 
-export const ar: ArabicStrings<typeof en> = {};
+export const ar: ArabicStrings<typeof en> = {
+  title: 'المنتجات',
+  add: 'أضف منتجًا',
+  emptyTitle: 'لا منتجات بعد',
+  emptyMessage: 'أضف ما تبيعه مع سعره، ليصل إلى متجرك كل من يبحث عنه.',
+  view: 'شاهده كما يراه الزبون',
+  deleteTitle: 'هل تحذف هذا المنتج؟',
+  deleteMessage: 'سيُحذف «{{title}}» نهائيًا مع عروضه وتقييماته.',
+  deleted: 'تم حذف المنتج',
+  newTitle: 'منتج جديد',
+  editTitle: 'تعديل المنتج',
+  name: 'اسم المنتج',
+  namePlaceholder: 'سلعة أو خدمة',
+  price: 'السعر',
+  currency: 'العملة',
+  description: 'الوصف',
+  descriptionPlaceholder: 'الحجم أو المكوّنات أو ما يسأل عنه الزبائن',
+  save: 'احفظ المنتج',
+  saved: 'تم حفظ المنتج',
+};

@@ -43,8 +43,10 @@ function listInterpretations(input: AmountInput, unitLabels: string[]): number[]
     return [];
   }
 
-  const matches = NOTATION_PATTERNS.flatMap(pattern => pattern.exec(numeral)?.groups ?? []);
-  return [...new Set(matches.map(({ integer, fraction = '' }) => Number(`${integer}.${fraction}`)))];
+  const values = NOTATION_PATTERNS.map(pattern => pattern.exec(numeral)?.groups)
+    .filter(groups => groups !== undefined)
+    .map(({ integer = '', fraction = '' }) => Number(`${integer.replaceAll(/[^-\d]/g, '')}.${fraction}`));
+  return [...new Set(values)];
 }
 
 function parseNumber(path: string, input: AmountInput, unit: Unit): number {

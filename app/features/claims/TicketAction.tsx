@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { Button } from '../../ui/Button';
+import { openDirections } from '../location/openDirections';
+import { BrowseOffersButton } from '../offers/BrowseOffersButton';
+import { useClaimStatus } from './useClaimStatus';
+
+/** The next step for the holder of a voucher: go to the store, rate it, or find another offer. */
+export function TicketAction({ claim }: { claim: Schemas['Claim'] }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const status = useClaimStatus(claim);
+  const { id: storeId, lat, lng } = claim.offer.store;
+
+  if (status === 'expired') {
+    return <BrowseOffersButton variant="inverse" />;
+  }
+  if (status === 'redeemed') {
+    return (
+      <Button
+        label={t('claims.rateStore')}
+        icon="star-outline"
+        variant="inverse"
+        onPress={() => navigation.navigate('StoreDetail', { storeId, tab: 'reviews' })}
+      />
+    );
+  }
+  if (lat === null || lng === null) {
+    return null;
+  }
+  return (
+    <Button
+      label={t('claims.directions')}
+      icon="directions"
+      variant="inverse"
+      onPress={() => openDirections({ lat, lng })}
+    />
+  );
+}

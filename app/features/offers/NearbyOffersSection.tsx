@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApiQuery } from '../../services/api/queries';
+import { Card, CardSummary } from '../../ui/Card';
+import { HorizontalRow } from '../../ui/HorizontalRow';
+import { Photo } from '../../ui/Photo';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/theme';
+import { DEFAULT_RADIUS_KM } from '../location/radius';
+import { useSearchOrigin } from '../location/useSearchOrigin';
+import { DiscountBadge } from './DiscountBadge';
+import { OfferLocation } from './OfferLocation';
+
+const OFFER_COUNT = 8;
+
+/** Renders nothing unless there is an offer nearby. */
+export function NearbyOffersSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const origin = useSearchOrigin();
+  const { data: page } = useApiQuery(
+    '/offers',
+    origin && { query: { lat: origin.lat, lng: origin.lng, radius: DEFAULT_RADIUS_KM, limit: OFFER_COUNT } },
+  );
+
+  if (!page || page.data.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t('offers.nearbyTitle')}
+        onSeeAll={() => navigation.navigate('Tabs', { screen: 'Offers' })}
+      />
+      <HorizontalRow>
+        {page.data.map(offer => (
+          <Card
+            key={offer.id}
+            onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+            style={styles.card}
+          >
+            <Photo url={offer.thumbnailUrl} placeholderIcon="tag-outline" style={styles.photo} />
+            <CardSummary style={styles.summary}>
+              <DiscountBadge offer={offer} />
+              <Text variant="label" numberOfLines={1}>
+                {offer.title}
+              </Text>
+              <OfferLocation offer={offer} />
+            </CardSummary>
+          </Card>
+        ))}
+      </HorizontalRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+  card: { flexDirection: 'row', gap: spacing.md, width: 280, padding: spacing.sm },
+  photo: { width: 80, minHeight: 80, borderRadius: radii.control },
+  summary: { flex: 1, justifyContent: 'center', gap: 2 },
+});

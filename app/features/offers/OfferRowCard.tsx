@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { Button } from '../../ui/Button';
+import { RowCard } from '../../ui/RowCard';
+import { spacing } from '../../ui/theme';
+import { AvailabilityLabel } from './AvailabilityLabel';
+import { OfferHeading } from './OfferHeading';
+import { OfferLocation } from './OfferLocation';
+import { useOfferAction } from './useOfferAction';
+
+/** Names the store only for a nearby offer; any other is listed on its store's own page. */
+export function OfferRowCard({ offer }: { offer: Schemas['Offer'] | Schemas['NearbyOffer'] }): ReactElement {
+  const navigation = useNavigation();
+  const action = useOfferAction(offer);
+
+  const footer = (
+    <View style={styles.footer}>
+      <AvailabilityLabel offer={offer} />
+      {action && <Button size="small" variant="tonal" {...action} />}
+    </View>
+  );
+
+  return (
+    <RowCard
+      photoUrl={offer.thumbnailUrl}
+      placeholderIcon="tag-outline"
+      footer={footer}
+      onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+    >
+      <OfferHeading offer={offer} />
+      {'distanceKm' in offer && <OfferLocation offer={offer} />}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { isolateText } from '../../i18n/bidi';
+import type { Schemas } from '../../services/api/apiTypes';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { PressableScale } from '../../ui/PressableScale';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { useOfferAction } from './useOfferAction';
+import { useOfferText } from './useOfferText';
+import { useStoreOffers } from './useStoreOffers';
+
+interface StoreOfferTeaserProps {
+  storeId: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function OfferTeaser({ offer, style }: { offer: Schemas['Offer']; style?: StyleProp<ViewStyle> }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { formatDiscount, describeAvailability } = useOfferText();
+  const action = useOfferAction(offer);
+
+  return (
+    <View style={[styles.teaser, style]}>
+      <PressableScale onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })} style={styles.link}>
+        <Icon name="ticket-percent" size={26} color="primary" />
+        <View style={styles.summary}>
+          <Text variant="label" numberOfLines={2}>
+            {formatDiscount(offer)} · {isolateText(offer.title)}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {describeAvailability(offer).label}
+          </Text>
+        </View>
+      </PressableScale>
+      {action && (
+        <Button
+          label={action.label}
+          size="small"
+          variant="text"
+          isLoading={action.isLoading}
+          onPress={action.onPress}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Shows the store's newest active offer, and nothing if it has none. */
+export function StoreOfferTeaser({ storeId, style }: StoreOfferTeaserProps): ReactElement | null {
+  const offer = useStoreOffers(storeId).data?.[0];
+
+  return offer ? <OfferTeaser offer={offer} style={style} /> : null;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  teaser: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryContainer,
+  },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingStart: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  summary: { flex: 1 },
+}));

@@ -20,6 +20,8 @@ import { OfferFormScreen } from '../features/offerManagement/OfferFormScreen';
 import { RedeemScreen } from '../features/offerManagement/RedeemScreen';
 import { OfferDetailScreen } from '../features/offers/OfferDetailScreen';
 import { TutorialScreen } from '../features/onboarding/TutorialScreen';
+import { RatingFormScreen } from '../features/ratings/RatingFormScreen';
+import { ReplyFormScreen } from '../features/ratings/ReplyFormScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { StoreDetailScreen } from '../features/storeDetail/StoreDetailScreen';
 import { StoreFormScreen } from '../features/storeForm/StoreFormScreen';
@@ -60,6 +62,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="ManageOffers" component={ManageOffersScreen} />
           <Stack.Screen name="OfferForm" component={OfferFormScreen} />
           <Stack.Screen name="Redeem" component={RedeemScreen} />
+          <Stack.Screen name="RatingForm" component={RatingFormScreen} />
+          <Stack.Screen name="ReplyForm" component={ReplyFormScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -38,6 +38,8 @@ export type StackRoutes = {
   ManageOffers: { storeId: string };
   OfferForm: { storeId: string; offerId?: string };
   Redeem: { storeId: string };
+  RatingForm: { targetType: 'store' | 'item'; targetId: string; targetName: string };
+  ReplyForm: { ratingId: string };
 };
 
 export type StackScreenProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, RouteName>;

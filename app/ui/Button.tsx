@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -13,6 +13,7 @@ const VARIANT_COLORS = {
   outline: { background: 'transparent', foreground: 'text' },
   text: { background: 'transparent', foreground: 'primary' },
   inverse: { background: 'inverseSurface', foreground: 'onInverseSurface' },
+  contrast: { background: 'contrastSurface', foreground: 'onContrastSurface' },
   destructive: { background: 'error', foreground: 'onPrimary' },
 } satisfies Record<string, ColorPair>;
 
@@ -22,6 +23,8 @@ interface ButtonProps {
   variant?: keyof typeof VARIANT_COLORS;
   size?: 'regular' | 'small';
   icon?: IconName;
+  /** A mark that the icon font lacks, instead of `icon`. */
+  leading?: ReactNode;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -34,6 +37,7 @@ export function Button({
   variant = 'filled',
   size = 'regular',
   icon,
+  leading,
   isLoading,
   isDisabled,
   style,
@@ -61,6 +65,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={foreground} />}
+      {!isLoading && leading}
       <Text variant={isSmall ? 'label' : 'subtitle'} color={foreground} isCentered style={styles.label}>
         {label}
       </Text>

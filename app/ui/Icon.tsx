@@ -20,6 +20,7 @@ const DIRECTIONAL_ICONS: IconName[] = [
   'logout',
   'reply',
   'send',
+  'star-half-full',
 ];
 
 interface IconProps {

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Qareeb</title>
     <link rel="icon" href="/assets/assets/logo.svg" />
+    <link rel="stylesheet" href="/assets/node_modules/leaflet/dist/leaflet.css" />
     <style>
       @font-face {
         font-family: IBMPlexSansArabic-Regular;

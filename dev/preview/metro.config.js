@@ -26,6 +26,7 @@ function enhanceMiddleware(metroMiddleware) {
 module.exports = mergeConfig(phoneConfig, {
   resolver: {
     platforms: ['web'],
+    assetExts: [...phoneConfig.resolver.assetExts, 'css'],
     resolverMainFields: ['browser', 'module', 'main'],
     unstable_conditionNames: ['browser'],
     resolveRequest,

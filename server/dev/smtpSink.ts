@@ -23,7 +23,7 @@ export interface SmtpSink {
  * Starts an SMTP server on loopback that keeps what it receives in memory.
  * `onMail` runs before a mail is accepted; an error that it throws refuses the mail with that error's `responseCode`.
  */
-export async function startSmtpSink(onMail: (mail: ReceivedMail) => void): Promise<SmtpSink> {
+export async function startSmtpSink(onMail: (mail: ReceivedMail) => void, port = 0): Promise<SmtpSink> {
   const receivedMail: ReceivedMail[] = [];
 
   async function receiveMail(stream: Readable, to: string): Promise<void> {
@@ -39,7 +39,7 @@ export async function startSmtpSink(onMail: (mail: ReceivedMail) => void): Promi
       receiveMail(stream, envelope.rcptTo.map(({ address }) => address).join(',')).then(() => respond(), respond);
     },
   });
-  const socketServer = smtpServer.listen(0, '127.0.0.1');
+  const socketServer = smtpServer.listen(port, '127.0.0.1');
   await once(socketServer, 'listening');
 
   return {

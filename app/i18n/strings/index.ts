@@ -7,6 +7,7 @@ export * as discovery from './discovery';
 export * as errors from './errors';
 export * as favorites from './favorites';
 export * as fieldErrors from './fieldErrors';
+export * as gallery from './gallery';
 export * as home from './home';
 export * as itemManagement from './itemManagement';
 export * as items from './items';

@@ -40,7 +40,7 @@ function flattenPages<Entry>({ pages }: InfiniteData<Page<Entry>>): Entry[] {
 export function useApiQuery<Path extends QueryPath>(
   pathTemplate: Path,
   input: ApiInput<'get', Path> | null,
-  { keepsPreviousData }: QueryOptions = {},
+  { keepsPreviousData, refetchIntervalMs }: QueryOptions & { refetchIntervalMs?: number } = {},
 ): UseQueryResult<ApiResult<'get', Path>> {
   const api = useApi();
 
@@ -48,6 +48,7 @@ export function useApiQuery<Path extends QueryPath>(
     queryKey: [pathTemplate, input],
     queryFn: input ? ({ signal }) => api.get(pathTemplate, input, signal) : skipToken,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    refetchInterval: refetchIntervalMs,
     subscribed: useIsFocused(),
   });
 }
@@ -81,4 +82,20 @@ export function useInvalidateQueries(): () => Promise<void> {
   const queryClient = useQueryClient();
 
   return useCallback(() => queryClient.invalidateQueries(), [queryClient]);
+}
+
+type PrimeQuery = <Path extends QueryPath>(
+  pathTemplate: Path,
+  input: ApiInput<'get', Path>,
+  result: ApiResult<'get', Path>,
+) => void;
+
+/** Returns the function that caches a result which another response contained. It is stale, so its screen refetches it. */
+export function usePrimeQuery(): PrimeQuery {
+  const queryClient = useQueryClient();
+
+  return (pathTemplate, input, result) => {
+    queryClient.setQueryData([pathTemplate, input], result);
+    queryClient.invalidateQueries({ queryKey: [pathTemplate, input] });
+  };
 }

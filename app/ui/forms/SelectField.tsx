@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { SelectionProps } from '../selection';
 import { OptionSheet } from '../sheets/OptionSheet';
@@ -9,8 +9,9 @@ export function SelectField<Value>({
   options,
   value,
   onChange,
+  sheetFooter,
   ...fieldProps
-}: FieldProps & SelectionProps<Value>): ReactElement {
+}: FieldProps & SelectionProps<Value> & { sheetFooter?: ReactNode }): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedOption = options.find(option => option.value === value);
 
@@ -26,6 +27,7 @@ export function SelectField<Value>({
         isVisible={isSheetVisible}
         title={fieldProps.label}
         options={options}
+        footer={sheetFooter}
         value={value}
         onChange={onChange}
         onClose={() => setIsSheetVisible(false)}

@@ -21,7 +21,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
       cursorColor={colors.primary}
       selectionColor={colors.accent}
       keyboardAppearance={colorScheme}
-      style={[styles.input, { textAlign }, style]}
+      style={[styles.input, { textAlign }, inputProps.inputMode === 'tel' && styles.phone, style]}
       {...inputProps}
     />
   );
@@ -37,4 +37,5 @@ const useStyles = createThemedStyles(colors => ({
     fontFamily: fonts.regular,
     fontSize: 15,
   },
+  phone: { writingDirection: 'ltr' },
 }));

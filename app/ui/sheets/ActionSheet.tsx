@@ -6,7 +6,10 @@ import { ListRow } from '../ListRow';
 import { type Confirmation, ConfirmationPrompt } from './ConfirmationPrompt';
 import { Sheet, type SheetProps } from './Sheet';
 
-/** An action runs at once, or after a confirmation in the same sheet. */
+/**
+ * An action runs at once, or after a confirmation in the same sheet.
+ * `onPress` runs while the sheet is closing, so on iOS it cannot present another modal, such as the share sheet.
+ */
 export type SheetAction = { icon: IconName; label: string } & (
   { onPress: () => void; confirmation?: undefined } | { confirmation: Confirmation }
 );

@@ -14,7 +14,7 @@ export function OptionSheet<Value>({
   value,
   onChange,
   ...sheetProps
-}: SelectionProps<Value> & Pick<SheetProps, 'isVisible' | 'onClose' | 'title'>): ReactElement {
+}: SelectionProps<Value> & Pick<SheetProps, 'isVisible' | 'onClose' | 'title' | 'footer'>): ReactElement {
   function selectValue(selectedValue: Value): void {
     sheetProps.onClose();
     onChange(selectedValue);

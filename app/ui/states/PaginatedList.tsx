@@ -16,6 +16,8 @@ interface PaginatedListProps<Entry> extends Pick<FlatListProps<Entry>, 'onScroll
   skeleton?: ReactNode;
   header?: ReactElement;
   rowGap?: number;
+  /** Makes the error state small. A list with a header does so by default. */
+  isCompact?: boolean;
   /** Replaces `query.refetch` for a pull, when the header shows other queries. */
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<FlatList<Entry>>;
@@ -29,6 +31,7 @@ export function PaginatedList<Entry extends { id: string }>({
   skeleton = <RowCardSkeleton />,
   header,
   rowGap = spacing.md,
+  isCompact = header !== undefined,
   onRefresh,
   contentContainerStyle,
   ...listProps
@@ -51,7 +54,7 @@ export function PaginatedList<Entry extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={styles.placeholder}>
-          <QueryView query={query} skeleton={skeleton} isCompact={header !== undefined}>
+          <QueryView query={query} skeleton={skeleton} isCompact={isCompact}>
             {() => emptyState}
           </QueryView>
         </View>

@@ -4,7 +4,10 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from '../theme';
 
 /** Returns the `refreshControl` of a scroll view. It spins after a pull only, not during a background refetch. */
-export function useRefreshControl(refreshData: () => Promise<unknown>): ReactElement<RefreshControlProps> {
+export function useRefreshControl(
+  refreshData: () => Promise<unknown>,
+  progressViewOffset?: number,
+): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -17,6 +20,7 @@ export function useRefreshControl(refreshData: () => Promise<unknown>): ReactEle
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={progressViewOffset}
       colors={[colors.primary]}
       tintColor={colors.primary}
       progressBackgroundColor={colors.surface}

@@ -31,6 +31,8 @@ export const lightColors = {
   errorContainer: '#FDECEE',
   rating: '#CC7F00',
   location: '#1A6FE0',
+  contrastSurface: '#000000',
+  onContrastSurface: '#FFFFFF',
 };
 
 export const darkColors: Colors = {
@@ -55,6 +57,8 @@ export const darkColors: Colors = {
   errorContainer: '#3B1C20',
   rating: '#FFC043',
   location: '#6FAEFF',
+  contrastSurface: '#FFFFFF',
+  onContrastSurface: '#000000',
 };
 
 export type Colors = typeof lightColors;

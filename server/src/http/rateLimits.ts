@@ -55,3 +55,7 @@ export async function limitFailedAttempts<Result>(
   await createLimiter(connection, rateLimit).reward(computeSha256(key));
   return result;
 }
+
+export async function clearRateLimit(connection: DatabaseConnection, rateLimit: RateLimit, key: string): Promise<void> {
+  await createLimiter(connection, rateLimit).delete(computeSha256(key));
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { applyOpacity, createThemedStyles, radii, typography } from '../../../ui/theme';
+import { MARKER_LAYOUTS } from './mapAppearance';
+
+const MAX_DISPLAYED_COUNT = 999;
+
+export function ClusterBadge({ count }: { count: number }): ReactElement {
+  const styles = useStyles();
+  const isCapped = count > MAX_DISPLAYED_COUNT;
+
+  // Android clips a marker unless its one child has a fixed size and is exempt from view flattening.
+  return (
+    <View collapsable={false} style={styles.ring}>
+      <View style={styles.circle}>
+        <Text allowFontScaling={false} style={[styles.count, isCapped && styles.cappedCount]}>
+          {isCapped ? `${MAX_DISPLAYED_COUNT}+` : count}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  ring: {
+    width: MARKER_LAYOUTS.cluster.width,
+    height: MARKER_LAYOUTS.cluster.height,
+    padding: 6,
+    borderRadius: radii.pill,
+    backgroundColor: applyOpacity(colors.accent, 0.32),
+  },
+  circle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+  count: { ...typography.label, color: colors.primary },
+  cappedCount: { fontSize: typography.labelSmall.fontSize },
+}));

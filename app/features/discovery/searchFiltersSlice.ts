@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Category } from '../categories/categories';
 import { DEFAULT_RADIUS_KM } from '../location/radius';
 
-export interface SearchFilters {
+interface SearchFilters {
   radiusKm: number;
   category: Category | null;
   hasOffer: boolean;
@@ -17,7 +17,14 @@ export const searchFiltersSlice = createSlice({
   initialState,
   reducers: {
     updateSearchFilters: (filters, { payload }: PayloadAction<Partial<SearchFilters>>) => ({ ...filters, ...payload }),
+    /** Keeps `radiusKm`. */
+    clearSearchFilters: ({ radiusKm }) => ({ ...initialState, radiusKm }),
   },
 });
 
-export const { updateSearchFilters } = searchFiltersSlice.actions;
+export const { updateSearchFilters, clearSearchFilters } = searchFiltersSlice.actions;
+
+/** `radiusKm` always has a value, so it is not counted. */
+export function countActiveFilters({ category, hasOffer, openNow }: SearchFilters): number {
+  return [category !== null, hasOffer, openNow].filter(Boolean).length;
+}

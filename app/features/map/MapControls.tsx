@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../../ui/Icon';
+import { PressableScale } from '../../ui/PressableScale';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../ui/theme';
+import { FilterButton } from '../discovery/FilterButton';
+import { SearchLauncher } from '../discovery/SearchLauncher';
+import { RadiusSelector } from './RadiusSelector';
+
+const MODE_ICONS = { map: 'map-outline', radar: 'radar', list: 'format-list-bulleted' } as const;
+
+interface MapControlsProps {
+  /** The mode that the mode button switches to. */
+  nextMode: keyof typeof MODE_ICONS;
+  onSwitchMode: () => void;
+}
+
+/** The search bar, the filters, the radius and the mode button, at the top of both Map and Radar. */
+export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <>
+      <ScreenHeader style={styles.searchRow}>
+        <View style={styles.searchLauncher}>
+          <SearchLauncher placeholder={t('map.searchPlaceholder')} isFloating />
+        </View>
+        <FilterButton />
+      </ScreenHeader>
+      <View style={styles.modeRow}>
+        <RadiusSelector />
+        <PressableScale onPress={onSwitchMode} style={styles.modeButton}>
+          <Icon name={MODE_ICONS[nextMode]} color="primary" />
+          <Text variant="label">{t(`map.modes.${nextMode}`)}</Text>
+        </PressableScale>
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  searchRow: { zIndex: 1 },
+  searchLauncher: { flex: 1 },
+  modeRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  modeButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+}));

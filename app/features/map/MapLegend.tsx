@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+
+import { PIN_IMAGES } from '../../services/device/map/mapAppearance';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, radii, shadows, spacing } from '../../ui/theme';
+
+const LEGEND_ENTRIES = [
+  { pinKind: 'store', labelKey: 'map.store' },
+  { pinKind: 'storePromoted', labelKey: 'stores.promoted' },
+] as const;
+
+export function MapLegend(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <View aria-hidden style={styles.legend}>
+      {LEGEND_ENTRIES.map(({ pinKind, labelKey }) => (
+        <View key={pinKind} style={styles.entry}>
+          <Image source={PIN_IMAGES[pinKind]} resizeMode="contain" style={styles.pin} />
+          <Text variant="labelSmall">{t(labelKey)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  legend: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  pin: { width: 20, height: 20 },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Illustration } from '../../ui/states/Illustration';
+import { Text } from '../../ui/Text';
+import { shadows, spacing } from '../../ui/theme';
+import { useNoStoresContent } from '../discovery/useNoStoresContent';
+
+/** The empty state above a map, which leaves the map free to pan. */
+export function NoStoresCard(): ReactElement {
+  const { title, message, mainAction } = useNoStoresContent();
+
+  return (
+    <Card style={styles.card}>
+      <Illustration name="map" size={84} />
+      <View aria-live="polite" style={styles.body}>
+        <Text role="heading" variant="subtitle">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {message}
+        </Text>
+        <Button label={mainAction.label} size="small" onPress={mainAction.onPress} style={styles.button} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    boxShadow: shadows.floating,
+  },
+  body: { flex: 1 },
+  button: { marginTop: spacing.sm },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PagedQuery } from '../../services/api/queries';
+import { MetaRow } from '../../ui/MetaRow';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { OriginChip } from '../location/OriginChip';
+
+/** Names the origin, the number of results and their order. */
+export function ResultsHeading({ query }: { query: PagedQuery<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const count = query.data?.length;
+
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="title">
+          {t('map.resultsTitle')}
+        </Text>
+        <OriginChip />
+      </View>
+      <MetaRow>
+        {count !== undefined && t(query.hasNextPage ? 'map.partialResultCount' : 'common.resultCount', { count })}
+        {t('map.resultsOrder')}
+      </MetaRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

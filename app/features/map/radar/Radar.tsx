@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePagedApiQuery } from '../../../services/api/queries';
+import { SheetHandle } from '../../../ui/sheets/SheetHandle';
+import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { NoStoresState } from '../../discovery/NoStoresState';
+import type { StoreSearchQuery } from '../../discovery/useStoreSearchQuery';
+import { LocationBanner } from '../../location/LocationBanner';
+import { NearbyStoreRow } from '../NearbyStoreRow';
+import { ResultsHeading } from '../ResultsHeading';
+import { getStoreLabel } from '../storeLabel';
+import { StorePreviewCard } from '../StorePreviewCard';
+import { RadarDial } from './RadarDial';
+import { StoreBlipSymbol } from './StoreBlipSymbol';
+
+/** The dial is the header of the list, so that the list can take the whole screen when it scrolls. */
+export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const storesQuery = usePagedApiQuery('/stores', { query: searchQuery });
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const stores = storesQuery.data ?? [];
+  const isEmpty = storesQuery.data?.length === 0;
+  const selectedStore = stores.find(store => store.id === selectedId);
+  const blips = stores.map(store => ({
+    ...store,
+    label: getStoreLabel(t, store),
+    symbol: <StoreBlipSymbol store={store} />,
+  }));
+
+  const header = (
+    <View style={styles.header}>
+      <LocationBanner style={styles.banner} />
+      {!isEmpty && <RadarDial area={searchQuery} blips={blips} selectedId={selectedId} onSelect={setSelectedId} />}
+      <View style={styles.panelHeader}>
+        <SheetHandle />
+        <ResultsHeading query={storesQuery} />
+      </View>
+    </View>
+  );
+
+  return (
+    <>
+      <PaginatedList
+        query={storesQuery}
+        header={header}
+        renderItem={store => (
+          <View style={styles.row}>
+            <NearbyStoreRow store={store} origin={searchQuery} />
+          </View>
+        )}
+        rowGap={spacing.sm}
+        emptyState={<NoStoresState />}
+        contentContainerStyle={styles.list}
+      />
+      {selectedStore && (
+        <View style={styles.preview}>
+          <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={() => setSelectedId(null)} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  list: { paddingVertical: 0, backgroundColor: colors.surface },
+  header: { gap: spacing.xl, overflow: 'hidden', paddingTop: spacing.lg, backgroundColor: colors.primaryContainer },
+  banner: { marginHorizontal: spacing.lg },
+  panelHeader: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  preview: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,57 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type RefObject, useEffect, useRef, useState } from 'react';
+
+import type { MapHandle, MapRegion } from '../../services/device/map/map';
+import { useAppDispatch } from '../../state/hooks';
+import { setPickedOrigin } from '../location/locationSlice';
+import { useRequestPosition } from '../location/useRequestPosition';
+import { computeAreaRegion, isSameArea, type SearchArea } from './regions';
+
+interface MapCamera {
+  mapRef: RefObject<MapHandle | null>;
+  /** The region at which the map last came to rest. */
+  region: MapRegion;
+  setRegion: (region: MapRegion) => void;
+  showSearchArea: () => void;
+  searchVisibleArea: () => void;
+  centerOnDevice: () => Promise<void>;
+}
+
+/** Moves the map when `searchArea` changes, and the search origin when the user asks for it. */
+export function useMapCamera(searchArea: SearchArea): MapCamera {
+  const dispatch = useAppDispatch();
+  const requestPosition = useRequestPosition();
+  const isFocused = useIsFocused();
+  const mapRef = useRef<MapHandle>(null);
+  const shownArea = useRef(searchArea);
+  const [region, setRegion] = useState(computeAreaRegion(searchArea));
+
+  function showArea(area: SearchArea): void {
+    shownArea.current = area;
+    mapRef.current?.animateToRegion(computeAreaRegion(area));
+  }
+
+  useEffect(() => {
+    // The native view of a screen without focus is detached, and cannot animate.
+    if (isFocused && !isSameArea(shownArea.current, searchArea)) {
+      showArea(searchArea);
+    }
+  }, [isFocused, searchArea]);
+
+  function searchVisibleArea(): void {
+    const center = { lat: region.lat, lng: region.lng };
+    // Marking the new area as shown preserves the user's zoom level.
+    shownArea.current = { ...center, radius: searchArea.radius };
+    dispatch(setPickedOrigin({ source: 'mapArea', ...center }));
+  }
+
+  async function centerOnDevice(): Promise<void> {
+    const position = await requestPosition();
+    if (position) {
+      dispatch(setPickedOrigin(null));
+      showArea({ ...position, radius: shownArea.current.radius });
+    }
+  }
+
+  return { mapRef, region, setRegion, showSearchArea: () => showArea(searchArea), searchVisibleArea, centerOnDevice };
+}

@@ -1,5 +1,71 @@
 import type { ArabicStrings } from '../stringTypes';
 
-export const en = {};
+export const en = {
+  placeholder: 'Search stores, products, services',
+  clearText: 'Clear text',
+  searching: 'Searching…',
+  moreThan: 'More than {{results}}',
+  ordering: 'Promoted first, then nearest',
+  showMap: 'On the map',
+  showList: 'As a list',
+  noResultsTitle: 'No results for “{{searchText}}”',
+  recentTitle: 'Recent searches',
+  clearRecent: 'Clear all',
+  removeRecent: 'Remove “{{searchText}}”',
+  categoriesTitle: 'Browse by category',
+  voice: {
+    title: 'Search by voice',
+    disabled: 'Voice search is off',
+    deniedMessage: 'Voice search needs permission to use the microphone and speech recognition. You can still type.',
+    listening: 'Listening…',
+    prompt: 'What are you looking for?',
+    examplesTitle: 'Try saying',
+    examples: { bread: 'Arabic bread', dentist: 'Dentist', translator: 'Translator' },
+    searchNow: 'Search now',
+    typeInstead: 'Type instead',
+    failures: {
+      unavailable: {
+        title: 'Voice search is not available',
+        message: 'This phone has no speech recognition for English. Type what you are looking for.',
+      },
+      silence: { title: 'We did not hear anything', message: 'Hold the phone closer and try again.' },
+      network: { title: 'Voice search needs the internet', message: 'Check your connection and try again.' },
+      error: { title: 'Voice search stopped', message: 'Speech recognition had a problem. Try again, or type.' },
+    },
+  },
+};
 
-export const ar: ArabicStrings<typeof en> = {};
+export const ar: ArabicStrings<typeof en> = {
+  placeholder: 'ابحث عن متجر أو منتج أو خدمة',
+  clearText: 'امسح النص',
+  searching: 'جارٍ البحث…',
+  moreThan: 'أكثر من {{results}}',
+  ordering: 'المُروَّج أولًا، ثم الأقرب',
+  showMap: 'على الخريطة',
+  showList: 'في قائمة',
+  noResultsTitle: 'لا نتائج عن «{{searchText}}»',
+  recentTitle: 'بحثت مؤخرًا',
+  clearRecent: 'امسح الكل',
+  removeRecent: 'احذف «{{searchText}}»',
+  categoriesTitle: 'تصفّح حسب الفئة',
+  voice: {
+    title: 'البحث بالصوت',
+    disabled: 'البحث بالصوت متوقف',
+    deniedMessage: 'يحتاج البحث بالصوت إلى إذن الميكروفون والتعرّف على الكلام. ما زال بإمكانك الكتابة.',
+    listening: 'نستمع إليك…',
+    prompt: 'عمّ تبحث؟',
+    examplesTitle: 'جرّب أن تقول',
+    examples: { bread: 'خبز عربي', dentist: 'طبيب أسنان', translator: 'مترجم محلّف' },
+    searchNow: 'ابحث الآن',
+    typeInstead: 'ابحث بالكتابة',
+    failures: {
+      unavailable: {
+        title: 'البحث بالصوت غير متاح',
+        message: 'لا يتوفر على هذا الهاتف التعرّف على الكلام بالعربية. اكتب ما تبحث عنه.',
+      },
+      silence: { title: 'لم نسمع شيئًا', message: 'قرّب الهاتف منك وحاول مرة أخرى.' },
+      network: { title: 'البحث بالصوت يحتاج إلى الإنترنت', message: 'تحقق من اتصالك وحاول مرة أخرى.' },
+      error: { title: 'توقف البحث بالصوت', message: 'حدث خطأ في التعرّف على الكلام. حاول مرة أخرى أو اكتب.' },
+    },
+  },
+};

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { spacing } from '../../ui/theme';
+import { SearchLauncher } from '../discovery/SearchLauncher';
+import { OriginChip } from '../location/OriginChip';
+import { Wordmark } from './Wordmark';
+
+export function HomeHeader(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <ScreenHeader>
+        <Wordmark />
+        <OriginChip />
+      </ScreenHeader>
+      <View style={styles.launcher}>
+        <SearchLauncher placeholder={t('search.placeholder')} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  launcher: { zIndex: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

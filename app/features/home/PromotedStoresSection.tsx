@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useApiQuery } from '../../services/api/queries';
+import { HorizontalRow } from '../../ui/HorizontalRow';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { StoreCard } from '../stores/StoreCard';
+import { useSearchArea } from './useSearchArea';
+
+const MAX_STORE_COUNT = 10;
+
+/** Renders nothing until there are promoted stores nearby. */
+export function PromotedStoresSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const area = useSearchArea();
+  const { data: page } = useApiQuery('/stores', area && { query: { ...area, promoted: true, limit: MAX_STORE_COUNT } });
+
+  if (!page?.data.length) {
+    return null;
+  }
+  return (
+    <View>
+      <SectionHeader
+        title={t('home.promotedStores')}
+        onSeeAll={() => navigation.navigate('Search', { startsWith: 'results' })}
+      />
+      <HorizontalRow>
+        {page.data.map(store => (
+          <StoreCard key={store.id} store={store} />
+        ))}
+      </HorizontalRow>
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Logo } from '../../ui/Logo';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+
+/** The logo and the app's name. It pushes the other children of a ScreenHeader to the end. */
+export function Wordmark(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.wordmark}>
+      <Logo size={38} />
+      <Text variant="headline" maxFontSizeMultiplier={1}>
+        {t('common.appName')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,79 @@
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatList, Keyboard, StyleSheet, View } from 'react-native';
+
+import { isolateText } from '../../i18n/bidi';
+import type { Schemas } from '../../services/api/apiTypes';
+import { usePagedApiQuery } from '../../services/api/queries';
+import { Button } from '../../ui/Button';
+import { PaginatedList } from '../../ui/states/PaginatedList';
+import { RowCardSkeleton } from '../../ui/states/RowCardSkeleton';
+import { spacing } from '../../ui/theme';
+import { NoStoresState } from '../discovery/NoStoresState';
+import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
+import { NoOriginState } from '../location/NoOriginState';
+import { StoreMap } from '../map/StoreMap';
+import { ResultsSummary } from './ResultsSummary';
+import { SearchResultCard } from './SearchResultCard';
+
+/** Memoized, so that a keystroke in the search field renders none of it. */
+export const SearchResults = memo(({ searchText }: { searchText: string }): ReactElement => {
+  const { t } = useTranslation();
+  const [isMapVisible, setIsMapVisible] = useState(false);
+  const query = useStoreSearchQuery(searchText);
+  const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
+  const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
+  const serializedQuery = JSON.stringify(query);
+  const emptyTitle = searchText ? t('search.noResultsTitle', { searchText: isolateText(searchText) }) : undefined;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [serializedQuery]);
+
+  function toggleMap(): void {
+    Keyboard.dismiss();
+    setIsMapVisible(!isMapVisible);
+  }
+
+  if (!query) {
+    return <NoOriginState isCompact />;
+  }
+  return (
+    <>
+      <View style={styles.header}>
+        <ResultsSummary query={storesQuery} />
+        <Button
+          label={t(isMapVisible ? 'search.showList' : 'search.showMap')}
+          icon={isMapVisible ? 'view-agenda-outline' : 'map-outline'}
+          variant="tonal"
+          size="small"
+          onPress={toggleMap}
+          style={styles.toggle}
+        />
+      </View>
+      {isMapVisible ? (
+        <StoreMap searchText={searchText} />
+      ) : (
+        <PaginatedList
+          ref={listRef}
+          query={storesQuery}
+          renderItem={store => <SearchResultCard store={store} searchText={searchText} />}
+          emptyState={
+            storesQuery.isPlaceholderData ? <RowCardSkeleton /> : <NoStoresState title={emptyTitle} isCompact />
+          }
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  toggle: { maxWidth: '45%' },
+});

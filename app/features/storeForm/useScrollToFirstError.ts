@@ -3,7 +3,7 @@ import { type FieldPath, type UseFormReturn, useFormState } from 'react-hook-for
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { WEEKDAYS } from './hours/formHours';
+import { WEEKDAYS } from '../stores/openingHours';
 import type { StoreFormValues } from './storeFormValues';
 
 type FieldName = FieldPath<StoreFormValues>;

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
 import { TextLink } from '../../../ui/TextLink';
 import { spacing } from '../../../ui/theme';
+import { WEEKDAYS } from '../../stores/openingHours';
 import type { StoreFormValues } from '../storeFormValues';
 import type { GetFieldRef } from '../useScrollToFirstError';
 import { DayHoursRow } from './DayHoursRow';
-import { type Period, WEEKDAYS } from './formHours';
+import type { Period } from './formHours';
 
 const DEFAULT_PERIODS: Period[] = [{ start: '09:00', end: '18:00' }];
 

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../../services/api/apiTypes';
+import { WEEKDAYS } from '../../stores/openingHours';
 import { parseTime } from './parseTime';
 
 export type Weekday = Schemas['Weekday'];
@@ -12,7 +13,6 @@ export interface Period {
 /** The times are as typed. A day without periods is closed. */
 export type FormHours = Record<Weekday, Period[]>;
 
-export const WEEKDAYS: Weekday[] = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 export const ALL_DAY_PERIOD: Period = { start: '00:00', end: '24:00' };
 
 /** Returns the period with both times as HH:MM, or `null` unless they are two different times. */

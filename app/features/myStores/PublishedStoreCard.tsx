@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isolateText } from '../../i18n/bidi';
+import { useFormatters } from '../../i18n/formatters';
+import type { Schemas } from '../../services/api/apiTypes';
+import { useServices } from '../../services/services';
+import { Badge } from '../../ui/Badge';
+import { Card } from '../../ui/Card';
+import { IconButton } from '../../ui/IconButton';
+import { IconTile } from '../../ui/IconTile';
+import { MetaRow } from '../../ui/MetaRow';
+import { Photo } from '../../ui/Photo';
+import { PressableScale } from '../../ui/PressableScale';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { showErrorToast } from '../../ui/toast';
+import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
+import { RatingLabel } from '../stores/RatingLabel';
+import { StoreMenu } from './StoreMenu';
+import { useStoreShortcuts } from './useStoreShortcuts';
+
+export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const { sharing } = useServices();
+  const shortcuts = useStoreShortcuts(store.id);
+
+  function shareStore(): void {
+    sharing.shareLink({ title: store.name, url: store.shareUrl }).catch(showErrorToast);
+  }
+
+  return (
+    <Card>
+      <Photo url={store.coverUrl} style={styles.cover}>
+        <View style={styles.badges}>
+          <StoreStatusBadge status={store.status} />
+          {store.isPromoted && store.promotedUntil && (
+            <Badge
+              label={t('myStores.promotedUntil', { date: formatDate(store.promotedUntil, 'd MMMM') })}
+              tone="warning"
+              icon="lightning-bolt"
+            />
+          )}
+        </View>
+        <View style={styles.coverButtons}>
+          <IconButton
+            icon="share-variant-outline"
+            label={t('common.share')}
+            variant="floating"
+            size={36}
+            onPress={shareStore}
+          />
+          <StoreMenu store={store} variant="floating" />
+        </View>
+      </Photo>
+
+      <View style={styles.body}>
+        <PressableScale onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}>
+          <Text variant="title" numberOfLines={2}>
+            {store.name}
+          </Text>
+          <MetaRow>
+            <RatingLabel listing={store} />
+            {store.address && isolateText(store.address)}
+          </MetaRow>
+        </PressableScale>
+        <View style={styles.tiles}>
+          {shortcuts.map(({ icon, label, onPress }) => (
+            <PressableScale key={label} aria-label={label} onPress={onPress} style={styles.tile}>
+              <IconTile icon={icon} />
+              <Text variant="caption" weight="semiBold" isCentered>
+                {label}
+              </Text>
+            </PressableScale>
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 2 },
+  badges: {
+    position: 'absolute',
+    top: spacing.md,
+    start: spacing.md,
+    end: spacing.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  coverButtons: { position: 'absolute', bottom: spacing.md, end: spacing.md, flexDirection: 'row', gap: spacing.sm },
+  body: { gap: spacing.md, padding: spacing.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, minWidth: 60 },
+});

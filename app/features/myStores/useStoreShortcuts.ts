@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '../../ui/Icon';
+
+const SHORTCUTS = [
+  { routeName: 'StoreForm', icon: 'pencil-outline', labelKey: 'common.edit' },
+  { routeName: 'ManageItems', icon: 'package-variant-closed', labelKey: 'myStores.items' },
+  { routeName: 'ManageOffers', icon: 'tag-outline', labelKey: 'myStores.offers' },
+  { routeName: 'Redeem', icon: 'ticket-confirmation-outline', labelKey: 'myStores.redeem' },
+] as const;
+
+interface StoreShortcut {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+/** The screens on which an owner manages one store. */
+export function useStoreShortcuts(storeId: string): StoreShortcut[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return SHORTCUTS.map(({ routeName, icon, labelKey }) => ({
+    icon,
+    label: t(labelKey),
+    onPress: () => navigation.navigate(routeName, { storeId }),
+  }));
+}

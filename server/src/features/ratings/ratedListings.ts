@@ -36,3 +36,8 @@ export async function getVisibleListing(
   }
   return listing;
 }
+
+/** The foreign key that a `ratings` row of the target has. */
+export function getTargetColumn({ targetType, targetId }: RatingTarget): { storeId: string } | { itemId: string } {
+  return targetType === 'store' ? { storeId: targetId } : { itemId: targetId };
+}

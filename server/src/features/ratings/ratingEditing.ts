@@ -1,7 +1,7 @@
 import type { DatabaseTransaction } from '../../database/connection.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { MemberContext } from '../../http/context.ts';
-import { getVisibleListing } from './ratedListings.ts';
+import { getTargetColumn, getVisibleListing } from './ratedListings.ts';
 import { getVisibleRating } from './ratingQueries.ts';
 import { changeRatings } from './ratingTotals.ts';
 import type { Rating, RatingInput } from './schemas.ts';
@@ -10,12 +10,11 @@ import type { Rating, RatingInput } from './schemas.ts';
 function upsertRating(
   transaction: DatabaseTransaction,
   { user, now }: MemberContext,
-  { targetType, targetId, stars, text = '' }: RatingInput,
+  { stars, text = '', ...target }: RatingInput,
 ): Promise<{ id: string }> {
-  const targetColumn = targetType === 'store' ? { storeId: targetId } : { itemId: targetId };
   return transaction
     .insertInto('ratings')
-    .values({ ...targetColumn, userId: user.id, stars, text, createdAt: now })
+    .values({ ...getTargetColumn(target), userId: user.id, stars, text, createdAt: now })
     .onConflict(conflict => conflict.columns(['userId', 'targetId']).doUpdateSet({ stars, text, editedAt: now }))
     .returning('id')
     .executeTakeFirstOrThrow();

@@ -27,12 +27,22 @@ function toRatingResponse({ replyText, repliedAt, ...rating }: RatingRow): Ratin
 }
 
 /** A hidden rating is visible to its author only. */
-export async function getVisibleRating(database: Database, ratingId: string, viewerId: string): Promise<Rating> {
+export async function getVisibleRating(
+  database: Database,
+  ratingId: string,
+  viewerId: string | undefined,
+): Promise<Rating> {
   const rating = await selectRatings(database).where('ratings.id', '=', ratingId).executeTakeFirst();
   if (!rating || (rating.status === 'hidden' && rating.userId !== viewerId)) {
     throw createNotFoundError('Rating', ratingId);
   }
   return toRatingResponse(rating);
+}
+
+export async function getRating({ database, user }: RequestContext, ratingId: string): Promise<Rating> {
+  const rating = await getVisibleRating(database, ratingId, user?.id);
+  await getVisibleListing(database, rating, user?.id);
+  return rating;
 }
 
 export async function listRatings(

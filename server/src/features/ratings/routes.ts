@@ -2,7 +2,7 @@ import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../input/queryParameters.ts';
 import { deleteRating, saveReply, submitRating } from './ratingEditing.ts';
-import { getRatingSummary, listRatings } from './ratingQueries.ts';
+import { getRating, getRatingSummary, listRatings } from './ratingQueries.ts';
 import {
   ratingInputSchema,
   ratingListQuerySchema,
@@ -32,6 +32,16 @@ export const ratingRoutes = [
     query: ratingTargetSchema,
     response: { status: 200, schema: ratingSummarySchema },
     handleRequest: (context, { query }) => getRatingSummary(context, query),
+  }),
+  defineRoute({
+    operationId: 'getRating',
+    summary: "Get a visible rating, or a hidden one of the caller's",
+    method: 'get',
+    path: '/ratings/:id',
+    access: 'public',
+    params: idParamsSchema,
+    response: { status: 200, schema: ratingSchema },
+    handleRequest: (context, { params }) => getRating(context, params.id),
   }),
   defineRoute({
     operationId: 'submitRating',

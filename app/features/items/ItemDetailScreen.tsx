@@ -1,3 +1,70 @@
-export function ItemDetailScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StackScreenProps } from '../../navigation/routes';
+import type { Schemas } from '../../services/api/apiTypes';
+import { useApiQuery } from '../../services/api/queries';
+import { Button } from '../../ui/Button';
+import { spacing } from '../../ui/theme';
+import { GalleryQueryView } from '../gallery/GalleryQueryView';
+import { GalleryScreen } from '../gallery/GalleryScreen';
+import { RateButton } from '../ratings/RateButton';
+import type { RatedListing } from '../ratings/ratedListing';
+import { ReviewsSection } from '../ratings/ReviewsSection';
+import { ListingDescription } from '../stores/ListingDescription';
+import { ListingTitle } from '../stores/ListingTitle';
+import { useIsStoreOwner } from '../stores/useIsStoreOwner';
+import { ItemFacts } from './ItemFacts';
+import { ItemStoreLink } from './ItemStoreLink';
+
+function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = useIsStoreOwner(item.store);
+  const listing: RatedListing = {
+    target: { targetType: 'item', targetId: item.id },
+    name: item.title,
+    store: item.store,
+  };
+
+  const heading = (
+    <>
+      <ListingTitle title={item.title} isPromoted={item.isPromoted} isHeading />
+      <ItemFacts item={item} isLarge />
+    </>
+  );
+  const editButton = (
+    <Button
+      label={t('items.edit')}
+      icon="pencil-outline"
+      onPress={() => navigation.navigate('ItemForm', { storeId: item.storeId, itemId: item.id })}
+    />
+  );
+
+  return (
+    <GalleryScreen
+      photoUrls={item.photos}
+      title={item.title}
+      heading={heading}
+      footer={isOwner ? editButton : <RateButton listing={listing} />}
+    >
+      <View style={styles.details}>
+        <ListingDescription description={item.description} />
+        <ItemStoreLink store={item.store} />
+      </View>
+      <ReviewsSection listing={listing} />
+    </GalleryScreen>
+  );
 }
+
+export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>): ReactElement {
+  const itemQuery = useApiQuery('/items/{id}', { path: { id: route.params.itemId } });
+
+  return <GalleryQueryView query={itemQuery}>{item => <ItemDetail key={item.id} item={item} />}</GalleryQueryView>;
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { Badge } from '../../ui/Badge';
 import { RowCard } from '../../ui/RowCard';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 import { FavoriteButton } from './FavoriteButton';
+import { ListingTitle } from './ListingTitle';
 import { OpenStatusLabel } from './OpenStatusLabel';
-import { PromotedBadge } from './PromotedBadge';
 import { StoreFacts } from './StoreFacts';
 
 interface StoreRowCardProps {
@@ -40,12 +38,7 @@ export function StoreRowCard({ store, footer, onOpen }: StoreRowCardProps): Reac
 
   return (
     <RowCard photoUrl={store.thumbnailUrl} photoOverlay={photoOverlay} footer={footer} onPress={openStore}>
-      <View style={styles.titleRow}>
-        <Text variant="subtitle" numberOfLines={2} style={styles.name}>
-          {store.name}
-        </Text>
-        {store.isPromoted && <PromotedBadge />}
-      </View>
+      <ListingTitle title={store.name} isPromoted={store.isPromoted} />
       <StoreFacts store={store} distanceKm={store.distanceKm} />
       <OpenStatusLabel openStatus={store.openStatus} />
     </RowCard>
@@ -53,8 +46,6 @@ export function StoreRowCard({ store, footer, onOpen }: StoreRowCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
   offerBadge: { position: 'absolute', start: 6, bottom: 6 },
   favoriteButton: { position: 'absolute', end: 7, top: 7 },
 });

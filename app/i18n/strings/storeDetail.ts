@@ -1,5 +1,55 @@
 import type { ArabicStrings } from '../stringTypes';
 
-export const en = {};
+export const en = {
+  tabs: { about: 'About', items: 'Items', offers: 'Offers', reviews: 'Reviews' },
+  call: 'Call',
+  callFailed: 'This device cannot make calls. The number is {{phone}}',
+  openMap: 'Open in the maps app',
+  draftNotice: 'This is a draft. Only you can see it until you publish it.',
+  hiddenNotice: 'A moderator has hidden this store. Reason: {{reason}}',
+  hours: {
+    today: 'Today {{hours}}',
+    closedToday: 'Closed today',
+    title: 'Opening hours',
+    period: '{{startTime}} to {{endTime}}',
+    periodSeparator: ', ',
+    expandHint: 'Shows the hours for the whole week',
+  },
+  noDetailsTitle: 'No details yet',
+  noDetailsMessage: 'Add a description, an address and opening hours so that customers can find you.',
+  noItemsTitle: 'No items yet',
+  noItemsMessage: 'This store has not listed its products or services.',
+  noItemsOwnerMessage: 'List what you sell, and customers will find it when they search.',
+  addItem: 'Add an item',
+  noOffersTitle: 'No offers yet',
+  noOffersMessage: 'Add the store to your favourites and check again soon.',
+  noOffersOwnerMessage: 'An offer shows your store to people nearby who are looking for a deal.',
+  addOffer: 'Create an offer',
+};
 
-export const ar: ArabicStrings<typeof en> = {};
+export const ar: ArabicStrings<typeof en> = {
+  tabs: { about: 'نبذة', items: 'المنتجات', offers: 'العروض', reviews: 'التقييمات' },
+  call: 'اتصل',
+  callFailed: 'لا يمكن الاتصال من هذا الجهاز. الرقم هو {{phone}}',
+  openMap: 'افتح في تطبيق الخرائط',
+  draftNotice: 'هذه مسودة لا يراها غيرك حتى تنشرها.',
+  hiddenNotice: 'أخفت الإدارة هذا المتجر. السبب: {{reason}}',
+  hours: {
+    today: 'اليوم {{hours}}',
+    closedToday: 'مغلق اليوم',
+    title: 'ساعات العمل',
+    period: 'من {{startTime}} إلى {{endTime}}',
+    periodSeparator: '، و',
+    expandHint: 'يعرض ساعات العمل طوال الأسبوع',
+  },
+  noDetailsTitle: 'لا تفاصيل بعد',
+  noDetailsMessage: 'أضف وصفًا وعنوانًا وساعات العمل ليصل إليك الزبائن.',
+  noItemsTitle: 'لا منتجات بعد',
+  noItemsMessage: 'لم يُضف هذا المتجر منتجاته أو خدماته.',
+  noItemsOwnerMessage: 'أضف ما تبيعه ليجده الزبائن حين يبحثون.',
+  addItem: 'أضف منتجًا',
+  noOffersTitle: 'لا عروض بعد',
+  noOffersMessage: 'أضف المتجر إلى المفضلة وعُد إليه قريبًا.',
+  noOffersOwnerMessage: 'العرض يُظهر متجرك لمن يبحثون عن خصم بالقرب منك.',
+  addOffer: 'أنشئ عرضًا',
+};

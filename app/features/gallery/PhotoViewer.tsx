@@ -1,0 +1,102 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLayoutDirection } from '../../i18n/language';
+import { useServices } from '../../services/services';
+import { IconButton } from '../../ui/IconButton';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ColorSchemeContext, darkColors, spacing } from '../../ui/theme';
+import { Pager } from './Pager';
+import { PhotoCounter } from './PhotoCounter';
+import { ZoomablePhoto } from './ZoomablePhoto';
+
+interface PhotoViewerProps {
+  photoUrls: string[];
+  activeIndex: number;
+  onIndexChange: (photoIndex: number) => void;
+  onClose: () => void;
+}
+
+function ViewerContent({ photoUrls, activeIndex, onIndexChange, onClose }: PhotoViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useSafeAreaFrame();
+  const bottom = useSafeAreaInsets().bottom + spacing.lg;
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  return (
+    <View style={styles.viewer}>
+      <StatusBar barStyle="light-content" />
+      <Pager
+        pages={photoUrls}
+        activeIndex={activeIndex}
+        onIndexChange={onIndexChange}
+        size={{ width, height }}
+        isSwipeEnabled={!isZoomed}
+        renderPage={(url, photoIndex) => (
+          <ZoomablePhoto
+            url={url}
+            label={t('gallery.photoLabel', { current: photoIndex + 1, total: photoUrls.length })}
+            size={{ width, height }}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
+          />
+        )}
+      />
+      <ScreenHeader style={styles.header}>
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        <PhotoCounter activeIndex={activeIndex} photoCount={photoUrls.length} />
+      </ScreenHeader>
+      {!isZoomed && activeIndex > 0 && (
+        <IconButton
+          icon="chevron-left"
+          label={t('gallery.previous')}
+          onPress={() => onIndexChange(activeIndex - 1)}
+          style={[styles.previousButton, { bottom }]}
+        />
+      )}
+      {!isZoomed && activeIndex < photoUrls.length - 1 && (
+        <IconButton
+          icon="chevron-right"
+          label={t('gallery.next')}
+          onPress={() => onIndexChange(activeIndex + 1)}
+          style={[styles.nextButton, { bottom }]}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Shows photos uncropped on the whole screen, which is dark in both colour schemes. */
+export function PhotoViewer({ isVisible, ...viewerProps }: PhotoViewerProps & { isVisible: boolean }): ReactElement {
+  const direction = useLayoutDirection();
+  const { DirectionContainer } = useServices();
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={viewerProps.onClose}
+    >
+      <GestureHandlerRootView>
+        <ColorSchemeContext value="dark">
+          <DirectionContainer direction={direction}>
+            <ViewerContent {...viewerProps} />
+          </DirectionContainer>
+        </ColorSchemeContext>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: darkColors.background },
+  header: { position: 'absolute', top: 0, start: 0, end: 0, justifyContent: 'space-between' },
+  previousButton: { position: 'absolute', start: spacing.lg },
+  nextButton: { position: 'absolute', end: spacing.lg },
+});

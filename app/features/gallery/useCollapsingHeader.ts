@@ -1,0 +1,46 @@
+import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+
+/** A scroll offset is rounded to device pixels, so it can stop just short of the requested one. */
+const OFFSET_TOLERANCE = 1;
+
+interface CollapseOptions {
+  /** The scroll offset at which the top bar covers the last of the gallery. */
+  galleryEndOffset: number;
+  /** The scroll offset at which the top bar covers the last of the heading. */
+  headingEndOffset: number;
+  /** When it changes, a list that is scrolled past the heading returns to the start of the section. */
+  sectionKey: unknown;
+}
+
+interface CollapsingHeader {
+  listRef: RefObject<FlatList | null>;
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  isPastGallery: boolean;
+  isPastHeading: boolean;
+}
+
+export function useCollapsingHeader({
+  galleryEndOffset,
+  headingEndOffset,
+  sectionKey,
+}: CollapseOptions): CollapsingHeader {
+  const listRef = useRef<FlatList>(null);
+  const [isPastGallery, setIsPastGallery] = useState(false);
+  const [isPastHeading, setIsPastHeading] = useState(false);
+
+  const scrollToSectionStart = useEffectEvent(() => {
+    if (isPastHeading) {
+      listRef.current?.scrollToOffset({ offset: headingEndOffset, animated: false });
+    }
+  });
+  useLayoutEffect(() => scrollToSectionStart(), [sectionKey]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const offset = nativeEvent.contentOffset.y + OFFSET_TOLERANCE;
+    setIsPastGallery(offset >= galleryEndOffset);
+    setIsPastHeading(offset >= headingEndOffset);
+  }
+
+  return { listRef, handleScroll, isPastGallery, isPastHeading };
+}

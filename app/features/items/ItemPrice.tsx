@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/formatters';
+import type { Schemas } from '../../services/api/apiTypes';
+import { Text } from '../../ui/Text';
+
+interface ItemPriceProps {
+  item: Pick<Schemas['Item'], 'price' | 'currency'>;
+  variant: 'caption' | 'subtitle' | 'headline';
+}
+
+export function ItemPrice({ item, variant }: ItemPriceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const isFree = item.price === 0;
+
+  return (
+    <Text variant={variant} weight="bold" color={isFree ? 'success' : 'primary'}>
+      {isFree ? t('items.free') : formatPrice(item.price, item.currency)}
+    </Text>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/formatters';
+import type { Schemas } from '../../services/api/apiTypes';
+import { Avatar } from '../../ui/Avatar';
+import { MetaRow } from '../../ui/MetaRow';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { Stars } from './Stars';
+
+/** A rating's author, date, stars and text, with `children` below. */
+export function Review({ rating, children }: { rating: Schemas['Rating']; children?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormatters();
+
+  return (
+    <View style={styles.review}>
+      <View accessible style={styles.header}>
+        <Avatar name={rating.authorName} />
+        <View style={styles.author}>
+          <Text variant="label" numberOfLines={2}>
+            {rating.authorName}
+          </Text>
+          <MetaRow>
+            {formatRelativeTime(rating.createdAt)}
+            {rating.editedAt && t('ratings.edited')}
+          </MetaRow>
+        </View>
+        <Stars value={rating.stars} />
+      </View>
+      {rating.text !== '' && <Text>{rating.text}</Text>}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  review: { gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  author: { flex: 1 },
+});

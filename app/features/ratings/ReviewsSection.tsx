@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePagedApiQuery } from '../../services/api/queries';
+import { EmptyState } from '../../ui/states/EmptyState';
+import { PaginatedList } from '../../ui/states/PaginatedList';
+import { QueryView } from '../../ui/states/QueryView';
+import { useIsStoreOwner } from '../stores/useIsStoreOwner';
+import type { RatedListing } from './ratedListing';
+import { ReviewRow } from './ReviewRow';
+import { ReviewsHeader } from './ReviewsHeader';
+import { ReviewsSkeleton } from './ReviewsSkeleton';
+import { useRatingSummary } from './useRatingSummary';
+
+export function ReviewsSection({ listing }: { listing: RatedListing }): ReactElement {
+  const { t } = useTranslation();
+  const isOwner = useIsStoreOwner(listing.store);
+  const summaryQuery = useRatingSummary(listing.target);
+  const ratingsQuery = usePagedApiQuery('/ratings', { query: listing.target });
+
+  return (
+    <QueryView query={summaryQuery} skeleton={<ReviewsSkeleton />} isCompact>
+      {summary => (
+        <PaginatedList
+          query={ratingsQuery}
+          header={<ReviewsHeader summary={summary} listing={listing} />}
+          renderItem={rating => rating.id !== summary.ownRating?.id && <ReviewRow rating={rating} listing={listing} />}
+          rowGap={0}
+          skeleton={<ReviewsSkeleton />}
+          emptyState={
+            <EmptyState
+              illustration="star"
+              title={t('ratings.emptyTitle')}
+              message={t(isOwner ? 'ratings.emptyOwnerMessage' : 'ratings.emptyMessage')}
+              isCompact
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
+import { radii, spacing } from '../../ui/theme';
+
+export function ReviewsSkeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+  return (
+    <Skeleton style={styles.list}>
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.review}>
+          <View style={styles.author}>
+            <SkeletonBlock width={40} height={40} borderRadius={radii.pill} />
+            <SkeletonBlock width="40%" height={14} />
+          </View>
+          <SkeletonBlock height={10} />
+          <SkeletonBlock width="65%" height={10} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.xxl, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  review: { gap: spacing.md },
+  author: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});

@@ -1,0 +1,9 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { useApiQuery } from '../../services/api/queries';
+import type { RatingTarget } from './ratedListing';
+
+export function useRatingSummary(target: RatingTarget): UseQueryResult<Schemas['RatingSummary']> {
+  return useApiQuery('/ratings/summary', { query: target });
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { isolateLtr } from '../../i18n/bidi';
+import type { Schemas } from '../../services/api/apiTypes';
+import type { Coordinates } from '../../services/device/geolocation/geolocation';
+import { showToast } from '../../ui/toast';
+import { openDirections } from '../location/openDirections';
+
+/** Each entry is `null` for a store that lacks the field. */
+interface StoreContact {
+  location: { position: Coordinates; showDirections: () => void } | null;
+  phone: { label: string; startCall: () => void } | null;
+}
+
+export function useStoreContact({ lat, lng, phone, formattedPhone }: Schemas['Store']): StoreContact {
+  const { t } = useTranslation();
+  const position = lat !== null && lng !== null ? { lat, lng } : null;
+  const phoneLabel = formattedPhone && isolateLtr(formattedPhone);
+
+  function startCall(): void {
+    Linking.openURL(`tel:${phone}`).catch(() => showToast(t('storeDetail.callFailed', { phone: phoneLabel }), 'error'));
+  }
+
+  return {
+    location: position && { position, showDirections: () => openDirections(position) },
+    phone: phoneLabel ? { label: phoneLabel, startCall } : null,
+  };
+}

@@ -1,0 +1,13 @@
+import type { ArabicStrings } from '../stringTypes';
+
+export const en = {
+  photoLabel: 'Photo {{current}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+};
+
+export const ar: ArabicStrings<typeof en> = {
+  photoLabel: 'الصورة {{current}} من {{total}}',
+  previous: 'الصورة السابقة',
+  next: 'الصورة التالية',
+};

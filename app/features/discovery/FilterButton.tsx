@@ -5,8 +5,9 @@ import { useAppSelector } from '../../state/hooks';
 import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
-import { createThemedStyles, radii, shadows } from '../../ui/theme';
+import { createThemedStyles, radii } from '../../ui/theme';
 import { FilterSheet } from './FilterSheet';
+import { createFloatingSurface } from './floatingSurface';
 import { countActiveFilters } from './searchFiltersSlice';
 
 /** Opens the filter sheet, and shows the number of active filters. */
@@ -39,8 +40,7 @@ const useStyles = createThemedStyles(colors => ({
     width: 48,
     height: 48,
     borderRadius: radii.control,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    ...createFloatingSurface(colors),
   },
   badge: { position: 'absolute', top: -6, end: -6, borderRadius: radii.pill },
 }));

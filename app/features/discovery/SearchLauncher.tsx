@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, radii, shadows, spacing } from '../../ui/theme';
+import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { MicrophoneButton } from '../voiceSearch/MicrophoneButton';
+import { createFloatingSurface } from './floatingSurface';
 
 interface SearchLauncherProps {
   placeholder: string;
@@ -49,7 +50,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.inputBackground,
   },
-  floatingBar: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  floatingBar: createFloatingSurface(colors),
   field: {
     flex: 1,
     flexDirection: 'row',

@@ -6,8 +6,9 @@ import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../ui/theme';
 import { FilterButton } from '../discovery/FilterButton';
+import { createFloatingSurface } from '../discovery/floatingSurface';
 import { SearchLauncher } from '../discovery/SearchLauncher';
 import { RadiusSelector } from './RadiusSelector';
 
@@ -62,7 +63,6 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    ...createFloatingSurface(colors),
   },
 }));

@@ -4,7 +4,8 @@ import { Image, View } from 'react-native';
 
 import { PIN_IMAGES } from '../../services/device/map/mapAppearance';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, radii, shadows, spacing } from '../../ui/theme';
+import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { createFloatingSurface } from '../discovery/floatingSurface';
 
 const LEGEND_ENTRIES = [
   { pinKind: 'store', labelKey: 'map.store' },
@@ -34,8 +35,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 10,
     paddingVertical: 5,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    ...createFloatingSurface(colors),
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pin: { width: 20, height: 20 },

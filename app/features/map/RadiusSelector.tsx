@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, MIN_TOUCH_TARGET, radii, shadows, spacing } from '../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../ui/theme';
+import { createFloatingSurface } from '../discovery/floatingSurface';
 import { updateSearchFilters } from '../discovery/searchFiltersSlice';
 import { RADIUS_OPTIONS_KM } from '../location/radius';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
@@ -47,8 +48,7 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     padding: spacing.xs,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    ...createFloatingSurface(colors),
   },
   option: {
     justifyContent: 'center',

@@ -4,10 +4,11 @@ import type { ColorScheme } from '../../../../app/ui/theme';
 
 export const MAP_PALETTES = {
   light: { land: '#EEEBE4', block: '#E7E3DA', park: '#CFE6C4', water: '#B5D9F2', street: '#FFFFFF', avenue: '#FDEBB8' },
-  dark: { land: '#23211F', block: '#282523', park: '#1F3326', water: '#1B3447', street: '#38342F', avenue: '#4F4430' },
+  dark: { land: '#141312', block: '#181716', park: '#17271D', water: '#162C3D', street: '#2B2825', avenue: '#403726' },
 };
 
 const TILE_SIZE = 256;
+const CELL_SIZE = 42;
 const GRID_ANGLE_RADIANS = 0.5;
 
 /** Returns a value from 0 to 1 that depends only on the arguments, so that adjacent tiles agree. */
@@ -17,11 +18,10 @@ function hashCell(column: number, row: number, seed: number): number {
 
 function drawTile(context: CanvasRenderingContext2D, tile: Coords, colorScheme: ColorScheme): void {
   const palette = MAP_PALETTES[colorScheme];
-  const cellSize = tile.z % 2 === 0 ? 30 : 60;
-  const { x: centerX, y: centerY } = tile.add([0.5, 0.5]).multiplyBy(TILE_SIZE / cellSize);
+  const { x: centerX, y: centerY } = tile.add([0.5, 0.5]).multiplyBy(TILE_SIZE / CELL_SIZE);
   const centerColumn = centerX * Math.cos(GRID_ANGLE_RADIANS) + centerY * Math.sin(GRID_ANGLE_RADIANS);
   const centerRow = centerY * Math.cos(GRID_ANGLE_RADIANS) - centerX * Math.sin(GRID_ANGLE_RADIANS);
-  const cellRange = TILE_SIZE / cellSize;
+  const cellRange = TILE_SIZE / CELL_SIZE;
 
   function fillCells(
     color: string,
@@ -43,7 +43,7 @@ function drawTile(context: CanvasRenderingContext2D, tile: Coords, colorScheme: 
 
   context.translate(TILE_SIZE / 2, TILE_SIZE / 2);
   context.rotate(GRID_ANGLE_RADIANS);
-  context.scale(cellSize, cellSize);
+  context.scale(CELL_SIZE, CELL_SIZE);
   fillCells(palette.block, 1, 1, (column, row) => hashCell(column, row, 1) < 0.5);
   fillCells(palette.park, 1, 1, (column, row) => hashCell(Math.floor(column / 2), row, 2) < 0.08);
   fillCells(palette.street, 1.1, 0.1, (column, row) => hashCell(column, row, 3) < 0.9);

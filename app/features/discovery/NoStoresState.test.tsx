@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../test/renderScreen';
+import { FilterChips } from './FilterChips';
+import { NoStoresState } from './NoStoresState';
+
+function renderEmptyResults(props) {
+  return renderScreen(() => (
+    <>
+      <FilterChips />
+      <NoStoresState {...props} />
+    </>
+  ));
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('NoStoresState', () => {
+  it('widens the radius to the next option', async () => {
+    await renderEmptyResults();
+
+    pressButton('Widen to 10 km');
+
+    expect(screen.getByRole('button', { name: 'Within 10 km' })).toBeOnTheScreen();
+  });
+
+  it('suggests another city at the widest radius', async () => {
+    await renderEmptyResults();
+
+    pressButton('Widen to 10 km');
+    pressButton('Widen to 25 km');
+
+    expect(screen.getByText('We found nothing within 25 km. Try another city.')).toBeOnTheScreen();
+  });
+
+  it('opens the city picker', async () => {
+    const { onNavigate } = await renderEmptyResults();
+
+    pressButton('Change city');
+
+    expect(onNavigate).toHaveBeenCalledWith('CityPicker', { purpose: 'browse' });
+  });
+
+  it('clears every filter except the radius', async () => {
+    await renderEmptyResults();
+    pressButton('Widen to 10 km');
+    pressButton('Open now');
+
+    pressButton('Clear filters');
+
+    expect(screen.getByRole('button', { name: 'Open now' })).not.toBeSelected();
+    expect(screen.getByRole('button', { name: 'Within 10 km' })).toBeOnTheScreen();
+  });
+
+  it('does not offer to clear filters that its list ignores', async () => {
+    await renderEmptyResults({ ignoresFilters: true });
+
+    pressButton('Open now');
+
+    expect(screen.queryByText('Clear filters')).not.toBeOnTheScreen();
+  });
+});

@@ -27,7 +27,7 @@ async function incrementClaimCount(transaction: DatabaseTransaction, offerId: st
 }
 
 /** Draws codes until one is unused in the store, and returns the id of the new claim. */
-async function insertClaim(
+export async function insertClaim(
   transaction: DatabaseTransaction,
   columns: Omit<Insertable<Claims>, 'code'>,
 ): Promise<string> {

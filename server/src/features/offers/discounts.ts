@@ -30,7 +30,14 @@ export function computeDiscountedPrice(
   if (discount.discountType === 'fixed' && discount.currency !== currency) {
     return null;
   }
-  const reductions = { percent: (price * discount.value) / 100, fixed: discount.value, free: price };
-  const discountedPrice = Math.max(price - reductions[discount.discountType], 0);
-  return Number(discountedPrice.toFixed(getMinorDigitCount(currency)));
+
+  // In minor units, so that a binary fraction cannot change which way half a cent is rounded.
+  const minorUnitsPerMajor = 10 ** getMinorDigitCount(currency);
+  const minorPrice = Math.round(price * minorUnitsPerMajor);
+  const reductions = {
+    percent: (minorPrice * discount.value) / 100,
+    fixed: discount.value * minorUnitsPerMajor,
+    free: minorPrice,
+  };
+  return Math.round(Math.max(minorPrice - reductions[discount.discountType], 0)) / minorUnitsPerMajor;
 }

@@ -22,20 +22,20 @@ export function NoOffersState({ filters, onChange }: OfferFiltersProps): ReactEl
     >
       {widerRadiusKm !== undefined && (
         <Button
-          label={t('offers.widenRadius', { radiusKm: widerRadiusKm })}
+          label={t('discovery.widenRadius', { radiusKm: widerRadiusKm })}
           icon="map-marker-radius-outline"
           onPress={() => onChange({ ...filters, radiusKm: widerRadiusKm })}
         />
       )}
       {isFiltered ? (
         <Button
-          label={t('offers.clearFilters')}
+          label={t('discovery.clearFilters')}
           variant="text"
           onPress={() => onChange({ ...DEFAULT_OFFER_FILTERS, radiusKm })}
         />
       ) : (
         <Button
-          label={t('offers.changeCity')}
+          label={t('discovery.changeCity')}
           variant="text"
           onPress={() => navigation.navigate('CityPicker', { purpose: 'browse' })}
         />

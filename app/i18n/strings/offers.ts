@@ -36,9 +36,6 @@ export const en = {
   emptyTitle: 'No offers yet',
   emptyMessage: 'No store within {{radiusKm}} km has an offer right now.',
   emptyFilteredMessage: 'No offer within {{radiusKm}} km matches your filters.',
-  widenRadius: 'Search within {{radiusKm}} km',
-  clearFilters: 'Clear filters',
-  changeCity: 'Change city',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -85,7 +82,4 @@ export const ar: ArabicStrings<typeof en> = {
   emptyTitle: 'لا عروض بعد',
   emptyMessage: 'لا يقدّم أي متجر ضمن {{radiusKm}} كم عرضًا الآن.',
   emptyFilteredMessage: 'لا يوجد ضمن {{radiusKm}} كم عرض يطابق اختيارك.',
-  widenRadius: 'ابحث ضمن {{radiusKm}} كم',
-  clearFilters: 'امسح التصفية',
-  changeCity: 'غيّر المدينة',
 };

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useApi } from '../../services/api/apiClient';
+import type { Schemas } from '../../services/api/apiTypes';
+import fieldLimits from '../../services/api/fieldLimits.json';
+import { useInvalidateQueries } from '../../services/api/queries';
+import { Button } from '../../ui/Button';
+import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
+import { FormExitGuard } from '../../ui/forms/FormExitGuard';
+import { FormScreen } from '../../ui/forms/FormScreen';
+import { FormTextField } from '../../ui/forms/FormTextField';
+import { useFormSubmit } from '../../ui/forms/useFormSubmit';
+import { showToast } from '../../ui/toast';
+import { AmountFields } from '../currencies/AmountFields';
+import { getCountryCurrency } from '../currencies/currencyLookup';
+import { type FormPhoto, toFormPhotos, toPhotoUrls } from '../photoUpload/formPhotos';
+import { PhotoField } from '../photoUpload/PhotoField';
+
+const limits = fieldLimits.createItem;
+
+interface ItemFormValues {
+  photos: FormPhoto[];
+  title: string;
+  /** As typed; the server parses it. */
+  price: string;
+  currency: string;
+  description: string;
+}
+
+interface ItemFormProps {
+  title: string;
+  store: Schemas['Store'];
+  /** Absent for a new item. */
+  item?: Schemas['Item'];
+}
+
+export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const invalidateQueries = useInvalidateQueries();
+  const form = useForm<ItemFormValues>({
+    defaultValues: {
+      photos: toFormPhotos(item?.photos ?? []),
+      title: item?.title ?? '',
+      price: String(item?.price ?? ''),
+      currency: item?.currency ?? getCountryCurrency(store.countryCode),
+      description: item?.description ?? '',
+    },
+  });
+  const { control } = form;
+
+  const submitForm = useFormSubmit(form, async values => {
+    const body = { ...values, photos: toPhotoUrls(values.photos) };
+    if (item) {
+      await api.patch('/items/{id}', { path: { id: item.id }, body });
+    } else {
+      await api.post('/stores/{id}/items', { path: { id: store.id }, body });
+    }
+    invalidateQueries();
+    showToast(t('itemManagement.saved'));
+  });
+
+  const footer = (
+    <>
+      <FormErrorNotice control={control} />
+      <Button label={t('itemManagement.save')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <FormScreen title={title} footer={footer}>
+      <PhotoField control={control} name="photos" maxCount={limits.photos.maxItems} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('itemManagement.name')}
+        placeholder={t('itemManagement.namePlaceholder')}
+        isRequired
+        limits={limits.title}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('price')}
+      />
+      <AmountFields
+        control={control}
+        amountName="price"
+        currencyName="currency"
+        label={t('itemManagement.price')}
+        countryCode={store.countryCode}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('itemManagement.description')}
+        placeholder={t('itemManagement.descriptionPlaceholder')}
+        limits={limits.description}
+        multiline
+      />
+      <FormExitGuard control={control} />
+    </FormScreen>
+  );
+}

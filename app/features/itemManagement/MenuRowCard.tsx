@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RowCard } from '../../ui/RowCard';
+import { MIN_TOUCH_TARGET, spacing } from '../../ui/theme';
+
+interface MenuRowCardProps {
+  photoUrl: string | null;
+  /** A button with its sheet. */
+  menu: ReactNode;
+  /** Beside the menu button. */
+  footer: ReactNode;
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** The menu is a sibling of the card: touches inside a child's Modal would bubble up and press the card. */
+export function MenuRowCard({ menu, footer, ...cardProps }: MenuRowCardProps): ReactElement {
+  return (
+    <View>
+      <RowCard {...cardProps} footer={<View style={styles.footer}>{footer}</View>} />
+      <View style={styles.menu}>{menu}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { justifyContent: 'center', gap: 2, minHeight: 36, marginEnd: MIN_TOUCH_TARGET },
+  menu: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
+});

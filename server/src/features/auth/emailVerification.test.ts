@@ -1,8 +1,10 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { startSmtpSink } from '../../../dev/smtpSink.ts';
 import { receiveMailedCode, signUpUser } from '../../../test/factories/users.ts';
-import { database, onMail, runQueuedJobs, setCurrentTime, smtpSink } from '../../../test/testServer.ts';
+import { database, dependencies, onMail, runQueuedJobs, setCurrentTime, smtpSink } from '../../../test/testServer.ts';
 import { computeSha256 } from '../../hashing.ts';
+import { createSmtpMailer } from '../../integrations/mailer.ts';
 
 async function signUpWithCode(code) {
   const member = await signUpUser();
@@ -24,7 +26,34 @@ function refuseNextMail(responseCode) {
   });
 }
 
+/** Aims the mailer at an SMTP server that has stopped, and returns the function that starts it again. */
+async function startSmtpOutage() {
+  const { mailer } = dependencies;
+  const { port, stopSink } = await startSmtpSink(onMail);
+  await stopSink();
+  dependencies.mailer = createSmtpMailer({ host: '127.0.0.1', port, security: 'none', from: 'no-reply@example.com' });
+  onTestFinished(() => {
+    dependencies.mailer = mailer;
+  });
+
+  return async function endSmtpOutage() {
+    onTestFinished((await startSmtpSink(onMail, port)).stopSink);
+  };
+}
+
 describe('verification mail', () => {
+  it('follows a sign-up that succeeded while SMTP was down', async () => {
+    const endSmtpOutage = await startSmtpOutage();
+    const member = await signUpUser();
+    await runQueuedJobs();
+    expect(onMail).not.toHaveBeenCalled();
+
+    await endSmtpOutage();
+    await runQueuedJobs();
+
+    expect(onMail).toHaveBeenCalledExactlyOnceWith(expect.objectContaining({ to: member.email }));
+  });
+
   it.each([
     ['ar', 'رمز تأكيد بريدك في قريب'],
     ['en', 'Your Qareeb verification code'],
@@ -119,6 +148,20 @@ describe('POST /auth/verify/resend', () => {
     await runQueuedJobs();
 
     expect(smtpSink.listMail(member.email)).toHaveLength(2);
+  });
+
+  it.each([
+    ['10:14', 1],
+    ['10:15', 2],
+  ])('with onlyIfExpired at %s, leaves a member who signed up at 10:00 with %i mails', async (time, expectedCount) => {
+    setCurrentTime('2027-02-01T10:00Z');
+    const member = await signUpWithCode('482913');
+    setCurrentTime(`2027-02-01T${time}Z`);
+
+    await member.api.post('/auth/verify/resend').send({ onlyIfExpired: true }).expect(204);
+    await runQueuedJobs();
+
+    expect(smtpSink.listMail(member.email)).toHaveLength(expectedCount);
   });
 
   it('refuses the sixth mail in an hour', async () => {

@@ -2,6 +2,7 @@ import { defineRoute } from '../../http/route.ts';
 import { userSchema } from '../users/schemas.ts';
 import { correctEmail, resendVerificationCode, verifyEmail } from './emailVerification.ts';
 import { changePassword, requestPasswordReset, resetPassword } from './passwords.ts';
+import { providerRoutes } from './providerRoutes.ts';
 import {
   changePasswordSchema,
   emailInputSchema,
@@ -106,4 +107,5 @@ export const authRoutes = [
     response: { status: 204 },
     handleRequest: (context, { body }) => changePassword(context, body),
   }),
+  ...providerRoutes,
 ];

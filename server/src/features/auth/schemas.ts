@@ -44,6 +44,16 @@ export const changePasswordSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
+export const providerSignInSchema = z.object({ idToken: z.string(), language: languageSchema.default('ar') });
+
+export const appleSignInSchema = providerSignInSchema.extend({
+  nonce: z.string().meta({ description: 'The raw value whose SHA-256 is the nonce claim of idToken.' }),
+  authorizationCode: z.string(),
+  displayName: z.string().optional().meta({ description: 'Apple supplies the name at the first sign-in only.' }),
+});
+
+export const configuredProvidersSchema = z.object({ google: z.boolean(), apple: z.boolean() });
+
 export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
 
 export type SignUpInput = z.infer<typeof signUpSchema>;

@@ -1,11 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { createMemberApi, visitorApi } from '../../../test/apiClient.ts';
+import { postSignIn } from '../../../test/factories/credentials.ts';
 import { createUser, signUpUser } from '../../../test/factories/users.ts';
-
-function postSignIn(email, password) {
-  return visitorApi.post('/auth/login').send({ email, password });
-}
 
 describe('POST /auth/signup', () => {
   it('signs in an unverified member', async () => {

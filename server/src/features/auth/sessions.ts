@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection.ts';
 import { ApiError } from '../../http/apiError.ts';
 import { issueBearerToken } from '../../http/authentication.ts';
 import type { MemberContext, RequestContext } from '../../http/context.ts';
-import { consumeRateLimit, limitFailedAttempts, type RateLimit } from '../../http/rateLimits.ts';
+import { clearRateLimit, consumeRateLimit, limitFailedAttempts, type RateLimit } from '../../http/rateLimits.ts';
 import { getUser } from '../users/profile.ts';
 import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
 import { createEmailTakenError } from './emailVerification.ts';
@@ -13,7 +13,7 @@ import type { Session, SignInInput, SignUpInput } from './schemas.ts';
 const SIGN_UP_LIMIT: RateLimit = { name: 'signUps', maxCount: 100, windowSeconds: 60 * 60 };
 const FAILED_SIGN_IN_LIMIT: RateLimit = { name: 'failedSignIns', maxCount: 10, windowSeconds: 15 * 60 };
 
-async function createSession(database: Database, userId: string, now: Date): Promise<Session> {
+export async function createSession(database: Database, userId: string, now: Date): Promise<Session> {
   return { token: await issueBearerToken(database, userId, now), user: await getUser(database, userId) };
 }
 
@@ -35,28 +35,50 @@ export async function signUp(context: RequestContext, { password, ...profile }: 
   });
 }
 
-async function verifyCredentials(database: Database, { email, password }: SignInInput): Promise<{ userId: string }> {
-  const user = await database
-    .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
+function createCredentialsError(): ApiError {
+  return new ApiError('credentials_invalid', 'email and password match no account');
+}
+
+/** Returns the stored hash that `password` matches. */
+async function verifyCredentials(database: Database, { email, password }: SignInInput): Promise<string> {
+  const user = await database.selectFrom('users').select('passwordHash').where('email', '=', email).executeTakeFirst();
 
   if (!user?.passwordHash) {
     // Hashing takes as long as verifying, so the response time does not reveal whether the account exists.
     await hashPassword(password);
   } else if (await verifyPassword(user.passwordHash, password)) {
-    return { userId: user.id };
+    return user.passwordHash;
   }
-  throw new ApiError('credentials_invalid', 'email and password match no account');
+  throw createCredentialsError();
+}
+
+function buildSignInLimitKey({ clientIp }: RequestContext, email: string): string {
+  return `${email} ${clientIp}`;
+}
+
+export function clearFailedSignIns(context: RequestContext, email: string): Promise<void> {
+  return clearRateLimit(context, FAILED_SIGN_IN_LIMIT, buildSignInLimitKey(context, email));
 }
 
 export async function signIn(context: RequestContext, credentials: SignInInput): Promise<Session> {
-  const rateLimitKey = `${credentials.email} ${context.clientIp}`;
-  const { userId } = await limitFailedAttempts(context, FAILED_SIGN_IN_LIMIT, rateLimitKey, () =>
-    verifyCredentials(context.database, credentials),
+  const { email } = credentials;
+  const passwordHash = await limitFailedAttempts(
+    context,
+    FAILED_SIGN_IN_LIMIT,
+    buildSignInLimitKey(context, email),
+    () => verifyCredentials(context.database, credentials),
   );
-  return createSession(context.database, userId, context.now);
+
+  return context.database.transaction().execute(async transaction => {
+    // Read again under a lock, so that no token for the old password survives a concurrent reset.
+    const { id: userId } = await transaction
+      .selectFrom('users')
+      .select('id')
+      .where(eb => eb.and({ email, passwordHash }))
+      .forShare()
+      .executeTakeFirstOrThrow(() => createCredentialsError());
+    return createSession(transaction, userId, context.now);
+  });
 }
 
 export async function signOut({ database, user }: MemberContext): Promise<void> {

@@ -5,7 +5,8 @@ import { createTextSchema } from '../../input/text.ts';
 import { timestampSchema } from '../../input/timestamps.ts';
 
 export const languageSchema = z.enum(['ar', 'en']).meta({ id: 'Language' });
-export const displayNameSchema = createTextSchema({ minLength: 1, maxLength: 60 });
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+export const displayNameSchema = createTextSchema({ minLength: 1, maxLength: MAX_DISPLAY_NAME_LENGTH });
 
 export const userSchema = z
   .object({

@@ -4,7 +4,7 @@ import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type SearchArea } from './distance.t
 
 /** The prefix lengths in `stores.geohash_cells`, smallest cell first. */
 const CELL_GEOHASH_LENGTHS = [6, 5, 4, 3];
-const MAX_COVERING_CELL_COUNT = 48;
+const MAX_COVERING_CELL_COUNT = 32;
 
 /** `west` exceeds `east` when the bounds cross the antimeridian. */
 export interface Bounds {

@@ -34,11 +34,12 @@ export function buildChord(positionColumn: string, origin: Coordinates): RawBuil
   return sql`(${sql.ref(positionColumn)} <-> ${buildPosition(origin)})`;
 }
 
-/** The condition that `positionColumn` is inside `area`. A GiST index on the column serves its bounding cube. */
+/** Holds for every position in `area` and some around it. A GiST index on `positionColumn` serves it. */
+export function isInBoundingCube(positionColumn: string, area: SearchArea): RawBuilder<SqlBool> {
+  return sql`${sql.ref(positionColumn)} <@ cube_enlarge(${buildPosition(area)}, ${convertKmToChord(area.radius)}, 3)`;
+}
+
 export function isWithinRadius(positionColumn: string, area: SearchArea): RawBuilder<SqlBool> {
-  const maxChord = convertKmToChord(area.radius);
-  return sql`(
-    ${sql.ref(positionColumn)} <@ cube_enlarge(${buildPosition(area)}, ${maxChord}, 3)
-    AND ${buildChord(positionColumn, area)} <= ${maxChord}
-  )`;
+  const chord = buildChord(positionColumn, area);
+  return sql`(${isInBoundingCube(positionColumn, area)} AND ${chord} <= ${convertKmToChord(area.radius)})`;
 }

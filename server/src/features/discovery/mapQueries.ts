@@ -1,10 +1,10 @@
-import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+import { type Expression, type ExpressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.js';
 import { type Bounds, computeEnclosingArea, splitAtAntimeridian } from './bounds.ts';
 import type { MapScale, StoreGroup } from './clustering.ts';
-import { buildChord, convertKmToChord, isWithinRadius } from './distance.ts';
+import { buildChord, convertKmToChord, isInBoundingCube, type SearchArea } from './distance.ts';
 import { isCandidate, isInCoveringCells, isInTier, matchesRowFilters, type SearchCriteria } from './storeConditions.ts';
 
 const MAX_PROMOTED_PIN_COUNT = 20;
@@ -13,6 +13,16 @@ const GRID_CELL_DP = 36;
 
 type StoreQuery = SelectQueryBuilder<DB, 'stores', object>;
 
+function isInView(eb: ExpressionBuilder<DB, 'stores'>, area: SearchArea, viewport: Bounds): Expression<SqlBool> {
+  const condition = eb.and([
+    eb.between('lat', viewport.south, viewport.north),
+    eb.or(splitAtAntimeridian(viewport).map(({ west, east }) => eb.between('lng', west, east))),
+    eb(buildChord('stores.position', area), '<=', convertKmToChord(area.radius)),
+  ]);
+  // coalesce hides these from the planner, which would take them as independent, expect one row and group by sorting.
+  return eb.fn.coalesce(condition, eb.lit(false));
+}
+
 function selectVisibleStores(database: Database, criteria: SearchCriteria, viewport: Bounds): StoreQuery {
   const viewportArea = computeEnclosingArea(viewport);
   const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
@@ -20,10 +30,8 @@ function selectVisibleStores(database: Database, criteria: SearchCriteria, viewp
   return database
     .selectFrom('stores')
     .where(isCandidate(criteria))
-    .where(criteria.tsquery ? isInCoveringCells(scanArea) : isWithinRadius('stores.position', scanArea))
-    .where(buildChord('stores.position', criteria), '<=', convertKmToChord(criteria.radius))
-    .where(eb => eb.between('lat', viewport.south, viewport.north))
-    .where(eb => eb.or(splitAtAntimeridian(viewport).map(({ west, east }) => eb.between('lng', west, east))))
+    .where(criteria.tsquery ? isInCoveringCells(scanArea) : isInBoundingCube('stores.position', scanArea))
+    .where(eb => isInView(eb, criteria, viewport))
     .where(matchesRowFilters(criteria));
 }
 

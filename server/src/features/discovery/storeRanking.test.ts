@@ -15,7 +15,7 @@ const ALWAYS_OPEN = Object.fromEntries(
 );
 
 // Each tier exceeds the candidate limit, and too few of its candidates have the rare word to fill a page.
-const STORE_COUNT = 5 * MAX_CANDIDATE_COUNT;
+const STORE_COUNT = 8 * MAX_CANDIDATE_COUNT;
 const COMMON_WORD = 'zorvandel';
 const RARE_WORD = 'quimblet';
 

@@ -116,6 +116,14 @@ describe('GET /stores with text', () => {
 });
 
 describe('GET /stores input', () => {
+  it('reads a subnormal coordinate as zero', async () => {
+    await insertStores([{ name: 'Polar', lat: 89, lng: 0 }]);
+
+    const { names } = await searchStores({ lat: 89, lng: 1e-321 });
+
+    expect(names).toEqual(['Polar']);
+  });
+
   it.each([
     ['lat', ''],
     ['lat', '91'],

@@ -6,7 +6,7 @@ import type { Tier } from './schemas.ts';
 import { isCandidate, isInCoveringCells, isInTier, matchesRowFilters, type SearchCriteria } from './storeConditions.ts';
 
 /** How many of the nearest stores are tested against the text before the GIN index takes over. */
-export const MAX_CANDIDATE_COUNT = 300;
+export const MAX_CANDIDATE_COUNT = 150;
 /** Lets the radius grow when every candidate is at the origin. */
 const MIN_INITIAL_RADIUS_KM = 0.1;
 const RADIUS_GROWTH_AFTER_MATCH = 2.5;

@@ -21,11 +21,6 @@ export async function renderMapScreen(options) {
   return result;
 }
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await settleRequests();
-}
-
 export async function moveMap(region) {
   fireEvent(screen.getByTestId('map'), 'regionChange', region);
   await settleRequests();

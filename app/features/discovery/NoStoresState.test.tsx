@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { FilterChips } from './FilterChips';
 import { NoStoresState } from './NoStoresState';
@@ -13,15 +14,11 @@ function renderEmptyResults(props) {
   ));
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('NoStoresState', () => {
   it('widens the radius to the next option', async () => {
     await renderEmptyResults();
 
-    pressButton('Widen to 10 km');
+    await pressControl('Widen to 10 km');
 
     expect(screen.getByRole('button', { name: 'Within 10 km' })).toBeOnTheScreen();
   });
@@ -29,8 +26,8 @@ describe('NoStoresState', () => {
   it('suggests another city at the widest radius', async () => {
     await renderEmptyResults();
 
-    pressButton('Widen to 10 km');
-    pressButton('Widen to 25 km');
+    await pressControl('Widen to 10 km');
+    await pressControl('Widen to 25 km');
 
     expect(screen.getByText('We found nothing within 25 km. Try another city.')).toBeOnTheScreen();
   });
@@ -38,17 +35,17 @@ describe('NoStoresState', () => {
   it('opens the city picker', async () => {
     const { onNavigate } = await renderEmptyResults();
 
-    pressButton('Change city');
+    await pressControl('Change city');
 
     expect(onNavigate).toHaveBeenCalledWith('CityPicker', { purpose: 'browse' });
   });
 
   it('clears every filter except the radius', async () => {
     await renderEmptyResults();
-    pressButton('Widen to 10 km');
-    pressButton('Open now');
+    await pressControl('Widen to 10 km');
+    await pressControl('Open now');
 
-    pressButton('Clear filters');
+    await pressControl('Clear filters');
 
     expect(screen.getByRole('button', { name: 'Open now' })).not.toBeSelected();
     expect(screen.getByRole('button', { name: 'Within 10 km' })).toBeOnTheScreen();
@@ -57,7 +54,7 @@ describe('NoStoresState', () => {
   it('does not offer to clear filters that its list ignores', async () => {
     await renderEmptyResults({ ignoresFilters: true });
 
-    pressButton('Open now');
+    await pressControl('Open now');
 
     expect(screen.queryByText('Clear filters')).not.toBeOnTheScreen();
   });

@@ -45,9 +45,10 @@ export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): React
 }
 
 const useStyles = createThemedStyles(colors => ({
-  searchRow: { zIndex: 1 },
+  searchRow: { zIndex: 2 },
   searchLauncher: { flex: 1 },
   modeRow: {
+    zIndex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -6,6 +6,7 @@ import { PIN_IMAGES } from '../../services/device/map/mapAppearance';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { createFloatingSurface } from '../discovery/floatingSurface';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const LEGEND_ENTRIES = [
   { pinKind: 'store', labelKey: 'map.store' },
@@ -15,9 +16,10 @@ const LEGEND_ENTRIES = [
 export function MapLegend(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
 
   return (
-    <View aria-hidden style={styles.legend}>
+    <View aria-hidden style={[styles.legend, isNarrow && styles.stackedLegend]}>
       {LEGEND_ENTRIES.map(({ pinKind, labelKey }) => (
         <View key={pinKind} style={styles.entry}>
           <Image source={PIN_IMAGES[pinKind]} resizeMode="contain" style={styles.pin} />
@@ -37,6 +39,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     ...createFloatingSurface(colors),
   },
+  stackedLegend: { flexDirection: 'column', gap: 0, borderRadius: radii.control },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pin: { width: 20, height: 20 },
 }));

@@ -3,14 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createFakePermissions, DEVICE_POSITION } from '../../../test/fakes/fakeServices';
 import { buildStoreMarker } from '../../../test/fixtures/mapMarkers';
 import { buildNearbyStore } from '../../../test/fixtures/stores';
-import {
-  getLastQueryParams,
-  getMapRegion,
-  mockMarkers,
-  moveMap,
-  pressControl,
-  renderMapScreen,
-} from '../../../test/mapScreen';
+import { pressControl } from '../../../test/interactions';
+import { getLastQueryParams, getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../test/mapScreen';
 import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
 import cities from '../location/cities.json';
 

@@ -6,11 +6,9 @@ import { IconButton } from '../../ui/IconButton';
 import { spacing } from '../../ui/theme';
 import { OriginChip } from '../location/OriginChip';
 import { MapLegend } from './MapLegend';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export function MapToolbar({ onLocate }: { onLocate: () => void }): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={styles.row}>
@@ -24,7 +22,7 @@ export function MapToolbar({ onLocate }: { onLocate: () => void }): ReactElement
         />
         <OriginChip />
       </View>
-      {!isNarrow && <MapLegend />}
+      <MapLegend />
     </View>
   );
 }

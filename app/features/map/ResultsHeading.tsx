@@ -11,7 +11,7 @@ import { OriginChip } from '../location/OriginChip';
 /** Names the origin, the number of results and their order. */
 export function ResultsHeading({ query }: { query: PagedQuery<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const count = query.data?.length;
+  const count = query.data?.length ?? 0;
 
   return (
     <View>
@@ -21,10 +21,12 @@ export function ResultsHeading({ query }: { query: PagedQuery<unknown> }): React
         </Text>
         <OriginChip />
       </View>
-      <MetaRow>
-        {count !== undefined && t(query.hasNextPage ? 'map.partialResultCount' : 'common.resultCount', { count })}
-        {t('map.resultsOrder')}
-      </MetaRow>
+      {count > 0 && (
+        <MetaRow>
+          {t(query.hasNextPage ? 'map.partialResultCount' : 'common.resultCount', { count })}
+          {t('map.resultsOrder')}
+        </MetaRow>
+      )}
     </View>
   );
 }

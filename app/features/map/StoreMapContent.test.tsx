@@ -3,7 +3,8 @@ import { Linking } from 'react-native';
 
 import { buildClusterMarker, buildStoreMarker } from '../../../test/fixtures/mapMarkers';
 import { buildNearbyStore, buildStore } from '../../../test/fixtures/stores';
-import { getLastQueryParams, getMapRegion, mockMarkers, pressControl, renderMapScreen } from '../../../test/mapScreen';
+import { pressControl } from '../../../test/interactions';
+import { getLastQueryParams, getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../test/mapScreen';
 import { createPage, mockApi } from '../../../test/mockApi';
 
 describe('pins', () => {
@@ -59,10 +60,29 @@ describe('pins', () => {
     expect(screen.queryByText('View store')).not.toBeOnTheScreen();
   });
 
-  it('closes the preview of a store that no longer matches', async () => {
+  it('pans south for a pin that its preview would cover', async () => {
+    mockMarkers([buildStoreMarker({ lat: 52.44 })]);
+    await renderMapScreen();
+    const initialRegion = getMapRegion();
+
+    await pressControl('Jasmine House');
+
+    expect(getMapRegion().lat).toBeLessThan(initialRegion.lat);
+  });
+
+  it('keeps the selected pin when the next viewport clusters its store', async () => {
     await renderMapScreen();
     await pressControl('Jasmine House');
-    mockMarkers([buildStoreMarker({ id: 'store-2', name: 'Qamar Sweets' })]);
+    mockMarkers([buildClusterMarker()]);
+
+    await moveMap({ ...getMapRegion(), latDelta: 1, lngDelta: 1 });
+
+    expect(screen.getByTestId('marker-storeSelected')).toBeOnTheScreen();
+  });
+
+  it('closes the preview when the search changes', async () => {
+    await renderMapScreen();
+    await pressControl('Jasmine House');
 
     await pressControl('1 km', 'radio');
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { Schemas } from '../../services/api/apiTypes';
-import type { MapCluster, MapPin, MapViewProps } from '../../services/device/map/map';
+import type { MapCluster, MapPin, MapViewProps, PinKind } from '../../services/device/map/map';
 import { useAppSelector } from '../../state/hooks';
 import { Notice } from '../../ui/Notice';
 import { TextLink } from '../../ui/TextLink';
@@ -17,8 +17,10 @@ import { NoStoresCard } from './NoStoresCard';
 import { computeClusterRegion, hasLeftArea, type SearchArea } from './regions';
 import { getStoreLabel } from './storeLabel';
 import { StorePreviewCard } from './StorePreviewCard';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers } from './useMapMarkers';
+import { useSelection } from './useSelection';
 
 /** The map provider's logo and legal link are at the bottom edge, and its terms forbid covering them. */
 const ATTRIBUTION_HEIGHT = 32;
@@ -31,15 +33,21 @@ interface StoreMapContentProps {
 
 export function StoreMapContent({ MapView, searchQuery, header }: StoreMapContentProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
-  const { mapRef, region, setRegion, showSearchArea, searchVisibleArea, centerOnDevice } = useMapCamera(searchQuery);
+  const { mapRef, region, setRegion, showSearchArea, revealPosition, searchVisibleArea, centerOnDevice } =
+    useMapCamera(searchQuery);
   const markers = useMapMarkers(searchQuery, region);
-  const [selectedStoreId, setSelectedStoreId] = useState<string | null>(null);
+  const [selectedStore, setSelectedStore] = useSelection<Schemas['StoreMarker']>(searchQuery);
   const [clusterArea, setClusterArea] = useState<SearchArea | null>(null);
-  const selectedStore = markers.stores.find(store => store.id === selectedStoreId);
+
+  function selectStore(store: Schemas['StoreMarker']): void {
+    setSelectedStore(store);
+    revealPosition(store);
+  }
 
   function openCluster({ lat, lng, bounds, listRadius }: Schemas['ClusterMarker']): void {
-    setSelectedStoreId(null);
+    setSelectedStore(null);
     if (listRadius === null) {
       mapRef.current?.animateToRegion(computeClusterRegion(bounds));
     } else {
@@ -47,11 +55,9 @@ export function StoreMapContent({ MapView, searchQuery, header }: StoreMapConten
     }
   }
 
-  function createPin(store: Schemas['StoreMarker']): MapPin {
+  function createPin(store: Schemas['StoreMarker'], kind: PinKind): MapPin {
     const { id, lat, lng } = store;
-    const unselectedKind = store.isPromoted ? 'storePromoted' : 'store';
-    const kind = id === selectedStoreId ? 'storeSelected' : unselectedKind;
-    return { id, lat, lng, kind, label: getStoreLabel(t, store), onPress: () => setSelectedStoreId(id) };
+    return { id, lat, lng, kind, label: getStoreLabel(t, store), onPress: () => selectStore(store) };
   }
 
   function createCluster(cluster: Schemas['ClusterMarker']): MapCluster {
@@ -59,16 +65,22 @@ export function StoreMapContent({ MapView, searchQuery, header }: StoreMapConten
     return { id, lat, lng, count, label: t('stores.storeCount', { count }), onPress: () => openCluster(cluster) };
   }
 
+  const unselectedPins = markers.stores
+    .filter(store => store.id !== selectedStore?.id)
+    .map(store => createPin(store, store.isPromoted ? 'storePromoted' : 'store'));
+  // The selected pin stays even if the server clusters its store for the next viewport.
+  const pins = selectedStore ? [...unselectedPins, createPin(selectedStore, 'storeSelected')] : unselectedPins;
+
   return (
     <View style={styles.container}>
       <MapView
         ref={mapRef}
         initialRegion={region}
-        pins={markers.stores.map(createPin)}
+        pins={pins}
         clusters={markers.clusters.map(createCluster)}
         circle={{ center: searchQuery, radiusKm: searchQuery.radius }}
         showsUserLocation={isDeviceLocated}
-        onPress={() => setSelectedStoreId(null)}
+        onPress={() => setSelectedStore(null)}
         onRegionChange={setRegion}
       />
       {header}
@@ -81,7 +93,7 @@ export function StoreMapContent({ MapView, searchQuery, header }: StoreMapConten
           onShowAll={showSearchArea}
         />
         <View style={styles.footer}>
-          <MapToolbar onLocate={centerOnDevice} />
+          {!(isNarrow && selectedStore) && <MapToolbar onLocate={centerOnDevice} />}
           {markers.error && (
             <Notice
               tone="error"
@@ -91,7 +103,7 @@ export function StoreMapContent({ MapView, searchQuery, header }: StoreMapConten
           )}
           {markers.hasNoResults && <NoStoresCard />}
           {selectedStore && (
-            <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={() => setSelectedStoreId(null)} />
+            <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={() => setSelectedStore(null)} />
           )}
         </View>
       </View>
@@ -104,6 +116,12 @@ export function StoreMapContent({ MapView, searchQuery, header }: StoreMapConten
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  overlay: { flex: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, pointerEvents: 'box-none' },
+  overlay: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   footer: { gap: spacing.sm, marginTop: 'auto', marginBottom: ATTRIBUTION_HEIGHT, pointerEvents: 'box-none' },
 });

@@ -1,11 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type RefObject, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import type { Coordinates } from '../../services/device/geolocation/geolocation';
 import type { MapHandle, MapRegion } from '../../services/device/map/map';
 import { useAppDispatch } from '../../state/hooks';
 import { setPickedOrigin } from '../location/locationSlice';
 import { useRequestPosition } from '../location/useRequestPosition';
-import { computeAreaRegion, isSameArea, type SearchArea } from './regions';
+import { computeAreaRegion, computeBounds, isSameArea, type SearchArea } from './regions';
+
+/** The height that a preview card and the controls around it cover at the bottom of the window. */
+const COVERED_HEIGHT = 260;
 
 interface MapCamera {
   mapRef: RefObject<MapHandle | null>;
@@ -13,6 +18,8 @@ interface MapCamera {
   region: MapRegion;
   setRegion: (region: MapRegion) => void;
   showSearchArea: () => void;
+  /** Pans just far enough that a preview card does not cover `position`. */
+  revealPosition: (position: Coordinates) => void;
   searchVisibleArea: () => void;
   centerOnDevice: () => Promise<void>;
 }
@@ -22,6 +29,7 @@ export function useMapCamera(searchArea: SearchArea): MapCamera {
   const dispatch = useAppDispatch();
   const requestPosition = useRequestPosition();
   const isFocused = useIsFocused();
+  const { height: windowHeight } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const shownArea = useRef(searchArea);
   const [region, setRegion] = useState(computeAreaRegion(searchArea));
@@ -38,6 +46,13 @@ export function useMapCamera(searchArea: SearchArea): MapCamera {
     }
   }, [isFocused, searchArea]);
 
+  function revealPosition({ lat }: Coordinates): void {
+    const minUncoveredLat = computeBounds(region).south + region.latDelta * (COVERED_HEIGHT / windowHeight);
+    if (lat < minUncoveredLat) {
+      mapRef.current?.animateToRegion({ ...region, lat: region.lat - (minUncoveredLat - lat) });
+    }
+  }
+
   function searchVisibleArea(): void {
     const center = { lat: region.lat, lng: region.lng };
     // Marking the new area as shown preserves the user's zoom level.
@@ -53,5 +68,13 @@ export function useMapCamera(searchArea: SearchArea): MapCamera {
     }
   }
 
-  return { mapRef, region, setRegion, showSearchArea: () => showArea(searchArea), searchVisibleArea, centerOnDevice };
+  return {
+    mapRef,
+    region,
+    setRegion,
+    showSearchArea: () => showArea(searchArea),
+    revealPosition,
+    searchVisibleArea,
+    centerOnDevice,
+  };
 }

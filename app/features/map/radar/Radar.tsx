@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { SheetHandle } from '../../../ui/sheets/SheetHandle';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
-import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { createThemedStyles, radii, shadows, spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../discovery/NoStoresState';
 import type { StoreSearchQuery } from '../../discovery/useStoreSearchQuery';
 import { LocationBanner } from '../../location/LocationBanner';
@@ -13,15 +13,19 @@ import { NearbyStoreRow } from '../NearbyStoreRow';
 import { ResultsHeading } from '../ResultsHeading';
 import { getStoreLabel } from '../storeLabel';
 import { StorePreviewCard } from '../StorePreviewCard';
+import { useSelection } from '../useSelection';
 import { RadarDial } from './RadarDial';
 import { StoreBlipSymbol } from './StoreBlipSymbol';
+
+/** The API's largest page, so that the dial shows more than its innermost stores. */
+const PAGE_SIZE = 50;
 
 /** The dial is the header of the list, so that the list can take the whole screen when it scrolls. */
 export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const storesQuery = usePagedApiQuery('/stores', { query: searchQuery });
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const storesQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
+  const [selectedId, setSelectedId] = useSelection<string>(searchQuery);
   const stores = storesQuery.data ?? [];
   const isEmpty = storesQuery.data?.length === 0;
   const selectedStore = stores.find(store => store.id === selectedId);
@@ -77,5 +81,10 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
-  preview: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, backgroundColor: colors.surface },
+  preview: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.primaryContainer,
+    boxShadow: shadows.sheet,
+  },
 }));

@@ -9,7 +9,7 @@ import { applyOpacity, createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } fr
 import { computeBearingDegrees, computeDistanceKm } from '../../location/geometry';
 import type { SearchArea } from '../regions';
 import { DialFace } from './DialFace';
-import { computeDialOffset, type DialPoint, layOutBlips, RING_DISTANCE_RATIOS } from './dialLayout';
+import { computeDialOffset, type DialPoint, isClearOfLabel, layOutBlips, RING_DISTANCE_RATIOS } from './dialLayout';
 import { DialSweep } from './DialSweep';
 
 const MAX_DIAL_RADIUS = 156;
@@ -50,6 +50,11 @@ export function RadarDial({ area, blips, selectedId, onSelect }: RadarDialProps)
     distanceRatio: computeDistanceKm(area, blip) / area.radius,
     bearingDegrees: computeBearingDegrees(area, blip),
   }));
+  const positionedBlips = layOutBlips(polarBlips, radius);
+  const uncoveredRingLabels = RING_DISTANCE_RATIOS.map(ratio => ({
+    distanceKm: ratio * area.radius,
+    y: computeDialOffset(ratio, radius),
+  })).filter(({ y }) => positionedBlips.every(blip => isClearOfLabel(blip, y)));
 
   return (
     <View style={styles.centered}>
@@ -64,15 +69,15 @@ export function RadarDial({ area, blips, selectedId, onSelect }: RadarDialProps)
             {t('map.compass.north')}
           </Text>
         </View>
-        {RING_DISTANCE_RATIOS.map(ratio => (
-          <View key={ratio} style={[styles.label, translateTo({ x: 0, y: computeDialOffset(ratio, radius) })]}>
+        {uncoveredRingLabels.map(({ distanceKm, y }) => (
+          <View key={distanceKm} style={[styles.label, translateTo({ x: 0, y })]}>
             <Text variant="labelSmall" color="primary" allowFontScaling={false}>
-              {t('common.kilometers', { value: ratio * area.radius })}
+              {t('common.kilometers', { value: distanceKm })}
             </Text>
           </View>
         ))}
       </View>
-      {layOutBlips(polarBlips, radius).map(blip => {
+      {positionedBlips.map(blip => {
         const isSelected = blip.id === selectedId;
         return (
           <View key={blip.id} style={translateTo(blip)}>

@@ -17,6 +17,10 @@ describe('layOutBlips', () => {
     expect(blip).toMatchObject({ x: 78, y: expect.closeTo(0) });
   });
 
+  it('finds room beside the north label on the smallest dial', () => {
+    expect(layOutBlips([{ distanceRatio: 1, bearingDegrees: 0 }], 119)).toHaveLength(1);
+  });
+
   it('separates places at the same coordinates', () => {
     const blips = Array(3).fill({ distanceRatio: 0.4, bearingDegrees: 45 });
 

@@ -37,15 +37,16 @@ function measureDistance(first: DialPoint, second: DialPoint): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-function isClearOfLabels({ x, y }: DialPoint, dialRadius: number): boolean {
-  const labelOffsets = [-dialRadius, ...RING_DISTANCE_RATIOS.map(ratio => computeDialOffset(ratio, dialRadius))];
-  return Math.abs(x) >= LABEL_CLEARANCE.x || labelOffsets.every(labelY => Math.abs(y - labelY) >= LABEL_CLEARANCE.y);
+/** Labels lie on the north-south axis, at `labelY`. */
+export function isClearOfLabel({ x, y }: DialPoint, labelY: number): boolean {
+  return Math.abs(x) >= LABEL_CLEARANCE.x || Math.abs(y - labelY) >= LABEL_CLEARANCE.y;
 }
 
 /** The points at which a blip may be drawn, the most accurate first. */
 function listCandidatePoints({ distanceRatio, bearingDegrees }: PolarPosition, dialRadius: number): DialPoint[] {
   const maxOffset = dialRadius - BLIP_SIZE / 4;
   const offset = Math.min(maxOffset, Math.max(MIN_BLIP_OFFSET, computeDialOffset(distanceRatio, dialRadius)));
+  const northLabelY = -dialRadius;
   const exactPoint = computeDialPoint(offset, bearingDegrees);
 
   return OFFSET_SHIFTS.map(shift => offset + shift)
@@ -53,6 +54,7 @@ function listCandidatePoints({ distanceRatio, bearingDegrees }: PolarPosition, d
     .flatMap(shiftedOffset =>
       BEARING_SHIFTS_DEGREES.map(shift => computeDialPoint(shiftedOffset, bearingDegrees + shift)),
     )
+    .filter(point => isClearOfLabel(point, northLabelY))
     .sort((first, second) => measureDistance(first, exactPoint) - measureDistance(second, exactPoint));
 }
 
@@ -61,13 +63,15 @@ function listCandidatePoints({ distanceRatio, bearingDegrees }: PolarPosition, d
  * priority, and one that has no such point is omitted.
  */
 export function layOutBlips<Blip extends PolarPosition>(blips: Blip[], dialRadius: number): (Blip & DialPoint)[] {
+  const ringOffsets = RING_DISTANCE_RATIOS.map(ratio => computeDialOffset(ratio, dialRadius));
   const positionedBlips: (Blip & DialPoint)[] = [];
 
   for (const blip of blips) {
     const freePoints = listCandidatePoints(blip, dialRadius).filter(candidate =>
       positionedBlips.every(other => measureDistance(candidate, other) >= MIN_TOUCH_TARGET),
     );
-    const point = freePoints.find(candidate => isClearOfLabels(candidate, dialRadius)) ?? freePoints[0];
+    const point =
+      freePoints.find(candidate => ringOffsets.every(labelY => isClearOfLabel(candidate, labelY))) ?? freePoints[0];
     if (point) {
       positionedBlips.push({ ...blip, ...point });
     }

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/api/apiError';
-import { useApiQuery } from '../../services/api/queries';
 import { IconButton } from '../../ui/IconButton';
 import { PatternBackground } from '../../ui/PatternBackground';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -16,20 +15,14 @@ import { createThemedStyles, spacing } from '../../ui/theme';
 import { Ticket } from './Ticket';
 import { TicketAction } from './TicketAction';
 import { TicketPlaceholder } from './TicketPlaceholder';
-
-/** The ticket is on screen while the store redeems its code, and then shows that it was accepted. */
-const STATUS_POLL_INTERVAL_MS = 5000;
+import { useLiveClaim } from './useLiveClaim';
 
 export function ClaimTicketScreen({ route, navigation }: StackScreenProps<'ClaimTicket'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const claimQuery = useApiQuery(
-    '/me/claims/{id}',
-    { path: { id: route.params.claimId } },
-    { refetchIntervalMs: STATUS_POLL_INTERVAL_MS },
-  );
+  const claimQuery = useLiveClaim(route.params.claimId);
   const claim = hasErrorCode(claimQuery.error, 'not_found') ? undefined : claimQuery.data;
 
   return (

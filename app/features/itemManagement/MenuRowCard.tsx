@@ -14,7 +14,7 @@ interface MenuRowCardProps {
   children: ReactNode;
 }
 
-/** The menu is a sibling of the card: touches inside a child's Modal would bubble up and press the card. */
+/** A row of an owner's list, with a menu button in its lower corner. */
 export function MenuRowCard({ menu, footer, ...cardProps }: MenuRowCardProps): ReactElement {
   return (
     <View>
@@ -25,6 +25,6 @@ export function MenuRowCard({ menu, footer, ...cardProps }: MenuRowCardProps): R
 }
 
 const styles = StyleSheet.create({
-  footer: { justifyContent: 'center', gap: 2, minHeight: 36, marginEnd: MIN_TOUCH_TARGET },
+  footer: { justifyContent: 'center', gap: 2, minHeight: 36, marginTop: 'auto', marginEnd: MIN_TOUCH_TARGET },
   menu: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
 });

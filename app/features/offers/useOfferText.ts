@@ -46,13 +46,14 @@ export function useOfferText(): OfferText {
 
   function describeAvailability(offer: Offer): Availability {
     const claimsLeft = (offer.maxClaims ?? Infinity) - offer.claimCount;
+    const endDate = formatDate(offer.endDate, 'd MMM');
     const daysLeft = differenceInCalendarDays(parseISO(offer.endDate), Date.now());
 
     if (Date.parse(offer.endsAt) <= Date.now()) {
-      return { label: t('offers.ended'), icon: 'clock-outline' };
+      return { label: t('offers.endedOn', { date: endDate }), icon: 'clock-outline' };
     }
     if (offer.state === 'scheduled') {
-      return { label: t('offers.startsOn', { date: formatDate(offer.startDate, 'd MMMM') }), icon: 'calendar-outline' };
+      return { label: t('offers.startsOn', { date: formatDate(offer.startDate, 'd MMM') }), icon: 'calendar-outline' };
     }
     if (claimsLeft === 0) {
       return { label: t('offers.fullyClaimed'), icon: 'ticket-confirmation-outline' };
@@ -65,7 +66,7 @@ export function useOfferText(): OfferText {
       };
     }
     if (daysLeft > MAX_COUNTDOWN_DAYS) {
-      return { label: t('offers.endsOn', { date: formatDate(offer.endDate, 'd MMM') }), icon: 'calendar-outline' };
+      return { label: t('offers.endsOn', { date: endDate }), icon: 'calendar-outline' };
     }
     const label = daysLeft > 0 ? t('offers.endsInDays', { count: daysLeft }) : t('offers.endsToday');
     return { label, icon: 'clock-outline', isUrgent: true };

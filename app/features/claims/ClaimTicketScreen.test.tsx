@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildClaim, buildOffer, buildRedeemedClaim } from '../../../test/fixtures/offers';
+import { buildUser } from '../../../test/fixtures/users';
+import { pressControl } from '../../../test/interactions';
+import { advanceTime } from '../../../test/launch';
+import { createPendingReply, mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { ClaimTicketScreen } from './ClaimTicketScreen';
+
+const CLAIM_URL = '/me/claims/claim-1';
+const OPTIONS = { params: { claimId: 'claim-1' }, user: buildUser() };
+
+function renderTicket(claim) {
+  mockApi.onGet(CLAIM_URL).reply(200, claim);
+  return renderScreen(ClaimTicketScreen, OPTIONS);
+}
+
+describe('ClaimTicketScreen', () => {
+  it('shows a skeleton while it loads', async () => {
+    mockApi.onGet(CLAIM_URL).reply(createPendingReply);
+
+    await renderScreen(ClaimTicketScreen, OPTIONS);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('loads on a retry after an error', async () => {
+    mockApi.onGet(CLAIM_URL).networkErrorOnce();
+    await renderTicket(buildClaim());
+
+    await pressControl('Try again');
+
+    expect(screen.getByLabelText('Voucher code: 4 8 2 9 1 3')).toBeOnTheScreen();
+  });
+
+  it('copies the code', async () => {
+    const { services } = await renderTicket(buildClaim());
+
+    await pressControl('Copy code');
+
+    expect(services.clipboard.copyText).toHaveBeenCalledWith('482913');
+  });
+
+  it('opens directions to the store', async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderTicket(buildClaim());
+
+    await pressControl('Directions to the store');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('52.4865,13.4394'));
+  });
+
+  it("shows the store's local time once the store redeems the code", async () => {
+    await renderTicket(buildClaim());
+    mockApi.onGet(CLAIM_URL).reply(200, buildRedeemedClaim());
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('11 February 2027 at 18:30')).toBeOnTheScreen();
+  });
+
+  it('does not poll a redeemed claim', async () => {
+    await renderTicket(buildRedeemedClaim());
+
+    await advanceTime(6000);
+
+    expect(mockApi.history.get).toHaveLength(1);
+  });
+
+  it('expires without a connection when the offer ends', async () => {
+    await renderTicket(buildClaim({ offer: buildOffer({ endsAt: '2027-02-12T12:00:05Z' }) }));
+    mockApi.onGet(CLAIM_URL).networkError();
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('Voucher expired')).toBeOnTheScreen();
+  });
+});

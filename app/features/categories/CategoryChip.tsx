@@ -11,9 +11,11 @@ interface CategoryChipProps {
   /** `null` means every category. */
   category: Category | null;
   onChange: (category: Category | null) => void;
+  /** Uses a shorter label while `category` is `null`. */
+  isCompact?: boolean;
 }
 
-export function CategoryChip({ category, onChange }: CategoryChipProps): ReactElement {
+export function CategoryChip({ category, onChange, isCompact }: CategoryChipProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const allOption = {
@@ -22,11 +24,12 @@ export function CategoryChip({ category, onChange }: CategoryChipProps): ReactEl
     leading: <IconTile icon="view-grid" tone="neutral" size={32} />,
   };
   const options = [allOption, ...useCategoryOptions()];
+  const unselectedLabel = isCompact ? t('stores.category') : allOption.label;
 
   return (
     <>
       <Chip
-        label={category ? t(`categories.${category}`) : allOption.label}
+        label={category ? t(`categories.${category}`) : unselectedLabel}
         isSelected={category !== null}
         hasMenu
         onPress={() => setIsSheetVisible(true)}

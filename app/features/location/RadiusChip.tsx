@@ -8,9 +8,11 @@ import { RADIUS_OPTIONS_KM } from './radius';
 interface RadiusChipProps {
   radiusKm: number;
   onChange: (radiusKm: number) => void;
+  /** Shows only the distance, without the icon. */
+  isCompact?: boolean;
 }
 
-export function RadiusChip({ radiusKm, onChange }: RadiusChipProps): ReactElement {
+export function RadiusChip({ radiusKm, onChange, isCompact }: RadiusChipProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const options = RADIUS_OPTIONS_KM.map(value => ({ value, label: t('location.withinRadius', { radiusKm: value }) }));
@@ -18,8 +20,8 @@ export function RadiusChip({ radiusKm, onChange }: RadiusChipProps): ReactElemen
   return (
     <>
       <Chip
-        label={t('location.withinRadius', { radiusKm })}
-        icon="map-marker-radius-outline"
+        label={isCompact ? t('common.kilometers', { value: radiusKm }) : t('location.withinRadius', { radiusKm })}
+        icon={isCompact ? undefined : 'map-marker-radius-outline'}
         hasMenu
         onPress={() => setIsSheetVisible(true)}
       />

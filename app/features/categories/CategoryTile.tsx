@@ -9,7 +9,7 @@ import type { Category } from './categories';
 import { CategoryIcon } from './CategoryIcon';
 
 const ICON_SIZE = 56;
-const LABEL_WIDTH = 76;
+const LABEL_WIDTH = 68;
 
 /** The width at which no word of a label breaks, at the system's font size. */
 export function useMinCategoryTileWidth(): number {

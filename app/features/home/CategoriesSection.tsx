@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { HorizontalRow } from '../../ui/HorizontalRow';
+import { spacing } from '../../ui/theme';
 import { CATEGORIES } from '../categories/categories';
 import { CategoryTile, useMinCategoryTileWidth } from '../categories/CategoryTile';
 
 export function CategoriesSection(): ReactElement {
   const navigation = useNavigation();
-  const tileWidth = useMinCategoryTileWidth();
+  const rowWidth = useWindowDimensions().width - spacing.sm;
+  // Half a tile at the screen's edge shows that the row scrolls.
+  const visibleTileCount = Math.round(rowWidth / useMinCategoryTileWidth()) - 0.5;
 
   return (
     <View style={styles.section}>
@@ -17,7 +20,7 @@ export function CategoriesSection(): ReactElement {
           <CategoryTile
             key={category}
             category={category}
-            width={tileWidth}
+            width={rowWidth / visibleTileCount}
             onPress={() => navigation.navigate('Search', { category, startsWith: 'results' })}
           />
         ))}
@@ -28,5 +31,5 @@ export function CategoriesSection(): ReactElement {
 
 const styles = StyleSheet.create({
   // A tile is wider than its icon. This aligns the first icon with the screen's gutter.
-  section: { marginHorizontal: -10 },
+  section: { marginHorizontal: -spacing.sm },
 });

@@ -14,6 +14,7 @@ import { NoStoresState } from '../discovery/NoStoresState';
 import { LocationBanner } from '../location/LocationBanner';
 import { NoOriginState } from '../location/NoOriginState';
 import { useMissingOriginPrompt } from '../location/useMissingOriginPrompt';
+import { NearbyOffersSection } from '../offers/NearbyOffersSection';
 import { StoreRowCard } from '../stores/StoreRowCard';
 import { CategoriesSection } from './CategoriesSection';
 import { HomeHeader } from './HomeHeader';
@@ -34,6 +35,7 @@ export function HomeScreen(): ReactElement {
       <LocationBanner style={styles.banner} />
       <CategoriesSection />
       <PromotedStoresSection />
+      <NearbyOffersSection />
       {area && (
         <SectionHeader
           title={t('home.nearbyStores')}

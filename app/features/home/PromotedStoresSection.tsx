@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useApiQuery } from '../../services/api/queries';
 import { HorizontalRow } from '../../ui/HorizontalRow';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { spacing } from '../../ui/theme';
 import { StoreCard } from '../stores/StoreCard';
 import { useSearchArea } from './useSearchArea';
 
@@ -22,7 +23,7 @@ export function PromotedStoresSection(): ReactElement | null {
     return null;
   }
   return (
-    <View>
+    <View style={styles.section}>
       <SectionHeader
         title={t('home.promotedStores')}
         onSeeAll={() => navigation.navigate('Search', { startsWith: 'results' })}
@@ -35,3 +36,7 @@ export function PromotedStoresSection(): ReactElement | null {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+});

@@ -5,6 +5,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useServices } from '../../services/services';
 import { useAppSelector } from '../../state/hooks';
 import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
@@ -12,8 +13,14 @@ import { useOriginName } from './useOriginName';
 import { useRequestPosition } from './useRequestPosition';
 import { useSearchOrigin } from './useSearchOrigin';
 
+interface LocationBannerProps {
+  /** Adds a close button. */
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Renders nothing unless location is denied or unavailable. */
-export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function LocationBanner({ onDismiss, style }: LocationBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const { permissions } = useServices();
@@ -49,6 +56,16 @@ export function LocationBanner({ style }: { style?: StyleProp<ViewStyle> }): Rea
           <Icon name="chevron-right" size={18} color="warning" />
         </PressableScale>
       </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          variant="plain"
+          size={28}
+          onPress={onDismiss}
+          style={styles.closeButton}
+        />
+      )}
     </View>
   );
 }
@@ -65,4 +82,5 @@ const useStyles = createThemedStyles(colors => ({
   iconTile: { padding: 9, borderRadius: radii.control, backgroundColor: colors.surface },
   body: { flex: 1, alignItems: 'flex-start' },
   action: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: 6 },
+  closeButton: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
 }));

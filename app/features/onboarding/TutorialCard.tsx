@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   // Room for three lines gives every card's illustration the same height.
   caption: {
+    alignSelf: 'center',
+    maxWidth: 330,
     gap: spacing.xs,
     minHeight: typography.headline.lineHeight + spacing.xs + 3 * typography.bodyLarge.lineHeight,
   },

@@ -1,62 +1,41 @@
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutDirection } from '../../i18n/language';
 import { useServices } from '../../services/services';
+import { Pager } from '../gallery/Pager';
 import { TUTORIAL_TOPICS, TutorialCard } from './TutorialCard';
 
-const SLIDE_ANIMATION = { type: 'timing', duration: 280 } as const;
-
 interface TutorialCarouselProps {
-  /** In reading order. */
   cardIndex: number;
   onCardIndexChange: (cardIndex: number) => void;
 }
 
-/** Converts between an index in reading order and one counted from the left, in either direction. */
-function mirrorIndex(index: number, direction: 'rtl' | 'ltr'): number {
-  return direction === 'rtl' ? TUTORIAL_TOPICS.length - 1 - index : index;
-}
-
-/** Carousel reads I18nManager.isRTL, which is always false, so it runs left to right and Arabic reverses its data. */
 export function TutorialCarousel({ cardIndex, onCardIndexChange }: TutorialCarouselProps): ReactElement {
   const { DirectionContainer } = useServices();
   const direction = useLayoutDirection();
   const { width } = useWindowDimensions();
-  const carouselRef = useRef<CarouselRef>(null);
-  const topics = useMemo(() => (direction === 'rtl' ? [...TUTORIAL_TOPICS].reverse() : TUTORIAL_TOPICS), [direction]);
-  const slideIndex = mirrorIndex(cardIndex, direction);
-
-  useEffect(() => {
-    if (carouselRef.current?.getCurrentIndex() !== slideIndex) {
-      carouselRef.current?.scrollTo({ index: slideIndex, animated: true });
-    }
-  }, [slideIndex]);
+  const [height, setHeight] = useState(0);
 
   return (
-    <DirectionContainer direction="ltr">
-      <Carousel
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.frame}>
+      <Pager
+        // Without the key, a change of language would scroll through every card to the mirrored position.
         key={direction}
-        ref={carouselRef}
-        data={topics}
-        defaultIndex={mirrorIndex(0, direction)}
-        loop={false}
-        overscrollEnabled={false}
-        animation={SLIDE_ANIMATION}
-        onConfigurePanGesture={gesture => gesture.activeOffsetX([-10, 10])}
-        onSnapToItem={index => onCardIndexChange(mirrorIndex(index, direction))}
-        renderItem={({ item: topic }) => (
+        pages={TUTORIAL_TOPICS}
+        activeIndex={cardIndex}
+        onIndexChange={onCardIndexChange}
+        size={{ width, height }}
+        renderPage={topic => (
           <DirectionContainer direction={direction}>
             <TutorialCard topic={topic} />
           </DirectionContainer>
         )}
-        style={[styles.carousel, { width }]}
       />
-    </DirectionContainer>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  carousel: { flex: 1 },
+  frame: { flex: 1 },
 });

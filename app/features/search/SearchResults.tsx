@@ -11,10 +11,17 @@ import { RowCardSkeleton } from '../../ui/states/RowCardSkeleton';
 import { spacing } from '../../ui/theme';
 import { NoStoresState } from '../discovery/NoStoresState';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
-import { NoOriginState } from '../location/NoOriginState';
+import { NoOriginView } from '../map/NoOriginView';
 import { StoreMap } from '../map/StoreMap';
 import { ResultsSummary } from './ResultsSummary';
 import { SearchResultCard } from './SearchResultCard';
+
+const MAX_QUOTED_LENGTH = 40;
+
+function truncateText(text: string): string {
+  const codePoints = [...text];
+  return codePoints.length > MAX_QUOTED_LENGTH ? `${codePoints.slice(0, MAX_QUOTED_LENGTH).join('')}…` : text;
+}
 
 /** Memoized, so that a keystroke in the search field renders none of it. */
 export const SearchResults = memo(({ searchText }: { searchText: string }): ReactElement => {
@@ -24,7 +31,9 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
   const serializedQuery = JSON.stringify(query);
-  const emptyTitle = searchText ? t('search.noResultsTitle', { searchText: isolateText(searchText) }) : undefined;
+  const emptyTitle = searchText
+    ? t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) })
+    : undefined;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -36,7 +45,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
   }
 
   if (!query) {
-    return <NoOriginState isCompact />;
+    return <NoOriginView />;
   }
   return (
     <>
@@ -57,6 +66,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
         <PaginatedList
           ref={listRef}
           query={storesQuery}
+          isCompact
           renderItem={store => <SearchResultCard store={store} searchText={searchText} />}
           emptyState={
             storesQuery.isPlaceholderData ? <RowCardSkeleton /> : <NoStoresState title={emptyTitle} isCompact />

@@ -21,11 +21,11 @@ import { useScopedFilters } from './useScopedFilters';
 import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from './useSearchText';
 
 export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElement {
-  const { category, startsWith = 'keyboard' } = route.params ?? {};
+  const startsWith = route.params?.startsWith ?? 'keyboard';
   const { t } = useTranslation();
   const { inputText, searchText, setInputText, submitText } = useSearchText();
   const [inputMode, setInputMode] = useState(startsWith);
-  const areFiltersReady = useScopedFilters(category);
+  const areFiltersReady = useScopedFilters(route.params);
   const hasFilters = useAppSelector(state => countActiveFilters(state.searchFilters) > 0);
   const showsResults = searchText !== '' || hasFilters || startsWith === 'results';
 
@@ -47,7 +47,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
           // autoFocus applies on mount only.
           key={inputMode}
           autoFocus={inputMode === 'keyboard'}
-          placeholder={t('search.placeholder')}
+          placeholder={t('search.fieldPlaceholder')}
           value={inputText}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           onChangeText={setInputText}

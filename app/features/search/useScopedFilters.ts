@@ -1,26 +1,32 @@
 import { useLayoutEffect, useState } from 'react';
 
+import type { StackRoutes } from '../../navigation/routes';
 import { useAppStore } from '../../state/hooks';
-import type { Category } from '../categories/categories';
-import { updateSearchFilters } from '../discovery/searchFiltersSlice';
+import { clearSearchFilters, updateSearchFilters } from '../discovery/searchFiltersSlice';
 
 /**
- * Applies `initialCategory`, and on unmount restores every filter but the radius, because the Map shares them.
- * Returns `false` until the category is applied, so that no request is sent without it.
+ * Applies the route's filters, and on unmount restores every filter but the radius, because the Map shares them.
+ * Returns `false` until they are applied, so that no request is sent without them.
  */
-export function useScopedFilters(initialCategory: Category | undefined): boolean {
+export function useScopedFilters({ category, startsWith }: StackRoutes['Search'] = {}): boolean {
   const store = useAppStore();
   const [isApplied, setIsApplied] = useState(false);
 
   useLayoutEffect(() => {
-    const { category, hasOffer, openNow } = store.getState().searchFilters;
-    store.dispatch(updateSearchFilters({ category: initialCategory ?? category }));
+    const previousFilters = store.getState().searchFilters;
+    if (startsWith === 'results') {
+      store.dispatch(clearSearchFilters());
+    }
+    if (category) {
+      store.dispatch(updateSearchFilters({ category }));
+    }
     setIsApplied(true);
 
     return () => {
-      store.dispatch(updateSearchFilters({ category, hasOffer, openNow }));
+      const { radiusKm } = store.getState().searchFilters;
+      store.dispatch(updateSearchFilters({ ...previousFilters, radiusKm }));
     };
-  }, [store, initialCategory]);
+  }, [store, category, startsWith]);
 
   return isApplied;
 }

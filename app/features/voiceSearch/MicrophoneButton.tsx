@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +21,8 @@ export function MicrophoneButton({ onActivate, isTinted }: MicrophoneButtonProps
   const styles = useStyles();
   const { isDenied, requestPermission } = useSpeechPermission();
   const [isTooltipVisible, setIsTooltipVisible] = useState(false);
+  const hideTooltip = useCallback(() => setIsTooltipVisible(false), []);
+  useFocusEffect(hideTooltip);
 
   async function handlePress(): Promise<void> {
     if (isDenied) {
@@ -42,7 +45,7 @@ export function MicrophoneButton({ onActivate, isTinted }: MicrophoneButtonProps
         onPress={handlePress}
         style={!isDenied && [styles.enabled, isTinted && styles.tinted]}
       />
-      {isDenied && isTooltipVisible && <PermissionTooltip onClose={() => setIsTooltipVisible(false)} />}
+      {isDenied && isTooltipVisible && <PermissionTooltip onClose={hideTooltip} />}
     </View>
   );
 }

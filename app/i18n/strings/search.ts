@@ -2,6 +2,7 @@ import type { ArabicStrings } from '../stringTypes';
 
 export const en = {
   placeholder: 'Search stores, products, services',
+  fieldPlaceholder: 'Store, item, service',
   clearText: 'Clear text',
   searching: 'Searching…',
   moreThan: 'More than {{results}}',
@@ -37,6 +38,7 @@ export const en = {
 
 export const ar: ArabicStrings<typeof en> = {
   placeholder: 'ابحث عن متجر أو منتج أو خدمة',
+  fieldPlaceholder: 'متجر أو منتج أو خدمة',
   clearText: 'امسح النص',
   searching: 'جارٍ البحث…',
   moreThan: 'أكثر من {{results}}',

@@ -76,6 +76,15 @@ describe('search area', () => {
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
+  it('lets the user dismiss the location banner', async () => {
+    const permissions = createFakePermissions({ status: 'blocked' });
+    await renderMapScreen({ services: { permissions }, preferences: { cityId: MUNICH.id } });
+
+    await pressControl('Close');
+
+    expect(screen.queryByText('Open settings')).not.toBeOnTheScreen();
+  });
+
   it('omits the user location, which would prompt on iOS, when location is denied', async () => {
     const permissions = createFakePermissions({ status: 'requestable' });
 

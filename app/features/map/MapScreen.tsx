@@ -16,6 +16,7 @@ export function MapScreen(): ReactElement {
   const { MapView } = useServices();
   const searchQuery = useStoreSearchQuery();
   const [mode, setMode] = useState<'map' | 'radar'>('map');
+  const [isBannerVisible, setIsBannerVisible] = useState(true);
 
   if (mode === 'radar') {
     return (
@@ -28,12 +29,8 @@ export function MapScreen(): ReactElement {
   return (
     <Screen isTabRoot>
       <StoreMap
-        header={
-          <>
-            <MapControls nextMode="radar" onSwitchMode={() => setMode('radar')} />
-            <LocationBanner style={styles.banner} />
-          </>
-        }
+        header={<MapControls nextMode="radar" onSwitchMode={() => setMode('radar')} />}
+        banner={isBannerVisible && <LocationBanner onDismiss={() => setIsBannerVisible(false)} style={styles.banner} />}
       />
     </Screen>
   );

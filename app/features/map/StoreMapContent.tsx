@@ -29,9 +29,10 @@ interface StoreMapContentProps {
   MapView: ComponentType<MapViewProps>;
   searchQuery: StoreSearchQuery;
   header: ReactNode;
+  banner: ReactNode;
 }
 
-export function StoreMapContent({ MapView, searchQuery, header }: StoreMapContentProps): ReactElement {
+export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreMapContentProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
@@ -84,10 +85,11 @@ export function StoreMapContent({ MapView, searchQuery, header }: StoreMapConten
         onRegionChange={setRegion}
       />
       {header}
+      {!selectedStore && banner}
       <View style={styles.overlay}>
         <MapStatusPill
           isLoading={markers.isLoading}
-          canSearchArea={hasLeftArea(region, searchQuery)}
+          canSearchArea={!selectedStore && hasLeftArea(region, searchQuery)}
           canShowAll={markers.areResultsOutOfView}
           onSearchArea={searchVisibleArea}
           onShowAll={showSearchArea}

@@ -27,7 +27,7 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const storesQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
   const [selectedId, setSelectedId] = useSelection<string>(searchQuery);
   const stores = storesQuery.data ?? [];
-  const isEmpty = storesQuery.data?.length === 0;
+  const isDialVisible = storesQuery.isPending || stores.length > 0;
   const selectedStore = stores.find(store => store.id === selectedId);
   const blips = stores.map(store => ({
     ...store,
@@ -38,7 +38,7 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const header = (
     <View style={styles.header}>
       <LocationBanner style={styles.banner} />
-      {!isEmpty && <RadarDial area={searchQuery} blips={blips} selectedId={selectedId} onSelect={setSelectedId} />}
+      {isDialVisible && <RadarDial area={searchQuery} blips={blips} selectedId={selectedId} onSelect={setSelectedId} />}
       <View style={styles.panelHeader}>
         <SheetHandle />
         <ResultsHeading query={storesQuery} />

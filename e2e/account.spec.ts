@@ -63,3 +63,15 @@ test('a sign-out revokes the token and outlasts a relaunch', async ({ page }) =>
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect(callApi('GET', '/me', { session })).rejects.toThrow('401');
 });
+
+test('a visitor who signs in with Google continues to list a store', async ({ page }) => {
+  await openAccountAsVisitor(page);
+  await page.getByRole('button', { name: 'Do you own a store?' }).click();
+  await getButton(page.getByRole('dialog'), 'Sign in').click();
+
+  await getButton(page, 'Continue with Google').click();
+  await getField(page, 'Google account').fill(createUniqueEmail());
+  await getButton(page, 'Continue').click();
+
+  await expect(page.getByRole('heading', { name: 'My Stores' })).toBeVisible();
+});

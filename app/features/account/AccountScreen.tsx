@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { type ComponentRef, type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { useCurrentUser } from '../session/useCurrentUser';

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+
 import type { IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import type { SelectionProps } from '../../ui/selection';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { LANGUAGE_NAMES } from '../../i18n/language';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { ListGroup } from '../../ui/ListGroup';

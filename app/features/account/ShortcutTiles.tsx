@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
 import { useApiQuery } from '../../services/api/queries';
 import { Card, CardSummary } from '../../ui/Card';
 import type { IconName } from '../../ui/Icon';
@@ -48,21 +49,21 @@ export function ShortcutTiles(): ReactElement {
       <ShortcutTile
         icon="storefront-outline"
         tone="primary"
-        label={t('account.myStores')}
+        label={t('myStores.title')}
         caption={counts && t('account.storeCount', { count: counts.storeCount })}
         onPress={() => navigation.navigate('MyStores')}
       />
       <ShortcutTile
         icon="ticket-confirmation-outline"
         tone="success"
-        label={t('account.myClaims')}
+        label={t('claims.title')}
         caption={counts && t('account.claimCount', { count: counts.openClaimCount })}
         onPress={() => navigation.navigate('MyClaims')}
       />
       <ShortcutTile
         icon="heart-outline"
         tone="landmark"
-        label={t('account.favorites')}
+        label={t('favorites.title')}
         caption={counts && t('account.storeCount', { count: counts.favoriteCount })}
         onPress={() => navigation.navigate('Favorites')}
       />

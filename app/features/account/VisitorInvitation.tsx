@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../../ui/Button';
 import { Card, CardSummary } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_TARGET, spacing } from '../../ui/theme';

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
 import type { ArtworkName } from '../../ui/artwork';
 import { BackButton } from '../../ui/BackButton';
 import { IconButton } from '../../ui/IconButton';
@@ -37,12 +38,7 @@ export function AuthLayout({ title, message, artwork, hasPreviousStep, children 
   return (
     <Screen>
       <View style={styles.backdrop}>
-        <PatternBackground
-          topColor="primaryContainer"
-          bottomColor="background"
-          patternColor="background"
-          patternOpacity={0.9}
-        />
+        <PatternBackground topColor="accent" bottomColor="background" patternColor="background" patternOpacity={0.7} />
       </View>
       <ScreenHeader style={styles.header}>
         {hasPreviousStep ? (
@@ -73,7 +69,7 @@ export function AuthLayout({ title, message, artwork, hasPreviousStep, children 
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', top: 0, start: 0, end: 0, height: 260 },
+  backdrop: { position: 'absolute', top: 0, start: 0, end: 0, height: 240, opacity: 0.28 },
   header: { justifyContent: 'space-between' },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   introduction: { alignItems: 'center', gap: spacing.xs },

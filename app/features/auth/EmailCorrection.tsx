@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { useApi } from '../../services/api/apiClient';
 import { Sheet } from '../../ui/sheets/Sheet';
 import { showToast } from '../../ui/toast';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { EmailField } from './EmailField';
 import { SubmitButton } from './SubmitButton';

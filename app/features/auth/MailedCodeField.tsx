@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { CodeField } from '../../ui/forms/CodeField';
 import type { AuthFieldProps } from './authFieldProps';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import type { AuthFieldProps } from './authFieldProps';

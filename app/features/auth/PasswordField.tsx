@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { IconButton } from '../../ui/IconButton';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
 import { MIN_TOUCH_TARGET, spacing } from '../../ui/theme';

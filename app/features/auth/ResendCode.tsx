@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_TARGET } from '../../ui/theme';

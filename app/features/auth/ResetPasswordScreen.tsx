@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { isolateLtr } from '../../i18n/bidi';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';

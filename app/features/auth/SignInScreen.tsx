@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
 import { useAppDispatch } from '../../state/hooks';
@@ -12,6 +13,7 @@ import { AuthFooter } from './AuthFooter';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
+import { ProviderButtons } from './ProviderButtons';
 import { QuestionLink } from './QuestionLink';
 import { SubmitButton } from './SubmitButton';
 import { useAuthFlowExit } from './useAuthFlowExit';
@@ -45,6 +47,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
         style={styles.forgotLink}
       />
       <SubmitButton control={form.control} label={t('session.signIn')} onPress={signIn} />
+      <ProviderButtons />
       <AuthFooter>
         <QuestionLink
           question={t('auth.noAccount')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+
 import { useLanguage } from '../../i18n/language';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
@@ -12,6 +13,7 @@ import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
 import { NameField } from './NameField';
 import { PasswordField } from './PasswordField';
+import { ProviderButtons } from './ProviderButtons';
 import { QuestionLink } from './QuestionLink';
 import { SubmitButton } from './SubmitButton';
 import { useAuthFlowExit } from './useAuthFlowExit';
@@ -50,6 +52,7 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
         onSubmitEditing={signUp}
       />
       <SubmitButton control={form.control} label={t('auth.createAccount')} onPress={signUp} />
+      <ProviderButtons />
       <AuthFooter>
         <QuestionLink
           question={t('auth.hasAccount')}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+
 import { Button } from '../../ui/Button';
 import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
 

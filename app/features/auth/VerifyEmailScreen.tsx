@@ -3,9 +3,11 @@ import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+
 import { isolateLtr } from '../../i18n/bidi';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
+import { hasErrorCode } from '../../services/api/apiError';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { Button } from '../../ui/Button';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
@@ -27,7 +29,16 @@ export function VerifyEmailScreen({ navigation }: StackScreenProps<'VerifyEmail'
   const { email = '', emailVerified } = useCurrentUser() ?? {};
   const storeUser = useUpdateCurrentUser();
   const form = useForm({ defaultValues: { code: '' } });
-  const verifyEmail = useFormSubmit(form, async body => storeUser(await api.post('/auth/verify', { body })));
+  const verifyEmail = useFormSubmit(form, async body => {
+    try {
+      storeUser(await api.post('/auth/verify', { body }));
+    } catch (error) {
+      if (hasErrorCode(error, 'code_invalid')) {
+        form.setValue('code', '');
+      }
+      throw error;
+    }
+  });
 
   // The screen can open days after the sign-up, whose code has expired by then.
   const { mutate: replaceExpiredCode } = useMutation({

@@ -1,5 +1,6 @@
 import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+
 import type { StackRoutes } from '../../navigation/routes';
 import { useCurrentUser } from '../session/useCurrentUser';
 
@@ -17,10 +18,17 @@ const AUTH_ROUTE_NAMES: string[] = [
 export function useAuthFlowExit({ opensVerification = false } = {}): void {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const isFinished = useIsFocused() && user !== null;
+  const [hasMemberRoutes, setHasMemberRoutes] = useState(false);
+  const isFinished = useIsFocused() && hasMemberRoutes;
   const needsVerification = opensVerification && !user?.emailVerified;
 
-  // An effect, because the stack has the VerifyEmail route only after it has rendered with a user.
+  // A sign-in adds routes to the stack, which refuses a reset until its state lists them.
+  useEffect(
+    () =>
+      navigation.addListener('state', ({ data }) => setHasMemberRoutes(data.state.routeNames.includes('VerifyEmail'))),
+    [navigation],
+  );
+
   useEffect(() => {
     if (isFinished) {
       navigation.dispatch(state => {

@@ -1,4 +1,5 @@
 import { Linking } from 'react-native';
+
 import { useLanguage } from '../../i18n/language';
 import { useServices } from '../../services/services';
 import { showErrorToast } from '../../ui/toast';

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+
 import { LANGUAGE_NAMES, useLanguage } from '../../i18n/language';
 import { useAppDispatch } from '../../state/hooks';
 import { Chip } from '../../ui/Chip';

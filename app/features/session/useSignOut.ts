@@ -1,4 +1,5 @@
 import { noop } from '@tanstack/react-query';
+
 import { useApi } from '../../services/api/apiClient';
 import { useAppDispatch } from '../../state/hooks';
 import { endSession } from './sessionSlices';

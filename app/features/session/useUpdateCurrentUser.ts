@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+
 import { useAppDispatch } from '../../state/hooks';
 import { updateCurrentUser, type User } from './sessionSlices';
 
@@ -10,6 +11,9 @@ export function useUpdateCurrentUser(): (user: User) => void {
   return function storeUser(user) {
     // A reload that started before the write would restore the old values.
     queryClient.cancelQueries({ queryKey: ['/me'] });
+    queryClient.setQueriesData<User>({ queryKey: ['/me'] }, cachedUser =>
+      cachedUser?.id === user.id ? user : undefined,
+    );
     dispatch(updateCurrentUser(user));
   };
 }

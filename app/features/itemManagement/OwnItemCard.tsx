@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { Text } from '../../ui/Text';
-import { ItemFacts } from '../items/ItemFacts';
+import { ItemPrice } from '../items/ItemPrice';
 import { ListingTitle } from '../stores/ListingTitle';
+import { RatingLabel } from '../stores/RatingLabel';
 import { ItemMenu } from './ItemMenu';
 import { MenuRowCard } from './MenuRowCard';
 
@@ -15,7 +16,7 @@ export function OwnItemCard({ item }: { item: Schemas['Item'] }): ReactElement {
     <MenuRowCard
       photoUrl={item.thumbnailUrl}
       menu={<ItemMenu item={item} />}
-      footer={<ItemFacts item={item} />}
+      footer={<ItemPrice item={item} variant="subtitle" />}
       onPress={() => navigation.navigate('ItemForm', { storeId: item.storeId, itemId: item.id })}
     >
       <ListingTitle title={item.title} isPromoted={item.isPromoted} />
@@ -24,6 +25,7 @@ export function OwnItemCard({ item }: { item: Schemas['Item'] }): ReactElement {
           {item.description}
         </Text>
       )}
+      {item.ratingCount > 0 && <RatingLabel listing={item} />}
     </MenuRowCard>
   );
 }

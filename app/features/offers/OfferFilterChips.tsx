@@ -21,8 +21,8 @@ export function OfferFilterChips({ filters, onChange }: OfferFiltersProps): Reac
           onPress={() => onChange({ ...filters, type })}
         />
       ))}
-      <RadiusChip radiusKm={filters.radiusKm} onChange={radiusKm => onChange({ ...filters, radiusKm })} />
-      <CategoryChip category={filters.category} onChange={category => onChange({ ...filters, category })} />
+      <RadiusChip isCompact radiusKm={filters.radiusKm} onChange={radiusKm => onChange({ ...filters, radiusKm })} />
+      <CategoryChip isCompact category={filters.category} onChange={category => onChange({ ...filters, category })} />
     </HorizontalRow>
   );
 }

@@ -25,7 +25,7 @@ export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
           </Text>
           <OfferLocation offer={offer} />
         </CardSummary>
-        {action && <Button size="small" {...action} />}
+        {action && <Button size="small" {...action} style={styles.button} />}
       </View>
     </Card>
   );
@@ -34,4 +34,5 @@ export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
 const styles = StyleSheet.create({
   body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   summary: { flex: 1 },
+  button: { minWidth: 84, maxWidth: '50%' },
 });

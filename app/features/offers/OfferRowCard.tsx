@@ -19,7 +19,7 @@ export function OfferRowCard({ offer }: { offer: Schemas['Offer'] | Schemas['Nea
   const footer = (
     <View style={styles.footer}>
       <AvailabilityLabel offer={offer} />
-      {action && <Button size="small" variant="tonal" {...action} />}
+      {action && <Button size="small" variant="tonal" {...action} style={styles.button} />}
     </View>
   );
 
@@ -39,9 +39,9 @@ export function OfferRowCard({ offer }: { offer: Schemas['Offer'] | Schemas['Nea
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  button: { minWidth: 84, maxWidth: '65%' },
 });

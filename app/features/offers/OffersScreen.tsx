@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePagedApiQuery } from '../../services/api/queries';
-import { Chip } from '../../ui/Chip';
 import { Screen } from '../../ui/Screen';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { NoOriginState } from '../location/NoOriginState';
 import { OriginChip } from '../location/OriginChip';
 import { useSearchOrigin } from '../location/useSearchOrigin';
-import { useRequireMember } from '../session/useRequireMember';
+import { MyClaimsButton } from './MyClaimsButton';
 import { NoOffersState } from './NoOffersState';
 import { OfferFilterChips } from './OfferFilterChips';
 import { DEFAULT_OFFER_FILTERS } from './offerFilters';
@@ -19,8 +17,6 @@ import { OfferRowCard } from './OfferRowCard';
 
 export function OffersScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const requireMember = useRequireMember();
   const origin = useSearchOrigin();
   const [filters, setFilters] = useState(DEFAULT_OFFER_FILTERS);
 
@@ -42,11 +38,7 @@ export function OffersScreen(): ReactElement {
       <View style={styles.originChip}>
         <OriginChip />
       </View>
-      <Chip
-        label={t('claims.title')}
-        icon="ticket-confirmation-outline"
-        onPress={() => requireMember(t('claims.signInReason'), () => navigation.navigate('MyClaims'))}
-      />
+      <MyClaimsButton />
     </>
   );
 
@@ -69,5 +61,5 @@ export function OffersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  originChip: { flexDirection: 'row', maxWidth: '33%' },
+  originChip: { flexDirection: 'row', maxWidth: '40%' },
 });

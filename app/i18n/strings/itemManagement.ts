@@ -7,7 +7,7 @@ export const en = {
   emptyMessage: 'Add what you sell, with its price. People who search for it will find your store.',
   view: 'View as a customer',
   deleteTitle: 'Delete this item?',
-  deleteMessage: '“{{title}}” will be deleted for good, with its offers and reviews.',
+  deleteMessage: 'This deletes “{{title}}” for good, with its offers and reviews.',
   deleted: 'Item deleted',
   newTitle: 'New item',
   editTitle: 'Edit item',

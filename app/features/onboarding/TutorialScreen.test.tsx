@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from '../../../test/launch';
 import { renderScreen } from '../../../test/renderScreen';
@@ -12,6 +13,16 @@ describe('TutorialScreen', () => {
     await advanceTime(1_000);
 
     expect(screen.getByText('Ask in your own dialect')).toBeOnTheScreen();
+  });
+
+  it('shows the second card after a swipe to the right in Arabic', async () => {
+    await renderScreen(TutorialScreen, { preferences: { language: 'ar' } });
+    const swipeEvents = [0, 50, 150, 250].map(translationX => ({ translationX, velocityX: 600 }));
+
+    fireGestureHandler(getByGestureTestId('rnrc-gesture-handler'), swipeEvents);
+    await advanceTime(1_000);
+
+    expect(screen.getByText('اسأل بلهجتك')).toBeOnTheScreen();
   });
 
   it('offers English on the first card', async () => {

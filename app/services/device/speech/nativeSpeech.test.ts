@@ -32,7 +32,7 @@ describe('nativeSpeech', () => {
   ])('starts the recognizer for the language %s with the locale %s', (language, expectedLocale) => {
     startRecognition(language);
 
-    expect(start).toHaveBeenCalledWith(expectedLocale);
+    expect(start).toHaveBeenCalledWith({ language: expectedLocale });
   });
 
   it('reports partial text', () => {

@@ -1,18 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { StoreFormScreen } from '../app/features/storeForm/StoreFormScreen';
 import { buildStore } from './fixtures/stores';
 import { buildUser } from './fixtures/users';
-import { advanceTime } from './launch';
 import { listRequestBodies, mockApi } from './mockApi';
+import { pressControl } from './interactions';
 import { renderScreen } from './renderScreen';
 
 const STORE_PATH = '/stores/store-1';
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
 
 /** Opens the form of a published store that has `storeFields`. `options` are those of renderScreen. */
 export function renderStoreForm(storeFields, options) {
@@ -24,6 +17,6 @@ export function renderStoreForm(storeFields, options) {
 
 /** Returns the request body, or `undefined` if the form sent none. */
 export async function saveStoreForm() {
-  await pressButton('Save changes');
+  await pressControl('Save changes');
   return listRequestBodies('patch', STORE_PATH).at(-1);
 }

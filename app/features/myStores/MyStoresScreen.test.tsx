@@ -4,7 +4,7 @@ import { buildStore } from '../../../test/fixtures/stores';
 import { buildUser } from '../../../test/fixtures/users';
 import { createPage, createPendingReply, listRequestBodies, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
-import { pressButton } from '../../../test/storeForm';
+import { pressControl } from '../../../test/interactions';
 import { MyStoresScreen } from './MyStoresScreen';
 
 const PROMOTION = { isPromoted: true, promotedUntil: '2027-02-15T12:00:00.000Z' };
@@ -31,7 +31,7 @@ describe('MyStoresScreen', () => {
     mockApi.onGet('/me/stores').networkErrorOnce();
     await renderMyStores([buildStore()]);
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
   });
@@ -45,7 +45,7 @@ describe('MyStoresScreen', () => {
   it('links an unverified member to the verify screen', async () => {
     const { onNavigate } = await renderMyStores([], buildUser({ emailVerified: false }));
 
-    await pressButton('Verify');
+    await pressControl('Verify');
 
     expect(onNavigate).toHaveBeenCalledWith('VerifyEmail', undefined);
   });
@@ -66,7 +66,7 @@ describe('a published store', () => {
   ])('has the tile %s, which opens %s', async (label, routeName) => {
     const { onNavigate } = await renderMyStores([buildStore()]);
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(onNavigate).toHaveBeenCalledWith(routeName, { storeId: 'store-1' });
   });
@@ -81,7 +81,7 @@ describe('a published store', () => {
     const store = buildStore();
     const { services } = await renderMyStores([store]);
 
-    await pressButton('Share');
+    await pressControl('Share');
 
     expect(services.sharing.shareLink).toHaveBeenCalledWith({ title: store.name, url: store.shareUrl });
   });
@@ -89,11 +89,11 @@ describe('a published store', () => {
   it('becomes a draft after a confirmed unpublish', async () => {
     mockApi.onPost('/stores/store-1/unpublish').reply(200);
     await renderMyStores([buildStore()]);
-    await pressButton('More actions');
-    await pressButton('Unpublish');
+    await pressControl('More actions');
+    await pressControl('Unpublish');
     mockOwnStores([buildStore({ status: 'draft' })]);
 
-    await pressButton('Unpublish');
+    await pressControl('Unpublish');
 
     expect(screen.getByText('Draft')).toBeOnTheScreen();
   });
@@ -101,8 +101,8 @@ describe('a published store', () => {
   it('warns about its remaining promotion before a deletion', async () => {
     await renderMyStores([buildStore(PROMOTION)]);
 
-    await pressButton('More actions');
-    await pressButton('Delete store');
+    await pressControl('More actions');
+    await pressControl('Delete store');
 
     expect(screen.getByText(/cannot be undone.*3 days/)).toBeOnTheScreen();
   });
@@ -110,11 +110,11 @@ describe('a published store', () => {
   it('leaves the list after a confirmed deletion', async () => {
     mockApi.onDelete('/stores/store-1').reply(204);
     await renderMyStores([buildStore()]);
-    await pressButton('More actions');
-    await pressButton('Delete store');
+    await pressControl('More actions');
+    await pressControl('Delete store');
     mockOwnStores([]);
 
-    await pressButton('Delete store');
+    await pressControl('Delete store');
 
     expect(screen.getByText('Create your first store')).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe('a draft', () => {
   it('opens its form while it is incomplete', async () => {
     const { onNavigate } = await renderMyStores([buildStore({ status: 'draft', missingFields: ['photos'] })]);
 
-    await pressButton('Continue');
+    await pressControl('Continue');
 
     expect(onNavigate).toHaveBeenCalledWith('StoreForm', { storeId: 'store-1' });
   });
@@ -144,7 +144,7 @@ describe('a draft', () => {
     mockApi.onPost('/stores/store-1/publish').reply(200, buildStore());
     await renderMyStores([buildStore({ status: 'draft' })]);
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(listRequestBodies('post', '/stores/store-1/publish')).toHaveLength(1);
   });

@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   coverButtons: { position: 'absolute', bottom: spacing.md, end: spacing.md, flexDirection: 'row', gap: spacing.sm },
   body: { gap: spacing.md, padding: spacing.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, minWidth: 60 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, flexBasis: 60 },
 });

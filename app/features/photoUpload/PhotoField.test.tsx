@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { buildPickedImages } from '../../../test/fixtures/photos';
 import { advanceTime } from '../../../test/launch';
 import { createProblemReply, mockApi } from '../../../test/mockApi';
+import { pressControl } from '../../../test/interactions';
 import { renderScreen } from '../../../test/renderScreen';
 import { Button } from '../../ui/Button';
 import { toFormPhotos, toPhotoUrls } from './formPhotos';
@@ -29,11 +30,6 @@ async function renderField({ urls = [], pickCount = 1 } = {}) {
   return { uploads, onSave, pickImages };
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function settleUpload(upload, reply) {
   upload.respond(reply);
   await advanceTime();
@@ -43,7 +39,7 @@ describe('PhotoField', () => {
   it('asks the picker for the remaining number of photos', async () => {
     const { pickImages } = await renderField({ urls: ['a.jpg'] });
 
-    await pressButton('Add photo');
+    await pressControl('Add photo');
 
     expect(pickImages).toHaveBeenCalledWith(2);
   });
@@ -58,14 +54,14 @@ describe('PhotoField', () => {
     const { pickImages } = await renderField();
     pickImages.mockRejectedValue(new Error('launchImageLibrary failed'));
 
-    await pressButton('Add photo');
+    await pressControl('Add photo');
 
     expect(screen.getByText('Your photos could not be opened. Try again.')).toBeOnTheScreen();
   });
 
   it('shows the progress of an upload', async () => {
     const { uploads } = await renderField();
-    await pressButton('Add photo');
+    await pressControl('Add photo');
 
     act(() => uploads[0].request.onUploadProgress({ progress: 0.4 }));
 
@@ -74,7 +70,7 @@ describe('PhotoField', () => {
 
   it('starts a third upload only when one of the first two has finished', async () => {
     const { uploads } = await renderField({ pickCount: 3 });
-    await pressButton('Add photo');
+    await pressControl('Add photo');
     expect(uploads).toHaveLength(2);
 
     await settleUpload(uploads[0], [201, { url: 'a.jpg' }]);
@@ -84,20 +80,20 @@ describe('PhotoField', () => {
 
   it('preserves the picked order when uploads finish in reverse', async () => {
     const { uploads, onSave } = await renderField({ pickCount: 2 });
-    await pressButton('Add photo');
+    await pressControl('Add photo');
 
     uploads[1].respond([201, { url: 'b.jpg' }]);
     await settleUpload(uploads[0], [201, { url: 'a.jpg' }]);
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(onSave).toHaveBeenCalledWith(['a.jpg', 'b.jpg']);
   });
 
   it('blocks a submit during an upload', async () => {
     const { onSave } = await renderField();
-    await pressButton('Add photo');
+    await pressControl('Add photo');
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText('Wait until the photos have finished uploading.')).toBeOnTheScreen();
     expect(onSave).not.toHaveBeenCalled();
@@ -105,10 +101,10 @@ describe('PhotoField', () => {
 
   it('blocks a submit with the reason of a failed upload', async () => {
     const { uploads, onSave } = await renderField();
-    await pressButton('Add photo');
+    await pressControl('Add photo');
     await settleUpload(uploads[0], createProblemReply(413, 'image_too_large'));
 
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(screen.getByText(/This photo is too large/)).toBeOnTheScreen();
     expect(onSave).not.toHaveBeenCalled();
@@ -116,21 +112,21 @@ describe('PhotoField', () => {
 
   it('retries a failed upload and preserves the other photos', async () => {
     const { uploads, onSave } = await renderField({ urls: ['a.jpg'] });
-    await pressButton('Add photo');
+    await pressControl('Add photo');
     await settleUpload(uploads[0], createProblemReply(503, 'service_unavailable'));
 
-    await pressButton('Retry photo 2');
+    await pressControl('Retry photo 2');
     await settleUpload(uploads[1], [201, { url: 'b.jpg' }]);
-    await pressButton('Save');
+    await pressControl('Save');
 
     expect(onSave).toHaveBeenCalledWith(['a.jpg', 'b.jpg']);
   });
 
   it('aborts only the upload of a removed photo', async () => {
     const { uploads } = await renderField({ pickCount: 2 });
-    await pressButton('Add photo');
+    await pressControl('Add photo');
 
-    await pressButton('Remove photo 1');
+    await pressControl('Remove photo 1');
 
     expect(uploads.map(({ request }) => request.signal.aborted)).toEqual([true, false]);
   });
@@ -138,8 +134,8 @@ describe('PhotoField', () => {
   it('moves the chosen cover to the front', async () => {
     const { onSave } = await renderField({ urls: ['a.jpg', 'b.jpg', 'c.jpg'] });
 
-    await pressButton('Make photo 3 the cover');
-    await pressButton('Save');
+    await pressControl('Make photo 3 the cover');
+    await pressControl('Save');
 
     expect(onSave).toHaveBeenCalledWith(['c.jpg', 'a.jpg', 'b.jpg']);
   });

@@ -44,6 +44,7 @@ export function PhotoField<Values extends FieldValues>({
   });
   const photos: FormPhoto[] = field.value;
   const { pickPhotos, replacePhoto, removePhoto, makeCover } = usePhotoActions(photos, field.onChange, maxCount);
+  const isMissing = fieldState.invalid && photos.length === 0;
 
   const columnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
   const cellStyle = [styles.cell, { width: `${Math.floor(100 / columnCount)}%` as const }];
@@ -52,7 +53,7 @@ export function PhotoField<Values extends FieldValues>({
     <Field
       label={t('photos.label')}
       hint={t('common.countOfTotal', { current: photos.length, total: maxCount })}
-      errorMessage={describeFailure(t, photos) ?? fieldState.error?.message}
+      errorMessage={isMissing ? t('photos.required') : (describeFailure(t, photos) ?? fieldState.error?.message)}
     >
       <View style={styles.grid}>
         {photos.length < maxCount && (
@@ -60,7 +61,7 @@ export function PhotoField<Values extends FieldValues>({
             <PressableScale
               aria-label={t('photos.add')}
               onPress={pickPhotos}
-              style={[styles.addButton, fieldState.invalid && photos.length === 0 && styles.invalidAddButton]}
+              style={[styles.addButton, isMissing && styles.invalidAddButton]}
             >
               <Icon name="camera-plus-outline" size={26} color="primary" />
               <Text variant="caption" weight="semiBold" color="primary" isCentered>

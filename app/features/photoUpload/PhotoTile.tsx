@@ -8,7 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Photo } from '../../ui/Photo';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { applyOpacity, createThemedStyles, radii, spacing } from '../../ui/theme';
 import type { FormPhoto } from './formPhotos';
 import { usePhotoUpload } from './usePhotoUpload';
 
@@ -116,7 +116,7 @@ const useStyles = createThemedStyles(colors => ({
     height: 4,
     overflow: 'hidden',
     borderRadius: radii.pill,
-    backgroundColor: colors.onInverseSurface,
+    backgroundColor: applyOpacity(colors.onInverseSurface, 0.35),
   },
   progressFill: { backgroundColor: colors.accent },
   removeButton: { position: 'absolute', top: spacing.sm, end: spacing.sm },

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildPickedImages } from '../../../test/fixtures/photos';
 import { buildStore } from '../../../test/fixtures/stores';
@@ -7,7 +7,8 @@ import { advanceTime } from '../../../test/launch';
 import { createPendingReply, createProblemReply, listRequestBodies, mockApi } from '../../../test/mockApi';
 import { getCurrentRouteName, navigateTo, renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
-import { pressButton, renderStoreForm, saveStoreForm } from '../../../test/storeForm';
+import { fillFields, pressControl } from '../../../test/interactions';
+import { renderStoreForm, saveStoreForm } from '../../../test/storeForm';
 import { StoreFormScreen } from './StoreFormScreen';
 
 const PUBLISH_PATH = '/stores/store-1/publish';
@@ -19,15 +20,14 @@ async function startNewStore(options) {
   mockApi.onPatch('/stores/store-1').reply(200, draft);
   await renderApp({ user: buildUser(), ...options });
   await navigateTo('StoreForm');
-  fireEvent.changeText(screen.getByLabelText('Store name'), 'Jasmine Bakery');
-  await advanceTime();
+  await fillFields({ 'Store name': 'Jasmine Bakery' });
 }
 
 describe('a new store', () => {
   it('is saved as a draft with only a name and no pin', async () => {
     await startNewStore();
 
-    await pressButton('Save draft');
+    await pressControl('Save draft');
 
     expect(listRequestBodies('post', '/stores')).toMatchObject([{ name: 'Jasmine Bakery', lat: null, lng: null }]);
     expect(listRequestBodies('post', PUBLISH_PATH)).toHaveLength(0);
@@ -37,18 +37,22 @@ describe('a new store', () => {
     mockApi.onPost(PUBLISH_PATH).reply(200, buildStore());
     await startNewStore();
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(getCurrentRouteName()).toBe('Home');
   });
 
-  it.each(['photos', 'category', 'lat'])('shows an error beside the field for a missing %s', async path => {
+  it.each([
+    ['photos', 'Add at least one photo.'],
+    ['category', 'This field is required.'],
+    ['lat', 'This field is required.'],
+  ])('shows an error beside the field for a missing %s', async (path, expectedMessage) => {
     mockApi.onPost(PUBLISH_PATH).reply(...createProblemReply(422, 'store_incomplete', [{ path, code: 'required' }]));
     await startNewStore();
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
-    expect(screen.getByText('This field is required.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   it('is created once when a refused publish is retried', async () => {
@@ -56,21 +60,32 @@ describe('a new store', () => {
     mockApi.onPost(PUBLISH_PATH).replyOnce(200, buildStore());
     mockApi.onPost('/media').reply(201, { url: 'a.jpg' });
     await startNewStore({ services: { imagePicker: { pickImages: async () => buildPickedImages() } } });
-    await pressButton('Publish');
+    await pressControl('Publish');
 
-    await pressButton('Add photo');
+    await pressControl('Add photo');
     await advanceTime();
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(listRequestBodies('post', '/stores')).toHaveLength(1);
     expect(listRequestBodies('patch', '/stores/store-1')).toMatchObject([{ photos: ['a.jpg'] }]);
+  });
+
+  it('can still be saved as a draft after a refused publish', async () => {
+    const fieldErrors = ['photos', 'category', 'lat', 'lng'].map(path => ({ path, code: 'required' }));
+    mockApi.onPost(PUBLISH_PATH).reply(...createProblemReply(422, 'store_incomplete', fieldErrors));
+    await startNewStore();
+    await pressControl('Publish');
+
+    await pressControl('Save draft');
+
+    expect(screen.getByText('Draft saved.')).toBeOnTheScreen();
   });
 
   it('stays in its form below the verify screen when the e-mail address is unverified', async () => {
     mockApi.onPost(PUBLISH_PATH).reply(...createProblemReply(403, 'email_unverified'));
     await startNewStore({ user: buildUser({ emailVerified: false }) });
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(getCurrentRouteName()).toBe('VerifyEmail');
     expect(screen.getByDisplayValue('Jasmine Bakery', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -79,7 +94,7 @@ describe('a new store', () => {
   it('asks before unsaved changes are discarded', async () => {
     await startNewStore();
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -87,9 +102,9 @@ describe('a new store', () => {
   it('closes without asking after a refused publish has saved the draft', async () => {
     mockApi.onPost(PUBLISH_PATH).reply(...MISSING_PHOTO_REPLY);
     await startNewStore();
-    await pressButton('Publish');
+    await pressControl('Publish');
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(getCurrentRouteName()).toBe('Home');
   });
@@ -105,7 +120,8 @@ describe('an existing store', () => {
 
   it('reopens with the saved values instead of the cached ones', async () => {
     mockApi.onGet('/stores/store-1').replyOnce(200, buildStore({ name: 'Old name' }));
-    mockApi.onGet('/stores/store-1').reply(createPendingReply);
+    // The refetch after the save is still pending when the form closes.
+    mockApi.onGet('/stores/store-1').replyOnce(createPendingReply);
     mockApi.onPatch('/stores/store-1').reply(200, buildStore({ name: 'New name' }));
     await renderApp({ user: buildUser() });
     await navigateTo('StoreForm', { storeId: 'store-1' });
@@ -147,7 +163,7 @@ describe('an existing store', () => {
     mockApi.onGet('/stores/store-1').networkErrorOnce();
     await renderStoreForm();
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByDisplayValue('Jasmine House')).toBeOnTheScreen();
   });

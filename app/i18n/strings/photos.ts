@@ -3,6 +3,7 @@ import type { ArabicStrings } from '../stringTypes';
 export const en = {
   label: 'Photos',
   add: 'Add photo',
+  required: 'Add at least one photo.',
   cover: 'Cover',
   coverHint: 'Tap a photo to make it the cover.',
   makeCover: 'Make photo {{number}} the cover',
@@ -19,6 +20,7 @@ export const en = {
 export const ar: ArabicStrings<typeof en> = {
   label: 'الصور',
   add: 'أضف صورة',
+  required: 'أضف صورة واحدة على الأقل.',
   cover: 'الغلاف',
   coverHint: 'اضغط على صورة لتجعلها الغلاف.',
   makeCover: 'اجعل الصورة {{number}} الغلاف',

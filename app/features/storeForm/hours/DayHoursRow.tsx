@@ -13,7 +13,7 @@ import { ALL_DAY_PERIOD, parsePeriod, type Period, type Weekday } from './formHo
 import { PeriodRow } from './PeriodRow';
 
 const MAX_PERIOD_COUNT = 4;
-const ROW_BUTTON_PROPS = { variant: 'plain', color: 'textSecondary', size: 36 } as const;
+const ROW_BUTTON_PROPS = { variant: 'plain', color: 'textSecondary', size: 32 } as const;
 
 interface DayHoursRowProps {
   ref: Ref<View>;
@@ -83,7 +83,7 @@ export function DayHoursRow({
   ];
 
   return (
-    <View ref={ref}>
+    <View ref={ref} style={styles.field}>
       <View style={styles.row}>
         <View style={styles.day}>
           <Switch label={weekdayName} value={isOpen} onChange={toggleDay} />
@@ -123,9 +123,16 @@ export function DayHoursRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'flex-end' },
+  field: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    marginEnd: -spacing.sm,
+  },
   day: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_TARGET },
   // Equal widths make every row wrap at the same screen width.
-  weekdayName: { minWidth: 80 },
+  weekdayName: { minWidth: 76 },
   periods: { flexShrink: 1, gap: spacing.sm },
 });

@@ -1,17 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../../../../test/launch';
-import { pressButton, renderStoreForm, saveStoreForm } from '../../../../test/storeForm';
+import { fillFields, pressControl } from '../../../../test/interactions';
+import { renderStoreForm, saveStoreForm } from '../../../../test/storeForm';
 
-async function typePeriod(weekday, number, start, end) {
-  fireEvent.changeText(screen.getByLabelText(`${weekday}, opening time ${number}`), start);
-  fireEvent.changeText(screen.getByLabelText(`${weekday}, closing time ${number}`), end);
-  await advanceTime();
+function typePeriod(weekday, number, start, end) {
+  return fillFields({ [`${weekday}, opening time ${number}`]: start, [`${weekday}, closing time ${number}`]: end });
 }
 
-async function toggleDay(name) {
-  fireEvent.press(screen.getByRole('switch', { name }));
-  await advanceTime();
+function toggleDay(name) {
+  return pressControl(name, 'switch');
 }
 
 describe('opening hours', () => {
@@ -37,17 +35,17 @@ describe('opening hours', () => {
   });
 
   it('saves a second period from times as people type them', async () => {
-    await pressButton('Options for Friday');
-    await pressButton('Add another period');
+    await pressControl('Options for Friday');
+    await pressControl('Add another period');
     await typePeriod('Friday', 2, '١٨.٣٠', '2');
 
     expect((await saveStoreForm()).hours).toEqual({ fri: '08:00-13:00,18:30-02:00' });
   });
 
   it('removes an added period', async () => {
-    await pressButton('Options for Friday');
-    await pressButton('Add another period');
-    await pressButton('Remove period 2 of Friday');
+    await pressControl('Options for Friday');
+    await pressControl('Add another period');
+    await pressControl('Remove period 2 of Friday');
 
     expect((await saveStoreForm()).hours).toEqual({ fri: '08:00-13:00' });
   });
@@ -68,14 +66,14 @@ describe('opening hours', () => {
   });
 
   it('saves an all-day period', async () => {
-    await pressButton('Options for Friday');
-    await pressButton('Open 24 hours');
+    await pressControl('Options for Friday');
+    await pressControl('Open 24 hours');
 
     expect((await saveStoreForm()).hours).toEqual({ fri: '00:00-24:00' });
   });
 
   it('applies the first open day to all seven', async () => {
-    await pressButton('Apply to all days');
+    await pressControl('Apply to all days');
 
     expect(Object.values((await saveStoreForm()).hours)).toEqual(Array(7).fill('08:00-13:00'));
   });

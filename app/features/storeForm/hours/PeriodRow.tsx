@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 import { classifyPeriod, parsePeriod, type Period } from './formHours';
 import { TimeInput } from './TimeInput';
 
@@ -52,5 +53,5 @@ export function PeriodRow({ period, weekdayName, index, showsError, action, onCh
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

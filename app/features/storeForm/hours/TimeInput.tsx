@@ -6,7 +6,9 @@ import { TextInput } from '../../../ui/forms/TextInput';
 import { MIN_TOUCH_TARGET } from '../../../ui/theme';
 import { parseTime } from './parseTime';
 
-const INPUT_WIDTH = 62;
+/** Leaves room for a weekday and two inputs in one row of a 320-point screen. */
+const WINDOW_WIDTH_RATIO = 1 / 6;
+const MAX_WIDTH = 100;
 
 interface TimeInputProps {
   /** Read by screen readers. */
@@ -19,7 +21,8 @@ interface TimeInputProps {
 /** Rewrites a valid time as HH:MM when it loses focus. */
 export function TimeInput({ label, value, hasError, onChange }: TimeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
-  const width = INPUT_WIDTH * Math.min(useWindowDimensions().fontScale, 1.5);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = Math.min(windowWidth * WINDOW_WIDTH_RATIO * fontScale, MAX_WIDTH);
 
   function handleBlur(): void {
     setIsFocused(false);

@@ -1,6 +1,4 @@
-import { convertToWesternDigits } from '../../../i18n/digits';
-
-const SPACES_AND_DIRECTION_MARKS = /[\s\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+import { normalizeNumericText } from '../normalizeNumericText';
 
 /** The hour is lazy, so that 930 is read as 9:30. */
 const TIME_PATTERN = /^(\d{1,2}?)[:.,،٫h]?([0-5]\d)?(am|ص|pm|م)?$/;
@@ -14,7 +12,7 @@ function convertTo24Hour(hour: number, meridiem: string | undefined): number {
 
 /** Reads `9`, `930`, `9.30`, `٩:٣٠` or `9:30 pm` as HH:MM, up to 24:00. Returns `null` for text that is not a time. */
 export function parseTime(text: string): string | null {
-  const match = TIME_PATTERN.exec(convertToWesternDigits(text).replace(SPACES_AND_DIRECTION_MARKS, '').toLowerCase());
+  const match = TIME_PATTERN.exec(normalizeNumericText(text).replace(/\s/g, '').toLowerCase());
   if (!match) {
     return null;
   }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePermissions, DEVICE_POSITION } from '../../../../test/fakes/fakeServices';
-import { pressButton, renderStoreForm, saveStoreForm } from '../../../../test/storeForm';
+import { pressControl } from '../../../../test/interactions';
+import { renderStoreForm, saveStoreForm } from '../../../../test/storeForm';
 
 const NO_POSITION = { lat: null, lng: null };
 const HAMBURG = { lat: 53.55, lng: 9.99 };
@@ -10,56 +11,56 @@ describe('map pin', () => {
   it('cannot be confirmed before it is placed', async () => {
     await renderStoreForm(NO_POSITION);
 
-    await pressButton('Set the location');
+    await pressControl('Set the location');
 
     expect(screen.getByRole('button', { name: 'Confirm location' })).toBeDisabled();
   });
 
   it('is placed by a tap on the map', async () => {
     await renderStoreForm(NO_POSITION);
-    await pressButton('Set the location');
+    await pressControl('Set the location');
 
     fireEvent.press(screen.getByTestId('map'), HAMBURG);
-    await pressButton('Confirm location');
+    await pressControl('Confirm location');
 
     expect(await saveStoreForm()).toMatchObject(HAMBURG);
   });
 
   it('is moved by a drag', async () => {
     await renderStoreForm();
-    await pressButton('Change the location');
+    await pressControl('Change the location');
 
     fireEvent(screen.getByRole('button', { name: 'Store pin' }), 'dragEnd', HAMBURG);
-    await pressButton('Confirm location');
+    await pressControl('Confirm location');
 
     expect(await saveStoreForm()).toMatchObject(HAMBURG);
   });
 
   it("is placed at the device's position", async () => {
     await renderStoreForm(NO_POSITION);
-    await pressButton('Set the location');
+    await pressControl('Set the location');
 
-    await pressButton('Use my location');
-    await pressButton('Confirm location');
+    await pressControl('Use my location');
+    await pressControl('Confirm location');
 
     expect(await saveStoreForm()).toMatchObject(DEVICE_POSITION);
   });
 
   it('is unchanged when the sheet closes without a confirmation', async () => {
     await renderStoreForm(HAMBURG);
-    await pressButton('Change the location');
+    await pressControl('Change the location');
 
-    await pressButton('Use my location');
-    await pressButton('Close');
+    await pressControl('Use my location');
+    await pressControl('Close');
 
     expect(await saveStoreForm()).toMatchObject(HAMBURG);
   });
 
   it('explains a denied location inside the sheet', async () => {
     await renderStoreForm(NO_POSITION, { services: { permissions: createFakePermissions({ status: 'blocked' }) } });
-    await pressButton('Set the location');
+    await pressControl('Set the location');
 
-    await pressButton('Use my location');
+    await pressControl('Use my location');
 
     expect(screen.getByText(/Check that location is on and allowed/)).toBeOnTheScreen();
   });
@@ -68,9 +69,9 @@ describe('map pin', () => {
 describe('position without a map', () => {
   async function confirmCoordinates(text) {
     await renderStoreForm(NO_POSITION, { services: { MapView: null } });
-    await pressButton('Location on the map');
+    await pressControl('Location on the map');
     fireEvent.changeText(screen.getByLabelText('Coordinates'), text);
-    await pressButton('Confirm location');
+    await pressControl('Confirm location');
   }
 
   it('is set from pasted coordinates', async () => {

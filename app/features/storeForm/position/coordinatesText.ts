@@ -1,13 +1,13 @@
-import { convertToWesternDigits } from '../../../i18n/digits';
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
+import { normalizeNumericText } from '../normalizeNumericText';
 
 /** Decimal degrees, with a sign before them or a hemisphere after them. */
 const DEGREES_PATTERN = /([-−]?)(\d+)[.,٫](\d+)(?:°?\s*([NSEW])\b)?/gi;
-const SEPARATOR_PATTERN = /^[\s(),،;°\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]*$/;
+const SEPARATOR_PATTERN = /^[\s(),،;°]*$/;
 
 /** Reads a latitude and a longitude in decimal degrees, as maps apps copy them. Returns `null` for any other text. */
 export function parseCoordinates(typedText: string): Coordinates | null {
-  const text = convertToWesternDigits(typedText);
+  const text = normalizeNumericText(typedText);
   const [lat, lng, ...otherNumbers] = [...text.matchAll(DEGREES_PATTERN)].map(
     ([, sign, integerPart, fractionPart, hemisphere = '']) =>
       Number(`${integerPart}.${fractionPart}`) * (sign || /[SW]/i.test(hemisphere) ? -1 : 1),

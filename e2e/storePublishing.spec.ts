@@ -1,0 +1,141 @@
+import { callApi, createUniqueEmail, createUniqueName, PASSWORD, PHOTO_PATH, receiveMailedCode } from './support/api';
+import { getButton, launchApp, openTab } from './support/app';
+import { test as baseTest, expect } from './support/test';
+
+// Each test has a city without other stores, whose pins would merge with its own into a cluster.
+const BILBAO_CITY_ID = '3128026';
+const TALLINN_CITY_ID = '588409';
+const PORTO_CITY_ID = '2735943';
+
+const test = baseTest.extend({
+  /** The address to sign up with. Its stores are deleted afterwards, which empties the city for the next run. */
+  ownerEmail: async ({}, runTest) => {
+    const email = createUniqueEmail();
+    await runTest(email);
+
+    const session = await callApi('POST', '/auth/login', { body: { email, password: PASSWORD } });
+    const { data: stores } = await callApi('GET', '/me/stores', { session });
+    await Promise.all(stores.map(({ id }) => callApi('DELETE', `/stores/${id}`, { session })));
+  },
+});
+
+function getField(page, label) {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
+async function signUp(page, email) {
+  await openTab(page, 'Account');
+  await getButton(page, 'Create an account').click();
+  await getField(page, 'Name').fill('Layla');
+  await getField(page, 'E-mail').fill(email);
+  await getField(page, 'Password').fill(PASSWORD);
+  await getButton(page, 'Create account').click();
+}
+
+async function verifyEmail(page, email) {
+  await getField(page, 'Verification code').fill(await receiveMailedCode(email));
+}
+
+async function fillStoreForm(page, storeName) {
+  await openTab(page, 'Account');
+  await page.getByRole('button', { name: 'My stores' }).click();
+  await getButton(page, 'Add a store for free').click();
+  await getField(page, 'Store name').fill(storeName);
+  await getButton(page, 'Category').click();
+  await page.getByRole('radio', { name: 'Bakeries' }).click();
+  await getButton(page, 'Set the location').click();
+  await page.getByRole('dialog').getByTestId('map').click();
+  await getButton(page, 'Confirm location').click();
+  await page.getByRole('switch', { name: 'Sunday' }).click();
+}
+
+async function addPhoto(page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add photo').click();
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await expect(page.getByText('Cover', { exact: true })).toBeVisible();
+}
+
+async function publishStore(page) {
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('Published', { exact: true })).toBeVisible();
+  await getButton(page, 'Back').click();
+}
+
+test('acceptance 3: a store needs a photo to be published, and then has a store pin on the map', async ({
+  page,
+  ownerEmail,
+}) => {
+  const storeName = createUniqueName('Jasmine');
+  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: BILBAO_CITY_ID } });
+  await signUp(page, ownerEmail);
+  await verifyEmail(page, ownerEmail);
+  await fillStoreForm(page, storeName);
+
+  await getButton(page, 'Publish').click();
+  await expect(page.getByText('Add at least one photo.')).toBeInViewport();
+
+  await addPhoto(page);
+  await publishStore(page);
+  await openTab(page, 'Map');
+  await expect(getButton(page, storeName)).toHaveAttribute('data-testid', 'marker-store');
+});
+
+test('an unverified owner verifies above the form and then publishes the same store', async ({ page, ownerEmail }) => {
+  const storeName = createUniqueName('Jasmine');
+  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: TALLINN_CITY_ID } });
+  await signUp(page, ownerEmail);
+  await getButton(page, 'Later').click();
+  await fillStoreForm(page, storeName);
+  await addPhoto(page);
+
+  await getButton(page, 'Publish').click();
+  await verifyEmail(page, ownerEmail);
+  await publishStore(page);
+
+  await expect(page.getByRole('button', { name: 'My stores' })).toContainText('1 store');
+});
+
+test('a new owner publishes a store, and a visitor finds it on Home, Map, Radar and Search', async ({
+  page,
+  ownerEmail,
+}) => {
+  const storeName = createUniqueName('Jasmine');
+  const storeRow = page.getByRole('button', { name: storeName }).filter({ hasText: 'km' });
+  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: PORTO_CITY_ID } });
+
+  await test.step('the owner publishes and signs out', async () => {
+    await signUp(page, ownerEmail);
+    await verifyEmail(page, ownerEmail);
+    await fillStoreForm(page, storeName);
+    await getField(page, 'Description').fill('Flatbread from a clay oven.');
+    await addPhoto(page);
+    await publishStore(page);
+    await getButton(page, 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out').click();
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+  });
+
+  await test.step('Home lists the store', async () => {
+    await openTab(page, 'Home');
+    await expect(storeRow).toBeVisible();
+  });
+
+  await test.step('Map shows its pin', async () => {
+    await openTab(page, 'Map');
+    await expect(getButton(page.getByTestId('map'), storeName)).toBeVisible();
+  });
+
+  await test.step('Radar lists it', async () => {
+    await getButton(page, 'Radar').click();
+    await expect(storeRow).toBeVisible();
+  });
+
+  await test.step('Search finds and opens it', async () => {
+    await openTab(page, 'Home');
+    await getButton(page, 'Search stores, products, services').click();
+    await page.getByRole('searchbox').fill('jasmine');
+    await storeRow.click();
+    await expect(page.getByText('Flatbread from a clay oven.')).toBeVisible();
+  });
+});

@@ -29,7 +29,7 @@ export function GalleryTopBar({ isSolid, title, renderActions, onLayout, childre
   const variant = isSolid ? 'neutral' : 'floating';
 
   return (
-    <View style={[styles.overlay, !isSolid && styles.passThrough]}>
+    <View style={[styles.overlay, !isSolid && styles.passThrough, title !== undefined && styles.opaque]}>
       {isFocused && !isSolid && <StatusBar barStyle="light-content" />}
       <Animated.View style={[styles.background, backgroundStyle]} />
       <View onLayout={onLayout} style={styles.passThrough}>
@@ -53,6 +53,8 @@ export function GalleryTopBar({ isSolid, title, renderActions, onLayout, childre
 const useStyles = createThemedStyles(colors => ({
   overlay: { position: 'absolute', top: 0, start: 0, end: 0, zIndex: 1 },
   passThrough: { pointerEvents: 'box-none' },
+  // A fling reaches the title before the background has faded in.
+  opaque: { backgroundColor: colors.background },
   background: { position: 'absolute', inset: 0, backgroundColor: colors.background, pointerEvents: 'none' },
   title: { flex: 1, marginStart: spacing.xs, pointerEvents: 'none' },
 }));

@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useIsRtl } from '../../i18n/language';
 import { useServices } from '../../services/services';
@@ -16,11 +17,6 @@ interface PagerProps<Page> {
   isSwipeEnabled?: boolean;
 }
 
-/** Leaves vertical drags to the enclosing list, and two-finger gestures to the page. */
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]).maxPointers(1);
-}
-
 /** Pages that advance in the reading direction. The carousel is always left to right, so Arabic reverses its data. */
 export function Pager<Page>({
   pages,
@@ -33,6 +29,17 @@ export function Pager<Page>({
   const { DirectionContainer } = useServices();
   const isRtl = useIsRtl();
   const carouselRef = useRef<CarouselRef>(null);
+  const [isDraggedPastHalf, setIsDraggedPastHalf] = useState(false);
+  const halfWidth = size.width / 2;
+
+  function configurePanGesture(gesture: CarouselPanGesture): void {
+    // Vertical drags belong to the enclosing list, and two-finger gestures to the page.
+    gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]).maxPointers(1);
+    gesture.onUpdate(({ translationX }) => {
+      'worklet';
+      scheduleOnRN(setIsDraggedPastHalf, Math.abs(translationX) > halfWidth);
+    });
+  }
 
   /** Converts a page index to a carousel index, or the reverse. */
   function mirrorIndex(index: number): number {
@@ -57,6 +64,9 @@ export function Pager<Page>({
           onSnapToItem={index => onIndexChange(mirrorIndex(index))}
           onConfigurePanGesture={configurePanGesture}
           scrollEnabled={isSwipeEnabled && pages.length > 1}
+          // 'page' advances for a flick only, and would undo a long drag that stops before its release.
+          snapMode={isDraggedPastHalf ? 'nearest' : 'page'}
+          snapMomentum={0}
           loop={false}
           renderWindowSize={3}
           style={size}

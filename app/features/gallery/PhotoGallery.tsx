@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Photo } from '../../ui/Photo';
@@ -10,7 +11,7 @@ import { PhotoCounter } from './PhotoCounter';
 import { PhotoViewer } from './PhotoViewer';
 import { StatusBarScrim } from './StatusBarScrim';
 
-const HEIGHT_TO_WIDTH_RATIO = 0.54;
+const HEIGHT_TO_WIDTH_RATIO = 0.6;
 
 /** The height of the gallery's lower edge that the rounded top of the following content covers. */
 export const GALLERY_OVERLAP = radii.sheet;
@@ -49,8 +50,7 @@ export function PhotoGallery({ photoUrls }: { photoUrls: string[] }): ReactEleme
       <PhotoViewer
         isVisible={isViewerVisible}
         photoUrls={photoUrls}
-        activeIndex={activeIndex}
-        onIndexChange={setActiveIndex}
+        initialIndex={activeIndex}
         onClose={() => setIsViewerVisible(false)}
       />
     </View>

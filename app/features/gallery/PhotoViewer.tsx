@@ -15,15 +15,15 @@ import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   photoUrls: string[];
-  activeIndex: number;
-  onIndexChange: (photoIndex: number) => void;
+  initialIndex: number;
   onClose: () => void;
 }
 
-function ViewerContent({ photoUrls, activeIndex, onIndexChange, onClose }: PhotoViewerProps): ReactElement {
+function ViewerContent({ photoUrls, initialIndex, onClose }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useSafeAreaFrame();
   const bottom = useSafeAreaInsets().bottom + spacing.lg;
+  const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
 
   return (
@@ -32,7 +32,7 @@ function ViewerContent({ photoUrls, activeIndex, onIndexChange, onClose }: Photo
       <Pager
         pages={photoUrls}
         activeIndex={activeIndex}
-        onIndexChange={onIndexChange}
+        onIndexChange={setActiveIndex}
         size={{ width, height }}
         isSwipeEnabled={!isZoomed}
         renderPage={(url, photoIndex) => (
@@ -53,7 +53,7 @@ function ViewerContent({ photoUrls, activeIndex, onIndexChange, onClose }: Photo
         <IconButton
           icon="chevron-left"
           label={t('gallery.previous')}
-          onPress={() => onIndexChange(activeIndex - 1)}
+          onPress={() => setActiveIndex(activeIndex - 1)}
           style={[styles.previousButton, { bottom }]}
         />
       )}
@@ -61,7 +61,7 @@ function ViewerContent({ photoUrls, activeIndex, onIndexChange, onClose }: Photo
         <IconButton
           icon="chevron-right"
           label={t('gallery.next')}
-          onPress={() => onIndexChange(activeIndex + 1)}
+          onPress={() => setActiveIndex(activeIndex + 1)}
           style={[styles.nextButton, { bottom }]}
         />
       )}

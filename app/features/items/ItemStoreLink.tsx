@@ -1,15 +1,11 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { StackRoutes } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/apiTypes';
-import { Card, CardSummary } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
-import { Photo } from '../../ui/Photo';
+import { LinkCard } from '../../ui/LinkCard';
 import { Text } from '../../ui/Text';
-import { radii, spacing } from '../../ui/theme';
 
 function useIsOpenedFromStore(storeId: string): boolean {
   const previousRoute = useNavigationState(state => state.routes[state.index - 1]);
@@ -33,23 +29,13 @@ export function ItemStoreLink({ store }: { store: Schemas['Item']['store'] }): R
   }
 
   return (
-    <Card onPress={openStore} style={styles.card}>
-      <Photo url={store.thumbnailUrl} placeholderIcon="storefront-outline" style={styles.thumbnail} />
-      <CardSummary style={styles.summary}>
-        <Text variant="caption" color="textSecondary">
-          {t('items.soldBy')}
-        </Text>
-        <Text variant="subtitle" numberOfLines={2}>
-          {store.name}
-        </Text>
-      </CardSummary>
-      <Icon name="chevron-right" size={24} color="textSecondary" />
-    </Card>
+    <LinkCard photoUrl={store.thumbnailUrl} placeholderIcon="storefront-outline" onPress={openStore}>
+      <Text variant="subtitle" numberOfLines={2}>
+        {store.name}
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {t('items.viewStore')}
+      </Text>
+    </LinkCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
-  thumbnail: { width: 52, height: 52, borderRadius: radii.control },
-  summary: { flex: 1 },
-});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import type { RatedListing } from './ratedListing';
 import { useOpenRatingForm } from './useOpenRatingForm';
-import { useRatingSummary } from './useRatingSummary';
+import { useRatingSummary } from './ratingQueries';
 
 /** The main action of a screen that shows a ReviewsSection. */
 export function RateButton({ listing }: { listing: RatedListing }): ReactElement {

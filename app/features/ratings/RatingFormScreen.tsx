@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { HiddenRatingNotice } from './HiddenRatingNotice';
 import { type RatingValues, StarsField } from './StarsField';
-import { useRatingSummary } from './useRatingSummary';
+import { useRatingSummary } from './ratingQueries';
 import { VisibilityHint } from './VisibilityHint';
 
 export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): ReactElement {
@@ -31,7 +31,7 @@ export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): Rea
   // The form opens at once. A previous rating that loads later fills the fields that are still untouched.
   const form = useForm<RatingValues>({
     values: { stars: ownRating?.stars ?? 0, text: ownRating?.text ?? '' },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });
   const submitForm = useFormSubmit(form, async values => {
     await api.post('/ratings', { body: { ...target, ...values } });

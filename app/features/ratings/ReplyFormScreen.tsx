@@ -30,7 +30,7 @@ export function ReplyFormScreen({ route }: StackScreenProps<'ReplyForm'>): React
 
   const form = useForm({
     values: { text: ratingQuery.data?.reply?.text ?? '' },
-    resetOptions: { keepDirtyValues: true },
+    resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });
   const submitForm = useFormSubmit(form, async body => {
     await api.put('/ratings/{id}/reply', { path, body });

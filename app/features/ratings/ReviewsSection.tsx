@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedApiQuery } from '../../services/api/queries';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { QueryView } from '../../ui/states/QueryView';
@@ -10,16 +9,25 @@ import type { RatedListing } from './ratedListing';
 import { ReviewRow } from './ReviewRow';
 import { ReviewsHeader } from './ReviewsHeader';
 import { ReviewsSkeleton } from './ReviewsSkeleton';
-import { useRatingSummary } from './useRatingSummary';
+import { useRatings, useRatingSummary } from './ratingQueries';
 
 export function ReviewsSection({ listing }: { listing: RatedListing }): ReactElement {
   const { t } = useTranslation();
   const isOwner = useIsStoreOwner(listing.store);
   const summaryQuery = useRatingSummary(listing.target);
-  const ratingsQuery = usePagedApiQuery('/ratings', { query: listing.target });
+  const ratingsQuery = useRatings(listing.target);
+
+  function refetchQueries(): void {
+    summaryQuery.refetch();
+    ratingsQuery.refetch();
+  }
 
   return (
-    <QueryView query={summaryQuery} skeleton={<ReviewsSkeleton />} isCompact>
+    <QueryView
+      query={{ data: summaryQuery.data, error: summaryQuery.error, refetch: refetchQueries }}
+      skeleton={<ReviewsSkeleton />}
+      isCompact
+    >
       {summary => (
         <PaginatedList
           query={ratingsQuery}
@@ -28,12 +36,14 @@ export function ReviewsSection({ listing }: { listing: RatedListing }): ReactEle
           rowGap={0}
           skeleton={<ReviewsSkeleton />}
           emptyState={
-            <EmptyState
-              illustration="star"
-              title={t('ratings.emptyTitle')}
-              message={t(isOwner ? 'ratings.emptyOwnerMessage' : 'ratings.emptyMessage')}
-              isCompact
-            />
+            !summary.ownRating && (
+              <EmptyState
+                illustration="star"
+                title={t('ratings.emptyTitle')}
+                message={t(isOwner ? 'ratings.emptyOwnerMessage' : 'ratings.emptyMessage')}
+                isCompact
+              />
+            )
           }
         />
       )}

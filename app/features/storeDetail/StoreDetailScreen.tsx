@@ -19,6 +19,7 @@ import { ItemsSection } from './ItemsSection';
 import { OffersSection } from './OffersSection';
 import { StoreActionBar } from './StoreActionBar';
 import { StoreHeading } from './StoreHeading';
+import { TabPreloader } from './TabPreloader';
 
 type StoreTab = NonNullable<StackRoutes['StoreDetail']['tab']>;
 
@@ -79,15 +80,18 @@ export function StoreDetailScreen({ navigation, route }: StackScreenProps<'Store
   const storeQuery = useApiQuery('/stores/{id}', { path: { id: storeId } });
 
   return (
-    <GalleryQueryView query={storeQuery}>
-      {store => (
-        <StoreDetail
-          key={store.id}
-          store={store}
-          tab={tab}
-          onTabChange={selectedTab => navigation.setParams({ tab: selectedTab })}
-        />
-      )}
-    </GalleryQueryView>
+    <>
+      <TabPreloader storeId={storeId} />
+      <GalleryQueryView query={storeQuery}>
+        {store => (
+          <StoreDetail
+            key={store.id}
+            store={store}
+            tab={tab}
+            onTabChange={selectedTab => navigation.setParams({ tab: selectedTab })}
+          />
+        )}
+      </GalleryQueryView>
+    </>
   );
 }

@@ -46,9 +46,10 @@ export function StoreMiniMap({ name, position, onPress }: StoreMiniMapProps): Re
 const useStyles = createThemedStyles(colors => ({
   frame: {
     alignItems: 'center',
+    alignSelf: 'stretch',
     justifyContent: 'center',
     width: 88,
-    height: 84,
+    minHeight: 84,
     overflow: 'hidden',
     borderRadius: radii.control,
     backgroundColor: colors.primaryContainer,

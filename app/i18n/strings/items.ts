@@ -2,12 +2,12 @@ import type { ArabicStrings } from '../stringTypes';
 
 export const en = {
   free: 'Free',
-  soldBy: 'Available at',
+  viewStore: 'View store',
   edit: 'Edit item',
 };
 
 export const ar: ArabicStrings<typeof en> = {
   free: 'مجانًا',
-  soldBy: 'متوفر لدى',
+  viewStore: 'عرض المتجر',
   edit: 'عدّل المنتج',
 };

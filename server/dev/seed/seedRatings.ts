@@ -29,9 +29,20 @@ function computeStoreHistogram(storeIndex: number): Histogram {
   return [6 + ((storeIndex * 13) % 47), 2 + ((storeIndex * 5) % 11), storeIndex % 4, storeIndex % 3, storeIndex % 2];
 }
 
+/** Lists the stars of each rating in `histogram`, with equal values spread evenly over the list. */
+function listStars(histogram: Histogram): number[] {
+  const entries = histogram.flatMap((count, histogramIndex) =>
+    Array.from({ length: count }, (_, index) => ({
+      stars: MAX_STARS - histogramIndex,
+      position: (index + 0.5) / count,
+    })),
+  );
+  return entries.toSorted((first, second) => first.position - second.position).map(entry => entry.stars);
+}
+
 /** Returns the written reviews that `histogram` has room for, then ratings without text for the rest of it. */
 function fillHistogram(histogram: Histogram, writtenReviews: DemoReview[]): DemoReview[] {
-  const remainingStars = histogram.flatMap((count, index) => Array<number>(count).fill(MAX_STARS - index));
+  const remainingStars = listStars(histogram);
   const reviews: DemoReview[] = [];
   for (const review of writtenReviews) {
     const starsIndex = remainingStars.indexOf(review[0]);

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItem } from '../../../test/fixtures/items';
+import { buildRating, mockRatings } from '../../../test/fixtures/ratings';
+import { buildUser } from '../../../test/fixtures/users';
+import { pressControl } from '../../../test/interactions';
+import { mockApi } from '../../../test/mockApi';
+import { renderScreen } from '../../../test/renderScreen';
+import { ItemDetailScreen } from './ItemDetailScreen';
+
+function renderItem(itemFields, user) {
+  mockApi.onGet('/items/item-1').reply(200, buildItem(itemFields));
+  return renderScreen(ItemDetailScreen, { params: { itemId: 'item-1' }, user });
+}
+
+describe('ItemDetailScreen', () => {
+  it.each([
+    [7.5, '€7.50'],
+    [0, 'Free'],
+  ])('shows the price %d as %s', async (price, expectedText) => {
+    await renderItem({ price });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('labels a promoted item', async () => {
+    await renderItem({ isPromoted: true });
+
+    expect(screen.getByText('Promoted')).toBeOnTheScreen();
+  });
+
+  it("lists the item's reviews", async () => {
+    mockRatings([buildRating({ text: 'Crisp and fresh' })]);
+
+    await renderItem();
+
+    expect(await screen.findByText('Crisp and fresh')).toBeOnTheScreen();
+  });
+
+  it("links to the item's store", async () => {
+    const { onNavigate } = await renderItem();
+
+    await pressControl(/Jasmine House/);
+
+    expect(onNavigate).toHaveBeenCalledWith('StoreDetail', { storeId: 'store-1' });
+  });
+
+  it('opens the rating form for the item', async () => {
+    const { onNavigate } = await renderItem({}, buildUser());
+
+    await pressControl('Add your rating');
+
+    expect(onNavigate).toHaveBeenCalledWith('RatingForm', {
+      targetType: 'item',
+      targetId: 'item-1',
+      targetName: 'Falafel plate',
+    });
+  });
+
+  it('gives the owner Edit instead of Rate', async () => {
+    await renderItem({}, buildUser({ id: 'owner-1' }));
+
+    expect(screen.getByRole('button', { name: 'Edit item' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add your rating' })).not.toBeOnTheScreen();
+  });
+});

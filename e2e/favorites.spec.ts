@@ -1,0 +1,42 @@
+import { callApi, createMember, createPublishedStore, PASSWORD } from './support/api';
+import { getButton, launchApp, openTab } from './support/app';
+import { expect, test } from './support/test';
+
+async function pressHeartAndSignIn(page, store, { email }) {
+  await launchApp(page, { path: `/stores/${store.id}` });
+  await getButton(page, 'Add to favourites').click();
+  await getButton(page, 'Sign in').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
+
+  const favoriteResponse = page.waitForResponse(`**/stores/${store.id}/favorite`);
+  await page.getByRole('textbox', { name: 'Password' }).press('Enter');
+  await favoriteResponse;
+}
+
+async function openFavorites(page) {
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Account');
+  await page.getByRole('button', { name: /^Favourites/ }).click();
+}
+
+test("a visitor's heart adds the store once they have signed in", async ({ page }) => {
+  const store = await createPublishedStore(await createMember());
+  const session = await createMember('Samer');
+
+  await pressHeartAndSignIn(page, store, session.user);
+
+  await expect(getButton(page, 'Remove from favourites')).toBeVisible();
+  await openFavorites(page);
+  await expect(page.getByRole('button', { name: store.name })).toBeVisible();
+});
+
+test("a visitor's heart keeps a store that their account already has", async ({ page }) => {
+  const store = await createPublishedStore(await createMember());
+  const session = await createMember('Samer');
+  await callApi('PUT', `/stores/${store.id}/favorite`, { session });
+
+  await pressHeartAndSignIn(page, store, session.user);
+
+  expect(await callApi('GET', '/me/favorite-ids', { session })).toEqual({ storeIds: [store.id] });
+});

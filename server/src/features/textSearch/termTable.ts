@@ -17,12 +17,17 @@ export async function insertTerms(database: Database, terms: string[]): Promise<
 
 /** Finds the indexed terms that are among `terms` or have one of `consonantKeys`. */
 export async function findTerms(database: Database, terms: string[], consonantKeys: string[] = []): Promise<string[]> {
-  const selectTerms = database.selectFrom('searchTerms').select('term');
-  const rows = await selectTerms
-    .where(eb => eb('term', '=', eb.fn.any(eb.val(terms))))
-    .unionAll(selectTerms.where(eb => eb('consonantKey', '=', eb.fn.any(eb.val(consonantKeys)))))
-    .execute();
-  return rows.map(row => row.term);
+  if (terms.length === 0 && consonantKeys.length === 0) {
+    return [];
+  }
+  // A short key has hundreds of terms, and one JSON value is decoded faster than a row for each.
+  const { rows } = await sql<{ terms: string[] | null }>`
+    SELECT json_agg(term) AS terms FROM (
+      SELECT term FROM search_terms WHERE term = ANY(${terms})
+      UNION ALL
+      SELECT term FROM search_terms WHERE consonant_key = ANY(${consonantKeys})
+    ) AS matches`.execute(database);
+  return rows[0]?.terms ?? [];
 }
 
 export async function findTermsByPrefix(database: Database, prefix: string, limit: number): Promise<string[]> {

@@ -1,62 +1,62 @@
 import type { Database } from '../../database/connection.ts';
 import { analyzeQuery } from './analyzer/queries.ts';
-import type { Segment } from './analyzer/segmentation.ts';
-import { listPartialNameLevels, matchJoinedWords } from './partialNames.ts';
-import { matchAll, matchAny, matchAnyTerm, type Tsquery } from './tsquery.ts';
+import { listRelaxedQueries } from './analyzer/relaxation.ts';
+import { namesTrade, type Segment } from './analyzer/segmentation.ts';
+import { listPartialNameLevels, matchJoinedWords, matchName } from './nameLevels.ts';
+import { matchAll, matchAny, matchAnyTerm, type MatchLevel, type Tsquery } from './tsquery.ts';
 import { createWordResolver, TOLERANCES, type Tolerance, type WordResolver } from './wordResolver.ts';
 
-/** Resolves one match level to a tsquery over `stores.text_terms`, or to `null` when the level can match nothing new. */
-type TextQueryResolver = () => Promise<Tsquery>;
-
-function isAttribute({ senses }: Segment): boolean {
-  return senses.every(({ group }) => group.section === 'attributes' || group.section === 'nameWords');
-}
-
-/** In بدي آكل كنافة للأولاد, "I want to eat knafeh, for the children", only knafeh is a subject. */
-function isSubject(segment: Segment): boolean {
-  return !isAttribute(segment) && segment.senses.some(sense => !sense.isCategoryBound);
-}
+/** A longer query with filler is a sentence, not a name. */
+const MAX_FILLER_NAME_WORD_COUNT = 3;
 
 /** A phrase matches by its concept, or by all of its words wherever they stand. */
-async function matchSegment(resolveWord: WordResolver, segment: Segment, tolerance: Tolerance): Promise<Tsquery> {
-  const termLists = await Promise.all(segment.words.map(word => resolveWord(word, tolerance)));
+async function matchSegment(resolveWord: WordResolver, segment: Segment, tolerances: Tolerance[]): Promise<Tsquery> {
+  const termLists = await Promise.all(segment.words.map(word => resolveWord(word, tolerances)));
   const phraseTerms = segment.words.length > 1 ? segment.senses.map(({ group }) => group.conceptTerm) : [];
   return matchAny([matchAnyTerm(phraseTerms), matchAll(termLists.map(matchAnyTerm))]);
 }
 
-async function matchSegments(resolveWord: WordResolver, segments: Segment[], tolerance: Tolerance): Promise<Tsquery> {
-  return matchAll(await Promise.all(segments.map(segment => matchSegment(resolveWord, segment, tolerance))));
+async function matchSegments(
+  resolveWord: WordResolver,
+  segments: Segment[],
+  tolerances: Tolerance[],
+): Promise<Tsquery> {
+  return matchAll(await Promise.all(segments.map(segment => matchSegment(resolveWord, segment, tolerances))));
 }
 
 /** A level that repeats the tsquery of a stricter one would repeat its empty search. */
-function skipRepeatedLevels(resolvers: TextQueryResolver[]): TextQueryResolver[] {
+function skipRepeatedLevels(levels: MatchLevel[]): MatchLevel[] {
   const tsqueriesByLevel: Tsquery[] = [];
-  return resolvers.map((resolveLevel, level) => async () => {
+  return levels.map((resolveLevel, level) => async () => {
     const tsquery = await resolveLevel();
     tsqueriesByLevel[level] = tsquery;
     return tsqueriesByLevel.indexOf(tsquery) < level ? null : tsquery;
   });
 }
 
-/** Returns a resolver for each match level of `text`, strictest first. An empty list means that `text` filters nothing. */
-export function resolveTextQueries(database: Database, text: string): TextQueryResolver[] {
+/** Returns the match levels of `text`, strictest first. An empty list means that `text` filters nothing. */
+export function resolveTextQueries(database: Database, text: string): MatchLevel[] {
   if (text.trim() === '') {
     return [];
   }
 
-  const { segments, isRequest } = analyzeQuery(text);
+  const { segments, typedWords, isRequest } = analyzeQuery(text);
   const words = segments.flatMap(segment => segment.words);
+  const wordsWithFiller = typedWords.filter(word => word.kind !== 'particle');
+  const wordsWithParticles = typedWords.filter(word => word.kind === 'particle' || words.includes(word));
   const resolveWord = createWordResolver(database, words.at(-1));
 
-  // A request that matches nothing loses its unknown words, and then all but its subject.
-  const knownSegments = isRequest ? segments.filter(segment => segment.senses.length > 0) : [];
-  const subjectSegments = knownSegments.filter(isSubject);
+  // Filler can be a part of a name: مركز النور, Home Center.
+  const canBeName = isRequest && wordsWithFiller.length <= MAX_FILLER_NAME_WORD_COUNT && !segments.some(namesTrade);
+  // One vocabulary word asks for that thing, not for a name that means it: flowers is not صالون الزهرة.
+  const isVocabularyWord = words.length === 1 && words.every(word => word.senses.length > 0);
+  const tolerances = TOLERANCES.filter(tolerance => !isVocabularyWord || tolerance !== 'translation');
 
   return skipRepeatedLevels([
-    ...TOLERANCES.map(tolerance => () => matchSegments(resolveWord, segments, tolerance)),
-    () => matchJoinedWords(resolveWord, words),
+    ...(canBeName ? [() => matchName(resolveWord, wordsWithFiller)] : []),
+    ...tolerances.map((_, index) => () => matchSegments(resolveWord, segments, tolerances.slice(0, index + 1))),
+    () => matchJoinedWords(resolveWord, wordsWithParticles),
     ...listPartialNameLevels(resolveWord, words),
-    () => matchSegments(resolveWord, knownSegments.every(isAttribute) ? [] : knownSegments, 'exact'),
-    () => matchSegments(resolveWord, subjectSegments, 'exact'),
+    ...listRelaxedQueries(segments, isRequest).map(relaxed => () => matchSegments(resolveWord, relaxed, ['exact'])),
   ]);
 }

@@ -4,6 +4,9 @@ export const PREFIX_WILDCARD = '*';
 /** A tsquery, or `null` for one that nothing can match. */
 export type Tsquery = string | null;
 
+/** Resolves to a tsquery over `stores.text_terms`, or to `null` when the level can match nothing new. */
+export type MatchLevel = () => Promise<Tsquery>;
+
 // Terms hold only letters, digits and the analyzer's markers, so quoting needs no escapes.
 function formatTerm(term: string): string {
   return term.endsWith(PREFIX_WILDCARD) ? `'${term.slice(0, -1)}':*` : `'${term}'`;

@@ -1,10 +1,12 @@
 import type { Database } from '../../database/connection.ts';
 import { listNumberVariants } from './analyzer/brokenPlurals.ts';
 import { listConsonantKeys } from './analyzer/consonantKeys.ts';
+import { toNameTerm } from './analyzer/nameTerms.ts';
 import { isArabicWord } from './analyzer/normalization.ts';
+import { listPronunciations } from './analyzer/pronunciations.ts';
 import type { Word } from './analyzer/segmentation.ts';
 import { listQueryForms, removeArticle, stemWord } from './analyzer/stemming.ts';
-import { getTransliterationCost } from './analyzer/transliteration.ts';
+import { createSpellingVerifier } from './analyzer/transliteration.ts';
 import { listTypoCorrections } from './analyzer/typos.ts';
 import { findTerms, findTermsByPrefix } from './termTable.ts';
 import { PREFIX_WILDCARD } from './tsquery.ts';
@@ -47,9 +49,16 @@ export function listVocabularyTerms(word: Word): string[] {
 }
 
 function verifySpellings(forms: string[], candidates: string[]): VerifiedSpelling[] {
-  return candidates
-    .map(term => ({ term, cost: Math.min(...forms.map(form => getTransliterationCost(form, term))) }))
-    .filter(({ cost }) => cost < Infinity);
+  return forms
+    .map(createSpellingVerifier)
+    .flatMap(getCost => candidates.map(term => ({ term, cost: getCost(term) })).filter(({ cost }) => cost < Infinity));
+}
+
+/** A pronunciation is a guess, so it counts as a rare spelling and matches in store names only. */
+function verifyPronunciations(pronunciations: string[], candidates: string[]): VerifiedSpelling[] {
+  return verifySpellings(pronunciations, candidates.filter(isArabicWord))
+    .filter(({ cost }) => cost <= RARE_COST)
+    .map(({ term, cost }) => ({ term: toNameTerm(term), cost: cost + RARE_COST }));
 }
 
 function listTermsUpToCost(spellings: VerifiedSpelling[], maxCost: number): string[] {
@@ -60,9 +69,10 @@ export async function findSpellingMatches(database: Database, word: Word): Promi
   const isUnknown = word.kind === 'unknown';
   const forms = listQueryForms(word.text);
   const stems = isUnknown ? forms.map(stemWord) : [];
-  const candidates = await findTerms(database, stems, forms.flatMap(listConsonantKeys));
+  const pronunciations = listPronunciations(word.text);
+  const candidates = await findTerms(database, stems, [...forms, ...pronunciations].flatMap(listConsonantKeys));
   const indexedStems = stems.filter(stem => candidates.includes(stem));
-  const spellings = verifySpellings(forms, candidates);
+  const spellings = [...verifySpellings(forms, candidates), ...verifyPronunciations(pronunciations, candidates)];
 
   const hasUsualSpelling =
     indexedStems.length > 0 ||
@@ -80,9 +90,9 @@ export async function findSpellingMatches(database: Database, word: Word): Promi
   };
 }
 
-export async function findNumberVariants(database: Database, word: Word): Promise<string[]> {
+export function findNumberVariants(database: Database, word: Word): Promise<string[]> {
   const variants = word.kind === 'unknown' ? listNumberVariants(removeArticle(word.text)) : [];
-  return variants.length > 0 ? findTerms(database, variants) : [];
+  return findTerms(database, variants);
 }
 
 export async function findCompletions(database: Database, prefix: string): Promise<string[]> {

@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.ts';
+import { listSimilarNameTerms, listTranslationTerms } from './analyzer/nameTerms.ts';
 import type { Word } from './analyzer/segmentation.ts';
 import { removeArticle } from './analyzer/stemming.ts';
 import {
@@ -9,11 +10,11 @@ import {
   listVocabularyTerms,
 } from './wordMatches.ts';
 
-/** How far a term may be from the typed word, strictest first. Each tolerance includes the ones before it. */
-export const TOLERANCES = ['exact', 'prefix', 'spelling', 'typo'] as const;
+/** The ways in which a term can differ from the typed word, strictest first. */
+export const TOLERANCES = ['exact', 'prefix', 'spelling', 'translation', 'typo', 'sound'] as const;
 
 export type Tolerance = (typeof TOLERANCES)[number];
-export type WordResolver = (word: Word, tolerance: Tolerance) => Promise<string[]>;
+export type WordResolver = (word: Word, tolerances: Tolerance[]) => Promise<string[]>;
 
 function memoizeByWord<Result>(findResult: (word: Word) => Promise<Result>): (word: Word) => Promise<Result> {
   const resultsByWord = new Map<Word, Promise<Result>>();
@@ -31,7 +32,7 @@ function memoizeByWord<Result>(findResult: (word: Word) => Promise<Result>): (wo
 export function createWordResolver(database: Database, lastWord: Word | undefined): WordResolver {
   const findSpellings = memoizeByWord(word => findSpellingMatches(database, word));
 
-  const findersByTolerance: Record<Tolerance, (word: Word) => Promise<string[]>> = {
+  const findersByTolerance: Record<Tolerance, (word: Word) => string[] | Promise<string[]>> = {
     exact: async word => [
       ...listVocabularyTerms(word),
       ...(word.kind === 'unknown' ? (await findSpellings(word)).closeTerms : []),
@@ -46,12 +47,13 @@ export function createWordResolver(database: Database, lastWord: Word | undefine
       ]);
       return [...completions, ...numberVariants, ...spellings.allTerms];
     }),
+    translation: listTranslationTerms,
     typo: memoizeByWord(word => findTypoMatches(database, word)),
+    sound: listSimilarNameTerms,
   };
 
-  return async (word, tolerance) => {
-    const tolerances = TOLERANCES.slice(0, TOLERANCES.indexOf(tolerance) + 1);
-    const termLists = await Promise.all(tolerances.map(included => findersByTolerance[included](word)));
+  return async (word, tolerances) => {
+    const termLists = await Promise.all(tolerances.map(async tolerance => findersByTolerance[tolerance](word)));
     return termLists.flat();
   };
 }

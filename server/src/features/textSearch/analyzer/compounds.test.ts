@@ -20,4 +20,12 @@ describe('splitCompound', () => {
   it('leaves a known compound whole', () => {
     expect(splitCompound('autohaus', isKnownWord)).toEqual(['autohaus']);
   });
+
+  it('splits off a final number', () => {
+    expect(splitCompound('iphone15', () => false)).toEqual(['iphone', '15']);
+  });
+
+  it('keeps a final Arabizi digit', () => {
+    expect(splitCompound('halla2', () => false)).toEqual(['halla2']);
+  });
 });

@@ -1,12 +1,18 @@
 const MIN_PART_LENGTH = 4;
 /** A shorter known part occurs inside unrelated words by chance. */
 const MIN_SOLE_KNOWN_PART_LENGTH = 6;
+/** A single digit can be an Arabizi letter, as in 7alla2. */
+const NUMBERED_WORD_PATTERN = /^([a-z]+)(\d{2,})$/;
 
 /**
  * Splits a German, Dutch or Swedish compound in two: Handyreparatur, Hochzeitstorte. A split into two known words is
- * preferred to a split with one. Any other word is returned whole.
+ * preferred to a split with one. A final number is split off too: iphone15. Any other word is returned whole.
  */
 export function splitCompound(word: string, isKnownWord: (part: string) => boolean): string[] {
+  const numberedParts = NUMBERED_WORD_PATTERN.exec(word);
+  if (numberedParts) {
+    return numberedParts.slice(1);
+  }
   if (!/^[a-z]{8,}$/.test(word) || isKnownWord(word)) {
     return [word];
   }

@@ -1,11 +1,11 @@
 import type { Category } from '../../stores/schemas.ts';
 import type { Sense } from '../vocabulary/entries.ts';
-import type { Group, Section } from '../vocabulary/groups.ts';
+import { isSharedSection, type Group, type Section } from '../vocabulary/groups.ts';
 import { getWordEntry, listArabicCandidates } from '../vocabulary/lookup.ts';
 import { isArabicWord } from './normalization.ts';
 import { bindToCategory, type Segment, type Word } from './segmentation.ts';
 import { removeArticle } from './stemming.ts';
-import { getTransliterationCost } from './transliteration.ts';
+import { createSpellingVerifier } from './transliteration.ts';
 
 /** Where a text stands, which decides what its ambiguous words mean. */
 export interface TextContext {
@@ -15,13 +15,12 @@ export interface TextContext {
 
 type SectionSet = ReadonlySet<Section | null>;
 
-const SHARED_SECTIONS: SectionSet = new Set(['attributes', 'origins', 'nameWords'] as const);
 const PREPARED_FOOD_SECTIONS: SectionSet = new Set(['restaurant', 'cafe', 'bakery_sweets'] as const);
 const INGREDIENT_SECTIONS: SectionSet = new Set(['grocery', 'butcher'] as const);
 const FOOD_SECTIONS: SectionSet = new Set([...PREPARED_FOOD_SECTIONS, ...INGREDIENT_SECTIONS]);
 
 function isShared({ group }: Sense): boolean {
-  return SHARED_SECTIONS.has(group.section);
+  return isSharedSection(group.section);
 }
 
 /** Finds the senses of a Latin spelling that the vocabulary does not list, such as Chawerma. */
@@ -30,10 +29,11 @@ function findTransliteratedSenses(word: Word): Sense[] {
     return [];
   }
   const latinWord = removeArticle(word.text);
+  const getCost = createSpellingVerifier(latinWord);
   return listArabicCandidates(latinWord)
-    .filter(arabicWord => getTransliterationCost(arabicWord, latinWord) === 0)
+    .filter(arabicWord => getCost(arabicWord) === 0)
     .flatMap(arabicWord => getWordEntry(arabicWord)?.senses ?? [])
-    .filter(({ group }) => group.section !== 'attributes')
+    .filter(({ group }) => group.section !== 'attributes' && group.section !== 'impliedAttributes')
     .map(bindToCategory);
 }
 
@@ -64,15 +64,13 @@ function selectTradeSenses(senses: Sense[], { category, isStoreName }: TextConte
 }
 
 function selectGroups(senses: Sense[], context: TextContext): Group[] {
-  const sharedSenses = senses
-    .filter(isShared)
-    .filter(({ group }) => context.isStoreName || group.section !== 'nameWords');
+  const sharedSenses = senses.filter(isShared);
   const tradeSenses = senses.filter(sense => !isShared(sense));
   return [...sharedSenses, ...selectTradeSenses(tradeSenses, context)].map(sense => sense.group);
 }
 
 function listInheritedGroups(group: Group, category: Category | null): Group[] {
-  if (group.section === category || SHARED_SECTIONS.has(group.section)) {
+  if (group.section === category || isSharedSection(group.section)) {
     return group.broaderGroups;
   }
   // Spinach pies do not make a bakery a source of vegetables.

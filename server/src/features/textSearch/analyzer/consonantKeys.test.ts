@@ -8,6 +8,7 @@ const PAIRS = [
   ['ملحمه', 'mal7amet'],
   ['عثمان', 'osman'],
   ['جميله', 'dschamila'],
+  ['ابراهيم', 'brahim'],
   ['حلاق', '7alla2'],
 ];
 

@@ -1,10 +1,7 @@
-const MAX_KEY_COUNT = 16;
+import { collapseRepeats, combineClasses, indexClassesByLetter, VOWEL_MARKER } from './letterClasses.ts';
 
-/**
- * The consonant classes that each letter or digraph can stand for, the usual one first. Vowels, h and the gutturals
- * are in no class, since spellings add and omit them freely.
- */
-const CLASSES_BY_LETTERS: [string, string[]][] = [
+/** Vowels, h and the gutturals are in no class, since spellings add and omit them freely. */
+const classesByLetter = indexClassesByLetter([
   ['ب b p', ['b']],
   ['ف f ph', ['f']],
   ['v', ['f', '']],
@@ -29,22 +26,19 @@ const CLASSES_BY_LETTERS: [string, string[]][] = [
   ['م m', ['m']],
   ['ن n', ['n']],
   ['ر r', ['r']],
-];
-
-const classesByLetter = new Map(
-  CLASSES_BY_LETTERS.flatMap(([letters, classes]) => letters.split(' ').map(letter => [letter, classes])),
-);
+]);
 
 function listLetterClasses(word: string): string[][] {
   // Numbers and words of other scripts are their own keys; they would otherwise all share the empty key.
   if (!/[a-zا-ي]/.test(word)) {
     return [[word]];
   }
-  return (word.match(/d?sch|dj|[cgpt]h|ck|تش|./g) ?? []).map(letter => classesByLetter.get(letter) ?? ['']);
-}
-
-function collapseRepeats(key: string): string {
-  return key.replace(/(.)\1+/g, '$1');
+  const letters = word.match(/d?sch|dj|[cgpt]h|ck|تش|./g) ?? [];
+  // A first letter in no class is still marked, which divides the many words with few consonants among three keys.
+  const initialMarker = /^[حهh7]/.test(word) ? 'h' : VOWEL_MARKER;
+  return letters
+    .map(letter => classesByLetter.get(letter) ?? [''])
+    .map((classes, index) => (index === 0 ? classes.map(letterClass => letterClass || initialMarker) : classes));
 }
 
 /** The key under which a term is stored. It is the same for شاورما, shawarma and chawerma. */
@@ -56,13 +50,18 @@ export function getConsonantKey(word: string): string {
   );
 }
 
+/** A first vowel before two consonants can be written in one spelling only: ابراهيم, Brahim. */
+function addOptionalFirstVowel(word: string, letterClasses: string[][]): string[][] {
+  if (/^ا[^لوي][^اوي]/.test(word)) {
+    return [[VOWEL_MARKER, ''], ...letterClasses.slice(1)];
+  }
+  const startsWithTwoConsonants = /^(?![cdgkpst]h)[b-df-hj-np-tvxz]{2}/.test(word);
+  return startsWithTwoConsonants ? [['', VOWEL_MARKER], ...letterClasses] : letterClasses;
+}
+
 /** The keys under which a spelling of `word` in either script can be stored. */
 export function listConsonantKeys(word: string): string[] {
-  let keys = [''];
-  for (const classes of listLetterClasses(word)) {
-    const extendedKeys = classes.flatMap(consonantClass => keys.map(key => key + consonantClass));
-    keys = extendedKeys.slice(0, MAX_KEY_COUNT);
-  }
+  const keys = combineClasses(addOptionalFirstVowel(word, listLetterClasses(word)));
 
   // The feminine ending is silent in one spelling and a t in another: ملحمة, malhamet.
   if (word.endsWith('ه')) {

@@ -41,6 +41,10 @@ describe('analyzeStore', () => {
     expect(listStoreTerms({ category: 'restaurant', name: 'Gold' })).not.toContain('+gold');
   });
 
+  it('reads no preposition in a proper name', () => {
+    expect(listStoreTerms({ category: 'cafe', name: 'بسام' })).not.toContain('سام');
+  });
+
   it('reads a Latin spelling that the vocabulary does not list', () => {
     expect(listStoreTerms({ category: 'restaurant', itemTitles: ['Chawerma'] })).toContain('+shawarma');
   });

@@ -2,8 +2,9 @@ import type { Category } from '../../stores/schemas.ts';
 import type { Group } from '../vocabulary/groups.ts';
 import { groupsBySection } from '../vocabulary/sections.ts';
 import { findGroups, type TextContext } from './concepts.ts';
+import { listStoreNameTerms, toNameTerm } from './nameTerms.ts';
 import { segmentText, type Word } from './segmentation.ts';
-import { listWordForms, stemWord } from './stemming.ts';
+import { listNameForms, listWordForms, stemWord } from './stemming.ts';
 
 export interface StoreText {
   name: string;
@@ -35,13 +36,8 @@ const DEFAULT_TRADES: Partial<Record<Category, string>> = {
   travel_shipping: 'travel, shipping',
 };
 
-/** Marks a term as part of the store's name, which is all that the partial match levels search. */
-export function toNameTerm(term: string): string {
-  return `^${term}`;
-}
-
-function listWordTerms(word: Word): string[] {
-  const forms = listWordForms(word.text);
+function listWordTerms(word: Word, { isStoreName }: TextContext): string[] {
+  const forms = isStoreName && word.senses.length === 0 ? listNameForms(word.text) : listWordForms(word.text);
   // The stem of a vocabulary word can be another one: مدرسة is a school, and مدرس a teacher.
   return word.kind === 'vocabulary' ? [word.token, ...forms] : [word.token, ...forms, ...forms.map(stemWord)];
 }
@@ -49,7 +45,7 @@ function listWordTerms(word: Word): string[] {
 export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
   return segmentText(text).map(segment => ({
     words: segment.words,
-    wordTerms: segment.words.flatMap(listWordTerms),
+    wordTerms: segment.words.flatMap(word => listWordTerms(word, context)),
     groups: findGroups(segment, context),
   }));
 }
@@ -85,6 +81,7 @@ export function analyzeStore({ name, description, category, itemTitles }: StoreT
   const storeTerms = new Set([
     ...segments.flatMap(listTerms),
     ...nameSegments.flatMap(listTerms).map(toNameTerm),
+    ...listStoreNameTerms(nameSegments.flatMap(segment => segment.words)),
     ...(category === null ? [] : listCategoryTerms(category, segments)),
   ]);
 

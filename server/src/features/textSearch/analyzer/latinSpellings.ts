@@ -43,7 +43,7 @@ const spellingsByLetter = parseTable({
   ن: 'n',
   ه: 'h',
   و: 'w u o ou oo ow uw wu woo wou / v au eau ew',
-  ي: 'y i ee ie iy ij / e j ea igh',
+  ي: 'y / i e j',
 });
 
 /** Further spellings of the letter that a pattern matches. The patterns are sticky, to test one position of a word. */
@@ -53,6 +53,7 @@ const CONTEXT_SPELLINGS: [RegExp, Spelling[]][] = [
   [/^ا[وي]|ع[اوي]/y, parseSpellings('-')],
   [/ا[وي]/y, parseSpellings('a / -')],
   [/(?<=.)ع./y, parseSpellings('a / -')],
+  [/(?<=.)ي/y, parseSpellings('i ee ea ie iy ij / igh')],
   [/تش/y, parseSpellings('-')],
   [/ع$/y, parseSpellings('-')],
   [/ا$/y, parseSpellings('ah e')],
@@ -61,14 +62,27 @@ const CONTEXT_SPELLINGS: [RegExp, Spelling[]][] = [
   [/ي$/y, parseSpellings('a e / ah')],
 ];
 
-/** The spellings of the letter at `index` of `arabicWord`. */
-export function listSpellings(arabicWord: string, index: number): Spelling[] {
+function collectSpellings(arabicWord: string, index: number): Spelling[] {
   let spellings = spellingsByLetter.get(arabicWord.charAt(index)) ?? [];
   for (const [pattern, contextSpellings] of CONTEXT_SPELLINGS) {
     pattern.lastIndex = index;
     if (pattern.test(arabicWord)) {
       spellings = spellings.concat(contextSpellings);
     }
+  }
+  return spellings;
+}
+
+/** A letter's spellings depend only on whether it is first and on the next letter, which bounds this cache. */
+const spellingsByContext = new Map<string, Spelling[]>();
+
+/** The spellings of the letter at `index` of `arabicWord`. */
+export function listSpellings(arabicWord: string, index: number): Spelling[] {
+  const context = (index === 0 ? '^' : '') + arabicWord.slice(index, index + 2);
+  let spellings = spellingsByContext.get(context);
+  if (spellings === undefined) {
+    spellings = collectSpellings(arabicWord, index);
+    spellingsByContext.set(context, spellings);
   }
   return spellings;
 }

@@ -1,10 +1,12 @@
-import { segmentText, type Segment } from './segmentation.ts';
+import { segmentText, type Segment, type Word } from './segmentation.ts';
 
 /** Bounds the lookups and the tsquery of a very long text. */
 const MAX_SEGMENT_COUNT = 8;
 
 interface QueryAnalysis {
   segments: Segment[];
+  /** Every word of the text, with its filler and particles. */
+  typedWords: Word[];
   /** The text had filler, so it is a sentence in which other words may be incidental too. */
   isRequest: boolean;
 }
@@ -15,6 +17,7 @@ export function analyzeQuery(text: string): QueryAnalysis {
   const contentSegments = allSegments.filter(({ kind }) => kind !== 'filler' && kind !== 'particle');
   return {
     segments: (contentSegments.length > 0 ? contentSegments : allSegments).slice(0, MAX_SEGMENT_COUNT),
+    typedWords: allSegments.flatMap(segment => segment.words),
     isRequest: allSegments.some(({ kind }) => kind === 'filler'),
   };
 }

@@ -1,6 +1,7 @@
 import type { Entry, Sense } from '../vocabulary/entries.ts';
-import type { Section } from '../vocabulary/groups.ts';
+import { isSharedSection, type Section } from '../vocabulary/groups.ts';
 import { findEntriesByStem, findPhraseEntry, getWordEntry } from '../vocabulary/lookup.ts';
+import { listNameMeanings } from '../vocabulary/nameTranslations.ts';
 import { splitCompound } from './compounds.ts';
 import { listQueryForms, listWordForms, stemWord } from './stemming.ts';
 import { tokenizeText } from './tokenization.ts';
@@ -26,13 +27,19 @@ export function hasSenseIn({ senses }: Segment | Word, section: Section): boolea
   return senses.some(({ group }) => group.section === section);
 }
 
+/** Whether a word or phrase can mean a trade, or something that a trade offers. */
+export function namesTrade({ senses }: Segment | Word): boolean {
+  return senses.some(({ group }) => !isSharedSection(group.section));
+}
+
 /** A guessed sense is trusted only in a store of its own category. */
 export function bindToCategory(sense: Sense): Sense {
   return { group: sense.group, isCategoryBound: true };
 }
 
 function findInflectedSenses(form: string): Sense[] {
-  const stem = stemWord(form);
+  // A final y derives a new word, often a brand, and does not inflect one: Cheesy.
+  const stem = form.endsWith('y') ? form : stemWord(form);
   const entry = getWordEntry(stem) ?? getWordEntry(stem.replace(/ه?$/, 'ات')) ?? getWordEntry(`${stem}s`);
   // A word with no ending is not an inflection of one that has an ending: مريم is a name, and مريمية is sage.
   if (entry || stem === form) {
@@ -41,7 +48,7 @@ function findInflectedSenses(form: string): Sense[] {
   return findEntriesByStem(stem).flatMap(({ senses }) => senses.filter(sense => !sense.isCategoryBound));
 }
 
-export function lookUpWord(text: string, token = text): Word {
+function lookUpWord(text: string, token: string): Word {
   const forms = listWordForms(text);
   for (const headword of forms) {
     const entry = getWordEntry(headword);
@@ -61,7 +68,7 @@ export function lookUpWord(text: string, token = text): Word {
 }
 
 function isKnownWord(word: string): boolean {
-  return getWordEntry(word) !== undefined || findInflectedSenses(word).length > 0;
+  return getWordEntry(word) !== undefined || findInflectedSenses(word).length > 0 || listNameMeanings(word).length > 0;
 }
 
 /** Splits a document or a query into words and phrases, and looks each one up in the vocabulary. */

@@ -9,7 +9,7 @@ const NAME_SPLITS: [RegExp, string][] = [
   [/(?<=\S{3})(?=(?:الدين|الله)(?: |$))/g, ' '],
   [/\babd(?:ou|[aeiou])(?=l|([a-z])\1)/g, 'abd a'],
   [/\bab(?:ou|u)(?=[a-z]{3})/g, 'abu '],
-  [/(?<=[a-z]{3})[aeu][dl]d(?:ine?|een)\b/g, ' aldin'],
+  [/(?<=[a-z]{3})[aeu]?[dl]d(?:ine?|een)\b/g, ' aldin'],
   [/(?<=[a-z]{3})(?:[aeiu]llah|alla)\b/g, ' allah'],
 ];
 

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { getTransliterationCost } from './transliteration.ts';
+import { createSpellingVerifier } from './transliteration.ts';
 
-describe('getTransliterationCost', () => {
+describe('createSpellingVerifier', () => {
   it.each([
     ['English', 'ياسمين', 'yasmeen'],
     ['French', 'ياسين', 'yacine'],
@@ -13,7 +13,7 @@ describe('getTransliterationCost', () => {
     ['construct state', 'ملحمه', 'malhamet'],
     ['second Latin', 'nour', 'noor'],
   ])('accepts the %s spelling of %s', (_, word, spelling) => {
-    expect(getTransliterationCost(word, spelling)).toBe(0);
+    expect(createSpellingVerifier(word)(spelling)).toBe(0);
   });
 
   it.each([
@@ -21,10 +21,10 @@ describe('getTransliterationCost', () => {
     ['سمير', 'samira'],
     ['تونس', 'tennis'],
   ])('tells %s from %s, which has the same consonants', (arabicWord, latinWord) => {
-    expect(getTransliterationCost(arabicWord, latinWord)).toBe(Infinity);
+    expect(createSpellingVerifier(arabicWord)(latinWord)).toBe(Infinity);
   });
 
   it('prefers the word that accounts for a long vowel', () => {
-    expect(getTransliterationCost('amira', 'اميره')).toBeLessThan(getTransliterationCost('amira', 'عمره'));
+    expect(createSpellingVerifier('amira')('اميره')).toBeLessThan(createSpellingVerifier('amira')('عمره'));
   });
 });

@@ -1,5 +1,6 @@
 import { listSpellings } from './latinSpellings.ts';
 import { isArabicWord } from './normalization.ts';
+import { respellSoftC } from './pronunciations.ts';
 
 const MAX_COST = 2;
 
@@ -45,7 +46,13 @@ function alignLetters(arabicWord: string, latinWord: string): number {
 
   // French spelling adds a silent e: Yasmine.
   const silentEndingCost = latinWord.endsWith('e') ? costs.get(latinWord.length - 1) : undefined;
-  return Math.min(costs.get(latinWord.length) ?? Infinity, silentEndingCost ?? Infinity);
+  const cost = Math.min(costs.get(latinWord.length) ?? Infinity, silentEndingCost ?? Infinity);
+  // At least one letter must have its usual spelling.
+  return cost < arabicWord.length ? cost : Infinity;
+}
+
+function respellLatinLetters(word: string): string {
+  return respellSoftC(word).replace(/(?<=.)x/g, 'ks');
 }
 
 function foldLatinSpelling(word: string): string {
@@ -61,16 +68,20 @@ function foldLatinSpelling(word: string): string {
 }
 
 /**
- * Verifies letter by letter that two normalized words spell the same Arabic word, at least one of them in Latin
- * script. The cost counts the unusual spellings that this takes, and is Infinity for different words.
+ * Creates the function that verifies letter by letter whether a candidate spells the same Arabic word as `word`, at
+ * least one of them in Latin script. Its cost counts the unusual spellings, and is Infinity for different words.
  */
-export function getTransliterationCost(firstWord: string, secondWord: string): number {
-  const [arabicWord, otherWord] = isArabicWord(firstWord) ? [firstWord, secondWord] : [secondWord, firstWord];
-  if (isArabicWord(otherWord)) {
-    return Infinity;
+export function createSpellingVerifier(word: string): (candidate: string) => number {
+  if (isArabicWord(word)) {
+    return candidate => (isArabicWord(candidate) ? Infinity : alignLetters(word, respellLatinLetters(candidate)));
   }
-  if (isArabicWord(arabicWord)) {
-    return alignLetters(arabicWord, otherWord.replace(/(?<=.)x/g, 'ks').replace(/c(?=[eiy])/g, 's'));
-  }
-  return foldLatinSpelling(firstWord) === foldLatinSpelling(secondWord) ? 0 : Infinity;
+
+  const respelledWord = respellLatinLetters(word);
+  const foldedWord = foldLatinSpelling(word);
+  return candidate => {
+    if (isArabicWord(candidate)) {
+      return alignLetters(candidate, respelledWord);
+    }
+    return foldLatinSpelling(candidate) === foldedWord ? 0 : Infinity;
+  };
 }

@@ -1,8 +1,10 @@
 import type { Category } from '../../stores/schemas.ts';
 import { tokenizeText } from '../analyzer/tokenization.ts';
 
-/** A data file: one for each category, and three whose words any store can use. */
-export type Section = Category | 'attributes' | 'origins' | 'nameWords';
+const SHARED_SECTIONS = ['attributes', 'impliedAttributes', 'arabOrigins', 'otherOrigins'] as const;
+
+/** A list of groups: one for each category, and the shared ones, whose words any store can use. */
+export type Section = Category | (typeof SHARED_SECTIONS)[number];
 
 interface Phrase {
   text: string;
@@ -22,6 +24,10 @@ export interface Group {
 
 const INDENT_WIDTH = 2;
 const CONCEPT_MARKER = '+';
+
+export function isSharedSection(section: Section): boolean {
+  return SHARED_SECTIONS.some(sharedSection => sharedSection === section);
+}
 
 /** Parses a data file, in which each line is `Arabic, phrases | Latin, phrases`. */
 export function parseGroups(section: Section, source: string): Group[] {

@@ -1,4 +1,4 @@
-import { attributeGroups } from './data/attributes.ts';
+import { attributeGroups, impliedAttributeGroups } from './data/attributes.ts';
 import { automotiveGroups } from './data/automotive.ts';
 import { bakerySweetsGroups } from './data/bakerySweets.ts';
 import { beautyGroups } from './data/beauty.ts';
@@ -11,8 +11,7 @@ import { groceryGroups } from './data/grocery.ts';
 import { healthGroups } from './data/health.ts';
 import { homeServicesGroups } from './data/homeServices.ts';
 import { legalTranslationGroups } from './data/legalTranslation.ts';
-import { nameWordGroups } from './data/nameWords.ts';
-import { originGroups } from './data/origins.ts';
+import { arabOriginGroups, otherOriginGroups } from './data/origins.ts';
 import { otherGroups } from './data/other.ts';
 import { restaurantGroups } from './data/restaurant.ts';
 import { travelShippingGroups } from './data/travelShipping.ts';
@@ -36,6 +35,7 @@ export const groupsBySection: Record<Section, Group[]> = {
   home_services: parseGroups('home_services', homeServicesGroups),
   other: parseGroups('other', otherGroups),
   attributes: parseGroups('attributes', attributeGroups),
-  origins: parseGroups('origins', originGroups),
-  nameWords: parseGroups('nameWords', nameWordGroups),
+  impliedAttributes: parseGroups('impliedAttributes', impliedAttributeGroups),
+  arabOrigins: parseGroups('arabOrigins', arabOriginGroups),
+  otherOrigins: parseGroups('otherOrigins', otherOriginGroups),
 };

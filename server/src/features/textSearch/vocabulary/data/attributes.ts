@@ -1,38 +1,47 @@
 export const attributeGroups = `
-حلال, ذبح حلال, ذبح إسلامي | halal, helal, hallal
 نباتي, نباتيين, فيغان, فيجن, صيامي | vegetarian, vegan, veggie, vegetarisch, végétarien
-طازج, طازة, فريش | fresh, frisch, frais, fraîche, taze
 عضوي | organic, bio
-رجالي, رجال, رجالة, شبابي, زلم | men, mens, gents, male, herren, männer, homme, erkek, heren
-نسائي, نساء, نسا, نسوان, نسواني, سيدات, ستات, حريمي, حريم, بنات, عيالات | women, womens, woman, ladies, female, damen, frauen, femme, dames, kadın, bayan
-أطفال, طفل, أولاد, ولاد, صغار, عيال, جهال, دراري, بزران, ولادي, ابني, بنتي, ولدي | kid, children, childrens, child, kinder, enfant, çocuk, kinderen, barn
+بيتي, بيتوتي | homemade, hausgemacht, fait maison
+يدوي, شغل يد | handmade, handgemacht, artisanal, fait main
+طبيعي | natural, natürlich, naturel
+رجالي, رجال, رجالة, شبابي, زلم, رجاليه, للرجال, رجاجيل | men, mens, gents, male, herren, männer, homme, erkek, heren, gentlemen, hommes
+نسائي, نساء, نسا, نسوان, نسواني, سيدات, ستات, حريمي, حريم, بنات, عيالات, بناتي, صبايا | women, womens, woman, ladies, female, damen, frauen, femme, dames, kadın, bayan, girls, femmes
+أطفال, طفل, أولاد, ولاد, صغار, عيال, جهال, دراري, بزران, ولادي, ابني, بنتي, ولدي, ولادية, كيدز, أطفالي, أولادي, عيالي, صغاري, زغار, ولادنا | kid, children, childrens, child, kinder, enfant, çocuk, kinderen, barn, kids, enfants
   رضع, رضيع, مواليد, مولود, بيبي | baby, newborn, bébé
 عرس, أعراس, زفاف, أفراح, عروس, عروسة, عرائس, عرايس, عريس, عرسان, زواج, خطوبة, خطبة | wedding, bridal, bride, marriage, engagement, hochzeit, braut, mariage, mariée, düğün, bruiloft, bröllop
 حفلة, حفلات, مناسبات | party, event, feier, fête
 عيد ميلاد, أعياد ميلاد | birthday, geburtstag, anniversaire
-تصليح, إصلاح, صيانة, تصليحات, مصلح, يصلح, أصلح, نصلح, بصلح, بيصلح, تصلاح, خربان, عطلان, بايظ, معطل, أعطال, مكسور, انكسر, يصاوب, نصاوب, خربانة, بايظة, يظبط, يزبط, تصلح | repair, fix, maintenance, broken, technician, reparatur, reparieren, wartung, kaputt, réparation, réparateur, réparer, dépannage, tamir, reparatie
+تصليح, إصلاح, صيانة, تصليحات, مصلح, يصلح, أصلح, نصلح, بصلح, بيصلح, تصلاح, خربان, عطلان, بايظ, معطل, أعطال, مكسور, انكسر, يصاوب, نصاوب, خربانة, بايظة, يظبط, يزبط, تصلح, بيصلحوا, يصلحون, كيصلح, صيانات, خربانه, خربت, تعطل, تعطلت, عطلانة, مكسورة, انكسرت, اتكسرت, خاسر | repair, fix, maintenance, broken, technician, reparatur, reparieren, wartung, kaputt, réparation, réparateur, réparer, dépannage, tamir, reparatie, repairs, defekt, panne, cassé
 تبديل, تغيير, استبدال, أغير, أبدل | replacement, replace, change, wechsel, austausch, remplacement, changement
-تركيب, يركب, تجميع | installation, assembly, fitting, montage, einbau, aufbau
-توصيل, دليفري, ديليفري, دلفري, ليفريزون | delivery, lieferung, lieferservice, lieferdienst, livraison, bezorging
+تركيب, يركب, تجميع, أركب, نركب, بيركب, تركيبات | installation, assembly, fitting, montage, einbau, aufbau, install, pose
+توصيل, دليفري, ديليفري, دلفري, ليفريزون, يوصل, بيوصل, يوصلون, توصيل طلبات | delivery, lieferung, lieferservice, lieferdienst, livraison, bezorging, deliver, liefern
 مستعمل, بالة, خردة | used, second hand, secondhand, gebraucht, occasion
-تأجير, إيجار, أجار, كراء, استئجار, أستأجر | rental, rent, hire, vermietung, verleih, mieten, location, louer
+تأجير, إيجار, أجار, كراء, استئجار, أستأجر, أأجر, نكري, يأجر, نستأجر, للإيجار | rental, rent, hire, vermietung, verleih, mieten, location, louer
 جملة | wholesale, großhandel, grossiste
-حجز, حجوزات, أحجز | booking, reservation, buchung, buchen
+حجز, حجوزات, أحجز, نحجز, يحجز, موعد, مواعيد | booking, reservation, buchung, buchen, appointment, termin, rendez vous
 استشارة, استشارات, مستشار | consultation, consulting, advice, advisor, beratung, berater, conseil
 فحص, فحوصات, كشف, معاينة | checkup, check up, untersuchung
 بيت, بيوت, منزل, منازل, منزلي | home, house, haus, maison
 شقة, شقق, سكن | apartment, wohnung, appartement
 فلوس, مصاري, أموال, نقود, دراهم, مالية | money, geld, argent
 إكسسوارات, إكسسوار, اكسسورات, ملحقات | accessories, zubehör, accessoires
-إسلامي, شرعي, مسلم | islamic, muslim, islamisch, islamique, musulman
 رمضان, رمضاني | ramadan, ramazan
+عيد الفطر, عيد الأضحى | eid, aïd, bayram
 أونلاين, أون لاين, عن بعد | online, en ligne
 مجاني, مجانا, ببلاش | free, kostenlos, gratis, gratuit
 شتوي, شتاء | winter, hiver
 صيفي, صيف | summer, sommer
-تقليدي, تراثي, شعبي | traditional, traditionell, traditionnel
-عوائل, عائلات, عائلي | families, familien
 بدون غلوتين, خالي من الغلوتين | gluten free, glutenfrei, sans gluten
-شرقي, مشرقي | oriental, orient, middle eastern, orientalisch, orientaux
+بدون سكر, خالي من السكر | sugar free, zuckerfrei, sans sucre
 شعر, شعري | hair, haar, cheveux
+`;
+
+/** True of most stores, and stated by few. A query drops these when no store nearby states them. */
+export const impliedAttributeGroups = `
+حلال, ذبح حلال, ذبح إسلامي | halal, helal, hallal
+طازج, طازة, فريش | fresh, frisch, frais, fraîche, taze
+إسلامي, شرعي, مسلم | islamic, muslim, islamisch, islamique, musulman
+تقليدي, تراثي, شعبي, بلدي | traditional, traditionell, traditionnel, authentic
+عوائل, عائلات, عائلي | families, familien
+شرقي, مشرقي | oriental, orient, middle eastern, orientalisch, orientaux
 `;

@@ -1,24 +1,27 @@
 export const otherGroups = `
 (أخرى), متفرقات | miscellaneous, sonstiges
-مجوهرات, صائغ, صايغ, صاغة, (صياغة), جواهرجي, جوهرجي, مصوغات, (حلي), ذهايبي, بيجوتري, جواهر, جواهري | jewellery, jewelry, jeweller, jeweler, goldsmith, juwelier, schmuck, goldschmied, bijouterie, bijoux, bijoutier, kuyumcu, sieraden, smycken
+مجوهرات, صائغ, صايغ, صاغة, (صياغة), جواهرجي, جوهرجي, مصوغات, (حلي), ذهايبي, بيجوتري, جواهر, جواهري, صياغ, مصاغ, صيغة, محل ذهب, مجوهراتي | jewellery, jewelry, jeweller, jeweler, goldsmith, juwelier, schmuck, goldschmied, bijouterie, bijoux, bijoutier, kuyumcu, sieraden, smycken, joaillerie
   ذهب, دهب, سبائك, ليرات ذهب | gold, altın, goud, guld
   فضة, فضيات, (نقرة) | silver, silber, gümüş
   خاتم, خواتم, دبلة, (دبل), (محبس), محابس | (ring), trauring, ehering, bague, (alliance)
   أساور, إسوارة, سوار, غوايش, غويشة | bracelet, armband
-  قلادة, قلائد, سلسال, (سلاسل), (عقد) | necklace, halskette, collier
+  قلادة, قلائد, سلسال, (سلاسل), (عقد), سلسلة, سنسال, طوق, (عقود), تعليقة | necklace, halskette, collier, pendant, kette, pendentif
   أقراط, حلقان, تراجي, (حلق) | earring, ohrring, boucles d'oreilles
   ألماس, الماظ | diamond, diamant
+  خلخال, خلاخيل | anklet
 (ساعات), ساعاتي, ساعة يد | watches, uhren, uhrmacher, montre
-مكتبة, مكتبات, كتبي | bookshop, bookstore, library, buchhandlung, buchladen, bücherei, librairie, kitapçı, boekhandel, bokhandel
+مكتبة, مكتبات, كتبي, دار نشر, دار كتب | bookshop, bookstore, library, buchhandlung, buchladen, bücherei, librairie, kitapçı, boekhandel, bokhandel, bouquiniste
   كتب, (كتاب) | book, buch, bücher, livre, kitap, boek
     رواية, روايات, قصص, (قصة) | novel, (roman)
     قاموس, قواميس, معجم, معاجم | dictionary, wörterbuch, dictionnaire
     جريدة, جرائد, صحف, مجلة, مجلات | newspaper, zeitung
     مصحف, مصاحف | mushaf
-  قرطاسية, أدوات مدرسية, دفاتر, وراقة | stationery, schreibwaren, papeterie
-مطبعة, مطابع, طباعة, فوتوكوبي, دعاية وإعلان, لافتات | printing, print, copyshop, druckerei, (druck), imprimerie, matbaa
-مصور, تصوير, استوديو تصوير, فوتوغرافي, مصوراتي, (صور), فوتوغراف, يصور, فيديو أعراس | photographer, photography, photo, fotograf, fotografie, fotostudio, foto, photographe
-أثاث, مفروشات, موبيليا, عفش, (فرش), موبل | furniture, möbel, möbelhaus, meuble, ameublement, mobilya, meubels, möbler
+    ديوان شعر, دواوين | poetry, gedichte, poésie
+  قرطاسية, أدوات مدرسية, دفاتر, وراقة, أقلام, لوازم مدرسية, كراسات, كراريس | stationery, schreibwaren, papeterie, fournitures scolaires
+مطبعة, مطابع, طباعة, فوتوكوبي, دعاية وإعلان, لافتات, أطبع, يطبع, تصوير مستندات, كروت شخصية, بطاقات دعوة, بروشورات, استنساخ | printing, print, copyshop, druckerei, (druck), imprimerie, matbaa, flyer, visitenkarten, business cards, photocopy, impression
+مصور, تصوير, استوديو تصوير, فوتوغرافي, مصوراتي, (صور), فوتوغراف, يصور, فيديو أعراس, مصورة, مصورين, (استوديو), (ستوديو), جلسة تصوير, فوتوسيشن, أتصور, مونتاج | photographer, photography, photo, fotograf, fotografie, fotostudio, foto, photographe, videographer, fotoshooting, vidéaste
+  صور جواز, صور باسبور, صور شخصية, صور بيومترية | passport photo, passbilder, passfoto, photo d'identité
+أثاث, مفروشات, موبيليا, عفش, (فرش), موبل, موبيليات, أثاث منزلي, مفروشات منزلية | furniture, möbel, möbelhaus, meuble, ameublement, mobilya, meubels, möbler, furnishings, einrichtung
   كنب, كنبة, كنبايات, قنفات, أنتريه, (مجالس), (مجلس), جلسات عربية, صالون مغربي, سداري, صوفا, صوفاية, أريكة, أرائك, قنفة, فوتوي | sofa, couch, majlis, canapé, salon marocain, sedari
   غرف نوم, غرفة نوم, سرير, (تخت), (مراتب), فرشات, دوشك | bedroom, bed, mattress, schlafzimmer, bett, matratze, matelas
   طاولات, ترابيزة, كراسي, كرسي | (table), chair, tisch, stühle, chaise
@@ -27,21 +30,21 @@ export const otherGroups = `
 ستائر, ستارة, ستاير, برادي, بردات, خوامي | curtain, gardine, vorhang, vorhänge, rideau, rideaux, perde
 بطانية, بطانيات, حرامات, لحاف, شراشف, ملايات, مخدات, وسائد | bedding, blanket, pillow, bettwäsche, couverture
 سجادة صلاة, مصلية, صلاية | prayer mat, gebetsteppich, tapis de prière
-أدوات منزلية, أواني, مواعين, طناجر, (صحون), فناجين, (دلة), دلال قهوة | housewares, kitchenware, haushaltswaren, geschirr, vaisselle
-هدايا, (هدية), كادو, تحف, تذكارات, أنتيكات, (شرقيات) | (gift), souvenir, geschenk, cadeau, cadeaux, hediye
+أدوات منزلية, أواني, مواعين, طناجر, (صحون), فناجين, (دلة), دلال قهوة, طنجرة, حلل, قدور, كاسات, أباريق, إبريق, ركوة, كنكة, كسكاس, استكانات | housewares, kitchenware, haushaltswaren, geschirr, vaisselle, cookware, töpfe, teapot, théière, couscoussier
+هدايا, (هدية), كادو, تحف, تذكارات, أنتيكات, (شرقيات), توزيعات, تذكار, هدايه | (gift), souvenir, geschenk, cadeau, cadeaux, hediye, geschenkartikel
   فوانيس, فانوس, زينة رمضان | lantern, laterne
   مسابح, سبحة, (سبح) | prayer beads, tasbih
-ورد, ورود, زهور, أزهار, بوكيه, باقة ورد, مشتل | florist, flower, bouquet, blume, blumenladen, fleuriste, fleur, çiçekçi, bloemen, blommor
+ورد, ورود, زهور, أزهار, بوكيه, باقة ورد, مشتل, ورود طبيعية, باقات ورد, (باقة), (باقات), فلاورز, نباتات, شتلات, (نوار) | florist, flower, bouquet, blume, blumenladen, fleuriste, fleur, çiçekçi, bloemen, blommor, roses, blumenstrauß, plants, pflanzen
 ألعاب, (لعب), (لعبة), ألعاب أطفال, لعب أطفال | toy, spielzeug, spielwaren, jouet, oyuncak
-عقارات, عقار, عقاري, سمسار, سماسرة, مكتب عقاري, دلالية | real estate, estate agent, realtor, (property), immobilien, makler, immobilier, emlak, makelaar
-صالة أفراح, قاعة أفراح, صالة أعراس, قاعة أعراس, قاعة حفلات, صالة حفلات, (قاعة), قاعات, (صالات) | wedding hall, venue, banquet hall, hochzeitssaal, festsaal, eventhalle, salle des fêtes, düğün salonu
+عقارات, عقار, عقاري, سمسار, سماسرة, مكتب عقاري, دلالية, مكتب عقارات, وسيط عقاري, (دلال), شقق للإيجار, شقة للإيجار | real estate, estate agent, realtor, (property), immobilien, makler, immobilier, emlak, makelaar, letting agent, immobilienmakler, agence immobilière
+صالة أفراح, قاعة أفراح, صالة أعراس, قاعة أعراس, قاعة حفلات, صالة حفلات, (قاعة), قاعات, (صالات), صالات أفراح, قاعات أفراح, قصر أفراح, صالة مناسبات, قاعة مناسبات | wedding hall, venue, banquet hall, hochzeitssaal, festsaal, eventhalle, salle des fêtes, düğün salonu, eventlocation, salle de mariage
 زفة, عراضة, دبكة, دي جي, (فرقة), مطرب, دقايقية | zaffa, zaffe, dabke, dj
 تنظيم حفلات, تنسيق حفلات, كوشة أفراح, بالونات | event planner, wedding planner, eventplanung
-مسجد, مساجد, (جامع), جوامع, مصلى, مركز إسلامي | mosque, masjid, moschee, mosquée, cami, moskee, moské
+مسجد, مساجد, (جامع), جوامع, مصلى, مركز إسلامي, صلاة الجمعة, أصلي الجمعة, حسينية | mosque, masjid, moschee, mosquée, cami, moskee, moské, prayer room, gebetsraum
 جمعية, جمعيات, جالية, مركز ثقافي, خيرية | association, charity, community centre, verein, kulturzentrum
 دفن, جنازة, جنائز, تغسيل, نقل جثامين, مقبرة | funeral, burial, bestattung, bestatter, pompes funèbres, cenaze
-نادي رياضي, (جيم), صالة رياضة, رياضة, لياقة, فتنس, كمال أجسام | gym, fitness, (sport), fitnessstudio, salle de sport, musculation
-  ملاكمة | boxing, boxen, boxe
+نادي رياضي, (جيم), صالة رياضة, رياضة, لياقة, فتنس, كمال أجسام, نوادي رياضية, (نادي), قاعة رياضة, صالة رياضية, مدرب شخصي, (حديد), أتمرن, فيتنس | gym, fitness, (sport), fitnessstudio, salle de sport, musculation, personal trainer, bodybuilding, sportstudio
+  ملاكمة, كيك بوكسينغ, بوكس | boxing, boxen, boxe, kickboxing, kickboxen
   فنون قتالية, كاراتيه, تايكوندو, جودو | martial arts, karate, judo, kampfsport
   كرة قدم, فوتبول | football, soccer, fußball
   تنس | tennis
@@ -55,14 +58,15 @@ export const otherGroups = `
   رقص, باليه | dance, ballet, tanzen, danse
   غوص, غطس | diving, tauchen, plongée
   سباحة, مسبح | swimming, schwimmen, natation
-مصبغة, (مغسلة), مغسلة ملابس, دراي كلين, تنظيف جاف, مكوجي, (كوي), بريسينغ | laundry, dry cleaning, dry cleaner, launderette, wäscherei, textilreinigung, pressing, laverie
+مصبغة, (مغسلة), مغسلة ملابس, دراي كلين, تنظيف جاف, مكوجي, (كوي), بريسينغ, مغاسل, مصابغ, غسيل ملابس, كوي ملابس, دوبي, لاندري | laundry, dry cleaning, dry cleaner, launderette, wäscherei, textilreinigung, pressing, laverie, laundries, laundromat, waschsalon, blanchisserie
 (دخان), سجائر, سجاير, تبغ, تتن, فيب | tobacco, cigarette, vape, tabak, tabac
 (تصميم), مصمم, جرافيك, تصميم مواقع, تسويق | graphic design, web design, marketing, webdesign, werbeagentur
 بيطري, طبيب بيطري, دكتور بيطري | vet, veterinarian, tierarzt, vétérinaire
 حيوانات, حيوانات أليفة | pet, haustier, animalerie
   قطط, قطة, بسس | cat, katze
   كلاب, كلب | dog, hund, chien
-إسكافي, كندرجي, جزمجي, خراز | cobbler, schuster, cordonnier
+  طيور, عصافير, ببغاء | birds, parrot, vögel, oiseaux
+إسكافي, كندرجي, جزمجي, خراز, تصليح أحذية, سكافي, ركاع | cobbler, schuster, cordonnier, shoe repair, schuhmacher, cordonnerie
 توظيف, وظائف, فرص عمل | recruitment, jobs, arbeitsvermittlung, emploi
 بنك, بنوك, مصرف, مصارف | bank, banque
 قرض, قروض, تمويل, تقسيط | loan, financing, kredit, finanzierung

@@ -1,21 +1,25 @@
 export const restaurantGroups = `
-مطعم, مطاعم, ريستوران, رستوران, ريسطو, (أكل), (أكلات), (طعام), (مأكولات), (ماكلة), (طبخ), (طبيخ), (مطبخ), (أطباق), (وجبة), (غداء), (عشاء), (ناكل), (أتغدى), (نتغدى), (أتعشى), (نتعشى), (جوعان), (جعان) | restaurant, resto, gaststätte, eatery, diner, lokanta, restoran, restaurang, ristorante, restaurante, (food), (cuisine), (kitchen), (meal), (dishes), (eat), (lunch), (dinner), (essen), (küche), (gerichte), (speisen), (manger), (repas), (plats), (yemek), (eten)
-  وجبات سريعة, أكل سريع, سناك, فاست فود | fast food, snack, imbiss, takeaway, restauration rapide, snackbar
-  شاورما, شاورمة, شورما, شوارما, شورمة, (كص), دونر, دونير, قص عراقي | shawarma, shawerma, shawurma, shwarma, schawarma, schawerma, chawarma, shoarma, döner, gyros
+مطعم, مطاعم, ريستوران, رستوران, ريسطو, (أكل), (أكلات), (طعام), (مأكولات), (ماكلة), (طبخ), (طبيخ), (مطبخ), (أطباق), (وجبة), (غداء), (عشاء), (ناكل), (أتغدى), (نتغدى), (أتعشى), (نتعشى), (جوعان), (جعان), ريستورانت, (أكلة), (وجبات), (غدا), (عشا), (كيتشن), (فود) | restaurant, resto, gaststätte, eatery, diner, lokanta, restoran, restaurang, ristorante, restaurante, (food), (cuisine), (kitchen), (meal), (dishes), (eat), (lunch), (dinner), (essen), (küche), (gerichte), (speisen), (manger), (repas), (plats), (yemek), (eten), bistro, brasserie, speiselokal, (mittagessen), (abendessen), (déjeuner), (dîner)
+  وجبات سريعة, أكل سريع, سناك, فاست فود, سناكات, تيك أواي, سفري | fast food, snack, imbiss, takeaway, restauration rapide, snackbar, take away, schnellimbiss
+  شاورما, شاورمة, شورما, شوارما, شورمة, (كص), دونر, دونير, قص عراقي, شاورمات | shawarma, shawerma, shawurma, shwarma, schawarma, schawerma, chawarma, shoarma, döner, gyros, doner, shawrma
   فلافل, طعمية, فلافيل | falafel, felafel, falafil, taameya, tameya, taamia
-  مشاوي, مشويات, مشوي, شواء, شوا, شواية, مشواة, باربكيو, (على الفحم), حاتي, شواي | grill, grilled, barbecue, bbq, gegrillt, grillgerichte, grillteller, grillade, mashawi, ızgara, mangal
-    كباب, كبابجي, كفتة, كوفتة | kebab, kabab, kebap, kabob, kofta, kafta, kefta, köfte
+  مشاوي, مشويات, مشوي, شواء, شوا, شواية, مشواة, باربكيو, (على الفحم), حاتي, شواي, جريل, غريل, قريل, مشاوى, شوايات | grill, grilled, barbecue, bbq, gegrillt, grillgerichte, grillteller, grillade, mashawi, ızgara, mangal, grillhaus, grills, rôtisserie
+    كباب, كبابجي | kebab, kabab, kebap, kabob
+      كفتة, كوفتة | kofta, kafta, kefta, köfte
+      كباب أضنة, أضنة, أورفلي | adana
+      إسكندر كباب | iskender
     شيش طاووق, طاووق, طاووك, شيش طاوق | shish tawook, tawook, taouk, tawouk, shish taouk
     (تكة), شقف, (أوصال), (معلاق), قطبان, أسياخ, بروشيت | tikka, skewer, spieß, brochette
     خروف محشي, خروف مشوي | mechoui
-  بروستد, بروست, دجاج مقلي, كرسبي, كريسبي, زنجر | broasted, broast, fried chicken, crispy, poulet frit
-  برغر, برجر, همبرغر, همبرجر, بركر, همبركر, بورغر | burger, hamburger, cheeseburger
+    أقاشي, أقاشيه | agashe
+  بروستد, بروست, دجاج مقلي, كرسبي, كريسبي, زنجر, ناجتس, ستربس | broasted, broast, fried chicken, crispy, poulet frit, nuggets
+  برغر, برجر, همبرغر, همبرجر, بركر, همبركر, بورغر, برقر, برغرات, برجرات, همبرقر | burger, hamburger, cheeseburger
   بيتزا, بيزا, بتزا, بيتزة | pizza, pizzeria, pizzen
-  سندويش, ساندويش, سندويشة, ساندوتش, سندوتش, ساندويتش, سندويتش, صندويش, (لفة), (لفات), كسكروت, كاسكروط, شطيرة, شطائر | sandwich, wrap, casse croûte, dürüm, broodje
-  تاكوس, طاكوس | tacos
+  سندويش, ساندويش, سندويشة, ساندوتش, سندوتش, ساندويتش, سندويتش, صندويش, (لفة), (لفات), كسكروت, كاسكروط, شطيرة, شطائر, سندويشات, ساندويشات, سندوتشات, ساندوتشات, ساندويشة, بانيني | sandwich, wrap, casse croûte, dürüm, broodje, panini, sandwicherie
+  تاكوس, طاكوس, تاكو | tacos, taco
   سوشي | sushi
   مسقعة, مصقعة, تبسي | moussaka
-  يخنة, يخاني, صالونة | stew, eintopf, ragoût
+  يخنة, يخاني, صالونة, طبيخة, إيدام, إدام, ملاح | stew, eintopf, ragoût
   بلاليط | balaleet
   سليق | saleeg
   مروزية | mrouzia
@@ -25,20 +29,25 @@ export const restaurantGroups = `
   كاري | curry
   كرنتيكا, قرنطيطة, كاليانتي | karantika, garantita
   رامن, نودلز | ramen
-  فطور, إفطار, فطار, ترويقة, ريوق, ريوك, صبوح, أفطر, نفطر, برانش | breakfast, brunch, frühstück, frühstücken, petit déjeuner, kahvaltı, ontbijt, frukost
+  فطور, إفطار, فطار, ترويقة, ريوق, ريوك, صبوح, أفطر, نفطر, برانش, فطور صباحي, أتريق, أتروق, نتروق, بريكفاست | breakfast, brunch, frühstück, frühstücken, petit déjeuner, kahvaltı, ontbijt, frukost
   سحور | suhoor, sahur
-  فول, فول مدمس, مدمس, فوال, باقلاء, باجلا, باكلة, باقلة | foul, ful, fava beans, foul medames, saubohnen, fèves
+  فول, فول مدمس, مدمس, فوال, باقلاء, باجلا, باكلة, باقلة, فول مدشش | foul, ful, fava beans, foul medames, saubohnen, fèves, foul mudammas
   مقبلات, مازة, مزة, مزات | mezze, meze, mezzeh, appetizer, starters, vorspeise, entrées
-    حمص, مسبحة, حمص بطحينة | hummus, humus, houmous, hommus, hommos, hoummous
+    حمص, حمص بطحينة | hummus, humus, houmous, hommus, hommos, hoummous
+      مسبحة, مشوشة | msabbaha, musabaha
     متبل, بابا غنوج, باباغنوج, بابا غنوش | mutabbal, moutabal, baba ghanoush, baba ganoush
     محمرة | muhammara
-    زعلوك, تكتوكة | zaalouk
+    زعلوك | zaalouk
+    تكتوكة | taktouka
   سلطة, سلطات, زلاطة, شلاضة, سلاطة | salad, salat, salade, salata, sallad
     تبولة | tabbouleh, tabouleh, taboulé, tabouli
     فتوش | fattoush, fattouch, fatoush
+    سلاطة مشوية, سلطة مشوية, حميس | mechouia
   كبة, كبب, كبيبة | kibbeh, kubba, kebbe, kibbe, kubbeh, içli köfte
+    كبة نية, كبة نيئة | kibbeh nayeh, çiğ köfte
+    كبة لبنية | kibbeh labanieh
   فتة, فتات, تسقية | fatteh, fatta, fatte
-  محاشي, محشي, دولمة, ضولمة, ملفوف محشي, كوسا محشي | dolma, mahshi, stuffed vegetables
+  محاشي, محشي, دولمة, ضولمة, ملفوف محشي, كوسا محشي, محشيات, شيخ المحشي, محشي كرنب | dolma, mahshi, stuffed vegetables
     ورق عنب, يبرق, يالنجي, ورق دوالي, دوالي, ورق عريش | vine leaves, grape leaves, weinblätter, feuilles de vigne, sarma, yalanji
   مندي | mandi, mandy, mendi
   مظبي, مضبي | madhbi, mathbi
@@ -54,47 +63,74 @@ export const restaurantGroups = `
   (عقدة) | ogda
   مقلقل | mugalgal
   شفوت | shafoot
-  معصوب, عريكة | masoub, areeka
+  معصوب | masoub
+  عريكة | areeka, arika
   مطبق | mutabbaq, murtabak
   جريش | jareesh
   هريس | harees
-  مرقوق, قرصان | margoog, qursan
+  مرقوق | margoog
+  مثلوثة | mathlootha
+  مموش, مربين | murabyan
+  مضروبة | madrouba
+  مطازيز | matazeez
+  قرصان | qursan
   منسف, مناسف | mansaf
   مقلوبة | maqluba, maklouba, makloubeh, maqlooba
   مسخن | musakhan, msakhan
+  زرب | zarb
+  قلاية بندورة, قلاية | galayet bandora
+  قدرة خليلية, (قدرة) | qidreh
   مجدرة, مدردرة | mujaddara, mjadra
+  داوود باشا, داود باشا | dawood basha, meatballs, boulettes
+  حراق أصبعو, حراق بأصبعه | horaa osbao
   ملوخية | molokhia, mulukhiyah, mloukhia, molokheya
   شيش برك, ششبرك | shish barak
   شاكرية, لبن أمه | shakriya
   أوزي, قوزي, غوزي | ouzi, quzi, qoozi
   كشري | koshari, koshary, kushari, koshery, kouchari
+  رز معمر | roz meammar
   حواوشي, عرايس لحمة | hawawshi
   ممبار, قباوات, عصبان | mombar, osban
   حمام محشي | stuffed pigeon
   مسكوف, مسقوف, مزكوف | masgouf, masgoof, masguf, maskouf
   باجة, باتشة, كوارع, مقادم, هركمة, كرعين | pacha, kaware
   تشريب, ثريد, مثرودة | tashreeb, thareed
-  كسكس, كسكسي, كسكسو, كوسكوس, سكسو, مفتول | couscous, kuskus, maftoul
+  عروك, (عروق) | urooq
+  بردة بلاو | parda pilau
+  قيمة نجفية, (قيمة) | qeema
+  دليمية | dleimiya
+  كسكس, كسكسي, كسكسو, كوسكوس, سكسو, طعام جزائري, بربوشة | couscous, kuskus
+  مفتول, مغربية لبنانية | maftoul, moghrabieh
   طاجين, طاجن, طواجن, طجين | tajine, tagine, tajin
   طنجية | tanjia
   بسطيلة, بصطيلة | pastilla, bastilla
   رفيسة | rfissa
-  شخشوخة, تريدة | chakhchoukha
+  ببوش, حلزون | snails, escargots
+  معقودة | maakouda
+  سفة | seffa
+  شخشوخة | chakhchoukha
+  بركوكس, محمصة تونسية | berkoukes
+  مثوم | mtewem
+  دوبارة | doubara
+  تريدة, تليتلي | trida, tlitli
   رشتة | rechta
   لبلابي, لبلبي | lablabi
   كفتاجي | kafteji
+  شباتي, جباتي, براتا | chapati, paratha
+  صحن تونسي | assiette tunisienne
   فريكاسي | fricassé
   بازين | bazin
   مبكبكة | mbakbka
-  عصيدة, عصيد, كسرة سودانية | asida, aseed
+  عصيدة, عصيد | asida, aseed
+  كسرة سودانية, (كسرة), قراصة | kisra, gurasa
   شكشوكة, جظ مظ | shakshuka, chakchouka, menemen
-  عجة, أومليت, مخلمة | omelette, ojja
+  عجة, أومليت, مخلمة, أوملت, بيض مقلي | omelette, ojja, omelett, rührei
   شوربة, شوربات, حساء, شربة, (مرق), مرقة | soup, suppe, soupe, chorba, çorba, soep, soppa
     حريرة | harira
     بيصارة, بصارة | bissara
   بطاطا مقلية, بطاطس مقلية, بطاطس محمرة, فريت, فنكر, بطاطا فريت | fries, pommes, frites, patat
   صيادية | sayadieh
   طبخ بيتي, أكل بيتي, طبخ منزلي, طبق اليوم | home cooking, hausmannskost
-  بوفيه, بوفيه مفتوح | buffet
-  تموين حفلات, ولائم, ولايم, عزائم, عزايم, عزومة, كاترينج, كيترينغ, كاترينغ, تريتور, ممون حفلات | catering, caterer, partyservice, traiteur
+  بوفيه, بوفيه مفتوح, بوفيهات | buffet
+  تموين حفلات, ولائم, ولايم, عزائم, عزايم, عزومة, كاترينج, كيترينغ, كاترينغ, تريتور, ممون حفلات, طلبيات, تواصي, طبخ مناسبات | catering, caterer, partyservice, traiteur
 `;

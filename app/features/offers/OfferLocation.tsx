@@ -16,7 +16,7 @@ export function OfferLocation({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
         {offer.store.name}
       </Text>
       <Icon name="circle-small" size={16} color="outline" />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.distance}>
         {formatDistance(offer.distanceKm)}
       </Text>
     </View>
@@ -26,4 +26,5 @@ export function OfferLocation({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   storeName: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
 });

@@ -3,7 +3,7 @@ import { DEFAULT_RADIUS_KM } from '../location/radius';
 
 export const OFFER_TYPE_FILTERS = ['all', 'free', 'reduced'] as const;
 
-export interface OfferFilters {
+interface OfferFilters {
   type: (typeof OFFER_TYPE_FILTERS)[number];
   category: Category | null;
   radiusKm: number;

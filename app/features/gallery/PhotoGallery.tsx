@@ -11,7 +11,7 @@ import { PhotoCounter } from './PhotoCounter';
 import { PhotoViewer } from './PhotoViewer';
 import { StatusBarScrim } from './StatusBarScrim';
 
-const HEIGHT_TO_WIDTH_RATIO = 0.6;
+const HEIGHT_TO_WIDTH_RATIO = 0.55;
 
 /** The height of the gallery's lower edge that the rounded top of the following content covers. */
 export const GALLERY_OVERLAP = radii.sheet;

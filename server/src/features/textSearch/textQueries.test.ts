@@ -38,6 +38,18 @@ describe('match levels', () => {
     expect(await searchStoreNames('بدي حلاق للأولاد يفتح بكير')).toEqual(['حلاق الشام']);
   });
 
+  it('finds the subject of a request outside the vocabulary', async () => {
+    await insertStores([{ name: 'ليلى', description: 'مكمورة' }]);
+
+    expect(await searchStoreNames('بدي مكمورة لصاحبي')).toEqual(['ليلى']);
+  });
+
+  it('does not match an incidental word of a request as a name', async () => {
+    await insertStores([{ name: 'ليلى', description: 'كنافة' }, { name: 'Mother' }]);
+
+    expect(await searchStoreNames('I want knafeh for my mother')).toEqual(['ليلى']);
+  });
+
   it('needs every word of a query that is not a request', async () => {
     await insertStores([{ name: 'تصليح موبايلات', category: 'electronics' }]);
 

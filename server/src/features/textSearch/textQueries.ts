@@ -1,6 +1,6 @@
 import type { Database } from '../../database/connection.ts';
 import { analyzeQuery } from './analyzer/queries.ts';
-import { listRelaxedQueries } from './analyzer/relaxation.ts';
+import { isAttribute, listRelaxedQueries } from './analyzer/relaxation.ts';
 import { namesTrade, type Segment } from './analyzer/segmentation.ts';
 import { listPartialNameLevels, matchJoinedWords, matchName } from './nameLevels.ts';
 import { matchAll, matchAny, matchAnyTerm, type MatchLevel, type Tsquery } from './tsquery.ts';
@@ -22,6 +22,13 @@ async function matchSegments(
   tolerances: Tolerance[],
 ): Promise<Tsquery> {
   return matchAll(await Promise.all(segments.map(segment => matchSegment(resolveWord, segment, tolerances))));
+}
+
+/** Omits the words that no store has, which in a request are filler that the vocabulary does not list. */
+async function matchIndexedSegments(resolveWord: WordResolver, segments: Segment[]): Promise<Tsquery> {
+  const tsqueries = await Promise.all(segments.map(segment => matchSegment(resolveWord, segment, ['exact'])));
+  const indexedSegments = segments.filter((_, index) => tsqueries[index] !== null);
+  return indexedSegments.every(isAttribute) ? null : matchSegments(resolveWord, indexedSegments, ['exact']);
 }
 
 /** A level that repeats the tsquery of a stricter one would repeat its empty search. */
@@ -48,6 +55,8 @@ export function resolveTextQueries(database: Database, text: string): MatchLevel
 
   // Filler can be a part of a name: مركز النور, Home Center.
   const canBeName = isRequest && wordsWithFiller.length <= MAX_FILLER_NAME_WORD_COUNT && !segments.some(namesTrade);
+  // In "I want knafeh for my mother", mother is not a part of a name.
+  const isSentence = typedWords[0]?.kind === 'filler' && segments.some(namesTrade);
   // One vocabulary word asks for that thing, not for a name that means it: flowers is not صالون الزهرة.
   const isVocabularyWord = words.length === 1 && words.every(word => word.senses.length > 0);
   const tolerances = TOLERANCES.filter(tolerance => !isVocabularyWord || tolerance !== 'translation');
@@ -56,7 +65,8 @@ export function resolveTextQueries(database: Database, text: string): MatchLevel
     ...(canBeName ? [() => matchName(resolveWord, wordsWithFiller)] : []),
     ...tolerances.map((_, index) => () => matchSegments(resolveWord, segments, tolerances.slice(0, index + 1))),
     () => matchJoinedWords(resolveWord, wordsWithParticles),
-    ...listPartialNameLevels(resolveWord, words),
+    ...(isSentence ? [] : listPartialNameLevels(resolveWord, words)),
+    () => matchIndexedSegments(resolveWord, isRequest ? segments : []),
     ...listRelaxedQueries(segments, isRequest).map(relaxed => () => matchSegments(resolveWord, relaxed, ['exact'])),
   ]);
 }

@@ -1,7 +1,10 @@
 import { hasSenseIn, namesTrade, type Segment } from './segmentation.ts';
 
-function isAttribute({ senses }: Segment): boolean {
-  return senses.every(({ group }) => group.section === 'attributes' || group.section === 'impliedAttributes');
+export function isAttribute({ senses }: Segment): boolean {
+  return (
+    senses.length > 0 &&
+    senses.every(({ group }) => group.section === 'attributes' || group.section === 'impliedAttributes')
+  );
 }
 
 /** In بدي آكل كنافة للأولاد, "I want to eat knafeh, for the children", only knafeh is a subject. */

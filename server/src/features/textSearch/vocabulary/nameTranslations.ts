@@ -1,9 +1,10 @@
 import { listWordForms, stemWord } from '../analyzer/stemming.ts';
 import { tokenizeText } from '../analyzer/tokenization.ts';
-import { nameWords } from './data/nameWords.ts';
+import { nameModifiers } from './data/nameModifiers.ts';
+import { nameNouns } from './data/nameNouns.ts';
 
 const meaningsByWord = new Map<string, string[]>();
-for (const line of nameWords.trim().split('\n')) {
+for (const line of (nameNouns + nameModifiers).split('\n')) {
   const [, latinWords = ''] = line.split('|');
   const [meaning = ''] = tokenizeText(latinWords);
   for (const word of tokenizeText(line)) {

@@ -10,7 +10,7 @@ export const beautyGroups = `
 باروكة, بواريك, اكستنشن, وصلات شعر | wig, (extensions), perücke, perruque
 تجميل, صالون تجميل, مركز تجميل, بيوتي, بيوتي سنتر, خبيرة تجميل, صالونات تجميل, معهد تجميل, تجميلي | beauty, beautician, beauty salon, kosmetik, kosmetikstudio, schönheitssalon, beauté, esthétique, esthéticienne, institut de beauté, güzellik, schoonheidssalon, kosmetikerin, beauty parlour
   مكياج, ماكياج, ميك اب, ميكاب, ميكب, مكيجة, ميك أب أرتست, ماكيير, مكياجات | makeup, make up, schminke, schminken, visagistin, maquillage, makyaj, maquilleuse
-  أظافر, أظفار, ضوافر, اضافر, مناكير, منيكير, مانيكير, بديكير, باديكير, أكريليك, جل أظافر, نيلز, بدكير | nail, manicure, pedicure, nägel, nagelstudio, maniküre, pediküre, ongle, manucure, onglerie
+  أظافر, أظفار, ضوافر, اضافر, مناكير, منيكير, مانيكير, بديكير, باديكير, أكريليك, جل أظافر, نيلز, بدكير, ظفر, ضفر | nail, manicure, pedicure, nägel, nagelstudio, maniküre, pediküre, ongle, manucure, onglerie
   حواجب, (حاجب), مايكروبليدنج, مايكروبليدنغ | eyebrow, brow, microblading, augenbrauen, sourcil
   رموش, رمش | lashes, eyelash, wimpern, cils
   إزالة شعر, نزع شعر, واكس, (شمع), (حف), فتلة, (خيط), (حلاوة), (سكر), (عقيدة), (سويت), نتف | hair removal, waxing, threading, sugaring, haarentfernung, fadentechnik, épilation, ağda, wax

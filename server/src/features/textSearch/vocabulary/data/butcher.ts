@@ -22,7 +22,7 @@ export const butcherGroups = `
   أرانب, أرنب | rabbit, kaninchen, lapin
   (سمان), (فري) | quail, wachtel, caille
   (حمام), زغاليل | pigeon, squab
-  كبدة, كبد, (سودة), (قصبة), معلاق | liver, leber, (foie), ciğer
+  كبدة, كبد, (سودة), (قصبة), معلاق, معلاك | liver, leber, (foie), ciğer
   كلاوي, كلى غنم | kidneys, nieren, rognons
   كرشة, كروش, (دوارة), فشة, (عفشة), (سقط), لحمة راس, مصارين, بوزلوف, نخاعات, (لسانات), طحال, فوارغ, (مخ) | tripe, offal, innereien, abats
   سجق, نقانق, مقانق, صوصيص, سوسيس, صوصج, سوسيج, سجوق, صاصيج | sausage, wurst, würstchen, würste, saucisse, sucuk, sujuk, soujouk, (worst), korv

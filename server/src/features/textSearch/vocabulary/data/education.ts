@@ -34,7 +34,7 @@ export const educationGroups = `
   بيانو | piano, klavier
   غيتار, جيتار | guitar, gitarre, guitare
   (عود) | lute, (oud)
-  كمنجة | violin, geige, violon
+  كمنجة, (كمان), كمنجا | violin, geige, violon
   طبلة, دربكة, دربوكة, إيقاع | darbuka, drums, derbouka
   غناء, مقامات, صولفيج | singing, gesang, chant
 خط عربي, خطاط | calligraphy, kalligrafie, calligraphie

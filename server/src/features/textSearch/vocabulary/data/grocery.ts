@@ -155,7 +155,7 @@ export const groceryGroups = `
   بقوليات, بقول, قطاني | pulses, hülsenfrüchte, légumineuses
     عدس | lentil, linsen, lentille, mercimek
     فاصوليا, فاصولياء, فاصولية, لوبيا | beans, bohnen, haricot
-    حمص حب | chickpea, kichererbsen, pois chiche
+    حمص حب, (حمص) | chickpea, kichererbsen, pois chiche
     ترمس | lupin, lupini
   طحين, (دقيق), فارينة | flour, mehl, farine
   بسيسة | bsissa

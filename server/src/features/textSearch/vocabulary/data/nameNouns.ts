@@ -1,12 +1,11 @@
-/** Single words that a store's name translates, one meaning a line. The first Latin word names the meaning. */
-export const nameWords = `
+/** Nouns that a store's name translates, one meaning a line. The first Latin word names the meaning. */
+export const nameNouns = `
 قصر, قصور, بالاس | palace, palast, palais
 قلعة | castle, citadel, burg, zitadelle, château, citadelle
 باب, بوابة | gate, tor, porte
 دار, ديار, بيت, منزل, منازل, هوم, هاوس | house, home, haus, maison
 ملك, ملوك, كينج, كينغ, كنج | king, könig, roi
 ملكة, كوين | queen, königin, reine
-ملكي, رويال | royal
 أمير, برنس | prince, prinz
 أميرة | princess, prinzessin, princesse
 نجمة, نجم, نجوم, ستار | star, stern, étoile
@@ -24,8 +23,6 @@ export const nameWords = `
 لؤلؤة, لؤلؤ, درة, دانة | pearl, perle
 جوهرة | jewel, juwel, joyau
 تاج | crown, krone, couronne
-ذهبي, جولدن, غولدن | golden, goldene, doré
-أخضر, خضراء, جرين, غرين | green, grün, vert
 ليالي, ليل, ليلة | night, nuit, nächte, nuits
 جنة, فردوس | paradise, paradies, paradis
 ضيعة, قرية | village, dorf
@@ -37,7 +34,6 @@ export const nameWords = `
 أصدقاء, أصحاب | friends, freunde, amis
 عائلة, عيلة, فاميلي | family, familie, famille
 مذاق, طعم, نكهة | taste, flavour, flavor, geschmack, saveur, goût
-شرق, شرقي | east, eastern, orient
 وادي | valley, tal, vallée
 نهر | river, fluss
 حديقة, حدائق, بستان, جنينة, جاردن, غاردن | garden, garten, jardin
@@ -47,18 +43,6 @@ export const nameWords = `
 عالم, دنيا | world, welt, monde
 أرض, لاند | land, terre
 شارع | street, straße
-وطني, أهلي | national
-دولي, عالمي | international, global
-متحد | united
-حديث, عصري, مودرن | modern
-جديد, نيو | new, neu, nouveau
-قديم, عتيق | old, vieux
-كبير, كبرى | big, grand
-أول, أولى | first, premier
-أبيض, بيضاء | white, weiß, blanc
-أسود, سوداء | black, schwarz, noir
-أحمر, حمراء | red, rouge
-أزرق, زرقاء | blue, blau, bleu
 صقر | falcon, falke
 نسر | eagle, adler
 أسد | lion, löwe
@@ -70,14 +54,8 @@ export const nameWords = `
 حياة | life
 مستقبل | future, zukunft, avenir
 نخبة, صفوة | elite
-سريع, إكسبرس, إكسبريس | express, quick, fast, speed, rapide
 أبناء, أولاد, أولاده | sons, söhne, fils
 اتصالات, تيليكوم, تليكوم | telecom
-تجارة, تجاري | trading, trade, commercial
-غرب, غربي | west, western, ouest
-شمال, شمالي | north, northern, nord
-جنوب, جنوبي | south, southern, süd, sud
-وسط, أوسط, مركزي | central, middle, zentral
 مركز, سنتر | center, centre, zentrum
 مجمع, مول | complex, mall
 مجموعة, جروب | group, gruppe, groupe
@@ -171,7 +149,6 @@ export const nameWords = `
 حب, محبة | love, liebe, amour
 قلب | heart, herz, coeur
 روح | soul, spirit
-سعادة, سعيد, فرح | happy, happiness, joy, glück, bonheur
 ابتسامة, بسمة | smile, sourire
 راحة | comfort, confort
 عناية, رعاية | care, soin
@@ -182,37 +159,18 @@ export const nameWords = `
 نصر | victory, victoire
 حرية | freedom, liberty, liberté
 بركة, نعمة | blessing
-أناقة, أنيق | elegance, elegant
-جميل | beautiful, belle, beau
-سحر, سحري | magic, magique
 تراث | heritage
-أصيل, أصلي, أصالة | original, authentic
-مميز, متميز, تميز, خاص | special, distinctive, excellence
-مثالي | ideal, perfect
-فاخر, فخامة | luxury, deluxe, premium, luxe
 جودة | quality, qualité
-إبداع, مبدع | creative, creativity
-متقدم, متطور | advanced
 رائد, رواد | pioneer, leader
 خبير, خبراء | expert
-ذكي | smart
 تقنية, تكنولوجيا | technology, tech
 حلول | solutions
 أنظمة, نظم | systems
 قوة, طاقة | power, energy
-توفير, اقتصادي | saving, economy, economic
-شعبي, شعب | popular, people, populaire
-لذيذ, شهي | delicious, tasty, yummy, délice, lecker
-حار, ساخن | hot, spicy
-طبيعة, طبيعي | nature, natural
-صغير | little, small, klein, petit
-فضي | silver, silber
 ماسة, ماسي, ألماسة | diamond, diamant
 زمرد, زمردة | emerald, émeraude
 ياقوت | ruby
 مرجان | coral, corail
-أصفر, صفراء | yellow, gelb, jaune
-وردي, زهري | pink
 ضيف, ضيوف, نزيل, ضيافة | guest, hospitality
 جار, جيران | neighbor, neighbour, voisin
 شيف, طاهي, طباخ | chef, cook
@@ -246,15 +204,5 @@ export const nameWords = `
 نحلة | bee, biene, abeille
 سفينة, مركب | ship
 قافلة, قوافل | caravan
-واحد, ون, وان | one, 1
-اثنين, تو | two, 2
-ثلاث, ثلاثة, ثري | three, 3
-أربع, أربعة, فور | four, 4
-خمس, خمسة, فايف | five, 5
-ستة, سكس | six, 6
-سبع, سبعة, سفن, سيفن | seven, 7
-ثمانية, إيت | eight, 8
-تسعة, ناين | nine, 9
-عشرة, تن | ten, 10
-ألف | thousand, 1000, mille
+أبو, بو | abu, abou, abo, bou
 `;

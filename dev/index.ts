@@ -2,11 +2,11 @@
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 
-import { App } from '../App.tsx';
 import { name as appName } from '../app.json';
 import { createNativeServices } from '../app/services/createNativeServices';
+import { DevApp } from './DevApp';
 import { getDevApiUrl } from './getDevApiUrl';
 
 const services = createNativeServices(getDevApiUrl());
 
-AppRegistry.registerComponent(appName, () => () => createElement(App, { services }));
+AppRegistry.registerComponent(appName, () => () => createElement(DevApp, { services }));

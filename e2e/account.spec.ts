@@ -1,10 +1,6 @@
 import { callApi, createMember, createUniqueEmail, PASSWORD, receiveMailedCode } from './support/api';
-import { getButton, launchApp, openTab, relaunchApp } from './support/app';
+import { getButton, getField, launchApp, openTab, relaunchApp } from './support/app';
 import { expect, test } from './support/test';
-
-function getField(page, label) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
 
 async function openAccountAsVisitor(page) {
   await launchApp(page);

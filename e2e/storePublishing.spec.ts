@@ -1,5 +1,5 @@
 import { callApi, createUniqueEmail, createUniqueName, PASSWORD, PHOTO_PATH, receiveMailedCode } from './support/api';
-import { getButton, launchApp, openTab } from './support/app';
+import { getButton, getField, launchApp, openTab } from './support/app';
 import { test as baseTest, expect } from './support/test';
 
 // Each test has a city without other stores, whose pins would merge with its own into a cluster.
@@ -18,10 +18,6 @@ const test = baseTest.extend({
     await Promise.all(stores.map(({ id }) => callApi('DELETE', `/stores/${id}`, { session })));
   },
 });
-
-function getField(page, label) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
 
 async function signUp(page, email) {
   await openTab(page, 'Account');

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { App } from '../App.tsx';
 import { navigationRef } from '../app/navigation/navigationRef';
@@ -16,4 +16,11 @@ export async function navigateTo(routeName, params) {
 
 export function getCurrentRouteName() {
   return navigationRef.getCurrentRoute().name;
+}
+
+/** Ends the app after its pending writes to storage, and starts it again on the same device. */
+export async function relaunchApp(services) {
+  await advanceTime(2_000);
+  screen.unmount();
+  return renderApp({ services, keepsStorage: true });
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 
 // Each of these is the mock that the library itself publishes.
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
@@ -11,6 +12,7 @@ const consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')]
 beforeEach(async () => {
   // A Friday.
   jest.setSystemTime(new Date('2027-02-12T12:00:00Z'));
+  onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });
 

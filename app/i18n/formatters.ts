@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,6 +6,17 @@ import { parseISO } from 'date-fns/parseISO';
 import { isolateLtr } from './bidi';
 import { i18n } from './i18n';
 import { type Language, useLanguage } from './language';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const ELAPSED_TIME_UNITS = [
+  { name: 'year', durationMs: 365 * DAY_MS },
+  { name: 'month', durationMs: 30 * DAY_MS },
+  { name: 'week', durationMs: 7 * DAY_MS },
+  { name: 'day', durationMs: DAY_MS },
+  { name: 'hour', durationMs: 60 * 60 * 1000 },
+  { name: 'minute', durationMs: 60 * 1000 },
+] as const;
 
 interface Formatters {
   /** Kilometres to one decimal place. */
@@ -28,7 +38,14 @@ export function createFormatters(language: Language): Formatters {
       return language === 'ar' ? isolateLtr(englishPrice.replace(/^(\D+?)\s?(\d.*)$/, '$2\u00A0$1')) : englishPrice;
     },
     formatDate: (isoDate, pattern = 'd MMMM yyyy') => format(parseISO(isoDate), pattern, { locale }),
-    formatRelativeTime: timestamp => formatDistanceToNowStrict(parseISO(timestamp), { locale, addSuffix: true }),
+    // The Arabic locale of date-fns puts the dual and the counts from 11 to 99 in the wrong grammatical case.
+    formatRelativeTime(timestamp) {
+      const elapsedMs = Date.now() - Date.parse(timestamp);
+      const unit = ELAPSED_TIME_UNITS.find(({ durationMs }) => elapsedMs >= durationMs);
+      return unit
+        ? i18n.t(`elapsedTime.${unit.name}`, { lng: language, count: Math.floor(elapsedMs / unit.durationMs) })
+        : i18n.t('elapsedTime.justNow', { lng: language });
+    },
   };
 }
 

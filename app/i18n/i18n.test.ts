@@ -30,6 +30,14 @@ describe('formatters', () => {
     expect(createFormatters(language).formatPrice(amount, currency)).toBe(expected);
   });
 
+  it.each([
+    ['2027-02-12T12:00:05Z', 'الآن'],
+    ['2027-02-10T12:00:00Z', 'قبل يومين'],
+    ['2026-03-12T12:00:00Z', 'قبل 11 شهرًا'],
+  ])('describes %s as "%s" at noon on 12 February 2027', (timestamp, expected) => {
+    expect(createFormatters('ar').formatRelativeTime(timestamp)).toBe(expected);
+  });
+
   it('writes an Arabic date with Western digits', () => {
     expect(createFormatters('ar').formatDate('2027-03-08')).toBe('8 مارس 2027');
   });

@@ -1,6 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { NotificationHost } from '../features/notifications/NotificationHost';
+import { OfflineFrame } from '../features/offline/OfflineFrame';
 import { SignInPromptProvider } from '../features/session/SignInPromptProvider';
 import { useLayoutDirection } from '../i18n/language';
 import { useTheme } from '../ui/theme';
@@ -21,8 +23,11 @@ export function AppNavigation(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} direction={direction} theme={navigationTheme} linking={linking}>
       <SignInPromptProvider>
-        <RootStack />
+        <OfflineFrame>
+          <RootStack />
+        </OfflineFrame>
       </SignInPromptProvider>
+      <NotificationHost />
       <RootEffects />
     </NavigationContainer>
   );

@@ -1,13 +1,17 @@
 import { useProfileSync } from '../features/account/useProfileSync';
 import { useDeviceLocationSync } from '../features/location/useDeviceLocationSync';
 import { useCurrentUserRefresh } from '../features/session/useCurrentUserRefresh';
+import { useReceiptQueueSync } from '../features/wallet/useReceiptQueueSync';
+import { useConnectivitySync } from '../services/api/useConnectivitySync';
 import { useQueryFocusSync } from '../services/api/useQueryFocusSync';
 
 /** The work that runs whichever screen is open. */
 export function RootEffects(): null {
+  useConnectivitySync();
   useQueryFocusSync();
   useCurrentUserRefresh();
   useProfileSync();
   useDeviceLocationSync();
+  useReceiptQueueSync();
   return null;
 }

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DeleteAccountScreen } from '../features/accountData/DeleteAccountScreen';
+import { AnalyticsScreen } from '../features/analytics/AnalyticsScreen';
 import { ChangePasswordScreen } from '../features/auth/ChangePasswordScreen';
 import { ForgotPasswordScreen } from '../features/auth/ForgotPasswordScreen';
 import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen';
@@ -10,22 +12,31 @@ import { VerifyEmailScreen } from '../features/auth/VerifyEmailScreen';
 import { ClaimTicketScreen } from '../features/claims/ClaimTicketScreen';
 import { MyClaimsScreen } from '../features/claims/MyClaimsScreen';
 import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
+import { FeedbackScreen } from '../features/feedback/FeedbackScreen';
 import { ItemFormScreen } from '../features/itemManagement/ItemFormScreen';
 import { ManageItemsScreen } from '../features/itemManagement/ManageItemsScreen';
 import { ItemDetailScreen } from '../features/items/ItemDetailScreen';
+import { LandmarkDetailScreen } from '../features/landmarks/LandmarkDetailScreen';
+import { LandmarksScreen } from '../features/landmarks/LandmarksScreen';
 import { CityPickerScreen } from '../features/location/CityPickerScreen';
+import { BlockedUsersScreen } from '../features/moderation/BlockedUsersScreen';
+import { ReportScreen } from '../features/moderation/ReportScreen';
 import { MyStoresScreen } from '../features/myStores/MyStoresScreen';
+import { NewsPostScreen } from '../features/news/NewsPostScreen';
+import { InboxScreen } from '../features/notifications/InboxScreen';
 import { ManageOffersScreen } from '../features/offerManagement/ManageOffersScreen';
 import { OfferFormScreen } from '../features/offerManagement/OfferFormScreen';
 import { RedeemScreen } from '../features/offerManagement/RedeemScreen';
 import { OfferDetailScreen } from '../features/offers/OfferDetailScreen';
 import { TutorialScreen } from '../features/onboarding/TutorialScreen';
+import { PromoteScreen } from '../features/promotions/PromoteScreen';
 import { RatingFormScreen } from '../features/ratings/RatingFormScreen';
 import { ReplyFormScreen } from '../features/ratings/ReplyFormScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { StoreDetailScreen } from '../features/storeDetail/StoreDetailScreen';
 import { StoreFormScreen } from '../features/storeForm/StoreFormScreen';
 import { useCurrentUser } from '../features/session/useCurrentUser';
+import { WalletScreen } from '../features/wallet/WalletScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -48,6 +59,11 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
 
+      <Stack.Screen name="Landmarks" component={LandmarksScreen} />
+      <Stack.Screen name="LandmarkDetail" component={LandmarkDetailScreen} />
+      <Stack.Screen name="NewsPost" component={NewsPostScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
       {isSignedIn && (
         <Stack.Group>
           <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
@@ -64,6 +80,12 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Redeem" component={RedeemScreen} />
           <Stack.Screen name="RatingForm" component={RatingFormScreen} />
           <Stack.Screen name="ReplyForm" component={ReplyFormScreen} />
+          <Stack.Screen name="Wallet" component={WalletScreen} />
+          <Stack.Screen name="Promote" component={PromoteScreen} />
+          <Stack.Screen name="Analytics" component={AnalyticsScreen} />
+          <Stack.Screen name="Inbox" component={InboxScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

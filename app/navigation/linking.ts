@@ -12,6 +12,8 @@ export const linking: LinkingOptions<StackRoutes> = {
       StoreDetail: 'stores/:storeId',
       ItemDetail: 'items/:itemId',
       OfferDetail: 'offers/:offerId',
+      LandmarkDetail: 'landmarks/:landmarkId',
+      NewsPost: 'news/:postId',
     },
   },
 };

@@ -7,7 +7,7 @@ export type TabRoutes = {
   Offers: undefined;
   Map: undefined;
   Home: undefined;
-  Explore: undefined;
+  Explore: { section?: 'all' | 'landmarks' | 'articles' | 'videos' } | undefined;
   Account: undefined;
 };
 
@@ -24,6 +24,11 @@ export type StackRoutes = {
   SignUp: undefined;
   ForgotPassword: { email?: string } | undefined;
   ResetPassword: { email: string };
+  Landmarks: { view?: 'list' | 'map' } | undefined;
+  LandmarkDetail: { landmarkId: string };
+  NewsPost: { postId: string };
+  Report: { targetType: 'store' | 'item' | 'rating' | 'banner'; targetId: string };
+  Feedback: undefined;
 
   // The routes below exist for members only.
   VerifyEmail: undefined;
@@ -40,6 +45,12 @@ export type StackRoutes = {
   Redeem: { storeId: string };
   RatingForm: { targetType: 'store' | 'item'; targetId: string; targetName: string };
   ReplyForm: { ratingId: string };
+  Wallet: undefined;
+  Promote: { storeId: string; itemId?: string };
+  Analytics: { storeId: string };
+  Inbox: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
 };
 
 export type StackScreenProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, RouteName>;

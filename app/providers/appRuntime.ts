@@ -5,6 +5,7 @@ import { endSession } from '../features/session/sessionSlices';
 import { i18n } from '../i18n/i18n';
 import { navigationRef } from '../navigation/navigationRef';
 import { type ApiClient, createApiClient } from '../services/api/apiClient';
+import { persistQueries } from '../services/api/queryPersistence';
 import type { Services } from '../services/services';
 import { type AppStore, loadStore } from '../state/store';
 import { subscribeToValue } from '../state/subscribeToValue';
@@ -19,18 +20,33 @@ export interface AppRuntime {
   api: ApiClient;
 }
 
-function createQueryClient(): QueryClient {
+async function loadQueryClient(store: AppStore): Promise<QueryClient> {
   // networkMode 'always' makes a request fail at once while offline; the default would pause it and send it later.
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: QUERY_STALE_TIME_MS },
+      queries: { networkMode: 'always', retry: false, staleTime: QUERY_STALE_TIME_MS, refetchOnReconnect: 'always' },
       mutations: { networkMode: 'always', onError: showErrorToast },
     },
   });
+  const deleteStoredQueries = await persistQueries(queryClient);
+
+  // Responses depend on the viewer. Those of a member who signs out must also leave the screen and the device.
+  function handleUserChange(userId: string | undefined): void {
+    if (userId) {
+      queryClient.invalidateQueries();
+    } else {
+      queryClient.resetQueries();
+      deleteStoredQueries();
+    }
+  }
+
+  subscribeToValue(store, state => state.currentUser?.id, handleUserChange);
+  return queryClient;
 }
 
 export async function loadAppRuntime({ apiUrl, tokenStorage }: Services): Promise<AppRuntime> {
   const store = await loadStore();
+  const queryClient = await loadQueryClient(store);
   await restoreSession(store, tokenStorage);
 
   await i18n.changeLanguage(store.getState().preferences.language);
@@ -38,14 +54,6 @@ export async function loadAppRuntime({ apiUrl, tokenStorage }: Services): Promis
     store,
     state => state.preferences.language,
     language => i18n.changeLanguage(language),
-  );
-
-  // Responses depend on the viewer. Those of a member who signs out must also leave the screen at once.
-  const queryClient = createQueryClient();
-  subscribeToValue(
-    store,
-    state => state.bearerToken,
-    token => (token ? queryClient.invalidateQueries() : queryClient.resetQueries()),
   );
 
   const api = createApiClient({

@@ -1,28 +1,36 @@
 import { type ComponentType, createContext } from 'react';
 
+import type { Billing } from './device/billing/billing';
 import type { CachedImageProps } from './device/cachedImage/cachedImage';
 import type { Clipboard } from './device/clipboard/clipboard';
 import type { DatePickerProps } from './device/datePicker/datePicker';
+import type { DeviceId } from './device/deviceId/deviceId';
 import type { DirectionContainerProps } from './device/direction/direction';
 import type { Geolocation } from './device/geolocation/geolocation';
 import type { IdentityProviders } from './device/identity/identity';
 import type { ImagePicker } from './device/imagePicker/imagePicker';
 import type { MapViewProps } from './device/map/map';
 import type { Permissions } from './device/permissions/permissions';
+import type { Push } from './device/push/push';
 import type { Sharing } from './device/sharing/sharing';
 import type { Speech } from './device/speech/speech';
 import type { Splash } from './device/splash/splash';
 import type { TokenStorage } from './device/tokenStorage/tokenStorage';
+import type { VideoPlayerProps } from './device/video/video';
 import { useRequiredContext } from './useRequiredContext';
 
 /** What an entry point hands to the app: the API's address, and each capability that needs a device. */
 export interface Services {
   apiUrl: string;
+  /** `null` in a build without a store billing adapter. */
+  billing: Billing | null;
   clipboard: Clipboard;
+  deviceId: DeviceId;
   geolocation: Geolocation;
   identityProviders: IdentityProviders;
   imagePicker: ImagePicker;
   permissions: Permissions;
+  push: Push;
   sharing: Sharing;
   speech: Speech;
   splash: Splash;
@@ -32,6 +40,7 @@ export interface Services {
   DirectionContainer: ComponentType<DirectionContainerProps>;
   /** `null` on an Android build that has no Maps key. */
   MapView: ComponentType<MapViewProps> | null;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -3,7 +3,7 @@ import { combineSlices, configureStore, createListenerMiddleware, type Store } f
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 
 import { searchFiltersSlice } from '../features/discovery/searchFiltersSlice';
-import { locationSlice } from '../features/location/locationSlice';
+import { lastPositionSlice, locationSlice } from '../features/location/locationSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
 import { bearerTokenSlice, currentUserSlice } from '../features/session/sessionSlices';
@@ -11,6 +11,7 @@ import { bearerTokenSlice, currentUserSlice } from '../features/session/sessionS
 const rootReducer = combineSlices(
   bearerTokenSlice,
   currentUserSlice,
+  lastPositionSlice,
   locationSlice,
   preferencesSlice,
   recentSearchesSlice,
@@ -21,7 +22,7 @@ export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;
 
 /** Each is stored as JSON under `state.<slice name>`. */
-const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'preferences', 'recentSearches'];
+const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'lastPosition', 'preferences', 'recentSearches'];
 
 /** Resolves once the persisted slices have been read. */
 export function loadStore(): Promise<AppStore> {

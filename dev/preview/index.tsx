@@ -1,35 +1,37 @@
 // The entry point of the browser preview.
 import { createRoot } from 'react-dom/client';
 
-import { App } from '../../App.tsx';
+import { createWebSocketPush } from '../../app/services/device/push/webSocketPush';
 import type { Services } from '../../app/services/services';
+import { DevApp } from '../DevApp';
 import { PreviewCachedImage } from './standIns/PreviewCachedImage';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
+import { previewDeviceId } from './standIns/previewDeviceId';
 import { PreviewDirectionContainer } from './standIns/PreviewDirectionContainer';
 import { previewGeolocation } from './standIns/previewGeolocation';
 import { previewIdentityProviders } from './standIns/previewIdentityProviders';
 import { previewImagePicker } from './standIns/previewImagePicker';
 import { PreviewMapView } from './standIns/map/PreviewMapView';
 import { previewPermissions } from './standIns/previewPermissions';
+import { previewSharing } from './standIns/previewSharing';
 import { previewSpeech } from './standIns/previewSpeech';
 import { previewTokenStorage } from './standIns/previewTokenStorage';
-import { showSystemDialog } from './systemDialog';
+import { PreviewVideoPlayer } from './standIns/PreviewVideoPlayer';
 
 /** Set by index.html. */
 declare const previewApiUrl: string;
 
 const services: Services = {
   apiUrl: previewApiUrl,
+  billing: null,
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+  deviceId: previewDeviceId,
   geolocation: previewGeolocation,
   identityProviders: previewIdentityProviders,
   imagePicker: previewImagePicker,
   permissions: previewPermissions,
-  sharing: {
-    async shareLink({ url }) {
-      await showSystemDialog(url, ['Close']);
-    },
-  },
+  push: createWebSocketPush(previewApiUrl, previewPermissions),
+  sharing: previewSharing,
   speech: previewSpeech,
   splash: { hideSplash: () => Promise.resolve() },
   tokenStorage: previewTokenStorage,
@@ -37,6 +39,7 @@ const services: Services = {
   DatePicker: PreviewDatePicker,
   DirectionContainer: PreviewDirectionContainer,
   MapView: PreviewMapView,
+  VideoPlayer: PreviewVideoPlayer,
 };
 
-createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
+createRoot(document.getElementById('root') as HTMLElement).render(<DevApp services={services} />);

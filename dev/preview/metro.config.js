@@ -9,7 +9,13 @@ const apiUrl = `http://localhost:${process.env.PORT ?? 3000}`;
 
 function resolveRequest(context, moduleName, platform) {
   const webModuleName = moduleName === 'react-native' ? 'react-native-web' : moduleName;
-  return context.resolveRequest({ ...context, preferNativePlatform: false }, webModuleName, platform);
+  // The carousel's prebuilt worklets are too old for Reanimated 4.7, so the preview compiles its source, as phones do.
+  const conditionNames = moduleName === 'react-native-reanimated-carousel' ? ['react-native'] : ['browser'];
+  return context.resolveRequest(
+    { ...context, preferNativePlatform: false, unstable_conditionNames: conditionNames },
+    webModuleName,
+    platform,
+  );
 }
 
 function enhanceMiddleware(metroMiddleware) {
@@ -28,7 +34,6 @@ module.exports = mergeConfig(phoneConfig, {
     platforms: ['web'],
     assetExts: [...phoneConfig.resolver.assetExts, 'css'],
     resolverMainFields: ['browser', 'module', 'main'],
-    unstable_conditionNames: ['browser'],
     resolveRequest,
   },
   transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },

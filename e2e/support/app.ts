@@ -44,6 +44,10 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getField(page, label) {
+  return page.getByRole('textbox', { name: label, exact: true });
+}
+
 export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click();
 }

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-/** Chromium logs this for every failed request, including the refusals that a test provokes. */
-const FAILED_REQUEST_MESSAGE = 'Failed to load resource';
+/** Chromium logs these for every failed request or socket, including the refusals that a test provokes. */
+const NETWORK_FAILURE_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
 /** Playwright's `test`, which here also fails if the page throws or logs a warning or an error. */
 export const test = baseTest.extend({
@@ -9,7 +9,7 @@ export const test = baseTest.extend({
     const problems = [];
     page.on('pageerror', error => problems.push(error.message));
     page.on('console', message => {
-      if (['warning', 'error'].includes(message.type()) && !message.text().startsWith(FAILED_REQUEST_MESSAGE)) {
+      if (['warning', 'error'].includes(message.type()) && !NETWORK_FAILURE_PATTERN.test(message.text())) {
         problems.push(message.text());
       }
     });

@@ -1,10 +1,13 @@
 import { Image } from 'react-native';
 
 import { NativeDirectionContainer } from '../../app/services/device/direction/NativeDirectionContainer';
+import { createFakeBilling } from './fakeBilling';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakeIdentityProviders } from './fakeIdentityProviders';
 import { FakeMapView } from './FakeMapView';
+import { createFakePush } from './fakePush';
 import { createFakeSpeech } from './fakeSpeech';
+import { FakeVideoPlayer } from './FakeVideoPlayer';
 
 export const DEVICE_POSITION = { lat: 52.4839, lng: 13.4353 };
 
@@ -38,12 +41,15 @@ function FakeCachedImage({ url }) {
 export function createFakeServices(overrides = {}) {
   return {
     apiUrl: 'https://api.example.com',
+    billing: createFakeBilling(),
     clipboard: { copyText: jest.fn() },
+    deviceId: { getDeviceId: async () => 'device-1' },
     geolocation: { getCurrentPosition: jest.fn(async () => DEVICE_POSITION) },
     identityProviders: createFakeIdentityProviders(),
     imagePicker: { pickImages: jest.fn(async () => []) },
     permissions: createFakePermissions(),
-    sharing: { shareLink: jest.fn(async () => {}) },
+    push: createFakePush(),
+    sharing: { shareLink: jest.fn(async () => {}), shareTextFile: jest.fn(async () => {}) },
     speech: createFakeSpeech(),
     splash: { hideSplash: jest.fn(async () => {}) },
     tokenStorage: createFakeTokenStorage(),
@@ -51,6 +57,7 @@ export function createFakeServices(overrides = {}) {
     DatePicker: FakeDatePicker,
     DirectionContainer: NativeDirectionContainer,
     MapView: FakeMapView,
+    VideoPlayer: FakeVideoPlayer,
     ...overrides,
   };
 }

@@ -41,3 +41,13 @@ export const locationSlice = createSlice({
 });
 
 export const { setDeviceLocation, setPickedOrigin } = locationSlice.actions;
+
+/** The device position of the cached lists. It is persisted, so that a launch can show them before it has a position. */
+export const lastPositionSlice = createSlice({
+  name: 'lastPosition',
+  initialState: null as Coordinates | null,
+  reducers: {},
+  extraReducers: builder => {
+    builder.addCase(setDeviceLocation, (_lastPosition, { payload }) => payload.position);
+  },
+});

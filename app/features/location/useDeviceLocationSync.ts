@@ -1,19 +1,21 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { useIsOnline } from '../../services/api/connectivity';
 import { useServices } from '../../services/services';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { updatePreferences } from '../preferences/preferencesSlice';
 import { useLocateDevice } from './useLocateDevice';
 
 /**
- * Shows the one automatic location prompt. Once that is answered, it reads the permission and the position at launch
- * and on each return to the foreground.
+ * Shows the one automatic location prompt. Once that is answered, it reads the permission and the position at launch,
+ * on each return to the foreground, and when the connection changes.
  */
 export function useDeviceLocationSync(): void {
   const dispatch = useAppDispatch();
   const { permissions } = useServices();
   const locateDevice = useLocateDevice();
+  const isOnline = useIsOnline();
   const locationAsked = useAppSelector(state => state.preferences.locationAsked);
 
   useEffect(() => {
@@ -30,5 +32,5 @@ export function useDeviceLocationSync(): void {
       }
     });
     return () => subscription.remove();
-  }, [dispatch, permissions, locateDevice, locationAsked]);
+  }, [dispatch, permissions, locateDevice, locationAsked, isOnline]);
 }

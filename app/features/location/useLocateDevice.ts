@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 
+import { useApi } from '../../services/api/apiClient';
 import type { Coordinates } from '../../services/device/geolocation/geolocation';
 import { useServices } from '../../services/services';
-import { useAppDispatch } from '../../state/hooks';
+import { useAppStore } from '../../state/hooks';
 import { setDeviceLocation } from './locationSlice';
 
 /** About 10 metres. The position is part of every list's query key, so finer jitter would refetch them all. */
@@ -14,7 +15,8 @@ function roundPosition({ lat, lng }: Coordinates): Coordinates {
 
 /** Returns the function that updates the device's location in the store. It never prompts for permission. */
 export function useLocateDevice(): () => Promise<Coordinates | null> {
-  const dispatch = useAppDispatch();
+  const api = useApi();
+  const { dispatch, getState } = useAppStore();
   const { permissions, geolocation } = useServices();
 
   return useCallback(async () => {
@@ -24,7 +26,11 @@ export function useLocateDevice(): () => Promise<Coordinates | null> {
     }
     const exactPosition = await geolocation.getCurrentPosition();
     const position = exactPosition && roundPosition(exactPosition);
-    dispatch(setDeviceLocation({ status: position ? 'located' : 'unavailable', position }));
+
+    // Lists are cached by position, so the origin stays at the last one for as long as no list can be loaded.
+    const { lastPosition } = getState();
+    const originPosition = lastPosition && !(await api.checkConnection()) ? lastPosition : position;
+    dispatch(setDeviceLocation({ status: originPosition ? 'located' : 'unavailable', position: originPosition }));
     return position;
-  }, [dispatch, permissions, geolocation]);
+  }, [api, dispatch, getState, permissions, geolocation]);
 }

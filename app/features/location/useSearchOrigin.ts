@@ -18,7 +18,7 @@ function createOrigin(source: SearchOrigin['source'], { lat, lng }: Coordinates)
 const selectSearchOrigin = createSelector(
   [
     (state: RootState) => state.location.pickedOrigin,
-    (state: RootState) => state.location.device.position,
+    (state: RootState) => state.location.device.position ?? state.lastPosition,
     (state: RootState) => state.preferences.cityId,
   ],
   (pickedOrigin, devicePosition, cityId): SearchOrigin | null => {

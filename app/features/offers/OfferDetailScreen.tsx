@@ -9,6 +9,7 @@ import { useApiQuery } from '../../services/api/queries';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { ShareButton } from '../../ui/ShareButton';
 import { QueryView } from '../../ui/states/QueryView';
 import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
 import { useRefreshControl } from '../../ui/states/useRefreshControl';
@@ -50,12 +51,13 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
   const { t } = useTranslation();
   const offerQuery = useApiQuery('/offers/{id}', { path: { id: route.params.offerId } });
   const refreshControl = useRefreshControl(offerQuery.refetch);
-  const isRemoved = hasErrorCode(offerQuery.error, 'not_found');
+  const visibleOffer = hasErrorCode(offerQuery.error, 'not_found') ? undefined : offerQuery.data;
 
   return (
     <Screen
       title={t('offers.detailTitle')}
-      footer={offerQuery.data && !isRemoved && <OfferFooter offer={offerQuery.data} />}
+      headerActions={visibleOffer && <ShareButton title={visibleOffer.title} path={`offers/${visibleOffer.id}`} />}
+      footer={visibleOffer && <OfferFooter offer={visibleOffer} />}
     >
       <QueryView query={offerQuery} skeleton={<OfferSkeleton />}>
         {offer => (

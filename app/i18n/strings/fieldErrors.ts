@@ -24,6 +24,9 @@ export const en = {
   end_before_start: 'The end cannot be before the start.',
   end_in_past: 'The end date has already passed.',
   item_not_in_store: "Choose one of this store's items.",
+  https_required: 'Enter an address that starts with https.',
+  video_url_invalid: 'Enter the address of a YouTube video.',
+  coordinates_invalid: 'Enter a latitude and a longitude.',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -58,4 +61,7 @@ export const ar: ArabicStrings<typeof en> = {
   end_before_start: 'لا يمكن أن تسبق النهايةُ البداية.',
   end_in_past: 'تاريخ النهاية قد مضى.',
   item_not_in_store: 'اختر منتجًا من هذا المتجر.',
+  https_required: 'أدخل رابطًا يبدأ بـ https',
+  video_url_invalid: 'أدخل رابط فيديو من يوتيوب.',
+  coordinates_invalid: 'أدخل خط العرض وخط الطول.',
 };

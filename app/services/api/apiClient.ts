@@ -1,9 +1,11 @@
+import axios from 'axios';
 import { createContext } from 'react';
 
 import type { PickedImage } from '../device/imagePicker/imagePicker';
 import { useRequiredContext } from '../useRequiredContext';
 import type { ApiInput, ApiPath, ApiResult, HttpMethod, Schemas } from './apiTypes';
-import { createHttpTransport, type TransportOptions } from './httpTransport';
+import { checkHealth } from './connectivity';
+import { createHttpTransport, type SessionCallbacks } from './httpTransport';
 
 type ApiMethod<Method extends HttpMethod> = <Path extends ApiPath<Method>>(
   pathTemplate: Path,
@@ -20,6 +22,8 @@ interface UploadOptions {
 /** Typed by the OpenAPI file: `api.patch('/stores/{id}', { path: { id }, body })`. */
 export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> } & {
   uploadPhoto: (image: PickedImage, options: UploadOptions) => Promise<Schemas['Media']>;
+  /** Resolves to whether the server answers, and updates the online flag. */
+  checkConnection: () => Promise<boolean>;
 };
 
 interface RequestInput {
@@ -29,8 +33,9 @@ interface RequestInput {
   body?: unknown;
 }
 
-export function createApiClient(transportOptions: TransportOptions): ApiClient {
-  const sendRequest = createHttpTransport(transportOptions);
+export function createApiClient({ baseUrl, ...sessionCallbacks }: SessionCallbacks & { baseUrl: string }): ApiClient {
+  const axiosClient = axios.create({ baseURL: baseUrl });
+  const sendRequest = createHttpTransport(axiosClient, sessionCallbacks);
 
   function createApiMethod<Method extends HttpMethod>(method: Method): ApiMethod<Method> {
     return (pathTemplate, input, signal) => {
@@ -61,6 +66,7 @@ export function createApiClient(transportOptions: TransportOptions): ApiClient {
     patch: createApiMethod('patch'),
     delete: createApiMethod('delete'),
     uploadPhoto,
+    checkConnection: () => checkHealth(axiosClient),
   };
 }
 

@@ -1,12 +1,16 @@
-import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+import { onlineManager } from '@tanstack/react-query';
+import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
 
-import { ApiError } from './apiError';
+import { ApiError, isConnectionError } from './apiError';
 import type { Schemas } from './apiTypes';
+import { checkHealth } from './connectivity';
 
 const TIMEOUT_MS = 15_000;
 
-export interface TransportOptions {
-  baseUrl: string;
+/** While offline, a write waits this long for the health check, in case the connection has just returned. */
+const OFFLINE_WRITE_CHECK_TIMEOUT_MS = 1_000;
+
+export interface SessionCallbacks {
   getToken: () => string | null;
   /** Called when the server rejects the token that is still the current one. */
   onTokenRejected: () => void;
@@ -32,17 +36,20 @@ function toApiError(error: unknown, hasTimedOut: boolean): ApiError {
   );
 }
 
-/** Returns the function that sends a request with the bearer token, and rejects with an ApiError only. */
-export function createHttpTransport({
-  baseUrl,
-  getToken,
-  onTokenRejected,
-  onEmailUnverified,
-}: TransportOptions): SendRequest {
-  const axiosClient = axios.create({ baseURL: baseUrl });
+function isOfflineWrite({ method }: AxiosRequestConfig): boolean {
+  return method !== 'get' && !onlineManager.isOnline();
+}
 
+/** Returns the function that sends a request with the bearer token, and rejects with an ApiError only. */
+export function createHttpTransport(
+  axiosClient: AxiosInstance,
+  { getToken, onTokenRejected, onEmailUnverified }: SessionCallbacks,
+): SendRequest {
   return async function sendRequest<Result>(request: AxiosRequestConfig): Promise<Result> {
     const token = getToken();
+    if (isOfflineWrite(request) && !(await checkHealth(axiosClient, OFFLINE_WRITE_CHECK_TIMEOUT_MS))) {
+      throw new ApiError('network_failure', 'The write was not sent, because the server is unreachable');
+    }
 
     // axios's own timeout is unsuitable: on Android it includes upload time and is reported as a network error.
     const abortController = new AbortController();
@@ -63,7 +70,14 @@ export function createHttpTransport({
       });
       return response.data;
     } catch (error) {
-      const apiError = toApiError(error, abortController.signal.aborted && !request.signal?.aborted);
+      if (request.signal?.aborted) {
+        throw new ApiError('network_failure', 'The caller aborted the request');
+      }
+
+      const apiError = toApiError(error, abortController.signal.aborted);
+      if (isConnectionError(apiError) || apiError.code === 'service_unavailable') {
+        checkHealth(axiosClient);
+      }
       if (apiError.code === 'unauthenticated' && token !== null && token === getToken()) {
         onTokenRejected();
       }

@@ -1,0 +1,53 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useApi } from '../../services/api/apiClient';
+import { useIsOnline } from '../../services/api/connectivity';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { TextLink } from '../../ui/TextLink';
+import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../ui/theme';
+
+function OfflineBar({ topInset }: { topInset: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const api = useApi();
+
+  return (
+    <View style={[styles.bar, { paddingTop: topInset, minHeight: topInset + MIN_TOUCH_TARGET }]}>
+      <StatusBar barStyle="light-content" />
+      <Icon name="wifi-off" color="onInverseSurface" />
+      <Text role="status" aria-live="polite" variant="label" color="onInverseSurface" style={styles.message}>
+        {t('offline.bar')}
+      </Text>
+      <TextLink label={t('offline.reconnect')} color="accentSoft" onPress={api.checkConnection} />
+    </View>
+  );
+}
+
+/** Shows the offline bar above `children`. The bar covers the status bar, so `children` then get no top inset. */
+export function OfflineFrame({ children }: { children: ReactNode }): ReactElement {
+  const isOnline = useIsOnline();
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(() => (isOnline ? insets : { ...insets, top: 0 }), [insets, isOnline]);
+
+  return (
+    <>
+      {!isOnline && <OfflineBar topInset={insets.top} />}
+      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.inverseSurface,
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,108 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
+
+import { version as appVersion } from '../../../package.json';
+import { hasErrorCode } from './apiError';
+import type { ApiPath } from './apiTypes';
+
+export const CACHE_STORAGE_KEY = 'cache.queries';
+
+/** Android cannot read an entry over 2 MB, and UTF-8 takes at most 3 bytes for each UTF-16 code unit. */
+const MAX_CACHE_LENGTH = 600_000;
+const MAX_PAGE_COUNT = 3;
+const MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
+
+/** Stored before anything else, however long ago they were loaded. */
+const ESSENTIAL_PATHS: unknown[] = [
+  '/me/claims',
+  '/me/claims/{id}',
+  '/me/favorites',
+  '/me/favorite-ids',
+] satisfies ApiPath<'get'>[];
+
+const BROWSING_PATHS: ApiPath<'get'>[] = [
+  '/stores',
+  '/stores/{id}',
+  '/stores/{id}/items',
+  '/stores/{id}/offers',
+  '/items/{id}',
+  '/promotions/items',
+  '/offers',
+  '/offers/{id}',
+  '/ratings',
+  '/ratings/summary',
+  '/map/markers',
+  '/landmarks',
+  '/landmarks/{id}',
+  '/news',
+  '/news/{id}',
+  '/banners',
+];
+
+const PERSISTED_PATHS = [...ESSENTIAL_PATHS, ...BROWSING_PATHS];
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+/** A query whose refetch failed still has its data, which is what the next offline launch needs. */
+function shouldPersistQuery({ queryKey, state }: Query): boolean {
+  return PERSISTED_PATHS.includes(queryKey[0]) && state.data !== undefined && !hasErrorCode(state.error, 'not_found');
+}
+
+function limitPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return { pages: pages.slice(0, MAX_PAGE_COUNT), pageParams: pageParams.slice(0, MAX_PAGE_COUNT) };
+}
+
+/** A restored query is successful and stale, so its screen draws it at once and refetches it. */
+function toRestorableQuery(query: StoredQuery): StoredQuery {
+  const data =
+    query.queryType === 'infinite' ? limitPages(query.state.data as InfiniteData<unknown>) : query.state.data;
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
+  };
+}
+
+function compareByPriority(first: StoredQuery, second: StoredQuery): number {
+  const essentialOrder =
+    Number(ESSENTIAL_PATHS.includes(second.queryKey[0])) - Number(ESSENTIAL_PATHS.includes(first.queryKey[0]));
+  return essentialOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+}
+
+function serializeWithinLimit(client: PersistedClient): string {
+  const queries: StoredQuery[] = [];
+  let remainingLength = MAX_CACHE_LENGTH;
+
+  for (const query of client.clientState.queries.map(toRestorableQuery).sort(compareByPriority)) {
+    remainingLength -= JSON.stringify(query).length;
+    if (remainingLength < 0) {
+      break;
+    }
+    queries.push(query);
+  }
+  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
+}
+
+/** Restores the stored queries and stores them from then on. Resolves to the function that deletes the stored copy. */
+export async function persistQueries(queryClient: QueryClient): Promise<() => void> {
+  for (const pathTemplate of PERSISTED_PATHS) {
+    queryClient.setQueryDefaults([pathTemplate], { gcTime: MAX_AGE_MS });
+  }
+
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: CACHE_STORAGE_KEY,
+    serialize: serializeWithinLimit,
+  });
+  const options = { queryClient, persister, buster: appVersion };
+  // The library deletes an unreadable cache before it rejects, and the app then starts with an empty one.
+  await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => queryClient.clear());
+  persistQueryClientSubscribe({ ...options, dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery } });
+
+  return persister.removeClient;
+}

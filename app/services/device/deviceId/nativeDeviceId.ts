@@ -1,0 +1,7 @@
+import { getUniqueId } from 'react-native-device-info';
+
+import type { DeviceId } from './deviceId';
+
+export const nativeDeviceId: DeviceId = {
+  getDeviceId: getUniqueId,
+};

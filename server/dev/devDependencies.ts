@@ -5,6 +5,7 @@ import type { Dependencies } from '../src/dependencies.ts';
 import { createSmtpMailer } from '../src/integrations/mailer.ts';
 import { createDirectoryStorage } from '../src/integrations/mediaStorage.ts';
 import { fakeIdentityVerifiers } from './fakeIdentityVerifiers.ts';
+import { fakeReceiptVerifiers } from './fakeReceiptVerifiers.ts';
 
 interface DevDependencyOptions {
   databaseUrl: string;
@@ -32,6 +33,7 @@ export function createDevDependencies({
     }),
     mediaStorage: createDirectoryStorage(mediaDirectory),
     identityVerifiers: fakeIdentityVerifiers,
+    receiptVerifiers: fakeReceiptVerifiers,
     getCurrentTime: () => new Date(),
   };
 }

@@ -3,7 +3,9 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.ts';
+import { createConsoleRouter } from './features/admin/consoleRouter.ts';
 import { createMediaFileRouter } from './features/media/mediaFileRouter.ts';
+import { createLegalPageRouter } from './features/publicPages/legalPageRouter.ts';
 import { createSharePageRouter } from './features/publicPages/sharePageRouter.ts';
 import { createRequestContext } from './http/context.ts';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.ts';
@@ -27,6 +29,8 @@ export function createApp(dependencies: Dependencies): Express {
   }
   app.use(createMediaFileRouter(dependencies));
   app.use(createSharePageRouter(dependencies));
+  app.use(createLegalPageRouter(dependencies));
+  app.use(createConsoleRouter());
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

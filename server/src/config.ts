@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { parseEnvironment } from './environment.ts';
 import { identityConfigShape } from './integrations/identity/identityVerifiers.ts';
+import { receiptConfigShape } from './integrations/receipts/receiptConfig.ts';
 
 export const portSchema = z.coerce.number().int().min(1).max(65_535);
 
@@ -25,6 +26,7 @@ const commonConfigSchema = databaseConfigSchema.extend({
   SMTP_PASSWORD: z.string().optional(),
   MAIL_FROM: z.string(),
   ...identityConfigShape,
+  ...receiptConfigShape,
 });
 
 const directoryConfigSchema = commonConfigSchema.extend({ MEDIA_DIRECTORY: z.string() });

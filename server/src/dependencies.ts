@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { DatabaseConnection } from './database/connection.ts';
 import type { IdentityVerifiers } from './integrations/identity/identityVerifiers.ts';
 import type { Mailer } from './integrations/mailer.ts';
+import type { ReceiptVerifiers } from './integrations/receipts/receiptVerifiers.ts';
 
 interface Settings {
   /** The origin of media and share URLs. When it is absent, each request's own origin is used. */
@@ -21,5 +22,6 @@ export interface Dependencies extends DatabaseConnection {
   mailer: Mailer;
   mediaStorage: Disk;
   identityVerifiers: IdentityVerifiers;
+  receiptVerifiers: ReceiptVerifiers;
   getCurrentTime: () => Date;
 }

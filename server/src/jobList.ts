@@ -1,5 +1,16 @@
+import { analyticsJobs } from './features/analytics/jobs.ts';
 import { codeMailJob } from './features/auth/codeMailJob.ts';
 import { appleRevocationJob } from './features/auth/identityRemoval.ts';
+import { mediaDeletionJob } from './features/media/mediaDeletion.ts';
+import { notificationJobs } from './features/notifications/jobs.ts';
+import { walletJobs } from './features/wallet/jobs.ts';
 import type { Job } from './jobs/job.ts';
 
-export const jobs: Job[] = [codeMailJob, appleRevocationJob];
+export const jobs: Job[] = [
+  codeMailJob,
+  appleRevocationJob,
+  mediaDeletionJob,
+  ...walletJobs,
+  ...analyticsJobs,
+  ...notificationJobs,
+];

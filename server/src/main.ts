@@ -9,6 +9,7 @@ import { runEntryPoint } from './environment.ts';
 import { createIdentityVerifiers } from './integrations/identity/identityVerifiers.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createDirectoryStorage, createS3Storage } from './integrations/mediaStorage.ts';
+import { createReceiptVerifiers } from './integrations/receipts/receiptConfig.ts';
 import { createLogger } from './logger.ts';
 import { startServer, waitForShutdownSignal } from './server.ts';
 
@@ -46,6 +47,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
     }),
     mediaStorage: await createMediaStorage(config),
     identityVerifiers: createIdentityVerifiers(config),
+    receiptVerifiers: await createReceiptVerifiers(config),
     getCurrentTime: () => new Date(),
   };
 }

@@ -1,9 +1,14 @@
 import type { Dependencies } from '../../src/dependencies.ts';
+import { seedContent } from './seedContent.ts';
 import { createSeedContext } from './seedContext.ts';
+import { seedNotifications } from './seedNotifications.ts';
 import { seedOffers } from './seedOffers.ts';
+import { seedPromotions } from './seedPromotions.ts';
 import { seedRatings } from './seedRatings.ts';
+import { seedReports } from './seedReports.ts';
 import { seedStores } from './seedStores.ts';
 import { seedUsers } from './seedUsers.ts';
+import { seedVisits } from './seedVisits.ts';
 
 /** Fills a database that has no users with fictional data. */
 export async function seedDemoData(dependencies: Dependencies): Promise<void> {
@@ -19,5 +24,10 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     const stores = await seedStores(context, users);
     await seedOffers(context, users, stores);
     await seedRatings(context, users, stores);
+    await seedPromotions(context, users, stores);
+    await seedVisits(context, users, stores);
+    await seedContent(context, users);
+    await seedReports(context, users, stores);
+    await seedNotifications(context, users, stores);
   });
 }

@@ -23,6 +23,11 @@ export const ERROR_STATUSES = {
   own_listing: 409,
   claim_already_redeemed: 409,
   claim_expired: 409,
+  insufficient_coins: 409,
+  listing_not_published: 409,
+  idempotency_key_reused: 409,
+  purchases_unavailable: 409,
+  receipt_buyer_mismatch: 409,
 
   payload_too_large: 413,
   image_too_large: 413,
@@ -33,6 +38,7 @@ export const ERROR_STATUSES = {
   identity_token_invalid: 422,
   image_invalid: 422,
   store_incomplete: 422,
+  receipt_invalid: 422,
 
   rate_limited: 429,
 
@@ -66,6 +72,9 @@ export const FIELD_ERROR_CODES = [
   'end_before_start',
   'end_in_past',
   'item_not_in_store',
+  'https_required',
+  'video_url_invalid',
+  'coordinates_invalid',
 ] as const;
 
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

@@ -36,7 +36,7 @@ function getBackground(palette: PaletteName): Promise<Bitmap> {
   return background;
 }
 
-async function loadOverlay(objectName: ObjectName, { size, left, top }: ObjectFrame): Promise<OverlayOptions> {
+export async function loadOverlay(objectName: ObjectName, { size, left, top }: ObjectFrame): Promise<OverlayOptions> {
   const filePath = path.join(import.meta.dirname, 'objects', `${objectName}.webp`);
   const { data, info } = await sharp(filePath).resize(size).raw().toBuffer({ resolveWithObject: true });
   return { input: data, raw: { width: info.width, height: info.height, channels: info.channels }, left, top };

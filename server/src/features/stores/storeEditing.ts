@@ -1,6 +1,7 @@
 import type { DatabaseTransaction } from '../../database/connection.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { MemberContext } from '../../http/context.ts';
+import { moveOffersToTimeZone } from '../offers/offerTimeZone.ts';
 import { indexStoreText } from '../textSearch/textIndex.ts';
 import { assertPublishable } from './publishRequirements.ts';
 import type { Store, StoreChanges, StoreInput } from './schemas.ts';
@@ -44,6 +45,7 @@ export function updateStore(context: MemberContext, storeId: string, changes: St
     }
 
     await transaction.updateTable('stores').set(columns).where('id', '=', storeId).execute();
+    await moveOffersToTimeZone(transaction, store, columns.timeZone);
     await indexStoreText(transaction, storeId);
     return toStoreResponse(context, { ...store, ...columns });
   });

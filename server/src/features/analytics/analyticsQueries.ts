@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../database/connection.ts';
+import type { MemberContext } from '../../http/context.ts';
+import { getOwnedStore } from '../stores/storeRows.ts';
+import { getLocalDay, listRecentDays } from './localDays.ts';
+import { type Analytics, COUNT_NAMES, type Counts, type TodayCounts } from './schemas.ts';
+
+interface AnalyticsRequest {
+  storeId: string;
+  userId: string;
+  dayCount: number;
+  now: Date;
+}
+
+function sumCounts(rows: Counts[]): Counts {
+  const totals = { views: 0, mapTaps: 0, calls: 0, directions: 0, claims: 0, redemptions: 0 };
+  for (const row of rows) {
+    for (const countName of COUNT_NAMES) {
+      totals[countName] += row[countName];
+    }
+  }
+  return totals;
+}
+
+export async function getAnalytics(
+  database: Database,
+  { storeId, userId, dayCount, now }: AnalyticsRequest,
+): Promise<Analytics> {
+  const { timeZone, ratingAvg, ratingCount } = await getOwnedStore(database, storeId, userId);
+  const firstDay = getLocalDay(now, timeZone, 1 - dayCount);
+  const firstPreviousDay = getLocalDay(now, timeZone, 1 - 2 * dayCount);
+
+  const [rows, promotions] = await Promise.all([
+    database
+      .selectFrom('dailyCounts')
+      .selectAll()
+      .where('storeId', '=', storeId)
+      .where('date', '>=', firstPreviousDay.date)
+      .execute(),
+    database
+      .selectFrom('promotions')
+      .select(['startsAt', 'endsAt'])
+      .where('storeId', '=', storeId)
+      .where('endsAt', '>', firstDay.startsAt)
+      .execute(),
+  ]);
+
+  const days = listRecentDays(now, timeZone, dayCount).map(({ date, startsAt, endsAt }) => ({
+    date,
+    ...sumCounts(rows.filter(row => row.date === date)),
+    isPromoted: promotions.some(promotion => promotion.startsAt < endsAt && promotion.endsAt > startsAt),
+  }));
+  return {
+    days,
+    totals: { ...sumCounts(days), ratingAvg, ratingCount },
+    previousTotals: sumCounts(rows.filter(row => row.date < firstDay.date)),
+  };
+}
+
+export function listTodayCounts({ database, user, now }: MemberContext): Promise<TodayCounts[]> {
+  return database
+    .selectFrom('stores')
+    .innerJoin('dailyCounts', 'dailyCounts.storeId', 'stores.id')
+    .selectAll('dailyCounts')
+    .where('ownerId', '=', user.id)
+    .where('date', '=', sql<string>`timezone(stores.time_zone, ${now}::timestamptz)::date`)
+    .execute();
+}

@@ -33,6 +33,11 @@ export function ItemMenu({ item }: { item: Schemas['Item'] }): ReactElement {
       onPress: () => navigation.navigate('ItemForm', { storeId, itemId }),
     },
     {
+      icon: 'lightning-bolt-outline',
+      label: t('promotions.promoteItem'),
+      onPress: () => navigation.navigate('Promote', { storeId, itemId }),
+    },
+    {
       icon: 'eye-outline',
       label: t('itemManagement.view'),
       onPress: () => navigation.navigate('ItemDetail', { itemId }),

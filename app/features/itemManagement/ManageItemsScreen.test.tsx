@@ -29,6 +29,15 @@ describe('ManageItemsScreen', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
+  it("opens Promote from an item's menu", async () => {
+    const { onNavigate } = await renderItems([buildItem()]);
+
+    await pressControl('More actions');
+    await pressControl('Promote this item');
+
+    expect(onNavigate).toHaveBeenCalledWith('Promote', { storeId: 'store-1', itemId: 'item-1' });
+  });
+
   it('loads on a retry after an error', async () => {
     mockApi.onGet(ITEMS_URL).networkErrorOnce();
     await renderItems([buildItem()]);

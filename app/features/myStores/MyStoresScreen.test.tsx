@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildCounts } from '../../../test/fixtures/analytics';
 import { buildStore } from '../../../test/fixtures/stores';
 import { buildUser } from '../../../test/fixtures/users';
 import { createPage, createPendingReply, listRequestBodies, mockApi } from '../../../test/mockApi';
@@ -40,6 +41,24 @@ describe('MyStoresScreen', () => {
     await renderMyStores([]);
 
     expect(screen.getByText('Create your first store')).toBeOnTheScreen();
+  });
+
+  it("loads today's figures of all stores in one request", async () => {
+    const data = [buildCounts({ storeId: 'store-1', views: 64 }), buildCounts({ storeId: 'store-2', views: 17 })];
+    mockApi.onGet('/me/analytics/today').replyOnce(200, { data });
+
+    await renderMyStores([buildStore(), buildStore({ id: 'store-2' })]);
+
+    expect(await screen.findByText('64')).toBeOnTheScreen();
+    expect(screen.getByText('17')).toBeOnTheScreen();
+  });
+
+  it.each(['Promote', 'Analytics'])('opens %s for a published store', async routeName => {
+    const { onNavigate } = await renderMyStores([buildStore()]);
+
+    await pressControl(routeName);
+
+    expect(onNavigate).toHaveBeenCalledWith(routeName, { storeId: 'store-1' });
   });
 
   it('links an unverified member to the verify screen', async () => {

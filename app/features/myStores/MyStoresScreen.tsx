@@ -16,6 +16,7 @@ import { TextLink } from '../../ui/TextLink';
 import { spacing } from '../../ui/theme';
 import { useCurrentUser } from '../session/useCurrentUser';
 import { HiddenStoreNotice } from '../storeForm/HiddenStoreNotice';
+import { BalanceChip } from '../wallet/BalanceChip';
 import { DraftStoreCard } from './DraftStoreCard';
 import { PublishedStoreCard } from './PublishedStoreCard';
 import { UnpublishedStoreCard } from './UnpublishedStoreCard';
@@ -43,6 +44,7 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
   return (
     <Screen
       title={t('myStores.title')}
+      headerActions={<BalanceChip />}
       footer={<Button label={t('myStores.add')} icon="plus" onPress={() => navigation.navigate('StoreForm')} />}
     >
       <PaginatedList

@@ -8,6 +8,7 @@ import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useServices } from '../../services/services';
 import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
@@ -15,11 +16,12 @@ import { MetaRow } from '../../ui/MetaRow';
 import { Photo } from '../../ui/Photo';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { MIN_TOUCH_TARGET, spacing } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
 import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
 import { RatingLabel } from '../stores/RatingLabel';
 import { StoreMenu } from './StoreMenu';
+import { TodayFigures } from './TodayFigures';
 import { useStoreShortcuts } from './useStoreShortcuts';
 
 export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): ReactElement {
@@ -59,15 +61,27 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
       </Photo>
 
       <View style={styles.body}>
-        <PressableScale onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}>
-          <Text variant="title" numberOfLines={2}>
-            {store.name}
-          </Text>
-          <MetaRow>
-            <RatingLabel listing={store} />
-            {store.address && isolateText(store.address)}
-          </MetaRow>
-        </PressableScale>
+        <View style={styles.heading}>
+          <PressableScale
+            onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
+            style={styles.summary}
+          >
+            <Text variant="title" numberOfLines={2}>
+              {store.name}
+            </Text>
+            <MetaRow>
+              <RatingLabel listing={store} />
+              {store.address && isolateText(store.address)}
+            </MetaRow>
+          </PressableScale>
+          <Button
+            label={t('promotions.promote')}
+            icon="lightning-bolt"
+            size="small"
+            onPress={() => navigation.navigate('Promote', { storeId: store.id })}
+          />
+        </View>
+        <TodayFigures storeId={store.id} />
         <View style={styles.tiles}>
           {shortcuts.map(({ icon, label, onPress }) => (
             <PressableScale key={label} aria-label={label} onPress={onPress} style={styles.tile}>
@@ -97,6 +111,8 @@ const styles = StyleSheet.create({
   },
   coverButtons: { position: 'absolute', bottom: spacing.md, end: spacing.md, flexDirection: 'row', gap: spacing.sm },
   body: { gap: spacing.md, padding: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, flexBasis: 60 },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, minWidth: MIN_TOUCH_TARGET },
 });

@@ -8,6 +8,7 @@ const SHORTCUTS = [
   { routeName: 'ManageItems', icon: 'package-variant-closed', labelKey: 'myStores.items' },
   { routeName: 'ManageOffers', icon: 'tag-outline', labelKey: 'myStores.offers' },
   { routeName: 'Redeem', icon: 'ticket-confirmation-outline', labelKey: 'myStores.redeem' },
+  { routeName: 'Analytics', icon: 'chart-bar', labelKey: 'analytics.title' },
 ] as const;
 
 interface StoreShortcut {

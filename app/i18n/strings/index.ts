@@ -23,6 +23,7 @@ export * as map from './map';
 export * as moderation from './moderation';
 export * as myStores from './myStores';
 export * as news from './news';
+export * as notifications from './notifications';
 export * as offerManagement from './offerManagement';
 export * as offers from './offers';
 export * as offline from './offline';

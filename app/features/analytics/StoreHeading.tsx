@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/formatters';
+import { useApiQuery } from '../../services/api/queries';
+import { Photo } from '../../ui/Photo';
+import { SkeletonBlock } from '../../ui/states/Skeleton';
+import { Text } from '../../ui/Text';
+import { radii } from '../../ui/theme';
+import { StorePicker } from '../myStores/StorePicker';
+import type { AnalyticsDay } from './statistics';
+
+interface StoreHeadingProps {
+  storeId: string;
+  /** Absent while the analytics load. */
+  days?: AnalyticsDay[];
+  onStoreChange: (storeId: string) => void;
+}
+
+/** Names the store and the dates that the screen reports on. */
+export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { data: store } = useApiQuery('/stores/{id}', { path: { id: storeId } });
+  const firstDay = days.at(0);
+  const lastDay = days.at(-1);
+
+  return (
+    <StorePicker selectedId={storeId} onChange={onStoreChange}>
+      <Photo url={store?.thumbnailUrl} placeholderIcon="storefront-outline" style={styles.photo} />
+      <View style={styles.text}>
+        {store ? (
+          <Text variant="subtitle" numberOfLines={1}>
+            {store.name}
+          </Text>
+        ) : (
+          <SkeletonBlock width="50%" height={16} />
+        )}
+        {firstDay && lastDay && (
+          <Text variant="caption" color="textSecondary">
+            {t('analytics.dateRange', {
+              firstDate: formatDate(firstDay.date, 'd MMMM'),
+              lastDate: formatDate(lastDay.date),
+            })}
+          </Text>
+        )}
+      </View>
+    </StorePicker>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 44, height: 44, borderRadius: radii.control },
+  text: { flex: 1 },
+});

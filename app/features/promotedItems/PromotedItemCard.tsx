@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isolateText } from '../../i18n/bidi';
+import { useFormatters } from '../../i18n/formatters';
+import type { Schemas } from '../../services/api/apiTypes';
+import { Card, CardSummary } from '../../ui/Card';
+import { Photo } from '../../ui/Photo';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/theme';
+import { ItemPrice } from '../items/ItemPrice';
+import { PromotedBadge } from '../stores/PromotedBadge';
+
+export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): ReactElement {
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatters();
+
+  return (
+    <Card onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} style={styles.card}>
+      <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />
+      <CardSummary style={styles.summary}>
+        <Text variant="label" numberOfLines={1}>
+          {item.title}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {[formatDistance(item.distanceKm), isolateText(item.storeName)].join(' · ')}
+        </Text>
+        <View style={styles.footer}>
+          <ItemPrice item={item} variant="subtitle" />
+          <PromotedBadge />
+        </View>
+      </CardSummary>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, width: 272, padding: spacing.sm },
+  photo: { width: 80, height: 80, borderRadius: radii.control },
+  summary: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+    marginTop: spacing.sm,
+  },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApiQuery } from '../../services/api/queries';
+import { HorizontalRow } from '../../ui/HorizontalRow';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { spacing } from '../../ui/theme';
+import type { StoreSearchQuery } from '../discovery/useStoreSearchQuery';
+import { PromotedItemCard } from './PromotedItemCard';
+
+const MAX_ITEM_COUNT = 10;
+
+/** Renders nothing until a promoted item matches `searchQuery`. */
+export function PromotedItemsSection({ searchQuery }: { searchQuery: StoreSearchQuery | null }): ReactElement | null {
+  const { t } = useTranslation();
+  const input = searchQuery && { query: { ...searchQuery, limit: MAX_ITEM_COUNT } };
+  const items = useApiQuery('/promotions/items', input).data?.data ?? [];
+
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={t('promotions.promotedItems')} />
+      <HorizontalRow>
+        {items.map(item => (
+          <PromotedItemCard key={item.id} item={item} />
+        ))}
+      </HorizontalRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+});

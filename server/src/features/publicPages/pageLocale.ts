@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 
-import type { Language } from '../users/schemas.ts';
+import { type Language, languageSchema } from '../users/schemas.ts';
 
 const ENGLISH_STRINGS = {
   appName: 'Qareeb',
@@ -8,6 +8,8 @@ const ENGLISH_STRINGS = {
   openInApp: 'Open in Qareeb',
   directions: 'Directions',
   call: 'Call',
+  watchOnYouTube: 'Watch on YouTube',
+  offerEnded: 'This offer has ended.',
   notFoundTitle: 'This page is no longer available',
   notFoundMessage: 'It may have been removed. Find more places in the app.',
 };
@@ -18,6 +20,8 @@ const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
   openInApp: 'افتح في تطبيق قريب',
   directions: 'الاتجاهات',
   call: 'اتصل',
+  watchOnYouTube: 'شاهد على يوتيوب',
+  offerEnded: 'انتهى هذا العرض.',
   notFoundTitle: 'هذه الصفحة لم تعد متاحة',
   notFoundMessage: 'ربما حُذفت. اكتشف أماكن أخرى في التطبيق.',
 };
@@ -28,9 +32,10 @@ interface PageLocale {
   strings: typeof ENGLISH_STRINGS;
 }
 
-/** Pages are in Arabic unless the browser prefers English to Arabic. */
+/** The `lang` query parameter decides. Without it, pages are in Arabic unless the browser prefers English. */
 export function getPageLocale(request: Request): PageLocale {
-  return request.acceptsLanguages('ar', 'en') === 'en'
+  const language = languageSchema.safeParse(request.query.lang).data ?? request.acceptsLanguages('ar', 'en');
+  return language === 'en'
     ? { language: 'en', direction: 'ltr', strings: ENGLISH_STRINGS }
     : { language: 'ar', direction: 'rtl', strings: ARABIC_STRINGS };
 }

@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { visitorApi } from '../../../test/apiClient.ts';
 import { createDraftStore, createPublishedStore } from '../../../test/factories/stores.ts';
 import { createUser } from '../../../test/factories/users.ts';
 
 async function fetchSharePage(store, headers = {}) {
-  const response = await fetch(store.shareUrl, { headers });
-  return { status: response.status, html: await response.text() };
+  const response = await visitorApi.get(`/share/stores/${store.id}`).set(headers);
+  return { status: response.status, html: response.text };
 }
 
 describe('store share page', () => {

@@ -2,37 +2,54 @@ import { Router } from 'express';
 import { z } from 'zod';
 
 import type { Dependencies } from '../../dependencies.ts';
+import { ApiError } from '../../http/apiError.ts';
 import { createRequestContext, type RequestContext } from '../../http/context.ts';
 import { renderTemplate } from '../../templates.ts';
-import { toStoreResponse } from '../stores/storeResponse.ts';
-import { STORE_COLUMNS } from '../stores/storeRows.ts';
-import type { Store } from '../stores/schemas.ts';
 import { getPageLocale } from './pageLocale.ts';
+import { CONTENT_LOADERS, type ContentLoader, type SharedContent } from './sharedContent.ts';
 
-async function findPublishedStore(context: RequestContext, storeId: string): Promise<Store | undefined> {
-  if (!z.uuid().safeParse(storeId).success) {
+async function findPublicContent(
+  context: RequestContext,
+  loadContent: ContentLoader,
+  id: string,
+): Promise<SharedContent | undefined> {
+  if (!z.uuid().safeParse(id).success) {
     return undefined;
   }
-  const store = await context.database
-    .selectFrom('stores')
-    .select(STORE_COLUMNS)
-    .where('id', '=', storeId)
-    .where('status', '=', 'published')
-    .executeTakeFirst();
-  return store && toStoreResponse(context, store);
+  try {
+    return await loadContent({ ...context, user: null }, id);
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'not_found') {
+      return undefined;
+    }
+    throw error;
+  }
 }
 
-/** Serves the page behind a store's `shareUrl`, for link previews and for people without the app. */
-export function createSharePageRouter(dependencies: Dependencies): Router {
-  return Router().get('/share/stores/:id', async (request, response) => {
-    const store = await findPublishedStore(await createRequestContext(dependencies, request), request.params.id);
-    const locale = getPageLocale(request);
+/** The text of a link preview: the first paragraph, or else the subtitle. */
+function summarizeContent({ description, subtitle }: SharedContent): string | undefined {
+  return description ? description.split('\n')[0] : subtitle;
+}
 
-    response.vary('Accept-Language');
-    if (store) {
-      response.send(renderTemplate('storePage', { ...locale, store }));
-    } else {
-      response.status(404).send(renderTemplate('notFoundPage', locale));
-    }
-  });
+/** Serves `/share/<deep link path>`, for link previews and for people without the app. */
+export function createSharePageRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  for (const [pathSegment, loadContent] of Object.entries(CONTENT_LOADERS)) {
+    router.get(`/share/${pathSegment}/:id`, async (request, response) => {
+      const context = await createRequestContext(dependencies, request);
+      const content = await findPublicContent(context, loadContent, request.params.id);
+      const locale = getPageLocale(request);
+
+      response.vary('Accept-Language');
+      if (!content) {
+        response.status(404).send(renderTemplate('notFoundPage', locale));
+        return;
+      }
+      const path = `${pathSegment}/${request.params.id}`;
+      const url = `${context.baseUrl}/share/${path}`;
+      response.send(renderTemplate('sharePage', { ...locale, content, summary: summarizeContent(content), path, url }));
+    });
+  }
+  return router;
 }

@@ -1,0 +1,51 @@
+import { sql, type SqlBool } from 'kysely';
+
+import { createNotFoundError } from '../../http/apiError.ts';
+import type { RequestContext } from '../../http/context.ts';
+import { createPage, mapPage, type Page } from '../../http/pagination.ts';
+import { buildChord, convertChordToKm, isWithinRadius } from '../discovery/distance.ts';
+import { buildCoverUrls, buildPhotoUrl } from '../media/mediaUrls.ts';
+import type { Landmark, LandmarkSearch, NearbyLandmark } from './schemas.ts';
+
+const SUMMARY_COLUMNS = ['id', 'name', 'photoIds', 'lat', 'lng', 'country'] as const;
+
+export async function getLandmark({ database, baseUrl }: RequestContext, landmarkId: string): Promise<Landmark> {
+  const landmark = await database
+    .selectFrom('landmarks')
+    .select([...SUMMARY_COLUMNS, 'guide'])
+    .where('id', '=', landmarkId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Landmark', landmarkId));
+
+  return {
+    ...landmark,
+    ...buildCoverUrls(baseUrl, landmark.photoIds),
+    photos: landmark.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
+  };
+}
+
+export async function listNearestLandmarks(
+  { database, baseUrl }: RequestContext,
+  { radius, limit, cursor, ...origin }: LandmarkSearch,
+): Promise<Page<NearbyLandmark>> {
+  const chord = buildChord('landmarks.position', origin);
+
+  let query = database
+    .selectFrom('landmarks')
+    .select([...SUMMARY_COLUMNS, chord.as('chord')])
+    .orderBy('chord')
+    .orderBy('id')
+    .limit(limit + 1);
+  if (radius !== undefined) {
+    query = query.where(isWithinRadius('landmarks.position', { ...origin, radius }));
+  }
+  if (cursor) {
+    query = query.where(sql<SqlBool>`(${chord}, id) > (${cursor.chord}, ${cursor.id})`);
+  }
+
+  const page = createPage(await query.execute(), limit, landmark => ({ chord: landmark.chord, id: landmark.id }));
+  return mapPage(page, landmark => ({
+    ...landmark,
+    ...buildCoverUrls(baseUrl, landmark.photoIds),
+    distanceKm: convertChordToKm(landmark.chord),
+  }));
+}

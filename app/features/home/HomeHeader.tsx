@@ -6,6 +6,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { spacing } from '../../ui/theme';
 import { SearchLauncher } from '../discovery/SearchLauncher';
 import { OriginChip } from '../location/OriginChip';
+import { BellButton } from '../notifications/BellButton';
 import { Wordmark } from './Wordmark';
 
 export function HomeHeader(): ReactElement {
@@ -16,6 +17,7 @@ export function HomeHeader(): ReactElement {
       <ScreenHeader>
         <Wordmark />
         <OriginChip />
+        <BellButton />
       </ScreenHeader>
       <View style={styles.launcher}>
         <SearchLauncher placeholder={t('search.placeholder')} />

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
@@ -10,11 +10,16 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useBannerHeight } from '../banners/BannerCard';
+import { BannerCarousel } from '../banners/BannerCarousel';
 import { NoStoresState } from '../discovery/NoStoresState';
 import { LocationBanner } from '../location/LocationBanner';
 import { NoOriginState } from '../location/NoOriginState';
 import { useMissingOriginPrompt } from '../location/useMissingOriginPrompt';
+import { LatestNewsSection } from '../news/LatestNewsSection';
 import { NearbyOffersSection } from '../offers/NearbyOffersSection';
+import { RecentlyViewedSection } from '../offline/RecentlyViewedSection';
+import { PromotedItemsSection } from '../promotedItems/PromotedItemsSection';
 import { StoreRowCard } from '../stores/StoreRowCard';
 import { CategoriesSection } from './CategoriesSection';
 import { HomeHeader } from './HomeHeader';
@@ -27,15 +32,21 @@ export function HomeScreen(): ReactElement {
   const storesQuery = usePagedApiQuery('/stores', area && { query: area });
   const invalidateQueries = useInvalidateQueries();
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
+  const carouselHeight = useBannerHeight();
+  const [isCarouselInViewport, setIsCarouselInViewport] = useState(true);
   useScrollToTop(listRef);
   useMissingOriginPrompt();
 
   const sections = (
     <View style={styles.sections}>
+      <BannerCarousel isInViewport={isCarouselInViewport} />
       <LocationBanner style={styles.banner} />
       <CategoriesSection />
+      <RecentlyViewedSection />
       <PromotedStoresSection />
       <NearbyOffersSection />
+      <PromotedItemsSection searchQuery={area} />
+      <LatestNewsSection />
       {area && (
         <SectionHeader
           title={t('home.nearbyStores')}
@@ -56,6 +67,7 @@ export function HomeScreen(): ReactElement {
         skeleton={area ? undefined : <NoOriginState isCompact />}
         emptyState={<NoStoresState isCompact ignoresFilters />}
         onRefresh={invalidateQueries}
+        onScroll={({ nativeEvent }) => setIsCarouselInViewport(nativeEvent.contentOffset.y < carouselHeight)}
       />
     </Screen>
   );

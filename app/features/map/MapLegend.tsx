@@ -11,6 +11,7 @@ import { useIsNarrowLayout } from './useIsNarrowLayout';
 const LEGEND_ENTRIES = [
   { pinKind: 'store', labelKey: 'map.store' },
   { pinKind: 'storePromoted', labelKey: 'stores.promoted' },
+  { pinKind: 'landmark', labelKey: 'landmarks.landmark' },
 ] as const;
 
 export function MapLegend(): ReactElement {
@@ -33,13 +34,15 @@ export function MapLegend(): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   legend: {
     flexDirection: 'row',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    maxWidth: '52%',
     paddingHorizontal: 10,
     paddingVertical: 5,
-    borderRadius: radii.pill,
+    borderRadius: radii.card,
     ...createFloatingSurface(colors),
   },
-  stackedLegend: { flexDirection: 'column', gap: 0, borderRadius: radii.control },
+  stackedLegend: { flexDirection: 'column', borderRadius: radii.control },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   pin: { width: 20, height: 20 },
 }));

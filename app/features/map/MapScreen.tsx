@@ -2,8 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../services/services';
+import { useAppSelector } from '../../state/hooks';
 import { Screen } from '../../ui/Screen';
 import { createThemedStyles, spacing } from '../../ui/theme';
+import { MapBanner } from '../banners/MapBanner';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { LocationBanner } from '../location/LocationBanner';
 import { MapControls } from './MapControls';
@@ -16,7 +18,17 @@ export function MapScreen(): ReactElement {
   const { MapView } = useServices();
   const searchQuery = useStoreSearchQuery();
   const [mode, setMode] = useState<'map' | 'radar'>('map');
-  const [isBannerVisible, setIsBannerVisible] = useState(true);
+  const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
+  const [isLocationBannerDismissed, setIsLocationBannerDismissed] = useState(false);
+  const [isAdHidden, setIsAdHidden] = useState(false);
+
+  /** One banner at a time, because two would cover most of a small map. */
+  function renderBanner(): ReactElement | null {
+    if (!isDeviceLocated && !isLocationBannerDismissed) {
+      return <LocationBanner onDismiss={() => setIsLocationBannerDismissed(true)} style={styles.banner} />;
+    }
+    return isAdHidden ? null : <MapBanner onHide={() => setIsAdHidden(true)} style={styles.banner} />;
+  }
 
   if (mode === 'radar') {
     return (
@@ -30,7 +42,7 @@ export function MapScreen(): ReactElement {
     <Screen isTabRoot>
       <StoreMap
         header={<MapControls nextMode="radar" onSwitchMode={() => setMode('radar')} />}
-        banner={isBannerVisible && <LocationBanner onDismiss={() => setIsBannerVisible(false)} style={styles.banner} />}
+        banner={renderBanner()}
       />
     </Screen>
   );

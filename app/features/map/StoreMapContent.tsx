@@ -10,20 +10,28 @@ import { Notice } from '../../ui/Notice';
 import { TextLink } from '../../ui/TextLink';
 import { spacing } from '../../ui/theme';
 import type { StoreSearchQuery } from '../discovery/useStoreSearchQuery';
+import { useRecordVisit } from '../visits/useRecordVisit';
+import { ATTRIBUTION_HEIGHT } from './attribution';
 import { ClusterSheet } from './ClusterSheet';
+import { createLandmarkPin } from './landmarkPin';
+import { LandmarkPreviewCard } from './LandmarkPreviewCard';
 import { MapStatusPill } from './MapStatusPill';
 import { MapToolbar } from './MapToolbar';
 import { NoStoresCard } from './NoStoresCard';
 import { computeClusterRegion, hasLeftArea, type SearchArea } from './regions';
 import { getStoreLabel } from './storeLabel';
 import { StorePreviewCard } from './StorePreviewCard';
+import { useAreaLandmarks } from './useAreaLandmarks';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers } from './useMapMarkers';
 import { useSelection } from './useSelection';
 
-/** The map provider's logo and legal link are at the bottom edge, and its terms forbid covering them. */
-const ATTRIBUTION_HEIGHT = 32;
+/** Exactly one property is set. */
+interface MapSelection {
+  store?: Schemas['StoreMarker'];
+  landmark?: Schemas['NearbyLandmark'];
+}
 
 interface StoreMapContentProps {
   MapView: ComponentType<MapViewProps>;
@@ -39,16 +47,28 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
   const { mapRef, region, setRegion, showSearchArea, revealPosition, searchVisibleArea, centerOnDevice } =
     useMapCamera(searchQuery);
   const markers = useMapMarkers(searchQuery, region);
-  const [selectedStore, setSelectedStore] = useSelection<Schemas['StoreMarker']>(searchQuery);
+  const landmarks = useAreaLandmarks(searchQuery);
+  const recordVisit = useRecordVisit();
+  const [selection, setSelection] = useSelection<MapSelection>(searchQuery);
   const [clusterArea, setClusterArea] = useState<SearchArea | null>(null);
 
   function selectStore(store: Schemas['StoreMarker']): void {
-    setSelectedStore(store);
+    setSelection({ store });
     revealPosition(store);
+    recordVisit(store.id, 'mapTap');
+  }
+
+  function selectLandmark(landmark: Schemas['NearbyLandmark']): void {
+    setSelection({ landmark });
+    revealPosition(landmark);
+  }
+
+  function clearSelection(): void {
+    setSelection(null);
   }
 
   function openCluster({ lat, lng, bounds, listRadius }: Schemas['ClusterMarker']): void {
-    setSelectedStore(null);
+    clearSelection();
     if (listRadius === null) {
       mapRef.current?.animateToRegion(computeClusterRegion(bounds));
     } else {
@@ -67,35 +87,43 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
   }
 
   const unselectedPins = markers.stores
-    .filter(store => store.id !== selectedStore?.id)
+    .filter(store => store.id !== selection?.store?.id)
     .map(store => createPin(store, store.isPromoted ? 'storePromoted' : 'store'));
   // The selected pin stays even if the server clusters its store for the next viewport.
-  const pins = selectedStore ? [...unselectedPins, createPin(selectedStore, 'storeSelected')] : unselectedPins;
+  const storePins = selection?.store
+    ? [...unselectedPins, createPin(selection.store, 'storeSelected')]
+    : unselectedPins;
+  const landmarkPins = landmarks.map(landmark =>
+    createLandmarkPin(t, landmark, {
+      isSelected: landmark.id === selection?.landmark?.id,
+      onPress: () => selectLandmark(landmark),
+    }),
+  );
 
   return (
     <View style={styles.container}>
       <MapView
         ref={mapRef}
         initialRegion={region}
-        pins={pins}
+        pins={[...landmarkPins, ...storePins]}
         clusters={markers.clusters.map(createCluster)}
         circle={{ center: searchQuery, radiusKm: searchQuery.radius }}
         showsUserLocation={isDeviceLocated}
-        onPress={() => setSelectedStore(null)}
+        onPress={clearSelection}
         onRegionChange={setRegion}
       />
       {header}
-      {!selectedStore && banner}
+      {!selection && banner}
       <View style={styles.overlay}>
         <MapStatusPill
           isLoading={markers.isLoading}
-          canSearchArea={!selectedStore && hasLeftArea(region, searchQuery)}
+          canSearchArea={!selection && hasLeftArea(region, searchQuery)}
           canShowAll={markers.areResultsOutOfView}
           onSearchArea={searchVisibleArea}
           onShowAll={showSearchArea}
         />
         <View style={styles.footer}>
-          {!(isNarrow && selectedStore) && <MapToolbar onLocate={centerOnDevice} />}
+          {!(isNarrow && selection) && <MapToolbar onLocate={centerOnDevice} />}
           {markers.error && (
             <Notice
               tone="error"
@@ -103,9 +131,12 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
               action={<TextLink label={t('common.retry')} color="text" onPress={markers.refetch} />}
             />
           )}
-          {markers.hasNoResults && <NoStoresCard />}
-          {selectedStore && (
-            <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={() => setSelectedStore(null)} />
+          {markers.hasNoResults && !selection && <NoStoresCard />}
+          {selection?.store && (
+            <StorePreviewCard marker={selection.store} origin={searchQuery} onClose={clearSelection} />
+          )}
+          {selection?.landmark && (
+            <LandmarkPreviewCard landmark={selection.landmark} origin={searchQuery} onClose={clearSelection} />
           )}
         </View>
       </View>

@@ -13,6 +13,12 @@ const AREA_PADDING_RATIO = 1.1;
 const CLUSTER_PADDING_RATIOS = { lat: 2.2, lng: 1.5 };
 const SAME_AREA_TOLERANCE_RATIO = 0.1;
 const NEW_SEARCH_OFFSET_RATIO = 0.25;
+const CITY_SPAN_KM = 20;
+const CITY_MARGIN_KM = 1;
+
+function computeMidrange(values: number[]): number {
+  return (Math.min(...values) + Math.max(...values)) / 2;
+}
 
 function wrapLongitude(lng: number): number {
   return Math.abs(lng) > 180 ? lng - 360 * Math.sign(lng) : lng;
@@ -53,4 +59,18 @@ export function hasLeftArea(region: MapRegion, area: SearchArea): boolean {
   const offsetKm = computeDistanceKm(area, region);
   const halfWidthKm = computeDistanceKm(region, { lat: region.lat, lng: region.lng + region.lngDelta / 2 });
   return offsetKm > area.radius * NEW_SEARCH_OFFSET_RATIO && offsetKm + halfWidthKm > area.radius;
+}
+
+/** Frames `nearest` with those of `positions` that are in the same city. */
+export function computeCityRegion(nearest: Coordinates, positions: Coordinates[]): MapRegion {
+  const cityPositions = [
+    nearest,
+    ...positions.filter(position => computeDistanceKm(nearest, position) <= CITY_SPAN_KM),
+  ];
+  const center = {
+    lat: computeMidrange(cityPositions.map(position => position.lat)),
+    lng: computeMidrange(cityPositions.map(position => position.lng)),
+  };
+  const maxDistanceKm = Math.max(...cityPositions.map(position => computeDistanceKm(center, position)));
+  return computeAreaRegion({ ...center, radius: maxDistanceKm + CITY_MARGIN_KM });
 }

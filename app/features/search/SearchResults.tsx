@@ -9,14 +9,17 @@ import { Button } from '../../ui/Button';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { RowCardSkeleton } from '../../ui/states/RowCardSkeleton';
 import { spacing } from '../../ui/theme';
+import { SearchBanner } from '../banners/SearchBanner';
 import { NoStoresState } from '../discovery/NoStoresState';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { NoOriginView } from '../map/NoOriginView';
 import { StoreMap } from '../map/StoreMap';
+import { PromotedItemsSection } from '../promotedItems/PromotedItemsSection';
 import { ResultsSummary } from './ResultsSummary';
 import { SearchResultCard } from './SearchResultCard';
 
 const MAX_QUOTED_LENGTH = 40;
+const MAX_RESULT_COUNT_ABOVE_BANNER = 3;
 
 function truncateText(text: string): string {
   const codePoints = [...text];
@@ -30,6 +33,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
   const query = useStoreSearchQuery(searchText);
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
+  const bannerRowIndex = Math.min(MAX_RESULT_COUNT_ABOVE_BANNER, storesQuery.data?.length ?? 0) - 1;
   const serializedQuery = JSON.stringify(query);
   const emptyTitle = searchText
     ? t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) })
@@ -67,7 +71,13 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
           ref={listRef}
           query={storesQuery}
           isCompact
-          renderItem={store => <SearchResultCard store={store} searchText={searchText} />}
+          header={<PromotedItemsSection searchQuery={query} />}
+          renderItem={(store, rowIndex) => (
+            <>
+              <SearchResultCard store={store} searchText={searchText} />
+              {rowIndex === bannerRowIndex && <SearchBanner style={styles.banner} />}
+            </>
+          )}
           emptyState={
             storesQuery.isPlaceholderData ? <RowCardSkeleton /> : <NoStoresState title={emptyTitle} isCompact />
           }
@@ -85,5 +95,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  banner: { marginTop: spacing.md },
   toggle: { maxWidth: '45%' },
 });

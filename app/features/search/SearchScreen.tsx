@@ -10,6 +10,7 @@ import { SearchField } from '../../ui/forms/SearchField';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { spacing } from '../../ui/theme';
+import { SearchBanner } from '../banners/SearchBanner';
 import { FilterChips } from '../discovery/FilterChips';
 import { countActiveFilters } from '../discovery/searchFiltersSlice';
 import { MicrophoneButton } from '../voiceSearch/MicrophoneButton';
@@ -67,6 +68,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
             contentContainerStyle={styles.suggestions}
           >
             <RecentSearches onSelect={submitText} />
+            <SearchBanner style={styles.banner} />
             <CategoryShortcuts />
           </ScrollView>
         )}
@@ -85,5 +87,6 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
 const styles = StyleSheet.create({
   header: { zIndex: 1, paddingBottom: spacing.xs },
   flexible: { flex: 1 },
+  banner: { marginHorizontal: spacing.lg },
   suggestions: { gap: spacing.lg, paddingVertical: spacing.md },
 });

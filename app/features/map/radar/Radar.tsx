@@ -9,16 +9,22 @@ import { createThemedStyles, radii, shadows, spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../discovery/NoStoresState';
 import type { StoreSearchQuery } from '../../discovery/useStoreSearchQuery';
 import { LocationBanner } from '../../location/LocationBanner';
+import { useRecordVisit } from '../../visits/useRecordVisit';
+import { LandmarkPreviewCard } from '../LandmarkPreviewCard';
 import { NearbyStoreRow } from '../NearbyStoreRow';
 import { ResultsHeading } from '../ResultsHeading';
 import { getStoreLabel } from '../storeLabel';
 import { StorePreviewCard } from '../StorePreviewCard';
+import { useAreaLandmarks } from '../useAreaLandmarks';
 import { useSelection } from '../useSelection';
+import { LandmarkBlipSymbol } from './LandmarkBlipSymbol';
 import { RadarDial } from './RadarDial';
 import { StoreBlipSymbol } from './StoreBlipSymbol';
 
 /** The API's largest page, so that the dial shows more than its innermost stores. */
 const PAGE_SIZE = 50;
+/** The number of top-ranked stores that take priority over landmarks on a crowded dial. */
+const PRIORITY_STORE_COUNT = 8;
 
 /** The dial is the header of the list, so that the list can take the whole screen when it scrolls. */
 export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
@@ -27,18 +33,40 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const storesQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
   const [selectedId, setSelectedId] = useSelection<string>(searchQuery);
   const stores = storesQuery.data ?? [];
-  const isDialVisible = storesQuery.isPending || stores.length > 0;
+  const landmarks = useAreaLandmarks(searchQuery);
+  const recordVisit = useRecordVisit();
+  const isDialVisible = storesQuery.isPending || stores.length > 0 || landmarks.length > 0;
   const selectedStore = stores.find(store => store.id === selectedId);
-  const blips = stores.map(store => ({
+  const selectedLandmark = landmarks.find(landmark => landmark.id === selectedId);
+
+  const storeBlips = stores.map(store => ({
     ...store,
     label: getStoreLabel(t, store),
     symbol: <StoreBlipSymbol store={store} />,
   }));
+  const landmarkBlips = landmarks.map(landmark => ({
+    ...landmark,
+    label: t('landmarks.pinLabel', { name: landmark.name }),
+    symbol: <LandmarkBlipSymbol />,
+  }));
+  const blips = [
+    ...storeBlips.slice(0, PRIORITY_STORE_COUNT),
+    ...landmarkBlips,
+    ...storeBlips.slice(PRIORITY_STORE_COUNT),
+  ];
+
+  function selectBlip(blipId: string | null): void {
+    setSelectedId(blipId);
+    const store = stores.find(({ id }) => id === blipId);
+    if (store) {
+      recordVisit(store.id, 'mapTap');
+    }
+  }
 
   const header = (
     <View style={styles.header}>
       <LocationBanner style={styles.banner} />
-      {isDialVisible && <RadarDial area={searchQuery} blips={blips} selectedId={selectedId} onSelect={setSelectedId} />}
+      {isDialVisible && <RadarDial area={searchQuery} blips={blips} selectedId={selectedId} onSelect={selectBlip} />}
       <View style={styles.panelHeader}>
         <SheetHandle />
         <ResultsHeading query={storesQuery} />
@@ -57,12 +85,17 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
           </View>
         )}
         rowGap={spacing.sm}
-        emptyState={<NoStoresState />}
+        emptyState={<NoStoresState isCompact={isDialVisible} />}
         contentContainerStyle={styles.list}
       />
       {selectedStore && (
         <View style={styles.preview}>
           <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={() => setSelectedId(null)} />
+        </View>
+      )}
+      {selectedLandmark && (
+        <View style={styles.preview}>
+          <LandmarkPreviewCard landmark={selectedLandmark} origin={searchQuery} onClose={() => setSelectedId(null)} />
         </View>
       )}
     </>

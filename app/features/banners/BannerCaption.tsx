@@ -1,0 +1,77 @@
+import { type ReactElement, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createThemedStyles, radii, spacing, useTheme } from '../../ui/theme';
+
+/** The number of characters that fit on one line. Longer text takes the space of the call to action. */
+const LINE_LENGTHS = { title: 20, subtitle: 32 };
+
+interface BannerCaptionProps {
+  banner: Schemas['Banner'];
+  direction: 'rtl' | 'ltr';
+}
+
+/** The text of a banner, on a scrim that keeps it legible over any image. */
+export function BannerCaption({ banner: { title, subtitle }, direction }: BannerCaptionProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const gradientId = useId();
+  const startX = direction === 'rtl' ? 1 : 0;
+  const isLong = (title ?? '').length > LINE_LENGTHS.title || (subtitle ?? '').length > LINE_LENGTHS.subtitle;
+
+  return (
+    <>
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id={gradientId} x1={startX} y1={0} x2={1 - startX} y2={0}>
+            <Stop offset={0} stopColor={colors.inverseSurface} stopOpacity={0.68} />
+            <Stop offset={0.45} stopColor={colors.inverseSurface} stopOpacity={0.62} />
+            <Stop offset={isLong ? 0.9 : 0.66} stopColor={colors.inverseSurface} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+      <View style={styles.caption}>
+        {title ? (
+          <Text variant={isLong ? 'label' : 'title'} color="onInverseSurface" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" color="onInverseSurface" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {!isLong && (
+          <View style={styles.callToAction}>
+            <Text variant="caption" weight="semiBold" color="onAccent">
+              {t('banners.learnMore')}
+            </Text>
+            <Icon name="open-in-new" size={14} color="onAccent" />
+          </View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  caption: { alignSelf: 'flex-start', width: '64%', paddingStart: spacing.lg },
+  callToAction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: spacing.xs,
+    minHeight: 30,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onInverseSurface,
+  },
+}));

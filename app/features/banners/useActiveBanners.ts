@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { useApiQuery } from '../../services/api/queries';
+import { useHasElapsed } from '../../ui/useHasElapsed';
+
+const MAX_BANNER_COUNT = 5;
+
+/** A cached response can outlive a banner, so its period is checked on the device too. */
+export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] {
+  const banners = useApiQuery('/banners', { query: { placement, limit: MAX_BANNER_COUNT } }).data?.data ?? [];
+  // ISO 8601 timestamps in UTC sort as text.
+  const now = new Date().toISOString();
+  const [nextChangeTime] = banners
+    .flatMap(banner => [banner.startsAt, banner.endsAt])
+    .filter(timestamp => timestamp > now)
+    .sort();
+  useHasElapsed(nextChangeTime);
+
+  return banners.filter(banner => banner.startsAt <= now && now < banner.endsAt);
+}
+
+/** For a placement that shows one banner: each mount selects one at random, so that all of them are seen. */
+export function useRandomBanner(placement: Schemas['BannerPlacement']): Schemas['Banner'] | undefined {
+  const banners = useActiveBanners(placement);
+  const [randomFraction] = useState(Math.random);
+
+  return banners[Math.floor(randomFraction * banners.length)];
+}

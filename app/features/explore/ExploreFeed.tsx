@@ -1,0 +1,52 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatList, StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { useInvalidateQueries, usePagedApiQuery } from '../../services/api/queries';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { EmptyState } from '../../ui/states/EmptyState';
+import { PaginatedList } from '../../ui/states/PaginatedList';
+import { spacing } from '../../ui/theme';
+import { NearestLandmarksSection } from '../landmarks/NearestLandmarksSection';
+import { useNearestLandmarks } from '../landmarks/useNearestLandmarks';
+import { NewsRowCard } from '../news/NewsRowCard';
+
+/** The nearest landmarks above every article and video. */
+export function ExploreFeed(): ReactElement {
+  const { t } = useTranslation();
+  const landmarksQuery = useNearestLandmarks();
+  const postsQuery = usePagedApiQuery('/news', {});
+  const invalidateQueries = useInvalidateQueries();
+  const listRef = useRef<FlatList<Schemas['NewsPostSummary']>>(null);
+  useScrollToTop(listRef);
+
+  // One error state serves both queries: its retry mounts the header again, which refetches the landmarks.
+  const haveBothFailed = landmarksQuery.isLoadingError && postsQuery.isLoadingError;
+  const header = (
+    <View style={styles.header}>
+      <NearestLandmarksSection />
+      {postsQuery.data?.length !== 0 && <SectionHeader title={t('news.feedTitle')} />}
+    </View>
+  );
+
+  return (
+    <PaginatedList
+      ref={listRef}
+      query={postsQuery}
+      header={haveBothFailed ? undefined : header}
+      renderItem={post => <NewsRowCard post={post} />}
+      emptyState={
+        landmarksQuery.data?.length === 0 && (
+          <EmptyState illustration="compass" title={t('explore.emptyTitle')} message={t('explore.emptyMessage')} />
+        )
+      }
+      onRefresh={invalidateQueries}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { Badge } from '../../ui/Badge';
+import { Card, CardSummary } from '../../ui/Card';
+import { Photo } from '../../ui/Photo';
+import { SkeletonBlock } from '../../ui/states/Skeleton';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { LandmarkFacts } from './LandmarkFacts';
+
+const PHOTO_HEIGHT = 164;
+
+/** A landmark in a HorizontalRow. */
+export function LandmarkCard({ landmark }: { landmark: Schemas['NearbyLandmark'] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card onPress={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })} style={styles.card}>
+      <Photo url={landmark.thumbnailUrl} placeholderIcon="bank-outline" style={styles.photo}>
+        <Badge
+          label={t('landmarks.arabicGuide')}
+          icon="book-open-page-variant-outline"
+          tone="landmark"
+          style={styles.badge}
+        />
+      </Photo>
+      <CardSummary style={styles.summary}>
+        <Text variant="subtitle" numberOfLines={1}>
+          {landmark.name}
+        </Text>
+        <LandmarkFacts landmark={landmark} />
+      </CardSummary>
+    </Card>
+  );
+}
+
+export function LandmarkCardSkeleton(): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <SkeletonBlock height={PHOTO_HEIGHT} borderRadius={0} />
+      <View style={styles.skeletonLines}>
+        <SkeletonBlock width="70%" height={16} />
+        <SkeletonBlock width="45%" height={12} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: 224 },
+  photo: { height: PHOTO_HEIGHT },
+  badge: { position: 'absolute', start: spacing.sm, top: spacing.sm },
+  summary: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  skeletonLines: { gap: spacing.md, padding: spacing.md },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/services';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { OriginChip } from '../location/OriginChip';
+import { useSearchOrigin } from '../location/useSearchOrigin';
+import { LandmarkMap } from '../map/LandmarkMap';
+import { LandmarkList } from './LandmarkList';
+import { useNearestLandmarks } from './useNearestLandmarks';
+
+export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmarks'>): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const origin = useSearchOrigin();
+  const landmarks = useNearestLandmarks().data ?? [];
+  const isMapSelected = route.params?.view === 'map';
+
+  const headerActions = (
+    <>
+      <OriginChip />
+      {MapView && (
+        <IconButton
+          icon={isMapSelected ? 'view-agenda-outline' : 'map-outline'}
+          label={t(isMapSelected ? 'landmarks.showList' : 'landmarks.showMap')}
+          onPress={() => navigation.setParams({ view: isMapSelected ? 'list' : 'map' })}
+        />
+      )}
+    </>
+  );
+
+  // The list supplies the loading, empty and error states of both views.
+  return (
+    <Screen title={t('landmarks.title')} headerActions={headerActions}>
+      {isMapSelected && MapView && origin && landmarks.length > 0 ? (
+        <LandmarkMap key={origin.city?.id} MapView={MapView} origin={origin} nearestLandmarks={landmarks} />
+      ) : (
+        <LandmarkList />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../i18n/formatters';
+import type { StackScreenProps } from '../../navigation/routes';
+import type { Schemas } from '../../services/api/apiTypes';
+import { useApiQuery } from '../../services/api/queries';
+import { useServices } from '../../services/services';
+import { MetaRow } from '../../ui/MetaRow';
+import { ShareButton } from '../../ui/ShareButton';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { BodyText } from '../content/BodyText';
+import { detectTextDirection } from '../content/textDirection';
+import { GalleryQueryView } from '../gallery/GalleryQueryView';
+import { GalleryScreen } from '../gallery/GalleryScreen';
+import { NewsKindBadge } from './NewsKindBadge';
+import { VideoEmbed } from './VideoEmbed';
+
+function NewsPost({ post }: { post: Schemas['NewsPost'] }): ReactElement {
+  const { DirectionContainer } = useServices();
+  const { formatDate } = useFormatters();
+
+  const heading = (
+    <View style={styles.heading}>
+      {post.videoId !== null && <VideoEmbed videoId={post.videoId} posterUrl={post.imageUrl} />}
+      <MetaRow>
+        <NewsKindBadge kind={post.kind} />
+        {formatDate(post.publishedAt)}
+      </MetaRow>
+      <DirectionContainer direction={detectTextDirection(post.title)}>
+        <Text role="heading" variant="headline">
+          {post.title}
+        </Text>
+      </DirectionContainer>
+    </View>
+  );
+
+  return (
+    <GalleryScreen
+      photoUrls={post.kind === 'article' && post.imageUrl ? [post.imageUrl] : []}
+      title={post.title}
+      heading={heading}
+      renderActions={variant => <ShareButton title={post.title} path={`news/${post.id}`} variant={variant} />}
+    >
+      {post.body !== null && <BodyText text={post.body} />}
+    </GalleryScreen>
+  );
+}
+
+export function NewsPostScreen({ route }: StackScreenProps<'NewsPost'>): ReactElement {
+  const postQuery = useApiQuery('/news/{id}', { path: { id: route.params.postId } });
+
+  return <GalleryQueryView query={postQuery}>{post => <NewsPost key={post.id} post={post} />}</GalleryQueryView>;
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.md, paddingTop: spacing.xs },
+});

@@ -1,0 +1,96 @@
+import { SignedDataVerifier, VerificationException, VerificationStatus } from '@apple/app-store-server-library';
+import { describe, expect, it, vi } from 'vitest';
+
+import { buildAppStoreTransaction, createCertificateChain, postAppStoreReceipt } from '../../../test/appStore.ts';
+import { createUser } from '../../../test/factories/users.ts';
+import { createOrder, getCoinBalance, listTransactions } from '../../../test/factories/wallet.ts';
+import { database } from '../../../test/testServer.ts';
+
+describe('an App Store receipt', () => {
+  it('credits its pack', async () => {
+    const buyer = await createUser();
+
+    await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer, { productId: 'coins_500' }));
+
+    expect(await getCoinBalance(buyer)).toBe(500);
+  });
+
+  it('credits its pack once for each unit of quantity', async () => {
+    const buyer = await createUser();
+
+    await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer, { quantity: 3 }));
+
+    expect(await getCoinBalance(buyer)).toBe(300);
+  });
+
+  it('credits once when the store signs the same transaction again', async () => {
+    const buyer = await createUser();
+    const transaction = buildAppStoreTransaction(buyer);
+    await postAppStoreReceipt(buyer, transaction);
+
+    await postAppStoreReceipt(buyer, transaction);
+
+    expect(await getCoinBalance(buyer)).toBe(100);
+  });
+
+  it('matches an upper-case appAccountToken to its buyer', async () => {
+    const buyer = await createUser();
+
+    await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer, { appAccountToken: buyer.id.toUpperCase() }));
+
+    expect(await getCoinBalance(buyer)).toBe(100);
+  });
+
+  it.each([
+    ['Production', false],
+    ['Sandbox', true],
+  ])('from %s is credited with isUnpaid %s', async (environment, isUnpaid) => {
+    const buyer = await createUser();
+
+    await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer, { environment }));
+
+    const rows = await database.selectFrom('coinTransactions').select(['status', 'isUnpaid']).execute();
+    expect(rows).toEqual([{ status: 'completed', isUnpaid }]);
+  });
+
+  it.each([
+    ['is for another app', { bundleId: 'com.example.other' }],
+    ['is refunded', { revocationDate: Date.parse('2027-01-02') }],
+    ['is from Xcode', { environment: 'Xcode' }],
+    ['is from local testing', { environment: 'LocalTesting' }],
+    ['is not for a consumable', { type: 'Non-Consumable' }],
+    ['is for an unknown product', { productId: 'coins_9000' }],
+    ['names no buyer', { appAccountToken: undefined }],
+  ])('is refused if it %s', async (_description, fields) => {
+    const buyer = await createUser();
+
+    const response = await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer, fields));
+
+    expect(response.body.code).toBe('receipt_invalid');
+    expect(await getCoinBalance(buyer)).toBe(0);
+  });
+
+  it.each([
+    ['another key', { privateKey: createCertificateChain().privateKey }],
+    ['a chain with another root', createCertificateChain()],
+  ])('is refused if it is signed with %s', async (_description, signer) => {
+    const buyer = await createUser();
+
+    const response = await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer), { signer });
+
+    expect(response.body.code).toBe('receipt_invalid');
+  });
+
+  it('leaves its order pending during an OCSP outage', async () => {
+    const buyer = await createUser();
+    const order = await createOrder(buyer);
+    vi.spyOn(SignedDataVerifier.prototype, 'verifyAndDecodeTransaction').mockRejectedValueOnce(
+      new VerificationException(VerificationStatus.RETRYABLE_VERIFICATION_FAILURE),
+    );
+
+    const response = await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer), { orderId: order.id });
+
+    expect(response.status).toBe(503);
+    expect(await listTransactions(buyer)).toMatchObject([{ status: 'pending' }]);
+  });
+});

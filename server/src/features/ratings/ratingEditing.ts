@@ -1,6 +1,7 @@
 import type { DatabaseTransaction } from '../../database/connection.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { MemberContext } from '../../http/context.ts';
+import { enqueueNotification } from '../notifications/events.ts';
 import { getTargetColumn, getVisibleListing } from './ratedListings.ts';
 import { getVisibleRating } from './ratingQueries.ts';
 import { changeRatings } from './ratingTotals.ts';
@@ -11,12 +12,12 @@ function upsertRating(
   transaction: DatabaseTransaction,
   { user, now }: MemberContext,
   { stars, text = '', ...target }: RatingInput,
-): Promise<{ id: string }> {
+): Promise<Pick<Rating, 'id' | 'editedAt'>> {
   return transaction
     .insertInto('ratings')
     .values({ ...getTargetColumn(target), userId: user.id, stars, text, createdAt: now })
     .onConflict(conflict => conflict.columns(['userId', 'targetId']).doUpdateSet({ stars, text, editedAt: now }))
-    .returning('id')
+    .returning(['id', 'editedAt'])
     .executeTakeFirstOrThrow();
 }
 
@@ -30,7 +31,10 @@ export function submitRating(context: MemberContext, input: RatingInput): Promis
         throw new ApiError('own_listing', `The caller owns ${input.targetType} ${input.targetId}`);
       }
 
-      const { id } = await upsertRating(transaction, context, input);
+      const { id, editedAt } = await upsertRating(transaction, context, input);
+      if (editedAt === null) {
+        await enqueueNotification(transaction, { type: 'reviewPosted', ratingId: id });
+      }
       return getVisibleRating(transaction, id, userId);
     }),
   );
@@ -64,6 +68,11 @@ export async function saveReply(
     throw new ApiError('forbidden', `The ${rating.targetType} of rating ${ratingId} belongs to another owner`);
   }
 
-  await database.updateTable('ratings').set({ replyText, repliedAt: now }).where('id', '=', ratingId).execute();
+  await database.transaction().execute(async transaction => {
+    await transaction.updateTable('ratings').set({ replyText, repliedAt: now }).where('id', '=', ratingId).execute();
+    if (rating.reply === null) {
+      await enqueueNotification(transaction, { type: 'replyPosted', ratingId });
+    }
+  });
   return { ...rating, reply: { text: replyText, repliedAt: now } };
 }

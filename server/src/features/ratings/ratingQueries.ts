@@ -5,6 +5,7 @@ import type { DB, Ratings } from '../../database/tables.js';
 import { createNotFoundError } from '../../http/apiError.ts';
 import type { RequestContext } from '../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../http/pagination.ts';
+import { buildNotBlockedCondition } from '../blocks/blockQueries.ts';
 import { getVisibleListing } from './ratedListings.ts';
 import type { Rating, RatingListQuery, RatingSummary, RatingTarget } from './schemas.ts';
 
@@ -53,7 +54,8 @@ export async function listRatings(
   const query = selectRatings(database)
     .where('ratings.targetId', '=', listQuery.targetId)
     .where('ratings.status', '=', 'visible');
-  return mapPage(await fetchNewestFirstPage(query, 'ratings', listQuery), toRatingResponse);
+  const viewerQuery = user ? query.where(eb => buildNotBlockedCondition(user.id, eb.ref('ratings.userId'))) : query;
+  return mapPage(await fetchNewestFirstPage(viewerQuery, 'ratings', listQuery), toRatingResponse);
 }
 
 async function findOwnRating(database: Database, targetId: string, userId: string): Promise<Rating | null> {

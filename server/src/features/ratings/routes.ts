@@ -15,7 +15,7 @@ import {
 export const ratingRoutes = [
   defineRoute({
     operationId: 'listRatings',
-    summary: 'List the visible ratings of a store or an item, newest first',
+    summary: 'List the visible ratings of a store or an item, newest first, without those of blocked users',
     method: 'get',
     path: '/ratings',
     access: 'public',

@@ -1,0 +1,82 @@
+import { database, runQueuedJobs } from '../testServer.ts';
+import { postSignIn } from './credentials.ts';
+import { createItem } from './items.ts';
+import { createClaim, createOffer, createStoreWithOffer } from './offers.ts';
+import { createPromotion } from './promotions.ts';
+import { createRating } from './ratings.ts';
+import { createPublishedStore } from './stores.ts';
+import { receiveMailedCode, signUpUser } from './users.ts';
+import { createVisit } from './visits.ts';
+import { createDevReceipt, postReceipt } from './wallet.ts';
+
+/** What the member of createActiveMember types. No other test data contains these values. */
+export const TYPED_VALUES = {
+  email: 'zaynab.qasem@example.com',
+  displayName: 'زينب القاسم',
+  city: 'Eisenhüttenstadt',
+  storeName: 'Zaynab’s Kitchen',
+  address: 'Lindenallee 71',
+  phone: '+493023125771',
+  itemTitle: 'Zaynab’s kibbeh',
+  offerTitle: 'Zaynab’s birthday offer',
+  review: 'Zaynab came with her sons',
+  reply: 'Zaynab thanks you',
+  reportNote: 'Zaynab saw it closed',
+  feedback: 'Zaynab wants a wish list',
+};
+
+async function createVerifiedAccount() {
+  const { email, displayName, city } = TYPED_VALUES;
+  const member = await signUpUser({ email, displayName });
+  const code = await receiveMailedCode(email);
+  await member.api.post('/auth/verify').send({ code }).expect(200);
+  await member.api.patch('/me').send({ city }).expect(200);
+  await member.api.put('/me/push-token').send({ token: 'push-token' }).expect(204);
+  await member.api.post('/auth/forgot').send({ email }).expect(204);
+  await postSignIn(email, 'wrong password').expect(422);
+  await database.insertInto('identities').values({ provider: 'google', subject: email, userId: member.id }).execute();
+  return member;
+}
+
+async function addOwnerActivity(member) {
+  const { storeName: name, address, phone, itemTitle, offerTitle, reply } = TYPED_VALUES;
+  const store = await createPublishedStore(member, { name, address, phone });
+  await createItem(member, store, { title: itemTitle });
+  await createOffer(member, store, { title: offerTitle });
+  await postReceipt(member, createDevReceipt(member));
+  await createPromotion(member, store);
+
+  const rating = await createRating({ targetType: 'store', targetId: store.id });
+  await member.api.put(`/ratings/${rating.id}/reply`).send({ text: reply }).expect(200);
+  return rating;
+}
+
+async function addCustomerActivity(member) {
+  const { store, offer } = await createStoreWithOffer();
+  const target = { targetType: 'store', targetId: store.id };
+  await createClaim(member, offer);
+  await createVisit(store, { member });
+  await member.api.put(`/stores/${store.id}/favorite`).expect(204);
+  await member.api.post('/feedback').send({ message: TYPED_VALUES.feedback }).expect(204);
+
+  const report = { ...target, reason: 'closed', note: TYPED_VALUES.reportNote };
+  await member.api.post('/reports').send(report).expect(204);
+  const review = { ...target, stars: 5, text: TYPED_VALUES.review };
+  const { body: rating } = await member.api.post('/ratings').send(review).expect(200);
+  return rating;
+}
+
+/** Creates a member who has used every feature, and a `customer` who has rated that member's store. */
+export async function createActiveMember() {
+  const member = await createVerifiedAccount();
+  const { author: customer, id: receivedRatingId } = await addOwnerActivity(member);
+  const ownRating = await addCustomerActivity(member);
+  // Before the blocks, which would suppress the notifications.
+  await runQueuedJobs();
+
+  await member.api.post('/me/blocks').send({ ratingId: receivedRatingId }).expect(204);
+  await customer.api.post('/me/blocks').send({ ratingId: ownRating.id }).expect(204);
+  // Leaves a job for the member in the queue.
+  await member.api.post('/auth/forgot').send({ email: member.email }).expect(204);
+  return { member, customer };
+}

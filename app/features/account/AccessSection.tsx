@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../ui/ListGroup';
 import { ListRow } from '../../ui/ListRow';
 import { ConfirmSheet } from '../../ui/sheets/ConfirmSheet';
-import type { User } from '../session/sessionSlices';
 import { useSignOut } from '../session/useSignOut';
 
-export function AccessSection({ user }: { user: User }): ReactElement {
+export function AccessSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signOut = useSignOut();
@@ -16,19 +15,19 @@ export function AccessSection({ user }: { user: User }): ReactElement {
 
   return (
     <>
-      <ListGroup title={t('account.access')}>
-        {user.hasPassword && (
-          <ListRow
-            icon="lock-outline"
-            label={t('auth.changePassword')}
-            onPress={() => navigation.navigate('ChangePassword')}
-          />
-        )}
+      <ListGroup>
         <ListRow
           icon="logout"
           label={t('account.signOut')}
           trailing={null}
           onPress={() => setIsConfirmingSignOut(true)}
+        />
+        <ListRow
+          icon="trash-can-outline"
+          label={t('accountData.deleteAccount')}
+          trailing={null}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
         />
       </ListGroup>
       <ConfirmSheet

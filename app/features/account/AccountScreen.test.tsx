@@ -28,12 +28,19 @@ describe('AccountScreen for a visitor', () => {
     ['Create an account', 'SignUp', undefined],
     [/City/, 'CityPicker', { purpose: 'profile' }],
     ['Replay the tutorial', 'Tutorial', undefined],
+    ['Send feedback', 'Feedback', undefined],
   ])('leads from %s to %s', async (buttonName, expectedRouteName, expectedParams) => {
     const { onNavigate } = await renderScreen(AccountScreen);
 
     await pressControl(buttonName);
 
     expect(onNavigate).toHaveBeenCalledWith(expectedRouteName, expectedParams);
+  });
+
+  it('omits the settings that need an account', async () => {
+    await renderScreen(AccountScreen);
+
+    expect(screen.queryByText(/Wallet|Notifications|Blocked users|Export my data|Delete account/)).toBeNull();
   });
 
   it('applies the chosen theme at once', async () => {
@@ -55,6 +62,24 @@ describe('AccountScreen for a member', () => {
     expect(screen.getByRole('button', { name: /My Stores/ })).toHaveTextContent(/1 store$/);
     expect(screen.getByRole('button', { name: /My Claims/ })).toHaveTextContent(/3 to use/);
     expect(screen.getByRole('button', { name: /Favourites/ })).toHaveTextContent(/12 stores/);
+  });
+
+  it('shows the coin balance on the Wallet shortcut', async () => {
+    await renderForMember({ coinBalance: 160 });
+
+    expect(screen.getByRole('button', { name: /Wallet/ })).toHaveTextContent(/160 coins/);
+  });
+
+  it.each([
+    [/Wallet/, 'Wallet'],
+    ['Blocked users', 'BlockedUsers'],
+    ['Delete account', 'DeleteAccount'],
+  ])('leads from %s to %s', async (buttonName, expectedRouteName) => {
+    const { onNavigate } = await renderForMember();
+
+    await pressControl(buttonName);
+
+    expect(onNavigate).toHaveBeenCalledWith(expectedRouteName, undefined);
   });
 
   it('opens a shortcut whose count could not be loaded', async () => {

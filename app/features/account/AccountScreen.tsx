@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
+import { NotificationSettings } from '../notifications/NotificationSettings';
 import { useCurrentUser } from '../session/useCurrentUser';
 import { AboutSection } from './AboutSection';
 import { AccessSection } from './AccessSection';
 import { PreferencesSection } from './PreferencesSection';
+import { PrivacySection } from './PrivacySection';
 import { ProfileHeader } from './ProfileHeader';
 import { ShortcutTiles } from './ShortcutTiles';
 import { VisitorInvitation } from './VisitorInvitation';
@@ -31,8 +33,10 @@ export function AccountScreen(): ReactElement {
         {user ? <ProfileHeader user={user} /> : <VisitorInvitation />}
         {user && <ShortcutTiles />}
         <PreferencesSection />
+        <NotificationSettings />
+        {user && <PrivacySection user={user} />}
         <AboutSection />
-        {user && <AccessSection user={user} />}
+        {user && <AccessSection />}
       </ScrollView>
     </Screen>
   );

@@ -9,6 +9,7 @@ import type { IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { spacing, type Tone, typography } from '../../ui/theme';
+import { useCoinBalance } from '../wallet/useCoinBalance';
 
 const MIN_TILE_WIDTH = 64;
 
@@ -43,6 +44,7 @@ export function ShortcutTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: counts } = useApiQuery('/me/counts', {});
+  const coinBalance = useCoinBalance();
 
   return (
     <View style={styles.row}>
@@ -52,6 +54,13 @@ export function ShortcutTiles(): ReactElement {
         label={t('myStores.title')}
         caption={counts && t('account.storeCount', { count: counts.storeCount })}
         onPress={() => navigation.navigate('MyStores')}
+      />
+      <ShortcutTile
+        icon="wallet-outline"
+        tone="warning"
+        label={t('wallet.title')}
+        caption={t('wallet.coinCount', { count: coinBalance })}
+        onPress={() => navigation.navigate('Wallet')}
       />
       <ShortcutTile
         icon="ticket-confirmation-outline"

@@ -63,4 +63,23 @@ describe('ItemDetailScreen', () => {
     expect(screen.getByRole('button', { name: 'Edit item' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add your rating' })).not.toBeOnTheScreen();
   });
+
+  it("shares the link to the item's public page", async () => {
+    const { services } = await renderItem({ title: 'Fattoush' });
+
+    await pressControl('Share');
+
+    expect(services.sharing.shareLink).toHaveBeenCalledWith({
+      title: 'Fattoush',
+      url: `${services.apiUrl}/share/items/item-1`,
+    });
+  });
+
+  it('opens the report form for the item', async () => {
+    const { onNavigate } = await renderItem();
+
+    await pressControl('Report this item');
+
+    expect(onNavigate).toHaveBeenCalledWith('Report', { targetType: 'item', targetId: 'item-1' });
+  });
 });

@@ -7,6 +7,8 @@ import type { StackScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useApiQuery } from '../../services/api/queries';
 import { Button } from '../../ui/Button';
+import { IconButton, type IconButtonVariant } from '../../ui/IconButton';
+import { ShareButton } from '../../ui/ShareButton';
 import { spacing } from '../../ui/theme';
 import { GalleryQueryView } from '../gallery/GalleryQueryView';
 import { GalleryScreen } from '../gallery/GalleryScreen';
@@ -43,11 +45,28 @@ function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
     />
   );
 
+  function renderPublicActions(variant: IconButtonVariant): ReactElement {
+    return (
+      <>
+        <ShareButton title={item.title} path={`items/${item.id}`} variant={variant} />
+        {!isOwner && (
+          <IconButton
+            icon="flag-outline"
+            label={t('moderation.reportTitles.item')}
+            variant={variant}
+            onPress={() => navigation.navigate('Report', listing.target)}
+          />
+        )}
+      </>
+    );
+  }
+
   return (
     <GalleryScreen
       photoUrls={item.photos}
       title={item.title}
       heading={heading}
+      renderActions={item.store.status === 'published' ? renderPublicActions : undefined}
       footer={isOwner ? editButton : <RateButton listing={listing} />}
     >
       <View style={styles.details}>

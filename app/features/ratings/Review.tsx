@@ -10,25 +10,34 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Stars } from './Stars';
 
+interface ReviewProps {
+  rating: Schemas['Rating'];
+  menuButton?: ReactNode;
+  children?: ReactNode;
+}
+
 /** A rating's author, date, stars and text, with `children` below. */
-export function Review({ rating, children }: { rating: Schemas['Rating']; children?: ReactNode }): ReactElement {
+export function Review({ rating, menuButton, children }: ReviewProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
 
   return (
     <View style={styles.review}>
-      <View accessible style={styles.header}>
-        <Avatar name={rating.authorName} />
-        <View style={styles.author}>
-          <Text variant="label" numberOfLines={2}>
-            {rating.authorName}
-          </Text>
-          <MetaRow>
-            {formatRelativeTime(rating.createdAt)}
-            {rating.editedAt && t('ratings.edited')}
-          </MetaRow>
+      <View style={styles.row}>
+        <View accessible style={[styles.row, styles.flexible]}>
+          <Avatar name={rating.authorName} />
+          <View style={styles.flexible}>
+            <Text variant="label" numberOfLines={2}>
+              {rating.authorName}
+            </Text>
+            <MetaRow>
+              {formatRelativeTime(rating.createdAt)}
+              {rating.editedAt && t('ratings.edited')}
+            </MetaRow>
+          </View>
+          <Stars value={rating.stars} />
         </View>
-        <Stars value={rating.stars} />
+        {menuButton}
       </View>
       {rating.text !== '' && <Text>{rating.text}</Text>}
       {children}
@@ -38,6 +47,6 @@ export function Review({ rating, children }: { rating: Schemas['Rating']; childr
 
 const styles = StyleSheet.create({
   review: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  author: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  flexible: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
 import { spacing } from '../../ui/theme';
+import { ReviewMenuButton } from '../moderation/ReviewMenuButton';
 import { useIsStoreOwner } from '../stores/useIsStoreOwner';
 import { OwnerReply } from './OwnerReply';
 import type { RatedListing } from './ratedListing';
@@ -18,7 +19,7 @@ export function ReviewRow({ rating, listing }: { rating: Schemas['Rating']; list
   const isOwner = useIsStoreOwner(listing.store);
 
   return (
-    <Review rating={rating}>
+    <Review rating={rating} menuButton={<ReviewMenuButton rating={rating} />}>
       {rating.reply && <OwnerReply reply={rating.reply} storeThumbnailUrl={listing.store.thumbnailUrl} />}
       {isOwner && (
         <Button

@@ -4,7 +4,7 @@ import { buildRating, mockRatings } from '../../../test/fixtures/ratings';
 import { buildStore } from '../../../test/fixtures/stores';
 import { buildUser } from '../../../test/fixtures/users';
 import { pressControl } from '../../../test/interactions';
-import { createPendingReply, mockApi } from '../../../test/mockApi';
+import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { ReviewsSection } from './ReviewsSection';
 
@@ -95,5 +95,53 @@ describe('ReviewsSection', () => {
     await pressControl('Try again');
 
     expect(screen.getByText('Lovely')).toBeOnTheScreen();
+  });
+});
+
+describe("a review's menu", () => {
+  async function openMenu(user) {
+    mockRatings([buildRating({ text: 'Cheap phones' })]);
+    const rendered = await renderReviews(user);
+    await pressControl('Report or block Layla');
+    return rendered;
+  }
+
+  it('opens the report form for the review', async () => {
+    const { onNavigate } = await openMenu();
+
+    await pressControl('Report this review');
+
+    expect(onNavigate).toHaveBeenCalledWith('Report', { targetType: 'rating', targetId: 'rating-1' });
+  });
+
+  it("replaces a blocked author's only review with an explanation", async () => {
+    await openMenu(buildUser());
+    mockApi.onPost('/me/blocks', { ratingId: 'rating-1' }).reply(204);
+    mockApi.onGet('/ratings').reply(200, createPage([]));
+
+    await pressControl('Block this person');
+    await pressControl('Block');
+
+    expect(screen.queryByText('Cheap phones')).toBeNull();
+    expect(screen.getByText('Reviews by people you blocked are hidden.')).toBeOnTheScreen();
+  });
+
+  it('shows why a block failed', async () => {
+    await openMenu(buildUser());
+    mockApi.onPost('/me/blocks').networkError();
+
+    await pressControl('Block this person');
+    await pressControl('Block');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Check your connection/);
+  });
+
+  it('leads a visitor who wants to block to the sign-in', async () => {
+    const { onNavigate } = await openMenu();
+
+    await pressControl('Block this person');
+    await pressControl('Sign in');
+
+    expect(onNavigate).toHaveBeenCalledWith('SignIn', undefined);
   });
 });

@@ -8,8 +8,10 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { spacing } from '../../ui/theme';
 import { ItemCard } from '../items/ItemCard';
+import { ReportStoreLink } from '../moderation/ReportStoreLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { ListingDescription } from '../stores/ListingDescription';
+import { useIsStoreOwner } from '../stores/useIsStoreOwner';
 import { StoreInfoCard } from './StoreInfoCard';
 import { useStoreItems } from './useStoreItems';
 
@@ -22,6 +24,7 @@ interface AboutSectionProps {
 
 export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): ReactElement {
   const { t } = useTranslation();
+  const isOwner = useIsStoreOwner(store);
   const previewItems = useStoreItems(store.id).data?.slice(0, PREVIEW_ITEM_COUNT) ?? [];
   // Only a draft can lack all of these, since publishing requires coordinates.
   const hasInfo = store.lat !== null || store.address !== '' || store.openStatus !== null || store.phone !== null;
@@ -52,6 +55,7 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
           </HorizontalRow>
         </View>
       )}
+      {!isOwner && <ReportStoreLink storeId={store.id} />}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { buildRating, mockRatings } from '../../../test/fixtures/ratings';
 import { buildStore } from '../../../test/fixtures/stores';
 import { buildUser } from '../../../test/fixtures/users';
 import { pressControl } from '../../../test/interactions';
-import { createPage, createPendingReply, createProblemReply, mockApi } from '../../../test/mockApi';
+import { createPage, createPendingReply, createProblemReply, listRequestBodies, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { StoreDetailScreen } from './StoreDetailScreen';
 
@@ -108,6 +108,15 @@ describe('StoreDetailScreen actions', () => {
     expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
   });
 
+  it('opens the report form for the store', async () => {
+    mockStore();
+    const { onNavigate } = await renderStore();
+
+    await pressControl('Report this store');
+
+    expect(onNavigate).toHaveBeenCalledWith('Report', { targetType: 'store', targetId: 'store-1' });
+  });
+
   it('gives the number on a device that cannot call', async () => {
     Linking.openURL.mockRejectedValue(new Error('No handler for the tel scheme'));
     mockStore();
@@ -119,14 +128,14 @@ describe('StoreDetailScreen actions', () => {
   });
 
   it("shares the store's public page", async () => {
-    mockStore({ shareUrl: 'https://example.com/store' });
+    mockStore();
     const { services } = await renderStore();
 
     await pressControl('Share');
 
     expect(services.sharing.shareLink).toHaveBeenCalledWith({
       title: 'Jasmine House',
-      url: 'https://example.com/store',
+      url: `${services.apiUrl}/share/stores/store-1`,
     });
   });
 
@@ -166,5 +175,33 @@ describe('StoreDetailScreen for the owner', () => {
     await renderStore({ user: OWNER });
 
     expect(screen.getByText(/Wrong address/)).toBeOnTheScreen();
+  });
+});
+
+describe('StoreDetailScreen visits', () => {
+  function listVisitKinds() {
+    return listRequestBodies('post', '/stores/store-1/visit').map(visit => visit.kind);
+  }
+
+  it('records one view however many tabs are opened', async () => {
+    mockStore();
+    await renderStore();
+
+    await pressControl('Reviews', 'tab');
+
+    expect(listVisitKinds()).toEqual(['view']);
+  });
+
+  it.each([
+    ['Call', 'call'],
+    ['Directions', 'directions'],
+  ])('records a press on %s', async (buttonName, expectedKind) => {
+    Linking.openURL.mockResolvedValue();
+    mockStore();
+    await renderStore();
+
+    await pressControl(buttonName);
+
+    expect(listVisitKinds()).toEqual(['view', expectedKind]);
   });
 });

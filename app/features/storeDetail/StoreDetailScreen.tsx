@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { StackRoutes, StackScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useApiQuery } from '../../services/api/queries';
-import { useServices } from '../../services/services';
-import { IconButton, type IconButtonVariant } from '../../ui/IconButton';
-import { showErrorToast } from '../../ui/toast';
+import type { IconButtonVariant } from '../../ui/IconButton';
+import { ShareButton } from '../../ui/ShareButton';
 import { GalleryQueryView } from '../gallery/GalleryQueryView';
 import { GalleryScreen } from '../gallery/GalleryScreen';
 import { RateButton } from '../ratings/RateButton';
@@ -14,6 +13,7 @@ import type { RatedListing } from '../ratings/ratedListing';
 import { ReviewsSection } from '../ratings/ReviewsSection';
 import { FavoriteButton } from '../stores/FavoriteButton';
 import { useIsStoreOwner } from '../stores/useIsStoreOwner';
+import { useRecordView } from '../visits/useRecordView';
 import { AboutSection } from './AboutSection';
 import { ItemsSection } from './ItemsSection';
 import { OffersSection } from './OffersSection';
@@ -33,20 +33,15 @@ interface StoreDetailProps {
 
 function StoreDetail({ store, tab, onTabChange }: StoreDetailProps): ReactElement {
   const { t } = useTranslation();
-  const { sharing } = useServices();
   const isOwner = useIsStoreOwner(store);
   const listing: RatedListing = { target: { targetType: 'store', targetId: store.id }, name: store.name, store };
   const tabOptions = STORE_TABS.map(value => ({ value, label: t(`storeDetail.tabs.${value}`) }));
+  useRecordView(store.id);
 
   function renderPublicActions(variant: IconButtonVariant): ReactElement {
     return (
       <>
-        <IconButton
-          icon="share-variant-outline"
-          label={t('common.share')}
-          variant={variant}
-          onPress={() => sharing.shareLink({ title: store.name, url: store.shareUrl }).catch(showErrorToast)}
-        />
+        <ShareButton title={store.name} path={`stores/${store.id}`} variant={variant} />
         <FavoriteButton storeId={store.id} variant={variant} />
       </>
     );

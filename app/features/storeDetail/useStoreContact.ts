@@ -6,6 +6,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import type { Coordinates } from '../../services/device/geolocation/geolocation';
 import { showToast } from '../../ui/toast';
 import { openDirections } from '../location/openDirections';
+import { useRecordVisit } from '../visits/useRecordVisit';
 
 /** Each entry is `null` for a store that lacks the field. */
 interface StoreContact {
@@ -13,17 +14,24 @@ interface StoreContact {
   phone: { label: string; startCall: () => void } | null;
 }
 
-export function useStoreContact({ lat, lng, phone, formattedPhone }: Schemas['Store']): StoreContact {
+export function useStoreContact({ id, lat, lng, phone, formattedPhone }: Schemas['Store']): StoreContact {
   const { t } = useTranslation();
+  const recordVisit = useRecordVisit();
   const position = lat !== null && lng !== null ? { lat, lng } : null;
   const phoneLabel = formattedPhone && isolateLtr(formattedPhone);
 
+  function showDirections(destination: Coordinates): void {
+    recordVisit(id, 'directions');
+    openDirections(destination);
+  }
+
   function startCall(): void {
+    recordVisit(id, 'call');
     Linking.openURL(`tel:${phone}`).catch(() => showToast(t('storeDetail.callFailed', { phone: phoneLabel }), 'error'));
   }
 
   return {
-    location: position && { position, showDirections: () => openDirections(position) },
+    location: position && { position, showDirections: () => showDirections(position) },
     phone: phoneLabel ? { label: phoneLabel, startCall } : null,
   };
 }

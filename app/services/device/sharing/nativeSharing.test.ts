@@ -12,4 +12,15 @@ describe('nativeSharing', () => {
       expect.objectContaining({ url: 'https://example.com/1', failOnCancel: false }),
     );
   });
+
+  it('passes a text file as a named data URL of its UTF-8 bytes', async () => {
+    await nativeSharing.shareTextFile({ fileName: 'data.json', mimeType: 'application/json', text: '"ريم 🌸"' });
+
+    expect(Share.open).toHaveBeenLastCalledWith(
+      expect.objectContaining({
+        urls: [`data:application/json;base64,${Buffer.from('"ريم 🌸"').toString('base64')}`],
+        filenames: ['data.json'],
+      }),
+    );
+  });
 });

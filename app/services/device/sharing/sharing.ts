@@ -1,4 +1,6 @@
+/** Each method opens the system share sheet, and resolves when it closes, also if the user cancels. */
 export interface Sharing {
-  /** Opens the system share sheet. Resolves when it closes, also if the user cancels. */
   shareLink: (link: { title: string; url: string }) => Promise<void>;
+  /** `fileName` includes the extension. `text` is written as UTF-8. */
+  shareTextFile: (file: { fileName: string; mimeType: string; text: string }) => Promise<void>;
 }

@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isolateText } from '../../i18n/bidi';
+import { useFormatters } from '../../i18n/formatters';
+import { useApi } from '../../services/api/apiClient';
+import type { Schemas } from '../../services/api/apiTypes';
+import { useInvalidateQueries } from '../../services/api/queries';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { showToast } from '../../ui/toast';
+
+export function BlockedUserRow({ block }: { block: Schemas['Block'] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const api = useApi();
+  const invalidateQueries = useInvalidateQueries();
+
+  const { mutate: removeBlock, isPending } = useMutation({
+    mutationFn: () => api.delete('/me/blocks/{id}', { path: { id: block.id } }),
+    onSuccess: () => {
+      showToast(t('moderation.unblocked', { name: isolateText(block.displayName) }));
+      return invalidateQueries();
+    },
+  });
+
+  return (
+    <Card style={styles.row}>
+      <Avatar name={block.displayName} />
+      <View accessible style={styles.summary}>
+        <Text variant="label" numberOfLines={2}>
+          {block.displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('moderation.blockedOn', { date: formatDate(block.createdAt) })}
+        </Text>
+      </View>
+      <Button
+        label={t('moderation.unblock')}
+        variant="tonal"
+        size="small"
+        isLoading={isPending}
+        onPress={removeBlock}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import type { ArabicStrings } from '../stringTypes';
+
+export const en = {
+  export: 'Export my data',
+  exportFirst: 'Want a copy first?',
+  deleteAccount: 'Delete account',
+  deleteMine: 'Delete my account',
+  heading: 'This cannot be undone',
+  introduction: 'Deleting the account {{email}} removes all of this:',
+  consequences: {
+    profile: { title: 'Your profile', details: 'Name, e-mail and settings. Every device is signed out.' },
+    stores: { title: 'Your stores', details: 'With their photos, items, offers and running promotions.' },
+    activity: { title: 'Your activity', details: 'Reviews, vouchers, favourites and notifications.' },
+  },
+  coinWarning_one: 'You will lose {{count}} coin',
+  coinWarning_other: 'You will lose {{count}} coins',
+  noRefund: 'Coins are not refunded or moved to another account.',
+  retention: 'We keep a record of coin transactions, with no link to you.',
+  confirmTitle: 'Delete your account for good?',
+  confirmMessage: 'Your profile, stores and reviews cannot be restored.',
+  confirmMessageWithCoins: '{{coinWarning}}, and your profile, stores and reviews cannot be restored.',
+  confirm: 'Delete for good',
+  cancel: 'Keep my account',
+  deleted: 'Your account has been deleted',
+};
+
+export const ar: ArabicStrings<typeof en> = {
+  export: 'تصدير بياناتي',
+  exportFirst: 'هل تريد نسخة قبل الحذف؟',
+  deleteAccount: 'حذف الحساب',
+  deleteMine: 'احذف حسابي',
+  heading: 'لا يمكن التراجع عن الحذف',
+  introduction: 'حذف الحساب {{email}} يزيل كل ما يلي:',
+  consequences: {
+    profile: { title: 'ملفك الشخصي', details: 'الاسم والبريد والإعدادات، ويُسجَّل خروجك من كل أجهزتك.' },
+    stores: { title: 'متاجرك', details: 'مع صورها ومنتجاتها وعروضها وترويجها الجاري.' },
+    activity: { title: 'نشاطك', details: 'التقييمات والقسائم والمفضلة والإشعارات.' },
+  },
+  coinWarning_zero: 'لن تخسر أي عملة',
+  coinWarning_one: 'ستخسر عملة واحدة',
+  coinWarning_two: 'ستخسر عملتين',
+  coinWarning_few: 'ستخسر {{count}} عملات',
+  coinWarning_many: 'ستخسر {{count}} عملة',
+  coinWarning_other: 'ستخسر {{count}} عملة',
+  noRefund: 'لا يُردّ ثمن العملات ولا تُنقل إلى حساب آخر.',
+  retention: 'نحتفظ بسجل عمليات العملات دون أي صلة بك.',
+  confirmTitle: 'هل تحذف حسابك نهائيًا؟',
+  confirmMessage: 'لا يمكن استعادة ملفك الشخصي ومتاجرك وتقييماتك.',
+  confirmMessageWithCoins: '{{coinWarning}}، ولا يمكن استعادة ملفك الشخصي ومتاجرك وتقييماتك.',
+  confirm: 'احذف نهائيًا',
+  cancel: 'احتفظ بحسابي',
+  deleted: 'تم حذف حسابك',
+};

@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { run as startJobRunner } from 'graphile-worker';
 
 import type { Dependencies } from './dependencies.ts';
+import { startPushServer, type UpgradeListener } from './features/notifications/push/pushServer.ts';
 import { jobs } from './jobList.ts';
 import { createRunnerOptions } from './jobs/runnerOptions.ts';
 
@@ -20,8 +21,15 @@ export interface RunningServer {
   stopServer: () => Promise<void>;
 }
 
-export async function startHttpServer(app: RequestListener, address: ListenAddress): Promise<RunningServer> {
+export async function startHttpServer(
+  app: RequestListener,
+  address: ListenAddress,
+  handleUpgrade?: UpgradeListener,
+): Promise<RunningServer> {
   const httpServer = createServer(app).listen(address);
+  if (handleUpgrade) {
+    httpServer.on('upgrade', handleUpgrade);
+  }
   await once(httpServer, 'listening');
 
   return {
@@ -32,18 +40,20 @@ export async function startHttpServer(app: RequestListener, address: ListenAddre
   };
 }
 
-/** Starts one instance: the HTTP server and the job runner. */
+/** Starts one instance: the HTTP server, its push WebSocket and the job runner. */
 export async function startServer(
   app: RequestListener,
   dependencies: Dependencies,
   address: ListenAddress,
 ): Promise<RunningServer> {
-  const httpServer = await startHttpServer(app, address);
+  const pushServer = await startPushServer(dependencies);
+  const httpServer = await startHttpServer(app, address, pushServer.handleUpgrade);
   const jobRunner = await startJobRunner(createRunnerOptions(dependencies, jobs));
 
   return {
     url: httpServer.url,
     async stopServer() {
+      await pushServer.stopServer();
       await httpServer.stopServer();
       await jobRunner.stop();
     },

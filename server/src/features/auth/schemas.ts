@@ -7,7 +7,7 @@ import { CODE_DIGIT_COUNTS } from './emailCodes.ts';
 
 const MAX_PASSWORD_LENGTH = 128;
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .overwrite(email => convertToWesternDigits(cleanText(email)).toLowerCase())
   .max(254, { abort: true })

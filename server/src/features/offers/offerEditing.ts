@@ -2,6 +2,7 @@ import type { DatabaseTransaction } from '../../database/connection.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { countOpenClaims } from '../claims/claimStatus.ts';
+import { enqueueNotification } from '../notifications/events.ts';
 import { lockOwnedStore, type StoreRow } from '../stores/storeRows.ts';
 import { getOfferResponse } from './offerResponses.ts';
 import { getStoreIdOfOffer, lockOffer, type OfferRow } from './offerRows.ts';
@@ -37,6 +38,7 @@ export function createOffer(context: MemberContext, storeId: string, input: Offe
       .values({ ...columns, storeId, createdAt: now })
       .returning('id')
       .executeTakeFirstOrThrow();
+    await enqueueNotification(transaction, { type: 'offerScheduled', offerId: offer.id, startsAt: columns.startsAt });
     return getOfferResponse({ ...context, database: transaction }, offer.id);
   });
 }
@@ -58,6 +60,9 @@ export function updateOffer(context: MemberContext, offerId: string, changes: Of
     }
 
     await transaction.updateTable('offers').set(columns).where('id', '=', offerId).execute();
+    if (columns.startsAt.getTime() !== offer.startsAt.getTime()) {
+      await enqueueNotification(transaction, { type: 'offerScheduled', offerId, startsAt: columns.startsAt });
+    }
     return getOfferResponse({ ...context, database: transaction }, offerId);
   });
 }

@@ -1,4 +1,5 @@
 import type { DatabaseTransaction } from '../../database/connection.ts';
+import { enqueueNotification } from '../notifications/events.ts';
 import { formatLocalPeriod, resolveEnd, resolveStart } from './storeLocalTime.ts';
 
 /**
@@ -25,6 +26,7 @@ export async function moveOffersToTimeZone(
     if (startsWithDay && endTime === null) {
       const period = { startsAt: resolveStart(startDate, newTimeZone), endsAt: resolveEnd(endDate, newTimeZone) };
       await transaction.updateTable('offers').set(period).where('id', '=', offer.id).execute();
+      await enqueueNotification(transaction, { type: 'offerScheduled', offerId: offer.id, startsAt: period.startsAt });
     }
   }
 }

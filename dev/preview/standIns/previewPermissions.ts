@@ -8,6 +8,7 @@ import { showSystemDialog } from '../systemDialog';
 const PROMPTS: Record<PermissionName, string> = {
   location: 'Allow Qareeb to use your location?',
   speech: 'Allow Qareeb to use the microphone?',
+  notifications: 'Allow Qareeb to send you notifications?',
 };
 
 function readStatus(name: PermissionName): PermissionStatus {

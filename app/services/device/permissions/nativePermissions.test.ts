@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { checkMultiple, requestMultiple } from 'react-native-permissions';
+import { checkMultiple, checkNotifications, requestMultiple, requestNotifications } from 'react-native-permissions';
 
 import { nativePermissions } from './nativePermissions';
 
@@ -15,6 +15,19 @@ describe('nativePermissions', () => {
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_COARSE_LOCATION',
     ]);
+  });
+
+  it('checks notifications without prompting', async () => {
+    checkNotifications.mockResolvedValueOnce({ status: 'denied' });
+
+    expect(await nativePermissions.checkPermission('notifications')).toBe('requestable');
+    expect(requestNotifications).not.toHaveBeenCalled();
+  });
+
+  it('reports the answer to the notifications prompt', async () => {
+    requestNotifications.mockResolvedValueOnce({ status: 'blocked' });
+
+    expect(await nativePermissions.requestPermission('notifications')).toBe('blocked');
   });
 
   it.each([

@@ -1,5 +1,5 @@
 /** 'speech' covers the microphone and, on iOS, speech recognition. */
-export type PermissionName = 'location' | 'speech';
+export type PermissionName = 'location' | 'speech' | 'notifications';
 
 /** 'requestable' can still show the system prompt; 'blocked' can change only in the system settings. */
 export type PermissionStatus = 'granted' | 'requestable' | 'blocked';

@@ -1,0 +1,50 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { AdminContext, AdminUI, Resource } from 'react-admin';
+
+import { authProvider } from './api/authProvider.ts';
+import { dataProvider } from './api/dataProvider.ts';
+import { AppearanceProvider } from './appearance/AppearanceProvider.tsx';
+import { BannerForm, BannerList } from './content/BannerPages.tsx';
+import { LandmarkForm, LandmarkList } from './content/LandmarkPages.tsx';
+import { NewsForm, NewsList } from './content/NewsPages.tsx';
+import { ConsoleLayout } from './layout/ConsoleLayout.tsx';
+import { RatingList } from './moderation/RatingList.tsx';
+import { ReportList } from './moderation/ReportList.tsx';
+import { StoreList } from './moderation/StoreList.tsx';
+import { ActionList } from './pages/ActionList.tsx';
+import { FeedbackList } from './pages/FeedbackList.tsx';
+import { NotFoundPage } from './pages/NotFoundPage.tsx';
+import { OverviewPage } from './pages/OverviewPage.tsx';
+import { SignInPage } from './pages/SignInPage.tsx';
+
+// A request made offline fails at once with a message, instead of waiting silently for the network.
+const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+});
+
+export function Console(): ReactElement {
+  return (
+    <AdminContext authProvider={authProvider} dataProvider={dataProvider} queryClient={queryClient}>
+      <AppearanceProvider>
+        <AdminUI
+          layout={ConsoleLayout}
+          loginPage={SignInPage}
+          dashboard={OverviewPage}
+          catchAll={NotFoundPage}
+          requireAuth
+          disableTelemetry
+        >
+          <Resource name="reports" list={ReportList} />
+          <Resource name="stores" list={StoreList} />
+          <Resource name="ratings" list={RatingList} />
+          <Resource name="news" list={NewsList} create={NewsForm} edit={NewsForm} />
+          <Resource name="landmarks" list={LandmarkList} create={LandmarkForm} edit={LandmarkForm} />
+          <Resource name="banners" list={BannerList} create={BannerForm} edit={BannerForm} />
+          <Resource name="feedback" list={FeedbackList} />
+          <Resource name="actions" list={ActionList} />
+        </AdminUI>
+      </AppearanceProvider>
+    </AdminContext>
+  );
+}

@@ -1,0 +1,54 @@
+import { HttpError } from 'react-admin';
+
+import { i18nProviders, readLanguage } from '../i18n/languages.ts';
+import { readSession } from './session.ts';
+import type { Schemas } from './types.ts';
+
+const JSON_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 180_000;
+
+interface RequestOptions {
+  body?: object;
+  token?: string;
+}
+
+/** `problem` is absent if the server did not answer. react-admin shows `body.errors` beside the form's fields. */
+function createHttpError(status: number, problem?: Schemas['Problem']): HttpError {
+  const { translate } = i18nProviders[readLanguage()];
+  const message = translate(`errors.${problem?.code ?? 'service_unavailable'}`, { _: translate('errors.unexpected') });
+  const fieldMessages = (problem?.errors ?? []).map(({ path, code, limit }) => [
+    path,
+    translate(`fieldErrors.${code}`, { limit, _: translate('fieldErrors.invalid') }),
+  ]);
+  return new HttpError(message, status, { errors: Object.fromEntries(fieldMessages) });
+}
+
+export async function sendRequest<Result = undefined>(
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE',
+  path: string,
+  { body, token = readSession()?.token }: RequestOptions = {},
+): Promise<Result> {
+  const isUpload = body instanceof FormData;
+  const response = await fetch(path, {
+    method,
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(!isUpload && { 'Content-Type': 'application/json' }),
+    },
+    body: isUpload ? body : JSON.stringify(body),
+    signal: AbortSignal.timeout(isUpload ? UPLOAD_TIMEOUT_MS : JSON_TIMEOUT_MS),
+  }).catch(() => {
+    throw createHttpError(0);
+  });
+
+  if (!response.ok) {
+    const isProblem = response.headers.get('Content-Type')?.startsWith('application/problem+json');
+    throw createHttpError(response.status, isProblem ? await response.json() : undefined);
+  }
+  return response.status === 204 ? (undefined as Result) : response.json();
+}
+
+/** The messages of a failed request by field name, as a react-admin form's submit handler returns them. */
+export function getFieldErrors(error: unknown): Record<string, string> {
+  return error instanceof HttpError ? error.body.errors : {};
+}

@@ -1,0 +1,15 @@
+const STORAGE_KEY = 'admin.session';
+
+interface Session {
+  token: string;
+  email: string;
+  displayName: string;
+}
+
+export function readSession(): Session | null {
+  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? 'null');
+}
+
+export function writeSession(session: Session | null): void {
+  localStorage.setItem(STORAGE_KEY, JSON.stringify(session));
+}

@@ -1,0 +1,57 @@
+import { createTheme, type PaletteMode, type Theme, type ThemeOptions } from '@mui/material';
+
+import { PALETTES, STAR_COLORS } from './palettes.ts';
+
+/** As in the app, a field is a filled box with its label above it. */
+const FIELD_OVERRIDES: ThemeOptions['components'] = {
+  MuiTextField: { defaultProps: { variant: 'outlined', fullWidth: true } },
+  MuiFormLabel: {
+    styleOverrides: {
+      root: ({ theme }) => ({ color: theme.palette.text.primary, fontSize: 14, fontWeight: 600, marginBottom: 6 }),
+    },
+  },
+  MuiInputLabel: { styleOverrides: { root: { position: 'static', transform: 'none', pointerEvents: 'auto' } } },
+  MuiFormHelperText: { styleOverrides: { root: { marginLeft: 0, marginRight: 0, fontSize: 13 } } },
+  MuiOutlinedInput: {
+    styleOverrides: {
+      root: ({ theme }) => ({ backgroundColor: theme.palette.secondary.light, minHeight: 48 }),
+      // A field's direction follows its own text, since Arabic content is also typed in the English console.
+      input: { unicodeBidi: 'plaintext' },
+      notchedOutline: { top: 0, borderColor: 'transparent', legend: { display: 'none' } },
+    },
+  },
+};
+
+export function createConsoleTheme(mode: PaletteMode, direction: 'ltr' | 'rtl'): Theme {
+  return createTheme({
+    direction,
+    palette: { mode, ...PALETTES[mode] },
+    shape: { borderRadius: 12 },
+    typography: {
+      fontFamily: "'IBM Plex Sans Arabic', system-ui, sans-serif",
+      fontWeightMedium: 600,
+      h1: { fontSize: 28, fontWeight: 700, lineHeight: 1.5 },
+      h2: { fontSize: 19, fontWeight: 700, lineHeight: 1.6 },
+      h3: { fontSize: 16, fontWeight: 600, lineHeight: 1.6 },
+      body1: { fontSize: 15, lineHeight: 1.7 },
+      body2: { fontSize: 13.5, lineHeight: 1.7 },
+      button: { fontSize: 14.5, textTransform: 'none' },
+    },
+    components: {
+      ...FIELD_OVERRIDES,
+      MuiButtonBase: {
+        styleOverrides: {
+          root: ({ theme }) => ({ '&.Mui-focusVisible': { outline: `2px solid ${theme.palette.text.primary}` } }),
+        },
+      },
+      MuiButton: {
+        defaultProps: { disableElevation: true },
+        styleOverrides: { root: { minHeight: 44, paddingInline: 16, whiteSpace: 'nowrap' } },
+      },
+      MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
+      MuiCard: { defaultProps: { variant: 'outlined' }, styleOverrides: { root: { borderRadius: 16 } } },
+      MuiDialog: { styleOverrides: { paper: { borderRadius: 24, padding: 8 } } },
+      MuiRating: { styleOverrides: { iconFilled: { color: STAR_COLORS[mode] } } },
+    },
+  });
+}

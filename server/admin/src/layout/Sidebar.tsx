@@ -1,0 +1,95 @@
+import type { SvgIconComponent } from '@mui/icons-material';
+import PowerSettingsNewOutlined from '@mui/icons-material/PowerSettingsNewOutlined';
+import SpaceDashboardOutlined from '@mui/icons-material/SpaceDashboardOutlined';
+import { Box, Button, Chip, ListItemButton, Stack, Typography } from '@mui/material';
+import { Fragment, type ReactElement } from 'react';
+import { useLogout, useTranslate } from 'react-admin';
+import { NavLink } from 'react-router-dom';
+
+import { readSession } from '../api/session.ts';
+import { useOverview } from '../api/useOverview.ts';
+import { getToneStyle } from '../appearance/palettes.ts';
+import { Brand } from './Brand.tsx';
+import { LanguageButton } from './LanguageButton.tsx';
+import { RESOURCE_ICONS, type ResourceName } from './resourceIcons.ts';
+
+const MENU_GROUPS: Record<string, ResourceName[]> = {
+  moderation: ['reports', 'stores', 'ratings'],
+  content: ['news', 'landmarks', 'banners'],
+  activity: ['feedback', 'actions'],
+};
+
+interface MenuLinkProps {
+  path: string;
+  icon: SvgIconComponent;
+  label: string;
+  count?: number;
+}
+
+function MenuLink({ path, icon: Icon, label, count = 0 }: MenuLinkProps): ReactElement {
+  return (
+    <ListItemButton
+      component={NavLink}
+      to={path}
+      sx={{
+        flex: 'none',
+        gap: 1.5,
+        minHeight: 44,
+        borderRadius: 1,
+        '&.active': { ...getToneStyle('primary'), fontWeight: 600 },
+      }}
+    >
+      <Icon fontSize="small" />
+      <Box sx={{ flexGrow: 1 }}>{label}</Box>
+      {count > 0 && <Chip label={count} color="primary" size="small" />}
+    </ListItemButton>
+  );
+}
+
+export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElement {
+  const translate = useTranslate();
+  const logout = useLogout();
+  const { data: overview } = useOverview();
+  const session = readSession();
+
+  return (
+    <Stack sx={{ flexGrow: 1, gap: 2, p: 2 }}>
+      <Box sx={{ p: 1 }}>
+        <Brand />
+      </Box>
+      <Stack component="nav" onClick={onNavigate} sx={{ flexGrow: 1 }}>
+        <MenuLink path="/" icon={SpaceDashboardOutlined} label={translate('navigation.overview')} />
+        {Object.entries(MENU_GROUPS).map(([groupName, resources]) => (
+          <Fragment key={groupName}>
+            <Typography variant="body2" color="textSecondary" sx={{ px: 2, pt: 1.5, pb: 0.5 }}>
+              {translate(`navigation.${groupName}`)}
+            </Typography>
+            {resources.map(resource => (
+              <MenuLink
+                key={resource}
+                path={`/${resource}`}
+                icon={RESOURCE_ICONS[resource]}
+                label={translate(`${resource}.title`)}
+                count={resource === 'reports' ? overview?.openReportCount : 0}
+              />
+            ))}
+          </Fragment>
+        ))}
+      </Stack>
+      <Box sx={{ pt: 2, borderTop: 1, borderColor: 'divider' }}>
+        <Typography noWrap sx={{ px: 2, fontWeight: 600 }}>
+          {session?.displayName}
+        </Typography>
+        <Typography noWrap variant="body2" color="textSecondary" sx={{ px: 2 }}>
+          {session?.email}
+        </Typography>
+        <Stack direction="row" sx={{ justifyContent: 'space-between' }}>
+          <LanguageButton />
+          <Button color="secondary" startIcon={<PowerSettingsNewOutlined />} onClick={() => logout()}>
+            {translate('navigation.signOut')}
+          </Button>
+        </Stack>
+      </Box>
+    </Stack>
+  );
+}

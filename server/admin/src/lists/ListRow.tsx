@@ -1,0 +1,102 @@
+import { Box, Stack, Typography } from '@mui/material';
+import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useTranslate } from 'react-admin';
+
+import { getToneStyle, type Tone } from '../appearance/palettes.ts';
+
+interface ListRowProps extends PropsWithChildren {
+  tile: ReactNode;
+  title: string;
+  badges?: ReactNode;
+  /** Empty entries are left out. */
+  facts: (string | null | undefined | false)[];
+  actions?: ReactNode;
+}
+
+export function ListRow({ tile, title, badges, facts, actions, children }: ListRowProps): ReactElement {
+  return (
+    <Stack
+      component="li"
+      direction="row"
+      sx={{
+        flexWrap: 'wrap',
+        alignItems: 'flex-start',
+        columnGap: 2,
+        rowGap: 1,
+        p: 2,
+        '&:not(:last-child)': { borderBottom: 1, borderColor: 'divider' },
+      }}
+    >
+      {tile}
+      <Stack
+        sx={{
+          flex: '1 1 200px',
+          minWidth: 0,
+          gap: 0.5,
+          alignItems: 'flex-start',
+          alignSelf: 'center',
+          overflowWrap: 'anywhere',
+        }}
+      >
+        <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
+          <Typography variant="h3">
+            <bdi>{title}</bdi>
+          </Typography>
+          {badges}
+        </Stack>
+        {children}
+        <Typography variant="body2" color="textSecondary">
+          {facts.filter(Boolean).map((fact, index) => (
+            <Fragment key={index}>
+              {index > 0 && ' • '}
+              <bdi>{fact}</bdi>
+            </Fragment>
+          ))}
+        </Typography>
+      </Stack>
+      {actions && (
+        <Stack
+          direction="row"
+          sx={{
+            flexWrap: 'wrap',
+            justifyContent: 'flex-end',
+            gap: 0.5,
+            marginInlineStart: 'auto',
+            alignSelf: 'center',
+          }}
+        >
+          {actions}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+/** A person's text, in its own direction. It renders nothing for empty `text`. */
+export function RowText({ text }: { text: string | null }): ReactNode {
+  return (
+    text && (
+      <Typography dir="auto" sx={{ whiteSpace: 'pre-line' }}>
+        {text}
+      </Typography>
+    )
+  );
+}
+
+interface RowNoteProps {
+  labelKey: string;
+  text: string | null;
+  tone?: Tone;
+}
+
+/** A labelled remark on the row's subject. It renders nothing for empty `text`. */
+export function RowNote({ labelKey, text, tone = 'secondary' }: RowNoteProps): ReactNode {
+  const translate = useTranslate();
+  return (
+    text && (
+      <Box sx={{ ...getToneStyle(tone), typography: 'body2', px: 1.5, py: 0.75, borderRadius: '8px' }}>
+        <b>{translate(labelKey)}:</b> <bdi>{text}</bdi>
+      </Box>
+    )
+  );
+}

@@ -1,0 +1,73 @@
+import SearchOffOutlined from '@mui/icons-material/SearchOffOutlined';
+import { Box, Button, Skeleton, Stack } from '@mui/material';
+import type { ComponentType, ReactElement } from 'react';
+import { type RaRecord, useListContext, useTranslate } from 'react-admin';
+
+import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
+import { EmptyState, ErrorState } from '../ui/EmptyState.tsx';
+
+const SKELETON_ROW_COUNT = 4;
+
+export interface ListRowsProps<Entry> {
+  resource: ResourceName;
+  row: ComponentType<{ entry: Entry }>;
+}
+
+function ListSkeleton(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Box role="status" aria-label={translate('ra.page.loading')}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Stack key={index} direction="row" sx={{ alignItems: 'center', gap: 2, p: 2 }}>
+          <Skeleton variant="rounded" width={60} height={60} />
+          <Box sx={{ flexGrow: 1 }}>
+            <Skeleton width="35%" />
+            <Skeleton width="60%" />
+          </Box>
+        </Stack>
+      ))}
+    </Box>
+  );
+}
+
+/** The rows of the enclosing list, or its loading, error or empty state. */
+export function ListRows<Entry extends RaRecord>({ resource, row: Row }: ListRowsProps<Entry>): ReactElement {
+  const translate = useTranslate();
+  const { data, error, refetch, filterValues, setFilters } = useListContext<Entry>();
+
+  if (error && !data?.length) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+  if (!data) {
+    return <ListSkeleton />;
+  }
+  if (data.length > 0) {
+    return (
+      <Box component="ul" sx={{ m: 0, p: 0 }}>
+        {data.map(entry => (
+          <Row key={entry.id} entry={entry} />
+        ))}
+      </Box>
+    );
+  }
+  if (Object.keys(filterValues).length > 0) {
+    return (
+      <EmptyState
+        icon={SearchOffOutlined}
+        title={translate('list.noResultsTitle')}
+        message={translate('list.noResultsMessage')}
+      >
+        <Button variant="outlined" onClick={() => setFilters({})}>
+          {translate('list.clearFilters')}
+        </Button>
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon={RESOURCE_ICONS[resource]}
+      title={translate(`${resource}.emptyTitle`)}
+      message={translate(`${resource}.emptyMessage`)}
+    />
+  );
+}

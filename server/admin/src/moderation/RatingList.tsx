@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import type { Schemas } from '../api/types.ts';
+import { useFormatters } from '../i18n/useFormatters.ts';
+import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
+import { ListPage } from '../lists/ListPage.tsx';
+import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { StatusBadge } from '../ui/Badge.tsx';
+import { IconTile } from '../ui/IconTile.tsx';
+import { Stars } from './Stars.tsx';
+import { VisibilityButton } from './VisibilityButton.tsx';
+
+type Rating = Schemas['AdminRating'];
+
+const STATUSES: Rating['status'][] = ['visible', 'hidden'];
+
+function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
+  const { formatDateTime } = useFormatters();
+  const isHidden = rating.status === 'hidden';
+  return (
+    <ListRow
+      tile={<IconTile icon={RESOURCE_ICONS.ratings} tone="warning" />}
+      title={rating.authorName}
+      badges={
+        <>
+          <Stars value={rating.stars} />
+          {isHidden && <StatusBadge status="hidden" />}
+        </>
+      }
+      facts={[rating.storeName, rating.itemTitle, rating.authorEmail, formatDateTime(rating.createdAt)]}
+      actions={
+        <VisibilityButton
+          resource="ratings"
+          id={rating.id}
+          description={rating.text || rating.authorName}
+          isHidden={isHidden}
+        />
+      }
+    >
+      <RowText text={rating.text} />
+      <RowNote labelKey="moderation.ownerReply" text={rating.replyText} />
+      <RowNote labelKey="moderation.hiddenReason" text={rating.hiddenReason} tone="error" />
+    </ListRow>
+  );
+}
+
+export function RatingList(): ReactElement {
+  return (
+    <ListPage
+      resource="ratings"
+      row={RatingRow}
+      tabs={{ source: 'status', values: STATUSES, labelPrefix: 'statuses' }}
+      isSearchable
+    />
+  );
+}

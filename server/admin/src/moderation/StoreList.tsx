@@ -1,0 +1,62 @@
+import { Button } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useTranslate } from 'react-admin';
+import { Link } from 'react-router-dom';
+
+import type { Schemas } from '../api/types.ts';
+import { useFormatters } from '../i18n/useFormatters.ts';
+import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
+import { ListPage } from '../lists/ListPage.tsx';
+import { ListRow, RowNote } from '../lists/ListRow.tsx';
+import { StatusBadge } from '../ui/Badge.tsx';
+import { IconTile } from '../ui/IconTile.tsx';
+import { VisibilityButton } from './VisibilityButton.tsx';
+
+type Store = Schemas['AdminStore'];
+
+const STATUSES: Store['status'][] = ['published', 'draft', 'hidden'];
+
+function StoreActions({ store }: { store: Store }): ReactElement {
+  const translate = useTranslate();
+  const ratingsPath = `/ratings?${new URLSearchParams({ filter: JSON.stringify({ q: store.id }) })}`;
+  return (
+    <>
+      {store.status === 'published' && (
+        <Button color="secondary" href={`/share/stores/${store.id}`} target="_blank">
+          {translate('stores.openPage')}
+        </Button>
+      )}
+      <Button color="secondary" component={Link} to={ratingsPath}>
+        {translate('stores.showRatings')}
+      </Button>
+      <VisibilityButton resource="stores" id={store.id} description={store.name} isHidden={store.status === 'hidden'} />
+    </>
+  );
+}
+
+export function StoreRow({ entry: store }: { entry: Store }): ReactElement {
+  const { formatDateTime, formatNumber } = useFormatters();
+  const ratingSummary = store.ratingCount > 0 && `★ ${store.ratingAvg.toFixed(1)} (${formatNumber(store.ratingCount)})`;
+  return (
+    <ListRow
+      tile={<IconTile icon={RESOURCE_ICONS.stores} imageUrl={store.thumbnailUrl} />}
+      title={store.name}
+      badges={<StatusBadge status={store.status} />}
+      facts={[ratingSummary, store.address, store.ownerName, store.ownerEmail, formatDateTime(store.createdAt)]}
+      actions={<StoreActions store={store} />}
+    >
+      <RowNote labelKey="moderation.hiddenReason" text={store.hiddenReason} tone="error" />
+    </ListRow>
+  );
+}
+
+export function StoreList(): ReactElement {
+  return (
+    <ListPage
+      resource="stores"
+      row={StoreRow}
+      tabs={{ source: 'status', values: STATUSES, labelPrefix: 'statuses' }}
+      isSearchable
+    />
+  );
+}

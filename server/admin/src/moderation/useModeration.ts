@@ -1,0 +1,34 @@
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
+
+import { sendRequest } from '../api/httpClient.ts';
+
+export interface ModerationRequest {
+  resource: 'stores' | 'ratings' | 'reports';
+  id: string;
+  action: 'hide' | 'restore' | 'resolve' | 'dismiss';
+}
+
+/** The mutation takes the request's body. It stays pending until the lists on screen show its result. */
+export function useModeration({
+  resource,
+  id,
+  action,
+}: ModerationRequest): UseMutationResult<undefined, Error, object> {
+  const queryClient = useQueryClient();
+  const notify = useNotify();
+  const logoutIfAccessDenied = useLogoutIfAccessDenied();
+
+  return useMutation({
+    mutationFn: body => sendRequest('POST', `/admin/api/${resource}/${id}/${action}`, { body }),
+    async onSuccess() {
+      await queryClient.invalidateQueries();
+      notify(`moderation.done.${action}`);
+    },
+    async onError(error) {
+      if (!(await logoutIfAccessDenied(error))) {
+        notify(error.message, { type: 'error', messageArgs: { _: error.message } });
+      }
+    },
+  });
+}

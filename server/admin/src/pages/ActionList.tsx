@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslate } from 'react-admin';
+
+import type { Schemas } from '../api/types.ts';
+import type { Tone } from '../appearance/palettes.ts';
+import { useFormatters } from '../i18n/useFormatters.ts';
+import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
+import { ListPage } from '../lists/ListPage.tsx';
+import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { Badge } from '../ui/Badge.tsx';
+import { IconTile } from '../ui/IconTile.tsx';
+
+type AdminAction = Schemas['AdminAction'];
+
+const ACTION_TONES: Record<AdminAction['action'], Tone> = {
+  create: 'success',
+  update: 'info',
+  delete: 'error',
+  hide: 'error',
+  restore: 'success',
+  resolve: 'success',
+  dismiss: 'secondary',
+};
+
+const TARGET_RESOURCES: Record<AdminAction['targetType'], ResourceName> = {
+  news: 'news',
+  landmark: 'landmarks',
+  banner: 'banners',
+  store: 'stores',
+  rating: 'ratings',
+  report: 'reports',
+};
+
+function ActionRow({ entry }: { entry: AdminAction }): ReactElement {
+  const translate = useTranslate();
+  const { formatDateTime } = useFormatters();
+  const tone = ACTION_TONES[entry.action];
+  return (
+    <ListRow
+      tile={<IconTile icon={RESOURCE_ICONS[TARGET_RESOURCES[entry.targetType]]} tone={tone} />}
+      title={translate(`actions.targetTypes.${entry.targetType}`)}
+      badges={<Badge labelKey={`actions.types.${entry.action}`} tone={tone} />}
+      facts={[entry.adminEmail, formatDateTime(entry.createdAt)]}
+    >
+      <RowText text={entry.targetTitle} />
+      <RowNote labelKey="moderation.reason" text={entry.reason} />
+    </ListRow>
+  );
+}
+
+export function ActionList(): ReactElement {
+  return <ListPage resource="actions" row={ActionRow} />;
+}

@@ -7,7 +7,7 @@ import { buyCoins } from './support/wallet';
 const RIGA = { id: '456172', lat: 56.946, lng: 24.1059 };
 
 const test = baseTest.extend({
-  /** An owner whose stores are deleted afterwards, so that no promotion outranks that of the next run. */
+  /** An owner whose account is deleted afterwards, so that no promotion outranks that of the next run. */
   owner: async ({}, runTest) => {
     const session = await createMember();
     await runTest(session);

@@ -35,7 +35,7 @@ export function AnalyticsScreen({ route, navigation }: StackScreenProps<'Analyti
           onStoreChange={selectedStoreId => navigation.setParams({ storeId: selectedStoreId })}
         />
         <SegmentedControl
-          options={DAY_COUNTS.map(value => ({ value, label: t(`analytics.periods.${value}`) }))}
+          options={DAY_COUNTS.map(value => ({ value, label: t(`analytics.periods.days${value}`) }))}
           value={dayCount}
           onChange={setDayCount}
         />

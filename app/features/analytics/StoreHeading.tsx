@@ -8,7 +8,8 @@ import { Photo } from '../../ui/Photo';
 import { SkeletonBlock } from '../../ui/states/Skeleton';
 import { Text } from '../../ui/Text';
 import { radii } from '../../ui/theme';
-import { StorePicker } from '../myStores/StorePicker';
+import { ListingPicker } from '../myStores/ListingPicker';
+import { usePublishedStores } from '../myStores/usePublishedStores';
 import type { AnalyticsDay } from './statistics';
 
 interface StoreHeadingProps {
@@ -23,11 +24,12 @@ export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeading
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { data: store } = useApiQuery('/stores/{id}', { path: { id: storeId } });
+  const stores = usePublishedStores();
   const firstDay = days.at(0);
   const lastDay = days.at(-1);
 
   return (
-    <StorePicker selectedId={storeId} onChange={onStoreChange}>
+    <ListingPicker title={t('myStores.chooseStore')} listings={stores} selectedId={storeId} onChange={onStoreChange}>
       <Photo url={store?.thumbnailUrl} placeholderIcon="storefront-outline" style={styles.photo} />
       <View style={styles.text}>
         {store ? (
@@ -46,7 +48,7 @@ export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeading
           </Text>
         )}
       </View>
-    </StorePicker>
+    </ListingPicker>
   );
 }
 

@@ -12,6 +12,8 @@ import { spacing, type Tone } from '../../ui/theme';
 import { ChangeLabel } from './ChangeLabel';
 import { formatCount } from './statistics';
 
+const ICON_SIZE = 36;
+
 interface Metric {
   label: string;
   value: string;
@@ -67,7 +69,7 @@ function MetricTile({ icon, tone, metric }: { icon: IconName; tone: Tone; metric
       <View accessible aria-label={`${metric.label}: ${metric.value}`}>
         <View style={styles.tileHeader}>
           <Text variant="headline">{metric.value}</Text>
-          <IconTile icon={icon} tone={tone} />
+          <IconTile icon={icon} tone={tone} size={ICON_SIZE} />
         </View>
         <Text color="textSecondary">{metric.label}</Text>
       </View>
@@ -80,7 +82,7 @@ function MetricRow({ icon, metric }: { icon: IconName; metric: Metric }): ReactE
   return (
     <View style={styles.row}>
       <View accessible aria-label={`${metric.label}: ${metric.value}`} style={styles.rowSummary}>
-        <IconTile icon={icon} tone="neutral" size={36} />
+        <IconTile icon={icon} tone="neutral" size={ICON_SIZE} />
         <Text style={styles.rowLabel}>{metric.label}</Text>
         <Text variant="title">{metric.value}</Text>
       </View>
@@ -91,9 +93,9 @@ function MetricRow({ icon, metric }: { icon: IconName; metric: Metric }): ReactE
 
 const styles = StyleSheet.create({
   tileRow: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  tile: { flex: 1, padding: spacing.md },
   tileHeader: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', justifyContent: 'space-between' },
-  list: { paddingHorizontal: spacing.lg },
+  list: { paddingHorizontal: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   rowSummary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowLabel: { flex: 1 },

@@ -7,7 +7,7 @@ import { PressableScale } from '../../ui/PressableScale';
 import { OptionSheet } from '../../ui/sheets/OptionSheet';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../ui/theme';
 
-export interface ListingPickerProps {
+interface ListingPickerProps {
   title: string;
   listings: { id: string; name: string; thumbnailUrl: string | null }[];
   selectedId: string;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isolateText } from '../../i18n/bidi';
 import { useFormatters } from '../../i18n/formatters';
@@ -12,11 +12,10 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
-import { MetaRow } from '../../ui/MetaRow';
 import { Photo } from '../../ui/Photo';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH_TARGET, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { showErrorToast } from '../../ui/toast';
 import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
 import { RatingLabel } from '../stores/RatingLabel';
@@ -24,11 +23,14 @@ import { StoreMenu } from './StoreMenu';
 import { TodayFigures } from './TodayFigures';
 import { useStoreShortcuts } from './useStoreShortcuts';
 
+const MIN_TILE_WIDTH = 54;
+
 export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { sharing } = useServices();
+  const { fontScale } = useWindowDimensions();
   const shortcuts = useStoreShortcuts(store.id);
 
   function shareStore(): void {
@@ -69,10 +71,12 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
             <Text variant="title" numberOfLines={2}>
               {store.name}
             </Text>
-            <MetaRow>
+            <View style={styles.facts}>
               <RatingLabel listing={store} />
-              {store.address && isolateText(store.address)}
-            </MetaRow>
+              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.address}>
+                {isolateText(store.address)}
+              </Text>
+            </View>
           </PressableScale>
           <Button
             label={t('promotions.promote')}
@@ -84,7 +88,12 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
         <TodayFigures storeId={store.id} />
         <View style={styles.tiles}>
           {shortcuts.map(({ icon, label, onPress }) => (
-            <PressableScale key={label} aria-label={label} onPress={onPress} style={styles.tile}>
+            <PressableScale
+              key={label}
+              aria-label={label}
+              onPress={onPress}
+              style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+            >
               <IconTile icon={icon} />
               <Text variant="caption" weight="semiBold" isCentered>
                 {label}
@@ -113,6 +122,8 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: { flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, minWidth: MIN_TOUCH_TARGET },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  address: { flexShrink: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.sm },
+  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -24,7 +24,7 @@ export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): R
           {item.title}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {[formatDistance(item.distanceKm), isolateText(item.storeName)].join(' · ')}
+          {[isolateText(item.storeName), formatDistance(item.distanceKm)].join(' · ')}
         </Text>
         <View style={styles.footer}>
           <ItemPrice item={item} variant="subtitle" />
@@ -36,7 +36,7 @@ export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, width: 272, padding: spacing.sm },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, width: 272, padding: spacing.sm },
   photo: { width: 80, height: 80, borderRadius: radii.control },
   summary: { flex: 1 },
   footer: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useApiQuery } from '../../services/api/queries';
 import { HorizontalRow } from '../../ui/HorizontalRow';
@@ -11,8 +11,13 @@ import { PromotedItemCard } from './PromotedItemCard';
 
 const MAX_ITEM_COUNT = 10;
 
+interface PromotedItemsSectionProps {
+  searchQuery: StoreSearchQuery | null;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Renders nothing until a promoted item matches `searchQuery`. */
-export function PromotedItemsSection({ searchQuery }: { searchQuery: StoreSearchQuery | null }): ReactElement | null {
+export function PromotedItemsSection({ searchQuery, style }: PromotedItemsSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const input = searchQuery && { query: { ...searchQuery, limit: MAX_ITEM_COUNT } };
   const items = useApiQuery('/promotions/items', input).data?.data ?? [];
@@ -21,7 +26,7 @@ export function PromotedItemsSection({ searchQuery }: { searchQuery: StoreSearch
     return null;
   }
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, style]}>
       <SectionHeader title={t('promotions.promotedItems')} />
       <HorizontalRow>
         {items.map(item => (

@@ -12,8 +12,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { ItemPrice } from '../items/ItemPrice';
 import { ListingPicker } from '../myStores/ListingPicker';
-import { StorePicker } from '../myStores/StorePicker';
-import { ListingTitle } from '../stores/ListingTitle';
+import { PromotedBadge } from '../stores/PromotedBadge';
 import { StoreFacts } from '../stores/StoreFacts';
 import type { TargetSelection } from './usePromotionTarget';
 
@@ -34,7 +33,7 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
 
   return (
     <View style={styles.frame}>
-      <PatternBackground topColor="accent" bottomColor="accentSoft" />
+      <PatternBackground bottomColor="accentSoft" patternOpacity={0.35} />
       <Text variant="subtitle" color="onAccent" style={styles.title}>
         {t(item ? 'promotions.previewTitles.item' : 'promotions.previewTitles.store')}
       </Text>
@@ -49,7 +48,7 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
           >
             <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />
             <View style={styles.facts}>
-              <ListingTitle title={item.title} isPromoted />
+              <PromotedName name={item.title} />
               <MetaRow>
                 <ItemPrice item={item} variant="caption" />
                 {isolateText(store.name)}
@@ -57,15 +56,34 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
             </View>
           </ListingPicker>
         ) : (
-          <StorePicker selectedId={store.id} onChange={selection.selectStore}>
+          <ListingPicker
+            title={t('myStores.chooseStore')}
+            listings={selection.stores}
+            selectedId={store.id}
+            onChange={selection.selectStore}
+          >
             <Photo url={store.thumbnailUrl} style={styles.photo} />
             <View style={styles.facts}>
-              <ListingTitle title={store.name} isPromoted />
+              <PromotedName name={store.name} />
               <StoreFacts store={store} />
             </View>
-          </StorePicker>
+          </ListingPicker>
         )}
       </View>
+    </View>
+  );
+}
+
+/** The preview is narrow, so the badge moves below a long name. */
+function PromotedName({ name }: { name: string }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.nameRow}>
+      <Text variant="subtitle" numberOfLines={1}>
+        {name}
+      </Text>
+      <PromotedBadge />
     </View>
   );
 }
@@ -76,4 +94,5 @@ const useStyles = createThemedStyles(colors => ({
   listing: { padding: spacing.sm, borderRadius: radii.control, backgroundColor: colors.surface },
   photo: { width: 56, height: 56, borderRadius: radii.badge },
   facts: { flex: 1 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

@@ -20,7 +20,7 @@ export function PromotionSuccess({ promotion, storeId }: PromotionSuccessProps):
   const { formatDate } = useFormatters();
   const message = t('promotions.successMessage', {
     name: isolateText(promotion.targetName),
-    time: formatDate(promotion.endsAt, t('promotions.endTimePattern')),
+    date: formatDate(promotion.endsAt, 'd MMMM'),
   });
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { StackRoutes } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/apiTypes';
 import { type PagedQuery, usePagedApiQuery } from '../../services/api/queries';
+import { usePublishedStores } from '../myStores/usePublishedStores';
 
 type Target = Pick<Schemas['Promotion'], 'targetType' | 'targetId'>;
 
@@ -11,6 +12,7 @@ export interface TargetSelection {
   targetType: Target['targetType'];
   /** `null` when the target is an item and `itemsQuery` has supplied none. */
   target: Target | null;
+  stores: Schemas['Store'][];
   itemsQuery: PagedQuery<Schemas['Item']>;
   selectTargetType: (targetType: Target['targetType']) => void;
   selectStore: (storeId: string) => void;
@@ -21,6 +23,7 @@ export function usePromotionTarget(initialIds: StackRoutes['Promote']): TargetSe
   const [ids, setIds] = useState(initialIds);
   const [targetType, setTargetType] = useState<Target['targetType']>(initialIds.itemId ? 'item' : 'store');
   const { storeId } = ids;
+  const stores = usePublishedStores();
   const itemsQuery = usePagedApiQuery('/stores/{id}/items', targetType === 'item' ? { path: { id: storeId } } : null);
   const targetId = targetType === 'store' ? storeId : (ids.itemId ?? itemsQuery.data?.[0]?.id);
 
@@ -28,6 +31,7 @@ export function usePromotionTarget(initialIds: StackRoutes['Promote']): TargetSe
     storeId,
     targetType,
     target: targetId ? { targetType, targetId } : null,
+    stores,
     itemsQuery,
     selectTargetType: setTargetType,
     selectStore: selectedStoreId => setIds({ storeId: selectedStoreId }),

@@ -2,7 +2,7 @@ import type { ArabicStrings } from '../stringTypes';
 
 export const en = {
   title: 'Analytics',
-  periods: { 7: 'Last 7 days', 30: 'Last 30 days' },
+  periods: { days7: 'Last 7 days', days30: 'Last 30 days' },
   dateRange: '{{firstDate}} to {{lastDate}}',
   chartTitle: 'Daily views',
   average: 'Average: {{average}} a day',
@@ -28,14 +28,14 @@ export const en = {
   increase: 'Up {{amount}} on the previous period',
   decrease: 'Down {{amount}} on the previous period',
   promotionComparison: 'Average views a day: {{promoted}} with a promotion, {{regular}} without.',
-  noViews: 'No views in this period. A promotion shows your store first to people nearby.',
+  noViews: 'No views in this period. Reach more people nearby.',
   countingRule:
     'Each person counts once a day, and your own visits do not count. Arrows compare with the previous period.',
 };
 
 export const ar: ArabicStrings<typeof en> = {
   title: 'الإحصاءات',
-  periods: { 7: 'آخر 7 أيام', 30: 'آخر 30 يومًا' },
+  periods: { days7: 'آخر 7 أيام', days30: 'آخر 30 يومًا' },
   dateRange: 'من {{firstDate}} إلى {{lastDate}}',
   chartTitle: 'الزيارات اليومية',
   average: 'المتوسط {{average}} في اليوم',
@@ -65,6 +65,6 @@ export const ar: ArabicStrings<typeof en> = {
   increase: 'ارتفاع بمقدار {{amount}} عن الفترة السابقة',
   decrease: 'انخفاض بمقدار {{amount}} عن الفترة السابقة',
   promotionComparison: 'متوسط الزيارات في اليوم: {{promoted}} مع الترويج، و{{regular}} من دونه.',
-  noViews: 'لا زيارات في هذه الفترة. الترويج يضع متجرك في الصدارة للقريبين منك.',
+  noViews: 'لا زيارات في هذه الفترة. الترويج يوصلك إلى زبائن أكثر.',
   countingRule: 'تُحتسب زيارة واحدة لكل شخص يوميًا، ولا تُحتسب زياراتك. الأسهم تقارن بالفترة السابقة.',
 };

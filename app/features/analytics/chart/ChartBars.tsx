@@ -15,6 +15,8 @@ import {
 } from './chartLayout';
 
 const BAR_FILL_RATIO = 0.64;
+/** The dark primary colour is too close to the gradient to mark the selected bar by itself. */
+const UNSELECTED_OPACITIES = { light: 1, dark: 0.6 };
 
 interface ChartBarsProps {
   days: AnalyticsDay[];
@@ -24,7 +26,7 @@ interface ChartBarsProps {
 
 /** Fills its parent with the grid lines and the bars. */
 export function ChartBars({ days, selectedDate, axisMaximum }: ChartBarsProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, colorScheme } = useTheme();
   const isRtl = useIsRtl();
   const gradientId = useId();
   const cornerRadius = isDenseChart(days.length) ? 2 : 8;
@@ -54,6 +56,7 @@ export function ChartBars({ days, selectedDate, axisMaximum }: ChartBarsProps): 
               height={height + cornerRadius}
               rx={cornerRadius}
               fill={date === selectedDate ? colors.primary : `url(#${gradientId})`}
+              fillOpacity={date === selectedDate ? 1 : UNSELECTED_OPACITIES[colorScheme]}
             />
           );
         })}

@@ -11,7 +11,8 @@ import { Text } from '../../ui/Text';
 import { spacing, type Tone, typography } from '../../ui/theme';
 import { useCoinBalance } from '../wallet/useCoinBalance';
 
-const MIN_TILE_WIDTH = 64;
+/** In a narrower window, or with larger text, the four tiles form two rows. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
 
 interface ShortcutTileProps {
   icon: IconName;
@@ -23,10 +24,11 @@ interface ShortcutTileProps {
 }
 
 function ShortcutTile({ icon, tone, label, caption, onPress }: ShortcutTileProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WINDOW_WIDTH ? '40%' : '20%';
 
   return (
-    <Card onPress={onPress} style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
+    <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>
       <CardSummary style={styles.summary}>
         <IconTile icon={icon} tone={tone} />
         <Text variant="label" isCentered style={styles.label}>
@@ -83,7 +85,7 @@ export function ShortcutTiles(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1 },
-  summary: { alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  summary: { alignItems: 'center', paddingVertical: spacing.md },
   label: { marginTop: spacing.xs },
   caption: { minHeight: typography.caption.lineHeight },
 });

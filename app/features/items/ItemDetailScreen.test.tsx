@@ -82,4 +82,10 @@ describe('ItemDetailScreen', () => {
 
     expect(onNavigate).toHaveBeenCalledWith('Report', { targetType: 'item', targetId: 'item-1' });
   });
+
+  it('offers no Share while the store is not published', async () => {
+    await renderItem({ store: { ...buildItem().store, status: 'draft' } });
+
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
 });

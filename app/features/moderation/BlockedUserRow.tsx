@@ -37,7 +37,7 @@ export function BlockedUserRow({ block }: { block: Schemas['Block'] }): ReactEle
           {block.displayName}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('moderation.blockedOn', { date: formatDate(block.createdAt) })}
+          {t('moderation.blockedSince', { date: formatDate(block.createdAt) })}
         </Text>
       </View>
       <Button

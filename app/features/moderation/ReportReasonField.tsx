@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { RequestBody } from '../../services/api/apiTypes';
 import { Card } from '../../ui/Card';
 import { Field } from '../../ui/forms/Field';
 import { Icon, type IconName } from '../../ui/Icon';
 import { RadioGroup } from '../../ui/RadioGroup';
-import { spacing } from '../../ui/theme';
+import { createThemedStyles, spacing } from '../../ui/theme';
 
 type Report = RequestBody<'submitReport'>;
 
@@ -40,6 +39,7 @@ interface ReportReasonFieldProps {
 
 export function ReportReasonField({ control, targetType }: ReportReasonFieldProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { field, fieldState } = useController({
     control,
     name: 'reason',
@@ -55,13 +55,14 @@ export function ReportReasonField({ control, targetType }: ReportReasonFieldProp
 
   return (
     <Field label={t('moderation.reasonLabel')} errorMessage={fieldState.error?.message}>
-      <Card style={styles.card}>
+      <Card style={[styles.card, fieldState.invalid && styles.invalid]}>
         <RadioGroup options={options} value={field.value} onChange={field.onChange} />
       </Card>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   card: { paddingStart: spacing.lg, paddingEnd: spacing.xs, paddingVertical: spacing.xs },
-});
+  invalid: { borderColor: colors.error },
+}));

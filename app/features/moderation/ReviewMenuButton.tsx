@@ -62,7 +62,6 @@ export function ReviewMenuButton({ rating }: { rating: Schemas['Rating'] }): Rea
         label={t('moderation.reviewActions', { name: rating.authorName })}
         variant="plain"
         color="textSecondary"
-        size={36}
         onPress={() => setIsOpen(true)}
         style={styles.button}
       />
@@ -78,5 +77,5 @@ export function ReviewMenuButton({ rating }: { rating: Schemas['Rating'] }): Rea
 
 const styles = StyleSheet.create({
   // The glyph is narrow, so the button's empty sides overlap the gaps around it.
-  button: { marginHorizontal: -spacing.md },
+  button: { marginHorizontal: -spacing.lg },
 });

@@ -44,7 +44,7 @@ export function BannerCaption({ banner: { title, subtitle }, direction }: Banner
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="onInverseSurface" numberOfLines={3}>
+          <Text variant="caption" color="onInverseSurface" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
@@ -62,7 +62,16 @@ export function BannerCaption({ banner: { title, subtitle }, direction }: Banner
 }
 
 const useStyles = createThemedStyles(colors => ({
-  caption: { alignSelf: 'flex-start', width: '64%', paddingStart: spacing.lg },
+  caption: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    justifyContent: 'center',
+    width: '64%',
+    paddingStart: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   callToAction: {
     flexDirection: 'row',
     alignItems: 'center',

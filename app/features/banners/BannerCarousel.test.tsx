@@ -89,7 +89,8 @@ describe('BannerCarousel', () => {
   it('pauses while it is touched', async () => {
     await renderCarousel(TWO_BANNERS);
 
-    fireEvent(screen.getByText('Send parcels'), 'touchStart');
+    // fireEvent stops at the first handler, and the carousel library has its own around the pages.
+    fireEvent(screen.UNSAFE_getByType(PageDots), 'touchStart');
     await advanceTime(5000);
 
     expect(getActiveIndex()).toBe(0);

@@ -1,21 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Logo } from '../../ui/Logo';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 
+/** A narrower header needs the space of the name for the origin. */
+const MIN_WINDOW_WIDTH_FOR_NAME = 360;
+
 /** The logo and the app's name. It pushes the other children of a ScreenHeader to the end. */
 export function Wordmark(): ReactElement {
   const { t } = useTranslation();
+  const isNameVisible = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_NAME;
 
   return (
     <View style={styles.wordmark}>
       <Logo size={38} />
-      <Text variant="headline" maxFontSizeMultiplier={1}>
-        {t('common.appName')}
-      </Text>
+      {isNameVisible && (
+        <Text variant="headline" maxFontSizeMultiplier={1}>
+          {t('common.appName')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -71,7 +71,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
           ref={listRef}
           query={storesQuery}
           isCompact
-          header={<PromotedItemsSection searchQuery={query} />}
+          header={<PromotedItemsSection searchQuery={query} style={styles.promotedItems} />}
           renderItem={(store, rowIndex) => (
             <>
               <SearchResultCard store={store} searchText={searchText} />
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  promotedItems: { marginBottom: spacing.sm },
   banner: { marginTop: spacing.md },
   toggle: { maxWidth: '45%' },
 });

@@ -6,7 +6,7 @@ import tseslint from 'typescript-eslint';
 const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '.media', 'src/database/tables.d.ts']),
+  globalIgnores(['**/dist', '.media', 'src/database/tables.d.ts', 'admin/src/api/schema.d.ts']),
   js.configs.recommended,
   tseslint.configs.strict,
   {

@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { createWebSocketPush } from '../../app/services/device/push/webSocketPush';
 import type { Services } from '../../app/services/services';
 import { DevApp } from '../DevApp';
+import { emitTestNotification } from '../push/fakePush';
 import { PreviewCachedImage } from './standIns/PreviewCachedImage';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewDeviceId } from './standIns/previewDeviceId';
@@ -41,5 +42,11 @@ const services: Services = {
   MapView: PreviewMapView,
   VideoPlayer: PreviewVideoPlayer,
 };
+
+window.addEventListener('keydown', event => {
+  if (event.altKey && event.code === 'KeyN') {
+    emitTestNotification();
+  }
+});
 
 createRoot(document.getElementById('root') as HTMLElement).render(<DevApp services={services} />);

@@ -7,6 +7,7 @@ import { migrateDatabase } from '../src/database/migrator.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { createLogger } from '../src/logger.ts';
 import { type RunningServer, startServer } from '../src/server.ts';
+import { createConsoleBuilder } from './consoleBuilder.ts';
 import { ensureDatabase } from './databases.ts';
 import type { DevConfig } from './devConfig.ts';
 import { createDevDependencies } from './devDependencies.ts';
@@ -21,6 +22,7 @@ function createDevApp(dependencies: Dependencies, smtpSink: SmtpSink): Express {
   app.get('/dev/mail', (request, response) => {
     response.json({ data: smtpSink.listMail(request.query.to?.toString()) });
   });
+  app.get('/admin', createConsoleBuilder());
   app.use(createApp(dependencies));
   return app;
 }

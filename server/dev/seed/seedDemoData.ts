@@ -28,6 +28,6 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     await seedVisits(context, users, stores);
     await seedContent(context, users);
     await seedReports(context, users, stores);
-    await seedNotifications(context, users, stores);
+    await seedNotifications(context, users);
   });
 }

@@ -18,6 +18,7 @@ describe('GET /items/:id', () => {
       id: store.id,
       name: store.name,
       ownerId: owner.id,
+      status: 'published',
       thumbnailUrl: store.thumbnailUrl,
     });
   });

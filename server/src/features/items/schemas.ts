@@ -34,7 +34,7 @@ export const itemSchema = z
   .object({
     id: z.uuid(),
     storeId: z.uuid(),
-    store: storeSchema.pick({ id: true, name: true, ownerId: true, thumbnailUrl: true }),
+    store: storeSchema.pick({ id: true, name: true, ownerId: true, status: true, thumbnailUrl: true }),
     title: z.string(),
     description: z.string(),
     price: z.number(),

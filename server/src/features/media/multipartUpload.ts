@@ -5,7 +5,7 @@ import multer from 'multer';
 
 import { ApiError } from '../../http/apiError.ts';
 
-const MAX_FILE_BYTES = 15 * 1024 * 1024;
+export const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
 const parseMultipartBody = promisify(
   multer({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } }).single('file'),

@@ -17,7 +17,14 @@ async function openPaymentSheet(page, session) {
   await expect(getButton(page, 'Pay')).toBeVisible();
 }
 
+async function relaunchUntilReceiptIsSent(page) {
+  const receiptResponse = page.waitForResponse(`${API_URL}/wallet/purchases`);
+  await relaunchApp(page);
+  await receiptResponse;
+}
+
 async function expectSingleCredit(page, session) {
+  await openWallet(page);
   await expect(page.getByLabel('Your balance: 100 coins')).toBeVisible();
   await expect(page.getByText('waiting for confirmation')).toBeHidden();
   const { data: transactions } = await callApi('GET', '/wallet/transactions', { session });
@@ -46,8 +53,7 @@ test('a payment made while the server is unreachable survives a relaunch and is 
   await expect(page.getByText('waiting for confirmation')).toBeVisible();
 
   await page.unrouteAll();
-  await relaunchApp(page);
-  await openWallet(page);
+  await relaunchUntilReceiptIsSent(page);
 
   await expectSingleCredit(page, session);
 });
@@ -59,8 +65,7 @@ test('a receipt whose response is lost is sent again and credited once', async (
   await getButton(page, 'Pay').click();
   await expect(page.getByText('waiting for confirmation')).toBeVisible();
 
-  await relaunchApp(page);
-  await openWallet(page);
+  await relaunchUntilReceiptIsSent(page);
 
   await expectSingleCredit(page, session);
 });

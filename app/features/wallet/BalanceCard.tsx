@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { PatternBackground } from '../../ui/PatternBackground';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../map/useIsNarrowLayout';
 import { Coin } from './Coin';
 import { formatCoinBalance } from './coinAmounts';
 import { useCoinBalance } from './useCoinBalance';
 
 export function BalanceCard(): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const balance = useCoinBalance();
   const hint = t(balance < 0 ? 'wallet.negativeBalanceHint' : 'wallet.balanceHint');
 
@@ -38,11 +40,15 @@ export function BalanceCard(): ReactElement {
           {hint}
         </Text>
       </View>
-      <View style={styles.artwork}>
-        <Coin size={92} style={styles.largeCoin} />
-        <Coin size={52} style={styles.mediumCoin} />
-        <Coin size={28} style={styles.smallCoin} />
-      </View>
+      {isNarrow ? (
+        <Coin size={72} />
+      ) : (
+        <View style={styles.artwork}>
+          <Coin size={92} style={styles.largeCoin} />
+          <Coin size={52} style={styles.mediumCoin} />
+          <Coin size={28} style={styles.smallCoin} />
+        </View>
+      )}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ArabicStrings } from '../stringTypes';
 export const en = {
   title: 'Wallet',
   balance: 'Your balance',
-  balanceHint: 'For promoting your stores and items',
+  balanceHint: 'To promote stores and items',
   negativeBalanceHint: 'A refunded purchase took your balance below zero',
   openWallet: 'Wallet, {{coins}}',
   coinCount_one: '{{count}} coin',

@@ -5,7 +5,7 @@ import { expireOrders } from './orders.ts';
 import { getVerifier } from './platforms.ts';
 import { applyRefundDecision } from './refunds.ts';
 
-/** Google refunds a purchase that is not consumed within three days. The job's row is the only copy of the receipt. */
+/** Google refunds a purchase that is not consumed within three days. */
 export const consumePlayPurchaseJob = defineJob({
   name: 'consumePlayPurchase',
   payloadSchema: z.object({ receipt: z.string() }),

@@ -60,6 +60,14 @@ describe('POST /wallet/purchases', () => {
     expect([await getCoinBalance(buyer), await getCoinBalance(sender)]).toEqual([0, 0]);
   });
 
+  it('refuses an unverified user', async () => {
+    const buyer = await createUser({ emailVerified: false });
+
+    const response = await postReceipt(buyer, createDevReceipt(buyer));
+
+    expect(response.body.code).toBe('email_unverified');
+  });
+
   it("credits the receipt's pack and not the order's", async () => {
     const buyer = await createUser();
     const order = await createOrder(buyer, { packId: 'coins_1200' });

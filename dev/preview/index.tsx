@@ -5,6 +5,7 @@ import { createWebSocketPush } from '../../app/services/device/push/webSocketPus
 import type { Services } from '../../app/services/services';
 import { DevApp } from '../DevApp';
 import { emitTestNotification } from '../push/fakePush';
+import { suppressClickAfterDrag } from './mouseDrag';
 import { PreviewCachedImage } from './standIns/PreviewCachedImage';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewDeviceId } from './standIns/previewDeviceId';
@@ -43,6 +44,7 @@ const services: Services = {
   VideoPlayer: PreviewVideoPlayer,
 };
 
+suppressClickAfterDrag();
 window.addEventListener('keydown', event => {
   if (event.altKey && event.code === 'KeyN') {
     emitTestNotification();

@@ -4,8 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { PageDots } from '../../ui/PageDots';
+import { Pager } from '../../ui/Pager';
 import { spacing } from '../../ui/theme';
-import { Pager } from '../gallery/Pager';
 import { BannerCard, useBannerHeight } from './BannerCard';
 import { useActiveBanners } from './useActiveBanners';
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Pager } from '../../ui/Pager';
 import { Photo } from '../../ui/Photo';
 import { radii, spacing } from '../../ui/theme';
-import { Pager } from './Pager';
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoViewer } from './PhotoViewer';
 import { StatusBarScrim } from './StatusBarScrim';

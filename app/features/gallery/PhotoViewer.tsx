@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayoutDirection } from '../../i18n/language';
-import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/IconButton';
+import { Overlay } from '../../ui/Overlay';
+import { Pager } from '../../ui/Pager';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ColorSchemeContext, darkColors, spacing } from '../../ui/theme';
-import { Pager } from './Pager';
 import { PhotoCounter } from './PhotoCounter';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -71,26 +69,10 @@ function ViewerContent({ photoUrls, initialIndex, onClose }: PhotoViewerProps): 
 
 /** Shows photos uncropped on the whole screen, which is dark in both colour schemes. */
 export function PhotoViewer({ isVisible, ...viewerProps }: PhotoViewerProps & { isVisible: boolean }): ReactElement {
-  const direction = useLayoutDirection();
-  const { DirectionContainer } = useServices();
-
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={viewerProps.onClose}
-    >
-      <GestureHandlerRootView>
-        <ColorSchemeContext value="dark">
-          <DirectionContainer direction={direction}>
-            <ViewerContent {...viewerProps} />
-          </DirectionContainer>
-        </ColorSchemeContext>
-      </GestureHandlerRootView>
-    </Modal>
+    <Overlay isVisible={isVisible} onClose={viewerProps.onClose}>
+      <ViewerContent {...viewerProps} />
+    </Overlay>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useLayoutDirection } from '../../i18n/language';
 import { useServices } from '../../services/services';
-import { Pager } from '../gallery/Pager';
+import { Pager } from '../../ui/Pager';
 import { TUTORIAL_TOPICS, TutorialCard } from './TutorialCard';
 
 interface TutorialCarouselProps {

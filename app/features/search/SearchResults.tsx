@@ -6,6 +6,7 @@ import { isolateText } from '../../i18n/bidi';
 import type { Schemas } from '../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../services/api/queries';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { RowCardSkeleton } from '../../ui/states/RowCardSkeleton';
 import { spacing } from '../../ui/theme';
@@ -64,6 +65,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
           style={styles.toggle}
         />
       </View>
+      {storesQuery.data?.[0]?.hasIgnoredWords && <Notice message={t('search.partialMatch')} style={styles.notice} />}
       {isMapVisible ? (
         <StoreMap searchText={searchText} />
       ) : (
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
   promotedItems: { marginBottom: spacing.sm },
   banner: { marginTop: spacing.md },
   toggle: { maxWidth: '45%' },

@@ -167,3 +167,13 @@ describe('suggestions in SearchScreen', () => {
     expect(listSearchRequests().at(-1).params.q).toBe('فلافل');
   });
 });
+
+describe('a partial match in SearchScreen', () => {
+  it('says that the results match only some of the words', async () => {
+    mockResults([buildNearbyStore({ hasIgnoredWords: true })]);
+
+    await renderResults();
+
+    expect(screen.getByText('No store matches every word. These match only some of them.')).toBeOnTheScreen();
+  });
+});

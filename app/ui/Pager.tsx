@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { useIsRtl } from '../../i18n/language';
-import { useServices } from '../../services/services';
+import { useIsRtl } from '../i18n/language';
+import { useServices } from '../services/services';
 
 const SWIPE_THRESHOLD = 10;
 

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useLayoutDirection } from '../i18n/language';
+import { useServices } from '../services/services';
+
+interface OverlayProps {
+  isVisible: boolean;
+  /** Called for Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A layer over the whole window. A Modal is a separate native root, so it needs its own gesture and direction roots. */
+export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactElement {
+  const direction = useLayoutDirection();
+  const { DirectionContainer } = useServices();
+
+  return (
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <DirectionContainer direction={direction}>{children}</DirectionContainer>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

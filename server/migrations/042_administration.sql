@@ -40,25 +40,34 @@ CREATE FUNCTION split_words(source_text text) RETURNS text[]
 
 -- Indexed prefixes have exact statistics, unlike a LIKE or tsquery prefix. The planner needs them to choose between the
 -- GIN index for a rare word and the created_at index for a common one.
-CREATE FUNCTION list_word_prefixes(source_text text) RETURNS text[]
-  IMMUTABLE STRICT PARALLEL SAFE COST 5000
+CREATE FUNCTION list_prefixes(words text[]) RETURNS text[]
+  IMMUTABLE STRICT PARALLEL SAFE
   RETURN ARRAY(
-    SELECT left(word, prefix_length)
-    FROM unnest(split_words(source_text)) AS word, generate_series(1, length(word)) AS prefix_length
+    SELECT left(word, prefix_length) FROM unnest(words) AS word, generate_series(1, length(word)) AS prefix_length
   );
+
+-- Stored, because a scan in created_at order tests many rows. The "C" collation makes each comparison a memcmp.
+ALTER TABLE stores
+  ADD COLUMN name_prefixes text[] COLLATE "C" GENERATED ALWAYS AS (list_prefixes(split_words(name))) STORED;
+ALTER TABLE ratings
+  ADD COLUMN text_prefixes text[] COLLATE "C" GENERATED ALWAYS AS (list_prefixes(split_words(text))) STORED;
+ALTER TABLE news_posts
+  ADD COLUMN title_prefixes text[] COLLATE "C" GENERATED ALWAYS AS (list_prefixes(split_words(title))) STORED;
+ALTER TABLE landmarks
+  ADD COLUMN name_prefixes text[] COLLATE "C" GENERATED ALWAYS AS (list_prefixes(split_words(name))) STORED;
 
 CREATE INDEX stores_created_at_index ON stores (created_at, id);
 CREATE INDEX stores_unpublished_index ON stores (status, created_at, id) WHERE status <> 'published';
-CREATE INDEX stores_name_prefixes_index ON stores USING gin (list_word_prefixes(name));
+CREATE INDEX stores_name_prefixes_index ON stores USING gin (name_prefixes);
 
 CREATE INDEX ratings_created_at_index ON ratings (created_at, id);
 CREATE INDEX ratings_hidden_index ON ratings (created_at, id) WHERE status = 'hidden';
-CREATE INDEX ratings_text_prefixes_index ON ratings USING gin (list_word_prefixes(text));
+CREATE INDEX ratings_text_prefixes_index ON ratings USING gin (text_prefixes);
 
 CREATE INDEX news_posts_created_at_index ON news_posts (created_at, id);
-CREATE INDEX news_posts_title_prefixes_index ON news_posts USING gin (list_word_prefixes(title));
+CREATE INDEX news_posts_title_prefixes_index ON news_posts USING gin (title_prefixes);
 
 CREATE INDEX landmarks_created_at_index ON landmarks (created_at, id);
-CREATE INDEX landmarks_name_prefixes_index ON landmarks USING gin (list_word_prefixes(name));
+CREATE INDEX landmarks_name_prefixes_index ON landmarks USING gin (name_prefixes);
 
 CREATE INDEX banners_created_at_index ON banners (created_at, id);

@@ -9,14 +9,14 @@ export const searchQuerySchema = newestFirstQuerySchema.extend({ q: createTextSc
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 interface SearchColumns {
-  textColumn: string;
+  prefixColumn: string;
   userIdColumn: string;
   idColumns: string[];
 }
 
-/** Each word of `searchText` must begin a word of `textColumn`, which needs a GIN index on `list_word_prefixes`. */
-export function buildWordCondition(textColumn: string, searchText: string): Expression<SqlBool> {
-  return sql`list_word_prefixes(${sql.ref(textColumn)}) @> split_words(${searchText})`;
+/** Each word of `searchText` must begin a word of the text from which `prefixColumn` is generated. */
+export function buildWordCondition(prefixColumn: string, searchText: string): Expression<SqlBool> {
+  return sql`${sql.ref(prefixColumn)} @> split_words(${searchText})`;
 }
 
 /** Reads `searchText` as a member's e-mail address, else as an id or a link that holds one, else as words. */
@@ -29,5 +29,5 @@ export function buildSearchCondition(columns: SearchColumns, searchText: string)
   if (id) {
     return sql`${id}::uuid IN (${sql.join(columns.idColumns.map(column => sql.ref(column)))})`;
   }
-  return buildWordCondition(columns.textColumn, searchText);
+  return buildWordCondition(columns.prefixColumn, searchText);
 }

@@ -3,7 +3,7 @@ import type { Selectable } from 'kysely';
 import type { Banners } from '../../../database/tables.js';
 import { createFieldError } from '../../../http/apiError.ts';
 import { fetchNewestFirstPage } from '../../../http/pagination.ts';
-import { buildPhotoUrl, buildThumbnailUrl } from '../../media/mediaUrls.ts';
+import { buildPhotoUrl } from '../../media/mediaUrls.ts';
 import { resolveImageId } from './contentImages.ts';
 import type { ContentType } from './contentRoutes.ts';
 import {
@@ -66,7 +66,6 @@ export const bannerContent: ContentType<Selectable<Banners>, AdminBannerQuery, B
   toEntry: ({ baseUrl, now }, banner) => ({
     ...banner,
     imageUrl: buildPhotoUrl(baseUrl, banner.imageId),
-    thumbnailUrl: buildThumbnailUrl(baseUrl, banner.imageId),
     status: getBannerStatus(banner, now),
   }),
 };

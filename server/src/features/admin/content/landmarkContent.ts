@@ -27,7 +27,7 @@ export const landmarkContent: ContentType<Selectable<Landmarks>, SearchQuery, La
 
   listRows(database, { q, ...pageQuery }) {
     const query = database.selectFrom('landmarks').selectAll();
-    return fetchNewestFirstPage(q ? query.where(buildWordCondition('name', q)) : query, 'landmarks', pageQuery);
+    return fetchNewestFirstPage(q ? query.where(buildWordCondition('namePrefixes', q)) : query, 'landmarks', pageQuery);
   },
 
   findRow: (database, id) => database.selectFrom('landmarks').selectAll().where('id', '=', id).executeTakeFirst(),

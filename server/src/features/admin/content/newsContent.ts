@@ -32,7 +32,7 @@ export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, New
       query = query.where('kind', '=', kind);
     }
     if (q) {
-      query = query.where(buildWordCondition('title', q));
+      query = query.where(buildWordCondition('titlePrefixes', q));
     }
     return fetchNewestFirstPage(query, 'newsPosts', pageQuery);
   },

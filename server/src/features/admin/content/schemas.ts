@@ -90,7 +90,7 @@ export const adminLandmarkSchema = landmarkSchema
   .meta({ id: 'AdminLandmark' });
 
 export const adminBannerSchema = bannerSchema
-  .extend({ thumbnailUrl: z.string(), status: z.enum(['scheduled', 'active', 'expired']) })
+  .extend({ status: z.enum(['scheduled', 'active', 'expired']) })
   .meta({ id: 'AdminBanner' });
 
 export type NewsInput = z.infer<typeof newsInputSchema>;

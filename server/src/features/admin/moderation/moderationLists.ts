@@ -5,9 +5,13 @@ import { buildCoverUrls } from '../../media/mediaUrls.ts';
 import { buildSearchCondition } from '../listSearch.ts';
 import type { AdminRating, AdminRatingQuery, AdminStore, AdminStoreQuery } from './schemas.ts';
 
-const STORE_SEARCH_COLUMNS = { textColumn: 'stores.name', userIdColumn: 'stores.ownerId', idColumns: ['stores.id'] };
+const STORE_SEARCH_COLUMNS = {
+  prefixColumn: 'stores.namePrefixes',
+  userIdColumn: 'stores.ownerId',
+  idColumns: ['stores.id'],
+};
 const RATING_SEARCH_COLUMNS = {
-  textColumn: 'ratings.text',
+  prefixColumn: 'ratings.textPrefixes',
   userIdColumn: 'ratings.userId',
   idColumns: ['ratings.id', 'ratings.storeId', 'ratings.itemId'],
 };

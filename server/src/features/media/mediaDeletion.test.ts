@@ -2,9 +2,11 @@ import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 
 import { createBanner, createLandmark, createNewsPost } from '../../../test/factories/content.ts';
+import { createItem } from '../../../test/factories/items.ts';
 import { createPublishedStore } from '../../../test/factories/stores.ts';
 import { createUser } from '../../../test/factories/users.ts';
 import { dependencies, runQueuedJobs } from '../../../test/testServer.ts';
+import { deleteUnreferencedMedia } from './mediaDeletion.ts';
 import { parseMediaId } from './mediaUrls.ts';
 
 async function uploadPhoto(member) {
@@ -63,6 +65,21 @@ describe('mediaDeletionJob', () => {
     await createContent(parseMediaId(media.url));
 
     await deleteAccountAndRunJobs(administrator);
+
+    expect(await fetchStatuses(media)).toEqual([200, 200]);
+  });
+});
+
+describe('deleteUnreferencedMedia', () => {
+  it.each([
+    ['a store', (owner, photos) => createPublishedStore(owner, { photos })],
+    ['an item', async (owner, photos) => createItem(owner, await createPublishedStore(owner), { photos })],
+  ])('retains the photo of %s', async (_listingName, createListing) => {
+    const owner = await createUser();
+    const media = await uploadPhoto(owner);
+    await createListing(owner, [media.url]);
+
+    await deleteUnreferencedMedia(dependencies, eb => eb('uploaderId', '=', owner.id));
 
     expect(await fetchStatuses(media)).toEqual([200, 200]);
   });

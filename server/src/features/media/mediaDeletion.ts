@@ -29,7 +29,7 @@ async function deleteMedia({ database, mediaStorage }: Dependencies, mediaId: st
 }
 
 /** Deletes the files and rows of the uploads that match `condition` and that no listing or content refers to. */
-async function deleteUnreferencedMedia(dependencies: Dependencies, condition: MediaCondition): Promise<void> {
+export async function deleteUnreferencedMedia(dependencies: Dependencies, condition: MediaCondition): Promise<void> {
   const uploads = await dependencies.database
     .selectFrom('media')
     .select('id')

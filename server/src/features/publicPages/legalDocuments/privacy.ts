@@ -40,7 +40,7 @@ export const privacy: LegalDocument = {
         heading: 'Other companies',
         entries: [
           'Our hosting and e-mail providers process data on our behalf. Apple or Google supplies the map and sees which area you view, and handles sign-in and purchases if you use them.',
-          'Videos and their preview pictures come from YouTube, which receives your IP address. The player loads only when you tap a video. Advertisers receive nothing about you from us.',
+          'YouTube’s player loads only when you tap a video, and YouTube then receives your IP address. Advertisers receive nothing about you from us.',
         ],
       },
       {
@@ -96,7 +96,7 @@ export const privacy: LegalDocument = {
         heading: 'جهات أخرى',
         entries: [
           'يعالج مزوّدو الاستضافة والبريد البيانات نيابة عنا. وتوفّر Apple أو Google الخريطة فتعرف المنطقة التي تعرضها، وتتولّى تسجيل الدخول والشراء إن استخدمتهما.',
-          'تأتي مقاطع الفيديو وصورها المصغّرة من يوتيوب، فيصله عنوان IP الخاص بك. ولا يُحمَّل المشغّل إلا عندما تضغط على المقطع. ولا نعطي المعلنين أي معلومة عنك.',
+          'لا يُحمَّل مشغّل يوتيوب إلا عندما تضغط على مقطع فيديو، وعندها يصل عنوان IP الخاص بك إلى يوتيوب. ولا نعطي المعلنين أي معلومة عنك.',
         ],
       },
       {

@@ -20,7 +20,9 @@ function createHttpError(status: number, problem?: Schemas['Problem']): HttpErro
     path,
     translate(`fieldErrors.${code}`, { limit, _: translate('fieldErrors.invalid') }),
   ]);
-  return new HttpError(message, status, { errors: Object.fromEntries(fieldMessages) });
+  // Without any entry in `errors`, a form counts as saved and no longer warns before its text is discarded.
+  const errors = fieldMessages.length > 0 ? Object.fromEntries(fieldMessages) : { root: { serverError: message } };
+  return new HttpError(message, status, { errors });
 }
 
 export async function sendRequest<Result = undefined>(
@@ -49,6 +51,6 @@ export async function sendRequest<Result = undefined>(
 }
 
 /** The messages of a failed request by field name, as a react-admin form's submit handler returns them. */
-export function getFieldErrors(error: unknown): Record<string, string> {
+export function getFieldErrors(error: unknown): object {
   return error instanceof HttpError ? error.body.errors : {};
 }

@@ -4,7 +4,7 @@ import { PALETTES, STAR_COLORS } from './palettes.ts';
 
 /** As in the app, a field is a filled box with its label above it. */
 const FIELD_OVERRIDES: ThemeOptions['components'] = {
-  MuiTextField: { defaultProps: { variant: 'outlined', fullWidth: true } },
+  MuiTextField: { defaultProps: { variant: 'outlined', size: 'small', fullWidth: true } },
   MuiFormLabel: {
     styleOverrides: {
       root: ({ theme }) => ({ color: theme.palette.text.primary, fontSize: 14, fontWeight: 600, marginBottom: 6 }),
@@ -16,7 +16,10 @@ const FIELD_OVERRIDES: ThemeOptions['components'] = {
     styleOverrides: {
       root: ({ theme }) => ({ backgroundColor: theme.palette.secondary.light, minHeight: 48 }),
       // A field's direction follows its own text, since Arabic content is also typed in the English console.
-      input: { unicodeBidi: 'plaintext' },
+      input: ({ theme }) => ({
+        unicodeBidi: 'plaintext',
+        '&::placeholder': { color: theme.palette.text.secondary, opacity: 1 },
+      }),
       notchedOutline: { top: 0, borderColor: 'transparent', legend: { display: 'none' } },
     },
   },
@@ -51,6 +54,11 @@ export function createConsoleTheme(mode: PaletteMode, direction: 'ltr' | 'rtl'):
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
       MuiCard: { defaultProps: { variant: 'outlined' }, styleOverrides: { root: { borderRadius: 16 } } },
       MuiDialog: { styleOverrides: { paper: { borderRadius: 24, padding: 8 } } },
+      // At the bottom, a notification would cover a form's buttons on a narrow screen.
+      RaNotification: {
+        defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } },
+        styleOverrides: { root: { pointerEvents: 'none' } },
+      },
       MuiRating: { styleOverrides: { iconFilled: { color: STAR_COLORS[mode] } } },
     },
   });

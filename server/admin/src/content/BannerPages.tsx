@@ -27,7 +27,7 @@ function BannerRow({ entry: banner }: { entry: Schemas['AdminBanner'] }): ReactE
   });
   return (
     <ListRow
-      tile={<IconTile icon={RESOURCE_ICONS.banners} imageUrl={banner.thumbnailUrl} />}
+      tile={<IconTile icon={RESOURCE_ICONS.banners} imageUrl={banner.imageUrl} width={172} />}
       title={banner.title ?? translate('banners.untitled')}
       badges={<StatusBadge status={banner.status} />}
       facts={[translate(`banners.placements.${banner.placement}`), period]}

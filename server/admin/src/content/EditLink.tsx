@@ -7,7 +7,7 @@ import { Link } from 'react-router-dom';
 export function EditLink({ path }: { path: string }): ReactElement {
   const translate = useTranslate();
   return (
-    <Button component={Link} to={path} variant="outlined" startIcon={<EditOutlined />}>
+    <Button component={Link} to={path} state={{ _scrollToTop: true }} variant="outlined" startIcon={<EditOutlined />}>
       {translate('ra.action.edit')}
     </Button>
   );

@@ -45,6 +45,7 @@ function FormActions(): ReactElement {
       {isEditing && (
         <DeleteWithConfirmButton
           size="medium"
+          confirmColor="warning"
           confirmTitle="form.deleteTitle"
           confirmContent="form.deleteMessage"
           successMessage="form.deleted"

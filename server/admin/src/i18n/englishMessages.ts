@@ -22,8 +22,8 @@ export const englishMessages = {
   overview: {
     description: 'What needs your attention, and how Qareeb grew this week.',
     openReportCount: 'Open reports',
-    newStoreCount: 'New stores in the last 7 days',
-    newMemberCount: 'New members in the last 7 days',
+    newStoreCount: 'New stores, last 7 days',
+    newMemberCount: 'New members, last 7 days',
     reports: 'Latest open reports',
     stores: 'Newest stores',
     seeAll: 'See all',

@@ -27,7 +27,7 @@ export function FilterTabs({
       color="primary"
       value={filterValues[source] ?? ''}
       onChange={(_event, value) => setFilters({ ...filterValues, [source]: value ?? filterValues[source] })}
-      sx={{ bgcolor: 'background.paper', button: { height: 48, px: 2 } }}
+      sx={{ bgcolor: 'background.paper', button: { height: 48, px: { xs: 1.5, sm: 2 } } }}
     >
       <ToggleButton value="">{translate(defaultLabelKey)}</ToggleButton>
       {values.map(value => (
@@ -51,7 +51,7 @@ export function SearchField({ placeholder }: { placeholder: string }): ReactElem
         slotProps={{
           htmlInput: { 'aria-label': placeholder, maxLength: 200 },
           input: {
-            sx: { bgcolor: 'background.paper', fieldset: { borderColor: 'divider' } },
+            sx: { bgcolor: 'background.paper', fieldset: { borderColor: 'divider' }, input: { unicodeBidi: 'normal' } },
             startAdornment: (
               <InputAdornment position="start">
                 <SearchOutlined />

@@ -45,7 +45,7 @@ export function ListRow({ tile, title, badges, facts, actions, children }: ListR
           {badges}
         </Stack>
         {children}
-        <Typography variant="body2" color="textSecondary">
+        <Typography variant="body2" color="textSecondary" sx={{ bdi: { display: 'inline-block' } }}>
           {facts.filter(Boolean).map((fact, index) => (
             <Fragment key={index}>
               {index > 0 && ' • '}
@@ -60,6 +60,7 @@ export function ListRow({ tile, title, badges, facts, actions, children }: ListR
           sx={{
             flexWrap: 'wrap',
             justifyContent: 'flex-end',
+            '& > .MuiButton-text': { paddingInline: { xs: 1, sm: 2 } },
             gap: 0.5,
             marginInlineStart: 'auto',
             alignSelf: 'center',

@@ -7,7 +7,7 @@ import type { Schemas } from '../api/types.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
-import { ListRow, RowNote } from '../lists/ListRow.tsx';
+import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
 import { StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { VisibilityButton } from './VisibilityButton.tsx';
@@ -42,9 +42,12 @@ export function StoreRow({ entry: store }: { entry: Store }): ReactElement {
       tile={<IconTile icon={RESOURCE_ICONS.stores} imageUrl={store.thumbnailUrl} />}
       title={store.name}
       badges={<StatusBadge status={store.status} />}
-      facts={[ratingSummary, store.address, store.ownerName, store.ownerEmail, formatDateTime(store.createdAt)]}
+      facts={[ratingSummary, store.ownerName, store.ownerEmail, formatDateTime(store.createdAt)]}
       actions={<StoreActions store={store} />}
     >
+      <RowText text={store.address} />
+      {/* Only a published store has a public page on which to read its description. */}
+      {store.status !== 'published' && <RowText text={store.description} />}
       <RowNote labelKey="moderation.hiddenReason" text={store.hiddenReason} tone="error" />
     </ListRow>
   );

@@ -27,7 +27,12 @@ function HideButton({ resource, id, description }: HidingTarget): ReactElement {
       <Button variant="outlined" color="error" onClick={() => setIsDialogOpen(true)}>
         {label}
       </Button>
-      <Dialog open={isDialogOpen} onClose={closeDialog} fullWidth maxWidth="xs">
+      <Dialog
+        open={isDialogOpen}
+        onClose={(_event, cause) => cause === 'escapeKeyDown' && closeDialog()}
+        fullWidth
+        maxWidth="xs"
+      >
         <Form
           noValidate
           disableInvalidFormNotification

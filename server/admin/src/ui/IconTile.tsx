@@ -9,11 +9,12 @@ interface IconTileProps {
   tone?: Tone;
   /** Replaces the icon once it has loaded. */
   imageUrl?: string | null;
+  width?: number;
 }
 
-export function IconTile({ icon: Icon, tone = 'primary', imageUrl }: IconTileProps): ReactElement {
+export function IconTile({ icon: Icon, tone = 'primary', imageUrl, width = 60 }: IconTileProps): ReactElement {
   return (
-    <Avatar variant="rounded" src={imageUrl ?? undefined} alt="" sx={{ ...getToneStyle(tone), width: 60, height: 60 }}>
+    <Avatar variant="rounded" src={imageUrl ?? undefined} alt="" sx={{ ...getToneStyle(tone), width, height: 60 }}>
       <Icon />
     </Avatar>
   );

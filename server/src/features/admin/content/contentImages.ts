@@ -18,6 +18,8 @@ export async function resolveImageId(
     .selectFrom('media')
     .select(['id', 'uploaderId'])
     .where('id', '=', parseMediaId(imageUrl))
+    // The lock stops mediaPruningJob from deleting the upload before the entry is saved.
+    .forShare()
     .executeTakeFirst();
 
   if (!media || (media.uploaderId !== adminId && !currentIds.includes(media.id))) {

@@ -1,0 +1,141 @@
+import { getRow, openSection, signInAdmin, signInToConsole } from './support/adminConsole';
+import { callApi, createUniqueName, PHOTO_PATH } from './support/api';
+import { getButton, launchApp } from './support/app';
+import { expect, test } from './support/test';
+
+/** Far from the preview's position, so that the landmark is on no other test's map. */
+const OSLO = { cityId: '3143244', coordinates: `59°54'26"N 10°44'10"E` };
+
+let title;
+
+test.beforeEach(async ({ page }) => {
+  title = createUniqueName('Console');
+  await signInToConsole(page);
+});
+
+// Published content is visible to every other test.
+test.afterEach(async () => {
+  const session = await signInAdmin();
+  for (const resource of ['news', 'landmarks', 'banners']) {
+    const { data: entries } = await callApi('GET', `/admin/api/${resource}`, { session });
+    for (const { id } of entries.filter(entry => (entry.title ?? entry.name) === title)) {
+      await callApi('DELETE', `/admin/api/${resource}/${id}`, { session });
+    }
+  }
+});
+
+async function fillForm(page, section, linkName, textsByLabel) {
+  await openSection(page, section);
+  await page.getByRole('link', { name: linkName }).click();
+  for (const [name, text] of Object.entries(textsByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+}
+
+async function uploadImage(page) {
+  await page.getByLabel('Add an image').setInputFiles(PHOTO_PATH);
+  await getButton(page, 'Remove image').waitFor();
+}
+
+async function fillBannerForm(page, link) {
+  await fillForm(page, 'Banners', 'New banner', { Title: title, Link: link });
+  await page.getByLabel('Ends at').fill('2099-12-31T23:00');
+  await uploadImage(page);
+}
+
+async function publishEntry(page) {
+  await getButton(page, 'Publish').click();
+  await getRow(page, title).waitFor();
+}
+
+test('an article published in the console appears in the app', async ({ page }) => {
+  await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
+  await uploadImage(page);
+  await publishEntry(page);
+
+  await launchApp(page, { path: '/explore?section=articles' });
+  await page.getByRole('button', { name: title }).click();
+
+  await expect(page.getByText('Forty publishers attend.')).toBeVisible();
+});
+
+test('a video published in the console appears in the app', async ({ page }) => {
+  await fillForm(page, 'News and videos', 'New post', { Title: title });
+  await page.getByRole('radio', { name: 'Video' }).check();
+  await page.getByLabel('YouTube address').fill('https://youtu.be/aB3_x-9Zq0w?si=tracking');
+  await publishEntry(page);
+
+  await launchApp(page, { path: '/explore?section=videos' });
+  await page.getByRole('button', { name: title }).click();
+
+  await expect(getButton(page, 'Play video')).toBeVisible();
+});
+
+test('a landmark published in the console appears in the app', async ({ page }) => {
+  await fillForm(page, 'Landmarks', 'New landmark', {
+    Name: title,
+    Coordinates: OSLO.coordinates,
+    Guide: 'A fortress above the harbour.',
+  });
+  await uploadImage(page);
+  await publishEntry(page);
+
+  await launchApp(page, {
+    path: '/explore?section=landmarks',
+    preferences: { cityId: OSLO.cityId },
+    locationPermission: 'denied',
+  });
+  await page.getByRole('button', { name: title }).click();
+
+  await expect(page.getByText('A fortress above the harbour.')).toBeVisible();
+});
+
+test('a banner published in the console appears in the app', async ({ page }) => {
+  await fillBannerForm(page, 'https://example.com/cargo');
+  await publishEntry(page);
+
+  await launchApp(page);
+
+  await expect(page.getByRole('link', { name: title })).toBeVisible();
+});
+
+test('a banner link that is not https is refused beside its field until it is corrected', async ({ page }) => {
+  await fillBannerForm(page, 'http://example.com/cargo');
+  await page.getByLabel('Starts at').fill('2099-01-01T09:00');
+  const linkField = page.getByRole('textbox', { name: 'Link' });
+
+  await getButton(page, 'Schedule').click();
+  await expect(linkField).toHaveAccessibleDescription('Enter a full address that starts with https://');
+  await linkField.fill('https://example.com/cargo');
+  await getButton(page, 'Schedule').click();
+
+  await expect(getRow(page, title)).toContainText('Scheduled');
+});
+
+test.describe('a scheduled article', () => {
+  test.use({ timezoneId: 'Asia/Beirut' });
+
+  test.beforeEach(async ({ page }) => {
+    const body = { kind: 'article', title, body: 'Soon.', publishedAt: '2099-01-01T07:00:00Z' };
+    await callApi('POST', '/admin/api/news', { session: await signInAdmin(), body });
+    await openSection(page, 'News and videos');
+    await getRow(page, title).getByRole('link', { name: 'Edit' }).click();
+  });
+
+  test("is rescheduled in the browser's time zone", async ({ page }) => {
+    await expect(page.getByLabel('Publish at')).toHaveValue('2099-01-01T09:00');
+
+    await page.getByLabel('Publish at').fill('2099-02-03T18:30');
+    await getButton(page, 'Save changes').click();
+
+    await expect(getRow(page, title)).toContainText('3 Feb 2099, 18:30');
+  });
+
+  test('is deleted after a confirmation', async ({ page }) => {
+    await getButton(page, 'Delete').click();
+    await getButton(page, 'Confirm').click();
+
+    await page.getByRole('listitem').first().waitFor();
+    await expect(getRow(page, title)).toBeHidden();
+  });
+});

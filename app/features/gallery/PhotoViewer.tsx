@@ -71,7 +71,9 @@ function ViewerContent({ photoUrls, initialIndex, onClose }: PhotoViewerProps): 
 export function PhotoViewer({ isVisible, ...viewerProps }: PhotoViewerProps & { isVisible: boolean }): ReactElement {
   return (
     <Overlay isVisible={isVisible} onClose={viewerProps.onClose}>
-      <ViewerContent {...viewerProps} />
+      <ColorSchemeContext value="dark">
+        <ViewerContent {...viewerProps} />
+      </ColorSchemeContext>
     </Overlay>
   );
 }

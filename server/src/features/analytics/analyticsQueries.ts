@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { getOwnedStore } from '../stores/storeRows.ts';
-import { getLocalDay, listRecentDays } from './localDays.ts';
+import { getLocalDay, listConsecutiveDates } from './localDays.ts';
 import { type Analytics, COUNT_NAMES, type Counts, type TodayCounts } from './schemas.ts';
 
 interface AnalyticsRequest {
@@ -40,16 +40,19 @@ export async function getAnalytics(
       .execute(),
     database
       .selectFrom('promotions')
-      .select(['startsAt', 'endsAt'])
+      .select([
+        sql<string>`timezone(${timeZone}, starts_at)::date`.as('firstDate'),
+        sql<string>`timezone(${timeZone}, ends_at - interval '1 millisecond')::date`.as('lastDate'),
+      ])
       .where('storeId', '=', storeId)
       .where('endsAt', '>', firstDay.startsAt)
       .execute(),
   ]);
 
-  const days = listRecentDays(now, timeZone, dayCount).map(({ date, startsAt, endsAt }) => ({
+  const days = listConsecutiveDates(firstDay.date, dayCount).map(date => ({
     date,
     ...sumCounts(rows.filter(row => row.date === date)),
-    isPromoted: promotions.some(promotion => promotion.startsAt < endsAt && promotion.endsAt > startsAt),
+    isPromoted: promotions.some(({ firstDate, lastDate }) => firstDate <= date && date <= lastDate),
   }));
   return {
     days,

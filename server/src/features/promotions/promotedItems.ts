@@ -31,12 +31,20 @@ function findNearestItems(database: Database, search: PromotedItemSearch & Searc
 
   const nearestItems = database
     .selectFrom('stores')
-    .innerJoin('items', 'items.storeId', 'stores.id')
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('items')
+        .selectAll('items')
+        .whereRef('items.storeId', '=', 'stores.id')
+        .where('items.promotedUntil', '>', now)
+        // Without OFFSET, the planner flattens this subquery into a hash join over all promoted items.
+        .offset(sql.lit(0))
+        .as('items'),
+    )
     .select(['items.id', 'storeId', 'title', 'price', 'currency', 'items.photoIds', 'name as storeName'])
     .select(chord.as('chord'))
     .where(isCandidate(search))
     .where('stores.itemsPromotedUntil', '>', now)
-    .where('items.promotedUntil', '>', now)
     // As in the store search, rows past the radius count towards the row limit, which is what ends the scan.
     .where(eb => eb.or([eb(chord, '>', maxChord), isMatch]))
     .orderBy('chord')

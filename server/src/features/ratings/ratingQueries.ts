@@ -9,13 +9,29 @@ import { buildNotBlockedCondition } from '../blocks/blockQueries.ts';
 import { getVisibleListing } from './ratedListings.ts';
 import type { Rating, RatingListQuery, RatingSummary, RatingTarget } from './schemas.ts';
 
-type RatingRow = Selectable<Ratings> & { authorName: string };
+/** The columns that a response needs. */
+const RATING_COLUMNS = [
+  'ratings.id',
+  'itemId',
+  'targetId',
+  'userId',
+  'stars',
+  'text',
+  'status',
+  'hiddenReason',
+  'replyText',
+  'repliedAt',
+  'editedAt',
+  'ratings.createdAt',
+] as const;
+
+type RatingRow = Omit<Selectable<Ratings>, 'storeId' | 'textPrefixes'> & { authorName: string };
 
 function selectRatings(database: Database): SelectQueryBuilder<DB, 'ratings' | 'users', RatingRow> {
   return database
     .selectFrom('ratings')
     .innerJoin('users', 'users.id', 'ratings.userId')
-    .selectAll('ratings')
+    .select(RATING_COLUMNS)
     .select('users.displayName as authorName');
 }
 

@@ -11,7 +11,7 @@ const ROW_COUNT = 5;
 export function InboxSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.list}>
-      <SkeletonBlock width={64} height={14} />
+      <SkeletonBlock width={64} height={20} />
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Card key={index} style={styles.row}>
           <SkeletonBlock width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { FadeInUp, FadeOutUp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Schemas } from '../../services/api/apiTypes';
 import { Card, CardSummary } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
-import { shadows, spacing } from '../../ui/theme';
+import { createThemedStyles, shadows, spacing } from '../../ui/theme';
 import { NotificationContent } from './NotificationContent';
 
 const DISMISS_DRAG_DISTANCE = 24;
@@ -23,6 +22,7 @@ interface NotificationBannerProps {
 
 export function NotificationBanner({ notification, onPress, onDismiss }: NotificationBannerProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -42,7 +42,7 @@ export function NotificationBanner({ notification, onPress, onDismiss }: Notific
   });
 
   return (
-    <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={[styles.banner, { top: insets.top + spacing.sm }]}>
+    <Animated.View entering={FadeInUp} exiting={FadeOutUp} style={[styles.banner, { top: insets.top + spacing.xs }]}>
       <GestureDetector gesture={dragGesture}>
         <Animated.View style={dragStyle}>
           <Card onPress={onPress} style={styles.card}>
@@ -57,8 +57,14 @@ export function NotificationBanner({ notification, onPress, onDismiss }: Notific
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   banner: { position: 'absolute', start: spacing.sm, end: spacing.sm },
-  card: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, boxShadow: shadows.floating },
+  card: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderColor: colors.accentSoft,
+    boxShadow: shadows.floating,
+  },
   summary: { flex: 1, flexDirection: 'row' },
-});
+}));

@@ -90,7 +90,7 @@ describe('the banner', () => {
     const { push, onNavigate } = await renderHost();
     await emitMessage(push);
 
-    await pressControl(/Samer rated/);
+    await pressControl(/Jasmine House/);
 
     expect(onNavigate).toHaveBeenCalledWith('StoreDetail', { storeId: 'store-1', tab: 'reviews' });
   });

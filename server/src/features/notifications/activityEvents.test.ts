@@ -39,7 +39,7 @@ describe('a review', () => {
 
     await owner.api.patch('/me').send({ language: 'en' }).expect(200);
 
-    expect(await receiveNotifications(owner)).toMatchObject([{ title: 'Reem rated Jasmine House' }]);
+    expect(await receiveNotifications(owner)).toMatchObject([{ title: 'Review of Jasmine House by Reem' }]);
   });
 
   it('of an item names that item', async () => {

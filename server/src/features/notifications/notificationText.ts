@@ -14,8 +14,9 @@ export interface TextSource {
   reason: string | null;
 }
 
+/** No title starts with a name, because its first letter determines the direction of the paragraph. */
 const TITLES: Record<NotificationKind, (listing: string, actor: string) => Record<Language, string>> = {
-  review: (listing, actor) => ({ en: `${actor} rated ${listing}`, ar: `تقييم من ${actor} لـ«${listing}»` }),
+  review: (listing, actor) => ({ en: `Review of ${listing} by ${actor}`, ar: `تقييم من ${actor} لـ«${listing}»` }),
   reply: listing => ({ en: `The owner replied to your review of ${listing}`, ar: `ردّ على تقييمك لـ«${listing}»` }),
   offer: listing => ({ en: `New offer at ${listing}`, ar: `عرض جديد من «${listing}»` }),
   article: () => ({ en: 'New article', ar: 'مقال جديد' }),

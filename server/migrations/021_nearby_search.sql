@@ -13,11 +13,13 @@ ALTER TABLE stores
     ARRAY[left(geohash, 3), left(geohash, 4), left(geohash, 5), left(geohash, 6)]
   ) STORED;
 
--- The included columns let map clustering run as an index-only scan.
-CREATE INDEX stores_position_index ON stores USING gist (position, category) INCLUDE (id, lat, lng)
-  WHERE status = 'published';
-CREATE INDEX stores_promoted_position_index ON stores USING gist (position, category, promoted_until)
+CREATE INDEX stores_position_index ON stores USING gist (position, category) WHERE status = 'published';
+CREATE INDEX stores_promoted_position_index ON stores USING gist (position, category, promoted_until) INCLUDE (id, lat, lng)
   WHERE status = 'published' AND promoted_until IS NOT NULL;
+
+-- The map reads boxes of latitudes and longitudes. The included columns make that an index-only scan.
+CREATE INDEX stores_map_index ON stores USING gist (point(lng, lat), category)
+  INCLUDE (id, lat, lng, position, time_zone, open_minutes) WHERE status = 'published';
 
 -- With fastupdate, every search would scan the list of pending entries.
 CREATE INDEX stores_terms_index ON stores USING gin (geohash_cells, text_terms) WITH (fastupdate = off)

@@ -91,6 +91,13 @@ describe('pins', () => {
 });
 
 describe('clusters', () => {
+  it('announces a count that is not exact as a minimum', async () => {
+    mockMarkers([buildClusterMarker({ count: 20, isCountExact: false })]);
+    await renderMapScreen();
+
+    expect(await screen.findByRole('button', { name: 'At least 20 stores' })).toBeOnTheScreen();
+  });
+
   it('zooms to the padded bounds of a pressed cluster', async () => {
     mockMarkers([buildClusterMarker({ bounds: { south: 52, west: 13, north: 53, east: 14 } })]);
     await renderMapScreen();

@@ -82,8 +82,9 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
   }
 
   function createCluster(cluster: Schemas['ClusterMarker']): MapCluster {
-    const { id, lat, lng, count } = cluster;
-    return { id, lat, lng, count, label: t('stores.storeCount', { count }), onPress: () => openCluster(cluster) };
+    const { id, lat, lng, count, isCountExact } = cluster;
+    const label = t(isCountExact ? 'stores.storeCount' : 'map.minimumStoreCount', { count });
+    return { id, lat, lng, count, isCountExact, label, onPress: () => openCluster(cluster) };
   }
 
   const unselectedPins = markers.stores

@@ -7,8 +7,8 @@ import { database } from '../testServer.ts';
 import { BERLIN } from './stores.ts';
 import { createUser } from './users.ts';
 
-/** Inserts a published store for each entry of `storeColumns`, for tests that need more than the API creates quickly. */
-export async function insertStores(storeColumns) {
+/** Inserts a published store for each entry of `storeColumns`, without the terms that a text search needs. */
+export async function insertUnindexedStores(storeColumns) {
   const owner = await createUser();
   const rows = storeColumns.map(({ lat = BERLIN.lat, lng = BERLIN.lng, hours = {}, ...columns }) => ({
     id: randomUUID(),
@@ -23,6 +23,12 @@ export async function insertStores(storeColumns) {
     ...columns,
   }));
   await database.insertInto('stores').values(rows).execute();
+  return rows;
+}
+
+/** Inserts a published store for each entry of `storeColumns`, for tests that need more than the API creates quickly. */
+export async function insertStores(storeColumns) {
+  const rows = await insertUnindexedStores(storeColumns);
   await reindexAllStores(database, () => {});
   return rows;
 }

@@ -2,20 +2,22 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { applyOpacity, createThemedStyles, radii, typography } from '../../../ui/theme';
+import type { MapCluster } from './map';
 import { MARKER_LAYOUTS } from './mapAppearance';
 
 const MAX_DISPLAYED_COUNT = 999;
 
-export function ClusterBadge({ count }: { count: number }): ReactElement {
+export function ClusterBadge({ cluster }: { cluster: MapCluster }): ReactElement {
   const styles = useStyles();
-  const isCapped = count > MAX_DISPLAYED_COUNT;
+  const { count, isCountExact } = cluster;
+  const isCapped = !isCountExact || count > MAX_DISPLAYED_COUNT;
 
   // Android clips a marker unless its one child has a fixed size and is exempt from view flattening.
   return (
     <View collapsable={false} style={styles.ring}>
       <View style={styles.circle}>
         <Text allowFontScaling={false} style={[styles.count, isCapped && styles.cappedCount]}>
-          {isCapped ? `${MAX_DISPLAYED_COUNT}+` : count}
+          {isCapped ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+` : count}
         </Text>
       </View>
     </View>

@@ -60,9 +60,15 @@ describe('markers', () => {
     [12, '12'],
     [1000, '999+'],
   ])('labels a cluster of %i stores "%s"', (count, expected) => {
-    render(createMap({ clusters: [{ ...PIN, count }] }));
+    render(createMap({ clusters: [{ ...PIN, count, isCountExact: true }] }));
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('adds a plus sign to a count that is not exact', () => {
+    render(createMap({ clusters: [{ ...PIN, count: 20, isCountExact: false }] }));
+
+    expect(screen.getByText('20+')).toBeOnTheScreen();
   });
 });
 

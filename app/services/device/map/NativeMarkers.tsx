@@ -35,7 +35,7 @@ export function NativePinMarker({ pin }: { pin: MapPin }): ReactElement {
 export function NativeClusterMarker({ cluster }: { cluster: MapCluster }): ReactElement {
   return (
     <Marker {...createMarkerProps(cluster, MARKER_LAYOUTS.cluster)}>
-      <ClusterBadge count={cluster.count} />
+      <ClusterBadge cluster={cluster} />
     </Marker>
   );
 }

@@ -23,6 +23,8 @@ export interface MapPin extends Coordinates {
 export interface MapCluster extends Coordinates {
   id: string;
   count: number;
+  /** When false, the cluster has at least `count` stores. */
+  isCountExact: boolean;
   label: string;
   onPress: () => void;
 }

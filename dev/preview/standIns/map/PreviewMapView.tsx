@@ -121,7 +121,7 @@ export function PreviewMapView({
       {map &&
         clusters.map(cluster => (
           <PreviewMarker key={cluster.id} map={map} kind="cluster" {...cluster}>
-            <ClusterBadge count={cluster.count} />
+            <ClusterBadge cluster={cluster} />
           </PreviewMarker>
         ))}
       {map &&

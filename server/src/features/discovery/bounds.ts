@@ -32,6 +32,19 @@ export function splitAtAntimeridian(bounds: Bounds): Bounds[] {
   ];
 }
 
+/** Returns the parts that are inside both bounds. No part crosses the antimeridian. */
+export function intersectBounds(first: Bounds, second: Bounds): Bounds[] {
+  const parts = splitAtAntimeridian(first).flatMap(firstPart =>
+    splitAtAntimeridian(second).map(secondPart => ({
+      south: Math.max(firstPart.south, secondPart.south),
+      west: Math.max(firstPart.west, secondPart.west),
+      north: Math.min(firstPart.north, secondPart.north),
+      east: Math.min(firstPart.east, secondPart.east),
+    })),
+  );
+  return parts.filter(({ south, west, north, east }) => south <= north && west <= east);
+}
+
 export function computeEnclosingBounds({ lat, lng, radius }: SearchArea): Bounds {
   const latOffset = radius / KM_PER_DEGREE;
   const south = Math.max(lat - latOffset, -90);

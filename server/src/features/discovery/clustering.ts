@@ -17,6 +17,8 @@ export interface StoreGroup extends Coordinates, Bounds {
   /** The id of any store in the group. */
   id: string;
   count: number;
+  /** The bounds can hold more stores than `count`. */
+  isPartial?: boolean;
   isPromotedPin?: boolean;
 }
 
@@ -48,6 +50,7 @@ function mergeGroups(first: StoreGroup, second: StoreGroup): StoreGroup {
   return {
     id: first.id,
     count,
+    isPartial: first.isPartial || second.isPartial,
     lat: first.lat + (second.lat - first.lat) * secondWeight,
     lng: first.lng + (second.lng - first.lng) * secondWeight,
     south: Math.min(first.south, second.south),

@@ -45,6 +45,7 @@ describe('GET /map/markers', () => {
       {
         kind: 'cluster',
         count: 2,
+        isCountExact: true,
         lat: expect.closeTo(52.521, 6),
         lng: expect.closeTo(13.402, 6),
         bounds: { south: 52.52, west: 13.4, north: 52.522, east: 13.404 },

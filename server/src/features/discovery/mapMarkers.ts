@@ -5,6 +5,7 @@ import { parseInput } from '../../http/validation.ts';
 import { isPromoted } from '../stores/storeResponse.ts';
 import { type Bounds, computeEnclosingArea, computeEnclosingBounds } from './bounds.ts';
 import { computeMapScale, mergeOverlappingGroups, type StoreGroup } from './clustering.ts';
+import { computeCellSize } from './mapGrid.ts';
 import { findStoreGroups } from './mapQueries.ts';
 import { boundsSchema, type MapMarker, type MapSearch } from './mapSchemas.ts';
 import type { SearchCriteria } from './storeConditions.ts';
@@ -31,11 +32,11 @@ async function resolveCriteria({ database, now }: MapContext, search: MapSearch)
   return data.length > 0 ? { ...criteria, tsquery } : null;
 }
 
-function toClusterMarker({ id, lat, lng, count, south, west, north, east }: StoreGroup): MapMarker {
+function toClusterMarker({ id, lat, lng, count, isPartial, south, west, north, east }: StoreGroup): MapMarker {
   const bounds = { south, west, north, east };
   const diameterKm = 2 * computeEnclosingArea(bounds).radius;
   const listRadius = diameterKm < MIN_SEPARABLE_DIAMETER_KM ? diameterKm + LIST_RADIUS_MARGIN_KM : null;
-  return { kind: 'cluster', id, lat, lng, count, bounds, listRadius };
+  return { kind: 'cluster', id, lat, lng, count, isCountExact: !isPartial, bounds, listRadius };
 }
 
 async function getStoreMarkers({ database, now }: MapContext, storeIds: string[]): Promise<MapMarker[]> {
@@ -57,7 +58,8 @@ export async function listMapMarkers(context: MapContext, search: MapSearch): Pr
   }
 
   const scale = computeMapScale(viewport, search.lat);
-  const groups = mergeOverlappingGroups(await findStoreGroups(context.database, criteria, { viewport, scale }), scale);
+  const storeGroups = await findStoreGroups(context.database, { criteria, viewport, cellSize: computeCellSize(scale) });
+  const groups = mergeOverlappingGroups(storeGroups, scale);
   const storeIds = groups.filter(group => group.count === 1).map(group => group.id);
   const clusterMarkers = groups.filter(group => group.count > 1).map(toClusterMarker);
   return { data: [...clusterMarkers, ...(await getStoreMarkers(context, storeIds))] };

@@ -1,75 +1,178 @@
-import { type Expression, type ExpressionBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.js';
-import { type Bounds, computeEnclosingArea, splitAtAntimeridian } from './bounds.ts';
-import type { MapScale, StoreGroup } from './clustering.ts';
-import { buildChord, convertKmToChord, isInBoundingCube, type SearchArea } from './distance.ts';
-import { isCandidate, isInCoveringCells, isInTier, matchesRowFilters, type SearchCriteria } from './storeConditions.ts';
+import {
+  type Bounds,
+  computeEnclosingArea,
+  computeEnclosingBounds,
+  intersectBounds,
+  splitAtAntimeridian,
+} from './bounds.ts';
+import type { StoreGroup } from './clustering.ts';
+import { buildChord, convertKmToChord } from './distance.ts';
+import { type CellIndex, type CellSize, type GridCell, listGridCells } from './mapGrid.ts';
+import {
+  combineConditions,
+  isCandidate,
+  isInIndexedArea,
+  isInTier,
+  matchesRowFilters,
+  type SearchCriteria,
+} from './storeConditions.ts';
 
 const MAX_PROMOTED_PIN_COUNT = 20;
-/** The diagonal of a cell is below the marker spacing, so a cell groups only stores whose markers would overlap. */
-const GRID_CELL_DP = 36;
+/** A view with fewer candidates than this is counted exactly. */
+export const SAMPLE_SIZE = 2000;
+/** The number of matches after which the probe of one cell stops. A row filter makes each match cost many rows. */
+const CELL_LIMITS = { withRowFilter: 5, withoutRowFilter: 50 };
 
-type StoreQuery = SelectQueryBuilder<DB, 'stores', object>;
+interface MapQuery {
+  criteria: SearchCriteria;
+  viewport: Bounds;
+  cellSize: CellSize;
+  /** The stores that have their own pin. */
+  excludedIds?: string[];
+}
 
-function isInView(eb: ExpressionBuilder<DB, 'stores'>, area: SearchArea, viewport: Bounds): Expression<SqlBool> {
-  const condition = eb.and([
+type CellGroup = StoreGroup & CellIndex & { isMatch: boolean };
+
+const eb = expressionBuilder<DB, 'stores'>();
+
+function isInBox(edges: Record<keyof Bounds, number | Expression<unknown>>): Expression<SqlBool> {
+  return sql`point(lng, lat) <@ box(point(${edges.west}, ${edges.south}), point(${edges.east}, ${edges.north}))`;
+}
+
+function isInIndexedArea({ criteria, viewport }: MapQuery): Expression<SqlBool> {
+  const viewportArea = computeEnclosingArea(viewport);
+  const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
+  if (hasFilterIndex(criteria, criteria.promoted ? 'promoted' : 'regular')) {
+    return isInFilterIndex(criteria, scanArea);
+  }
+  if (criteria.promoted) {
+    return isInBoundingCube('stores.position', scanArea);
+  }
+  return eb.or(intersectBounds(computeEnclosingBounds(criteria), viewport).map(isInBox));
+}
+
+/** Holds for every match and some other stores. One index serves it. */
+function isViewCandidate(query: MapQuery): Expression<SqlBool> {
+  const { promoted, queryTime } = query.criteria;
+  return combineConditions([
+    isCandidate(query.criteria),
+    isInIndexedArea(query),
+    promoted && isInTier('promoted', queryTime),
+  ]);
+}
+
+function isMatch({ criteria, viewport, excludedIds = [] }: MapQuery): Expression<SqlBool> {
+  return combineConditions([
     eb.between('lat', viewport.south, viewport.north),
     eb.or(splitAtAntimeridian(viewport).map(({ west, east }) => eb.between('lng', west, east))),
-    eb(buildChord('stores.position', area), '<=', convertKmToChord(area.radius)),
+    eb(buildChord('stores.position', criteria), '<=', convertKmToChord(criteria.radius)),
+    criteria.promoted && isInTier('promoted', criteria.queryTime),
+    matchesRowFilters(criteria),
+    sql`stores.id <> ALL (${excludedIds})`,
   ]);
-  // coalesce hides these from the planner, which would take them as independent, expect one row and group by sorting.
+}
+
+/** The planner would take the parts of `condition` as independent, expect no rows, and choose the wrong index. */
+function hideFromPlanner(condition: Expression<SqlBool>): Expression<SqlBool> {
   return eb.fn.coalesce(condition, eb.lit(false));
 }
 
-function selectVisibleStores(database: Database, criteria: SearchCriteria, viewport: Bounds): StoreQuery {
-  const viewportArea = computeEnclosingArea(viewport);
-  const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
-
-  return database
-    .selectFrom('stores')
-    .where(isCandidate(criteria))
-    .where(criteria.tsquery ? isInCoveringCells(scanArea) : isInBoundingCube('stores.position', scanArea))
-    .where(eb => isInView(eb, criteria, viewport))
-    .where(matchesRowFilters(criteria));
+function buildCellIndex({ height, width }: CellSize): Expression<unknown> {
+  return sql`floor(lat / ${height}), floor(lng / ${width})`;
 }
 
-function groupStores(stores: StoreQuery, groupKeys: Expression<unknown>[]): Promise<StoreGroup[]> {
-  return stores
-    .select(({ fn }) => [
-      sql<string>`(array_agg(stores.id))[1]`.as('id'),
-      fn.countAll<number>().as('count'),
-      fn.avg<number>('lat').as('lat'),
-      fn.avg<number>('lng').as('lng'),
-      fn.min<number>('lat').as('south'),
-      fn.min<number>('lng').as('west'),
-      fn.max<number>('lat').as('north'),
-      fn.max<number>('lng').as('east'),
-    ])
-    .groupBy(groupKeys)
-    .execute();
-}
-
-/** Puts every matching store in `viewport` in one group: its own for some promoted stores, else its grid cell's. */
-export async function findStoreGroups(
+/** `storeRows` selects the id, lat and lng of stores, and whether each is a match. */
+async function groupByCell(
   database: Database,
-  criteria: SearchCriteria,
-  { viewport, scale }: { viewport: Bounds; scale: MapScale },
+  storeRows: Expression<unknown>,
+  cellSize: CellSize,
+): Promise<CellGroup[]> {
+  const { rows } = await sql<CellGroup>`
+    SELECT row_index, column_index, is_match, (array_agg(id))[1] AS id, count(*), avg(lat) AS lat, avg(lng) AS lng,
+      min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
+    FROM (${storeRows}) AS store_rows (id, lat, lng, is_match),
+      LATERAL (SELECT ${buildCellIndex(cellSize)}) AS cell_index (row_index, column_index)
+    GROUP BY row_index, column_index, is_match
+    ORDER BY count(*) DESC, row_index, column_index`.execute(database);
+  return rows;
+}
+
+function sampleCandidates(database: Database, query: MapQuery): Promise<CellGroup[]> {
+  const storeRows = sql`
+    SELECT id, lat, lng, ${isMatch(query)} FROM stores WHERE ${isViewCandidate(query)} LIMIT ${SAMPLE_SIZE}`;
+  return groupByCell(database, storeRows, query.cellSize);
+}
+
+/** Reads stores_map_index for each of `cells`, until it has found `cellLimit` matches there. */
+function probeCells(database: Database, query: MapQuery, cells: GridCell[], cellLimit: number): Promise<CellGroup[]> {
+  const cellEdges = { south: sql`south`, west: sql`west`, north: sql`north`, east: sql`east` };
+  const isInCell = sql<SqlBool>`(${buildCellIndex(query.cellSize)}) = ("rowIndex", "columnIndex")`;
+  const storeRows = sql`
+    SELECT matches.*, true
+    FROM json_to_recordset(${JSON.stringify(cells)})
+      AS cells ("rowIndex" float, "columnIndex" float, south float, west float, north float, east float),
+    LATERAL (
+      SELECT id, lat, lng FROM stores
+      WHERE ${isInBox(cellEdges)} AND ${isCandidate(query.criteria)}
+        AND ${hideFromPlanner(eb.and([isInCell, isMatch(query)]))}
+      LIMIT ${cellLimit}
+    ) AS matches`;
+  return groupByCell(database, storeRows, query.cellSize);
+}
+
+function findCellGroup(groups: CellGroup[], { rowIndex, columnIndex }: CellIndex): CellGroup | undefined {
+  return groups.find(group => group.rowIndex === rowIndex && group.columnIndex === columnIndex);
+}
+
+/** Groups the matches of a view that is too dense to count. A cell that `sampledMatches` fills needs no probe. */
+async function findLimitedGroups(
+  database: Database,
+  query: MapQuery,
+  sampledMatches: CellGroup[],
 ): Promise<StoreGroup[]> {
-  const visibleStores = selectVisibleStores(database, criteria, viewport);
-  const promotedStores = visibleStores.where(isInTier('promoted', criteria.queryTime));
+  const { tsquery, openNow, hasOffer, promoted } = query.criteria;
+  const cellLimit =
+    tsquery || openNow || hasOffer || promoted ? CELL_LIMITS.withRowFilter : CELL_LIMITS.withoutRowFilter;
+  const cells = listGridCells(query.criteria, query.viewport, query.cellSize);
 
+  const fullGroups = sampledMatches.filter(group => group.count >= cellLimit);
+  const remainingCells = cells.filter(cell => !findCellGroup(fullGroups, cell));
+  const groups = [...fullGroups, ...(await probeCells(database, query, remainingCells, cellLimit))];
+
+  return cells.flatMap(cell => {
+    const group = findCellGroup(groups, cell);
+    if (!group) {
+      return [];
+    }
+    // The stores that were not read can be anywhere in the cell, so the group takes the cell's bounds.
+    return group.count < cellLimit ? group : { ...group, ...cell, count: cellLimit, isPartial: true };
+  });
+}
+
+async function findCellGroups(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+  const sampledGroups = await sampleCandidates(database, query);
+  const candidateCount = sampledGroups.reduce((sum, group) => sum + group.count, 0);
+  const sampledMatches = sampledGroups.filter(group => group.isMatch);
+  return candidateCount < SAMPLE_SIZE ? sampledMatches : findLimitedGroups(database, query, sampledMatches);
+}
+
+async function findPromotedPins(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+  const promotedQuery = { ...query, criteria: { ...query.criteria, promoted: true } };
   // Ids are random, so this order spreads the pins over the map. The nearest ones would all overlap.
-  const pinnedStores = promotedStores.orderBy('stores.id').limit(MAX_PROMOTED_PIN_COUNT);
-  const pins = await groupStores(pinnedStores, [sql.ref('stores.id')]);
+  const { rows } = await sql<StoreGroup>`
+    SELECT id, lat, lng, lat AS south, lng AS west, lat AS north, lng AS east, 1 AS count, true AS is_promoted_pin
+    FROM stores WHERE ${isViewCandidate(promotedQuery)} AND ${hideFromPlanner(isMatch(query))}
+    ORDER BY id LIMIT ${MAX_PROMOTED_PIN_COUNT}`.execute(database);
+  return rows;
+}
 
-  const otherStores = (criteria.promoted ? promotedStores : visibleStores)
-    .where(sql<boolean>`stores.id <> ALL (${pins.map(pin => pin.id)})`)
-    .orderBy(sql`count(*) DESC, min(lat), min(lng)`);
-  const cells = await groupStores(otherStores, [
-    sql`floor(stores.lat / ${scale.latPerDp * GRID_CELL_DP})`,
-    sql`floor(stores.lng / ${scale.lngPerDp * GRID_CELL_DP})`,
-  ]);
-  return [...cells, ...pins.map(pin => ({ ...pin, isPromotedPin: true }))];
+/** Puts every matching store in view in one group: its own for some promoted stores, else its grid cell's. */
+export async function findStoreGroups(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+  const pins = await findPromotedPins(database, query);
+  const cellGroups = await findCellGroups(database, { ...query, excludedIds: pins.map(pin => pin.id) });
+  return [...cellGroups, ...pins];
 }

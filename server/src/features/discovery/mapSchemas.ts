@@ -32,6 +32,7 @@ const clusterMarkerSchema = z
     lat: z.number(),
     lng: z.number(),
     count: z.int(),
+    isCountExact: z.boolean().meta({ description: 'When false, the cluster has at least `count` stores.' }),
     bounds: boundsSchema,
     listRadius: z.number().nullable().meta({
       description:

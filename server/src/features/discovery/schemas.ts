@@ -57,7 +57,13 @@ export const storeSummarySchema = storeSchema
   .meta({ id: 'StoreSummary' });
 
 export const nearbyStoreSchema = storeSummarySchema
-  .extend({ distanceKm: z.number(), matchedItem: matchedItemSchema.nullable() })
+  .extend({
+    distanceKm: z.number(),
+    matchedItem: matchedItemSchema.nullable(),
+    hasIgnoredWords: z
+      .boolean()
+      .meta({ description: 'No store matches every word of `q`, and this one matches some.' }),
+  })
   .meta({ id: 'NearbyStore' });
 
 export type Tier = (typeof TIERS)[number];

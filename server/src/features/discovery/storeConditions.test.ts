@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { visitorApi } from '../../../test/apiClient.ts';
 import { insertOffers, insertStores } from '../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../test/factories/stores.ts';
+import { computeDestination } from '../../../test/geodesy.ts';
 import { setCurrentTime } from '../../../test/testServer.ts';
+import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
 
 async function listStoreNames(query) {
   const { body } = await visitorApi
@@ -53,6 +55,16 @@ describe('GET /stores?openNow=true', () => {
 describe('GET /stores?hasOffer=true', () => {
   it('lists only the store with an active offer', async () => {
     const [store] = await insertStores([{ name: 'With offer' }, { name: 'Without offer' }]);
+    await insertOffers([store]);
+
+    expect(await listStoreNames({ hasOffer: true })).toEqual(['With offer']);
+  });
+
+  it('finds an offer beyond the candidate limit', async () => {
+    const nearerStores = Array(2 * MAX_CANDIDATE_COUNT)
+      .fill()
+      .map((_, index) => computeDestination(BERLIN, index / 1000));
+    const [store] = await insertStores([{ name: 'With offer', ...computeDestination(BERLIN, 4) }, ...nearerStores]);
     await insertOffers([store]);
 
     expect(await listStoreNames({ hasOffer: true })).toEqual(['With offer']);

@@ -1,7 +1,7 @@
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { DB } from '../../database/tables.js';
-import { hasActiveOffer } from '../offers/offerActivity.ts';
+import { hasActiveOffer, isOfferActive } from '../offers/offerActivity.ts';
 import { MINUTES_PER_WEEK } from '../stores/openingHours.ts';
 import { listCoveringCells } from './bounds.ts';
 import { isWithinRadius, type SearchArea } from './distance.ts';
@@ -37,19 +37,44 @@ export function isCandidate({ category }: SearchCriteria): Expression<SqlBool> {
   return combineConditions([eb('status', '=', 'published'), category && eb('category', '=', category)]);
 }
 
+function matchesText(tsquery: string): Expression<SqlBool> {
+  return sql`stores.text_terms @@ ${tsquery}::tsquery`;
+}
+
 /** The part of `criteria` that `isCandidate` and the search area leave open. */
 export function matchesRowFilters(criteria: SearchCriteria): Expression<SqlBool> {
   const { tsquery, openNow, hasOffer, now } = criteria;
   return combineConditions([
-    tsquery && sql`stores.text_terms @@ ${tsquery}::tsquery`,
+    tsquery && matchesText(tsquery),
     openNow && isOpenAt(now),
     // The scalar subquery stops the planner from hashing all active offers in order to test a few stores.
     hasOffer && sql`(SELECT ${hasActiveOffer(now)})`,
   ]);
 }
 
-/** Holds for every store in `area` and some around it. The GIN indexes intersect it with the text condition. */
-export function isInCoveringCells(area: SearchArea): Expression<SqlBool> {
+/** The GIN indexes intersect this with the text condition. */
+function isInCoveringCells(area: SearchArea): Expression<SqlBool> {
   const cells = listCoveringCells(area);
   return cells ? sql`stores.geohash_cells && ${cells}` : isWithinRadius('stores.position', area);
+}
+
+function hasActiveOfferInArea({ category, now }: SearchCriteria, area: SearchArea): Expression<SqlBool> {
+  const offerCondition = combineConditions([
+    isWithinRadius('offers.storePosition', area),
+    isOfferActive(now),
+    category && sql`offers.store_category = ${category}`,
+  ]);
+  return sql`stores.id = ANY (ARRAY(SELECT store_id FROM offers WHERE ${offerCondition}))`;
+}
+
+/** Whether the index of terms or of offers finds the matches of `tier` in fewer rows than its position index does. */
+export function hasFilterIndex({ tsquery, hasOffer }: SearchCriteria, tier: Tier): boolean {
+  return Boolean(tsquery || (hasOffer && tier === 'regular'));
+}
+
+/** Holds for every match in `area` and some other stores. It needs `criteria` for which `hasFilterIndex` holds. */
+export function isInFilterIndex(criteria: SearchCriteria, area: SearchArea): Expression<SqlBool> {
+  return criteria.tsquery
+    ? eb.and([isInCoveringCells(area), matchesText(criteria.tsquery)])
+    : hasActiveOfferInArea(criteria, area);
 }

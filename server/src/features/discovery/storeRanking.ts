@@ -12,6 +12,7 @@ interface RankedStore extends SortKey {
 interface RankedPage extends Page<RankedStore> {
   /** The text at the level that matched. Absent when the text filters nothing or the page is empty. */
   tsquery?: string;
+  hasIgnoredWords?: boolean;
 }
 
 export function listRemainingTiers({ promoted, cursor }: StoreSearch): Tier[] {
@@ -43,17 +44,17 @@ async function rankStoresAtLevel(
 export async function rankStores(database: Database, search: StoreSearch, now: Date): Promise<RankedPage> {
   const { q, cursor } = search;
   const timedSearch = { ...search, now, queryTime: cursor?.queryTime ?? now };
-  const resolvers = q ? resolveTextQueries(database, q) : [];
-  if (resolvers.length === 0) {
+  const allLevels = q ? resolveTextQueries(database, q) : [];
+  if (allLevels.length === 0) {
     return rankStoresAtLevel(database, timedSearch, 0);
   }
 
-  const levels = [...resolvers.entries()].filter(([level]) => !cursor || level === cursor.level);
-  for (const [level, resolveTsquery] of levels) {
+  const levels = [...allLevels.entries()].filter(([level]) => !cursor || level === cursor.level);
+  for (const [level, { resolveTsquery, hasIgnoredWords }] of levels) {
     const tsquery = await resolveTsquery();
     const page = tsquery && (await rankStoresAtLevel(database, { ...timedSearch, tsquery }, level));
     if (page && page.data.length > 0) {
-      return page;
+      return { ...page, hasIgnoredWords };
     }
   }
   return { data: [], nextCursor: null };

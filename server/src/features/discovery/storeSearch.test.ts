@@ -113,6 +113,17 @@ describe('GET /stores with text', () => {
 
     expect(data).toMatchObject([{ matchedItem: item }]);
   });
+
+  it.each([
+    [true, 'lacks a word of the text', 'مطعم الياسمين'],
+    [false, 'has every word of the text', 'مطعم الياسمين حلال'],
+  ])('sets hasIgnoredWords to %s for a store that %s', async (hasIgnoredWords, _description, name) => {
+    await insertStores([{ name }]);
+
+    const { data } = await searchStores({ q: 'مطعم حلال' });
+
+    expect(data).toMatchObject([{ hasIgnoredWords }]);
+  });
 });
 
 describe('GET /stores input', () => {

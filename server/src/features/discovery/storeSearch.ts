@@ -6,7 +6,12 @@ import { rankStores } from './storeRanking.ts';
 import { getStoreSummaries, type SummaryContext } from './storeSummaries.ts';
 
 export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
-  const { data: rankedStores, nextCursor, tsquery } = await rankStores(context.database, search, context.now);
+  const {
+    data: rankedStores,
+    nextCursor,
+    tsquery,
+    hasIgnoredWords = false,
+  } = await rankStores(context.database, search, context.now);
   const storeIds = rankedStores.map(store => store.id);
   const [summaries, matchedItems] = await Promise.all([
     getStoreSummaries(context, storeIds),
@@ -24,6 +29,7 @@ export async function searchStores(context: SummaryContext, search: StoreSearch)
       isPromoted: tier === 'promoted',
       distanceKm: convertChordToKm(chord),
       matchedItem: matchedItems?.get(id) ?? null,
+      hasIgnoredWords,
     };
   });
   return { data, nextCursor };

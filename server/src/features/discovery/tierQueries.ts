@@ -3,9 +3,16 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { buildChord, convertChordToKm, convertKmToChord } from './distance.ts';
 import type { Tier } from './schemas.ts';
-import { isCandidate, isInCoveringCells, isInTier, matchesRowFilters, type SearchCriteria } from './storeConditions.ts';
+import {
+  hasFilterIndex,
+  isCandidate,
+  isInFilterIndex,
+  isInTier,
+  matchesRowFilters,
+  type SearchCriteria,
+} from './storeConditions.ts';
 
-/** How many of the nearest stores are tested against the text before the GIN index takes over. */
+/** How many of the nearest stores are tested before the index of terms or of offers takes over. */
 export const MAX_CANDIDATE_COUNT = 150;
 /** Lets the radius grow when every candidate is at the origin. */
 const MIN_INITIAL_RADIUS_KM = 0.1;
@@ -36,10 +43,10 @@ function isAfterCursor({ criteria, after }: TierQuery): Expression<SqlBool> {
   return sql`(${chord}, -stores.rating_avg, stores.id) > (${after.chord}, ${-after.ratingAvg}, ${after.id})`;
 }
 
-/** The chord at which the scan stops: the radius, or with text the last of the nearest candidates. */
+/** The chord at which the scan stops: the radius, or with a filter index the last of the nearest candidates. */
 function buildScanLimit(database: Database, { criteria, tier }: TierQuery): Expression<number> {
   const maxChord = sql.val(convertKmToChord(criteria.radius));
-  if (!criteria.tsquery) {
+  if (!hasFilterIndex(criteria, tier)) {
     return maxChord;
   }
 
@@ -74,22 +81,25 @@ function scanNearestStores(database: Database, query: TierQuery): Promise<(SortK
   return database.selectFrom(nearestStores.as('nearestStores')).selectAll().orderBy(SORT_KEY_ORDER).execute();
 }
 
-/** Reads every text match within `radius` through the GIN index, and returns the first `count`. */
-function searchTermIndex(database: Database, query: TierQuery, radius: number): Promise<SortKey[]> {
+/** Reads every match within `radius` through the index of terms or of offers, and returns the first `count`. */
+function searchFilterIndex(database: Database, query: TierQuery, radius: number): Promise<SortKey[]> {
   const { criteria, tier, count } = query;
   const chord = buildChord('stores.position', criteria);
-  return database
-    .selectFrom('stores')
-    .select(['id', 'ratingAvg', chord.as('chord')])
-    .where(isCandidate(criteria))
-    .where(isInTier(tier, criteria.queryTime))
-    .where(isInCoveringCells({ ...criteria, radius }))
-    .where(chord, '<=', convertKmToChord(radius))
-    .where(isAfterCursor(query))
-    .where(matchesRowFilters(criteria))
-    .orderBy(SORT_KEY_ORDER)
-    .limit(count)
-    .execute();
+  return (
+    database
+      .selectFrom('stores')
+      .select(['id', 'ratingAvg', chord.as('chord')])
+      .where(isCandidate(criteria))
+      .where(isInTier(tier, criteria.queryTime))
+      .where(isInFilterIndex(criteria, { ...criteria, radius }))
+      .where(chord, '<=', convertKmToChord(radius))
+      .where(isAfterCursor(query))
+      // isInFilterIndex has the text condition, and a second copy would square its estimated selectivity.
+      .where(matchesRowFilters({ ...criteria, tsquery: undefined }))
+      .orderBy(SORT_KEY_ORDER)
+      .limit(count)
+      .execute()
+  );
 }
 
 /** Returns the first `count` matches of one tier that follow `after`. */
@@ -110,7 +120,7 @@ export async function findTierMatches(database: Database, query: TierQuery): Pro
   do {
     const growth = matches.length > 0 || after ? RADIUS_GROWTH_AFTER_MATCH : RADIUS_GROWTH_WITHOUT_MATCH;
     radius = Math.min(radius * growth, criteria.radius);
-    matches = await searchTermIndex(database, query, radius);
+    matches = await searchFilterIndex(database, query, radius);
   } while (matches.length < count && radius < criteria.radius);
   return matches;
 }

@@ -34,7 +34,9 @@ describe('resolving the words of a query', () => {
     const queries = [];
 
     for (const text of ['مخبز القواميس', 'Abou Samer Grill', 'س']) {
-      await Promise.all(resolveTextQueries(createRecordingDatabase(queries), text).map(resolveLevel => resolveLevel()));
+      await Promise.all(
+        resolveTextQueries(createRecordingDatabase(queries), text).map(level => level.resolveTsquery()),
+      );
     }
 
     const scanTypes = await Promise.all(queries.map(listScanTypes));
@@ -43,7 +45,10 @@ describe('resolving the words of a query', () => {
 
   it('takes no database query for vocabulary words at the first level', async () => {
     const queries = [];
-    const [resolveFirstLevel] = resolveTextQueries(createRecordingDatabase(queries), 'بدي مطعم سوري');
+    const [{ resolveTsquery: resolveFirstLevel }] = resolveTextQueries(
+      createRecordingDatabase(queries),
+      'بدي مطعم سوري',
+    );
 
     await resolveFirstLevel();
 

@@ -9,6 +9,12 @@ import { createWordResolver, TOLERANCES, type Tolerance, type WordResolver } fro
 /** A longer query with filler is a sentence, not a name. */
 const MAX_FILLER_NAME_WORD_COUNT = 3;
 
+interface TextLevel {
+  resolveTsquery: MatchLevel;
+  /** A store can match this level without some words of the text. */
+  hasIgnoredWords: boolean;
+}
+
 /** A phrase matches by its concept, or by all of its words wherever they stand. */
 async function matchSegment(resolveWord: WordResolver, segment: Segment, tolerances: Tolerance[]): Promise<Tsquery> {
   const termLists = await Promise.all(segment.words.map(word => resolveWord(word, tolerances)));
@@ -42,7 +48,7 @@ function skipRepeatedLevels(levels: MatchLevel[]): MatchLevel[] {
 }
 
 /** Returns the match levels of `text`, strictest first. An empty list means that `text` filters nothing. */
-export function resolveTextQueries(database: Database, text: string): MatchLevel[] {
+export function resolveTextQueries(database: Database, text: string): TextLevel[] {
   if (text.trim() === '') {
     return [];
   }
@@ -61,12 +67,18 @@ export function resolveTextQueries(database: Database, text: string): MatchLevel
   const isVocabularyWord = words.length === 1 && words.every(word => word.senses.length > 0);
   const tolerances = TOLERANCES.filter(tolerance => !isVocabularyWord || tolerance !== 'translation');
 
-  return skipRepeatedLevels([
+  const completeLevels = [
     ...(canBeName ? [() => matchName(resolveWord, wordsWithFiller)] : []),
     ...tolerances.map((_, index) => () => matchSegments(resolveWord, segments, tolerances.slice(0, index + 1))),
     () => matchJoinedWords(resolveWord, wordsWithParticles),
+  ];
+  const partialLevels = [
     ...(isSentence ? [] : listPartialNameLevels(resolveWord, words)),
     () => matchIndexedSegments(resolveWord, isRequest ? segments : []),
     ...listRelaxedQueries(segments, isRequest).map(relaxed => () => matchSegments(resolveWord, relaxed, ['exact'])),
-  ]);
+  ];
+  return skipRepeatedLevels([...completeLevels, ...partialLevels]).map((resolveTsquery, level) => ({
+    resolveTsquery,
+    hasIgnoredWords: level >= completeLevels.length,
+  }));
 }

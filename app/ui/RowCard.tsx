@@ -1,15 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, CardSummary } from './Card';
 import type { IconName } from './Icon';
 import { Photo } from './Photo';
 import { radii, spacing } from './theme';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export function useRowThumbnailSize(): number {
-  return useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 84 : 110;
+  return useIsNarrowLayout() ? 84 : 110;
 }
 
 interface RowCardProps {

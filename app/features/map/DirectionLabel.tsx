@@ -7,9 +7,9 @@ import type { Coordinates } from '../../services/device/geolocation/geolocation'
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { computeBearingDegrees, computeDistanceKm } from '../location/geometry';
 import { getCompassPoint } from './compass';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 /** The distance and the compass direction from `origin` to `destination`. The arrow assumes that north is up. */
 export function DirectionLabel({

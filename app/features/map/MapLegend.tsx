@@ -5,8 +5,8 @@ import { Image, View } from 'react-native';
 import { PIN_IMAGES } from '../../services/device/map/mapAppearance';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { createFloatingSurface } from '../discovery/floatingSurface';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 const LEGEND_ENTRIES = [
   { pinKind: 'store', labelKey: 'map.store' },

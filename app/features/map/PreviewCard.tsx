@@ -7,8 +7,8 @@ import { IconButton } from '../../ui/IconButton';
 import { RowCard } from '../../ui/RowCard';
 import { Text } from '../../ui/Text';
 import { radii, shadows, spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { useHardwareBackPress } from './useHardwareBackPress';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface PreviewCardProps {
   name: string;

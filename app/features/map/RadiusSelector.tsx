@@ -6,10 +6,10 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { createFloatingSurface } from '../discovery/floatingSurface';
 import { updateSearchFilters } from '../discovery/searchFiltersSlice';
 import { RADIUS_OPTIONS_KM } from '../location/radius';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export function RadiusSelector(): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { PatternBackground } from '../../ui/PatternBackground';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
-import { useIsNarrowLayout } from '../map/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { Coin } from './Coin';
 import { formatCoinBalance } from './coinAmounts';
 import { useCoinBalance } from './useCoinBalance';

@@ -5,6 +5,8 @@ import type { Users } from '../../src/database/tables.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.ts';
 import type { SeedContext } from './seedContext.ts';
 
+const PROFILE_CITY = { city: 'Berlin', lat: 52.5244, lng: 13.4105 };
+
 export interface SeededUsers {
   ownerId: string;
   memberId: string;
@@ -19,7 +21,7 @@ export async function seedUsers({ database }: SeedContext): Promise<SeededUsers>
   async function insertUser(columns: Insertable<Users>): Promise<string> {
     const user = await database
       .insertInto('users')
-      .values({ passwordHash, emailVerified: true, city: 'Berlin', ...columns })
+      .values({ passwordHash, emailVerified: true, ...PROFILE_CITY, ...columns })
       .returning('id')
       .executeTakeFirstOrThrow();
     return user.id;

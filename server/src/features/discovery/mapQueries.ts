@@ -10,12 +10,13 @@ import {
   splitAtAntimeridian,
 } from './bounds.ts';
 import type { StoreGroup } from './clustering.ts';
-import { buildChord, convertKmToChord } from './distance.ts';
+import { buildChord, convertKmToChord, isInBoundingCube } from './distance.ts';
 import { type CellIndex, type CellSize, type GridCell, listGridCells } from './mapGrid.ts';
 import {
   combineConditions,
+  hasFilterIndex,
   isCandidate,
-  isInIndexedArea,
+  isInFilterIndex,
   isInTier,
   matchesRowFilters,
   type SearchCriteria,

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp, { type ResizeOptions } from 'sharp';
 
 import { ApiError } from '../../http/apiError.ts';
@@ -6,6 +7,13 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXEL_COUNT = 64_000_000;
 const PHOTO_MAX_EDGE = 1600;
 const THUMBNAIL_MAX_EDGE = 480;
+const MAX_THUMBNAIL_BYTES = 30_000;
+const THUMBNAIL_SHRINK_RATIO = 0.85;
+/** The app uploads at most 2048×2048 pixels, so its photos never wait in largeImageQueue. */
+const LARGE_PIXEL_COUNT = 2048 * 2048;
+
+/** A decoder holds a progressive JPEG or an interlaced PNG whole, which takes up to 512 MB at MAX_PIXEL_COUNT. */
+const largeImageQueue = pLimit(1);
 
 export interface ImageVariants {
   photo: Buffer;
@@ -23,6 +31,25 @@ function getResizeOptions(maxEdge: number): ResizeOptions {
   return { width: maxEdge, height: maxEdge, fit: 'inside', withoutEnlargement: true };
 }
 
+function createPhoto(upload: Buffer): Promise<Buffer> {
+  // Phone cameras write JPEGs that decode whole but raise warnings, which sharp rejects by default.
+  return sharp(upload, { failOn: 'error' })
+    .autoOrient()
+    .resize(getResizeOptions(PHOTO_MAX_EDGE))
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer()
+    .catch(rejectUndecodableImage);
+}
+
+/** Shrinks the thumbnail of a detailed or noisy photo until it has at most MAX_THUMBNAIL_BYTES. */
+async function createThumbnail(photo: Buffer, maxEdge: number): Promise<Buffer> {
+  const thumbnail = await sharp(photo).resize(getResizeOptions(maxEdge)).webp({ quality: 72 }).toBuffer();
+  return thumbnail.length <= MAX_THUMBNAIL_BYTES
+    ? thumbnail
+    : createThumbnail(photo, Math.round(maxEdge * THUMBNAIL_SHRINK_RATIO));
+}
+
 /** Re-encodes an upload upright. sharp writes no metadata by default, which removes EXIF and its GPS position. */
 export async function createImageVariants(upload: Buffer): Promise<ImageVariants> {
   const { format, width, height } = await sharp(upload, { limitInputPixels: false })
@@ -35,14 +62,6 @@ export async function createImageVariants(upload: Buffer): Promise<ImageVariants
     throw new ApiError('image_too_large', `file is ${width}x${height}; the limit is ${MAX_PIXEL_COUNT} pixels`);
   }
 
-  // Phone cameras write JPEGs that decode whole but raise warnings, which sharp rejects by default.
-  const photo = await sharp(upload, { failOn: 'error' })
-    .autoOrient()
-    .resize(getResizeOptions(PHOTO_MAX_EDGE))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(rejectUndecodableImage);
-  const thumbnail = await sharp(photo).resize(getResizeOptions(THUMBNAIL_MAX_EDGE)).webp({ quality: 72 }).toBuffer();
-  return { photo, thumbnail };
+  const photo = await (width * height > LARGE_PIXEL_COUNT ? largeImageQueue(createPhoto, upload) : createPhoto(upload));
+  return { photo, thumbnail: await createThumbnail(photo, THUMBNAIL_MAX_EDGE) };
 }

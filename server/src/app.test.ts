@@ -32,6 +32,15 @@ describe('error responses', () => {
     expect(response.body).toMatchObject({ status: 413, code: 'payload_too_large' });
   });
 
+  it.each([
+    [{ q: 'a'.repeat(201) }, { path: 'q', code: 'too_long', limit: 200 }],
+    [{ limit: 51 }, { path: 'limit', code: 'too_large', limit: 50 }],
+  ])('rejects a search parameter past its limit (%#)', async (query, expectedError) => {
+    const response = await visitorApi.get('/stores').query({ lat: 52.52, lng: 13.405, ...query });
+
+    expect(response.body.errors).toEqual([expectedError]);
+  });
+
   it('lists each invalid field with the violated limit', async () => {
     const response = await visitorApi.post('/auth/signup').send({ email: 'reem', password: 'short' });
 

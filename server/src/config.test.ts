@@ -25,6 +25,12 @@ describe('readConfig', () => {
     expect(readConfig(requiredEnvironment).PUBLIC_URL).toBe('https://api.example.com');
   });
 
+  it('rejects a TRUSTED_PROXIES entry that is no address', () => {
+    expect(() => readConfig({ ...requiredEnvironment, TRUSTED_PROXIES: '10.0.0.0/8, true' })).toThrow(
+      'TRUSTED_PROXIES.1',
+    );
+  });
+
   it('requires credentials with S3_BUCKET', () => {
     expect(() => readConfig({ ...requiredEnvironment, S3_BUCKET: 'media' })).toThrow('S3_ACCESS_KEY_ID: Not set');
   });

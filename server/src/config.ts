@@ -15,6 +15,7 @@ const commonConfigSchema = databaseConfigSchema.extend({
   TRUSTED_PROXIES: z
     .string()
     .transform(list => list.split(',').map(address => address.trim()))
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or a subnet')))
     .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   OPERATOR_NAME: z.string(),

@@ -2,12 +2,10 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { run as startJobRunner } from 'graphile-worker';
-
 import type { Dependencies } from './dependencies.ts';
 import { startPushServer, type UpgradeListener } from './features/notifications/push/pushServer.ts';
 import { jobs } from './jobList.ts';
-import { createRunnerOptions } from './jobs/runnerOptions.ts';
+import { startJobRunner } from './jobs/jobRunner.ts';
 
 interface ListenAddress {
   host: string;
@@ -35,6 +33,8 @@ export async function startHttpServer(
   return {
     url: `http://${address.host}:${(httpServer.address() as AddressInfo).port}`,
     async stopServer() {
+      // close() ends idle connections only, and a busy keep-alive connection would be served indefinitely.
+      httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
       await once(httpServer.close(), 'close');
     },
   };
@@ -48,14 +48,14 @@ export async function startServer(
 ): Promise<RunningServer> {
   const pushServer = await startPushServer(dependencies);
   const httpServer = await startHttpServer(app, address, pushServer.handleUpgrade);
-  const jobRunner = await startJobRunner(createRunnerOptions(dependencies, jobs));
+  const stopJobRunner = startJobRunner(dependencies, jobs);
 
   return {
     url: httpServer.url,
     async stopServer() {
       await pushServer.stopServer();
       await httpServer.stopServer();
-      await jobRunner.stop();
+      await stopJobRunner();
     },
   };
 }

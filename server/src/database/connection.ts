@@ -25,8 +25,11 @@ export function connectDatabase(databaseUrl: string, logger: Logger): DatabaseCo
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any query that the server runs.
-    options: '-c jit=off',
+    // Without it, a query waits forever for a database host that has stopped without closing the connection.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+    // JIT compilation, and searching every join order of more than four tables, take longer than any query here.
+    options: '-c jit=off -c join_collapse_limit=4',
   });
 
   // An 'error' event without a listener ends the process. The pool listens to its idle clients only.

@@ -20,6 +20,13 @@ const TOKEN_BYTE_COUNT = 32;
 /** `lastUsedAt` is refreshed at most this often, so that reads rarely write. */
 const LAST_USED_RESOLUTION_MS = 24 * 60 * 60 * 1000;
 
+const MAX_TOKEN_IDLE_MS = 180 * 24 * 60 * 60 * 1000;
+
+/** A token has expired unless its `lastUsedAt` is after the returned time. */
+export function computeTokenCutoff(now: Date): Date {
+  return new Date(now.getTime() - MAX_TOKEN_IDLE_MS);
+}
+
 export async function issueBearerToken(database: Database, userId: string, now: Date): Promise<string> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   await database
@@ -38,15 +45,16 @@ export async function authenticateUser(
     return null;
   }
 
+  const now = getCurrentTime();
   const token = authorizationHeader.replace(/^Bearer /i, '');
   const { lastUsedAt, ...user } = await database
     .selectFrom('authTokens')
     .innerJoin('users', 'users.id', 'authTokens.userId')
     .select(['users.id', 'email', 'emailVerified', 'role', 'authTokens.id as tokenId', 'lastUsedAt'])
     .where('tokenHash', '=', computeSha256(token))
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The bearer token is unknown or revoked'));
+    .where('lastUsedAt', '>', computeTokenCutoff(now))
+    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The bearer token is unknown, revoked or expired'));
 
-  const now = getCurrentTime();
   if (now.getTime() - lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS) {
     await database.updateTable('authTokens').set({ lastUsedAt: now }).where('id', '=', user.tokenId).execute();
   }

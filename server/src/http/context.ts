@@ -2,6 +2,7 @@ import type { Request } from 'express';
 
 import type { Dependencies } from '../dependencies.ts';
 import { type AuthenticatedUser, authenticateUser } from './authentication.ts';
+import { getClientIp } from './clientIp.ts';
 
 /** The dependencies together with the facts of one request. Feature functions take it as their first parameter. */
 export interface RequestContext extends Dependencies {
@@ -25,6 +26,6 @@ export async function createRequestContext(dependencies: Dependencies, request: 
     user: await authenticateUser(dependencies, request.headers.authorization),
     now: dependencies.getCurrentTime(),
     baseUrl: dependencies.settings.publicUrl ?? `${request.protocol}://${request.host}`,
-    clientIp: request.ip ?? '',
+    clientIp: getClientIp(request),
   };
 }

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 
 import type { NextFunction, Request, Response } from 'express';
 
+import { isDeadlockError, isDeletedRowError } from '../database/concurrencyErrors.ts';
 import { isConnectionError } from '../database/connectionErrors.ts';
 import { ApiError, type Problem } from './apiError.ts';
 import { ERROR_STATUSES } from './errorCodes.ts';
@@ -19,6 +20,12 @@ function toApiError(error: unknown): ApiError {
     return error.status === 413
       ? new ApiError('payload_too_large', 'The request body exceeds the size limit')
       : new ApiError('malformed_request', 'The request URL or JSON body cannot be parsed');
+  }
+  if (isDeletedRowError(error)) {
+    return new ApiError('not_found', 'A concurrent request deleted a row that this request refers to');
+  }
+  if (isDeadlockError(error)) {
+    return new ApiError('service_unavailable', 'The request deadlocked in every attempt', { cause: error });
   }
   if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'A dependency of the server is unreachable', { cause: error });

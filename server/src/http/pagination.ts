@@ -12,11 +12,6 @@ export interface Page<Entry> {
   nextCursor: string | null;
 }
 
-export interface PageQuery<Cursor> {
-  limit: number;
-  cursor?: Cursor;
-}
-
 export function createPageSchema<Entry>(entrySchema: z.ZodType<Entry>): z.ZodType<Page<Entry>> {
   return z.object({ data: z.array(entrySchema), nextCursor: z.string().nullable() });
 }

@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import type { z } from 'zod';
 
+import { retryOnDeadlock } from '../database/concurrencyErrors.ts';
 import { type Access, assertAccess } from './access.ts';
 import type { MemberContext, RequestContext } from './context.ts';
 import { consumeRateLimit, type RateLimit } from './rateLimits.ts';
@@ -64,12 +65,13 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
     }
 
     const rawBody = contract.readMultipartBody ? await contract.readMultipartBody(request, response) : request.body;
-    const result = await handleRequest(context as ContextFor<RouteAccess>, {
+    const input = {
       params: parseRequestPart(contract.params, request.params),
       query: parseRequestPart(contract.query, request.query),
       headers: parseRequestPart(contract.headers, request.headers),
       body: parseRequestPart(contract.body, rawBody),
-    });
+    };
+    const result = await retryOnDeadlock(() => handleRequest(context as ContextFor<RouteAccess>, input));
 
     const { status, schema } = contract.response;
     response.status(status).json(schema?.parse(result));

@@ -12,6 +12,9 @@ export interface S3Options {
   secretAccessKey: string;
 }
 
+/** The AWS SDK has no timeout by default. */
+const S3_TIMEOUTS = { connectionTimeout: 3000, requestTimeout: 10_000, throwOnRequestTimeout: true };
+
 export function createDirectoryStorage(directory: string): Disk {
   return new Disk(new FSDriver({ location: path.resolve(directory), visibility: 'private' }));
 }
@@ -21,6 +24,15 @@ export async function createS3Storage({ bucket, region, endpoint, ...credentials
   const { S3Driver } = await import('flydrive/drivers/s3');
   const forcePathStyle = endpoint !== undefined;
   return new Disk(
-    new S3Driver({ bucket, region, endpoint, credentials, forcePathStyle, visibility: 'private', supportsACL: false }),
+    new S3Driver({
+      bucket,
+      region,
+      endpoint,
+      credentials,
+      forcePathStyle,
+      requestHandler: S3_TIMEOUTS,
+      visibility: 'private',
+      supportsACL: false,
+    }),
   );
 }

@@ -3,12 +3,14 @@ import { Logger as WorkerLogger, parseCronItems, type RunnerOptions } from 'grap
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from './job.ts';
 
+export const JOB_CONCURRENCY = 3;
+
 export function createRunnerOptions(dependencies: Dependencies, jobs: Job[]): RunnerOptions {
   const { pool, logger } = dependencies;
 
   return {
     pgPool: pool,
-    concurrency: 3,
+    concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: new WorkerLogger(
       () => (level, message) => (level === 'error' ? logger.error(message) : logger.debug(message)),

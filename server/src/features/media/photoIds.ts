@@ -12,6 +12,8 @@ export async function resolvePhotoIds(database: Database, uploaderId: string, ph
     .select('id')
     .where(eb => eb('id', '=', eb.fn.any(eb.val(photoIds))))
     .where('uploaderId', '=', uploaderId)
+    // The lock stops mediaPruningJob from deleting an upload before the row that refers to it is saved.
+    .forShare()
     .execute();
 
   if (uploads.length < parsedIds.length) {

@@ -57,6 +57,12 @@ export async function lockOwnedStore(
   storeId: string,
   userId: string,
 ): Promise<StoreRow> {
-  await transaction.selectFrom('stores').select('id').where('id', '=', storeId).forNoKeyUpdate().execute();
+  await transaction
+    .selectFrom('stores')
+    .select('id')
+    .where('id', '=', storeId)
+    .where('ownerId', '=', userId)
+    .forNoKeyUpdate()
+    .execute();
   return getOwnedStore(transaction, storeId, userId);
 }

@@ -1,0 +1,18 @@
+import sharp from 'sharp';
+
+export function createJpeg() {
+  return sharp({ create: { width: 8, height: 8, channels: 3, background: 'coral' } })
+    .jpeg()
+    .toBuffer();
+}
+
+export async function uploadPhoto(member) {
+  const jpeg = await createJpeg();
+  const { body: media } = await member.api.post('/media').attach('file', jpeg, 'photo.jpg').expect(201);
+  return media;
+}
+
+/** Returns the HTTP statuses of both sizes of an upload. */
+export function fetchStatuses({ url, thumbnailUrl }) {
+  return Promise.all([url, thumbnailUrl].map(async fileUrl => (await fetch(fileUrl)).status));
+}

@@ -3,7 +3,7 @@ import type { IdentityVerifiers } from '../src/integrations/identity/identityVer
 import type { Identity } from '../src/integrations/identity/idTokens.ts';
 
 async function verifyFakeToken(provider: Identity['provider'], idToken: string): Promise<Identity> {
-  const [, email, displayName] = /^dev:(([^@\s]+)@[^@\s]+)$/.exec(idToken.toLowerCase()) ?? [];
+  const [, email, displayName] = /^dev:(([\w.+-]+)@[\w.-]+)$/.exec(idToken.toLowerCase()) ?? [];
   if (!email) {
     throw new ApiError(
       'identity_token_invalid',

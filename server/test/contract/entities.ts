@@ -1,0 +1,62 @@
+import { hash as hashPassword } from '@node-rs/argon2';
+
+import { createBanner, createLandmark, createNewsPost } from '../factories/content.ts';
+import { createItem } from '../factories/items.ts';
+import { createNotification } from '../factories/notifications.ts';
+import { createClaim, createOffer } from '../factories/offers.ts';
+import { createOwnerWithStore, createPromotion } from '../factories/promotions.ts';
+import { createPublishedStore } from '../factories/stores.ts';
+import { createUser } from '../factories/users.ts';
+import { createVisit } from '../factories/visits.ts';
+import { createOrder, grantCoins } from '../factories/wallet.ts';
+import { database } from '../testServer.ts';
+
+export const PASSWORD = 'correct horse';
+const passwordHash = await hashPassword(PASSWORD);
+
+function insertRow(tableName, columns) {
+  return database.insertInto(tableName).values(columns).returningAll().executeTakeFirstOrThrow();
+}
+
+/** Adds an offer to `store`, which `customer` claims and rates. */
+async function createStoreActivity(owner, store, customer) {
+  const offer = await createOffer(owner, store);
+  const ratingInput = { targetType: 'store', targetId: store.id, stars: 4 };
+  const { body: rating } = await customer.api.post('/ratings').send(ratingInput).expect(200);
+  return { owner, store, offer, rating, claim: await createClaim(customer, offer) };
+}
+
+/** Creates a row of every kind. `owner` is also an administrator, and a customer of `other`, an ordinary owner. */
+export async function createEntities() {
+  const owner = await createUser({ role: 'admin', passwordHash });
+  const store = await createPublishedStore(owner, { phone: '030 1234567', hours: { mon: '09:00-18:00' } });
+  const item = await createItem(owner, store);
+  const other = await createOwnerWithStore();
+  const blockedUser = await createUser();
+  await grantCoins(owner, 100_000);
+  await createPromotion(owner, item);
+  await createVisit(store);
+  await insertRow('favorites', { userId: owner.id, storeId: other.store.id });
+  await insertRow('feedback', { message: 'Please add a wish list' });
+  await insertRow('adminActions', {
+    adminEmail: owner.email,
+    action: 'restore',
+    targetType: 'store',
+    targetId: store.id,
+  });
+
+  return {
+    ...(await createStoreActivity(owner, store, other.owner)),
+    other: await createStoreActivity(other.owner, other.store, owner),
+    item,
+    unclaimedOffer: await createOffer(owner, store, { itemId: item.id }),
+    order: await createOrder(owner),
+    notification: await createNotification(owner),
+    block: await insertRow('blocks', { blockerId: owner.id, blockedId: blockedUser.id }),
+    report: await insertRow('reports', { targetType: 'store', storeId: store.id, reason: 'closed' }),
+    landmark: await createLandmark(),
+    post: await createNewsPost(),
+    banner: await createBanner(),
+    unverifiedUser: await createUser({ emailVerified: false }),
+  };
+}

@@ -1,0 +1,90 @@
+import { issueEmailCode } from '../../src/features/auth/emailCodes.ts';
+import { BERLIN } from '../factories/stores.ts';
+import { createJpeg } from '../factories/uploads.ts';
+import { createDevReceipt } from '../factories/wallet.ts';
+import { dependencies } from '../testServer.ts';
+import { PASSWORD } from './entities.ts';
+
+const file = new Blob([await createJpeg()]);
+
+function findPathEntity({ path }, entities) {
+  const collectionName = /(\w+)\/{id}/.exec(path)?.[1];
+  const entitiesByCollection = {
+    stores: entities.store,
+    items: entities.item,
+    offers: entities.unclaimedOffer,
+    claims: entities.other.claim,
+    ratings: entities.rating,
+    orders: entities.order,
+    notifications: entities.notification,
+    blocks: entities.block,
+    reports: entities.report,
+    landmarks: entities.landmark,
+    news: entities.post,
+    banners: entities.banner,
+  };
+  return entitiesByCollection[collectionName];
+}
+
+/** Keyed by field name. */
+function buildCommonValues({ owner, store, item, rating, claim, order }) {
+  return {
+    ...BERLIN,
+    email: owner.email,
+    password: PASSWORD,
+    currentPassword: PASSWORD,
+    newPassword: PASSWORD,
+    idToken: 'dev:samer@example.com',
+    file,
+    photos: store.photos,
+    imageUrl: store.photos[0],
+    phone: '030 1234567',
+    hours: { mon: '09:00-18:00' },
+    price: 3.5,
+    value: 10,
+    currency: 'EUR',
+    startsAt: '2020-01-01T00:00:00Z',
+    endsAt: '2100-01-01T00:00:00Z',
+    until: '2100-01-01T00:00:00Z',
+    targetId: store.id,
+    itemId: item.id,
+    ratingId: rating.id,
+    orderId: order.id,
+    code: claim.code,
+    stars: 5,
+    receipt: createDevReceipt(owner),
+    coordinates: '52.5163, 13.3777',
+    targetUrl: 'https://example.com/cargo',
+    videoUrl: 'https://youtu.be/abcdefghijk',
+  };
+}
+
+/** Keyed by operationId. `caller` replaces the owner as the sender of the request. */
+const OVERRIDES = {
+  signUp: () => ({ email: 'samer@example.com' }),
+  correctEmail: ({ unverifiedUser }) => ({ caller: unverifiedUser, email: 'samer@example.com' }),
+  resendVerificationCode: ({ unverifiedUser }) => ({ caller: unverifiedUser }),
+  verifyEmail: async ({ owner }) => ({ code: await issueEmailCode(dependencies, owner, 'verify') }),
+  resetPassword: async ({ other }) => ({
+    email: other.owner.email,
+    code: await issueEmailCode(dependencies, other.owner, 'reset'),
+  }),
+  listMapMarkers: () => ({ south: 52.4, west: 13.3, north: 52.6, east: 13.5 }),
+  claimOffer: ({ other }) => ({ id: other.offer.id }),
+  recordVisit: ({ other }) => ({ id: other.store.id }),
+  submitRating: ({ other }) => ({ targetId: other.store.id }),
+  deleteRating: ({ other }) => ({ id: other.rating.id }),
+  createOrder: () => ({ price: { amount: 4.99, currency: 'EUR' } }),
+};
+
+function getDefaultValue({ required, schema }) {
+  return required ? (schema.const ?? schema.enum?.[0] ?? 'Jasmine') : undefined;
+}
+
+/** Returns a caller and field values with which `operation` succeeds on `entities`. */
+export async function buildValidRequest(operation, entities) {
+  const { caller = entities.owner, ...overrides } = (await OVERRIDES[operation.operationId]?.(entities)) ?? {};
+  const knownValues = { ...buildCommonValues(entities), id: findPathEntity(operation, entities)?.id, ...overrides };
+  const entries = operation.fields.map(field => [field.name, knownValues[field.name] ?? getDefaultValue(field)]);
+  return { caller, values: Object.fromEntries(entries) };
+}

@@ -24,6 +24,20 @@ export type AppStore = Store<RootState>;
 /** Each is stored as JSON under `state.<slice name>`. */
 const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'lastPosition', 'preferences', 'recentSearches'];
 
+/** A corrupt slice is `undefined`, which its reducer replaces with the initial state. The other slices still load. */
+function parseStoredSlice(json: string): unknown {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return undefined;
+  }
+}
+
+/** The preferences that an older version of the app stored lack the fields that were added since. */
+function addMissingPreferences(state: RootState): RootState {
+  return { ...state, preferences: { ...preferencesSlice.getInitialState(), ...state.preferences } };
+}
+
 /** Resolves once the persisted slices have been read. */
 export function loadStore(): Promise<AppStore> {
   const listenerMiddleware = createListenerMiddleware();
@@ -33,7 +47,12 @@ export function loadStore(): Promise<AppStore> {
     // Only the outermost enhancer dispatches through the middleware, which has to see REMEMBER_REHYDRATED.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(
-        rememberEnhancer(AsyncStorage, PERSISTED_SLICE_NAMES, { prefix: 'state.', persistThrottle: 0 }),
+        rememberEnhancer(AsyncStorage, PERSISTED_SLICE_NAMES, {
+          prefix: 'state.',
+          persistThrottle: 0,
+          unserialize: parseStoredSlice,
+          migrate: addMissingPreferences,
+        }),
       ),
   });
 

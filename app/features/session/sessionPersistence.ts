@@ -1,3 +1,5 @@
+import { noop } from '@tanstack/react-query';
+
 import type { TokenStorage } from '../../services/device/tokenStorage/tokenStorage';
 import type { AppStore } from '../../state/store';
 import { subscribeToValue } from '../../state/subscribeToValue';
@@ -12,8 +14,8 @@ export async function restoreSession(store: AppStore, tokenStorage: TokenStorage
   if (user) {
     store.dispatch(token ? startSession({ user, token }) : endSession());
   } else if (token) {
-    // The iOS keychain outlives an uninstall, and the stored user does not.
-    await tokenStorage.writeToken(null);
+    // The iOS keychain outlives an uninstall, and the stored user does not. The next launch repeats a failed deletion.
+    await tokenStorage.writeToken(null).catch(noop);
   }
   subscribeToValue(store, state => state.bearerToken, tokenStorage.writeToken);
 }

@@ -1,4 +1,6 @@
 import { useProfileSync } from '../features/account/useProfileSync';
+import { useClaims } from '../features/claims/useClaims';
+import { useFavoriteStores } from '../features/favorites/useFavoriteStores';
 import { useDeviceLocationSync } from '../features/location/useDeviceLocationSync';
 import { useCurrentUserRefresh } from '../features/session/useCurrentUserRefresh';
 import { useReceiptQueueSync } from '../features/wallet/useReceiptQueueSync';
@@ -13,5 +15,8 @@ export function RootEffects(): null {
   useProfileSync();
   useDeviceLocationSync();
   useReceiptQueueSync();
+  // Loaded before their screens open, so that a new voucher or favourite is cached when the connection is lost.
+  useClaims('active');
+  useFavoriteStores();
   return null;
 }

@@ -1,4 +1,4 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { DeleteAccountScreen } from '../features/accountData/DeleteAccountScreen';
@@ -42,11 +42,17 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26, the back gesture starts anywhere on the screen by default, where it competes with pagers and maps.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootStack(): ReactElement {
   const isSignedIn = useCurrentUser() !== null;
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Tutorial" component={TutorialScreen} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />

@@ -1,0 +1,63 @@
+import { act } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { pressControl } from '../../test/interactions';
+import { advanceTime } from '../../test/launch';
+import { getCurrentRouteName, renderApp } from '../../test/renderApp';
+import { navigationRef } from './navigationRef';
+
+const STORE_URL = 'qareeb://stores/store-1';
+
+describe('a link that starts the app', () => {
+  it.each([
+    [STORE_URL, 'StoreDetail', { storeId: 'store-1' }],
+    ['qareeb://items/item-1', 'ItemDetail', { itemId: 'item-1' }],
+    ['qareeb://offers/offer-1', 'OfferDetail', { offerId: 'offer-1' }],
+    ['qareeb://landmarks/landmark-1', 'LandmarkDetail', { landmarkId: 'landmark-1' }],
+    ['qareeb://news/post-1', 'NewsPost', { postId: 'post-1' }],
+  ])('%s opens %s above the tabs', async (url, name, params) => {
+    Linking.getInitialURL.mockResolvedValueOnce(url);
+
+    await renderApp();
+
+    expect(navigationRef.getRootState().routes).toMatchObject([{ name: 'Tabs' }, { name, params }]);
+  });
+
+  it('opens when the platform takes a second to report it', async () => {
+    Linking.getInitialURL.mockReturnValueOnce(new Promise(resolve => setTimeout(resolve, 1000, STORE_URL)));
+    await renderApp();
+
+    await advanceTime(1000);
+
+    expect(getCurrentRouteName()).toBe('StoreDetail');
+  });
+
+  it('opens after the tutorial', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce(STORE_URL);
+    await renderApp({ preferences: { tutorialSeen: false } });
+
+    await pressControl('Skip');
+
+    expect(getCurrentRouteName()).toBe('StoreDetail');
+  });
+
+  it('opens Home when its path is unknown', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('qareeb://unknown/path');
+
+    await renderApp();
+
+    expect(getCurrentRouteName()).toBe('Home');
+  });
+});
+
+describe('a link that reaches the running app', () => {
+  it('opens its subject', async () => {
+    await renderApp();
+    const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+
+    act(() => handleUrl({ url: STORE_URL }));
+    await advanceTime();
+
+    expect(getCurrentRouteName()).toBe('StoreDetail');
+  });
+});

@@ -2,9 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../test/fakes/fakeServices';
 import { buildUser } from '../../test/fixtures/users';
+import { pressControl } from '../../test/interactions';
 import { advanceTime, launchRoot } from '../../test/launch';
 import { createProblemReply, mockApi } from '../../test/mockApi';
 import { renderScreen } from '../../test/renderScreen';
+import { PreferencesSection } from '../features/account/PreferencesSection';
 import { useCurrentUser } from '../features/session/useCurrentUser';
 import { useApiQuery } from '../services/api/queries';
 import { Text } from '../ui/Text';
@@ -46,6 +48,23 @@ describe('session', () => {
     const { onNavigate } = await renderScreen(SessionScreen, { user: buildUser({ emailVerified: false }) });
 
     expect(onNavigate).toHaveBeenCalledWith('VerifyEmail', undefined);
+  });
+});
+
+describe('native views', () => {
+  it('take the stored theme at launch', async () => {
+    const { services } = await renderScreen(PreferencesSection, { preferences: { theme: 'dark' } });
+
+    expect(services.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
+  it('follow a change of theme', async () => {
+    const { services } = await renderScreen(PreferencesSection, { preferences: { theme: 'dark' } });
+
+    await pressControl(/Appearance/);
+    await pressControl('System', 'radio');
+
+    expect(services.appearance.setColorScheme).toHaveBeenLastCalledWith('system');
   });
 });
 

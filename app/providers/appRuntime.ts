@@ -44,7 +44,7 @@ async function loadQueryClient(store: AppStore): Promise<QueryClient> {
   return queryClient;
 }
 
-export async function loadAppRuntime({ apiUrl, tokenStorage }: Services): Promise<AppRuntime> {
+export async function loadAppRuntime({ apiUrl, appearance, tokenStorage }: Services): Promise<AppRuntime> {
   const store = await loadStore();
   const queryClient = await loadQueryClient(store);
   await restoreSession(store, tokenStorage);
@@ -55,6 +55,9 @@ export async function loadAppRuntime({ apiUrl, tokenStorage }: Services): Promis
     state => state.preferences.language,
     language => i18n.changeLanguage(language),
   );
+
+  appearance.setColorScheme(store.getState().preferences.theme);
+  subscribeToValue(store, state => state.preferences.theme, appearance.setColorScheme);
 
   const api = createApiClient({
     baseUrl: apiUrl,

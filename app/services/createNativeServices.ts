@@ -4,6 +4,7 @@ import 'react-native-get-random-values';
 import { Platform } from 'react-native';
 
 import { buildConfig } from './config/buildConfig';
+import { nativeAppearance } from './device/appearance/nativeAppearance';
 import { NativeCachedImage } from './device/cachedImage/NativeCachedImage';
 import { nativeClipboard } from './device/clipboard/nativeClipboard';
 import { NativeDatePicker } from './device/datePicker/NativeDatePicker';
@@ -25,6 +26,7 @@ import type { Services } from './services';
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
+    appearance: nativeAppearance,
     billing: null,
     clipboard: nativeClipboard,
     deviceId: nativeDeviceId,

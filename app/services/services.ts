@@ -1,5 +1,6 @@
 import { type ComponentType, createContext } from 'react';
 
+import type { Appearance } from './device/appearance/appearance';
 import type { Billing } from './device/billing/billing';
 import type { CachedImageProps } from './device/cachedImage/cachedImage';
 import type { Clipboard } from './device/clipboard/clipboard';
@@ -22,6 +23,7 @@ import { useRequiredContext } from './useRequiredContext';
 /** What an entry point hands to the app: the API's address, and each capability that needs a device. */
 export interface Services {
   apiUrl: string;
+  appearance: Appearance;
   /** `null` in a build without a store billing adapter. */
   billing: Billing | null;
   clipboard: Clipboard;

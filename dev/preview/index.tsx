@@ -25,6 +25,7 @@ declare const previewApiUrl: string;
 
 const services: Services = {
   apiUrl: previewApiUrl,
+  appearance: { setColorScheme: () => undefined },
   billing: null,
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   deviceId: previewDeviceId,

@@ -41,6 +41,7 @@ function FakeCachedImage({ url }) {
 export function createFakeServices(overrides = {}) {
   return {
     apiUrl: 'https://api.example.com',
+    appearance: { setColorScheme: jest.fn() },
     billing: createFakeBilling(),
     clipboard: { copyText: jest.fn() },
     deviceId: { getDeviceId: async () => 'device-1' },

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -9,6 +9,8 @@ interface NoticeProps {
   message: string;
   tone?: Tone;
   icon?: IconName;
+  /** Screen readers speak the message when it appears. An error is announced by default. */
+  isAnnounced?: boolean;
   /** Usually a TextLink. */
   action?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -17,23 +19,25 @@ interface NoticeProps {
 export function Notice({
   message,
   tone = 'warning',
-  icon = 'information-outline',
+  icon = tone === 'error' ? 'alert-circle' : 'information-outline',
+  isAnnounced = tone === 'error',
   action,
   style,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
 
+  // iOS has no live regions.
+  useEffect(() => {
+    if (isAnnounced) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isAnnounced, message]);
+
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} />
-      <Text
-        role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
-        weight="medium"
-        color={foreground}
-        style={styles.message}
-      >
+      <Text role={tone === 'error' ? 'alert' : undefined} weight="medium" color={foreground} style={styles.message}>
         {message}
       </Text>
       {action}

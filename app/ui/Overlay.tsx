@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useLayoutDirection } from '../i18n/language';
 import { useServices } from '../services/services';
@@ -12,7 +13,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A layer over the whole window. A Modal is a separate native root, so it needs its own gesture and direction roots. */
+/** A layer over the whole window. A Modal is a separate native root, with its own gestures, insets and direction. */
 export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactElement {
   const direction = useLayoutDirection();
   const { DirectionContainer } = useServices();
@@ -27,7 +28,9 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <DirectionContainer direction={direction}>{children}</DirectionContainer>
+        <SafeAreaProvider>
+          <DirectionContainer direction={direction}>{children}</DirectionContainer>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

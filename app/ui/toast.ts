@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { getErrorMessage } from '../i18n/errorMessages';
@@ -6,7 +5,6 @@ import { getErrorMessage } from '../i18n/errorMessages';
 /** A toast appears behind an open Sheet, so a sheet shows its own errors. */
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
   Toast.show({ type, text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showErrorToast(error: unknown): void {

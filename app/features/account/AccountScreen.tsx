@@ -27,6 +27,8 @@ export function AccountScreen(): ReactElement {
       <ScrollView
         key={user?.id}
         ref={scrollRef}
+        // Taps in the name sheet pass through this view, which would otherwise use the first to close the keyboard.
+        keyboardShouldPersistTaps="handled"
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}
       >

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../services/api/apiClient';
 import { useInvalidateQueries } from '../../services/api/queries';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { NameField } from '../auth/NameField';
-import { SubmitButton } from '../auth/SubmitButton';
 import { useUpdateCurrentUser } from '../session/useUpdateCurrentUser';
 
 export function NameForm({ displayName, onSaved }: { displayName: string; onSaved: () => void }): ReactElement {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,17 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../ui/Avatar';
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';
-import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/sheets/Sheet';
 import { Text } from '../../ui/Text';
-import { TextLink } from '../../ui/TextLink';
 import { spacing } from '../../ui/theme';
 import type { User } from '../session/sessionSlices';
+import { UnverifiedEmailNotice } from '../session/UnverifiedEmailNotice';
 import { NameForm } from './NameForm';
 
 export function ProfileHeader({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -36,13 +33,7 @@ export function ProfileHeader({ user }: { user: User }): ReactElement {
         </View>
         <IconButton icon="pencil-outline" label={t('account.editName')} onPress={() => setIsEditing(true)} />
       </View>
-      {!user.emailVerified && (
-        <Notice
-          icon="email-alert-outline"
-          message={t('account.verifyPrompt')}
-          action={<TextLink label={t('auth.verify')} onPress={() => navigation.navigate('VerifyEmail')} />}
-        />
-      )}
+      <UnverifiedEmailNotice message={t('account.verifyPrompt')} />
       <Sheet isVisible={isEditing} title={t('account.editName')} onClose={() => setIsEditing(false)}>
         <NameForm displayName={user.displayName} onSaved={() => setIsEditing(false)} />
       </Sheet>

@@ -54,7 +54,7 @@ export function ShortcutTiles(): ReactElement {
         icon="storefront-outline"
         tone="primary"
         label={t('myStores.title')}
-        caption={counts && t('account.storeCount', { count: counts.storeCount })}
+        caption={counts && t('stores.storeCount', { count: counts.storeCount })}
         onPress={() => navigation.navigate('MyStores')}
       />
       <ShortcutTile
@@ -75,7 +75,7 @@ export function ShortcutTiles(): ReactElement {
         icon="heart-outline"
         tone="landmark"
         label={t('favorites.title')}
-        caption={counts && t('account.storeCount', { count: counts.favoriteCount })}
+        caption={counts && t('stores.storeCount', { count: counts.favoriteCount })}
         onPress={() => navigation.navigate('Favorites')}
       />
     </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { ArtworkName } from '../../ui/artwork';
@@ -14,11 +14,11 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Illustration } from '../../ui/states/Illustration';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { LanguageChip } from '../preferences/LanguageChip';
 
 /** The space above the keyboard that keeps the submit button visible below the last field. */
 const FOCUSED_FIELD_CLEARANCE = 140;
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface AuthLayoutProps {
   title: string;
@@ -33,7 +33,7 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, message, artwork, hasPreviousStep, children }: AuthLayoutProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
 
   return (
     <Screen>

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../services/api/apiClient';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/toast';
 import { PasswordField } from './PasswordField';
-import { SubmitButton } from './SubmitButton';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();

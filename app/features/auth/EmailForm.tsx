@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { EmailField } from './EmailField';
-import { SubmitButton } from './SubmitButton';
 
 interface EmailFormProps {
   initialEmail?: string;

@@ -7,6 +7,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { useAppDispatch } from '../../state/hooks';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { showToast } from '../../ui/toast';
 import { startSession } from '../session/sessionSlices';
@@ -14,7 +15,6 @@ import { AuthLayout } from './AuthLayout';
 import { MailedCodeField } from './MailedCodeField';
 import { PasswordField } from './PasswordField';
 import { ResendCode } from './ResendCode';
-import { SubmitButton } from './SubmitButton';
 import { useAuthFlowExit } from './useAuthFlowExit';
 
 export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'ResetPassword'>): ReactElement {

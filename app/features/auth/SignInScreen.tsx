@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
 import { useAppDispatch } from '../../state/hooks';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { TextLink } from '../../ui/TextLink';
 import { startSession } from '../session/sessionSlices';
@@ -15,7 +16,6 @@ import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';
 import { ProviderButtons } from './ProviderButtons';
 import { QuestionLink } from './QuestionLink';
-import { SubmitButton } from './SubmitButton';
 import { useAuthFlowExit } from './useAuthFlowExit';
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {

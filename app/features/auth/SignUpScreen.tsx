@@ -6,6 +6,7 @@ import { useLanguage } from '../../i18n/language';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
 import { useAppDispatch } from '../../state/hooks';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { startSession } from '../session/sessionSlices';
 import { AuthFooter } from './AuthFooter';
@@ -15,7 +16,6 @@ import { NameField } from './NameField';
 import { PasswordField } from './PasswordField';
 import { ProviderButtons } from './ProviderButtons';
 import { QuestionLink } from './QuestionLink';
-import { SubmitButton } from './SubmitButton';
 import { useAuthFlowExit } from './useAuthFlowExit';
 
 export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {

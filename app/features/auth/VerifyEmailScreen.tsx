@@ -10,6 +10,7 @@ import { useApi } from '../../services/api/apiClient';
 import { hasErrorCode } from '../../services/api/apiError';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { Button } from '../../ui/Button';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
@@ -19,7 +20,6 @@ import { AuthLayout } from './AuthLayout';
 import { EmailCorrection } from './EmailCorrection';
 import { MailedCodeField } from './MailedCodeField';
 import { ResendCode } from './ResendCode';
-import { SubmitButton } from './SubmitButton';
 
 const DIGIT_COUNT = fieldLimits.verifyEmail.code.maxLength;
 

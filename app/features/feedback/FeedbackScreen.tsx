@@ -7,11 +7,10 @@ import { isolateLtr } from '../../i18n/bidi';
 import { useApi } from '../../services/api/apiClient';
 import type { RequestBody } from '../../services/api/apiTypes';
 import fieldLimits from '../../services/api/fieldLimits.json';
-import { Button } from '../../ui/Button';
-import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Illustration } from '../../ui/states/Illustration';
@@ -50,15 +49,11 @@ export function FeedbackScreen(): ReactElement {
     showToast(t('feedback.sent'));
   });
 
-  const footer = (
-    <>
-      <FormErrorNotice control={form.control} />
-      <Button label={t('feedback.submit')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
-    </>
-  );
-
   return (
-    <FormScreen title={t('feedback.title')} footer={footer}>
+    <FormScreen
+      title={t('feedback.title')}
+      footer={<SubmitButton control={form.control} label={t('feedback.submit')} onPress={submitForm} />}
+    >
       <FeedbackIntroduction />
       <SegmentedControl
         options={TOPICS.map(topic => ({ value: topic, label: t(`feedback.topics.${topic}`) }))}

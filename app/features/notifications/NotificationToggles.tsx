@@ -58,7 +58,7 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
         <Notice
           icon="bell-off-outline"
           message={t('notifications.permissionRefused')}
-          action={<TextLink label={t('notifications.openSettings')} onPress={permissions.openSettings} />}
+          action={<TextLink label={t('common.openSettings')} onPress={permissions.openSettings} />}
         />
       )}
       {isLoadingError && (
@@ -68,7 +68,7 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
           action={<TextLink label={t('common.retry')} onPress={refetch} />}
         />
       )}
-      {saveError && <Notice tone="error" icon="alert-circle" message={getErrorMessage(saveError)} />}
+      {saveError && <Notice tone="error" message={getErrorMessage(saveError)} />}
     </View>
   );
 }

@@ -19,7 +19,6 @@ export const en = {
   },
   settingsLoadFailed: 'Your notification settings could not be loaded.',
   permissionRefused: 'Notifications for Qareeb are turned off on this phone.',
-  openSettings: 'Open settings',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -45,5 +44,4 @@ export const ar: ArabicStrings<typeof en> = {
   },
   settingsLoadFailed: 'تعذّر تحميل إعدادات الإشعارات.',
   permissionRefused: 'إشعارات قريب متوقفة على هذا الهاتف.',
-  openSettings: 'افتح الإعدادات',
 };

@@ -25,7 +25,7 @@ export function Field({ label, hint, errorMessage, children }: FieldProps & { ch
       </View>
       {children}
       {errorMessage !== undefined && (
-        <Text role="alert" aria-live="polite" variant="caption" weight="medium" color="error">
+        <Text role="alert" variant="caption" weight="medium" color="error">
           {errorMessage}
         </Text>
       )}

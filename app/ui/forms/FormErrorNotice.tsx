@@ -11,5 +11,5 @@ export function FormErrorNotice<Values extends FieldValues>({
 }): ReactElement | null {
   const message = useFormState({ control }).errors.root?.message;
 
-  return message ? <Notice tone="error" icon="alert-circle" message={message} /> : null;
+  return message ? <Notice tone="error" message={message} /> : null;
 }

@@ -37,7 +37,7 @@ export function SearchField({ trailing, style, ...inputProps }: SearchFieldProps
       {hasText && (
         <IconButton
           icon="close-circle"
-          label={t('search.clearText')}
+          label={t('common.clearText')}
           variant="plain"
           color="outline"
           size={34}

@@ -4,8 +4,7 @@ import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputPro
 import { useIsRtl } from '../../i18n/language';
 import { createThemedStyles, fonts, useTheme } from '../theme';
 
-export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
-export type TextInputProps = NativeTextInputProps & { ref?: Ref<TextInputHandle> };
+export type TextInputProps = NativeTextInputProps & { ref?: Ref<ComponentRef<typeof NativeTextInput>> };
 
 /** An input without a frame, in the app's font and colours. */
 export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {

@@ -43,7 +43,7 @@ export function ConfirmationPrompt({
       <Text variant="bodyLarge" color="textSecondary">
         {message}
       </Text>
-      {errorMessage !== undefined && <Notice tone="error" icon="alert-circle" message={errorMessage} />}
+      {errorMessage !== undefined && <Notice tone="error" message={errorMessage} />}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'filled'}

@@ -40,15 +40,17 @@ export function SheetPanel({ onClose, title, footer, children }: SheetPanelProps
       offsetY.set(Math.max(0, translationY));
     },
     onDeactivate: ({ translationY }) => {
-      offsetY.set(withTiming(0));
       if (translationY > CLOSE_DRAG_DISTANCE) {
         scheduleOnRN(onClose);
+      } else {
+        offsetY.set(withTiming(0));
       }
     },
   });
 
   return (
     <Animated.View
+      onAccessibilityEscape={onClose}
       style={[styles.panel, { marginTop: insets.top + spacing.xxxl, paddingBottom: insets.bottom }, animatedStyle]}
     >
       <GestureDetector gesture={dragGesture}>

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ArtworkName } from '../artwork';
 import { Text } from '../Text';
 import { spacing } from '../theme';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { Illustration } from './Illustration';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: ArtworkName;
@@ -19,7 +18,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, isCompact, children }: EmptyStateProps): ReactElement {
-  const isSmall = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || isCompact;
+  const isSmall = useIsShortWindow() || isCompact;
 
   return (
     <View style={styles.container}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
-import { Button } from '../../ui/Button';
-import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
+import { Button } from '../Button';
+import { FormErrorNotice } from './FormErrorNotice';
 
 interface SubmitButtonProps<Values extends FieldValues> {
   control: Control<Values>;

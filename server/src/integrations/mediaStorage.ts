@@ -12,8 +12,8 @@ export interface S3Options {
   secretAccessKey: string;
 }
 
-/** The AWS SDK has no timeout by default. */
-const S3_TIMEOUTS = { connectionTimeout: 3000, requestTimeout: 10_000, throwOnRequestTimeout: true };
+/** The AWS SDK has no timeout by default. Its three attempts end before the app's 15-second timeout. */
+const S3_TIMEOUTS = { connectionTimeout: 3000, requestTimeout: 4000, throwOnRequestTimeout: true };
 
 export function createDirectoryStorage(directory: string): Disk {
   return new Disk(new FSDriver({ location: path.resolve(directory), visibility: 'private' }));

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { describe, expect, it } from 'vitest';
 
-import { createUser, signUpUser } from '../../../test/factories/users.ts';
+import { signUpUser } from '../../../test/factories/users.ts';
 import { database, dependencies, runQueuedJobs, setCurrentTime } from '../../../test/testServer.ts';
 import { expiredRowPruningJob } from './expiredRowPruning.ts';
 
@@ -34,7 +34,7 @@ describe.each([
 
 describe('a bearer token', () => {
   it('stops working after 180 days without use, before it is pruned', async () => {
-    const member = await createUser();
+    const member = await signUpUser();
     setElapsedTime({ days: 181 });
 
     const response = await member.api.get('/me');
@@ -43,7 +43,7 @@ describe('a bearer token', () => {
   });
 
   it('is extended by each use', async () => {
-    const member = await createUser();
+    const member = await signUpUser();
     setElapsedTime({ days: 179 });
     await member.api.get('/me');
     setElapsedTime({ days: 358 });

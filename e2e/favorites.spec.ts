@@ -1,16 +1,14 @@
-import { callApi, createMember, createPublishedStore, PASSWORD } from './support/api';
+import { callApi, createMember, createPublishedStore } from './support/api';
 import { getButton, launchApp, openTab } from './support/app';
+import { signInFromPrompt } from './support/signIn';
 import { expect, test } from './support/test';
 
-async function pressHeartAndSignIn(page, store, { email }) {
+async function pressHeartAndSignIn(page, store, user) {
   await launchApp(page, { path: `/stores/${store.id}` });
   await getButton(page, 'Add to favourites').click();
-  await getButton(page, 'Sign in').click();
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
 
   const favoriteResponse = page.waitForResponse(`**/stores/${store.id}/favorite`);
-  await page.getByRole('textbox', { name: 'Password' }).press('Enter');
+  await signInFromPrompt(page, user);
   await favoriteResponse;
 }
 

@@ -1,5 +1,6 @@
-import { callApi, createMember, createPublishedStore, createUniqueName, PASSWORD } from './support/api';
+import { callApi, createMember, createPublishedStore, createUniqueName } from './support/api';
 import { getButton, launchApp, openTab, relaunchApp } from './support/app';
+import { signInFromPrompt } from './support/signIn';
 import { expect, test } from './support/test';
 
 /** A city in which no other test has an offer. */
@@ -54,11 +55,7 @@ test("a visitor's claim resumes after sign-in", async ({ page }) => {
   await launchApp(page, { path: `/offers/${offer.id}` });
 
   await getButton(page, 'Claim').click();
-  await getButton(page, 'Sign in').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(member.user.email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(PASSWORD);
-  await page.keyboard.press('Enter');
+  await signInFromPrompt(page, member.user);
 
   await expect(page.getByRole('heading', { name: 'The offer is yours' })).toBeVisible();
   const { data: claims } = await callApi('GET', '/me/claims', { session: member });

@@ -5,7 +5,7 @@ import { buildClaim, buildOffer, buildRedeemedClaim } from '../../../test/fixtur
 import { buildUser } from '../../../test/fixtures/users';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
-import { createPendingReply, mockApi } from '../../../test/mockApi';
+import { createPendingReply, listRequestBodies, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { ClaimTicketScreen } from './ClaimTicketScreen';
 
@@ -76,5 +76,14 @@ describe('ClaimTicketScreen', () => {
     await advanceTime(6000);
 
     expect(screen.getByText('Voucher expired')).toBeOnTheScreen();
+  });
+
+  it("counts directions in the store's analytics", async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderTicket(buildClaim());
+
+    await pressControl('Directions to the store');
+
+    expect(listRequestBodies('post', '/stores/store-1/visit')).toMatchObject([{ kind: 'directions' }]);
   });
 });

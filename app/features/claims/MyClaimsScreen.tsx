@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
-import { usePagedApiQuery } from '../../services/api/queries';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { EmptyState } from '../../ui/states/EmptyState';
@@ -11,13 +10,14 @@ import { PaginatedList } from '../../ui/states/PaginatedList';
 import { spacing } from '../../ui/theme';
 import { BrowseOffersButton } from '../offers/BrowseOffersButton';
 import { ClaimRowCard } from './ClaimRowCard';
+import { useClaims } from './useClaims';
 
 const STATUSES: Schemas['ClaimStatus'][] = ['active', 'redeemed', 'expired'];
 
 export function MyClaimsScreen(): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<Schemas['ClaimStatus']>('active');
-  const claimsQuery = usePagedApiQuery('/me/claims', { query: { status } });
+  const claimsQuery = useClaims(status);
   const statusOptions = STATUSES.map(value => ({ value, label: t(`claims.statuses.${value}`) }));
 
   return (

@@ -6,12 +6,14 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { Button } from '../../ui/Button';
 import { openDirections } from '../location/openDirections';
 import { BrowseOffersButton } from '../offers/BrowseOffersButton';
+import { useRecordVisit } from '../visits/useRecordVisit';
 import { useClaimStatus } from './useClaimStatus';
 
 /** The next step for the holder of a voucher: go to the store, rate it, or find another offer. */
 export function TicketAction({ claim }: { claim: Schemas['Claim'] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const recordVisit = useRecordVisit();
   const status = useClaimStatus(claim);
   const { id: storeId, lat, lng } = claim.offer.store;
 
@@ -36,7 +38,10 @@ export function TicketAction({ claim }: { claim: Schemas['Claim'] }): ReactEleme
       label={t('claims.directions')}
       icon="directions"
       variant="inverse"
-      onPress={() => openDirections({ lat, lng })}
+      onPress={() => {
+        recordVisit(storeId, 'directions');
+        openDirections({ lat, lng });
+      }}
     />
   );
 }

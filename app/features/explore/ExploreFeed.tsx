@@ -10,23 +10,27 @@ import { EmptyState } from '../../ui/states/EmptyState';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { spacing } from '../../ui/theme';
 import { NearestLandmarksSection } from '../landmarks/NearestLandmarksSection';
+import { SavedGuidesSection } from '../landmarks/SavedGuidesSection';
 import { useNearestLandmarks } from '../landmarks/useNearestLandmarks';
+import { useOfflineLandmarks } from '../landmarks/useOfflineLandmarks';
 import { NewsRowCard } from '../news/NewsRowCard';
 
-/** The nearest landmarks above every article and video. */
+/** The nearest landmarks, or the saved guides while offline, above every article and video. */
 export function ExploreFeed(): ReactElement {
   const { t } = useTranslation();
   const landmarksQuery = useNearestLandmarks();
+  const offlineLandmarks = useOfflineLandmarks();
   const postsQuery = usePagedApiQuery('/news', {});
   const invalidateQueries = useInvalidateQueries();
   const listRef = useRef<FlatList<Schemas['NewsPostSummary']>>(null);
   useScrollToTop(listRef);
 
+  const hasSavedGuides = offlineLandmarks.length > 0;
   // One error state serves both queries: its retry mounts the header again, which refetches the landmarks.
   const haveBothFailed = landmarksQuery.isLoadingError && postsQuery.isLoadingError;
   const header = (
     <View style={styles.header}>
-      <NearestLandmarksSection />
+      {hasSavedGuides ? <SavedGuidesSection landmarks={offlineLandmarks} /> : <NearestLandmarksSection />}
       {postsQuery.data?.length !== 0 && <SectionHeader title={t('news.feedTitle')} />}
     </View>
   );
@@ -35,7 +39,7 @@ export function ExploreFeed(): ReactElement {
     <PaginatedList
       ref={listRef}
       query={postsQuery}
-      header={haveBothFailed ? undefined : header}
+      header={haveBothFailed && !hasSavedGuides ? undefined : header}
       renderItem={post => <NewsRowCard post={post} />}
       emptyState={
         landmarksQuery.data?.length === 0 && (

@@ -1,33 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
-import { Badge } from '../../ui/Badge';
 import { Card, CardSummary } from '../../ui/Card';
 import { Photo } from '../../ui/Photo';
 import { SkeletonBlock } from '../../ui/states/Skeleton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { GuideBadge } from './GuideBadge';
 import { LandmarkFacts } from './LandmarkFacts';
 
 const PHOTO_HEIGHT = 164;
 
 /** A landmark in a HorizontalRow. */
-export function LandmarkCard({ landmark }: { landmark: Schemas['NearbyLandmark'] }): ReactElement {
-  const { t } = useTranslation();
+export function LandmarkCard({
+  landmark,
+}: {
+  landmark: Schemas['Landmark'] | Schemas['NearbyLandmark'];
+}): ReactElement {
   const navigation = useNavigation();
 
   return (
     <Card onPress={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })} style={styles.card}>
       <Photo url={landmark.thumbnailUrl} placeholderIcon="bank-outline" style={styles.photo}>
-        <Badge
-          label={t('landmarks.arabicGuide')}
-          icon="book-open-page-variant-outline"
-          tone="landmark"
-          style={styles.badge}
-        />
+        <GuideBadge style={styles.badge} />
       </Photo>
       <CardSummary style={styles.summary}>
         <Text variant="subtitle" numberOfLines={1}>

@@ -72,4 +72,31 @@ describe('LandmarksScreen', () => {
 
     expect(screen.getByText('No landmarks yet')).toBeOnTheScreen();
   });
+
+  describe('with two landmarks whose pins would overlap', () => {
+    const REICHSTAG = { lat: 52.5186, lng: 13.3762 };
+
+    async function renderOverlappingLandmarks(secondPosition) {
+      await renderLandmarks([buildLandmark(), buildLandmark({ id: 'landmark-2', ...secondPosition })], { view: 'map' });
+      await moveMap({ lat: 52.52, lng: 13.38, latDelta: 0.2, lngDelta: 0.2 });
+    }
+
+    it('draws one cluster', async () => {
+      await renderOverlappingLandmarks(REICHSTAG);
+
+      expect(screen.getByTestId(/^marker-/)).toHaveAccessibleName('2 landmarks');
+    });
+
+    it.each([
+      ['300 m apart', REICHSTAG],
+      ['at one address', { lat: 52.5163, lng: 13.3777 }],
+    ])('zooms in to both pins when they are %s', async (_spacing, secondPosition) => {
+      await renderOverlappingLandmarks(secondPosition);
+
+      await pressControl('2 landmarks');
+      await moveMap(getMapRegion());
+
+      expect(screen.getAllByTestId('marker-landmark')).toHaveLength(2);
+    });
+  });
 });

@@ -7,8 +7,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { OriginChip } from '../location/OriginChip';
 import { useSearchOrigin } from '../location/useSearchOrigin';
-import { LandmarkMap } from '../map/LandmarkMap';
 import { LandmarkList } from './LandmarkList';
+import { LandmarkMap } from './LandmarkMap';
 import { useNearestLandmarks } from './useNearestLandmarks';
 
 export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmarks'>): ReactElement {

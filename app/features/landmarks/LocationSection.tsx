@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { useServices } from '../../services/services';
-import { PressableScale } from '../../ui/PressableScale';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { radii, spacing } from '../../ui/theme';
 import { computeRegionAround } from '../location/geometry';
 import { openDirections } from '../location/openDirections';
+import { MiniMap } from '../miniMap/MiniMap';
 
 const MAP_RADIUS_KM = 0.3;
 
@@ -24,25 +24,16 @@ export function LocationSection({ landmark }: { landmark: Schemas['Landmark'] })
   return (
     <View>
       <SectionHeader title={t('landmarks.location')} />
-      <PressableScale
-        aria-label={t('landmarks.openInMaps')}
+      <MiniMap
+        pin={{ id, lat, lng, kind: 'landmark', label: name }}
+        region={computeRegionAround(landmark, MAP_RADIUS_KM)}
         onPress={() => openDirections(landmark)}
-        style={styles.frame}
-      >
-        <View aria-hidden style={styles.map}>
-          <MapView
-            key={`${lat},${lng}`}
-            initialRegion={computeRegionAround(landmark, MAP_RADIUS_KM)}
-            pins={[{ id, lat, lng, kind: 'landmark', label: name }]}
-            isStatic
-          />
-        </View>
-      </PressableScale>
+        style={styles.map}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', marginHorizontal: spacing.lg, marginTop: spacing.sm, borderRadius: radii.card },
-  map: { height: 150, pointerEvents: 'none' },
+  map: { height: 150, marginHorizontal: spacing.lg, marginTop: spacing.sm, borderRadius: radii.card },
 });

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
 import fieldLimits from '../../services/api/fieldLimits.json';
-import { Button } from '../../ui/Button';
-import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/toast';
@@ -26,12 +25,7 @@ export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElemen
     showToast(t('moderation.reportSent'));
   });
 
-  const footer = (
-    <>
-      <FormErrorNotice control={form.control} />
-      <Button label={t('moderation.submitReport')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
-    </>
-  );
+  const footer = <SubmitButton control={form.control} label={t('moderation.submitReport')} onPress={submitForm} />;
 
   return (
     <FormScreen title={t(`moderation.reportTitles.${targetType}`)} footer={footer}>

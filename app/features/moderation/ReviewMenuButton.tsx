@@ -11,8 +11,9 @@ import { IconButton } from '../../ui/IconButton';
 import { ActionSheet, type SheetAction } from '../../ui/sheets/ActionSheet';
 import type { Confirmation } from '../../ui/sheets/ConfirmationPrompt';
 import { spacing } from '../../ui/theme';
-import { showToast } from '../../ui/toast';
+import { showErrorToast, showToast } from '../../ui/toast';
 import { useCurrentUser } from '../session/useCurrentUser';
+import { useSignInAndResume } from '../session/useSignInAndResume';
 
 /** Offers to report another member's review or to block its author. */
 export function ReviewMenuButton({ rating }: { rating: Schemas['Rating'] }): ReactElement {
@@ -21,26 +22,29 @@ export function ReviewMenuButton({ rating }: { rating: Schemas['Rating'] }): Rea
   const api = useApi();
   const invalidateQueries = useInvalidateQueries();
   const isSignedIn = useCurrentUser() !== null;
+  const signInAndResume = useSignInAndResume();
   const [isOpen, setIsOpen] = useState(false);
   const name = isolateText(rating.authorName);
+
+  async function blockAuthor(): Promise<void> {
+    await api.post('/me/blocks', { body: { ratingId: rating.id } });
+    invalidateQueries();
+    showToast(t('moderation.blocked', { name }));
+  }
 
   const blockConfirmation: Confirmation = {
     title: t('moderation.blockTitle', { name }),
     message: t('moderation.blockMessage'),
     confirmLabel: t('moderation.block'),
     isDestructive: true,
-    async onConfirm() {
-      await api.post('/me/blocks', { body: { ratingId: rating.id } });
-      invalidateQueries();
-      showToast(t('moderation.blocked', { name }));
-    },
+    onConfirm: blockAuthor,
   };
   // useRequireMember would open a second sheet, which iOS cannot present while this one closes.
   const signInConfirmation: Confirmation = {
     title: blockConfirmation.title,
     message: t('moderation.blockReason'),
     confirmLabel: t('session.signIn'),
-    onConfirm: () => navigation.navigate('SignIn'),
+    onConfirm: () => signInAndResume('SignIn', () => blockAuthor().catch(showErrorToast)),
   };
   const actions: SheetAction[] = [
     {

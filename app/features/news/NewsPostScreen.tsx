@@ -5,20 +5,17 @@ import { useFormatters } from '../../i18n/formatters';
 import type { StackScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useApiQuery } from '../../services/api/queries';
-import { useServices } from '../../services/services';
 import { MetaRow } from '../../ui/MetaRow';
 import { ShareButton } from '../../ui/ShareButton';
-import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { AuthoredText } from '../content/AuthoredText';
 import { BodyText } from '../content/BodyText';
-import { detectTextDirection } from '../content/textDirection';
 import { GalleryQueryView } from '../gallery/GalleryQueryView';
 import { GalleryScreen } from '../gallery/GalleryScreen';
 import { NewsKindBadge } from './NewsKindBadge';
 import { VideoEmbed } from './VideoEmbed';
 
 function NewsPost({ post }: { post: Schemas['NewsPost'] }): ReactElement {
-  const { DirectionContainer } = useServices();
   const { formatDate } = useFormatters();
 
   const heading = (
@@ -28,11 +25,9 @@ function NewsPost({ post }: { post: Schemas['NewsPost'] }): ReactElement {
         <NewsKindBadge kind={post.kind} />
         {formatDate(post.publishedAt)}
       </MetaRow>
-      <DirectionContainer direction={detectTextDirection(post.title)}>
-        <Text role="heading" variant="headline">
-          {post.title}
-        </Text>
-      </DirectionContainer>
+      <AuthoredText role="heading" variant="headline">
+        {post.title}
+      </AuthoredText>
     </View>
   );
 

@@ -25,6 +25,7 @@ export function NearbyOffersSection(): ReactElement | null {
   const { data: page } = useApiQuery(
     '/offers',
     origin && { query: { lat: origin.lat, lng: origin.lng, radius: DEFAULT_RADIUS_KM, limit: OFFER_COUNT } },
+    { keepsPreviousData: true },
   );
 
   if (!page || page.data.length === 0) {

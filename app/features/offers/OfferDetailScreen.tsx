@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/api/apiError';
@@ -59,23 +59,26 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
       headerActions={visibleOffer && <ShareButton title={visibleOffer.title} path={`offers/${visibleOffer.id}`} />}
       footer={visibleOffer && <OfferFooter offer={visibleOffer} />}
     >
-      <QueryView query={offerQuery} skeleton={<OfferSkeleton />}>
-        {offer => (
-          <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-            <OfferCover offer={offer} style={styles.cover} />
-            <Text role="heading" variant="headline">
-              {offer.title}
-            </Text>
-            <OfferLinks offer={offer} />
-            <OfferTerms offer={offer} />
-          </ScrollView>
-        )}
-      </QueryView>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.scrollContent}>
+        <QueryView query={offerQuery} skeleton={<OfferSkeleton />}>
+          {offer => (
+            <View style={styles.content}>
+              <OfferCover offer={offer} style={styles.cover} />
+              <Text role="heading" variant="headline">
+                {offer.title}
+              </Text>
+              <OfferLinks offer={offer} />
+              <OfferTerms offer={offer} />
+            </View>
+          )}
+        </QueryView>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   cover: { borderRadius: radii.card },
 });

@@ -1,7 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 
+import type { Schemas } from '../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../services/api/queries';
 import { Screen } from '../../ui/Screen';
 import { PaginatedList } from '../../ui/states/PaginatedList';
@@ -19,6 +21,8 @@ export function OffersScreen(): ReactElement {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
   const [filters, setFilters] = useState(DEFAULT_OFFER_FILTERS);
+  const listRef = useRef<FlatList<Schemas['NearbyOffer']>>(null);
+  useScrollToTop(listRef);
 
   const offersQuery = usePagedApiQuery(
     '/offers',
@@ -47,6 +51,7 @@ export function OffersScreen(): ReactElement {
       <OfferFilterChips filters={filters} onChange={setFilters} />
       {origin ? (
         <PaginatedList
+          ref={listRef}
           query={offersQuery}
           renderItem={(offer, index) =>
             index === 0 ? <OfferHeroCard offer={offer} /> : <OfferRowCard offer={offer} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { isolateText } from '../../i18n/bidi';
 import type { Schemas } from '../../services/api/apiTypes';
@@ -13,19 +13,14 @@ import { useOfferAction } from './useOfferAction';
 import { useOfferText } from './useOfferText';
 import { useStoreOffers } from './useStoreOffers';
 
-interface StoreOfferTeaserProps {
-  storeId: string;
-  style?: StyleProp<ViewStyle>;
-}
-
-function OfferTeaser({ offer, style }: { offer: Schemas['Offer']; style?: StyleProp<ViewStyle> }): ReactElement {
+function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDiscount, describeAvailability } = useOfferText();
   const action = useOfferAction(offer);
 
   return (
-    <View style={[styles.teaser, style]}>
+    <View style={styles.teaser}>
       <PressableScale onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })} style={styles.link}>
         <Icon name="ticket-percent" size={26} color="primary" />
         <View style={styles.summary}>
@@ -51,10 +46,10 @@ function OfferTeaser({ offer, style }: { offer: Schemas['Offer']; style?: StyleP
 }
 
 /** Shows the store's newest active offer, and nothing if it has none. */
-export function StoreOfferTeaser({ storeId, style }: StoreOfferTeaserProps): ReactElement | null {
+export function StoreOfferTeaser({ storeId }: { storeId: string }): ReactElement | null {
   const offer = useStoreOffers(storeId).data?.[0];
 
-  return offer ? <OfferTeaser offer={offer} style={style} /> : null;
+  return offer ? <OfferTeaser offer={offer} /> : null;
 }
 
 const useStyles = createThemedStyles(colors => ({

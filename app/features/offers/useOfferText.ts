@@ -10,6 +10,8 @@ import type { IconName } from '../../ui/Icon';
 /** An offer that ends later shows its last day in place of a countdown. */
 const MAX_COUNTDOWN_DAYS = 7;
 const LOW_CLAIMS_LEFT = 10;
+/** The decimals of a whole amount, as in €5.00. */
+const ZERO_DECIMALS_PATTERN = /\.0+(?!\d)/;
 
 type Offer = Schemas['Offer'];
 
@@ -35,7 +37,7 @@ export function useOfferText(): OfferText {
     if (discountType === 'free') {
       return t('offers.free');
     }
-    const amount = currency ? formatPrice(value, currency).replace(/\.0+(?!\d)/, '') : isolateLtr(`${value}%`);
+    const amount = currency ? formatPrice(value, currency).replace(ZERO_DECIMALS_PATTERN, '') : isolateLtr(`${value}%`);
     return t('offers.amountOff', { amount });
   }
 

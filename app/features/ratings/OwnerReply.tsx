@@ -7,6 +7,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { Photo } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { AuthoredText } from '../content/AuthoredText';
 
 interface OwnerReplyProps {
   reply: NonNullable<Schemas['Rating']['reply']>;
@@ -29,7 +30,7 @@ export function OwnerReply({ reply, storeThumbnailUrl }: OwnerReplyProps): React
           {formatRelativeTime(reply.repliedAt)}
         </Text>
       </View>
-      <Text>{reply.text}</Text>
+      <AuthoredText>{reply.text}</AuthoredText>
     </View>
   );
 }

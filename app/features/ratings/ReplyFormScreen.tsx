@@ -7,12 +7,11 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { useApiQuery, useInvalidateQueries } from '../../services/api/queries';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { QueryView } from '../../ui/states/QueryView';
 import { spacing } from '../../ui/theme';
@@ -38,12 +37,7 @@ export function ReplyFormScreen({ route }: StackScreenProps<'ReplyForm'>): React
     showToast(t('ratings.reply.saved'));
   });
 
-  const footer = (
-    <>
-      <FormErrorNotice control={form.control} />
-      <Button label={t('ratings.reply.submit')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
-    </>
-  );
+  const footer = <SubmitButton control={form.control} label={t('ratings.reply.submit')} onPress={submitForm} />;
 
   return (
     <FormScreen title={t('ratings.reply.formTitle')} footer={ratingQuery.data && footer}>

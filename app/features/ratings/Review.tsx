@@ -8,6 +8,7 @@ import { Avatar } from '../../ui/Avatar';
 import { MetaRow } from '../../ui/MetaRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { AuthoredText } from '../content/AuthoredText';
 import { Stars } from './Stars';
 
 interface ReviewProps {
@@ -39,7 +40,7 @@ export function Review({ rating, menuButton, children }: ReviewProps): ReactElem
         </View>
         {menuButton}
       </View>
-      {rating.text !== '' && <Text>{rating.text}</Text>}
+      {rating.text !== '' && <AuthoredText>{rating.text}</AuthoredText>}
       {children}
     </View>
   );

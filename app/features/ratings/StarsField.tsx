@@ -49,7 +49,7 @@ export function StarsField({ control }: { control: Control<RatingValues> }): Rea
           {fieldState.error.message}
         </Text>
       ) : (
-        <Text aria-live="polite" variant="label" color={selectedValue ? 'text' : 'textSecondary'} isCentered>
+        <Text variant="label" color={selectedValue ? 'text' : 'textSecondary'} isCentered>
           {selectedValue ? t(`ratings.form.verdicts.stars${selectedValue}`) : t('ratings.form.starsHint')}
         </Text>
       )}

@@ -30,7 +30,7 @@ export function OffersSection({ store }: { store: Schemas['Store'] }): ReactElem
         >
           {isOwner && (
             <Button
-              label={t('storeDetail.addOffer')}
+              label={t('offerManagement.add')}
               icon="plus"
               variant="tonal"
               onPress={() => navigation.navigate('OfferForm', { storeId: store.id })}

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
+import { AuthoredText } from '../content/AuthoredText';
 
 const COLLAPSED_LINE_COUNT = 4;
 /** More characters than COLLAPSED_LINE_COUNT lines hold on the widest phone. */
@@ -20,9 +20,9 @@ export function ListingDescription({ description }: { description: string }): Re
   }
   return (
     <View>
-      <Text color="textSecondary" numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
+      <AuthoredText color="textSecondary" numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}>
         {description}
-      </Text>
+      </AuthoredText>
       {isLong && (
         <TextLink
           label={t(isExpanded ? 'stores.showLess' : 'stores.showMore')}

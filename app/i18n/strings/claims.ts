@@ -54,7 +54,7 @@ export const ar: ArabicStrings<typeof en> = {
   directions: 'الاتجاهات إلى المتجر',
   rateStore: 'قيّم المتجر',
   seeAll: 'عرض كل قسائمي',
-  emptyTitles: { active: 'لا قسائم سارية', redeemed: 'لا قسائم مستخدَمة', expired: 'لا قسائم منتهية' },
+  emptyTitles: { active: 'لا توجد قسائم سارية', redeemed: 'لا توجد قسائم مستخدَمة', expired: 'لا توجد قسائم منتهية' },
   emptyMessages: {
     active: 'احصل على أي عرض، وستجد رمزه هنا.',
     redeemed: 'تنتقل القسيمة إلى هنا بعد أن يقبل المتجر رمزها.',

@@ -15,7 +15,7 @@ export const ar: ArabicStrings<typeof en> = {
   add: 'أضف إلى المفضلة',
   remove: 'أزل من المفضلة',
   signInReason: 'احفظ المتاجر التي تحبها وعُد إليها بلمسة واحدة.',
-  emptyTitle: 'لا متاجر مفضلة بعد',
+  emptyTitle: 'لا توجد متاجر مفضلة بعد',
   emptyMessage: 'اضغط على القلب في أي متجر لتجده هنا.',
   findStores: 'اكتشف المتاجر القريبة',
 };

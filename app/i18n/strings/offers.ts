@@ -9,7 +9,7 @@ export const en = {
   insteadOf: 'instead of {{price}}',
   claim: 'Claim',
   showCode: 'Show code',
-  redeemed: 'Used',
+  redeemed: 'Redeemed',
   signInReason: 'Sign in to claim this offer and keep its voucher on your phone.',
   endedOn: 'Ended {{date}}',
   fullyClaimed: 'Fully claimed',
@@ -79,7 +79,7 @@ export const ar: ArabicStrings<typeof en> = {
     show: 'أظهر رمزك عند الدفع.',
   },
   browse: 'تصفّح العروض',
-  emptyTitle: 'لا عروض بعد',
+  emptyTitle: 'لا توجد عروض بعد',
   emptyMessage: 'لا يقدّم أي متجر ضمن {{radiusKm}} كم عرضًا الآن.',
   emptyFilteredMessage: 'لا يوجد ضمن {{radiusKm}} كم عرض يطابق اختيارك.',
 };

@@ -59,7 +59,7 @@ export const ar: ArabicStrings<typeof en> = {
   edited: 'مُعدَّل',
   hidden: 'أخفت الإدارة هذا التقييم، فلا يراه غيرك.',
   hiddenWithReason: 'أخفت الإدارة هذا التقييم، فلا يراه غيرك. السبب: {{reason}}',
-  emptyTitle: 'لا تقييمات بعد',
+  emptyTitle: 'لا توجد تقييمات بعد',
   emptyMessage: 'كن أول من يشارك تجربته.',
   emptyOwnerMessage: 'ستظهر هنا آراء زبائنك، ويمكنك الرد عليها.',
   ratingCount_zero: 'لا تقييمات',
@@ -87,7 +87,7 @@ export const ar: ArabicStrings<typeof en> = {
   },
   deletion: {
     action: 'احذف التقييم',
-    title: 'هل تحذف تقييمك؟',
+    title: 'هل تريد حذف تقييمك؟',
     message: 'ستُحذف النجوم ورأيك وأي ردّ عليه.',
     done: 'حُذف تقييمك.',
   },

@@ -24,7 +24,6 @@ export const en = {
   noOffersTitle: 'No offers yet',
   noOffersMessage: 'Add the store to your favourites and check again soon.',
   noOffersOwnerMessage: 'An offer shows your store to people nearby who are looking for a deal.',
-  addOffer: 'Create an offer',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -42,14 +41,13 @@ export const ar: ArabicStrings<typeof en> = {
     periodSeparator: '، و',
     expandHint: 'يعرض ساعات العمل طوال الأسبوع',
   },
-  noDetailsTitle: 'لا تفاصيل بعد',
+  noDetailsTitle: 'لا توجد تفاصيل بعد',
   noDetailsMessage: 'أضف وصفًا وعنوانًا وساعات العمل ليصل إليك الزبائن.',
-  noItemsTitle: 'لا منتجات بعد',
+  noItemsTitle: 'لا توجد منتجات بعد',
   noItemsMessage: 'لم يُضف هذا المتجر منتجاته أو خدماته.',
   noItemsOwnerMessage: 'أضف ما تبيعه ليجده الزبائن حين يبحثون.',
   addItem: 'أضف منتجًا',
-  noOffersTitle: 'لا عروض بعد',
+  noOffersTitle: 'لا توجد عروض بعد',
   noOffersMessage: 'أضف المتجر إلى المفضلة وعُد إليه قريبًا.',
   noOffersOwnerMessage: 'العرض يُظهر متجرك لمن يبحثون عن خصم بالقرب منك.',
-  addOffer: 'أنشئ عرضًا',
 };

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DirectionContainerProps } from '../../../app/services/device/direction/direction';
 
-export function PreviewDirectionContainer({ direction, children }: DirectionContainerProps): ReactElement {
+export function PreviewDirectionContainer({ direction, isInline, children }: DirectionContainerProps): ReactElement {
   // react-native-web takes the direction from a prop that React Native's types lack.
   const webProps = { dir: direction };
 
   return (
-    <View style={styles.container} {...webProps}>
+    <View style={!isInline && styles.container} {...webProps}>
       {children}
     </View>
   );

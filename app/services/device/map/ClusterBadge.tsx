@@ -9,14 +9,17 @@ const MAX_DISPLAYED_COUNT = 999;
 
 export function ClusterBadge({ cluster }: { cluster: MapCluster }): ReactElement {
   const styles = useStyles();
-  const { count, isCountExact } = cluster;
+  const { count, isCountExact, isLandmark } = cluster;
   const isCapped = !isCountExact || count > MAX_DISPLAYED_COUNT;
 
   // Android clips a marker unless its one child has a fixed size and is exempt from view flattening.
   return (
-    <View collapsable={false} style={styles.ring}>
-      <View style={styles.circle}>
-        <Text allowFontScaling={false} style={[styles.count, isCapped && styles.cappedCount]}>
+    <View collapsable={false} style={[styles.ring, isLandmark && styles.landmarkRing]}>
+      <View style={[styles.circle, isLandmark && styles.landmarkCircle]}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.count, isCapped && styles.cappedCount, isLandmark && styles.landmarkCount]}
+        >
           {isCapped ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+` : count}
         </Text>
       </View>
@@ -43,4 +46,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   count: { ...typography.label, color: colors.primary },
   cappedCount: { fontSize: typography.labelSmall.fontSize },
+  landmarkRing: { backgroundColor: applyOpacity(colors.landmark, 0.32) },
+  landmarkCircle: { borderColor: colors.landmark },
+  landmarkCount: { color: colors.landmark },
 }));

@@ -25,6 +25,8 @@ export interface MapCluster extends Coordinates {
   count: number;
   /** When false, the cluster has at least `count` stores. */
   isCountExact: boolean;
+  /** The cluster holds landmarks instead of stores, and has their colour. */
+  isLandmark?: boolean;
   label: string;
   onPress: () => void;
 }

@@ -1,0 +1,89 @@
+import { type ComponentType, type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Schemas } from '../../services/api/apiTypes';
+import { useApiQuery } from '../../services/api/queries';
+import type { Coordinates } from '../../services/device/geolocation/geolocation';
+import type { MapHandle, MapRegion, MapViewProps } from '../../services/device/map/map';
+import { useAppSelector } from '../../state/hooks';
+import { spacing } from '../../ui/theme';
+import { ATTRIBUTION_HEIGHT } from '../map/attribution';
+import { createLandmarkPin } from '../map/landmarkPin';
+import { LandmarkPreviewCard } from '../map/LandmarkPreviewCard';
+import { computeCityRegion } from '../map/regions';
+import { MAX_LANDMARK_PIN_COUNT } from '../map/useAreaLandmarks';
+import { computeGroupRegion, groupLandmarks } from './landmarkGroups';
+
+interface LandmarkMapProps {
+  MapView: ComponentType<MapViewProps>;
+  origin: Coordinates;
+  /** Ordered by distance from `origin`. */
+  nearestLandmarks: Schemas['NearbyLandmark'][];
+}
+
+/** Starts on the city of the nearest landmark, and loads the landmarks of wherever the user pans. */
+export function LandmarkMap({ MapView, origin, nearestLandmarks }: LandmarkMapProps): ReactElement {
+  const { t } = useTranslation();
+  const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
+  const { width: mapWidth } = useWindowDimensions();
+  const mapRef = useRef<MapHandle>(null);
+  const initialRegion = computeCityRegion(nearestLandmarks[0] ?? origin, nearestLandmarks);
+  const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const centerQuery = useApiQuery(
+    '/landmarks',
+    visibleRegion && { query: { lat: visibleRegion.lat, lng: visibleRegion.lng, limit: MAX_LANDMARK_PIN_COUNT } },
+    {
+      keepsPreviousData: true,
+    },
+  );
+  const landmarks = centerQuery.data?.data ?? nearestLandmarks;
+  const selectedLandmark = landmarks.find(landmark => landmark.id === selectedId);
+  const groups = groupLandmarks(landmarks, visibleRegion ?? initialRegion, mapWidth);
+
+  const pins = groups
+    .filter(group => group.landmarks.length === 1)
+    .map(({ anchor }) =>
+      createLandmarkPin(t, anchor, {
+        isSelected: anchor === selectedLandmark,
+        onPress: () => setSelectedId(anchor.id),
+      }),
+    );
+  const clusters = groups
+    .filter(group => group.landmarks.length > 1)
+    .map(group => ({
+      id: `${group.anchor.id}-${group.landmarks.length}`,
+      lat: group.anchor.lat,
+      lng: group.anchor.lng,
+      count: group.landmarks.length,
+      isCountExact: true,
+      isLandmark: true,
+      label: t('landmarks.clusterLabel', { count: group.landmarks.length }),
+      onPress: () => mapRef.current?.animateToRegion(computeGroupRegion(group)),
+    }));
+
+  return (
+    <View style={styles.container}>
+      <MapView
+        ref={mapRef}
+        initialRegion={initialRegion}
+        pins={pins}
+        clusters={clusters}
+        showsUserLocation={isDeviceLocated}
+        onPress={() => setSelectedId(null)}
+        onRegionChange={setVisibleRegion}
+      />
+      {selectedLandmark && (
+        <View style={styles.preview}>
+          <LandmarkPreviewCard landmark={selectedLandmark} origin={origin} onClose={() => setSelectedId(null)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  preview: { marginHorizontal: spacing.lg, marginBottom: ATTRIBUTION_HEIGHT },
+});

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime } from '../launch';
-import { getCurrentRouteName, renderApp } from '../renderApp';
+import { getCurrentRouteName, relaunchApp, renderApp } from '../renderApp';
 
 const FIRST_CARD_TITLE = 'كل ما تشتاق إليه قريب منك';
 
@@ -20,11 +20,10 @@ describe('acceptance check 1: fresh install', () => {
   });
 
   it('does not show the tutorial after Done and a relaunch', async () => {
-    await renderApp({ keepsStorage: true });
+    const { services } = await renderApp({ keepsStorage: true });
     await finishTutorial();
-    screen.unmount();
 
-    await renderApp({ keepsStorage: true });
+    await relaunchApp(services);
 
     expect(screen.queryByText(FIRST_CARD_TITLE)).toBeNull();
     expect(getCurrentRouteName()).toBe('Home');

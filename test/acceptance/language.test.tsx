@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { pressControl } from '../interactions';
-import { renderApp } from '../renderApp';
+import { relaunchApp, renderApp } from '../renderApp';
 
 /** The `direction` style of the nearest ancestor that has one, which is what the native layout follows. */
 function getLayoutDirection(element) {
@@ -27,11 +27,10 @@ describe('acceptance check 12: language', () => {
   });
 
   it('starts in Arabic at the next launch', async () => {
-    await renderApp();
+    const { services } = await renderApp();
     await switchToArabic();
-    screen.unmount();
 
-    await renderApp({ keepsStorage: true });
+    await relaunchApp(services);
 
     expect(getLayoutDirection(screen.getByRole('tab', { name: 'حسابي' }))).toBe('rtl');
   });

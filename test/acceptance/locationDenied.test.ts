@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePermissions } from '../fakes/fakeServices';
 import { MUNICH } from '../fixtures/cities';
 import { advanceTime } from '../launch';
-import { navigateTo, renderApp } from '../renderApp';
+import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 
 /** Android goes on reporting a denied permission as 'requestable', so only `locationAsked` prevents a second prompt. */
 function createDenyingPermissions() {
@@ -18,24 +18,19 @@ async function denyLocationAndPickMunich() {
   await advanceTime();
 }
 
-async function relaunchApp() {
-  screen.unmount();
-  const { services } = await renderApp({ keepsStorage: true, services: { permissions: createDenyingPermissions() } });
-  return services;
-}
-
 describe('acceptance check 2: location denied', () => {
   it('shows no prompt after a relaunch', async () => {
     await denyLocationAndPickMunich();
+    const permissions = createDenyingPermissions();
 
-    const { permissions } = await relaunchApp();
+    await relaunchApp({ permissions });
 
     expect(permissions.requestPermission).not.toHaveBeenCalled();
   });
 
   it('centres the map on the profile city, with the enable banner', async () => {
     await denyLocationAndPickMunich();
-    await relaunchApp();
+    await relaunchApp({ permissions: createDenyingPermissions() });
 
     await navigateTo('Tabs', { screen: 'Map' });
 
@@ -46,8 +41,9 @@ describe('acceptance check 2: location denied', () => {
   it('prompts again if the app was terminated before the answer', async () => {
     const unansweredPermissions = { ...createDenyingPermissions(), requestPermission: () => new Promise(() => {}) };
     await renderApp({ preferences: { locationAsked: false }, services: { permissions: unansweredPermissions } });
+    const permissions = createDenyingPermissions();
 
-    const { permissions } = await relaunchApp();
+    await relaunchApp({ permissions });
 
     expect(permissions.requestPermission).toHaveBeenCalledWith('location');
   });

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
+import { DEVICE_POSITION } from '../fakes/fakeServices';
 import { buildClaim } from '../fixtures/offers';
 import { mockRatings } from '../fixtures/ratings';
 import { buildNearbyStore, buildStore } from '../fixtures/stores';
 import { buildUser } from '../fixtures/users';
 import { fillFields, pressControl } from '../interactions';
 import { advanceTime } from '../launch';
+import { getLastQueryParams } from '../mapScreen';
 import { createPage, createPendingReply, listRequestBodies, mockApi } from '../mockApi';
 import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 
@@ -83,6 +85,31 @@ describe('cached Home', () => {
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
   });
 
+  it('stays on screen while the stores of a new position load', async () => {
+    const services = await viewHomeOnline();
+    services.geolocation.getCurrentPosition.mockResolvedValue({ lat: 52.49, lng: 13.44 });
+    mockApi.onGet('/stores').reply(createPendingReply);
+
+    await relaunchApp(services);
+    await advanceTime();
+
+    expect(getLastQueryParams('/stores')).toMatchObject({ lat: 52.49, lng: 13.44 });
+    expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it('keeps its position after a drift of 20 m', async () => {
+    const services = await viewHomeOnline();
+    services.geolocation.getCurrentPosition.mockResolvedValue({
+      ...DEVICE_POSITION,
+      lat: DEVICE_POSITION.lat + 0.0002,
+    });
+
+    await relaunchApp(services);
+    await advanceTime();
+
+    expect(getLastQueryParams('/stores')).toMatchObject(DEVICE_POSITION);
+  });
+
   it('is shown offline after the device has moved', async () => {
     const services = await viewHomeOnline();
     services.geolocation.getCurrentPosition.mockResolvedValue({ lat: 52.6, lng: 13.2 });
@@ -107,9 +134,40 @@ describe('cached Home', () => {
   });
 });
 
+describe('the Map tab offline', () => {
+  async function openMapOffline() {
+    const services = await viewHomeOnline();
+    disconnectServer();
+    await relaunchApp(services);
+    await navigateTo('Tabs', { screen: 'Map' });
+  }
+
+  it("pins Home's cached stores", async () => {
+    await openMapOffline();
+
+    expect(screen.getByTestId('marker-store')).toHaveAccessibleName('Jasmine House');
+  });
+
+  it("lists Home's cached stores on the Radar", async () => {
+    await openMapOffline();
+
+    await pressControl(/Radar/);
+
+    expect(screen.getByRole('button', { name: /North-east/ })).toHaveTextContent(/Jasmine House/);
+  });
+
+  it('says when an area has no cached stores', async () => {
+    await openMapOffline();
+
+    await pressControl('25 km', 'radio');
+
+    expect(screen.getByText('The stores here will appear when you are back online.')).toBeOnTheScreen();
+  });
+});
+
 describe("a member's cached claims", () => {
   async function viewClaimsOnline() {
-    mockApi.onGet('/me/claims').replyOnce(200, createPage([buildClaim()]));
+    mockApi.onGet('/me/claims').reply(200, createPage([buildClaim()]));
     const { services } = await renderApp({ user: buildUser() });
     await navigateTo('MyClaims');
     await advanceTime(2_000);

@@ -7,9 +7,10 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing, useTheme } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
 /** The number of characters that fit on one line. Longer text takes the space of the call to action. */
-const LINE_LENGTHS = { title: 20, subtitle: 32 };
+const LINE_LENGTHS = { title: 19, subtitle: 30 };
 
 interface BannerCaptionProps {
   banner: Schemas['Banner'];
@@ -22,6 +23,8 @@ export function BannerCaption({ banner: { title, subtitle }, direction }: Banner
   const styles = useStyles();
   const { colors } = useTheme();
   const gradientId = useId();
+  const isNarrow = useIsNarrowLayout();
+  const shortTitleVariant = isNarrow ? 'subtitle' : 'title';
   const startX = direction === 'rtl' ? 1 : 0;
   const isLong = (title ?? '').length > LINE_LENGTHS.title || (subtitle ?? '').length > LINE_LENGTHS.subtitle;
 
@@ -31,20 +34,25 @@ export function BannerCaption({ banner: { title, subtitle }, direction }: Banner
         <Defs>
           <LinearGradient id={gradientId} x1={startX} y1={0} x2={1 - startX} y2={0}>
             <Stop offset={0} stopColor={colors.inverseSurface} stopOpacity={0.68} />
-            <Stop offset={0.45} stopColor={colors.inverseSurface} stopOpacity={0.62} />
+            <Stop offset={isLong ? 0.68 : 0.45} stopColor={colors.inverseSurface} stopOpacity={0.62} />
             <Stop offset={isLong ? 0.9 : 0.66} stopColor={colors.inverseSurface} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
       </Svg>
-      <View style={styles.caption}>
+      <View style={[styles.caption, isLong && styles.longCaption]}>
         {title ? (
-          <Text variant={isLong ? 'label' : 'title'} color="onInverseSurface" numberOfLines={2}>
+          <Text variant={isLong ? 'label' : shortTitleVariant} color="onInverseSurface" numberOfLines={2}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="onInverseSurface" numberOfLines={2}>
+          <Text
+            variant={isNarrow ? 'labelSmall' : 'caption'}
+            weight="regular"
+            color="onInverseSurface"
+            numberOfLines={2}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -68,10 +76,11 @@ const useStyles = createThemedStyles(colors => ({
     bottom: 0,
     start: 0,
     justifyContent: 'center',
-    width: '64%',
-    paddingStart: spacing.lg,
+    width: '57%',
+    paddingStart: '4.5%',
     paddingBottom: spacing.xs,
   },
+  longCaption: { width: '70%' },
   callToAction: {
     flexDirection: 'row',
     alignItems: 'center',

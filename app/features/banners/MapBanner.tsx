@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/IconButton';
@@ -9,18 +9,13 @@ import { Photo } from '../../ui/Photo';
 import { ActionSheet } from '../../ui/sheets/ActionSheet';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
-import { createFloatingSurface } from '../discovery/floatingSurface';
+import { createFloatingSurface, MAX_FLOATING_FONT_SCALE } from '../discovery/floatingSurface';
 import { BANNER_ASPECT_RATIO } from './BannerCard';
 import { BannerLink } from './BannerLink';
 import { useRandomBanner } from './useActiveBanners';
 
-interface MapBannerProps {
-  onHide: () => void;
-  style: StyleProp<ViewStyle>;
-}
-
 /** A banner as a low strip, which leaves the map visible. */
-export function MapBanner({ onHide, style }: MapBannerProps): ReactElement | null {
+export function MapBanner({ onHide }: { onHide: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -31,16 +26,22 @@ export function MapBanner({ onHide, style }: MapBannerProps): ReactElement | nul
     return null;
   }
   return (
-    <View style={[styles.strip, style]}>
+    <View style={styles.strip}>
       <BannerLink banner={banner} style={styles.link}>
         <Photo url={banner.imageUrl} style={styles.image} />
-        <View style={styles.flexible}>
-          <Text variant="label" numberOfLines={1}>
+        <View style={styles.caption}>
+          <Text variant="label" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE} numberOfLines={1}>
             {banner.title || t('banners.learnMore')}
           </Text>
           <View style={styles.details}>
             <Badge label={t('banners.ad')} style={styles.adLabel} />
-            <Text variant="labelSmall" color="textSecondary" numberOfLines={1} style={styles.flexible}>
+            <Text
+              variant="labelSmall"
+              maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.subtitle}
+            >
               {banner.subtitle}
             </Text>
           </View>
@@ -82,7 +83,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingStart: spacing.sm,
   },
   image: { width: '30%', aspectRatio: BANNER_ASPECT_RATIO, borderRadius: radii.badge },
-  flexible: { flex: 1 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  caption: { flex: 1, alignItems: 'flex-start' },
+  subtitle: { flexShrink: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: spacing.xs },
   adLabel: { minHeight: 18 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type DimensionValue, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
@@ -18,15 +18,15 @@ export function useMinCategoryTileWidth(): number {
 
 interface CategoryTileProps {
   category: Category;
-  width: DimensionValue;
   onPress: () => void;
+  style: ViewStyle;
 }
 
-export function CategoryTile({ category, width, onPress }: CategoryTileProps): ReactElement {
+export function CategoryTile({ category, onPress, style }: CategoryTileProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <PressableScale onPress={() => onPress()} style={[styles.tile, { width }]}>
+    <PressableScale onPress={() => onPress()} style={[styles.tile, style]}>
       <CategoryIcon category={category} size={ICON_SIZE} />
       <Text variant="labelSmall" numberOfLines={2} isCentered>
         {t(`categories.${category}`)}

@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { Chip } from '../../ui/Chip';
 import { HorizontalRow } from '../../ui/HorizontalRow';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { CategoryChip } from '../categories/CategoryChip';
 import { RadiusChip } from '../location/RadiusChip';
 import { FLAG_FILTERS } from './flagFilters';
@@ -13,12 +14,21 @@ import { updateSearchFilters } from './searchFiltersSlice';
 export function FilterChips(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowLayout();
   const filters = useAppSelector(state => state.searchFilters);
 
   return (
     <HorizontalRow gap={spacing.sm}>
-      <RadiusChip radiusKm={filters.radiusKm} onChange={radiusKm => dispatch(updateSearchFilters({ radiusKm }))} />
-      <CategoryChip category={filters.category} onChange={category => dispatch(updateSearchFilters({ category }))} />
+      <RadiusChip
+        radiusKm={filters.radiusKm}
+        isCompact={isNarrow}
+        onChange={radiusKm => dispatch(updateSearchFilters({ radiusKm }))}
+      />
+      <CategoryChip
+        category={filters.category}
+        isCompact={isNarrow}
+        onChange={category => dispatch(updateSearchFilters({ category }))}
+      />
       {FLAG_FILTERS.map(({ name, icon }) => (
         <Chip
           key={name}

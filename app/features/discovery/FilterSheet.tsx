@@ -39,12 +39,13 @@ export function FilterSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
 
   const footer = (
     <View style={styles.wrappingRow}>
-      <Button label={t('discovery.showResults')} onPress={onClose} style={styles.mainButton} />
+      <Button label={t('discovery.showResults')} onPress={onClose} style={styles.button} />
       <Button
         label={t('discovery.clearFilters')}
         variant="neutral"
         isDisabled={countActiveFilters(filters) === 0}
         onPress={() => dispatch(clearSearchFilters())}
+        style={styles.button}
       />
     </View>
   );
@@ -87,5 +88,5 @@ export function FilterSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
 
 const styles = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  mainButton: { flexGrow: 1 },
+  button: { flexGrow: 1 },
 });

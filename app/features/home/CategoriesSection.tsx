@@ -12,6 +12,8 @@ export function CategoriesSection(): ReactElement {
   const rowWidth = useWindowDimensions().width - spacing.sm;
   // Half a tile at the screen's edge shows that the row scrolls.
   const visibleTileCount = Math.round(rowWidth / useMinCategoryTileWidth()) - 0.5;
+  // A long label widens its tile, because a second line would add height to the whole row.
+  const tileStyle = { minWidth: rowWidth / visibleTileCount, paddingHorizontal: 3 };
 
   return (
     <View style={styles.section}>
@@ -20,8 +22,8 @@ export function CategoriesSection(): ReactElement {
           <CategoryTile
             key={category}
             category={category}
-            width={rowWidth / visibleTileCount}
             onPress={() => navigation.navigate('Search', { category, startsWith: 'results' })}
+            style={tileStyle}
           />
         ))}
       </HorizontalRow>

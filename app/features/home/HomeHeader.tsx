@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { SearchLauncher } from '../discovery/SearchLauncher';
 import { OriginChip } from '../location/OriginChip';
 import { BellButton } from '../notifications/BellButton';
@@ -11,6 +12,7 @@ import { Wordmark } from './Wordmark';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <>
@@ -20,7 +22,7 @@ export function HomeHeader(): ReactElement {
         <BellButton />
       </ScreenHeader>
       <View style={styles.launcher}>
-        <SearchLauncher placeholder={t('search.placeholder')} />
+        <SearchLauncher placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')} />
       </View>
     </>
   );

@@ -5,6 +5,7 @@ import { buildNearbyStore } from '../../../test/fixtures/stores';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
 import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
+import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 
@@ -72,6 +73,18 @@ describe('HomeScreen', () => {
     mockApi.onGet('/stores').reply(createPendingReply);
 
     await renderHome();
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it("drops the previous city's stores while those of a picked city load", async () => {
+    mockStores([buildNearbyStore()]);
+    await renderApp();
+    await screen.findByText('Jasmine House');
+    mockApi.onGet('/stores').reply(createPendingReply);
+
+    await pressControl('Berlin');
+    await pressControl('Paris');
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });

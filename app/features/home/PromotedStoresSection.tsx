@@ -17,7 +17,8 @@ export function PromotedStoresSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const area = useSearchArea();
-  const { data: page } = useApiQuery('/stores', area && { query: { ...area, promoted: true, limit: MAX_STORE_COUNT } });
+  const input = area && { query: { ...area, promoted: true, limit: MAX_STORE_COUNT } };
+  const { data: page } = useApiQuery('/stores', input, { keepsPreviousData: true });
 
   if (!page?.data.length) {
     return null;

@@ -51,7 +51,7 @@ export function LocationBanner({ onDismiss, style }: LocationBannerProps): React
           style={styles.action}
         >
           <Text variant="label" color="warning">
-            {t(isDenied ? 'location.openSettings' : 'common.retry')}
+            {t(isDenied ? 'common.openSettings' : 'common.retry')}
           </Text>
           <Icon name="chevron-right" size={18} color="warning" />
         </PressableScale>

@@ -26,15 +26,14 @@ export function LandmarkPreviewCard({ landmark, origin, onClose }: LandmarkPrevi
     <PreviewCard
       name={landmark.name}
       photoUrl={landmark.thumbnailUrl}
-      badge={<Badge label={t('landmarks.landmark')} icon="bank" tone="landmark" />}
       openLabel={t('landmarks.readGuide')}
       onOpen={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })}
       onOpenDirections={() => openDirections(landmark)}
       onClose={onClose}
     >
       <MetaRow>
+        <Badge label={t('landmarks.landmark')} icon="bank" tone="landmark" />
         {formatDistance(computeDistanceKm(origin, landmark))}
-        {t('landmarks.arabicGuide')}
       </MetaRow>
     </PreviewCard>
   );

@@ -8,7 +8,7 @@ import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../ui/theme';
 import { FilterButton } from '../discovery/FilterButton';
-import { createFloatingSurface } from '../discovery/floatingSurface';
+import { createFloatingSurface, MAX_FLOATING_FONT_SCALE } from '../discovery/floatingSurface';
 import { SearchLauncher } from '../discovery/SearchLauncher';
 import { RadiusSelector } from './RadiusSelector';
 
@@ -37,7 +37,9 @@ export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): React
         <RadiusSelector />
         <PressableScale onPress={onSwitchMode} style={styles.modeButton}>
           <Icon name={MODE_ICONS[nextMode]} color="primary" />
-          <Text variant="label">{t(`map.modes.${nextMode}`)}</Text>
+          <Text variant="label" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
+            {t(`map.modes.${nextMode}`)}
+          </Text>
         </PressableScale>
       </View>
     </>

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
+import { useLanguage } from '../../i18n/language';
 import { PIN_IMAGES } from '../../services/device/map/mapAppearance';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
-import { createFloatingSurface } from '../discovery/floatingSurface';
+import { createFloatingSurface, MAX_FLOATING_FONT_SCALE } from '../discovery/floatingSurface';
 
 const LEGEND_ENTRIES = [
   { pinKind: 'store', labelKey: 'map.store' },
@@ -18,13 +19,17 @@ export function MapLegend(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
+  // Only the Arabic labels fit in one row beside the origin.
+  const isStacked = useLanguage() !== 'ar' || isNarrow;
 
   return (
-    <View aria-hidden style={[styles.legend, isNarrow && styles.stackedLegend]}>
+    <View aria-hidden style={[styles.legend, isStacked && styles.stackedLegend]}>
       {LEGEND_ENTRIES.map(({ pinKind, labelKey }) => (
         <View key={pinKind} style={styles.entry}>
           <Image source={PIN_IMAGES[pinKind]} resizeMode="contain" style={styles.pin} />
-          <Text variant="labelSmall">{t(labelKey)}</Text>
+          <Text variant="labelSmall" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
+            {t(labelKey)}
+          </Text>
         </View>
       ))}
     </View>
@@ -34,11 +39,9 @@ export function MapLegend(): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   legend: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     columnGap: spacing.sm,
-    maxWidth: '52%',
     paddingHorizontal: 10,
-    paddingVertical: 5,
+    paddingVertical: 6,
     borderRadius: radii.card,
     ...createFloatingSurface(colors),
   },

@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePermissions, DEVICE_POSITION } from '../../../test/fakes/fakeServices';
+import { MUNICH } from '../../../test/fixtures/cities';
 import { buildStoreMarker } from '../../../test/fixtures/mapMarkers';
 import { buildNearbyStore } from '../../../test/fixtures/stores';
 import { pressControl } from '../../../test/interactions';
 import { getLastQueryParams, getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../test/mapScreen';
 import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
-import cities from '../location/cities.json';
 
-const MUNICH = cities.find(city => city.en === 'Munich');
 const DISTANT_REGION = { lat: 53, lng: 14, latDelta: 0.5, lngDelta: 1 };
 
 describe('search area', () => {
@@ -137,7 +136,8 @@ describe('states', () => {
 
     await renderMapScreen();
 
-    expect(screen.getByText('No stores nearby.')).toBeOnTheScreen();
+    expect(screen.getByText('No stores nearby')).toBeOnTheScreen();
+    expect(screen.getByText('Widen the radius.')).toBeOnTheScreen();
   });
 
   it('offers to show all results when only the viewport is empty', async () => {
@@ -147,7 +147,7 @@ describe('states', () => {
     await renderMapScreen();
 
     expect(screen.getByRole('button', { name: 'Show all results' })).toBeOnTheScreen();
-    expect(screen.queryByText('No stores nearby.')).not.toBeOnTheScreen();
+    expect(screen.queryByText('No stores nearby')).not.toBeOnTheScreen();
   });
 
   it('loads the markers on a retry after a failure', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useServices } from '../../services/services';
 import { useAppSelector } from '../../state/hooks';
 import { Screen } from '../../ui/Screen';
-import { createThemedStyles, spacing } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/theme';
 import { MapBanner } from '../banners/MapBanner';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { LocationBanner } from '../location/LocationBanner';
@@ -25,9 +25,9 @@ export function MapScreen(): ReactElement {
   /** One banner at a time, because two would cover most of a small map. */
   function renderBanner(): ReactElement | null {
     if (!isDeviceLocated && !isLocationBannerDismissed) {
-      return <LocationBanner onDismiss={() => setIsLocationBannerDismissed(true)} style={styles.banner} />;
+      return <LocationBanner onDismiss={() => setIsLocationBannerDismissed(true)} />;
     }
-    return isAdHidden ? null : <MapBanner onHide={() => setIsAdHidden(true)} style={styles.banner} />;
+    return isAdHidden ? null : <MapBanner onHide={() => setIsAdHidden(true)} />;
   }
 
   if (mode === 'radar') {
@@ -50,5 +50,4 @@ export function MapScreen(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   radarScreen: { flex: 1, backgroundColor: colors.primaryContainer },
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 }));

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { RowCard } from '../../ui/RowCard';
-import { Text } from '../../ui/Text';
 import { radii, shadows, spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { ListingTitle } from '../stores/ListingTitle';
 import { useHardwareBackPress } from './useHardwareBackPress';
 
 interface PreviewCardProps {
   name: string;
   photoUrl: string | null | undefined;
-  badge: ReactNode;
+  isPromoted?: boolean;
   openLabel: string;
   onOpen: () => void;
   onOpenDirections: () => void;
@@ -26,7 +26,7 @@ interface PreviewCardProps {
 export function PreviewCard({
   name,
   photoUrl,
-  badge,
+  isPromoted = false,
   openLabel,
   onOpen,
   onOpenDirections,
@@ -64,12 +64,7 @@ export function PreviewCard({
   return (
     <View style={styles.card}>
       <RowCard photoUrl={photoUrl} photoOverlay={closeButton} footer={actions} onPress={onOpen}>
-        <View style={styles.titleRow}>
-          <Text variant="subtitle" numberOfLines={2} style={styles.name}>
-            {name}
-          </Text>
-          {badge}
-        </View>
+        <ListingTitle title={name} isPromoted={isPromoted} />
         {children}
       </RowCard>
     </View>
@@ -79,8 +74,6 @@ export function PreviewCard({
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, boxShadow: shadows.floating },
   closeButton: { position: 'absolute', start: spacing.sm, top: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   action: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -6,12 +6,13 @@ import type { PagedQuery } from '../../services/api/queries';
 import { MetaRow } from '../../ui/MetaRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { formatResultCount } from '../discovery/resultCount';
 import { OriginChip } from '../location/OriginChip';
 
 /** Names the origin, the number of results and their order. */
 export function ResultsHeading({ query }: { query: PagedQuery<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const count = query.data?.length ?? 0;
+  const hasResults = Boolean(query.data?.length);
 
   return (
     <View>
@@ -21,10 +22,10 @@ export function ResultsHeading({ query }: { query: PagedQuery<unknown> }): React
         </Text>
         <OriginChip />
       </View>
-      {count > 0 && (
+      {hasResults && (
         <MetaRow>
-          {t(query.hasNextPage ? 'map.partialResultCount' : 'common.resultCount', { count })}
-          {t('map.resultsOrder')}
+          {formatResultCount(t, query)}
+          {t('discovery.resultsOrder')}
         </MetaRow>
       )}
     </View>

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/services';
+import { spacing } from '../../ui/theme';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { NoOriginView } from './NoOriginView';
 import { StoreListFallback } from './StoreListFallback';
@@ -10,7 +12,7 @@ interface StoreMapProps {
   searchText?: string;
   /** Floats above the top of the map. */
   header?: ReactNode;
-  /** Follows `header`, and is hidden while a preview card is open. */
+  /** Floats above the bottom of the map, until a preview card replaces it. */
   banner?: ReactNode;
 }
 
@@ -25,8 +27,12 @@ export function StoreMap({ searchText, header, banner }: StoreMapProps): ReactEl
   return (
     <>
       {header}
-      {banner}
+      <View style={styles.banner}>{banner}</View>
       {searchQuery ? <StoreListFallback searchQuery={searchQuery} /> : <NoOriginView />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg },
+});

@@ -1,24 +1,22 @@
 import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { Schemas } from '../../services/api/apiTypes';
 import type { MapCluster, MapPin, MapViewProps, PinKind } from '../../services/device/map/map';
 import { useAppSelector } from '../../state/hooks';
-import { Notice } from '../../ui/Notice';
-import { TextLink } from '../../ui/TextLink';
 import { spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import type { StoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { useRecordVisit } from '../visits/useRecordVisit';
 import { ATTRIBUTION_HEIGHT } from './attribution';
+import { layOutClusters } from './clusterLayout';
 import { ClusterSheet } from './ClusterSheet';
 import { createLandmarkPin } from './landmarkPin';
 import { LandmarkPreviewCard } from './LandmarkPreviewCard';
 import { MapStatusPill } from './MapStatusPill';
 import { MapToolbar } from './MapToolbar';
-import { NoStoresCard } from './NoStoresCard';
+import { MarkersNotice } from './MarkersNotice';
 import { computeClusterRegion, hasLeftArea, type SearchArea } from './regions';
 import { getStoreLabel } from './storeLabel';
 import { StorePreviewCard } from './StorePreviewCard';
@@ -43,7 +41,8 @@ interface StoreMapContentProps {
 export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreMapContentProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
+  const { width: mapWidth } = useWindowDimensions();
+  const devicePosition = useAppSelector(state => state.location.device.position);
   const { mapRef, region, setRegion, showSearchArea, revealPosition, searchVisibleArea, centerOnDevice } =
     useMapCamera(searchQuery);
   const markers = useMapMarkers(searchQuery, region);
@@ -100,21 +99,23 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
       onPress: () => selectLandmark(landmark),
     }),
   );
+  const pins = [...landmarkPins, ...storePins];
+  const fixedMarkers = devicePosition ? [...pins, devicePosition] : pins;
+  const clusters = layOutClusters(markers.clusters, fixedMarkers, region.lngDelta / mapWidth);
 
   return (
     <View style={styles.container}>
       <MapView
         ref={mapRef}
         initialRegion={region}
-        pins={[...landmarkPins, ...storePins]}
-        clusters={markers.clusters.map(createCluster)}
+        pins={pins}
+        clusters={clusters.map(createCluster)}
         circle={{ center: searchQuery, radiusKm: searchQuery.radius }}
-        showsUserLocation={isDeviceLocated}
+        showsUserLocation={devicePosition !== null}
         onPress={clearSelection}
         onRegionChange={setRegion}
       />
       {header}
-      {!selection && banner}
       <View style={styles.overlay}>
         <MapStatusPill
           isLoading={markers.isLoading}
@@ -125,14 +126,8 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
         />
         <View style={styles.footer}>
           {!(isNarrow && selection) && <MapToolbar onLocate={centerOnDevice} />}
-          {markers.error && (
-            <Notice
-              tone="error"
-              message={getErrorMessage(markers.error)}
-              action={<TextLink label={t('common.retry')} color="text" onPress={markers.refetch} />}
-            />
-          )}
-          {markers.hasNoResults && !selection && <NoStoresCard />}
+          {!selection && banner}
+          {!selection && <MarkersNotice markers={markers} />}
           {selection?.store && (
             <StorePreviewCard marker={selection.store} origin={searchQuery} onClose={clearSelection} />
           )}

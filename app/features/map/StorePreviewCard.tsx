@@ -13,7 +13,6 @@ import { spacing } from '../../ui/theme';
 import { computeDistanceKm } from '../location/geometry';
 import { openDirections } from '../location/openDirections';
 import { OpenStatusLabel } from '../stores/OpenStatusLabel';
-import { PromotedBadge } from '../stores/PromotedBadge';
 import { StoreFacts } from '../stores/StoreFacts';
 import { useRecordVisit } from '../visits/useRecordVisit';
 import { PreviewCard } from './PreviewCard';
@@ -40,7 +39,7 @@ export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardPr
     <PreviewCard
       name={marker.name}
       photoUrl={store?.thumbnailUrl}
-      badge={marker.isPromoted && <PromotedBadge />}
+      isPromoted={marker.isPromoted}
       openLabel={t('map.viewStore')}
       onOpen={() => navigation.navigate('StoreDetail', { storeId: marker.id })}
       onOpenDirections={openStoreDirections}

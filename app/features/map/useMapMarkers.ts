@@ -3,8 +3,9 @@ import { useApiQuery } from '../../services/api/queries';
 import type { MapRegion } from '../../services/device/map/map';
 import type { StoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { computeBounds } from './regions';
+import { useOfflineStores } from './useOfflineStores';
 
-interface MapMarkers {
+export interface MapMarkers {
   stores: Schemas['StoreMarker'][];
   clusters: Schemas['ClusterMarker'][];
   isLoading: boolean;
@@ -27,7 +28,20 @@ export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapR
   const isRegionEmpty = markersQuery.data?.data.length === 0;
   const firstResultQuery = useApiQuery('/stores', isRegionEmpty ? { query: { ...searchQuery, limit: 1 } } : null);
   const firstResultCount = firstResultQuery.data?.data.length;
+  const offlineStores = useOfflineStores(searchQuery).data;
 
+  // Only the server can expand a cluster or answer for a new region, so a cached list replaces the markers.
+  if (offlineStores) {
+    return {
+      stores: offlineStores.map(store => ({ ...store, kind: 'store' })),
+      clusters: [],
+      isLoading: false,
+      hasNoResults: false,
+      areResultsOutOfView: false,
+      error: null,
+      refetch: markersQuery.refetch,
+    };
+  }
   return {
     stores: markers.filter(marker => marker.kind === 'store'),
     clusters: markers.filter(marker => marker.kind === 'cluster'),

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isolateText } from '../../i18n/bidi';
 import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
 import { Card, CardSummary } from '../../ui/Card';
+import { MetaRow } from '../../ui/MetaRow';
 import { Photo } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
@@ -23,9 +23,10 @@ export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): R
         <Text variant="label" numberOfLines={1}>
           {item.title}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {[isolateText(item.storeName), formatDistance(item.distanceKm)].join(' · ')}
-        </Text>
+        <MetaRow>
+          {item.storeName}
+          {formatDistance(item.distanceKm)}
+        </MetaRow>
         <View style={styles.footer}>
           <ItemPrice item={item} variant="subtitle" />
           <PromotedBadge />

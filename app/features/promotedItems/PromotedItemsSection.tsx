@@ -20,7 +20,7 @@ interface PromotedItemsSectionProps {
 export function PromotedItemsSection({ searchQuery, style }: PromotedItemsSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const input = searchQuery && { query: { ...searchQuery, limit: MAX_ITEM_COUNT } };
-  const items = useApiQuery('/promotions/items', input).data?.data ?? [];
+  const items = useApiQuery('/promotions/items', input, { keepsPreviousData: true }).data?.data ?? [];
 
   if (items.length === 0) {
     return null;

@@ -28,7 +28,12 @@ export function CategoryShortcuts(): ReactElement {
       <SectionHeader title={t('search.categoriesTitle')} />
       <View style={styles.grid}>
         {CATEGORIES.map(category => (
-          <CategoryTile key={category} category={category} width={tileWidth} onPress={() => selectCategory(category)} />
+          <CategoryTile
+            key={category}
+            category={category}
+            onPress={() => selectCategory(category)}
+            style={{ width: tileWidth }}
+          />
         ))}
       </View>
     </View>

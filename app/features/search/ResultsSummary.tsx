@@ -7,6 +7,7 @@ import type { PagedQuery } from '../../services/api/queries';
 import { MetaRow } from '../../ui/MetaRow';
 import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
+import { formatResultCount } from '../discovery/resultCount';
 import { useOriginName } from '../location/useOriginName';
 
 /** The number of results, their origin and their order. */
@@ -14,27 +15,18 @@ export function ResultsSummary({ query }: { query: PagedQuery<unknown> }): React
   const { t } = useTranslation();
   const navigation = useNavigation();
   const originName = useOriginName();
-
-  function formatCount(): string {
-    if (!query.data || query.isPlaceholderData) {
-      return t('search.searching');
-    }
-    const results = t('common.resultCount', { count: query.data.length });
-    return query.hasNextPage ? t('search.moreThan', { results }) : results;
-  }
+  const isSearching = query.isPending || query.isPlaceholderData;
 
   return (
-    <View style={styles.summary}>
+    <View aria-live="polite" style={styles.summary}>
       <MetaRow>
         {!query.isLoadingError && (
-          <Text aria-live="polite" variant="label">
-            {formatCount()}
-          </Text>
+          <Text variant="label">{isSearching ? t('search.searching') : formatResultCount(t, query)}</Text>
         )}
         <TextLink label={originName} onPress={() => navigation.navigate('CityPicker', { purpose: 'browse' })} />
       </MetaRow>
       <Text variant="caption" color="textSecondary">
-        {t('search.ordering')}
+        {t('discovery.resultsOrder')}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { type FlatList, Keyboard, View } from 'react-native';
 
 import { isolateText } from '../../i18n/bidi';
 import type { Schemas } from '../../services/api/apiTypes';
@@ -9,7 +9,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { RowCardSkeleton } from '../../ui/states/RowCardSkeleton';
-import { spacing } from '../../ui/theme';
+import { createThemedStyles, spacing } from '../../ui/theme';
 import { SearchBanner } from '../banners/SearchBanner';
 import { NoStoresState } from '../discovery/NoStoresState';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
@@ -30,6 +30,7 @@ function truncateText(text: string): string {
 /** Memoized, so that a keystroke in the search field renders none of it. */
 export const SearchResults = memo(({ searchText }: { searchText: string }): ReactElement => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isMapVisible, setIsMapVisible] = useState(false);
   const query = useStoreSearchQuery(searchText);
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
@@ -57,12 +58,11 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
       <View style={styles.header}>
         <ResultsSummary query={storesQuery} />
         <Button
-          label={t(isMapVisible ? 'search.showList' : 'search.showMap')}
+          label={t(isMapVisible ? 'map.modes.list' : 'map.modes.map')}
           icon={isMapVisible ? 'view-agenda-outline' : 'map-outline'}
           variant="tonal"
           size="small"
           onPress={toggleMap}
-          style={styles.toggle}
         />
       </View>
       {storesQuery.data?.[0]?.hasIgnoredWords && <Notice message={t('search.partialMatch')} style={styles.notice} />}
@@ -89,7 +89,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,7 +98,11 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   notice: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
-  promotedItems: { marginBottom: spacing.sm },
+  promotedItems: {
+    marginBottom: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   banner: { marginTop: spacing.md },
-  toggle: { maxWidth: '45%' },
-});
+}));

@@ -116,7 +116,7 @@ describe('results in SearchScreen', () => {
   it('applies the text to the map', async () => {
     await renderResults();
 
-    await pressControl('On the map');
+    await pressControl('Map');
 
     expect(mockApi.history.get.at(-1)).toMatchObject({ url: '/map/markers', params: { q: 'falafel' } });
   });

@@ -48,7 +48,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
           // autoFocus applies on mount only.
           key={inputMode}
           autoFocus={inputMode === 'keyboard'}
-          placeholder={t('search.fieldPlaceholder')}
+          placeholder={t('search.shortPlaceholder')}
           value={inputText}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           onChangeText={setInputText}

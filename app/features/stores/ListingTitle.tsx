@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { PromotedBadge } from './PromotedBadge';
 
 interface ListingTitleProps {
@@ -14,24 +15,29 @@ interface ListingTitleProps {
 
 /** The name of a store or an item, with its promoted label. */
 export function ListingTitle({ title, isPromoted, isHeading }: ListingTitleProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
+  const titleStyle = !isNarrow && styles.titleInRow;
+
   return (
-    <View style={styles.row}>
+    <View style={isNarrow ? styles.column : styles.row}>
       {isHeading ? (
-        <Text role="heading" variant="headline" style={styles.title}>
+        <Text role="heading" variant="headline" style={titleStyle}>
           {title}
         </Text>
       ) : (
-        <Text variant="subtitle" numberOfLines={2} style={styles.title}>
+        <Text variant="subtitle" numberOfLines={2} style={titleStyle}>
           {title}
         </Text>
       )}
-      {isPromoted && <PromotedBadge style={isHeading && styles.headingBadge} />}
+      {isPromoted && <PromotedBadge style={[styles.badge, isHeading && !isNarrow && styles.headingBadge]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  column: { flexDirection: 'column-reverse', gap: 2 },
+  titleInRow: { flex: 1 },
+  badge: { alignSelf: 'flex-start' },
   headingBadge: { marginTop: spacing.sm },
 });

@@ -32,9 +32,12 @@ export function useFavorite(storeId: string): Favorite {
     // A request that started before the change, such as the first after sign-in, would overwrite it.
     await queryClient.cancelQueries(FAVORITE_IDS_FILTER);
     cacheSavedValue(isFavorite);
-    // Only the ids refetch now: an open Favourites screen keeps a removed store's row, so a second tap undoes it.
     queryClient.invalidateQueries({ refetchType: 'none' });
     queryClient.invalidateQueries(FAVORITE_IDS_FILTER);
+    // After a removal the list does not refetch: an open Favourites screen keeps the row, so a second tap undoes it.
+    if (isFavorite) {
+      queryClient.invalidateQueries({ queryKey: ['/me/favorites'] });
+    }
   }
 
   const { mutate } = useMutation({

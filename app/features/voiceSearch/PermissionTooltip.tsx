@@ -23,7 +23,7 @@ export function PermissionTooltip({ onClose }: { onClose: () => void }): ReactEl
       <View style={styles.arrow} />
       <Text color="onInverseSurface">{message}</Text>
       <View style={styles.actions}>
-        <TextLink label={t('location.openSettings')} color="accentSoft" onPress={permissions.openSettings} />
+        <TextLink label={t('common.openSettings')} color="accentSoft" onPress={permissions.openSettings} />
         <TextLink label={t('common.close')} color="onInverseSurface" onPress={onClose} />
       </View>
     </View>

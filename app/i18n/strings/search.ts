@@ -2,13 +2,8 @@ import type { ArabicStrings } from '../stringTypes';
 
 export const en = {
   placeholder: 'Search stores, products, services',
-  fieldPlaceholder: 'Store, item, service',
-  clearText: 'Clear text',
+  shortPlaceholder: 'Store, item, service',
   searching: 'Searching…',
-  moreThan: 'More than {{results}}',
-  ordering: 'Promoted first, then nearest',
-  showMap: 'On the map',
-  showList: 'As a list',
   partialMatch: 'No store matches every word. These match only some of them.',
   noResultsTitle: 'No results for “{{searchText}}”',
   recentTitle: 'Recent searches',
@@ -39,13 +34,8 @@ export const en = {
 
 export const ar: ArabicStrings<typeof en> = {
   placeholder: 'ابحث عن متجر أو منتج أو خدمة',
-  fieldPlaceholder: 'متجر أو منتج أو خدمة',
-  clearText: 'امسح النص',
+  shortPlaceholder: 'متجر أو منتج أو خدمة',
   searching: 'جارٍ البحث…',
-  moreThan: 'أكثر من {{results}}',
-  ordering: 'المُروَّج أولًا، ثم الأقرب',
-  showMap: 'على الخريطة',
-  showList: 'في قائمة',
   partialMatch: 'لا متجر يطابق كل الكلمات. هذه النتائج تطابق بعضها فقط.',
   noResultsTitle: 'لا نتائج عن «{{searchText}}»',
   recentTitle: 'بحثت مؤخرًا',

@@ -16,6 +16,7 @@ import { ResultsHeading } from '../ResultsHeading';
 import { getStoreLabel } from '../storeLabel';
 import { StorePreviewCard } from '../StorePreviewCard';
 import { useAreaLandmarks } from '../useAreaLandmarks';
+import { useOfflineStores } from '../useOfflineStores';
 import { useSelection } from '../useSelection';
 import { LandmarkBlipSymbol } from './LandmarkBlipSymbol';
 import { RadarDial } from './RadarDial';
@@ -30,7 +31,9 @@ const PRIORITY_STORE_COUNT = 8;
 export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const storesQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
+  const radarQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
+  const offlineQuery = useOfflineStores(searchQuery);
+  const storesQuery = !radarQuery.data && offlineQuery.data ? offlineQuery : radarQuery;
   const [selectedId, setSelectedId] = useSelection<string>(searchQuery);
   const stores = storesQuery.data ?? [];
   const landmarks = useAreaLandmarks(searchQuery);

@@ -22,7 +22,12 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text weight={isSelected ? 'semiBold' : 'medium'} color={isSelected ? 'text' : 'textSecondary'} isCentered>
+            <Text
+              weight={isSelected ? 'semiBold' : 'medium'}
+              color={isSelected ? 'text' : 'textSecondary'}
+              isCentered
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </Text>
           </PressableScale>

@@ -36,4 +36,13 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['dev/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '\\.\\./bench/', message: 'dev/ must run without bench/.' }] },
+      ],
+    },
+  },
 );

@@ -3,9 +3,10 @@ import { generateKeyPairSync, randomInt, X509Certificate } from 'node:crypto';
 
 import { SignJWT } from 'jose';
 import jsrsasign from 'jsrsasign';
-import { beforeEach } from 'vitest';
+import { beforeEach, onTestFinished } from 'vitest';
 
 import { createAppStoreVerifier } from '../src/integrations/receipts/appStoreVerifier.ts';
+import { startHttpServer } from '../src/server.ts';
 import { visitorApi } from './apiClient.ts';
 import { dependencies } from './testServer.ts';
 
@@ -32,10 +33,11 @@ function issueCertificate(commonName, extensions, issuer) {
   return { commonName, privateKey, pem: certificate.getPEM() };
 }
 
-export function createCertificateChain() {
+/** `extensions` are added to the intermediate and the leaf certificate. */
+export function createCertificateChain(extensions = []) {
   const root = issueCertificate('Test root', [CA_EXTENSION]);
-  const intermediate = issueCertificate('Test intermediate', [CA_EXTENSION, INTERMEDIATE_MARKER], root);
-  const leaf = issueCertificate('Test leaf', [LEAF_MARKER], intermediate);
+  const intermediate = issueCertificate('Test intermediate', [CA_EXTENSION, INTERMEDIATE_MARKER, ...extensions], root);
+  const leaf = issueCertificate('Test leaf', [LEAF_MARKER, ...extensions], intermediate);
   const x5c = [leaf, intermediate, root].map(({ pem }) => new X509Certificate(pem).raw.toString('base64'));
   return { rootCertificate: root.pem, x5c, privateKey: leaf.privateKey };
 }
@@ -78,6 +80,20 @@ export async function postAppStoreNotification(
   };
   const signedPayload = await signPayload({ notificationType, data, signedDate: Date.parse(signedAt) }, signer);
   return visitorApi.post('/wallet/app-store-notifications').send({ signedPayload });
+}
+
+/** Makes the server check OCSP for a chain whose loopback responder answers 503, and returns that chain. */
+export async function startOcspOutage() {
+  const responder = await startHttpServer(
+    (_request, response) => response.writeHead(503, { Connection: 'close' }).end(),
+    { host: '127.0.0.1', port: 0 },
+  );
+  onTestFinished(responder.stopServer);
+
+  const chain = createCertificateChain([{ extname: 'authorityInfoAccess', array: [{ ocsp: responder.url }] }]);
+  const ios = createAppStoreVerifier({ ...APP, rootCertificate: chain.rootCertificate, enablesOcsp: true });
+  dependencies.receiptVerifiers = { ios };
+  return chain;
 }
 
 beforeEach(() => {

@@ -1,4 +1,3 @@
-import { getRandomFraction } from '../../bench/seededRandom.ts';
 import { getAnalytics } from '../../src/features/analytics/analyticsQueries.ts';
 import type { Counts } from '../../src/features/analytics/schemas.ts';
 import type { SeedContext } from './seedContext.ts';
@@ -10,21 +9,25 @@ const DAY_COUNT = 60;
 const VIEWS_BY_WEEKDAY = [104, 68, 66, 76, 92, 128, 112];
 const PROMOTED_DAY_FACTOR = 1.7;
 const INCOMPLETE_DAY_FACTOR = 0.35;
+/** Their count is coprime with 7, so that no two weeks are equal. */
+const NOISE_FACTORS = [1.04, 0.9, 1.12, 0.97, 0.86, 1.08, 1, 0.93, 1.15, 0.88, 1.06];
 
 function computeCounts(date: string, viewFactor: number): Counts {
-  const varyCount = (name: keyof Counts, mean: number): number =>
-    Math.round(mean * (0.85 + 0.3 * getRandomFraction(date, name)));
-  const views = varyCount('views', (VIEWS_BY_WEEKDAY[new Date(date).getUTCDay()] ?? 0) * viewFactor);
-  const claims = varyCount('claims', views * 0.06);
-
+  const views = Math.round((VIEWS_BY_WEEKDAY[new Date(date).getUTCDay()] ?? 0) * viewFactor);
   return {
     views,
-    mapTaps: varyCount('mapTaps', views * 0.34),
-    calls: varyCount('calls', views * 0.05),
-    directions: varyCount('directions', views * 0.14),
-    claims,
-    redemptions: varyCount('redemptions', claims * 0.65),
+    mapTaps: Math.round(views * 0.34),
+    calls: Math.round(views * 0.05),
+    directions: Math.round(views * 0.14),
+    claims: Math.round(views * 0.06),
+    redemptions: Math.round(views * 0.04),
   };
+}
+
+function computeViewFactor(dayIndex: number, isPromoted: boolean): number {
+  const noiseFactor = NOISE_FACTORS[dayIndex % NOISE_FACTORS.length] ?? 1;
+  const isToday = dayIndex === DAY_COUNT - 1;
+  return noiseFactor * (isPromoted ? PROMOTED_DAY_FACTOR : 1) * (isToday ? INCOMPLETE_DAY_FACTOR : 1);
 }
 
 /** Fills the analytics of the test owner's stores. */
@@ -40,10 +43,11 @@ export async function seedVisits(
       dayCount: DAY_COUNT,
       now,
     });
-    const rows = days.map(day => {
-      const viewFactor = (day.isPromoted ? PROMOTED_DAY_FACTOR : 1) * (day === days.at(-1) ? INCOMPLETE_DAY_FACTOR : 1);
-      return { storeId: store.id, date: day.date, ...computeCounts(day.date, viewFactor) };
-    });
+    const rows = days.map(({ date, isPromoted }, dayIndex) => ({
+      storeId: store.id,
+      date,
+      ...computeCounts(date, computeViewFactor(dayIndex, isPromoted)),
+    }));
 
     // The seeded claims have already created some of the rows.
     await database.deleteFrom('dailyCounts').where('storeId', '=', store.id).execute();

@@ -4,6 +4,9 @@ import { issueBearerToken } from '../../src/http/authentication.ts';
 import { createMemberApi, visitorApi } from '../apiClient.ts';
 import { database, runQueuedJobs, smtpSink } from '../testServer.ts';
 
+/** Later than any time that a test sets, so that the token does not expire. */
+const TOKEN_LAST_USED_AT = new Date('2200-01-01');
+
 /** Inserts a verified member. `api` sends requests with that member's token. */
 export async function createUser(columns = {}) {
   const user = await database
@@ -11,7 +14,7 @@ export async function createUser(columns = {}) {
     .values({ email: `${randomUUID()}@example.com`, displayName: 'Reem', emailVerified: true, ...columns })
     .returningAll()
     .executeTakeFirstOrThrow();
-  const token = await issueBearerToken(database, user.id, new Date());
+  const token = await issueBearerToken(database, user.id, TOKEN_LAST_USED_AT);
   return { ...user, token, api: createMemberApi(token) };
 }
 

@@ -10,6 +10,7 @@ export const arabicMessages: typeof englishMessages = {
     content: 'المحتوى',
     activity: 'المتابعة',
     signOut: 'خروج',
+    signOutWarning: 'هل تريد تسجيل الخروج الآن؟ ستفقد ما لم تحفظه في هذا النموذج.',
   },
   signIn: {
     title: 'تسجيل الدخول',

@@ -8,6 +8,7 @@ export const englishMessages = {
     content: 'Content',
     activity: 'Activity',
     signOut: 'Sign out',
+    signOutWarning: 'Sign out now? Anything unsaved in this form will be lost.',
   },
   signIn: {
     title: 'Sign in',

@@ -4,7 +4,7 @@ import SpaceDashboardOutlined from '@mui/icons-material/SpaceDashboardOutlined';
 import { Box, Button, Chip, ListItemButton, Stack, Typography } from '@mui/material';
 import { Fragment, type ReactElement } from 'react';
 import { useLogout, useTranslate } from 'react-admin';
-import { NavLink } from 'react-router-dom';
+import { NavLink, useMatch } from 'react-router-dom';
 
 import { readSession } from '../api/session.ts';
 import { useOverview } from '../api/useOverview.ts';
@@ -51,6 +51,14 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
   const logout = useLogout();
   const { data: overview } = useOverview();
   const session = readSession();
+  const isFormOpen = useMatch('/:resource/:id') !== null;
+
+  function signOut(): void {
+    // Signing out unmounts the form before it navigates, so the form's own warning does not appear.
+    if (!isFormOpen || window.confirm(translate('navigation.signOutWarning'))) {
+      logout();
+    }
+  }
 
   return (
     <Stack sx={{ flexGrow: 1, gap: 2, p: 2 }}>
@@ -85,7 +93,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
         </Typography>
         <Stack direction="row" sx={{ justifyContent: 'space-between' }}>
           <LanguageButton />
-          <Button color="secondary" startIcon={<PowerSettingsNewOutlined />} onClick={() => logout()}>
+          <Button color="secondary" startIcon={<PowerSettingsNewOutlined />} onClick={signOut}>
             {translate('navigation.signOut')}
           </Button>
         </Stack>

@@ -74,6 +74,15 @@ describe('DELETE /me', () => {
     expect(await getCoinBalance(newMember)).toBe(0);
   });
 
+  it('deletes the feedback that the member sent as a visitor with the same address', async () => {
+    const member = await createUser();
+    await visitorApi.post('/feedback').send({ message: 'Hello', contactEmail: member.email }).expect(204);
+
+    await deleteAccount(member);
+
+    expect(await database.selectFrom('feedback').selectAll().execute()).toEqual([]);
+  });
+
   it("revokes Apple's token", async () => {
     const { body: session } = await postAppleSignIn();
 

@@ -4,9 +4,9 @@ import type { Database, DatabaseTransaction } from '../../database/connection.ts
 import { ConfigurationError } from '../../environment.ts';
 import { computeSha256 } from '../../hashing.ts';
 import type { MemberContext } from '../../http/context.ts';
-import { cleanText } from '../../input/text.ts';
 import { enqueueJob } from '../../jobs/job.ts';
 import { removeIdentities } from '../auth/identityRemoval.ts';
+import { normalizeEmail } from '../auth/schemas.ts';
 import { clearFailedSignIns } from '../auth/sessions.ts';
 import { mediaDeletionJob } from '../media/mediaDeletion.ts';
 import { changeRatings } from '../ratings/ratingTotals.ts';
@@ -80,6 +80,7 @@ function deleteAccount(database: Database, { id: userId, email, emailVerified }:
     // An unverified address may be someone else's, and signing up again must not reset the limits that protect it.
     if (emailVerified) {
       await deleteRateLimitCounters(transaction, email);
+      await transaction.deleteFrom('feedback').where('contactEmail', '=', email).execute();
     }
   });
 }
@@ -94,7 +95,7 @@ export async function deleteAccountByEmail(database: Database, typedEmail: strin
   const account = await database
     .selectFrom('users')
     .select(['id', 'email', 'emailVerified'])
-    .where('email', '=', cleanText(typedEmail).toLowerCase())
+    .where('email', '=', normalizeEmail(typedEmail))
     .executeTakeFirstOrThrow(() => new ConfigurationError(`No account has the address ${typedEmail}.`));
   await deleteAccount(database, account);
 }

@@ -5,7 +5,14 @@ import { dependencies } from '../../../test/testServer.ts';
 import { computeSha256 } from '../../hashing.ts';
 
 /** A new table or user reference fails a test below until createActiveMember writes to it or it is listed here. */
-const TABLES_WITHOUT_MEMBER_DATA = ['admin_actions', 'banners', 'landmarks', 'news_posts', 'refund_decisions'];
+const TABLES_WITHOUT_MEMBER_DATA = [
+  'admin_actions',
+  'banners',
+  'job_runners',
+  'landmarks',
+  'news_posts',
+  'refund_decisions',
+];
 const ADMINISTRATOR_REFERENCES = ['admin_actions.admin_id', 'reports.resolved_by'];
 
 const TABLES_QUERY = `

@@ -1,9 +1,9 @@
 import type { Database } from '../../database/connection.ts';
 import { ConfigurationError } from '../../environment.ts';
-import { cleanText } from '../../input/text.ts';
+import { normalizeEmail } from '../auth/schemas.ts';
 
 export async function grantAdminRole(database: Database, typedEmail: string): Promise<void> {
-  const email = cleanText(typedEmail).toLowerCase();
+  const email = normalizeEmail(typedEmail);
 
   // Anyone can sign up with any address, so only verification shows that the account belongs to its holder.
   await database

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { createAdmin, listAdminEntries, postAdminAction, postContent } from '../../../test/factories/admins.ts';
 import { createLandmark } from '../../../test/factories/content.ts';
 import { createRating, createRatingTarget } from '../../../test/factories/ratings.ts';
-import { database, setCurrentTime } from '../../../test/testServer.ts';
+import { setCurrentTime } from '../../../test/testServer.ts';
 
 it('records who hid a store, when and why', async () => {
   const admin = await createAdmin();
@@ -36,7 +36,7 @@ it('still names an administrator whose account is deleted', async () => {
   const formerAdmin = await createAdmin();
   await postContent(formerAdmin, 'news');
 
-  await database.deleteFrom('users').where('id', '=', formerAdmin.id).execute();
+  await formerAdmin.api.delete('/me').expect(204);
 
   expect(await listAdminEntries(await createAdmin(), 'actions')).toMatchObject([
     { action: 'create', adminEmail: formerAdmin.email },
@@ -49,7 +49,7 @@ it("keeps no text of a hidden rating after its author's account is deleted", asy
   const rating = await createRating(target, { text: 'Call me' });
   await postAdminAction(admin, 'ratings', rating.id, 'hide');
 
-  await database.deleteFrom('users').where('id', '=', rating.author.id).execute();
+  await rating.author.api.delete('/me').expect(204);
 
   expect(await listAdminEntries(admin, 'actions')).toMatchObject([{ action: 'hide', targetTitle: null }]);
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { timestampSchema } from '../../input/timestamps.ts';
+import { feedbackTopicSchema } from '../feedback/schemas.ts';
 
 export const overviewSchema = z
   .object({
@@ -27,7 +28,7 @@ export const adminActionSchema = z
 export const adminFeedbackSchema = z
   .object({
     id: z.uuid(),
-    topic: z.enum(['suggestion', 'problem', 'other']),
+    topic: feedbackTopicSchema,
     message: z.string(),
     senderName: z.string().nullable().meta({ description: 'Null for a visitor.' }),
     senderEmail: z.string().nullable(),

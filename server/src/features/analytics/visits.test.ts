@@ -123,7 +123,7 @@ describe('visit keys', () => {
     const member = await createUser();
     await createVisit(store, { member });
 
-    await database.deleteFrom('users').where('id', '=', member.id).execute();
+    await member.api.delete('/me').expect(204);
 
     expect(await listVisitKeys()).toEqual([]);
   });

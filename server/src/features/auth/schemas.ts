@@ -7,9 +7,13 @@ import { CODE_DIGIT_COUNTS } from './emailCodes.ts';
 
 const MAX_PASSWORD_LENGTH = 128;
 
+export function normalizeEmail(typedEmail: string): string {
+  return convertToWesternDigits(cleanText(typedEmail)).toLowerCase();
+}
+
 export const emailSchema = z
   .string()
-  .overwrite(email => convertToWesternDigits(cleanText(email)).toLowerCase())
+  .overwrite(normalizeEmail)
   .max(254, { abort: true })
   .check(z.email('email_invalid'));
 

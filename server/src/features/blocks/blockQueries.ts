@@ -6,7 +6,10 @@ import { fetchNewestFirstPage, type NewestFirstQuery, type Page } from '../../ht
 import type { Block } from './schemas.ts';
 
 /** The condition that `blockerId` has not blocked `authorId`. */
-export function buildNotBlockedCondition(blockerId: string, authorId: Expression<string>): Expression<SqlBool> {
+export function buildNotBlockedCondition(
+  blockerId: Expression<string> | string,
+  authorId: Expression<string> | string,
+): Expression<SqlBool> {
   const eb = expressionBuilder<DB>();
   const blocks = eb.selectFrom('blocks').where('blockerId', '=', blockerId).where('blockedId', '=', authorId);
   return eb.not(eb.exists(blocks.select('blocks.id')));

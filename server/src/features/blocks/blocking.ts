@@ -1,4 +1,4 @@
-import { ApiError, createNotFoundError } from '../../http/apiError.ts';
+import { ApiError } from '../../http/apiError.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { getRating } from '../ratings/ratingQueries.ts';
 
@@ -9,21 +9,11 @@ export async function blockRatingAuthor(context: MemberContext, ratingId: string
     throw new ApiError('forbidden', `The caller is the author of rating ${ratingId}`);
   }
 
-  await database.transaction().execute(async transaction => {
-    // The lock makes a concurrent deletion of the author's account a 404 rather than a foreign key violation.
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', authorId)
-      .forKeyShare()
-      .executeTakeFirstOrThrow(() => createNotFoundError('Rating', ratingId));
-
-    await transaction
-      .insertInto('blocks')
-      .values({ blockerId: user.id, blockedId: authorId, createdAt: now })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  });
+  await database
+    .insertInto('blocks')
+    .values({ blockerId: user.id, blockedId: authorId, createdAt: now })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 }
 
 export async function removeBlock({ database, user }: MemberContext, blockId: string): Promise<void> {

@@ -27,18 +27,13 @@ export async function listFavoriteStoreIds({ database, user }: MemberContext): P
   return favorites.map(favorite => favorite.storeId);
 }
 
-export function addFavorite({ database, user, now }: MemberContext, storeId: string): Promise<void> {
-  return database.transaction().execute(async transaction => {
-    // The lock makes a concurrent deletion of the store a 404 rather than a foreign key violation.
-    await transaction.selectFrom('stores').select('id').where('id', '=', storeId).forKeyShare().execute();
-    await getVisibleStore(transaction, storeId, user.id);
-
-    await transaction
-      .insertInto('favorites')
-      .values({ userId: user.id, storeId, createdAt: now })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  });
+export async function addFavorite({ database, user, now }: MemberContext, storeId: string): Promise<void> {
+  const store = await getVisibleStore(database, storeId, user.id);
+  await database
+    .insertInto('favorites')
+    .values({ userId: user.id, storeId: store.id, createdAt: now })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
 }
 
 export async function removeFavorite({ database, user }: MemberContext, storeId: string): Promise<void> {

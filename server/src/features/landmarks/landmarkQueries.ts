@@ -1,5 +1,6 @@
-import { sql, type SqlBool } from 'kysely';
+import { type Selectable, sql, type SqlBool } from 'kysely';
 
+import type { Landmarks } from '../../database/tables.js';
 import { createNotFoundError } from '../../http/apiError.ts';
 import type { RequestContext } from '../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../http/pagination.ts';
@@ -9,18 +10,23 @@ import type { Landmark, LandmarkSearch, NearbyLandmark } from './schemas.ts';
 
 const SUMMARY_COLUMNS = ['id', 'name', 'photoIds', 'lat', 'lng', 'country'] as const;
 
+type LandmarkRow = Pick<Selectable<Landmarks>, (typeof SUMMARY_COLUMNS)[number] | 'guide'>;
+
+export function toLandmarkResponse(baseUrl: string, landmark: LandmarkRow): Landmark {
+  return {
+    ...landmark,
+    ...buildCoverUrls(baseUrl, landmark.photoIds),
+    photos: landmark.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
+  };
+}
+
 export async function getLandmark({ database, baseUrl }: RequestContext, landmarkId: string): Promise<Landmark> {
   const landmark = await database
     .selectFrom('landmarks')
     .select([...SUMMARY_COLUMNS, 'guide'])
     .where('id', '=', landmarkId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Landmark', landmarkId));
-
-  return {
-    ...landmark,
-    ...buildCoverUrls(baseUrl, landmark.photoIds),
-    photos: landmark.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
-  };
+  return toLandmarkResponse(baseUrl, landmark);
 }
 
 export async function listNearestLandmarks(

@@ -11,7 +11,7 @@ const SUMMARY_COLUMNS = ['id', 'kind', 'title', 'videoId', 'imageId', 'published
 
 type SummaryRow = Pick<Selectable<NewsPosts>, (typeof SUMMARY_COLUMNS)[number]>;
 
-function toPostSummary(baseUrl: string, { imageId, ...post }: SummaryRow): NewsPostSummary {
+export function toPostSummary(baseUrl: string, { imageId, ...post }: SummaryRow): NewsPostSummary {
   return {
     ...post,
     imageUrl: imageId && buildPhotoUrl(baseUrl, imageId),

@@ -81,7 +81,7 @@ describe('a review', () => {
     const { rating } = await createReviewedStore();
     await runQueuedJobs();
 
-    await database.deleteFrom('users').where('id', '=', rating.author.id).execute();
+    await rating.author.api.delete('/me').expect(204);
 
     expect(await countNotificationRows()).toBe(0);
   });

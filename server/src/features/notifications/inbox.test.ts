@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createNotification, receiveNotifications } from '../../../test/factories/notifications.ts';
 import { createUser } from '../../../test/factories/users.ts';
 import { dependencies, setCurrentTime } from '../../../test/testServer.ts';
-import { pruningJob } from './pruningJob.ts';
+import { notificationPruningJob } from './pruningJob.ts';
 
 async function getUnreadCount(user) {
   const response = await user.api.get('/me/notifications/unread-count').expect(200);
@@ -72,7 +72,7 @@ describe('the inbox', () => {
     const { member, newer } = await createInbox();
     setCurrentTime('2026-07-01T00:00:00Z');
 
-    await pruningJob.runJob(dependencies);
+    await notificationPruningJob.runJob(dependencies);
 
     expect(await receiveNotifications(member)).toMatchObject([{ id: newer.id }]);
   });

@@ -1,5 +1,5 @@
 import type { Job } from '../../jobs/job.ts';
 import { fanOutJob } from './fanOutJob.ts';
-import { pruningJob } from './pruningJob.ts';
+import { notificationPruningJob } from './pruningJob.ts';
 
-export const notificationJobs: Job[] = [fanOutJob, pruningJob];
+export const notificationJobs: Job[] = [fanOutJob, notificationPruningJob];

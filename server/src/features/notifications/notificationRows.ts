@@ -2,6 +2,7 @@ import { type AliasableExpression, type SelectQueryBuilder, sql, type SqlBool } 
 
 import type { Database } from '../../database/connection.ts';
 import type { DB } from '../../database/tables.js';
+import { buildNotBlockedCondition } from '../blocks/blockQueries.ts';
 import { buildThumbnailUrl } from '../media/mediaUrls.ts';
 import { composeNotificationText, type TextSource } from './notificationText.ts';
 import type { Notification } from './schemas.ts';
@@ -22,9 +23,7 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
     WHEN 'offer' THEN stores.status = 'published'
     ELSE news_posts.id IS NULL OR news_posts.published_at <= ${now}
   END`;
-  const isActorAllowed = sql<SqlBool>`NOT EXISTS (
-    SELECT FROM blocks WHERE blocked_id = notifications.actor_id AND blocker_id = notifications.user_id
-  )`;
+  const isActorAllowed = buildNotBlockedCondition(sql.ref('notifications.userId'), sql.ref('notifications.actorId'));
 
   const rows: AliasableExpression<NotificationRow> = database
     .selectFrom('notifications')

@@ -16,7 +16,7 @@ async function deleteBatch(database: Database, createdBefore: Date): Promise<num
   return Number(result.numDeletedRows);
 }
 
-export const pruningJob = defineJob({
+export const notificationPruningJob = defineJob({
   name: 'pruneNotifications',
   payloadSchema: z.unknown(),
   schedule: '40 3 * * *',

@@ -5,7 +5,7 @@ import { createClaim, createOffer, createStoreWithOffer } from '../../../test/fa
 import { insertOffers } from '../../../test/factories/storeRows.ts';
 import { createDraftStore, createPublishedStore } from '../../../test/factories/stores.ts';
 import { createUser } from '../../../test/factories/users.ts';
-import { database, setCurrentTime } from '../../../test/testServer.ts';
+import { setCurrentTime } from '../../../test/testServer.ts';
 
 describe('GET /offers/:id', () => {
   it.each([
@@ -52,7 +52,7 @@ describe('GET /offers/:id', () => {
     const { offer } = await createStoreWithOffer();
     const member = await createUser();
     await createClaim(member, offer);
-    await database.deleteFrom('users').where('id', '=', member.id).execute();
+    await member.api.delete('/me').expect(204);
 
     expect((await visitorApi.get(`/offers/${offer.id}`)).body.claimId).toBeNull();
   });

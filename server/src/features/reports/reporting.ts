@@ -1,4 +1,3 @@
-import type { DatabaseTransaction } from '../../database/connection.ts';
 import { createNotFoundError } from '../../http/apiError.ts';
 import type { RequestContext } from '../../http/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimits.ts';
@@ -8,30 +7,19 @@ import type { ReportInput } from './schemas.ts';
 
 const VISITOR_REPORT_LIMIT: RateLimit = { name: 'visitorReports', maxCount: 20, windowSeconds: 60 * 60 };
 
-const TARGETS = {
-  store: { tableName: 'stores', foreignKey: 'storeId' },
-  item: { tableName: 'items', foreignKey: 'itemId' },
-  rating: { tableName: 'ratings', foreignKey: 'ratingId' },
-  banner: { tableName: 'banners', foreignKey: 'bannerId' },
-} as const;
+const TARGET_COLUMNS = { store: 'storeId', item: 'itemId', rating: 'ratingId', banner: 'bannerId' } as const;
 
-/** The lock makes a concurrent deletion of the target a 404 rather than a foreign key violation. */
-async function lockVisibleTarget(
-  transaction: DatabaseTransaction,
-  context: RequestContext,
-  { targetType, targetId }: ReportInput,
-): Promise<void> {
-  await transaction
-    .selectFrom(TARGETS[targetType].tableName)
-    .select('id')
-    .where('id', '=', targetId)
-    .forKeyShare()
-    .executeTakeFirstOrThrow(() => createNotFoundError(`The ${targetType}`, targetId));
-
+async function assertTargetVisible(context: RequestContext, { targetType, targetId }: ReportInput): Promise<void> {
   if (targetType === 'rating') {
-    await getRating({ ...context, database: transaction }, targetId);
-  } else if (targetType !== 'banner') {
-    await getVisibleListing(transaction, { targetType, targetId }, context.user?.id);
+    await getRating(context, targetId);
+  } else if (targetType === 'banner') {
+    await context.database
+      .selectFrom('banners')
+      .select('id')
+      .where('id', '=', targetId)
+      .executeTakeFirstOrThrow(() => createNotFoundError('Banner', targetId));
+  } else {
+    await getVisibleListing(context.database, { targetType, targetId }, context.user?.id);
   }
 }
 
@@ -43,24 +31,22 @@ export async function submitReport(context: RequestContext, input: ReportInput):
     await consumeRateLimit(context, VISITOR_REPORT_LIMIT, clientIp);
   }
 
-  await database.transaction().execute(async transaction => {
-    await lockVisibleTarget(transaction, context, input);
-    await transaction
-      .insertInto('reports')
-      .values({
-        targetType,
-        [TARGETS[targetType].foreignKey]: targetId,
-        reporterId: user?.id,
-        reason,
-        note,
-        createdAt: now,
-      })
-      .onConflict(conflict =>
-        conflict
-          .columns(['targetId', 'reporterId'])
-          .where('resolvedAt', 'is', null)
-          .doUpdateSet(note ? { reason, note } : { reason }),
-      )
-      .execute();
-  });
+  await assertTargetVisible(context, input);
+  await database
+    .insertInto('reports')
+    .values({
+      targetType,
+      [TARGET_COLUMNS[targetType]]: targetId,
+      reporterId: user?.id,
+      reason,
+      note,
+      createdAt: now,
+    })
+    .onConflict(conflict =>
+      conflict
+        .columns(['targetId', 'reporterId'])
+        .where('resolvedAt', 'is', null)
+        .doUpdateSet(note ? { reason, note } : { reason }),
+    )
+    .execute();
 }

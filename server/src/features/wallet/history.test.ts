@@ -1,20 +1,12 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, it } from 'vitest';
 
-import { createPublishedStore } from '../../../test/factories/stores.ts';
+import { createOwnerWithStore, createPromotion } from '../../../test/factories/promotions.ts';
 import { createUser } from '../../../test/factories/users.ts';
 import { grantCoins, listTransactions } from '../../../test/factories/wallet.ts';
 
 async function createOwnerWithPromotion() {
-  const owner = await createUser();
-  await grantCoins(owner, 100);
-  const store = await createPublishedStore(owner, { name: 'Jasmine House' });
-  await owner.api
-    .post('/promotions')
-    .set('Idempotency-Key', randomUUID())
-    .send({ targetType: 'store', targetId: store.id, plan: 'day7' })
-    .expect(201);
+  const { owner, store } = await createOwnerWithStore({ coins: 100, name: 'Jasmine House' });
+  await createPromotion(owner, store, { plan: 'day7' });
   return { owner, store };
 }
 

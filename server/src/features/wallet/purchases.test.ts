@@ -119,7 +119,7 @@ describe('POST /wallet/purchases', () => {
     const buyer = await createUser();
     const { body: purchase } = await postReceipt(buyer, createDevReceipt(buyer));
 
-    await database.deleteFrom('users').where('id', '=', buyer.id).execute();
+    await buyer.api.delete('/me').expect(204);
 
     const rows = await database.selectFrom('coinTransactions').selectAll().execute();
     expect(rows).toMatchObject([{ userId: null, paymentRef: purchase.paymentRef }]);

@@ -8,7 +8,6 @@ import {
 } from '../../../test/appStore.ts';
 import { createUser } from '../../../test/factories/users.ts';
 import { getCoinBalance, listTransactions, spendCoins } from '../../../test/factories/wallet.ts';
-import { database } from '../../../test/testServer.ts';
 
 async function createCreditedPurchase(fields) {
   const buyer = await createUser();
@@ -82,7 +81,7 @@ describe('an App Store refund', () => {
 
   it('is accepted after the buyer has deleted the account', async () => {
     const { buyer, transaction } = await createCreditedPurchase();
-    await database.deleteFrom('users').where('id', '=', buyer.id).execute();
+    await buyer.api.delete('/me').expect(204);
 
     const response = await postAppStoreNotification('REFUND', transaction);
 

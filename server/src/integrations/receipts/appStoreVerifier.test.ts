@@ -1,7 +1,11 @@
-import { SignedDataVerifier, VerificationException, VerificationStatus } from '@apple/app-store-server-library';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { buildAppStoreTransaction, createCertificateChain, postAppStoreReceipt } from '../../../test/appStore.ts';
+import {
+  buildAppStoreTransaction,
+  createCertificateChain,
+  postAppStoreReceipt,
+  startOcspOutage,
+} from '../../../test/appStore.ts';
 import { createUser } from '../../../test/factories/users.ts';
 import { createOrder, getCoinBalance, listTransactions } from '../../../test/factories/wallet.ts';
 import { database } from '../../../test/testServer.ts';
@@ -84,11 +88,9 @@ describe('an App Store receipt', () => {
   it('leaves its order pending during an OCSP outage', async () => {
     const buyer = await createUser();
     const order = await createOrder(buyer);
-    vi.spyOn(SignedDataVerifier.prototype, 'verifyAndDecodeTransaction').mockRejectedValueOnce(
-      new VerificationException(VerificationStatus.RETRYABLE_VERIFICATION_FAILURE),
-    );
+    const signer = await startOcspOutage();
 
-    const response = await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer), { orderId: order.id });
+    const response = await postAppStoreReceipt(buyer, buildAppStoreTransaction(buyer), { signer, orderId: order.id });
 
     expect(response.status).toBe(503);
     expect(await listTransactions(buyer)).toMatchObject([{ status: 'pending' }]);

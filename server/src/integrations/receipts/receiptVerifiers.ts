@@ -18,7 +18,7 @@ export interface RefundDecision {
   decidedAt: Date;
 }
 
-export interface ReceiptVerifier {
+interface ReceiptVerifier {
   /** Throws `receipt_invalid` if the store refuses `receipt`, and `service_unavailable` if it gives no answer. */
   verifyReceipt: (receipt: string) => Promise<Payment>;
 }

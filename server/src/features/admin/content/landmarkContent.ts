@@ -5,7 +5,7 @@ import type { Landmarks } from '../../../database/tables.js';
 import { createFieldError } from '../../../http/apiError.ts';
 import { fetchNewestFirstPage } from '../../../http/pagination.ts';
 import type { Coordinates } from '../../../input/coordinates.ts';
-import { buildCoverUrls, buildPhotoUrl } from '../../media/mediaUrls.ts';
+import { toLandmarkResponse } from '../../landmarks/landmarkQueries.ts';
 import { buildWordCondition, type SearchQuery, searchQuerySchema } from '../listSearch.ts';
 import { resolveImageId } from './contentImages.ts';
 import type { ContentType } from './contentRoutes.ts';
@@ -61,9 +61,7 @@ export const landmarkContent: ContentType<Selectable<Landmarks>, SearchQuery, La
   getTitle: landmark => landmark.name,
 
   toEntry: ({ baseUrl }, landmark) => ({
-    ...landmark,
-    ...buildCoverUrls(baseUrl, landmark.photoIds),
-    photos: landmark.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
+    ...toLandmarkResponse(baseUrl, landmark),
     coordinates: formatCoordinates(landmark),
     countryOverride: landmark.country === findCountry(landmark) ? null : landmark.country,
   }),

@@ -3,8 +3,8 @@ import { expect, it } from 'vitest';
 import { visitorApi } from '../../../../test/apiClient.ts';
 import { createAdmin, listAdminEntries, postContent } from '../../../../test/factories/admins.ts';
 import { createNewsPost } from '../../../../test/factories/content.ts';
+import { receiveNotifications } from '../../../../test/factories/notifications.ts';
 import { createUser } from '../../../../test/factories/users.ts';
-import { runQueuedJobs } from '../../../../test/testServer.ts';
 
 const FUTURE_TIME = '2100-01-01T00:00:00Z';
 
@@ -12,12 +12,6 @@ async function createSubscriber() {
   const subscriber = await createUser();
   await subscriber.api.patch('/me/notification-settings').send({ news: true }).expect(200);
   return subscriber;
-}
-
-async function listNotifications(member) {
-  await runQueuedJobs();
-  const { body } = await member.api.get('/me/notifications');
-  return body.data;
 }
 
 it('does not serve a future article', async () => {
@@ -71,7 +65,7 @@ it('notifies a subscriber of a new article', async () => {
 
   const { body: post } = await postContent(await createAdmin(), 'news');
 
-  expect(await listNotifications(subscriber)).toMatchObject([{ postId: post.id }]);
+  expect(await receiveNotifications(subscriber)).toMatchObject([{ postId: post.id }]);
 });
 
 it('notifies nobody of an edit to a published article', async () => {
@@ -84,5 +78,5 @@ it('notifies nobody of an edit to a published article', async () => {
     .send({ ...post, title: 'Corrected' })
     .expect(200);
 
-  expect(await listNotifications(subscriber)).toEqual([]);
+  expect(await receiveNotifications(subscriber)).toEqual([]);
 });

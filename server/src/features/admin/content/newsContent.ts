@@ -2,7 +2,7 @@ import type { Selectable } from 'kysely';
 
 import type { NewsPosts } from '../../../database/tables.js';
 import { fetchNewestFirstPage } from '../../../http/pagination.ts';
-import { buildPhotoUrl, buildThumbnailUrl } from '../../media/mediaUrls.ts';
+import { toPostSummary } from '../../news/newsQueries.ts';
 import { enqueueNotification } from '../../notifications/events.ts';
 import { buildWordCondition } from '../listSearch.ts';
 import { resolveImageId } from './contentImages.ts';
@@ -71,9 +71,8 @@ export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, New
   getTitle: post => post.title,
 
   toEntry: ({ baseUrl, now }, post) => ({
-    ...post,
-    imageUrl: post.imageId && buildPhotoUrl(baseUrl, post.imageId),
-    thumbnailUrl: post.imageId && buildThumbnailUrl(baseUrl, post.imageId),
+    ...toPostSummary(baseUrl, post),
+    body: post.body,
     videoUrl: post.videoId && buildVideoUrl(post.videoId),
     status: post.publishedAt > now ? 'scheduled' : 'published',
   }),

@@ -145,7 +145,7 @@ describe('a push token', () => {
 describe('a push socket', () => {
   it.each([
     ['sign-out', member => member.api.post('/auth/logout')],
-    ['account deletion', member => database.deleteFrom('users').where('id', '=', member.id).execute()],
+    ['account deletion', member => member.api.delete('/me').expect(204)],
   ])('closes on %s', async (_description, revokeToken) => {
     const member = await createUser();
     const { closeCode } = await connectDevice(await startInstance(), member);

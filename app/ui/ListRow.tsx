@@ -20,14 +20,16 @@ export function ListRow({ icon, label, value, trailing, isDestructive, onPress }
   const content = (
     <>
       <Icon name={icon} size={22} color={isDestructive ? 'error' : 'textSecondary'} />
-      <Text weight="medium" color={isDestructive ? 'error' : 'text'} style={styles.label}>
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
+      <View style={styles.texts}>
+        <Text weight="medium" color={isDestructive ? 'error' : 'text'} style={styles.text}>
+          {label}
         </Text>
-      )}
+        {value !== undefined && (
+          <Text color="textSecondary" numberOfLines={1} style={styles.text}>
+            {value}
+          </Text>
+        )}
+      </View>
       {onPress && trailing === undefined ? <Icon name="chevron-right" color="textSecondary" /> : trailing}
     </>
   );
@@ -44,6 +46,6 @@ export function ListRow({ icon, label, value, trailing, isDestructive, onPress }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 48, paddingVertical: spacing.sm },
-  label: { flex: 1 },
-  value: { maxWidth: '45%' },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  text: { flexShrink: 1 },
 });

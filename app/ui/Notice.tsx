@@ -37,10 +37,12 @@ export function Notice({
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} />
-      <Text role={tone === 'error' ? 'alert' : undefined} weight="medium" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action}
+      <View style={styles.content}>
+        <Text role={tone === 'error' ? 'alert' : undefined} weight="medium" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+        {action}
+      </View>
     </View>
   );
 }
@@ -53,5 +55,14 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  // An action that needs more than the remaining width moves below the message.
+  message: { flexGrow: 1, flexBasis: '65%' },
 });

@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ComponentRef, type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
-import { NotificationSettings } from '../notifications/NotificationSettings';
+import { NotificationToggles } from '../notifications/NotificationToggles';
 import { useCurrentUser } from '../session/useCurrentUser';
 import { AboutSection } from './AboutSection';
 import { AccessSection } from './AccessSection';
@@ -16,6 +17,7 @@ import { ShortcutTiles } from './ShortcutTiles';
 import { VisitorInvitation } from './VisitorInvitation';
 
 export function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
   const user = useCurrentUser();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -35,7 +37,7 @@ export function AccountScreen(): ReactElement {
         {user ? <ProfileHeader user={user} /> : <VisitorInvitation />}
         {user && <ShortcutTiles />}
         <PreferencesSection />
-        <NotificationSettings />
+        {user && <NotificationToggles title={t('notifications.title')} />}
         {user && <PrivacySection user={user} />}
         <AboutSection />
         {user && <AccessSection />}

@@ -26,6 +26,15 @@ describe('SignInScreen', () => {
     expect(mockApi.history.post).toEqual([]);
   });
 
+  it('removes the errors of the previous language', async () => {
+    await renderScreen(SignInScreen);
+    await pressControl('Sign in');
+
+    await pressControl('العربية');
+
+    expect(screen.queryAllByRole('alert')).toEqual([]);
+  });
+
   it('shows a refusal and preserves what was typed', async () => {
     mockApi.onPost('/auth/login').reply(...createProblemReply(422, 'credentials_invalid'));
     await renderScreen(SignInScreen);

@@ -12,14 +12,22 @@ async function submitFeedback(textsByLabel = {}) {
 }
 
 describe('FeedbackScreen', () => {
-  it("sends a member's message with its topic and closes", async () => {
+  it("sends a member's message with its topic", async () => {
     mockApi.onPost('/feedback').reply(204);
-    const { onNavigate } = await renderScreen(FeedbackScreen, { user: buildUser() });
+    await renderScreen(FeedbackScreen, { user: buildUser() });
 
     await pressControl('Problem', 'radio');
     await submitFeedback();
 
     expect(listRequestBodies('post', '/feedback')).toEqual([{ topic: 'problem', message: 'Add Malmö' }]);
+  });
+
+  it('closes after sending', async () => {
+    mockApi.onPost('/feedback').reply(204);
+    const { onNavigate } = await renderScreen(FeedbackScreen);
+
+    await submitFeedback();
+
     expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
   });
 

@@ -84,7 +84,7 @@ export const ar: ArabicStrings<typeof en> = {
   wrongEmail: 'أخطأت في العنوان؟',
   correctEmail: 'تعديل البريد',
   sendCode: 'أرسل الرمز',
-  forgotMessage: 'أدخل بريدك الإلكتروني وسنرسل إليك رمزًا لتعيين كلمة مرور جديدة',
+  forgotMessage: 'سنرسل إلى بريدك رمزًا لتعيين كلمة مرور جديدة',
   resetTitle: 'عيّن كلمة مرور جديدة',
   resetMessage: 'أرسلنا رمزًا إلى هذا العنوان، إن كان له حساب لدينا:\n{{email}}',
   resetCode: 'رمز الاستعادة',

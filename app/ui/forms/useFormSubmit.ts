@@ -33,10 +33,17 @@ export function useFormSubmit<Values extends FieldValues>(
   saveValues: (values: Values) => Promise<unknown>,
   fieldAliases: FieldAliases<Values> = {},
 ): () => Promise<void> {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isSubmittingRef = useRef(false);
 
   useEffect(() => form.watch(() => form.clearErrors('root')).unsubscribe, [form]);
+
+  // The form holds its errors as translated text.
+  useEffect(() => {
+    const clearErrors = (): void => form.clearErrors();
+    i18n.on('languageChanged', clearErrors);
+    return () => i18n.off('languageChanged', clearErrors);
+  }, [form, i18n]);
 
   return async function submitForm() {
     if (isSubmittingRef.current) {

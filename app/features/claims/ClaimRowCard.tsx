@@ -2,19 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
 import { RowCard } from '../../ui/RowCard';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { OfferHeading } from '../offers/OfferHeading';
+import { useOfferText } from '../offers/useOfferText';
 import { useOpenTicket } from '../offers/useOpenTicket';
 import { useClaimStatus } from './useClaimStatus';
 
 export function ClaimRowCard({ claim }: { claim: Schemas['Claim'] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
+  const { formatShortDate } = useOfferText();
   const openTicket = useOpenTicket();
   const status = useClaimStatus(claim);
   const { offer, code, localRedeemedAt } = claim;
@@ -27,7 +27,7 @@ export function ClaimRowCard({ claim }: { claim: Schemas['Claim'] }): ReactEleme
       </Text>
       <View style={styles.statusRow}>
         <Text variant="caption" weight="medium" color={status === 'active' ? 'success' : 'textSecondary'}>
-          {t(`claims.dateLabels.${status}`)} {formatDate(localRedeemedAt ?? offer.endDate, 'd MMM')}
+          {t(`claims.dateLabels.${status}`)} {formatShortDate(localRedeemedAt ?? offer.endDate)}
         </Text>
         {status === 'active' && (
           <View style={styles.code}>

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/api/apiError';
+import { useIsOnline } from '../../services/api/connectivity';
 import { IconButton } from '../../ui/IconButton';
 import { PatternBackground } from '../../ui/PatternBackground';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -22,12 +23,14 @@ export function ClaimTicketScreen({ route, navigation }: StackScreenProps<'Claim
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  // While offline, the dark offline bar lies under the status bar and sets its style.
+  const isOnline = useIsOnline();
   const claimQuery = useLiveClaim(route.params.claimId);
   const claim = hasErrorCode(claimQuery.error, 'not_found') ? undefined : claimQuery.data;
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar barStyle="dark-content" />}
+      {isFocused && isOnline && <StatusBar barStyle="dark-content" />}
       <PatternBackground />
       <ScreenHeader>
         <IconButton icon="close" label={t('common.close')} variant="floating" onPress={navigation.goBack} />

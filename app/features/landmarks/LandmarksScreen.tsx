@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { OriginChip } from '../location/OriginChip';
 import { useSearchOrigin } from '../location/useSearchOrigin';
 import { LandmarkList } from './LandmarkList';
@@ -16,11 +19,12 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
   const { MapView } = useServices();
   const origin = useSearchOrigin();
   const landmarks = useNearestLandmarks().data ?? [];
+  const isNarrowLayout = useIsNarrowLayout();
   const isMapSelected = route.params?.view === 'map';
 
   const headerActions = (
     <>
-      <OriginChip />
+      {!isNarrowLayout && <OriginChip />}
       {MapView && (
         <IconButton
           icon={isMapSelected ? 'view-agenda-outline' : 'map-outline'}
@@ -34,6 +38,11 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
   // The list supplies the loading, empty and error states of both views.
   return (
     <Screen title={t('landmarks.title')} headerActions={headerActions}>
+      {isNarrowLayout && (
+        <View style={styles.originRow}>
+          <OriginChip />
+        </View>
+      )}
       {isMapSelected && MapView && origin && landmarks.length > 0 ? (
         <LandmarkMap key={origin.city?.id} MapView={MapView} origin={origin} nearestLandmarks={landmarks} />
       ) : (
@@ -42,3 +51,7 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  originRow: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

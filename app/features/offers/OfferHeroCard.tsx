@@ -32,7 +32,7 @@ export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
 }
 
 const styles = StyleSheet.create({
-  body: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  summary: { flex: 1 },
-  button: { minWidth: 84, maxWidth: '50%' },
+  body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  summary: { flexGrow: 1, flexBasis: '60%' },
+  button: { minWidth: 84 },
 });

@@ -6,6 +6,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/RowCard';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { AvailabilityLabel } from './AvailabilityLabel';
 import { OfferHeading } from './OfferHeading';
 import { OfferLocation } from './OfferLocation';
@@ -15,9 +16,10 @@ import { useOfferAction } from './useOfferAction';
 export function OfferRowCard({ offer }: { offer: Schemas['Offer'] | Schemas['NearbyOffer'] }): ReactElement {
   const navigation = useNavigation();
   const action = useOfferAction(offer);
+  const isNarrowLayout = useIsNarrowLayout();
 
   const footer = (
-    <View style={styles.footer}>
+    <View style={isNarrowLayout ? styles.stackedFooter : styles.footer}>
       <AvailabilityLabel offer={offer} />
       {action && <Button size="small" variant="tonal" {...action} style={styles.button} />}
     </View>
@@ -43,5 +45,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  button: { minWidth: 84, maxWidth: '65%' },
+  stackedFooter: { gap: spacing.sm },
+  button: { minWidth: 84 },
 });

@@ -76,6 +76,7 @@ describe('OffersScreen', () => {
     ['the last day', { endDate: '2027-02-12' }, 'Ends today'],
     ['the days left', { endDate: '2027-02-15' }, 'Ends in 3 days'],
     ['a distant end as a date', { endDate: '2027-03-08' }, 'Until 8 Mar'],
+    ['the year of an end in another year', { endDate: '2028-01-31' }, 'Until 31 Jan 2028'],
     ['the last vouchers', { maxClaims: 10, claimCount: 2 }, '8 vouchers left'],
   ])('shows %s', async (_fact, fields, expectedText) => {
     await renderOffers([buildOffer(fields)]);

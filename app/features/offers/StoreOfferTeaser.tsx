@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isolateText } from '../../i18n/bidi';
 import type { Schemas } from '../../services/api/apiTypes';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
+import { MetaRow } from '../../ui/MetaRow';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
@@ -25,11 +25,14 @@ function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
         <Icon name="ticket-percent" size={26} color="primary" />
         <View style={styles.summary}>
           <Text variant="label" numberOfLines={2}>
-            {formatDiscount(offer)} · {isolateText(offer.title)}
+            {offer.title}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <MetaRow>
+            <Text variant="caption" weight="semiBold" color="primary">
+              {formatDiscount(offer)}
+            </Text>
             {describeAvailability(offer).label}
-          </Text>
+          </MetaRow>
         </View>
       </PressableScale>
       {action && (

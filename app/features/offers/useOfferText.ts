@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +24,8 @@ interface Availability {
 
 interface OfferText {
   formatDiscount: (offer: Offer) => string;
+  /** The day and the abbreviated month, with the year unless it is the current one. */
+  formatShortDate: (isoDate: string) => string;
   /** The last day in the store's time zone, with the time if the offer ends before that day does. */
   formatEnd: (offer: Offer) => string;
   /** The most pressing fact about when the offer can be claimed. */
@@ -41,6 +44,10 @@ export function useOfferText(): OfferText {
     return t('offers.amountOff', { amount });
   }
 
+  function formatShortDate(isoDate: string): string {
+    return formatDate(isoDate, isThisYear(parseISO(isoDate)) ? 'd MMM' : 'd MMM yyyy');
+  }
+
   function formatEnd({ endDate, endTime }: Offer): string {
     const date = formatDate(endDate);
     return endTime ? t('offers.dateAtTime', { date, time: endTime }) : date;
@@ -48,14 +55,14 @@ export function useOfferText(): OfferText {
 
   function describeAvailability(offer: Offer): Availability {
     const claimsLeft = (offer.maxClaims ?? Infinity) - offer.claimCount;
-    const endDate = formatDate(offer.endDate, 'd MMM');
+    const endDate = formatShortDate(offer.endDate);
     const daysLeft = differenceInCalendarDays(parseISO(offer.endDate), Date.now());
 
     if (Date.parse(offer.endsAt) <= Date.now()) {
       return { label: t('offers.endedOn', { date: endDate }), icon: 'clock-outline' };
     }
     if (offer.state === 'scheduled') {
-      return { label: t('offers.startsOn', { date: formatDate(offer.startDate, 'd MMM') }), icon: 'calendar-outline' };
+      return { label: t('offers.startsOn', { date: formatShortDate(offer.startDate) }), icon: 'calendar-outline' };
     }
     if (claimsLeft === 0) {
       return { label: t('offers.fullyClaimed'), icon: 'ticket-confirmation-outline' };
@@ -74,5 +81,5 @@ export function useOfferText(): OfferText {
     return { label, icon: 'clock-outline', isUrgent: true };
   }
 
-  return { formatDiscount, formatEnd, describeAvailability };
+  return { formatDiscount, formatShortDate, formatEnd, describeAvailability };
 }

@@ -7,7 +7,7 @@ export const en = {
   statuses: { active: 'Active', redeemed: 'Redeemed', expired: 'Expired' },
   headlines: { active: 'The offer is yours', redeemed: 'Voucher redeemed', expired: 'Voucher expired' },
   instructions: {
-    active: 'Show the code in the store when you pay',
+    active: 'Show this code when you pay',
     redeemed: 'We hope you enjoyed it',
     expired: 'The offer ended before the code was used',
   },

@@ -14,6 +14,7 @@ import { PhotoTile } from './PhotoTile';
 import { usePhotoActions } from './usePhotoActions';
 
 const MIN_COLUMN_WIDTH = 90;
+const MIN_COLUMN_COUNT = 2;
 
 interface PhotoFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -46,7 +47,8 @@ export function PhotoField<Values extends FieldValues>({
   const { pickPhotos, replacePhoto, removePhoto, makeCover } = usePhotoActions(photos, field.onChange, maxCount);
   const isMissing = fieldState.invalid && photos.length === 0;
 
-  const columnCount = Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(windowWidth / (MIN_COLUMN_WIDTH * fontScale)));
   const cellStyle = [styles.cell, { width: `${Math.floor(100 / columnCount)}%` as const }];
 
   return (

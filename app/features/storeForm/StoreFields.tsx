@@ -9,6 +9,7 @@ import { SelectField } from '../../ui/forms/SelectField';
 import { useCategoryOptions } from '../categories/useCategoryOptions';
 import { PhotoField } from '../photoUpload/PhotoField';
 import { HoursField } from './hours/HoursField';
+import { PhoneField } from './PhoneField';
 import { PositionField } from './position/PositionField';
 import type { StoreFormValues } from './storeFormValues';
 import type { GetFieldRef } from './useScrollToFirstError';
@@ -78,16 +79,7 @@ export function StoreFields({ form, getFieldRef }: StoreFieldsProps): ReactEleme
         <PositionField control={control} />
       </View>
       <View ref={getFieldRef('phone')}>
-        <FormTextField
-          control={control}
-          name="phone"
-          label={t('storeForm.phone')}
-          hint={t('common.optional')}
-          icon="phone-outline"
-          inputMode="tel"
-          autoComplete="tel"
-          returnKeyType="done"
-        />
+        <PhoneField control={control} />
       </View>
       <HoursField form={form} getFieldRef={getFieldRef} />
     </>

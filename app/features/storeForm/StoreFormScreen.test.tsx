@@ -78,7 +78,7 @@ describe('a new store', () => {
 
     await pressControl('Save draft');
 
-    expect(screen.getByText('Draft saved.')).toBeOnTheScreen();
+    expect(screen.getByText('Draft saved')).toBeOnTheScreen();
   });
 
   it('stays in its form below the verify screen when the e-mail address is unverified', async () => {
@@ -131,6 +131,14 @@ describe('an existing store', () => {
     await navigateTo('StoreForm', { storeId: 'store-1' });
 
     expect(screen.getByDisplayValue('New name')).toBeOnTheScreen();
+  });
+
+  it('shows a pasted phone number in Western digits', async () => {
+    await renderStoreForm();
+
+    await fillFields({ Phone: '\u202A٠٣٠ ١٢٣٤٥٦٧\u202C' });
+
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('030 1234567');
   });
 
   it("shows the server's phone error beside the field", async () => {

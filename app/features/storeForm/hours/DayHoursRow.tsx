@@ -3,6 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../../ui/Badge';
 import { IconButton } from '../../../ui/IconButton';
 import { ActionSheet, type SheetAction } from '../../../ui/sheets/ActionSheet';
 import { Switch } from '../../../ui/Switch';
@@ -12,6 +13,7 @@ import type { StoreFormValues } from '../storeFormValues';
 import { ALL_DAY_PERIOD, parsePeriod, type Period, type Weekday } from './formHours';
 import { PeriodRow } from './PeriodRow';
 
+const DEFAULT_PERIODS: Period[] = [{ start: '09:00', end: '18:00' }];
 const MAX_PERIOD_COUNT = 4;
 const ROW_BUTTON_PROPS = { variant: 'plain', color: 'textSecondary', size: 32 } as const;
 
@@ -19,8 +21,8 @@ interface DayHoursRowProps {
   ref: Ref<View>;
   control: Control<StoreFormValues>;
   weekday: Weekday;
-  /** What the day gets when it is first switched on. */
-  initialPeriods: Period[];
+  /** Absent while every day is switched off, which means that the hours are unknown. */
+  firstOpenDayPeriods?: Period[];
   onApplyToAllDays: (periods: Period[]) => void;
 }
 
@@ -28,7 +30,7 @@ export function DayHoursRow({
   ref,
   control,
   weekday,
-  initialPeriods,
+  firstOpenDayPeriods,
   onApplyToAllDays,
 }: DayHoursRowProps): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +47,7 @@ export function DayHoursRow({
 
   function toggleDay(): void {
     setPeriodsBeforeClosing(isOpen ? periods : undefined);
-    setPeriods(isOpen ? [] : (periodsBeforeClosing ?? initialPeriods));
+    setPeriods(isOpen ? [] : (periodsBeforeClosing ?? firstOpenDayPeriods ?? DEFAULT_PERIODS));
   }
 
   function openMenu(): void {
@@ -90,6 +92,7 @@ export function DayHoursRow({
           <Text weight="medium" color={isOpen ? 'text' : 'textSecondary'} style={styles.weekdayName}>
             {weekdayName}
           </Text>
+          {!isOpen && firstOpenDayPeriods && <Badge label={t('stores.closed')} style={styles.closedBadge} />}
         </View>
         <View style={styles.periods}>
           {periods.map((period, index) => (
@@ -133,6 +136,7 @@ const styles = StyleSheet.create({
   },
   day: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_TARGET },
   // Equal widths make every row wrap at the same screen width.
-  weekdayName: { minWidth: 76 },
+  weekdayName: { flexGrow: 1, minWidth: 76 },
+  closedBadge: { marginEnd: spacing.sm },
   periods: { flexShrink: 1, gap: spacing.sm },
 });

@@ -21,6 +21,16 @@ describe('opening hours', () => {
     expect((await saveStoreForm()).hours).toEqual({});
   });
 
+  it('labels the days that are switched off as closed', () => {
+    expect(screen.getAllByText('Closed')).toHaveLength(6);
+  });
+
+  it('labels no day as closed while the hours are unknown', async () => {
+    await toggleDay('Friday');
+
+    expect(screen.queryByText('Closed')).not.toBeOnTheScreen();
+  });
+
   it('restores the times of a day that is switched off and on', async () => {
     await toggleDay('Friday');
     await toggleDay('Friday');

@@ -12,8 +12,6 @@ import type { GetFieldRef } from '../useScrollToFirstError';
 import { DayHoursRow } from './DayHoursRow';
 import type { Period } from './formHours';
 
-const DEFAULT_PERIODS: Period[] = [{ start: '09:00', end: '18:00' }];
-
 interface HoursFieldProps {
   form: UseFormReturn<StoreFormValues>;
   getFieldRef: GetFieldRef;
@@ -47,7 +45,7 @@ export function HoursField({ form, getFieldRef }: HoursFieldProps): ReactElement
           ref={getFieldRef(`hours.${weekday}`)}
           control={form.control}
           weekday={weekday}
-          initialPeriods={firstOpenDayPeriods ?? DEFAULT_PERIODS}
+          firstOpenDayPeriods={firstOpenDayPeriods}
           onApplyToAllDays={applyToAllDays}
         />
       ))}

@@ -1,14 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { useRequestPosition } from '../../location/useRequestPosition';
 
+interface LocateButtonProps {
+  onLocated: (position: Coordinates) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Shows its failure in a notice, because the sheet around it covers a toast. */
-export function LocateButton({ onLocated }: { onLocated: (position: Coordinates) => void }): ReactElement {
+export function LocateButton({ onLocated, style }: LocateButtonProps): ReactElement {
   const { t } = useTranslation();
   const locateMutation = useMutation({
     mutationFn: useRequestPosition(),
@@ -24,8 +30,9 @@ export function LocateButton({ onLocated }: { onLocated: (position: Coordinates)
         size="small"
         isLoading={locateMutation.isPending}
         onPress={locateMutation.mutate}
+        style={style}
       />
-      {locateMutation.data === null && <Notice message={t('storeForm.position.locationFailed')} />}
+      {locateMutation.data === null && <Notice isAnnounced message={t('storeForm.position.locationFailed')} />}
     </>
   );
 }

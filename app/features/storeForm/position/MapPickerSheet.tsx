@@ -7,7 +7,7 @@ import type { MapHandle, MapViewProps } from '../../../services/device/map/map';
 import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { Text } from '../../../ui/Text';
-import { radii } from '../../../ui/theme';
+import { radii, shadows, spacing } from '../../../ui/theme';
 import { LocateButton } from './LocateButton';
 import { computeStreetRegion, usePinMapProps } from './usePinMapProps';
 
@@ -37,6 +37,9 @@ export function MapPickerSheet({ MapView, initialPosition, onConfirm, onClose }:
     <>
       <View style={[styles.map, { height: mapHeight }]}>
         <MapView ref={mapRef} {...mapProps} onPress={setPosition} />
+        <View style={styles.mapOverlay}>
+          <LocateButton onLocated={moveToDevice} style={styles.locateButton} />
+        </View>
       </View>
       <Button
         label={t('storeForm.position.confirm')}
@@ -49,11 +52,12 @@ export function MapPickerSheet({ MapView, initialPosition, onConfirm, onClose }:
   return (
     <Sheet isVisible title={t('storeForm.position.label')} footer={footer} onClose={onClose}>
       <Text color="textSecondary">{t('storeForm.position.instructions')}</Text>
-      <LocateButton onLocated={moveToDevice} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   map: { overflow: 'hidden', borderRadius: radii.card },
+  mapOverlay: { gap: spacing.sm, padding: spacing.md, pointerEvents: 'box-none' },
+  locateButton: { alignSelf: 'flex-end', borderRadius: radii.pill, boxShadow: shadows.floating },
 });

@@ -60,7 +60,7 @@ describe('AnalyticsScreen', () => {
     expect(screen.getByText('101')).toBeOnTheScreen();
   });
 
-  it('steps from the busiest day to the day before', async () => {
+  it('steps from the peak day to the day before', async () => {
     await renderAnalytics();
     await pressControl('Last 30 days', 'radio');
 

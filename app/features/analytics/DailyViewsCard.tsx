@@ -10,19 +10,19 @@ import { spacing } from '../../ui/theme';
 import { BarChart } from './chart/BarChart';
 import { isDenseChart } from './chart/chartLayout';
 import { DayStepper } from './chart/DayStepper';
-import { computeAverageViews, findBusiestDay } from './statistics';
+import { computeAverageViews, findPeakDay } from './statistics';
 
 export function DailyViewsCard({ analytics: { days, totals } }: { analytics: Schemas['Analytics'] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [selectedDate, setSelectedDate] = useState<string>();
-  const busiestDay = findBusiestDay(days);
-  const selectedDay = days.find(day => day.date === selectedDate) ?? busiestDay;
+  const peakDay = findPeakDay(days);
+  const selectedDay = days.find(day => day.date === selectedDate) ?? peakDay;
 
   const summary = t('analytics.chartSummary', {
     total: t('analytics.viewCount', { count: totals.views }),
-    date: formatDate(busiestDay.date, 'EEEE d MMMM'),
-    peak: t('analytics.viewCount', { count: busiestDay.views }),
+    date: formatDate(peakDay.date, 'EEEE d MMMM'),
+    peak: t('analytics.viewCount', { count: peakDay.views }),
   });
 
   return (

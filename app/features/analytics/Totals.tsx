@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { Card } from '../../ui/Card';
@@ -13,6 +13,7 @@ import { ChangeLabel } from './ChangeLabel';
 import { formatCount } from './statistics';
 
 const ICON_SIZE = 36;
+const MIN_ROW_SUMMARY_WIDTH = 180;
 
 interface Metric {
   label: string;
@@ -79,9 +80,11 @@ function MetricTile({ icon, tone, metric }: { icon: IconName; tone: Tone; metric
 }
 
 function MetricRow({ icon, metric }: { icon: IconName; metric: Metric }): ReactElement {
+  const flexBasis = MIN_ROW_SUMMARY_WIDTH * useWindowDimensions().fontScale;
+
   return (
     <View style={styles.row}>
-      <View accessible aria-label={`${metric.label}: ${metric.value}`} style={styles.rowSummary}>
+      <View accessible aria-label={`${metric.label}: ${metric.value}`} style={[styles.rowSummary, { flexBasis }]}>
         <IconTile icon={icon} tone="neutral" size={ICON_SIZE} />
         <Text style={styles.rowLabel}>{metric.label}</Text>
         <Text variant="title">{metric.value}</Text>
@@ -96,8 +99,15 @@ const styles = StyleSheet.create({
   tile: { flex: 1, padding: spacing.md },
   tileHeader: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', justifyContent: 'space-between' },
   list: { paddingHorizontal: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
-  rowSummary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  rowSummary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowLabel: { flex: 1 },
   rowDetail: { alignItems: 'flex-end', minWidth: 52 },
 });

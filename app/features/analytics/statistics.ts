@@ -11,8 +11,8 @@ export function computeAverageViews(days: AnalyticsDay[]): number {
 }
 
 /** The latest day wins a tie. */
-export function findBusiestDay(days: AnalyticsDay[]): AnalyticsDay {
-  return days.reduce((busiestDay, day) => (day.views >= busiestDay.views ? day : busiestDay));
+export function findPeakDay(days: AnalyticsDay[]): AnalyticsDay {
+  return days.reduce((peakDay, day) => (day.views >= peakDay.views ? day : peakDay));
 }
 
 /** Returns the average views with and without a promotion, or `null` unless `days` has both kinds and a view. */

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '../../i18n/language';
 import { Badge } from '../../ui/Badge';
+import { FieldRow } from '../../ui/forms/FieldRow';
 import { FormTextField } from '../../ui/forms/FormTextField';
 import { SelectField } from '../../ui/forms/SelectField';
-import { spacing } from '../../ui/theme';
 import { getCountryCurrency, listCurrencyChoices } from './currencyLookup';
 
 interface AmountFieldsProps<Values extends FieldValues> {
@@ -38,31 +37,22 @@ export function AmountFields<Values extends FieldValues>({
   }));
 
   return (
-    <View style={styles.row}>
-      <View style={styles.column}>
-        <FormTextField
-          control={control}
-          name={amountName}
-          label={label}
-          isRequired
-          inputMode="decimal"
-          returnKeyType="done"
-        />
-      </View>
-      <View style={styles.column}>
-        <SelectField<string>
-          label={t('itemManagement.currency')}
-          options={currencyOptions}
-          value={field.value}
-          errorMessage={fieldState.error?.message}
-          onChange={field.onChange}
-        />
-      </View>
-    </View>
+    <FieldRow>
+      <FormTextField
+        control={control}
+        name={amountName}
+        label={label}
+        isRequired
+        inputMode="decimal"
+        returnKeyType="done"
+      />
+      <SelectField<string>
+        label={t('itemManagement.currency')}
+        options={currencyOptions}
+        value={field.value}
+        errorMessage={fieldState.error?.message}
+        onChange={field.onChange}
+      />
+    </FieldRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1 },
-});

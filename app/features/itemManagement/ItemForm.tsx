@@ -6,11 +6,10 @@ import { useApi } from '../../services/api/apiClient';
 import type { Schemas } from '../../services/api/apiTypes';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { useInvalidateQueries } from '../../services/api/queries';
-import { Button } from '../../ui/Button';
-import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { showToast } from '../../ui/toast';
 import { AmountFields } from '../currencies/AmountFields';
@@ -62,15 +61,11 @@ export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
     showToast(t('itemManagement.saved'));
   });
 
-  const footer = (
-    <>
-      <FormErrorNotice control={control} />
-      <Button label={t('itemManagement.save')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
-    </>
-  );
-
   return (
-    <FormScreen title={title} footer={footer}>
+    <FormScreen
+      title={title}
+      footer={<SubmitButton control={control} label={t('itemManagement.save')} onPress={submitForm} />}
+    >
       <PhotoField control={control} name="photos" maxCount={limits.photos.maxItems} />
       <FormTextField
         control={control}

@@ -7,14 +7,12 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../services/api/queries';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { PaginatedList } from '../../ui/states/PaginatedList';
 import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
-import { TextLink } from '../../ui/TextLink';
 import { spacing } from '../../ui/theme';
-import { useCurrentUser } from '../session/useCurrentUser';
+import { UnverifiedEmailNotice } from '../session/UnverifiedEmailNotice';
 import { HiddenStoreNotice } from '../storeForm/HiddenStoreNotice';
 import { BalanceChip } from '../wallet/BalanceChip';
 import { DraftStoreCard } from './DraftStoreCard';
@@ -39,7 +37,6 @@ function renderStoreCard(store: Schemas['Store']): ReactElement {
 export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): ReactElement {
   const { t } = useTranslation();
   const storesQuery = usePagedApiQuery('/me/stores', {});
-  const isEmailUnverified = useCurrentUser()?.emailVerified === false;
 
   return (
     <Screen
@@ -50,16 +47,8 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
       <PaginatedList
         query={storesQuery}
         renderItem={renderStoreCard}
-        header={
-          isEmailUnverified ? (
-            <Notice
-              icon="email-alert-outline"
-              message={t('myStores.unverifiedNotice')}
-              action={<TextLink label={t('myStores.verify')} onPress={() => navigation.navigate('VerifyEmail')} />}
-              style={styles.notice}
-            />
-          ) : undefined
-        }
+        header={<UnverifiedEmailNotice message={t('myStores.unverifiedNotice')} style={styles.notice} />}
+        isCompact={false}
         skeleton={<MyStoresSkeleton />}
         emptyState={
           <EmptyState illustration="store" title={t('myStores.emptyTitle')} message={t('myStores.emptyMessage')} />

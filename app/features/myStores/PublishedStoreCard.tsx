@@ -6,36 +6,30 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isolateText } from '../../i18n/bidi';
 import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
-import { useServices } from '../../services/services';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { Photo } from '../../ui/Photo';
 import { PressableScale } from '../../ui/PressableScale';
+import { ShareButton } from '../../ui/ShareButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
-import { showErrorToast } from '../../ui/toast';
 import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
 import { RatingLabel } from '../stores/RatingLabel';
 import { StoreMenu } from './StoreMenu';
-import { TodayFigures } from './TodayFigures';
+import { TodayCounts } from './TodayCounts';
 import { useStoreShortcuts } from './useStoreShortcuts';
 
+const MIN_SUMMARY_WIDTH = 140;
 const MIN_TILE_WIDTH = 54;
 
 export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { sharing } = useServices();
   const { fontScale } = useWindowDimensions();
   const shortcuts = useStoreShortcuts(store.id);
-
-  function shareStore(): void {
-    sharing.shareLink({ title: store.name, url: store.shareUrl }).catch(showErrorToast);
-  }
 
   return (
     <Card>
@@ -51,13 +45,7 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
           )}
         </View>
         <View style={styles.coverButtons}>
-          <IconButton
-            icon="share-variant-outline"
-            label={t('common.share')}
-            variant="floating"
-            size={36}
-            onPress={shareStore}
-          />
+          <ShareButton title={store.name} path={`stores/${store.id}`} variant="floating" />
           <StoreMenu store={store} variant="floating" />
         </View>
       </Photo>
@@ -66,7 +54,7 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
         <View style={styles.heading}>
           <PressableScale
             onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}
-            style={styles.summary}
+            style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}
           >
             <Text variant="title" numberOfLines={2}>
               {store.name}
@@ -85,7 +73,7 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
             onPress={() => navigation.navigate('Promote', { storeId: store.id })}
           />
         </View>
-        <TodayFigures storeId={store.id} />
+        <TodayCounts storeId={store.id} />
         <View style={styles.tiles}>
           {shortcuts.map(({ icon, label, onPress }) => (
             <PressableScale
@@ -120,8 +108,8 @@ const styles = StyleSheet.create({
   },
   coverButtons: { position: 'absolute', bottom: spacing.md, end: spacing.md, flexDirection: 'row', gap: spacing.sm },
   body: { gap: spacing.md, padding: spacing.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summary: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  summary: { flexGrow: 1, flexShrink: 1 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   address: { flexShrink: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.sm },

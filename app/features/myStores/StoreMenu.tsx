@@ -77,7 +77,6 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
         icon="dots-vertical"
         label={t('common.moreActions')}
         variant={variant}
-        size={36}
         onPress={() => setIsVisible(true)}
       />
       <ActionSheet isVisible={isVisible} title={store.name} actions={actions} onClose={() => setIsVisible(false)} />

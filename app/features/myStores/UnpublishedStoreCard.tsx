@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { Card } from '../../ui/Card';
 import { MetaRow } from '../../ui/MetaRow';
 import { Photo } from '../../ui/Photo';
+import { PressableScale } from '../../ui/PressableScale';
 import { useRowThumbnailSize } from '../../ui/RowCard';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
@@ -22,23 +24,21 @@ interface UnpublishedStoreCardProps {
 
 export function UnpublishedStoreCard({ store, progress, children }: UnpublishedStoreCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const photoSize = useRowThumbnailSize();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
+      <PressableScale onPress={() => navigation.navigate('StoreForm', { storeId: store.id })} style={styles.summary}>
         <Photo
           url={store.thumbnailUrl}
           placeholderIcon="image-plus"
           style={{ width: photoSize, height: photoSize, borderRadius: radii.control }}
         />
         <View style={styles.details}>
-          <View style={styles.titleRow}>
-            <Text variant="subtitle" numberOfLines={2} style={styles.name}>
-              {store.name}
-            </Text>
-            <StoreMenu store={store} variant="plain" />
-          </View>
+          <Text variant="subtitle" numberOfLines={2} style={styles.name}>
+            {store.name}
+          </Text>
           <MetaRow>
             <StoreStatusBadge status={store.status} />
             {store.category && t(`categories.${store.category}`)}
@@ -46,6 +46,9 @@ export function UnpublishedStoreCard({ store, progress, children }: UnpublishedS
           <MetaRow>{store.address && isolateText(store.address)}</MetaRow>
           {progress}
         </View>
+      </PressableScale>
+      <View style={styles.menu}>
+        <StoreMenu store={store} variant="plain" />
       </View>
       {children}
     </Card>
@@ -56,6 +59,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
   details: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginTop: -6, marginEnd: -spacing.sm },
-  name: { flex: 1 },
+  name: { marginEnd: spacing.xxxl },
+  menu: { position: 'absolute', top: 2, end: 0 },
 });

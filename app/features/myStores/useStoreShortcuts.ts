@@ -5,9 +5,9 @@ import type { IconName } from '../../ui/Icon';
 
 const SHORTCUTS = [
   { routeName: 'StoreForm', icon: 'pencil-outline', labelKey: 'common.edit' },
-  { routeName: 'ManageItems', icon: 'package-variant-closed', labelKey: 'myStores.items' },
-  { routeName: 'ManageOffers', icon: 'tag-outline', labelKey: 'myStores.offers' },
-  { routeName: 'Redeem', icon: 'ticket-confirmation-outline', labelKey: 'myStores.redeem' },
+  { routeName: 'ManageItems', icon: 'package-variant-closed', labelKey: 'itemManagement.title' },
+  { routeName: 'ManageOffers', icon: 'tag-outline', labelKey: 'offerManagement.title' },
+  { routeName: 'Redeem', icon: 'ticket-confirmation-outline', labelKey: 'offerManagement.openRedeem' },
   { routeName: 'Analytics', icon: 'chart-bar', labelKey: 'analytics.title' },
 ] as const;
 

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters';
 import { useLanguage } from '../../i18n/language';
@@ -32,7 +31,7 @@ export function DateField({ control, name, label, minDate }: DateFieldProps): Re
   }
 
   return (
-    <View style={styles.field}>
+    <>
       <PickerField
         label={label}
         valueLabel={formatDate(field.value, 'd MMM yyyy')}
@@ -58,10 +57,6 @@ export function DateField({ control, name, label, minDate }: DateFieldProps): Re
           )}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 160 },
-});

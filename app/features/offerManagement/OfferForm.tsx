@@ -7,11 +7,10 @@ import { useApi } from '../../services/api/apiClient';
 import type { Schemas } from '../../services/api/apiTypes';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { useInvalidateQueries } from '../../services/api/queries';
-import { Button } from '../../ui/Button';
-import { FormErrorNotice } from '../../ui/forms/FormErrorNotice';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
+import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { showToast } from '../../ui/toast';
 import { DiscountFields } from './DiscountFields';
@@ -47,15 +46,11 @@ export function OfferForm({ title, store, offer }: OfferFormProps): ReactElement
     );
   });
 
-  const footer = (
-    <>
-      <FormErrorNotice control={control} />
-      <Button label={t('offerManagement.save')} isLoading={form.formState.isSubmitting} onPress={submitForm} />
-    </>
-  );
-
   return (
-    <FormScreen title={title} footer={footer}>
+    <FormScreen
+      title={title}
+      footer={<SubmitButton control={control} label={t('offerManagement.save')} onPress={submitForm} />}
+    >
       <FormTextField
         control={control}
         name="title"

@@ -36,7 +36,7 @@ export function OfferItemField({ control, storeId, savedItem }: OfferItemFieldPr
 
   const loadButton = (itemsQuery.hasNextPage || !itemsQuery.isSuccess) && (
     <Button
-      label={t(itemsQuery.isError ? 'offerManagement.retryItems' : 'offerManagement.moreItems')}
+      label={t(itemsQuery.isError ? 'offerManagement.retryItems' : 'itemManagement.moreItems')}
       variant="tonal"
       isLoading={itemsQuery.isFetching}
       onPress={itemsQuery.hasNextPage ? itemsQuery.fetchNextPage : itemsQuery.refetch}

@@ -3,8 +3,8 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldRow } from '../../ui/forms/FieldRow';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 import { DateField } from './DateField';
 import type { OfferFormValues } from './offerFormValues';
 
@@ -16,10 +16,10 @@ export function PeriodFields({ control }: { control: Control<OfferFormValues> })
 
   return (
     <View style={styles.period}>
-      <View style={styles.dates}>
+      <FieldRow>
         <DateField control={control} name="startsAt" label={t('offerManagement.firstDay')} />
         <DateField control={control} name="endsAt" label={t('offerManagement.lastDay')} minDate={minLastDay} />
-      </View>
+      </FieldRow>
       <Text variant="caption" color="textSecondary">
         {t('offerManagement.periodHint')}
       </Text>
@@ -29,5 +29,4 @@ export function PeriodFields({ control }: { control: Control<OfferFormValues> })
 
 const styles = StyleSheet.create({
   period: { gap: 6 },
-  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -9,12 +9,14 @@ import { FormScreen } from '../../ui/forms/FormScreen';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { Illustration } from '../../ui/states/Illustration';
 import { Text } from '../../ui/Text';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 
 const CODE_DIGIT_COUNT = fieldLimits.redeemClaim.code.maxLength;
 
 /** If `onSubmit` rejects, the form keeps the code and shows the reason. */
 export function RedeemForm({ onSubmit }: { onSubmit: (code: string) => Promise<void> }): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const form = useForm({ defaultValues: { code: '' } });
   const { field } = useController({ control: form.control, name: 'code' });
   const submitForm = useFormSubmit(form, ({ code }) => onSubmit(code));
@@ -31,7 +33,7 @@ export function RedeemForm({ onSubmit }: { onSubmit: (code: string) => Promise<v
 
   return (
     <FormScreen title={t('offerManagement.redeemTitle')} footer={submitButton}>
-      <Illustration name="ticket" size={132} />
+      {!isShortWindow && <Illustration name="ticket" size={132} />}
       <Text variant="bodyLarge" color="textSecondary" isCentered>
         {t('offerManagement.redeemInstruction')}
       </Text>

@@ -28,7 +28,12 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
   const { data: items = [], hasNextPage, isFetchingNextPage, fetchNextPage } = selection.itemsQuery;
 
   const nextPageButton = hasNextPage && (
-    <Button label={t('promotions.moreItems')} variant="tonal" isLoading={isFetchingNextPage} onPress={fetchNextPage} />
+    <Button
+      label={t('itemManagement.moreItems')}
+      variant="tonal"
+      isLoading={isFetchingNextPage}
+      onPress={fetchNextPage}
+    />
   );
 
   return (

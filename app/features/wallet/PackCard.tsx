@@ -47,7 +47,7 @@ export function PackCard({
       style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }, isSelected && styles.selected]}
     >
       {isBestValue && <Badge label={t('wallet.bestValue')} tone="successFilled" style={styles.badge} />}
-      {isSelected && <Icon name="check-circle" color="primary" style={styles.checkMark} />}
+      {isSelected && <Icon name="check-circle" size={18} color="primary" style={styles.checkMark} />}
       <View style={styles.stack}>
         {Array.from({ length: stackSize }, (_value, index) => (
           <Coin key={index} size={32} style={index > 0 && styles.overlappingCoin} />
@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   badge: { position: 'absolute', top: -14 },
-  checkMark: { position: 'absolute', top: spacing.sm, start: spacing.xs },
+  checkMark: { position: 'absolute', top: 6, start: spacing.xs },
   stack: { flexDirection: 'row', marginBottom: spacing.xs },
   overlappingCoin: { marginStart: -14 },
   unit: { marginTop: -spacing.xs, marginBottom: spacing.sm },

@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import type { Billing, PackId } from '../../services/device/billing/billing';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
-import { TextLink } from '../../ui/TextLink';
 import { radii, spacing } from '../../ui/theme';
 import type { User } from '../session/sessionSlices';
+import { UnverifiedEmailNotice } from '../session/UnverifiedEmailNotice';
 import { PackCard } from './PackCard';
 import { useBuyPack } from './useBuyPack';
 import { isBestValue, type PricedPack } from './useCoinPacks';
@@ -29,10 +28,6 @@ export function PackPicker({ billing, buyer, packs }: PackPickerProps): ReactEle
   const [selectedPackId, setSelectedPackId] = useState<PackId>('coins_500');
   const selectedPack = packs.find(pack => pack.packId === selectedPackId) ?? packs[0];
 
-  function openVerification(): void {
-    navigation.navigate('VerifyEmail');
-  }
-
   return (
     <View style={styles.picker}>
       <View role="radiogroup" aria-label={t('wallet.topUp')} style={styles.packs}>
@@ -48,13 +43,7 @@ export function PackPicker({ billing, buyer, packs }: PackPickerProps): ReactEle
           />
         ))}
       </View>
-      {!buyer.emailVerified && (
-        <Notice
-          icon="email-alert-outline"
-          message={t('wallet.verifyNotice')}
-          action={<TextLink label={t('wallet.verify')} onPress={openVerification} />}
-        />
-      )}
+      <UnverifiedEmailNotice message={t('wallet.verifyNotice')} />
       {selectedPack && (
         <Button
           label={t('wallet.buy', {
@@ -62,7 +51,7 @@ export function PackPicker({ billing, buyer, packs }: PackPickerProps): ReactEle
             price: formatPrice(selectedPack.amount, selectedPack.currency),
           })}
           isLoading={purchase.isPending}
-          onPress={buyer.emailVerified ? () => purchase.mutate(selectedPack) : openVerification}
+          onPress={() => (buyer.emailVerified ? purchase.mutate(selectedPack) : navigation.navigate('VerifyEmail'))}
         />
       )}
     </View>

@@ -36,7 +36,7 @@ export function WalletScreen(): ReactElement {
           <View>
             <View style={styles.summary}>
               <BalanceCard />
-              {hasQueuedReceipts && <Notice icon="clock-outline" message={t('wallet.waitingNotice')} />}
+              {hasQueuedReceipts && <Notice icon="clock-outline" isAnnounced message={t('wallet.waitingNotice')} />}
               <TopUpSection />
             </View>
             <TabStrip

@@ -89,7 +89,7 @@ describe('a receipt', () => {
     ['pending', [200, buildTransaction({ status: 'pending' })]],
     ['service_unavailable', createProblemReply(503, 'service_unavailable')],
     ['purchases_unavailable', createProblemReply(409, 'purchases_unavailable')],
-  ])('waits, unfinished, when the answer is %s', async (_answer, reply) => {
+  ])('stays queued and unfinished when the response is %s', async (_description, reply) => {
     mockApi.onPost('/wallet/purchases').reply(...reply);
 
     const billing = await buyPack();
@@ -110,8 +110,8 @@ describe('a receipt', () => {
   });
 });
 
-describe('a waiting receipt', () => {
-  it('is sent with its order after a relaunch, even if the store does not answer', async () => {
+describe('a queued receipt', () => {
+  it('is sent with its order after a relaunch, even if the store is unreachable', async () => {
     await buyPackDuringOutage();
     screen.unmount();
 

@@ -17,8 +17,8 @@ export const en = {
   counts: {
     views: 'Views',
     mapTaps: 'Map taps',
-    claims: 'Offers claimed',
-    redemptions: 'Offers redeemed',
+    claims: 'Vouchers claimed',
+    redemptions: 'Vouchers redeemed',
     calls: 'Calls',
     directions: 'Requests for directions',
   },
@@ -30,7 +30,7 @@ export const en = {
   promotionComparison: 'Average views a day: {{promoted}} with a promotion, {{regular}} without.',
   noViews: 'No views in this period. Reach more people nearby.',
   countingRule:
-    'Each person counts once a day, and your own visits do not count. Arrows compare with the previous period.',
+    'Each person counts once a day, and your own views do not count. Arrows compare with the previous period.',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -55,7 +55,7 @@ export const ar: ArabicStrings<typeof en> = {
     views: 'الزيارات',
     mapTaps: 'نقرات الخريطة',
     claims: 'القسائم المستلمة',
-    redemptions: 'القسائم المصروفة',
+    redemptions: 'القسائم المستخدَمة',
     calls: 'الاتصالات',
     directions: 'طلبات الاتجاهات',
   },

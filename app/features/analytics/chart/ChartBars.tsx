@@ -54,7 +54,7 @@ export function ChartBars({ days, selectedDate, axisMaximum }: ChartBarsProps): 
               {...computeColumnSpan({ index, count: days.length, isRtl }, BAR_FILL_RATIO)}
               y={PLOT_HEIGHT - height}
               height={height + cornerRadius}
-              rx={cornerRadius}
+              rx={Math.min(cornerRadius, height)}
               fill={date === selectedDate ? colors.primary : `url(#${gradientId})`}
               fillOpacity={date === selectedDate ? 1 : UNSELECTED_OPACITIES[colorScheme]}
             />

@@ -12,7 +12,7 @@ const COUNT_NAMES = ['views', 'mapTaps', 'claims'] as const;
 const UNKNOWN_COUNT = '–';
 
 /** The cards of all stores share one query. */
-export function TodayFigures({ storeId }: { storeId: string }): ReactElement {
+export function TodayCounts({ storeId }: { storeId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ export function TodayFigures({ storeId }: { storeId: string }): ReactElement {
   return (
     <PressableScale onPress={() => navigation.navigate('Analytics', { storeId })} style={styles.row}>
       {COUNT_NAMES.map((countName, index) => (
-        <View key={countName} style={[styles.figure, index > 0 && styles.separated]}>
+        <View key={countName} style={[styles.count, index > 0 && styles.separated]}>
           <Text variant="title">{todayCounts ? (storeCounts?.[countName] ?? 0) : UNKNOWN_COUNT}</Text>
           <Text variant="caption" color="textSecondary" isCentered>
             {t(`myStores.today.${countName}`)}
@@ -40,6 +40,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.inputBackground,
   },
-  figure: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  count: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
   separated: { borderStartWidth: 1, borderStartColor: colors.divider },
 }));

@@ -10,6 +10,7 @@ import { createUser } from '../factories/users.ts';
 import { createVisit } from '../factories/visits.ts';
 import { createOrder, grantCoins } from '../factories/wallet.ts';
 import { database } from '../testServer.ts';
+import { restoreSnapshot, saveSnapshot } from './snapshot.ts';
 
 export const PASSWORD = 'correct horse';
 const passwordHash = await hashPassword(PASSWORD);
@@ -27,7 +28,7 @@ async function createStoreActivity(owner, store, customer) {
 }
 
 /** Creates a row of every kind. `owner` is also an administrator, and a customer of `other`, an ordinary owner. */
-export async function createEntities() {
+async function insertEntities() {
   const owner = await createUser({ role: 'admin', passwordHash });
   const store = await createPublishedStore(owner, { phone: '030 1234567', hours: { mon: '09:00-18:00' } });
   const item = await createItem(owner, store);
@@ -59,4 +60,17 @@ export async function createEntities() {
     banner: await createBanner(),
     unverifiedUser: await createUser({ emailVerified: false }),
   };
+}
+
+let savedEntities;
+
+/** Only the first call of a test file sends requests. Later ones copy its rows, which is many times faster. */
+export async function createEntities() {
+  if (savedEntities) {
+    await restoreSnapshot();
+  } else {
+    savedEntities = await insertEntities();
+    await saveSnapshot();
+  }
+  return savedEntities;
 }

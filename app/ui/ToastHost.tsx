@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -10,20 +10,30 @@ import { shadows, spacing } from './theme';
 /** Clears the tab bar and a screen's BottomBar. */
 const BOTTOM_OFFSET = 88;
 
+// The library keeps the last toast mounted while it is hidden.
 const toastConfig: ToastConfig = {
-  success: ({ text1 = '' }) => (
-    <Notice tone="success" icon="check-circle" message={text1} isAnnounced style={styles.toast} />
+  success: ({ text1 = '', isVisible }) => (
+    <Notice tone="success" icon="check-circle" message={text1} isAnnounced={isVisible} style={styles.toast} />
   ),
-  error: ({ text1 = '' }) => <Notice tone="error" message={text1} style={styles.toast} />,
+  error: ({ text1 = '', isVisible }) => (
+    <Notice tone="error" message={text1} isAnnounced={isVisible} style={styles.toast} />
+  ),
 };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  // The library's avoidKeyboard works on iOS only, and Android does not resize an edge-to-edge window for the keyboard.
-  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
 
-  return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} avoidKeyboard={false} />;
+  // The library's avoidKeyboard works on iOS only, and Android does not resize an edge-to-edge window for the keyboard.
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        avoidKeyboard={false}
+      />
+    </KeyboardStickyView>
+  );
 }
 
 const styles = StyleSheet.create({

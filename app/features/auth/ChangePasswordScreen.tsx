@@ -7,7 +7,7 @@ import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
-import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
 import { showToast } from '../../ui/toast';
 import { PasswordField } from './PasswordField';
 
@@ -41,7 +41,7 @@ export function ChangePasswordScreen(): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={changePassword}
       />
-      <Notice tone="neutral" icon="devices" message={t('auth.changePasswordNotice')} />
+      <Text color="textSecondary">{t('auth.changePasswordNotice')}</Text>
       <FormExitGuard control={form.control} />
     </FormScreen>
   );

@@ -1,24 +1,32 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type Ref, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Screen, type ScreenProps } from '../Screen';
 import { spacing } from '../theme';
 
-/** The space above the keyboard that the footer and a field's error message take. */
-const FOCUSED_FIELD_CLEARANCE = 128;
+/** The space for the focused field's error message and the footer's padding. */
+const FOCUSED_FIELD_CLEARANCE = 76;
 
 interface FormScreenProps extends ScreenProps {
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A screen that scrolls the focused field into view above the keyboard. */
-export function FormScreen({ scrollRef, children, ...screenProps }: FormScreenProps): ReactElement {
+export function FormScreen({ scrollRef, footer, children, ...screenProps }: FormScreenProps): ReactElement {
+  // The footer sits on the keyboard, and grows with an error notice or larger text.
+  const [footerHeight, setFooterHeight] = useState(0);
+  const measuredFooter = footer && (
+    <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)} style={styles.footer}>
+      {footer}
+    </View>
+  );
+
   return (
-    <Screen {...screenProps}>
+    <Screen {...screenProps} footer={measuredFooter}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={FOCUSED_FIELD_CLEARANCE}
+        bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
@@ -30,4 +38,5 @@ export function FormScreen({ scrollRef, children, ...screenProps }: FormScreenPr
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm },
 });

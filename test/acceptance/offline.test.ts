@@ -45,6 +45,9 @@ async function submitRating(text) {
   await pressControl('Post rating');
 }
 
+// Writes of the cache are throttled, and a pending one would overwrite the storage of the next test.
+afterEach(() => advanceTime(2_000));
+
 describe('acceptance check 10: offline', () => {
   it('shows a cached store under the offline bar after a relaunch', async () => {
     await openCachedStoreOffline();

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -57,6 +58,15 @@ describe('a banner', () => {
     const title = screen.getByText('Send parcels');
 
     await advanceTime(2000);
+
+    expect(title).not.toBeOnTheScreen();
+  });
+
+  it('is hidden while offline', async () => {
+    await renderCarousel([buildBanner()]);
+    const title = screen.getByText('Send parcels');
+
+    await act(async () => onlineManager.setOnline(false));
 
     expect(title).not.toBeOnTheScreen();
   });

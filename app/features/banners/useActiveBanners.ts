@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Schemas } from '../../services/api/apiTypes';
+import { useIsOnline } from '../../services/api/connectivity';
 import { useApiQuery } from '../../services/api/queries';
 import { useHasElapsed } from '../../ui/useHasElapsed';
 
@@ -8,6 +9,7 @@ const MAX_BANNER_COUNT = 5;
 
 /** A cached response can outlive a banner, so its period is checked on the device too. */
 export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] {
+  const isOnline = useIsOnline();
   const banners = useApiQuery('/banners', { query: { placement, limit: MAX_BANNER_COUNT } }).data?.data ?? [];
   // ISO 8601 timestamps in UTC sort as text.
   const now = new Date().toISOString();
@@ -17,7 +19,8 @@ export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas
     .sort();
   useHasElapsed(nextChangeTime);
 
-  return banners.filter(banner => banner.startsAt <= now && now < banner.endsAt);
+  // A banner's target cannot open offline.
+  return isOnline ? banners.filter(banner => banner.startsAt <= now && now < banner.endsAt) : [];
 }
 
 /** For a placement that shows one banner: each mount selects one at random, so that all of them are seen. */

@@ -32,6 +32,16 @@ describe('NoStoresState', () => {
     expect(screen.getByText('We found nothing within 25 km. Try another city.')).toBeOnTheScreen();
   });
 
+  it('invites a visitor to sign in and list a store at the widest radius', async () => {
+    await renderEmptyResults();
+    await pressControl('Widen to 10 km');
+    await pressControl('Widen to 25 km');
+
+    await pressControl('List your store for free');
+
+    expect(screen.getByText('Sign in to continue')).toBeOnTheScreen();
+  });
+
   it('opens the city picker', async () => {
     const { onNavigate } = await renderEmptyResults();
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import type { IconName } from '../../ui/Icon';
 import { findWiderRadius } from '../location/radius';
+import { useRequireMember } from '../session/useRequireMember';
 import { clearSearchFilters, countActiveFilters, updateSearchFilters } from './searchFiltersSlice';
 
 interface RecoveryAction {
@@ -24,6 +25,7 @@ export function useNoStoresContent({ ignoresFilters = false } = {}): NoStoresCon
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const requireMember = useRequireMember();
   const filters = useAppSelector(state => state.searchFilters);
   const { radiusKm } = filters;
   const widerRadiusKm = findWiderRadius(radiusKm);
@@ -38,6 +40,11 @@ export function useNoStoresContent({ ignoresFilters = false } = {}): NoStoresCon
     label: t('discovery.clearFilters'),
     icon: 'filter-remove-outline',
     onPress: () => dispatch(clearSearchFilters()),
+  };
+  const listStoreAction: RecoveryAction = {
+    label: t('discovery.listStore'),
+    icon: 'storefront-outline',
+    onPress: () => requireMember(t('account.listStoreReason'), () => navigation.navigate('MyStores')),
   };
   const widenRadiusAction: RecoveryAction | undefined = widerRadiusKm
     ? {
@@ -59,5 +66,6 @@ export function useNoStoresContent({ ignoresFilters = false } = {}): NoStoresCon
       secondaryAction: changeCityAction,
     };
   }
-  return { title, message: t('discovery.emptyWidestMessage', { radiusKm }), mainAction: changeCityAction };
+  const message = t('discovery.emptyWidestMessage', { radiusKm });
+  return { title, message, mainAction: changeCityAction, secondaryAction: listStoreAction };
 }

@@ -7,12 +7,13 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 
 /** A narrower header needs the space of the name for the origin. */
-const MIN_WINDOW_WIDTH_FOR_NAME = 360;
+const MIN_WINDOW_WIDTH_FOR_NAME = 330;
 
 /** The logo and the app's name. It pushes the other children of a ScreenHeader to the end. */
 export function Wordmark(): ReactElement {
   const { t } = useTranslation();
-  const isNameVisible = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_NAME;
+  const { width, fontScale } = useWindowDimensions();
+  const isNameVisible = width / fontScale >= MIN_WINDOW_WIDTH_FOR_NAME;
 
   return (
     <View style={styles.wordmark}>

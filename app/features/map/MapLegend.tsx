@@ -6,8 +6,7 @@ import { useLanguage } from '../../i18n/language';
 import { PIN_IMAGES } from '../../services/device/map/mapAppearance';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
-import { createFloatingSurface, MAX_FLOATING_FONT_SCALE } from '../discovery/floatingSurface';
+import { createFloatingSurface } from '../discovery/floatingSurface';
 
 const LEGEND_ENTRIES = [
   { pinKind: 'store', labelKey: 'map.store' },
@@ -18,18 +17,15 @@ const LEGEND_ENTRIES = [
 export function MapLegend(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
   // Only the Arabic labels fit in one row beside the origin.
-  const isStacked = useLanguage() !== 'ar' || isNarrow;
+  const isStacked = useLanguage() !== 'ar';
 
   return (
     <View aria-hidden style={[styles.legend, isStacked && styles.stackedLegend]}>
       {LEGEND_ENTRIES.map(({ pinKind, labelKey }) => (
         <View key={pinKind} style={styles.entry}>
           <Image source={PIN_IMAGES[pinKind]} resizeMode="contain" style={styles.pin} />
-          <Text variant="labelSmall" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
-            {t(labelKey)}
-          </Text>
+          <Text variant="labelSmall">{t(labelKey)}</Text>
         </View>
       ))}
     </View>

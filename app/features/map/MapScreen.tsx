@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useServices } from '../../services/services';
 import { useAppSelector } from '../../state/hooks';
 import { Screen } from '../../ui/Screen';
-import { createThemedStyles } from '../../ui/theme';
+import { createThemedStyles, shadows } from '../../ui/theme';
 import { MapBanner } from '../banners/MapBanner';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { LocationBanner } from '../location/LocationBanner';
@@ -25,7 +25,7 @@ export function MapScreen(): ReactElement {
   /** One banner at a time, because two would cover most of a small map. */
   function renderBanner(): ReactElement | null {
     if (!isDeviceLocated && !isLocationBannerDismissed) {
-      return <LocationBanner onDismiss={() => setIsLocationBannerDismissed(true)} />;
+      return <LocationBanner onDismiss={() => setIsLocationBannerDismissed(true)} style={styles.locationBanner} />;
     }
     return isAdHidden ? null : <MapBanner onHide={() => setIsAdHidden(true)} />;
   }
@@ -50,4 +50,5 @@ export function MapScreen(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   radarScreen: { flex: 1, backgroundColor: colors.primaryContainer },
+  locationBanner: { boxShadow: shadows.floating },
 }));

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../ui/IconButton';
 import { spacing } from '../../ui/theme';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { OriginChip } from '../location/OriginChip';
 import { MapLegend } from './MapLegend';
 
 export function MapToolbar({ onLocate }: { onLocate: () => void }): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <View style={styles.row}>
@@ -22,12 +24,12 @@ export function MapToolbar({ onLocate }: { onLocate: () => void }): ReactElement
         />
         <OriginChip />
       </View>
-      <MapLegend />
+      {!isNarrow && <MapLegend />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
-  originControls: { flex: 1 },
+  originControls: { flex: 1, alignSelf: 'flex-end' },
 });

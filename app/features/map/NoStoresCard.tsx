@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -8,12 +8,12 @@ import { Text } from '../../ui/Text';
 import { shadows, spacing } from '../../ui/theme';
 import { useNoStoresContent } from '../discovery/useNoStoresContent';
 
-/** The empty state above a map, which leaves the map free to pan. */
-export function NoStoresCard(): ReactElement {
+/** The empty state as a low card, which leaves a map or a dial visible. */
+export function NoStoresCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
   const { title, message, mainAction } = useNoStoresContent();
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, style]}>
       <Illustration name="map" size={84} />
       <View aria-live="polite" style={styles.body}>
         <Text role="heading" variant="subtitle">

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { DEVICE_POSITION } from '../../../test/fakes/fakeServices';
 import { buildClusterMarker, buildStoreMarker } from '../../../test/fixtures/mapMarkers';
 import { buildNearbyStore, buildStore } from '../../../test/fixtures/stores';
 import { pressControl } from '../../../test/interactions';
@@ -116,6 +117,15 @@ describe('clusters', () => {
 
     expect(getLastQueryParams('/stores')).toMatchObject({ lat: 52.49, lng: 13.44, radius: 0.002 });
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it('lists the stores at the coordinates of a cluster that is drawn beside the device', async () => {
+    mockMarkers([buildClusterMarker({ ...DEVICE_POSITION, listRadius: 0.002 })]);
+    await renderMapScreen();
+
+    await pressControl('12 stores');
+
+    expect(getLastQueryParams('/stores')).toMatchObject({ ...DEVICE_POSITION, radius: 0.002 });
   });
 
   it('measures a listed store from the search origin, not from its cluster', async () => {

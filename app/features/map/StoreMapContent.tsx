@@ -101,7 +101,7 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
   );
   const pins = [...landmarkPins, ...storePins];
   const fixedMarkers = devicePosition ? [...pins, devicePosition] : pins;
-  const clusters = layOutClusters(markers.clusters, fixedMarkers, region.lngDelta / mapWidth);
+  const clusters = layOutClusters(markers.clusters.map(createCluster), fixedMarkers, region.lngDelta / mapWidth);
 
   return (
     <View style={styles.container}>
@@ -109,7 +109,7 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
         ref={mapRef}
         initialRegion={region}
         pins={pins}
-        clusters={clusters.map(createCluster)}
+        clusters={clusters}
         circle={{ center: searchQuery, radiusKm: searchQuery.radius }}
         showsUserLocation={devicePosition !== null}
         onPress={clearSelection}

@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
 import { Card, CardSummary } from '../../ui/Card';
-import { MetaRow } from '../../ui/MetaRow';
 import { Photo } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
 import { ItemPrice } from '../items/ItemPrice';
 import { PromotedBadge } from '../stores/PromotedBadge';
+import { StoreByline } from '../stores/StoreByline';
 
 export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): ReactElement {
   const navigation = useNavigation();
-  const { formatDistance } = useFormatters();
 
   return (
     <Card onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} style={styles.card}>
@@ -23,10 +21,7 @@ export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): R
         <Text variant="label" numberOfLines={1}>
           {item.title}
         </Text>
-        <MetaRow>
-          {item.storeName}
-          {formatDistance(item.distanceKm)}
-        </MetaRow>
+        <StoreByline storeName={item.storeName} distanceKm={item.distanceKm} />
         <View style={styles.footer}>
           <ItemPrice item={item} variant="subtitle" />
           <PromotedBadge />

@@ -113,6 +113,14 @@ describe('results in SearchScreen', () => {
     expect(onNavigate.mock.calls).toEqual([['ItemDetail', { itemId: 'item-1' }]]);
   });
 
+  it('says that the results match only some of the words', async () => {
+    mockResults([buildNearbyStore({ hasIgnoredWords: true })]);
+
+    await renderResults();
+
+    expect(screen.getByText('No store matches every word. These match only some of them.')).toBeOnTheScreen();
+  });
+
   it('applies the text to the map', async () => {
     await renderResults();
 
@@ -165,15 +173,5 @@ describe('suggestions in SearchScreen', () => {
     await pressControl('فلافل');
 
     expect(listSearchRequests().at(-1).params.q).toBe('فلافل');
-  });
-});
-
-describe('a partial match in SearchScreen', () => {
-  it('says that the results match only some of the words', async () => {
-    mockResults([buildNearbyStore({ hasIgnoredWords: true })]);
-
-    await renderResults();
-
-    expect(screen.getByText('No store matches every word. These match only some of them.')).toBeOnTheScreen();
   });
 });

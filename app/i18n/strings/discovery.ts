@@ -16,6 +16,7 @@ export const en = {
   emptyWidestMessage: 'We found nothing within {{radiusKm}} km. Try another city.',
   widenRadius: 'Widen to {{radiusKm}} km',
   changeCity: 'Change city',
+  listStore: 'List your store for free',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -38,4 +39,5 @@ export const ar: ArabicStrings<typeof en> = {
   emptyWidestMessage: 'لم نجد متاجر ضمن {{radiusKm}} كم. جرّب مدينة أخرى.',
   widenRadius: 'وسّع النطاق إلى {{radiusKm}} كم',
   changeCity: 'غيّر المدينة',
+  listStore: 'أضف متجرك مجانًا',
 };

@@ -6,12 +6,14 @@ import { usePagedApiQuery } from '../../../services/api/queries';
 import { SheetHandle } from '../../../ui/sheets/SheetHandle';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { createThemedStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { useIsShortWindow } from '../../../ui/useIsShortWindow';
 import { NoStoresState } from '../../discovery/NoStoresState';
 import type { StoreSearchQuery } from '../../discovery/useStoreSearchQuery';
 import { LocationBanner } from '../../location/LocationBanner';
 import { useRecordVisit } from '../../visits/useRecordVisit';
 import { LandmarkPreviewCard } from '../LandmarkPreviewCard';
 import { NearbyStoreRow } from '../NearbyStoreRow';
+import { NoStoresCard } from '../NoStoresCard';
 import { ResultsHeading } from '../ResultsHeading';
 import { getStoreLabel } from '../storeLabel';
 import { StorePreviewCard } from '../StorePreviewCard';
@@ -31,6 +33,7 @@ const PRIORITY_STORE_COUNT = 8;
 export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   const radarQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
   const offlineQuery = useOfflineStores(searchQuery);
   const storesQuery = !radarQuery.data && offlineQuery.data ? offlineQuery : radarQuery;
@@ -38,7 +41,7 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const stores = storesQuery.data ?? [];
   const landmarks = useAreaLandmarks(searchQuery);
   const recordVisit = useRecordVisit();
-  const isDialVisible = storesQuery.isPending || stores.length > 0 || landmarks.length > 0;
+  const isDialVisible = storesQuery.data ? stores.length + landmarks.length > 0 : storesQuery.isPending;
   const selectedStore = stores.find(store => store.id === selectedId);
   const selectedLandmark = landmarks.find(landmark => landmark.id === selectedId);
 
@@ -77,6 +80,9 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
     </View>
   );
 
+  const emptyState =
+    isDialVisible || isShortWindow ? <NoStoresCard style={styles.emptyCard} /> : <NoStoresState isCompact />;
+
   return (
     <>
       <PaginatedList
@@ -88,7 +94,7 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
           </View>
         )}
         rowGap={spacing.sm}
-        emptyState={<NoStoresState isCompact={isDialVisible} />}
+        emptyState={emptyState}
         contentContainerStyle={styles.list}
       />
       {selectedStore && (
@@ -116,6 +122,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  emptyCard: { marginHorizontal: spacing.lg, marginBottom: spacing.lg, boxShadow: shadows.card },
   row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
   preview: {
     paddingHorizontal: spacing.lg,

@@ -11,7 +11,10 @@ export interface SheetProps extends SheetPanelProps {
   isVisible: boolean;
 }
 
-/** A bottom sheet. iOS cannot present a modal while another is closing, so a flow of several steps uses one sheet. */
+/**
+ * A bottom sheet. iOS cannot present a modal while another is closing, so a flow of several steps uses one sheet.
+ * If it has a text input, a scroll view around it needs `keyboardShouldPersistTaps`, or the first tap is lost.
+ */
 export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
   const styles = useStyles();
   // The keyboard covers the bottom inset, for which the panel already has padding.

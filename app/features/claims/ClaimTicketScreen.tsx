@@ -34,7 +34,7 @@ export function ClaimTicketScreen({ route, navigation }: StackScreenProps<'Claim
       <PatternBackground />
       <ScreenHeader>
         <IconButton icon="close" label={t('common.close')} variant="floating" onPress={navigation.goBack} />
-        <Text role="heading" variant="title" color="onAccent" style={styles.title}>
+        <Text role="heading" variant="title" color="onAccent" maxFontSizeMultiplier={1.5} style={styles.title}>
           {t('claims.ticketTitle')}
         </Text>
       </ScreenHeader>

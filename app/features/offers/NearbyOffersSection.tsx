@@ -12,8 +12,8 @@ import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
 import { DEFAULT_RADIUS_KM } from '../location/radius';
 import { useSearchOrigin } from '../location/useSearchOrigin';
+import { StoreByline } from '../stores/StoreByline';
 import { DiscountBadge } from './DiscountBadge';
-import { OfferLocation } from './OfferLocation';
 
 const OFFER_COUNT = 8;
 
@@ -50,7 +50,7 @@ export function NearbyOffersSection(): ReactElement | null {
               <Text variant="label" numberOfLines={1}>
                 {offer.title}
               </Text>
-              <OfferLocation offer={offer} />
+              <StoreByline storeName={offer.store.name} distanceKm={offer.distanceKm} />
             </CardSummary>
           </Card>
         ))}

@@ -7,8 +7,8 @@ import { Button } from '../../ui/Button';
 import { Card, CardSummary } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { StoreByline } from '../stores/StoreByline';
 import { OfferCover } from './OfferCover';
-import { OfferLocation } from './OfferLocation';
 import { useOfferAction } from './useOfferAction';
 
 export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): ReactElement {
@@ -23,7 +23,7 @@ export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
           <Text variant="subtitle" numberOfLines={2}>
             {offer.title}
           </Text>
-          <OfferLocation offer={offer} />
+          <StoreByline storeName={offer.store.name} distanceKm={offer.distanceKm} />
         </CardSummary>
         {action && <Button size="small" {...action} style={styles.button} />}
       </View>

@@ -7,9 +7,9 @@ import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/RowCard';
 import { spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
+import { StoreByline } from '../stores/StoreByline';
 import { AvailabilityLabel } from './AvailabilityLabel';
 import { OfferHeading } from './OfferHeading';
-import { OfferLocation } from './OfferLocation';
 import { useOfferAction } from './useOfferAction';
 
 /** Names the store only for a nearby offer; any other is listed on its store's own page. */
@@ -33,7 +33,7 @@ export function OfferRowCard({ offer }: { offer: Schemas['Offer'] | Schemas['Nea
       onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
     >
       <OfferHeading offer={offer} />
-      {'distanceKm' in offer && <OfferLocation offer={offer} />}
+      {'distanceKm' in offer && <StoreByline storeName={offer.store.name} distanceKm={offer.distanceKm} />}
     </RowCard>
   );
 }

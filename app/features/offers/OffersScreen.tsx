@@ -7,6 +7,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../services/api/queries';
 import { Screen } from '../../ui/Screen';
 import { PaginatedList } from '../../ui/states/PaginatedList';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { NoOriginState } from '../location/NoOriginState';
 import { OriginChip } from '../location/OriginChip';
 import { useSearchOrigin } from '../location/useSearchOrigin';
@@ -20,6 +21,7 @@ import { OfferRowCard } from './OfferRowCard';
 export function OffersScreen(): ReactElement {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
+  const isNarrowLayout = useIsNarrowLayout();
   const [filters, setFilters] = useState(DEFAULT_OFFER_FILTERS);
   const listRef = useRef<FlatList<Schemas['NearbyOffer']>>(null);
   useScrollToTop(listRef);
@@ -39,7 +41,7 @@ export function OffersScreen(): ReactElement {
 
   const headerActions = (
     <>
-      <View style={styles.originChip}>
+      <View style={[styles.originChip, isNarrowLayout && styles.originChipBesideIcon]}>
         <OriginChip />
       </View>
       <MyClaimsButton />
@@ -67,4 +69,5 @@ export function OffersScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   originChip: { flexDirection: 'row', maxWidth: '40%' },
+  originChipBesideIcon: { maxWidth: '50%' },
 });

@@ -2,7 +2,7 @@ import type { ArabicStrings } from '../stringTypes';
 
 export const en = {
   title: 'My Claims',
-  signInReason: 'Sign in to see the vouchers of the offers that you have claimed.',
+  signInReason: 'Your account keeps the voucher of every offer you claim.',
   ticketTitle: 'Your voucher',
   statuses: { active: 'Active', redeemed: 'Redeemed', expired: 'Expired' },
   headlines: { active: 'The offer is yours', redeemed: 'Voucher redeemed', expired: 'Voucher expired' },
@@ -35,7 +35,7 @@ export const en = {
 
 export const ar: ArabicStrings<typeof en> = {
   title: 'قسائمي',
-  signInReason: 'سجّل الدخول لترى قسائم العروض التي حصلت عليها.',
+  signInReason: 'تجد في حسابك قسيمة كل عرض حصلت عليه.',
   ticketTitle: 'قسيمتك',
   statuses: { active: 'سارية', redeemed: 'مستخدَمة', expired: 'منتهية' },
   headlines: { active: 'أصبح العرض لك', redeemed: 'استُخدمت القسيمة', expired: 'انتهت صلاحية القسيمة' },

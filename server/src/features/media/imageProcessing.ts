@@ -15,6 +15,9 @@ const LARGE_PIXEL_COUNT = 2048 * 2048;
 /** A decoder holds a progressive JPEG or an interlaced PNG whole, which takes up to 512 MB at MAX_PIXEL_COUNT. */
 const largeImageQueue = pLimit(1);
 
+/** The bytes of an image, or the path of its file. */
+export type ImageSource = Buffer | string;
+
 export interface ImageVariants {
   photo: Buffer;
   thumbnail: Buffer;
@@ -31,7 +34,7 @@ function getResizeOptions(maxEdge: number): ResizeOptions {
   return { width: maxEdge, height: maxEdge, fit: 'inside', withoutEnlargement: true };
 }
 
-function createPhoto(upload: Buffer): Promise<Buffer> {
+function createPhoto(upload: ImageSource): Promise<Buffer> {
   // Phone cameras write JPEGs that decode whole but raise warnings, which sharp rejects by default.
   return sharp(upload, { failOn: 'error' })
     .autoOrient()
@@ -51,7 +54,7 @@ async function createThumbnail(photo: Buffer, maxEdge: number): Promise<Buffer> 
 }
 
 /** Re-encodes an upload upright. sharp writes no metadata by default, which removes EXIF and its GPS position. */
-export async function createImageVariants(upload: Buffer): Promise<ImageVariants> {
+export async function createImageVariants(upload: ImageSource): Promise<ImageVariants> {
   const { format, width, height } = await sharp(upload, { limitInputPixels: false })
     .metadata()
     .catch(rejectUndecodableImage);

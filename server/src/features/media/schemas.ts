@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const uploadSchema = z.object({
-  file: z.instanceof(Buffer).meta({ type: 'string', format: 'binary', description: 'A JPEG, PNG or WebP image.' }),
+  file: z.string().meta({ format: 'binary', description: 'A JPEG, PNG or WebP image.' }),
 });
 
 export const mediaSchema = z.object({ url: z.string(), thumbnailUrl: z.string() }).meta({ id: 'Media' });

@@ -1,12 +1,12 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { MemberContext } from '../../http/context.ts';
-import { createImageVariants } from './imageProcessing.ts';
+import { createImageVariants, type ImageSource } from './imageProcessing.ts';
 import { buildPhotoUrl, buildThumbnailUrl, getMediaFileNames } from './mediaUrls.ts';
 import type { Media } from './schemas.ts';
 
 /** Stores both sizes of `image` and returns the id of its `media` row. */
-export async function saveImage(dependencies: Dependencies, uploaderId: string, image: Buffer): Promise<string> {
+export async function saveImage(dependencies: Dependencies, uploaderId: string, image: ImageSource): Promise<string> {
   const { database, mediaStorage, getCurrentTime } = dependencies;
   const { photo, thumbnail } = await createImageVariants(image);
 
@@ -26,7 +26,7 @@ export async function saveImage(dependencies: Dependencies, uploaderId: string, 
   return mediaId;
 }
 
-export async function uploadPhoto(context: MemberContext, image: Buffer): Promise<Media> {
+export async function uploadPhoto(context: MemberContext, image: ImageSource): Promise<Media> {
   const mediaId = await saveImage(context, context.user.id, image);
   return { url: buildPhotoUrl(context.baseUrl, mediaId), thumbnailUrl: buildThumbnailUrl(context.baseUrl, mediaId) };
 }

@@ -19,14 +19,15 @@ import {
   isInFilterIndex,
   isInTier,
   matchesRowFilters,
+  omitIndexedFilter,
   type SearchCriteria,
 } from './storeConditions.ts';
 
 const MAX_PROMOTED_PIN_COUNT = 20;
 /** A view with fewer candidates than this is counted exactly. */
 export const SAMPLE_SIZE = 2000;
-/** The number of matches after which the probe of one cell stops. A row filter makes each match cost many rows. */
-const CELL_LIMITS = { withRowFilter: 5, withoutRowFilter: 50 };
+/** The number of matches after which the probe of one cell stops. A filter makes each match cost many rows. */
+const CELL_LIMITS = { filtered: 5, unfiltered: 50 };
 
 interface MapQuery {
   criteria: SearchCriteria;
@@ -44,10 +45,14 @@ function isInBox(edges: Record<keyof Bounds, number | Expression<unknown>>): Exp
   return sql`point(lng, lat) <@ box(point(${edges.west}, ${edges.south}), point(${edges.east}, ${edges.north}))`;
 }
 
+function usesFilterIndex(criteria: SearchCriteria): boolean {
+  return hasFilterIndex(criteria, criteria.promoted ? 'promoted' : 'regular');
+}
+
 function isInIndexedArea({ criteria, viewport }: MapQuery): Expression<SqlBool> {
   const viewportArea = computeEnclosingArea(viewport);
   const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
-  if (hasFilterIndex(criteria, criteria.promoted ? 'promoted' : 'regular')) {
+  if (usesFilterIndex(criteria)) {
     return isInFilterIndex(criteria, scanArea);
   }
   if (criteria.promoted) {
@@ -103,8 +108,10 @@ async function groupByCell(
 }
 
 function sampleCandidates(database: Database, query: MapQuery): Promise<CellGroup[]> {
+  const criteria = usesFilterIndex(query.criteria) ? omitIndexedFilter(query.criteria) : query.criteria;
   const storeRows = sql`
-    SELECT id, lat, lng, ${isMatch(query)} FROM stores WHERE ${isViewCandidate(query)} LIMIT ${SAMPLE_SIZE}`;
+    SELECT id, lat, lng, ${isMatch({ ...query, criteria })}
+    FROM stores WHERE ${isViewCandidate(query)} LIMIT ${SAMPLE_SIZE}`;
   return groupByCell(database, storeRows, query.cellSize);
 }
 
@@ -135,9 +142,9 @@ async function findLimitedGroups(
   query: MapQuery,
   sampledMatches: CellGroup[],
 ): Promise<StoreGroup[]> {
-  const { tsquery, openNow, hasOffer, promoted } = query.criteria;
+  const { tsquery, category, openNow, hasOffer, promoted } = query.criteria;
   const cellLimit =
-    tsquery || openNow || hasOffer || promoted ? CELL_LIMITS.withRowFilter : CELL_LIMITS.withoutRowFilter;
+    tsquery || category || openNow || hasOffer || promoted ? CELL_LIMITS.filtered : CELL_LIMITS.unfiltered;
   const cells = listGridCells(query.criteria, query.viewport, query.cellSize);
 
   const fullGroups = sampledMatches.filter(group => group.count >= cellLimit);

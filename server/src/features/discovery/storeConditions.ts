@@ -78,3 +78,8 @@ export function isInFilterIndex(criteria: SearchCriteria, area: SearchArea): Exp
     ? eb.and([isInCoveringCells(area), matchesText(criteria.tsquery)])
     : hasActiveOfferInArea(criteria, area);
 }
+
+/** Omits the filter that `isInFilterIndex` decides. A second copy would be tested again, and mislead the planner. */
+export function omitIndexedFilter(criteria: SearchCriteria): SearchCriteria {
+  return criteria.tsquery ? { ...criteria, tsquery: undefined } : { ...criteria, hasOffer: false };
+}

@@ -9,6 +9,7 @@ import {
   isInFilterIndex,
   isInTier,
   matchesRowFilters,
+  omitIndexedFilter,
   type SearchCriteria,
 } from './storeConditions.ts';
 
@@ -85,21 +86,18 @@ function scanNearestStores(database: Database, query: TierQuery): Promise<(SortK
 function searchFilterIndex(database: Database, query: TierQuery, radius: number): Promise<SortKey[]> {
   const { criteria, tier, count } = query;
   const chord = buildChord('stores.position', criteria);
-  return (
-    database
-      .selectFrom('stores')
-      .select(['id', 'ratingAvg', chord.as('chord')])
-      .where(isCandidate(criteria))
-      .where(isInTier(tier, criteria.queryTime))
-      .where(isInFilterIndex(criteria, { ...criteria, radius }))
-      .where(chord, '<=', convertKmToChord(radius))
-      .where(isAfterCursor(query))
-      // isInFilterIndex has the text condition, and a second copy would square its estimated selectivity.
-      .where(matchesRowFilters({ ...criteria, tsquery: undefined }))
-      .orderBy(SORT_KEY_ORDER)
-      .limit(count)
-      .execute()
-  );
+  return database
+    .selectFrom('stores')
+    .select(['id', 'ratingAvg', chord.as('chord')])
+    .where(isCandidate(criteria))
+    .where(isInTier(tier, criteria.queryTime))
+    .where(isInFilterIndex(criteria, { ...criteria, radius }))
+    .where(chord, '<=', convertKmToChord(radius))
+    .where(isAfterCursor(query))
+    .where(matchesRowFilters(omitIndexedFilter(criteria)))
+    .orderBy(SORT_KEY_ORDER)
+    .limit(count)
+    .execute();
 }
 
 /** Returns the first `count` matches of one tier that follow `after`. */

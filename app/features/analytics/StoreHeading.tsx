@@ -20,13 +20,17 @@ interface StoreHeadingProps {
 }
 
 /** Names the store and the dates that the screen reports on. */
-export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeadingProps): ReactElement {
+export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeadingProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { data: store } = useApiQuery('/stores/{id}', { path: { id: storeId } });
+  const { data: store, isLoadingError } = useApiQuery('/stores/{id}', { path: { id: storeId } });
   const stores = usePublishedStores();
   const firstDay = days.at(0);
   const lastDay = days.at(-1);
+
+  if (isLoadingError) {
+    return null;
+  }
 
   return (
     <ListingPicker title={t('myStores.chooseStore')} listings={stores} selectedId={storeId} onChange={onStoreChange}>

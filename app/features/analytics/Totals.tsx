@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   },
   rowSummary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rowLabel: { flex: 1 },
-  rowDetail: { alignItems: 'flex-end', minWidth: 52 },
+  rowDetail: { alignItems: 'flex-end', minWidth: 60 },
 });

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { IconName } from '../../ui/Icon';
 import { RowCard } from '../../ui/RowCard';
 import { MIN_TOUCH_TARGET, spacing } from '../../ui/theme';
 
 interface MenuRowCardProps {
   photoUrl: string | null;
+  placeholderIcon: IconName;
   /** A button with its sheet. */
   menu: ReactNode;
   /** Beside the menu button. */

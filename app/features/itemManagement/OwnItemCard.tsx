@@ -15,6 +15,7 @@ export function OwnItemCard({ item }: { item: Schemas['Item'] }): ReactElement {
   return (
     <MenuRowCard
       photoUrl={item.thumbnailUrl}
+      placeholderIcon="shopping-outline"
       menu={<ItemMenu item={item} />}
       footer={<ItemPrice item={item} variant="subtitle" />}
       onPress={() => navigation.navigate('ItemForm', { storeId: item.storeId, itemId: item.id })}

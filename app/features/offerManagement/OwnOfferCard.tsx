@@ -28,6 +28,7 @@ export function OwnOfferCard({ offer }: { offer: Schemas['Offer'] }): ReactEleme
   return (
     <MenuRowCard
       photoUrl={offer.thumbnailUrl}
+      placeholderIcon="tag-outline"
       menu={<OfferMenu offer={offer} />}
       footer={footer}
       onPress={() => navigation.navigate('OfferForm', { storeId: offer.storeId, offerId: offer.id })}

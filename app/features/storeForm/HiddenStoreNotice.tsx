@@ -8,5 +8,5 @@ export function HiddenStoreNotice({ reason }: { reason: string | null }): ReactE
   const { t } = useTranslation();
   const message = reason ? t('storeForm.hiddenReason', { reason: isolateText(reason) }) : t('errors.store_hidden');
 
-  return <Notice tone="error" icon="shield-alert-outline" message={message} />;
+  return <Notice tone="error" icon="shield-alert-outline" message={message} isAnnounced={false} />;
 }

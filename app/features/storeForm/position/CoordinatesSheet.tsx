@@ -10,7 +10,7 @@ import { Text } from '../../../ui/Text';
 import { formatCoordinates, parseCoordinates } from './coordinatesText';
 import { LocateButton } from './LocateButton';
 
-const EXAMPLE_COORDINATES = isolateLtr('52.4865, 13.4394');
+const EXAMPLE_COORDINATES = isolateLtr('52.4865,\u00A013.4394');
 
 interface CoordinatesSheetProps {
   initialPosition: Coordinates | null;
@@ -40,8 +40,7 @@ export function CoordinatesSheet({ initialPosition, onConfirm, onClose }: Coordi
       footer={<Button label={t('storeForm.position.confirm')} onPress={confirmText} />}
       onClose={onClose}
     >
-      <Text color="textSecondary">{t('storeForm.position.instructionsWithoutMap')}</Text>
-      <LocateButton onLocated={position => setText(formatCoordinates(position))} />
+      {/* The field comes first, so that it stays visible above the keyboard in a short window. */}
       <TextField
         label={t('storeForm.position.coordinates')}
         value={text}
@@ -56,6 +55,8 @@ export function CoordinatesSheet({ initialPosition, onConfirm, onClose }: Coordi
         onChangeText={setText}
         onSubmitEditing={confirmText}
       />
+      <Text color="textSecondary">{t('storeForm.position.instructionsWithoutMap')}</Text>
+      <LocateButton onLocated={position => setText(formatCoordinates(position))} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, View } from 'react-native';
+import { AccessibilityInfo, StatusBar, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApi } from '../../services/api/apiClient';
@@ -14,13 +14,18 @@ function OfflineBar({ topInset }: { topInset: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const api = useApi();
+  const message = t('offline.bar');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 
   return (
     <View style={[styles.bar, { paddingTop: topInset, minHeight: topInset + MIN_TOUCH_TARGET }]}>
       <StatusBar barStyle="light-content" />
       <Icon name="wifi-off" color="onInverseSurface" />
-      <Text role="status" aria-live="polite" variant="label" color="onInverseSurface" style={styles.message}>
-        {t('offline.bar')}
+      <Text role="status" variant="label" color="onInverseSurface" style={styles.message}>
+        {message}
       </Text>
       <TextLink label={t('offline.reconnect')} color="accentSoft" onPress={api.checkConnection} />
     </View>

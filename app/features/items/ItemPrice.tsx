@@ -14,10 +14,12 @@ export function ItemPrice({ item, variant }: ItemPriceProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const isFree = item.price === 0;
+  // With a no-break space beside the currency, a price wider than its card would wrap between two digits.
+  const priceText = formatPrice(item.price, item.currency).replace('\u00A0', ' ');
 
   return (
     <Text variant={variant} weight="bold" color={isFree ? 'success' : 'primary'}>
-      {isFree ? t('items.free') : formatPrice(item.price, item.currency)}
+      {isFree ? t('items.free') : priceText}
     </Text>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { PagedQuery } from '../../services/api/queries';
 import { Notice } from '../Notice';
 import { TextLink } from '../TextLink';
@@ -17,7 +16,7 @@ export function NextPageStatus({ query }: { query: PagedQuery<unknown> }): React
   }
   if (query.isFetchNextPageError) {
     const retryLink = <TextLink label={t('common.retry')} onPress={query.fetchNextPage} />;
-    return <Notice tone="neutral" message={getErrorMessage(query.error)} action={retryLink} style={styles.status} />;
+    return <Notice tone="neutral" message={t('common.nextPageFailed')} action={retryLink} style={styles.status} />;
   }
   return null;
 }

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, RefreshControl } from 'react-native';
 
+import { advanceTime } from '../../../test/launch';
 import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { usePagedApiQuery } from '../../services/api/queries';
@@ -50,6 +51,21 @@ describe('PaginatedList', () => {
         params.cursor === 'next' ? createPage([{ id: 'second' }]) : createPage([{ id: 'first' }], 'next'),
       ]);
     await renderScreen(ListScreen);
+
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+
+    expect(await screen.findByText('second')).toBeOnTheScreen();
+  });
+
+  it('requests the next page after a refetch during which the end was reached', async () => {
+    mockApi.onGet().reply(async ({ params }) => {
+      await new Promise(resolve => setTimeout(resolve, 100));
+      return [200, params.cursor ? createPage([{ id: 'second' }]) : createPage([{ id: 'first' }], 'next')];
+    });
+    await renderScreen(ListScreen);
+    await screen.findByText('first');
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime();
 
     fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
 

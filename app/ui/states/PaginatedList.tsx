@@ -6,6 +6,7 @@ import { spacing } from '../theme';
 import { NextPageStatus } from './NextPageStatus';
 import { QueryView } from './QueryView';
 import { RowCardSkeleton } from './RowCardSkeleton';
+import { useNextPageRequest } from './useNextPageRequest';
 import { useRefreshControl } from './useRefreshControl';
 
 interface PaginatedListProps<Entry> extends Pick<FlatListProps<Entry>, 'onScroll' | 'contentContainerStyle'> {
@@ -37,12 +38,7 @@ export function PaginatedList<Entry extends { id: string }>({
   ...listProps
 }: PaginatedListProps<Entry>): ReactElement {
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  }
+  const requestNextPage = useNextPageRequest(query);
 
   return (
     <FlatList
@@ -60,7 +56,7 @@ export function PaginatedList<Entry extends { id: string }>({
         </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -63,14 +63,12 @@ export function computeOpenStatus(hours: OpeningHours, timeZone: string, now: Da
   }
 
   // Calendar days and a wall-clock time, not elapsed minutes, so that a daylight saving transition is accounted for.
-  const changeTime = localNow
-    .plus({ days: Math.floor(changeMinute / MINUTES_PER_DAY) - dayIndex })
-    .set({
-      hour: Math.floor((changeMinute % MINUTES_PER_DAY) / 60),
-      minute: changeMinute % 60,
-      second: 0,
-      millisecond: 0,
-    });
+  const changeTime = localNow.plus({ days: Math.floor(changeMinute / MINUTES_PER_DAY) - dayIndex }).set({
+    hour: Math.floor((changeMinute % MINUTES_PER_DAY) / 60),
+    minute: changeMinute % 60,
+    second: 0,
+    millisecond: 0,
+  });
   return {
     ...status,
     nextChange: {

@@ -24,6 +24,7 @@ export const privacy: LegalDocument = {
         entries: [
           'Your name, e-mail address, chosen city, language and settings.',
           'A hash of your password, or the identifier from your Google or Apple sign-in, and a token for each signed-in device.',
+          'A token for each device that receives notifications and, if you sign in with Apple, one that lets us revoke that sign-in when you delete your account.',
           'Your stores, items, offers and photos. Location and camera details are removed from photos.',
           'Your reviews, vouchers, favourites, notifications and blocked users.',
           'Your coin transactions and promotions. Apple or Google takes the payment, and we never see your card.',
@@ -80,6 +81,7 @@ export const privacy: LegalDocument = {
         entries: [
           'اسمك وبريدك والمدينة التي اخترتها ولغتك وإعداداتك.',
           'بصمة رقمية لكلمة مرورك، أو معرّف دخولك عبر Google أو Apple، ورمز لكل جهاز سجّلت الدخول منه.',
+          'رمز لكل جهاز يستقبل الإشعارات، وإن دخلت عبر Apple فرمز نلغي به هذا الربط عند حذف حسابك.',
           'متاجرك ومنتجاتك وعروضك وصورك. ونزيل من الصور بيانات الموقع والكاميرا.',
           'تقييماتك وقسائمك ومفضلتك وإشعاراتك ومن حظرتهم.',
           'عمليات العملات والترويج. تتولّى Apple أو Google الدفع، ولا نطّلع على بطاقتك أبدًا.',

@@ -57,7 +57,7 @@ export const terms: LegalDocument = {
       {
         heading: 'Ranking and ads',
         entries: [
-          'Promoted listings that match your search come first and are labelled. The others are ordered by distance, then by rating. Ads are labelled too, and open the advertiser’s own site.',
+          'Promoted listings that match your search come first and are labelled. The others are ordered by distance, then by rating. Offers are ordered by distance, then by which ends first. Ads are labelled too, and open the advertiser’s own site.',
         ],
       },
       {
@@ -124,7 +124,7 @@ export const terms: LegalDocument = {
       {
         heading: 'ترتيب النتائج والإعلانات',
         entries: [
-          'تظهر النتائج المروَّجة المطابقة لبحثك أولًا وعليها علامة تميّزها، ثم تُرتَّب البقية حسب المسافة فالتقييم. وللإعلانات علامتها أيضًا، وهي تفتح موقع المعلن.',
+          'تظهر النتائج المروَّجة المطابقة لبحثك أولًا وعليها علامة تميّزها، ثم تُرتَّب البقية حسب المسافة فالتقييم. أما العروض فتُرتَّب حسب المسافة فالأقرب انتهاءً. وللإعلانات علامتها أيضًا، وهي تفتح موقع المعلن.',
         ],
       },
       {

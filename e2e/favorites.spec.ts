@@ -3,7 +3,7 @@ import { getButton, launchApp, openTab } from './support/app';
 import { signInFromPrompt } from './support/signIn';
 import { expect, test } from './support/test';
 
-async function pressHeartAndSignIn(page, store, user) {
+async function pressFavoriteAndSignIn(page, store, user) {
   await launchApp(page, { path: `/stores/${store.id}` });
   await getButton(page, 'Add to favourites').click();
 
@@ -18,23 +18,23 @@ async function openFavorites(page) {
   await page.getByRole('button', { name: /^Favourites/ }).click();
 }
 
-test("a visitor's heart adds the store once they have signed in", async ({ page }) => {
+test("a visitor's favorite is added after sign-in", async ({ page }) => {
   const store = await createPublishedStore(await createMember());
   const session = await createMember('Samer');
 
-  await pressHeartAndSignIn(page, store, session.user);
+  await pressFavoriteAndSignIn(page, store, session.user);
 
   await expect(getButton(page, 'Remove from favourites')).toBeVisible();
   await openFavorites(page);
   await expect(page.getByRole('button', { name: store.name })).toBeVisible();
 });
 
-test("a visitor's heart keeps a store that their account already has", async ({ page }) => {
+test("a visitor's favorite is retained when their account already has it", async ({ page }) => {
   const store = await createPublishedStore(await createMember());
   const session = await createMember('Samer');
   await callApi('PUT', `/stores/${store.id}/favorite`, { session });
 
-  await pressHeartAndSignIn(page, store, session.user);
+  await pressFavoriteAndSignIn(page, store, session.user);
 
   expect(await callApi('GET', '/me/favorite-ids', { session })).toEqual({ storeIds: [store.id] });
 });

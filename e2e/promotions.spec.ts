@@ -1,9 +1,9 @@
 import { callApi, createMember, createPublishedStore } from './support/api';
-import { getButton, launchApp, openTab, relaunchApp } from './support/app';
+import { getButton, launchApp, openStoreShortcut, relaunchApp } from './support/app';
 import { test as baseTest, expect } from './support/test';
 import { buyCoins } from './support/wallet';
 
-/** A city that has no demo stores and that no other test uses. */
+/** A city that has no demo stores and in which no other test promotes a store. */
 const RIGA = { id: '456172', lat: 56.946, lng: 24.1059 };
 
 const test = baseTest.extend({
@@ -25,14 +25,8 @@ async function setCoinBalance(session, coinBalance) {
   await callApi('DELETE', `/stores/${targetId}`, { session });
 }
 
-async function openStoreTool(page, buttonName) {
-  await openTab(page, 'Account');
-  await page.getByRole('button', { name: 'My stores' }).click();
-  await getButton(page, buttonName).click();
-}
-
 async function selectSevenDayPlan(page) {
-  await openStoreTool(page, 'Promote');
+  await openStoreShortcut(page, 'Promote');
   await page.getByRole('radio', { name: '7 days' }).click();
 }
 
@@ -94,7 +88,7 @@ test('acceptance check 9: a member who opens a store twice in a day is one view'
   await memberPage.close();
 
   await launchApp(page, { session: owner });
-  await openStoreTool(page, 'Analytics');
+  await openStoreShortcut(page, 'Analytics');
 
   await expect(page.getByLabel('Views: 1', { exact: true })).toBeVisible();
   await expect(page.getByRole('radio', { name: /\. 1 view$/ })).toBeChecked();

@@ -58,7 +58,7 @@ async function publishStore(page) {
   await getButton(page, 'Back').click();
 }
 
-test('acceptance 3: a store needs a photo to be published, and then has a store pin on the map', async ({
+test('acceptance check 3: a store needs a photo to be published, and then has a store pin on the map', async ({
   page,
   ownerEmail,
 }) => {

@@ -51,3 +51,10 @@ export function getField(page, label) {
 export async function openTab(page, name) {
   await page.getByRole('tab', { name, exact: true }).click();
 }
+
+/** The signed-in owner must have exactly one store. */
+export async function openStoreShortcut(page, shortcutName) {
+  await openTab(page, 'Account');
+  await page.getByRole('button', { name: 'My stores' }).click();
+  await getButton(page, shortcutName).click();
+}

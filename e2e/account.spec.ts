@@ -44,7 +44,7 @@ test('a member who forgot the password resets it and is signed in', async ({ pag
   await expect(page.getByRole('heading', { name: 'Layla' })).toBeVisible();
 });
 
-test('a sign-out revokes the token and outlasts a relaunch', async ({ page }) => {
+test('a sign-out revokes the token and persists across a relaunch', async ({ page }) => {
   const session = await createMember();
   await launchApp(page, { session });
   await openTab(page, 'Account');

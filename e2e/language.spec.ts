@@ -26,7 +26,7 @@ test('acceptance check 12: Arabic mirrors the layout and translates the labels',
   expect(await getCenterX(page.getByText('حسب النظام'))).toBeLessThan(width / 2);
 });
 
-test("a member's language reaches the profile and outlasts a relaunch", async ({ page }) => {
+test("a member's language is saved to the profile and persists across a relaunch", async ({ page }) => {
   const session = await createMember();
   await launchApp(page, { session });
   await openTab(page, 'Account');

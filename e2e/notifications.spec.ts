@@ -29,7 +29,7 @@ test("a review shows the store's owner a banner and a badge", async ({ page }) =
   await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
 });
 
-test('a review from while the app was closed is in the inbox, and its row opens the reviews', async ({ page }) => {
+test('a review posted while the app was closed is in the inbox, and its row opens the reviews', async ({ page }) => {
   const owner = await createMember();
   await postReview(await createPublishedStore(owner));
   await expect

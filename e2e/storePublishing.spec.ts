@@ -77,7 +77,7 @@ test('acceptance check 3: a store needs a photo to be published, and then has a 
   await expect(getButton(page, storeName)).toHaveAttribute('data-testid', 'marker-store');
 });
 
-test('an unverified owner verifies above the form and then publishes the same store', async ({ page, ownerEmail }) => {
+test('an unverified owner verifies the address and then publishes the same store', async ({ page, ownerEmail }) => {
   const storeName = createUniqueName('Jasmine');
   await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: TALLINN_CITY_ID } });
   await signUp(page, ownerEmail);

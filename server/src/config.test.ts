@@ -25,7 +25,7 @@ describe('readConfig', () => {
     expect(readConfig(requiredEnvironment).PUBLIC_URL).toBe('https://api.example.com');
   });
 
-  it('rejects a TRUSTED_PROXIES entry that is no address', () => {
+  it('rejects a TRUSTED_PROXIES entry that is not an IP address', () => {
     expect(() => readConfig({ ...requiredEnvironment, TRUSTED_PROXIES: '10.0.0.0/8, true' })).toThrow(
       'TRUSTED_PROXIES.1',
     );

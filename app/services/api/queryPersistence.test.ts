@@ -35,7 +35,7 @@ describe('query persistence', () => {
     expect(storedBytes.length).toBeLessThan(2_000_000);
   });
 
-  it('drops the least recently loaded queries first', async () => {
+  it('evicts the least recently loaded queries first', async () => {
     fillWithLargeStores(await launchQueryClient());
 
     const restoredClient = await launchQueryClient();
@@ -44,7 +44,7 @@ describe('query persistence', () => {
     expect(restoredClient.getQueryData(['/stores/{id}', 99])).toBeDefined();
   });
 
-  it('retains claims that are older than what it drops', async () => {
+  it('retains claims that are older than the evicted queries', async () => {
     const queryClient = await launchQueryClient();
     queryClient.setQueryData(['/me/claims/{id}', 1], { code: '482913' });
     fillWithLargeStores(queryClient);

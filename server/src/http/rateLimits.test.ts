@@ -60,7 +60,7 @@ describe('a rate limit', () => {
     expect(refusedResponse.get('Retry-After')).toMatch(/^[1-9]\d*$/);
   });
 
-  it('starts again when its window has ended', async () => {
+  it('resets when its window has ended', async () => {
     const member = await createUser();
     await REQUESTS.codeMails(visitorApi, member);
     await updateCounter('codeMails', { points: 5, expire: Date.now() - 1 });

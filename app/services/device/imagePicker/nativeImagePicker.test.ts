@@ -5,7 +5,7 @@ import { nativeImagePicker } from './nativeImagePicker';
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 
 describe('nativeImagePicker', () => {
-  it('asks for JPEGs of at most 2048 pixels', async () => {
+  it('requests compressed images with an edge of at most 2048 pixels', async () => {
     launchImageLibrary.mockResolvedValue({ assets: [] });
 
     await nativeImagePicker.pickImages(3);

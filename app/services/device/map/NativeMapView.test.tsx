@@ -94,7 +94,7 @@ describe('presses', () => {
   it.each([
     [350, 0],
     [1000, 1],
-  ])('counts a map press %i ms after a marker press %i times', (delayMs, expectedCallCount) => {
+  ])('for a map press %i ms after a marker press, calls onPress %i times', (delayMs, expectedCallCount) => {
     const onPress = jest.fn();
     render(createMap({ onPress }));
 

@@ -1,5 +1,6 @@
-import { callApi, createMember, createUniqueEmail, PASSWORD, receiveMailedCode } from './support/api';
+import { callApi, createMember, createUniqueEmail, receiveMailedCode } from './support/api';
 import { getButton, getField, launchApp, openTab, relaunchApp } from './support/app';
+import { signUp } from './support/signIn';
 import { expect, test } from './support/test';
 
 async function openAccountAsVisitor(page) {
@@ -7,18 +8,19 @@ async function openAccountAsVisitor(page) {
   await openTab(page, 'Account');
 }
 
-async function submitSignUp(page, email) {
-  await getField(page, 'Name').fill('Layla');
-  await getField(page, 'E-mail').fill(email);
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Create account').click();
+async function signOut(page, session) {
+  await launchApp(page, { session });
+  await openTab(page, 'Account');
+  await getButton(page, 'Sign out').click();
+  const revocation = page.waitForResponse('**/auth/logout');
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await revocation;
 }
 
 test('a visitor signs up, corrects a mistyped address and verifies it', async ({ page }) => {
   const email = createUniqueEmail();
-  await openAccountAsVisitor(page);
-  await getButton(page, 'Create an account').click();
-  await submitSignUp(page, createUniqueEmail());
+  await launchApp(page);
+  await signUp(page, createUniqueEmail());
 
   await getButton(page, 'Change e-mail').click();
   await getField(page, 'E-mail').fill(email);
@@ -44,20 +46,21 @@ test('a member who forgot the password resets it and is signed in', async ({ pag
   await expect(page.getByRole('heading', { name: 'Layla' })).toBeVisible();
 });
 
-test('a sign-out revokes the token and persists across a relaunch', async ({ page }) => {
+test('a sign-out revokes the token', async ({ page }) => {
   const session = await createMember();
-  await launchApp(page, { session });
-  await openTab(page, 'Account');
 
-  await getButton(page, 'Sign out').click();
-  const revocation = page.waitForResponse('**/auth/logout');
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
-  await revocation;
+  await signOut(page, session);
+
+  await expect(callApi('GET', '/me', { session })).rejects.toThrow('401');
+});
+
+test('a sign-out persists across a relaunch', async ({ page }) => {
+  await signOut(page, await createMember());
+
   await relaunchApp(page);
   await openTab(page, 'Account');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  await expect(callApi('GET', '/me', { session })).rejects.toThrow('401');
 });
 
 test('a visitor who signs in with Google continues to list a store', async ({ page }) => {

@@ -26,13 +26,22 @@ test('acceptance check 12: Arabic mirrors the layout and translates the labels',
   expect(await getCenterX(page.getByText('حسب النظام'))).toBeLessThan(width / 2);
 });
 
-test("a member's language is saved to the profile and persists across a relaunch", async ({ page }) => {
+test("a member's language is saved to the profile", async ({ page }) => {
   const session = await createMember();
   await launchApp(page, { session });
   await openTab(page, 'Account');
 
   await switchToArabic(page);
+
   await expect.poll(() => callApi('GET', '/me', { session })).toMatchObject({ language: 'ar' });
+});
+
+test("a member's language persists across a relaunch", async ({ page }) => {
+  await launchApp(page, { session: await createMember() });
+  await openTab(page, 'Account');
+  await switchToArabic(page);
+  await page.getByRole('tab', { name: 'حسابي' }).waitFor();
+
   await relaunchApp(page);
 
   await expect(page.getByRole('tab', { name: 'حسابي' })).toBeVisible();

@@ -1,6 +1,6 @@
-import cities from '../app/features/location/cities.json';
 import { callApi, createMember, createPublishedStore } from './support/api';
 import { getButton, launchApp, launchFreshInstall, openTab, relaunchApp } from './support/app';
+import { findCity } from './support/cities';
 import { test as baseTest, expect } from './support/test';
 
 const test = baseTest.extend({
@@ -12,13 +12,11 @@ const test = baseTest.extend({
       store = await createPublishedStore(session, { lat, lng, description: 'Fresh bread every morning.' });
       return store;
     });
-    await callApi('DELETE', `/stores/${store.id}`, { session });
+    if (store) {
+      await callApi('DELETE', `/stores/${store.id}`, { session });
+    }
   },
 });
-
-function findCity(englishName) {
-  return cities.find(city => city.en === englishName);
-}
 
 async function measurePinOffsetFromCenter(page, storeName) {
   const pin = await page.getByTestId('map').getByLabel(storeName).boundingBox();

@@ -1,12 +1,11 @@
-import { callApi, createMember, createPublishedStore } from './support/api';
+import { createMember, createPublishedStore, rateStore } from './support/api';
 import { getButton, launchApp, openTab } from './support/app';
 import { expect, test } from './support/test';
 
 const REVIEW_TEXT = 'The best falafel in town';
 
 async function postReview(store) {
-  const body = { targetType: 'store', targetId: store.id, stars: 5, text: REVIEW_TEXT };
-  await callApi('POST', '/ratings', { session: await createMember('Samer'), body });
+  await rateStore(await createMember('Samer'), store, 5, REVIEW_TEXT);
 }
 
 /** Resolves once the server has confirmed the device's push token. */

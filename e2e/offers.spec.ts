@@ -1,10 +1,11 @@
 import { callApi, createMember, createPublishedStore, createUniqueName } from './support/api';
 import { getButton, launchApp, openStoreShortcut, openTab, relaunchApp } from './support/app';
+import { findCity } from './support/cities';
 import { signInFromPrompt } from './support/signIn';
 import { expect, test } from './support/test';
 
 /** A city in which no other test has an offer. */
-const RIGA = { cityId: '456172', position: { lat: 56.946, lng: 24.1059 } };
+const RIGA = findCity('Riga');
 
 async function createStoreWithOffer({ storeFields, maxClaims } = {}) {
   const owner = await createMember();
@@ -28,10 +29,10 @@ async function redeemCode(page, code) {
 }
 
 test('acceptance check 8: an offer with maxClaims 1 is no longer active for a second member', async ({ page }) => {
-  const { offer } = await createStoreWithOffer({ storeFields: RIGA.position, maxClaims: 1 });
+  const { offer } = await createStoreWithOffer({ storeFields: { lat: RIGA.lat, lng: RIGA.lng }, maxClaims: 1 });
   const firstMember = await createMember();
   const secondMember = await createMember();
-  await launchApp(page, { session: secondMember, preferences: { cityId: RIGA.cityId }, locationPermission: 'blocked' });
+  await launchApp(page, { session: secondMember, preferences: { cityId: RIGA.id }, locationPermission: 'blocked' });
   await openTab(page, 'Offers');
   await expect(page.getByRole('button', { name: offer.title })).toBeVisible();
 

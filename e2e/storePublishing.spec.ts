@@ -1,5 +1,6 @@
 import { callApi, createUniqueEmail, createUniqueName, PASSWORD, PHOTO_PATH, receiveMailedCode } from './support/api';
 import { getButton, getField, launchApp, openTab } from './support/app';
+import { signUp } from './support/signIn';
 import { test as baseTest, expect } from './support/test';
 
 // Each test has a city without other stores, whose pins would merge with its own into a cluster.
@@ -18,15 +19,6 @@ const test = baseTest.extend({
     await Promise.all(stores.map(({ id }) => callApi('DELETE', `/stores/${id}`, { session })));
   },
 });
-
-async function signUp(page, email) {
-  await openTab(page, 'Account');
-  await getButton(page, 'Create an account').click();
-  await getField(page, 'Name').fill('Layla');
-  await getField(page, 'E-mail').fill(email);
-  await getField(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Create account').click();
-}
 
 async function verifyEmail(page, email) {
   await getField(page, 'Verification code').fill(await receiveMailedCode(email));

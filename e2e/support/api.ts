@@ -77,3 +77,7 @@ export async function createPublishedStore(session, fields = {}) {
   const draft = await callApi('POST', '/stores', { session, body });
   return callApi('POST', `/stores/${draft.id}/publish`, { session });
 }
+
+export function rateStore(session, store, stars, text) {
+  return callApi('POST', '/ratings', { session, body: { targetType: 'store', targetId: store.id, stars, text } });
+}

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatOpenMinutes } from '../../src/features/stores/openingHours.ts';
+import { formatOpenMinutes, WEEKDAYS } from '../../src/features/stores/openingHours.ts';
 import { computeLocationColumns } from '../../src/features/stores/storeColumns.ts';
 import { reindexAllStores } from '../../src/features/textSearch/textIndex.ts';
 import { database } from '../testServer.ts';
 import { BERLIN } from './stores.ts';
 import { createUser } from './users.ts';
+
+export const ALWAYS_OPEN = Object.fromEntries(WEEKDAYS.map(weekday => [weekday, '00:00-24:00']));
 
 /** Inserts a published store for each entry of `storeColumns`, without the terms that a text search needs. */
 export async function insertUnindexedStores(storeColumns) {

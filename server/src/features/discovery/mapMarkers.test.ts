@@ -4,16 +4,14 @@ import { visitorApi } from '../../../test/apiClient.ts';
 import { insertStores } from '../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../test/factories/stores.ts';
 import { computeDestination, computeHaversineKm } from '../../../test/geodesy.ts';
+import { fetchNearby } from '../../../test/nearbyRequests.ts';
 
 /** 13.5 by 24 km around BERLIN, the shape of a phone's map. */
 const CITY_VIEWPORT = { south: 52.412, west: 13.305, north: 52.628, east: 13.505 };
 const CITY_KM_PER_DP = 13.5 / 390;
 
 async function listMarkers(query = {}) {
-  const { body } = await visitorApi
-    .get('/map/markers')
-    .query({ ...BERLIN, ...query })
-    .expect(200);
+  const body = await fetchNearby('/map/markers', query);
   return body.data;
 }
 
@@ -70,12 +68,19 @@ describe('GET /map/markers', () => {
     expect(response.body.data).toHaveLength(3);
   });
 
-  it('counts every store of a dense city once in at most 200 markers', async () => {
+  it('returns at most 200 markers for a dense city', async () => {
     await insertStoreGrid(index => ({ promotedUntil: index % 7 === 0 ? '2100-01-01' : null }));
 
     const markers = await listMarkers({ radius: 25, ...CITY_VIEWPORT });
 
     expect(markers.length).toBeLessThanOrEqual(200);
+  });
+
+  it('counts every store of a dense city once', async () => {
+    await insertStoreGrid(index => ({ promotedUntil: index % 7 === 0 ? '2100-01-01' : null }));
+
+    const markers = await listMarkers({ radius: 25, ...CITY_VIEWPORT });
+
     expect(markers.reduce((storeCount, marker) => storeCount + (marker.count ?? 1), 0)).toBe(800);
   });
 

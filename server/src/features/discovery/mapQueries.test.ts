@@ -1,20 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { visitorApi } from '../../../test/apiClient.ts';
-import { insertOffers, insertUnindexedStores } from '../../../test/factories/storeRows.ts';
+import { ALWAYS_OPEN, insertOffers, insertUnindexedStores } from '../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../test/factories/stores.ts';
 import { computeDestination } from '../../../test/geodesy.ts';
-import { WEEKDAYS } from '../stores/openingHours.ts';
+import { fetchNearby } from '../../../test/nearbyRequests.ts';
 import { SAMPLE_SIZE } from './mapQueries.ts';
 
 const DENSE_STORE_COUNT = SAMPLE_SIZE + 100;
-const ALWAYS_OPEN = Object.fromEntries(WEEKDAYS.map(weekday => [weekday, '00:00-24:00']));
 
 async function listMarkers(query = {}) {
-  const { body } = await visitorApi
-    .get('/map/markers')
-    .query({ ...BERLIN, ...query })
-    .expect(200);
+  const body = await fetchNearby('/map/markers', query);
   return {
     clusters: body.data.filter(marker => marker.kind === 'cluster'),
     storeNames: body.data.filter(marker => marker.kind === 'store').map(marker => marker.name),

@@ -1,17 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { visitorApi } from '../../../test/apiClient.ts';
 import { insertOffers, insertStores } from '../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../test/factories/stores.ts';
 import { computeDestination } from '../../../test/geodesy.ts';
+import { fetchNearby } from '../../../test/nearbyRequests.ts';
 import { setCurrentTime } from '../../../test/testServer.ts';
 import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
 
 async function listStoreNames(query) {
-  const { body } = await visitorApi
-    .get('/stores')
-    .query({ ...BERLIN, ...query })
-    .expect(200);
+  const body = await fetchNearby('/stores', query);
   return body.data.map(store => store.name);
 }
 

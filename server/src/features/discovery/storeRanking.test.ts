@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { visitorApi } from '../../../test/apiClient.ts';
-import { insertOffers, insertStores } from '../../../test/factories/storeRows.ts';
+import { ALWAYS_OPEN, insertOffers, insertStores } from '../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../test/factories/stores.ts';
 import { computeDestination, computeHaversineKm } from '../../../test/geodesy.ts';
 import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
@@ -10,9 +10,6 @@ import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
 const SEED = 20270201;
 const RUNNING_PROMOTION = '2100-01-01';
 const EXPIRED_PROMOTION = '2020-01-01';
-const ALWAYS_OPEN = Object.fromEntries(
-  ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'].map(day => [day, '00:00-24:00']),
-);
 
 // Each tier exceeds the candidate limit, and too few of its candidates have the rare word to fill a page.
 const STORE_COUNT = 8 * MAX_CANDIDATE_COUNT;

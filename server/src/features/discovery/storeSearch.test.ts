@@ -4,6 +4,7 @@ import { visitorApi } from '../../../test/apiClient.ts';
 import { insertStores } from '../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../test/factories/stores.ts';
 import { computeDestination } from '../../../test/geodesy.ts';
+import { fetchNearby } from '../../../test/nearbyRequests.ts';
 import { database, setCurrentTime } from '../../../test/testServer.ts';
 import { indexStoreText } from '../textSearch/textIndex.ts';
 import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
@@ -11,10 +12,7 @@ import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
 const SYDNEY = { lat: -33.87, lng: 151.21 };
 
 async function searchStores(query = {}) {
-  const { body } = await visitorApi
-    .get('/stores')
-    .query({ ...BERLIN, ...query })
-    .expect(200);
+  const body = await fetchNearby('/stores', query);
   return { ...body, names: body.data.map(store => store.name) };
 }
 

@@ -84,12 +84,12 @@ describe('mediaPruningJob', () => {
     const media = await uploadPhoto(admin);
     const blockingTransaction = await startTransaction();
     await sql`LOCK TABLE ${sql.table(tableName)} IN SHARE MODE`.execute(blockingTransaction);
-    const save = MEDIA_COLUMNS[`${tableName}.photo_ids`](admin, media.url);
+    const pendingSave = MEDIA_COLUMNS[`${tableName}.photo_ids`](admin, media.url);
     await waitForBlockedQuery();
 
     await pruneAfterDays(8);
     await blockingTransaction.commit().execute();
-    await save;
+    await pendingSave;
 
     expect(await fetchStatuses(media)).toEqual([200, 200]);
   });
@@ -98,7 +98,7 @@ describe('mediaPruningJob', () => {
 describe.each(Object.entries(MEDIA_COLUMNS))('an upload in %s', (qualifiedName, saveUpload) => {
   const [tableName, columnName] = qualifiedName.split('.');
 
-  async function createCheckedUpload() {
+  async function saveUploadAndPrune() {
     const admin = await createAdmin();
     const media = await uploadPhoto(admin);
     await saveUpload(admin, media.url);
@@ -107,11 +107,11 @@ describe.each(Object.entries(MEDIA_COLUMNS))('an upload in %s', (qualifiedName, 
   }
 
   it('is retained', async () => {
-    expect(await fetchStatuses(await createCheckedUpload())).toEqual([200, 200]);
+    expect(await fetchStatuses(await saveUploadAndPrune())).toEqual([200, 200]);
   });
 
   it('is deleted after its row', async () => {
-    const media = await createCheckedUpload();
+    const media = await saveUploadAndPrune();
     await database.deleteFrom(tableName).execute();
 
     await pruneAfterDays(8);
@@ -120,7 +120,7 @@ describe.each(Object.entries(MEDIA_COLUMNS))('an upload in %s', (qualifiedName, 
   });
 
   it('is deleted after it is replaced', async () => {
-    const media = await createCheckedUpload();
+    const media = await saveUploadAndPrune();
     const mediaId = parseMediaId(await createPhotoUrl(await createUser()));
     await database
       .updateTable(tableName)

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -100,9 +98,12 @@ describe('GET /media/:fileName', () => {
     expect(response.headers.get('Cache-Control')).toContain('immutable');
   });
 
-  it.each([`${randomUUID()}.jpg`, '..%2Fpackage.json'])('responds with 404 for %s', async fileName => {
-    const response = await visitorApi.get(`/media/${fileName}`);
+  it.each(['00000000-0000-4000-8000-000000000000.jpg', '..%2Fpackage.json'])(
+    'responds with 404 for %s',
+    async fileName => {
+      const response = await visitorApi.get(`/media/${fileName}`);
 
-    expect(response.status).toBe(404);
-  });
+      expect(response.status).toBe(404);
+    },
+  );
 });

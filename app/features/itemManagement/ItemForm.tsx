@@ -6,6 +6,7 @@ import { useApi } from '../../services/api/apiClient';
 import type { Schemas } from '../../services/api/apiTypes';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { useInvalidateQueries } from '../../services/api/queries';
+import { useIdempotencyHeader } from '../../services/api/useIdempotencyHeader';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
@@ -38,6 +39,7 @@ interface ItemFormProps {
 export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const header = useIdempotencyHeader();
   const invalidateQueries = useInvalidateQueries();
   const form = useForm<ItemFormValues>({
     defaultValues: {
@@ -55,7 +57,7 @@ export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
     if (item) {
       await api.patch('/items/{id}', { path: { id: item.id }, body });
     } else {
-      await api.post('/stores/{id}/items', { path: { id: store.id }, body });
+      await api.post('/stores/{id}/items', { path: { id: store.id }, header, body });
     }
     invalidateQueries();
     showToast(t('itemManagement.saved'));

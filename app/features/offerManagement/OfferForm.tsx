@@ -7,6 +7,7 @@ import { useApi } from '../../services/api/apiClient';
 import type { Schemas } from '../../services/api/apiTypes';
 import fieldLimits from '../../services/api/fieldLimits.json';
 import { useInvalidateQueries } from '../../services/api/queries';
+import { useIdempotencyHeader } from '../../services/api/useIdempotencyHeader';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
@@ -30,6 +31,7 @@ export function OfferForm({ title, store, offer }: OfferFormProps): ReactElement
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const api = useApi();
+  const header = useIdempotencyHeader();
   const invalidateQueries = useInvalidateQueries();
   const form = useForm({ defaultValues: createOfferFormValues(store, offer) });
   const { control } = form;
@@ -37,7 +39,7 @@ export function OfferForm({ title, store, offer }: OfferFormProps): ReactElement
   const submitForm = useFormSubmit(form, async values => {
     const { state, startDate } = offer
       ? await api.patch('/offers/{id}', { path: { id: offer.id }, body: toOfferChanges(values, offer) })
-      : await api.post('/stores/{id}/offers', { path: { id: store.id }, body: toOfferInput(values) });
+      : await api.post('/stores/{id}/offers', { path: { id: store.id }, header, body: toOfferInput(values) });
     invalidateQueries();
     showToast(
       state === 'scheduled'

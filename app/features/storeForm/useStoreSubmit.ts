@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { useApi } from '../../services/api/apiClient';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../services/api/queries';
+import { useIdempotencyHeader } from '../../services/api/useIdempotencyHeader';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { showToast } from '../../ui/toast';
 import { useCurrentUser } from '../session/useCurrentUser';
@@ -23,6 +24,7 @@ export interface StoreSubmit {
 export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStore?: Schemas['Store']): StoreSubmit {
   const { t } = useTranslation();
   const api = useApi();
+  const header = useIdempotencyHeader();
   const invalidateQueries = useInvalidateQueries();
   const [savedStore, setSavedStore] = useState(initialStore);
   const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
@@ -35,7 +37,7 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
     const body = toStoreRequestBody(values);
     const store = await (savedStore
       ? api.patch('/stores/{id}', { path: { id: savedStore.id }, body })
-      : api.post('/stores', { body }));
+      : api.post('/stores', { header, body }));
     // If publishing is refused next, the form stays open on this store, with no unsaved changes.
     setSavedStore(store);
     form.resetDefaultValues(values);

@@ -44,7 +44,11 @@ async function lockStoreOfItem(transaction: DatabaseTransaction, itemId: string,
   return lockOwnedStore(transaction, storeId, userId);
 }
 
-export function createItem(context: MemberContext, storeId: string, input: ItemInput): Promise<Item> {
+export function createItem(
+  context: MemberContext,
+  storeId: string,
+  { id, ...input }: ItemInput & { id: string },
+): Promise<Item> {
   return context.database.transaction().execute(async transaction => {
     const store = await lockOwnedStore(transaction, storeId, context.user.id);
     await assertBelowItemLimit(transaction, storeId);
@@ -52,7 +56,7 @@ export function createItem(context: MemberContext, storeId: string, input: ItemI
 
     const item = await transaction
       .insertInto('items')
-      .values({ ...columns, storeId, createdAt: context.now })
+      .values({ ...columns, id, storeId, createdAt: context.now })
       .returning(ITEM_COLUMNS)
       .executeTakeFirstOrThrow();
     await indexStoreText(transaction, storeId);

@@ -1,3 +1,4 @@
+import { createEntityOnce, creationHeadersSchema } from '../../http/idempotency.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../input/queryParameters.ts';
@@ -34,9 +35,16 @@ export const itemRoutes = [
     path: '/stores/:id/items',
     access: 'member',
     params: idParamsSchema,
+    headers: creationHeadersSchema,
     body: itemInputSchema,
     response: { status: 201, schema: itemSchema },
-    handleRequest: (context, { params, body }) => createItem(context, params.id, body),
+    handleRequest: (context, { params, headers, body }) =>
+      createEntityOnce({
+        scopeId: params.id,
+        idempotencyKey: headers['idempotency-key'],
+        createEntity: id => createItem(context, params.id, { ...body, id }),
+        updateEntity: id => updateItem(context, id, body),
+      }),
   }),
   defineRoute({
     operationId: 'updateItem',

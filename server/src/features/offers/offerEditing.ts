@@ -24,7 +24,11 @@ async function lockOwnedOffer(
   return { store, offer: await lockOffer(transaction, offerId) };
 }
 
-export function createOffer(context: MemberContext, storeId: string, input: OfferInput): Promise<Offer> {
+export function createOffer(
+  context: MemberContext,
+  storeId: string,
+  { id, ...input }: OfferInput & { id: string },
+): Promise<Offer> {
   const { database, user, now } = context;
   return database.transaction().execute(async transaction => {
     const store = await lockOwnedStore(transaction, storeId, user.id);
@@ -35,7 +39,7 @@ export function createOffer(context: MemberContext, storeId: string, input: Offe
 
     const offer = await transaction
       .insertInto('offers')
-      .values({ ...columns, storeId, createdAt: now })
+      .values({ ...columns, id, storeId, createdAt: now })
       .returning('id')
       .executeTakeFirstOrThrow();
     await enqueueNotification(transaction, { type: 'offerScheduled', offerId: offer.id, startsAt: columns.startsAt });

@@ -1,3 +1,4 @@
+import { createEntityOnce, creationHeadersSchema } from '../../http/idempotency.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../input/queryParameters.ts';
@@ -52,9 +53,16 @@ export const offerRoutes = [
     path: '/stores/:id/offers',
     access: 'member',
     params: idParamsSchema,
+    headers: creationHeadersSchema,
     body: offerInputSchema,
     response: { status: 201, schema: offerSchema },
-    handleRequest: (context, { params, body }) => createOffer(context, params.id, body),
+    handleRequest: (context, { params, headers, body }) =>
+      createEntityOnce({
+        scopeId: params.id,
+        idempotencyKey: headers['idempotency-key'],
+        createEntity: id => createOffer(context, params.id, { ...body, id }),
+        updateEntity: id => updateOffer(context, id, body),
+      }),
   }),
   defineRoute({
     operationId: 'updateOffer',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idempotencyKeySchema } from '../../http/idempotency.ts';
 import { createCursorSchema, pageLimitSchema } from '../../http/pagination.ts';
 import { timestampSchema } from '../../input/timestamps.ts';
 import { storeFiltersSchema } from '../discovery/schemas.ts';
@@ -13,12 +14,9 @@ export const promotionTargetSchema = z.object({ targetType: z.enum(['store', 'it
 export const promotionInputSchema = promotionTargetSchema.extend({ plan: planSchema });
 
 export const promotionHeadersSchema = z.object({
-  'idempotency-key': z
-    .string()
-    .min(1)
-    .max(255)
-    .optional()
-    .meta({ description: 'A request that repeats the key returns the first promotion and spends nothing.' }),
+  'idempotency-key': idempotencyKeySchema.meta({
+    description: 'A request that repeats the key returns the first promotion and spends nothing.',
+  }),
 });
 
 export const promotionSchema = promotionInputSchema

@@ -1,3 +1,4 @@
+import { createEntityOnce, creationHeadersSchema } from '../../http/idempotency.ts';
 import { createPageSchema, newestFirstQuerySchema } from '../../http/pagination.ts';
 import { defineRoute } from '../../http/route.ts';
 import { idParamsSchema } from '../../input/queryParameters.ts';
@@ -32,9 +33,16 @@ export const storeRoutes = [
     method: 'post',
     path: '/stores',
     access: 'member',
+    headers: creationHeadersSchema,
     body: storeInputSchema,
     response: { status: 201, schema: storeSchema },
-    handleRequest: (context, { body }) => createStore(context, body),
+    handleRequest: (context, { headers, body }) =>
+      createEntityOnce({
+        scopeId: context.user.id,
+        idempotencyKey: headers['idempotency-key'],
+        createEntity: id => createStore(context, { ...body, id }),
+        updateEntity: id => updateStore(context, id, body),
+      }),
   }),
   defineRoute({
     operationId: 'updateStore',

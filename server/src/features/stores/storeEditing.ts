@@ -21,14 +21,14 @@ async function assertBelowStoreLimit(transaction: DatabaseTransaction, ownerId: 
   }
 }
 
-export function createStore(context: MemberContext, input: StoreInput): Promise<Store> {
+export function createStore(context: MemberContext, { id, ...input }: StoreInput & { id: string }): Promise<Store> {
   return context.database.transaction().execute(async transaction => {
     await assertBelowStoreLimit(transaction, context.user.id);
     const columns = await computeStoreColumns(transaction, createBlankStore(context.user.id), input);
 
     const store = await transaction
       .insertInto('stores')
-      .values({ ...columns, createdAt: context.now })
+      .values({ ...columns, id, createdAt: context.now })
       .returning(STORE_COLUMNS)
       .executeTakeFirstOrThrow();
     await indexStoreText(transaction, store.id);

@@ -1,4 +1,4 @@
-import { createMember, createPublishedStore, rateStore } from './support/api';
+import { callApi, createMember, createPublishedStore, rateStore } from './support/api';
 import { getButton, launchApp, openTab } from './support/app';
 import { expect, test } from './support/test';
 

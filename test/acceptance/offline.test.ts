@@ -19,8 +19,8 @@ function disconnectServer() {
   mockApi.onAny().networkError();
 }
 
-async function viewHomeOnline() {
-  mockApi.onGet('/stores').reply(({ params }) => [200, createPage(params.promoted ? [] : [buildNearbyStore()])]);
+async function viewHomeOnline(stores = [buildNearbyStore()]) {
+  mockApi.onGet('/stores').reply(({ params }) => [200, createPage(params.promoted ? [] : stores)]);
   const { services } = await renderApp();
   await screen.findByText('Jasmine House');
   return services;
@@ -138,8 +138,8 @@ describe('cached Home', () => {
 });
 
 describe('the Map tab offline', () => {
-  async function openMapOffline() {
-    const services = await viewHomeOnline();
+  async function openMapOffline(stores) {
+    const services = await viewHomeOnline(stores);
     disconnectServer();
     await relaunchApp(services);
     await navigateTo('Tabs', { screen: 'Map' });
@@ -149,6 +149,12 @@ describe('the Map tab offline', () => {
     await openMapOffline();
 
     expect(screen.getByTestId('marker-store')).toHaveAccessibleName('Jasmine House');
+  });
+
+  it('clusters the cached stores whose pins would overlap', async () => {
+    await openMapOffline([buildNearbyStore(), buildNearbyStore({ id: 'store-2', name: 'Qamar Sweets', lat: 52.487 })]);
+
+    expect(screen.getByTestId(/^marker-/)).toHaveAccessibleName('2 stores');
   });
 
   it("lists Home's cached stores on the Radar", async () => {

@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { useApiQuery } from '../../services/api/queries';
@@ -13,7 +13,7 @@ import { createLandmarkPin } from '../map/landmarkPin';
 import { LandmarkPreviewCard } from '../map/LandmarkPreviewCard';
 import { computeCityRegion } from '../map/regions';
 import { MAX_LANDMARK_PIN_COUNT } from '../map/useAreaLandmarks';
-import { computeGroupRegion, groupLandmarks } from './landmarkGroups';
+import { useClusterPins } from '../map/useClusterPins';
 
 interface LandmarkMapProps {
   MapView: ComponentType<MapViewProps>;
@@ -26,42 +26,26 @@ interface LandmarkMapProps {
 export function LandmarkMap({ MapView, origin, nearestLandmarks }: LandmarkMapProps): ReactElement {
   const { t } = useTranslation();
   const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
-  const { width: mapWidth } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const initialRegion = computeCityRegion(nearestLandmarks[0] ?? origin, nearestLandmarks);
   const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const clusterPins = useClusterPins(mapRef, visibleRegion ?? initialRegion);
   const centerQuery = useApiQuery(
     '/landmarks',
     visibleRegion && { query: { lat: visibleRegion.lat, lng: visibleRegion.lng, limit: MAX_LANDMARK_PIN_COUNT } },
-    {
-      keepsPreviousData: true,
-    },
+    { keepsPreviousData: true },
   );
   const landmarks = centerQuery.data?.data ?? nearestLandmarks;
   const selectedLandmark = landmarks.find(landmark => landmark.id === selectedId);
-  const groups = groupLandmarks(landmarks, visibleRegion ?? initialRegion, mapWidth);
-
-  const pins = groups
-    .filter(group => group.landmarks.length === 1)
-    .map(({ anchor }) =>
-      createLandmarkPin(t, anchor, {
-        isSelected: anchor === selectedLandmark,
-        onPress: () => setSelectedId(anchor.id),
+  const { pins, clusters } = clusterPins(
+    landmarks.map(landmark =>
+      createLandmarkPin(t, landmark, {
+        isSelected: landmark === selectedLandmark,
+        onPress: () => setSelectedId(landmark.id),
       }),
-    );
-  const clusters = groups
-    .filter(group => group.landmarks.length > 1)
-    .map(group => ({
-      id: `${group.anchor.id}-${group.landmarks.length}`,
-      lat: group.anchor.lat,
-      lng: group.anchor.lng,
-      count: group.landmarks.length,
-      isCountExact: true,
-      isLandmark: true,
-      label: t('landmarks.clusterLabel', { count: group.landmarks.length }),
-      onPress: () => mapRef.current?.animateToRegion(computeGroupRegion(group)),
-    }));
+    ),
+  );
 
   return (
     <View style={styles.container}>

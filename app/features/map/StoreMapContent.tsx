@@ -1,35 +1,26 @@
 import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
-import type { MapCluster, MapPin, MapViewProps, PinKind } from '../../services/device/map/map';
+import type { MapViewProps } from '../../services/device/map/map';
 import { useAppSelector } from '../../state/hooks';
 import { spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import type { StoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { useRecordVisit } from '../visits/useRecordVisit';
 import { ATTRIBUTION_HEIGHT } from './attribution';
-import { layOutClusters } from './clusterLayout';
 import { ClusterSheet } from './ClusterSheet';
-import { createLandmarkPin } from './landmarkPin';
 import { LandmarkPreviewCard } from './LandmarkPreviewCard';
 import { MapStatusPill } from './MapStatusPill';
 import { MapToolbar } from './MapToolbar';
 import { MarkersNotice } from './MarkersNotice';
 import { computeClusterRegion, hasLeftArea, type SearchArea } from './regions';
-import { getStoreLabel } from './storeLabel';
 import { StorePreviewCard } from './StorePreviewCard';
 import { useAreaLandmarks } from './useAreaLandmarks';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers } from './useMapMarkers';
+import { type MapSelection, useMarkerLayers } from './useMarkerLayers';
 import { useSelection } from './useSelection';
-
-/** Exactly one property is set. */
-interface MapSelection {
-  store?: Schemas['StoreMarker'];
-  landmark?: Schemas['NearbyLandmark'];
-}
 
 interface StoreMapContentProps {
   MapView: ComponentType<MapViewProps>;
@@ -39,9 +30,7 @@ interface StoreMapContentProps {
 }
 
 export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreMapContentProps): ReactElement {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
-  const { width: mapWidth } = useWindowDimensions();
   const devicePosition = useAppSelector(state => state.location.device.position);
   const { mapRef, region, setRegion, showSearchArea, revealPosition, searchVisibleArea, centerOnDevice } =
     useMapCamera(searchQuery);
@@ -75,33 +64,16 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
     }
   }
 
-  function createPin(store: Schemas['StoreMarker'], kind: PinKind): MapPin {
-    const { id, lat, lng } = store;
-    return { id, lat, lng, kind, label: getStoreLabel(t, store), onPress: () => selectStore(store) };
-  }
-
-  function createCluster(cluster: Schemas['ClusterMarker']): MapCluster {
-    const { id, lat, lng, count, isCountExact } = cluster;
-    const label = t(isCountExact ? 'stores.storeCount' : 'map.minimumStoreCount', { count });
-    return { id, lat, lng, count, isCountExact, label, onPress: () => openCluster(cluster) };
-  }
-
-  const unselectedPins = markers.stores
-    .filter(store => store.id !== selection?.store?.id)
-    .map(store => createPin(store, store.isPromoted ? 'storePromoted' : 'store'));
-  // The selected pin stays even if the server clusters its store for the next viewport.
-  const storePins = selection?.store
-    ? [...unselectedPins, createPin(selection.store, 'storeSelected')]
-    : unselectedPins;
-  const landmarkPins = landmarks.map(landmark =>
-    createLandmarkPin(t, landmark, {
-      isSelected: landmark.id === selection?.landmark?.id,
-      onPress: () => selectLandmark(landmark),
-    }),
-  );
-  const pins = [...landmarkPins, ...storePins];
-  const fixedMarkers = devicePosition ? [...pins, devicePosition] : pins;
-  const clusters = layOutClusters(markers.clusters.map(createCluster), fixedMarkers, region.lngDelta / mapWidth);
+  const { pins, clusters } = useMarkerLayers({
+    mapRef,
+    region,
+    markers,
+    landmarks,
+    selection,
+    onStorePress: selectStore,
+    onLandmarkPress: selectLandmark,
+    onClusterPress: openCluster,
+  });
 
   return (
     <View style={styles.container}>

@@ -15,7 +15,7 @@ const SHIFTS = SHIFT_DISTANCES_DP.flatMap(distance =>
   }),
 );
 
-/** A pin, or without `kind` the dot of the device. */
+/** Without `kind`, a marker that is centred on its coordinates, such as the dot of the device. */
 interface FixedMarker extends Coordinates {
   kind?: PinKind;
 }

@@ -7,7 +7,7 @@ import { buildStoreMarker } from '../../../test/fixtures/mapMarkers';
 import { buildNearbyStore } from '../../../test/fixtures/stores';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
-import { getLastQueryParams, mockMarkers, renderMapScreen } from '../../../test/mapScreen';
+import { getLastQueryParams, mockMarkers, moveMap, renderMapScreen } from '../../../test/mapScreen';
 import { createPage, listRequestBodies, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { StoreMap } from './StoreMap';
@@ -15,6 +15,11 @@ import { StoreMap } from './StoreMap';
 beforeEach(() => mockMarkers([buildStoreMarker()]));
 
 describe('landmarks', () => {
+  const ADJACENT_LANDMARKS = [
+    buildLandmark(),
+    buildLandmark({ id: 'landmark-2', name: 'Reichstag', lat: 52.5186, lng: 13.3762 }),
+  ];
+
   beforeEach(() => {
     mockApi.onGet('/landmarks').reply(200, createPage([buildLandmark()]));
   });
@@ -33,6 +38,25 @@ describe('landmarks', () => {
 
     expect(screen.getByText('Read guide')).toBeOnTheScreen();
     expect(screen.queryByText('View store')).not.toBeOnTheScreen();
+  });
+
+  it('form a cluster where their pins would overlap', async () => {
+    mockApi.onGet('/landmarks').reply(200, createPage(ADJACENT_LANDMARKS));
+
+    await renderMapScreen();
+
+    expect(screen.getByTestId('marker-cluster')).toHaveAccessibleName('2 landmarks');
+  });
+
+  it('keep the selected pin out of a cluster', async () => {
+    mockApi.onGet('/landmarks').reply(200, createPage(ADJACENT_LANDMARKS));
+    await renderMapScreen();
+    await moveMap({ lat: 52.517, lng: 13.377, latDelta: 0.01, lngDelta: 0.01 });
+    await pressControl('Reichstag, landmark');
+
+    await moveMap({ lat: 52.517, lng: 13.377, latDelta: 0.2, lngDelta: 0.2 });
+
+    expect(screen.getByTestId('marker-landmarkSelected')).toBeOnTheScreen();
   });
 
   it('are hidden during a text search', async () => {

@@ -7,7 +7,8 @@ import { useOfflineStores } from './useOfflineStores';
 
 export interface MapMarkers {
   stores: Schemas['StoreMarker'][];
-  clusters: Schemas['ClusterMarker'][];
+  /** `null` for a cached list of `stores`, which the server has not clustered. */
+  clusters: Schemas['ClusterMarker'][] | null;
   isLoading: boolean;
   /** Nothing in the whole search area matches. */
   hasNoResults: boolean;
@@ -34,7 +35,7 @@ export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapR
   if (offlineStores) {
     return {
       stores: offlineStores.map(store => ({ ...store, kind: 'store' })),
-      clusters: [],
+      clusters: null,
       isLoading: false,
       hasNoResults: false,
       areResultsOutOfView: false,

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { OnboardingGate } from './app/features/onboarding/OnboardingGate';
 import { AppNavigation } from './app/navigation/AppNavigation';
 import { AppProviders } from './app/providers/AppProviders';
 import type { Services } from './app/services/services';
@@ -8,9 +7,7 @@ import type { Services } from './app/services/services';
 export function App({ services }: { services: Services }): ReactElement {
   return (
     <AppProviders services={services}>
-      <OnboardingGate>
-        <AppNavigation />
-      </OnboardingGate>
+      <AppNavigation />
     </AppProviders>
   );
 }

@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 
 import { NotificationHost } from '../features/notifications/NotificationHost';
 import { OfflineFrame } from '../features/offline/OfflineFrame';
+import { OnboardingGate } from '../features/onboarding/OnboardingGate';
 import { SignInPromptProvider } from '../features/session/SignInPromptProvider';
 import { useLayoutDirection } from '../i18n/language';
 import { useTheme } from '../ui/theme';
-import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { RootEffects } from './RootEffects';
 import { RootStack } from './RootStack';
+import { useLinking } from './useLinking';
 
 export function AppNavigation(): ReactElement {
   const direction = useLayoutDirection();
+  const linking = useLinking();
   const { colors, colorScheme } = useTheme();
   const navigationTheme: NavigationTheme = {
     ...DefaultTheme,
@@ -21,14 +23,16 @@ export function AppNavigation(): ReactElement {
   };
 
   return (
-    <NavigationContainer ref={navigationRef} direction={direction} theme={navigationTheme} linking={linking}>
-      <SignInPromptProvider>
-        <OfflineFrame>
-          <RootStack />
-        </OfflineFrame>
-      </SignInPromptProvider>
-      <NotificationHost />
-      <RootEffects />
-    </NavigationContainer>
+    <OnboardingGate>
+      <NavigationContainer ref={navigationRef} direction={direction} theme={navigationTheme} linking={linking}>
+        <SignInPromptProvider>
+          <OfflineFrame>
+            <RootStack />
+          </OfflineFrame>
+        </SignInPromptProvider>
+        <NotificationHost />
+        <RootEffects />
+      </NavigationContainer>
+    </OnboardingGate>
   );
 }

@@ -51,12 +51,24 @@ describe('a link that starts the app', () => {
 });
 
 describe('a link that reaches the running app', () => {
+  async function receiveLink(url) {
+    act(() => Linking.addEventListener.mock.calls.forEach(([, handleUrl]) => handleUrl({ url })));
+    await advanceTime();
+  }
+
   it('opens its subject', async () => {
     await renderApp();
-    const [, handleUrl] = Linking.addEventListener.mock.lastCall;
 
-    act(() => handleUrl({ url: STORE_URL }));
-    await advanceTime();
+    await receiveLink(STORE_URL);
+
+    expect(getCurrentRouteName()).toBe('StoreDetail');
+  });
+
+  it('opens after the tutorial that it interrupted', async () => {
+    await renderApp({ preferences: { tutorialSeen: false } });
+    await receiveLink(STORE_URL);
+
+    await pressControl('Skip');
 
     expect(getCurrentRouteName()).toBe('StoreDetail');
   });

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useApiQuery } from '../../services/api/queries';
-import { HorizontalRow } from '../../ui/HorizontalRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { spacing } from '../../ui/theme';
-import { StoreCard } from '../stores/StoreCard';
+import { StoreCardRow } from '../stores/StoreCardRow';
 import { useSearchArea } from './useSearchArea';
 
 const MAX_STORE_COUNT = 10;
@@ -29,11 +28,7 @@ export function PromotedStoresSection(): ReactElement | null {
         title={t('home.promotedStores')}
         onSeeAll={() => navigation.navigate('Search', { startsWith: 'results' })}
       />
-      <HorizontalRow>
-        {page.data.map(store => (
-          <StoreCard key={store.id} store={store} />
-        ))}
-      </HorizontalRow>
+      <StoreCardRow stores={page.data} />
     </View>
   );
 }

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApiQuery } from '../../services/api/queries';
 import type { Coordinates } from '../../services/device/geolocation/geolocation';
-import { HorizontalRow } from '../../ui/HorizontalRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { spacing } from '../../ui/theme';
 import { DEFAULT_RADIUS_KM } from '../location/radius';
-import { StoreCard } from '../stores/StoreCard';
+import { StoreCardRow } from '../stores/StoreCardRow';
 
 const MAX_STORE_COUNT = 10;
 
@@ -24,11 +23,7 @@ export function NearbyStoresSection({ landmark: { lat, lng } }: { landmark: Coor
   return (
     <View>
       <SectionHeader title={t('landmarks.nearbyStores')} style={styles.header} />
-      <HorizontalRow>
-        {stores.map(store => (
-          <StoreCard key={store.id} store={store} />
-        ))}
-      </HorizontalRow>
+      <StoreCardRow stores={stores} />
     </View>
   );
 }

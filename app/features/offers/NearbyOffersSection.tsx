@@ -61,7 +61,7 @@ export function NearbyOffersSection(): ReactElement | null {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
-  card: { flexDirection: 'row', gap: spacing.md, width: 280, padding: spacing.sm },
+  card: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, width: 280, padding: spacing.sm },
   photo: { width: 80, minHeight: 80, borderRadius: radii.control },
   summary: { flex: 1, justifyContent: 'center', gap: 2 },
 });

@@ -14,7 +14,7 @@ import { PromotedBadge } from './PromotedBadge';
 import { RatingLabel } from './RatingLabel';
 
 /** A store in a HorizontalRow. */
-export function StoreCard({ store }: { store: Schemas['StoreSummary'] & { distanceKm?: number } }): ReactElement {
+export function StoreCard({ store }: { store: Schemas['NearbyStore'] }): ReactElement {
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
 
@@ -30,7 +30,7 @@ export function StoreCard({ store }: { store: Schemas['StoreSummary'] & { distan
         </Text>
         <MetaRow>
           <RatingLabel listing={store} />
-          {store.distanceKm !== undefined && formatDistance(store.distanceKm)}
+          {formatDistance(store.distanceKm)}
         </MetaRow>
       </CardSummary>
     </Card>

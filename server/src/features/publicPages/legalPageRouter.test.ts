@@ -20,6 +20,12 @@ describe.each([
     expect(response.text).toContain(`<h1>${englishTitle}</h1>`);
   });
 
+  it('gives the date of its last revision in Western digits', async () => {
+    const response = await visitorApi.get(path).expect(200);
+
+    expect(response.text).toMatch(/آخر تحديث: \d{1,2} \S+ \d{4}/);
+  });
+
   it('names the configured operator', async () => {
     const { name, email } = dependencies.settings.operator;
 

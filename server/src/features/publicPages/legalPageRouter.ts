@@ -2,6 +2,7 @@ import { Router } from 'express';
 
 import type { Dependencies } from '../../dependencies.ts';
 import { renderTemplate } from '../../templates.ts';
+import type { Language } from '../users/schemas.ts';
 import { accountDeletion } from './legalDocuments/accountDeletion.ts';
 import { privacy } from './legalDocuments/privacy.ts';
 import { terms } from './legalDocuments/terms.ts';
@@ -13,6 +14,14 @@ const LEGAL_PAGES = [
   { path: '/account-deletion', document: accountDeletion },
 ];
 
+function formatDate(isoDate: string, language: Language): string {
+  return new Date(isoDate).toLocaleDateString(language, {
+    dateStyle: 'long',
+    numberingSystem: 'latn',
+    timeZone: 'UTC',
+  });
+}
+
 export function createLegalPageRouter({ settings }: Dependencies): Router {
   const router = Router();
 
@@ -22,6 +31,7 @@ export function createLegalPageRouter({ settings }: Dependencies): Router {
       const html = renderTemplate('legalPage', {
         ...locale,
         text: document[locale.language],
+        revisionDate: formatDate(document.revisionDate, locale.language),
         operator: settings.operator,
         otherPages: LEGAL_PAGES.filter(page => page.path !== path),
       });

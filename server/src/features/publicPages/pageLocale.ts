@@ -10,6 +10,7 @@ const ENGLISH_STRINGS = {
   call: 'Call',
   watchOnYouTube: 'Watch on YouTube',
   offerEnded: 'This offer has ended.',
+  lastUpdated: 'Last updated',
   notFoundTitle: 'This page is no longer available',
   notFoundMessage: 'It may have been removed. Find more places in the app.',
 };
@@ -22,6 +23,7 @@ const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
   call: 'اتصل',
   watchOnYouTube: 'شاهد على يوتيوب',
   offerEnded: 'انتهى هذا العرض.',
+  lastUpdated: 'آخر تحديث',
   notFoundTitle: 'هذه الصفحة لم تعد متاحة',
   notFoundMessage: 'ربما حُذفت. اكتشف أماكن أخرى في التطبيق.',
 };

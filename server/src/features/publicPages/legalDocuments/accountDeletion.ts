@@ -1,6 +1,7 @@
 import type { LegalDocument } from './legalDocument.ts';
 
 export const accountDeletion: LegalDocument = {
+  revisionDate: '2027-01-09',
   en: {
     title: 'Account deletion',
     summary: 'You can delete your Qareeb account at any time. It takes effect at once and cannot be undone.',

@@ -15,4 +15,7 @@ interface LegalText {
   contactHeading: string;
 }
 
-export type LegalDocument = Record<Language, LegalText>;
+export interface LegalDocument extends Record<Language, LegalText> {
+  /** The YYYY-MM-DD date of the last change to the text. */
+  revisionDate: string;
+}

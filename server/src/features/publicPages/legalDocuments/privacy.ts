@@ -1,6 +1,7 @@
 import type { LegalDocument } from './legalDocument.ts';
 
 export const privacy: LegalDocument = {
+  revisionDate: '2027-01-09',
   en: {
     title: 'Privacy policy',
     summary:

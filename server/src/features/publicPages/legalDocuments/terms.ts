@@ -1,6 +1,7 @@
 import type { LegalDocument } from './legalDocument.ts';
 
 export const terms: LegalDocument = {
+  revisionDate: '2027-01-09',
   en: {
     title: 'Terms of use',
     summary:

@@ -43,7 +43,7 @@ export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
   const invalidateQueries = useInvalidateQueries();
   const form = useForm<ItemFormValues>({
     defaultValues: {
-      photos: toFormPhotos(item?.photos ?? []),
+      photos: toFormPhotos(item),
       title: item?.title ?? '',
       price: String(item?.price ?? ''),
       currency: item?.currency ?? getCountryCurrency(store.countryCode),

@@ -11,7 +11,7 @@ import { toFormPhotos, toPhotoUrls } from './formPhotos';
 import { PhotoField } from './PhotoField';
 
 function PhotoForm({ urls, onSave }) {
-  const form = useForm({ defaultValues: { photos: toFormPhotos(urls) } });
+  const form = useForm({ defaultValues: { photos: toFormPhotos({ photos: urls }) } });
   return (
     <>
       <PhotoField control={form.control} name="photos" maxCount={3} />

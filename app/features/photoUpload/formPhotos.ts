@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
+import type { Schemas } from '../../services/api/apiTypes';
 import type { PickedImage } from '../../services/device/imagePicker/imagePicker';
 
 /** Parallel uploads share the connection, and one that makes no progress times out. */
@@ -11,8 +12,10 @@ export type FormPhoto = { id: string; previewUrl: string } & (
   | { status: 'uploaded'; url: string }
 );
 
-export function toFormPhotos(urls: string[]): FormPhoto[] {
-  return urls.map(url => ({ id: url, previewUrl: url, status: 'uploaded', url }));
+type ListingPhotos = Partial<Pick<Schemas['Store'], 'photos' | 'photoThumbnails'>>;
+
+export function toFormPhotos({ photos = [], photoThumbnails = [] }: ListingPhotos = {}): FormPhoto[] {
+  return photos.map((url, index) => ({ id: url, previewUrl: photoThumbnails[index] ?? url, status: 'uploaded', url }));
 }
 
 export function toPhotoUrls(photos: FormPhoto[]): string[] {

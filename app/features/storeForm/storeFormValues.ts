@@ -20,7 +20,7 @@ export function toStoreFormValues(store: Partial<Schemas['Store']> = {}): StoreF
   const { name = '', category = null, description = '', address = '', lat = null, lng = null } = store;
 
   return {
-    photos: toFormPhotos(store.photos ?? []),
+    photos: toFormPhotos(store),
     name,
     category,
     description,

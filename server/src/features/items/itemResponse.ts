@@ -1,5 +1,5 @@
 import type { RequestContext } from '../../http/context.ts';
-import { buildCoverUrls, buildPhotoUrl } from '../media/mediaUrls.ts';
+import { buildCoverUrls, buildPhotoUrls } from '../media/mediaUrls.ts';
 import { isPromoted } from '../stores/storeResponse.ts';
 import type { StoreRow } from '../stores/storeRows.ts';
 import type { ItemRow } from './itemRows.ts';
@@ -8,8 +8,7 @@ import type { Item } from './schemas.ts';
 export function toItemResponse({ baseUrl, now }: RequestContext, item: ItemRow, store: StoreRow): Item {
   return {
     ...item,
-    ...buildCoverUrls(baseUrl, item.photoIds),
-    photos: item.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
+    ...buildPhotoUrls(baseUrl, item.photoIds),
     isPromoted: isPromoted(item, now),
     store: { ...store, ...buildCoverUrls(baseUrl, store.photoIds) },
   };

@@ -5,7 +5,7 @@ import { amountInputSchema } from '../../input/amounts.ts';
 import { currencySchema } from '../../input/currencies.ts';
 import { createTextSchema } from '../../input/text.ts';
 import { timestampInputSchema, timestampSchema } from '../../input/timestamps.ts';
-import { coverUrlsShape, createPhotoUrlsSchema } from '../media/schemas.ts';
+import { createPhotoUrlsSchema, photoUrlsShape } from '../media/schemas.ts';
 import { storeSchema } from '../stores/schemas.ts';
 
 export const itemInputSchema = z.object({
@@ -39,8 +39,7 @@ export const itemSchema = z
     description: z.string(),
     price: z.number(),
     currency: z.string(),
-    photos: z.array(z.string()),
-    ...coverUrlsShape,
+    ...photoUrlsShape,
     ratingAvg: z.number(),
     ratingCount: z.int(),
     promotedUntil: timestampSchema.nullable(),

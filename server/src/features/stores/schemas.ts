@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { latitudeSchema, longitudeSchema } from '../../input/coordinates.ts';
 import { createTextSchema } from '../../input/text.ts';
 import { timestampSchema } from '../../input/timestamps.ts';
-import { coverUrlsShape, createPhotoUrlsSchema } from '../media/schemas.ts';
+import { createPhotoUrlsSchema, photoUrlsShape } from '../media/schemas.ts';
 import { openingHoursSchema } from './openingHours.ts';
 import { openStatusSchema } from './openStatus.ts';
 
@@ -50,8 +50,7 @@ export const storeSchema = z
     name: z.string(),
     category: categorySchema.nullable(),
     description: z.string(),
-    photos: z.array(z.string()),
-    ...coverUrlsShape,
+    ...photoUrlsShape,
     address: z.string(),
     lat: z.number().nullable(),
     lng: z.number().nullable(),

@@ -80,6 +80,17 @@ describe('store hours', () => {
 });
 
 describe('store photos', () => {
+  it('returns the thumbnail of each photo, in the same order', async () => {
+    const owner = await createUser();
+    const photos = [await createPhotoUrl(owner), await createPhotoUrl(owner)];
+
+    const response = await owner.api.post('/stores').send({ name: 'Jasmine House', photos });
+
+    expect(response.body.photoThumbnails).toEqual(
+      response.body.photos.map(url => url.replace('.jpg', '-thumbnail.webp')),
+    );
+  });
+
   it("rejects another member's upload", async () => {
     const response = await postStore({ photos: [await createPhotoUrl(await createUser())] });
 

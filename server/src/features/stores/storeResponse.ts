@@ -1,5 +1,5 @@
 import type { RequestContext } from '../../http/context.ts';
-import { buildCoverUrls, buildPhotoUrl } from '../media/mediaUrls.ts';
+import { buildPhotoUrls } from '../media/mediaUrls.ts';
 import { computeOpenStatus } from './openStatus.ts';
 import { formatPhone } from './phone.ts';
 import { listMissingFields } from './publishRequirements.ts';
@@ -13,8 +13,7 @@ export function isPromoted(listing: { promotedUntil: Date | null }, now: Date): 
 export function toStoreResponse({ baseUrl, now }: RequestContext, store: StoreRow): Store {
   return {
     ...store,
-    ...buildCoverUrls(baseUrl, store.photoIds),
-    photos: store.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
+    ...buildPhotoUrls(baseUrl, store.photoIds),
     formattedPhone: store.phone && formatPhone(store.phone),
     openStatus: computeOpenStatus(store.hours, store.timeZone, now),
     missingFields: listMissingFields(store),

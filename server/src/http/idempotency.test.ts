@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createDraftStore } from '../../test/factories/stores.ts';
 import { createUser } from '../../test/factories/users.ts';
+import { database } from '../../test/testServer.ts';
 
 function postWithKey(member, path, body) {
   return member.api.post(path).set('Idempotency-Key', 'form-1').send(body).expect(201);
@@ -41,5 +42,20 @@ describe.each([
     const [firstResponse, secondResponse] = await Promise.all(postFunctions.map(postEntity => postEntity('Mint tea')));
 
     expect(firstResponse.body.id).not.toBe(secondResponse.body.id);
+  });
+});
+
+describe('a retry of the request that reached a limit', () => {
+  it("returns the owner's 50th store", async () => {
+    const owner = await createUser();
+    await database
+      .insertInto('stores')
+      .values(Array(49).fill({ ownerId: owner.id, name: 'Branch' }))
+      .execute();
+    const { body: store } = await postWithKey(owner, '/stores', { name: 'Last branch' });
+
+    const response = await postWithKey(owner, '/stores', { name: 'Last branch' });
+
+    expect(response.body.id).toBe(store.id);
   });
 });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import pg from 'pg';
 import { z } from 'zod';
 
+import type { Database } from '../database/connection.ts';
 import { computeSha256 } from '../hashing.ts';
 
 export const idempotencyKeySchema = z.string().min(1).max(255).optional();
@@ -19,6 +19,7 @@ function deriveUuid(text: string): string {
 }
 
 interface Creation<Result> {
+  tableName: 'stores' | 'items' | 'offers';
   /** The id of the owner or parent, within which `idempotencyKey` is unique. */
   scopeId: string;
   idempotencyKey: string | undefined;
@@ -27,17 +28,17 @@ interface Creation<Result> {
 }
 
 /** The key determines the entity's id, so a retry after a lost response updates the entity and adds no second one. */
-export async function createEntityOnce<Result>({
-  scopeId,
-  idempotencyKey,
-  createEntity,
-  updateEntity,
-}: Creation<Result>): Promise<Result> {
+export async function createEntityOnce<Result>(
+  database: Database,
+  { tableName, scopeId, idempotencyKey, createEntity, updateEntity }: Creation<Result>,
+): Promise<Result> {
   const id = idempotencyKey ? deriveUuid(`${scopeId} ${idempotencyKey}`) : randomUUID();
   try {
     return await createEntity(id);
   } catch (error) {
-    if (error instanceof pg.DatabaseError && error.constraint === `${error.table}_pkey`) {
+    // A retry fails on the primary key or, if the first request reached a limit, on that limit.
+    const existingRow = await database.selectFrom(tableName).select('id').where('id', '=', id).executeTakeFirst();
+    if (existingRow) {
       return updateEntity(id);
     }
     throw error;

@@ -39,7 +39,8 @@ export const itemRoutes = [
     body: itemInputSchema,
     response: { status: 201, schema: itemSchema },
     handleRequest: (context, { params, headers, body }) =>
-      createEntityOnce({
+      createEntityOnce(context.database, {
+        tableName: 'items',
         scopeId: params.id,
         idempotencyKey: headers['idempotency-key'],
         createEntity: id => createItem(context, params.id, { ...body, id }),

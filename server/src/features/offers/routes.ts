@@ -57,7 +57,8 @@ export const offerRoutes = [
     body: offerInputSchema,
     response: { status: 201, schema: offerSchema },
     handleRequest: (context, { params, headers, body }) =>
-      createEntityOnce({
+      createEntityOnce(context.database, {
+        tableName: 'offers',
         scopeId: params.id,
         idempotencyKey: headers['idempotency-key'],
         createEntity: id => createOffer(context, params.id, { ...body, id }),

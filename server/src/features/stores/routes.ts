@@ -37,7 +37,8 @@ export const storeRoutes = [
     body: storeInputSchema,
     response: { status: 201, schema: storeSchema },
     handleRequest: (context, { headers, body }) =>
-      createEntityOnce({
+      createEntityOnce(context.database, {
+        tableName: 'stores',
         scopeId: context.user.id,
         idempotencyKey: headers['idempotency-key'],
         createEntity: id => createStore(context, { ...body, id }),

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { visitorApi } from '../../../test/apiClient.ts';
 import { createUser, receiveMailedCode, signUpUser } from '../../../test/factories/users.ts';
 
 describe('PUT /me/email', () => {
@@ -29,6 +30,24 @@ describe('PUT /me/email', () => {
     const response = await member.api.put('/me/email').send({ email });
 
     expect(response.body).toMatchObject({ status: 409, code: 'email_taken' });
+  });
+
+  it("does not count another account's address towards its code mail limit", async () => {
+    const { email } = await createUser();
+    const member = await createUser({ emailVerified: false });
+    await Promise.all(Array.from({ length: 5 }, () => member.api.put('/me/email').send({ email }).expect(409)));
+
+    const response = await visitorApi.post('/auth/forgot').send({ email });
+
+    expect(response.status).toBe(204);
+  });
+
+  it("accepts the caller's current address", async () => {
+    const member = await createUser({ emailVerified: false });
+
+    const response = await member.api.put('/me/email').send({ email: member.email });
+
+    expect(response.status).toBe(200);
   });
 
   it('refuses to replace a verified address', async () => {

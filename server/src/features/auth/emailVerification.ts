@@ -1,4 +1,6 @@
 import pg from 'pg';
+
+import type { Database } from '../../database/connection.ts';
 import { ApiError } from '../../http/apiError.ts';
 import type { MemberContext } from '../../http/context.ts';
 import { consumeRateLimit } from '../../http/rateLimits.ts';
@@ -13,6 +15,14 @@ function createAlreadyVerifiedError(): ApiError {
 
 export function createEmailTakenError(): ApiError {
   return new ApiError('email_taken', 'email already belongs to an account');
+}
+
+/** Call it before consuming CODE_MAIL_LIMIT, so that refused requests cannot block the account's password reset. */
+export async function assertEmailAvailable(database: Database, email: string): Promise<void> {
+  const account = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  if (account) {
+    throw createEmailTakenError();
+  }
 }
 
 export async function verifyEmail(context: MemberContext, code: string): Promise<User> {
@@ -39,6 +49,9 @@ export async function resendVerificationCode(
 }
 
 export async function correctEmail(context: MemberContext, email: string): Promise<User> {
+  if (email !== context.user.email) {
+    await assertEmailAvailable(context.database, email);
+  }
   await consumeRateLimit(context, CODE_MAIL_LIMIT, email);
 
   return context.database.transaction().execute(async transaction => {

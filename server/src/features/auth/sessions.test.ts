@@ -23,6 +23,16 @@ describe('POST /auth/signup', () => {
     expect(response.body).toMatchObject({ status: 409, code: 'email_taken' });
   });
 
+  it('does not count a taken address towards its code mail limit', async () => {
+    const { email } = await createUser();
+    const input = { email, password: 'correct horse', displayName: 'Reem' };
+    await Promise.all(Array.from({ length: 5 }, () => visitorApi.post('/auth/signup').send(input).expect(409)));
+
+    const response = await visitorApi.post('/auth/forgot').send({ email });
+
+    expect(response.status).toBe(204);
+  });
+
   it('rejects a list of addresses', async () => {
     const response = await visitorApi
       .post('/auth/signup')

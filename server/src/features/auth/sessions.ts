@@ -7,7 +7,7 @@ import type { MemberContext, RequestContext } from '../../http/context.ts';
 import { clearRateLimit, consumeRateLimit, limitFailedAttempts, type RateLimit } from '../../http/rateLimits.ts';
 import { getUser } from '../users/profile.ts';
 import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
-import { createEmailTakenError } from './emailVerification.ts';
+import { assertEmailAvailable, createEmailTakenError } from './emailVerification.ts';
 import type { Session, SignInInput, SignUpInput } from './schemas.ts';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'signUps', maxCount: 100, windowSeconds: 60 * 60 };
@@ -19,6 +19,7 @@ export async function createSession(database: Database, userId: string, now: Dat
 
 export async function signUp(context: RequestContext, { password, ...profile }: SignUpInput): Promise<Session> {
   await consumeRateLimit(context, SIGN_UP_LIMIT, context.clientIp);
+  await assertEmailAvailable(context.database, profile.email);
   await consumeRateLimit(context, CODE_MAIL_LIMIT, profile.email);
   const passwordHash = await hashPassword(password);
 

@@ -1,5 +1,6 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { iso1A2Code as lookUpCountryCode } from '@rapideditor/country-coder';
+import { isSupportedCountry } from 'libphonenumber-js';
 import ngeohash from 'ngeohash';
 
 import type { Database } from '../../database/connection.ts';
@@ -34,6 +35,12 @@ export function createBlankStore(ownerId: string): EditableFields {
   };
 }
 
+/** A territory has its own code only if it has its own telephone numbering plan: Réunion is RE, and Ceuta is ES. */
+function findCountryCode(lat: number, lng: number): string | null {
+  const territoryCode = lookUpCountryCode([lng, lat], { level: 'territory' });
+  return territoryCode && isSupportedCountry(territoryCode) ? territoryCode : lookUpCountryCode([lng, lat]);
+}
+
 export function computeLocationColumns(lat: number | null, lng: number | null): LocationColumns {
   if (lat === null && lng === null) {
     return { lat, lng, geohash: null, timeZone: 'UTC', countryCode: null };
@@ -46,7 +53,7 @@ export function computeLocationColumns(lat: number | null, lng: number | null): 
     lng,
     geohash: ngeohash.encode(lat, lng, GEOHASH_LENGTH),
     timeZone: lookUpTimeZone(lat, lng),
-    countryCode: lookUpCountryCode([lng, lat], { level: 'territory' }),
+    countryCode: findCountryCode(lat, lng),
   };
 }
 

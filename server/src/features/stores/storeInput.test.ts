@@ -36,6 +36,8 @@ describe('store phone', () => {
   it.each([
     ['Paris', { lat: 48.8566, lng: 2.3522, phone: '01 99 00 12 34' }, '+33199001234'],
     ['London', { lat: 51.5074, lng: -0.1278, phone: '020 7946 0123' }, '+442079460123'],
+    ['Ceuta', { lat: 35.889, lng: -5.32, phone: '956 51 23 45' }, '+34956512345'],
+    ['Réunion', { lat: -20.88, lng: 55.45, phone: '0262 16 12 34' }, '+262262161234'],
     ['Dearborn', { lat: 42.3223, lng: -83.1763, phone: '(313) 555-0123' }, '+13135550123'],
   ])('reads a local number in %s by its country', async (_city, fields, expectedPhone) => {
     const response = await postStore(fields);

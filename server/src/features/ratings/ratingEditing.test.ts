@@ -3,6 +3,8 @@ import { describe, expect, it } from 'vitest';
 import { visitorApi } from '../../../test/apiClient.ts';
 import { createRating, createRatingTarget, hideRating } from '../../../test/factories/ratings.ts';
 import { createUser } from '../../../test/factories/users.ts';
+import { startTransaction, waitForBlockedQuery } from '../../../test/locks.ts';
+import { changeRatings } from './ratingTotals.ts';
 
 describe.each(['store', 'item'])('POST /ratings with targetType %s', targetType => {
   it('replaces the previous rating of the same member', async () => {
@@ -103,6 +105,22 @@ describe('DELETE /ratings/:id', () => {
     await hideRating(rating);
 
     const response = await rating.author.api.delete(`/ratings/${rating.id}`);
+
+    expect(response.status).toBe(403);
+  });
+
+  it('refuses a rating that a concurrent transaction hides', async () => {
+    const { target } = await createRatingTarget();
+    const rating = await createRating(target);
+    const moderation = await startTransaction();
+    await changeRatings(moderation, target, () =>
+      moderation.updateTable('ratings').set({ status: 'hidden' }).execute(),
+    );
+
+    const [response] = await Promise.all([
+      rating.author.api.delete(`/ratings/${rating.id}`),
+      waitForBlockedQuery().then(() => moderation.commit().execute()),
+    ]);
 
     expect(response.status).toBe(403);
   });

@@ -46,14 +46,15 @@ export function deleteRating({ database, user }: MemberContext, ratingId: string
     if (rating.userId !== user.id) {
       throw new ApiError('forbidden', `Rating ${ratingId} belongs to another user`);
     }
-    // Deleting a hidden rating and submitting it again would make it visible.
-    if (rating.status === 'hidden') {
-      throw new ApiError('forbidden', `Rating ${ratingId} is hidden; its author can replace it but not delete it`);
-    }
 
-    await changeRatings(transaction, rating, () =>
-      transaction.deleteFrom('ratings').where('id', '=', ratingId).execute(),
-    );
+    await changeRatings(transaction, rating, async () => {
+      // Read again under the lock, because deleting a hidden rating and submitting it again would make it visible.
+      const { status } = await getVisibleRating(transaction, ratingId, user.id);
+      if (status === 'hidden') {
+        throw new ApiError('forbidden', `Rating ${ratingId} is hidden; its author can replace it but not delete it`);
+      }
+      await transaction.deleteFrom('ratings').where('id', '=', ratingId).execute();
+    });
   });
 }
 

@@ -24,7 +24,7 @@ CREATE TABLE claims (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   offer_id uuid NOT NULL REFERENCES offers ON DELETE CASCADE,
   store_id uuid NOT NULL REFERENCES stores ON DELETE CASCADE,
-  -- The row outlives its user so that offers.claim_count and the store's totals stay exact.
+  -- A redeemed claim outlives its user, because it still counts towards offers.max_claims.
   user_id uuid REFERENCES users ON DELETE SET NULL,
   code text NOT NULL,
   redeemed_at timestamptz(3),

@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection.ts';
 import type { Items } from '../../database/tables.js';
 import { createNotFoundError } from '../../http/apiError.ts';
 
-/** Every column except those that exist only for search. */
+/** The columns that a response needs. */
 export const ITEM_COLUMNS = [
   'id',
   'storeId',

@@ -5,7 +5,7 @@ import { createNotFoundError } from '../../http/apiError.ts';
 import type { RequestContext } from '../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../http/pagination.ts';
 import { buildChord, convertChordToKm, isWithinRadius } from '../discovery/distance.ts';
-import { buildCoverUrls, buildPhotoUrl } from '../media/mediaUrls.ts';
+import { buildCoverUrls, buildPhotoUrls } from '../media/mediaUrls.ts';
 import type { Landmark, LandmarkSearch, NearbyLandmark } from './schemas.ts';
 
 const SUMMARY_COLUMNS = ['id', 'name', 'photoIds', 'lat', 'lng', 'country'] as const;
@@ -13,11 +13,7 @@ const SUMMARY_COLUMNS = ['id', 'name', 'photoIds', 'lat', 'lng', 'country'] as c
 type LandmarkRow = Pick<Selectable<Landmarks>, (typeof SUMMARY_COLUMNS)[number] | 'guide'>;
 
 export function toLandmarkResponse(baseUrl: string, landmark: LandmarkRow): Landmark {
-  return {
-    ...landmark,
-    ...buildCoverUrls(baseUrl, landmark.photoIds),
-    photos: landmark.photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)),
-  };
+  return { ...landmark, ...buildPhotoUrls(baseUrl, landmark.photoIds) };
 }
 
 export async function getLandmark({ database, baseUrl }: RequestContext, landmarkId: string): Promise<Landmark> {

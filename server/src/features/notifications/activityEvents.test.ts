@@ -68,7 +68,7 @@ describe('a review', () => {
   it.each([
     ['its author is blocked', ({ owner, rating }) => blockUser(owner, rating.author)],
     ['it is hidden', ({ rating }) => hideRating(rating)],
-  ])('leaves the inbox when %s afterwards', async (_description, applyChange) => {
+  ])('is omitted from the inbox when %s afterwards', async (_description, applyChange) => {
     const reviewedStore = await createReviewedStore();
     await runQueuedJobs();
 

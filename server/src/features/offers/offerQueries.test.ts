@@ -48,10 +48,11 @@ describe('GET /offers/:id', () => {
     expect((await owner.api.get(`/offers/${offer.id}`)).body.claimId).toBeNull();
   });
 
-  it('does not give a visitor the claim id of a deleted account', async () => {
-    const { offer } = await createStoreWithOffer();
+  it("does not give a visitor the id of a deleted account's redeemed claim", async () => {
+    const { owner, store, offer } = await createStoreWithOffer();
     const member = await createUser();
-    await createClaim(member, offer);
+    const { code } = await createClaim(member, offer);
+    await owner.api.post(`/stores/${store.id}/redemptions`).send({ code }).expect(201);
     await member.api.delete('/me').expect(204);
 
     expect((await visitorApi.get(`/offers/${offer.id}`)).body.claimId).toBeNull();

@@ -4,7 +4,7 @@ import type { Database, DatabaseTransaction } from '../../database/connection.ts
 import type { Stores } from '../../database/tables.js';
 import { ApiError, createNotFoundError } from '../../http/apiError.ts';
 
-/** Every column except those that exist only for search. */
+/** The columns that a response needs. */
 export const STORE_COLUMNS = [
   'id',
   'ownerId',

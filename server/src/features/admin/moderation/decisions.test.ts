@@ -84,7 +84,7 @@ describe('a store', () => {
 });
 
 describe('a rating', () => {
-  it.each(['store', 'item'])('leaves the average of its %s when hidden', async targetType => {
+  it.each(['store', 'item'])('is excluded from the average of its %s when hidden', async targetType => {
     const { target } = await createRatingTarget(targetType);
     await createRating(target, { stars: 5 });
     const rating = await createRating(target, { stars: 1 });

@@ -1,10 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Image, Platform } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
 
 import { ColorSchemeContext } from '../../../ui/theme';
+import { PIN_IMAGES } from './mapAppearance';
 import { NativeMapView } from './NativeMapView';
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Circle: 'Circle', Marker: 'Marker' }));
 
 const REGION = { lat: 52.5, lng: 13.4, latDelta: 0.1, lngDelta: 0.2 };
@@ -24,6 +28,11 @@ function getNativeMap() {
   return screen.UNSAFE_getByType(MapView);
 }
 
+beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  useIsFocused.mockReturnValue(true);
+});
+
 describe('markers', () => {
   it.each([
     ['store', { anchor: { x: 0.5, y: 1 }, centerOffset: { x: 0, y: -22 } }],
@@ -34,11 +43,18 @@ describe('markers', () => {
     expect(screen.UNSAFE_getByType(Marker).props).toMatchObject(expected);
   });
 
-  it('draws stores and landmarks with different images', () => {
-    render(createMap({ pins: [PIN, { ...PIN, id: 'pin-2', kind: 'landmark' }] }));
+  it.each(['store', 'landmark'])('draws a %s pin from the image prop on Android', kind => {
+    jest.replaceProperty(Platform, 'OS', 'android');
 
-    const [storeMarker, landmarkMarker] = screen.UNSAFE_getAllByType(Marker);
-    expect(storeMarker.props.image).not.toEqual(landmarkMarker.props.image);
+    render(createMap({ pins: [{ ...PIN, kind }] }));
+
+    expect(screen.UNSAFE_getByType(Marker).props.image).toBe(PIN_IMAGES[kind]);
+  });
+
+  it.each(['store', 'landmark'])('draws a %s pin as a child image on iOS', kind => {
+    render(createMap({ pins: [{ ...PIN, kind }] }));
+
+    expect(screen.UNSAFE_getByType(Image).props.source).toBe(PIN_IMAGES[kind]);
   });
 
   it('makes only a pin with onDragEnd draggable', () => {
@@ -145,5 +161,19 @@ describe('region', () => {
     render(createMap({ circle: { center: REGION, radiusKm: 5 } }));
 
     expect(screen.UNSAFE_getByType(Circle).props.radius).toBe(5000);
+  });
+});
+
+describe('a screen without focus', () => {
+  it.each([
+    ['android', 0],
+    ['ios', 1],
+  ])('on %s holds %i native maps', (platform, expectedMapCount) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    useIsFocused.mockReturnValue(false);
+
+    render(createMap());
+
+    expect(screen.UNSAFE_queryAllByType(MapView)).toHaveLength(expectedMapCount);
   });
 });

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, type MapPressEvent, type Region } from 'react-native-maps';
 
 import { useTheme } from '../../../ui/theme';
@@ -21,8 +22,9 @@ export function NativeMapView({
   isStatic,
   onPress,
   onRegionChange,
-}: MapViewProps): ReactElement {
+}: MapViewProps): ReactElement | null {
   const { colorScheme } = useTheme();
+  const isFocused = useIsFocused();
   const mapRef = useRef<MapView>(null);
   const lastMarkerPressTime = useRef(0);
   // A map that remounts, or that was not ready for animateToRegion, starts at this region.
@@ -53,6 +55,10 @@ export function NativeMapView({
     onRegionChange?.(toMapRegion(region));
   }
 
+  // An Android map that is detached with its screen and attached again leaks its renderer and restores a stale circle.
+  if (Platform.OS === 'android' && !isFocused) {
+    return null;
+  }
   // The keys force remounts: Android reads userInterfaceStyle once, and draws each marker from a cached bitmap.
   return (
     <View style={[StyleSheet.absoluteFill, styles.container, isStatic && styles.static]}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Image, Platform } from 'react-native';
 import { type MapMarkerProps, Marker } from 'react-native-maps';
 
 import { ClusterBadge } from './ClusterBadge';
@@ -22,13 +23,21 @@ function createMarkerProps(
 }
 
 export function NativePinMarker({ pin }: { pin: MapPin }): ReactElement {
+  const layout = MARKER_LAYOUTS[pin.kind];
+  const markerProps: MapMarkerProps = {
+    ...createMarkerProps(pin, layout),
+    draggable: pin.onDragEnd !== undefined,
+    onDragEnd: event => pin.onDragEnd?.(toCoordinates(event.nativeEvent.coordinate)),
+  };
+
+  if (Platform.OS === 'android') {
+    return <Marker {...markerProps} image={PIN_IMAGES[pin.kind]} />;
+  }
+  // On iOS, react-native-maps loads `image` through RCTBridge, which React Native 0.86 no longer provides.
   return (
-    <Marker
-      {...createMarkerProps(pin, MARKER_LAYOUTS[pin.kind])}
-      image={PIN_IMAGES[pin.kind]}
-      draggable={pin.onDragEnd !== undefined}
-      onDragEnd={event => pin.onDragEnd?.(toCoordinates(event.nativeEvent.coordinate))}
-    />
+    <Marker {...markerProps}>
+      <Image source={PIN_IMAGES[pin.kind]} style={{ width: layout.width, height: layout.height }} />
+    </Marker>
   );
 }
 

@@ -23,7 +23,7 @@ export interface SmtpOptions {
 
 const SMTP_TIMEOUT_MS = 15_000;
 
-/** The codes of a refused recipient or message. Other failures, such as EAUTH, last only until an operator fixes them. */
+/** The codes of a refused recipient or message. Other failures, a refused sender too, last until an operator fixes them. */
 const MESSAGE_ERROR_CODES = ['EENVELOPE', 'EMESSAGE'];
 const BAD_COMMAND_SEQUENCE = 503;
 
@@ -47,8 +47,13 @@ export function createSmtpMailer({ host, port, security, user, password, from }:
         await transport.sendMail({ ...mail, from });
         return 'sent';
       } catch (error) {
-        const { code = '', responseCode = 0 } = error as { code?: string; responseCode?: number };
-        if (MESSAGE_ERROR_CODES.includes(code) && responseCode >= 500 && responseCode !== BAD_COMMAND_SEQUENCE) {
+        const {
+          code = '',
+          command,
+          responseCode = 0,
+        } = error as { code?: string; command?: string; responseCode?: number };
+        const isMessageError = MESSAGE_ERROR_CODES.includes(code) && command !== 'MAIL FROM';
+        if (isMessageError && responseCode >= 500 && responseCode !== BAD_COMMAND_SEQUENCE) {
           return 'rejected';
         }
         // The SMTP server's own message can quote the recipient, and the job queue stores and logs this one.

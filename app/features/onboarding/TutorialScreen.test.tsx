@@ -31,7 +31,7 @@ describe('TutorialScreen', () => {
     fireEvent.press(screen.getByText('English'));
     await advanceTime();
 
-    expect(screen.getByText('All you miss is close by')).toBeOnTheScreen();
+    expect(screen.getByText('A taste of home, close by')).toBeOnTheScreen();
   });
 
   it('goes back on Skip', async () => {

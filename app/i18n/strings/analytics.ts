@@ -56,7 +56,7 @@ export const ar: ArabicStrings<typeof en> = {
     mapTaps: 'نقرات الخريطة',
     claims: 'القسائم المستلمة',
     redemptions: 'القسائم المستخدَمة',
-    calls: 'الاتصالات',
+    calls: 'المكالمات',
     directions: 'طلبات الاتجاهات',
   },
   ratingAvg: 'متوسط التقييم',

@@ -46,7 +46,7 @@ export const ar: ArabicStrings<typeof en> = {
   too_long_other: 'الحد الأقصى {{count}} حرف.',
   too_small: 'الحد الأدنى {{count}}.',
   too_large: 'الحد الأقصى {{count}}.',
-  too_many: 'أقصى عدد مسموح هو {{count}}.',
+  too_many: 'أقصى عدد مسموح به هو {{count}}.',
   email_invalid: 'أدخل بريدًا إلكترونيًا مثل name@example.com',
   password_incorrect: 'كلمة المرور غير صحيحة.',
   phone_invalid: 'رقم الهاتف غير صحيح.',

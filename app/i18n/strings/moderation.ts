@@ -62,7 +62,7 @@ export const ar: ArabicStrings<typeof en> = {
   confidentiality: 'لا يطّلع على بلاغك إلا فريق قريب.',
   submitReport: 'أرسل البلاغ',
   reportSent: 'شكرًا لك. سنراجع بلاغك.',
-  reviewActions: 'الإبلاغ أو حظر {{name}}',
+  reviewActions: 'الإبلاغ عن {{name}} أو حظره',
   reviewTitle: 'تقييم {{name}}',
   blockAuthor: 'حظر هذا الشخص',
   blockTitle: 'هل تريد حظر {{name}}؟',

@@ -13,7 +13,7 @@ export const en = {
   unpublish: 'Unpublish',
   unpublishTitle: 'Unpublish this store?',
   unpublishMessage: 'Customers will not see “{{name}}”, its items or its offers until you publish it again.',
-  unpublishPromotionWarning: 'Its promotion days will keep running out.',
+  unpublishPromotionWarning: 'Its promotions will not be paused.',
   unpublished: 'Your store is a draft again',
   delete: 'Delete store',
   deleteTitle: 'Delete this store?',

@@ -70,7 +70,7 @@ export const ar: ArabicStrings<typeof en> = {
   validUntil: 'يسري حتى',
   appliesTo: 'يسري على',
   wholeStore: 'المتجر كاملًا',
-  allowance: 'الحد المسموح',
+  allowance: 'الحد المسموح به',
   onePerPerson: 'قسيمة واحدة لكل شخص',
   stepsTitle: 'كيف تستفيد منه؟',
   steps: {

@@ -4,7 +4,7 @@ export const en = {
   skip: 'Skip',
   next: 'Next',
   nearby: {
-    title: 'All you miss is close by',
+    title: 'A taste of home, close by',
     message:
       'Restaurants, grocers and services that speak your language. Find them on the map and radar, wherever you are.',
     storeName: 'Jasmine House',
@@ -27,8 +27,8 @@ export const en = {
   },
   owners: {
     title: 'Own a store? List it for free',
-    message: 'Put it on the map, post your offers and watch your visits grow.',
-    visits: 'Visits this week',
+    message: 'Put it on the map, post your offers and watch your views grow.',
+    visits: 'Views this week',
   },
 };
 

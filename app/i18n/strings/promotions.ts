@@ -25,7 +25,7 @@ export const en = {
   unconfirmed: 'We could not confirm the promotion. Try again: you will not be charged twice.',
   successTitle: 'Your promotion is live',
   successMessage: 'People nearby see “{{name}}” first until {{date}}.',
-  viewAnalytics: 'Follow the results',
+  viewAnalytics: 'View analytics',
   noItemsTitle: 'No items to promote yet',
   noItemsMessage: 'Add an item to this store, or promote the whole store.',
   unpublishedTitle: 'This store is not published',

@@ -42,7 +42,7 @@ export const ar: ArabicStrings<typeof en> = {
     expandHint: 'يعرض ساعات العمل طوال الأسبوع',
   },
   noDetailsTitle: 'لا توجد تفاصيل بعد',
-  noDetailsMessage: 'أضف وصفًا وعنوانًا وساعات العمل ليصل إليك الزبائن.',
+  noDetailsMessage: 'أضف الوصف والعنوان وساعات العمل ليصل إليك الزبائن.',
   noItemsTitle: 'لا توجد منتجات بعد',
   noItemsMessage: 'لم يُضف هذا المتجر منتجاته أو خدماته.',
   noItemsOwnerMessage: 'أضف ما تبيعه ليجده الزبائن حين يبحثون.',

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -7,15 +8,13 @@ import { isolateLtr } from './bidi';
 import { i18n } from './i18n';
 import { type Language, useLanguage } from './language';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 const ELAPSED_TIME_UNITS = [
-  { name: 'year', durationMs: 365 * DAY_MS },
-  { name: 'month', durationMs: 30 * DAY_MS },
-  { name: 'week', durationMs: 7 * DAY_MS },
-  { name: 'day', durationMs: DAY_MS },
-  { name: 'hour', durationMs: 60 * 60 * 1000 },
-  { name: 'minute', durationMs: 60 * 1000 },
+  { name: 'year', durationMs: 365 * millisecondsInDay },
+  { name: 'month', durationMs: 30 * millisecondsInDay },
+  { name: 'week', durationMs: 7 * millisecondsInDay },
+  { name: 'day', durationMs: millisecondsInDay },
+  { name: 'hour', durationMs: millisecondsInHour },
+  { name: 'minute', durationMs: millisecondsInMinute },
 ] as const;
 
 interface Formatters {

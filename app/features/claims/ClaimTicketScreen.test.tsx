@@ -5,7 +5,7 @@ import { buildClaim, buildOffer, buildRedeemedClaim } from '../../../test/fixtur
 import { buildUser } from '../../../test/fixtures/users';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
-import { createPendingReply, listRequestBodies, mockApi } from '../../../test/mockApi';
+import { createPage, createPendingReply, listRequestBodies, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { ClaimTicketScreen } from './ClaimTicketScreen';
 
@@ -15,6 +15,10 @@ const OPTIONS = { params: { claimId: 'claim-1' }, user: buildUser() };
 function renderTicket(claim) {
   mockApi.onGet(CLAIM_URL).reply(200, claim);
   return renderScreen(ClaimTicketScreen, OPTIONS);
+}
+
+function countRequests(url) {
+  return mockApi.history.get.filter(request => request.url === url).length;
 }
 
 describe('ClaimTicketScreen', () => {
@@ -66,7 +70,27 @@ describe('ClaimTicketScreen', () => {
 
     await advanceTime(6000);
 
-    expect(mockApi.history.get).toHaveLength(1);
+    expect(countRequests(CLAIM_URL)).toBe(1);
+  });
+
+  it('reloads the active claims once the store redeems the code', async () => {
+    mockApi.onGet('/me/claims').reply(200, createPage([buildClaim()]));
+    await renderTicket(buildClaim());
+    mockApi.onGet(CLAIM_URL).reply(200, buildRedeemedClaim());
+
+    await advanceTime(6000);
+    await advanceTime();
+
+    expect(countRequests('/me/claims')).toBe(2);
+  });
+
+  it('takes a claim that fails to load from the list of active claims', async () => {
+    mockApi.onGet('/me/claims').reply(200, createPage([buildClaim()]));
+    mockApi.onGet(CLAIM_URL).networkError();
+
+    await renderScreen(ClaimTicketScreen, OPTIONS);
+
+    expect(screen.getByLabelText('Voucher code: 4 8 2 9 1 3')).toBeOnTheScreen();
   });
 
   it('expires without a connection when the offer ends', async () => {

@@ -1,16 +1,33 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Schemas } from '../../services/api/apiTypes';
-import { useApiQuery } from '../../services/api/queries';
+import { useApiQuery, useInvalidateQueries } from '../../services/api/queries';
+import { getVisibleData } from '../../services/api/visibleData';
+import { useClaims } from './useClaims';
 
-const POLL_INTERVAL_MS = 5000;
+interface LiveClaim {
+  claim: Schemas['Claim'] | undefined;
+  error: Error | null;
+  refetch: () => void;
+}
 
 /** Polls an active claim, because its ticket is on screen at the moment that the store redeems it. */
-export function useLiveClaim(claimId: string): UseQueryResult<Schemas['Claim']> {
-  const input = { path: { id: claimId } };
-  const claimQuery = useApiQuery('/me/claims/{id}', input);
-  const isActive = claimQuery.data?.status === 'active';
+export function useLiveClaim(claimId: string): LiveClaim {
+  const invalidateQueries = useInvalidateQueries();
+  const { data, error, refetch } = useApiQuery(
+    '/me/claims/{id}',
+    { path: { id: claimId } },
+    { shouldPoll: claim => claim.status === 'active' },
+  );
+  // The list is always cached, so it supplies a claim whose ticket is first opened offline.
+  const listedClaim = useClaims('active').data?.find(claim => claim.id === claimId);
+  const isListOutdated = listedClaim !== undefined && data !== undefined && data.status !== 'active';
 
-  useApiQuery('/me/claims/{id}', isActive ? input : null, { refetchIntervalMs: POLL_INTERVAL_MS });
-  return claimQuery;
+  useEffect(() => {
+    if (isListOutdated) {
+      invalidateQueries();
+    }
+  }, [isListOutdated, invalidateQueries]);
+
+  return { claim: getVisibleData({ data: data ?? listedClaim, error }), error, refetch };
 }

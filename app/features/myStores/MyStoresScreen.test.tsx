@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildCounts } from '../../../test/fixtures/analytics';
+import { buildItem } from '../../../test/fixtures/items';
 import { buildStore } from '../../../test/fixtures/stores';
 import { buildUser } from '../../../test/fixtures/users';
+import { advanceTime } from '../../../test/launch';
 import { createPage, createPendingReply, listRequestBodies, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { pressControl } from '../../../test/interactions';
@@ -121,6 +124,26 @@ describe('a published store', () => {
     await pressControl('Delete store');
 
     expect(screen.getByText(/cannot be undone.*3 days/)).toBeOnTheScreen();
+  });
+
+  it("warns about an item's remaining promotion before a deletion", async () => {
+    mockApi.onGet('/stores/store-1/items').reply(200, createPage([buildItem(PROMOTION)]));
+    await renderMyStores([buildStore()]);
+
+    await pressControl('More actions');
+    await pressControl('Delete store');
+
+    expect(screen.getByText(/cannot be undone.*3 days/)).toBeOnTheScreen();
+  });
+
+  it("reloads today's counts on a pull to refresh", async () => {
+    await renderMyStores([buildStore()]);
+    mockApi.resetHistory();
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime();
+
+    expect(mockApi.history.get.map(request => request.url)).toContain('/me/analytics/today');
   });
 
   it('leaves the list after a confirmed deletion', async () => {

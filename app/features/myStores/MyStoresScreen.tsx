@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/apiTypes';
-import { usePagedApiQuery } from '../../services/api/queries';
+import { useInvalidateQueries, usePagedApiQuery } from '../../services/api/queries';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
@@ -37,6 +37,7 @@ function renderStoreCard(store: Schemas['Store']): ReactElement {
 export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): ReactElement {
   const { t } = useTranslation();
   const storesQuery = usePagedApiQuery('/me/stores', {});
+  const invalidateQueries = useInvalidateQueries();
 
   return (
     <Screen
@@ -49,6 +50,7 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
         renderItem={renderStoreCard}
         header={<UnverifiedEmailNotice message={t('myStores.unverifiedNotice')} style={styles.notice} />}
         isCompact={false}
+        onRefresh={invalidateQueries}
         skeleton={<MyStoresSkeleton />}
         emptyState={
           <EmptyState illustration="store" title={t('myStores.emptyTitle')} message={t('myStores.emptyMessage')} />

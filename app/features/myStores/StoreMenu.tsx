@@ -10,6 +10,7 @@ import { IconButton, type IconButtonVariant } from '../../ui/IconButton';
 import { ActionSheet, type SheetAction } from '../../ui/sheets/ActionSheet';
 import { showToast } from '../../ui/toast';
 import { useDeletionWarning } from '../claims/useDeletionWarning';
+import { useLastPromotionEnd } from './useLastPromotionEnd';
 import { useStoreShortcuts } from './useStoreShortcuts';
 
 interface StoreMenuProps {
@@ -24,10 +25,9 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
   const invalidateQueries = useInvalidateQueries();
   const [isVisible, setIsVisible] = useState(false);
   const shortcuts = useStoreShortcuts(store.id);
-  const deletionWarnings = useDeletionWarning(
-    isVisible ? { storeId: store.id, promotedUntil: store.promotedUntil } : null,
-  );
-  const unpublishWarnings = store.isPromoted ? [t('myStores.unpublishPromotionWarning')] : [];
+  const promotedUntil = useLastPromotionEnd(isVisible ? store : null);
+  const deletionWarnings = useDeletionWarning(isVisible ? { storeId: store.id, promotedUntil } : null);
+  const unpublishWarnings = promotedUntil ? [t('myStores.unpublishPromotionWarning')] : [];
   const name = isolateText(store.name);
 
   async function unpublishStore(): Promise<void> {

@@ -16,6 +16,10 @@ async function submitCode(code = '482913') {
   await pressControl('Redeem voucher');
 }
 
+function listIdempotencyKeys() {
+  return mockApi.history.post.map(request => request.headers['idempotency-key']);
+}
+
 describe('RedeemScreen', () => {
   it('says what an accepted code is for', async () => {
     mockApi.onPost(REDEMPTIONS_URL).reply(201, buildRedeemedClaim());
@@ -58,6 +62,27 @@ describe('RedeemScreen', () => {
     await submitCode('48291');
 
     expect(listRequestBodies('post', REDEMPTIONS_URL)).toEqual([]);
+  });
+
+  it('retries a request that got no response with the same idempotency key', async () => {
+    mockApi.onPost(REDEMPTIONS_URL).networkError();
+    await submitCode();
+
+    await pressControl('Redeem voucher');
+
+    const [firstKey] = listIdempotencyKeys();
+    expect(listIdempotencyKeys()).toEqual([expect.any(String), firstKey]);
+  });
+
+  it('sends a code that is entered a second time with a new idempotency key', async () => {
+    mockApi.onPost(REDEMPTIONS_URL).reply(201, buildRedeemedClaim());
+    await submitCode();
+    await pressControl('Enter another code');
+
+    await fillFields({ 'Voucher code': '482913' });
+    await pressControl('Redeem voucher');
+
+    expect(new Set(listIdempotencyKeys()).size).toBe(2);
   });
 
   it('starts the next redemption with an empty code', async () => {

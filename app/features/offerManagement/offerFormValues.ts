@@ -18,6 +18,7 @@ export interface OfferFormValues {
   maxClaims: string;
 }
 
+/** A new offer starts on the phone's current date. */
 export function createOfferFormValues(store: Schemas['Store'], offer: Schemas['Offer'] | undefined): OfferFormValues {
   const today = new Date();
   return {

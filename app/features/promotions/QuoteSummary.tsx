@@ -6,6 +6,7 @@ import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
 import { Divider } from '../../ui/Divider';
 import { KeyValueRow } from '../../ui/KeyValueRow';
+import { formatCoinBalance } from '../wallet/coinAmounts';
 
 interface QuoteSummaryProps {
   quote: Schemas['PromotionQuote'];
@@ -19,7 +20,10 @@ export function QuoteSummary({ quote, planQuote: { balanceAfter, endsAt } }: Quo
 
   return (
     <View>
-      <KeyValueRow label={t('promotions.balance')} value={t('wallet.coinCount', { count: quote.coinBalance })} />
+      <KeyValueRow
+        label={t('promotions.balance')}
+        value={`${formatCoinBalance(quote.coinBalance)} ${t('wallet.coinUnit', { count: quote.coinBalance })}`}
+      />
       <Divider />
       <KeyValueRow
         label={t(isAffordable ? 'promotions.balanceAfter' : 'promotions.missingCoins')}

@@ -1,11 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { ItemPrice } from '../items/ItemPrice';
 
 interface MatchedItemRowProps {
   item: Schemas['MatchedItem'];
@@ -14,7 +14,6 @@ interface MatchedItemRowProps {
 
 export function MatchedItemRow({ item, onPress }: MatchedItemRowProps): ReactElement {
   const styles = useStyles();
-  const { formatPrice } = useFormatters();
 
   return (
     <PressableScale hitSlop={spacing.xs} onPress={() => onPress()} style={styles.row}>
@@ -34,7 +33,7 @@ export function MatchedItemRow({ item, onPress }: MatchedItemRowProps): ReactEle
           ))}
         </Text>
       </View>
-      <Text weight="bold">{formatPrice(item.price, item.currency)}</Text>
+      <ItemPrice item={item} variant="body" />
     </PressableScale>
   );
 }

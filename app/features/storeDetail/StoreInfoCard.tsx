@@ -11,6 +11,7 @@ import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useHasElapsed } from '../../ui/useHasElapsed';
+import { formatCoordinates } from '../location/formatCoordinates';
 import { describeToday } from './hoursText';
 import { StoreMiniMap } from './StoreMiniMap';
 import { useStoreContact } from './useStoreContact';
@@ -42,10 +43,7 @@ export function StoreInfoCard({ store }: { store: Schemas['Store'] }): ReactElem
         <View style={styles.rows}>
           {store.address !== '' && <CopyableRow icon="map-marker-outline" text={isolateText(store.address)} />}
           {store.address === '' && location && (
-            <CopyableRow
-              icon="map-marker-outline"
-              text={isolateLtr(`${location.position.lat.toFixed(5)}, ${location.position.lng.toFixed(5)}`)}
-            />
+            <CopyableRow icon="map-marker-outline" text={isolateLtr(formatCoordinates(location.position))} />
           )}
           {store.openStatus && (
             <PressableScale

@@ -16,6 +16,8 @@ import { useCallback } from 'react';
 import { useApi } from './apiClient';
 import type { ApiInput, ApiPath, ApiResult } from './apiTypes';
 
+const POLL_INTERVAL_MS = 5000;
+
 type QueryPath = ApiPath<'get'>;
 
 interface Page<Entry> {
@@ -40,7 +42,7 @@ function flattenPages<Entry>({ pages }: InfiniteData<Page<Entry>>): Entry[] {
 export function useApiQuery<Path extends QueryPath>(
   pathTemplate: Path,
   input: ApiInput<'get', Path> | null,
-  { keepsPreviousData, refetchIntervalMs }: QueryOptions & { refetchIntervalMs?: number } = {},
+  { keepsPreviousData, shouldPoll }: QueryOptions & { shouldPoll?: (result: ApiResult<'get', Path>) => boolean } = {},
 ): UseQueryResult<ApiResult<'get', Path>> {
   const api = useApi();
 
@@ -48,7 +50,7 @@ export function useApiQuery<Path extends QueryPath>(
     queryKey: [pathTemplate, input],
     queryFn: input ? ({ signal }) => api.get(pathTemplate, input, signal) : skipToken,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    refetchInterval: refetchIntervalMs,
+    refetchInterval: ({ state }) => (state.data !== undefined && shouldPoll?.(state.data) ? POLL_INTERVAL_MS : false),
     subscribed: useIsFocused(),
   });
 }

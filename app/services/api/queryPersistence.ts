@@ -8,8 +8,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 
 import { version as appVersion } from '../../../package.json';
-import { hasErrorCode } from './apiError';
 import type { ApiPath } from './apiTypes';
+import { getVisibleData } from './visibleData';
 
 export const CACHE_STORAGE_KEY = 'cache.queries';
 
@@ -51,7 +51,7 @@ type StoredQuery = PersistedClient['clientState']['queries'][number];
 
 /** A query whose refetch failed still has its data, which is what the next offline launch needs. */
 function shouldPersistQuery({ queryKey, state }: Query): boolean {
-  return PERSISTED_PATHS.includes(queryKey[0]) && state.data !== undefined && !hasErrorCode(state.error, 'not_found');
+  return PERSISTED_PATHS.includes(queryKey[0]) && getVisibleData(state) !== undefined;
 }
 
 function limitPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { hasErrorCode } from '../../services/api/apiError';
+import { getVisibleData } from '../../services/api/visibleData';
 import { ErrorState } from './ErrorState';
 
 interface QueryViewProps<Data> {
@@ -10,10 +10,11 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's loading state, error state or data. Cached data outlasts every error except `not_found`. */
+/** Shows a query's loading state, error state or data. */
 export function QueryView<Data>({ query, skeleton, isCompact, children: renderData }: QueryViewProps<Data>): ReactNode {
-  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found')) {
-    return renderData(query.data);
+  const data = getVisibleData(query);
+  if (data !== undefined) {
+    return renderData(data);
   }
   if (query.error) {
     return <ErrorState error={query.error} onRetry={query.refetch} isCompact={isCompact} />;

@@ -20,7 +20,7 @@ export function selectClaims({ database, now }: RequestContext): SelectQueryBuil
     ]);
 }
 
-export function toClaimResponse(claim: Omit<ClaimRow, 'storeId'>, offer: Offer): Claim {
+export function toClaimResponse(claim: Omit<ClaimRow, 'storeId' | 'redemptionKey'>, offer: Offer): Claim {
   const { redeemedAt } = claim;
   const localRedeemedAt = redeemedAt && formatLocalTime(redeemedAt, offer.store.timeZone, "yyyy-MM-dd'T'HH:mm");
   return { ...claim, offer, localRedeemedAt };

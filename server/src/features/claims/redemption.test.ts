@@ -52,6 +52,18 @@ describe('POST /stores/:id/redemptions', () => {
     expect(responses.filter(response => response.body.code === 'claim_already_redeemed')).toHaveLength(9);
   });
 
+  it.each([
+    ['the same', 201, 'key-1'],
+    ['another', 409, 'key-2'],
+  ])('answers a second request that has %s Idempotency-Key with %i', async (_relation, expectedStatus, secondKey) => {
+    const { owner, store, code } = await createClaimedOffer();
+    await postRedemption(owner, store, code).set('Idempotency-Key', 'key-1');
+
+    const response = await postRedemption(owner, store, code).set('Idempotency-Key', secondKey);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
   it("refuses a code at the offer's endsAt", async () => {
     setCurrentTime('2027-03-01');
     const { owner, store, offer, code } = await createClaimedOffer({ endsAt: '2027-03-08' });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idempotencyKeySchema } from '../../http/idempotency.ts';
 import { newestFirstQuerySchema } from '../../http/pagination.ts';
 import { createDigitCodeSchema } from '../../input/digitCodes.ts';
 import { timestampSchema } from '../../input/timestamps.ts';
@@ -10,6 +11,12 @@ export const CLAIM_CODE_DIGIT_COUNT = 6;
 const claimStatusSchema = z.enum(['active', 'redeemed', 'expired']).meta({ id: 'ClaimStatus' });
 
 export const claimCodeInputSchema = z.object({ code: createDigitCodeSchema(CLAIM_CODE_DIGIT_COUNT) });
+
+export const redemptionHeadersSchema = z.object({
+  'idempotency-key': idempotencyKeySchema.meta({
+    description: 'A retry with the key that redeemed the code succeeds again.',
+  }),
+});
 
 export const ownClaimsQuerySchema = newestFirstQuerySchema.extend({ status: claimStatusSchema.optional() });
 

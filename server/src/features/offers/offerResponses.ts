@@ -26,7 +26,7 @@ export async function getOfferResponses(
       jsonObjectFrom(
         eb
           .selectFrom('stores')
-          .select(['stores.id', 'ownerId', 'name', 'address', 'lat', 'lng', 'photoIds', 'timeZone'])
+          .select(['stores.id', 'ownerId', 'name', 'status', 'address', 'lat', 'lng', 'photoIds', 'timeZone'])
           .whereRef('stores.id', '=', 'offers.storeId'),
       )
         .$notNull()

@@ -50,6 +50,7 @@ export const offerSchema = z
       id: true,
       ownerId: true,
       name: true,
+      status: true,
       address: true,
       lat: true,
       lng: true,

@@ -1,0 +1,11 @@
+import type { Schemas } from '../../services/api/apiTypes';
+import { usePagedApiQuery } from '../../services/api/queries';
+
+/** When the last running promotion of `store` or of its items ends. `null` if there is none, and while `store` is. */
+export function useLastPromotionEnd(store: Schemas['Store'] | null): string | null {
+  // Promoted items are listed first.
+  const items = usePagedApiQuery('/stores/{id}/items', store && { path: { id: store.id } }).data ?? [];
+  const endTimestamps = [store, ...items].flatMap(listing => (listing?.isPromoted ? [listing.promotedUntil] : []));
+
+  return endTimestamps.sort().at(-1) ?? null;
+}

@@ -37,6 +37,7 @@ import { StoreDetailScreen } from '../features/storeDetail/StoreDetailScreen';
 import { StoreFormScreen } from '../features/storeForm/StoreFormScreen';
 import { useCurrentUser } from '../features/session/useCurrentUser';
 import { WalletScreen } from '../features/wallet/WalletScreen';
+import { useStatusBarStyle } from '../ui/statusBar';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -50,9 +51,10 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 
 export function RootStack(): ReactElement {
   const isSignedIn = useCurrentUser() !== null;
+  const statusBarStyle = useStatusBarStyle();
 
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={{ ...SCREEN_OPTIONS, statusBarStyle }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Tutorial" component={TutorialScreen} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from '../ui/fontScale';
 import { Icon, type IconName } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Text } from '../ui/Text';
@@ -49,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               weight={isActive ? 'bold' : 'medium'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {t(`common.tabs.${tabName}`)}
             </Text>

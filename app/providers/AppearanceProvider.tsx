@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 
 import { getLayoutDirection, LanguageContext } from '../i18n/language';
 import { useServices } from '../services/services';
@@ -16,7 +16,6 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   return (
     <LanguageContext value={language}>
       <ColorSchemeContext value={colorScheme}>
-        <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
         <DirectionContainer direction={getLayoutDirection(language)}>{children}</DirectionContainer>
       </ColorSchemeContext>
     </LanguageContext>

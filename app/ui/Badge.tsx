@@ -19,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="labelSmall" weight="semiBold" color={foreground} numberOfLines={1}>
+      <Text variant="labelSmall" weight="semiBold" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -31,8 +31,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     minHeight: 22,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.badge,
   },
+  label: { flexShrink: 1 },
 });

@@ -14,13 +14,17 @@ interface OverlayProps {
 }
 
 /** A layer over the whole window. A Modal is a separate native root, with its own gestures, insets and direction. */
-export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactElement | null {
   const direction = useLayoutDirection();
   const { DirectionContainer } = useServices();
 
+  // On iOS, a Modal that is only hidden keeps updating its content while it fades. An unmounted one fades a snapshot.
+  if (!isVisible) {
+    return null;
+  }
   return (
     <Modal
-      visible={isVisible}
+      visible
       transparent
       statusBarTranslucent
       navigationBarTranslucent

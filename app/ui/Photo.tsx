@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '../services/services';
+import { LimitedFontScale } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { createThemedStyles } from './theme';
 
@@ -23,7 +24,7 @@ export function Photo({ url, placeholderIcon = 'image-outline', style, children 
     <View style={[styles.frame, style]}>
       <Icon name={placeholderIcon} size={26} color="outline" />
       {url ? <CachedImage url={url} resizeMode="cover" /> : null}
-      {children}
+      <LimitedFontScale>{children}</LimitedFontScale>
     </View>
   );
 }

@@ -7,6 +7,9 @@ import { Photo } from './Photo';
 import { radii, spacing } from './theme';
 import { useIsNarrowLayout } from './useIsNarrowLayout';
 
+/** The photo follows the height of the text up to this multiple of its width. */
+const MAX_PHOTO_STRETCH = 1.7;
+
 export function useRowThumbnailSize(): number {
   return useIsNarrowLayout() ? 84 : 110;
 }
@@ -37,7 +40,10 @@ export function RowCard({
       <Photo
         url={photoUrl}
         placeholderIcon={placeholderIcon}
-        style={[styles.photo, { width: thumbnailSize, minHeight: thumbnailSize }]}
+        style={[
+          styles.photo,
+          { width: thumbnailSize, minHeight: thumbnailSize, maxHeight: thumbnailSize * MAX_PHOTO_STRETCH },
+        ]}
       >
         {photoOverlay}
       </Photo>

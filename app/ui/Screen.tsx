@@ -32,7 +32,6 @@ export function Screen({ title, isTabRoot, headerActions, footer, children }: Sc
             role="heading"
             variant={isTabRoot ? 'headline' : 'title'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
             style={[styles.title, !isTabRoot && styles.titleAfterButton]}
           >
             {title}

@@ -29,6 +29,13 @@ export function SectionHeader({ title, onSeeAll, trailing, style }: SectionHeade
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
-  title: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  title: { flexShrink: 1 },
 });

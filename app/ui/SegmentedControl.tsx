@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from './fontScale';
 import type { SelectionProps } from './selection';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -26,7 +27,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
               weight={isSelected ? 'semiBold' : 'medium'}
               color={isSelected ? 'text' : 'textSecondary'}
               isCentered
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {option.label}
             </Text>
@@ -39,6 +40,6 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
 
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.inputBackground },
-  segment: { flex: 1, justifyContent: 'center', minHeight: 36, paddingHorizontal: spacing.xs, borderRadius: 10 },
+  segment: { flex: 1, justifyContent: 'center', minHeight: 36, borderRadius: 10 },
   selected: { backgroundColor: colors.background, boxShadow: shadows.card },
 }));

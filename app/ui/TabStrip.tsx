@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { LIMITED_FONT_SCALE } from './fontScale';
 import { PressableScale } from './PressableScale';
 import type { SelectionProps } from './selection';
 import { Text } from './Text';
@@ -25,7 +26,7 @@ export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Val
               weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'primary' : 'textSecondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             >
               {option.label}
             </Text>

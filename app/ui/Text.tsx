@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform, type TextStyle } from 'react-native';
 
+import { useMaxFontScale } from './fontScale';
 import { type ColorName, fonts, typography, useTheme } from './theme';
 
 // iOS mirrors 'left' in a right-to-left layout. Android aligns to the start of the layout by default.
@@ -23,11 +24,12 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale(typography[variant].fontSize);
   const textAlign = isCentered ? 'center' : START_ALIGNMENT;
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], weight && { fontFamily: fonts[weight] }, { color: colors[color], textAlign }, style]}
       {...textProps}
     />

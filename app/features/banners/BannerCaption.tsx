@@ -1,6 +1,6 @@
 import { type ReactElement, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { Schemas } from '../../services/api/apiTypes';
@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing, useTheme } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 
-/** The number of characters that fit on one line. Longer text takes the space of the call to action. */
+/** The number of characters that fit on one line at the default text size. Longer text replaces the call to action. */
 const LINE_LENGTHS = { title: 19, subtitle: 30 };
 
 interface BannerCaptionProps {
@@ -23,10 +23,13 @@ export function BannerCaption({ banner: { title, subtitle }, direction }: Banner
   const styles = useStyles();
   const { colors } = useTheme();
   const gradientId = useId();
+  const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrowLayout();
   const shortTitleVariant = isNarrow ? 'subtitle' : 'title';
   const startX = direction === 'rtl' ? 1 : 0;
-  const isLong = (title ?? '').length > LINE_LENGTHS.title || (subtitle ?? '').length > LINE_LENGTHS.subtitle;
+  const isLong =
+    (title ?? '').length * fontScale > LINE_LENGTHS.title ||
+    (subtitle ?? '').length * fontScale > LINE_LENGTHS.subtitle;
 
   return (
     <>

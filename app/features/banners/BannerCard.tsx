@@ -7,6 +7,7 @@ import { useLayoutDirection } from '../../i18n/language';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useServices } from '../../services/services';
 import { Badge } from '../../ui/Badge';
+import { LIMITED_FONT_SCALE, LimitedFontScale } from '../../ui/fontScale';
 import { Photo } from '../../ui/Photo';
 import { PressableScale } from '../../ui/PressableScale';
 import { radii, spacing } from '../../ui/theme';
@@ -19,7 +20,9 @@ export const BANNER_ASPECT_RATIO = 1200 / 420;
 /** The height of a card between the screen's gutters. It grows with the size of its text. */
 export function useBannerHeight(): number {
   const { width, fontScale } = useWindowDimensions();
-  return Math.round(((width - 2 * spacing.lg) / BANNER_ASPECT_RATIO) * Math.min(2, Math.max(1, fontScale)));
+  return Math.round(
+    ((width - 2 * spacing.lg) / BANNER_ASPECT_RATIO) * Math.min(LIMITED_FONT_SCALE, Math.max(1, fontScale)),
+  );
 }
 
 export function BannerCard({ banner }: { banner: Schemas['Banner'] }): ReactElement {
@@ -46,7 +49,9 @@ export function BannerCard({ banner }: { banner: Schemas['Banner'] }): ReactElem
           onPress={() => navigation.navigate('Report', { targetType: 'banner', targetId: banner.id })}
           style={styles.adLabel}
         >
-          <Badge label={t('banners.ad')} icon="flag-outline" tone="surface" />
+          <LimitedFontScale>
+            <Badge label={t('banners.ad')} icon="flag-outline" tone="surface" />
+          </LimitedFontScale>
         </PressableScale>
       </DirectionContainer>
     </View>

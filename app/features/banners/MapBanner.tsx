@@ -9,7 +9,7 @@ import { Photo } from '../../ui/Photo';
 import { ActionSheet } from '../../ui/sheets/ActionSheet';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
-import { createFloatingSurface, MAX_FLOATING_FONT_SCALE } from '../discovery/floatingSurface';
+import { createFloatingSurface } from '../discovery/floatingSurface';
 import { BANNER_ASPECT_RATIO } from './BannerCard';
 import { BannerLink } from './BannerLink';
 import { useRandomBanner } from './useActiveBanners';
@@ -30,18 +30,12 @@ export function MapBanner({ onHide }: { onHide: () => void }): ReactElement | nu
       <BannerLink banner={banner} style={styles.link}>
         <Photo url={banner.imageUrl} style={styles.image} />
         <View style={styles.caption}>
-          <Text variant="label" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE} numberOfLines={1}>
+          <Text variant="label" numberOfLines={1}>
             {banner.title || t('banners.learnMore')}
           </Text>
           <View style={styles.details}>
             <Badge label={t('banners.ad')} style={styles.adLabel} />
-            <Text
-              variant="labelSmall"
-              maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.subtitle}
-            >
+            <Text variant="labelSmall" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
               {banner.subtitle}
             </Text>
           </View>

@@ -1,15 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StackScreenProps } from '../../navigation/routes';
-import { hasErrorCode } from '../../services/api/apiError';
-import { useIsOnline } from '../../services/api/connectivity';
 import { IconButton } from '../../ui/IconButton';
 import { PatternBackground } from '../../ui/PatternBackground';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useStatusBarOverride } from '../../ui/statusBar';
 import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
 import { createThemedStyles, spacing } from '../../ui/theme';
@@ -22,24 +20,20 @@ export function ClaimTicketScreen({ route, navigation }: StackScreenProps<'Claim
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  // While offline, the dark offline bar lies under the status bar and sets its style.
-  const isOnline = useIsOnline();
-  const claimQuery = useLiveClaim(route.params.claimId);
-  const claim = hasErrorCode(claimQuery.error, 'not_found') ? undefined : claimQuery.data;
+  const { claim, error, refetch } = useLiveClaim(route.params.claimId);
+  useStatusBarOverride('dark');
 
   return (
     <View style={styles.screen}>
-      {isFocused && isOnline && <StatusBar barStyle="dark-content" />}
       <PatternBackground />
       <ScreenHeader>
         <IconButton icon="close" label={t('common.close')} variant="floating" onPress={navigation.goBack} />
-        <Text role="heading" variant="title" color="onAccent" maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text role="heading" variant="title" color="onAccent" style={styles.title}>
           {t('claims.ticketTitle')}
         </Text>
       </ScreenHeader>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
-        {claim ? <Ticket claim={claim} /> : <TicketPlaceholder error={claimQuery.error} onRetry={claimQuery.refetch} />}
+        {claim ? <Ticket claim={claim} /> : <TicketPlaceholder error={error} onRetry={refetch} />}
         <View style={styles.actions}>
           {claim && <TicketAction claim={claim} />}
           <TextLink

@@ -27,7 +27,7 @@ export function ExploreHeader(): ReactElement {
         onPress={() => navigation.navigate('CityPicker', { purpose: 'browse' })}
         style={styles.cityButton}
       >
-        <Text role="heading" variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+        <Text role="heading" variant="headline" numberOfLines={1} style={styles.title}>
           {city ? t('explore.title', { city: city[language] }) : t('common.tabs.Explore')}
         </Text>
         <Icon name="chevron-down" size={24} color="primary" />

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { hasErrorCode } from '../../services/api/apiError';
+import { getVisibleData } from '../../services/api/visibleData';
 import { BackButton } from '../../ui/BackButton';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -35,8 +35,9 @@ function GalleryScreenSkeleton(): ReactElement {
 
 /** A QueryView for a whole screen: its loading and error states have a back button. */
 export function GalleryQueryView<Data>({ query, children: renderData }: GalleryQueryViewProps<Data>): ReactNode {
-  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found')) {
-    return renderData(query.data);
+  const data = getVisibleData(query);
+  if (data !== undefined) {
+    return renderData(data);
   }
 
   return (

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { FlatList, StatusBar } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { pressControl } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
 import { renderScreen } from '../../../test/renderScreen';
+import { navigationRef } from '../../navigation/navigationRef';
 import { GalleryScreen } from './GalleryScreen';
 
 const PHOTO_URLS = ['https://example.com/1.jpg', 'https://example.com/2.jpg'];
@@ -17,9 +18,8 @@ async function scrollPastHeading() {
   await advanceTime();
 }
 
-/** The StatusBar that mounted last decides the style. */
 function getStatusBarStyle() {
-  return screen.UNSAFE_getAllByType(StatusBar).at(-1).props.barStyle;
+  return navigationRef.getCurrentOptions().statusBarStyle;
 }
 
 describe('GalleryScreen', () => {
@@ -34,17 +34,17 @@ describe('GalleryScreen', () => {
 
   it('has a light status bar only while a photo is under it', async () => {
     await renderGallery();
-    expect(getStatusBarStyle()).toBe('light-content');
+    expect(getStatusBarStyle()).toBe('light');
 
     await scrollPastHeading();
 
-    expect(getStatusBarStyle()).toBe('dark-content');
+    expect(getStatusBarStyle()).toBe('dark');
   });
 
   it("keeps the theme's status bar without photos", async () => {
     await renderGallery([]);
 
-    expect(getStatusBarStyle()).toBe('dark-content');
+    expect(getStatusBarStyle()).toBe('dark');
   });
 
   it('steps through the photos in the full-screen viewer', async () => {

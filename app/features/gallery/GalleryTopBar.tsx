@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { type LayoutChangeEvent, StatusBar, View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { BackButton } from '../../ui/BackButton';
 import type { IconButtonVariant } from '../../ui/IconButton';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useStatusBarOverride } from '../../ui/statusBar';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, spacing } from '../../ui/theme';
 
@@ -24,20 +24,19 @@ export interface GalleryTopBarProps {
 
 export function GalleryTopBar({ isSolid, title, renderActions, onLayout, children }: GalleryTopBarProps): ReactElement {
   const styles = useStyles();
-  const isFocused = useIsFocused();
   const backgroundStyle = useAnimatedStyle(() => ({ opacity: withTiming(isSolid ? 1 : 0, FADE_TIMING) }));
   const variant = isSolid ? 'neutral' : 'floating';
+  useStatusBarOverride(isSolid ? undefined : 'light');
 
   return (
     <View style={[styles.overlay, !isSolid && styles.passThrough, title !== undefined && styles.opaque]}>
-      {isFocused && !isSolid && <StatusBar barStyle="light-content" />}
       <Animated.View style={[styles.background, backgroundStyle]} />
       <View onLayout={onLayout} style={styles.passThrough}>
         <ScreenHeader>
           <BackButton variant={variant} />
           <View style={styles.title}>
             {title !== undefined && (
-              <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              <Text variant="title" numberOfLines={1}>
                 {title}
               </Text>
             )}

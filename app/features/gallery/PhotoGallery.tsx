@@ -38,7 +38,8 @@ export function PhotoGallery({ photoUrls }: { photoUrls: string[] }): ReactEleme
         renderPage={(url, photoIndex) => (
           <Pressable
             role="button"
-            aria-label={t('gallery.photoLabel', { current: photoIndex + 1, total: photoUrls.length })}
+            // This Pressable does not convert aria-label.
+            accessibilityLabel={t('gallery.photoLabel', { current: photoIndex + 1, total: photoUrls.length })}
             onPress={() => setIsViewerVisible(true)}
           >
             <Photo url={url} style={size} />

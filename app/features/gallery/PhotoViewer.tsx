@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../ui/IconButton';
@@ -26,7 +26,6 @@ function ViewerContent({ photoUrls, initialIndex, onClose }: PhotoViewerProps): 
 
   return (
     <View style={styles.viewer}>
-      <StatusBar barStyle="light-content" />
       <Pager
         pages={photoUrls}
         activeIndex={activeIndex}

@@ -13,6 +13,7 @@ import { spacing } from '../../ui/theme';
 import { useBannerHeight } from '../banners/BannerCard';
 import { BannerCarousel } from '../banners/BannerCarousel';
 import { NoStoresState } from '../discovery/NoStoresState';
+import { useSearchArea } from '../discovery/useSearchArea';
 import { LocationBanner } from '../location/LocationBanner';
 import { NoOriginState } from '../location/NoOriginState';
 import { LatestNewsSection } from '../news/LatestNewsSection';
@@ -22,7 +23,6 @@ import { PromotedItemsSection } from '../promotedItems/PromotedItemsSection';
 import { StoreRowCard } from '../stores/StoreRowCard';
 import { CategoriesSection } from './CategoriesSection';
 import { PromotedStoresSection } from './PromotedStoresSection';
-import { useSearchArea } from './useSearchArea';
 
 /** Above a state that needs the user's action, the news would push it off the screen. */
 function appendNews(state: ReactElement): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LimitedFontScale } from '../../ui/fontScale';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
@@ -15,7 +16,7 @@ export function HomeHeader(): ReactElement {
   const isNarrow = useIsNarrowLayout();
 
   return (
-    <>
+    <LimitedFontScale>
       <ScreenHeader>
         <Wordmark />
         <OriginChip />
@@ -24,7 +25,7 @@ export function HomeHeader(): ReactElement {
       <View style={styles.launcher}>
         <SearchLauncher placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')} />
       </View>
-    </>
+    </LimitedFontScale>
   );
 }
 

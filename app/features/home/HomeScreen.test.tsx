@@ -4,6 +4,7 @@ import { createFakePermissions } from '../../../test/fakes/fakeServices';
 import { buildNearbyStore } from '../../../test/fixtures/stores';
 import { pressControl } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
+import { getLastQueryParams } from '../../../test/mapScreen';
 import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
 import { renderApp } from '../../../test/renderApp';
 import { renderScreen } from '../../../test/renderScreen';
@@ -95,6 +96,15 @@ describe('HomeScreen', () => {
     await renderHome();
 
     expect(screen.getByRole('button', { name: 'Widen to 10 km' })).toBeOnTheScreen();
+  });
+
+  it('widens the radius of the nearby offers with that of the stores', async () => {
+    mockStores([]);
+    await renderHome();
+
+    await pressControl('Widen to 10 km');
+
+    expect(getLastQueryParams('/offers')).toMatchObject({ radius: 10 });
   });
 
   it('loads the stores on a retry after a failure', async () => {

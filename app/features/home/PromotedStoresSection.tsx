@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { useApiQuery } from '../../services/api/queries';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { spacing } from '../../ui/theme';
+import { useSearchArea } from '../discovery/useSearchArea';
 import { StoreCardRow } from '../stores/StoreCardRow';
-import { useSearchArea } from './useSearchArea';
 
 const MAX_STORE_COUNT = 10;
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
+import { useCardWidth } from '../../ui/HorizontalRow';
 import { Photo } from '../../ui/Photo';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
@@ -10,12 +11,18 @@ import { radii, spacing } from '../../ui/theme';
 import { PromotedBadge } from '../stores/PromotedBadge';
 import { ItemPrice } from './ItemPrice';
 
+const BASE_CARD_WIDTH = 124;
+
 /** An item in a HorizontalRow. */
 export function ItemCard({ item }: { item: Schemas['Item'] }): ReactElement {
   const navigation = useNavigation();
+  const width = useCardWidth(BASE_CARD_WIDTH);
 
   return (
-    <PressableScale onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} style={styles.card}>
+    <PressableScale
+      onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
+      style={[styles.card, { width }]}
+    >
       <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo}>
         {item.isPromoted && <PromotedBadge style={styles.promotedBadge} />}
       </Photo>
@@ -30,7 +37,7 @@ export function ItemCard({ item }: { item: Schemas['Item'] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 124, gap: spacing.xs },
+  card: { gap: spacing.xs },
   photo: { height: 76, borderRadius: radii.control },
   promotedBadge: { position: 'absolute', start: spacing.xs, top: spacing.xs },
   caption: { paddingHorizontal: 2 },

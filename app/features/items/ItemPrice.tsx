@@ -7,7 +7,7 @@ import { Text } from '../../ui/Text';
 
 interface ItemPriceProps {
   item: Pick<Schemas['Item'], 'price' | 'currency'>;
-  variant: 'caption' | 'subtitle' | 'headline';
+  variant: 'caption' | 'body' | 'subtitle' | 'headline';
 }
 
 export function ItemPrice({ item, variant }: ItemPriceProps): ReactElement {

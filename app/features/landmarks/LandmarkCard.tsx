@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { Card, CardSummary } from '../../ui/Card';
+import { useCardWidth } from '../../ui/HorizontalRow';
 import { Photo } from '../../ui/Photo';
 import { SkeletonBlock } from '../../ui/states/Skeleton';
 import { Text } from '../../ui/Text';
@@ -11,6 +12,7 @@ import { spacing } from '../../ui/theme';
 import { GuideBadge } from './GuideBadge';
 import { LandmarkFacts } from './LandmarkFacts';
 
+const BASE_CARD_WIDTH = 224;
 const PHOTO_HEIGHT = 164;
 
 /** A landmark in a HorizontalRow. */
@@ -20,9 +22,10 @@ export function LandmarkCard({
   landmark: Schemas['Landmark'] | Schemas['NearbyLandmark'];
 }): ReactElement {
   const navigation = useNavigation();
+  const width = useCardWidth(BASE_CARD_WIDTH);
 
   return (
-    <Card onPress={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })} style={styles.card}>
+    <Card onPress={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })} style={{ width }}>
       <Photo url={landmark.thumbnailUrl} placeholderIcon="bank-outline" style={styles.photo}>
         <GuideBadge style={styles.badge} />
       </Photo>
@@ -37,8 +40,10 @@ export function LandmarkCard({
 }
 
 export function LandmarkCardSkeleton(): ReactElement {
+  const width = useCardWidth(BASE_CARD_WIDTH);
+
   return (
-    <Card style={styles.card}>
+    <Card style={{ width }}>
       <SkeletonBlock height={PHOTO_HEIGHT} borderRadius={0} />
       <View style={styles.skeletonLines}>
         <SkeletonBlock width="70%" height={16} />
@@ -49,7 +54,6 @@ export function LandmarkCardSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 224 },
   photo: { height: PHOTO_HEIGHT },
   badge: { position: 'absolute', start: spacing.sm, top: spacing.sm },
   summary: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },

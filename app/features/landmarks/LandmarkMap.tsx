@@ -7,6 +7,7 @@ import { useApiQuery } from '../../services/api/queries';
 import type { Coordinates } from '../../services/device/geolocation/geolocation';
 import type { MapHandle, MapRegion, MapViewProps } from '../../services/device/map/map';
 import { useAppSelector } from '../../state/hooks';
+import { LimitedFontScale } from '../../ui/fontScale';
 import { spacing } from '../../ui/theme';
 import { ATTRIBUTION_HEIGHT } from '../map/attribution';
 import { createLandmarkPin } from '../map/landmarkPin';
@@ -60,7 +61,9 @@ export function LandmarkMap({ MapView, origin, nearestLandmarks }: LandmarkMapPr
       />
       {selectedLandmark && (
         <View style={styles.preview}>
-          <LandmarkPreviewCard landmark={selectedLandmark} origin={origin} onClose={() => setSelectedId(null)} />
+          <LimitedFontScale>
+            <LandmarkPreviewCard landmark={selectedLandmark} origin={origin} onClose={() => setSelectedId(null)} />
+          </LimitedFontScale>
         </View>
       )}
     </View>

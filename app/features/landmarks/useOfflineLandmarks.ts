@@ -1,17 +1,7 @@
-import { useQueryClient } from '@tanstack/react-query';
-
 import type { Schemas } from '../../services/api/apiTypes';
-import { useIsOnline } from '../../services/api/connectivity';
+import { useOfflineResults } from '../../services/api/useOfflineResults';
 
 /** While offline, the landmarks whose guides open from the cache, in any city. Empty while online. */
 export function useOfflineLandmarks(): Schemas['Landmark'][] {
-  const queryClient = useQueryClient();
-  const isOnline = useIsOnline();
-
-  if (isOnline) {
-    return [];
-  }
-  return queryClient
-    .getQueriesData<Schemas['Landmark']>({ queryKey: ['/landmarks/{id}'] })
-    .flatMap(([, landmark]) => landmark ?? []);
+  return useOfflineResults('/landmarks/{id}').map(({ result }) => result);
 }

@@ -52,5 +52,5 @@ export function OriginOptionRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
-  body: { flex: 1, alignItems: 'flex-start' },
+  body: { flex: 1 },
 });

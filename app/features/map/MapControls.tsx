@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LimitedFontScale } from '../../ui/fontScale';
 import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../ui/theme';
 import { FilterButton } from '../discovery/FilterButton';
-import { createFloatingSurface, MAX_FLOATING_FONT_SCALE } from '../discovery/floatingSurface';
+import { createFloatingSurface } from '../discovery/floatingSurface';
 import { SearchLauncher } from '../discovery/SearchLauncher';
 import { RadiusSelector } from './RadiusSelector';
 
@@ -26,7 +27,7 @@ export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): React
   const styles = useStyles();
 
   return (
-    <>
+    <LimitedFontScale>
       <ScreenHeader style={styles.searchRow}>
         <View style={styles.searchLauncher}>
           <SearchLauncher placeholder={t('map.searchPlaceholder')} isFloating />
@@ -37,12 +38,10 @@ export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): React
         <RadiusSelector />
         <PressableScale onPress={onSwitchMode} style={styles.modeButton}>
           <Icon name={MODE_ICONS[nextMode]} color="primary" />
-          <Text variant="label" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
-            {t(`map.modes.${nextMode}`)}
-          </Text>
+          <Text variant="label">{t(`map.modes.${nextMode}`)}</Text>
         </PressableScale>
       </View>
-    </>
+    </LimitedFontScale>
   );
 }
 

@@ -7,7 +7,7 @@ import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
-import { createFloatingSurface, MAX_FLOATING_FONT_SCALE } from '../discovery/floatingSurface';
+import { createFloatingSurface } from '../discovery/floatingSurface';
 import { updateSearchFilters } from '../discovery/searchFiltersSlice';
 import { RADIUS_OPTIONS_KM } from '../location/radius';
 
@@ -33,12 +33,7 @@ export function RadiusSelector(): ReactElement {
             onPress={() => dispatch(updateSearchFilters({ radiusKm }))}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
-              color={isSelected ? 'onPrimary' : 'text'}
-              isCentered
-            >
+            <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} isCentered>
               {isNarrow && !isSelected ? radiusKm : label}
             </Text>
           </PressableScale>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../services/api/apiTypes';
 import type { MapViewProps } from '../../services/device/map/map';
 import { useAppSelector } from '../../state/hooks';
+import { LimitedFontScale } from '../../ui/fontScale';
 import { spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import type { StoreSearchQuery } from '../discovery/useStoreSearchQuery';
@@ -88,26 +89,28 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
         onRegionChange={setRegion}
       />
       {header}
-      <View style={styles.overlay}>
-        <MapStatusPill
-          isLoading={markers.isLoading}
-          canSearchArea={!selection && hasLeftArea(region, searchQuery)}
-          canShowAll={markers.areResultsOutOfView}
-          onSearchArea={searchVisibleArea}
-          onShowAll={showSearchArea}
-        />
-        <View style={styles.footer}>
-          {!(isNarrow && selection) && <MapToolbar onLocate={centerOnDevice} />}
-          {!selection && banner}
-          {!selection && <MarkersNotice markers={markers} />}
-          {selection?.store && (
-            <StorePreviewCard marker={selection.store} origin={searchQuery} onClose={clearSelection} />
-          )}
-          {selection?.landmark && (
-            <LandmarkPreviewCard landmark={selection.landmark} origin={searchQuery} onClose={clearSelection} />
-          )}
+      <LimitedFontScale>
+        <View style={styles.overlay}>
+          <MapStatusPill
+            isLoading={markers.isLoading}
+            canSearchArea={!selection && hasLeftArea(region, searchQuery)}
+            canShowAll={markers.areResultsOutOfView}
+            onSearchArea={searchVisibleArea}
+            onShowAll={showSearchArea}
+          />
+          <View style={styles.footer}>
+            {!(isNarrow && selection) && <MapToolbar onLocate={centerOnDevice} />}
+            {!selection && banner}
+            {!selection && <MarkersNotice markers={markers} />}
+            {selection?.store && (
+              <StorePreviewCard marker={selection.store} origin={searchQuery} onClose={clearSelection} />
+            )}
+            {selection?.landmark && (
+              <LandmarkPreviewCard landmark={selection.landmark} origin={searchQuery} onClose={clearSelection} />
+            )}
+          </View>
         </View>
-      </View>
+      </LimitedFontScale>
       {clusterArea && (
         <ClusterSheet clusterArea={clusterArea} searchQuery={searchQuery} onClose={() => setClusterArea(null)} />
       )}

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isolateText } from '../../i18n/bidi';
 import { useFormatters } from '../../i18n/formatters';
@@ -15,9 +15,12 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 
+const MIN_SUMMARY_WIDTH = 96;
+
 export function BlockedUserRow({ block }: { block: Schemas['Block'] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const api = useApi();
   const invalidateQueries = useInvalidateQueries();
 
@@ -32,7 +35,7 @@ export function BlockedUserRow({ block }: { block: Schemas['Block'] }): ReactEle
   return (
     <Card style={styles.row}>
       <Avatar name={block.displayName} />
-      <View accessible style={styles.summary}>
+      <View accessible style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
         <Text variant="label" numberOfLines={2}>
           {block.displayName}
         </Text>
@@ -52,6 +55,13 @@ export function BlockedUserRow({ block }: { block: Schemas['Block'] }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  summary: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  summary: { flexGrow: 1 },
 });

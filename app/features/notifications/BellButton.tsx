@@ -30,7 +30,7 @@ export function BellButton(): ReactElement {
       />
       {unreadCount > 0 && (
         <View aria-hidden style={styles.badge}>
-          <Text variant="labelSmall" weight="bold" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text variant="labelSmall" weight="bold" color="onPrimary" numberOfLines={1}>
             {unreadCount > MAX_BADGE_COUNT ? isolateLtr(`${MAX_BADGE_COUNT}+`) : unreadCount}
           </Text>
         </View>

@@ -5,28 +5,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { useApiQuery } from '../../services/api/queries';
 import { Card, CardSummary } from '../../ui/Card';
-import { HorizontalRow } from '../../ui/HorizontalRow';
+import { HorizontalRow, useCardWidth } from '../../ui/HorizontalRow';
 import { Photo } from '../../ui/Photo';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
-import { DEFAULT_RADIUS_KM } from '../location/radius';
-import { useSearchOrigin } from '../location/useSearchOrigin';
+import { useSearchArea } from '../discovery/useSearchArea';
 import { StoreByline } from '../stores/StoreByline';
 import { DiscountBadge } from './DiscountBadge';
 
+const BASE_CARD_WIDTH = 280;
 const OFFER_COUNT = 8;
 
 /** Renders nothing unless there is an offer nearby. */
 export function NearbyOffersSection(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const origin = useSearchOrigin();
-  const { data: page } = useApiQuery(
-    '/offers',
-    origin && { query: { lat: origin.lat, lng: origin.lng, radius: DEFAULT_RADIUS_KM, limit: OFFER_COUNT } },
-    { keepsPreviousData: true },
-  );
+  const width = useCardWidth(BASE_CARD_WIDTH);
+  const area = useSearchArea();
+  const { data: page } = useApiQuery('/offers', area && { query: { ...area, limit: OFFER_COUNT } }, {
+    keepsPreviousData: true,
+  });
 
   if (!page || page.data.length === 0) {
     return null;
@@ -42,7 +41,7 @@ export function NearbyOffersSection(): ReactElement | null {
           <Card
             key={offer.id}
             onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
-            style={styles.card}
+            style={[styles.card, { width }]}
           >
             <Photo url={offer.thumbnailUrl} placeholderIcon="tag-outline" style={styles.photo} />
             <CardSummary style={styles.summary}>
@@ -61,7 +60,7 @@ export function NearbyOffersSection(): ReactElement | null {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.xs },
-  card: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, width: 280, padding: spacing.sm },
+  card: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
   photo: { width: 80, minHeight: 80, borderRadius: radii.control },
   summary: { flex: 1, justifyContent: 'center', gap: 2 },
 });

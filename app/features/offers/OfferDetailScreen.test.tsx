@@ -40,6 +40,23 @@ describe('OfferDetailScreen', () => {
     expect(screen.getByText('instead of €7.50')).toBeOnTheScreen();
   });
 
+  it('shares the link of a public offer', async () => {
+    const { services } = await renderOffer(buildOffer());
+
+    await pressControl('Share');
+
+    expect(services.sharing.shareLink).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['a scheduled offer', { state: 'scheduled' }],
+    ["a draft store's offer", { store: { ...buildOffer().store, status: 'draft' } }],
+  ])('has no share button for %s', async (_description, overrides) => {
+    await renderOffer(buildOffer(overrides));
+
+    expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
+  });
+
   it('opens the ticket of an offer that the member has claimed', async () => {
     const { onNavigate } = await renderOffer(buildOffer({ claimId: 'claim-1', state: 'ended' }));
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation/routes';
-import { hasErrorCode } from '../../services/api/apiError';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useApiQuery } from '../../services/api/queries';
+import { getVisibleData } from '../../services/api/visibleData';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -51,12 +51,13 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
   const { t } = useTranslation();
   const offerQuery = useApiQuery('/offers/{id}', { path: { id: route.params.offerId } });
   const refreshControl = useRefreshControl(offerQuery.refetch);
-  const visibleOffer = hasErrorCode(offerQuery.error, 'not_found') ? undefined : offerQuery.data;
+  const visibleOffer = getVisibleData(offerQuery);
+  const isPublic = visibleOffer?.store.status === 'published' && visibleOffer.state !== 'scheduled';
 
   return (
     <Screen
       title={t('offers.detailTitle')}
-      headerActions={visibleOffer && <ShareButton title={visibleOffer.title} path={`offers/${visibleOffer.id}`} />}
+      headerActions={isPublic && <ShareButton title={visibleOffer.title} path={`offers/${visibleOffer.id}`} />}
       footer={visibleOffer && <OfferFooter offer={visibleOffer} />}
     >
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.scrollContent}>

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
 
@@ -14,7 +14,7 @@ import { useSearchOrigin } from '../location/useSearchOrigin';
 import { MyClaimsButton } from './MyClaimsButton';
 import { NoOffersState } from './NoOffersState';
 import { OfferFilterChips } from './OfferFilterChips';
-import { DEFAULT_OFFER_FILTERS } from './offerFilters';
+import { useOfferFilters } from './offerFilters';
 import { OfferHeroCard } from './OfferHeroCard';
 import { OfferRowCard } from './OfferRowCard';
 
@@ -22,7 +22,7 @@ export function OffersScreen(): ReactElement {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
   const isNarrowLayout = useIsNarrowLayout();
-  const [filters, setFilters] = useState(DEFAULT_OFFER_FILTERS);
+  const [filters, setFilters] = useOfferFilters();
   const listRef = useRef<FlatList<Schemas['NearbyOffer']>>(null);
   useScrollToTop(listRef);
 

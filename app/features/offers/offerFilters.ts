@@ -1,5 +1,8 @@
+import { useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import type { Category } from '../categories/categories';
-import { DEFAULT_RADIUS_KM } from '../location/radius';
+import { updateSearchFilters } from '../discovery/searchFiltersSlice';
 
 export const OFFER_TYPE_FILTERS = ['all', 'free', 'reduced'] as const;
 
@@ -9,9 +12,23 @@ interface OfferFilters {
   radiusKm: number;
 }
 
-export const DEFAULT_OFFER_FILTERS: OfferFilters = { type: 'all', category: null, radiusKm: DEFAULT_RADIUS_KM };
+export const DEFAULT_OFFER_FILTERS: Omit<OfferFilters, 'radiusKm'> = { type: 'all', category: null };
 
 export interface OfferFiltersProps {
   filters: OfferFilters;
   onChange: (filters: OfferFilters) => void;
+}
+
+/** The radius is shared with Home and the Map. The other filters belong to the Offers tab. */
+export function useOfferFilters(): [OfferFilters, (filters: OfferFilters) => void] {
+  const dispatch = useAppDispatch();
+  const radiusKm = useAppSelector(state => state.searchFilters.radiusKm);
+  const [tabFilters, setTabFilters] = useState(DEFAULT_OFFER_FILTERS);
+
+  function setFilters(filters: OfferFilters): void {
+    dispatch(updateSearchFilters({ radiusKm: filters.radiusKm }));
+    setTabFilters({ type: filters.type, category: filters.category });
+  }
+
+  return [{ ...tabFilters, radiusKm }, setFilters];
 }

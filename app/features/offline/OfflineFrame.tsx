@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StatusBar, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useApi } from '../../services/api/apiClient';
@@ -22,7 +22,6 @@ function OfflineBar({ topInset }: { topInset: number }): ReactElement {
 
   return (
     <View style={[styles.bar, { paddingTop: topInset, minHeight: topInset + MIN_TOUCH_TARGET }]}>
-      <StatusBar barStyle="light-content" />
       <Icon name="wifi-off" color="onInverseSurface" />
       <Text role="status" variant="label" color="onInverseSurface" style={styles.message}>
         {message}

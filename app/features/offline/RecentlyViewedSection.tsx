@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { type QueryState, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
-import { useIsOnline } from '../../services/api/connectivity';
+import { useOfflineResults } from '../../services/api/useOfflineResults';
 import { Badge } from '../../ui/Badge';
 import { RowCard } from '../../ui/RowCard';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -16,27 +15,7 @@ import { StoreFacts } from '../stores/StoreFacts';
 
 const MAX_STORE_COUNT = 5;
 
-interface CachedStore {
-  store: Schemas['Store'];
-  loadedAt: string;
-}
-
-/** Most recently loaded first. */
-function useCachedStores(): CachedStore[] {
-  const storeQueries = useQueryClient()
-    .getQueryCache()
-    .findAll({ queryKey: ['/stores/{id}'] });
-
-  return storeQueries
-    .map(query => query.state as QueryState<Schemas['Store']>)
-    .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)
-    .flatMap(({ data, dataUpdatedAt }) =>
-      data ? [{ store: data, loadedAt: new Date(dataUpdatedAt).toISOString() }] : [],
-    )
-    .slice(0, MAX_STORE_COUNT);
-}
-
-function CachedStoreCard({ store, loadedAt }: CachedStore): ReactElement {
+function CachedStoreCard({ store, loadedAt }: { store: Schemas['Store']; loadedAt: string }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const navigation = useNavigation();
@@ -62,9 +41,8 @@ function CachedStoreCard({ store, loadedAt }: CachedStore): ReactElement {
 /** While offline, lists the stores whose pages open from the cache. */
 export function RecentlyViewedSection(): ReactElement | null {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const cachedStores = useCachedStores();
-  if (isOnline || cachedStores.length === 0) {
+  const cachedStores = useOfflineResults('/stores/{id}').slice(0, MAX_STORE_COUNT);
+  if (cachedStores.length === 0) {
     return null;
   }
 
@@ -72,8 +50,8 @@ export function RecentlyViewedSection(): ReactElement | null {
     <View>
       <SectionHeader title={t('offline.recentlyViewed')} />
       <View style={styles.cards}>
-        {cachedStores.map(cachedStore => (
-          <CachedStoreCard key={cachedStore.store.id} {...cachedStore} />
+        {cachedStores.map(({ result: store, loadedAt }) => (
+          <CachedStoreCard key={store.id} store={store} loadedAt={loadedAt} />
         ))}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { Card, CardSummary } from '../../ui/Card';
+import { useCardWidth } from '../../ui/HorizontalRow';
 import { Photo } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
@@ -11,11 +12,14 @@ import { ItemPrice } from '../items/ItemPrice';
 import { PromotedBadge } from '../stores/PromotedBadge';
 import { StoreByline } from '../stores/StoreByline';
 
+const BASE_CARD_WIDTH = 272;
+
 export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): ReactElement {
   const navigation = useNavigation();
+  const width = useCardWidth(BASE_CARD_WIDTH);
 
   return (
-    <Card onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} style={styles.card}>
+    <Card onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} style={[styles.card, { width }]}>
       <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />
       <CardSummary style={styles.summary}>
         <Text variant="label" numberOfLines={1}>
@@ -32,7 +36,7 @@ export function PromotedItemCard({ item }: { item: Schemas['PromotedItem'] }): R
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, width: 272, padding: spacing.sm },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
   photo: { width: 80, height: 80, borderRadius: radii.control },
   summary: { flex: 1 },
   footer: {

@@ -24,9 +24,7 @@ export function RatingSummaryCard({ summary }: { summary: Schemas['RatingSummary
   return (
     <Card style={styles.card}>
       <View accessible aria-label={t('stores.ratingLabel', { average, ratingCount })} style={styles.average}>
-        <Text variant="display" maxFontSizeMultiplier={1.3}>
-          {average}
-        </Text>
+        <Text variant="display">{average}</Text>
         <Stars value={Number(average)} />
         <Text variant="caption" color="textSecondary">
           {t('ratings.ratingCount', { count: ratingCount })}

@@ -18,6 +18,7 @@ export function PhoneField({ control }: { control: Control<StoreFormValues> }): 
       icon="phone-outline"
       value={field.value}
       errorMessage={fieldState.error?.message}
+      isLeftToRight
       inputMode="tel"
       autoComplete="tel"
       returnKeyType="done"

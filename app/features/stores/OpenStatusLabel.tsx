@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,6 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { MetaRow } from '../../ui/MetaRow';
 import { Text } from '../../ui/Text';
 import { useHasElapsed } from '../../ui/useHasElapsed';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface OpenStatusLabelProps {
   openStatus: Schemas['OpenStatus'] | null;
@@ -19,7 +18,7 @@ function describeNextChange(t: TFunction, { isOpen, nextChange }: Schemas['OpenS
   if (!nextChange) {
     return t('stores.allDay');
   }
-  const isWithinOneDay = Date.parse(nextChange.at) - Date.now() < DAY_MS;
+  const isWithinOneDay = Date.parse(nextChange.at) - Date.now() < millisecondsInDay;
   const time = isWithinOneDay ? nextChange.time : `${t(`stores.weekdays.${nextChange.weekday}`)} ${nextChange.time}`;
   return t(isOpen ? 'stores.closesAt' : 'stores.opensAt', { time });
 }

@@ -14,7 +14,7 @@ interface VoiceSearchSheetProps {
   onClose: () => void;
 }
 
-/** Mount it to start listening. A hidden Modal keeps its content on iOS while it fades, and would go on recording. */
+/** Mount it to start listening. */
 export function VoiceSearchSheet({ onFinalText, onTypeInstead, onClose }: VoiceSearchSheetProps): ReactElement {
   const { t } = useTranslation();
   const [failure, setFailure] = useState<SpeechFailure | null>(null);

@@ -29,7 +29,7 @@ export function BalanceCard(): ReactElement {
           {t('wallet.balance')}
         </Text>
         <View style={styles.amount}>
-          <Text variant="display" color="onAccent" maxFontSizeMultiplier={1.3}>
+          <Text variant="display" color="onAccent">
             {formatCoinBalance(balance)}
           </Text>
           <Text variant="subtitle" color="onAccent">

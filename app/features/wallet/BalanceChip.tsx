@@ -23,9 +23,7 @@ export function BalanceChip(): ReactElement {
       style={styles.chip}
     >
       <Coin size={22} />
-      <Text weight="bold" maxFontSizeMultiplier={1.3}>
-        {formatCoinBalance(balance)}
-      </Text>
+      <Text weight="bold">{formatCoinBalance(balance)}</Text>
     </PressableScale>
   );
 }

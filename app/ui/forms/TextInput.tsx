@@ -1,13 +1,29 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useIsRtl } from '../../i18n/language';
+import { MAX_FONT_SCALE } from '../fontScale';
 import { createThemedStyles, fonts, useTheme } from '../theme';
 
-export type TextInputProps = NativeTextInputProps & { ref?: Ref<ComponentRef<typeof NativeTextInput>> };
+export type TextInputProps = NativeTextInputProps & {
+  ref?: Ref<ComponentRef<typeof NativeTextInput>>;
+  /** Preserves the order of digit groups, as in a phone number, in a right-to-left layout. */
+  isLeftToRight?: boolean;
+};
+
+// Android ignores writingDirection.
+const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
+  android: { direction: 'ltr' },
+  default: { writingDirection: 'ltr' },
+});
 
 /** An input without a frame, in the app's font and colours. */
-export function TextInput({ style, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({ isLeftToRight, style, ...inputProps }: TextInputProps): ReactElement {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   // Unlike that of a Text, the alignment of a TextInput is physical.
@@ -15,12 +31,12 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
 
   return (
     <NativeTextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       selectionColor={colors.accent}
       keyboardAppearance={colorScheme}
-      style={[styles.input, { textAlign }, inputProps.inputMode === 'tel' && styles.phone, style]}
+      style={[styles.input, { textAlign }, isLeftToRight && LEFT_TO_RIGHT_STYLE, style]}
       {...inputProps}
     />
   );
@@ -36,5 +52,4 @@ const useStyles = createThemedStyles(colors => ({
     fontFamily: fonts.regular,
     fontSize: 15,
   },
-  phone: { writingDirection: 'ltr' },
 }));

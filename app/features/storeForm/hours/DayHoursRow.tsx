@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
   },
   day: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_TARGET },
   // Equal widths make every row wrap at the same screen width.
-  weekdayName: { flexGrow: 1, minWidth: 76 },
-  closedBadge: { marginEnd: spacing.sm },
+  weekdayName: { minWidth: 76 },
+  closedBadge: { marginStart: 'auto', marginEnd: spacing.sm },
   periods: { flexShrink: 1, gap: spacing.sm },
 });

@@ -7,7 +7,8 @@ import { Button } from '../../../ui/Button';
 import { TextField } from '../../../ui/forms/TextField';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { Text } from '../../../ui/Text';
-import { formatCoordinates, parseCoordinates } from './coordinatesText';
+import { formatCoordinates } from '../../location/formatCoordinates';
+import { parseCoordinates } from './coordinatesText';
 import { LocateButton } from './LocateButton';
 
 const EXAMPLE_COORDINATES = isolateLtr('52.4865,\u00A013.4394');
@@ -50,6 +51,7 @@ export function CoordinatesSheet({ initialPosition, onConfirm, onClose }: Coordi
             ? t('storeForm.position.coordinatesInvalid', { example: EXAMPLE_COORDINATES })
             : undefined
         }
+        isLeftToRight
         autoCorrect={false}
         returnKeyType="done"
         onChangeText={setText}

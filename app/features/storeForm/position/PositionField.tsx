@@ -8,9 +8,9 @@ import type { Coordinates } from '../../../services/device/geolocation/geolocati
 import { useServices } from '../../../services/services';
 import { Field } from '../../../ui/forms/Field';
 import { PickerField } from '../../../ui/forms/PickerField';
+import { formatCoordinates } from '../../location/formatCoordinates';
 import type { StoreFormValues } from '../storeFormValues';
 import { CoordinatesSheet } from './CoordinatesSheet';
-import { formatCoordinates } from './coordinatesText';
 import { MapPickerSheet } from './MapPickerSheet';
 import { MapPreview } from './MapPreview';
 

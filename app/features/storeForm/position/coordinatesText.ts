@@ -18,7 +18,3 @@ export function parseCoordinates(typedText: string): Coordinates | null {
   }
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
-
-export function formatCoordinates({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}

@@ -2,6 +2,7 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/app_background</item>
+        <item name="android:windowLightStatusBar">?attr/isLightTheme</item>
         <item name="colorAccent">@color/app_primary</item>
     </style>
 

@@ -37,5 +37,6 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, boxShadow: shadows.floating },
+  // A toast slides in across the screen's main button, and must not take a tap that is meant for it.
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, boxShadow: shadows.floating, pointerEvents: 'none' },
 });

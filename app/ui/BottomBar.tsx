@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LimitedFontScale } from './fontScale';
 import { createThemedStyles, spacing } from './theme';
 
 /** Holds a screen's main actions above the home indicator, or above the keyboard while that is open. */
@@ -14,7 +15,7 @@ export function BottomBar({ children }: { children: ReactNode }): ReactElement {
       offset={{ opened: insets.bottom }}
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
     >
-      {children}
+      <LimitedFontScale> {children}</LimitedFontScale>
     </KeyboardStickyView>
   );
 }

@@ -1,8 +1,11 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
 import { createThemedStyles, radii } from './theme';
+
+const DOT_SIZE = 3;
+const DOT_MARGIN = 6;
 
 /** Short facts separated by dots. A string child becomes a caption, and an absent child takes no dot. */
 export function MetaRow({ children }: { children: ReactNode }): ReactElement {
@@ -12,23 +15,37 @@ export function MetaRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
       {entries.map((entry, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View style={styles.separator} />}
+        <View key={index} style={styles.entry}>
+          <View style={styles.dot} />
           {typeof entry === 'string' ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {entry}
             </Text>
           ) : (
             entry
           )}
-        </Fragment>
+        </View>
       ))}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  separator: { width: 3, height: 3, borderRadius: radii.pill, backgroundColor: colors.outline },
-  caption: { flexShrink: 1 },
+  // The dot before the first entry of each line lies outside the row, which clips it.
+  row: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    columnGap: DOT_SIZE + 2 * DOT_MARGIN,
+    overflow: 'hidden',
+  },
+  entry: { flexShrink: 1, justifyContent: 'center' },
+  dot: {
+    position: 'absolute',
+    start: -(DOT_SIZE + DOT_MARGIN),
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
 }));

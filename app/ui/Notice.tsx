@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsTextLarge } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { radii, spacing, type Tone, tones, useTheme } from './theme';
@@ -25,6 +26,7 @@ export function Notice({
   style,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { background, foreground } = tones[tone];
 
   // iOS has no live regions.
@@ -38,7 +40,12 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} color={foreground} />
       <View style={styles.content}>
-        <Text role={tone === 'error' ? 'alert' : undefined} weight="medium" color={foreground} style={styles.message}>
+        <Text
+          role={isAnnounced ? 'alert' : undefined}
+          weight="medium"
+          color={foreground}
+          style={[styles.message, isTextLarge && styles.fullWidth]}
+        >
           {message}
         </Text>
         {action}
@@ -65,4 +72,5 @@ const styles = StyleSheet.create({
   },
   // An action that needs more than the remaining width moves below the message.
   message: { flexGrow: 1, flexBasis: '65%' },
+  fullWidth: { flexBasis: '100%' },
 });

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useLayoutDirection } from '../i18n/language';
 import { useServices } from '../services/services';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 
 interface OverlayProps {
   isVisible: boolean;
@@ -33,7 +34,9 @@ export function Overlay({ isVisible, onClose, children }: OverlayProps): ReactEl
     >
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <DirectionContainer direction={direction}>{children}</DirectionContainer>
+          <DirectionContainer direction={direction}>
+            <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+          </DirectionContainer>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>

@@ -37,6 +37,13 @@ export function RadioGroup<Value>({ options, value, onChange }: SelectionProps<V
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 52, paddingEnd: 10 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingVertical: spacing.sm,
+    paddingEnd: 10,
+  },
   label: { flex: 1 },
 });

@@ -11,6 +11,7 @@ import { createThemedStyles, spacing } from './theme';
 export interface ScreenProps {
   /** Without it there is no header, and `children` draw their own. */
   title?: string;
+  subtitle?: string;
   /** The root of a tab has a larger title, no back button, and the tab bar below it. */
   isTabRoot?: boolean;
   headerActions?: ReactNode;
@@ -18,7 +19,7 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-export function Screen({ title, isTabRoot, headerActions, footer, children }: ScreenProps): ReactElement {
+export function Screen({ title, subtitle, isTabRoot, headerActions, footer, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = isTabRoot || footer ? 0 : insets.bottom;
@@ -28,14 +29,16 @@ export function Screen({ title, isTabRoot, headerActions, footer, children }: Sc
       {title !== undefined && (
         <ScreenHeader>
           {!isTabRoot && <BackButton />}
-          <Text
-            role="heading"
-            variant={isTabRoot ? 'headline' : 'title'}
-            numberOfLines={1}
-            style={[styles.title, !isTabRoot && styles.titleAfterButton]}
-          >
-            {title}
-          </Text>
+          <View style={[styles.title, !isTabRoot && styles.titleAfterButton]}>
+            <Text role="heading" variant={isTabRoot ? 'headline' : 'title'} numberOfLines={1}>
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </View>
           {headerActions}
         </ScreenHeader>
       )}

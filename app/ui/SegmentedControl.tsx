@@ -40,6 +40,6 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
 
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.inputBackground },
-  segment: { flex: 1, justifyContent: 'center', minHeight: 36, borderRadius: 10 },
-  selected: { backgroundColor: colors.background, boxShadow: shadows.card },
+  segment: { flex: 1, justifyContent: 'center', minHeight: 36, paddingHorizontal: 2, borderRadius: 10 },
+  selected: { backgroundColor: colors.selectedSurface, boxShadow: shadows.card },
 }));

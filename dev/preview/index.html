@@ -57,7 +57,7 @@
       }
       #root button,
       [aria-modal] button,
-      [dir='auto']:not([class*='r-textAlign']) {
+      [dir='auto']:not(input, [class*='r-textAlign']) {
         text-align: inherit;
       }
       input,

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../test/fixtures/items';
+import { buildOffer } from '../../../test/fixtures/offers';
 import { buildRating, mockRatings } from '../../../test/fixtures/ratings';
 import { buildUser } from '../../../test/fixtures/users';
 import { pressControl } from '../../../test/interactions';
-import { mockApi } from '../../../test/mockApi';
+import { createPage, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { ItemDetailScreen } from './ItemDetailScreen';
 
@@ -27,6 +28,15 @@ describe('ItemDetailScreen', () => {
     await renderItem({ isPromoted: true });
 
     expect(screen.getByText('Promoted')).toBeOnTheScreen();
+  });
+
+  it("shows the item's offer among those of its store", async () => {
+    const itemOffer = buildOffer({ id: 'offer-2', itemId: 'item-1', title: 'Falafel Friday' });
+    mockApi.onGet('/stores/store-1/offers').reply(200, createPage([buildOffer(), itemOffer]));
+
+    await renderItem();
+
+    expect(await screen.findByText('Falafel Friday')).toBeOnTheScreen();
   });
 
   it("lists the item's reviews", async () => {

@@ -7,11 +7,13 @@ import type { StackScreenProps } from '../../navigation/routes';
 import type { Schemas } from '../../services/api/apiTypes';
 import { useApiQuery } from '../../services/api/queries';
 import { Button } from '../../ui/Button';
-import { IconButton, type IconButtonVariant } from '../../ui/IconButton';
+import type { IconButtonVariant } from '../../ui/IconButton';
 import { ShareButton } from '../../ui/ShareButton';
 import { spacing } from '../../ui/theme';
 import { GalleryQueryView } from '../gallery/GalleryQueryView';
 import { GalleryScreen } from '../gallery/GalleryScreen';
+import { ReportLink } from '../moderation/ReportLink';
+import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { RateButton } from '../ratings/RateButton';
 import type { RatedListing } from '../ratings/ratedListing';
 import { ReviewsSection } from '../ratings/ReviewsSection';
@@ -45,20 +47,8 @@ function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
     />
   );
 
-  function renderPublicActions(variant: IconButtonVariant): ReactElement {
-    return (
-      <>
-        <ShareButton title={item.title} path={`items/${item.id}`} variant={variant} />
-        {!isOwner && (
-          <IconButton
-            icon="flag-outline"
-            label={t('moderation.reportTitles.item')}
-            variant={variant}
-            onPress={() => navigation.navigate('Report', listing.target)}
-          />
-        )}
-      </>
-    );
+  function renderShareButton(variant: IconButtonVariant): ReactElement {
+    return <ShareButton title={item.title} path={`items/${item.id}`} variant={variant} />;
   }
 
   return (
@@ -66,12 +56,14 @@ function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
       photoUrls={item.photos}
       title={item.title}
       heading={heading}
-      renderActions={item.store.status === 'published' ? renderPublicActions : undefined}
+      renderActions={item.store.status === 'published' ? renderShareButton : undefined}
       footer={isOwner ? editButton : <RateButton listing={listing} />}
     >
       <View style={styles.details}>
         <ListingDescription description={item.description} />
+        <StoreOfferTeaser storeId={item.storeId} itemId={item.id} />
         <ItemStoreLink store={item.store} />
+        {!isOwner && <ReportLink {...listing.target} />}
       </View>
       <ReviewsSection listing={listing} />
     </GalleryScreen>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
@@ -18,8 +19,12 @@ export function ItemPrice({ item, variant }: ItemPriceProps): ReactElement {
   const priceText = formatPrice(item.price, item.currency).replace('\u00A0', ' ');
 
   return (
-    <Text variant={variant} weight="bold" color={isFree ? 'success' : 'primary'}>
+    <Text variant={variant} weight="bold" color={isFree ? 'success' : 'primary'} style={styles.price}>
       {isFree ? t('items.free') : priceText}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  price: { flexShrink: 1 },
+});

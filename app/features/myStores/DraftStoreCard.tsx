@@ -9,6 +9,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../services/api/queries';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
+import { useIsTextLarge } from '../../ui/fontScale';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
@@ -25,6 +26,7 @@ export function DraftStoreCard({ store }: { store: Schemas['Store'] }): ReactEle
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const api = useApi();
   const invalidateQueries = useInvalidateQueries();
   const publishMutation = useMutation({
@@ -42,9 +44,9 @@ export function DraftStoreCard({ store }: { store: Schemas['Store'] }): ReactEle
   return (
     <UnpublishedStoreCard store={store} progress={<StepProgress completedCount={STEP_COUNT - missingFields.length} />}>
       <Divider />
-      <View style={styles.nextStep}>
-        <Icon name={nextField ? 'information-outline' : 'check-circle-outline'} color={color} />
-        <Text variant="caption" weight="medium" color={color} style={styles.nextStepText}>
+      <View style={[styles.nextStep, !isTextLarge && styles.row]}>
+        {!isTextLarge && <Icon name={nextField ? 'information-outline' : 'check-circle-outline'} color={color} />}
+        <Text variant="caption" weight="medium" color={color} style={!isTextLarge && styles.nextStepText}>
           {nextField ? t(`myStores.nextSteps.${nextField}`) : t('myStores.readyToPublish')}
         </Text>
         {nextField ? (
@@ -86,7 +88,8 @@ function StepProgress({ completedCount }: { completedCount: number }): ReactElem
 }
 
 const useStyles = createThemedStyles(colors => ({
-  nextStep: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  nextStep: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
   nextStepText: { flex: 1 },
   progress: { gap: spacing.xs, marginTop: 'auto', paddingTop: spacing.xs },
   segments: { flexDirection: 'row', gap: spacing.xs },

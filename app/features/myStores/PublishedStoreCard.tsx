@@ -10,6 +10,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { IconTile } from '../../ui/IconTile';
+import { MetaRow } from '../../ui/MetaRow';
 import { Photo } from '../../ui/Photo';
 import { PressableScale } from '../../ui/PressableScale';
 import { ShareButton } from '../../ui/ShareButton';
@@ -59,12 +60,10 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
             <Text variant="title" numberOfLines={2}>
               {store.name}
             </Text>
-            <View style={styles.facts}>
+            <MetaRow>
               <RatingLabel listing={store} />
-              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.address}>
-                {isolateText(store.address)}
-              </Text>
-            </View>
+              {store.address && isolateText(store.address)}
+            </MetaRow>
           </PressableScale>
           <Button
             label={t('promotions.promote')}
@@ -110,8 +109,6 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   summary: { flexGrow: 1, flexShrink: 1 },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  address: { flexShrink: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.sm },
   tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
 });

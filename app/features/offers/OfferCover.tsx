@@ -5,7 +5,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { Badge } from '../../ui/Badge';
 import { Photo } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
-import { createThemedStyles, radii, spacing } from '../../ui/theme';
+import { createThemedStyles, radii, shadows, spacing } from '../../ui/theme';
 import { useOfferText } from './useOfferText';
 
 /** An offer's large photo, with its discount and availability on top. */
@@ -17,7 +17,13 @@ export function OfferCover({ offer, style }: { offer: Schemas['Offer']; style?: 
   return (
     <Photo url={offer.coverUrl} placeholderIcon="tag-outline" style={[styles.photo, style]}>
       <View accessible style={styles.overlay}>
-        <View style={[styles.discount, offer.discountType === 'free' && styles.freeDiscount]}>
+        <View
+          style={[
+            styles.discount,
+            offer.discountType === 'free' && styles.freeDiscount,
+            offer.state === 'ended' && styles.endedDiscount,
+          ]}
+        >
           <Text variant="subtitle" color="onPrimary">
             {formatDiscount(offer)}
           </Text>
@@ -46,6 +52,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 5,
     borderRadius: radii.control,
     backgroundColor: colors.primary,
+    boxShadow: shadows.floating,
   },
   freeDiscount: { backgroundColor: colors.success },
+  endedDiscount: { backgroundColor: colors.textSecondary },
 }));

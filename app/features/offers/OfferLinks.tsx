@@ -9,6 +9,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { LinkCard } from '../../ui/LinkCard';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { ItemPrice } from '../items/ItemPrice';
 
 /** The links from an offer to its item, with the price before and after the discount, and to its store. */
 export function OfferLinks({ offer: { item, store } }: { offer: Schemas['Offer'] }): ReactElement {
@@ -28,9 +29,7 @@ export function OfferLinks({ offer: { item, store } }: { offer: Schemas['Offer']
             {item.title}
           </Text>
           <View style={styles.prices}>
-            <Text variant="subtitle" color="primary">
-              {formatPrice(item.discountedPrice ?? item.price, item.currency)}
-            </Text>
+            <ItemPrice item={{ ...item, price: item.discountedPrice ?? item.price }} variant="subtitle" />
             {item.discountedPrice !== null && (
               <Text variant="caption" color="textSecondary">
                 {t('offers.insteadOf', { price: formatPrice(item.price, item.currency) })}

@@ -8,6 +8,7 @@ import { IconTile } from '../../ui/IconTile';
 import { KeyValueRow } from '../../ui/KeyValueRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useHasElapsed } from '../../ui/useHasElapsed';
 import { useOfferText } from './useOfferText';
 
 const STEPS = [
@@ -19,7 +20,11 @@ const STEPS = [
 export function OfferTerms({ offer }: { offer: Schemas['Offer'] }): ReactElement {
   const { t } = useTranslation();
   const { formatEnd } = useOfferText();
+  const hasEnded = useHasElapsed(offer.endsAt);
 
+  if (hasEnded) {
+    return <KeyValueRow label={t('offers.endDate')} value={formatEnd(offer)} />;
+  }
   return (
     <>
       <View>

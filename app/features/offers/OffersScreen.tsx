@@ -7,7 +7,6 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../services/api/queries';
 import { Screen } from '../../ui/Screen';
 import { PaginatedList } from '../../ui/states/PaginatedList';
-import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { NoOriginState } from '../location/NoOriginState';
 import { OriginChip } from '../location/OriginChip';
 import { useSearchOrigin } from '../location/useSearchOrigin';
@@ -21,7 +20,6 @@ import { OfferRowCard } from './OfferRowCard';
 export function OffersScreen(): ReactElement {
   const { t } = useTranslation();
   const origin = useSearchOrigin();
-  const isNarrowLayout = useIsNarrowLayout();
   const [filters, setFilters] = useOfferFilters();
   const listRef = useRef<FlatList<Schemas['NearbyOffer']>>(null);
   useScrollToTop(listRef);
@@ -41,7 +39,7 @@ export function OffersScreen(): ReactElement {
 
   const headerActions = (
     <>
-      <View style={[styles.originChip, isNarrowLayout && styles.originChipBesideIcon]}>
+      <View style={styles.originChip}>
         <OriginChip />
       </View>
       <MyClaimsButton />
@@ -68,6 +66,5 @@ export function OffersScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  originChip: { flexDirection: 'row', maxWidth: '40%' },
-  originChipBesideIcon: { maxWidth: '50%' },
+  originChip: { flexDirection: 'row', maxWidth: '44%' },
 });

@@ -48,9 +48,9 @@ function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
   );
 }
 
-/** Shows the store's newest active offer, and nothing if it has none. */
-export function StoreOfferTeaser({ storeId }: { storeId: string }): ReactElement | null {
-  const offer = useStoreOffers(storeId).data?.[0];
+/** Shows the newest active offer of the store, or with `itemId` of that item. Renders nothing if there is none. */
+export function StoreOfferTeaser({ storeId, itemId }: { storeId: string; itemId?: string }): ReactElement | null {
+  const offer = useStoreOffers(storeId).data?.find(candidate => itemId === undefined || candidate.itemId === itemId);
 
   return offer ? <OfferTeaser offer={offer} /> : null;
 }

@@ -8,7 +8,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { spacing } from '../../ui/theme';
 import { ItemCard } from '../items/ItemCard';
-import { ReportStoreLink } from '../moderation/ReportStoreLink';
+import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { ListingDescription } from '../stores/ListingDescription';
 import { useIsStoreOwner } from '../stores/useIsStoreOwner';
@@ -55,7 +55,7 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
           </HorizontalRow>
         </View>
       )}
-      {!isOwner && <ReportStoreLink storeId={store.id} />}
+      {!isOwner && <ReportLink targetType="store" targetId={store.id} />}
     </View>
   );
 }

@@ -18,6 +18,15 @@ export function StoreActionBar({ store, listing }: { store: Schemas['Store']; li
   const openRatingForm = useOpenRatingForm(listing);
   const { location, phone } = useStoreContact(store);
 
+  if (isOwner) {
+    return (
+      <Button
+        label={t('common.edit')}
+        icon="pencil-outline"
+        onPress={() => navigation.navigate('StoreForm', { storeId: store.id })}
+      />
+    );
+  }
   return (
     <View style={styles.row}>
       {location && (
@@ -37,23 +46,13 @@ export function StoreActionBar({ store, listing }: { store: Schemas['Store']; li
           style={styles.button}
         />
       )}
-      {isOwner ? (
-        <Button
-          label={t('common.edit')}
-          icon="pencil-outline"
-          variant={location ? 'neutral' : 'filled'}
-          onPress={() => navigation.navigate('StoreForm', { storeId: store.id })}
-          style={styles.button}
-        />
-      ) : (
-        <Button
-          label={t('ratings.rate')}
-          icon="star-outline"
-          variant="neutral"
-          onPress={openRatingForm}
-          style={styles.button}
-        />
-      )}
+      <Button
+        label={t('ratings.rate')}
+        icon="star-outline"
+        variant="neutral"
+        onPress={openRatingForm}
+        style={styles.button}
+      />
     </View>
   );
 }

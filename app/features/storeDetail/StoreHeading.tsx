@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isolateText } from '../../i18n/bidi';
 import type { Schemas } from '../../services/api/apiTypes';
 import { Notice } from '../../ui/Notice';
 import { spacing } from '../../ui/theme';
+import { HiddenStoreNotice } from '../storeForm/HiddenStoreNotice';
 import { ListingTitle } from '../stores/ListingTitle';
 import { OpenStatusLabel } from '../stores/OpenStatusLabel';
 import { StoreFacts } from '../stores/StoreFacts';
@@ -14,9 +14,6 @@ import { useMeasureDistance } from '../stores/useMeasureDistance';
 export function StoreHeading({ store }: { store: Schemas['Store'] }): ReactElement {
   const { t } = useTranslation();
   const measureDistance = useMeasureDistance();
-  const hiddenMessage = store.hiddenReason
-    ? t('storeDetail.hiddenNotice', { reason: isolateText(store.hiddenReason) })
-    : t('errors.store_hidden');
 
   return (
     <>
@@ -28,9 +25,7 @@ export function StoreHeading({ store }: { store: Schemas['Store'] }): ReactEleme
       {store.status === 'draft' && (
         <Notice icon="eye-off-outline" message={t('storeDetail.draftNotice')} style={styles.notice} />
       )}
-      {store.status === 'hidden' && (
-        <Notice tone="error" icon="eye-off-outline" message={hiddenMessage} style={styles.notice} />
-      )}
+      {store.status === 'hidden' && <HiddenStoreNotice reason={store.hiddenReason} />}
     </>
   );
 }

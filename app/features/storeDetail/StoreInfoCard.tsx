@@ -11,6 +11,7 @@ import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useHasElapsed } from '../../ui/useHasElapsed';
+import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
 import { formatCoordinates } from '../location/formatCoordinates';
 import { describeToday } from './hoursText';
 import { StoreMiniMap } from './StoreMiniMap';
@@ -32,15 +33,23 @@ function CopyableRow({ icon, text }: { icon: IconName; text: string }): ReactEle
 export function StoreInfoCard({ store }: { store: Schemas['Store'] }): ReactElement {
   const { t } = useTranslation();
   const { location, phone } = useStoreContact(store);
+  const isNarrow = useIsNarrowLayout();
   const [isWeekVisible, setIsWeekVisible] = useState(false);
   const isStatusOutdated = useHasElapsed(store.openStatus?.nextChange?.at);
   const today = isStatusOutdated ? undefined : store.openStatus?.today;
 
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
-        {location && <StoreMiniMap name={store.name} position={location.position} onPress={location.showDirections} />}
-        <View style={styles.rows}>
+      <View style={isNarrow ? styles.stackedSummary : styles.summary}>
+        {location && (
+          <StoreMiniMap
+            name={store.name}
+            position={location.position}
+            isFullWidth={isNarrow}
+            onPress={location.showDirections}
+          />
+        )}
+        <View style={!isNarrow && styles.rowsBesideMap}>
           {store.address !== '' && <CopyableRow icon="map-marker-outline" text={isolateText(store.address)} />}
           {store.address === '' && location && (
             <CopyableRow icon="map-marker-outline" text={isolateLtr(formatCoordinates(location.position))} />
@@ -74,7 +83,8 @@ export function StoreInfoCard({ store }: { store: Schemas['Store'] }): ReactElem
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  rows: { flex: 1 },
+  stackedSummary: { gap: spacing.sm },
+  rowsBesideMap: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 3 },
   // A later sibling would otherwise take the touches in this row's hitSlop.
   hoursRow: { zIndex: 1 },

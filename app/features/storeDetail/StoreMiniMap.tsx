@@ -11,10 +11,11 @@ const MAP_RADIUS_KM = 0.15;
 interface StoreMiniMapProps {
   name: string;
   position: Coordinates;
+  isFullWidth: boolean;
   onPress: () => void;
 }
 
-export function StoreMiniMap({ name, position, onPress }: StoreMiniMapProps): ReactElement {
+export function StoreMiniMap({ name, position, isFullWidth, onPress }: StoreMiniMapProps): ReactElement {
   const centeredRegion = computeRegionAround(position, MAP_RADIUS_KM);
   // A pin stands above its position, so the centre moves north to keep the whole pin inside the small frame.
   const region = { ...centeredRegion, lat: centeredRegion.lat + centeredRegion.latDelta / 4 };
@@ -24,11 +25,12 @@ export function StoreMiniMap({ name, position, onPress }: StoreMiniMapProps): Re
       pin={{ id: 'store', kind: 'store', label: name, ...position }}
       region={region}
       onPress={onPress}
-      style={styles.map}
+      style={[styles.map, !isFullWidth && styles.square]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  map: { alignSelf: 'stretch', width: 88, minHeight: 84, borderRadius: radii.control },
+  map: { alignSelf: 'stretch', minHeight: 84, borderRadius: radii.control },
+  square: { width: 88 },
 });

@@ -68,6 +68,7 @@ export function StoreFields({ form, getFieldRef }: StoreFieldsProps): ReactEleme
           control={control}
           name="address"
           label={t('storeForm.address')}
+          hint={t('common.optional')}
           placeholder={t('storeForm.addressPlaceholder')}
           icon="map-marker-outline"
           limits={limits.address}

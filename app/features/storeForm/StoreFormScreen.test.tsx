@@ -55,6 +55,26 @@ describe('a new store', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
+  it('marks its missing photo together with its missing name', async () => {
+    await startNewStore();
+    await fillFields({ 'Store name': '' });
+
+    await pressControl('Publish');
+
+    expect(screen.getByText('Add at least one photo.')).toBeOnTheScreen();
+  });
+
+  it('is saved as a draft after a publish that lacked the name', async () => {
+    await startNewStore();
+    await fillFields({ 'Store name': '' });
+    await pressControl('Publish');
+    await fillFields({ 'Store name': 'Jasmine Bakery' });
+
+    await pressControl('Save draft');
+
+    expect(listRequestBodies('post', '/stores')).toHaveLength(1);
+  });
+
   it('is created once when a refused publish is retried', async () => {
     mockApi.onPost(PUBLISH_PATH).replyOnce(...MISSING_PHOTO_REPLY);
     mockApi.onPost(PUBLISH_PATH).replyOnce(200, buildStore());

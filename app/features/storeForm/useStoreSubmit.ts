@@ -12,6 +12,9 @@ import { showToast } from '../../ui/toast';
 import { useCurrentUser } from '../session/useCurrentUser';
 import { type StoreFormValues, toStoreRequestBody } from './storeFormValues';
 
+const FIELD_ALIASES = { lat: 'position' } as const;
+const PUBLISH_FIELD_NAMES = ['photos', 'category', 'position'] as const;
+
 type SubmitAction = 'save' | 'publish';
 
 export interface StoreSubmit {
@@ -60,9 +63,20 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
     showToast(t('storeForm.published'));
   }
 
+  /** The server reports these fields too, but an invalid form is never sent to it. */
+  function markMissingPublishFields(): void {
+    const { photos, category, position } = form.getValues();
+    const requiredValues = { photos: photos[0], category, position };
+    for (const name of PUBLISH_FIELD_NAMES) {
+      if (!requiredValues[name]) {
+        form.setError(name, { message: t('fieldErrors.required') });
+      }
+    }
+  }
+
   const submitHandlers = {
-    save: useFormSubmit(form, saveStore, { lat: 'position' }),
-    publish: useFormSubmit(form, publishStore, { lat: 'position' }),
+    save: useFormSubmit(form, saveStore, { fieldAliases: FIELD_ALIASES }),
+    publish: useFormSubmit(form, publishStore, { fieldAliases: FIELD_ALIASES, onInvalid: markMissingPublishFields }),
   };
 
   async function submitStore(action: SubmitAction): Promise<void> {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../ui/fontScale';
 import { PatternBackground } from '../../ui/PatternBackground';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
@@ -12,6 +13,7 @@ import { useCoinBalance } from './useCoinBalance';
 
 export function BalanceCard(): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const isNarrow = useIsNarrowLayout();
   const balance = useCoinBalance();
   const hint = t(balance < 0 ? 'wallet.negativeBalanceHint' : 'wallet.balanceHint');
@@ -41,7 +43,7 @@ export function BalanceCard(): ReactElement {
         </Text>
       </View>
       {isNarrow ? (
-        <Coin size={72} />
+        !isTextLarge && <Coin size={72} />
       ) : (
         <View style={styles.artwork}>
           <Coin size={92} style={styles.largeCoin} />

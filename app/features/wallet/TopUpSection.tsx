@@ -2,11 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { ApiError } from '../../services/api/apiError';
 import type { Billing } from '../../services/device/billing/billing';
 import { useServices } from '../../services/services';
 import type { ArtworkName } from '../../ui/artwork';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { useIsTextLarge } from '../../ui/fontScale';
 import { Illustration } from '../../ui/states/Illustration';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
@@ -23,10 +26,12 @@ interface MessageCardProps {
 }
 
 function MessageCard({ illustration, title, message, children }: MessageCardProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <Card style={styles.card}>
       <View style={styles.message}>
-        <Illustration name={illustration} size={80} />
+        {!isTextLarge && <Illustration name={illustration} size={80} />}
         <View style={styles.messageText}>
           <Text variant="subtitle">{title}</Text>
           <Text color="textSecondary">{message}</Text>
@@ -53,8 +58,9 @@ function StorePacks({ billing, buyer }: { billing: Billing; buyer: User }): Reac
     return packs.length > 0 ? <PackPicker billing={billing} buyer={buyer} packs={packs} /> : <PurchasesUnavailable />;
   }
   if (error) {
+    const message = error instanceof ApiError ? getErrorMessage(error) : t('wallet.packsErrorMessage');
     return (
-      <MessageCard illustration="antenna" title={t('wallet.packsErrorTitle')} message={t('wallet.packsErrorMessage')}>
+      <MessageCard illustration="antenna" title={t('wallet.packsErrorTitle')} message={message}>
         <Button label={t('common.retry')} variant="tonal" icon="refresh" onPress={refetch} />
       </MessageCard>
     );

@@ -52,11 +52,7 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
         <MetaRow>
           {formatDate(createdAt, isThisYear(createdAt) ? 'd MMMM' : undefined)}
           {failureReason ? t(`wallet.failureReasons.${failureReason}`) : price}
-          {promotionTargetName && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.targetName}>
-              {isolateText(promotionTargetName)}
-            </Text>
-          )}
+          {promotionTargetName && isolateText(promotionTargetName)}
         </MetaRow>
       </View>
       {status === 'completed' ? (
@@ -101,7 +97,6 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomColor: colors.divider,
   },
   description: { flex: 1 },
-  targetName: { flex: 1, minWidth: 64 },
   skeleton: { paddingHorizontal: spacing.lg },
   skeletonLines: { flex: 1, gap: spacing.sm },
 }));

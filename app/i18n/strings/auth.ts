@@ -43,7 +43,8 @@ export const en = {
   resetCode: 'Reset code',
   resetSubmit: 'Save and sign in',
   changePassword: 'Change password',
-  changePasswordNotice: 'Your other devices will be signed out.',
+  changePasswordNotice:
+    'Your other devices will be signed out. If you forgot your current password, sign out and reset it.',
   passwordChanged: 'Your password has been changed',
 };
 
@@ -90,6 +91,6 @@ export const ar: ArabicStrings<typeof en> = {
   resetCode: 'رمز الاستعادة',
   resetSubmit: 'احفظ وسجّل الدخول',
   changePassword: 'تغيير كلمة المرور',
-  changePasswordNotice: 'سيُسجَّل خروجك من أجهزتك الأخرى.',
+  changePasswordNotice: 'سيُسجَّل خروجك من أجهزتك الأخرى. إن نسيت كلمة المرور الحالية فسجّل الخروج ثم أعد تعيينها.',
   passwordChanged: 'تم تغيير كلمة المرور',
 };

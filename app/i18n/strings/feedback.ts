@@ -19,12 +19,12 @@ export const en = {
 
 export const ar: ArabicStrings<typeof en> = {
   title: 'أرسل ملاحظاتك',
-  heading: 'ساعدنا في تحسين قريب',
-  introduction: 'تصل رسالتك إلى فريق قريب مباشرة.',
+  heading: 'ساعدنا في تحسين «قريب»',
+  introduction: 'تصل رسالتك إلى فريق «قريب» مباشرة.',
   topics: { suggestion: 'اقتراح', problem: 'مشكلة', other: 'أمر آخر' },
   messageLabel: 'رسالتك',
   placeholders: {
-    suggestion: 'ما الذي يجعل قريب أنفع لك؟',
+    suggestion: 'ما الذي يجعل «قريب» أنفع لك؟',
     problem: 'ماذا كنت تفعل، وما الذي حدث؟',
     other: 'بماذا تودّ أن تخبرنا؟',
   },

@@ -7,6 +7,7 @@ export const en = {
   clusterLabel_one: '{{count}} landmark',
   clusterLabel_other: '{{count}} landmarks',
   worthVisiting: 'Worth a visit',
+  otherCities: 'Guides in other cities',
   savedGuides: 'Guides saved on your phone',
   arabicGuide: 'Arabic guide',
   showMap: 'Show landmarks on the map',
@@ -14,7 +15,7 @@ export const en = {
   readGuide: 'Read guide',
   guide: 'Visitor’s guide',
   location: 'Location',
-  nearbyStores: 'Arabic stores nearby',
+  nearbyStores: 'Stores near this landmark',
   emptyTitle: 'No landmarks yet',
   emptyMessage: 'Guides will appear here as they are published. Check back soon.',
 };
@@ -30,6 +31,7 @@ export const ar: ArabicStrings<typeof en> = {
   clusterLabel_many: '{{count}} مَعلمًا',
   clusterLabel_other: '{{count}} مَعلم',
   worthVisiting: 'معالم تستحق الزيارة',
+  otherCities: 'معالم في مدن أخرى',
   savedGuides: 'أدلة محفوظة على هاتفك',
   arabicGuide: 'دليل بالعربية',
   showMap: 'اعرض المعالم على الخريطة',
@@ -37,7 +39,7 @@ export const ar: ArabicStrings<typeof en> = {
   readGuide: 'اقرأ الدليل',
   guide: 'دليل الزائر',
   location: 'الموقع',
-  nearbyStores: 'متاجر عربية بالجوار',
+  nearbyStores: 'متاجر قرب هذا المَعلم',
   emptyTitle: 'لا توجد معالم بعد',
   emptyMessage: 'ستظهر الأدلة هنا فور نشرها. عُد قريبًا.',
 };

@@ -59,7 +59,7 @@ export const ar: ArabicStrings<typeof en> = {
   },
   noteLabel: 'التفاصيل (اختياري)',
   notePlaceholder: 'أخبرنا بما لاحظته',
-  confidentiality: 'لا يطّلع على بلاغك إلا فريق قريب.',
+  confidentiality: 'لا يطّلع على بلاغك إلا فريق «قريب».',
   submitReport: 'أرسل البلاغ',
   reportSent: 'شكرًا لك. سنراجع بلاغك.',
   reviewActions: 'الإبلاغ عن {{name}} أو حظره',

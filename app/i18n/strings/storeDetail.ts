@@ -6,7 +6,6 @@ export const en = {
   callFailed: 'This device cannot make calls. The number is {{phone}}',
   openMap: 'Open in the maps app',
   draftNotice: 'This is a draft. Only you can see it until you publish it.',
-  hiddenNotice: 'A moderator has hidden this store. Reason: {{reason}}',
   hours: {
     today: 'Today {{hours}}',
     closedToday: 'Closed today',
@@ -32,7 +31,6 @@ export const ar: ArabicStrings<typeof en> = {
   callFailed: 'لا يمكن الاتصال من هذا الجهاز. الرقم هو {{phone}}',
   openMap: 'افتح في تطبيق الخرائط',
   draftNotice: 'هذه مسودة لا يراها غيرك حتى تنشرها.',
-  hiddenNotice: 'أخفت الإدارة هذا المتجر. السبب: {{reason}}',
   hours: {
     today: 'اليوم {{hours}}',
     closedToday: 'مغلق اليوم',

@@ -15,6 +15,7 @@ export const en = {
   draftSaved: 'Draft saved',
   changesSaved: 'Changes saved',
   hiddenReason: 'A moderator has hidden this store. Reason: {{reason}}',
+  requestReview: 'Fixed it? Write to us',
   statuses: { draft: 'Draft', published: 'Published', hidden: 'Hidden' },
   position: {
     label: 'Location on the map',
@@ -22,7 +23,7 @@ export const en = {
     set: 'Set the location',
     change: 'Change the location',
     changeHint: 'Tap the map to move the pin',
-    instructions: 'Tap the map at your door, or hold the pin and drag it.',
+    instructions: 'Tap the map at your door. You can then hold the pin and drag it.',
     instructionsWithoutMap: 'Use your location if you are at the store, or copy its coordinates from a maps app.',
     useMyLocation: 'Use my location',
     locationFailed: 'Your location is not available. Check that location is on and allowed for Qareeb.',
@@ -60,6 +61,7 @@ export const ar: ArabicStrings<typeof en> = {
   draftSaved: 'تم حفظ المسودة',
   changesSaved: 'تم حفظ التغييرات',
   hiddenReason: 'أخفت الإدارة هذا المتجر. السبب: {{reason}}',
+  requestReview: 'عالجت السبب؟ راسلنا',
   statuses: { draft: 'مسودة', published: 'منشور', hidden: 'مخفي' },
   position: {
     label: 'الموقع على الخريطة',
@@ -67,7 +69,7 @@ export const ar: ArabicStrings<typeof en> = {
     set: 'حدّد الموقع',
     change: 'غيّر الموقع',
     changeHint: 'اضغط على الخريطة لتحريك الدبوس',
-    instructions: 'اضغط على الخريطة عند باب متجرك، أو أمسك الدبوس واسحبه.',
+    instructions: 'اضغط على الخريطة عند باب متجرك، ثم اضغط مطوّلًا على الدبوس لتحريكه.',
     instructionsWithoutMap: 'استخدم موقعك إن كنت في المتجر، أو انسخ إحداثياته من تطبيق الخرائط.',
     useMyLocation: 'استخدم موقعي',
     locationFailed: 'تعذّر تحديد موقعك. تأكّد من تشغيل خدمة الموقع والسماح لتطبيق «قريب» باستخدامها.',

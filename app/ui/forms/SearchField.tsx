@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { LimitedFontScale } from '../fontScale';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { fonts, spacing } from '../theme';
@@ -24,16 +25,18 @@ export function SearchField({ trailing, style, ...inputProps }: SearchFieldProps
   return (
     <InputFrame style={[styles.frame, style]}>
       <Icon name="magnify" size={24} />
-      <TextInput
-        role="searchbox"
-        aria-label={inputProps.placeholder}
-        enterKeyHint="search"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        style={hasText && styles.text}
-        {...inputProps}
-      />
+      <LimitedFontScale>
+        <TextInput
+          role="searchbox"
+          aria-label={inputProps.placeholder}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          style={hasText && styles.text}
+          {...inputProps}
+        />
+      </LimitedFontScale>
       {hasText && (
         <IconButton
           icon="close-circle"

@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { useIsRtl } from '../../i18n/language';
-import { MAX_FONT_SCALE } from '../fontScale';
+import { useMaxFontScale } from '../fontScale';
 import { createThemedStyles, fonts, useTheme } from '../theme';
 
 export type TextInputProps = NativeTextInputProps & {
@@ -15,6 +15,8 @@ export type TextInputProps = NativeTextInputProps & {
   /** Preserves the order of digit groups, as in a phone number, in a right-to-left layout. */
   isLeftToRight?: boolean;
 };
+
+const FONT_SIZE = 15;
 
 // Android ignores writingDirection.
 const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
@@ -26,12 +28,13 @@ const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
 export function TextInput({ isLeftToRight, style, ...inputProps }: TextInputProps): ReactElement {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
+  const maxFontScale = useMaxFontScale(FONT_SIZE);
   // Unlike that of a Text, the alignment of a TextInput is physical.
   const textAlign = useIsRtl() ? 'right' : 'left';
 
   return (
     <NativeTextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       selectionColor={colors.accent}
@@ -50,6 +53,6 @@ const useStyles = createThemedStyles(colors => ({
     padding: 0,
     color: colors.text,
     fontFamily: fonts.regular,
-    fontSize: 15,
+    fontSize: FONT_SIZE,
   },
 }));

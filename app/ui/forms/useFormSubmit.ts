@@ -8,6 +8,12 @@ import { ApiError } from '../../services/api/apiError';
 /** Maps an API field path to the form field that shows its error, where their names differ. */
 type FieldAliases<Values extends FieldValues> = Record<string, FieldPath<Values>>;
 
+interface SubmitOptions<Values extends FieldValues> {
+  fieldAliases?: FieldAliases<Values>;
+  /** Called when the form's own validation stops a submit. */
+  onInvalid?: () => void;
+}
+
 function setServerErrors<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   error: unknown,
@@ -31,7 +37,7 @@ function setServerErrors<Values extends FieldValues>(
 export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   saveValues: (values: Values) => Promise<unknown>,
-  fieldAliases: FieldAliases<Values> = {},
+  { fieldAliases = {}, onInvalid }: SubmitOptions<Values> = {},
 ): () => Promise<void> {
   const { t, i18n } = useTranslation();
   const isSubmittingRef = useRef(false);
@@ -52,7 +58,10 @@ export function useFormSubmit<Values extends FieldValues>(
     isSubmittingRef.current = true;
     await form.handleSubmit(
       values => saveValues(values).catch(error => setServerErrors(form, error, fieldAliases)),
-      () => form.setError('root', { message: t('errors.validation_failed') }),
+      () => {
+        form.setError('root', { message: t('errors.validation_failed') });
+        onInvalid?.();
+      },
     )();
     isSubmittingRef.current = false;
   };

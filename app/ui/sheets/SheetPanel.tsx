@@ -6,6 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { LimitedFontScale } from '../fontScale';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { createThemedStyles, radii, shadows, spacing } from '../theme';
@@ -57,9 +58,11 @@ export function SheetPanel({ onClose, title, footer, children }: SheetPanelProps
         <View collapsable={false}>
           <SheetHandle />
           <View style={styles.header}>
-            <Text role={title ? 'heading' : undefined} variant="title" style={styles.title}>
-              {title}
-            </Text>
+            <LimitedFontScale>
+              <Text role={title ? 'heading' : undefined} variant="title" style={styles.title}>
+                {title}
+              </Text>
+            </LimitedFontScale>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
         </View>

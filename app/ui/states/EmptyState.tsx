@@ -7,6 +7,11 @@ import { spacing } from '../theme';
 import { useIsShortWindow } from '../useIsShortWindow';
 import { Illustration } from './Illustration';
 
+const ILLUSTRATION_SIZES = {
+  regular: { tallWindow: 216, shortWindow: 132 },
+  compact: { tallWindow: 132, shortWindow: 80 },
+};
+
 interface EmptyStateProps {
   illustration: ArtworkName;
   title: string;
@@ -18,11 +23,13 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, isCompact, children }: EmptyStateProps): ReactElement {
-  const isSmall = useIsShortWindow() || isCompact;
+  const isShortWindow = useIsShortWindow();
+  const isSmall = isShortWindow || isCompact;
+  const sizes = isCompact ? ILLUSTRATION_SIZES.compact : ILLUSTRATION_SIZES.regular;
 
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} size={isSmall ? 132 : 216} />
+      <Illustration name={illustration} size={isShortWindow ? sizes.shortWindow : sizes.tallWindow} />
       <Text role="heading" variant={isSmall ? 'title' : 'headline'} isCentered style={styles.title}>
         {title}
       </Text>

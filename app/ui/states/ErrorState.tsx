@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,23 +13,37 @@ interface ErrorStateProps {
   isCompact?: boolean;
 }
 
+function NotFoundState({ isCompact }: { isCompact?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <EmptyState
+      illustration="magnifier"
+      title={t('common.notFoundTitle')}
+      message={t('errors.not_found')}
+      isCompact={isCompact}
+    >
+      <Button label={t('common.keepBrowsing')} variant="tonal" onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}
+
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  const message = getErrorMessage(error);
+  const isOffline = isConnectionError(error);
 
   if (hasErrorCode(error, 'not_found')) {
-    return (
-      <EmptyState illustration="magnifier" title={t('common.notFoundTitle')} message={message} isCompact={isCompact} />
-    );
+    return <NotFoundState isCompact={isCompact} />;
   }
   return (
     <EmptyState
-      illustration={isConnectionError(error) ? 'antenna' : 'tools'}
-      title={t('common.errorTitle')}
-      message={message}
+      illustration={isOffline ? 'antenna' : 'tools'}
+      title={t(isOffline ? 'common.noConnectionTitle' : 'common.errorTitle')}
+      message={getErrorMessage(error)}
       isCompact={isCompact}
     >
-      <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+      <Button label={t('common.retry')} icon="refresh" variant="tonal" onPress={onRetry} />
     </EmptyState>
   );
 }

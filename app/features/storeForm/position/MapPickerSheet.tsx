@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
 import type { MapHandle, MapViewProps } from '../../../services/device/map/map';
 import { Button } from '../../../ui/Button';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { Text } from '../../../ui/Text';
 import { radii, shadows, spacing } from '../../../ui/theme';
@@ -38,7 +39,9 @@ export function MapPickerSheet({ MapView, initialPosition, onConfirm, onClose }:
       <View style={[styles.map, { height: mapHeight }]}>
         <MapView ref={mapRef} {...mapProps} onPress={setPosition} />
         <View style={styles.mapOverlay}>
-          <LocateButton onLocated={moveToDevice} style={styles.locateButton} />
+          <LimitedFontScale>
+            <LocateButton onLocated={moveToDevice} style={styles.locateButton} />
+          </LimitedFontScale>
         </View>
       </View>
       <Button

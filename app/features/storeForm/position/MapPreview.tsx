@@ -7,7 +7,8 @@ import type { MapViewProps } from '../../../services/device/map/map';
 import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, radii, shadows, spacing } from '../../../ui/theme';
+import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { createFloatingSurface } from '../../discovery/floatingSurface';
 import { usePinMapProps } from './usePinMapProps';
 
 interface MapPreviewProps {
@@ -63,7 +64,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    ...createFloatingSurface(colors),
   },
 }));

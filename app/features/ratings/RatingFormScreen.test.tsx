@@ -70,6 +70,16 @@ describe('RatingFormScreen', () => {
     expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue('Crisp');
   });
 
+  it('does not erase a previous review that failed to load', async () => {
+    mockApi.onGet('/ratings/summary').networkError();
+    await renderForm();
+    mockRatings([], buildRating({ text: 'Slow' }));
+
+    await submitRating('');
+
+    expect(listRequestBodies('post', '/ratings')).toMatchObject([{ stars: 5, text: 'Slow' }]);
+  });
+
   it("keeps the values and explains when the item is the member's own", async () => {
     mockApi.onPost('/ratings').reply(...createProblemReply(409, 'own_listing'));
     await renderForm();

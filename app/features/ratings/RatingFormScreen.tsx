@@ -33,8 +33,18 @@ export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): Rea
     values: { stars: ownRating?.stars ?? 0, text: ownRating?.text ?? '' },
     resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });
-  const submitForm = useFormSubmit(form, async values => {
-    await api.post('/ratings', { body: { ...target, ...values } });
+
+  /** An empty field must not erase a previous review that failed to load into it. */
+  async function resolveText(typedText: string): Promise<string> {
+    if (summaryQuery.data || typedText !== '') {
+      return typedText;
+    }
+    const summary = await api.get('/ratings/summary', { query: target });
+    return summary.ownRating?.text ?? '';
+  }
+
+  const submitForm = useFormSubmit(form, async ({ stars, text }) => {
+    await api.post('/ratings', { body: { ...target, stars, text: await resolveText(text) } });
     invalidateQueries();
     showToast(t('ratings.form.saved'));
   });

@@ -10,6 +10,7 @@ import { createThemedStyles, radii, spacing } from '../../ui/theme';
 import { Stars } from './Stars';
 
 const CAPTION_DIGIT_WIDTH = 8;
+const MIN_BARS_WIDTH = 106;
 
 /** The average and the histogram of a listing that has at least one rating. */
 export function RatingSummaryCard({ summary }: { summary: Schemas['RatingSummary'] }): ReactElement {
@@ -30,7 +31,7 @@ export function RatingSummaryCard({ summary }: { summary: Schemas['RatingSummary
           {t('ratings.ratingCount', { count: ratingCount })}
         </Text>
       </View>
-      <View style={styles.histogram}>
+      <View style={[styles.histogram, { flexBasis: MIN_BARS_WIDTH + countWidth }]}>
         {histogram.map(({ stars, count }) => (
           <View
             key={stars}
@@ -67,7 +68,7 @@ const useStyles = createThemedStyles(colors => ({
     padding: spacing.lg,
   },
   average: { alignItems: 'center', gap: 2 },
-  histogram: { flexGrow: 1, flexBasis: 130, gap: spacing.xs },
+  histogram: { flexGrow: 1, gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   track: {
     flex: 1,

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import type { Schemas } from '../../services/api/apiTypes';
 import { Avatar } from '../../ui/Avatar';
+import { useIsTextLarge } from '../../ui/fontScale';
 import { MetaRow } from '../../ui/MetaRow';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
@@ -20,6 +21,7 @@ interface ReviewProps {
 /** A rating's author, date, stars and text, with `children` below. */
 export function Review({ rating, menuButton, children }: ReviewProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { formatRelativeTime } = useFormatters();
 
   return (
@@ -35,8 +37,9 @@ export function Review({ rating, menuButton, children }: ReviewProps): ReactElem
               {formatRelativeTime(rating.createdAt)}
               {rating.editedAt && t('ratings.edited')}
             </MetaRow>
+            {isTextLarge && <Stars value={rating.stars} />}
           </View>
-          <Stars value={rating.stars} />
+          {!isTextLarge && <Stars value={rating.stars} />}
         </View>
         {menuButton}
       </View>

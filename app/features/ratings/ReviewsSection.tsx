@@ -21,7 +21,7 @@ export function ReviewsSection({ listing }: { listing: RatedListing }): ReactEle
   return (
     <QueryView
       query={{ data: summaryQuery.data, error: summaryQuery.error, refetch: refetchQueries }}
-      skeleton={<ReviewsSkeleton />}
+      skeleton={<ReviewsSkeleton hasSummary />}
       isCompact
     >
       {summary => (

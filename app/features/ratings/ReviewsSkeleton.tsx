@@ -4,9 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
 import { radii, spacing } from '../../ui/theme';
 
-export function ReviewsSkeleton({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+export function ReviewsSkeleton({
+  rowCount = 3,
+  hasSummary,
+}: {
+  rowCount?: number;
+  hasSummary?: boolean;
+}): ReactElement {
   return (
     <Skeleton style={styles.list}>
+      {hasSummary && <SkeletonBlock height={140} borderRadius={radii.card} />}
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.review}>
           <View style={styles.author}>

@@ -1,3 +1,5 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,7 +48,10 @@ export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeading
         {firstDay && lastDay && (
           <Text variant="caption" color="textSecondary">
             {t('analytics.dateRange', {
-              firstDate: formatDate(firstDay.date, 'd MMMM'),
+              firstDate: formatDate(
+                firstDay.date,
+                isSameMonth(parseISO(firstDay.date), parseISO(lastDay.date)) ? 'd' : 'd MMMM',
+              ),
               lastDate: formatDate(lastDay.date),
             })}
           </Text>

@@ -54,7 +54,11 @@ export function AuthLayout({ title, message, artwork, hasPreviousStep, children 
         contentContainerStyle={styles.content}
       >
         <View style={styles.introduction}>
-          {artwork ? <Illustration name={artwork} size={isShort ? 72 : 128} /> : <Logo size={isShort ? 48 : 72} />}
+          {artwork ? (
+            <Illustration name={artwork} size={isShort ? 72 : 128} starColor="surface" />
+          ) : (
+            <Logo size={isShort ? 48 : 72} />
+          )}
           <Text role="heading" variant="headline" isCentered>
             {title}
           </Text>

@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
+    alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.sm,
     minHeight: MIN_TOUCH_TARGET,

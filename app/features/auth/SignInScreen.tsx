@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../navigation/routes';
 import { useApi } from '../../services/api/apiClient';
@@ -10,9 +10,9 @@ import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { TextLink } from '../../ui/TextLink';
 import { startSession } from '../session/sessionSlices';
-import { AuthFooter } from './AuthFooter';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
+import { LegalConsent } from './LegalConsent';
 import { PasswordField } from './PasswordField';
 import { ProviderButtons } from './ProviderButtons';
 import { QuestionLink } from './QuestionLink';
@@ -48,17 +48,19 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
       />
       <SubmitButton control={form.control} label={t('session.signIn')} onPress={signIn} />
       <ProviderButtons />
-      <AuthFooter>
+      <View style={styles.footer}>
         <QuestionLink
           question={t('auth.noAccount')}
           label={t('session.signUp')}
           onPress={() => navigation.replace('SignUp')}
         />
-      </AuthFooter>
+        <LegalConsent />
+      </View>
     </AuthLayout>
   );
 }
 
 const styles = StyleSheet.create({
+  footer: { marginTop: 'auto' },
   forgotLink: { alignSelf: 'flex-end' },
 });

@@ -9,9 +9,9 @@ import { useAppDispatch } from '../../state/hooks';
 import { SubmitButton } from '../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { startSession } from '../session/sessionSlices';
-import { AuthFooter } from './AuthFooter';
 import { AuthLayout } from './AuthLayout';
 import { EmailField } from './EmailField';
+import { LegalConsent } from './LegalConsent';
 import { NameField } from './NameField';
 import { PasswordField } from './PasswordField';
 import { ProviderButtons } from './ProviderButtons';
@@ -52,14 +52,13 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
         onSubmitEditing={signUp}
       />
       <SubmitButton control={form.control} label={t('auth.createAccount')} onPress={signUp} />
+      <LegalConsent />
       <ProviderButtons />
-      <AuthFooter>
-        <QuestionLink
-          question={t('auth.hasAccount')}
-          label={t('session.signIn')}
-          onPress={() => navigation.replace('SignIn')}
-        />
-      </AuthFooter>
+      <QuestionLink
+        question={t('auth.hasAccount')}
+        label={t('session.signIn')}
+        onPress={() => navigation.replace('SignIn')}
+      />
     </AuthLayout>
   );
 }

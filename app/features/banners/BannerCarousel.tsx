@@ -5,7 +5,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { PageDots } from '../../ui/PageDots';
 import { Pager } from '../../ui/Pager';
-import { spacing } from '../../ui/theme';
+import { SkeletonBlock } from '../../ui/states/Skeleton';
+import { radii, spacing } from '../../ui/theme';
 import { BannerCard, useBannerHeight } from './BannerCard';
 import { useActiveBanners } from './useActiveBanners';
 
@@ -13,7 +14,8 @@ const ADVANCE_INTERVAL_MS = 5000;
 
 /** Home's banners. Renders nothing unless one is active. */
 export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): ReactElement | null {
-  const banners = useActiveBanners('home');
+  const loadedBanners = useActiveBanners('home');
+  const banners = loadedBanners ?? [];
   const size = { width: useWindowDimensions().width, height: useBannerHeight() };
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
@@ -30,6 +32,14 @@ export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): Rea
     return () => clearTimeout(timeoutId);
   }, [activeIndex, isAdvancing]);
 
+  // Without a placeholder, a late banner would appear under a finger that is aimed at a category.
+  if (!loadedBanners) {
+    return (
+      <View style={styles.page}>
+        <SkeletonBlock height={size.height} borderRadius={radii.card} />
+      </View>
+    );
+  }
   if (banners.length === 0) {
     return null;
   }

@@ -7,10 +7,11 @@ import { useHasElapsed } from '../../ui/useHasElapsed';
 
 const MAX_BANNER_COUNT = 5;
 
-/** A cached response can outlive a banner, so its period is checked on the device too. */
-export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] {
+/** Absent while they load. A cached response can outlive a banner, so its period is checked on the device too. */
+export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] | undefined {
   const isOnline = useIsOnline();
-  const banners = useApiQuery('/banners', { query: { placement, limit: MAX_BANNER_COUNT } }).data?.data ?? [];
+  const { data: page, isPending } = useApiQuery('/banners', { query: { placement, limit: MAX_BANNER_COUNT } });
+  const banners = page?.data ?? [];
   // ISO 8601 timestamps in UTC sort as text.
   const now = new Date().toISOString();
   const [nextChangeTime] = banners
@@ -20,12 +21,15 @@ export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas
   useHasElapsed(nextChangeTime);
 
   // A banner's target cannot open offline.
-  return isOnline ? banners.filter(banner => banner.startsAt <= now && now < banner.endsAt) : [];
+  if (!isOnline) {
+    return [];
+  }
+  return isPending ? undefined : banners.filter(banner => banner.startsAt <= now && now < banner.endsAt);
 }
 
 /** For a placement that shows one banner: each mount selects one at random, so that all of them are seen. */
 export function useRandomBanner(placement: Schemas['BannerPlacement']): Schemas['Banner'] | undefined {
-  const banners = useActiveBanners(placement);
+  const banners = useActiveBanners(placement) ?? [];
   const [randomFraction] = useState(Math.random);
 
   return banners[Math.floor(randomFraction * banners.length)];

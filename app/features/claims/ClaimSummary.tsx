@@ -7,10 +7,13 @@ import { IconTile } from '../../ui/IconTile';
 import { Photo } from '../../ui/Photo';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing, type Tone } from '../../ui/theme';
+import { useIsShortWindow } from '../../ui/useIsShortWindow';
 import { useOfferText } from '../offers/useOfferText';
 
 interface ClaimSummaryProps {
   offer: Schemas['Offer'];
+  /** False once the voucher no longer gives its discount. */
+  isValid: boolean;
   icon: IconName;
   tone: Tone;
   title: string;
@@ -18,14 +21,16 @@ interface ClaimSummaryProps {
 }
 
 /** The status of a voucher, above the offer that it is for. */
-export function ClaimSummary({ offer, icon, tone, title, message }: ClaimSummaryProps): ReactElement {
+export function ClaimSummary({ offer, isValid, icon, tone, title, message }: ClaimSummaryProps): ReactElement {
   const styles = useStyles();
   const { formatDiscount } = useOfferText();
+  const isShortWindow = useIsShortWindow();
+  const discountColor = offer.discountType === 'free' ? 'success' : 'primary';
 
   return (
     <>
       <View style={styles.status}>
-        <IconTile icon={icon} tone={tone} size={56} isRound />
+        <IconTile icon={icon} tone={tone} size={isShortWindow ? 36 : 56} isRound />
         <Text role="heading" variant="headline" isCentered style={styles.title}>
           {title}
         </Text>
@@ -36,10 +41,12 @@ export function ClaimSummary({ offer, icon, tone, title, message }: ClaimSummary
       <View accessible style={styles.offer}>
         <Photo url={offer.thumbnailUrl} placeholderIcon="tag-outline" style={styles.photo} />
         <View style={styles.offerText}>
-          <Text variant="label" color={offer.discountType === 'free' ? 'success' : 'primary'}>
+          <Text variant="label" color={isValid ? discountColor : 'textSecondary'}>
             {formatDiscount(offer)}
           </Text>
-          <Text variant="subtitle">{offer.title}</Text>
+          <Text variant="subtitle" numberOfLines={3}>
+            {offer.title}
+          </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {offer.store.name}
           </Text>

@@ -7,6 +7,7 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/Button';
 import { Divider } from '../../ui/Divider';
+import { LimitedFontScale } from '../../ui/fontScale';
 import { CodeCells } from '../../ui/forms/CodeCells';
 import { KeyValueRow } from '../../ui/KeyValueRow';
 import { Text } from '../../ui/Text';
@@ -38,12 +39,15 @@ export function Ticket({ claim }: { claim: Schemas['Claim'] }): ReactElement {
   return (
     <View>
       <View style={styles.upperHalf}>
-        <ClaimSummary
-          offer={offer}
-          {...STATUS_ICONS[status]}
-          title={t(`claims.headlines.${status}`)}
-          message={t(`claims.instructions.${status}`)}
-        />
+        <LimitedFontScale>
+          <ClaimSummary
+            offer={offer}
+            isValid={status === 'active'}
+            {...STATUS_ICONS[status]}
+            title={t(`claims.headlines.${status}`)}
+            message={t(`claims.instructions.${status}`)}
+          />
+        </LimitedFontScale>
       </View>
       <TicketPerforation />
       <View style={styles.lowerHalf}>

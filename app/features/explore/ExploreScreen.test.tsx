@@ -25,6 +25,14 @@ describe('ExploreScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith('CityPicker', { purpose: 'browse' });
   });
 
+  it('says that the nearest guides are in other cities', async () => {
+    mockContent({ landmarks: [buildLandmark({ distanceKm: 280 })] });
+
+    await renderScreen(ExploreScreen);
+
+    expect(await screen.findByText('Guides in other cities')).toBeOnTheScreen();
+  });
+
   it('opens a landmark', async () => {
     mockContent();
     const { onNavigate } = await renderScreen(ExploreScreen);

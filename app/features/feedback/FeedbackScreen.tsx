@@ -7,6 +7,7 @@ import { isolateLtr } from '../../i18n/bidi';
 import { useApi } from '../../services/api/apiClient';
 import type { RequestBody } from '../../services/api/apiTypes';
 import fieldLimits from '../../services/api/fieldLimits.json';
+import { useIsTextLarge } from '../../ui/fontScale';
 import { FormExitGuard } from '../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../ui/forms/FormScreen';
 import { FormTextField } from '../../ui/forms/FormTextField';
@@ -25,10 +26,11 @@ const TOPICS: FeedbackValues['topic'][] = ['suggestion', 'problem', 'other'];
 
 function FeedbackIntroduction(): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.introduction}>
-      <Illustration name="envelope" size={88} />
+      {!isTextLarge && <Illustration name="envelope" size={88} />}
       <View style={styles.introductionText}>
         <Text variant="title">{t('feedback.heading')}</Text>
         <Text color="textSecondary">{t('feedback.introduction')}</Text>

@@ -8,7 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ErrorState } from '../../ui/states/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
-import { radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { GALLERY_OVERLAP, useGallerySize } from './PhotoGallery';
 
 interface GalleryQueryViewProps<Data> {
@@ -24,10 +24,9 @@ function GalleryScreenSkeleton(): ReactElement {
       <View style={styles.skeletonBody}>
         <SkeletonBlock width="60%" height={24} />
         <SkeletonBlock width="45%" height={12} />
-        <SkeletonBlock height={36} />
+        <SkeletonBlock height={12} />
         <SkeletonBlock height={12} />
         <SkeletonBlock width="75%" height={12} />
-        <SkeletonBlock height={96} borderRadius={radii.card} />
       </View>
     </Skeleton>
   );

@@ -3,6 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { isolateLtr } from '../../i18n/bidi';
 import { Badge } from '../../ui/Badge';
+import { LimitedFontScale } from '../../ui/fontScale';
 
 interface PhotoCounterProps {
   activeIndex: number;
@@ -17,7 +18,9 @@ export function PhotoCounter({ activeIndex, photoCount, style }: PhotoCounterPro
   }
   return (
     <View aria-hidden style={style}>
-      <Badge label={isolateLtr(`${activeIndex + 1} / ${photoCount}`)} tone="inverse" />
+      <LimitedFontScale>
+        <Badge label={isolateLtr(`${activeIndex + 1} / ${photoCount}`)} tone="inverse" />
+      </LimitedFontScale>
     </View>
   );
 }

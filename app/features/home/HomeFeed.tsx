@@ -48,9 +48,9 @@ export function HomeFeed(): ReactElement {
 
   const sections = (
     <View style={styles.sections}>
-      <BannerCarousel isInViewport={isCarouselInViewport} />
+      {area && <BannerCarousel isInViewport={isCarouselInViewport} />}
       <LocationBanner style={styles.banner} />
-      <CategoriesSection />
+      {area && <CategoriesSection />}
       <RecentlyViewedSection />
       <PromotedStoresSection />
       <NearbyOffersSection />

@@ -7,16 +7,19 @@ import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states/EmptyState';
 import { PaginatedList } from '../../ui/states/PaginatedList';
+import { useStoreName } from '../stores/useStoreName';
 import { OwnItemCard } from './OwnItemCard';
 
 export function ManageItemsScreen({ route, navigation }: StackScreenProps<'ManageItems'>): ReactElement {
   const { t } = useTranslation();
   const { storeId } = route.params;
+  const storeName = useStoreName(storeId);
   const itemsQuery = usePagedApiQuery('/stores/{id}/items', { path: { id: storeId } });
 
   return (
     <Screen
       title={t('itemManagement.title')}
+      subtitle={storeName}
       footer={
         <Button
           label={t('itemManagement.add')}

@@ -14,6 +14,7 @@ import { LandmarkCard, LandmarkCardSkeleton } from './LandmarkCard';
 import { useNearestLandmarks } from './useNearestLandmarks';
 
 const MAX_CARD_COUNT = 6;
+const MAX_LOCAL_DISTANCE_KM = 50;
 
 /** Renders nothing when there are no landmarks. */
 export function NearestLandmarksSection(): ReactElement | null {
@@ -21,6 +22,7 @@ export function NearestLandmarksSection(): ReactElement | null {
   const navigation = useNavigation();
   const origin = useSearchOrigin();
   const landmarksQuery = useNearestLandmarks();
+  const isDistant = (landmarksQuery.data?.[0]?.distanceKm ?? 0) > MAX_LOCAL_DISTANCE_KM;
 
   if (!origin) {
     return <NoOriginState isCompact />;
@@ -39,7 +41,10 @@ export function NearestLandmarksSection(): ReactElement | null {
   );
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('landmarks.worthVisiting')} onSeeAll={() => navigation.navigate('Landmarks')} />
+      <SectionHeader
+        title={t(isDistant ? 'landmarks.otherCities' : 'landmarks.worthVisiting')}
+        onSeeAll={() => navigation.navigate('Landmarks')}
+      />
       <QueryView query={landmarksQuery} skeleton={skeleton} isCompact>
         {landmarks => (
           <HorizontalRow key={origin.city?.id}>

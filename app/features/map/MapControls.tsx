@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LimitedFontScale } from '../../ui/fontScale';
+import { LimitedFontScale, useIsTextLarge } from '../../ui/fontScale';
 import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import { ScreenHeader } from '../../ui/ScreenHeader';
@@ -24,7 +24,9 @@ interface MapControlsProps {
 /** The search bar, the filters, the radius and the mode button, at the top of both Map and Radar. */
 export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
+  const modeName = t(`map.modes.${nextMode}`);
 
   return (
     <LimitedFontScale>
@@ -36,9 +38,9 @@ export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): React
       </ScreenHeader>
       <View style={styles.modeRow}>
         <RadiusSelector />
-        <PressableScale onPress={onSwitchMode} style={styles.modeButton}>
+        <PressableScale aria-label={modeName} onPress={onSwitchMode} style={styles.modeButton}>
           <Icon name={MODE_ICONS[nextMode]} color="primary" />
-          <Text variant="label">{t(`map.modes.${nextMode}`)}</Text>
+          {!isTextLarge && <Text variant="label">{modeName}</Text>}
         </PressableScale>
       </View>
     </LimitedFontScale>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { useIsOnline } from '../../services/api/connectivity';
 import { Notice } from '../../ui/Notice';
 import { TextLink } from '../../ui/TextLink';
@@ -23,7 +22,7 @@ export function MarkersNotice({ markers }: { markers: MapMarkers }): ReactElemen
     return (
       <Notice
         tone="error"
-        message={getErrorMessage(markers.error)}
+        message={t('map.loadFailed')}
         action={<TextLink label={t('common.retry')} color="text" onPress={markers.refetch} />}
         style={styles.notice}
       />

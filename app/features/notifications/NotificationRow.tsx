@@ -20,7 +20,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
 
   return (
     <PressableScale onPress={() => onPress()} style={[styles.row, !isRead && styles.unreadRow]}>
-      <NotificationContent notification={notification} maxBodyLines={isExcerpt ? 2 : undefined} />
+      <NotificationContent notification={notification} maxTitleLines={3} maxBodyLines={isExcerpt ? 2 : undefined} />
       {!isRead && <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />}
     </PressableScale>
   );

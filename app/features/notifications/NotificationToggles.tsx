@@ -34,9 +34,9 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
     }
   }
 
-  function renderSwitch(name: ToggleChange['name']): ReactElement {
+  function renderSwitch(name: ToggleChange['name']): ReactElement | null {
     if (!settings) {
-      return <SkeletonBlock width={46} height={28} borderRadius={radii.pill} />;
+      return isLoadingError ? null : <SkeletonBlock width={46} height={28} borderRadius={radii.pill} />;
     }
     return (
       <Switch

@@ -28,6 +28,7 @@ export function ManageOffersScreen({ route, navigation }: StackScreenProps<'Mana
   return (
     <Screen
       title={t('offerManagement.title')}
+      subtitle={store?.name}
       headerActions={
         <Chip
           label={t('offerManagement.openRedeem')}

@@ -12,6 +12,7 @@ import { useFormSubmit } from '../../ui/forms/useFormSubmit';
 import { Illustration } from '../../ui/states/Illustration';
 import { Text } from '../../ui/Text';
 import { useIsShortWindow } from '../../ui/useIsShortWindow';
+import { useStoreName } from '../stores/useStoreName';
 import { redeemCode, type Redemption } from './redeemCode';
 
 const CODE_DIGIT_COUNT = fieldLimits.redeemClaim.code.maxLength;
@@ -26,6 +27,7 @@ export function RedeemForm({ storeId, onResult }: RedeemFormProps): ReactElement
   const { t } = useTranslation();
   const api = useApi();
   const header = useIdempotencyHeader();
+  const storeName = useStoreName(storeId);
   const isShortWindow = useIsShortWindow();
   const form = useForm({ defaultValues: { code: '' } });
   const { field } = useController({ control: form.control, name: 'code' });
@@ -44,7 +46,7 @@ export function RedeemForm({ storeId, onResult }: RedeemFormProps): ReactElement
   );
 
   return (
-    <FormScreen title={t('offerManagement.redeemTitle')} footer={submitButton}>
+    <FormScreen title={t('offerManagement.redeemTitle')} subtitle={storeName} footer={submitButton}>
       {!isShortWindow && <Illustration name="ticket" size={132} />}
       <Text variant="bodyLarge" color="textSecondary" isCentered>
         {t('offerManagement.redeemInstruction')}

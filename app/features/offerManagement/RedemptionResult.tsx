@@ -13,7 +13,7 @@ import type { Redemption } from './redeemCode';
 const OUTCOME_ICONS = {
   accepted: { icon: 'check-bold', tone: 'successFilled' },
   redeemed: { icon: 'close-thick', tone: 'error' },
-  expired: { icon: 'clock-alert-outline', tone: 'warning' },
+  expired: { icon: 'clock-alert-outline', tone: 'error' },
 } as const;
 
 interface RedemptionResultProps {
@@ -32,6 +32,7 @@ export function RedemptionResult({ redemption: { outcome, claim }, onContinue }:
       <Card style={styles.card}>
         <ClaimSummary
           offer={claim.offer}
+          isValid={outcome === 'accepted'}
           {...OUTCOME_ICONS[outcome]}
           title={t(`offerManagement.outcomeTitles.${outcome}`)}
           message={t(`offerManagement.outcomeMessages.${outcome}`)}

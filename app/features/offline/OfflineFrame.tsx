@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useApi } from '../../services/api/apiClient';
 import { useIsOnline } from '../../services/api/connectivity';
+import { LimitedFontScale } from '../../ui/fontScale';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
@@ -39,7 +40,7 @@ export function OfflineFrame({ children }: { children: ReactNode }): ReactElemen
 
   return (
     <>
-      {!isOnline && <OfflineBar topInset={insets.top} />}
+      <LimitedFontScale>{!isOnline && <OfflineBar topInset={insets.top} />}</LimitedFontScale>
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
     </>
   );

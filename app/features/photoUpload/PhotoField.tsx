@@ -9,7 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../ui/theme';
-import type { FormPhoto } from './formPhotos';
+import { type FormPhoto, toPhotoUrls } from './formPhotos';
 import { PhotoTile } from './PhotoTile';
 import { usePhotoActions } from './usePhotoActions';
 
@@ -84,7 +84,7 @@ export function PhotoField<Values extends FieldValues>({
           </View>
         ))}
       </View>
-      {photos.length > 1 && (
+      {toPhotoUrls(photos).length > 1 && (
         <Text variant="caption" color="textSecondary">
           {t('photos.coverHint')}
         </Text>

@@ -30,7 +30,7 @@ export function PromoteFooter({ planQuote, isOutdated, purchase }: PromoteFooter
   if (planQuote.balanceAfter < 0 && !purchase.isPending) {
     return (
       <>
-        <Notice tone="error" message={t('errors.insufficient_coins')} />
+        <Notice isAnnounced message={t('errors.insufficient_coins')} />
         <Button
           label={t('promotions.openWallet')}
           icon="wallet-outline"

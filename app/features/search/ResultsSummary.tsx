@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { PagedQuery } from '../../services/api/queries';
 import { MetaRow } from '../../ui/MetaRow';
+import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
-import { TextLink } from '../../ui/TextLink';
+import { MIN_TOUCH_TARGET } from '../../ui/theme';
 import { formatResultCount } from '../discovery/resultCount';
 import { useOriginName } from '../location/useOriginName';
 
-/** The number of results, their origin and their order. */
+/** The number of results, their origin and their order. A press changes the origin. */
 export function ResultsSummary({ query }: { query: PagedQuery<unknown> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -18,20 +19,28 @@ export function ResultsSummary({ query }: { query: PagedQuery<unknown> }): React
   const isSearching = query.isPending || query.isPlaceholderData;
 
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <PressableScale
+      aria-live="polite"
+      onPress={() => navigation.navigate('CityPicker', { purpose: 'browse' })}
+      style={styles.summary}
+    >
       <MetaRow>
         {!query.isLoadingError && (
           <Text variant="label">{isSearching ? t('search.searching') : formatResultCount(t, query)}</Text>
         )}
-        <TextLink label={originName} onPress={() => navigation.navigate('CityPicker', { purpose: 'browse' })} />
+        <Text variant="label" color="primary">
+          {originName}
+        </Text>
       </MetaRow>
-      <Text variant="caption" color="textSecondary">
-        {t('discovery.resultsOrder')}
-      </Text>
-    </View>
+      {Boolean(query.data?.length) && (
+        <Text variant="caption" color="textSecondary">
+          {t('discovery.resultsOrder')}
+        </Text>
+      )}
+    </PressableScale>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1 },
+  summary: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
 });

@@ -37,9 +37,12 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
   const bannerRowIndex = Math.min(MAX_RESULT_COUNT_ABOVE_BANNER, storesQuery.data?.length ?? 0) - 1;
   const serializedQuery = JSON.stringify(query);
-  const emptyTitle = searchText
-    ? t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) })
-    : undefined;
+  const emptyText = searchText
+    ? {
+        title: t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) }),
+        hint: t('search.spellingHint'),
+      }
+    : {};
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -80,9 +83,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
               {rowIndex === bannerRowIndex && <SearchBanner style={styles.banner} />}
             </>
           )}
-          emptyState={
-            storesQuery.isPlaceholderData ? <RowCardSkeleton /> : <NoStoresState title={emptyTitle} isCompact />
-          }
+          emptyState={storesQuery.isPlaceholderData ? <RowCardSkeleton /> : <NoStoresState {...emptyText} isCompact />}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../ui/IconButton';
 import { createThemedStyles, radii } from '../../ui/theme';
-import { PermissionTooltip } from './PermissionTooltip';
+import { MICROPHONE_BUTTON_SIZE, PermissionTooltip } from './PermissionTooltip';
 import { useSpeechPermission } from './useSpeechPermission';
 
 interface MicrophoneButtonProps {
@@ -41,7 +41,7 @@ export function MicrophoneButton({ onActivate, isTinted }: MicrophoneButtonProps
         label={t(isDenied ? 'search.voice.disabled' : 'search.voice.title')}
         color={isDenied ? 'outline' : 'primary'}
         variant="plain"
-        size={36}
+        size={MICROPHONE_BUTTON_SIZE}
         onPress={handlePress}
         style={!isDenied && [styles.enabled, isTinted && styles.tinted]}
       />

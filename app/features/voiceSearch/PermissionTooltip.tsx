@@ -7,6 +7,8 @@ import { Text } from '../../ui/Text';
 import { TextLink } from '../../ui/TextLink';
 import { createThemedStyles, radii, shadows, spacing } from '../../ui/theme';
 
+export const MICROPHONE_BUTTON_SIZE = 36;
+
 /** Points at the disabled microphone above it, and says why it is disabled. */
 export function PermissionTooltip({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function PermissionTooltip({ onClose }: { onClose: () => void }): ReactEl
 const useStyles = createThemedStyles(colors => ({
   tooltip: {
     position: 'absolute',
-    top: '100%',
+    top: MICROPHONE_BUTTON_SIZE,
     end: -spacing.xs,
     width: 230,
     gap: spacing.sm,

@@ -16,7 +16,7 @@ import {
 
 const BAR_FILL_RATIO = 0.64;
 /** The dark primary colour is too close to the gradient to mark the selected bar by itself. */
-const UNSELECTED_OPACITIES = { light: 1, dark: 0.6 };
+const UNSELECTED_OPACITIES = { light: 1, dark: 0.75 };
 
 interface ChartBarsProps {
   days: AnalyticsDay[];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePagedApiQuery } from '../../../services/api/queries';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { SheetHandle } from '../../../ui/sheets/SheetHandle';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { createThemedStyles, radii, shadows, spacing } from '../../../ui/theme';
@@ -69,6 +70,10 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
     }
   }
 
+  function clearSelection(): void {
+    setSelectedId(null);
+  }
+
   const header = (
     <View style={styles.header}>
       <LocationBanner style={styles.banner} />
@@ -97,14 +102,14 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
         emptyState={emptyState}
         contentContainerStyle={styles.list}
       />
-      {selectedStore && (
+      {(selectedStore || selectedLandmark) && (
         <View style={styles.preview}>
-          <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={() => setSelectedId(null)} />
-        </View>
-      )}
-      {selectedLandmark && (
-        <View style={styles.preview}>
-          <LandmarkPreviewCard landmark={selectedLandmark} origin={searchQuery} onClose={() => setSelectedId(null)} />
+          <LimitedFontScale>
+            {selectedStore && <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={clearSelection} />}
+            {selectedLandmark && (
+              <LandmarkPreviewCard landmark={selectedLandmark} origin={searchQuery} onClose={clearSelection} />
+            )}
+          </LimitedFontScale>
         </View>
       )}
     </>
@@ -127,7 +132,9 @@ const useStyles = createThemedStyles(colors => ({
   preview: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    backgroundColor: colors.primaryContainer,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
     boxShadow: shadows.sheet,
   },
 }));

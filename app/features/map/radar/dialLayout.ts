@@ -47,6 +47,7 @@ function listCandidatePoints({ distanceRatio, bearingDegrees }: PolarPosition, d
   const maxOffset = dialRadius - BLIP_SIZE / 4;
   const offset = Math.min(maxOffset, Math.max(MIN_BLIP_OFFSET, computeDialOffset(distanceRatio, dialRadius)));
   const northLabelY = -dialRadius;
+  const outerRingLabelY = dialRadius;
   const exactPoint = computeDialPoint(offset, bearingDegrees);
 
   return OFFSET_SHIFTS.map(shift => offset + shift)
@@ -54,7 +55,7 @@ function listCandidatePoints({ distanceRatio, bearingDegrees }: PolarPosition, d
     .flatMap(shiftedOffset =>
       BEARING_SHIFTS_DEGREES.map(shift => computeDialPoint(shiftedOffset, bearingDegrees + shift)),
     )
-    .filter(point => isClearOfLabel(point, northLabelY))
+    .filter(point => isClearOfLabel(point, northLabelY) && isClearOfLabel(point, outerRingLabelY))
     .sort((first, second) => measureDistance(first, exactPoint) - measureDistance(second, exactPoint));
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isolateLtr } from '../../../i18n/bidi';
+import { useIsRtl } from '../../../i18n/language';
 import { lightColors, radii, spacing } from '../../../ui/theme';
 import { CanvasArtwork, CanvasLabel, CanvasText } from './canvasElements';
 import { IllustrationCanvas } from './IllustrationCanvas';
@@ -12,13 +13,14 @@ const EXAMPLE_PERCENT = isolateLtr('25%');
 
 export function OffersIllustration(): ReactElement {
   const { t } = useTranslation();
+  const isRtl = useIsRtl();
 
   const ticketCard = (
     <View style={styles.ticket}>
       <CanvasText variant="caption" color="textSecondary" isCentered>
         {t('onboarding.offers.codeHint')}
       </CanvasText>
-      <View style={styles.code}>
+      <View style={[styles.code, isRtl && styles.reversed]}>
         {EXAMPLE_CODE_DIGITS.map(digit => (
           <View key={digit} style={styles.cell}>
             <CanvasText variant="headline" color="primary" isCentered>
@@ -50,6 +52,7 @@ export function OffersIllustration(): ReactElement {
 const styles = StyleSheet.create({
   ticket: { flex: 1, gap: spacing.sm },
   code: { flexDirection: 'row', gap: 6 },
+  reversed: { flexDirection: 'row-reverse' },
   cell: {
     flex: 1,
     paddingVertical: spacing.xs,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,34 +9,30 @@ import { useOpenLegalPage } from './useOpenLegalPage';
 
 const LEGAL_PAGE_NAMES = ['terms', 'privacy'] as const;
 
-/** The end of a screen that can create an account: `children`, then the terms that the new member accepts. */
-export function AuthFooter({ children }: { children: ReactNode }): ReactElement {
+/** The terms that a new member accepts. */
+export function LegalConsent(): ReactElement {
   const { t } = useTranslation();
   const openLegalPage = useOpenLegalPage();
 
   return (
-    <View style={styles.footer}>
-      {children}
+    <View style={styles.consent}>
+      <Text variant="caption" color="textSecondary">
+        {t('auth.consent')}
+      </Text>
       <View style={styles.consent}>
-        <Text variant="caption" color="textSecondary">
-          {t('auth.consent')}
-        </Text>
-        <View style={styles.consent}>
-          {LEGAL_PAGE_NAMES.map(pageName => (
-            <PressableScale key={pageName} role="link" onPress={() => openLegalPage(pageName)} style={styles.link}>
-              <Text variant="caption" weight="medium" style={styles.linkLabel}>
-                {t(`auth.${pageName}`)}
-              </Text>
-            </PressableScale>
-          ))}
-        </View>
+        {LEGAL_PAGE_NAMES.map(pageName => (
+          <PressableScale key={pageName} role="link" onPress={() => openLegalPage(pageName)} style={styles.link}>
+            <Text variant="caption" weight="medium" style={styles.linkLabel}>
+              {t(`auth.${pageName}`)}
+            </Text>
+          </PressableScale>
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { marginTop: 'auto' },
   consent: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { LIMITED_FONT_SCALE } from './fontScale';
+import { LIMITED_FONT_SCALE, useIsTextLarge } from './fontScale';
 import type { SelectionProps } from './selection';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -9,6 +9,7 @@ import { createThemedStyles, radii, shadows, spacing } from './theme';
 
 export function SegmentedControl<Value>({ options, value, onChange }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View role="radiogroup" style={styles.track}>
@@ -21,7 +22,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
             aria-checked={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, isTextLarge ? styles.labelWidth : styles.equalWidth, isSelected && styles.selected]}
           >
             <Text
               weight={isSelected ? 'semiBold' : 'medium'}
@@ -40,6 +41,8 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
 
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.inputBackground },
-  segment: { flex: 1, justifyContent: 'center', minHeight: 36, paddingHorizontal: 2, borderRadius: 10 },
+  segment: { justifyContent: 'center', minHeight: 36, paddingHorizontal: spacing.xs, borderRadius: 10 },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   selected: { backgroundColor: colors.selectedSurface, boxShadow: shadows.card },
 }));

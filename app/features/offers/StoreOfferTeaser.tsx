@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
 import { Button } from '../../ui/Button';
+import { useIsTextLarge } from '../../ui/fontScale';
 import { Icon } from '../../ui/Icon';
 import { MetaRow } from '../../ui/MetaRow';
 import { PressableScale } from '../../ui/PressableScale';
@@ -17,6 +18,7 @@ function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDiscount, describeAvailability } = useOfferText();
+  const isTextLarge = useIsTextLarge();
   const action = useOfferAction(offer);
 
   return (
@@ -35,7 +37,7 @@ function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
           </MetaRow>
         </View>
       </PressableScale>
-      {action && (
+      {action && !isTextLarge && (
         <Button
           label={action.label}
           size="small"

@@ -25,6 +25,7 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     rules: {
       'no-nested-ternary': 'error',
+      'react-native/no-raw-text': ['error', { skip: ['CanvasText'] }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
     },

@@ -15,7 +15,7 @@ export function BottomBar({ children }: { children: ReactNode }): ReactElement {
       offset={{ opened: insets.bottom }}
       style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}
     >
-      <LimitedFontScale> {children}</LimitedFontScale>
+      <LimitedFontScale>{children}</LimitedFontScale>
     </KeyboardStickyView>
   );
 }

@@ -31,7 +31,10 @@ export function LandmarkMap({ MapView, origin, nearestLandmarks }: LandmarkMapPr
   const initialRegion = computeCityRegion(nearestLandmarks[0] ?? origin, nearestLandmarks);
   const [visibleRegion, setVisibleRegion] = useState<MapRegion | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const clusterPins = useClusterPins(mapRef, visibleRegion ?? initialRegion);
+  const clusterPins = useClusterPins(visibleRegion ?? initialRegion, clusterRegion => {
+    setSelectedId(null);
+    mapRef.current?.animateToRegion(clusterRegion);
+  });
   const centerQuery = useApiQuery(
     '/landmarks',
     visibleRegion && { query: { lat: visibleRegion.lat, lng: visibleRegion.lng, limit: MAX_LANDMARK_PIN_COUNT } },

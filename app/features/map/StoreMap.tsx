@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../services/services';
+import { LimitedFontScale } from '../../ui/fontScale';
 import { spacing } from '../../ui/theme';
 import { useStoreSearchQuery } from '../discovery/useStoreSearchQuery';
 import { NoOriginView } from './NoOriginView';
@@ -27,7 +28,9 @@ export function StoreMap({ searchText, header, banner }: StoreMapProps): ReactEl
   return (
     <>
       {header}
-      <View style={styles.banner}>{banner}</View>
+      <View style={styles.banner}>
+        <LimitedFontScale>{banner}</LimitedFontScale>
+      </View>
       {searchQuery ? <StoreListFallback searchQuery={searchQuery} /> : <NoOriginView />}
     </>
   );

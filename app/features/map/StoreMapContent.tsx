@@ -2,7 +2,7 @@ import { type ComponentType, type ReactElement, type ReactNode, useState } from 
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
-import type { MapViewProps } from '../../services/device/map/map';
+import type { MapRegion, MapViewProps } from '../../services/device/map/map';
 import { useAppSelector } from '../../state/hooks';
 import { LimitedFontScale } from '../../ui/fontScale';
 import { spacing } from '../../ui/theme';
@@ -56,17 +56,21 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
     setSelection(null);
   }
 
-  function openCluster({ lat, lng, bounds, listRadius }: Schemas['ClusterMarker']): void {
+  function zoomToRegion(targetRegion: MapRegion): void {
     clearSelection();
+    mapRef.current?.animateToRegion(targetRegion);
+  }
+
+  function openCluster({ lat, lng, bounds, listRadius }: Schemas['ClusterMarker']): void {
     if (listRadius === null) {
-      mapRef.current?.animateToRegion(computeClusterRegion(bounds));
+      zoomToRegion(computeClusterRegion(bounds));
     } else {
+      clearSelection();
       setClusterArea({ lat, lng, radius: listRadius });
     }
   }
 
   const { pins, clusters } = useMarkerLayers({
-    mapRef,
     region,
     markers,
     landmarks,
@@ -74,6 +78,7 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
     onStorePress: selectStore,
     onLandmarkPress: selectLandmark,
     onClusterPress: openCluster,
+    onZoomIn: zoomToRegion,
   });
 
   return (

@@ -48,6 +48,16 @@ describe('landmarks', () => {
     expect(screen.getByTestId('marker-cluster')).toHaveAccessibleName('2 landmarks');
   });
 
+  it("close a store's preview when their cluster is pressed", async () => {
+    mockApi.onGet('/landmarks').reply(200, createPage(ADJACENT_LANDMARKS));
+    await renderMapScreen();
+    await pressControl('Jasmine House');
+
+    await pressControl('2 landmarks');
+
+    expect(screen.queryByText('View store')).not.toBeOnTheScreen();
+  });
+
   it('keep the selected pin out of a cluster', async () => {
     mockApi.onGet('/landmarks').reply(200, createPage(ADJACENT_LANDMARKS));
     await renderMapScreen();

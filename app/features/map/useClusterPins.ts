@@ -1,8 +1,7 @@
-import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import type { MapCluster, MapHandle, MapPin, MapRegion } from '../../services/device/map/map';
+import type { MapCluster, MapPin, MapRegion } from '../../services/device/map/map';
 import { computeGroupRegion, groupPins } from './pinGroups';
 
 export interface MarkerLayer {
@@ -19,8 +18,8 @@ function isSelectedPin({ kind }: MapPin): boolean {
  * all stores or all landmarks. A selected pin joins no cluster.
  */
 export function useClusterPins(
-  mapRef: RefObject<MapHandle | null>,
   region: MapRegion,
+  onZoomIn: (clusterRegion: MapRegion) => void,
 ): (pins: MapPin[]) => MarkerLayer {
   const { t } = useTranslation();
   const { width: mapWidth } = useWindowDimensions();
@@ -35,8 +34,8 @@ export function useClusterPins(
       const count = group.pins.length;
       const isLandmark = kind === 'landmark';
       const label = t(isLandmark ? 'landmarks.clusterLabel' : 'stores.storeCount', { count });
-      const zoomIn = (): void => mapRef.current?.animateToRegion(computeGroupRegion(group));
-      return { id, lat, lng, count, isCountExact: true, isLandmark, label, onPress: zoomIn };
+      const onPress = (): void => onZoomIn(computeGroupRegion(group));
+      return { id, lat, lng, count, isCountExact: true, isLandmark, label, onPress };
     });
     return { pins: pins.filter(pin => !groupedPins.includes(pin)), clusters };
   };

@@ -7,8 +7,9 @@ import { useOfflineStores } from './useOfflineStores';
 
 export interface MapMarkers {
   stores: Schemas['StoreMarker'][];
-  /** `null` for a cached list of `stores`, which the server has not clustered. */
-  clusters: Schemas['ClusterMarker'][] | null;
+  clusters: Schemas['ClusterMarker'][];
+  /** False for a cached list of `stores`, whose pins can overlap. */
+  isClustered: boolean;
   isLoading: boolean;
   /** Nothing in the whole search area matches. */
   hasNoResults: boolean;
@@ -35,7 +36,8 @@ export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapR
   if (offlineStores) {
     return {
       stores: offlineStores.map(store => ({ ...store, kind: 'store' })),
-      clusters: null,
+      clusters: [],
+      isClustered: false,
       isLoading: false,
       hasNoResults: false,
       areResultsOutOfView: false,
@@ -46,6 +48,7 @@ export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapR
   return {
     stores: markers.filter(marker => marker.kind === 'store'),
     clusters: markers.filter(marker => marker.kind === 'cluster'),
+    isClustered: true,
     isLoading,
     hasNoResults: firstResultCount === 0,
     areResultsOutOfView: !isLoading && firstResultCount === 1,

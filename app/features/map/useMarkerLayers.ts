@@ -1,9 +1,8 @@
-import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '../../services/api/apiTypes';
-import type { MapCluster, MapHandle, MapPin, MapRegion, PinKind } from '../../services/device/map/map';
+import type { MapCluster, MapPin, MapRegion, PinKind } from '../../services/device/map/map';
 import { useAppSelector } from '../../state/hooks';
 import { layOutClusters } from './clusterLayout';
 import { createLandmarkPin } from './landmarkPin';
@@ -18,7 +17,6 @@ export interface MapSelection {
 }
 
 interface MarkerLayerOptions {
-  mapRef: RefObject<MapHandle | null>;
   region: MapRegion;
   markers: MapMarkers;
   landmarks: Schemas['NearbyLandmark'][];
@@ -26,11 +24,11 @@ interface MarkerLayerOptions {
   onStorePress: (store: Schemas['StoreMarker']) => void;
   onLandmarkPress: (landmark: Schemas['NearbyLandmark']) => void;
   onClusterPress: (cluster: Schemas['ClusterMarker']) => void;
+  onZoomIn: (region: MapRegion) => void;
 }
 
 /** Merges the store layer and the landmark layer into the pins and clusters that a MapView draws. */
 export function useMarkerLayers({
-  mapRef,
   region,
   markers,
   landmarks,
@@ -38,11 +36,12 @@ export function useMarkerLayers({
   onStorePress,
   onLandmarkPress,
   onClusterPress,
+  onZoomIn,
 }: MarkerLayerOptions): MarkerLayer {
   const { t } = useTranslation();
   const { width: mapWidth } = useWindowDimensions();
   const devicePosition = useAppSelector(state => state.location.device.position);
-  const clusterPins = useClusterPins(mapRef, region);
+  const clusterPins = useClusterPins(region, onZoomIn);
 
   function createPin(store: Schemas['StoreMarker'], kind: PinKind): MapPin {
     const { id, lat, lng } = store;
@@ -70,7 +69,7 @@ export function useMarkerLayers({
   );
 
   const landmarkLayer = clusterPins(landmarkPins);
-  const storeLayer = markers.clusters
+  const storeLayer = markers.isClustered
     ? { pins: storePins, clusters: markers.clusters.map(createCluster) }
     : clusterPins(storePins);
   const pins = [...landmarkLayer.pins, ...storeLayer.pins];

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { LimitedFontScale } from './fontScale';
 import { Notice } from './Notice';
 import { shadows, spacing } from './theme';
 
@@ -14,6 +15,9 @@ const BOTTOM_OFFSET = 88;
 const toastConfig: ToastConfig = {
   success: ({ text1 = '', isVisible }) => (
     <Notice tone="success" icon="check-circle" message={text1} isAnnounced={isVisible} style={styles.toast} />
+  ),
+  pending: ({ text1 = '', isVisible }) => (
+    <Notice icon="clock-outline" message={text1} isAnnounced={isVisible} style={styles.toast} />
   ),
   error: ({ text1 = '', isVisible }) => (
     <Notice tone="error" message={text1} isAnnounced={isVisible} style={styles.toast} />
@@ -26,12 +30,14 @@ export function ToastHost(): ReactElement {
   // The library's avoidKeyboard works on iOS only, and Android does not resize an edge-to-edge window for the keyboard.
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <Toast
-        config={toastConfig}
-        position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
-        avoidKeyboard={false}
-      />
+      <LimitedFontScale>
+        <Toast
+          config={toastConfig}
+          position="bottom"
+          bottomOffset={insets.bottom + BOTTOM_OFFSET}
+          avoidKeyboard={false}
+        />
+      </LimitedFontScale>
     </KeyboardStickyView>
   );
 }

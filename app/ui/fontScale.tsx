@@ -20,7 +20,7 @@ export function LimitedFontScale({ children }: { children: ReactNode }): ReactEl
   return <MaxFontScaleContext value={LIMITED_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }
 
-/** True where text needs the room of any artwork or control beside it. */
+/** True where text needs the width of any artwork or control beside it. */
 export function useIsTextLarge(): boolean {
   return useWindowDimensions().fontScale > LIMITED_FONT_SCALE;
 }

@@ -1,4 +1,5 @@
 // The status bar is styled through the stack's screen options, because React Native's StatusBar has no effect on iOS 27.
+// This requires UIViewControllerBasedStatusBarAppearance in Info.plist.
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 

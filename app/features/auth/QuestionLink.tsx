@@ -14,7 +14,9 @@ interface QuestionLinkProps {
 export function QuestionLink({ question, label, onPress }: QuestionLinkProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Text color="textSecondary">{question}</Text>
+      <Text color="textSecondary" isCentered>
+        {question}
+      </Text>
       <TextLink label={label} onPress={onPress} />
     </View>
   );

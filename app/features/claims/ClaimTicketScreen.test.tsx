@@ -84,7 +84,7 @@ describe('ClaimTicketScreen', () => {
     expect(countRequests('/me/claims')).toBe(2);
   });
 
-  it('takes a claim that fails to load from the list of active claims', async () => {
+  it('falls back to the list of active claims when the claim request fails', async () => {
     mockApi.onGet('/me/claims').reply(200, createPage([buildClaim()]));
     mockApi.onGet(CLAIM_URL).networkError();
 

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../services/api/queries';
 
-/** When the last running promotion of `store` or of its items ends. `null` if there is none, and while `store` is. */
+/** When the last running promotion of `store` or of its items ends. It sends no request while `store` is `null`. */
 export function useLastPromotionEnd(store: Schemas['Store'] | null): string | null {
   // Promoted items are listed first.
   const items = usePagedApiQuery('/stores/{id}/items', store && { path: { id: store.id } }).data ?? [];

@@ -9,13 +9,16 @@ import type { Schemas } from '../../services/api/apiTypes';
 import { LinkCard } from '../../ui/LinkCard';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useHasElapsed } from '../../ui/useHasElapsed';
 import { ItemPrice } from '../items/ItemPrice';
 
 /** The links from an offer to its item, with the price before and after the discount, and to its store. */
-export function OfferLinks({ offer: { item, store } }: { offer: Schemas['Offer'] }): ReactElement {
+export function OfferLinks({ offer: { item, store, endsAt } }: { offer: Schemas['Offer'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
+  const hasEnded = useHasElapsed(endsAt);
+  const discountedPrice = item && !hasEnded ? item.discountedPrice : null;
 
   return (
     <>
@@ -29,8 +32,8 @@ export function OfferLinks({ offer: { item, store } }: { offer: Schemas['Offer']
             {item.title}
           </Text>
           <View style={styles.prices}>
-            <ItemPrice item={{ ...item, price: item.discountedPrice ?? item.price }} variant="subtitle" />
-            {item.discountedPrice !== null && (
+            <ItemPrice item={{ ...item, price: discountedPrice ?? item.price }} variant="subtitle" />
+            {discountedPrice !== null && (
               <Text variant="caption" color="textSecondary">
                 {t('offers.insteadOf', { price: formatPrice(item.price, item.currency) })}
               </Text>

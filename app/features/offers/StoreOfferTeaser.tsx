@@ -36,6 +36,7 @@ function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
             {describeAvailability(offer).label}
           </MetaRow>
         </View>
+        {isTextLarge && <Icon name="chevron-right" size={26} color="primary" />}
       </PressableScale>
       {action && !isTextLarge && (
         <Button

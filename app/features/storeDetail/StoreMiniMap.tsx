@@ -25,12 +25,12 @@ export function StoreMiniMap({ name, position, isFullWidth, onPress }: StoreMini
       pin={{ id: 'store', kind: 'store', label: name, ...position }}
       region={region}
       onPress={onPress}
-      style={[styles.map, !isFullWidth && styles.square]}
+      style={[styles.map, !isFullWidth && styles.fixedWidth]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   map: { alignSelf: 'stretch', minHeight: 84, borderRadius: radii.control },
-  square: { width: 88 },
+  fixedWidth: { width: 88 },
 });

@@ -27,7 +27,7 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
       });
       await flushQueue();
     } else if (result.status === 'pending') {
-      showToast(t('wallet.outcomes.pending'));
+      showToast(t('wallet.outcomes.pending'), 'pending');
     } else {
       showToast(t(`wallet.outcomes.${result.status}`), 'error');
       // If the request fails, the order expires as failed on the server.

@@ -12,7 +12,7 @@ export const en = {
   retryUpload: 'Retry photo {{number}}',
   uploading: 'Uploading photo {{number}}',
   queued: 'Waiting',
-  uploadFailed: 'A photo was not uploaded. {{reason}}',
+  uploadFailed: 'The upload failed. {{reason}}',
   uploadUnfinished: 'Wait until the photos have finished uploading.',
   pickerFailed: 'Your photos could not be opened. Try again.',
 };
@@ -29,7 +29,7 @@ export const ar: ArabicStrings<typeof en> = {
   retryUpload: 'أعد رفع الصورة {{number}}',
   uploading: 'جارٍ رفع الصورة {{number}}',
   queued: 'في الانتظار',
-  uploadFailed: 'لم تُرفع إحدى الصور. {{reason}}',
+  uploadFailed: 'لم يكتمل الرفع. {{reason}}',
   uploadUnfinished: 'انتظر حتى يكتمل رفع الصور.',
   pickerFailed: 'تعذّر فتح صورك. أعد المحاولة.',
 };

@@ -27,5 +27,5 @@ export const typography = {
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 22 },
   label: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
-  labelSmall: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 16 },
+  labelSmall: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 18 },
 };

@@ -17,6 +17,9 @@ import {
 } from './chartLayout';
 import { DateAxis, PromotedDayLegend } from './DateAxis';
 
+/** The labels of larger values are wider than their columns. */
+const MAX_LABELLED_VALUE = 10_000;
+
 const DIGIT_WIDTH = 8;
 
 export interface DaySelectionProps {
@@ -53,7 +56,7 @@ export function BarChart({ days, selectedDay, onSelect }: DaySelectionProps): Re
               day={day}
               barHeight={computeBarHeight(day.views, axisMaximum)}
               isSelected={day === selectedDay}
-              hasValueLabel={!isDenseChart(days.length)}
+              hasValueLabel={!isDenseChart(days.length) && axisMaximum <= MAX_LABELLED_VALUE}
               onSelect={() => onSelect(day.date)}
             />
           ))}

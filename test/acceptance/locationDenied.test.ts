@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePermissions } from '../fakes/fakeServices';
 import { MUNICH } from '../fixtures/cities';
 import { advanceTime } from '../launch';
+import { mockApi } from '../mockApi';
 import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 
 /** Android goes on reporting a denied permission as 'requestable', so only `locationAsked` prevents a second prompt. */
@@ -36,6 +37,18 @@ describe('acceptance check 2: location denied', () => {
 
     expect(screen.getByTestId('map').props.region).toMatchObject({ lat: MUNICH.lat, lng: MUNICH.lng });
     expect(screen.getByText('Turn on location to see what is nearest')).toBeOnTheScreen();
+  });
+
+  it('prompts once if the connection is lost before the answer', async () => {
+    mockApi.reset();
+    mockApi.onAny().networkError();
+    const permissions = createDenyingPermissions();
+    permissions.requestPermission.mockReturnValue(new Promise(() => {}));
+
+    await renderApp({ preferences: { locationAsked: false }, services: { permissions } });
+    await screen.findByText('You are offline');
+
+    expect(permissions.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('prompts again if the app was terminated before the answer', async () => {

@@ -22,9 +22,13 @@ export function useDeviceLocationSync(): void {
     if (!locationAsked) {
       // locationAsked is set after the answer, so an app that is terminated before it prompts at the next launch.
       permissions.requestPermission('location').finally(() => dispatch(updatePreferences({ locationAsked: true })));
+    }
+  }, [dispatch, permissions, locationAsked]);
+
+  useEffect(() => {
+    if (!locationAsked) {
       return undefined;
     }
-
     locateDevice();
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
@@ -32,5 +36,5 @@ export function useDeviceLocationSync(): void {
       }
     });
     return () => subscription.remove();
-  }, [dispatch, permissions, locateDevice, locationAsked, isOnline]);
+  }, [locateDevice, locationAsked, isOnline]);
 }

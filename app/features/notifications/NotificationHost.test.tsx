@@ -8,6 +8,7 @@ import { pressControl } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
 import { listRequestBodies, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { useApiQuery } from '../../services/api/queries';
 import { useSignOut } from '../session/useSignOut';
 import { BellButton } from './BellButton';
 import { NotificationHost } from './NotificationHost';
@@ -115,5 +116,22 @@ describe('the banner', () => {
     await emitMessage(push);
 
     expect(screen.queryByText(notification.title)).not.toBeOnTheScreen();
+  });
+});
+
+describe('the open screen', () => {
+  function StoreQueryScreen() {
+    useApiQuery('/stores/{id}', { path: { id: 'store-1' } });
+    return <NotificationHost />;
+  }
+
+  it('reloads when a notification arrives', async () => {
+    const push = createFakePush();
+    await renderScreen(StoreQueryScreen, { user: buildUser(), services: { push } });
+    mockApi.resetHistory();
+
+    await emitMessage(push);
+
+    expect(mockApi.history.get.map(request => request.url)).toContain('/stores/store-1');
   });
 });

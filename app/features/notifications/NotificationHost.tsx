@@ -26,8 +26,13 @@ function MemberNotificationHost({ user }: { user: User }): ReactElement | null {
   const [notification, setNotification] = useState<Schemas['Notification'] | null>(null);
 
   usePushMessages(async message => {
-    invalidateInbox(queryClient);
-    if (message.type === 'notification' && !(await push.isPermissionRefused())) {
+    if (message.type !== 'notification') {
+      invalidateInbox(queryClient);
+      return;
+    }
+    // The open screen may show the notification's subject, such as a store that has a new review.
+    queryClient.invalidateQueries();
+    if (!(await push.isPermissionRefused())) {
       setNotification(message.notification);
     }
   });

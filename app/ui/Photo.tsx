@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsOnline } from '../services/api/connectivity';
 import { useServices } from '../services/services';
 import { LimitedFontScale } from './fontScale';
 import { Icon, type IconName } from './Icon';
@@ -19,11 +20,15 @@ interface PhotoProps {
 export function Photo({ url, placeholderIcon = 'image-outline', style, children }: PhotoProps): ReactElement {
   const styles = useStyles();
   const { CachedImage } = useServices();
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
+  // A new key loads a failed image once more, as soon as there is a connection.
+  const attemptKey = hasFailed && isOnline ? 'retry' : 'first';
 
   return (
     <View style={[styles.frame, style]}>
       <Icon name={placeholderIcon} size={26} color="outline" />
-      {url ? <CachedImage url={url} resizeMode="cover" /> : null}
+      {url ? <CachedImage key={attemptKey} url={url} resizeMode="cover" onError={() => setHasFailed(true)} /> : null}
       <LimitedFontScale>{children}</LimitedFontScale>
     </View>
   );

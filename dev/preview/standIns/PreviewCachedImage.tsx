@@ -3,6 +3,6 @@ import { Image, StyleSheet } from 'react-native';
 
 import type { CachedImageProps } from '../../../app/services/device/cachedImage/cachedImage';
 
-export function PreviewCachedImage({ url, resizeMode }: CachedImageProps): ReactElement {
-  return <Image source={{ uri: url }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />;
+export function PreviewCachedImage({ url, resizeMode, onError }: CachedImageProps): ReactElement {
+  return <Image source={{ uri: url }} resizeMode={resizeMode} onError={onError} style={StyleSheet.absoluteFill} />;
 }

@@ -4,6 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import type { CachedImageProps } from './cachedImage';
 
-export function NativeCachedImage({ url, resizeMode }: CachedImageProps): ReactElement {
-  return <FastImage source={{ uri: url }} resizeMode={resizeMode} style={StyleSheet.absoluteFill} />;
+export function NativeCachedImage({ url, resizeMode, onError }: CachedImageProps): ReactElement {
+  return <FastImage source={{ uri: url }} resizeMode={resizeMode} onError={onError} style={StyleSheet.absoluteFill} />;
 }

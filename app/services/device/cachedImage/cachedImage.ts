@@ -2,4 +2,5 @@
 export interface CachedImageProps {
   url: string;
   resizeMode: 'cover' | 'contain';
+  onError?: () => void;
 }

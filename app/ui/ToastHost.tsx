@@ -1,27 +1,30 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { LimitedFontScale } from './fontScale';
+import type { IconName } from './Icon';
 import { Notice } from './Notice';
-import { shadows, spacing } from './theme';
+import { shadows, spacing, type Tone } from './theme';
 
 /** Clears the tab bar and a screen's BottomBar. */
 const BOTTOM_OFFSET = 88;
 
-// The library keeps the last toast mounted while it is hidden.
+/** The library keeps the last toast mounted while it is hidden. */
+function renderToast({ text1 = '', isVisible }: ToastConfigParams<unknown>, tone: Tone, icon: IconName): ReactElement {
+  return (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      <Notice tone={tone} icon={icon} message={text1} isAnnounced={isVisible} style={styles.notice} />
+    </View>
+  );
+}
+
 const toastConfig: ToastConfig = {
-  success: ({ text1 = '', isVisible }) => (
-    <Notice tone="success" icon="check-circle" message={text1} isAnnounced={isVisible} style={styles.toast} />
-  ),
-  pending: ({ text1 = '', isVisible }) => (
-    <Notice icon="clock-outline" message={text1} isAnnounced={isVisible} style={styles.toast} />
-  ),
-  error: ({ text1 = '', isVisible }) => (
-    <Notice tone="error" message={text1} isAnnounced={isVisible} style={styles.toast} />
-  ),
+  success: params => renderToast(params, 'success', 'check-circle'),
+  pending: params => renderToast(params, 'warning', 'clock-outline'),
+  error: params => renderToast(params, 'error', 'alert-circle'),
 };
 
 export function ToastHost(): ReactElement {
@@ -44,5 +47,6 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   // A toast slides in across the screen's main button, and must not take a tap that is meant for it.
-  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, boxShadow: shadows.floating, pointerEvents: 'none' },
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.lg, pointerEvents: 'none' },
+  notice: { boxShadow: shadows.floating },
 });

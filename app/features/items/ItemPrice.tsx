@@ -9,9 +9,10 @@ import { Text } from '../../ui/Text';
 interface ItemPriceProps {
   item: Pick<Schemas['Item'], 'price' | 'currency'>;
   variant: 'caption' | 'body' | 'subtitle' | 'headline';
+  color?: 'primary' | 'text';
 }
 
-export function ItemPrice({ item, variant }: ItemPriceProps): ReactElement {
+export function ItemPrice({ item, variant, color = 'primary' }: ItemPriceProps): ReactElement {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const isFree = item.price === 0;
@@ -19,7 +20,7 @@ export function ItemPrice({ item, variant }: ItemPriceProps): ReactElement {
   const priceText = formatPrice(item.price, item.currency).replace('\u00A0', ' ');
 
   return (
-    <Text variant={variant} weight="bold" color={isFree ? 'success' : 'primary'} style={styles.price}>
+    <Text variant={variant} weight="bold" color={isFree ? 'success' : color} style={styles.price}>
       {isFree ? t('items.free') : priceText}
     </Text>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/services';
 import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/theme';
 import { useIsNarrowLayout } from '../../ui/useIsNarrowLayout';
@@ -12,7 +13,7 @@ import { OriginChip } from '../location/OriginChip';
 import { useSearchOrigin } from '../location/useSearchOrigin';
 import { LandmarkList } from './LandmarkList';
 import { LandmarkMap } from './LandmarkMap';
-import { useNearestLandmarks } from './useNearestLandmarks';
+import { areAllDistant, useNearestLandmarks } from './useNearestLandmarks';
 
 export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmarks'>): ReactElement {
   const { t } = useTranslation();
@@ -43,6 +44,9 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
           <OriginChip />
         </View>
       )}
+      {areAllDistant(landmarks) && (
+        <Notice tone="landmark" message={t('landmarks.distantNotice')} style={styles.notice} />
+      )}
       {isMapSelected && MapView && origin && landmarks.length > 0 ? (
         <LandmarkMap key={origin.city?.id} MapView={MapView} origin={origin} nearestLandmarks={landmarks} />
       ) : (
@@ -53,5 +57,6 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
 }
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   originRow: { flexDirection: 'row', paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -11,10 +11,9 @@ import { spacing } from '../../ui/theme';
 import { NoOriginState } from '../location/NoOriginState';
 import { useSearchOrigin } from '../location/useSearchOrigin';
 import { LandmarkCard, LandmarkCardSkeleton } from './LandmarkCard';
-import { useNearestLandmarks } from './useNearestLandmarks';
+import { areAllDistant, useNearestLandmarks } from './useNearestLandmarks';
 
 const MAX_CARD_COUNT = 6;
-const MAX_LOCAL_DISTANCE_KM = 50;
 
 /** Renders nothing when there are no landmarks. */
 export function NearestLandmarksSection(): ReactElement | null {
@@ -22,7 +21,7 @@ export function NearestLandmarksSection(): ReactElement | null {
   const navigation = useNavigation();
   const origin = useSearchOrigin();
   const landmarksQuery = useNearestLandmarks();
-  const isDistant = (landmarksQuery.data?.[0]?.distanceKm ?? 0) > MAX_LOCAL_DISTANCE_KM;
+  const isDistant = areAllDistant(landmarksQuery.data ?? []);
 
   if (!origin) {
     return <NoOriginState isCompact />;

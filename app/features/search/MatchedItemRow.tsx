@@ -33,7 +33,7 @@ export function MatchedItemRow({ item, onPress }: MatchedItemRowProps): ReactEle
           ))}
         </Text>
       </View>
-      <ItemPrice item={item} variant="body" />
+      <ItemPrice item={item} variant="body" color="text" />
     </PressableScale>
   );
 }

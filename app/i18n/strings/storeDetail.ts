@@ -21,7 +21,7 @@ export const en = {
   noItemsOwnerMessage: 'List what you sell, and customers will find it when they search.',
   addItem: 'Add an item',
   noOffersTitle: 'No offers yet',
-  noOffersMessage: 'Add the store to your favourites and check again soon.',
+  noOffersMessage: 'This store has no offer right now. Check again soon.',
   noOffersOwnerMessage: 'An offer shows your store to people nearby who are looking for a deal.',
 };
 
@@ -46,6 +46,6 @@ export const ar: ArabicStrings<typeof en> = {
   noItemsOwnerMessage: 'أضف ما تبيعه ليجده الزبائن حين يبحثون.',
   addItem: 'أضف منتجًا',
   noOffersTitle: 'لا توجد عروض بعد',
-  noOffersMessage: 'أضف المتجر إلى المفضلة وعُد إليه قريبًا.',
+  noOffersMessage: 'لا عرض لدى هذا المتجر الآن. عُد إليه قريبًا.',
   noOffersOwnerMessage: 'العرض يُظهر متجرك لمن يبحثون عن خصم بالقرب منك.',
 };

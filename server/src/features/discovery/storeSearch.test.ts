@@ -98,6 +98,15 @@ describe('GET /stores with text', () => {
     expect(names).toEqual(['Zorv']);
   });
 
+  it('finds a match beyond more tied stores than the candidate limit and a page together', async () => {
+    const otherStores = Array.from({ length: 2 * MAX_CANDIDATE_COUNT }, () => computeDestination(BERLIN, 1));
+    await insertStores([...otherStores, { name: 'Zorv', ...computeDestination(BERLIN, 4) }]);
+
+    const { names } = await searchStores({ q: 'zorv' });
+
+    expect(names).toEqual(['Zorv']);
+  });
+
   it('names the item that matched', async () => {
     const [store] = await insertStores([{}]);
     const item = { title: 'Falafel wrap', price: 4, currency: 'EUR' };

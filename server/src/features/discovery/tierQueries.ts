@@ -1,4 +1,4 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type AliasableExpression, type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../database/connection.ts';
 import { buildChord, convertChordToKm, convertKmToChord } from './distance.ts';
@@ -29,6 +29,11 @@ export interface SortKey {
   id: string;
 }
 
+interface Candidate extends SortKey {
+  isMatch: SqlBool;
+  isPastLimit: SqlBool;
+}
+
 interface TierQuery {
   criteria: SearchCriteria;
   tier: Tier;
@@ -44,41 +49,41 @@ function isAfterCursor({ criteria, after }: TierQuery): Expression<SqlBool> {
   return sql`(${chord}, -stores.rating_avg, stores.id) > (${after.chord}, ${-after.ratingAvg}, ${after.id})`;
 }
 
-/** The chord at which the scan stops: the radius, or with a filter index the last of the nearest candidates. */
-function buildScanLimit(database: Database, { criteria, tier }: TierQuery): Expression<number> {
-  const maxChord = sql.val(convertKmToChord(criteria.radius));
-  if (!hasFilterIndex(criteria, tier)) {
-    return maxChord;
-  }
-
-  // The few promoted stores count as regular candidates too, which keeps this an index-only scan.
-  const lastCandidateChord = database
-    .selectFrom('stores')
-    .select(buildChord('stores.position', criteria).as('chord'))
-    .where(isCandidate(criteria))
-    .$if(tier === 'promoted', builder => builder.where(isInTier(tier, criteria.queryTime)))
-    .orderBy('chord')
-    .offset(MAX_CANDIDATE_COUNT - 1)
-    .limit(1);
-  return sql`least(${maxChord}, ${lastCandidateChord})`;
+/** The ties are sorted afterwards, because tie-breakers in `ORDER BY chord` would prevent the ordered index scan. */
+function buildLimitWithTies(rowCount: number): Expression<unknown> {
+  return sql`FETCH FIRST ${sql.lit(rowCount)} ROWS WITH TIES`;
 }
 
-/** Reads the position index outwards, and returns the first `count` stores that match or are past the scan limit. */
-function scanNearestStores(database: Database, query: TierQuery): Promise<(SortKey & { isMatch: SqlBool })[]> {
+/** Selects the stores of one tier. With a filter index, those after the nearest MAX_CANDIDATE_COUNT are past the limit. */
+function selectCandidates(database: Database, query: TierQuery): AliasableExpression<Candidate> {
   const { criteria, tier, count } = query;
   const chord = buildChord('stores.position', criteria);
   const isMatch = sql<SqlBool>`(${isAfterCursor(query)} AND ${matchesRowFilters(criteria)})`;
-
-  const nearestStores = database
+  const stores = database
     .selectFrom('stores')
     .select(['id', 'ratingAvg', chord.as('chord'), isMatch.as('isMatch')])
     .where(isCandidate(criteria))
-    .where(isInTier(tier, criteria.queryTime))
-    // Only the row limit ends an ordered index scan, so the stores past the scan limit must count towards it.
-    .where(eb => eb.or([eb(chord, '>', buildScanLimit(database, query)), isMatch]))
-    // Tie-breakers in this ORDER BY would prevent the ordered index scan.
+    .where(isInTier(tier, criteria.queryTime));
+  if (!hasFilterIndex(criteria, tier)) {
+    return stores.select(sql.lit(false).as('isPastLimit'));
+  }
+
+  // A subquery with a window function is planned alone, so it needs its own row limit to use the position index.
+  return stores
+    .select(sql<SqlBool>`row_number() OVER (ORDER BY ${chord}) > ${MAX_CANDIDATE_COUNT}`.as('isPastLimit'))
     .orderBy('chord')
-    .modifyEnd(sql`FETCH FIRST ${sql.lit(count)} ROWS WITH TIES`);
+    .modifyEnd(buildLimitWithTies(MAX_CANDIDATE_COUNT + count));
+}
+
+/** Reads the position index outwards, and returns the first `count` stores that match or are past the limit or radius. */
+function scanNearestStores(database: Database, query: TierQuery): Promise<Candidate[]> {
+  const nearestStores = database
+    .selectFrom(selectCandidates(database, query).as('candidates'))
+    .selectAll()
+    // Only the row limit ends an ordered index scan, so the stores at which it should stop must count towards it.
+    .where(sql<SqlBool>`is_past_limit OR chord > ${convertKmToChord(query.criteria.radius)} OR is_match`)
+    .orderBy('chord')
+    .modifyEnd(buildLimitWithTies(query.count));
   return database.selectFrom(nearestStores.as('nearestStores')).selectAll().orderBy(SORT_KEY_ORDER).execute();
 }
 

@@ -23,7 +23,7 @@ export function Photo({ url, placeholderIcon = 'image-outline', style, children 
   const isOnline = useIsOnline();
   const [hasFailed, setHasFailed] = useState(false);
   // A new key loads a failed image once more, as soon as there is a connection.
-  const attemptKey = hasFailed && isOnline ? 'retry' : 'first';
+  const attemptKey = hasFailed && isOnline ? 'retry' : 'initial';
 
   return (
     <View style={[styles.frame, style]}>

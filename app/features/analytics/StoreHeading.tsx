@@ -30,6 +30,14 @@ export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeading
   const firstDay = days.at(0);
   const lastDay = days.at(-1);
 
+  function formatDateRange(firstDate: string, lastDate: string): string {
+    const firstDatePattern = isSameMonth(parseISO(firstDate), parseISO(lastDate)) ? 'd' : 'd MMMM';
+    return t('analytics.dateRange', {
+      firstDate: formatDate(firstDate, firstDatePattern),
+      lastDate: formatDate(lastDate),
+    });
+  }
+
   if (isLoadingError) {
     return null;
   }
@@ -47,13 +55,7 @@ export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeading
         )}
         {firstDay && lastDay && (
           <Text variant="caption" color="textSecondary">
-            {t('analytics.dateRange', {
-              firstDate: formatDate(
-                firstDay.date,
-                isSameMonth(parseISO(firstDay.date), parseISO(lastDay.date)) ? 'd' : 'd MMMM',
-              ),
-              lastDate: formatDate(lastDay.date),
-            })}
+            {formatDateRange(firstDay.date, lastDay.date)}
           </Text>
         )}
       </View>

@@ -20,9 +20,9 @@ export const BANNER_ASPECT_RATIO = 1200 / 420;
 /** The height of a card between the screen's gutters. It grows with the size of its text. */
 export function useBannerHeight(): number {
   const { width, fontScale } = useWindowDimensions();
-  return Math.round(
-    ((width - 2 * spacing.lg) / BANNER_ASPECT_RATIO) * Math.min(LIMITED_FONT_SCALE, Math.max(1, fontScale)),
-  );
+  const baseHeight = (width - 2 * spacing.lg) / BANNER_ASPECT_RATIO;
+  const heightScale = Math.min(LIMITED_FONT_SCALE, Math.max(1, fontScale));
+  return Math.round(baseHeight * heightScale);
 }
 
 export function BannerCard({ banner }: { banner: Schemas['Banner'] }): ReactElement {

@@ -39,6 +39,7 @@ export function Ticket({ claim }: { claim: Schemas['Claim'] }): ReactElement {
   return (
     <View>
       <View style={styles.upperHalf}>
+        {/* At full scale, the summary would push the code off the screen. */}
         <LimitedFontScale>
           <ClaimSummary
             offer={offer}

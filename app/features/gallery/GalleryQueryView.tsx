@@ -8,6 +8,7 @@ import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
 import { ErrorState } from '../../ui/states/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
+import { useStatusBarOverride } from '../../ui/statusBar';
 import { spacing } from '../../ui/theme';
 import { GALLERY_OVERLAP, useGallerySize } from './PhotoGallery';
 
@@ -32,12 +33,9 @@ function GalleryScreenSkeleton(): ReactElement {
   );
 }
 
-/** A QueryView for a whole screen: its loading and error states have a back button. */
-export function GalleryQueryView<Data>({ query, children: renderData }: GalleryQueryViewProps<Data>): ReactNode {
-  const data = getVisibleData(query);
-  if (data !== undefined) {
-    return renderData(data);
-  }
+function GalleryPlaceholder({ query }: { query: UseQueryResult<unknown> }): ReactElement {
+  // This can replace a GalleryScreen whose subject was deleted, and must not retain its light status bar.
+  useStatusBarOverride(undefined);
 
   return (
     <Screen>
@@ -49,6 +47,13 @@ export function GalleryQueryView<Data>({ query, children: renderData }: GalleryQ
       </ScrollView>
     </Screen>
   );
+}
+
+/** A QueryView for a whole screen: its loading and error states have a back button. */
+export function GalleryQueryView<Data>({ query, children: renderData }: GalleryQueryViewProps<Data>): ReactNode {
+  const data = getVisibleData(query);
+
+  return data === undefined ? <GalleryPlaceholder query={query} /> : renderData(data);
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { buildItem } from '../../../test/fixtures/items';
 import { buildOffer } from '../../../test/fixtures/offers';
 import { buildRating, mockRatings } from '../../../test/fixtures/ratings';
 import { buildUser } from '../../../test/fixtures/users';
 import { pressControl } from '../../../test/interactions';
-import { createPage, mockApi } from '../../../test/mockApi';
+import { createPage, createProblemReply, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
+import { navigationRef } from '../../navigation/navigationRef';
 import { ItemDetailScreen } from './ItemDetailScreen';
 
 function renderItem(itemFields, user) {
@@ -37,6 +39,16 @@ describe('ItemDetailScreen', () => {
     await renderItem();
 
     expect(await screen.findByText('Falafel Friday')).toBeOnTheScreen();
+  });
+
+  it("restores the theme's status bar when a reload finds the item deleted", async () => {
+    await renderItem();
+    mockApi.onGet('/items/item-1').reply(...createProblemReply(404, 'not_found'));
+
+    fireEvent(screen.UNSAFE_getAllByType(RefreshControl)[0], 'refresh');
+    await screen.findByText('No longer available');
+
+    expect(navigationRef.getCurrentOptions().statusBarStyle).toBe('dark');
   });
 
   it("lists the item's reviews", async () => {

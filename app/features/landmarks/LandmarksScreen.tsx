@@ -13,7 +13,7 @@ import { OriginChip } from '../location/OriginChip';
 import { useSearchOrigin } from '../location/useSearchOrigin';
 import { LandmarkList } from './LandmarkList';
 import { LandmarkMap } from './LandmarkMap';
-import { areAllDistant, useNearestLandmarks } from './useNearestLandmarks';
+import { areLandmarksDistant, useNearestLandmarks } from './useNearestLandmarks';
 
 export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmarks'>): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
           <OriginChip />
         </View>
       )}
-      {areAllDistant(landmarks) && (
+      {areLandmarksDistant(landmarks) && (
         <Notice tone="landmark" message={t('landmarks.distantNotice')} style={styles.notice} />
       )}
       {isMapSelected && MapView && origin && landmarks.length > 0 ? (

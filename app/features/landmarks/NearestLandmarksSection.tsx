@@ -11,7 +11,7 @@ import { spacing } from '../../ui/theme';
 import { NoOriginState } from '../location/NoOriginState';
 import { useSearchOrigin } from '../location/useSearchOrigin';
 import { LandmarkCard, LandmarkCardSkeleton } from './LandmarkCard';
-import { areAllDistant, useNearestLandmarks } from './useNearestLandmarks';
+import { areLandmarksDistant, useNearestLandmarks } from './useNearestLandmarks';
 
 const MAX_CARD_COUNT = 6;
 
@@ -21,7 +21,7 @@ export function NearestLandmarksSection(): ReactElement | null {
   const navigation = useNavigation();
   const origin = useSearchOrigin();
   const landmarksQuery = useNearestLandmarks();
-  const isDistant = areAllDistant(landmarksQuery.data ?? []);
+  const isDistant = areLandmarksDistant(landmarksQuery.data ?? []);
 
   if (!origin) {
     return <NoOriginState isCompact />;

@@ -11,6 +11,8 @@ export function useNearestLandmarks(): PagedQuery<Schemas['NearbyLandmark']> {
   return usePagedApiQuery('/landmarks', origin && { query: { lat: origin.lat, lng: origin.lng } });
 }
 
-export function areAllDistant([nearestLandmark]: Schemas['NearbyLandmark'][]): boolean {
+/** `landmarks` are ordered by distance. */
+export function areLandmarksDistant(landmarks: Schemas['NearbyLandmark'][]): boolean {
+  const [nearestLandmark] = landmarks;
   return nearestLandmark !== undefined && nearestLandmark.distanceKm > MAX_LOCAL_DISTANCE_KM;
 }

@@ -7,5 +7,6 @@ export function useLastPromotionEnd(store: Schemas['Store'] | null): string | nu
   const items = usePagedApiQuery('/stores/{id}/items', store && { path: { id: store.id } }).data ?? [];
   const endTimestamps = [store, ...items].flatMap(listing => (listing?.isPromoted ? [listing.promotedUntil] : []));
 
+  // ISO 8601 timestamps in UTC sort as text.
   return endTimestamps.sort().at(-1) ?? null;
 }

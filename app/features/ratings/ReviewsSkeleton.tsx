@@ -4,13 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonBlock } from '../../ui/states/Skeleton';
 import { radii, spacing } from '../../ui/theme';
 
-export function ReviewsSkeleton({
-  rowCount = 3,
-  hasSummary,
-}: {
+interface ReviewsSkeletonProps {
   rowCount?: number;
   hasSummary?: boolean;
-}): ReactElement {
+}
+
+export function ReviewsSkeleton({ rowCount = 3, hasSummary }: ReviewsSkeletonProps): ReactElement {
   return (
     <Skeleton style={styles.list}>
       {hasSummary && <SkeletonBlock height={140} borderRadius={radii.card} />}

@@ -13,7 +13,6 @@ import { useCurrentUser } from '../session/useCurrentUser';
 import { type StoreFormValues, toStoreRequestBody } from './storeFormValues';
 
 const FIELD_ALIASES = { lat: 'position' } as const;
-const PUBLISH_FIELD_NAMES = ['photos', 'category', 'position'] as const;
 
 type SubmitAction = 'save' | 'publish';
 
@@ -66,11 +65,15 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
   /** The server reports these fields too, but an invalid form is never sent to it. */
   function markMissingPublishFields(): void {
     const { photos, category, position } = form.getValues();
-    const requiredValues = { photos: photos[0], category, position };
-    for (const name of PUBLISH_FIELD_NAMES) {
-      if (!requiredValues[name]) {
-        form.setError(name, { message: t('fieldErrors.required') });
-      }
+    const requiredError = { message: t('fieldErrors.required') };
+    if (photos.length === 0) {
+      form.setError('photos', requiredError);
+    }
+    if (category === null) {
+      form.setError('category', requiredError);
+    }
+    if (position === null) {
+      form.setError('position', requiredError);
     }
   }
 

@@ -9,12 +9,12 @@ import { StoreRowCard } from './StoreRowCard';
 
 /** A single store gets a full-width card, because a StoreCard would leave half of the row empty. */
 export function StoreCardRow({ stores }: { stores: Schemas['NearbyStore'][] }): ReactElement {
-  const [firstStore, secondStore] = stores;
+  const singleStore = stores.length === 1 ? stores[0] : undefined;
 
-  if (firstStore && !secondStore) {
+  if (singleStore) {
     return (
       <View style={styles.singleStore}>
-        <StoreRowCard store={firstStore} />
+        <StoreRowCard store={singleStore} />
       </View>
     );
   }

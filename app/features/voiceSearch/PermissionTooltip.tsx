@@ -35,6 +35,7 @@ export function PermissionTooltip({ onClose }: { onClose: () => void }): ReactEl
 const useStyles = createThemedStyles(colors => ({
   tooltip: {
     position: 'absolute',
+    // Yoga would resolve '100%' against the height of the search bar, not of the button.
     top: MICROPHONE_BUTTON_SIZE,
     end: -spacing.xs,
     width: 230,

@@ -31,15 +31,15 @@ function NotFoundState({ isCompact }: { isCompact?: boolean }): ReactElement {
 
 export function ErrorState({ error, onRetry, isCompact }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  const isOffline = isConnectionError(error);
+  const isUnreachable = isConnectionError(error);
 
   if (hasErrorCode(error, 'not_found')) {
     return <NotFoundState isCompact={isCompact} />;
   }
   return (
     <EmptyState
-      illustration={isOffline ? 'antenna' : 'tools'}
-      title={t(isOffline ? 'common.noConnectionTitle' : 'common.errorTitle')}
+      illustration={isUnreachable ? 'antenna' : 'tools'}
+      title={t(isUnreachable ? 'common.noConnectionTitle' : 'common.errorTitle')}
       message={getErrorMessage(error)}
       isCompact={isCompact}
     >

@@ -59,3 +59,20 @@ describe('a retry of the request that reached a limit', () => {
     expect(response.body.id).toBe(store.id);
   });
 });
+
+describe("another member's request with the owner's Idempotency-Key", () => {
+  it('does not update the item that the key created', async () => {
+    const owner = await createUser();
+    const path = `/stores/${(await createDraftStore(owner)).id}/items`;
+    const input = { title: 'Mint tea', price: 3.5, currency: 'EUR' };
+    const { body: item } = await postWithKey(owner, path, input);
+    const otherMember = await createUser();
+
+    await otherMember.api
+      .post(path)
+      .set('Idempotency-Key', 'form-1')
+      .send({ ...input, title: 'Sage tea' });
+
+    expect((await owner.api.get(`/items/${item.id}`)).body.title).toBe('Mint tea');
+  });
+});

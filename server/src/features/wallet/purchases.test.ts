@@ -8,6 +8,7 @@ import {
   listTransactions,
   postReceipt,
 } from '../../../test/factories/wallet.ts';
+import { database } from '../../../test/testServer.ts';
 
 describe('POST /wallet/purchases', () => {
   it('completes the order and credits its coins', async () => {
@@ -112,5 +113,16 @@ describe('POST /wallet/purchases', () => {
     await postReceipt(buyer, 'not a receipt', { orderId: order.id }).expect(422);
 
     expect(await listTransactions(buyer)).toMatchObject([{ status: 'failed', failureReason: 'rejected' }]);
+  });
+
+  it("keeps a deleted buyer's paymentRef, and nothing that identifies the buyer", async () => {
+    const buyer = await createUser();
+    const { body: purchase } = await postReceipt(buyer, createDevReceipt(buyer));
+
+    await buyer.api.delete('/me').expect(204);
+
+    const rows = await database.selectFrom('coinTransactions').selectAll().execute();
+    expect(rows).toMatchObject([{ userId: null, paymentRef: purchase.paymentRef }]);
+    expect(JSON.stringify(rows)).not.toContain(buyer.id);
   });
 });

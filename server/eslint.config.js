@@ -1,9 +1,28 @@
+import path from 'node:path';
+
 import js from '@eslint/js';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
+import { createFeatureZones } from '../scripts/featureZones.cjs';
+
 const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
+
+/** A feature imports only from those that follow it. */
+const featuresByArea = {
+  operations: ['admin', 'accountData', 'publicPages', 'feedback', 'reports', 'maintenance'],
+  owner: ['analytics', 'promotions', 'storeManagement', 'itemManagement', 'offerManagement', 'wallet'],
+  content: ['notifications', 'landmarks', 'news', 'banners'],
+  discovery: ['favorites', 'map', 'offerSearch', 'storeSearch'],
+  marketplace: ['claims', 'offers', 'items', 'blocks', 'ratings', 'stores'],
+  platform: ['auth', 'users', 'textSearch', 'media'],
+};
+const featureZones = createFeatureZones(path.join(import.meta.dirname, 'src/features'), featuresByArea);
+const infrastructureZone = {
+  target: ['src/database', 'src/http', 'src/input', 'src/integrations', 'src/jobs'],
+  from: 'src/features',
+};
 
 export default defineConfig(
   globalIgnores(['**/dist', '.media', 'src/database/tables.d.ts', 'admin/src/api/schema.d.ts']),
@@ -30,6 +49,7 @@ export default defineConfig(
     files: ['src/**'],
     ignores: testFiles,
     rules: {
+      'import-x/no-restricted-paths': ['error', { zones: [infrastructureZone, ...featureZones] }],
       'no-restricted-imports': [
         'error',
         { patterns: [{ regex: '\\.\\./(dev|test|bench)/', message: 'src/ must run without dev/, test/ and bench/.' }] },

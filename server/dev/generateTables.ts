@@ -16,7 +16,7 @@ await runEntryPoint(async () => {
     camelCase: true,
     dateParser: 'string',
     typeMapping: { int8: 'number', numeric: 'number' },
-    customImports: { OpeningHours: '../features/stores/openingHours.ts' },
+    customImports: { OpeningHours: '../features/marketplace/stores/openingHours.ts' },
     overrides: { columns: { 'stores.hours': 'Generated<OpeningHours>' } },
   });
   await dropDatabase(databaseUrl);

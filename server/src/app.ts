@@ -3,10 +3,10 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.ts';
-import { createConsoleRouter } from './features/admin/consoleRouter.ts';
-import { createMediaFileRouter } from './features/media/mediaFileRouter.ts';
-import { createLegalPageRouter } from './features/publicPages/legalPageRouter.ts';
-import { createSharePageRouter } from './features/publicPages/sharePageRouter.ts';
+import { createConsoleRouter } from './features/operations/admin/consoleRouter.ts';
+import { createLegalPageRouter } from './features/operations/publicPages/legalPageRouter.ts';
+import { createSharePageRouter } from './features/operations/publicPages/sharePageRouter.ts';
+import { createMediaFileRouter } from './features/platform/media/mediaFileRouter.ts';
 import { createRequestContext } from './http/context.ts';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
@@ -24,7 +24,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   for (const { contract, sendResponse } of routes) {
     app[contract.method](contract.path, async (request, response) => {
-      await sendResponse(await createRequestContext(dependencies, request), request, response);
+      await sendResponse(await createRequestContext(dependencies, request, contract.access), request, response);
     });
   }
   app.use(createMediaFileRouter(dependencies));

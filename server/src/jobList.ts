@@ -1,11 +1,12 @@
-import { analyticsJobs } from './features/analytics/jobs.ts';
-import { codeMailJob } from './features/auth/codeMailJob.ts';
-import { appleRevocationJob } from './features/auth/identityRemoval.ts';
-import { expiredRowPruningJob } from './features/maintenance/expiredRowPruning.ts';
-import { mediaDeletionJob } from './features/media/mediaDeletion.ts';
-import { mediaPruningJob } from './features/media/mediaPruning.ts';
-import { notificationJobs } from './features/notifications/jobs.ts';
-import { walletJobs } from './features/wallet/jobs.ts';
+import { notificationJobs } from './features/content/notifications/jobs.ts';
+import { expiredRowPruningJob } from './features/operations/maintenance/expiredRowPruning.ts';
+import { analyticsJobs } from './features/owner/analytics/jobs.ts';
+import { walletJobs } from './features/owner/wallet/jobs.ts';
+import { codeMailJob } from './features/platform/auth/codeMailJob.ts';
+import { appleRevocationJob } from './features/platform/auth/identityRemoval.ts';
+import { mediaDeletionJob } from './features/platform/media/mediaDeletion.ts';
+import { mediaPruningJob } from './features/platform/media/mediaPruning.ts';
+import { reindexJob } from './features/platform/textSearch/reindexing.ts';
 import type { Job } from './jobs/job.ts';
 
 export const jobs: Job[] = [
@@ -14,6 +15,7 @@ export const jobs: Job[] = [
   mediaDeletionJob,
   mediaPruningJob,
   expiredRowPruningJob,
+  reindexJob,
   ...walletJobs,
   ...analyticsJobs,
   ...notificationJobs,

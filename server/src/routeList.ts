@@ -1,26 +1,31 @@
-import { accountDataRoutes } from './features/accountData/routes.ts';
-import { adminRoutes } from './features/admin/routes.ts';
-import { analyticsRoutes } from './features/analytics/routes.ts';
-import { authRoutes } from './features/auth/routes.ts';
-import { bannerRoutes } from './features/banners/routes.ts';
-import { blockRoutes } from './features/blocks/routes.ts';
-import { claimRoutes } from './features/claims/routes.ts';
-import { discoveryRoutes } from './features/discovery/routes.ts';
-import { favoriteRoutes } from './features/favorites/routes.ts';
-import { feedbackRoutes } from './features/feedback/routes.ts';
-import { healthRoutes } from './features/health/routes.ts';
-import { itemRoutes } from './features/items/routes.ts';
-import { landmarkRoutes } from './features/landmarks/routes.ts';
-import { mediaRoutes } from './features/media/routes.ts';
-import { newsRoutes } from './features/news/routes.ts';
-import { notificationRoutes } from './features/notifications/routes.ts';
-import { offerRoutes } from './features/offers/routes.ts';
-import { promotionRoutes } from './features/promotions/routes.ts';
-import { ratingRoutes } from './features/ratings/routes.ts';
-import { reportRoutes } from './features/reports/routes.ts';
-import { storeRoutes } from './features/stores/routes.ts';
-import { userRoutes } from './features/users/routes.ts';
-import { walletRoutes } from './features/wallet/routes.ts';
+import { bannerRoutes } from './features/content/banners/routes.ts';
+import { landmarkRoutes } from './features/content/landmarks/routes.ts';
+import { newsRoutes } from './features/content/news/routes.ts';
+import { notificationRoutes } from './features/content/notifications/routes.ts';
+import { favoriteRoutes } from './features/discovery/favorites/routes.ts';
+import { mapRoutes } from './features/discovery/map/routes.ts';
+import { offerSearchRoutes } from './features/discovery/offerSearch/routes.ts';
+import { storeSearchRoutes } from './features/discovery/storeSearch/routes.ts';
+import { blockRoutes } from './features/marketplace/blocks/routes.ts';
+import { claimRoutes } from './features/marketplace/claims/routes.ts';
+import { itemRoutes } from './features/marketplace/items/routes.ts';
+import { offerRoutes } from './features/marketplace/offers/routes.ts';
+import { ratingRoutes } from './features/marketplace/ratings/routes.ts';
+import { storeRoutes } from './features/marketplace/stores/routes.ts';
+import { accountDataRoutes } from './features/operations/accountData/routes.ts';
+import { adminRoutes } from './features/operations/admin/routes.ts';
+import { feedbackRoutes } from './features/operations/feedback/routes.ts';
+import { healthRoutes } from './features/operations/maintenance/healthRoutes.ts';
+import { reportRoutes } from './features/operations/reports/routes.ts';
+import { analyticsRoutes } from './features/owner/analytics/routes.ts';
+import { itemManagementRoutes } from './features/owner/itemManagement/routes.ts';
+import { offerManagementRoutes } from './features/owner/offerManagement/routes.ts';
+import { promotionRoutes } from './features/owner/promotions/routes.ts';
+import { storeManagementRoutes } from './features/owner/storeManagement/routes.ts';
+import { walletRoutes } from './features/owner/wallet/routes.ts';
+import { authRoutes } from './features/platform/auth/routes.ts';
+import { mediaRoutes } from './features/platform/media/routes.ts';
+import { userRoutes } from './features/platform/users/routes.ts';
 import type { Route } from './http/route.ts';
 
 export const routes: Route[] = [
@@ -28,10 +33,15 @@ export const routes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...mediaRoutes,
-  ...discoveryRoutes,
+  ...storeSearchRoutes,
+  ...mapRoutes,
   ...storeRoutes,
+  ...storeManagementRoutes,
   ...itemRoutes,
+  ...itemManagementRoutes,
+  ...offerSearchRoutes,
   ...offerRoutes,
+  ...offerManagementRoutes,
   ...claimRoutes,
   ...ratingRoutes,
   ...favoriteRoutes,

@@ -3,7 +3,8 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import type { Dependencies } from './dependencies.ts';
-import { startPushServer, type UpgradeListener } from './features/notifications/push/pushServer.ts';
+import { startPushServer, type UpgradeListener } from './features/content/notifications/push/pushServer.ts';
+import { enqueueReindexIfOutdated } from './features/platform/textSearch/reindexing.ts';
 import { jobs } from './jobList.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
 
@@ -46,6 +47,7 @@ export async function startServer(
   dependencies: Dependencies,
   address: ListenAddress,
 ): Promise<RunningServer> {
+  await enqueueReindexIfOutdated(dependencies.database);
   const pushServer = await startPushServer(dependencies);
   const httpServer = await startHttpServer(app, address, pushServer.handleUpgrade);
   const stopJobRunner = startJobRunner(dependencies, jobs);

@@ -1,6 +1,7 @@
 // Importing this module gives the test server the real verifiers, aimed at a loopback server that publishes a key set
 // and imitates Apple's token and revocation endpoints.
 import { once } from 'node:events';
+
 import express from 'express';
 import { exportJWK, generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import { afterAll, beforeEach } from 'vitest';

@@ -1,4 +1,4 @@
-import { indexStoreText } from '../src/features/textSearch/textIndex.ts';
+import { indexStoreText } from '../src/features/platform/textSearch/textIndex.ts';
 import { visitorApi } from './apiClient.ts';
 import { BERLIN } from './factories/stores.ts';
 import { database } from './testServer.ts';

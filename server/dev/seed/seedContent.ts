@@ -1,4 +1,4 @@
-import { saveImage } from '../../src/features/media/uploads.ts';
+import { saveImage } from '../../src/features/platform/media/uploads.ts';
 import { type DemoBanner, demoBanners } from './data/demoBanners.ts';
 import { demoNews, type DemoPost } from './data/demoNews.ts';
 import { berlinLandmarks } from './data/landmarks/berlinLandmarks.ts';

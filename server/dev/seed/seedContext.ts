@@ -1,6 +1,6 @@
 import type { DatabaseTransaction } from '../../src/database/connection.ts';
 import type { Dependencies } from '../../src/dependencies.ts';
-import { saveImage } from '../../src/features/media/uploads.ts';
+import { saveImage } from '../../src/features/platform/media/uploads.ts';
 import { type DemoPicture, renderDemoPicture } from './pictures/renderDemoPicture.ts';
 
 /** `database` is the one transaction of the seed, so that an interrupted seed leaves the database empty. */

@@ -1,6 +1,6 @@
-import { findDelivery } from '../../src/features/notifications/deliveries.ts';
-import type { NotificationEvent } from '../../src/features/notifications/eventSchema.ts';
-import { isOfferActive } from '../../src/features/offers/offerActivity.ts';
+import { findDelivery } from '../../src/features/content/notifications/deliveries.ts';
+import { buildActiveOfferCondition } from '../../src/features/marketplace/offers/offerActivity.ts';
+import type { NotificationEvent } from '../../src/jobs/notificationEvents.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededUsers } from './seedUsers.ts';
 
@@ -31,7 +31,7 @@ async function listOfferEvents({ database, now }: SeedContext, userId: string): 
     .innerJoin('favorites', 'favorites.storeId', 'offers.storeId')
     .select(['offers.id as eventId', 'startsAt as createdAt'])
     .where('userId', '=', userId)
-    .where(isOfferActive(now))
+    .where(buildActiveOfferCondition(now))
     .orderBy('startsAt', 'desc')
     .limit(EVENTS_PER_TYPE)
     .execute();

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 
-import { insertClaim } from '../../src/features/claims/claiming.ts';
-import { computeOfferColumns } from '../../src/features/offers/offerRules.ts';
+import { insertClaim } from '../../src/features/marketplace/claims/claiming.ts';
+import { computeOfferColumns } from '../../src/features/owner/offerManagement/offerRules.ts';
 import { type DemoOffer, demoOffers } from './data/demoOffers.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';

@@ -1,10 +1,10 @@
 import { DateTime } from 'luxon';
 
 import type { PromotionPlan } from '../../src/database/tables.js';
-import { buyPromotion } from '../../src/features/promotions/promoting.ts';
-import { COIN_PACKS } from '../../src/features/wallet/coinPacks.ts';
-import { recordTransaction } from '../../src/features/wallet/ledger.ts';
-import type { CoinPack } from '../../src/features/wallet/schemas.ts';
+import { buyPromotion } from '../../src/features/owner/promotions/promoting.ts';
+import { COIN_PACKS } from '../../src/features/owner/wallet/coinPacks.ts';
+import { recordTransaction } from '../../src/features/owner/wallet/ledger.ts';
+import type { CoinPack } from '../../src/features/owner/wallet/schemas.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';
 import type { SeededUsers } from './seedUsers.ts';

@@ -1,6 +1,6 @@
-import { changeRatings } from '../../src/features/ratings/ratingTotals.ts';
-import { getTargetColumn } from '../../src/features/ratings/ratedListings.ts';
-import { MAX_STARS, type RatingTarget } from '../../src/features/ratings/schemas.ts';
+import { getTargetColumn } from '../../src/features/marketplace/ratings/ratedListings.ts';
+import { changeRatings } from '../../src/features/marketplace/ratings/ratingTotals.ts';
+import { MAX_STARS, type RatingTarget } from '../../src/features/marketplace/ratings/schemas.ts';
 import { REVIEWER_NAMES } from './data/reviews/reviewerNames.ts';
 import { type DemoReview, ITEM_REVIEWS, STORE_REVIEWS } from './data/reviews/reviewTexts.ts';
 import type { SeedContext } from './seedContext.ts';

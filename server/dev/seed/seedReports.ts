@@ -1,4 +1,4 @@
-import { changeRatings } from '../../src/features/ratings/ratingTotals.ts';
+import { changeRatings } from '../../src/features/marketplace/ratings/ratingTotals.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';
 import type { SeededUsers } from './seedUsers.ts';

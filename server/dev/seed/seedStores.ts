@@ -1,5 +1,6 @@
-import { computeStoreColumns } from '../../src/features/stores/storeColumns.ts';
-import { indexStoreText } from '../../src/features/textSearch/textIndex.ts';
+import { storeInputSchema } from '../../src/features/marketplace/stores/schemas.ts';
+import { computeStoreColumns } from '../../src/features/owner/storeManagement/storeColumns.ts';
+import { indexStoreText } from '../../src/features/platform/textSearch/textIndex.ts';
 import type { DemoStore } from './data/demoStore.ts';
 import { demoStores } from './data/demoStores.ts';
 import type { SeedContext } from './seedContext.ts';
@@ -34,16 +35,16 @@ async function seedItems(
 async function seedStore(context: SeedContext, demoStore: DemoStore, ownerId: string): Promise<SeededStore> {
   const { database, savePicture } = context;
   const photoIds = await Promise.all(demoStore.pictures.map(picture => savePicture(ownerId, picture)));
-  const columns = await computeStoreColumns(database, { phone: null, ...demoStore, ownerId, photoIds }, {});
+  const columns = computeStoreColumns(storeInputSchema.parse(demoStore));
 
   const store = await database
     .insertInto('stores')
-    .values({ ...columns, status: 'published' })
-    .returning(['id', 'ownerId', 'timeZone'])
+    .values({ ...columns, name: demoStore.name, ownerId, photoIds, status: 'published' })
+    .returning(['id', 'timeZone'])
     .executeTakeFirstOrThrow();
-  const itemIds = await seedItems(context, store, demoStore);
+  const itemIds = await seedItems(context, { ...store, ownerId }, demoStore);
   await indexStoreText(database, store.id);
-  return { ...store, itemIds, demoStore };
+  return { ...store, ownerId, itemIds, demoStore };
 }
 
 function selectOwnerId({ ownerId, merchantIds }: SeededUsers, storeIndex: number): string {

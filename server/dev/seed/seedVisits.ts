@@ -1,5 +1,5 @@
-import { getAnalytics } from '../../src/features/analytics/analyticsQueries.ts';
-import type { Counts } from '../../src/features/analytics/schemas.ts';
+import { getAnalytics } from '../../src/features/owner/analytics/analyticsQueries.ts';
+import type { Counts } from '../../src/features/owner/analytics/schemas.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';
 import type { SeededUsers } from './seedUsers.ts';
@@ -39,7 +39,7 @@ export async function seedVisits(
   for (const store of stores.filter(({ ownerId }) => ownerId === users.ownerId)) {
     const { days } = await getAnalytics(database, {
       storeId: store.id,
-      userId: store.ownerId,
+      actor: { kind: 'member', userId: store.ownerId },
       dayCount: DAY_COUNT,
       now,
     });

@@ -1,4 +1,4 @@
-import { deleteAccountByEmail } from '../features/accountData/accountDeletion.ts';
+import { deleteAccountByEmail } from '../features/operations/accountData/accountDeletion.ts';
 import { readEmailArgument } from './emailArgument.ts';
 import { runDatabaseCommand } from './runDatabaseCommand.ts';
 

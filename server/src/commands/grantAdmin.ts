@@ -1,4 +1,4 @@
-import { grantAdminRole } from '../features/admin/adminRole.ts';
+import { grantAdminRole } from '../features/operations/admin/adminRole.ts';
 import { readEmailArgument } from './emailArgument.ts';
 import { runDatabaseCommand } from './runDatabaseCommand.ts';
 

@@ -1,4 +1,4 @@
-import { reindexAllStores } from '../features/textSearch/textIndex.ts';
+import { reindexAllStores } from '../features/platform/textSearch/reindexing.ts';
 import { runDatabaseCommand } from './runDatabaseCommand.ts';
 
 await runDatabaseCommand(async ({ database }) => {

@@ -4,9 +4,9 @@ import path from 'node:path';
 import { runMigrations } from 'graphile-worker';
 import { type Migration, Migrator, sql } from 'kysely';
 
-import type { DatabaseConnection } from './connection.ts';
+import type { Database, DatabaseConnection } from './connection.ts';
 
-const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
+export const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const fileNames = (await readdir(MIGRATIONS_DIRECTORY)).filter(fileName => fileName.endsWith('.sql'));
@@ -23,9 +23,13 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({ db: database, provider: { getMigrations } });
+}
+
 /** Applies the pending SQL files in name order, in one transaction, and then the job queue's own migrations. */
 export async function migrateDatabase({ database, pool }: DatabaseConnection): Promise<void> {
-  const { error } = await new Migrator({ db: database, provider: { getMigrations } }).migrateToLatest();
+  const { error } = await createMigrator(database).migrateToLatest();
   if (error) {
     throw error;
   }

@@ -1,6 +1,8 @@
 import type { Request } from 'express';
 
+import { type Actor, VISITOR } from '../actor.ts';
 import type { Dependencies } from '../dependencies.ts';
+import type { Access } from './access.ts';
 import { type AuthenticatedUser, authenticateUser } from './authentication.ts';
 import { getClientIp } from './clientIp.ts';
 
@@ -8,6 +10,7 @@ import { getClientIp } from './clientIp.ts';
 export interface RequestContext extends Dependencies {
   /** `null` for a visitor. */
   user: AuthenticatedUser | null;
+  actor: Actor;
   /** One instant for the whole request. */
   now: Date;
   /** The origin for URLs in the response, without a trailing slash. */
@@ -19,11 +22,24 @@ export interface MemberContext extends RequestContext {
   user: AuthenticatedUser;
 }
 
-export async function createRequestContext(dependencies: Dependencies, request: Request): Promise<RequestContext> {
+function identifyActor(user: AuthenticatedUser | null, access: Access): Actor {
+  if (!user) {
+    return VISITOR;
+  }
+  return { kind: access === 'admin' && user.role === 'admin' ? 'administrator' : 'member', userId: user.id };
+}
+
+export async function createRequestContext(
+  dependencies: Dependencies,
+  request: Request,
+  access: Access,
+): Promise<RequestContext> {
+  const user = await authenticateUser(dependencies, request.headers.authorization);
   return {
     ...dependencies,
     logger: request.log,
-    user: await authenticateUser(dependencies, request.headers.authorization),
+    user,
+    actor: identifyActor(user, access),
     now: dependencies.getCurrentTime(),
     baseUrl: dependencies.settings.publicUrl ?? `${request.protocol}://${request.host}`,
     clientIp: getClientIp(request),

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../database/connection.ts';
+import { runInTransaction } from '../database/transactions.ts';
 import { computeSha256 } from '../hashing.ts';
 
 export const idempotencyKeySchema = z.string().min(1).max(255).optional();
@@ -18,29 +20,27 @@ function deriveUuid(text: string): string {
   return computeSha256(text).replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-interface Creation<Result> {
+interface Creation<Context, Result> {
   tableName: 'stores' | 'items' | 'offers';
   /** The id of the owner or parent, within which `idempotencyKey` is unique. */
   scopeId: string;
   idempotencyKey: string | undefined;
-  createEntity: (id: string) => Promise<Result>;
-  updateEntity: (id: string) => Promise<Result>;
+  createEntity: (transactionContext: Context, id: string) => Promise<Result>;
+  updateEntity: (transactionContext: Context, id: string) => Promise<Result>;
 }
 
 /** The key determines the entity's id, so a retry after a lost response updates the entity and adds no second one. */
-export async function createEntityOnce<Result>(
-  database: Database,
-  { tableName, scopeId, idempotencyKey, createEntity, updateEntity }: Creation<Result>,
+export function createEntityOnce<Context extends { database: Database }, Result>(
+  context: Context,
+  { tableName, scopeId, idempotencyKey, createEntity, updateEntity }: Creation<Context, Result>,
 ): Promise<Result> {
   const id = idempotencyKey ? deriveUuid(`${scopeId} ${idempotencyKey}`) : randomUUID();
-  try {
-    return await createEntity(id);
-  } catch (error) {
-    // A retry fails on the primary key or, if the first request reached a limit, on that limit.
-    const existingRow = await database.selectFrom(tableName).select('id').where('id', '=', id).executeTakeFirst();
-    if (existingRow) {
-      return updateEntity(id);
-    }
-    throw error;
-  }
+
+  return runInTransaction(context.database, async transaction => {
+    // The lock makes a concurrent request with the same key wait, and then find the row.
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended(${id}, 0))`.execute(transaction);
+    const existingRow = await transaction.selectFrom(tableName).select('id').where('id', '=', id).executeTakeFirst();
+    const writeEntity = existingRow ? updateEntity : createEntity;
+    return writeEntity({ ...context, database: transaction }, id);
+  });
 }

@@ -27,7 +27,7 @@ interface EnqueueOptions {
 /** Pass the transaction that causes the job as `database`, so that both commit or neither does. */
 export async function enqueueJob<Payload>(
   database: Database,
-  job: Job<Payload>,
+  job: Pick<Job<Payload>, 'name' | 'payloadSchema'>,
   payload: NoInfer<Payload>,
   { runAt, jobKey }: EnqueueOptions = {},
 ): Promise<void> {

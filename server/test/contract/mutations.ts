@@ -11,7 +11,7 @@ const CURSOR_CONTENT = {
   endsAt: TIMESTAMP,
   queryTime: TIMESTAMP,
   tier: 'regular',
-  level: 0,
+  levelName: 'exact',
   chord: 0,
   ratingAvg: 0,
   isPromoted: true,

@@ -1,4 +1,4 @@
-import { issueEmailCode } from '../../src/features/auth/emailCodes.ts';
+import { issueEmailCode } from '../../src/features/platform/auth/emailCodes.ts';
 import { BERLIN } from '../factories/stores.ts';
 import { createJpeg } from '../factories/uploads.ts';
 import { createDevReceipt } from '../factories/wallet.ts';

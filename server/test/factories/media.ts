@@ -1,4 +1,4 @@
-import { buildPhotoUrl } from '../../src/features/media/mediaUrls.ts';
+import { buildPhotoUrl } from '../../src/features/platform/media/mediaUrls.ts';
 import { database, server } from '../testServer.ts';
 
 /** Returns the URL of a `media` row that has no files, for tests that do not load the image. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { enqueueNotification } from '../../src/features/notifications/events.ts';
+import { enqueueNotification } from '../../src/jobs/notificationEvents.ts';
 import { database, dependencies, runQueuedJobs, setCurrentTime } from '../testServer.ts';
 import { createNewsPost } from './content.ts';
 

@@ -1,4 +1,4 @@
-import { changeRatings } from '../../src/features/ratings/ratingTotals.ts';
+import { changeRatings } from '../../src/features/marketplace/ratings/ratingTotals.ts';
 import { database } from '../testServer.ts';
 import { createItem } from './items.ts';
 import { createPublishedStore } from './stores.ts';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatOpenMinutes, WEEKDAYS } from '../../src/features/stores/openingHours.ts';
-import { computeLocationColumns } from '../../src/features/stores/storeColumns.ts';
-import { reindexAllStores } from '../../src/features/textSearch/textIndex.ts';
+import { formatOpenMinutes, WEEKDAYS } from '../../src/features/marketplace/stores/openingHours.ts';
+import { computeLocationColumns } from '../../src/features/owner/storeManagement/storeColumns.ts';
+import { reindexAllStores } from '../../src/features/platform/textSearch/reindexing.ts';
 import { database } from '../testServer.ts';
 import { BERLIN } from './stores.ts';
 import { createUser } from './users.ts';

@@ -1,3 +1,4 @@
+import { insertStore, writeStoreColumns } from '../../src/features/owner/storeManagement/storeWrites.ts';
 import { database } from '../testServer.ts';
 import { createPhotoUrl } from './media.ts';
 
@@ -20,6 +21,16 @@ export async function createPublishedStore(owner, fields = {}) {
   const draft = await createDraftStore(owner, fields);
   const { body: store } = await owner.api.post(`/stores/${draft.id}/publish`).expect(200);
   return store;
+}
+
+/** Publishes a store that has no owner and no photo. */
+export function createUnclaimedStore(fields = {}) {
+  const context = { actor: { kind: 'administrator', userId: null }, now: new Date() };
+  const input = { name: 'Cedar House', category: 'restaurant', ...BERLIN, ...fields };
+  return database.transaction().execute(async transaction => {
+    const draft = await insertStore(transaction, context, { ownerId: null, source: 'operator' }, input);
+    return writeStoreColumns(transaction, context, draft, { status: 'published' });
+  });
 }
 
 /** Sets columns that no owner route writes, such as `promotedUntil`. */

@@ -1,5 +1,8 @@
 import sharp from 'sharp';
 
+import { mediaPruningJob } from '../../src/features/platform/media/mediaPruning.ts';
+import { dependencies, runQueuedJobs, setCurrentTime } from '../testServer.ts';
+
 export function createJpeg() {
   return sharp({ create: { width: 8, height: 8, channels: 3, background: 'coral' } })
     .jpeg()
@@ -15,4 +18,10 @@ export async function uploadPhoto(member) {
 /** Returns the HTTP statuses of both sizes of an upload. */
 export function fetchStatuses({ url, thumbnailUrl }) {
   return Promise.all([url, thumbnailUrl].map(async fileUrl => (await fetch(fileUrl)).status));
+}
+
+export async function pruneAfterDays(dayCount) {
+  setCurrentTime(Date.now() + dayCount * 24 * 60 * 60 * 1000);
+  await mediaPruningJob.runJob(dependencies);
+  await runQueuedJobs();
 }

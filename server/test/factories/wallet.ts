@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { walletJobs } from '../../src/features/wallet/jobs.ts';
-import { debitCoins, recordTransaction } from '../../src/features/wallet/ledger.ts';
+import { walletJobs } from '../../src/features/owner/wallet/jobs.ts';
+import { debitCoins, recordTransaction } from '../../src/features/owner/wallet/ledger.ts';
 import { database, dependencies } from '../testServer.ts';
 
 /** Credits any number of coins, which no pack could. */

@@ -116,6 +116,7 @@ export const arabicMessages: typeof englishMessages = {
     emptyMessage: 'تظهر المتاجر هنا حين ينشئها أصحابها في التطبيق.',
     showRatings: 'التقييمات',
     openPage: 'الصفحة العامة',
+    unclaimed: 'بلا مالك',
   },
   ratings: {
     title: 'التقييمات',

@@ -115,6 +115,7 @@ export const englishMessages = {
     emptyMessage: 'Stores appear here as owners create them in the app.',
     showRatings: 'Ratings',
     openPage: 'Public page',
+    unclaimed: 'No owner',
   },
   ratings: {
     title: 'Ratings',

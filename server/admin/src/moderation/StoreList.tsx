@@ -35,6 +35,7 @@ function StoreActions({ store }: { store: Store }): ReactElement {
 }
 
 export function StoreRow({ entry: store }: { entry: Store }): ReactElement {
+  const translate = useTranslate();
   const { formatDateTime, formatNumber } = useFormatters();
   const ratingSummary = store.ratingCount > 0 && `★ ${store.ratingAvg.toFixed(1)} (${formatNumber(store.ratingCount)})`;
   return (
@@ -42,7 +43,12 @@ export function StoreRow({ entry: store }: { entry: Store }): ReactElement {
       tile={<IconTile icon={RESOURCE_ICONS.stores} imageUrl={store.thumbnailUrl} />}
       title={store.name}
       badges={<StatusBadge status={store.status} />}
-      facts={[ratingSummary, store.ownerName, store.ownerEmail, formatDateTime(store.createdAt)]}
+      facts={[
+        ratingSummary,
+        store.ownerName ?? translate('stores.unclaimed'),
+        store.ownerEmail,
+        formatDateTime(store.createdAt),
+      ]}
       actions={<StoreActions store={store} />}
     >
       <RowText text={store.address} />

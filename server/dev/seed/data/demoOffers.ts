@@ -1,4 +1,4 @@
-import type { OfferInput } from '../../../src/features/offers/schemas.ts';
+import type { OfferInput } from '../../../src/features/marketplace/offers/schemas.ts';
 
 interface DemoClaim {
   holder: 'owner' | 'member' | 'admin' | 'merchant';

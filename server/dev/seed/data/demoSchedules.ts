@@ -1,4 +1,4 @@
-import type { OpeningHours } from '../../../src/features/stores/openingHours.ts';
+import type { OpeningHours } from '../../../src/features/marketplace/stores/openingHours.ts';
 
 function repeatMondayToFriday(dayHours: string): OpeningHours {
   return { mon: dayHours, tue: dayHours, wed: dayHours, thu: dayHours, fri: dayHours };

@@ -1,5 +1,5 @@
-import type { OpeningHours } from '../../../src/features/stores/openingHours.ts';
-import type { Category } from '../../../src/features/stores/schemas.ts';
+import type { OpeningHours } from '../../../src/features/marketplace/stores/openingHours.ts';
+import type { Category } from '../../../src/features/marketplace/stores/schemas.ts';
 import type { DemoPicture } from '../pictures/renderDemoPicture.ts';
 
 interface DemoItem {

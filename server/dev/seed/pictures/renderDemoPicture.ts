@@ -1,5 +1,7 @@
 import path from 'node:path';
+
 import sharp, { type OutputInfo, type OverlayOptions } from 'sharp';
+
 import { buildBackgroundSvg, type PaletteName } from './buildBackgroundSvg.ts';
 import type { ObjectName } from './objectName.ts';
 

@@ -1,4 +1,5 @@
 import type { KeyObject } from 'node:crypto';
+
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 

@@ -1,4 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
+
 import { z } from 'zod';
 
 import { parseEnvironment } from '../../environment.ts';

@@ -1,4 +1,4 @@
-import type { Category } from '../../../../src/features/stores/schemas.ts';
+import type { Category } from '../../../../src/features/marketplace/stores/schemas.ts';
 
 export type DemoReview = [stars: number, text: string, replyText?: string];
 

@@ -1,0 +1,19 @@
+import type { RequestContext } from '../../../http/context.ts';
+import { fetchNewestFirstPage, mapPage, type Page } from '../../../http/pagination.ts';
+import { buildPhotoUrl } from '../../platform/media/mediaUrls.ts';
+import type { Banner, BannerQuery } from './schemas.ts';
+
+export async function listActiveBanners(
+  { database, baseUrl, now }: RequestContext,
+  { placement, ...pageQuery }: BannerQuery,
+): Promise<Page<Banner>> {
+  const query = database
+    .selectFrom('banners')
+    .selectAll()
+    .where('placement', '=', placement)
+    .where('startsAt', '<=', now)
+    .where('endsAt', '>', now);
+
+  const page = await fetchNewestFirstPage(query, 'banners', pageQuery);
+  return mapPage(page, banner => ({ ...banner, imageUrl: buildPhotoUrl(baseUrl, banner.imageId) }));
+}

@@ -1,0 +1,53 @@
+import { type Selectable, sql, type SqlBool } from 'kysely';
+
+import type { Landmarks } from '../../../database/tables.js';
+import { createNotFoundError } from '../../../http/apiError.ts';
+import type { RequestContext } from '../../../http/context.ts';
+import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
+import { buildChord, convertChordToKm, buildRadiusCondition } from '../../discovery/storeSearch/distance.ts';
+import { buildCoverUrls, buildPhotoUrls } from '../../platform/media/mediaUrls.ts';
+import type { Landmark, LandmarkSearch, NearbyLandmark } from './schemas.ts';
+
+const SUMMARY_COLUMNS = ['id', 'name', 'photoIds', 'lat', 'lng', 'country'] as const;
+
+type LandmarkRow = Pick<Selectable<Landmarks>, (typeof SUMMARY_COLUMNS)[number] | 'guide'>;
+
+export function toLandmarkResponse(baseUrl: string, landmark: LandmarkRow): Landmark {
+  return { ...landmark, ...buildPhotoUrls(baseUrl, landmark.photoIds) };
+}
+
+export async function getLandmark({ database, baseUrl }: RequestContext, landmarkId: string): Promise<Landmark> {
+  const landmark = await database
+    .selectFrom('landmarks')
+    .select([...SUMMARY_COLUMNS, 'guide'])
+    .where('id', '=', landmarkId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Landmark', landmarkId));
+  return toLandmarkResponse(baseUrl, landmark);
+}
+
+export async function listNearestLandmarks(
+  { database, baseUrl }: RequestContext,
+  { radius, limit, cursor, ...origin }: LandmarkSearch,
+): Promise<Page<NearbyLandmark>> {
+  const chord = buildChord('landmarks.position', origin);
+
+  let query = database
+    .selectFrom('landmarks')
+    .select([...SUMMARY_COLUMNS, chord.as('chord')])
+    .orderBy('chord')
+    .orderBy('id')
+    .limit(limit + 1);
+  if (radius !== undefined) {
+    query = query.where(buildRadiusCondition('landmarks.position', { ...origin, radius }));
+  }
+  if (cursor) {
+    query = query.where(sql<SqlBool>`(${chord}, id) > (${cursor.chord}, ${cursor.id})`);
+  }
+
+  const page = createPage(await query.execute(), limit, landmark => ({ chord: landmark.chord, id: landmark.id }));
+  return mapPage(page, landmark => ({
+    ...landmark,
+    ...buildCoverUrls(baseUrl, landmark.photoIds),
+    distanceKm: convertChordToKm(landmark.chord),
+  }));
+}

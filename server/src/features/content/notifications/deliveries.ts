@@ -1,0 +1,159 @@
+// Each function reads the current state of an event's subject, and returns undefined if the event no longer applies.
+import { type Insertable, sql, type SqlBool } from 'kysely';
+
+import type { Database } from '../../../database/connection.ts';
+import type { Notifications, RatingStatus } from '../../../database/tables.js';
+import type { ModerationEvent, NotificationEvent } from '../../../jobs/notificationEvents.ts';
+import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
+import type { NotificationKind } from './notificationKinds.ts';
+import {
+  type RecipientQuery,
+  selectActivityRecipient,
+  selectModerationRecipient,
+  selectNewsRecipients,
+  selectOfferRecipients,
+} from './recipients.ts';
+
+export interface Delivery {
+  /** The columns that the rows of all recipients share. */
+  columns: Omit<Insertable<Notifications>, 'userId' | 'eventId'> & { kind: NotificationKind };
+  recipients: RecipientQuery;
+}
+
+interface RatingDetails {
+  authorId: string;
+  ownerId: string | null;
+  storeId: string;
+  itemId: string | null;
+  status: RatingStatus;
+}
+
+function findRatingDetails(database: Database, ratingId: string): Promise<RatingDetails | undefined> {
+  return database
+    .selectFrom('ratings')
+    .leftJoin('items', 'items.id', 'ratings.itemId')
+    .innerJoin('stores', join => join.on('stores.id', '=', eb => eb.fn.coalesce('ratings.storeId', 'items.storeId')))
+    .select(['ratings.userId as authorId', 'ownerId', 'stores.id as storeId', 'itemId', 'ratings.status'])
+    .where('ratings.id', '=', ratingId)
+    .executeTakeFirst();
+}
+
+async function findRatingDelivery(
+  database: Database,
+  kind: 'review' | 'reply',
+  ratingId: string,
+): Promise<Delivery | undefined> {
+  const rating = await findRatingDetails(database, ratingId);
+  if (rating?.status !== 'visible') {
+    return undefined;
+  }
+
+  const { authorId, ownerId, storeId, itemId } = rating;
+  const [actorId, recipientId] = kind === 'review' ? [authorId, ownerId] : [ownerId, authorId];
+  return {
+    columns: { kind, actorId, storeId, itemId, ratingId },
+    recipients: selectActivityRecipient(database, recipientId, actorId),
+  };
+}
+
+async function findOfferDelivery(database: Database, offerId: string, now: Date): Promise<Delivery | undefined> {
+  const store = await database
+    .selectFrom('offers')
+    .innerJoin('stores', 'stores.id', 'offers.storeId')
+    .select('stores.id')
+    .where('offers.id', '=', offerId)
+    .where('stores.status', '=', 'published')
+    .where(buildActiveOfferCondition(now))
+    .executeTakeFirst();
+  return (
+    store && {
+      columns: { kind: 'offer', storeId: store.id, offerId },
+      recipients: selectOfferRecipients(database, store.id),
+    }
+  );
+}
+
+async function findNewsDelivery(database: Database, postId: string, now: Date): Promise<Delivery | undefined> {
+  const post = await database
+    .selectFrom('newsPosts')
+    .select('kind')
+    .where('id', '=', postId)
+    .where('publishedAt', '<=', now)
+    .executeTakeFirst();
+  return post && { columns: { kind: post.kind, postId }, recipients: selectNewsRecipients(database) };
+}
+
+async function findPromotionDelivery(
+  database: Database,
+  promotionId: string,
+  now: Date,
+): Promise<Delivery | undefined> {
+  const isLastPromotion = sql<SqlBool>`promotions.ends_at = CASE promotions.target_type
+    WHEN 'store' THEN stores.promoted_until ELSE items.promoted_until
+  END`;
+  const promotion = await database
+    .selectFrom('promotions')
+    .innerJoin('stores', 'stores.id', 'promotions.storeId')
+    .leftJoin('items', 'items.id', 'promotions.targetId')
+    .select(['ownerId', 'stores.id as storeId', 'items.id as itemId'])
+    .where('promotions.id', '=', promotionId)
+    .where('promotions.endsAt', '>', now)
+    .where('stores.status', '=', 'published')
+    .where(isLastPromotion)
+    .executeTakeFirst();
+  return (
+    promotion && {
+      columns: { kind: 'promotion_ending', storeId: promotion.storeId, itemId: promotion.itemId },
+      recipients: selectActivityRecipient(database, promotion.ownerId),
+    }
+  );
+}
+
+async function findStoreDecisionDelivery(
+  database: Database,
+  { targetId: storeId, action, reason }: ModerationEvent,
+): Promise<Delivery | undefined> {
+  const store = await database.selectFrom('stores').select('ownerId').where('id', '=', storeId).executeTakeFirst();
+  const kind = action === 'hide' ? 'store_hidden' : 'store_restored';
+  return (
+    store && { columns: { kind, storeId, reason }, recipients: selectModerationRecipient(database, store.ownerId) }
+  );
+}
+
+async function findRatingDecisionDelivery(
+  database: Database,
+  { targetId: ratingId, action, reason }: ModerationEvent,
+): Promise<Delivery | undefined> {
+  const rating = await findRatingDetails(database, ratingId);
+  const kind = action === 'hide' ? 'rating_hidden' : 'rating_restored';
+  return (
+    rating && {
+      columns: { kind, storeId: rating.storeId, itemId: rating.itemId, ratingId, reason },
+      recipients: selectModerationRecipient(database, rating.authorId),
+    }
+  );
+}
+
+/** The queue starts a job by the database's clock, which can be ahead of this process's. */
+function correctClockSkew(now: Date, scheduledAt: Date): Date {
+  return now < scheduledAt ? scheduledAt : now;
+}
+
+export function findDelivery(database: Database, event: NotificationEvent, now: Date): Promise<Delivery | undefined> {
+  switch (event.type) {
+    case 'reviewPosted':
+      return findRatingDelivery(database, 'review', event.ratingId);
+    case 'replyPosted':
+      return findRatingDelivery(database, 'reply', event.ratingId);
+    case 'offerScheduled':
+      return findOfferDelivery(database, event.offerId, correctClockSkew(now, event.startsAt));
+    case 'newsScheduled':
+      return findNewsDelivery(database, event.postId, correctClockSkew(now, event.publishedAt));
+    case 'promotionBought':
+      return findPromotionDelivery(database, event.promotionId, now);
+    case 'moderationDecided':
+      return event.targetType === 'store'
+        ? findStoreDecisionDelivery(database, event)
+        : findRatingDecisionDelivery(database, event);
+  }
+}

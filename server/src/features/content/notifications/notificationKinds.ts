@@ -1,0 +1,118 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+import type { Language } from '../../platform/users/schemas.ts';
+
+/** The joined columns that a notification's text is composed from. Each kind uses some of them. */
+export interface TextSource {
+  actorName: string | null;
+  listingName: string | null;
+  reviewText: string | null;
+  replyText: string | null;
+  offerTitle: string | null;
+  postTitle: string | null;
+  reason: string | null;
+}
+
+type Translations = Record<Language, string>;
+
+interface KindDefinition {
+  /** No title starts with a name, because its first letter determines the direction of the paragraph. */
+  composeTitle: (listing: string, actor: string) => Translations;
+  /** A string is a user's text, which is not translated. */
+  composeBody: (source: TextSource) => Translations | string | null;
+  /** While it is false, the inbox omits the notification. It reads the tables of selectVisibleNotifications. */
+  buildVisibleCondition?: (now: Date) => Expression<SqlBool>;
+}
+
+/** Wraps `text` in bidirectional isolates, so that a name in either script cannot reorder the sentence around it. */
+function isolateText(text: string | null): string {
+  return `\u2068${text ?? ''}\u2069`;
+}
+
+function composeReason({ reason }: TextSource): Translations | null {
+  return reason ? { en: `Reason: ${isolateText(reason)}`, ar: `السبب: ${isolateText(reason)}` } : null;
+}
+
+const KIND_DEFINITIONS = {
+  review: {
+    composeTitle: (listing, actor) => ({
+      en: `Review of ${listing} by ${actor}`,
+      ar: `تقييم من ${actor} لـ«${listing}»`,
+    }),
+    composeBody: source => source.reviewText,
+    buildVisibleCondition: () => sql`ratings.status = 'visible'`,
+  },
+  reply: {
+    composeTitle: listing => ({
+      en: `The owner replied to your review of ${listing}`,
+      ar: `ردّ على تقييمك لـ«${listing}»`,
+    }),
+    composeBody: source => source.replyText,
+    buildVisibleCondition: () => sql`ratings.reply_text IS NOT NULL AND stores.status = 'published'`,
+  },
+  offer: {
+    composeTitle: listing => ({ en: `New offer at ${listing}`, ar: `عرض جديد من «${listing}»` }),
+    composeBody: source => source.offerTitle,
+    buildVisibleCondition: () => sql`stores.status = 'published'`,
+  },
+  article: {
+    composeTitle: () => ({ en: 'New article', ar: 'مقال جديد' }),
+    composeBody: source => source.postTitle,
+    buildVisibleCondition: now => sql`news_posts.published_at <= ${now}`,
+  },
+  video: {
+    composeTitle: () => ({ en: 'New video', ar: 'فيديو جديد' }),
+    composeBody: source => source.postTitle,
+    buildVisibleCondition: now => sql`news_posts.published_at <= ${now}`,
+  },
+  promotion_ending: {
+    composeTitle: listing => ({ en: `Your promotion of ${listing} ends soon`, ar: `ترويج «${listing}» ينتهي قريبًا` }),
+    composeBody: () => ({
+      en: 'Extend it to stay at the top of nearby results.',
+      ar: 'مدّده لتبقى في صدارة النتائج القريبة.',
+    }),
+  },
+  store_hidden: {
+    composeTitle: listing => ({ en: `Your store ${listing} was hidden`, ar: `أُخفي متجرك «${listing}»` }),
+    composeBody: composeReason,
+  },
+  store_restored: {
+    composeTitle: listing => ({ en: `Your store ${listing} was restored`, ar: `رُفع الإخفاء عن متجرك «${listing}»` }),
+    composeBody: composeReason,
+  },
+  rating_hidden: {
+    composeTitle: listing => ({ en: `Your review of ${listing} was hidden`, ar: `أُخفي تقييمك لـ«${listing}»` }),
+    composeBody: composeReason,
+  },
+  rating_restored: {
+    composeTitle: listing => ({
+      en: `Your review of ${listing} was restored`,
+      ar: `رُفع الإخفاء عن تقييمك لـ«${listing}»`,
+    }),
+    composeBody: composeReason,
+  },
+} satisfies Record<string, KindDefinition>;
+
+export type NotificationKind = keyof typeof KIND_DEFINITIONS;
+
+export const NOTIFICATION_KINDS = Object.keys(KIND_DEFINITIONS) as NotificationKind[];
+
+/** It is false for a kind that only a newer instance of the server knows. */
+export function buildSubjectVisibleCondition(now: Date): Expression<SqlBool> {
+  const branches = Object.entries<KindDefinition>(KIND_DEFINITIONS).map(
+    ([kind, { buildVisibleCondition }]) =>
+      sql`WHEN ${sql.lit(kind)} THEN ${buildVisibleCondition?.(now) ?? sql.lit(true)}`,
+  );
+  return sql`CASE notifications.kind ${sql.join(branches, sql` `)} ELSE false END`;
+}
+
+export function composeNotificationText(
+  kind: NotificationKind,
+  language: Language,
+  source: TextSource,
+): { title: string; body: string } {
+  const { composeTitle, composeBody }: KindDefinition = KIND_DEFINITIONS[kind];
+  const titles = composeTitle(isolateText(source.listingName), isolateText(source.actorName));
+  const body = composeBody(source) ?? '';
+  return { title: titles[language], body: typeof body === 'string' ? body : body[language] };
+}

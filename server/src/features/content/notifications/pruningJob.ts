@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import type { Database } from '../../../database/connection.ts';
+import { defineJob } from '../../../jobs/job.ts';
+
+const RETENTION_MS = 180 * 24 * 60 * 60 * 1000;
+const DELETION_BATCH_SIZE = 10_000;
+
+async function deleteBatch(database: Database, createdBefore: Date): Promise<number> {
+  const expiredIds = database
+    .selectFrom('notifications')
+    .select('id')
+    .where('createdAt', '<', createdBefore)
+    .limit(DELETION_BATCH_SIZE);
+  const result = await database.deleteFrom('notifications').where('id', 'in', expiredIds).executeTakeFirstOrThrow();
+  return Number(result.numDeletedRows);
+}
+
+export const notificationPruningJob = defineJob({
+  name: 'pruneNotifications',
+  payloadSchema: z.unknown(),
+  schedule: '40 3 * * *',
+  async runJob({ database, getCurrentTime }) {
+    const createdBefore = new Date(getCurrentTime().getTime() - RETENTION_MS);
+    let deletedCount;
+    do {
+      deletedCount = await deleteBatch(database, createdBefore);
+    } while (deletedCount === DELETION_BATCH_SIZE);
+  },
+});

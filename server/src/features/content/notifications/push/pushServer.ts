@@ -1,0 +1,63 @@
+import type { IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
+
+import { type WebSocket, WebSocketServer } from 'ws';
+
+import type { Dependencies } from '../../../../dependencies.ts';
+import { startBroadcastListener } from './broadcastListener.ts';
+import { authenticateSocket, type Connections, handleBroadcast } from './connections.ts';
+import { startHeartbeat } from './heartbeat.ts';
+import { CLOSE_CODES, PUSH_PATH } from './protocol.ts';
+
+export const AUTHENTICATION_TIMEOUT_MS = 10_000;
+
+/** closeTimeout bounds how long an unreachable client delays a shutdown. */
+const SOCKET_OPTIONS = { noServer: true, path: PUSH_PATH, maxPayload: 16 * 1024, closeTimeout: 2000 };
+
+export type UpgradeListener = (request: IncomingMessage, stream: Duplex, head: Buffer) => void;
+
+interface PushServer {
+  handleUpgrade: UpgradeListener;
+  stopServer: () => Promise<void>;
+}
+
+export async function startPushServer(dependencies: Dependencies): Promise<PushServer> {
+  const { database, logger, settings } = dependencies;
+  const webSocketServer = new WebSocketServer(SOCKET_OPTIONS);
+  const connections: Connections = new Map();
+
+  function acceptSocket(socket: WebSocket, request: IncomingMessage): void {
+    const baseUrl = settings.publicUrl ?? `http://${request.headers.host}`;
+    const timer = setTimeout(() => socket.close(CLOSE_CODES.authenticationTimeout), AUTHENTICATION_TIMEOUT_MS);
+
+    socket.on('error', error => logger.debug({ err: error }, 'Push socket failed'));
+    socket.once('close', () => clearTimeout(timer));
+    socket.once('message', (data: Buffer) => {
+      clearTimeout(timer);
+      authenticateSocket(database, connections, { socket, baseUrl, pushToken: data.toString() }).catch(error => {
+        logger.error({ err: error }, 'Push token lookup failed');
+        socket.close(CLOSE_CODES.serverError);
+      });
+    });
+    startHeartbeat(socket);
+  }
+
+  function closeAllSockets(closeCode: number): void {
+    webSocketServer.clients.forEach(socket => socket.close(closeCode));
+  }
+
+  const stopListener = await startBroadcastListener(dependencies, {
+    onBroadcast: broadcast => handleBroadcast(dependencies, connections, broadcast),
+    // A client that reconnects is authenticated again and reloads its inbox, which covers every missed broadcast.
+    onReconnect: () => closeAllSockets(CLOSE_CODES.serverError),
+  });
+
+  return {
+    handleUpgrade: (request, stream, head) => webSocketServer.handleUpgrade(request, stream, head, acceptSocket),
+    async stopServer() {
+      webSocketServer.close();
+      closeAllSockets(CLOSE_CODES.shutdown);
+      await stopListener();
+    },
+  };
+}

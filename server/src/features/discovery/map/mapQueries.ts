@@ -1,0 +1,185 @@
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+
+import type { Database } from '../../../database/connection.ts';
+import type { DB } from '../../../database/tables.js';
+import {
+  type Bounds,
+  computeEnclosingArea,
+  computeEnclosingBounds,
+  intersectBounds,
+  splitAtAntimeridian,
+} from '../storeSearch/bounds.ts';
+import { buildChord, convertKmToChord, buildBoundingCubeCondition } from '../storeSearch/distance.ts';
+import {
+  combineConditions,
+  hasFilterIndex,
+  buildCandidateCondition,
+  buildFilterIndexCondition,
+  buildTierCondition,
+  buildRowFilterCondition,
+  omitIndexedFilter,
+  type SearchCriteria,
+  hasAnyFilter,
+} from '../storeSearch/storeConditions.ts';
+import type { StoreGroup } from './clustering.ts';
+import { type CellIndex, type CellSize, type GridCell, listGridCells } from './mapGrid.ts';
+
+const MAX_PROMOTED_PIN_COUNT = 20;
+/** A view with fewer candidates than this is counted exactly. */
+export const SAMPLE_SIZE = 2000;
+/** The number of matches after which the probe of one cell stops. A filter makes each match cost many rows. */
+const CELL_LIMITS = { filtered: 5, unfiltered: 50 };
+
+interface MapQuery {
+  criteria: SearchCriteria;
+  viewport: Bounds;
+  cellSize: CellSize;
+  /** The stores that have their own pin. */
+  excludedIds?: string[];
+}
+
+type CellGroup = StoreGroup & CellIndex & { isMatch: boolean };
+
+const eb = expressionBuilder<DB, 'stores'>();
+
+function buildBoxCondition(edges: Record<keyof Bounds, number | Expression<unknown>>): Expression<SqlBool> {
+  return sql`point(lng, lat) <@ box(point(${edges.west}, ${edges.south}), point(${edges.east}, ${edges.north}))`;
+}
+
+function usesFilterIndex(criteria: SearchCriteria): boolean {
+  return hasFilterIndex(criteria, criteria.promoted ? 'promoted' : 'regular');
+}
+
+function buildIndexedAreaCondition({ criteria, viewport }: MapQuery): Expression<SqlBool> {
+  const viewportArea = computeEnclosingArea(viewport);
+  const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
+  if (usesFilterIndex(criteria)) {
+    return buildFilterIndexCondition(criteria, scanArea);
+  }
+  if (criteria.promoted) {
+    return buildBoundingCubeCondition('stores.position', scanArea);
+  }
+  return eb.or(intersectBounds(computeEnclosingBounds(criteria), viewport).map(buildBoxCondition));
+}
+
+/** Holds for every match and some other stores. One index serves it. */
+function buildViewCandidateCondition(query: MapQuery): Expression<SqlBool> {
+  const { promoted, queryTime } = query.criteria;
+  return combineConditions([
+    buildCandidateCondition(query.criteria),
+    buildIndexedAreaCondition(query),
+    promoted && buildTierCondition('promoted', queryTime),
+  ]);
+}
+
+function buildMatchCondition({ criteria, viewport, excludedIds = [] }: MapQuery): Expression<SqlBool> {
+  return combineConditions([
+    eb.between('lat', viewport.south, viewport.north),
+    eb.or(splitAtAntimeridian(viewport).map(({ west, east }) => eb.between('lng', west, east))),
+    eb(buildChord('stores.position', criteria), '<=', convertKmToChord(criteria.radius)),
+    criteria.promoted && buildTierCondition('promoted', criteria.queryTime),
+    buildRowFilterCondition(criteria),
+    sql`stores.id <> ALL (${excludedIds})`,
+  ]);
+}
+
+/** The planner would take the parts of `condition` as independent, expect no rows, and choose the wrong index. */
+function hideFromPlanner(condition: Expression<SqlBool>): Expression<SqlBool> {
+  return eb.fn.coalesce(condition, eb.lit(false));
+}
+
+function buildCellIndex({ height, width }: CellSize): Expression<unknown> {
+  return sql`floor(lat / ${height}), floor(lng / ${width})`;
+}
+
+/** `storeRows` selects the id, lat and lng of stores, and whether each is a match. */
+async function groupByCell(
+  database: Database,
+  storeRows: Expression<unknown>,
+  cellSize: CellSize,
+): Promise<CellGroup[]> {
+  const { rows } = await sql<CellGroup>`
+    SELECT row_index, column_index, is_match, (array_agg(id))[1] AS id, count(*), avg(lat) AS lat, avg(lng) AS lng,
+      min(lat) AS south, min(lng) AS west, max(lat) AS north, max(lng) AS east
+    FROM (${storeRows}) AS store_rows (id, lat, lng, is_match),
+      LATERAL (SELECT ${buildCellIndex(cellSize)}) AS cell_index (row_index, column_index)
+    GROUP BY row_index, column_index, is_match
+    ORDER BY count(*) DESC, row_index, column_index`.execute(database);
+  return rows;
+}
+
+function sampleCandidates(database: Database, query: MapQuery): Promise<CellGroup[]> {
+  const criteria = usesFilterIndex(query.criteria) ? omitIndexedFilter(query.criteria) : query.criteria;
+  const storeRows = sql`
+    SELECT id, lat, lng, ${buildMatchCondition({ ...query, criteria })}
+    FROM stores WHERE ${buildViewCandidateCondition(query)} LIMIT ${SAMPLE_SIZE}`;
+  return groupByCell(database, storeRows, query.cellSize);
+}
+
+/** Reads stores_map_index for each of `cells`, until it has found `cellLimit` matches there. */
+function probeCells(database: Database, query: MapQuery, cells: GridCell[], cellLimit: number): Promise<CellGroup[]> {
+  const cellEdges = { south: sql`south`, west: sql`west`, north: sql`north`, east: sql`east` };
+  const isInCell = sql<SqlBool>`(${buildCellIndex(query.cellSize)}) = ("rowIndex", "columnIndex")`;
+  const storeRows = sql`
+    SELECT matches.*, true
+    FROM json_to_recordset(${JSON.stringify(cells)})
+      AS cells ("rowIndex" float, "columnIndex" float, south float, west float, north float, east float),
+    LATERAL (
+      SELECT id, lat, lng FROM stores
+      WHERE ${buildBoxCondition(cellEdges)} AND ${buildCandidateCondition(query.criteria)}
+        AND ${hideFromPlanner(eb.and([isInCell, buildMatchCondition(query)]))}
+      LIMIT ${cellLimit}
+    ) AS matches`;
+  return groupByCell(database, storeRows, query.cellSize);
+}
+
+function findCellGroup(groups: CellGroup[], { rowIndex, columnIndex }: CellIndex): CellGroup | undefined {
+  return groups.find(group => group.rowIndex === rowIndex && group.columnIndex === columnIndex);
+}
+
+/** Groups the matches of a view that is too dense to count. A cell that `sampledMatches` fills needs no probe. */
+async function findLimitedGroups(
+  database: Database,
+  query: MapQuery,
+  sampledMatches: CellGroup[],
+): Promise<StoreGroup[]> {
+  const cellLimit = hasAnyFilter(query.criteria) ? CELL_LIMITS.filtered : CELL_LIMITS.unfiltered;
+  const cells = listGridCells(query.criteria, query.viewport, query.cellSize);
+
+  const fullGroups = sampledMatches.filter(group => group.count >= cellLimit);
+  const remainingCells = cells.filter(cell => !findCellGroup(fullGroups, cell));
+  const groups = [...fullGroups, ...(await probeCells(database, query, remainingCells, cellLimit))];
+
+  return cells.flatMap(cell => {
+    const group = findCellGroup(groups, cell);
+    if (!group) {
+      return [];
+    }
+    // The stores that were not read can be anywhere in the cell, so the group takes the cell's bounds.
+    return group.count < cellLimit ? group : { ...group, ...cell, count: cellLimit, isPartial: true };
+  });
+}
+
+async function findCellGroups(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+  const sampledGroups = await sampleCandidates(database, query);
+  const candidateCount = sampledGroups.reduce((sum, group) => sum + group.count, 0);
+  const sampledMatches = sampledGroups.filter(group => group.isMatch);
+  return candidateCount < SAMPLE_SIZE ? sampledMatches : findLimitedGroups(database, query, sampledMatches);
+}
+
+async function findPromotedPins(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+  const promotedQuery = { ...query, criteria: { ...query.criteria, promoted: true } };
+  // Ids are random, so this order spreads the pins over the map. The nearest ones would all overlap.
+  const { rows } = await sql<StoreGroup>`
+    SELECT id, lat, lng, lat AS south, lng AS west, lat AS north, lng AS east, 1 AS count, true AS is_promoted_pin
+    FROM stores WHERE ${buildViewCandidateCondition(promotedQuery)} AND ${hideFromPlanner(buildMatchCondition(query))}
+    ORDER BY id LIMIT ${MAX_PROMOTED_PIN_COUNT}`.execute(database);
+  return rows;
+}
+
+/** Puts every matching store in view in one group: its own for some promoted stores, else its grid cell's. */
+export async function findStoreGroups(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+  const pins = await findPromotedPins(database, query);
+  const cellGroups = await findCellGroups(database, { ...query, excludedIds: pins.map(pin => pin.id) });
+  return [...cellGroups, ...pins];
+}

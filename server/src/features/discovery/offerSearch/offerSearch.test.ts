@@ -1,0 +1,105 @@
+import { describe, expect, it } from 'vitest';
+
+import { visitorApi } from '../../../../test/apiClient.ts';
+import { createOffer, createStoreWithOffer } from '../../../../test/factories/offers.ts';
+import { insertOffers, insertStores } from '../../../../test/factories/storeRows.ts';
+import { BERLIN, createDraftStore, setStoreColumns } from '../../../../test/factories/stores.ts';
+import { createUser } from '../../../../test/factories/users.ts';
+import { computeDestination } from '../../../../test/geodesy.ts';
+
+async function searchOffers(query = {}) {
+  const response = await visitorApi
+    .get('/offers')
+    .query({ ...BERLIN, radius: 5, ...query })
+    .expect(200);
+  return response.body;
+}
+
+function insertStoresAt(distancesKm) {
+  return insertStores(distancesKm.map(distanceKm => computeDestination(BERLIN, distanceKm)));
+}
+
+describe('GET /offers', () => {
+  it('lists the offers within the radius, nearest first', async () => {
+    await insertOffers(await insertStoresAt([4.99, 0.4, 5.01, 2]));
+
+    const { data } = await searchOffers();
+
+    expect(data.map(offer => offer.distanceKm.toFixed(2))).toEqual(['0.40', '2.00', '4.99']);
+  });
+
+  it('pages through offers at equal distances in the order of a single page', async () => {
+    const stores = await insertStoresAt([1, 1, 2]);
+    await insertOffers([...stores, ...stores, ...stores]);
+
+    let page = await searchOffers({ limit: 2 });
+    const pagedOffers = [...page.data];
+    while (page.nextCursor) {
+      page = await searchOffers({ limit: 2, cursor: page.nextCursor });
+      pagedOffers.push(...page.data);
+    }
+
+    expect(pagedOffers).toHaveLength(9);
+    expect(pagedOffers).toEqual((await searchOffers()).data);
+  });
+
+  it.each([
+    ['scheduled', { startsAt: '2099-01-01' }],
+    ['expired', { endsAt: '2021-01-01' }],
+    ['fully claimed', { maxClaims: 1, claimCount: 1 }],
+  ])('omits an offer that is %s', async (_state, columns) => {
+    await insertOffers(await insertStoresAt([1]), columns);
+
+    expect((await searchOffers()).data).toEqual([]);
+  });
+
+  it.each([
+    ['free', ['free']],
+    ['percent', ['percent']],
+    ['reduced', ['fixed', 'percent']],
+  ])('filters by discountType %s', async (discountType, expected) => {
+    const { owner, store } = await createStoreWithOffer({ discountType: 'percent' });
+    await createOffer(owner, store, { discountType: 'fixed', currency: 'EUR' });
+    await createOffer(owner, store, { discountType: 'free' });
+
+    const { data } = await searchOffers({ discountType });
+
+    expect(data.map(offer => offer.discountType).sort()).toEqual(expected);
+  });
+
+  it("filters by the store's current category", async () => {
+    const { owner, store } = await createStoreWithOffer();
+
+    await owner.api.patch(`/stores/${store.id}`).send({ category: 'cafe' }).expect(200);
+
+    expect((await searchOffers({ category: 'cafe' })).data).toHaveLength(1);
+    expect((await searchOffers({ category: store.category })).data).toEqual([]);
+  });
+
+  it("measures from the store's current pin", async () => {
+    const { owner, store } = await createStoreWithOffer();
+
+    await owner.api.patch(`/stores/${store.id}`).send(computeDestination(BERLIN, 3)).expect(200);
+
+    expect((await searchOffers()).data[0].distanceKm).toBeCloseTo(3);
+  });
+
+  it("lists a draft store's offer only once the store is published", async () => {
+    const owner = await createUser();
+    const store = await createDraftStore(owner);
+    await createOffer(owner, store);
+    expect((await searchOffers()).data).toEqual([]);
+
+    await owner.api.post(`/stores/${store.id}/publish`).expect(200);
+
+    expect((await searchOffers()).data).toHaveLength(1);
+  });
+
+  it.each(['draft', 'hidden'])('omits the offers of a store that becomes %s', async status => {
+    const { store } = await createStoreWithOffer();
+
+    await setStoreColumns(store, { status });
+
+    expect((await searchOffers()).data).toEqual([]);
+  });
+});

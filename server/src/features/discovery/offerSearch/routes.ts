@@ -1,0 +1,17 @@
+import { createPageSchema } from '../../../http/pagination.ts';
+import { defineRoute } from '../../../http/route.ts';
+import { searchOffers } from './offerSearch.ts';
+import { offerSearchSchema, nearbyOfferSchema } from './schemas.ts';
+
+export const offerSearchRoutes = [
+  defineRoute({
+    operationId: 'searchOffers',
+    summary: 'List the active offers within a radius: nearest first, then the first to end',
+    method: 'get',
+    path: '/offers',
+    access: 'public',
+    query: offerSearchSchema,
+    response: { status: 200, schema: createPageSchema(nearbyOfferSchema) },
+    handleRequest: (context, { query }) => searchOffers(context, query),
+  }),
+];

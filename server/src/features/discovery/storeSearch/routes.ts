@@ -1,0 +1,17 @@
+import { createPageSchema } from '../../../http/pagination.ts';
+import { defineRoute } from '../../../http/route.ts';
+import { nearbyStoreSchema, storeSearchSchema } from './schemas.ts';
+import { searchStores } from './storeSearch.ts';
+
+export const storeSearchRoutes = [
+  defineRoute({
+    operationId: 'searchStores',
+    summary: 'List the published stores within a radius: promoted first, then by distance, then by rating',
+    method: 'get',
+    path: '/stores',
+    access: 'public',
+    query: storeSearchSchema,
+    response: { status: 200, schema: createPageSchema(nearbyStoreSchema) },
+    handleRequest: (context, { query }) => searchStores(context, query),
+  }),
+];

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts';
+import { latitudeSchema, longitudeSchema } from '../../../input/coordinates.ts';
+import { createQueryNumberSchema, queryBooleanSchema } from '../../../input/queryParameters.ts';
+import { createTextSchema } from '../../../input/text.ts';
+import { timestampInputSchema } from '../../../input/timestamps.ts';
+import { categorySchema, storeColumnsSchema, storeSchema } from '../../marketplace/stores/schemas.ts';
+import { matchedItemSchema } from '../../platform/textSearch/matchedItems.ts';
+import { flagFiltersShape } from './flagFilters.ts';
+
+const DEFAULT_RADIUS_KM = 5;
+const MAX_RADIUS_KM = 100;
+
+/** In ranking order. */
+export const TIERS = ['promoted', 'regular'] as const;
+
+export const searchAreaSchema = z.object({
+  lat: createQueryNumberSchema(latitudeSchema),
+  lng: createQueryNumberSchema(longitudeSchema),
+  radius: createQueryNumberSchema(z.number().positive().max(MAX_RADIUS_KM)).default(DEFAULT_RADIUS_KM),
+});
+
+export const storeFiltersSchema = searchAreaSchema.extend({
+  q: createTextSchema({ maxLength: 200 }).optional(),
+  category: categorySchema.optional(),
+  ...flagFiltersShape,
+  promoted: queryBooleanSchema.optional(),
+});
+
+const searchCursorSchema = z.object({
+  tier: z.enum(TIERS),
+  /** Absent for a search without text. */
+  levelName: z.string().optional(),
+  queryTime: timestampInputSchema,
+  chord: z.number().min(0).max(2),
+  ratingAvg: z.number(),
+  id: z.uuid(),
+});
+
+export const storeSearchSchema = storeFiltersSchema.extend({
+  limit: pageLimitSchema,
+  cursor: createCursorSchema(searchCursorSchema),
+});
+
+/** The fields of a summary that are columns of `stores`. A published store has a category and coordinates. */
+export const summaryColumnsSchema = storeColumnsSchema
+  .pick({ id: true, name: true, address: true, ratingAvg: true, ratingCount: true })
+  .extend({ category: categorySchema, lat: z.number(), lng: z.number() });
+
+export const storeSummarySchema = summaryColumnsSchema
+  .extend({
+    ...storeSchema.pick({ thumbnailUrl: true, openStatus: true, isPromoted: true }).shape,
+    hasOffer: z.boolean(),
+  })
+  .meta({ id: 'StoreSummary' });
+
+export const nearbyStoreSchema = storeSummarySchema
+  .extend({
+    distanceKm: z.number(),
+    matchedItem: matchedItemSchema.nullable(),
+    hasIgnoredWords: z
+      .boolean()
+      .meta({ description: 'No store matches every word of `q`, and this one matches some.' }),
+  })
+  .meta({ id: 'NearbyStore' });
+
+export type Tier = (typeof TIERS)[number];
+export type StoreFilters = z.infer<typeof storeFiltersSchema>;
+export type SearchCursor = z.infer<typeof searchCursorSchema>;
+export type StoreSearch = z.infer<typeof storeSearchSchema>;
+export type StoreSummary = z.infer<typeof storeSummarySchema>;
+export type NearbyStore = z.infer<typeof nearbyStoreSchema>;

@@ -1,0 +1,99 @@
+import { describe, expect, it } from 'vitest';
+
+import { insertOffers, insertStores } from '../../../../test/factories/storeRows.ts';
+import { BERLIN } from '../../../../test/factories/stores.ts';
+import { computeDestination } from '../../../../test/geodesy.ts';
+import { fetchNearby } from '../../../../test/nearbyRequests.ts';
+import { setCurrentTime } from '../../../../test/testServer.ts';
+import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
+
+async function listStoreNames(query) {
+  const body = await fetchNearby('/stores', query);
+  return body.data.map(store => store.name);
+}
+
+describe('GET /stores?openNow=true', () => {
+  it.each([
+    ['Friday 18:00-02:00 on Saturday at 01:30', { fri: '18:00-02:00' }, '2027-02-06T01:30+01:00'],
+    ['Sunday 18:00-02:00 on Monday at 01:30', { sun: '18:00-02:00' }, '2027-02-08T01:30+01:00'],
+    ['09:00-18:00 at 09:00 summer time', { mon: '09:00-18:00' }, '2027-07-05T09:00+02:00'],
+    ['09:00-18:00 at 17:59:59', { mon: '09:00-18:00' }, '2027-02-01T17:59:59+01:00'],
+  ])('lists a store open %s', async (_description, hours, currentTime) => {
+    await insertStores([{ name: 'Open', hours }]);
+    setCurrentTime(currentTime);
+
+    expect(await listStoreNames({ openNow: true })).toEqual(['Open']);
+  });
+
+  it.each([
+    ['open 09:00-18:00 at 17:30 London time', { mon: '09:00-18:00' }, '2027-02-01T17:30Z'],
+    ['open 09:00-18:00 at 18:00', { mon: '09:00-18:00' }, '2027-02-01T18:00+01:00'],
+    ['with unknown hours', {}, '2027-02-01T12:00+01:00'],
+  ])('omits a Berlin store %s', async (_description, hours, currentTime) => {
+    await insertStores([{ hours }]);
+    setCurrentTime(currentTime);
+
+    expect(await listStoreNames({ openNow: true })).toEqual([]);
+  });
+
+  it("uses each store's own time zone when the radius spans two", async () => {
+    const hours = { mon: '09:00-18:00' };
+    const badajoz = { lat: 38.88, lng: -6.8 };
+    await insertStores([
+      { name: 'Spain', hours, ...badajoz },
+      { name: 'Portugal', hours, lat: 38.84, lng: -7.59 },
+    ]);
+    setCurrentTime('2027-02-01T17:30Z');
+
+    expect(await listStoreNames({ ...badajoz, radius: 100, openNow: true })).toEqual(['Portugal']);
+  });
+});
+
+describe('GET /stores?hasOffer=true', () => {
+  it('lists only the store with an active offer', async () => {
+    const [store] = await insertStores([{ name: 'With offer' }, { name: 'Without offer' }]);
+    await insertOffers([store]);
+
+    expect(await listStoreNames({ hasOffer: true })).toEqual(['With offer']);
+  });
+
+  it('finds an offer beyond the candidate limit', async () => {
+    const nearerStores = Array(2 * MAX_CANDIDATE_COUNT)
+      .fill()
+      .map((_, index) => computeDestination(BERLIN, index / 1000));
+    const [store] = await insertStores([{ name: 'With offer', ...computeDestination(BERLIN, 4) }, ...nearerStores]);
+    await insertOffers([store]);
+
+    expect(await listStoreNames({ hasOffer: true })).toEqual(['With offer']);
+  });
+
+  it.each([
+    ['has not started', { startsAt: '2099-01-01' }],
+    ['has ended', { endsAt: '2021-01-01' }],
+    ['is fully claimed', { maxClaims: 1, claimCount: 1 }],
+  ])('omits a store whose offer %s', async (_description, offerColumns) => {
+    await insertOffers(await insertStores([{}]), offerColumns);
+
+    expect(await listStoreNames({ hasOffer: true })).toEqual([]);
+  });
+});
+
+describe('GET /stores?promoted=true', () => {
+  it('lists only the store whose promotion is running', async () => {
+    await insertStores([
+      { name: 'Running', promotedUntil: '2100-01-01' },
+      { name: 'Expired', promotedUntil: '2020-01-01' },
+      { name: 'Never promoted' },
+    ]);
+
+    expect(await listStoreNames({ promoted: true })).toEqual(['Running']);
+  });
+});
+
+describe('GET /stores with a filter switched off', () => {
+  it.each([{ openNow: false }, { hasOffer: false }, { promoted: false }, { q: ' ' }])('ignores %o', async query => {
+    await insertStores([{ name: 'Any store' }]);
+
+    expect(await listStoreNames(query)).toEqual(['Any store']);
+  });
+});

@@ -1,0 +1,79 @@
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+
+import type { DB } from '../../../database/tables.js';
+import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
+import { listCoveringCells } from './bounds.ts';
+import { buildRadiusCondition, type SearchArea } from './distance.ts';
+import { buildFlagConditions } from './flagFilters.ts';
+import type { StoreFilters, Tier } from './schemas.ts';
+
+/** The filters of a request, with its text resolved at one match level. */
+export interface SearchCriteria extends Omit<StoreFilters, 'q'> {
+  tsquery?: string;
+  now: Date;
+  /** Decides the tiers. It is the same on every page, so that a promotion that ends meanwhile repeats no store. */
+  queryTime: Date;
+}
+
+const eb = expressionBuilder<DB, 'stores'>();
+
+export function combineConditions(conditions: (Expression<SqlBool> | false | '' | undefined)[]): Expression<SqlBool> {
+  return eb.and(conditions.filter(condition => typeof condition === 'object'));
+}
+
+export function buildTierCondition(tier: Tier, queryTime: Date): Expression<SqlBool> {
+  const isPromoted = eb('promotedUntil', '>', queryTime);
+  return tier === 'promoted' ? isPromoted : eb(eb.parens(isPromoted), 'is not', true);
+}
+
+/** The part of `criteria` that the position indexes decide without reading a row. */
+export function buildCandidateCondition({ category }: SearchCriteria): Expression<SqlBool> {
+  return combineConditions([eb('status', '=', 'published'), category && eb('category', '=', category)]);
+}
+
+function buildTextCondition(tsquery: string): Expression<SqlBool> {
+  return sql`stores.text_terms @@ ${tsquery}::tsquery`;
+}
+
+/** The part of `criteria` that `buildCandidateCondition` and the search area leave open. */
+export function buildRowFilterCondition(criteria: SearchCriteria): Expression<SqlBool> {
+  const { tsquery, now } = criteria;
+  return combineConditions([tsquery && buildTextCondition(tsquery), ...buildFlagConditions(criteria, now)]);
+}
+
+export function hasAnyFilter(criteria: SearchCriteria): boolean {
+  const { tsquery, category, promoted, now } = criteria;
+  return Boolean(tsquery || category || promoted) || buildFlagConditions(criteria, now).length > 0;
+}
+
+/** The GIN indexes intersect this with the text condition. */
+function buildCoveringCellsCondition(area: SearchArea): Expression<SqlBool> {
+  const cells = listCoveringCells(area);
+  return cells ? sql`stores.geohash_cells && ${cells}` : buildRadiusCondition('stores.position', area);
+}
+
+function buildOfferInAreaCondition({ category, now }: SearchCriteria, area: SearchArea): Expression<SqlBool> {
+  const offerCondition = combineConditions([
+    buildRadiusCondition('offers.storePosition', area),
+    buildActiveOfferCondition(now),
+    category && sql`offers.store_category = ${category}`,
+  ]);
+  return sql`stores.id = ANY (ARRAY(SELECT store_id FROM offers WHERE ${offerCondition}))`;
+}
+
+/** Whether the index of terms or of offers finds the matches of `tier` in fewer rows than its position index does. */
+export function hasFilterIndex({ tsquery, hasOffer }: SearchCriteria, tier: Tier): boolean {
+  return Boolean(tsquery || (hasOffer && tier === 'regular'));
+}
+
+/** Holds for every match in `area` and some other stores. It needs `criteria` for which `hasFilterIndex` holds. */
+export function buildFilterIndexCondition(criteria: SearchCriteria, area: SearchArea): Expression<SqlBool> {
+  return criteria.tsquery
+    ? eb.and([buildCoveringCellsCondition(area), buildTextCondition(criteria.tsquery)])
+    : buildOfferInAreaCondition(criteria, area);
+}
+
+/** Omits the filter that `buildFilterIndexCondition` decides. A second copy would be tested again, and mislead the planner. */
+export function omitIndexedFilter(criteria: SearchCriteria): SearchCriteria {
+  return criteria.tsquery ? { ...criteria, tsquery: undefined } : { ...criteria, hasOffer: false };
+}

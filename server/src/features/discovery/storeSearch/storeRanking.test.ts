@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { visitorApi } from '../../../../test/apiClient.ts';
+import { ALWAYS_OPEN, insertOffers, insertStores } from '../../../../test/factories/storeRows.ts';
+import { BERLIN } from '../../../../test/factories/stores.ts';
+import { computeDestination, computeHaversineKm } from '../../../../test/geodesy.ts';
+import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
+
+const SEED = 20270201;
+const RUNNING_PROMOTION = '2100-01-01';
+const EXPIRED_PROMOTION = '2020-01-01';
+
+// Each tier exceeds the candidate limit, and too few of its candidates have the rare word to fill a page.
+const STORE_COUNT = 8 * MAX_CANDIDATE_COUNT;
+const COMMON_WORD = 'zorvandel';
+const RARE_WORD = 'quimblet';
+
+function createCoordinatesArbitrary(center, maxDistanceMeters) {
+  return fc
+    .noBias(fc.tuple(fc.integer({ min: 1, max: maxDistanceMeters }), fc.nat(359_999)))
+    .map(([meters, millidegrees]) => computeDestination(center, meters / 1000, millidegrees / 1000));
+}
+
+async function insertRandomStores(center) {
+  // There are fewer locations than stores, so many stores have equal coordinates.
+  const locations = fc.sample(createCoordinatesArbitrary(center, 20_000), { seed: SEED, numRuns: STORE_COUNT / 2 });
+  const storeArbitrary = fc.record({
+    id: fc.uuid({ version: 4 }),
+    location: fc.constantFrom(...locations),
+    name: fc.oneof(
+      { arbitrary: fc.constantFrom(COMMON_WORD, 'Jasmine'), weight: 30 },
+      { arbitrary: fc.constant(RARE_WORD), weight: 1 },
+    ),
+    category: fc.constantFrom('cafe', 'cafe', 'grocery'),
+    status: fc.constantFrom('draft', 'hidden', ...Array(18).fill('published')),
+    promotedUntil: fc.constantFrom(null, EXPIRED_PROMOTION, RUNNING_PROMOTION),
+    ratingAvg: fc.constantFrom(0, 13 / 3, 5),
+    hours: fc.constantFrom({}, ALWAYS_OPEN),
+  });
+  const samples = fc.sample(fc.noBias(storeArbitrary), { seed: SEED, numRuns: STORE_COUNT });
+
+  const rows = await insertStores(samples.map(({ location, ...columns }) => ({ ...columns, ...location })));
+  const stores = rows.map((row, index) => ({
+    ...row,
+    hasOffer: index % 3 === 0,
+    isPromoted: row.promotedUntil === RUNNING_PROMOTION,
+  }));
+  await insertOffers(stores.filter(store => store.hasOffer));
+  return stores;
+}
+
+function createQueryArbitrary(center) {
+  const filterArbitrary = fc.constantFrom(false, false, false, true);
+  const queryArbitrary = fc.record({
+    origin: createCoordinatesArbitrary(center, 5000),
+    radius: fc.constantFrom(1, 5, 10, 25, 100),
+    q: fc.constantFrom(undefined, COMMON_WORD, RARE_WORD, RARE_WORD),
+    category: fc.constantFrom(undefined, undefined, 'cafe'),
+    hasOffer: filterArbitrary,
+    openNow: filterArbitrary,
+    promoted: filterArbitrary,
+    limit: fc.integer({ min: 1, max: 50 }),
+  });
+  // Only the rare word gets small pages, which keeps the number of requests low.
+  return fc
+    .noBias(queryArbitrary)
+    .map(({ origin, ...query }) => ({ ...query, ...origin, limit: query.q === RARE_WORD ? query.limit : 50 }));
+}
+
+function rankByBruteForce(stores, query) {
+  return stores
+    .map(store => ({ ...store, distanceKm: computeHaversineKm(query, store) }))
+    .filter(store => store.status === 'published' && store.distanceKm <= query.radius)
+    .filter(store => !query.q || store.name === query.q)
+    .filter(store => !query.category || store.category === query.category)
+    .filter(store => !query.hasOffer || store.hasOffer)
+    .filter(store => !query.openNow || store.hours === ALWAYS_OPEN)
+    .filter(store => !query.promoted || store.isPromoted)
+    .toSorted(
+      (first, second) =>
+        second.isPromoted - first.isPromoted ||
+        first.distanceKm - second.distanceKm ||
+        second.ratingAvg - first.ratingAvg ||
+        (first.id < second.id ? -1 : 1),
+    );
+}
+
+async function fetchAllPages(query) {
+  const { body } = await visitorApi.get('/stores').query(query).expect(200);
+  return body.nextCursor ? [...body.data, ...(await fetchAllPages({ ...query, cursor: body.nextCursor }))] : body.data;
+}
+
+function formatResult({ id, isPromoted, distanceKm }) {
+  return `${id} ${isPromoted ? 'promoted' : 'regular'} ${distanceKm.toFixed(4)} km`;
+}
+
+describe('GET /stores over all pages', () => {
+  it.each([
+    ['Berlin', BERLIN],
+    ['the antimeridian', { lat: -16.8, lng: 180 }],
+    ['the equator at the prime meridian', { lat: 0, lng: 0 }],
+    ['the North Pole', { lat: 90, lng: 0 }],
+  ])('equals a brute-force haversine ranking around %s', async (_name, center) => {
+    const stores = await insertRandomStores(center);
+
+    await fc.assert(
+      fc.asyncProperty(createQueryArbitrary(center), async query => {
+        const results = await fetchAllPages(query);
+
+        expect(results.map(formatResult)).toEqual(rankByBruteForce(stores, query).map(formatResult));
+      }),
+      { seed: SEED, numRuns: 40, endOnFailure: true },
+    );
+  });
+});

@@ -1,0 +1,34 @@
+import type { NotNull } from 'kysely';
+
+import type { RequestContext } from '../../../http/context.ts';
+import { buildHasOfferCondition } from '../../marketplace/offers/offerActivity.ts';
+import { computeOpenStatus } from '../../marketplace/stores/openStatus.ts';
+import { isPromoted } from '../../marketplace/stores/storeResponse.ts';
+import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
+import { summaryColumnsSchema, type StoreSummary } from './schemas.ts';
+
+export type SummaryContext = Pick<RequestContext, 'database' | 'baseUrl' | 'now'>;
+
+/** Returns the summaries of the published stores among `storeIds`, by id, from one query. */
+export async function getStoreSummaries(
+  { database, baseUrl, now }: SummaryContext,
+  storeIds: string[],
+): Promise<Map<string, StoreSummary>> {
+  const stores = await database
+    .selectFrom('stores')
+    .select(summaryColumnsSchema.keyof().options)
+    .select(['photoIds', 'hours', 'timeZone', 'promotedUntil'])
+    .select(eb => eb.parens(buildHasOfferCondition(now)).as('hasOffer'))
+    .where(eb => eb('id', '=', eb.fn.any(eb.val(storeIds))))
+    .where('status', '=', 'published')
+    .$narrowType<{ category: NotNull; lat: NotNull; lng: NotNull }>()
+    .execute();
+
+  const summaries = stores.map(store => ({
+    ...store,
+    ...buildCoverUrls(baseUrl, store.photoIds),
+    openStatus: computeOpenStatus(store.hours, store.timeZone, now),
+    isPromoted: isPromoted(store, now),
+  }));
+  return new Map(summaries.map(summary => [summary.id, summary]));
+}

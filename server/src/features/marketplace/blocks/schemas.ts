@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../../../input/timestamps.ts';
+
+/** A rating identifies the user, so that the list of blocks reveals no name that was not public. */
+export const blockInputSchema = z.object({ ratingId: z.uuid() });
+
+export const blockSchema = z
+  .object({
+    id: z.uuid(),
+    displayName: z.string().meta({ description: "The blocked user's name." }),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Block' });
+
+export type Block = z.infer<typeof blockSchema>;

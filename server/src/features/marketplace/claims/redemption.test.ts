@@ -1,0 +1,100 @@
+import { describe, expect, it } from 'vitest';
+
+import { createClaim, createStoreWithOffer } from '../../../../test/factories/offers.ts';
+import { createPublishedStore } from '../../../../test/factories/stores.ts';
+import { createUser } from '../../../../test/factories/users.ts';
+import { setCurrentTime } from '../../../../test/testServer.ts';
+
+async function createClaimedOffer(offerFields) {
+  const { owner, store, offer } = await createStoreWithOffer(offerFields);
+  const member = await createUser({ displayName: 'Samer' });
+  const { code } = await createClaim(member, offer);
+  return { owner, store, offer, member, code };
+}
+
+function postRedemption(user, store, code) {
+  return user.api.post(`/stores/${store.id}/redemptions`).send({ code });
+}
+
+describe('POST /stores/:id/redemptions', () => {
+  it('redeems a code and says what it is for', async () => {
+    const { owner, store, code } = await createClaimedOffer({ title: 'Mint tea' });
+
+    const response = await postRedemption(owner, store, code);
+
+    expect(response.body).toMatchObject({
+      status: 'redeemed',
+      redeemedAt: expect.any(String),
+      holderName: 'Samer',
+      offer: { title: 'Mint tea' },
+    });
+  });
+
+  it('accepts a code in Arabic-Indic digits', async () => {
+    const { owner, store, code } = await createClaimedOffer();
+    const typedCode = code.replaceAll(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit]);
+
+    expect((await postRedemption(owner, store, typedCode)).status).toBe(201);
+  });
+
+  it('accepts a claim of a fully claimed offer', async () => {
+    const { owner, store, code } = await createClaimedOffer({ maxClaims: 1 });
+
+    expect((await postRedemption(owner, store, code)).status).toBe(201);
+  });
+
+  it('succeeds once for 10 simultaneous requests', async () => {
+    const { owner, store, code } = await createClaimedOffer();
+
+    const responses = await Promise.all(Array.from({ length: 10 }, () => postRedemption(owner, store, code)));
+
+    expect(responses.filter(response => response.status === 201)).toHaveLength(1);
+    expect(responses.filter(response => response.body.code === 'claim_already_redeemed')).toHaveLength(9);
+  });
+
+  it.each([
+    ['the same', 201, 'key-1'],
+    ['another', 409, 'key-2'],
+  ])('answers a second request that has %s Idempotency-Key with %i', async (_relation, expectedStatus, secondKey) => {
+    const { owner, store, code } = await createClaimedOffer();
+    await postRedemption(owner, store, code).set('Idempotency-Key', 'key-1');
+
+    const response = await postRedemption(owner, store, code).set('Idempotency-Key', secondKey);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it("refuses a code at the offer's endsAt", async () => {
+    setCurrentTime('2027-03-01');
+    const { owner, store, offer, code } = await createClaimedOffer({ endsAt: '2027-03-08' });
+    setCurrentTime(offer.endsAt);
+
+    expect((await postRedemption(owner, store, code)).body.code).toBe('claim_expired');
+  });
+
+  it("does not know another store's code", async () => {
+    const { owner, code } = await createClaimedOffer();
+    const otherStore = await createPublishedStore(owner);
+
+    expect((await postRedemption(owner, otherStore, code)).body.code).toBe('claim_unknown');
+  });
+
+  it('refuses the holder of the code', async () => {
+    const { member, store, code } = await createClaimedOffer();
+
+    expect((await postRedemption(member, store, code)).status).toBe(403);
+  });
+});
+
+describe('POST /stores/:id/claims/lookup', () => {
+  it("gives the store's local time of an earlier redemption", async () => {
+    setCurrentTime('2027-03-01T17:30:00Z');
+    const { owner, store, code } = await createClaimedOffer();
+    await postRedemption(owner, store, code).expect(201);
+    setCurrentTime('2027-03-02');
+
+    const response = await owner.api.post(`/stores/${store.id}/claims/lookup`).send({ code });
+
+    expect(response.body.localRedeemedAt).toBe('2027-03-01T18:30');
+  });
+});

@@ -1,0 +1,39 @@
+import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
+import type { RequestContext } from '../../../http/context.ts';
+import { fetchNewestFirstPage, type Page } from '../../../http/pagination.ts';
+import { isActionAllowed } from '../stores/storeAccess.ts';
+import { getVisibleStore } from '../stores/storeRows.ts';
+import { buildOfferState } from './offerActivity.ts';
+import { getOfferResponse, getOfferResponses } from './offerResponses.ts';
+import type { Offer, StoreOffersQuery } from './schemas.ts';
+
+/** An ended offer stays public, so that a link to it can say that it has ended. */
+export async function getOffer(context: RequestContext, offerId: string): Promise<Offer> {
+  const offer = await getOfferResponse(context, offerId);
+  const store = await getVisibleStore(context.database, offer.storeId, context.actor);
+  if (offer.state === 'scheduled' && !isActionAllowed(context.actor, 'manageOffers', store)) {
+    throw createNotFoundError('Offer', offerId);
+  }
+  return offer;
+}
+
+export async function listStoreOffers(
+  context: RequestContext,
+  storeId: string,
+  { state, ...pageQuery }: StoreOffersQuery,
+): Promise<Page<Offer>> {
+  const store = await getVisibleStore(context.database, storeId, context.actor);
+  if (state !== 'active' && !isActionAllowed(context.actor, 'manageOffers', store)) {
+    throw new ApiError('forbidden', `Listing the ${state} offers of store ${storeId} requires manageOffers`);
+  }
+
+  const query = context.database
+    .selectFrom('offers')
+    .select(['id', 'createdAt'])
+    .where('storeId', '=', storeId)
+    .where(buildOfferState(context.now), '=', state);
+  const { data: rows, nextCursor } = await fetchNewestFirstPage(query, 'offers', pageQuery);
+  const offerIds = rows.map(row => row.id);
+  const offers = await getOfferResponses(context, offerIds);
+  return { data: offerIds.flatMap(offerId => offers.get(offerId) ?? []), nextCursor };
+}

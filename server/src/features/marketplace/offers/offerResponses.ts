@@ -1,0 +1,66 @@
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import { createNotFoundError } from '../../../http/apiError.ts';
+import type { RequestContext } from '../../../http/context.ts';
+import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
+import { listAllowedActions } from '../stores/storeAccess.ts';
+import { computeDiscountedPrice } from './discounts.ts';
+import { buildOfferState } from './offerActivity.ts';
+import type { Offer } from './schemas.ts';
+import { formatLocalPeriod } from './storeLocalTime.ts';
+
+/** Returns the existing offers among `offerIds`, by id, from one query. The caller checks that they are visible. */
+export async function getOfferResponses(
+  { database, user, actor, baseUrl, now }: RequestContext,
+  offerIds: string[],
+): Promise<Map<string, Offer>> {
+  const rows = await database
+    .selectFrom('offers')
+    .leftJoin('claims', join =>
+      join.onRef('claims.offerId', '=', 'offers.id').on('claims.userId', '=', user?.id ?? null),
+    )
+    .selectAll('offers')
+    .select(eb => [
+      buildOfferState(now).as('state'),
+      'claims.id as claimId',
+      'claims.redeemedAt',
+      jsonObjectFrom(
+        eb
+          .selectFrom('stores')
+          .select(['stores.id', 'ownerId', 'name', 'status', 'address', 'lat', 'lng', 'photoIds', 'timeZone'])
+          .whereRef('stores.id', '=', 'offers.storeId'),
+      )
+        .$notNull()
+        .as('store'),
+      jsonObjectFrom(
+        eb
+          .selectFrom('items')
+          .select(['items.id', 'items.title', 'price', 'items.currency', 'photoIds'])
+          .whereRef('items.id', '=', 'offers.itemId'),
+      ).as('item'),
+    ])
+    .where(eb => eb('offers.id', '=', eb.fn.any(eb.val(offerIds))))
+    .execute();
+
+  const offers = rows.map(({ store, item, ...offer }) => ({
+    ...offer,
+    ...formatLocalPeriod(offer, store.timeZone),
+    ...buildCoverUrls(baseUrl, [...(item?.photoIds ?? []), ...store.photoIds]),
+    isClaimRedeemed: offer.redeemedAt !== null,
+    store: { ...store, ...buildCoverUrls(baseUrl, store.photoIds), allowedActions: listAllowedActions(actor, store) },
+    item: item && {
+      ...item,
+      ...buildCoverUrls(baseUrl, item.photoIds),
+      discountedPrice: computeDiscountedPrice(item, offer),
+    },
+  }));
+  return new Map(offers.map(offer => [offer.id, offer]));
+}
+
+export async function getOfferResponse(context: RequestContext, offerId: string): Promise<Offer> {
+  const [offer] = (await getOfferResponses(context, [offerId])).values();
+  if (!offer) {
+    throw createNotFoundError('Offer', offerId);
+  }
+  return offer;
+}

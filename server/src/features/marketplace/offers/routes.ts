@@ -1,0 +1,29 @@
+import { createPageSchema } from '../../../http/pagination.ts';
+import { defineRoute } from '../../../http/route.ts';
+import { idParamsSchema } from '../../../input/queryParameters.ts';
+import { getOffer, listStoreOffers } from './offerQueries.ts';
+import { offerSchema, storeOffersQuerySchema } from './schemas.ts';
+
+export const offerRoutes = [
+  defineRoute({
+    operationId: 'listStoreOffers',
+    summary: "List a store's offers, newest first; only its owner can list those that are not active",
+    method: 'get',
+    path: '/stores/:id/offers',
+    access: 'public',
+    params: idParamsSchema,
+    query: storeOffersQuerySchema,
+    response: { status: 200, schema: createPageSchema(offerSchema) },
+    handleRequest: (context, { params, query }) => listStoreOffers(context, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'getOffer',
+    summary: "Get an offer; only the store's owner can get a scheduled one",
+    method: 'get',
+    path: '/offers/:id',
+    access: 'public',
+    params: idParamsSchema,
+    response: { status: 200, schema: offerSchema },
+    handleRequest: (context, { params }) => getOffer(context, params.id),
+  }),
+];

@@ -1,0 +1,77 @@
+import type { DatabaseTransaction } from '../../../database/connection.ts';
+import { ApiError } from '../../../http/apiError.ts';
+import type { MemberContext } from '../../../http/context.ts';
+import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { isActionAllowed, assertActionAllowed } from '../stores/storeAccess.ts';
+import { getTargetColumn, getVisibleListing } from './ratedListings.ts';
+import { getVisibleRating } from './ratingQueries.ts';
+import { changeRatings } from './ratingTotals.ts';
+import type { Rating, RatingInput } from './schemas.ts';
+
+/** A replacement keeps `status`, so a hidden rating stays hidden, and `createdAt`, so it keeps its list position. */
+function upsertRating(
+  transaction: DatabaseTransaction,
+  { user, now }: MemberContext,
+  { stars, text = '', ...target }: RatingInput,
+): Promise<Pick<Rating, 'id' | 'editedAt'>> {
+  return transaction
+    .insertInto('ratings')
+    .values({ ...getTargetColumn(target), userId: user.id, stars, text, createdAt: now })
+    .onConflict(conflict => conflict.columns(['userId', 'targetId']).doUpdateSet({ stars, text, editedAt: now }))
+    .returning(['id', 'editedAt'])
+    .executeTakeFirstOrThrow();
+}
+
+export function submitRating(context: MemberContext, input: RatingInput): Promise<Rating> {
+  const userId = context.user.id;
+
+  return context.database.transaction().execute(transaction =>
+    changeRatings(transaction, input, async () => {
+      const listing = await getVisibleListing(transaction, input, context.actor);
+      if (!isActionAllowed(context.actor, 'rate', listing)) {
+        throw new ApiError('own_listing', `The caller owns ${input.targetType} ${input.targetId}`);
+      }
+
+      const { id, editedAt } = await upsertRating(transaction, context, input);
+      if (editedAt === null) {
+        await enqueueNotification(transaction, { type: 'reviewPosted', ratingId: id });
+      }
+      return getVisibleRating(transaction, id, userId);
+    }),
+  );
+}
+
+export function deleteRating({ database, user }: MemberContext, ratingId: string): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    const rating = await getVisibleRating(transaction, ratingId, user.id);
+    if (rating.userId !== user.id) {
+      throw new ApiError('forbidden', `Rating ${ratingId} belongs to another user`);
+    }
+
+    await changeRatings(transaction, rating, async () => {
+      // Read again under the lock, because deleting a hidden rating and submitting it again would make it visible.
+      const { status } = await getVisibleRating(transaction, ratingId, user.id);
+      if (status === 'hidden') {
+        throw new ApiError('forbidden', `Rating ${ratingId} is hidden; its author can replace it but not delete it`);
+      }
+      await transaction.deleteFrom('ratings').where('id', '=', ratingId).execute();
+    });
+  });
+}
+
+export async function saveReply(
+  { database, user, actor, now }: MemberContext,
+  ratingId: string,
+  replyText: string,
+): Promise<Rating> {
+  const rating = await getVisibleRating(database, ratingId, user.id);
+  assertActionAllowed(actor, 'reply', await getVisibleListing(database, rating, actor));
+
+  await database.transaction().execute(async transaction => {
+    await transaction.updateTable('ratings').set({ replyText, repliedAt: now }).where('id', '=', ratingId).execute();
+    if (rating.reply === null) {
+      await enqueueNotification(transaction, { type: 'replyPosted', ratingId });
+    }
+  });
+  return { ...rating, reply: { text: replyText, repliedAt: now } };
+}

@@ -1,0 +1,96 @@
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+
+import type { Database } from '../../../database/connection.ts';
+import type { DB, Ratings } from '../../../database/tables.js';
+import { createNotFoundError } from '../../../http/apiError.ts';
+import type { RequestContext } from '../../../http/context.ts';
+import { fetchNewestFirstPage, mapPage, type Page } from '../../../http/pagination.ts';
+import { buildNotBlockedCondition } from '../../platform/users/blockCondition.ts';
+import { getVisibleListing } from './ratedListings.ts';
+import type { Rating, RatingListQuery, RatingSummary, RatingTarget } from './schemas.ts';
+
+/** The columns that a response needs. */
+const RATING_COLUMNS = [
+  'ratings.id',
+  'itemId',
+  'targetId',
+  'userId',
+  'stars',
+  'text',
+  'status',
+  'hiddenReason',
+  'replyText',
+  'repliedAt',
+  'editedAt',
+  'ratings.createdAt',
+] as const;
+
+type RatingRow = Omit<Selectable<Ratings>, 'storeId' | 'textPrefixes'> & { authorName: string };
+
+function selectRatings(database: Database): SelectQueryBuilder<DB, 'ratings' | 'users', RatingRow> {
+  return database
+    .selectFrom('ratings')
+    .innerJoin('users', 'users.id', 'ratings.userId')
+    .select(RATING_COLUMNS)
+    .select('users.displayName as authorName');
+}
+
+function toRatingResponse({ replyText, repliedAt, ...rating }: RatingRow): Rating {
+  return {
+    ...rating,
+    targetType: rating.itemId ? 'item' : 'store',
+    reply: replyText && repliedAt ? { text: replyText, repliedAt } : null,
+  };
+}
+
+/** A hidden rating is visible to its author only. */
+export async function getVisibleRating(
+  database: Database,
+  ratingId: string,
+  viewerId: string | undefined,
+): Promise<Rating> {
+  const rating = await selectRatings(database).where('ratings.id', '=', ratingId).executeTakeFirst();
+  if (!rating || (rating.status === 'hidden' && rating.userId !== viewerId)) {
+    throw createNotFoundError('Rating', ratingId);
+  }
+  return toRatingResponse(rating);
+}
+
+export async function getRating({ database, user, actor }: RequestContext, ratingId: string): Promise<Rating> {
+  const rating = await getVisibleRating(database, ratingId, user?.id);
+  await getVisibleListing(database, rating, actor);
+  return rating;
+}
+
+export async function listRatings(
+  { database, user, actor }: RequestContext,
+  listQuery: RatingListQuery,
+): Promise<Page<Rating>> {
+  await getVisibleListing(database, listQuery, actor);
+  const query = selectRatings(database)
+    .where('ratings.targetId', '=', listQuery.targetId)
+    .where('ratings.status', '=', 'visible');
+  const viewerQuery = user ? query.where(eb => buildNotBlockedCondition(user.id, eb.ref('ratings.userId'))) : query;
+  return mapPage(await fetchNewestFirstPage(viewerQuery, 'ratings', listQuery), toRatingResponse);
+}
+
+async function findOwnRating(database: Database, targetId: string, userId: string): Promise<Rating | null> {
+  const rating = await selectRatings(database)
+    .where('ratings.targetId', '=', targetId)
+    .where('ratings.userId', '=', userId)
+    .executeTakeFirst();
+  return rating ? toRatingResponse(rating) : null;
+}
+
+export async function getRatingSummary(
+  { database, user, actor }: RequestContext,
+  target: RatingTarget,
+): Promise<RatingSummary> {
+  const { ratingAvg, ratingCount, starCounts } = await getVisibleListing(database, target, actor);
+  return {
+    ratingAvg,
+    ratingCount,
+    histogram: starCounts.map((count, index) => ({ stars: index + 1, count })).toReversed(),
+    ownRating: user && (await findOwnRating(database, target.targetId, user.id)),
+  };
+}

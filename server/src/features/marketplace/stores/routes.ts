@@ -1,0 +1,28 @@
+import { createPageSchema, newestFirstQuerySchema } from '../../../http/pagination.ts';
+import { defineRoute } from '../../../http/route.ts';
+import { idParamsSchema } from '../../../input/queryParameters.ts';
+import { storeSchema } from './schemas.ts';
+import { getStore, listOwnStores } from './storeQueries.ts';
+
+export const storeRoutes = [
+  defineRoute({
+    operationId: 'getStore',
+    summary: "Get a published store, or any store of the caller's",
+    method: 'get',
+    path: '/stores/:id',
+    access: 'public',
+    params: idParamsSchema,
+    response: { status: 200, schema: storeSchema },
+    handleRequest: (context, { params }) => getStore(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'listOwnStores',
+    summary: "List the caller's stores, newest first",
+    method: 'get',
+    path: '/me/stores',
+    access: 'member',
+    query: newestFirstQuerySchema,
+    response: { status: 200, schema: createPageSchema(storeSchema) },
+    handleRequest: (context, { query }) => listOwnStores(context, query),
+  }),
+];

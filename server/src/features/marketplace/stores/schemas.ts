@@ -1,0 +1,93 @@
+import { z } from 'zod';
+
+import { latitudeSchema, longitudeSchema } from '../../../input/coordinates.ts';
+import { createTextSchema } from '../../../input/text.ts';
+import { timestampSchema } from '../../../input/timestamps.ts';
+import { createPhotoUrlsSchema, photoUrlsShape } from '../../platform/media/schemas.ts';
+import { openingHoursSchema } from './openingHours.ts';
+import { openStatusSchema } from './openStatus.ts';
+import { storeActionSchema } from './storeAccess.ts';
+
+export const categorySchema = z
+  .enum([
+    'restaurant',
+    'cafe',
+    'bakery_sweets',
+    'grocery',
+    'butcher',
+    'clothing',
+    'beauty',
+    'health',
+    'legal_translation',
+    'education',
+    'travel_shipping',
+    'automotive',
+    'electronics',
+    'home_services',
+    'other',
+  ])
+  .meta({ id: 'Category' });
+
+/** Each field except `photos` is written to the column of the same name. */
+export const storeInputSchema = z.object({
+  name: createTextSchema({ minLength: 2, maxLength: 80 }),
+  category: categorySchema.nullish(),
+  description: createTextSchema({ maxLength: 2000, isMultiline: true }).optional(),
+  photos: createPhotoUrlsSchema(10).optional(),
+  address: createTextSchema({ maxLength: 200 }).optional(),
+  lat: latitudeSchema.nullish(),
+  lng: longitudeSchema.nullish(),
+  phone: createTextSchema({ maxLength: 40 })
+    .nullish()
+    .meta({ description: 'International, or local to the country of `lat` and `lng`. Stored as E.164.' }),
+  hours: openingHoursSchema.optional(),
+});
+
+export const storeChangesSchema = storeInputSchema.partial();
+
+/** The fields of a response that are columns of `stores`. Queries select them by these names. */
+export const storeColumnsSchema = z.object({
+  id: z.uuid(),
+  ownerId: z.uuid().nullable().meta({ description: 'Null for an unclaimed store.' }),
+  source: z
+    .enum(['owner', 'operator', 'member', 'openstreetmap'])
+    .meta({ id: 'StoreSource', description: 'Who first listed the store.' }),
+  name: z.string(),
+  category: categorySchema.nullable(),
+  description: z.string(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  geohash: z.string().nullable(),
+  timeZone: z.string().meta({ example: 'Europe/Berlin' }),
+  countryCode: z.string().nullable().meta({ example: 'DE' }),
+  phone: z.string().nullable().meta({ example: '+493012345678' }),
+  hours: openingHoursSchema,
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  status: z.enum(['draft', 'published', 'hidden']).meta({ id: 'StoreStatus' }),
+  hiddenReason: z.string().nullable(),
+  promotedUntil: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+});
+
+export const storeSchema = storeColumnsSchema
+  .extend({
+    ...photoUrlsShape,
+    formattedPhone: z.string().nullable().meta({ example: '+49 30 12345678' }),
+    openStatus: openStatusSchema.nullable(),
+    missingFields: z
+      .array(z.enum(['category', 'lat', 'lng', 'photos']))
+      .meta({ description: 'The unset fields that publishing requires.' }),
+    isPromoted: z.boolean(),
+    shareUrl: z.string(),
+    allowedActions: z
+      .array(storeActionSchema)
+      .meta({ description: 'What the caller may do. A visitor must sign in to rate or claim.' }),
+  })
+  .meta({ id: 'Store' });
+
+export type Category = z.infer<typeof categorySchema>;
+export type StoreInput = z.infer<typeof storeInputSchema>;
+export type StoreChanges = z.infer<typeof storeChangesSchema>;
+export type Store = z.infer<typeof storeSchema>;

@@ -1,0 +1,73 @@
+// The only module that compares a user with a store's owner.
+import { type Expression, sql, type SqlBool } from 'kysely';
+import { z } from 'zod';
+
+import type { Actor } from '../../../actor.ts';
+import type { StoreStatus } from '../../../database/tables.js';
+import { ApiError } from '../../../http/apiError.ts';
+
+/** A customer is a visitor or a member with no other role. A route's `access` decides whether it needs a sign-in. */
+type StoreRole = 'customer' | 'owner' | 'administrator' | 'import';
+
+const ROLES_BY_ACTION = {
+  viewUnpublished: ['owner', 'administrator', 'import'],
+  edit: ['owner', 'administrator', 'import'],
+  publish: ['owner', 'administrator', 'import'],
+  delete: ['owner'],
+  moderate: ['administrator'],
+  manageItems: ['owner'],
+  manageOffers: ['owner'],
+  redeem: ['owner'],
+  reply: ['owner'],
+  readAnalytics: ['owner'],
+  promote: ['owner'],
+  rate: ['customer'],
+  claim: ['customer'],
+  recordVisit: ['customer'],
+} satisfies Record<string, StoreRole[]>;
+
+export type StoreAction = keyof typeof ROLES_BY_ACTION;
+
+const STORE_ACTIONS = Object.keys(ROLES_BY_ACTION) as StoreAction[];
+
+export const storeActionSchema = z.enum(STORE_ACTIONS).meta({ id: 'StoreAction' });
+
+export interface StoreAccessColumns {
+  id: string;
+  ownerId: string | null;
+  status: StoreStatus;
+}
+
+export function getStoreRole({ kind, userId }: Actor, store: StoreAccessColumns): StoreRole {
+  if (kind === 'administrator' || kind === 'import') {
+    return kind;
+  }
+  return userId !== null && userId === store.ownerId ? 'owner' : 'customer';
+}
+
+export function isActionAllowed(actor: Actor, action: StoreAction, store: StoreAccessColumns): boolean {
+  const allowedRoles: StoreRole[] = ROLES_BY_ACTION[action];
+  return allowedRoles.includes(getStoreRole(actor, store));
+}
+
+export function listAllowedActions(actor: Actor, store: StoreAccessColumns): StoreAction[] {
+  return STORE_ACTIONS.filter(action => isActionAllowed(actor, action, store));
+}
+
+export function isStoreVisible(actor: Actor, store: StoreAccessColumns): boolean {
+  return store.status === 'published' || isActionAllowed(actor, 'viewUnpublished', store);
+}
+
+export function assertActionAllowed(actor: Actor, action: StoreAction, store: StoreAccessColumns): void {
+  if (!isActionAllowed(actor, action, store)) {
+    throw new ApiError(
+      'forbidden',
+      `The role ${getStoreRole(actor, store)} does not allow ${action} on store ${store.id}`,
+    );
+  }
+}
+
+/** Holds for the rows of `stores` that `userId` owns. It is NULL, not false, for a store without an owner. */
+export function buildOwnerCondition(userId: Expression<string> | string): Expression<SqlBool> {
+  return sql`(stores.owner_id = ${userId})`;
+}

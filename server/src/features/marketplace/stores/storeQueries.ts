@@ -1,0 +1,15 @@
+import type { MemberContext, RequestContext } from '../../../http/context.ts';
+import { fetchNewestFirstPage, mapPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
+import type { Store } from './schemas.ts';
+import { buildOwnerCondition } from './storeAccess.ts';
+import { toStoreResponse } from './storeResponse.ts';
+import { getVisibleStore, STORE_COLUMNS } from './storeRows.ts';
+
+export async function getStore(context: RequestContext, storeId: string): Promise<Store> {
+  return toStoreResponse(context, await getVisibleStore(context.database, storeId, context.actor));
+}
+
+export async function listOwnStores(context: MemberContext, pageQuery: NewestFirstQuery): Promise<Page<Store>> {
+  const query = context.database.selectFrom('stores').select(STORE_COLUMNS).where(buildOwnerCondition(context.user.id));
+  return mapPage(await fetchNewestFirstPage(query, 'stores', pageQuery), store => toStoreResponse(context, store));
+}

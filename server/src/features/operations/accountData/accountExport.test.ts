@@ -1,0 +1,55 @@
+import { describe, expect, it } from 'vitest';
+
+import { createActiveMember, TYPED_VALUES } from '../../../../test/factories/accountData.ts';
+import { createUser } from '../../../../test/factories/users.ts';
+
+function getExport(member) {
+  return member.api.get('/me/export').expect(200);
+}
+
+function listNonEmptyKinds(records) {
+  return Object.keys(records).filter(kind => records[kind].length > 0);
+}
+
+describe('GET /me/export', () => {
+  it('contains everything that the member typed', async () => {
+    const { member } = await createActiveMember();
+
+    const { text } = await getExport(member);
+
+    expect(Object.values(TYPED_VALUES).filter(value => !text.includes(value))).toEqual([]);
+  });
+
+  it('has records of every kind for a member who used every feature', async () => {
+    const { member } = await createActiveMember();
+
+    const { body } = await getExport(member);
+
+    expect(listNonEmptyKinds(body.records)).toEqual(Object.keys(body.records));
+  });
+
+  it('contains no credential', async () => {
+    const { member } = await createActiveMember();
+
+    const { text } = await getExport(member);
+
+    expect(text).not.toMatch(/Hash|Token|argon2/);
+  });
+
+  it("contains neither a customer's id nor their address", async () => {
+    const { member, customer } = await createActiveMember();
+
+    const { text } = await getExport(member);
+
+    expect(text).not.toContain(customer.id);
+    expect(text).not.toContain(customer.email);
+  });
+
+  it("gives a new member none of another member's records", async () => {
+    await createActiveMember();
+
+    const { body } = await getExport(await createUser());
+
+    expect(listNonEmptyKinds(body.records)).toEqual(['signedInDevices']);
+  });
+});

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../../../input/timestamps.ts';
+import { notificationSettingsSchema } from '../../content/notifications/schemas.ts';
+import { userSchema } from '../../platform/users/schemas.ts';
+
+const recordsSchema = z.array(z.record(z.string(), z.unknown()));
+
+export const accountExportSchema = z
+  .object({
+    exportedAt: timestampSchema,
+    profile: userSchema,
+    notificationSettings: notificationSettingsSchema,
+    records: z.record(z.string(), recordsSchema).meta({ description: 'A list for each kind, such as `stores`.' }),
+  })
+  .meta({ id: 'AccountExport' });
+
+export const accountCountsSchema = z
+  .object({
+    storeCount: z.int(),
+    openClaimCount: z.int().meta({ description: 'Claims that are neither redeemed nor expired.' }),
+    favoriteCount: z.int().meta({ description: 'Favourite stores that are published.' }),
+  })
+  .meta({ id: 'AccountCounts' });
+
+export type AccountCounts = z.infer<typeof accountCountsSchema>;
+export type AccountExport = z.infer<typeof accountExportSchema>;

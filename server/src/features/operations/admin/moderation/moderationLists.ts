@@ -1,0 +1,64 @@
+import type { Database } from '../../../../database/connection.ts';
+import type { RequestContext } from '../../../../http/context.ts';
+import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
+import { buildCoverUrls } from '../../../platform/media/mediaUrls.ts';
+import { buildSearchCondition } from '../listSearch.ts';
+import type { AdminRating, AdminRatingQuery, AdminStore, AdminStoreQuery } from './schemas.ts';
+
+const STORE_SEARCH_COLUMNS = {
+  prefixColumn: 'stores.namePrefixes',
+  userIdColumn: 'stores.ownerId',
+  idColumns: ['stores.id'],
+};
+const RATING_SEARCH_COLUMNS = {
+  prefixColumn: 'ratings.textPrefixes',
+  userIdColumn: 'ratings.userId',
+  idColumns: ['ratings.id', 'ratings.storeId', 'ratings.itemId'],
+};
+
+export async function listStores(
+  { database, baseUrl }: RequestContext,
+  { q, status, ...pageQuery }: AdminStoreQuery,
+): Promise<Page<AdminStore>> {
+  let query = database
+    .selectFrom('stores')
+    .leftJoin('users', 'users.id', 'stores.ownerId')
+    .select(['stores.id', 'name', 'description', 'address', 'photoIds', 'ratingAvg', 'ratingCount'])
+    .select(['status', 'hiddenReason', 'stores.createdAt', 'displayName as ownerName', 'email as ownerEmail']);
+  if (status) {
+    query = query.where('status', '=', status);
+  }
+  if (q) {
+    query = query.where(buildSearchCondition(STORE_SEARCH_COLUMNS, q));
+  }
+
+  const page = await fetchNewestFirstPage(query, 'stores', pageQuery);
+  return mapPage(page, store => ({ ...store, ...buildCoverUrls(baseUrl, store.photoIds) }));
+}
+
+export function listRatings(
+  database: Database,
+  { q, status, ...pageQuery }: AdminRatingQuery,
+): Promise<Page<AdminRating>> {
+  let query = database
+    .selectFrom('ratings')
+    .innerJoin('users', 'users.id', 'ratings.userId')
+    .leftJoin('items', 'items.id', 'ratings.itemId')
+    .innerJoin('stores', join =>
+      join.on(eb => eb('stores.id', '=', eb.fn.coalesce('ratings.storeId', 'items.storeId'))),
+    )
+    .select(['ratings.id', 'stars', 'text', 'replyText', 'ratings.status', 'ratings.hiddenReason', 'ratings.createdAt'])
+    .select([
+      'displayName as authorName',
+      'email as authorEmail',
+      'stores.name as storeName',
+      'items.title as itemTitle',
+    ]);
+  if (status) {
+    query = query.where('ratings.status', '=', status);
+  }
+  if (q) {
+    query = query.where(buildSearchCondition(RATING_SEARCH_COLUMNS, q));
+  }
+  return fetchNewestFirstPage(query, 'ratings', pageQuery);
+}

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { newestFirstQuerySchema } from '../../../../http/pagination.ts';
+import { createTextSchema } from '../../../../input/text.ts';
+import { timestampSchema } from '../../../../input/timestamps.ts';
+import { ratingSchema } from '../../../marketplace/ratings/schemas.ts';
+import { storeSchema } from '../../../marketplace/stores/schemas.ts';
+import { reportInputSchema } from '../../reports/schemas.ts';
+import { searchQuerySchema } from '../listSearch.ts';
+
+export const hidingInputSchema = z.object({
+  reason: createTextSchema({ minLength: 2, maxLength: 300, isMultiline: true }),
+});
+
+export const adminStoreQuerySchema = searchQuerySchema.extend({ status: storeSchema.shape.status.optional() });
+export const adminRatingQuerySchema = searchQuerySchema.extend({ status: ratingSchema.shape.status.optional() });
+export const adminReportQuerySchema = newestFirstQuerySchema.extend({
+  status: z.enum(['open', 'closed']).default('open'),
+});
+
+export const adminStoreSchema = storeSchema
+  .pick({
+    id: true,
+    name: true,
+    description: true,
+    address: true,
+    thumbnailUrl: true,
+    ratingAvg: true,
+    ratingCount: true,
+    status: true,
+    createdAt: true,
+  })
+  .extend({ hiddenReason: z.string().nullable(), ownerName: z.string().nullable(), ownerEmail: z.string().nullable() })
+  .meta({ id: 'AdminStore' });
+
+export const adminRatingSchema = ratingSchema
+  .pick({ id: true, authorName: true, stars: true, text: true, status: true, hiddenReason: true, createdAt: true })
+  .extend({
+    authorEmail: z.string(),
+    storeName: z.string(),
+    itemTitle: z.string().nullable(),
+    replyText: z.string().nullable(),
+  })
+  .meta({ id: 'AdminRating' });
+
+const reportTargetSchema = z.object({
+  title: z.string().nullable().meta({ description: "The name of the target, or of a rating's author." }),
+  text: z.string().nullable(),
+  stars: z.int().nullable(),
+  replyText: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+  storeId: z.uuid().nullable().meta({ description: 'The store that the target is or belongs to. Null for a banner.' }),
+  storeName: z.string().nullable(),
+  isHidden: z.boolean(),
+});
+
+export const adminReportSchema = reportInputSchema
+  .pick({ targetType: true, targetId: true, reason: true })
+  .extend({
+    id: z.uuid(),
+    note: z.string(),
+    target: reportTargetSchema,
+    reporterName: z.string().nullable(),
+    resolution: z.enum(['actioned', 'dismissed']).nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'AdminReport' });
+
+export type ModerationDecision = { action: 'hide'; reason: string } | { action: 'restore'; reason: null };
+export type AdminStoreQuery = z.infer<typeof adminStoreQuerySchema>;
+export type AdminRatingQuery = z.infer<typeof adminRatingQuerySchema>;
+export type AdminReportQuery = z.infer<typeof adminReportQuerySchema>;
+export type AdminStore = z.infer<typeof adminStoreSchema>;
+export type AdminRating = z.infer<typeof adminRatingSchema>;
+export type AdminReport = z.infer<typeof adminReportSchema>;

@@ -1,0 +1,29 @@
+import { type Expression, type RawBuilder, sql } from 'kysely';
+
+import type { RequestContext } from '../../../http/context.ts';
+import type { Overview } from './schemas.ts';
+
+const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Bounds the work of each count, which a bulk import or a flood of reports would otherwise make a full scan. */
+const COUNT_LIMIT = 10_000;
+
+function buildRowCount(rows: Expression<unknown>): RawBuilder<number> {
+  return sql`(SELECT count(*) FROM (${rows} LIMIT ${COUNT_LIMIT}) AS counted_rows)`;
+}
+
+export async function getOverview({ database, now }: RequestContext): Promise<Overview> {
+  const weekStart = new Date(now.getTime() - WEEK_MS);
+  const openReports = database.selectFrom('reports').select('id').where('resolvedAt', 'is', null);
+  const newStores = database.selectFrom('stores').select('createdAt').where('createdAt', '>', weekStart);
+  const newMembers = database.selectFrom('users').select('createdAt').where('createdAt', '>', weekStart);
+
+  const counts = await database
+    .selectNoFrom([
+      buildRowCount(openReports).as('openReportCount'),
+      buildRowCount(newStores).as('newStoreCount'),
+      buildRowCount(newMembers).as('newMemberCount'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...counts, countLimit: COUNT_LIMIT };
+}

@@ -1,0 +1,47 @@
+import { createPageSchema, newestFirstQuerySchema } from '../../../http/pagination.ts';
+import { defineRoute } from '../../../http/route.ts';
+import { listActions } from './auditLog.ts';
+import { bannerContent } from './content/bannerContent.ts';
+import { defineContentRoutes } from './content/contentRoutes.ts';
+import { landmarkContent } from './content/landmarkContent.ts';
+import { newsContent } from './content/newsContent.ts';
+import { listFeedback } from './feedbackList.ts';
+import { moderationRoutes } from './moderation/routes.ts';
+import { getOverview } from './overview.ts';
+import { adminActionSchema, adminFeedbackSchema, overviewSchema } from './schemas.ts';
+
+export const adminRoutes = [
+  defineRoute({
+    operationId: 'getAdminOverview',
+    summary: 'Count the open reports, and the stores and members of the last 7 days',
+    method: 'get',
+    path: '/admin/api/overview',
+    access: 'admin',
+    response: { status: 200, schema: overviewSchema },
+    handleRequest: getOverview,
+  }),
+  defineRoute({
+    operationId: 'listAdminActions',
+    summary: "List the administrators' actions, newest first",
+    method: 'get',
+    path: '/admin/api/actions',
+    access: 'admin',
+    query: newestFirstQuerySchema,
+    response: { status: 200, schema: createPageSchema(adminActionSchema) },
+    handleRequest: ({ database }, { query }) => listActions(database, query),
+  }),
+  defineRoute({
+    operationId: 'listAdminFeedback',
+    summary: 'List the feedback from the app, newest first',
+    method: 'get',
+    path: '/admin/api/feedback',
+    access: 'admin',
+    query: newestFirstQuerySchema,
+    response: { status: 200, schema: createPageSchema(adminFeedbackSchema) },
+    handleRequest: ({ database }, { query }) => listFeedback(database, query),
+  }),
+  ...moderationRoutes,
+  ...defineContentRoutes(newsContent),
+  ...defineContentRoutes(landmarkContent),
+  ...defineContentRoutes(bannerContent),
+];

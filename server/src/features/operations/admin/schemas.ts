@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { timestampSchema } from '../../../input/timestamps.ts';
+import { feedbackTopicSchema } from '../feedback/schemas.ts';
+
+export const overviewSchema = z
+  .object({
+    openReportCount: z.int(),
+    newStoreCount: z.int(),
+    newMemberCount: z.int(),
+    countLimit: z.int().meta({ description: 'Counting stops at this value.' }),
+  })
+  .meta({ id: 'AdminOverview' });
+
+export const adminActionSchema = z
+  .object({
+    id: z.uuid(),
+    adminEmail: z.string(),
+    action: z.enum(['create', 'update', 'delete', 'hide', 'restore', 'resolve', 'dismiss']),
+    targetType: z.enum(['news', 'landmark', 'banner', 'store', 'rating', 'report']),
+    targetId: z.uuid(),
+    targetTitle: z.string().nullable(),
+    reason: z.string().nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'AdminAction' });
+
+export const adminFeedbackSchema = z
+  .object({
+    id: z.uuid(),
+    topic: feedbackTopicSchema,
+    message: z.string(),
+    senderName: z.string().nullable().meta({ description: 'Null for a visitor.' }),
+    senderEmail: z.string().nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'AdminFeedback' });
+
+export type Overview = z.infer<typeof overviewSchema>;
+export type AdminAction = z.infer<typeof adminActionSchema>;
+export type AdminFeedback = z.infer<typeof adminFeedbackSchema>;

@@ -1,0 +1,43 @@
+import type { Request } from 'express';
+
+import { type Language, languageSchema } from '../../platform/users/schemas.ts';
+
+const ENGLISH_STRINGS = {
+  appName: 'Qareeb',
+  tagline: 'Arabic stores, offers and news near you',
+  openInApp: 'Open in Qareeb',
+  directions: 'Directions',
+  call: 'Call',
+  watchOnYouTube: 'Watch on YouTube',
+  offerEnded: 'This offer has ended.',
+  lastUpdated: 'Last updated',
+  notFoundTitle: 'This page is no longer available',
+  notFoundMessage: 'It may have been removed. Find more places in the app.',
+};
+
+const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
+  appName: 'قريب',
+  tagline: 'متاجر وعروض وأخبار عربية قريبة منك',
+  openInApp: 'افتح في تطبيق قريب',
+  directions: 'الاتجاهات',
+  call: 'اتصل',
+  watchOnYouTube: 'شاهد على يوتيوب',
+  offerEnded: 'انتهى هذا العرض.',
+  lastUpdated: 'آخر تحديث',
+  notFoundTitle: 'هذه الصفحة لم تعد متاحة',
+  notFoundMessage: 'ربما حُذفت. اكتشف أماكن أخرى في التطبيق.',
+};
+
+interface PageLocale {
+  language: Language;
+  direction: 'rtl' | 'ltr';
+  strings: typeof ENGLISH_STRINGS;
+}
+
+/** The `lang` query parameter decides. Without it, pages are in Arabic unless the browser prefers English. */
+export function getPageLocale(request: Request): PageLocale {
+  const language = languageSchema.safeParse(request.query.lang).data ?? request.acceptsLanguages('ar', 'en');
+  return language === 'en'
+    ? { language: 'en', direction: 'ltr', strings: ENGLISH_STRINGS }
+    : { language: 'ar', direction: 'rtl', strings: ARABIC_STRINGS };
+}

@@ -1,0 +1,99 @@
+import { describe, expect, it } from 'vitest';
+
+import { visitorApi } from '../../../../test/apiClient.ts';
+import { createLandmark, createNewsPost } from '../../../../test/factories/content.ts';
+import { createItem } from '../../../../test/factories/items.ts';
+import { createStoreWithOffer } from '../../../../test/factories/offers.ts';
+import { createDraftStore, createPublishedStore } from '../../../../test/factories/stores.ts';
+import { createUser } from '../../../../test/factories/users.ts';
+import { setCurrentTime } from '../../../../test/testServer.ts';
+
+describe('item share page', () => {
+  it('shows the price and the store', async () => {
+    const owner = await createUser();
+    const item = await createItem(owner, await createPublishedStore(owner, { name: 'Jasmine House' }), { price: 7.5 });
+
+    const { text } = await visitorApi.get(`/share/items/${item.id}`);
+
+    expect(text).toContain('€7.50 · Jasmine House');
+  });
+
+  it('does not reveal an item of a draft store', async () => {
+    const owner = await createUser();
+    const item = await createItem(owner, await createDraftStore(owner));
+
+    const { status } = await visitorApi.get(`/share/items/${item.id}`);
+
+    expect(status).toBe(404);
+  });
+});
+
+describe('offer share page', () => {
+  it('links into the app', async () => {
+    const { offer } = await createStoreWithOffer();
+
+    const { text } = await visitorApi.get(`/share/offers/${offer.id}`);
+
+    expect(text).toContain(`href="qareeb://offers/${offer.id}"`);
+  });
+
+  it('says that an offer has ended', async () => {
+    const { offer } = await createStoreWithOffer();
+    setCurrentTime(offer.endsAt);
+
+    const { text } = await visitorApi.get(`/share/offers/${offer.id}`);
+
+    expect(text).toContain('انتهى هذا العرض.');
+  });
+
+  it('does not reveal a scheduled offer', async () => {
+    const { offer } = await createStoreWithOffer({ startsAt: '2099-01-01' });
+
+    const { status } = await visitorApi.get(`/share/offers/${offer.id}`);
+
+    expect(status).toBe(404);
+  });
+});
+
+describe('landmark share page', () => {
+  it('previews the first paragraph of the guide', async () => {
+    const landmark = await createLandmark({ guide: 'First.\n\nSecond.' });
+
+    const { text } = await visitorApi.get(`/share/landmarks/${landmark.id}`);
+
+    expect(text).toContain('<meta property="og:description" content="First." />');
+  });
+
+  it('answers a truncated id with the not-found page', async () => {
+    const response = await visitorApi.get('/share/landmarks/3f2a');
+
+    expect(response).toMatchObject({ status: 404, type: 'text/html' });
+  });
+});
+
+describe('news share page', () => {
+  it('links to the video', async () => {
+    const post = await createNewsPost({ kind: 'video', videoId: 'aqz-KE-bpKQ' });
+
+    const { text } = await visitorApi.get(`/share/news/${post.id}`);
+
+    expect(text).toContain('href="https://www.youtube.com/watch?v=aqz-KE-bpKQ"');
+  });
+
+  it('shows markup in a body as text', async () => {
+    const post = await createNewsPost({ body: '<script>alert(1)</script>' });
+
+    const { text } = await visitorApi.get(`/share/news/${post.id}`);
+
+    expect(text).not.toContain('<script>');
+    expect(text).toContain('&lt;script&gt;alert(1)&lt;/script&gt;');
+  });
+
+  it('does not reveal a future post', async () => {
+    const post = await createNewsPost({ publishedAt: '2100-01-01T00:00:00Z' });
+
+    const { status } = await visitorApi.get(`/share/news/${post.id}`);
+
+    expect(status).toBe(404);
+  });
+});

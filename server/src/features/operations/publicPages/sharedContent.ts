@@ -1,0 +1,48 @@
+import type { RequestContext } from '../../../http/context.ts';
+import { getLandmark } from '../../content/landmarks/landmarkQueries.ts';
+import { getPublishedPost } from '../../content/news/newsQueries.ts';
+import { getItem } from '../../marketplace/items/itemQueries.ts';
+import { getOffer } from '../../marketplace/offers/offerQueries.ts';
+import { getStore } from '../../marketplace/stores/storeQueries.ts';
+
+/** What templates/sharePage.eta shows. */
+export interface SharedContent {
+  title: string;
+  subtitle?: string;
+  description?: string | null;
+  coverUrl: string | null;
+  lat?: number | null;
+  lng?: number | null;
+  phone?: string | null;
+  videoId?: string | null;
+  isEndedOffer?: boolean;
+}
+
+/** Throws `not_found` for content that `context.user` cannot see. */
+export type ContentLoader = (context: RequestContext, id: string) => Promise<SharedContent>;
+
+/** Keyed by the first segment of the app's deep link path. */
+export const CONTENT_LOADERS: Record<string, ContentLoader> = {
+  stores: async (context, storeId) => {
+    const { name, address, description, coverUrl, lat, lng, phone } = await getStore(context, storeId);
+    return { title: name, subtitle: address, description, coverUrl, lat, lng, phone };
+  },
+  items: async (context, itemId) => {
+    const { title, store, price, currency, description, coverUrl } = await getItem(context, itemId);
+    const formattedPrice = price.toLocaleString('en', { style: 'currency', currency });
+    return { title, subtitle: `${formattedPrice} · ${store.name}`, description, coverUrl };
+  },
+  offers: async (context, offerId) => {
+    const { title, store, coverUrl, state } = await getOffer(context, offerId);
+    const { name, address, lat, lng } = store;
+    return { title, subtitle: name, description: address, coverUrl, lat, lng, isEndedOffer: state === 'ended' };
+  },
+  landmarks: async (context, landmarkId) => {
+    const { name, guide, coverUrl, lat, lng } = await getLandmark(context, landmarkId);
+    return { title: name, description: guide, coverUrl, lat, lng };
+  },
+  news: async (context, postId) => {
+    const { title, body, imageUrl, videoId } = await getPublishedPost(context, postId);
+    return { title, description: body, coverUrl: imageUrl, videoId };
+  },
+};

@@ -1,0 +1,16 @@
+import { defineRoute } from '../../../http/route.ts';
+import { submitReport } from './reporting.ts';
+import { reportInputSchema } from './schemas.ts';
+
+export const reportRoutes = [
+  defineRoute({
+    operationId: 'submitReport',
+    summary: 'Report a store, an item, a rating or a banner to the administrators',
+    method: 'post',
+    path: '/reports',
+    access: 'public',
+    body: reportInputSchema,
+    response: { status: 204 },
+    handleRequest: (context, { body }) => submitReport(context, body),
+  }),
+];

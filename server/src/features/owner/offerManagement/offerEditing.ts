@@ -1,0 +1,103 @@
+import type { Actor } from '../../../actor.ts';
+import type { DatabaseTransaction } from '../../../database/connection.ts';
+import { runInTransaction } from '../../../database/transactions.ts';
+import { ApiError } from '../../../http/apiError.ts';
+import type { MemberContext } from '../../../http/context.ts';
+import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { countOpenClaims } from '../../marketplace/claims/claimStatus.ts';
+import { getOfferResponse } from '../../marketplace/offers/offerResponses.ts';
+import { getStoreIdOfOffer, lockOffer, type OfferRow } from '../../marketplace/offers/offerRows.ts';
+import type { Offer, OfferChanges, OfferInput } from '../../marketplace/offers/schemas.ts';
+import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
+import {
+  assertBelowOfferLimit,
+  assertDiscountUnchanged,
+  assertEndsInFuture,
+  assertItemInStore,
+  computeOfferColumns,
+} from './offerRules.ts';
+
+async function lockOfferAndStore(
+  transaction: DatabaseTransaction,
+  offerId: string,
+  actor: Actor,
+): Promise<{ store: StoreRow; offer: OfferRow }> {
+  const store = await lockStoreForAction(
+    transaction,
+    await getStoreIdOfOffer(transaction, offerId),
+    actor,
+    'manageOffers',
+  );
+  return { store, offer: await lockOffer(transaction, offerId) };
+}
+
+export function createOffer(
+  context: MemberContext,
+  storeId: string,
+  { id, ...input }: OfferInput & { id: string },
+): Promise<Offer> {
+  const { database, actor, now } = context;
+  return runInTransaction(database, async transaction => {
+    const store = await lockStoreForAction(transaction, storeId, actor, 'manageOffers');
+    const columns = computeOfferColumns(input, store.timeZone);
+    assertEndsInFuture(columns, now);
+    await assertItemInStore(transaction, columns, store.id);
+    await assertBelowOfferLimit(transaction, store.id, now);
+
+    const offer = await transaction
+      .insertInto('offers')
+      .values({ ...columns, id, storeId, createdAt: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await enqueueNotification(transaction, { type: 'offerScheduled', offerId: offer.id, startsAt: columns.startsAt });
+    return getOfferResponse({ ...context, database: transaction }, offer.id);
+  });
+}
+
+export function updateOffer(context: MemberContext, offerId: string, changes: OfferChanges): Promise<Offer> {
+  const { database, actor, now } = context;
+  return runInTransaction(database, async transaction => {
+    const { store, offer } = await lockOfferAndStore(transaction, offerId, actor);
+    const columns = computeOfferColumns({ ...offer, ...changes }, store.timeZone);
+    await assertItemInStore(transaction, columns, store.id);
+    if (offer.claimCount > 0) {
+      assertDiscountUnchanged(offer, columns);
+    }
+    if (columns.endsAt.getTime() !== offer.endsAt.getTime()) {
+      assertEndsInFuture(columns, now);
+    }
+    if (offer.endsAt <= now && now < columns.endsAt) {
+      await assertBelowOfferLimit(transaction, store.id, now);
+    }
+
+    await transaction.updateTable('offers').set(columns).where('id', '=', offerId).execute();
+    if (columns.startsAt.getTime() !== offer.startsAt.getTime()) {
+      await enqueueNotification(transaction, { type: 'offerScheduled', offerId, startsAt: columns.startsAt });
+    }
+    return getOfferResponse({ ...context, database: transaction }, offerId);
+  });
+}
+
+export function endOffer(context: MemberContext, offerId: string): Promise<Offer> {
+  const { database, actor, now } = context;
+  return runInTransaction(database, async transaction => {
+    const { offer } = await lockOfferAndStore(transaction, offerId, actor);
+    if (now < offer.endsAt) {
+      // offers_period_ordered must also hold for an offer that has not started.
+      const startsAt = new Date(Math.min(offer.startsAt.getTime(), now.getTime() - 1));
+      await transaction.updateTable('offers').set({ startsAt, endsAt: now }).where('id', '=', offerId).execute();
+    }
+    return getOfferResponse({ ...context, database: transaction }, offerId);
+  });
+}
+
+export function deleteOffer({ database, actor, now }: MemberContext, offerId: string): Promise<void> {
+  return runInTransaction(database, async transaction => {
+    const { store } = await lockOfferAndStore(transaction, offerId, actor);
+    const openClaimCount = await countOpenClaims(transaction, { storeId: store.id, offerId }, now);
+    if (openClaimCount > 0) {
+      throw new ApiError('offer_has_open_claims', `Offer ${offerId} has ${openClaimCount} open claims`);
+    }
+    await transaction.deleteFrom('offers').where('id', '=', offerId).execute();
+  });
+}

@@ -1,0 +1,68 @@
+import type { Database } from '../../../database/connection.ts';
+import { ApiError, createFieldError } from '../../../http/apiError.ts';
+import { parseCount } from '../../../input/amounts.ts';
+import { parseDiscount } from '../../marketplace/offers/discounts.ts';
+import type { OfferRow } from '../../marketplace/offers/offerRows.ts';
+import type { OfferInput } from '../../marketplace/offers/schemas.ts';
+import { resolveEnd, resolveStart } from '../../marketplace/offers/storeLocalTime.ts';
+
+const MAX_UNEXPIRED_OFFERS_PER_STORE = 50;
+
+/** What the holder of a claim was promised. */
+const DISCOUNT_COLUMNS = ['discountType', 'value', 'currency', 'itemId'] as const;
+
+type OfferColumns = Pick<OfferRow, keyof OfferInput>;
+
+export function computeOfferColumns(input: OfferInput & { claimCount?: number }, timeZone: string): OfferColumns {
+  const { title, itemId = null, maxClaims = null, claimCount = 0 } = input;
+  const columns = {
+    title,
+    itemId,
+    ...parseDiscount(input),
+    startsAt: resolveStart(input.startsAt, timeZone),
+    endsAt: resolveEnd(input.endsAt, timeZone),
+    maxClaims: maxClaims === null ? null : parseCount('maxClaims', maxClaims, Math.max(claimCount, 1)),
+  };
+  if (columns.endsAt <= columns.startsAt) {
+    throw createFieldError('endsAt', 'end_before_start', 'endsAt must be after startsAt');
+  }
+  return columns;
+}
+
+export function assertEndsInFuture({ endsAt }: OfferColumns, now: Date): void {
+  if (endsAt <= now) {
+    throw createFieldError('endsAt', 'end_in_past', `endsAt ${endsAt.toISOString()} is in the past`);
+  }
+}
+
+export function assertDiscountUnchanged(offer: OfferRow, columns: OfferColumns): void {
+  const changedColumn = DISCOUNT_COLUMNS.find(column => offer[column] !== columns[column]);
+  if (changedColumn) {
+    throw new ApiError('offer_discount_locked', `${changedColumn} cannot change once claimCount is above 0`);
+  }
+}
+
+export async function assertItemInStore(database: Database, { itemId }: OfferColumns, storeId: string): Promise<void> {
+  if (itemId === null) {
+    return;
+  }
+  const item = await database.selectFrom('items').select('storeId').where('id', '=', itemId).executeTakeFirst();
+  if (item?.storeId !== storeId) {
+    throw createFieldError('itemId', 'item_not_in_store', `Store ${storeId} has no item ${itemId}`);
+  }
+}
+
+/** The caller holds the store's lock, so that concurrent requests cannot both count below the limit. */
+export async function assertBelowOfferLimit(database: Database, storeId: string, now: Date): Promise<void> {
+  const offers = await database
+    .selectFrom('offers')
+    .select('id')
+    .where('storeId', '=', storeId)
+    .where('endsAt', '>', now)
+    .execute();
+
+  if (offers.length >= MAX_UNEXPIRED_OFFERS_PER_STORE) {
+    const detail = `A store can have at most ${MAX_UNEXPIRED_OFFERS_PER_STORE} unexpired offers`;
+    throw new ApiError('offer_limit_reached', detail);
+  }
+}

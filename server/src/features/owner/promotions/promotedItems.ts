@@ -1,0 +1,78 @@
+import { sql, type SqlBool } from 'kysely';
+
+import type { Database } from '../../../database/connection.ts';
+import type { RequestContext } from '../../../http/context.ts';
+import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
+import { buildChord, convertChordToKm, convertKmToChord } from '../../discovery/storeSearch/distance.ts';
+import {
+  combineConditions,
+  buildCandidateCondition,
+  buildRowFilterCondition,
+  type SearchCriteria,
+} from '../../discovery/storeSearch/storeConditions.ts';
+import { rankStores } from '../../discovery/storeSearch/storeRanking.ts';
+import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
+import { listQueryTerms, matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
+import type { PromotedItem, PromotedItemSearch } from './schemas.ts';
+
+type PromotedItemRow = Omit<PromotedItem, 'thumbnailUrl' | 'distanceKm'> & { photoIds: string[]; chord: number };
+
+/** Reads stores_promoted_items_index outwards, and returns the matches that follow the cursor: a page and one more. */
+function findNearestItems(database: Database, search: PromotedItemSearch & SearchCriteria): Promise<PromotedItemRow[]> {
+  const { tsquery, cursor, limit, now } = search;
+  const chord = buildChord('stores.position', search);
+  const maxChord = convertKmToChord(search.radius);
+  const isMatch = combineConditions([
+    buildRowFilterCondition(search),
+    // One term is enough, since the store's own text can hold the rest of the query.
+    tsquery && sql<SqlBool>`items.text_terms @@ ${matchAnyTerm(listQueryTerms(tsquery))}::tsquery`,
+    cursor && sql<SqlBool>`(${chord}, items.id) > (${cursor.chord}, ${cursor.id})`,
+  ]);
+
+  const nearestItems = database
+    .selectFrom('stores')
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('items')
+        .selectAll('items')
+        .whereRef('items.storeId', '=', 'stores.id')
+        .where('items.promotedUntil', '>', now)
+        // Without OFFSET, the planner flattens this subquery into a hash join over all promoted items.
+        .offset(sql.lit(0))
+        .as('items'),
+    )
+    .select(['items.id', 'storeId', 'title', 'price', 'currency', 'items.photoIds', 'name as storeName'])
+    .select(chord.as('chord'))
+    .where(buildCandidateCondition(search))
+    .where('stores.itemsPromotedUntil', '>', now)
+    // As in the store search, rows past the radius count towards the row limit, which is what ends the scan.
+    .where(eb => eb.or([eb(chord, '>', maxChord), isMatch]))
+    .orderBy('chord')
+    .modifyEnd(sql`FETCH FIRST ${sql.lit(limit + 1)} ROWS WITH TIES`);
+  return database
+    .selectFrom(nearestItems.as('nearestItems'))
+    .selectAll()
+    .where('chord', '<=', maxChord)
+    .orderBy('chord')
+    .orderBy('id')
+    .execute();
+}
+
+export async function searchPromotedItems(
+  { database, now, baseUrl }: RequestContext,
+  search: PromotedItemSearch,
+): Promise<Page<PromotedItem>> {
+  // The stores decide the match level, so that a promoted item never matches more loosely than the results below it.
+  const storePage = search.q ? await rankStores(database, { ...search, limit: 1, cursor: undefined }, now) : undefined;
+  if (storePage?.data.length === 0) {
+    return { data: [], nextCursor: null };
+  }
+
+  const rows = await findNearestItems(database, { ...search, tsquery: storePage?.tsquery, now, queryTime: now });
+  const page = createPage(rows, search.limit, ({ chord, id }) => ({ chord, id }));
+  return mapPage(page, row => ({
+    ...row,
+    ...buildCoverUrls(baseUrl, row.photoIds),
+    distanceKm: convertChordToKm(row.chord),
+  }));
+}

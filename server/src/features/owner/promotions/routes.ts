@@ -1,0 +1,48 @@
+import { createPageSchema } from '../../../http/pagination.ts';
+import { defineRoute } from '../../../http/route.ts';
+import { searchPromotedItems } from './promotedItems.ts';
+import { createPromotion } from './promoting.ts';
+import { getQuote } from './quotes.ts';
+import {
+  promotedItemSchema,
+  promotedItemSearchSchema,
+  promotionHeadersSchema,
+  promotionInputSchema,
+  promotionSchema,
+  promotionTargetSchema,
+  quoteSchema,
+} from './schemas.ts';
+
+export const promotionRoutes = [
+  defineRoute({
+    operationId: 'getPromotionQuote',
+    summary: "Get each plan's price, the balance after it and its end, for one of the caller's listings",
+    method: 'get',
+    path: '/promotions/quote',
+    access: 'member',
+    query: promotionTargetSchema,
+    response: { status: 200, schema: quoteSchema },
+    handleRequest: (context, { query }) => getQuote(context, query),
+  }),
+  defineRoute({
+    operationId: 'createPromotion',
+    summary: 'Spend coins to promote a published store or item, or to extend its promotion',
+    method: 'post',
+    path: '/promotions',
+    access: 'member',
+    headers: promotionHeadersSchema,
+    body: promotionInputSchema,
+    response: { status: 201, schema: promotionSchema },
+    handleRequest: (context, { headers, body }) => createPromotion(context, body, headers['idempotency-key']),
+  }),
+  defineRoute({
+    operationId: 'searchPromotedItems',
+    summary: 'List the promoted items of the stores that match, nearest first',
+    method: 'get',
+    path: '/promotions/items',
+    access: 'public',
+    query: promotedItemSearchSchema,
+    response: { status: 200, schema: createPageSchema(promotedItemSchema) },
+    handleRequest: (context, { query }) => searchPromotedItems(context, query),
+  }),
+];

@@ -1,0 +1,85 @@
+// The one write path of a store, for every kind of actor. Its caller checks access with lockStoreForAction.
+import type { Insertable, Updateable } from 'kysely';
+
+import type { Actor } from '../../../actor.ts';
+import type { DatabaseTransaction } from '../../../database/connection.ts';
+import type { Stores } from '../../../database/tables.js';
+import { assertPublishable } from '../../marketplace/stores/publishRequirements.ts';
+import type { StoreChanges, StoreInput } from '../../marketplace/stores/schemas.ts';
+import { type StoreRow, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
+import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
+import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
+import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
+import { computeStoreColumns } from './storeColumns.ts';
+import { recordStoreChange } from './storeHistory.ts';
+
+interface WriteContext {
+  actor: Actor;
+  now: Date;
+}
+
+type StoreOrigin = Pick<Insertable<Stores>, 'id' | 'ownerId' | 'source' | 'sourceId'>;
+
+async function resolveColumns(
+  transaction: DatabaseTransaction,
+  actor: Actor,
+  { photos, ...fields }: StoreChanges,
+  store?: StoreRow,
+): Promise<Updateable<Stores>> {
+  const photoScope = { uploaderId: actor.userId, currentIds: store?.photoIds };
+  return {
+    ...computeStoreColumns(fields, store),
+    photoIds: photos && (await resolvePhotoIds(transaction, photos, photoScope)),
+  };
+}
+
+/** Inserts a draft. */
+export async function insertStore(
+  transaction: DatabaseTransaction,
+  { actor, now }: WriteContext,
+  origin: StoreOrigin,
+  input: StoreInput,
+): Promise<StoreRow> {
+  const columns = await resolveColumns(transaction, actor, input);
+  const store = await transaction
+    .insertInto('stores')
+    .values({ ...columns, ...origin, name: input.name, createdAt: now })
+    .returning(STORE_COLUMNS)
+    .executeTakeFirstOrThrow();
+  await indexStoreText(transaction, store.id);
+  return store;
+}
+
+/** Writes columns that no text or position derives from, such as `status` and `ownerId`. */
+export async function writeStoreColumns(
+  transaction: DatabaseTransaction,
+  context: WriteContext,
+  store: StoreRow,
+  columns: Updateable<Stores>,
+): Promise<StoreRow> {
+  const updatedStore = await transaction
+    .updateTable('stores')
+    .set(columns)
+    .where('id', '=', store.id)
+    .returning(STORE_COLUMNS)
+    .executeTakeFirstOrThrow();
+  if (updatedStore.status === 'published') {
+    assertPublishable(updatedStore);
+  }
+
+  await recordStoreChange(transaction, context, store, updatedStore);
+  return updatedStore;
+}
+
+export async function applyStoreChanges(
+  transaction: DatabaseTransaction,
+  context: WriteContext,
+  store: StoreRow,
+  changes: StoreChanges,
+): Promise<StoreRow> {
+  const columns = await resolveColumns(transaction, context.actor, changes, store);
+  const updatedStore = await writeStoreColumns(transaction, context, store, columns);
+  await moveOffersToTimeZone(transaction, store, updatedStore.timeZone);
+  await indexStoreText(transaction, store.id);
+  return updatedStore;
+}

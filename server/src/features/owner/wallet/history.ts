@@ -1,0 +1,42 @@
+import type { Nullable, SelectQueryBuilder } from 'kysely';
+
+import type { DB } from '../../../database/tables.js';
+import { createNotFoundError } from '../../../http/apiError.ts';
+import type { MemberContext } from '../../../http/context.ts';
+import { fetchNewestFirstPage, type Page } from '../../../http/pagination.ts';
+import type { CoinTransaction, HistoryQuery } from './schemas.ts';
+
+type TransactionQuery = SelectQueryBuilder<
+  Omit<DB, 'promotions'> & { promotions: Nullable<DB['promotions']> },
+  'coinTransactions' | 'promotions',
+  CoinTransaction
+>;
+
+const TYPES_BY_FILTER: Record<HistoryQuery['filter'], CoinTransaction['type'][]> = {
+  all: ['purchase', 'refund', 'spend'],
+  purchases: ['purchase', 'refund'],
+  promotions: ['spend'],
+};
+
+function selectOwnTransactions({ database, user }: MemberContext): TransactionQuery {
+  return database
+    .selectFrom('coinTransactions')
+    .leftJoin('promotions', 'promotions.transactionId', 'coinTransactions.id')
+    .selectAll('coinTransactions')
+    .select(['promotions.plan as promotionPlan', 'promotions.targetName as promotionTargetName'])
+    .where('coinTransactions.userId', '=', user.id);
+}
+
+export function getOwnTransaction(context: MemberContext, transactionId: string): Promise<CoinTransaction> {
+  return selectOwnTransactions(context)
+    .where('coinTransactions.id', '=', transactionId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('CoinTransaction', transactionId));
+}
+
+export function listOwnTransactions(
+  context: MemberContext,
+  { filter, ...pageQuery }: HistoryQuery,
+): Promise<Page<CoinTransaction>> {
+  const query = selectOwnTransactions(context).where('coinTransactions.type', 'in', TYPES_BY_FILTER[filter]);
+  return fetchNewestFirstPage(query, 'coinTransactions', pageQuery);
+}

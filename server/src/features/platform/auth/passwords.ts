@@ -1,0 +1,55 @@
+import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
+
+import { createFieldError } from '../../../http/apiError.ts';
+import type { MemberContext, RequestContext } from '../../../http/context.ts';
+import { consumeRateLimit } from '../../../http/rateLimits.ts';
+import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
+import { redeemEmailCode } from './emailCodes.ts';
+import type { ChangePasswordInput, ResetPasswordInput } from './schemas.ts';
+import { clearFailedSignIns } from './sessions.ts';
+import { transferUnverifiedAccount } from './unverifiedAccounts.ts';
+
+/** Responds, and counts towards the limit, in the same way whether or not `email` has an account. */
+export async function requestPasswordReset(context: RequestContext, email: string): Promise<void> {
+  await consumeRateLimit(context, CODE_MAIL_LIMIT, email);
+
+  const user = await context.database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+  if (user) {
+    await enqueueCodeMail(context.database, user.id, 'reset');
+  }
+}
+
+export async function resetPassword(
+  context: RequestContext,
+  { email, code, password }: ResetPasswordInput,
+): Promise<void> {
+  await redeemEmailCode(context, { email, purpose: 'reset', code }, async (transaction, userId) => {
+    const passwordHash = await hashPassword(password);
+    await transferUnverifiedAccount(transaction, userId);
+    await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+    await transaction.deleteFrom('authTokens').where('userId', '=', userId).execute();
+  });
+  await clearFailedSignIns(context, email);
+}
+
+export function changePassword(
+  { database, user }: MemberContext,
+  { currentPassword, newPassword }: ChangePasswordInput,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    // The row lock stops this change from overwriting a concurrent reset.
+    const { passwordHash: currentHash } = await transaction
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', user.id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    if (!currentHash || !(await verifyPassword(currentHash, currentPassword))) {
+      throw createFieldError('currentPassword', 'password_incorrect', 'currentPassword does not match the account');
+    }
+
+    const passwordHash = await hashPassword(newPassword);
+    await transaction.updateTable('users').set({ passwordHash }).where('id', '=', user.id).execute();
+    await transaction.deleteFrom('authTokens').where('userId', '=', user.id).where('id', '!=', user.tokenId).execute();
+  });
+}

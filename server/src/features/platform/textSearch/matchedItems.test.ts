@@ -1,0 +1,34 @@
+import { describe, expect, it } from 'vitest';
+
+import { insertStores } from '../../../../test/factories/storeRows.ts';
+import { insertIndexedItem, searchByText } from '../../../../test/textSearch.ts';
+
+async function findMatchedItem(q, itemTitles) {
+  const [store] = await insertStores([{ name: 'مطعم الأصيل', category: 'restaurant' }]);
+  for (const title of itemTitles) {
+    await insertIndexedItem(store, title);
+  }
+  const [result] = await searchByText(q);
+  return result.matchedItem;
+}
+
+describe('the matched item of a result', () => {
+  it('is the item that matches the most words', async () => {
+    const item = await findMatchedItem('مطعم شاورما دجاج', ['شاورما لحم', 'شاورما دجاج', 'مندي دجاج']);
+
+    expect(item.title).toBe('شاورما دجاج');
+  });
+
+  it('is null when only the store matches', async () => {
+    expect(await findMatchedItem('مطعم الأصيل', ['شاورما'])).toBeNull();
+  });
+
+  it.each([
+    ['a synonym', 'دجاج', 'ملوخية بالفِراخ', ['بالفِراخ']],
+    ['a phrase', 'يبرق', 'صحن ورق عنب', ['ورق', 'عنب']],
+    ['a prefix', 'cousc', 'Couscous royal', ['Couscous']],
+    ['part of a compound', 'فلافل', 'Großer Falafelteller', ['Falafelteller']],
+  ])('lists the words that match %s as they are written', async (_, q, title, matchedWords) => {
+    expect(await findMatchedItem(q, [title])).toMatchObject({ title, matchedWords });
+  });
+});

@@ -1,0 +1,43 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../../database/connection.ts';
+import { getConsonantKey } from './analyzer/consonantKeys.ts';
+
+const LAST_CODE_POINT = '\u{10FFFF}';
+
+/** Adds the `terms` that `search_terms` lacks. */
+export async function insertTerms(database: Database, terms: string[]): Promise<void> {
+  // Concurrent transactions that insert the same new terms in different orders would deadlock.
+  const sortedTerms = [...new Set(terms)].sort();
+  await sql`
+    INSERT INTO search_terms (term, consonant_key)
+    SELECT * FROM unnest(${sortedTerms}::text[], ${sortedTerms.map(getConsonantKey)}::text[])
+    ON CONFLICT DO NOTHING`.execute(database);
+}
+
+/** Finds the indexed terms that are among `terms` or have one of `consonantKeys`. */
+export async function findTerms(database: Database, terms: string[], consonantKeys: string[] = []): Promise<string[]> {
+  if (terms.length === 0 && consonantKeys.length === 0) {
+    return [];
+  }
+  // A short key has hundreds of terms, and one JSON value is decoded faster than a row for each.
+  const { rows } = await sql<{ terms: string[] | null }>`
+    SELECT json_agg(term) AS terms FROM (
+      SELECT term FROM search_terms WHERE term = ANY(${terms})
+      UNION ALL
+      SELECT term FROM search_terms WHERE consonant_key = ANY(${consonantKeys})
+    ) AS matches`.execute(database);
+  return rows[0]?.terms ?? [];
+}
+
+export async function findTermsByPrefix(database: Database, prefix: string, limit: number): Promise<string[]> {
+  const rows = await database
+    .selectFrom('searchTerms')
+    .select('term')
+    .where('term', '>=', prefix)
+    .where('term', '<', prefix + LAST_CODE_POINT)
+    .orderBy('term')
+    .limit(limit)
+    .execute();
+  return rows.map(row => row.term);
+}

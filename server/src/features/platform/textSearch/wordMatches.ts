@@ -1,0 +1,122 @@
+import type { Database } from '../../../database/connection.ts';
+import { listNumberVariants } from './analyzer/brokenPlurals.ts';
+import { listConsonantKeys } from './analyzer/consonantKeys.ts';
+import { toNameTerm } from './analyzer/nameTerms.ts';
+import { isArabicWord } from './analyzer/normalization.ts';
+import { listPronunciations } from './analyzer/pronunciations.ts';
+import type { Word } from './analyzer/segmentation.ts';
+import { listQueryForms, removeArticle, stemWord } from './analyzer/stemming.ts';
+import { createSpellingVerifier } from './analyzer/transliteration.ts';
+import { listTypoCorrections } from './analyzer/typos.ts';
+import { findTerms, findTermsByPrefix } from './termTable.ts';
+import { PREFIX_WILDCARD } from './tsquery.ts';
+import type { Sense } from './vocabulary/entries.ts';
+import { findEntriesByPrefix, getWordEntry, listArabicCandidates } from './vocabulary/lookup.ts';
+
+/** Up to this many completions are listed in the tsquery, since GIN can skip through exact terms but not a prefix. */
+const MAX_COMPLETION_COUNT = 24;
+const MIN_CONCEPT_PREFIX_LENGTH = 4;
+const USUAL_COST = 0;
+const RARE_COST = 1;
+/** A shorter vocabulary word is one letter away from too many names. */
+const MIN_MISSPELLED_VOCABULARY_LENGTH = 6;
+
+interface VerifiedSpelling {
+  term: string;
+  cost: number;
+}
+
+interface SpellingMatches {
+  /** The word in any inflection, and its best spellings in the other script. */
+  closeTerms: string[];
+  /** Every spelling that verification accepts. */
+  allTerms: string[];
+}
+
+/** A guessed word is not given the meanings that only context supports: Hakim is a name before it is حكيم, a doctor. */
+function listUnboundConcepts(senses: Sense[]): string[] {
+  return senses.filter(sense => !sense.isCategoryBound).map(sense => sense.group.conceptTerm);
+}
+
+function listConceptsOfWord(word: string): string[] {
+  return listUnboundConcepts(getWordEntry(word)?.senses ?? []);
+}
+
+/** The terms that the vocabulary gives for `word`, which takes no database query. */
+export function listVocabularyTerms(word: Word): string[] {
+  const conceptTerms = word.senses.map(sense => sense.group.conceptTerm);
+  return word.kind === 'unknown' ? conceptTerms : [word.headword, ...conceptTerms];
+}
+
+function verifySpellings(forms: string[], candidates: string[]): VerifiedSpelling[] {
+  return forms
+    .map(createSpellingVerifier)
+    .flatMap(getCost => candidates.map(term => ({ term, cost: getCost(term) })).filter(({ cost }) => cost < Infinity));
+}
+
+/** A pronunciation is a guess, so it counts as a rare spelling and matches in store names only. */
+function verifyPronunciations(pronunciations: string[], candidates: string[]): VerifiedSpelling[] {
+  return verifySpellings(pronunciations, candidates.filter(isArabicWord))
+    .filter(({ cost }) => cost <= RARE_COST)
+    .map(({ term, cost }) => ({ term: toNameTerm(term), cost: cost + RARE_COST }));
+}
+
+function listTermsUpToCost(spellings: VerifiedSpelling[], maxCost: number): string[] {
+  return spellings.filter(({ cost }) => cost <= maxCost).map(({ term }) => term);
+}
+
+export async function findSpellingMatches(database: Database, word: Word): Promise<SpellingMatches> {
+  const isUnknown = word.kind === 'unknown';
+  const forms = listQueryForms(word.text);
+  const stems = isUnknown ? forms.map(stemWord) : [];
+  const pronunciations = listPronunciations(word.text);
+  const candidates = await findTerms(database, stems, [...forms, ...pronunciations].flatMap(listConsonantKeys));
+  const indexedStems = stems.filter(stem => candidates.includes(stem));
+  const spellings = [...verifySpellings(forms, candidates), ...verifyPronunciations(pronunciations, candidates)];
+
+  const hasUsualSpelling =
+    indexedStems.length > 0 ||
+    listTermsUpToCost(spellings, USUAL_COST).some(term => isArabicWord(term) !== isArabicWord(word.text));
+  const closeSpellings = listTermsUpToCost(spellings, hasUsualSpelling ? USUAL_COST : RARE_COST);
+
+  // A concept finds many stores, so it takes a better spelling than a single term does.
+  const vocabularySpellings = verifySpellings(forms, isUnknown ? forms.flatMap(listArabicCandidates) : []);
+  const listConcepts = (maxCost: number): string[] =>
+    listTermsUpToCost(vocabularySpellings, maxCost).flatMap(listConceptsOfWord);
+
+  return {
+    closeTerms: [...indexedStems, ...closeSpellings, ...listConcepts(USUAL_COST)],
+    allTerms: isUnknown ? [...spellings.map(({ term }) => term), ...listConcepts(RARE_COST)] : closeSpellings,
+  };
+}
+
+export function findNumberVariants(database: Database, word: Word): Promise<string[]> {
+  const variants = word.kind === 'unknown' ? listNumberVariants(removeArticle(word.text)) : [];
+  return findTerms(database, variants);
+}
+
+export async function findCompletions(database: Database, prefix: string): Promise<string[]> {
+  const completions = await findTermsByPrefix(database, prefix, MAX_COMPLETION_COUNT + 1);
+  const terms = completions.length > MAX_COMPLETION_COUNT ? [prefix + PREFIX_WILDCARD] : completions;
+  if (prefix.length < MIN_CONCEPT_PREFIX_LENGTH) {
+    return terms;
+  }
+
+  // Synonyms are added only when every completion of `prefix` has the same concept.
+  const conceptTerms = new Set(listUnboundConcepts(findEntriesByPrefix(prefix).flatMap(entry => entry.senses)));
+  return conceptTerms.size === 1 ? [...terms, ...conceptTerms] : terms;
+}
+
+export async function findTypoMatches(database: Database, word: Word): Promise<string[]> {
+  if (word.kind === 'unknown') {
+    const corrections = listQueryForms(word.text).flatMap(listTypoCorrections);
+    return [...(await findTerms(database, corrections)), ...corrections.flatMap(listConceptsOfWord)];
+  }
+  if (word.headword.length < MIN_MISSPELLED_VOCABULARY_LENGTH) {
+    return [];
+  }
+
+  // A vocabulary word is spelled correctly, so the typo can only be the store's.
+  const terms = await findTerms(database, listTypoCorrections(word.headword));
+  return terms.filter(term => getWordEntry(term) === undefined);
+}

@@ -1,0 +1,63 @@
+// Any feature enqueues these events. The notifications feature, which reads those features, delivers them.
+import { randomUUID } from 'node:crypto';
+
+import { z } from 'zod';
+
+import type { Database } from '../database/connection.ts';
+import { enqueueJob } from './job.ts';
+
+/** A job's payload is JSON, in which a Date is a string. */
+const dateSchema = z.coerce.date();
+
+const notificationEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.enum(['reviewPosted', 'replyPosted']), ratingId: z.uuid() }),
+  z.object({ type: z.literal('offerScheduled'), offerId: z.uuid(), startsAt: dateSchema }),
+  z.object({ type: z.literal('newsScheduled'), postId: z.uuid(), publishedAt: dateSchema }),
+  z.object({ type: z.literal('promotionBought'), promotionId: z.uuid(), endsAt: dateSchema }),
+  z.object({
+    type: z.literal('moderationDecided'),
+    targetType: z.enum(['store', 'rating']),
+    targetId: z.uuid(),
+    action: z.enum(['hide', 'restore']),
+    reason: z.string().nullish(),
+  }),
+]);
+
+export type NotificationEvent = z.infer<typeof notificationEventSchema>;
+export type ModerationEvent = Extract<NotificationEvent, { type: 'moderationDecided' }>;
+
+export const fanOutContract = {
+  name: 'fanOutNotification',
+  payloadSchema: z.object({
+    event: notificationEventSchema,
+    eventId: z.uuid(),
+    /** The last recipient of the previous batch. */
+    afterUserId: z.uuid().optional(),
+  }),
+};
+
+/** Half of the shortest plan, so that no reminder coincides with its purchase. */
+const PROMOTION_REMINDER_LEAD_MS = 12 * 60 * 60 * 1000;
+
+/** A recipient gets one notification for each `eventId`. An event without `runAt` is due immediately. */
+function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: Date } {
+  switch (event.type) {
+    case 'reviewPosted':
+    case 'replyPosted':
+      return { eventId: event.ratingId };
+    case 'offerScheduled':
+      return { eventId: event.offerId, runAt: event.startsAt };
+    case 'newsScheduled':
+      return { eventId: event.postId, runAt: event.publishedAt };
+    case 'promotionBought':
+      return { eventId: event.promotionId, runAt: new Date(event.endsAt.getTime() - PROMOTION_REMINDER_LEAD_MS) };
+    case 'moderationDecided':
+      return { eventId: randomUUID() };
+  }
+}
+
+/** Call it in the transaction that causes `event`, and again when the event's time changes. */
+export function enqueueNotification(transaction: Database, event: NotificationEvent): Promise<void> {
+  const { eventId, runAt } = computeSchedule(event);
+  return enqueueJob(transaction, fanOutContract, { event, eventId }, { runAt, jobKey: `${event.type}:${eventId}` });
+}

@@ -1,8 +1,23 @@
+const path = require('node:path');
+
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const { createNodeResolver, importX } = require('eslint-plugin-import-x');
 const globals = require('globals');
 
+const { createFeatureZones } = require('./scripts/featureZones.cjs');
+
 const testFiles = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+/** A feature imports only from those that follow it. */
+const featuresByArea = {
+  account: ['onboarding', 'settings', 'accountData', 'auth'],
+  owner: ['analytics', 'promotions', 'myStores', 'offerManagement', 'itemManagement', 'storeForm', 'wallet'],
+  explore: ['feed', 'landmarks'],
+  discovery: ['home', 'search', 'map', 'news', 'banners', 'voiceSearch'],
+  marketplace: ['storeDetail', 'itemDetail', 'claims', 'offers', 'items', 'ratings', 'moderation', 'stores'],
+  common: ['notifications', 'filters', 'location', 'gallery', 'photoUpload', 'categories', 'session'],
+};
+const featureZones = createFeatureZones(path.join(__dirname, 'app/features'), featuresByArea);
 
 /** entry → App → navigation → features → ui → i18n → services */
 const layerZones = [
@@ -20,7 +35,7 @@ const layerZones = [
 module.exports = [
   { ignores: ['server', 'build', 'android', 'ios', 'test-results', 'app/services/api/schema.d.ts'] },
   ...reactNativeConfig,
-  { files: ['**/*.config.js'], languageOptions: { globals: globals.node } },
+  { files: ['**/*.config.js', '**/*.cjs'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -45,7 +60,7 @@ module.exports = [
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-restricted-paths': ['error', { zones: layerZones }],
+      'import-x/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
     },
   },
   {

@@ -2,8 +2,8 @@
 import { createElement } from 'react';
 import { AppRegistry, DevSettings } from 'react-native';
 
-import { name as appName } from '../app.json';
 import { createNativeServices } from '../app/services/createNativeServices';
+import { name as appName } from '../app.json';
 import { DevApp } from './DevApp';
 import { getDevApiUrl } from './getDevApiUrl';
 import { emitTestNotification } from './push/fakePush';

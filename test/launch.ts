@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
 
-import { preferencesSlice } from '../app/features/preferences/preferencesSlice';
+import { preferencesSlice } from '../app/features/common/session/preferencesSlice';
 import { createFakeServices } from './fakes/fakeServices';
 import './mockApi';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { MapScreen } from '../app/features/map/MapScreen';
+import { MapScreen } from '../app/features/discovery/map/MapScreen';
 import { advanceTime } from './launch';
 import { mockApi } from './mockApi';
 import { renderScreen } from './renderScreen';

@@ -1,8 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { useDeviceLocationSync } from '../app/features/location/useDeviceLocationSync';
-import { SignInPromptProvider } from '../app/features/session/SignInPromptProvider';
+import { useDeviceLocationSync } from '../app/features/common/location/useDeviceLocationSync';
+import { SignInPromptProvider } from '../app/features/common/session/SignInPromptProvider';
 import { navigationRef } from '../app/navigation/navigationRef';
 import { AppProviders } from '../app/providers/AppProviders';
 import { launchRoot } from './launch';

@@ -1,8 +1,8 @@
-import { StoreFormScreen } from '../app/features/storeForm/StoreFormScreen';
+import { StoreFormScreen } from '../app/features/owner/storeForm/StoreFormScreen';
 import { buildStore } from './fixtures/stores';
 import { buildUser } from './fixtures/users';
-import { listRequestBodies, mockApi } from './mockApi';
 import { pressControl } from './interactions';
+import { listRequestBodies, mockApi } from './mockApi';
 import { renderScreen } from './renderScreen';
 
 const STORE_PATH = '/stores/store-1';

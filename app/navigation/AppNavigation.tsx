@@ -1,13 +1,13 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { NotificationHost } from '../features/notifications/NotificationHost';
-import { OfflineFrame } from '../features/offline/OfflineFrame';
-import { OnboardingGate } from '../features/onboarding/OnboardingGate';
-import { SignInPromptProvider } from '../features/session/SignInPromptProvider';
+import { OnboardingGate } from '../features/account/onboarding/OnboardingGate';
+import { NotificationHost } from '../features/common/notifications/NotificationHost';
+import { SignInPromptProvider } from '../features/common/session/SignInPromptProvider';
 import { useLayoutDirection } from '../i18n/language';
 import { useTheme } from '../ui/theme';
 import { navigationRef } from './navigationRef';
+import { OfflineFrame } from './OfflineFrame';
 import { RootEffects } from './RootEffects';
 import { RootStack } from './RootStack';
 import { useLinking } from './useLinking';

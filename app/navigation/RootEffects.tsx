@@ -1,9 +1,9 @@
-import { useProfileSync } from '../features/account/useProfileSync';
-import { useClaims } from '../features/claims/useClaims';
-import { useFavoriteStores } from '../features/favorites/useFavoriteStores';
-import { useDeviceLocationSync } from '../features/location/useDeviceLocationSync';
-import { useCurrentUserRefresh } from '../features/session/useCurrentUserRefresh';
-import { useReceiptQueueSync } from '../features/wallet/useReceiptQueueSync';
+import { useProfileSync } from '../features/account/settings/useProfileSync';
+import { useDeviceLocationSync } from '../features/common/location/useDeviceLocationSync';
+import { useCurrentUserRefresh } from '../features/common/session/useCurrentUserRefresh';
+import { useClaims } from '../features/marketplace/claims/useClaims';
+import { useFavoriteStores } from '../features/marketplace/stores/useFavoriteStores';
+import { useReceiptQueueSync } from '../features/owner/wallet/useReceiptQueueSync';
 import { useConnectivitySync } from '../services/api/useConnectivitySync';
 import { useQueryFocusSync } from '../services/api/useQueryFocusSync';
 
@@ -15,7 +15,7 @@ export function RootEffects(): null {
   useProfileSync();
   useDeviceLocationSync();
   useReceiptQueueSync();
-  // Loaded before their screens open, so that a new voucher or favourite is cached when the connection is lost.
+  // Loaded before their screens open, so that a new claim or favourite is cached when the connection is lost.
   useClaims('active');
   useFavoriteStores();
   return null;

@@ -1,42 +1,42 @@
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import { DeleteAccountScreen } from '../features/accountData/DeleteAccountScreen';
-import { AnalyticsScreen } from '../features/analytics/AnalyticsScreen';
-import { ChangePasswordScreen } from '../features/auth/ChangePasswordScreen';
-import { ForgotPasswordScreen } from '../features/auth/ForgotPasswordScreen';
-import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen';
-import { SignInScreen } from '../features/auth/SignInScreen';
-import { SignUpScreen } from '../features/auth/SignUpScreen';
-import { VerifyEmailScreen } from '../features/auth/VerifyEmailScreen';
-import { ClaimTicketScreen } from '../features/claims/ClaimTicketScreen';
-import { MyClaimsScreen } from '../features/claims/MyClaimsScreen';
-import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
-import { FeedbackScreen } from '../features/feedback/FeedbackScreen';
-import { ItemFormScreen } from '../features/itemManagement/ItemFormScreen';
-import { ManageItemsScreen } from '../features/itemManagement/ManageItemsScreen';
-import { ItemDetailScreen } from '../features/items/ItemDetailScreen';
-import { LandmarkDetailScreen } from '../features/landmarks/LandmarkDetailScreen';
-import { LandmarksScreen } from '../features/landmarks/LandmarksScreen';
-import { CityPickerScreen } from '../features/location/CityPickerScreen';
-import { BlockedUsersScreen } from '../features/moderation/BlockedUsersScreen';
-import { ReportScreen } from '../features/moderation/ReportScreen';
-import { MyStoresScreen } from '../features/myStores/MyStoresScreen';
-import { NewsPostScreen } from '../features/news/NewsPostScreen';
-import { InboxScreen } from '../features/notifications/InboxScreen';
-import { ManageOffersScreen } from '../features/offerManagement/ManageOffersScreen';
-import { OfferFormScreen } from '../features/offerManagement/OfferFormScreen';
-import { RedeemScreen } from '../features/offerManagement/RedeemScreen';
-import { OfferDetailScreen } from '../features/offers/OfferDetailScreen';
-import { TutorialScreen } from '../features/onboarding/TutorialScreen';
-import { PromoteScreen } from '../features/promotions/PromoteScreen';
-import { RatingFormScreen } from '../features/ratings/RatingFormScreen';
-import { ReplyFormScreen } from '../features/ratings/ReplyFormScreen';
-import { SearchScreen } from '../features/search/SearchScreen';
-import { StoreDetailScreen } from '../features/storeDetail/StoreDetailScreen';
-import { StoreFormScreen } from '../features/storeForm/StoreFormScreen';
-import { useCurrentUser } from '../features/session/useCurrentUser';
-import { WalletScreen } from '../features/wallet/WalletScreen';
+import { DeleteAccountScreen } from '../features/account/accountData/DeleteAccountScreen';
+import { ChangePasswordScreen } from '../features/account/auth/ChangePasswordScreen';
+import { ForgotPasswordScreen } from '../features/account/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../features/account/auth/ResetPasswordScreen';
+import { SignInScreen } from '../features/account/auth/SignInScreen';
+import { SignUpScreen } from '../features/account/auth/SignUpScreen';
+import { VerifyEmailScreen } from '../features/account/auth/VerifyEmailScreen';
+import { TutorialScreen } from '../features/account/onboarding/TutorialScreen';
+import { FeedbackScreen } from '../features/account/settings/FeedbackScreen';
+import { CityPickerScreen } from '../features/common/location/CityPickerScreen';
+import { InboxScreen } from '../features/common/notifications/InboxScreen';
+import { useCurrentUser } from '../features/common/session/useCurrentUser';
+import { NewsPostScreen } from '../features/discovery/news/NewsPostScreen';
+import { SearchScreen } from '../features/discovery/search/SearchScreen';
+import { LandmarkDetailScreen } from '../features/explore/landmarks/LandmarkDetailScreen';
+import { LandmarksScreen } from '../features/explore/landmarks/LandmarksScreen';
+import { ClaimScreen } from '../features/marketplace/claims/ClaimScreen';
+import { MyClaimsScreen } from '../features/marketplace/claims/MyClaimsScreen';
+import { ItemDetailScreen } from '../features/marketplace/itemDetail/ItemDetailScreen';
+import { BlockedUsersScreen } from '../features/marketplace/moderation/BlockedUsersScreen';
+import { ReportScreen } from '../features/marketplace/moderation/ReportScreen';
+import { OfferDetailScreen } from '../features/marketplace/offers/OfferDetailScreen';
+import { RatingFormScreen } from '../features/marketplace/ratings/RatingFormScreen';
+import { ReplyFormScreen } from '../features/marketplace/ratings/ReplyFormScreen';
+import { StoreDetailScreen } from '../features/marketplace/storeDetail/StoreDetailScreen';
+import { FavoritesScreen } from '../features/marketplace/stores/FavoritesScreen';
+import { AnalyticsScreen } from '../features/owner/analytics/AnalyticsScreen';
+import { ItemFormScreen } from '../features/owner/itemManagement/ItemFormScreen';
+import { ManageItemsScreen } from '../features/owner/itemManagement/ManageItemsScreen';
+import { MyStoresScreen } from '../features/owner/myStores/MyStoresScreen';
+import { ManageOffersScreen } from '../features/owner/offerManagement/ManageOffersScreen';
+import { OfferFormScreen } from '../features/owner/offerManagement/OfferFormScreen';
+import { RedeemScreen } from '../features/owner/offerManagement/RedeemScreen';
+import { PromoteScreen } from '../features/owner/promotions/PromoteScreen';
+import { StoreFormScreen } from '../features/owner/storeForm/StoreFormScreen';
+import { WalletScreen } from '../features/owner/wallet/WalletScreen';
 import { useStatusBarStyle } from '../ui/statusBar';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
@@ -78,7 +78,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
           <Stack.Screen name="Favorites" component={FavoritesScreen} />
           <Stack.Screen name="MyClaims" component={MyClaimsScreen} />
-          <Stack.Screen name="ClaimTicket" component={ClaimTicketScreen} />
+          <Stack.Screen name="Claim" component={ClaimScreen} />
           <Stack.Screen name="MyStores" component={MyStoresScreen} />
           <Stack.Screen name="StoreForm" component={StoreFormScreen} />
           <Stack.Screen name="ManageItems" component={ManageItemsScreen} />

@@ -1,11 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { AccountScreen } from '../features/account/AccountScreen';
-import { ExploreScreen } from '../features/explore/ExploreScreen';
-import { HomeScreen } from '../features/home/HomeScreen';
-import { MapScreen } from '../features/map/MapScreen';
-import { OffersScreen } from '../features/offers/OffersScreen';
+import { AccountScreen } from '../features/account/settings/AccountScreen';
+import { HomeScreen } from '../features/discovery/home/HomeScreen';
+import { MapScreen } from '../features/discovery/map/MapScreen';
+import { ExploreScreen } from '../features/explore/feed/ExploreScreen';
+import { OffersScreen } from '../features/marketplace/offers/OffersScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 

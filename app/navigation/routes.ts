@@ -35,7 +35,7 @@ export type StackRoutes = {
   ChangePassword: undefined;
   Favorites: undefined;
   MyClaims: undefined;
-  ClaimTicket: { claimId: string };
+  Claim: { claimId: string };
   MyStores: undefined;
   StoreForm: { storeId?: string } | undefined;
   ManageItems: { storeId: string };

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { restoreSession } from '../features/session/sessionPersistence';
-import { endSession } from '../features/session/sessionSlices';
+import { restoreSession } from '../features/common/session/sessionPersistence';
+import { endSession } from '../features/common/session/sessionSlices';
 import { i18n } from '../i18n/i18n';
 import { navigationRef } from '../navigation/navigationRef';
 import { type ApiClient, createApiClient } from '../services/api/apiClient';

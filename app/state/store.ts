@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 
-import { searchFiltersSlice } from '../features/discovery/searchFiltersSlice';
-import { lastPositionSlice, locationSlice } from '../features/location/locationSlice';
-import { preferencesSlice } from '../features/preferences/preferencesSlice';
-import { recentSearchesSlice } from '../features/search/recentSearchesSlice';
-import { bearerTokenSlice, currentUserSlice } from '../features/session/sessionSlices';
+import { searchFiltersSlice } from '../features/common/filters/searchFiltersSlice';
+import { lastPositionSlice, locationSlice } from '../features/common/location/locationSlice';
+import { preferencesSlice } from '../features/common/session/preferencesSlice';
+import { bearerTokenSlice, currentUserSlice } from '../features/common/session/sessionSlices';
+import { recentSearchesSlice } from '../features/discovery/search/recentSearchesSlice';
 
 const rootReducer = combineSlices(
   bearerTokenSlice,

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { LIMITED_FONT_SCALE, useIsTextLarge } from './fontScale';
-import type { SelectionProps } from './selection';
 import { PressableScale } from './PressableScale';
+import type { SelectionProps } from './selection';
 import { Text } from './Text';
 import { createThemedStyles, radii, shadows, spacing } from './theme';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 
-import { Coin } from '../../app/features/wallet/Coin';
+import { Coin } from '../../app/features/owner/wallet/Coin';
 import { createFormatters } from '../../app/i18n/formatters';
 import { Button } from '../../app/ui/Button';
 import { Text } from '../../app/ui/Text';

@@ -6,6 +6,7 @@ import type { Services } from '../../app/services/services';
 import { DevApp } from '../DevApp';
 import { emitTestNotification } from '../push/fakePush';
 import { suppressClickAfterDrag } from './mouseDrag';
+import { PreviewMapView } from './standIns/map/PreviewMapView';
 import { PreviewCachedImage } from './standIns/PreviewCachedImage';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewDeviceId } from './standIns/previewDeviceId';
@@ -13,7 +14,6 @@ import { PreviewDirectionContainer } from './standIns/PreviewDirectionContainer'
 import { previewGeolocation } from './standIns/previewGeolocation';
 import { previewIdentityProviders } from './standIns/previewIdentityProviders';
 import { previewImagePicker } from './standIns/previewImagePicker';
-import { PreviewMapView } from './standIns/map/PreviewMapView';
 import { previewPermissions } from './standIns/previewPermissions';
 import { previewSharing } from './standIns/previewSharing';
 import { previewSpeech } from './standIns/previewSpeech';

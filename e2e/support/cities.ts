@@ -1,4 +1,4 @@
-import cities from '../../app/features/location/cities.json';
+import cities from '../../app/features/common/location/cities.json';
 
 export function findCity(englishName) {
   return cities.find(city => city.en === englishName);

@@ -3,7 +3,7 @@ import type { ArabicStrings } from '../stringTypes';
 export const en = {
   title: 'My Claims',
   signInReason: 'Your account keeps the voucher of every offer you claim.',
-  ticketTitle: 'Your voucher',
+  claimTitle: 'Your voucher',
   statuses: { active: 'Active', redeemed: 'Redeemed', expired: 'Expired' },
   headlines: { active: 'The offer is yours', redeemed: 'Voucher redeemed', expired: 'Voucher expired' },
   instructions: {
@@ -36,7 +36,7 @@ export const en = {
 export const ar: ArabicStrings<typeof en> = {
   title: 'قسائمي',
   signInReason: 'تجد في حسابك قسيمة كل عرض حصلت عليه.',
-  ticketTitle: 'قسيمتك',
+  claimTitle: 'قسيمتك',
   statuses: { active: 'سارية', redeemed: 'مستخدَمة', expired: 'منتهية' },
   headlines: { active: 'أصبح العرض لك', redeemed: 'استُخدمت القسيمة', expired: 'انتهت صلاحية القسيمة' },
   instructions: {

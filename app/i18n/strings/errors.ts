@@ -2,6 +2,7 @@ import type { ApiErrorCode } from '../../services/api/apiError';
 
 export const en: Record<ApiErrorCode, string> = {
   network_failure: 'Qareeb cannot be reached. Check your connection and try again.',
+  app_outdated: 'Update Qareeb to see this.',
   timeout: 'The server is taking too long. Try again.',
   malformed_request: 'The request could not be read. Try again.',
   unauthenticated: 'You have been signed out. Sign in again.',
@@ -43,6 +44,7 @@ export const en: Record<ApiErrorCode, string> = {
 
 export const ar: typeof en = {
   network_failure: 'تعذّر الاتصال. تحقّق من الإنترنت وأعد المحاولة.',
+  app_outdated: 'حدّث تطبيق قريب لعرض هذا المحتوى.',
   timeout: 'تأخّر الخادم في الرد. أعد المحاولة.',
   malformed_request: 'تعذّرت قراءة الطلب. أعد المحاولة.',
   unauthenticated: 'انتهت جلستك. سجّل الدخول من جديد.',

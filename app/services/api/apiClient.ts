@@ -6,6 +6,7 @@ import { useRequiredContext } from '../useRequiredContext';
 import type { ApiInput, ApiPath, ApiResult, HttpMethod, Schemas } from './apiTypes';
 import { checkHealth } from './connectivity';
 import { createHttpTransport, type SessionCallbacks } from './httpTransport';
+import { replaceUnknownValues } from './unknownValues';
 
 type ApiMethod<Method extends HttpMethod> = <Path extends ApiPath<Method>>(
   pathTemplate: Path,
@@ -38,12 +39,13 @@ export function createApiClient({ baseUrl, ...sessionCallbacks }: SessionCallbac
   const sendRequest = createHttpTransport(axiosClient, sessionCallbacks);
 
   function createApiMethod<Method extends HttpMethod>(method: Method): ApiMethod<Method> {
-    return (pathTemplate, input, signal) => {
+    return async (pathTemplate, input, signal) => {
       const { path = {}, query, header, body } = input as RequestInput;
       const url = pathTemplate.replace(/\{(\w+)\}/g, (_placeholder, name: string) =>
         encodeURIComponent(String(path[name])),
       );
-      return sendRequest({ method, url, params: query, headers: header, data: body, signal });
+      const request = { method, url, params: query, headers: header, data: body, signal };
+      return replaceUnknownValues(`${method} ${pathTemplate}`, await sendRequest(request));
     };
   }
 

@@ -1,7 +1,7 @@
 import type { Schemas } from './apiTypes';
 
-/** The server's problem codes, and the two failures in which no response arrives. */
-export type ApiErrorCode = Schemas['ErrorCode'] | 'network_failure' | 'timeout';
+/** The server's problem codes, the two failures in which no response arrives, and an unsupported response. */
+export type ApiErrorCode = Schemas['ErrorCode'] | 'network_failure' | 'timeout' | 'app_outdated';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

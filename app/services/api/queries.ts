@@ -11,7 +11,6 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { useApi } from './apiClient';
 import type { ApiInput, ApiPath, ApiResult } from './apiTypes';
@@ -77,13 +76,6 @@ export function usePagedApiQuery<Path extends QueryPath>(
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
   });
-}
-
-/** Returns the function that marks every query as stale. Call it after a write, or for a pull to refresh. */
-export function useInvalidateQueries(): () => Promise<void> {
-  const queryClient = useQueryClient();
-
-  return useCallback(() => queryClient.invalidateQueries(), [queryClient]);
 }
 
 type PrimeQuery = <Path extends QueryPath>(

@@ -7,8 +7,8 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import { version as appVersion } from '../../../package.json';
 import type { ApiPath } from './apiTypes';
+import { schemaHashes } from './responseContracts.json';
 import { getVisibleData } from './visibleData';
 
 export const CACHE_STORAGE_KEY = 'cache.queries';
@@ -46,6 +46,12 @@ const BROWSING_PATHS: ApiPath<'get'>[] = [
 ];
 
 const PERSISTED_PATHS = [...ESSENTIAL_PATHS, ...BROWSING_PATHS];
+
+/** Changes with the schema of any stored response. The library discards a cache that has another version. */
+const CACHE_VERSION = Object.entries(schemaHashes)
+  .filter(([path]) => PERSISTED_PATHS.includes(path))
+  .sort()
+  .join();
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
@@ -99,7 +105,7 @@ export async function persistQueries(queryClient: QueryClient): Promise<() => vo
     key: CACHE_STORAGE_KEY,
     serialize: serializeWithinLimit,
   });
-  const options = { queryClient, persister, buster: appVersion };
+  const options = { queryClient, persister, buster: CACHE_VERSION };
   // The library deletes an unreadable cache before it rejects, and the app then starts with an empty one.
   await persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(() => queryClient.clear());
   persistQueryClientSubscribe({ ...options, dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery } });

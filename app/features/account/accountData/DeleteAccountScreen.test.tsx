@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildUser } from '../../../../test/fixtures/users';
+import { pressControl } from '../../../../test/interactions';
+import { mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+
+function renderDeletion(coinBalance = 0) {
+  return renderScreen(DeleteAccountScreen, { user: buildUser({ coinBalance }) });
+}
+
+async function answerConfirmation(buttonName) {
+  await pressControl('Delete my account');
+  await pressControl(buttonName);
+}
+
+describe('DeleteAccountScreen', () => {
+  it("warns with the server's balance when the stored one is stale", async () => {
+    mockApi.onGet('/me').reply(200, buildUser({ coinBalance: 160 }));
+
+    await renderDeletion(60);
+
+    expect(await screen.findByText('You will lose 160 coins')).toBeOnTheScreen();
+  });
+
+  it('repeats the number of coins in the confirmation', async () => {
+    await renderDeletion(160);
+
+    await pressControl('Delete my account');
+
+    expect(screen.getByText(/^You will lose 160 coins, and/)).toBeOnTheScreen();
+  });
+
+  it.each([0, -40])('has no coin warning for a balance of %d', async coinBalance => {
+    await renderDeletion(coinBalance);
+
+    expect(screen.queryByText(/You will lose/)).toBeNull();
+  });
+
+  it('sends nothing when the confirmation is declined', async () => {
+    await renderDeletion();
+
+    await answerConfirmation('Keep my account');
+
+    expect(mockApi.history.delete).toEqual([]);
+  });
+
+  it('erases the stored token after the deletion', async () => {
+    mockApi.onDelete('/me').reply(204);
+    const { services } = await renderDeletion();
+
+    await answerConfirmation('Delete for good');
+
+    expect(await services.tokenStorage.readToken()).toBeNull();
+  });
+
+  it('stays signed in when the deletion fails', async () => {
+    mockApi.onDelete('/me').networkError();
+    const { services } = await renderDeletion();
+
+    await answerConfirmation('Delete for good');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Check your connection/);
+    expect(await services.tokenStorage.readToken()).toBe('test-token');
+  });
+});

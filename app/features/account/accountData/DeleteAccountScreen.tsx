@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { isolateLtr } from '../../../i18n/bidi';
+import { useApi } from '../../../services/api/apiClient';
+import { useAppDispatch } from '../../../state/hooks';
+import { Button } from '../../../ui/Button';
+import { ListGroup } from '../../../ui/ListGroup';
+import { Screen } from '../../../ui/Screen';
+import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { showToast } from '../../../ui/toast';
+import { endSession } from '../../common/session/sessionSlices';
+import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { useCoinBalance } from '../../owner/wallet/useCoinBalance';
+import { DeletionConsequences } from './DeletionConsequences';
+import { ExportDataRow } from './ExportDataRow';
+
+export function DeleteAccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const coinBalance = useCoinBalance();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const confirmMessage =
+    coinBalance > 0
+      ? t('accountData.confirmMessageWithCoins', { coinWarning: t('accountData.coinWarning', { count: coinBalance }) })
+      : t('accountData.confirmMessage');
+
+  async function deleteAccount(): Promise<void> {
+    await api.delete('/me', {});
+    // This also closes the screen, since its route exists for members only.
+    dispatch(endSession());
+    showToast(t('accountData.deleted'));
+  }
+
+  return (
+    <Screen
+      title={t('accountData.deleteAccount')}
+      footer={
+        <Button label={t('accountData.deleteMine')} variant="destructive" onPress={() => setIsConfirming(true)} />
+      }
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View>
+          <Text role="heading" variant="headline">
+            {t('accountData.heading')}
+          </Text>
+          {user && (
+            <Text color="textSecondary">{t('accountData.introduction', { email: isolateLtr(user.email) })}</Text>
+          )}
+        </View>
+        <DeletionConsequences coinBalance={coinBalance} />
+        <ListGroup title={t('accountData.exportFirst')}>
+          <ExportDataRow />
+        </ListGroup>
+        <Text variant="caption" color="textSecondary">
+          {t('accountData.retention')}
+        </Text>
+      </ScrollView>
+      <ConfirmSheet
+        isVisible={isConfirming}
+        title={t('accountData.confirmTitle')}
+        message={confirmMessage}
+        confirmLabel={t('accountData.confirm')}
+        cancelLabel={t('accountData.cancel')}
+        isDestructive
+        onConfirm={deleteAccount}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+});

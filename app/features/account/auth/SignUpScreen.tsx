@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useLanguage } from '../../../i18n/language';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useApi } from '../../../services/api/apiClient';
+import { useAppDispatch } from '../../../state/hooks';
+import { SubmitButton } from '../../../ui/forms/SubmitButton';
+import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
+import { startSession } from '../../common/session/sessionSlices';
+import { AuthLayout } from './AuthLayout';
+import { EmailField } from './EmailField';
+import { LegalConsent } from './LegalConsent';
+import { NameField } from './NameField';
+import { PasswordField } from './PasswordField';
+import { ProviderButtons } from './ProviderButtons';
+import { QuestionLink } from './QuestionLink';
+import { useAuthFlowExit } from './useAuthFlowExit';
+
+export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const form = useForm({ defaultValues: { displayName: '', email: '', password: '' } });
+  const signUp = useFormSubmit(form, async values => {
+    dispatch(startSession(await api.post('/auth/signup', { body: { ...values, language } })));
+  });
+  useAuthFlowExit({ opensVerification: true });
+
+  return (
+    <AuthLayout title={t('auth.signUpTitle')} message={t('auth.signUpMessage')}>
+      <NameField
+        control={form.control}
+        name="displayName"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.password')}
+        isNew
+        enterKeyHint="done"
+        onSubmitEditing={signUp}
+      />
+      <SubmitButton control={form.control} label={t('auth.createAccount')} onPress={signUp} />
+      <LegalConsent />
+      <ProviderButtons />
+      <QuestionLink
+        question={t('auth.hasAccount')}
+        label={t('session.signIn')}
+        onPress={() => navigation.replace('SignIn')}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildUser } from '../../../../test/fixtures/users';
+import { fillFields, pressControl } from '../../../../test/interactions';
+import { advanceTime } from '../../../../test/launch';
+import { createProblemReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import { VerifyEmailScreen } from './VerifyEmailScreen';
+
+function renderVerifyEmail() {
+  mockApi.onPost('/auth/verify/resend').reply(204);
+  return renderScreen(VerifyEmailScreen, { user: buildUser({ emailVerified: false }) });
+}
+
+describe('VerifyEmailScreen', () => {
+  it('submits the code at its sixth digit, in Western digits', async () => {
+    await renderVerifyEmail();
+
+    await fillFields({ 'Verification code': '٤٨٢٩١٣' });
+
+    expect(listRequestBodies('post', '/auth/verify')).toEqual([{ code: '482913' }]);
+  });
+
+  it('does not submit again for a seventh digit', async () => {
+    await renderVerifyEmail();
+    await fillFields({ 'Verification code': '482913' });
+
+    await fillFields({ 'Verification code': '4829137' });
+
+    expect(listRequestBodies('post', '/auth/verify')).toHaveLength(1);
+  });
+
+  it('closes once the address is verified', async () => {
+    mockApi.onPost('/auth/verify').reply(200, buildUser());
+    const { onNavigate } = await renderVerifyEmail();
+
+    await fillFields({ 'Verification code': '482913' });
+
+    expect(onNavigate.mock.calls).toEqual([['GO_BACK', undefined]]);
+  });
+
+  it('clears a wrong code and says why', async () => {
+    mockApi.onPost('/auth/verify').reply(...createProblemReply(422, 'code_invalid'));
+    await renderVerifyEmail();
+
+    await fillFields({ 'Verification code': '000000' });
+
+    expect(screen.getByText('The code is wrong or has expired.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Verification code')).toHaveDisplayValue('');
+  });
+
+  it('asks the server to replace an expired code when it opens', async () => {
+    await renderVerifyEmail();
+
+    expect(listRequestBodies('post', '/auth/verify/resend')).toEqual([{ onlyIfExpired: true }]);
+  });
+
+  it('counts the time in which the app was suspended towards the resend delay', async () => {
+    await renderVerifyEmail();
+
+    jest.setSystemTime(Date.now() + 39_000);
+    await advanceTime(1000);
+
+    expect(screen.getByText('You can ask for a new code in 0:05')).toBeOnTheScreen();
+  });
+
+  it('restarts the countdown after a resend', async () => {
+    await renderVerifyEmail();
+    await advanceTime(45_000);
+
+    await pressControl('Send a new code');
+
+    expect(listRequestBodies('post', '/auth/verify/resend')).toContainEqual({});
+    expect(screen.getByText('You can ask for a new code in 0:45')).toBeOnTheScreen();
+  });
+
+  it('names the new address after a correction', async () => {
+    mockApi
+      .onPut('/me/email', { email: 'rim@example.com' })
+      .reply(200, buildUser({ email: 'rim@example.com', emailVerified: false }));
+    await renderVerifyEmail();
+
+    await pressControl('Change e-mail');
+    await fillFields({ 'E-mail': 'rim@example.com' });
+    await pressControl('Send code');
+
+    expect(screen.getByText(/rim@example.com/)).toBeOnTheScreen();
+  });
+});

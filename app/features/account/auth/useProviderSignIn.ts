@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useLanguage } from '../../../i18n/language';
+import { useApi } from '../../../services/api/apiClient';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useApiQuery } from '../../../services/api/queries';
+import type { IdentityProviders } from '../../../services/device/identity/identity';
+import { useServices } from '../../../services/services';
+import { useAppDispatch } from '../../../state/hooks';
+import { startSession } from '../../common/session/sessionSlices';
+
+type ProviderName = keyof IdentityProviders;
+
+const PROVIDER_NAMES: ProviderName[] = ['apple', 'google'];
+
+interface ProviderSignIn {
+  /** Those that both this device and the server are configured for. */
+  availableProviders: ProviderName[];
+  pendingProvider: ProviderName | undefined;
+  signInWithProvider: (providerName: ProviderName) => void;
+}
+
+export function useProviderSignIn(): ProviderSignIn {
+  const api = useApi();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const { identityProviders } = useServices();
+  const { data: serverProviders } = useApiQuery('/auth/providers', {});
+
+  async function requestSession(providerName: ProviderName): Promise<Schemas['Session'] | null> {
+    const credential = await identityProviders[providerName]?.requestCredential();
+    return credential ? api.post(`/auth/${providerName}`, { body: { ...credential, language } }) : null;
+  }
+
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: requestSession,
+    onSuccess: session => session && dispatch(startSession(session)),
+  });
+
+  return {
+    availableProviders: PROVIDER_NAMES.filter(name => identityProviders[name] && serverProviders?.[name]),
+    pendingProvider: isPending ? variables : undefined,
+    signInWithProvider: mutate,
+  };
+}

@@ -1,0 +1,29 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Category } from '../categories/categories';
+import { DEFAULT_RADIUS_KM } from '../location/radius';
+import { DEFAULT_FLAGS, type Flags, listActiveFlags } from './flagFilters';
+
+interface SearchFilters extends Flags {
+  radiusKm: number;
+  category: Category | null;
+}
+
+const initialState: SearchFilters = { radiusKm: DEFAULT_RADIUS_KM, category: null, ...DEFAULT_FLAGS };
+
+export const searchFiltersSlice = createSlice({
+  name: 'searchFilters',
+  initialState,
+  reducers: {
+    updateSearchFilters: (filters, { payload }: PayloadAction<Partial<SearchFilters>>) => ({ ...filters, ...payload }),
+    /** Keeps `radiusKm`. */
+    clearSearchFilters: ({ radiusKm }) => ({ ...initialState, radiusKm }),
+  },
+});
+
+export const { updateSearchFilters, clearSearchFilters } = searchFiltersSlice.actions;
+
+/** `radiusKm` always has a value, so it is not counted. */
+export function countActiveFilters(filters: SearchFilters): number {
+  return listActiveFlags(filters).length + (filters.category === null ? 0 : 1);
+}

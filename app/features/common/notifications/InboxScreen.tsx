@@ -1,0 +1,116 @@
+import { CommonActions } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApi } from '../../../services/api/apiClient';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useInvalidateQueries, useRefreshScreen } from '../../../services/api/invalidation';
+import { useApiQuery, usePagedApiQuery } from '../../../services/api/queries';
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { Screen } from '../../../ui/Screen';
+import { Sheet } from '../../../ui/sheets/Sheet';
+import { EmptyState } from '../../../ui/states/EmptyState';
+import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { Text } from '../../../ui/Text';
+import { TextLink } from '../../../ui/TextLink';
+import { MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
+import { InboxSkeleton } from './InboxSkeleton';
+import { NotificationRow } from './NotificationRow';
+import { NotificationToggles } from './NotificationToggles';
+import { useOpenNotification } from './useOpenNotification';
+
+function getPeriod({ createdAt }: Schemas['Notification']): 'today' | 'week' | 'earlier' {
+  const elapsedDays = differenceInCalendarDays(Date.now(), createdAt);
+  if (elapsedDays <= 0) {
+    return 'today';
+  }
+  return elapsedDays < 7 ? 'week' : 'earlier';
+}
+
+/** `until` excludes the notifications that arrived after the list was loaded. */
+function MarkAllReadLink({ until }: { until: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const api = useApi();
+  const invalidateQueries = useInvalidateQueries('notification');
+  const unreadCount = useApiQuery('/me/notifications/unread-count', {}).data?.unreadCount;
+  const { mutate: markAllRead, isPending } = useMutation({
+    mutationFn: () => api.post('/me/notifications/read', { body: { until } }),
+    onSuccess: invalidateQueries,
+  });
+
+  return unreadCount && !isPending ? <TextLink label={t('notifications.markAllRead')} onPress={markAllRead} /> : null;
+}
+
+export function InboxScreen(): ReactElement {
+  const { t } = useTranslation();
+  const inboxQuery = usePagedApiQuery('/me/notifications', {});
+  const refreshScreen = useRefreshScreen();
+  const openNotification = useOpenNotification(CommonActions.navigate);
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
+  const openSettings = (): void => setAreSettingsOpen(true);
+
+  function renderRow(notification: Schemas['Notification'], index: number): ReactElement {
+    const period = getPeriod(notification);
+    const previousNotification = inboxQuery.data?.[index - 1];
+
+    return (
+      <>
+        {(!previousNotification || getPeriod(previousNotification) !== period) && (
+          <View style={styles.periodHeading}>
+            <Text role="heading" variant="subtitle">
+              {t(`notifications.periods.${period}`)}
+            </Text>
+            {index === 0 && <MarkAllReadLink until={notification.createdAt} />}
+          </View>
+        )}
+        <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('notifications.title')}
+      headerActions={<IconButton icon="cog-outline" label={t('notifications.settingsTitle')} onPress={openSettings} />}
+    >
+      <PaginatedList
+        query={inboxQuery}
+        renderItem={renderRow}
+        rowGap={spacing.sm}
+        onRefresh={refreshScreen}
+        skeleton={<InboxSkeleton />}
+        emptyState={
+          <EmptyState
+            illustration="bell"
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+          >
+            <Button label={t('notifications.chooseNotifications')} onPress={openSettings} />
+          </EmptyState>
+        }
+      />
+      <Sheet
+        isVisible={areSettingsOpen}
+        title={t('notifications.settingsTitle')}
+        onClose={() => setAreSettingsOpen(false)}
+      >
+        <NotificationToggles />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  periodHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: MIN_TOUCH_TARGET,
+  },
+});

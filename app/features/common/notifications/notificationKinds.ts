@@ -1,0 +1,61 @@
+import type { StackRoutes } from '../../../navigation/routes';
+import type { Schemas } from '../../../services/api/apiTypes';
+import type { Entity } from '../../../services/api/invalidation';
+import type { IconName } from '../../../ui/Icon';
+import type { Tone } from '../../../ui/theme';
+
+type Notification = Schemas['Notification'];
+type StackRoute = { [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] } }[keyof StackRoutes];
+
+interface KindDefinition {
+  icon: IconName;
+  tone: Tone;
+  /** Its queries are refetched when the notification arrives. */
+  changedEntity: Entity;
+  /** The screen that shows the notification's subject, or `null` if it has none. */
+  getRoute: (notification: Notification) => StackRoute | null;
+}
+
+/** Opens the most specific subject that the notification refers to. */
+function getSubjectRoute({ storeId, itemId, offerId, postId }: Notification): StackRoute | null {
+  if (postId) {
+    return { name: 'NewsPost', params: { postId } };
+  }
+  if (offerId) {
+    return { name: 'OfferDetail', params: { offerId } };
+  }
+  if (itemId) {
+    return { name: 'ItemDetail', params: { itemId } };
+  }
+  return storeId ? { name: 'StoreDetail', params: { storeId } } : null;
+}
+
+function getReviewsRoute(notification: Notification): StackRoute | null {
+  const { storeId, itemId } = notification;
+  return storeId && !itemId
+    ? { name: 'StoreDetail', params: { storeId, tab: 'reviews' } }
+    : getSubjectRoute(notification);
+}
+
+function getPromoteRoute({ storeId, itemId }: Notification): StackRoute | null {
+  return storeId ? { name: 'Promote', params: { storeId, itemId: itemId ?? undefined } } : null;
+}
+
+function getStoreFormRoute({ storeId }: Notification): StackRoute | null {
+  return storeId ? { name: 'StoreForm', params: { storeId } } : null;
+}
+
+/** `unknown` replaces a kind that a newer server sends. */
+export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown', KindDefinition> = {
+  unknown: { icon: 'bell', tone: 'landmark', changedEntity: 'notification', getRoute: getSubjectRoute },
+  review: { icon: 'star', tone: 'warning', changedEntity: 'rating', getRoute: getReviewsRoute },
+  reply: { icon: 'reply', tone: 'landmark', changedEntity: 'rating', getRoute: getReviewsRoute },
+  offer: { icon: 'tag', tone: 'primaryFilled', changedEntity: 'offer', getRoute: getSubjectRoute },
+  article: { icon: 'newspaper-variant-outline', tone: 'landmark', changedEntity: 'news', getRoute: getSubjectRoute },
+  video: { icon: 'play', tone: 'landmark', changedEntity: 'news', getRoute: getSubjectRoute },
+  promotion_ending: { icon: 'lightning-bolt', tone: 'warning', changedEntity: 'promotion', getRoute: getPromoteRoute },
+  store_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'store', getRoute: getStoreFormRoute },
+  store_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'store', getRoute: getSubjectRoute },
+  rating_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'rating', getRoute: getReviewsRoute },
+  rating_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'rating', getRoute: getReviewsRoute },
+};

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useIsOnline } from '../../../services/api/connectivity';
+import { useApiQuery } from '../../../services/api/queries';
+import { useHasElapsed } from '../../../ui/useHasElapsed';
+
+const MAX_BANNER_COUNT = 5;
+
+/** Absent while they load. A cached response can outlive a banner, so its period is checked on the device too. */
+export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] | undefined {
+  const isOnline = useIsOnline();
+  const { data: page, isPending } = useApiQuery('/banners', { query: { placement, limit: MAX_BANNER_COUNT } });
+  const banners = page?.data ?? [];
+  // ISO 8601 timestamps in UTC sort as text.
+  const now = new Date().toISOString();
+  const [nextChangeTime] = banners
+    .flatMap(banner => [banner.startsAt, banner.endsAt])
+    .filter(timestamp => timestamp > now)
+    .sort();
+  useHasElapsed(nextChangeTime);
+
+  // A banner's target cannot open offline.
+  if (!isOnline) {
+    return [];
+  }
+  return isPending ? undefined : banners.filter(banner => banner.startsAt <= now && now < banner.endsAt);
+}
+
+/** For a placement that shows one banner: each mount selects one at random, so that all of them are seen. */
+export function useRandomBanner(placement: Schemas['BannerPlacement']): Schemas['Banner'] | undefined {
+  const banners = useActiveBanners(placement) ?? [];
+  const [randomFraction] = useState(Math.random);
+
+  return banners[Math.floor(randomFraction * banners.length)];
+}

@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../../../services/services';
+import { useAppSelector } from '../../../state/hooks';
+import { Screen } from '../../../ui/Screen';
+import { createThemedStyles, shadows } from '../../../ui/theme';
+import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { LocationBanner } from '../../common/location/LocationBanner';
+import { MapBanner } from '../banners/MapBanner';
+import { MapControls } from './MapControls';
+import { NoOriginView } from './NoOriginView';
+import { Radar } from './radar/Radar';
+import { StoreMap } from './StoreMap';
+
+export function MapScreen(): ReactElement {
+  const styles = useStyles();
+  const { MapView } = useServices();
+  const searchQuery = useStoreSearchQuery();
+  const [mode, setMode] = useState<'map' | 'radar'>('map');
+  const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
+  const [isLocationBannerDismissed, setIsLocationBannerDismissed] = useState(false);
+  const [isAdHidden, setIsAdHidden] = useState(false);
+
+  /** One banner at a time, because two would cover most of a small map. */
+  function renderBanner(): ReactElement | null {
+    if (!isDeviceLocated && !isLocationBannerDismissed) {
+      return <LocationBanner onDismiss={() => setIsLocationBannerDismissed(true)} style={styles.locationBanner} />;
+    }
+    return isAdHidden ? null : <MapBanner onHide={() => setIsAdHidden(true)} />;
+  }
+
+  if (mode === 'radar') {
+    return (
+      <View style={styles.radarScreen}>
+        <MapControls nextMode={MapView ? 'map' : 'list'} onSwitchMode={() => setMode('map')} />
+        {searchQuery ? <Radar searchQuery={searchQuery} /> : <NoOriginView />}
+      </View>
+    );
+  }
+  return (
+    <Screen isTabRoot>
+      <StoreMap
+        header={<MapControls nextMode="radar" onSwitchMode={() => setMode('radar')} />}
+        banner={renderBanner()}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  radarScreen: { flex: 1, backgroundColor: colors.primaryContainer },
+  locationBanner: { boxShadow: shadows.floating },
+}));

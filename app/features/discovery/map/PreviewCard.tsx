@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
+import { RowCard } from '../../../ui/RowCard';
+import { radii, shadows, spacing } from '../../../ui/theme';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { ListingTitle } from '../../marketplace/stores/ListingTitle';
+import { useHardwareBackPress } from './useHardwareBackPress';
+
+interface PreviewCardProps {
+  name: string;
+  photoUrl: string | null | undefined;
+  isPromoted?: boolean;
+  openLabel: string;
+  onOpen: () => void;
+  onOpenDirections: () => void;
+  onClose: () => void;
+  /** The facts below the name. */
+  children: ReactNode;
+}
+
+/** The card of a selected pin or blip. */
+export function PreviewCard({
+  name,
+  photoUrl,
+  isPromoted = false,
+  openLabel,
+  onOpen,
+  onOpenDirections,
+  onClose,
+  children,
+}: PreviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  useHardwareBackPress(onClose);
+
+  const closeButton = (
+    <IconButton
+      icon="close"
+      label={t('map.closePreview')}
+      variant="floating"
+      size={28}
+      onPress={onClose}
+      style={styles.closeButton}
+    />
+  );
+  const actions = (
+    <View style={styles.actions}>
+      <Button label={openLabel} size="small" onPress={onOpen} style={styles.action} />
+      <Button
+        label={t('common.directions')}
+        icon={isNarrow ? undefined : 'directions'}
+        variant="tonal"
+        size="small"
+        onPress={onOpenDirections}
+        style={styles.action}
+      />
+    </View>
+  );
+
+  return (
+    <View style={styles.card}>
+      <RowCard photoUrl={photoUrl} photoOverlay={closeButton} footer={actions} onPress={onOpen}>
+        <ListingTitle title={name} isPromoted={isPromoted} />
+        {children}
+      </RowCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, boxShadow: shadows.floating },
+  closeButton: { position: 'absolute', start: spacing.sm, top: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  action: { flexGrow: 1, paddingHorizontal: 6 },
+});

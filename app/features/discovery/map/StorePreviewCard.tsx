@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useApiQuery } from '../../../services/api/queries';
+import type { Coordinates } from '../../../services/device/geolocation/geolocation';
+import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { computeDistanceKm } from '../../common/location/geometry';
+import { openDirections } from '../../common/location/openDirections';
+import { OpenStatusLabel } from '../../marketplace/stores/OpenStatusLabel';
+import { StoreFacts } from '../../marketplace/stores/StoreFacts';
+import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
+import { PreviewCard } from './PreviewCard';
+
+interface StorePreviewCardProps {
+  marker: Omit<Schemas['StoreMarker'], 'kind'>;
+  origin: Coordinates;
+  onClose: () => void;
+}
+
+/** The name and both actions come from `marker`, so they work before the store's details have loaded. */
+export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const recordVisit = useRecordVisit();
+  const { data: store, error } = useApiQuery('/stores/{id}', { path: { id: marker.id } });
+
+  function openStoreDirections(): void {
+    recordVisit(marker.id, 'directions');
+    openDirections(marker);
+  }
+
+  return (
+    <PreviewCard
+      name={marker.name}
+      photoUrl={store?.thumbnailUrl}
+      isPromoted={marker.isPromoted}
+      openLabel={t('map.viewStore')}
+      onOpen={() => navigation.navigate('StoreDetail', { storeId: marker.id })}
+      onOpenDirections={openStoreDirections}
+      onClose={onClose}
+    >
+      {store && <StoreFacts store={store} distanceKm={computeDistanceKm(origin, marker)} />}
+      {store && <OpenStatusLabel openStatus={store.openStatus} />}
+      {!store && error && (
+        <Text variant="caption" color="textSecondary">
+          {getErrorMessage(error)}
+        </Text>
+      )}
+      {!store && !error && (
+        <Skeleton style={styles.skeleton}>
+          <SkeletonBlock width="80%" height={10} />
+          <SkeletonBlock width="50%" height={10} />
+        </Skeleton>
+      )}
+    </PreviewCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: 10, paddingVertical: spacing.xs },
+});

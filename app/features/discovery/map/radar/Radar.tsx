@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePagedApiQuery } from '../../../../services/api/queries';
+import { LimitedFontScale } from '../../../../ui/fontScale';
+import { SheetHandle } from '../../../../ui/sheets/SheetHandle';
+import { PaginatedList } from '../../../../ui/states/PaginatedList';
+import { createThemedStyles, radii, shadows, spacing } from '../../../../ui/theme';
+import { useIsShortWindow } from '../../../../ui/useIsShortWindow';
+import { NoStoresState } from '../../../common/filters/NoStoresState';
+import type { StoreSearchQuery } from '../../../common/filters/useStoreSearchQuery';
+import { LocationBanner } from '../../../common/location/LocationBanner';
+import { useRecordVisit } from '../../../marketplace/stores/useRecordVisit';
+import { LandmarkPreviewCard } from '../LandmarkPreviewCard';
+import { NearbyStoreRow } from '../NearbyStoreRow';
+import { NoStoresCard } from '../NoStoresCard';
+import { ResultsHeading } from '../ResultsHeading';
+import { getStoreLabel } from '../storeLabel';
+import { StorePreviewCard } from '../StorePreviewCard';
+import { useAreaLandmarks } from '../useAreaLandmarks';
+import { useOfflineStores } from '../useOfflineStores';
+import { useSelection } from '../useSelection';
+import { LandmarkBlipSymbol } from './LandmarkBlipSymbol';
+import { RadarDial } from './RadarDial';
+import { StoreBlipSymbol } from './StoreBlipSymbol';
+
+/** The API's largest page, so that the dial shows more than its innermost stores. */
+const PAGE_SIZE = 50;
+/** The number of top-ranked stores that take priority over landmarks on a crowded dial. */
+const PRIORITY_STORE_COUNT = 8;
+
+/** The dial is the header of the list, so that the list can take the whole screen when it scrolls. */
+export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  const radarQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
+  const offlineQuery = useOfflineStores(searchQuery);
+  const storesQuery = !radarQuery.data && offlineQuery.data ? offlineQuery : radarQuery;
+  const [selectedId, setSelectedId] = useSelection<string>(searchQuery);
+  const stores = storesQuery.data ?? [];
+  const landmarks = useAreaLandmarks(searchQuery);
+  const recordVisit = useRecordVisit();
+  const isDialVisible = storesQuery.data ? stores.length + landmarks.length > 0 : storesQuery.isPending;
+  const selectedStore = stores.find(store => store.id === selectedId);
+  const selectedLandmark = landmarks.find(landmark => landmark.id === selectedId);
+
+  const storeBlips = stores.map(store => ({
+    ...store,
+    label: getStoreLabel(t, store),
+    symbol: <StoreBlipSymbol store={store} />,
+  }));
+  const landmarkBlips = landmarks.map(landmark => ({
+    ...landmark,
+    label: t('landmarks.pinLabel', { name: landmark.name }),
+    symbol: <LandmarkBlipSymbol />,
+  }));
+  const blips = [
+    ...storeBlips.slice(0, PRIORITY_STORE_COUNT),
+    ...landmarkBlips,
+    ...storeBlips.slice(PRIORITY_STORE_COUNT),
+  ];
+
+  function selectBlip(blipId: string | null): void {
+    setSelectedId(blipId);
+    const store = stores.find(({ id }) => id === blipId);
+    if (store) {
+      recordVisit(store.id, 'mapTap');
+    }
+  }
+
+  function clearSelection(): void {
+    setSelectedId(null);
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <LocationBanner style={styles.banner} />
+      {isDialVisible && <RadarDial area={searchQuery} blips={blips} selectedId={selectedId} onSelect={selectBlip} />}
+      <View style={styles.panelHeader}>
+        <SheetHandle />
+        <ResultsHeading query={storesQuery} />
+      </View>
+    </View>
+  );
+
+  const emptyState =
+    isDialVisible || isShortWindow ? <NoStoresCard style={styles.emptyCard} /> : <NoStoresState isCompact />;
+
+  return (
+    <>
+      <PaginatedList
+        query={storesQuery}
+        header={header}
+        renderItem={store => (
+          <View style={styles.row}>
+            <NearbyStoreRow store={store} origin={searchQuery} />
+          </View>
+        )}
+        rowGap={spacing.sm}
+        emptyState={emptyState}
+        contentContainerStyle={styles.list}
+      />
+      {(selectedStore || selectedLandmark) && (
+        <View style={styles.preview}>
+          <LimitedFontScale>
+            {selectedStore && <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={clearSelection} />}
+            {selectedLandmark && (
+              <LandmarkPreviewCard landmark={selectedLandmark} origin={searchQuery} onClose={clearSelection} />
+            )}
+          </LimitedFontScale>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  list: { paddingVertical: 0, backgroundColor: colors.surface },
+  header: { gap: spacing.xl, overflow: 'hidden', paddingTop: spacing.lg, backgroundColor: colors.primaryContainer },
+  banner: { marginHorizontal: spacing.lg },
+  panelHeader: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  emptyCard: { marginHorizontal: spacing.lg, marginBottom: spacing.lg, boxShadow: shadows.card },
+  row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  preview: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.sheet,
+  },
+}));

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '../../../../services/api/apiTypes';
+import { Icon } from '../../../../ui/Icon';
+import { IconTile } from '../../../../ui/IconTile';
+import { createThemedStyles, radii, shadows } from '../../../../ui/theme';
+import { useCategoryAppearance } from '../../../common/categories/categories';
+import { BLIP_SIZE } from './dialLayout';
+
+export function StoreBlipSymbol({ store }: { store: Schemas['NearbyStore'] }): ReactElement {
+  const styles = useStyles();
+  const { icon, color } = useCategoryAppearance(store.category);
+
+  return (
+    <View style={[styles.circle, { backgroundColor: color }]}>
+      <Icon name={icon} size={17} color="onPrimary" />
+      {store.isPromoted && (
+        <View style={styles.promotedBadge}>
+          <IconTile icon="lightning-bolt" tone="warning" size={18} isRound />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: BLIP_SIZE,
+    height: BLIP_SIZE,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: radii.pill,
+    boxShadow: shadows.floating,
+  },
+  promotedBadge: { position: 'absolute', top: -8, end: -8 },
+}));

@@ -1,0 +1,58 @@
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useApiQuery } from '../../../services/api/queries';
+import type { MapRegion } from '../../../services/device/map/map';
+import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { computeBounds } from './regions';
+import { useOfflineStores } from './useOfflineStores';
+
+export interface MapMarkers {
+  stores: Schemas['StoreMarker'][];
+  clusters: Schemas['ClusterMarker'][];
+  /** False for a cached list of `stores`, whose pins can overlap. */
+  isClustered: boolean;
+  isLoading: boolean;
+  /** Nothing in the whole search area matches. */
+  hasNoResults: boolean;
+  /** Some stores match, and all of them are outside the visible region. */
+  areResultsOutOfView: boolean;
+  error: Error | null;
+  refetch: () => void;
+}
+
+export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapRegion): MapMarkers {
+  const markersQuery = useApiQuery(
+    '/map/markers',
+    { query: { ...searchQuery, ...computeBounds(visibleRegion) } },
+    { keepsPreviousData: true },
+  );
+  const markers = markersQuery.data?.data ?? [];
+  const isLoading = markersQuery.isPending || markersQuery.isPlaceholderData;
+  const isRegionEmpty = markersQuery.data?.data.length === 0;
+  const firstResultQuery = useApiQuery('/stores', isRegionEmpty ? { query: { ...searchQuery, limit: 1 } } : null);
+  const firstResultCount = firstResultQuery.data?.data.length;
+  const offlineStores = useOfflineStores(searchQuery).data;
+
+  // Only the server can expand a cluster or answer for a new region, so a cached list replaces the markers.
+  if (offlineStores) {
+    return {
+      stores: offlineStores.map(store => ({ ...store, kind: 'store' })),
+      clusters: [],
+      isClustered: false,
+      isLoading: false,
+      hasNoResults: false,
+      areResultsOutOfView: false,
+      error: null,
+      refetch: markersQuery.refetch,
+    };
+  }
+  return {
+    stores: markers.filter(marker => marker.kind === 'store'),
+    clusters: markers.filter(marker => marker.kind === 'cluster'),
+    isClustered: true,
+    isLoading,
+    hasNoResults: firstResultCount === 0,
+    areResultsOutOfView: !isLoading && firstResultCount === 1,
+    error: markersQuery.error ?? firstResultQuery.error,
+    refetch: markersQuery.error ? markersQuery.refetch : firstResultQuery.refetch,
+  };
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import type { MapCluster, MapPin, MapRegion, PinKind } from '../../../services/device/map/map';
+import { useAppSelector } from '../../../state/hooks';
+import { layOutClusters } from './clusterLayout';
+import { createLandmarkPin } from './landmarkPin';
+import { getStoreLabel } from './storeLabel';
+import { type MarkerLayer, useClusterPins } from './useClusterPins';
+import type { MapMarkers } from './useMapMarkers';
+
+/** Exactly one property is set. */
+export interface MapSelection {
+  store?: Schemas['StoreMarker'];
+  landmark?: Schemas['NearbyLandmark'];
+}
+
+interface MarkerLayerOptions {
+  region: MapRegion;
+  markers: MapMarkers;
+  landmarks: Schemas['NearbyLandmark'][];
+  selection: MapSelection | null;
+  onStorePress: (store: Schemas['StoreMarker']) => void;
+  onLandmarkPress: (landmark: Schemas['NearbyLandmark']) => void;
+  onClusterPress: (cluster: Schemas['ClusterMarker']) => void;
+  onZoomIn: (region: MapRegion) => void;
+}
+
+/** Merges the store layer and the landmark layer into the pins and clusters that a MapView draws. */
+export function useMarkerLayers({
+  region,
+  markers,
+  landmarks,
+  selection,
+  onStorePress,
+  onLandmarkPress,
+  onClusterPress,
+  onZoomIn,
+}: MarkerLayerOptions): MarkerLayer {
+  const { t } = useTranslation();
+  const { width: mapWidth } = useWindowDimensions();
+  const devicePosition = useAppSelector(state => state.location.device.position);
+  const clusterPins = useClusterPins(region, onZoomIn);
+
+  function createPin(store: Schemas['StoreMarker'], kind: PinKind): MapPin {
+    const { id, lat, lng } = store;
+    return { id, lat, lng, kind, label: getStoreLabel(t, store), onPress: () => onStorePress(store) };
+  }
+
+  function createCluster(cluster: Schemas['ClusterMarker']): MapCluster {
+    const { id, lat, lng, count, isCountExact } = cluster;
+    const label = t(isCountExact ? 'stores.storeCount' : 'map.minimumStoreCount', { count });
+    return { id, lat, lng, count, isCountExact, label, onPress: () => onClusterPress(cluster) };
+  }
+
+  const unselectedPins = markers.stores
+    .filter(store => store.id !== selection?.store?.id)
+    .map(store => createPin(store, store.isPromoted ? 'storePromoted' : 'store'));
+  // The selected pin stays even if the server clusters its store for the next viewport.
+  const storePins = selection?.store
+    ? [...unselectedPins, createPin(selection.store, 'storeSelected')]
+    : unselectedPins;
+  const landmarkPins = landmarks.map(landmark =>
+    createLandmarkPin(t, landmark, {
+      isSelected: landmark.id === selection?.landmark?.id,
+      onPress: () => onLandmarkPress(landmark),
+    }),
+  );
+
+  const landmarkLayer = clusterPins(landmarkPins);
+  const storeLayer = markers.isClustered
+    ? { pins: storePins, clusters: markers.clusters.map(createCluster) }
+    : clusterPins(storePins);
+  const pins = [...landmarkLayer.pins, ...storeLayer.pins];
+  const fixedMarkers = [...pins, ...landmarkLayer.clusters, ...(devicePosition ? [devicePosition] : [])];
+  const storeClusters = layOutClusters(storeLayer.clusters, fixedMarkers, region.lngDelta / mapWidth);
+  return { pins, clusters: [...landmarkLayer.clusters, ...storeClusters] };
+}

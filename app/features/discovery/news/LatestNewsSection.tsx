@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApiQuery } from '../../../services/api/queries';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { spacing } from '../../../ui/theme';
+import { NewsRowCard } from './NewsRowCard';
+
+const POST_COUNT = 2;
+
+/** Renders nothing until there is a published post. */
+export function LatestNewsSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const posts = useApiQuery('/news', { query: { limit: POST_COUNT } }).data?.data ?? [];
+
+  if (posts.length === 0) {
+    return null;
+  }
+  return (
+    <View>
+      <SectionHeader
+        title={t('news.latestTitle')}
+        onSeeAll={() => navigation.navigate('Tabs', { screen: 'Explore', params: { section: 'all' } })}
+      />
+      <View style={styles.posts}>
+        {posts.map(post => (
+          <NewsRowCard key={post.id} post={post} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  posts: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

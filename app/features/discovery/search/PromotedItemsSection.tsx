@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useApiQuery } from '../../../services/api/queries';
+import { HorizontalRow } from '../../../ui/HorizontalRow';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { spacing } from '../../../ui/theme';
+import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { PromotedItemCard } from './PromotedItemCard';
+
+const MAX_ITEM_COUNT = 10;
+
+interface PromotedItemsSectionProps {
+  searchQuery: StoreSearchQuery | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Renders nothing until a promoted item matches `searchQuery`. */
+export function PromotedItemsSection({ searchQuery, style }: PromotedItemsSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  const input = searchQuery && { query: { ...searchQuery, limit: MAX_ITEM_COUNT } };
+  const items = useApiQuery('/promotions/items', input, { keepsPreviousData: true }).data?.data ?? [];
+
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.section, style]}>
+      <SectionHeader title={t('promotions.promotedItems')} />
+      <HorizontalRow>
+        {items.map(item => (
+          <PromotedItemCard key={item.id} item={item} />
+        ))}
+      </HorizontalRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+});

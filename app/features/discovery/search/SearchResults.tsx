@@ -1,0 +1,109 @@
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatList, Keyboard, View } from 'react-native';
+
+import { isolateText } from '../../../i18n/bidi';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { usePagedApiQuery } from '../../../services/api/queries';
+import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
+import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { RowCardSkeleton } from '../../../ui/states/RowCardSkeleton';
+import { createThemedStyles, spacing } from '../../../ui/theme';
+import { NoStoresState } from '../../common/filters/NoStoresState';
+import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { SearchBanner } from '../banners/SearchBanner';
+import { NoOriginView } from '../map/NoOriginView';
+import { StoreMap } from '../map/StoreMap';
+import { PromotedItemsSection } from './PromotedItemsSection';
+import { ResultsSummary } from './ResultsSummary';
+import { SearchResultCard } from './SearchResultCard';
+
+const MAX_QUOTED_LENGTH = 40;
+const MAX_RESULT_COUNT_ABOVE_BANNER = 3;
+
+function truncateText(text: string): string {
+  const codePoints = [...text];
+  return codePoints.length > MAX_QUOTED_LENGTH ? `${codePoints.slice(0, MAX_QUOTED_LENGTH).join('')}…` : text;
+}
+
+/** Memoized, so that a keystroke in the search field renders none of it. */
+export const SearchResults = memo(({ searchText }: { searchText: string }): ReactElement => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isMapVisible, setIsMapVisible] = useState(false);
+  const query = useStoreSearchQuery(searchText);
+  const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
+  const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
+  const bannerRowIndex = Math.min(MAX_RESULT_COUNT_ABOVE_BANNER, storesQuery.data?.length ?? 0) - 1;
+  const serializedQuery = JSON.stringify(query);
+  const emptyText = searchText
+    ? {
+        title: t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) }),
+        hint: t('search.spellingHint'),
+      }
+    : {};
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [serializedQuery]);
+
+  function toggleMap(): void {
+    Keyboard.dismiss();
+    setIsMapVisible(!isMapVisible);
+  }
+
+  if (!query) {
+    return <NoOriginView />;
+  }
+  return (
+    <>
+      <View style={styles.header}>
+        <ResultsSummary query={storesQuery} />
+        <Button
+          label={t(isMapVisible ? 'map.modes.list' : 'map.modes.map')}
+          icon={isMapVisible ? 'view-agenda-outline' : 'map-outline'}
+          variant="tonal"
+          size="small"
+          onPress={toggleMap}
+        />
+      </View>
+      {storesQuery.data?.[0]?.hasIgnoredWords && <Notice message={t('search.partialMatch')} style={styles.notice} />}
+      {isMapVisible ? (
+        <StoreMap searchText={searchText} />
+      ) : (
+        <PaginatedList
+          ref={listRef}
+          query={storesQuery}
+          isCompact
+          header={<PromotedItemsSection searchQuery={query} style={styles.promotedItems} />}
+          renderItem={(store, rowIndex) => (
+            <>
+              <SearchResultCard store={store} searchText={searchText} />
+              {rowIndex === bannerRowIndex && <SearchBanner style={styles.banner} />}
+            </>
+          )}
+          emptyState={storesQuery.isPlaceholderData ? <RowCardSkeleton /> : <NoStoresState {...emptyText} isCompact />}
+        />
+      )}
+    </>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  promotedItems: {
+    marginBottom: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  banner: { marginTop: spacing.md },
+}));

@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useAppSelector } from '../../../state/hooks';
+import { BackButton } from '../../../ui/BackButton';
+import { SearchField } from '../../../ui/forms/SearchField';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { spacing } from '../../../ui/theme';
+import { FilterChips } from '../../common/filters/FilterChips';
+import { countActiveFilters } from '../../common/filters/searchFiltersSlice';
+import { SearchBanner } from '../banners/SearchBanner';
+import { MicrophoneButton } from '../voiceSearch/MicrophoneButton';
+import { VoiceSearchSheet } from '../voiceSearch/VoiceSearchSheet';
+import { CategoryShortcuts } from './CategoryShortcuts';
+import { RecentSearches } from './RecentSearches';
+import { SearchResults } from './SearchResults';
+import { useScopedFilters } from './useScopedFilters';
+import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from './useSearchText';
+
+export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElement {
+  const startsWith = route.params?.startsWith ?? 'keyboard';
+  const { t } = useTranslation();
+  const { inputText, searchText, setInputText, submitText } = useSearchText();
+  const [inputMode, setInputMode] = useState(startsWith);
+  const areFiltersReady = useScopedFilters(route.params);
+  const hasFilters = useAppSelector(state => countActiveFilters(state.searchFilters) > 0);
+  const showsResults = searchText !== '' || hasFilters || startsWith === 'results';
+
+  function startVoiceSearch(): void {
+    Keyboard.dismiss();
+    setInputMode('voice');
+  }
+
+  function submitSpokenText(text: string): void {
+    setInputMode('results');
+    submitText(text);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader style={styles.header}>
+        <BackButton />
+        <SearchField
+          // autoFocus applies on mount only.
+          key={inputMode}
+          autoFocus={inputMode === 'keyboard'}
+          placeholder={t('search.shortPlaceholder')}
+          value={inputText}
+          maxLength={MAX_SEARCH_TEXT_LENGTH}
+          onChangeText={setInputText}
+          onSubmitEditing={() => submitText(inputText)}
+          trailing={<MicrophoneButton onActivate={startVoiceSearch} />}
+          style={styles.flexible}
+        />
+      </ScreenHeader>
+      <FilterChips />
+      <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.flexible}>
+        {showsResults ? (
+          areFiltersReady && <SearchResults searchText={searchText} />
+        ) : (
+          <ScrollView
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.suggestions}
+          >
+            <RecentSearches onSelect={submitText} />
+            <SearchBanner style={styles.banner} />
+            <CategoryShortcuts />
+          </ScrollView>
+        )}
+      </KeyboardAvoidingView>
+      {inputMode === 'voice' && (
+        <VoiceSearchSheet
+          onFinalText={submitSpokenText}
+          onTypeInstead={() => setInputMode('keyboard')}
+          onClose={() => setInputMode('results')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { zIndex: 1, paddingBottom: spacing.xs },
+  flexible: { flex: 1 },
+  banner: { marginHorizontal: spacing.lg },
+  suggestions: { gap: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { Badge } from '../../../ui/Badge';
+
+export function GuideBadge({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Badge label={t('landmarks.arabicGuide')} icon="book-open-page-variant-outline" tone="landmark" style={style} />
+  );
+}

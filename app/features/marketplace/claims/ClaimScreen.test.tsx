@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { buildClaim, buildOffer, buildRedeemedClaim } from '../../../../test/fixtures/offers';
+import { buildUser } from '../../../../test/fixtures/users';
+import { pressControl } from '../../../../test/interactions';
+import { advanceTime } from '../../../../test/launch';
+import { createPage, createPendingReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import { ClaimScreen } from './ClaimScreen';
+
+const CLAIM_URL = '/me/claims/claim-1';
+const OPTIONS = { params: { claimId: 'claim-1' }, user: buildUser() };
+
+function renderClaim(claim) {
+  mockApi.onGet(CLAIM_URL).reply(200, claim);
+  return renderScreen(ClaimScreen, OPTIONS);
+}
+
+function countRequests(url) {
+  return mockApi.history.get.filter(request => request.url === url).length;
+}
+
+describe('ClaimScreen', () => {
+  it('shows a skeleton while it loads', async () => {
+    mockApi.onGet(CLAIM_URL).reply(createPendingReply);
+
+    await renderScreen(ClaimScreen, OPTIONS);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('loads on a retry after an error', async () => {
+    mockApi.onGet(CLAIM_URL).networkErrorOnce();
+    await renderClaim(buildClaim());
+
+    await pressControl('Try again');
+
+    expect(screen.getByLabelText('Voucher code: 4 8 2 9 1 3')).toBeOnTheScreen();
+  });
+
+  it('copies the code', async () => {
+    const { services } = await renderClaim(buildClaim());
+
+    await pressControl('Copy code');
+
+    expect(services.clipboard.copyText).toHaveBeenCalledWith('482913');
+  });
+
+  it('opens directions to the store', async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderClaim(buildClaim());
+
+    await pressControl('Directions to the store');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('52.4865,13.4394'));
+  });
+
+  it("shows the store's local time once the store redeems the code", async () => {
+    await renderClaim(buildClaim());
+    mockApi.onGet(CLAIM_URL).reply(200, buildRedeemedClaim());
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('11 February 2027 at 18:30')).toBeOnTheScreen();
+  });
+
+  it('does not poll a redeemed claim', async () => {
+    await renderClaim(buildRedeemedClaim());
+
+    await advanceTime(6000);
+
+    expect(countRequests(CLAIM_URL)).toBe(1);
+  });
+
+  it('reloads the active claims once the store redeems the code', async () => {
+    mockApi.onGet('/me/claims').reply(200, createPage([buildClaim()]));
+    await renderClaim(buildClaim());
+    mockApi.onGet(CLAIM_URL).reply(200, buildRedeemedClaim());
+
+    await advanceTime(6000);
+    await advanceTime();
+
+    expect(countRequests('/me/claims')).toBe(2);
+  });
+
+  it('falls back to the list of active claims when the claim request fails', async () => {
+    mockApi.onGet('/me/claims').reply(200, createPage([buildClaim()]));
+    mockApi.onGet(CLAIM_URL).networkError();
+
+    await renderScreen(ClaimScreen, OPTIONS);
+
+    expect(screen.getByLabelText('Voucher code: 4 8 2 9 1 3')).toBeOnTheScreen();
+  });
+
+  it('expires without a connection when the offer ends', async () => {
+    await renderClaim(buildClaim({ offer: buildOffer({ endsAt: '2027-02-12T12:00:05Z' }) }));
+    mockApi.onGet(CLAIM_URL).networkError();
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('Voucher expired')).toBeOnTheScreen();
+  });
+
+  it("counts directions in the store's analytics", async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue();
+    await renderClaim(buildClaim());
+
+    await pressControl('Directions to the store');
+
+    expect(listRequestBodies('post', '/stores/store-1/visit')).toMatchObject([{ kind: 'directions' }]);
+  });
+});

@@ -1,0 +1,10 @@
+import type { Schemas } from '../../../services/api/apiTypes';
+import { type PagedQuery, usePagedApiQuery } from '../../../services/api/queries';
+import { useCurrentUser } from '../../common/session/useCurrentUser';
+
+/** The query is idle for a visitor. */
+export function useClaims(status: Schemas['ClaimStatus']): PagedQuery<Schemas['Claim']> {
+  const user = useCurrentUser();
+
+  return usePagedApiQuery('/me/claims', user && { query: { status } });
+}

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StackScreenProps } from '../../../navigation/routes';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useApiQuery } from '../../../services/api/queries';
+import { Button } from '../../../ui/Button';
+import type { IconButtonVariant } from '../../../ui/IconButton';
+import { ShareButton } from '../../../ui/ShareButton';
+import { spacing } from '../../../ui/theme';
+import { GalleryQueryView } from '../../common/gallery/GalleryQueryView';
+import { GalleryScreen } from '../../common/gallery/GalleryScreen';
+import { ItemFacts } from '../items/ItemFacts';
+import { ReportLink } from '../moderation/ReportLink';
+import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
+import { RateButton } from '../ratings/RateButton';
+import type { RatedListing } from '../ratings/ratedListing';
+import { ReviewsSection } from '../ratings/ReviewsSection';
+import { ListingDescription } from '../stores/ListingDescription';
+import { ListingTitle } from '../stores/ListingTitle';
+import { ItemStoreLink } from './ItemStoreLink';
+
+function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = item.store.allowedActions.includes('manageItems');
+  const listing: RatedListing = {
+    target: { targetType: 'item', targetId: item.id },
+    name: item.title,
+    store: item.store,
+  };
+
+  const heading = (
+    <>
+      <ListingTitle title={item.title} isPromoted={item.isPromoted} isHeading />
+      <ItemFacts item={item} isLarge />
+    </>
+  );
+  const editButton = (
+    <Button
+      label={t('items.edit')}
+      icon="pencil-outline"
+      onPress={() => navigation.navigate('ItemForm', { storeId: item.storeId, itemId: item.id })}
+    />
+  );
+
+  function renderShareButton(variant: IconButtonVariant): ReactElement {
+    return <ShareButton title={item.title} path={`items/${item.id}`} variant={variant} />;
+  }
+
+  return (
+    <GalleryScreen
+      photoUrls={item.photos}
+      title={item.title}
+      heading={heading}
+      renderActions={item.store.status === 'published' ? renderShareButton : undefined}
+      footer={canEdit ? editButton : item.store.allowedActions.includes('rate') && <RateButton listing={listing} />}
+    >
+      <View style={styles.details}>
+        <ListingDescription description={item.description} />
+        <StoreOfferTeaser storeId={item.storeId} itemId={item.id} />
+        <ItemStoreLink store={item.store} />
+        {!canEdit && <ReportLink {...listing.target} />}
+      </View>
+      <ReviewsSection listing={listing} />
+    </GalleryScreen>
+  );
+}
+
+export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>): ReactElement {
+  const itemQuery = useApiQuery('/items/{id}', { path: { id: route.params.itemId } });
+
+  return <GalleryQueryView query={itemQuery}>{item => <ItemDetail key={item.id} item={item} />}</GalleryQueryView>;
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

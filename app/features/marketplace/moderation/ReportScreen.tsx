@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useApi } from '../../../services/api/apiClient';
+import fieldLimits from '../../../services/api/fieldLimits.json';
+import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
+import { FormScreen } from '../../../ui/forms/FormScreen';
+import { FormTextField } from '../../../ui/forms/FormTextField';
+import { SubmitButton } from '../../../ui/forms/SubmitButton';
+import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
+import { Notice } from '../../../ui/Notice';
+import { showToast } from '../../../ui/toast';
+import { ReportReasonField, type ReportValues } from './ReportReasonField';
+
+export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { targetType, targetId } = route.params;
+
+  const form = useForm<ReportValues>({ defaultValues: { reason: undefined, note: '' } });
+  const submitForm = useFormSubmit(form, async values => {
+    await api.post('/reports', { body: { targetType, targetId, ...values } });
+    showToast(t('moderation.reportSent'));
+  });
+
+  const footer = <SubmitButton control={form.control} label={t('moderation.submitReport')} onPress={submitForm} />;
+
+  return (
+    <FormScreen title={t(`moderation.reportTitles.${targetType}`)} footer={footer}>
+      <Notice tone="landmark" icon="lock-outline" message={t('moderation.confidentiality')} />
+      <ReportReasonField control={form.control} targetType={targetType} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('moderation.noteLabel')}
+        placeholder={t('moderation.notePlaceholder')}
+        limits={fieldLimits.submitReport.note}
+        multiline
+      />
+      <FormExitGuard control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { Badge } from '../../../ui/Badge';
+import { useOfferText } from './useOfferText';
+
+export function DiscountBadge({ offer }: { offer: Schemas['Offer'] }): ReactElement {
+  const { formatDiscount } = useOfferText();
+  const tone = offer.discountType === 'free' ? 'successFilled' : 'primaryFilled';
+
+  return <Badge label={formatDiscount(offer)} tone={tone} style={styles.badge} />;
+}
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

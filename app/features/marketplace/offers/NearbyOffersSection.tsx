@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useApiQuery } from '../../../services/api/queries';
+import { Card, CardSummary } from '../../../ui/Card';
+import { HorizontalRow, useCardWidth } from '../../../ui/HorizontalRow';
+import { Photo } from '../../../ui/Photo';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { Text } from '../../../ui/Text';
+import { radii, spacing } from '../../../ui/theme';
+import { useSearchArea } from '../../common/filters/useSearchArea';
+import { StoreByline } from '../stores/StoreByline';
+import { DiscountBadge } from './DiscountBadge';
+
+const BASE_CARD_WIDTH = 280;
+const OFFER_COUNT = 8;
+
+/** Renders nothing unless there is an offer nearby. */
+export function NearbyOffersSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const width = useCardWidth(BASE_CARD_WIDTH);
+  const area = useSearchArea();
+  const { data: page } = useApiQuery('/offers', area && { query: { ...area, limit: OFFER_COUNT } }, {
+    keepsPreviousData: true,
+  });
+
+  if (!page || page.data.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <SectionHeader
+        title={t('offers.nearbyTitle')}
+        onSeeAll={() => navigation.navigate('Tabs', { screen: 'Offers' })}
+      />
+      <HorizontalRow>
+        {page.data.map(offer => (
+          <Card
+            key={offer.id}
+            onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+            style={[styles.card, { width }]}
+          >
+            <Photo url={offer.thumbnailUrl} placeholderIcon="tag-outline" style={styles.photo} />
+            <CardSummary style={styles.summary}>
+              <DiscountBadge offer={offer} />
+              <Text variant="label" numberOfLines={1}>
+                {offer.title}
+              </Text>
+              <StoreByline storeName={offer.store.name} distanceKm={offer.distanceKm} />
+            </CardSummary>
+          </Card>
+        ))}
+      </HorizontalRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.xs },
+  card: { flexGrow: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
+  photo: { width: 80, minHeight: 80, borderRadius: radii.control },
+  summary: { flex: 1, justifyContent: 'center', gap: 2 },
+});

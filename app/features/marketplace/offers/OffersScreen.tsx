@@ -1,0 +1,70 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type FlatList, StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { usePagedApiQuery } from '../../../services/api/queries';
+import { Screen } from '../../../ui/Screen';
+import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { NoOriginState } from '../../common/location/NoOriginState';
+import { OriginChip } from '../../common/location/OriginChip';
+import { useSearchOrigin } from '../../common/location/useSearchOrigin';
+import { MyClaimsButton } from './MyClaimsButton';
+import { NoOffersState } from './NoOffersState';
+import { OfferFilterChips } from './OfferFilterChips';
+import { useOfferFilters } from './offerFilters';
+import { OfferHeroCard } from './OfferHeroCard';
+import { OfferRowCard } from './OfferRowCard';
+
+export function OffersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const origin = useSearchOrigin();
+  const [filters, setFilters] = useOfferFilters();
+  const listRef = useRef<FlatList<Schemas['NearbyOffer']>>(null);
+  useScrollToTop(listRef);
+
+  const offersQuery = usePagedApiQuery(
+    '/offers',
+    origin && {
+      query: {
+        lat: origin.lat,
+        lng: origin.lng,
+        radius: filters.radiusKm,
+        category: filters.category ?? undefined,
+        discountType: filters.type === 'all' ? undefined : filters.type,
+      },
+    },
+  );
+
+  const headerActions = (
+    <>
+      <View style={styles.originChip}>
+        <OriginChip />
+      </View>
+      <MyClaimsButton />
+    </>
+  );
+
+  return (
+    <Screen title={t('common.tabs.Offers')} isTabRoot headerActions={headerActions}>
+      <OfferFilterChips filters={filters} onChange={setFilters} />
+      {origin ? (
+        <PaginatedList
+          ref={listRef}
+          query={offersQuery}
+          renderItem={(offer, index) =>
+            index === 0 ? <OfferHeroCard offer={offer} /> : <OfferRowCard offer={offer} />
+          }
+          emptyState={<NoOffersState filters={filters} onChange={setFilters} />}
+        />
+      ) : (
+        <NoOriginState />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  originChip: { flexDirection: 'row', maxWidth: '44%' },
+});

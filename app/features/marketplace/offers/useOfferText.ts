@@ -1,0 +1,85 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+
+import { isolateLtr } from '../../../i18n/bidi';
+import { useFormatters } from '../../../i18n/formatters';
+import type { Schemas } from '../../../services/api/apiTypes';
+import type { IconName } from '../../../ui/Icon';
+
+/** An offer that ends later shows its last day in place of a countdown. */
+const MAX_COUNTDOWN_DAYS = 7;
+const LOW_CLAIMS_LEFT = 10;
+/** The decimals of a whole amount, as in €5.00. */
+const ZERO_DECIMALS_PATTERN = /\.0+(?!\d)/;
+
+type Offer = Schemas['Offer'];
+
+interface Availability {
+  label: string;
+  icon: IconName;
+  isUrgent?: boolean;
+}
+
+interface OfferText {
+  formatDiscount: (offer: Offer) => string;
+  /** The day and the abbreviated month, with the year unless it is the current one. */
+  formatShortDate: (isoDate: string) => string;
+  /** The last day in the store's time zone, with the time if the offer ends before that day does. */
+  formatEnd: (offer: Offer) => string;
+  /** The most pressing fact about when the offer can be claimed. */
+  describeAvailability: (offer: Offer) => Availability;
+}
+
+export function useOfferText(): OfferText {
+  const { t } = useTranslation();
+  const { formatDate, formatPrice } = useFormatters();
+
+  function formatDiscount({ discountType, value, currency }: Offer): string {
+    if (discountType === 'free') {
+      return t('offers.free');
+    }
+    const amount = currency ? formatPrice(value, currency).replace(ZERO_DECIMALS_PATTERN, '') : isolateLtr(`${value}%`);
+    return t('offers.amountOff', { amount });
+  }
+
+  function formatShortDate(isoDate: string): string {
+    return formatDate(isoDate, isThisYear(parseISO(isoDate)) ? 'd MMM' : 'd MMM yyyy');
+  }
+
+  function formatEnd({ endDate, endTime }: Offer): string {
+    const date = formatDate(endDate);
+    return endTime ? t('offers.dateAtTime', { date, time: endTime }) : date;
+  }
+
+  function describeAvailability(offer: Offer): Availability {
+    const claimsLeft = (offer.maxClaims ?? Infinity) - offer.claimCount;
+    const endDate = formatShortDate(offer.endDate);
+    const daysLeft = differenceInCalendarDays(parseISO(offer.endDate), Date.now());
+
+    if (Date.parse(offer.endsAt) <= Date.now()) {
+      return { label: t('offers.endedOn', { date: endDate }), icon: 'clock-outline' };
+    }
+    if (offer.state === 'scheduled') {
+      return { label: t('offers.startsOn', { date: formatShortDate(offer.startDate) }), icon: 'calendar-outline' };
+    }
+    if (claimsLeft === 0) {
+      return { label: t('offers.fullyClaimed'), icon: 'ticket-confirmation-outline' };
+    }
+    if (claimsLeft <= LOW_CLAIMS_LEFT && offer.claimId === null) {
+      return {
+        label: t('offers.claimsLeft', { count: claimsLeft }),
+        icon: 'ticket-confirmation-outline',
+        isUrgent: true,
+      };
+    }
+    if (daysLeft > MAX_COUNTDOWN_DAYS) {
+      return { label: t('offers.endsOn', { date: endDate }), icon: 'calendar-outline' };
+    }
+    const label = daysLeft > 0 ? t('offers.endsInDays', { count: daysLeft }) : t('offers.endsToday');
+    return { label, icon: 'clock-outline', isUrgent: true };
+  }
+
+  return { formatDiscount, formatShortDate, formatEnd, describeAvailability };
+}

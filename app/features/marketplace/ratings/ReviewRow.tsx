@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/Divider';
+import { spacing } from '../../../ui/theme';
+import { ReviewMenuButton } from '../moderation/ReviewMenuButton';
+import { OwnerReply } from './OwnerReply';
+import type { RatedListing } from './ratedListing';
+import { Review } from './Review';
+
+export function ReviewRow({ rating, listing }: { rating: Schemas['Rating']; listing: RatedListing }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canReply = listing.store.allowedActions.includes('reply');
+
+  return (
+    <Review rating={rating} menuButton={<ReviewMenuButton rating={rating} />}>
+      {rating.reply && <OwnerReply reply={rating.reply} storeThumbnailUrl={listing.store.thumbnailUrl} />}
+      {canReply && (
+        <Button
+          label={t(rating.reply ? 'ratings.reply.edit' : 'ratings.reply.add')}
+          icon={rating.reply ? 'pencil-outline' : 'reply'}
+          variant={rating.reply ? 'neutral' : 'tonal'}
+          size="small"
+          onPress={() => navigation.navigate('ReplyForm', { ratingId: rating.id })}
+          style={styles.replyButton}
+        />
+      )}
+      <Divider style={styles.divider} />
+    </Review>
+  );
+}
+
+const styles = StyleSheet.create({
+  replyButton: { alignSelf: 'flex-end' },
+  divider: { marginTop: spacing.xs, marginBottom: spacing.md },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { Card } from '../../../ui/Card';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { DeleteRatingButton } from './DeleteRatingButton';
+import { HiddenRatingNotice } from './HiddenRatingNotice';
+import { OwnerReply } from './OwnerReply';
+import type { RatedListing } from './ratedListing';
+import { RatingSummaryCard } from './RatingSummaryCard';
+import { Review } from './Review';
+
+interface ReviewsHeaderProps {
+  summary: Schemas['RatingSummary'];
+  listing: RatedListing;
+}
+
+/** What precedes other members' reviews: the totals, the viewer's own rating and the list's title. */
+export function ReviewsHeader({ summary, listing }: ReviewsHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { ratingCount, ownRating } = summary;
+  const otherRatingCount = ownRating?.status === 'visible' ? ratingCount - 1 : ratingCount;
+
+  return (
+    <View style={styles.header}>
+      {ratingCount > 0 && <RatingSummaryCard summary={summary} />}
+      {ownRating && (
+        <>
+          <SectionHeader
+            title={t('ratings.ownTitle')}
+            trailing={ownRating.status === 'visible' && <DeleteRatingButton ratingId={ownRating.id} />}
+            style={styles.title}
+          />
+          <Card style={styles.ownCard}>
+            <Review rating={ownRating}>
+              {ownRating.reply && <OwnerReply reply={ownRating.reply} storeThumbnailUrl={listing.store.thumbnailUrl} />}
+              {ownRating.status === 'hidden' && <HiddenRatingNotice reason={ownRating.hiddenReason} />}
+            </Review>
+          </Card>
+        </>
+      )}
+      {otherRatingCount > 0 && (
+        <SectionHeader
+          title={t('ratings.reviewsTitle')}
+          trailing={
+            <Text variant="caption" color="textSecondary">
+              {t('ratings.newestFirst')}
+            </Text>
+          }
+          style={styles.title}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  title: { paddingHorizontal: 0, paddingTop: spacing.sm },
+  ownCard: { padding: spacing.md },
+});

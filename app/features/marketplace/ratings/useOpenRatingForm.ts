@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useRequireMember } from '../../common/session/useRequireMember';
+import type { RatedListing } from './ratedListing';
+
+export function useOpenRatingForm({ target, name }: RatedListing): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requireMember = useRequireMember();
+
+  return function openRatingForm() {
+    requireMember(t('ratings.signInReason'), () => navigation.navigate('RatingForm', { ...target, targetName: name }));
+  };
+}

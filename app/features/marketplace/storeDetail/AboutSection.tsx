@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { HorizontalRow } from '../../../ui/HorizontalRow';
+import { SectionHeader } from '../../../ui/SectionHeader';
+import { EmptyState } from '../../../ui/states/EmptyState';
+import { spacing } from '../../../ui/theme';
+import { ItemCard } from '../items/ItemCard';
+import { ReportLink } from '../moderation/ReportLink';
+import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
+import { ListingDescription } from '../stores/ListingDescription';
+import { StoreInfoCard } from './StoreInfoCard';
+import { useStoreItems } from './useStoreItems';
+
+const PREVIEW_ITEM_COUNT = 8;
+
+interface AboutSectionProps {
+  store: Schemas['Store'];
+  onSeeAllItems: () => void;
+}
+
+export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const canEdit = store.allowedActions.includes('edit');
+  const previewItems = useStoreItems(store.id).data?.slice(0, PREVIEW_ITEM_COUNT) ?? [];
+  // Only a draft can lack all of these, since publishing requires coordinates.
+  const hasInfo = store.lat !== null || store.address !== '' || store.openStatus !== null || store.phone !== null;
+
+  return (
+    <View style={styles.section}>
+      <View style={styles.details}>
+        <ListingDescription description={store.description} />
+        {hasInfo ? (
+          <StoreInfoCard store={store} />
+        ) : (
+          <EmptyState
+            illustration="store"
+            title={t('storeDetail.noDetailsTitle')}
+            message={t('storeDetail.noDetailsMessage')}
+            isCompact
+          />
+        )}
+        <StoreOfferTeaser storeId={store.id} />
+      </View>
+      {previewItems.length > 0 && (
+        <View style={styles.items}>
+          <SectionHeader title={t('storeDetail.tabs.items')} onSeeAll={onSeeAllItems} />
+          <HorizontalRow>
+            {previewItems.map(item => (
+              <ItemCard key={item.id} item={item} />
+            ))}
+          </HorizontalRow>
+        </View>
+      )}
+      {!canEdit && <ReportLink targetType="store" targetId={store.id} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  details: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  items: { gap: spacing.xs },
+});

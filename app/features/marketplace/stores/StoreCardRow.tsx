@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { HorizontalRow } from '../../../ui/HorizontalRow';
+import { spacing } from '../../../ui/theme';
+import { StoreCard } from './StoreCard';
+import { StoreRowCard } from './StoreRowCard';
+
+/** A single store gets a full-width card, because a StoreCard would leave half of the row empty. */
+export function StoreCardRow({ stores }: { stores: Schemas['NearbyStore'][] }): ReactElement {
+  const singleStore = stores.length === 1 ? stores[0] : undefined;
+
+  if (singleStore) {
+    return (
+      <View style={styles.singleStore}>
+        <StoreRowCard store={singleStore} />
+      </View>
+    );
+  }
+  return (
+    <HorizontalRow>
+      {stores.map(store => (
+        <StoreCard key={store.id} store={store} />
+      ))}
+    </HorizontalRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  singleStore: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

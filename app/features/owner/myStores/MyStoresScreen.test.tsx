@@ -1,0 +1,198 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { buildCounts } from '../../../../test/fixtures/analytics';
+import { buildItem } from '../../../../test/fixtures/items';
+import { buildStore } from '../../../../test/fixtures/stores';
+import { buildUser } from '../../../../test/fixtures/users';
+import { pressControl } from '../../../../test/interactions';
+import { advanceTime } from '../../../../test/launch';
+import { createPage, createPendingReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import { MyStoresScreen } from './MyStoresScreen';
+
+const PROMOTION = { isPromoted: true, promotedUntil: '2027-02-15T12:00:00.000Z' };
+
+function mockOwnStores(stores) {
+  mockApi.onGet('/me/stores').reply(200, createPage(stores));
+}
+
+function renderMyStores(stores, user = buildUser()) {
+  mockOwnStores(stores);
+  return renderScreen(MyStoresScreen, { user });
+}
+
+describe('MyStoresScreen', () => {
+  it('shows a skeleton while it loads', async () => {
+    mockApi.onGet('/me/stores').reply(createPendingReply);
+
+    await renderScreen(MyStoresScreen, { user: buildUser() });
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('loads on a retry after an error', async () => {
+    mockApi.onGet('/me/stores').networkErrorOnce();
+    await renderMyStores([buildStore()]);
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it('shows the empty state to a member without stores', async () => {
+    await renderMyStores([]);
+
+    expect(screen.getByText('Create your first store')).toBeOnTheScreen();
+  });
+
+  it("loads today's counts of all stores in one request", async () => {
+    const data = [buildCounts({ storeId: 'store-1', views: 64 }), buildCounts({ storeId: 'store-2', views: 17 })];
+    mockApi.onGet('/me/analytics/today').replyOnce(200, { data });
+
+    await renderMyStores([buildStore(), buildStore({ id: 'store-2' })]);
+
+    expect(await screen.findByText('64')).toBeOnTheScreen();
+    expect(screen.getByText('17')).toBeOnTheScreen();
+  });
+
+  it('links an unverified member to the verify screen', async () => {
+    const { onNavigate } = await renderMyStores([], buildUser({ emailVerified: false }));
+
+    await pressControl('Verify');
+
+    expect(onNavigate).toHaveBeenCalledWith('VerifyEmail', undefined);
+  });
+
+  it("shows the moderator's reason for a hidden store", async () => {
+    await renderMyStores([buildStore({ status: 'hidden', hiddenReason: 'Misleading photos' })]);
+
+    expect(screen.getByText(/Misleading photos/)).toBeOnTheScreen();
+  });
+});
+
+describe('a published store', () => {
+  it.each([
+    ['Edit', 'StoreForm'],
+    ['Items', 'ManageItems'],
+    ['Offers', 'ManageOffers'],
+    ['Redeem', 'Redeem'],
+    ['Analytics', 'Analytics'],
+    ['Promote', 'Promote'],
+  ])('has the button %s, which opens %s', async (label, routeName) => {
+    const { onNavigate } = await renderMyStores([buildStore()]);
+
+    await pressControl(label);
+
+    expect(onNavigate).toHaveBeenCalledWith(routeName, { storeId: 'store-1' });
+  });
+
+  it('shows the end date of its promotion', async () => {
+    await renderMyStores([buildStore(PROMOTION)]);
+
+    expect(screen.getByText('Promoted until 15 February')).toBeOnTheScreen();
+  });
+
+  it('shares its link', async () => {
+    const store = buildStore();
+    const { services } = await renderMyStores([store]);
+
+    await pressControl('Share');
+
+    expect(services.sharing.shareLink).toHaveBeenCalledWith({
+      title: store.name,
+      url: `${services.apiUrl}/share/stores/store-1`,
+    });
+  });
+
+  it('becomes a draft after a confirmed unpublish', async () => {
+    mockApi.onPost('/stores/store-1/unpublish').reply(200);
+    await renderMyStores([buildStore()]);
+    await pressControl('More actions');
+    await pressControl('Unpublish');
+    mockOwnStores([buildStore({ status: 'draft' })]);
+
+    await pressControl('Unpublish');
+
+    expect(screen.getByText('Draft')).toBeOnTheScreen();
+  });
+
+  it('warns about its remaining promotion before a deletion', async () => {
+    await renderMyStores([buildStore(PROMOTION)]);
+
+    await pressControl('More actions');
+    await pressControl('Delete store');
+
+    expect(screen.getByText(/cannot be undone.*3 days/)).toBeOnTheScreen();
+  });
+
+  it("warns about an item's remaining promotion before a deletion", async () => {
+    mockApi.onGet('/stores/store-1/items').reply(200, createPage([buildItem(PROMOTION)]));
+    await renderMyStores([buildStore()]);
+
+    await pressControl('More actions');
+    await pressControl('Delete store');
+
+    expect(screen.getByText(/cannot be undone.*3 days/)).toBeOnTheScreen();
+  });
+
+  it("reloads today's counts on a pull to refresh", async () => {
+    await renderMyStores([buildStore()]);
+    mockApi.resetHistory();
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await advanceTime();
+
+    expect(mockApi.history.get.map(request => request.url)).toContain('/me/analytics/today');
+  });
+
+  it('leaves the list after a confirmed deletion', async () => {
+    mockApi.onDelete('/stores/store-1').reply(204);
+    await renderMyStores([buildStore()]);
+    await pressControl('More actions');
+    await pressControl('Delete store');
+    mockOwnStores([]);
+
+    await pressControl('Delete store');
+
+    expect(screen.getByText('Create your first store')).toBeOnTheScreen();
+  });
+});
+
+describe('a draft', () => {
+  it.each([
+    [['photos'], '3 of 4 steps done', 'Add at least one photo to publish'],
+    [['lat', 'lng'], '3 of 4 steps done', 'Set the location on the map to publish'],
+    [['category', 'lat', 'lng'], '2 of 4 steps done', 'Choose a category to publish'],
+  ])('shows its progress and next step when it lacks %j', async (missingFields, expectedProgress, expectedStep) => {
+    await renderMyStores([buildStore({ status: 'draft', missingFields })]);
+
+    expect(screen.getByText(expectedProgress)).toBeOnTheScreen();
+    expect(screen.getByText(expectedStep)).toBeOnTheScreen();
+  });
+
+  it('opens its form while it is incomplete', async () => {
+    const { onNavigate } = await renderMyStores([buildStore({ status: 'draft', missingFields: ['photos'] })]);
+
+    await pressControl('Continue');
+
+    expect(onNavigate).toHaveBeenCalledWith('StoreForm', { storeId: 'store-1' });
+  });
+
+  it('opens its form when its summary is pressed', async () => {
+    const { onNavigate } = await renderMyStores([buildStore({ status: 'draft' })]);
+
+    await pressControl(/Jasmine House/);
+
+    expect(onNavigate).toHaveBeenCalledWith('StoreForm', { storeId: 'store-1' });
+  });
+
+  it('is published from its card once it is complete', async () => {
+    mockApi.onPost('/stores/store-1/publish').reply(200, buildStore());
+    await renderMyStores([buildStore({ status: 'draft' })]);
+
+    await pressControl('Publish');
+
+    expect(listRequestBodies('post', '/stores/store-1/publish')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StackScreenProps } from '../../../navigation/routes';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useRefreshScreen } from '../../../services/api/invalidation';
+import { usePagedApiQuery } from '../../../services/api/queries';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Screen } from '../../../ui/Screen';
+import { EmptyState } from '../../../ui/states/EmptyState';
+import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
+import { spacing } from '../../../ui/theme';
+import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotice';
+import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
+import { BalanceChip } from '../wallet/BalanceChip';
+import { DraftStoreCard } from './DraftStoreCard';
+import { PublishedStoreCard } from './PublishedStoreCard';
+import { UnpublishedStoreCard } from './UnpublishedStoreCard';
+
+function renderStoreCard(store: Schemas['Store']): ReactElement {
+  switch (store.status) {
+    case 'published':
+      return <PublishedStoreCard store={store} />;
+    case 'draft':
+      return <DraftStoreCard store={store} />;
+    case 'hidden':
+      return (
+        <UnpublishedStoreCard store={store}>
+          <HiddenStoreNotice reason={store.hiddenReason} />
+        </UnpublishedStoreCard>
+      );
+  }
+}
+
+export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): ReactElement {
+  const { t } = useTranslation();
+  const storesQuery = usePagedApiQuery('/me/stores', {});
+  const refreshScreen = useRefreshScreen();
+
+  return (
+    <Screen
+      title={t('myStores.title')}
+      headerActions={<BalanceChip />}
+      footer={<Button label={t('myStores.add')} icon="plus" onPress={() => navigation.navigate('StoreForm')} />}
+    >
+      <PaginatedList
+        query={storesQuery}
+        renderItem={renderStoreCard}
+        header={<UnverifiedEmailNotice message={t('myStores.unverifiedNotice')} style={styles.notice} />}
+        isCompact={false}
+        onRefresh={refreshScreen}
+        skeleton={<MyStoresSkeleton />}
+        emptyState={
+          <EmptyState illustration="store" title={t('myStores.emptyTitle')} message={t('myStores.emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
+}
+
+function MyStoresSkeleton(): ReactElement {
+  return (
+    <Skeleton style={styles.skeleton}>
+      <Card>
+        <SkeletonBlock height={176} borderRadius={0} />
+        <View style={styles.skeletonBody}>
+          <SkeletonBlock width="60%" height={18} />
+          <SkeletonBlock width="80%" height={12} />
+          <SkeletonBlock height={60} />
+        </View>
+      </Card>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  skeleton: { paddingHorizontal: spacing.lg },
+  skeletonBody: { gap: spacing.md, padding: spacing.md },
+});

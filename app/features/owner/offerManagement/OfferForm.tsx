@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../i18n/formatters';
+import { useApi } from '../../../services/api/apiClient';
+import type { Schemas } from '../../../services/api/apiTypes';
+import fieldLimits from '../../../services/api/fieldLimits.json';
+import { useInvalidateQueries } from '../../../services/api/invalidation';
+import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
+import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
+import { FormScreen } from '../../../ui/forms/FormScreen';
+import { FormTextField } from '../../../ui/forms/FormTextField';
+import { SubmitButton } from '../../../ui/forms/SubmitButton';
+import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
+import { showToast } from '../../../ui/toast';
+import { DiscountFields } from './DiscountFields';
+import { LockedDiscount } from './LockedDiscount';
+import { createOfferFormValues, toOfferChanges, toOfferInput } from './offerFormValues';
+import { OfferItemField } from './OfferItemField';
+import { PeriodFields } from './PeriodFields';
+
+interface OfferFormProps {
+  title: string;
+  store: Schemas['Store'];
+  /** Absent for a new offer. */
+  offer?: Schemas['Offer'];
+}
+
+export function OfferForm({ title, store, offer }: OfferFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const api = useApi();
+  const header = useIdempotencyHeader();
+  const invalidateQueries = useInvalidateQueries('offer');
+  const form = useForm({ defaultValues: createOfferFormValues(store, offer) });
+  const { control } = form;
+
+  const submitForm = useFormSubmit(form, async values => {
+    const { state, startDate } = offer
+      ? await api.patch('/offers/{id}', { path: { id: offer.id }, body: toOfferChanges(values, offer) })
+      : await api.post('/stores/{id}/offers', { path: { id: store.id }, header, body: toOfferInput(values) });
+    invalidateQueries();
+    showToast(
+      state === 'scheduled'
+        ? t('offerManagement.scheduled', { date: formatDate(startDate) })
+        : t('offerManagement.saved'),
+    );
+  });
+
+  return (
+    <FormScreen
+      title={title}
+      footer={<SubmitButton control={control} label={t('offerManagement.save')} onPress={submitForm} />}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('offerManagement.name')}
+        placeholder={t('offerManagement.namePlaceholder')}
+        isRequired
+        limits={fieldLimits.createOffer.title}
+        returnKeyType="done"
+      />
+      {offer && offer.claimCount > 0 ? (
+        <LockedDiscount offer={offer} />
+      ) : (
+        <>
+          <DiscountFields control={control} countryCode={store.countryCode} />
+          <OfferItemField control={control} storeId={store.id} savedItem={offer?.item ?? null} />
+        </>
+      )}
+      <PeriodFields control={control} />
+      <FormTextField
+        control={control}
+        name="maxClaims"
+        label={t('offerManagement.maxClaims')}
+        hint={
+          offer?.claimCount ? t('offerManagement.claimCount', { claimCount: offer.claimCount }) : t('common.optional')
+        }
+        placeholder={t('offerManagement.noLimit')}
+        inputMode="numeric"
+        returnKeyType="done"
+      />
+      <FormExitGuard control={control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { RequestBody, Schemas } from '../../../services/api/apiTypes';
+import { toCalendarDate } from '../../../services/device/datePicker/datePicker';
+import { getCountryCurrency } from '../itemManagement/currencyLookup';
+
+const DEFAULT_DURATION_DAYS = 7;
+
+/** Numbers are as typed, and the server parses them. Dates are YYYY-MM-DD in the store's time zone. */
+export interface OfferFormValues {
+  title: string;
+  discountType: Schemas['DiscountType'];
+  value: string;
+  currency: string;
+  itemId: string | null;
+  startsAt: string;
+  endsAt: string;
+  maxClaims: string;
+}
+
+/** A new offer starts on the phone's current date. */
+export function createOfferFormValues(store: Schemas['Store'], offer: Schemas['Offer'] | undefined): OfferFormValues {
+  const today = new Date();
+  return {
+    title: offer?.title ?? '',
+    discountType: offer?.discountType ?? 'percent',
+    value: offer?.value ? String(offer.value) : '',
+    currency: offer?.currency ?? getCountryCurrency(store.countryCode),
+    itemId: offer?.itemId ?? null,
+    startsAt: offer?.startDate ?? toCalendarDate(today),
+    endsAt: offer?.endDate ?? toCalendarDate(addDays(today, DEFAULT_DURATION_DAYS - 1)),
+    maxClaims: String(offer?.maxClaims ?? ''),
+  };
+}
+
+export function toOfferInput(values: OfferFormValues): RequestBody<'createOffer'> {
+  return { ...values, maxClaims: values.maxClaims.trim() || null };
+}
+
+/** Omits an unchanged date, which would otherwise reopen an offer that was ended earlier that day. */
+export function toOfferChanges(values: OfferFormValues, offer: Schemas['Offer']): RequestBody<'updateOffer'> {
+  return {
+    ...toOfferInput(values),
+    startsAt: values.startsAt === offer.startDate ? undefined : values.startsAt,
+    endsAt: values.endsAt === offer.endDate ? undefined : values.endsAt,
+  };
+}

@@ -1,0 +1,190 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItem } from '../../../../test/fixtures/items';
+import { buildPromotion, buildQuote } from '../../../../test/fixtures/promotions';
+import { buildStore } from '../../../../test/fixtures/stores';
+import { buildUser } from '../../../../test/fixtures/users';
+import { pressControl } from '../../../../test/interactions';
+import {
+  createPage,
+  createPendingReply,
+  createProblemReply,
+  listRequestBodies,
+  mockApi,
+} from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import { PromoteScreen } from './PromoteScreen';
+
+const QUOTE_URL = '/promotions/quote';
+const CONFIRM_LABEL = 'Promote now for 50 coins';
+
+function mockQuote(overrides) {
+  mockApi.onGet(QUOTE_URL).reply(200, buildQuote(overrides));
+}
+
+function mockItems(items) {
+  mockApi.onGet('/stores/store-1/items').reply(200, createPage(items));
+}
+
+function renderPromote(params) {
+  return renderScreen(PromoteScreen, { params: { storeId: 'store-1', ...params }, user: buildUser() });
+}
+
+function listIdempotencyKeys() {
+  return mockApi.history.post.map(request => request.headers['idempotency-key']);
+}
+
+describe('PromoteScreen', () => {
+  it('shows a skeleton while it loads', async () => {
+    mockApi.onGet(QUOTE_URL).reply(createPendingReply);
+
+    await renderPromote();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('loads on a retry after an error', async () => {
+    mockApi.onGet(QUOTE_URL).networkErrorOnce();
+    mockQuote();
+    await renderPromote();
+
+    await pressControl('Try again');
+
+    expect(screen.getByRole('button', { name: CONFIRM_LABEL })).toBeOnTheScreen();
+  });
+
+  it('shows the cost, the remaining balance and the end of the selected plan', async () => {
+    mockQuote({ coinBalance: 175 });
+    await renderPromote();
+
+    await pressControl(/^30 days/, 'radio');
+
+    expect(screen.getByRole('button', { name: 'Promote now for 150 coins' })).toBeOnTheScreen();
+    expect(screen.getByText('25 coins')).toBeOnTheScreen();
+    expect(screen.getByText(/March 2027/)).toBeOnTheScreen();
+  });
+
+  it('says that a running promotion is extended', async () => {
+    mockQuote({ isPromoted: true });
+
+    await renderPromote();
+
+    expect(screen.getByText('Extends your promotion to')).toBeOnTheScreen();
+  });
+
+  it('links to the Wallet when the coins are insufficient', async () => {
+    mockQuote({ coinBalance: 40 });
+    const { onNavigate } = await renderPromote();
+
+    await pressControl('Get coins in the Wallet');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Insufficient coins for this promotion.');
+    expect(onNavigate).toHaveBeenCalledWith('Wallet', undefined);
+  });
+
+  it('leads to the form of an unpublished store', async () => {
+    mockApi.onGet(QUOTE_URL).reply(...createProblemReply(409, 'listing_not_published'));
+    const { onNavigate } = await renderPromote();
+
+    await pressControl('Open the store’s details');
+
+    expect(onNavigate).toHaveBeenCalledWith('StoreForm', { storeId: 'store-1' });
+  });
+
+  it('offers no purchase for an item when the store has none', async () => {
+    mockQuote();
+    mockItems([]);
+    await renderPromote();
+
+    await pressControl('One item', 'radio');
+
+    expect(screen.getByText('No items to promote yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: CONFIRM_LABEL })).not.toBeOnTheScreen();
+  });
+});
+
+describe('buying a promotion', () => {
+  it('confirms the purchase', async () => {
+    mockQuote();
+    mockApi.onPost('/promotions').reply(201, buildPromotion());
+    await renderPromote();
+
+    await pressControl(CONFIRM_LABEL);
+
+    expect(screen.getByText('Your promotion is live')).toBeOnTheScreen();
+  });
+
+  it('promotes the store selected in the picker', async () => {
+    mockQuote();
+    mockApi.onGet('/me/stores').reply(200, createPage([buildStore(), buildStore({ id: 'store-2', name: 'Bakery' })]));
+    await renderPromote();
+
+    await pressControl(/Jasmine House/);
+    await pressControl('Bakery', 'radio');
+    await pressControl(CONFIRM_LABEL);
+
+    expect(listRequestBodies('post', '/promotions')).toEqual([
+      { targetType: 'store', targetId: 'store-2', plan: 'day7' },
+    ]);
+  });
+
+  it('promotes the item that the route names', async () => {
+    const item = buildItem({ id: 'item-2' });
+    mockQuote({ item });
+    mockItems([buildItem(), item]);
+    await renderPromote({ itemId: 'item-2' });
+
+    await pressControl(CONFIRM_LABEL);
+
+    expect(listRequestBodies('post', '/promotions')).toEqual([
+      { targetType: 'item', targetId: 'item-2', plan: 'day7' },
+    ]);
+  });
+
+  it('ignores a second press while the request is pending', async () => {
+    mockQuote();
+    mockApi.onPost('/promotions').reply(createPendingReply);
+    await renderPromote();
+
+    await pressControl(CONFIRM_LABEL);
+    await pressControl(CONFIRM_LABEL);
+
+    expect(mockApi.history.post).toHaveLength(1);
+  });
+
+  it('retries with the same key after a lost response has lowered the balance', async () => {
+    mockQuote({ coinBalance: 60 });
+    mockApi.onPost('/promotions').networkError();
+    await renderPromote();
+    mockQuote({ coinBalance: 10 });
+
+    await pressControl(CONFIRM_LABEL);
+    await pressControl('Try again');
+
+    const [firstKey] = listIdempotencyKeys();
+    expect(listIdempotencyKeys()).toEqual([expect.any(String), firstKey]);
+  });
+
+  it('uses another key for another plan', async () => {
+    mockQuote();
+    mockApi.onPost('/promotions').networkError();
+    await renderPromote();
+
+    await pressControl(CONFIRM_LABEL);
+    await pressControl(/^1 day/, 'radio');
+    await pressControl('Promote now for 10 coins');
+
+    expect(new Set(listIdempotencyKeys()).size).toBe(2);
+  });
+
+  it('reloads the quote when the server finds the coins insufficient', async () => {
+    mockQuote({ coinBalance: 60 });
+    mockApi.onPost('/promotions').reply(...createProblemReply(409, 'insufficient_coins'));
+    await renderPromote();
+    mockQuote({ coinBalance: 10 });
+
+    await pressControl(CONFIRM_LABEL);
+
+    expect(screen.getByRole('button', { name: 'Get coins in the Wallet' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { FormErrorNotice } from '../../../ui/forms/FormErrorNotice';
+import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
+import { FormScreen } from '../../../ui/forms/FormScreen';
+import { spacing } from '../../../ui/theme';
+import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
+import { StoreFields } from './StoreFields';
+import { StoreFormButtons } from './StoreFormButtons';
+import { toStoreFormValues } from './storeFormValues';
+import { StoreStatusBadge } from './StoreStatusBadge';
+import { useScrollToFirstError } from './useScrollToFirstError';
+import { useStoreSubmit } from './useStoreSubmit';
+
+/** Edits `store`, or creates a store if there is none. */
+export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement {
+  const { t } = useTranslation();
+  // Focusing an invalid text field would scroll past an invalid field of another kind above it.
+  const form = useForm({ defaultValues: toStoreFormValues(store), shouldFocusError: false });
+  const storeSubmit = useStoreSubmit(form, store);
+  const { scrollRef, contentRef, getFieldRef } = useScrollToFirstError(form);
+  const { savedStore, pendingAction } = storeSubmit;
+
+  const footer = (
+    <>
+      <FormErrorNotice control={form.control} />
+      <StoreFormButtons {...storeSubmit} />
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={t('storeForm.title')}
+      headerActions={savedStore && <StoreStatusBadge status={savedStore.status} />}
+      footer={footer}
+      scrollRef={scrollRef}
+    >
+      <View ref={contentRef} style={[styles.fields, pendingAction && styles.lockedFields]}>
+        {savedStore?.status === 'hidden' && <HiddenStoreNotice reason={savedStore.hiddenReason} />}
+        <StoreFields form={form} getFieldRef={getFieldRef} />
+      </View>
+      <FormExitGuard control={form.control} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  // A change made during a submit would be lost when the form closes.
+  lockedFields: { pointerEvents: 'none' },
+});

@@ -1,0 +1,55 @@
+import { type RefCallback, type RefObject, useEffect, useRef } from 'react';
+import { type FieldPath, type UseFormReturn, useFormState } from 'react-hook-form';
+import type { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { WEEKDAYS } from '../../marketplace/stores/openingHours';
+import type { StoreFormValues } from './storeFormValues';
+
+type FieldName = FieldPath<StoreFormValues>;
+
+/** Returns the `ref` of the view around the named field. */
+export type GetFieldRef = (name: FieldName) => RefCallback<View>;
+
+const FIELD_ORDER: FieldName[] = [
+  'photos',
+  'name',
+  'category',
+  'description',
+  'address',
+  'position',
+  'phone',
+  ...WEEKDAYS.map(weekday => `hours.${weekday}` as const),
+];
+
+interface ScrollRefs {
+  scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  /** For the view that holds every field. */
+  contentRef: RefObject<View | null>;
+  getFieldRef: GetFieldRef;
+}
+
+/** Scrolls to the topmost invalid field after each submit. */
+export function useScrollToFirstError({ control, getFieldState }: UseFormReturn<StoreFormValues>): ScrollRefs {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+  const fieldViewsRef = useRef(new Map<FieldName, View | null>());
+  const { submitCount } = useFormState({ control });
+
+  useEffect(() => {
+    const invalidName = FIELD_ORDER.find(name => getFieldState(name).invalid);
+    if (invalidName && contentRef.current) {
+      fieldViewsRef.current
+        .get(invalidName)
+        ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+    }
+  }, [getFieldState, submitCount]);
+
+  return {
+    scrollRef,
+    contentRef,
+    getFieldRef: name => view => {
+      fieldViewsRef.current.set(name, view);
+    },
+  };
+}

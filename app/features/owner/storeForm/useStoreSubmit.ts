@@ -1,0 +1,93 @@
+import { useEffect, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useApi } from '../../../services/api/apiClient';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { useInvalidateQueries } from '../../../services/api/invalidation';
+import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
+import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
+import { showToast } from '../../../ui/toast';
+import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { type StoreFormValues, toStoreRequestBody } from './storeFormValues';
+
+const FIELD_ALIASES = { lat: 'position' } as const;
+
+type SubmitAction = 'save' | 'publish';
+
+export interface StoreSubmit {
+  /** Absent until the first save of a new store. */
+  savedStore: Schemas['Store'] | undefined;
+  pendingAction: SubmitAction | null;
+  submitStore: (action: SubmitAction) => Promise<void>;
+}
+
+export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStore?: Schemas['Store']): StoreSubmit {
+  const { t } = useTranslation();
+  const api = useApi();
+  const header = useIdempotencyHeader();
+  const invalidateQueries = useInvalidateQueries('store');
+  const [savedStore, setSavedStore] = useState(initialStore);
+  const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
+
+  // The refusal of an unverified owner is outdated once they return from the verify screen.
+  const isEmailVerified = useCurrentUser()?.emailVerified;
+  useEffect(() => form.clearErrors('root'), [form, isEmailVerified]);
+
+  async function writeStore(values: StoreFormValues): Promise<Schemas['Store']> {
+    const body = toStoreRequestBody(values);
+    const store = await (savedStore
+      ? api.patch('/stores/{id}', { path: { id: savedStore.id }, body })
+      : api.post('/stores', { header, body }));
+    // If publishing is refused next, the form stays open on this store, with no unsaved changes.
+    setSavedStore(store);
+    form.resetDefaultValues(values);
+    return store;
+  }
+
+  async function saveStore(values: StoreFormValues): Promise<void> {
+    const { status } = await writeStore(values);
+    invalidateQueries();
+    showToast(t(status === 'draft' ? 'storeForm.draftSaved' : 'storeForm.changesSaved'));
+  }
+
+  async function publishStore(values: StoreFormValues): Promise<void> {
+    const { id } = await writeStore(values);
+    try {
+      await api.post('/stores/{id}/publish', { path: { id } });
+    } finally {
+      invalidateQueries();
+    }
+    showToast(t('storeForm.published'));
+  }
+
+  /** The server reports these fields too, but an invalid form is never sent to it. */
+  function markMissingPublishFields(): void {
+    const { photos, category, position } = form.getValues();
+    const requiredError = { message: t('fieldErrors.required') };
+    if (photos.length === 0) {
+      form.setError('photos', requiredError);
+    }
+    if (category === null) {
+      form.setError('category', requiredError);
+    }
+    if (position === null) {
+      form.setError('position', requiredError);
+    }
+  }
+
+  const submitHandlers = {
+    save: useFormSubmit(form, saveStore, { fieldAliases: FIELD_ALIASES }),
+    publish: useFormSubmit(form, publishStore, { fieldAliases: FIELD_ALIASES, onInvalid: markMissingPublishFields }),
+  };
+
+  async function submitStore(action: SubmitAction): Promise<void> {
+    Keyboard.dismiss();
+    setPendingAction(action);
+    await submitHandlers[action]();
+    setPendingAction(null);
+  }
+
+  return { savedStore, pendingAction, submitStore };
+}

@@ -1,0 +1,56 @@
+import { noop, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useApi } from '../../../services/api/apiClient';
+import { useInvalidateQueries } from '../../../services/api/invalidation';
+import type { Billing } from '../../../services/device/billing/billing';
+import { showToast } from '../../../ui/toast';
+import { saveReceipt } from './receiptStorage';
+import type { PricedPack } from './useCoinPacks';
+import { useFlushReceiptQueue } from './useReceiptQueue';
+
+export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult<void, Error, PricedPack> {
+  const { t } = useTranslation();
+  const api = useApi();
+  const flushQueue = useFlushReceiptQueue();
+  const invalidateQueries = useInvalidateQueries('wallet');
+
+  async function payForOrder(orderId: string, { packId }: PricedPack): Promise<void> {
+    const result = await billing.purchase(packId, buyerId);
+
+    if (result.status === 'paid') {
+      await saveReceipt({
+        transactionId: result.transactionId,
+        receipt: result.receipt,
+        buyerId: result.buyerId,
+        orderId,
+      });
+      await flushQueue();
+    } else if (result.status === 'pending') {
+      showToast(t('wallet.outcomes.pending'), 'pending');
+    } else {
+      showToast(t(`wallet.outcomes.${result.status}`), 'error');
+      // If the request fails, the order expires as failed on the server.
+      await api
+        .post('/wallet/orders/{id}/cancel', { path: { id: orderId }, body: { reason: result.status } })
+        .catch(noop);
+    }
+  }
+
+  async function buyPack(pack: PricedPack): Promise<void> {
+    const { packId, amount, currency } = pack;
+    // The order comes first, so that nobody pays while the server is unreachable or would refuse the receipt.
+    const order = await api.post('/wallet/orders', {
+      body: { packId, platform: billing.platform, price: { amount, currency } },
+    });
+    // The user may have paid, so the order stays pending until the store reports the purchase as unfinished.
+    await payForOrder(order.id, pack).catch(() => showToast(t('wallet.outcomes.interrupted'), 'error'));
+  }
+
+  return useMutation({
+    mutationFn: buyPack,
+    onSettled: () => {
+      invalidateQueries();
+    },
+  });
+}

@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { type ApiClient, useApi } from '../../../services/api/apiClient';
+import type { Billing, PackPrice } from '../../../services/device/billing/billing';
+
+export interface PricedPack extends PackPrice {
+  coins: number;
+}
+
+async function fetchPricedPacks(api: ApiClient, billing: Billing): Promise<PricedPack[]> {
+  const { data: packs, platforms } = await api.get('/wallet/packs', {});
+  if (!platforms.includes(billing.platform)) {
+    return [];
+  }
+
+  const prices = await billing.listPacks(packs.map(pack => pack.id));
+  return packs.flatMap(({ id, coins }) => {
+    const price = prices.find(({ packId }) => packId === id);
+    return price ? { ...price, coins } : [];
+  });
+}
+
+/** The server's packs at the store's prices. The list is empty if either of them does not sell on this device. */
+export function useCoinPacks(billing: Billing): UseQueryResult<PricedPack[]> {
+  const api = useApi();
+
+  return useQuery({
+    queryKey: ['pricedPacks'],
+    queryFn: () => fetchPricedPacks(api, billing),
+    subscribed: useIsFocused(),
+  });
+}
+
+export function isBestValue(pack: PricedPack, packs: PricedPack[]): boolean {
+  const otherPacks = packs.filter(otherPack => otherPack !== pack);
+  return otherPacks.length > 0 && otherPacks.every(({ amount, coins }) => pack.amount / pack.coins < amount / coins);
+}

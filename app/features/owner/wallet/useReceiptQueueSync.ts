@@ -1,0 +1,36 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { useFlushReceiptQueue, useHasQueuedReceipts } from './useReceiptQueue';
+
+const RETRY_INTERVAL_MS = 30_000;
+
+/** Flushes the receipt queue at launch, on sign-in, in the foreground, on reconnection, and periodically until empty. */
+export function useReceiptQueueSync(): void {
+  const flushQueue = useFlushReceiptQueue();
+  const hasQueuedReceipts = useHasQueuedReceipts();
+  const user = useCurrentUser();
+  const verifiedUserId = user?.emailVerified ? user.id : null;
+
+  useEffect(() => {
+    if (verifiedUserId === null) {
+      return;
+    }
+    flushQueue();
+    const unsubscribeFromFocus = focusManager.subscribe(isFocused => isFocused && flushQueue());
+    const unsubscribeFromOnline = onlineManager.subscribe(isOnline => isOnline && flushQueue());
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromOnline();
+    };
+  }, [flushQueue, verifiedUserId]);
+
+  useEffect(() => {
+    if (!hasQueuedReceipts) {
+      return;
+    }
+    const intervalId = setInterval(flushQueue, RETRY_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [flushQueue, hasQueuedReceipts]);
+}

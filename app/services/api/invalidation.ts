@@ -1,0 +1,88 @@
+import { type QueryClient, type QueryFilters, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import type { ApiPath } from './apiTypes';
+
+/** What a write or a notification changes on the server. */
+export type Entity =
+  | 'block'
+  | 'claim'
+  | 'favorite'
+  | 'item'
+  | 'news'
+  | 'notification'
+  | 'offer'
+  | 'profile'
+  | 'promotion'
+  | 'rating'
+  | 'store'
+  | 'wallet';
+
+type AppQueryPath = Exclude<ApiPath<'get'>, `/admin/${string}`>;
+
+/** The entities that each response depends on. The compiler requires an entry for every GET route. */
+const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
+  '/auth/providers': [],
+  '/banners': [],
+  '/health': [],
+  '/items/{id}': ['item', 'store', 'rating', 'promotion'],
+  '/landmarks': [],
+  '/landmarks/{id}': [],
+  '/map/markers': ['store', 'item', 'offer', 'promotion'],
+  '/me': ['wallet', 'promotion'],
+  '/me/analytics/today': ['store', 'claim'],
+  '/me/blocks': ['block'],
+  '/me/claims': ['claim', 'profile'],
+  '/me/claims/{id}': ['claim', 'profile'],
+  '/me/counts': ['store', 'claim', 'favorite'],
+  '/me/export': [],
+  '/me/favorite-ids': ['favorite'],
+  '/me/favorites': ['favorite', 'store', 'offer', 'rating', 'promotion'],
+  '/me/notification-settings': [],
+  '/me/notifications': ['notification', 'block', 'store', 'item', 'rating'],
+  '/me/notifications/unread-count': ['notification', 'block', 'store', 'item', 'rating'],
+  '/me/stores': ['store', 'rating', 'promotion'],
+  '/news': ['news'],
+  '/news/{id}': ['news'],
+  '/offers': ['offer', 'claim', 'store', 'item'],
+  '/offers/{id}': ['offer', 'claim', 'store', 'item'],
+  '/promotions/items': ['promotion', 'item', 'store', 'offer'],
+  '/promotions/quote': ['promotion', 'wallet', 'store', 'item'],
+  '/ratings': ['rating', 'block', 'profile'],
+  '/ratings/summary': ['rating', 'profile'],
+  '/ratings/{id}': ['rating', 'profile'],
+  '/stores': ['store', 'item', 'offer', 'claim', 'rating', 'promotion'],
+  '/stores/{id}': ['store', 'rating', 'promotion'],
+  '/stores/{id}/analytics': ['store', 'claim', 'rating', 'promotion'],
+  '/stores/{id}/claims/open-count': ['claim', 'offer', 'item'],
+  '/stores/{id}/items': ['item', 'store', 'rating', 'promotion'],
+  '/stores/{id}/offers': ['offer', 'claim', 'store', 'item'],
+  '/wallet/packs': [],
+  '/wallet/transactions': ['wallet', 'promotion'],
+};
+
+/** Matches the queries whose response depends on `entity`. */
+export function createEntityFilter(entity: Entity): QueryFilters {
+  const paths: unknown[] = Object.entries(ENTITIES_BY_PATH)
+    .filter(([, entities]) => entities.includes(entity))
+    .map(([path]) => path);
+  return { predicate: ({ queryKey }) => paths.includes(queryKey[0]) };
+}
+
+export function invalidateEntity(queryClient: QueryClient, entity: Entity): Promise<void> {
+  return queryClient.invalidateQueries(createEntityFilter(entity));
+}
+
+/** Returns the function to call after a write that changes `entity`. */
+export function useInvalidateQueries(entity: Entity): () => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return useCallback(() => invalidateEntity(queryClient, entity), [queryClient, entity]);
+}
+
+/** Returns the function that refetches the queries of the focused screen, for a pull to refresh. */
+export function useRefreshScreen(): () => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return () => queryClient.invalidateQueries({ type: 'active' });
+}

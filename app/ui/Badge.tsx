@@ -9,17 +9,24 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon, isLarge = false, style }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
 
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="labelSmall" weight="semiBold" color={foreground} numberOfLines={1} style={styles.label}>
+    <View style={[styles.badge, isLarge && styles.large, { backgroundColor: colors[background] }, style]}>
+      {icon && <Icon name={icon} size={isLarge ? 16 : 13} color={foreground} />}
+      <Text
+        variant={isLarge ? 'caption' : 'labelSmall'}
+        weight="semiBold"
+        color={foreground}
+        numberOfLines={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -36,5 +43,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.badge,
   },
+  large: { minHeight: 30, gap: 6, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

@@ -16,8 +16,13 @@ await runEntryPoint(async () => {
     camelCase: true,
     dateParser: 'string',
     typeMapping: { int8: 'number', numeric: 'number' },
-    customImports: { OpeningHours: '../features/marketplace/stores/openingHours.ts' },
-    overrides: { columns: { 'stores.hours': 'Generated<OpeningHours>' } },
+    customImports: {
+      StoreAttribute: '../features/marketplace/stores/storeFacts.ts',
+      OpeningHours: '../features/marketplace/stores/openingHours.ts',
+    },
+    overrides: {
+      columns: { 'stores.attributes': 'Generated<StoreAttribute[]>', 'stores.hours': 'Generated<OpeningHours>' },
+    },
   });
   await dropDatabase(databaseUrl);
 });

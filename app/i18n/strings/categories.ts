@@ -15,6 +15,7 @@ export const en: Record<Schemas['Category'], string> = {
   automotive: 'Automotive',
   electronics: 'Electronics',
   home_services: 'Home services',
+  community: 'Worship & community',
   other: 'Other',
 };
 
@@ -33,5 +34,6 @@ export const ar: typeof en = {
   automotive: 'سيارات',
   electronics: 'إلكترونيات',
   home_services: 'خدمات منزلية',
+  community: 'دور عبادة وجمعيات',
   other: 'أخرى',
 };

@@ -20,6 +20,7 @@ const CATEGORY_APPEARANCES: Record<Category, { icon: IconName } & Record<ColorSc
   automotive: { icon: 'car', light: '#4B6072', dark: '#ABBFD0' },
   electronics: { icon: 'cellphone', light: '#076C8C', dark: '#70CDEB' },
   home_services: { icon: 'hammer-wrench', light: '#5E6B12', dark: '#BFCE68' },
+  community: { icon: 'account-group', light: '#2F6B5A', dark: '#93D1BE' },
   other: { icon: 'dots-horizontal', light: '#616161', dark: '#BDBDBD' },
 };
 

@@ -45,7 +45,19 @@ export const storeSearchSchema = storeFiltersSchema.extend({
 
 /** The fields of a summary that are columns of `stores`. A published store has a category and coordinates. */
 export const summaryColumnsSchema = storeColumnsSchema
-  .pick({ id: true, name: true, address: true, ratingAvg: true, ratingCount: true })
+  .pick({
+    id: true,
+    name: true,
+    specialty: true,
+    address: true,
+    halal: true,
+    halalSource: true,
+    attributes: true,
+    attributesSource: true,
+    serviceRadiusKm: true,
+    ratingAvg: true,
+    ratingCount: true,
+  })
   .extend({ category: categorySchema, lat: z.number(), lng: z.number() });
 
 export const storeSummarySchema = summaryColumnsSchema

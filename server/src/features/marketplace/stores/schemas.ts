@@ -7,6 +7,7 @@ import { createPhotoUrlsSchema, photoUrlsShape } from '../../platform/media/sche
 import { openingHoursSchema } from './openingHours.ts';
 import { openStatusSchema } from './openStatus.ts';
 import { storeActionSchema } from './storeAccess.ts';
+import { halalStatusSchema, storeAttributeSchema } from './storeFacts.ts';
 
 export const categorySchema = z
   .enum([
@@ -24,14 +25,20 @@ export const categorySchema = z
     'automotive',
     'electronics',
     'home_services',
+    'community',
     'other',
   ])
   .meta({ id: 'Category' });
+
+const storeSourceSchema = z.enum(['owner', 'operator', 'member', 'openstreetmap']).meta({ id: 'StoreSource' });
+
+const profileInputSchema = createTextSchema({ maxLength: 500 }).nullish().meta({ description: 'A URL or a handle.' });
 
 /** Each field except `photos` is written to the column of the same name. */
 export const storeInputSchema = z.object({
   name: createTextSchema({ minLength: 2, maxLength: 80 }),
   category: categorySchema.nullish(),
+  specialty: createTextSchema({ maxLength: 40 }).optional(),
   description: createTextSchema({ maxLength: 2000, isMultiline: true }).optional(),
   photos: createPhotoUrlsSchema(10).optional(),
   address: createTextSchema({ maxLength: 200 }).optional(),
@@ -40,6 +47,25 @@ export const storeInputSchema = z.object({
   phone: createTextSchema({ maxLength: 40 })
     .nullish()
     .meta({ description: 'International, or local to the country of `lat` and `lng`. Stored as E.164.' }),
+  whatsapp: createTextSchema({ maxLength: 500 })
+    .nullish()
+    .meta({ description: 'A number, read as `phone` is, or a wa.me link.' }),
+  website: createTextSchema({ maxLength: 500 })
+    .nullish()
+    .meta({ description: 'An http or https URL. Without a scheme it is https.' }),
+  instagram: profileInputSchema,
+  facebook: profileInputSchema,
+  halal: halalStatusSchema.nullish(),
+  attributes: z
+    .array(storeAttributeSchema)
+    .overwrite(attributes => storeAttributeSchema.options.filter(attribute => attributes.includes(attribute)))
+    .optional(),
+  serviceRadiusKm: z
+    .int()
+    .min(1)
+    .max(50)
+    .nullish()
+    .meta({ description: 'While it is set, `address` is erased and `lat` and `lng` are rounded to about 1 km.' }),
   hours: openingHoursSchema.optional(),
 });
 
@@ -49,11 +75,10 @@ export const storeChangesSchema = storeInputSchema.partial();
 export const storeColumnsSchema = z.object({
   id: z.uuid(),
   ownerId: z.uuid().nullable().meta({ description: 'Null for an unclaimed store.' }),
-  source: z
-    .enum(['owner', 'operator', 'member', 'openstreetmap'])
-    .meta({ id: 'StoreSource', description: 'Who first listed the store.' }),
+  source: storeSourceSchema.meta({ description: 'Who first listed the store.' }),
   name: z.string(),
   category: categorySchema.nullable(),
+  specialty: z.string(),
   description: z.string(),
   address: z.string(),
   lat: z.number().nullable(),
@@ -62,6 +87,18 @@ export const storeColumnsSchema = z.object({
   timeZone: z.string().meta({ example: 'Europe/Berlin' }),
   countryCode: z.string().nullable().meta({ example: 'DE' }),
   phone: z.string().nullable().meta({ example: '+493012345678' }),
+  whatsapp: z.string().nullable().meta({ example: '+491713920012' }),
+  website: z.string().nullable(),
+  instagram: z.string().nullable(),
+  facebook: z.string().nullable(),
+  halal: halalStatusSchema.nullable().meta({ description: 'Null for unknown.' }),
+  halalSource: storeSourceSchema.nullable().meta({ description: 'Who stated `halal`.' }),
+  attributes: z.array(storeAttributeSchema),
+  attributesSource: storeSourceSchema.nullable().meta({ description: 'Who last stated `attributes`.' }),
+  serviceRadiusKm: z
+    .int()
+    .nullable()
+    .meta({ description: 'Set for a store that shows no address. Its position is approximate.' }),
   hours: openingHoursSchema,
   ratingAvg: z.number(),
   ratingCount: z.int(),

@@ -4,15 +4,18 @@ import { isSupportedCountry } from 'libphonenumber-js';
 import ngeohash from 'ngeohash';
 
 import { createFieldError } from '../../../http/apiError.ts';
+import { normalizeProfileUrl, normalizeWebsite, normalizeWhatsApp } from '../../marketplace/stores/contactLinks.ts';
 import { formatOpenMinutes } from '../../marketplace/stores/openingHours.ts';
 import { normalizePhone } from '../../marketplace/stores/phone.ts';
 import type { StoreChanges } from '../../marketplace/stores/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
+import { roundPosition } from './serviceArea.ts';
 
 const GEOHASH_LENGTH = 9;
 
 type StoreFields = Omit<StoreChanges, 'photos'>;
 type LocationColumns = Pick<StoreRow, 'lat' | 'lng' | 'geohash' | 'timeZone' | 'countryCode'>;
+type ContactColumns = Pick<StoreRow, 'phone' | 'whatsapp' | 'website' | 'instagram' | 'facebook'>;
 type StoreColumns = Partial<Pick<StoreRow, keyof StoreFields>> & LocationColumns & { openMinutes: string };
 
 /** A territory has its own code only if it has its own telephone numbering plan: Réunion is RE, and Ceuta is ES. */
@@ -37,15 +40,31 @@ export function computeLocationColumns(lat: number | null, lng: number | null): 
   };
 }
 
+function computeContactColumns(
+  { phone, whatsapp, website, instagram, facebook }: Partial<ContactColumns>,
+  countryCode: string | null,
+): ContactColumns {
+  return {
+    phone: phone ? normalizePhone(phone, countryCode) : null,
+    whatsapp: whatsapp ? normalizeWhatsApp(whatsapp, countryCode) : null,
+    website: website ? normalizeWebsite(website) : null,
+    instagram: instagram ? normalizeProfileUrl(instagram, 'instagram') : null,
+    facebook: facebook ? normalizeProfileUrl(facebook, 'facebook') : null,
+  };
+}
+
 /** Returns `fields` as they are stored, with the columns that derive from them. `store` is absent for a new store. */
 export function computeStoreColumns(fields: StoreFields, store?: StoreRow): StoreColumns {
-  const { lat = null, lng = null, phone = null, hours = {} } = { ...store, ...fields };
-  const locationColumns = computeLocationColumns(lat, lng);
+  const { lat = null, lng = null, serviceRadiusKm = null, hours = {} } = { ...store, ...fields };
+  const isServiceArea = serviceRadiusKm !== null;
+  const position = isServiceArea && lat !== null && lng !== null ? roundPosition(lat, lng) : { lat, lng };
+  const locationColumns = computeLocationColumns(position.lat, position.lng);
 
   return {
     ...fields,
     ...locationColumns,
-    phone: phone ? normalizePhone(phone, locationColumns.countryCode) : null,
+    ...(isServiceArea && { address: '' }),
+    ...computeContactColumns({ ...store, ...fields }, locationColumns.countryCode),
     openMinutes: formatOpenMinutes(hours),
   };
 }

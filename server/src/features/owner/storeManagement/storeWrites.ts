@@ -3,19 +3,22 @@ import type { Insertable, Updateable } from 'kysely';
 
 import type { Actor } from '../../../actor.ts';
 import type { DatabaseTransaction } from '../../../database/connection.ts';
-import type { Stores } from '../../../database/tables.js';
+import type { Stores, StoreSource } from '../../../database/tables.js';
 import { assertPublishable } from '../../marketplace/stores/publishRequirements.ts';
 import type { StoreChanges, StoreInput } from '../../marketplace/stores/schemas.ts';
 import { type StoreRow, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
+import { computeFactSources, getActorSource } from './factSources.ts';
 import { computeStoreColumns } from './storeColumns.ts';
-import { recordStoreChange } from './storeHistory.ts';
+import { eraseLocationHistory, recordStoreChange } from './storeHistory.ts';
 
 interface WriteContext {
   actor: Actor;
   now: Date;
+  /** Who stated the halal status and attributes, where the actor only relays them, as from a member's suggestion. */
+  factSource?: StoreSource;
 }
 
 type StoreOrigin = Pick<Insertable<Stores>, 'id' | 'ownerId' | 'source' | 'sourceId'>;
@@ -43,7 +46,13 @@ export async function insertStore(
   const columns = await resolveColumns(transaction, actor, input);
   const store = await transaction
     .insertInto('stores')
-    .values({ ...columns, ...origin, name: input.name, createdAt: now })
+    .values({
+      ...columns,
+      ...computeFactSources(input, origin.source ?? 'owner'),
+      ...origin,
+      name: input.name,
+      createdAt: now,
+    })
     .returning(STORE_COLUMNS)
     .executeTakeFirstOrThrow();
   await indexStoreText(transaction, store.id);
@@ -78,7 +87,11 @@ export async function applyStoreChanges(
   changes: StoreChanges,
 ): Promise<StoreRow> {
   const columns = await resolveColumns(transaction, context.actor, changes, store);
-  const updatedStore = await writeStoreColumns(transaction, context, store, columns);
+  const factSources = computeFactSources(changes, context.factSource ?? getActorSource(context.actor, store), store);
+  const updatedStore = await writeStoreColumns(transaction, context, store, { ...columns, ...factSources });
+  if (updatedStore.serviceRadiusKm !== null) {
+    await eraseLocationHistory(transaction, store.id);
+  }
   await moveOffersToTimeZone(transaction, store, updatedStore.timeZone);
   await indexStoreText(transaction, store.id);
   return updatedStore;

@@ -108,6 +108,7 @@ describe('category labels', () => {
     ['automotive', 'سيارات', 'Automotive'],
     ['electronics', 'إلكترونيات', 'Electronics'],
     ['home_services', 'خدمات منزلية', 'Home services'],
+    ['community', 'دور عبادة وجمعيات', 'Worship & community'],
   ])('finds a store of category %s by %s and by %s', async (category, arabicLabel, englishLabel) => {
     await insertStores([{ name: 'ليلى', category }, { name: 'سلمى' }]);
 

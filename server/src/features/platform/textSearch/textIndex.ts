@@ -27,7 +27,7 @@ export async function indexStores(transaction: DatabaseTransaction, storeIds: st
   // The stores are locked before their items are read, so that concurrent item writes cannot drop each other's terms.
   const stores = await transaction
     .selectFrom('stores')
-    .select(['id', 'name', 'description', 'category'])
+    .select(['id', 'name', 'specialty', 'description', 'category'])
     .where('id', 'in', storeIds)
     .orderBy('id')
     .forNoKeyUpdate()

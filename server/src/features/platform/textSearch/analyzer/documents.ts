@@ -8,6 +8,7 @@ import { listNameForms, listWordForms, stemWord } from './stemming.ts';
 
 export interface StoreText {
   name: string;
+  specialty?: string;
   description: string;
   category: StoreCategory | null;
   itemTitles: string[];
@@ -71,9 +72,11 @@ function listCategoryTerms(category: StoreCategory, segments: SegmentAnalysis[])
   return [...categoryGroups.map(group => group.conceptTerm), ...defaultTrades.flatMap(listTerms)];
 }
 
-export function analyzeStore({ name, description, category, itemTitles }: StoreText): StoreAnalysis {
+export function analyzeStore({ name, specialty = '', description, category, itemTitles }: StoreText): StoreAnalysis {
   const nameSegments = analyzeText(name, { category, isStoreName: true });
-  const descriptionSegments = analyzeText(description, { category, isStoreName: false });
+  const descriptionSegments = [specialty, description].flatMap(text =>
+    analyzeText(text, { category, isStoreName: false }),
+  );
   const segmentsByItem = itemTitles.map(title => analyzeText(title, { category, isStoreName: false }));
   const segments = [...nameSegments, ...descriptionSegments, ...segmentsByItem.flat()];
 

@@ -5,6 +5,7 @@ import { beautyGroups } from './data/beauty.ts';
 import { butcherGroups } from './data/butcher.ts';
 import { cafeGroups } from './data/cafe.ts';
 import { clothingGroups } from './data/clothing.ts';
+import { communityGroups } from './data/community.ts';
 import { educationGroups } from './data/education.ts';
 import { electronicsGroups } from './data/electronics.ts';
 import { groceryGroups } from './data/grocery.ts';
@@ -33,6 +34,7 @@ export const groupsBySection: Record<Section, Group[]> = {
   automotive: parseGroups('automotive', automotiveGroups),
   electronics: parseGroups('electronics', electronicsGroups),
   home_services: parseGroups('home_services', homeServicesGroups),
+  community: parseGroups('community', communityGroups),
   other: parseGroups('other', otherGroups),
   attributes: parseGroups('attributes', attributeGroups),
   impliedAttributes: parseGroups('impliedAttributes', impliedAttributeGroups),

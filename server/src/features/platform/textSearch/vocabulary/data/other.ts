@@ -40,8 +40,6 @@ export const otherGroups = `
 صالة أفراح, قاعة أفراح, صالة أعراس, قاعة أعراس, قاعة حفلات, صالة حفلات, (قاعة), قاعات, (صالات), صالات أفراح, قاعات أفراح, قصر أفراح, صالة مناسبات, قاعة مناسبات | wedding hall, venue, banquet hall, hochzeitssaal, festsaal, eventhalle, salle des fêtes, düğün salonu, eventlocation, salle de mariage
 زفة, عراضة, دبكة, دي جي, (فرقة), مطرب, دقايقية | zaffa, zaffe, dabke, dj
 تنظيم حفلات, تنسيق حفلات, كوشة أفراح, بالونات | event planner, wedding planner, eventplanung
-مسجد, مساجد, (جامع), جوامع, مصلى, مركز إسلامي, صلاة الجمعة, أصلي الجمعة, حسينية | mosque, masjid, moschee, mosquée, cami, moskee, moské, prayer room, gebetsraum
-جمعية, جمعيات, جالية, مركز ثقافي, خيرية | association, charity, community centre, verein, kulturzentrum
 دفن, جنازة, جنائز, تغسيل, نقل جثامين, مقبرة | funeral, burial, bestattung, bestatter, pompes funèbres, cenaze
 نادي رياضي, (جيم), صالة رياضة, رياضة, لياقة, فتنس, كمال أجسام, نوادي رياضية, (نادي), قاعة رياضة, صالة رياضية, مدرب شخصي, (حديد), أتمرن, فيتنس | gym, fitness, (sport), fitnessstudio, salle de sport, musculation, personal trainer, bodybuilding, sportstudio
   ملاكمة, كيك بوكسينغ, بوكس | boxing, boxen, boxe, kickboxing, kickboxen
@@ -71,7 +69,6 @@ export const otherGroups = `
 بنك, بنوك, مصرف, مصارف | bank, banque
 قرض, قروض, تمويل, تقسيط | loan, financing, kredit, finanzierung
 سفارة, قنصلية | embassy, consulate, botschaft, konsulat, ambassade
-كنيسة, كنائس | church, kirche, église
 سينما, أفلام | cinema, movie, kino
 مسرح, مسارح | theatre, theater
 متحف, متاحف | museum, musée

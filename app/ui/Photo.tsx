@@ -11,13 +11,15 @@ interface PhotoProps {
   url: string | null | undefined;
   /** Shown when there is no photo, while it loads and when it fails to load. */
   placeholderIcon?: IconName;
+  /** Covers `placeholderIcon` when there is no photo and when it fails to load. */
+  fallback?: ReactNode;
   /** Gives the size and the corner radius. */
   style: StyleProp<ViewStyle>;
   /** Absolutely positioned overlays. */
   children?: ReactNode;
 }
 
-export function Photo({ url, placeholderIcon = 'image-outline', style, children }: PhotoProps): ReactElement {
+export function Photo({ url, placeholderIcon = 'image-outline', fallback, style, children }: PhotoProps): ReactElement {
   const styles = useStyles();
   const { CachedImage } = useServices();
   const isOnline = useIsOnline();
@@ -28,6 +30,7 @@ export function Photo({ url, placeholderIcon = 'image-outline', style, children 
   return (
     <View style={[styles.frame, style]}>
       <Icon name={placeholderIcon} size={26} color="outline" />
+      {(!url || hasFailed) && fallback}
       {url ? <CachedImage key={attemptKey} url={url} resizeMode="cover" onError={() => setHasFailed(true)} /> : null}
       <LimitedFontScale>{children}</LimitedFontScale>
     </View>

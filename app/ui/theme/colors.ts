@@ -96,3 +96,13 @@ export function applyOpacity(hexColor: string, opacity: number): string {
       .padStart(2, '0')
   );
 }
+
+/** Both colours are #RRGGBB, and `secondWeight` is from 0 to 1. */
+export function mixColors(firstColor: string, secondColor: string, secondWeight: number): string {
+  const channels = [1, 3, 5].map(offset => {
+    const first = parseInt(firstColor.slice(offset, offset + 2), 16);
+    const second = parseInt(secondColor.slice(offset, offset + 2), 16);
+    return Math.round(first + (second - first) * secondWeight);
+  });
+  return `rgb(${channels.join(', ')})`;
+}

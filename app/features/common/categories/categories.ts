@@ -5,7 +5,7 @@ import { type ColorScheme, useTheme } from '../../../ui/theme';
 export type Category = Schemas['Category'];
 
 /** In display order. */
-const CATEGORY_APPEARANCES: Record<Category, { icon: IconName } & Record<ColorScheme, string>> = {
+export const CATEGORY_APPEARANCES: Record<Category, { icon: IconName } & Record<ColorScheme, string>> = {
   restaurant: { icon: 'silverware-fork-knife', light: '#BC3A1B', dark: '#FF9B78' },
   grocery: { icon: 'basket', light: '#25753A', dark: '#7FD695' },
   bakery_sweets: { icon: 'cupcake', light: '#B82E68', dark: '#FF94BF' },

@@ -11,7 +11,7 @@ async function verifyReceipt(receipt: string): Promise<Payment> {
     );
   }
   const paymentRef = `fake:${computeSha256(transactionId)}`;
-  return { paymentRef, state: 'paid', productId, quantity: 1, buyerId, isUnpaid: true };
+  return { paymentRef, state: 'paid', productId, quantity: 1, buyerId, isUnpaid: true, isSandbox: false };
 }
 
 /** They accept the receipts that the app's fake Billing makes. */

@@ -54,6 +54,14 @@ export async function runQueuedJobs() {
   await vi.waitUntil(async () => (await countLockedJobs()) === 0, { timeout: 30_000, interval: 5 });
 }
 
+/** Runs each job once, also those that are scheduled for later. */
+export async function runDelayedJobs() {
+  await dependencies.pool.query(
+    'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => now()) FROM graphile_worker.jobs',
+  );
+  await runQueuedJobs();
+}
+
 async function deleteAllRows() {
   const { rows: tables } = await dependencies.pool.query(
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename NOT LIKE 'kysely%'",

@@ -73,6 +73,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): AppStoreVerifi
       quantity: transaction.quantity ?? 1,
       buyerId: transaction.appAccountToken?.toLowerCase() ?? null,
       isUnpaid: transaction.environment === Environment.SANDBOX,
+      isSandbox: transaction.environment === Environment.SANDBOX,
     };
   }
 

@@ -10,6 +10,7 @@ const TIMEOUT_MS = 10_000;
 
 const PAYMENT_STATES: Record<number, Payment['state']> = { 0: 'paid', 1: 'revoked', 2: 'pending' };
 const CONSUMED_STATE = 1;
+const TEST_PURCHASE_TYPE = 0;
 
 /** The token is another app's or product's, is unknown, or has expired. */
 const REFUSED_TOKEN_STATUSES = [400, 404, 410];
@@ -92,6 +93,7 @@ export function createGooglePlayVerifier({ rootUrl, packageName, authClient }: G
       quantity: purchase.quantity ?? 1,
       buyerId: purchase.obfuscatedExternalAccountId ?? null,
       isUnpaid: typeof purchase.purchaseType === 'number',
+      isSandbox: purchase.purchaseType === TEST_PURCHASE_TYPE,
     };
   }
 

@@ -9,6 +9,8 @@ export interface Payment {
   buyerId: string | null;
   /** True for a test or promotional purchase. */
   isUnpaid: boolean;
+  /** True for a test purchase, which a tester can repeat without limit. */
+  isSandbox: boolean;
 }
 
 export interface RefundDecision {

@@ -1,18 +1,10 @@
 import { z } from 'zod';
 
 import { defineJob, type Job } from '../../../jobs/job.ts';
+import { consumePlayPurchaseJob } from './crediting.ts';
 import { expireOrders } from './orders.ts';
-import { getVerifier } from './platforms.ts';
+import { recheckPlayPaymentJob } from './pendingPayments.ts';
 import { applyRefundDecision } from './refunds.ts';
-
-/** Google refunds a purchase that is not consumed within three days. */
-export const consumePlayPurchaseJob = defineJob({
-  name: 'consumePlayPurchase',
-  payloadSchema: z.object({ receipt: z.string() }),
-  async runJob({ receiptVerifiers }, { receipt }) {
-    await getVerifier(receiptVerifiers, 'android').consumePurchase(receipt);
-  },
-});
 
 const applyPlayRefundsJob = defineJob({
   name: 'applyPlayRefunds',
@@ -32,4 +24,4 @@ const expireOrdersJob = defineJob({
   runJob: ({ database, getCurrentTime }) => expireOrders(database, getCurrentTime()),
 });
 
-export const walletJobs: Job[] = [consumePlayPurchaseJob, applyPlayRefundsJob, expireOrdersJob];
+export const walletJobs: Job[] = [consumePlayPurchaseJob, recheckPlayPaymentJob, applyPlayRefundsJob, expireOrdersJob];

@@ -12,7 +12,7 @@ import type { CoinTransaction, OrderInput } from './schemas.ts';
 const ORDER_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 /** For an order whose payment the store reports as pending, such as cash that is paid at a shop days later. */
-const PENDING_PAYMENT_LIFETIME_MS = 30 * ORDER_LIFETIME_MS;
+export const PENDING_PAYMENT_LIFETIME_MS = 30 * ORDER_LIFETIME_MS;
 
 export async function createOrder(
   context: MemberContext,

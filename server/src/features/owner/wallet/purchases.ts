@@ -1,14 +1,13 @@
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
-import { enqueueJob } from '../../../jobs/job.ts';
 import { COIN_PACKS } from './coinPacks.ts';
+import { creditOrder } from './crediting.ts';
 import { getOwnTransaction } from './history.ts';
-import { consumePlayPurchaseJob } from './jobs.ts';
-import { completeOrder } from './ledger.ts';
 import { failOrderOfPayment, failOwnOrder } from './orders.ts';
+import { enqueuePaymentRecheck } from './pendingPayments.ts';
 import { getVerifier } from './platforms.ts';
-import { lockPayment, reconcileRefunds } from './refunds.ts';
+import { lockPayment } from './refunds.ts';
 import type { CoinTransaction, PurchaseInput } from './schemas.ts';
 
 /** The columns of an order that its verified receipt decides. */
@@ -23,9 +22,9 @@ interface PaymentColumns {
 async function verifyPurchase(
   { database, receiptVerifiers, user }: MemberContext,
   { platform, receipt }: PurchaseInput,
-): Promise<PaymentColumns & { isPending: boolean }> {
+): Promise<PaymentColumns & { isPending: boolean; isSandbox: boolean }> {
   const payment = await getVerifier(receiptVerifiers, platform).verifyReceipt(receipt);
-  const { paymentRef, state, productId, quantity, buyerId, isUnpaid } = payment;
+  const { paymentRef, state, productId, quantity, buyerId, isUnpaid, isSandbox } = payment;
   const pack = Object.values(COIN_PACKS).find(({ id }) => id === productId);
 
   if (!pack) {
@@ -43,7 +42,7 @@ async function verifyPurchase(
   }
 
   const coins = pack.coins * quantity;
-  return { userId: buyerId, packId: pack.id, coins, paymentRef, isUnpaid, isPending: state === 'pending' };
+  return { userId: buyerId, packId: pack.id, coins, paymentRef, isUnpaid, isSandbox, isPending: state === 'pending' };
 }
 
 /** Locks the order that `orderId` names. Without one, the app has lost it, and the newest pending order is taken. */
@@ -96,24 +95,21 @@ async function assignPayment(
 }
 
 export async function submitReceipt(context: MemberContext, input: PurchaseInput): Promise<CoinTransaction> {
-  const { isPending, ...payment } = await verifyPurchase(context, input).catch(async (error: unknown) => {
+  const { isPending, isSandbox, ...payment } = await verifyPurchase(context, input).catch(async (error: unknown) => {
     if (input.orderId && error instanceof ApiError && error.code === 'receipt_invalid') {
       await failOwnOrder(context, input.orderId, 'rejected');
     }
     throw error;
   });
 
+  const { userId, paymentRef } = payment;
   const transactionId = await context.database.transaction().execute(async transaction => {
-    await lockPayment(transaction, payment.paymentRef);
+    await lockPayment(transaction, paymentRef);
     const orderId = await assignPayment(transaction, payment, input.orderId, context.now);
-    if (isPending) {
-      return orderId;
-    }
-
-    await completeOrder(transaction, orderId);
-    await reconcileRefunds(transaction, payment.paymentRef, context.now);
-    if (input.platform === 'android') {
-      await enqueueJob(transaction, consumePlayPurchaseJob, { receipt: input.receipt }, { jobKey: payment.paymentRef });
+    if (!isPending) {
+      await creditOrder(transaction, { ...input, orderId, userId, paymentRef, isSandbox }, context.now);
+    } else if (input.platform === 'android') {
+      await enqueuePaymentRecheck(transaction, { userId, paymentRef, receipt: input.receipt }, context.now);
     }
     return orderId;
   });

@@ -62,6 +62,8 @@ export const FIELD_ERROR_CODES = [
   'password_incorrect',
   'phone_invalid',
   'phone_country_unknown',
+  'phone_ambiguous',
+  'phone_multiple',
   'website_invalid',
   'profile_invalid',
   'hours_invalid',

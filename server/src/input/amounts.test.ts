@@ -30,6 +30,15 @@ describe('parseAmount', () => {
     ['1.250', 'KWD', 1.25],
     ['1,255 د.ت', 'TND', 1.255],
     ['1.250', 'JPY', 1250],
+    ['3,-', 'EUR', 3],
+    ['3,-- €', 'EUR', 3],
+    ['€ 1.250,-', 'EUR', 1250],
+    ['4.–', 'CHF', 4],
+    ['49:-', 'SEK', 49],
+    ['3€50', 'EUR', 3.5],
+    ['1.250 € 05', 'EUR', 1250.05],
+    ['٣ يورو ٥٠', 'EUR', 3.5],
+    ['3 د.ت 500', 'TND', 3.5],
   ])('reads %j in %s as %d', (input, currency, expected) => {
     expect(parseAmount('price', input, currency)).toBe(expected);
   });
@@ -43,6 +52,11 @@ describe('parseAmount', () => {
     ['', 'EUR', 'amount_invalid'],
     ['3 50', 'EUR', 'amount_invalid'],
     ['3-5', 'EUR', 'amount_invalid'],
+    ['3,-5', 'EUR', 'amount_invalid'],
+    ['3€5', 'EUR', 'amount_invalid'],
+    ['3$50', 'EUR', 'amount_invalid'],
+    ['3€-50', 'EUR', 'amount_invalid'],
+    ['3,50€50', 'EUR', 'amount_invalid'],
     ['1.2.3', 'EUR', 'amount_invalid'],
     ['1e3', 'EUR', 'amount_invalid'],
     ['5 آلاف', 'EUR', 'amount_invalid'],

@@ -13,6 +13,10 @@ const NOTATION_PATTERNS = [
 ];
 /** A dot that follows a letter ends an abbreviation, and is no decimal point. */
 const NUMERAL_PATTERN = /-?(?:(?<!\p{L})[.,٫])?\d[\d.,٫٬'’\s]*/u;
+/** A dash in place of the fraction: `3,-`, `4.–`, and the Swedish `49:-`. */
+const DASH_FRACTION_PATTERN = /(?<=\d)(?:([.,٫])|:) ?[\p{Pd}−]{1,2}(?!\s*\d)/u;
+/** A currency in place of the decimal separator: `3€50`. */
+const INFIX_LABEL_PATTERN = /(?<=\d)\s*([\p{L}\p{Sc}]\D*)(\d+)$/u;
 
 interface Unit {
   /** What may stand before or after the number. */
@@ -30,16 +34,27 @@ function normalizeLabel(label: string): string {
   return cleanText(label).replaceAll(/[.\s]/g, '').toLowerCase();
 }
 
-/** Returns each value that `input` can mean. `1.250` has two, and text with a word outside `unitLabels` has none. */
-function listInterpretations(input: AmountInput, unitLabels: string[]): number[] {
+/** Rewrites the notations of price tags as a number with a decimal separator, followed by its label. */
+function normalizeNotation(text: string, { fractionDigitCount }: Unit): string {
+  return convertToWesternDigits(cleanText(text))
+    .replaceAll('،', ',')
+    .replace(DASH_FRACTION_PATTERN, (_match, separator = '٫') => `${separator}00`)
+    .replace(INFIX_LABEL_PATTERN, (match, label: string, fraction: string) =>
+      // `3€5` could be 3.50 or 3.05.
+      fraction.length === fractionDigitCount ? `٫${fraction} ${label}` : match,
+    );
+}
+
+/** Returns each value that `input` can mean. `1.250` has two, and text with a word outside `unit.labels` has none. */
+function listInterpretations(input: AmountInput, unit: Unit): number[] {
   if (typeof input === 'number') {
     return [input];
   }
 
-  const westernText = convertToWesternDigits(cleanText(input)).replaceAll('،', ',');
-  const numeral = NUMERAL_PATTERN.exec(westernText)?.[0].trim();
-  const label = normalizeLabel(westernText.replace(NUMERAL_PATTERN, ''));
-  if (numeral === undefined || !['', ...unitLabels.map(normalizeLabel)].includes(label)) {
+  const text = normalizeNotation(input, unit);
+  const numeral = NUMERAL_PATTERN.exec(text)?.[0].trim();
+  const label = normalizeLabel(text.replace(NUMERAL_PATTERN, ''));
+  if (numeral === undefined || !['', ...unit.labels.map(normalizeLabel)].includes(label)) {
     return [];
   }
 
@@ -50,7 +65,7 @@ function listInterpretations(input: AmountInput, unitLabels: string[]): number[]
 }
 
 function parseNumber(path: string, input: AmountInput, unit: Unit): number {
-  const values = listInterpretations(input, unit.labels);
+  const values = listInterpretations(input, unit);
   if (values.length === 0) {
     throw createFieldError(path, 'amount_invalid', `${path} is not a number`);
   }
@@ -95,7 +110,7 @@ export function parsePercent(path: string, input: AmountInput): number {
 }
 
 export function parseCount(path: string, input: AmountInput, minCount: number): number {
-  const count = Math.max(...listInterpretations(input, []));
+  const count = Math.max(...listInterpretations(input, { labels: [], fractionDigitCount: 0 }));
   if (!Number.isInteger(count)) {
     throw createFieldError(path, 'invalid', `${path} is not an integer`);
   }

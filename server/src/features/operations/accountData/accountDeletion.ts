@@ -4,10 +4,10 @@ import type { Database, DatabaseTransaction } from '../../../database/connection
 import { ConfigurationError } from '../../../environment.ts';
 import { computeSha256 } from '../../../hashing.ts';
 import type { MemberContext } from '../../../http/context.ts';
+import { normalizeEmail } from '../../../input/emails.ts';
 import { enqueueJob } from '../../../jobs/job.ts';
 import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
 import { removeIdentities } from '../../platform/auth/identityRemoval.ts';
-import { normalizeEmail } from '../../platform/auth/schemas.ts';
 import { clearFailedSignIns } from '../../platform/auth/sessions.ts';
 import { mediaDeletionJob } from '../../platform/media/mediaDeletion.ts';
 import type { User } from '../../platform/users/schemas.ts';

@@ -1,6 +1,6 @@
 import type { Database } from '../../../database/connection.ts';
 import { ConfigurationError } from '../../../environment.ts';
-import { normalizeEmail } from '../../platform/auth/schemas.ts';
+import { normalizeEmail } from '../../../input/emails.ts';
 
 export async function grantAdminRole(database: Database, typedEmail: string): Promise<void> {
   const email = normalizeEmail(typedEmail);

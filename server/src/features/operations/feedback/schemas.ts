@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
+import { emailSchema } from '../../../input/emails.ts';
 import { createTextSchema } from '../../../input/text.ts';
-import { emailSchema } from '../../platform/auth/schemas.ts';
 
 export const feedbackTopicSchema = z.enum(['suggestion', 'problem', 'other']);
 

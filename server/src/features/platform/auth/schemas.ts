@@ -1,21 +1,12 @@
 import { z } from 'zod';
 
 import { createDigitCodeSchema } from '../../../input/digitCodes.ts';
-import { cleanText, convertToWesternDigits, limitCodePoints } from '../../../input/text.ts';
+import { emailSchema } from '../../../input/emails.ts';
+import { limitCodePoints } from '../../../input/text.ts';
 import { displayNameSchema, languageSchema, userSchema } from '../users/schemas.ts';
 import { CODE_DIGIT_COUNTS } from './emailCodes.ts';
 
 const MAX_PASSWORD_LENGTH = 128;
-
-export function normalizeEmail(typedEmail: string): string {
-  return convertToWesternDigits(cleanText(typedEmail)).toLowerCase();
-}
-
-export const emailSchema = z
-  .string()
-  .overwrite(normalizeEmail)
-  .max(254, { abort: true })
-  .check(z.email('email_invalid'));
 
 const newPasswordSchema = limitCodePoints(z.string(), 8, MAX_PASSWORD_LENGTH);
 const currentPasswordSchema = limitCodePoints(z.string(), 1, MAX_PASSWORD_LENGTH);

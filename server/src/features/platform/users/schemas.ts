@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '../../../input/coordinates.ts';
+import { formatEmail } from '../../../input/emails.ts';
 import { createTextSchema } from '../../../input/text.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
 
@@ -11,7 +12,7 @@ export const displayNameSchema = createTextSchema({ minLength: 1, maxLength: MAX
 export const userSchema = z
   .object({
     id: z.uuid(),
-    email: z.string(),
+    email: z.string().overwrite(formatEmail),
     displayName: z.string(),
     authProvider: z.enum(['email', 'google', 'apple']).meta({ id: 'AuthProvider' }),
     role: z.enum(['member', 'admin']).meta({ id: 'UserRole' }),

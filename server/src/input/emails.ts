@@ -1,0 +1,30 @@
+import { domainToASCII, domainToUnicode } from 'node:url';
+
+import { z } from 'zod';
+
+import { cleanText, convertToWesternDigits } from './text.ts';
+
+/** `domainToASCII` parses a URL's host, so it would accept and drop a typed `/` or `#` and what follows it. */
+const DOMAIN_PATTERN = /(?<=@)[\p{L}\p{M}\p{N}.-]{1,253}$/u;
+const EMAIL_PATTERN =
+  /^[\p{L}\p{M}\p{N}_'+-]+(?:\.[\p{L}\p{M}\p{N}_'+-]+)*@(?:[a-z\d][a-z\d-]*\.)+(?:[a-z]{2,}|xn--[a-z\d-]+)$/u;
+
+/** Returns the stored form, whose domain is in Punycode, as mail servers and sign-in providers write it. */
+export function normalizeEmail(typedEmail: string): string {
+  return convertToWesternDigits(cleanText(typedEmail))
+    .toLowerCase()
+    .normalize('NFC')
+    .replace(DOMAIN_PATTERN, domain => domainToASCII(domain));
+}
+
+/** Returns a stored address as its owner writes it. */
+export function formatEmail(email: string): string {
+  return email.replace(DOMAIN_PATTERN, domain => domainToUnicode(domain));
+}
+
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeEmail)
+  .max(254, { abort: true })
+  .refine(email => EMAIL_PATTERN.test(email), 'email_invalid')
+  .meta({ format: 'idn-email' });

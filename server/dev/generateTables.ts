@@ -19,9 +19,16 @@ await runEntryPoint(async () => {
     customImports: {
       StoreAttribute: '../features/marketplace/stores/storeFacts.ts',
       OpeningHours: '../features/marketplace/stores/openingHours.ts',
+      SpecialHours: '../features/marketplace/stores/specialHours.ts',
     },
     overrides: {
-      columns: { 'stores.attributes': 'Generated<StoreAttribute[]>', 'stores.hours': 'Generated<OpeningHours>' },
+      columns: {
+        'stores.attributes': 'Generated<StoreAttribute[]>',
+        'stores.hours': 'Generated<OpeningHours>',
+        // pg would write an array as a PostgreSQL array with commas, which is neither JSON nor a box[].
+        'stores.special_hours': 'ColumnType<SpecialHours[], string | undefined, string>',
+        'stores.special_open_boxes': 'Generated<string>',
+      },
     },
   });
   await dropDatabase(databaseUrl);

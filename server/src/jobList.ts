@@ -1,6 +1,7 @@
 import { notificationJobs } from './features/content/notifications/jobs.ts';
 import { expiredRowPruningJob } from './features/operations/maintenance/expiredRowPruning.ts';
 import { analyticsJobs } from './features/owner/analytics/jobs.ts';
+import { timeZoneCorrectionJob } from './features/owner/storeManagement/timeZoneCorrection.ts';
 import { walletJobs } from './features/owner/wallet/jobs.ts';
 import { codeMailJob } from './features/platform/auth/codeMailJob.ts';
 import { appleRevocationJob } from './features/platform/auth/identityRemoval.ts';
@@ -16,6 +17,7 @@ export const jobs: Job[] = [
   mediaPruningJob,
   expiredRowPruningJob,
   reindexJob,
+  timeZoneCorrectionJob,
   ...walletJobs,
   ...analyticsJobs,
   ...notificationJobs,

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import type { Dependencies } from './dependencies.ts';
 import { startPushServer, type UpgradeListener } from './features/content/notifications/push/pushServer.ts';
+import { enqueueTimeZoneCorrectionIfOutdated } from './features/owner/storeManagement/timeZoneCorrection.ts';
 import { enqueueReindexIfOutdated } from './features/platform/textSearch/reindexing.ts';
 import { jobs } from './jobList.ts';
 import { startJobRunner } from './jobs/jobRunner.ts';
@@ -48,6 +49,7 @@ export async function startServer(
   address: ListenAddress,
 ): Promise<RunningServer> {
   await enqueueReindexIfOutdated(dependencies.database);
+  await enqueueTimeZoneCorrectionIfOutdated(dependencies.database);
   const pushServer = await startPushServer(dependencies);
   const httpServer = await startHttpServer(app, address, pushServer.handleUpgrade);
   const stopJobRunner = startJobRunner(dependencies, jobs);

@@ -25,6 +25,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/auth/providers': [],
   '/banners': [],
   '/health': [],
+  '/holidays': [],
   '/items/{id}': ['item', 'store', 'rating', 'promotion'],
   '/landmarks': [],
   '/landmarks/{id}': [],

@@ -1,11 +1,13 @@
-import { DateTime } from 'luxon';
-
 import { insertClaim } from '../../src/features/marketplace/claims/claiming.ts';
 import { computeOfferColumns } from '../../src/features/owner/offerManagement/offerRules.ts';
+import { addDays, formatLocalDate, getStartOfDay, MS_PER_MINUTE } from '../../src/localTime.ts';
 import { type DemoOffer, demoOffers } from './data/demoOffers.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';
 import type { SeededUsers } from './seedUsers.ts';
+
+const CLAIM_MINUTE_OF_DAY = 10 * 60;
+const REDEMPTION_MINUTE_OF_DAY = 13 * 60 + 25;
 
 async function seedOffer(
   { database, now }: SeedContext,
@@ -13,9 +15,9 @@ async function seedOffer(
   store: SeededStore,
   { title, itemIndex, discount, days, maxClaims, claims = [] }: DemoOffer,
 ): Promise<void> {
-  const today = DateTime.fromJSDate(now, { zone: store.timeZone }).startOf('day');
-  const firstDay = today.plus({ days: days[0] });
-  const period = { startsAt: firstDay.toJSDate(), endsAt: today.plus({ days: days[1] + 1 }).toJSDate() };
+  const today = formatLocalDate(now, store.timeZone);
+  const period = { startsAt: addDays(today, days[0]), endsAt: addDays(today, days[1]) };
+  const startMs = getStartOfDay(period.startsAt, store.timeZone).getTime();
   const itemId = itemIndex === undefined ? null : store.itemIds[itemIndex];
   const columns = computeOfferColumns({ title, itemId, maxClaims, ...discount, ...period }, store.timeZone);
 
@@ -36,8 +38,8 @@ async function seedOffer(
       offerId: offer.id,
       storeId: store.id,
       userId: userIds[holder],
-      createdAt: firstDay.set({ hour: 10 }).toJSDate(),
-      redeemedAt: isRedeemed ? firstDay.set({ hour: 13, minute: 25 }).toJSDate() : null,
+      createdAt: new Date(startMs + CLAIM_MINUTE_OF_DAY * MS_PER_MINUTE),
+      redeemedAt: isRedeemed ? new Date(startMs + REDEMPTION_MINUTE_OF_DAY * MS_PER_MINUTE) : null,
     });
   }
 }

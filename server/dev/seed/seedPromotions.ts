@@ -1,10 +1,9 @@
-import { DateTime } from 'luxon';
-
 import type { PromotionPlan } from '../../src/database/tables.js';
 import { buyPromotion } from '../../src/features/owner/promotions/promoting.ts';
 import { COIN_PACKS } from '../../src/features/owner/wallet/coinPacks.ts';
 import { recordTransaction } from '../../src/features/owner/wallet/ledger.ts';
 import type { CoinPack } from '../../src/features/owner/wallet/schemas.ts';
+import { MS_PER_DAY } from '../../src/localTime.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';
 import type { SeededUsers } from './seedUsers.ts';
@@ -102,7 +101,7 @@ export async function seedPromotions(context: SeedContext, users: SeededUsers, s
     for (const entry of selectHistory(store, users, stores)) {
       const pastContext = {
         ...context,
-        now: DateTime.fromJSDate(context.now).minus({ days: entry.daysAgo }).toJSDate(),
+        now: new Date(context.now.getTime() - entry.daysAgo * MS_PER_DAY),
       };
       await ('plan' in entry
         ? seedPromotion(pastContext, store, entry)

@@ -13,6 +13,7 @@ const notificationEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['reviewPosted', 'replyPosted']), ratingId: z.uuid() }),
   z.object({ type: z.literal('offerScheduled'), offerId: z.uuid(), startsAt: dateSchema }),
   z.object({ type: z.literal('newsScheduled'), postId: z.uuid(), publishedAt: dateSchema }),
+  z.object({ type: z.literal('ramadanApproaching'), startDate: z.iso.date(), endDate: z.iso.date() }),
   z.object({ type: z.literal('promotionBought'), promotionId: z.uuid(), endsAt: dateSchema }),
   z.object({
     type: z.literal('moderationDecided'),
@@ -49,6 +50,9 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
       return { eventId: event.offerId, runAt: event.startsAt };
     case 'newsScheduled':
       return { eventId: event.postId, runAt: event.publishedAt };
+    case 'ramadanApproaching':
+      // No row represents this event, so its UUID derives from startDate.
+      return { eventId: `${event.startDate.replaceAll('-', '')}-0000-8000-8000-000000000000` };
     case 'promotionBought':
       return { eventId: event.promotionId, runAt: new Date(event.endsAt.getTime() - PROMOTION_REMINDER_LEAD_MS) };
     case 'moderationDecided':

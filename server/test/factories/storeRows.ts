@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { formatOpenMinutes, WEEKDAYS } from '../../src/features/marketplace/stores/openingHours.ts';
+import { computeHoursColumns } from '../../src/features/marketplace/stores/openCondition.ts';
+import { WEEKDAYS } from '../../src/features/marketplace/stores/openingHours.ts';
 import { computeLocationColumns } from '../../src/features/owner/storeManagement/storeColumns.ts';
 import { reindexAllStores } from '../../src/features/platform/textSearch/reindexing.ts';
 import { database } from '../testServer.ts';
@@ -12,18 +13,19 @@ export const ALWAYS_OPEN = Object.fromEntries(WEEKDAYS.map(weekday => [weekday, 
 /** Inserts a published store for each entry of `storeColumns`, without the terms that a text search needs. */
 export async function insertUnindexedStores(storeColumns) {
   const owner = await createUser();
-  const rows = storeColumns.map(({ lat = BERLIN.lat, lng = BERLIN.lng, hours = {}, ...columns }) => ({
-    id: randomUUID(),
-    ownerId: owner.id,
-    name: 'Jasmine House',
-    category: 'other',
-    status: 'published',
-    photoIds: [randomUUID()],
-    hours,
-    openMinutes: formatOpenMinutes(hours),
-    ...computeLocationColumns(lat, lng),
-    ...columns,
-  }));
+  const rows = storeColumns.map(
+    ({ lat = BERLIN.lat, lng = BERLIN.lng, hours = {}, specialHours = [], ...columns }) => ({
+      id: randomUUID(),
+      ownerId: owner.id,
+      name: 'Jasmine House',
+      category: 'other',
+      status: 'published',
+      photoIds: [randomUUID()],
+      ...computeHoursColumns(hours, specialHours),
+      ...computeLocationColumns(lat, lng),
+      ...columns,
+    }),
+  );
   await database.insertInto('stores').values(rows).execute();
   return rows;
 }

@@ -12,6 +12,7 @@ import {
   selectModerationRecipient,
   selectNewsRecipients,
   selectOfferRecipients,
+  selectOwnersWithoutSpecialHours,
 } from './recipients.ts';
 
 export interface Delivery {
@@ -149,6 +150,11 @@ export function findDelivery(database: Database, event: NotificationEvent, now: 
       return findOfferDelivery(database, event.offerId, correctClockSkew(now, event.startsAt));
     case 'newsScheduled':
       return findNewsDelivery(database, event.postId, correctClockSkew(now, event.publishedAt));
+    case 'ramadanApproaching':
+      return Promise.resolve({
+        columns: { kind: 'ramadan_hours' },
+        recipients: selectOwnersWithoutSpecialHours(database, event),
+      });
     case 'promotionBought':
       return findPromotionDelivery(database, event.promotionId, now);
     case 'moderationDecided':

@@ -65,6 +65,13 @@ const KIND_DEFINITIONS = {
     composeBody: source => source.postTitle,
     buildVisibleCondition: now => sql`news_posts.published_at <= ${now}`,
   },
+  ramadan_hours: {
+    composeTitle: () => ({ en: 'Ramadan is almost here', ar: 'رمضان على الأبواب' }),
+    composeBody: () => ({
+      en: 'Add your Ramadan hours so that customers know when you are open.',
+      ar: 'أضف ساعات عملك في رمضان ليعرف الزبائن متى تفتح.',
+    }),
+  },
   promotion_ending: {
     composeTitle: listing => ({ en: `Your promotion of ${listing} ends soon`, ar: `ترويج «${listing}» ينتهي قريبًا` }),
     composeBody: () => ({

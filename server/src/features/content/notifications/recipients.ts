@@ -1,6 +1,8 @@
-import type { AliasableExpression } from 'kysely';
+import { type AliasableExpression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
+import { parseEpochDay } from '../../../localTime.ts';
+import type { DateRange } from '../../marketplace/stores/specialHours.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { buildNotBlockedCondition } from '../../platform/users/blockCondition.ts';
 
@@ -19,6 +21,25 @@ export function selectOfferRecipients(database: Database, storeId: string): Reci
 
 export function selectNewsRecipients(database: Database): RecipientQuery {
   return database.selectFrom('users').select('id as userId').where('newsNotifications', '=', true);
+}
+
+/** Selects the owners of a published store that has no special hours in the middle of `range`, whose ends vary locally. */
+export function selectOwnersWithoutSpecialHours(database: Database, range: DateRange): RecipientQuery {
+  const middleDay = Math.floor((parseEpochDay(range.startDate) + parseEpochDay(range.endDate)) / 2);
+  return database
+    .selectFrom('users')
+    .select('id as userId')
+    .where('activityNotifications', '=', true)
+    .where(eb =>
+      eb.exists(
+        eb
+          .selectFrom('stores')
+          .select('stores.id')
+          .where(buildOwnerCondition(eb.ref('users.id')))
+          .where('stores.status', '=', 'published')
+          .where(sql<SqlBool>`NOT stores.special_days @> ${middleDay}::integer`),
+      ),
+    );
 }
 
 /** Selects the user unless they have switched activity off or have blocked `actorId`. A null `userId` selects nobody. */

@@ -3,13 +3,7 @@ import type { z } from 'zod';
 
 import { queryBooleanSchema } from '../../../input/queryParameters.ts';
 import { buildHasOfferCondition } from '../../marketplace/offers/offerActivity.ts';
-import { MINUTES_PER_WEEK } from '../../marketplace/stores/openingHours.ts';
-
-export function buildOpenCondition(time: Date): Expression<SqlBool> {
-  // 1969-12-29 is a Monday, on which open_minutes starts.
-  const localSeconds = sql`date_part('epoch', timezone(stores.time_zone, ${time}::timestamptz) - timestamp '1969-12-29')`;
-  return sql`stores.open_minutes @> (floor(${localSeconds} / 60)::integer % ${MINUTES_PER_WEEK})`;
-}
+import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
 
 /** The boolean query parameters of the store search and the map, each with its condition on a row of `stores`. */
 const FLAG_FILTERS = {

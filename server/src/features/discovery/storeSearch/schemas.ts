@@ -25,6 +25,7 @@ export const storeFiltersSchema = searchAreaSchema.extend({
   q: createTextSchema({ maxLength: 200 }).optional(),
   category: categorySchema.optional(),
   ...flagFiltersShape,
+  openAt: timestampInputSchema.optional().meta({ description: 'Only the stores that are open at this instant.' }),
   promoted: queryBooleanSchema.optional(),
 });
 

@@ -36,6 +36,19 @@ describe('GET /stores?openNow=true', () => {
     expect(await listStoreNames({ openNow: true })).toEqual([]);
   });
 
+  it.each([
+    ['Casablanca', { lat: 33.57, lng: -7.59 }, '2027-01-18T09:30Z'],
+    ['Vancouver', { lat: 49.28, lng: -123.12 }, '2027-01-18T09:30-07:00'],
+    ['Edmonton', { lat: 53.55, lng: -113.49 }, '2027-01-18T09:30-06:00'],
+  ])('follows the current rules of %s in the filter and the status', async (_city, position, currentTime) => {
+    await insertStores([{ hours: { mon: '09:00-10:00' }, ...position }]);
+    setCurrentTime(currentTime);
+
+    const body = await fetchNearby('/stores', { ...position, openNow: true });
+
+    expect(body.data).toMatchObject([{ openStatus: { isOpen: true } }]);
+  });
+
   it("uses each store's own time zone when the radius spans two", async () => {
     const hours = { mon: '09:00-18:00' };
     const badajoz = { lat: 38.88, lng: -6.8 };

@@ -2,6 +2,7 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { DB } from '../../../database/tables.js';
 import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
+import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
 import { listCoveringCells } from './bounds.ts';
 import { buildRadiusCondition, type SearchArea } from './distance.ts';
 import { buildFlagConditions } from './flagFilters.ts';
@@ -37,13 +38,17 @@ function buildTextCondition(tsquery: string): Expression<SqlBool> {
 
 /** The part of `criteria` that `buildCandidateCondition` and the search area leave open. */
 export function buildRowFilterCondition(criteria: SearchCriteria): Expression<SqlBool> {
-  const { tsquery, now } = criteria;
-  return combineConditions([tsquery && buildTextCondition(tsquery), ...buildFlagConditions(criteria, now)]);
+  const { tsquery, openAt, now } = criteria;
+  return combineConditions([
+    tsquery && buildTextCondition(tsquery),
+    openAt && buildOpenCondition(openAt),
+    ...buildFlagConditions(criteria, now),
+  ]);
 }
 
 export function hasAnyFilter(criteria: SearchCriteria): boolean {
-  const { tsquery, category, promoted, now } = criteria;
-  return Boolean(tsquery || category || promoted) || buildFlagConditions(criteria, now).length > 0;
+  const { tsquery, category, promoted, openAt, now } = criteria;
+  return Boolean(tsquery || category || promoted || openAt) || buildFlagConditions(criteria, now).length > 0;
 }
 
 /** The GIN indexes intersect this with the text condition. */

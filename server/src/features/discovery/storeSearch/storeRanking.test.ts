@@ -10,6 +10,9 @@ import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
 const SEED = 20270201;
 const RUNNING_PROMOTION = '2100-01-01';
 const EXPIRED_PROMOTION = '2020-01-01';
+// A past year, so that these special hours do not affect openNow.
+const RAMADAN = { startDate: '2025-03-01', endDate: '2025-03-29' };
+const RAMADAN_TIME = '2025-03-15T03:30:00Z';
 
 // Each tier exceeds the candidate limit, and too few of its candidates have the rare word to fill a page.
 const STORE_COUNT = 8 * MAX_CANDIDATE_COUNT;
@@ -20,6 +23,10 @@ function createCoordinatesArbitrary(center, maxDistanceMeters) {
   return fc
     .noBias(fc.tuple(fc.integer({ min: 1, max: maxDistanceMeters }), fc.nat(359_999)))
     .map(([meters, millidegrees]) => computeDestination(center, meters / 1000, millidegrees / 1000));
+}
+
+function isOpenInRamadan({ hours, specialHours: [range] }) {
+  return range ? range.hours !== null : hours === ALWAYS_OPEN;
 }
 
 async function insertRandomStores(center) {
@@ -37,6 +44,7 @@ async function insertRandomStores(center) {
     promotedUntil: fc.constantFrom(null, EXPIRED_PROMOTION, RUNNING_PROMOTION),
     ratingAvg: fc.constantFrom(0, 13 / 3, 5),
     hours: fc.constantFrom({}, ALWAYS_OPEN),
+    specialHours: fc.constantFrom([], [{ ...RAMADAN, hours: '00:00-24:00' }], [{ ...RAMADAN, hours: null }]),
   });
   const samples = fc.sample(fc.noBias(storeArbitrary), { seed: SEED, numRuns: STORE_COUNT });
 
@@ -44,6 +52,7 @@ async function insertRandomStores(center) {
   const stores = rows.map((row, index) => ({
     ...row,
     hasOffer: index % 3 === 0,
+    isOpenInRamadan: isOpenInRamadan(samples[index]),
     isPromoted: row.promotedUntil === RUNNING_PROMOTION,
   }));
   await insertOffers(stores.filter(store => store.hasOffer));
@@ -59,6 +68,7 @@ function createQueryArbitrary(center) {
     category: fc.constantFrom(undefined, undefined, 'cafe'),
     hasOffer: filterArbitrary,
     openNow: filterArbitrary,
+    openAt: fc.constantFrom(undefined, undefined, undefined, RAMADAN_TIME),
     promoted: filterArbitrary,
     limit: fc.integer({ min: 1, max: 50 }),
   });
@@ -76,6 +86,7 @@ function rankByBruteForce(stores, query) {
     .filter(store => !query.category || store.category === query.category)
     .filter(store => !query.hasOffer || store.hasOffer)
     .filter(store => !query.openNow || store.hours === ALWAYS_OPEN)
+    .filter(store => !query.openAt || store.isOpenInRamadan)
     .filter(store => !query.promoted || store.isPromoted)
     .toSorted(
       (first, second) =>

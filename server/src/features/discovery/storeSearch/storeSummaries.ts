@@ -17,7 +17,7 @@ export async function getStoreSummaries(
   const stores = await database
     .selectFrom('stores')
     .select(summaryColumnsSchema.keyof().options)
-    .select(['photoIds', 'hours', 'timeZone', 'promotedUntil'])
+    .select(['photoIds', 'hours', 'specialHours', 'timeZone', 'promotedUntil'])
     .select(eb => eb.parens(buildHasOfferCondition(now)).as('hasOffer'))
     .where(eb => eb('id', '=', eb.fn.any(eb.val(storeIds))))
     .where('status', '=', 'published')
@@ -27,7 +27,7 @@ export async function getStoreSummaries(
   const summaries = stores.map(store => ({
     ...store,
     ...buildCoverUrls(baseUrl, store.photoIds),
-    openStatus: computeOpenStatus(store.hours, store.timeZone, now),
+    openStatus: computeOpenStatus(store, now),
     isPromoted: isPromoted(store, now),
   }));
   return new Map(summaries.map(summary => [summary.id, summary]));

@@ -7,6 +7,7 @@ import type { MemberContext } from '../../../http/context.ts';
 import { generateDigitCode } from '../../../input/digitCodes.ts';
 import { buildActiveOfferCondition } from '../offers/offerActivity.ts';
 import { getStoreIdOfOffer, lockOffer } from '../offers/offerRows.ts';
+import { incrementDailyCount } from '../stores/dailyCounts.ts';
 import { isActionAllowed } from '../stores/storeAccess.ts';
 import { getVisibleStore } from '../stores/storeRows.ts';
 import { getOwnClaim } from './claimQueries.ts';
@@ -68,6 +69,7 @@ export async function claimOffer(context: MemberContext, offerId: string): Promi
     }
 
     await incrementClaimCount(transaction, offerId, now);
+    await incrementDailyCount(transaction, store, 'claims', now);
     return insertClaim(transaction, { offerId, storeId: store.id, userId: user.id, createdAt: now });
   });
   return getOwnClaim(context, claimId);

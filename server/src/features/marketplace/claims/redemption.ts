@@ -1,6 +1,7 @@
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { getOfferResponse } from '../offers/offerResponses.ts';
+import { incrementDailyCount } from '../stores/dailyCounts.ts';
 import { getStoreForAction } from '../stores/storeRows.ts';
 import { selectClaims, toClaimResponse } from './claimResponse.ts';
 import type { Claim } from './schemas.ts';
@@ -25,15 +26,22 @@ export async function redeemClaim(
     throw new ApiError('claim_expired', `Claim ${claim.id} expired at ${claim.offer.endsAt.toISOString()}`);
   }
 
-  // Of several concurrent redemptions, only the first still finds redeemedAt unset. A null key equals no stored key.
-  const { redeemedAt } = await context.database
-    .updateTable('claims')
-    .set(eb => ({ redeemedAt: eb.fn.coalesce('redeemedAt', eb.val(context.now)), redemptionKey: idempotencyKey }))
-    .where('id', '=', claim.id)
-    .where(eb => eb('redeemedAt', 'is', null).or('redemptionKey', '=', idempotencyKey))
-    .returning('redeemedAt')
-    .executeTakeFirstOrThrow(
-      () => new ApiError('claim_already_redeemed', `Claim ${claim.id} has already been redeemed`),
-    );
+  const redeemedAt = await context.database.transaction().execute(async transaction => {
+    // Of several concurrent redemptions, only the first still finds redeemedAt unset. A null key equals no stored key.
+    const lockedClaim = await transaction
+      .updateTable('claims')
+      .set({ redemptionKey: idempotencyKey })
+      .where('id', '=', claim.id)
+      .where(eb => eb('redeemedAt', 'is', null).or('redemptionKey', '=', idempotencyKey))
+      .returning('redeemedAt')
+      .executeTakeFirstOrThrow(
+        () => new ApiError('claim_already_redeemed', `Claim ${claim.id} has already been redeemed`),
+      );
+    if (lockedClaim.redeemedAt === null) {
+      await transaction.updateTable('claims').set({ redeemedAt: context.now }).where('id', '=', claim.id).execute();
+      await incrementDailyCount(transaction, claim.offer.store, 'redemptions', context.now);
+    }
+    return lockedClaim.redeemedAt ?? context.now;
+  });
   return toClaimResponse({ ...claim, status: 'redeemed', redeemedAt }, claim.offer);
 }

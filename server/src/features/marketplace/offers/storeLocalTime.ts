@@ -1,7 +1,7 @@
-import { DateTime } from 'luxon';
 import { z } from 'zod';
 
 import { timestampInputSchema } from '../../../input/timestamps.ts';
+import { addDays, formatLocalDate, formatLocalDateTime, formatTimeOfDay, getStartOfDay } from '../../../localTime.ts';
 
 const localDateSchema = z.iso
   .date()
@@ -13,19 +13,22 @@ export const periodBoundSchema = z.union([timestampInputSchema, localDateSchema]
 type PeriodBound = z.infer<typeof periodBoundSchema>;
 
 export function resolveStart(bound: PeriodBound, timeZone: string): Date {
-  return bound instanceof Date ? bound : DateTime.fromISO(bound, { zone: timeZone }).toJSDate();
+  return bound instanceof Date ? bound : getStartOfDay(bound, timeZone);
 }
 
 /** A date is included in the period, which therefore ends when the following day starts. */
 export function resolveEnd(bound: PeriodBound, timeZone: string): Date {
-  return bound instanceof Date
-    ? bound
-    : DateTime.fromISO(bound, { zone: timeZone }).plus({ days: 1 }).startOf('day').toJSDate();
+  return bound instanceof Date ? bound : getStartOfDay(addDays(bound, 1), timeZone);
 }
 
-/** `pattern` is a Luxon format. */
-export function formatLocalTime(instant: Date, timeZone: string, pattern: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat(pattern, { locale: 'en' });
+const FORMATTERS = {
+  'yyyy-MM-dd': formatLocalDate,
+  'HH:mm': formatTimeOfDay,
+  "yyyy-MM-dd'T'HH:mm": formatLocalDateTime,
+};
+
+export function formatLocalTime(instant: Date, timeZone: string, pattern: keyof typeof FORMATTERS): string {
+  return FORMATTERS[pattern](instant, timeZone);
 }
 
 export function formatLocalPeriod(

@@ -4,8 +4,8 @@ import { WEEKDAYS } from './openingHours.ts';
 import { computeOpenStatus } from './openStatus.ts';
 
 // 2027-02-12 is a Friday.
-function computeBerlinStatus(hours, timestamp) {
-  return computeOpenStatus(hours, 'Europe/Berlin', new Date(timestamp));
+function computeBerlinStatus(hours, timestamp, specialHours = []) {
+  return computeOpenStatus({ hours, specialHours, timeZone: 'Europe/Berlin' }, new Date(timestamp));
 }
 
 describe('computeOpenStatus', () => {
@@ -13,6 +13,9 @@ describe('computeOpenStatus', () => {
     expect(computeBerlinStatus({ fri: '18:00-02:00' }, '2027-02-13T01:30+01:00')).toEqual({
       isOpen: true,
       today: 'sat',
+      date: '2027-02-13',
+      dayEndsAt: new Date('2027-02-14T00:00+01:00'),
+      reopeningDate: null,
       nextChange: { at: new Date('2027-02-13T02:00+01:00'), weekday: 'sat', time: '02:00' },
     });
   });
@@ -53,5 +56,39 @@ describe('computeOpenStatus', () => {
 
   it('is null when the hours are unknown', () => {
     expect(computeBerlinStatus({}, '2027-02-12T12:00+01:00')).toBeNull();
+  });
+});
+
+describe('computeOpenStatus with special hours', () => {
+  const WEEKLY_HOURS = { mon: '09:00-18:00', fri: '09:00-18:00' };
+  const CLOSURE = { startDate: '2027-02-13', endDate: '2027-03-05', hours: null };
+
+  it('reopens on the first open weekday after a closure', () => {
+    expect(computeBerlinStatus(WEEKLY_HOURS, '2027-02-15T12:00+01:00', [CLOSURE])).toMatchObject({
+      isOpen: false,
+      reopeningDate: '2027-03-08',
+      nextChange: { at: new Date('2027-03-08T09:00+01:00') },
+    });
+  });
+
+  it('has the reopening date from the last closing time before a closure', () => {
+    expect(computeBerlinStatus(WEEKLY_HOURS, '2027-02-12T18:00+01:00', [CLOSURE]).reopeningDate).toBe('2027-03-08');
+  });
+
+  it('has no reopening date while the store still opens before the closure', () => {
+    expect(computeBerlinStatus(WEEKLY_HOURS, '2027-02-12T08:00+01:00', [CLOSURE]).reopeningDate).toBeNull();
+  });
+
+  it('reopens on the day after a closure, at an unknown time, without weekly hours', () => {
+    const eid = { startDate: '2027-03-09', endDate: '2027-03-11', hours: '12:00-18:00' };
+
+    expect(computeBerlinStatus({}, '2027-02-15T12:00+01:00', [CLOSURE, eid])).toMatchObject({
+      reopeningDate: '2027-03-06',
+      nextChange: null,
+    });
+  });
+
+  it('is null outside the range without weekly hours', () => {
+    expect(computeBerlinStatus({}, '2027-02-12T12:00+01:00', [CLOSURE])).toBeNull();
   });
 });

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
+import { createFieldError } from '../../../http/apiError.ts';
 import { cleanText, convertToWesternDigits } from '../../../input/text.ts';
+import { MINUTES_PER_DAY } from '../../../localTime.ts';
 
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
-export const MINUTES_PER_DAY = 24 * 60;
-export const MINUTES_PER_WEEK = WEEKDAYS.length * MINUTES_PER_DAY;
 
 const MAX_PERIODS_PER_DAY = 4;
 const PERIOD_PATTERN = /^([01]\d|2[0-3]):[0-5]\d-(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
 
-/** Minutes since Monday 00:00 in the store's time zone; `end` is exclusive. */
+/** Minutes since a midnight in the store's time zone; `end` is exclusive. */
 export interface MinuteRange {
   start: number;
   end: number;
@@ -37,22 +37,21 @@ function isValidDayHours(dayHours: string): boolean {
 
 export const weekdaySchema = z.enum(WEEKDAYS).meta({ id: 'Weekday' });
 
-const dayHoursSchema = z
+export const dayHoursSchema = z
   .string()
   .max(100, { abort: true })
   .overwrite(normalizeDayHours)
-  .refine(isValidDayHours, 'hours_invalid')
-  .optional();
+  .refine(isValidDayHours, { error: 'hours_invalid', abort: true });
 
 export const openingHoursSchema = z
   .strictObject({
-    mon: dayHoursSchema,
-    tue: dayHoursSchema,
-    wed: dayHoursSchema,
-    thu: dayHoursSchema,
-    fri: dayHoursSchema,
-    sat: dayHoursSchema,
-    sun: dayHoursSchema,
+    mon: dayHoursSchema.optional(),
+    tue: dayHoursSchema.optional(),
+    wed: dayHoursSchema.optional(),
+    thu: dayHoursSchema.optional(),
+    fri: dayHoursSchema.optional(),
+    sat: dayHoursSchema.optional(),
+    sun: dayHoursSchema.optional(),
   })
   .meta({
     description:
@@ -66,46 +65,41 @@ function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }
 
-function parsePeriod(period: string, dayIndex: number): MinuteRange {
-  const [startMinute = 0, endMinute = 0] = period.split('-').map(parseMinuteOfDay);
-  const endDayIndex = endMinute < startMinute ? dayIndex + 1 : dayIndex;
-  return { start: dayIndex * MINUTES_PER_DAY + startMinute, end: endDayIndex * MINUTES_PER_DAY + endMinute };
+/** The `end` of an overnight period exceeds MINUTES_PER_DAY. */
+export function parseDayHours(dayHours: string): MinuteRange[] {
+  return dayHours.split(',').map(period => {
+    const [start = 0, end = 0] = period.split('-').map(parseMinuteOfDay);
+    return { start, end: end < start ? end + MINUTES_PER_DAY : end };
+  });
 }
 
-/** A period that starts on Sunday and ends on Monday continues at the start of the week. */
-function wrapAroundWeek({ start, end }: MinuteRange): MinuteRange[] {
-  if (end <= MINUTES_PER_WEEK) {
-    return [{ start, end }];
-  }
-  return [
-    { start, end: MINUTES_PER_WEEK },
-    { start: 0, end: end - MINUTES_PER_WEEK },
-  ];
+export function hasOverlappingPeriods(dayHours: string): boolean {
+  const periods = parseDayHours(dayHours);
+  return periods.some((period, index) =>
+    periods.slice(index + 1).some(({ start, end }) => start < period.end && period.start < end),
+  );
 }
 
-/** Returns the week's open ranges in ascending order, with adjacent and overlapping ones merged. */
-export function computeOpenRanges(hours: OpeningHours): MinuteRange[] {
-  const ranges = WEEKDAYS.flatMap(
-    (weekday, dayIndex) => hours[weekday]?.split(',').map(period => parsePeriod(period, dayIndex)) ?? [],
-  )
-    .flatMap(wrapAroundWeek)
-    .toSorted((first, second) => first.start - second.start);
-
+/** Returns `ranges` in ascending order, with adjacent and overlapping ones merged. */
+export function mergeRanges(ranges: MinuteRange[]): MinuteRange[] {
   const mergedRanges: MinuteRange[] = [];
-  for (const range of ranges) {
+  for (const { start, end } of ranges.toSorted((first, second) => first.start - second.start)) {
     const previousRange = mergedRanges.at(-1);
-    if (previousRange && range.start <= previousRange.end) {
-      previousRange.end = Math.max(previousRange.end, range.end);
+    if (previousRange && start <= previousRange.end) {
+      previousRange.end = Math.max(previousRange.end, end);
     } else {
-      mergedRanges.push(range);
+      mergedRanges.push({ start, end });
     }
   }
   return mergedRanges;
 }
 
-/** Returns the int4multirange literal for `stores.open_minutes`. */
-export function formatOpenMinutes(hours: OpeningHours): string {
-  return `{${computeOpenRanges(hours)
-    .map(({ start, end }) => `[${start},${end})`)
-    .join(',')}}`;
+/** A day that equals its value in `storedHours` passes, since version 0.1.0 accepted overlapping periods. */
+export function assertNoNewOverlap(hours: OpeningHours, storedHours: OpeningHours = {}): void {
+  for (const weekday of WEEKDAYS) {
+    const dayHours = hours[weekday];
+    if (dayHours && dayHours !== storedHours[weekday] && hasOverlappingPeriods(dayHours)) {
+      throw createFieldError(`hours.${weekday}`, 'hours_overlap', `The periods ${dayHours} overlap`);
+    }
+  }
 }

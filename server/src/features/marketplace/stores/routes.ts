@@ -1,6 +1,10 @@
+import { z } from 'zod';
+
 import { createPageSchema, newestFirstQuerySchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
+import { formatLocalDate } from '../../../localTime.ts';
+import { holidaySchema, listNextHolidays } from './holidays.ts';
 import { storeSchema } from './schemas.ts';
 import { getStore, listOwnStores } from './storeQueries.ts';
 
@@ -24,5 +28,14 @@ export const storeRoutes = [
     query: newestFirstQuerySchema,
     response: { status: 200, schema: createPageSchema(storeSchema) },
     handleRequest: (context, { query }) => listOwnStores(context, query),
+  }),
+  defineRoute({
+    operationId: 'listHolidays',
+    summary: 'List the current or next Ramadan and Eids, as presets for special hours',
+    method: 'get',
+    path: '/holidays',
+    access: 'public',
+    response: { status: 200, schema: z.object({ data: z.array(holidaySchema) }) },
+    handleRequest: async ({ now }) => ({ data: listNextHolidays(formatLocalDate(now, 'UTC')) }),
   }),
 ];

@@ -6,6 +6,7 @@ import { timestampSchema } from '../../../input/timestamps.ts';
 import { createPhotoUrlsSchema, photoUrlsShape } from '../../platform/media/schemas.ts';
 import { openingHoursSchema } from './openingHours.ts';
 import { openStatusSchema } from './openStatus.ts';
+import { specialHoursListSchema, specialHoursSchema } from './specialHours.ts';
 import { storeActionSchema } from './storeAccess.ts';
 import { halalStatusSchema, storeAttributeSchema } from './storeFacts.ts';
 
@@ -67,6 +68,7 @@ export const storeInputSchema = z.object({
     .nullish()
     .meta({ description: 'While it is set, `address` is erased and `lat` and `lng` are rounded to about 1 km.' }),
   hours: openingHoursSchema.optional(),
+  specialHours: specialHoursListSchema.optional(),
 });
 
 export const storeChangesSchema = storeInputSchema.partial();
@@ -100,6 +102,7 @@ export const storeColumnsSchema = z.object({
     .nullable()
     .meta({ description: 'Set for a store that shows no address. Its position is approximate.' }),
   hours: openingHoursSchema,
+  specialHours: z.array(specialHoursSchema),
   ratingAvg: z.number(),
   ratingCount: z.int(),
   status: z.enum(['draft', 'published', 'hidden']).meta({ id: 'StoreStatus' }),
@@ -113,6 +116,9 @@ export const storeSchema = storeColumnsSchema
     ...photoUrlsShape,
     formattedPhone: z.string().nullable().meta({ example: '+49 30 12345678' }),
     openStatus: openStatusSchema.nullable(),
+    upcomingSpecialHours: z
+      .array(specialHoursSchema)
+      .meta({ description: 'The `specialHours` that apply today or start within two weeks, in date order.' }),
     missingFields: z
       .array(z.enum(['category', 'lat', 'lng', 'photos']))
       .meta({ description: 'The unset fields that publishing requires.' }),

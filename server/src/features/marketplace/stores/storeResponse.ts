@@ -1,9 +1,11 @@
 import type { RequestContext } from '../../../http/context.ts';
+import { formatLocalDate } from '../../../localTime.ts';
 import { buildPhotoUrls } from '../../platform/media/mediaUrls.ts';
 import { computeOpenStatus } from './openStatus.ts';
 import { formatPhone } from './phone.ts';
 import { listMissingFields } from './publishRequirements.ts';
 import type { Store } from './schemas.ts';
+import { listUpcomingSpecialHours } from './specialHours.ts';
 import { listAllowedActions } from './storeAccess.ts';
 import type { StoreRow } from './storeRows.ts';
 
@@ -16,7 +18,8 @@ export function toStoreResponse({ actor, baseUrl, now }: RequestContext, store: 
     ...store,
     ...buildPhotoUrls(baseUrl, store.photoIds),
     formattedPhone: store.phone && formatPhone(store.phone),
-    openStatus: computeOpenStatus(store.hours, store.timeZone, now),
+    openStatus: computeOpenStatus(store, now),
+    upcomingSpecialHours: listUpcomingSpecialHours(store.specialHours, formatLocalDate(now, store.timeZone)),
     missingFields: listMissingFields(store),
     isPromoted: isPromoted(store, now),
     allowedActions: listAllowedActions(actor, store),

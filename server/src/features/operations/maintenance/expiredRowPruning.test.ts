@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import moment from 'moment-timezone';
 import { describe, expect, it } from 'vitest';
 
 import { signUpUser } from '../../../../test/factories/users.ts';
@@ -6,7 +6,7 @@ import { database, dependencies, runQueuedJobs, setCurrentTime } from '../../../
 import { expiredRowPruningJob } from './expiredRowPruning.ts';
 
 function setElapsedTime(duration) {
-  setCurrentTime(DateTime.utc().plus(duration).toISO());
+  setCurrentTime(moment.utc().add(duration).toISOString());
 }
 
 /** A sign-up writes a code, a token and two counters with a window of an hour. */

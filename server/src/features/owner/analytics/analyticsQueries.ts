@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
-
 import type { Actor } from '../../../actor.ts';
 import type { Database } from '../../../database/connection.ts';
 import type { MemberContext } from '../../../http/context.ts';
+import { addDays, formatLocalDate } from '../../../localTime.ts';
+import { formatLocalPeriod } from '../../marketplace/offers/storeLocalTime.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { getStoreForAction } from '../../marketplace/stores/storeRows.ts';
 import { getLocalDay, listConsecutiveDates } from './localDays.ts';
@@ -42,19 +42,17 @@ export async function getAnalytics(
       .execute(),
     database
       .selectFrom('promotions')
-      .select([
-        sql<string>`timezone(${timeZone}, starts_at)::date`.as('firstDate'),
-        sql<string>`timezone(${timeZone}, ends_at - interval '1 millisecond')::date`.as('lastDate'),
-      ])
+      .select(['startsAt', 'endsAt'])
       .where('storeId', '=', storeId)
       .where('endsAt', '>', firstDay.startsAt)
       .execute(),
   ]);
 
+  const promotedPeriods = promotions.map(promotion => formatLocalPeriod(promotion, timeZone));
   const days = listConsecutiveDates(firstDay.date, dayCount).map(date => ({
     date,
     ...sumCounts(rows.filter(row => row.date === date)),
-    isPromoted: promotions.some(({ firstDate, lastDate }) => firstDate <= date && date <= lastDate),
+    isPromoted: promotedPeriods.some(({ startDate, endDate }) => startDate <= date && date <= endDate),
   }));
   return {
     days,
@@ -63,12 +61,15 @@ export async function getAnalytics(
   };
 }
 
-export function listTodayCounts({ database, user, now }: MemberContext): Promise<TodayCounts[]> {
-  return database
+export async function listTodayCounts({ database, user, now }: MemberContext): Promise<TodayCounts[]> {
+  const utcDate = formatLocalDate(now, 'UTC');
+  const rows = await database
     .selectFrom('stores')
     .innerJoin('dailyCounts', 'dailyCounts.storeId', 'stores.id')
     .selectAll('dailyCounts')
+    .select('timeZone')
     .where(buildOwnerCondition(user.id))
-    .where('date', '=', sql<string>`timezone(stores.time_zone, ${now}::timestamptz)::date`)
+    .where('date', '>=', addDays(utcDate, -1))
     .execute();
+  return rows.filter(row => row.date === formatLocalDate(now, row.timeZone));
 }

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { addDays, formatLocalDate, getStartOfDay } from '../../../localTime.ts';
 
 interface LocalDay {
   /** YYYY-MM-DD. */
@@ -7,19 +7,12 @@ interface LocalDay {
   endsAt: Date;
 }
 
-const DATE_FORMAT = 'yyyy-MM-dd';
-
 /** Returns the calendar day in `timeZone` that is `dayOffset` days after the one that contains `time`. */
 export function getLocalDay(time: Date, timeZone: string, dayOffset = 0): LocalDay {
-  const localTime = DateTime.fromJSDate(time, { zone: timeZone }).plus({ days: dayOffset });
-  return {
-    date: localTime.toFormat(DATE_FORMAT),
-    startsAt: localTime.startOf('day').toJSDate(),
-    endsAt: localTime.plus({ days: 1 }).startOf('day').toJSDate(),
-  };
+  const date = addDays(formatLocalDate(time, timeZone), dayOffset);
+  return { date, startsAt: getStartOfDay(date, timeZone), endsAt: getStartOfDay(addDays(date, 1), timeZone) };
 }
 
 export function listConsecutiveDates(firstDate: string, dayCount: number): string[] {
-  const firstDay = DateTime.fromISO(firstDate, { zone: 'UTC' });
-  return Array.from({ length: dayCount }, (_, index) => firstDay.plus({ days: index }).toFormat(DATE_FORMAT));
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
 }

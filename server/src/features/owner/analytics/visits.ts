@@ -1,7 +1,7 @@
-import type { Database } from '../../../database/connection.ts';
 import { computeSha256 } from '../../../hashing.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
+import { incrementDailyCount } from '../../marketplace/stores/dailyCounts.ts';
 import { isActionAllowed } from '../../marketplace/stores/storeAccess.ts';
 import { getVisibleStore } from '../../marketplace/stores/storeRows.ts';
 import { getLocalDay } from './localDays.ts';
@@ -15,23 +15,6 @@ const COUNT_NAMES_BY_KIND: Record<Visit['kind'], keyof Counts> = {
   call: 'calls',
   directions: 'directions',
 };
-
-async function incrementCount(
-  database: Database,
-  storeId: string,
-  date: string,
-  countName: keyof Counts,
-): Promise<void> {
-  await database
-    .insertInto('dailyCounts')
-    .values({ storeId, date, [countName]: 1 })
-    .onConflict(conflict =>
-      conflict
-        .columns(['storeId', 'date'])
-        .doUpdateSet(eb => ({ [countName]: eb(`dailyCounts.${countName}`, '+', 1) })),
-    )
-    .execute();
-}
 
 /** Counts the visit if its device and its user are both new for this store, kind and day. The owner is not counted. */
 export async function recordVisit(context: RequestContext, storeId: string, { deviceId, kind }: Visit): Promise<void> {
@@ -60,7 +43,7 @@ export async function recordVisit(context: RequestContext, storeId: string, { de
       .returning('keyHash')
       .execute();
     if (newKeys.length === keys.length) {
-      await incrementCount(transaction, store.id, today.date, COUNT_NAMES_BY_KIND[kind]);
+      await incrementDailyCount(transaction, store, COUNT_NAMES_BY_KIND[kind], now);
     }
   });
 }

@@ -1,6 +1,5 @@
-import { DateTime } from 'luxon';
-
 import type { PromotionPlan } from '../../../database/tables.js';
+import { MS_PER_DAY } from '../../../localTime.ts';
 
 export const PLANS: Record<PromotionPlan, { dayCount: number; coins: number }> = {
   day1: { dayCount: 1, coins: 10 },
@@ -15,6 +14,6 @@ export function computePeriod(
   now: Date,
 ): { startsAt: Date; endsAt: Date } {
   const startsAt = promotedUntil && promotedUntil > now ? promotedUntil : now;
-  const endsAt = DateTime.fromJSDate(startsAt, { zone: 'UTC' }).plus({ days: PLANS[plan].dayCount }).toJSDate();
+  const endsAt = new Date(startsAt.getTime() + PLANS[plan].dayCount * MS_PER_DAY);
   return { startsAt, endsAt };
 }

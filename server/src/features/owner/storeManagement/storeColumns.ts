@@ -1,22 +1,25 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
 import { iso1A2Code as lookUpCountryCode } from '@rapideditor/country-coder';
 import { isSupportedCountry } from 'libphonenumber-js';
 import ngeohash from 'ngeohash';
 
 import { createFieldError } from '../../../http/apiError.ts';
 import { normalizeProfileUrl, normalizeWebsite, normalizeWhatsApp } from '../../marketplace/stores/contactLinks.ts';
-import { formatOpenMinutes } from '../../marketplace/stores/openingHours.ts';
+import { computeHoursColumns, type HoursColumns } from '../../marketplace/stores/openCondition.ts';
+import { assertNoNewOverlap } from '../../marketplace/stores/openingHours.ts';
 import { normalizePhone } from '../../marketplace/stores/phone.ts';
 import type { StoreChanges } from '../../marketplace/stores/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { roundPosition } from './serviceArea.ts';
+import { lookUpTimeZone } from './timeZoneLookup.ts';
 
 const GEOHASH_LENGTH = 9;
 
 type StoreFields = Omit<StoreChanges, 'photos'>;
 type LocationColumns = Pick<StoreRow, 'lat' | 'lng' | 'geohash' | 'timeZone' | 'countryCode'>;
 type ContactColumns = Pick<StoreRow, 'phone' | 'whatsapp' | 'website' | 'instagram' | 'facebook'>;
-type StoreColumns = Partial<Pick<StoreRow, keyof StoreFields>> & LocationColumns & { openMinutes: string };
+type StoreColumns = Partial<Pick<StoreRow, Exclude<keyof StoreFields, keyof HoursColumns>>> &
+  LocationColumns &
+  HoursColumns;
 
 /** A territory has its own code only if it has its own telephone numbering plan: Réunion is RE, and Ceuta is ES. */
 function findCountryCode(lat: number, lng: number): string | null {
@@ -55,7 +58,8 @@ function computeContactColumns(
 
 /** Returns `fields` as they are stored, with the columns that derive from them. `store` is absent for a new store. */
 export function computeStoreColumns(fields: StoreFields, store?: StoreRow): StoreColumns {
-  const { lat = null, lng = null, serviceRadiusKm = null, hours = {} } = { ...store, ...fields };
+  const { lat = null, lng = null, serviceRadiusKm = null, hours = {}, specialHours } = { ...store, ...fields };
+  assertNoNewOverlap(hours, store?.hours);
   const isServiceArea = serviceRadiusKm !== null;
   const position = isServiceArea && lat !== null && lng !== null ? roundPosition(lat, lng) : { lat, lng };
   const locationColumns = computeLocationColumns(position.lat, position.lng);
@@ -65,6 +69,6 @@ export function computeStoreColumns(fields: StoreFields, store?: StoreRow): Stor
     ...locationColumns,
     ...(isServiceArea && { address: '' }),
     ...computeContactColumns({ ...store, ...fields }, locationColumns.countryCode),
-    openMinutes: formatOpenMinutes(hours),
+    ...computeHoursColumns(hours, specialHours),
   };
 }

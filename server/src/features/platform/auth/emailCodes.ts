@@ -1,5 +1,3 @@
-import { DateTime } from 'luxon';
-
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import type { EmailCodePurpose } from '../../../database/tables.js';
 import type { Dependencies } from '../../../dependencies.ts';
@@ -8,6 +6,7 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext, RequestContext } from '../../../http/context.ts';
 import { limitFailedAttempts, type RateLimit } from '../../../http/rateLimits.ts';
 import { generateDigitCode } from '../../../input/digitCodes.ts';
+import { MS_PER_MINUTE } from '../../../localTime.ts';
 
 export const CODE_DIGIT_COUNTS: Record<EmailCodePurpose, number> = { verify: 6, reset: 8 };
 export const CODE_LIFETIME_MINUTES = 15;
@@ -23,7 +22,7 @@ interface CodeAttempt {
 }
 
 function computeExpiry(issuedAt: Date): Date {
-  return DateTime.fromJSDate(issuedAt).plus({ minutes: CODE_LIFETIME_MINUTES }).toJSDate();
+  return new Date(issuedAt.getTime() + CODE_LIFETIME_MINUTES * MS_PER_MINUTE);
 }
 
 /** Returns a new code for `recipient`, which replaces the previous one of the same `purpose`. */

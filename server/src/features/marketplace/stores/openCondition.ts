@@ -1,0 +1,65 @@
+// The SQL form of a schedule: the columns that is_open_at reads, and the call of that function.
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+import { getLocalMinute, getOffsetMinutesByZone, MINUTES_PER_DAY, parseEpochDay } from '../../../localTime.ts';
+import { type OpeningHours, WEEKDAYS } from './openingHours.ts';
+import { createSchedule, listOpenRanges, type Schedule } from './schedule.ts';
+import type { SpecialHours } from './specialHours.ts';
+
+const FIRST_MONDAY = parseEpochDay('1970-01-05');
+
+/** Each string is a PostgreSQL literal. */
+export interface HoursColumns {
+  hours: OpeningHours;
+  specialHours: string;
+  openMinutes: string;
+  specialDays: string;
+  specialOpenBoxes: string;
+}
+
+function formatOpenMinutes(hours: OpeningHours): string {
+  const schedule = createSchedule(hours, []);
+  const ranges = WEEKDAYS.flatMap((_, dayIndex) =>
+    listOpenRanges(schedule, FIRST_MONDAY + dayIndex).map(
+      ({ start, end }) => `[${dayIndex * MINUTES_PER_DAY + start},${dayIndex * MINUTES_PER_DAY + end})`,
+    ),
+  );
+  return `{${ranges.join(',')}}`;
+}
+
+/** The day after a range is included, because its morning belongs to the last night of the range. */
+function formatSpecialDays({ specialRanges }: Schedule): string {
+  return `{${specialRanges.map(({ firstDay, lastDay }) => `[${firstDay},${lastDay + 1}]`).join(',')}}`;
+}
+
+function formatSpecialOpenBoxes(schedule: Schedule): string {
+  // All days of a span have the same open ranges, since they have the same hours and follow the same hours.
+  const spans = schedule.specialRanges.flatMap(({ firstDay, lastDay }) => [
+    { fromDay: firstDay, toDay: firstDay },
+    { fromDay: firstDay + 1, toDay: lastDay },
+    { fromDay: lastDay + 1, toDay: lastDay + 1 },
+  ]);
+  const boxes = spans
+    .filter(({ fromDay, toDay }) => fromDay <= toDay)
+    .flatMap(({ fromDay, toDay }) =>
+      listOpenRanges(schedule, fromDay).map(({ start, end }) => `(${fromDay},${start}),(${toDay},${end - 1})`),
+    );
+  return `{${boxes.join(';')}}`;
+}
+
+export function computeHoursColumns(hours: OpeningHours, specialHours: SpecialHours[] = []): HoursColumns {
+  const schedule = createSchedule(hours, specialHours);
+  return {
+    hours,
+    specialHours: JSON.stringify(specialHours),
+    openMinutes: formatOpenMinutes(hours),
+    specialDays: formatSpecialDays(schedule),
+    specialOpenBoxes: formatSpecialOpenBoxes(schedule),
+  };
+}
+
+export function buildOpenCondition(time: Date): Expression<SqlBool> {
+  const offsetMinutes = sql`(${JSON.stringify(getOffsetMinutesByZone(time))}::jsonb -> stores.time_zone)::integer`;
+  const localMinute = sql`${getLocalMinute(time, 'UTC')}::integer + ${offsetMinutes}`;
+  return sql`is_open_at(stores.open_minutes, stores.special_days, stores.special_open_boxes, ${localMinute})`;
+}

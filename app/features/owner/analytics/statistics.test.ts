@@ -19,4 +19,8 @@ describe('computeAverageViews', () => {
   it('rounds a large average to a whole number', () => {
     expect(computeAverageViews(buildDays([100, 0, 0]))).toBe(33);
   });
+
+  it('does not round one view in 30 days to 0', () => {
+    expect(computeAverageViews(buildDays([1, ...Array(29).fill(0)]))).toBe(0.03);
+  });
 });

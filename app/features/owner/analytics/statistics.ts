@@ -7,6 +7,10 @@ const MIN_WHOLE_AVERAGE = 10;
 
 export function computeAverageViews(days: AnalyticsDay[]): number {
   const average = days.reduce((total, day) => total + day.views, 0) / days.length;
+  if (average < 1) {
+    // One decimal place would round one view in 30 days to 0.
+    return Number(average.toPrecision(1));
+  }
   return Number(average.toFixed(average < MIN_WHOLE_AVERAGE ? 1 : 0));
 }
 

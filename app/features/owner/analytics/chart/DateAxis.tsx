@@ -7,18 +7,16 @@ import { Icon } from '../../../../ui/Icon';
 import { Text } from '../../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../../ui/theme';
 import type { AnalyticsDay } from '../statistics';
-import { isDenseChart, MAX_LABEL_SCALE } from './chartLayout';
+import { canFitWeekdayNames, isDenseChart, MAX_LABEL_SCALE } from './chartLayout';
 
 const DENSE_LABEL_INTERVAL = 7;
-/** In a narrower window, the names of the weekdays would overlap. */
-const MIN_WEEKDAY_WINDOW_WIDTH = 360;
 
 /** The dates under the bars, below a line that marks the promoted days. */
 export function DateAxis({ days, selectedDate }: { days: AnalyticsDay[]; selectedDate: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
-  const hasWeekdayNames = useWindowDimensions().width >= MIN_WEEKDAY_WINDOW_WIDTH;
+  const hasWeekdayNames = canFitWeekdayNames(useWindowDimensions());
 
   function getLabel(date: string, elapsedDayCount: number): string | null {
     if (elapsedDayCount === 0) {

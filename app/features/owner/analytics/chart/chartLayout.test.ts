@@ -1,4 +1,4 @@
-import { computeAxisMaximum, computeColumnSpan, listTicks } from './chartLayout';
+import { canFitWeekdayNames, computeAxisMaximum, computeColumnSpan, listTicks } from './chartLayout';
 
 describe('listTicks', () => {
   it.each([
@@ -18,5 +18,16 @@ describe('computeColumnSpan', () => {
 
   it('puts the first column on the right in a right-to-left layout', () => {
     expect(computeColumnSpan({ index: 0, count: 4, isRtl: true }, 0.5)).toEqual({ x: '81.25%', width: '12.5%' });
+  });
+});
+
+describe('canFitWeekdayNames', () => {
+  it.each([
+    [390, 1, true],
+    [320, 1, false],
+    [390, 2, false],
+    [768, 2, true],
+  ])('at width %i and fontScale %i is %s', (width, fontScale, expectedResult) => {
+    expect(canFitWeekdayNames({ width, fontScale })).toBe(expectedResult);
   });
 });

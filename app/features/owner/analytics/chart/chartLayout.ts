@@ -7,10 +7,16 @@ const MAX_BAR_HEIGHT = 180;
 const MIN_BAR_HEIGHT = 2;
 const MIN_AXIS_MAXIMUM = 4;
 const MAX_LABELLED_BAR_COUNT = 7;
+/** In a narrower window, the names of the weekdays would overlap at the default text size. */
+const MIN_WEEKDAY_WINDOW_WIDTH = 360;
 
 /** In a dense chart the bars are too narrow for a label each. */
 export function isDenseChart(barCount: number): boolean {
   return barCount > MAX_LABELLED_BAR_COUNT;
+}
+
+export function canFitWeekdayNames({ width, fontScale }: { width: number; fontScale: number }): boolean {
+  return width >= MIN_WEEKDAY_WINDOW_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE);
 }
 
 export function computeAxisMaximum(values: number[]): number {

@@ -23,6 +23,7 @@ test("a visitor's favorite is added after sign-in", async ({ page }) => {
   const session = await createMember('Samer');
 
   await pressFavoriteAndSignIn(page, store, session.user);
+  await getButton(page, 'Not now').click();
 
   await expect(getButton(page, 'Remove from favourites')).toBeVisible();
   await openFavorites(page);

@@ -6,6 +6,11 @@ export const mockApi = new MockAdapter(axios);
 
 beforeEach(() => mockApi.reset());
 
+export function disconnectServer() {
+  mockApi.reset();
+  mockApi.onAny().networkError();
+}
+
 export function createPage(entries, nextCursor = null) {
   return { data: entries, nextCursor };
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { OnboardingGate } from '../features/account/onboarding/OnboardingGate';
 import { NotificationHost } from '../features/common/notifications/NotificationHost';
 import { SignInPromptProvider } from '../features/common/session/SignInPromptProvider';
+import { FirstFavoritePrompt } from '../features/marketplace/stores/FirstFavoritePrompt';
 import { useLayoutDirection } from '../i18n/language';
 import { useTheme } from '../ui/theme';
 import { navigationRef } from './navigationRef';
@@ -31,6 +32,7 @@ export function AppNavigation(): ReactElement {
           </OfflineFrame>
         </SignInPromptProvider>
         <NotificationHost />
+        <FirstFavoritePrompt />
         <RootEffects />
       </NavigationContainer>
     </OnboardingGate>

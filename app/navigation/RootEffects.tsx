@@ -1,8 +1,10 @@
 import { useProfileSync } from '../features/account/settings/useProfileSync';
 import { useDeviceLocationSync } from '../features/common/location/useDeviceLocationSync';
+import { useOfflineOriginRestore } from '../features/common/location/useOfflineOriginRestore';
+import { useInbox } from '../features/common/notifications/useInbox';
 import { useCurrentUserRefresh } from '../features/common/session/useCurrentUserRefresh';
 import { useClaims } from '../features/marketplace/claims/useClaims';
-import { useFavoriteStores } from '../features/marketplace/stores/useFavoriteStores';
+import { useFavoritesPrefetch } from '../features/marketplace/stores/useFavoritesPrefetch';
 import { useReceiptQueueSync } from '../features/owner/wallet/useReceiptQueueSync';
 import { useConnectivitySync } from '../services/api/useConnectivitySync';
 import { useQueryFocusSync } from '../services/api/useQueryFocusSync';
@@ -14,9 +16,11 @@ export function RootEffects(): null {
   useCurrentUserRefresh();
   useProfileSync();
   useDeviceLocationSync();
+  useOfflineOriginRestore();
   useReceiptQueueSync();
-  // Loaded before their screens open, so that a new claim or favourite is cached when the connection is lost.
+  // Loaded before their screens open, so that they are cached when the connection is lost.
   useClaims('active');
-  useFavoriteStores();
+  useFavoritesPrefetch();
+  useInbox();
   return null;
 }

@@ -36,6 +36,7 @@ async function loadQueryClient(store: AppStore): Promise<QueryClient> {
       queryClient.invalidateQueries();
     } else {
       queryClient.resetQueries();
+      queryClient.getMutationCache().clear();
       deleteStoredQueries();
     }
   }

@@ -28,4 +28,12 @@ describe('loadStore', () => {
 
     expect(store.getState().preferences).toMatchObject({ language: 'en', theme: 'system' });
   });
+
+  it('restores the radius and no other filter', async () => {
+    await AsyncStorage.setItem('state.searchFilters', JSON.stringify({ radiusKm: 25, category: 'cafe' }));
+
+    const store = await loadStore();
+
+    expect(store.getState().searchFilters).toMatchObject({ radiusKm: 25, category: null });
+  });
 });

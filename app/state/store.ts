@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 
+import { unsavedPreferencesSlice } from '../features/account/settings/unsavedPreferencesSlice';
 import { searchFiltersSlice } from '../features/common/filters/searchFiltersSlice';
 import { lastPositionSlice, locationSlice } from '../features/common/location/locationSlice';
 import { preferencesSlice } from '../features/common/session/preferencesSlice';
@@ -16,13 +17,22 @@ const rootReducer = combineSlices(
   preferencesSlice,
   recentSearchesSlice,
   searchFiltersSlice,
+  unsavedPreferencesSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;
 
 /** Each is stored as JSON under `state.<slice name>`. */
-const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'lastPosition', 'preferences', 'recentSearches'];
+const PERSISTED_SLICE_NAMES: (keyof RootState)[] = [
+  'currentUser',
+  'lastPosition',
+  'location',
+  'preferences',
+  'recentSearches',
+  'searchFilters',
+  'unsavedPreferences',
+];
 
 /** A corrupt slice is `undefined`, which its reducer replaces with the initial state. The other slices still load. */
 function parseStoredSlice(json: string): unknown {
@@ -33,9 +43,19 @@ function parseStoredSlice(json: string): unknown {
   }
 }
 
-/** The preferences that an older version of the app stored lack the fields that were added since. */
-function addMissingPreferences(state: RootState): RootState {
-  return { ...state, preferences: { ...preferencesSlice.getInitialState(), ...state.preferences } };
+/** Of `location` and `searchFilters`, only the picked origin and the radius outlive a launch. */
+function createLaunchState(storedState: RootState): RootState {
+  const initialLocation = locationSlice.getInitialState();
+  const initialFilters = searchFiltersSlice.getInitialState();
+  const { preferences, location = initialLocation, searchFilters = initialFilters } = storedState;
+
+  return {
+    ...storedState,
+    // The preferences that an older version of the app stored lack the fields that were added since.
+    preferences: { ...preferencesSlice.getInitialState(), ...preferences },
+    location: { ...initialLocation, previousLaunchOrigin: location.pickedOrigin },
+    searchFilters: { ...initialFilters, radiusKm: searchFilters.radiusKm },
+  };
 }
 
 /** Resolves once the persisted slices have been read. */
@@ -51,7 +71,7 @@ export function loadStore(): Promise<AppStore> {
           prefix: 'state.',
           persistThrottle: 0,
           unserialize: parseStoredSlice,
-          migrate: addMissingPreferences,
+          migrate: createLaunchState,
         }),
       ),
   });

@@ -9,15 +9,10 @@ import { buildUser } from '../fixtures/users';
 import { fillFields, pressControl } from '../interactions';
 import { advanceTime } from '../launch';
 import { getLastQueryParams } from '../mapScreen';
-import { createPage, createPendingReply, listRequestBodies, mockApi } from '../mockApi';
+import { createPage, createPendingReply, disconnectServer, listRequestBodies, mockApi } from '../mockApi';
 import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 
 const RETRY_MESSAGE = 'Qareeb cannot be reached. Check your connection and try again.';
-
-function disconnectServer() {
-  mockApi.reset();
-  mockApi.onAny().networkError();
-}
 
 async function viewHomeOnline(stores = [buildNearbyStore()]) {
   mockApi.onGet('/stores').reply(({ params }) => [200, createPage(params.promoted ? [] : stores)]);

@@ -19,6 +19,19 @@ export const en = {
   },
   settingsLoadFailed: 'Your notification settings could not be loaded.',
   permissionRefused: 'Notifications for Qareeb are turned off on this phone.',
+  inboxOnly: {
+    offers: 'Offers still appear under the bell, without an alert.',
+    news: 'News and videos still appear under the bell, without an alert.',
+    activity: 'Reviews, replies and promotions still appear under the bell, without an alert.',
+  },
+  turnOff: 'Turn off',
+  offersPrompt: {
+    title: 'Hear about new offers?',
+    message: 'We will tell you when a favourite store starts an offer. You can change this in Account.',
+    accept: 'Notify me',
+    decline: 'Not now',
+    enabled: 'Offer notifications are on',
+  },
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -44,4 +57,17 @@ export const ar: ArabicStrings<typeof en> = {
   },
   settingsLoadFailed: 'تعذّر تحميل إعدادات الإشعارات.',
   permissionRefused: 'إشعارات قريب متوقفة على هذا الهاتف.',
+  inboxOnly: {
+    offers: 'ما زالت العروض تظهر في قائمة الإشعارات دون تنبيه.',
+    news: 'ما زالت الأخبار والفيديوهات تظهر في قائمة الإشعارات دون تنبيه.',
+    activity: 'ما زالت التقييمات والردود والترويج تظهر في قائمة الإشعارات دون تنبيه.',
+  },
+  turnOff: 'إيقاف',
+  offersPrompt: {
+    title: 'هل نخبرك بالعروض الجديدة؟',
+    message: 'يصلك إشعار حين يبدأ عرض في أحد متاجرك المفضلة. يمكنك تغيير ذلك من «حسابي».',
+    accept: 'نعم، أخبرني',
+    decline: 'ليس الآن',
+    enabled: 'تم تفعيل إشعارات العروض',
+  },
 };

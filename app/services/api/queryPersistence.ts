@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import type { ApiPath } from './apiTypes';
+import type { ApiPath, Schemas } from './apiTypes';
 import { schemaHashes } from './responseContracts.json';
 import { getVisibleData } from './visibleData';
 
@@ -24,6 +24,9 @@ const ESSENTIAL_PATHS: unknown[] = [
   '/me/claims/{id}',
   '/me/favorites',
   '/me/favorite-ids',
+  '/me/notifications',
+  '/me/notifications/unread-count',
+  '/me/notification-settings',
 ] satisfies ApiPath<'get'>[];
 
 const BROWSING_PATHS: ApiPath<'get'>[] = [
@@ -74,17 +77,29 @@ function toRestorableQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-function compareByPriority(first: StoredQuery, second: StoredQuery): number {
-  const essentialOrder =
-    Number(ESSENTIAL_PATHS.includes(second.queryKey[0])) - Number(ESSENTIAL_PATHS.includes(first.queryKey[0]));
-  return essentialOrder || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
+/** Essential queries come first, then the pages of favourite stores, then the rest. Each group is newest first. */
+function sortByPriority(queries: StoredQuery[]): StoredQuery[] {
+  const favoriteIdsQuery = queries.find(({ queryKey }) => queryKey[0] === '/me/favorite-ids');
+  const favoriteIds = favoriteIdsQuery?.state.data as Schemas['FavoriteIds'] | undefined;
+  const favoriteHashes = new Set(favoriteIds?.storeIds.map(id => hashKey(['/stores/{id}', { path: { id } }])));
+
+  function getRank({ queryKey, queryHash }: StoredQuery): number {
+    if (ESSENTIAL_PATHS.includes(queryKey[0])) {
+      return 0;
+    }
+    return favoriteHashes.has(queryHash) ? 1 : 2;
+  }
+
+  return [...queries].sort(
+    (first, second) => getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
 }
 
 function serializeWithinLimit(client: PersistedClient): string {
   const queries: StoredQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH;
 
-  for (const query of client.clientState.queries.map(toRestorableQuery).sort(compareByPriority)) {
+  for (const query of sortByPriority(client.clientState.queries).map(toRestorableQuery)) {
     remainingLength -= JSON.stringify(query).length;
     if (remainingLength < 0) {
       break;

@@ -4,7 +4,7 @@ import type { ApiPath, ApiResult } from './apiTypes';
 import { useIsOnline } from './connectivity';
 import { getVisibleData } from './visibleData';
 
-/** While offline, every cached result of `pathTemplate`, the most recently loaded first. Empty while online. */
+/** While offline, every viewed result of `pathTemplate`, the most recently loaded first. Empty while online. */
 export function useOfflineResults<Path extends ApiPath<'get'>>(
   pathTemplate: Path,
 ): { result: ApiResult<'get', Path>; loadedAt: string }[] {
@@ -16,6 +16,7 @@ export function useOfflineResults<Path extends ApiPath<'get'>>(
   }
   return queryCache
     .findAll({ queryKey: [pathTemplate] })
+    .filter(query => !query.meta?.isPrefetched)
     .map(query => query.state)
     .filter(state => getVisibleData(state) !== undefined)
     .sort((first, second) => second.dataUpdatedAt - first.dataUpdatedAt)

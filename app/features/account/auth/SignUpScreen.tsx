@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from '../../../i18n/language';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useApi } from '../../../services/api/apiClient';
 import { useAppDispatch } from '../../../state/hooks';
@@ -17,15 +16,16 @@ import { PasswordField } from './PasswordField';
 import { ProviderButtons } from './ProviderButtons';
 import { QuestionLink } from './QuestionLink';
 import { useAuthFlowExit } from './useAuthFlowExit';
+import { useInitialProfile } from './useInitialProfile';
 
 export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const initialProfile = useInitialProfile();
   const form = useForm({ defaultValues: { displayName: '', email: '', password: '' } });
   const signUp = useFormSubmit(form, async values => {
-    dispatch(startSession(await api.post('/auth/signup', { body: { ...values, language } })));
+    dispatch(startSession(await api.post('/auth/signup', { body: { ...values, ...initialProfile } })));
   });
   useAuthFlowExit({ opensVerification: true });
 

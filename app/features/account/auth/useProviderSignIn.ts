@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useLanguage } from '../../../i18n/language';
 import { useApi } from '../../../services/api/apiClient';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
@@ -8,6 +7,7 @@ import type { IdentityProviders } from '../../../services/device/identity/identi
 import { useServices } from '../../../services/services';
 import { useAppDispatch } from '../../../state/hooks';
 import { startSession } from '../../common/session/sessionSlices';
+import { useInitialProfile } from './useInitialProfile';
 
 type ProviderName = keyof IdentityProviders;
 
@@ -23,13 +23,13 @@ interface ProviderSignIn {
 export function useProviderSignIn(): ProviderSignIn {
   const api = useApi();
   const dispatch = useAppDispatch();
-  const language = useLanguage();
+  const initialProfile = useInitialProfile();
   const { identityProviders } = useServices();
   const { data: serverProviders } = useApiQuery('/auth/providers', {});
 
   async function requestSession(providerName: ProviderName): Promise<Schemas['Session'] | null> {
     const credential = await identityProviders[providerName]?.requestCredential();
-    return credential ? api.post(`/auth/${providerName}`, { body: { ...credential, language } }) : null;
+    return credential ? api.post(`/auth/${providerName}`, { body: { ...credential, ...initialProfile } }) : null;
   }
 
   const { mutate, isPending, variables } = useMutation({

@@ -1,42 +1,35 @@
 import type { RequestBody } from '../../../services/api/apiTypes';
-import { findCityById, findNearestCity } from '../../common/location/cityLookup';
+import { findProfileCity, findProfileCityId } from '../../common/location/profileCity';
 import type { Preferences } from '../../common/session/preferencesSlice';
 import type { User } from '../../common/session/sessionSlices';
-
-export type ProfileChanges = RequestBody<'updateProfile'>;
-
-function findProfileCityId({ lat, lng }: User): string | null {
-  return lat === null || lng === null ? null : (findNearestCity({ lat, lng })?.id ?? null);
-}
+import type { UnsavedPreferences } from './unsavedPreferencesSlice';
 
 /**
- * What the device adopts from the profile. `previousUser` is the profile as last seen, or `null` at a sign-in.
- * It never adopts `language`, which would switch under the reader, or `locationAsked`, which would suppress its prompt.
+ * What the device adopts from the profile during a session. That excludes `language`, which would switch under the
+ * reader, and `locationAsked`, which would suppress the device's prompt.
  */
 export function computePreferenceChanges(
   preferences: Preferences,
+  unsavedPreferences: UnsavedPreferences,
   user: User,
-  previousUser: User | null,
 ): Partial<Preferences> {
-  const cityId = findProfileCityId(user);
-  const hasUnsavedCity =
-    previousUser !== null && preferences.cityId !== null && preferences.cityId !== findProfileCityId(previousUser);
+  const cityId = unsavedPreferences.cityId ?? findProfileCityId(user);
 
   return {
-    ...(cityId !== null && cityId !== preferences.cityId && !hasUnsavedCity && { cityId }),
+    ...(cityId !== undefined && cityId !== preferences.cityId && { cityId }),
     ...(user.tutorialSeen && !preferences.tutorialSeen && { tutorialSeen: true }),
   };
 }
 
 /** What the profile adopts from the device. */
-export function computeProfileChanges(preferences: Preferences, user: User): ProfileChanges {
-  const { language, cityId, tutorialSeen, locationAsked } = preferences;
-  const city = findCityById(cityId);
-  const hasOtherCity = city !== undefined && (city.lat !== user.lat || city.lng !== user.lng);
-
+export function computeProfileChanges(
+  { tutorialSeen, locationAsked }: Preferences,
+  { language, cityId = null }: UnsavedPreferences,
+  user: User,
+): RequestBody<'updateProfile'> {
   return {
-    ...(language !== user.language && { language }),
-    ...(hasOtherCity && { city: city.en, lat: city.lat, lng: city.lng }),
+    ...(language && { language }),
+    ...findProfileCity(cityId),
     ...(tutorialSeen && !user.tutorialSeen && { tutorialSeen }),
     ...(locationAsked && !user.locationAsked && { locationAsked }),
   };

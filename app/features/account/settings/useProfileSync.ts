@@ -1,50 +1,54 @@
-import { noop, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { noop, useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useApi } from '../../../services/api/apiClient';
 import { useApiQuery } from '../../../services/api/queries';
-import { useAppDispatch, useAppSelector } from '../../../state/hooks';
-import { updatePreferences } from '../../common/session/preferencesSlice';
+import { useAppSelector, useAppStore } from '../../../state/hooks';
+import { adoptPreferences } from '../../common/session/preferencesSlice';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
 import { useUpdateCurrentUser } from '../../common/session/useUpdateCurrentUser';
-import { computePreferenceChanges, computeProfileChanges, type ProfileChanges } from './profileSyncRules';
+import { computePreferenceChanges, computeProfileChanges } from './profileSyncRules';
+import { markPreferencesSaved } from './unsavedPreferencesSlice';
 
-const SAVE_MUTATION_KEY = ['saveProfile'];
+/** Returns the function that sends the unsaved changes, if there are any. */
+function useSaveProfile(): () => void {
+  const api = useApi();
+  const store = useAppStore();
+  const storeUser = useUpdateCurrentUser();
+
+  // The state is read when the request starts, so a queued save cannot send one member's change as another's.
+  async function saveProfile(): Promise<void> {
+    const { preferences, unsavedPreferences, currentUser } = store.getState();
+    const body = currentUser ? computeProfileChanges(preferences, unsavedPreferences, currentUser) : {};
+    if (Object.keys(body).length > 0) {
+      storeUser(await api.patch('/me', { body }));
+      store.dispatch(markPreferencesSaved(unsavedPreferences));
+    }
+  }
+
+  // Mutations of one scope run in order, so the last change determines the stored value.
+  return useMutation({ scope: { id: 'profile' }, mutationFn: saveProfile, onError: noop }).mutate;
+}
 
 /** Reconciles the device's preferences with the member's profile. A failed save is repeated after the next reload. */
 export function useProfileSync(): void {
-  const api = useApi();
-  const dispatch = useAppDispatch();
-  const queryClient = useQueryClient();
+  const { dispatch } = useAppStore();
   const preferences = useAppSelector(state => state.preferences);
+  const unsavedPreferences = useAppSelector(state => state.unsavedPreferences);
   const user = useCurrentUser();
-  const storeUser = useUpdateCurrentUser();
-  const previousUserRef = useRef(user);
+  const saveProfile = useSaveProfile();
   const { dataUpdatedAt: reloadTime } = useApiQuery('/me', user && {});
 
-  const { mutate: saveProfile } = useMutation({
-    mutationKey: SAVE_MUTATION_KEY,
-    mutationFn: (body: ProfileChanges) => api.patch('/me', { body }),
-    onSuccess: savedUser => {
-      previousUserRef.current = savedUser;
-      storeUser(savedUser);
-    },
-    onError: noop,
-  });
-
   useEffect(() => {
-    const previousUser = previousUserRef.current;
-    previousUserRef.current = user;
     if (!user) {
       return;
     }
 
-    const preferenceChanges = computePreferenceChanges(preferences, user, previousUser);
-    const profileChanges = computeProfileChanges(preferences, user);
+    const preferenceChanges = computePreferenceChanges(preferences, unsavedPreferences, user);
     if (Object.keys(preferenceChanges).length > 0) {
-      dispatch(updatePreferences(preferenceChanges));
-    } else if (Object.keys(profileChanges).length > 0 && !queryClient.isMutating({ mutationKey: SAVE_MUTATION_KEY })) {
-      saveProfile(profileChanges);
+      dispatch(adoptPreferences(preferenceChanges));
+    } else {
+      saveProfile();
     }
-  }, [dispatch, preferences, queryClient, reloadTime, saveProfile, user]);
+  }, [dispatch, preferences, reloadTime, saveProfile, unsavedPreferences, user]);
 }

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Category } from '../categories/categories';
 import { DEFAULT_RADIUS_KM } from '../location/radius';
+import { endSession } from '../session/sessionSlices';
 import { DEFAULT_FLAGS, type Flags, listActiveFlags } from './flagFilters';
 
 interface SearchFilters extends Flags {
@@ -18,6 +19,9 @@ export const searchFiltersSlice = createSlice({
     updateSearchFilters: (filters, { payload }: PayloadAction<Partial<SearchFilters>>) => ({ ...filters, ...payload }),
     /** Keeps `radiusKm`. */
     clearSearchFilters: ({ radiusKm }) => ({ ...initialState, radiusKm }),
+  },
+  extraReducers: builder => {
+    builder.addCase(endSession, () => initialState);
   },
 });
 

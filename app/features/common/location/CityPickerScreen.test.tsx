@@ -107,6 +107,16 @@ describe('CityPickerScreen', () => {
     expect(screen.getByTestId('profileCity')).toHaveTextContent('Berlin');
   });
 
+  it('offers the system settings when a blocked location is requested', async () => {
+    const permissions = createFakePermissions({ status: 'blocked' });
+    await renderPicker('browse', { services: { permissions } });
+    await pressControl('Use my location');
+
+    await pressControl('Open settings');
+
+    expect(permissions.openSettings).toHaveBeenCalled();
+  });
+
   it('explains why a blocked location cannot be used', async () => {
     await renderPicker('browse', { services: { permissions: createFakePermissions({ status: 'blocked' }) } });
 

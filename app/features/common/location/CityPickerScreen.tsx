@@ -12,6 +12,7 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import type { City } from './cityLookup';
 import { getCountryNames } from './citySearch';
+import { LocationBanner } from './LocationBanner';
 import { OriginOptionRow } from './OriginOptionRow';
 import { useCitySections } from './useCitySections';
 import { useCitySelection } from './useCitySelection';
@@ -22,7 +23,8 @@ export function CityPickerScreen({ route }: StackScreenProps<'CityPicker'>): Rea
   const language = useLanguage();
   const [searchText, setSearchText] = useState('');
   const sections = useCitySections(searchText);
-  const { selectedCityId, isDeviceSelected, isLocating, selectCity, selectDevice } = useCitySelection(purpose);
+  const { selectedCityId, isDeviceSelected, isLocating, hasLocatingFailed, selectCity, selectDevice } =
+    useCitySelection(purpose);
 
   function renderCity(city: City): ReactElement {
     const isSelected = city.id === selectedCityId;
@@ -39,15 +41,18 @@ export function CityPickerScreen({ route }: StackScreenProps<'CityPicker'>): Rea
   }
 
   const deviceOption = (
-    <OriginOptionRow
-      icon="crosshairs-gps"
-      tone="primary"
-      label={t('location.useMyLocation')}
-      details={[t('location.useMyLocationHint')]}
-      isSelected={isDeviceSelected}
-      isLoading={isLocating}
-      onPress={selectDevice}
-    />
+    <>
+      <OriginOptionRow
+        icon="crosshairs-gps"
+        tone="primary"
+        label={t('location.useMyLocation')}
+        details={[t('location.useMyLocationHint')]}
+        isSelected={isDeviceSelected}
+        isLoading={isLocating}
+        onPress={selectDevice}
+      />
+      {hasLocatingFailed && <LocationBanner />}
+    </>
   );
 
   return (

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
+import { endSession } from '../session/sessionSlices';
 
 interface DeviceLocation {
   /** 'unavailable' means that permission is granted but the device gave no position. */
@@ -17,9 +18,18 @@ interface PickedOrigin extends Coordinates {
 interface LocationState {
   device: DeviceLocation;
   pickedOrigin: PickedOrigin | null;
+  /** The `pickedOrigin` with which the previous launch ended. */
+  previousLaunchOrigin: PickedOrigin | null;
+  /** The user closed the Map's LocationBanner. */
+  isBannerDismissed: boolean;
 }
 
-const initialState: LocationState = { device: { status: 'locating', position: null }, pickedOrigin: null };
+const initialState: LocationState = {
+  device: { status: 'locating', position: null },
+  pickedOrigin: null,
+  previousLaunchOrigin: null,
+  isBannerDismissed: false,
+};
 
 export const locationSlice = createSlice({
   name: 'location',
@@ -37,10 +47,15 @@ export const locationSlice = createSlice({
       }
     },
     setPickedOrigin: (state, { payload }: PayloadAction<PickedOrigin | null>) => ({ ...state, pickedOrigin: payload }),
+    setIsBannerDismissed: (state, { payload }: PayloadAction<boolean>) => ({ ...state, isBannerDismissed: payload }),
+    restorePickedOrigin: state => ({ ...state, pickedOrigin: state.pickedOrigin ?? state.previousLaunchOrigin }),
+  },
+  extraReducers: builder => {
+    builder.addCase(endSession, ({ device }) => ({ ...initialState, device }));
   },
 });
 
-export const { setDeviceLocation, setPickedOrigin } = locationSlice.actions;
+export const { setDeviceLocation, setPickedOrigin, setIsBannerDismissed, restorePickedOrigin } = locationSlice.actions;
 
 /** The device position of the cached lists. It is persisted, so that a launch can show them before it has a position. */
 export const lastPositionSlice = createSlice({

@@ -16,6 +16,7 @@ interface CitySelection {
   selectedCityId: string | null | undefined;
   isDeviceSelected: boolean;
   isLocating: boolean;
+  hasLocatingFailed: boolean;
   selectCity: (city: City) => void;
   selectDevice: () => void;
 }
@@ -27,17 +28,19 @@ export function useCitySelection(purpose: StackRoutes['CityPicker']['purpose']):
   const dispatch = useAppDispatch();
   const origin = useSearchOrigin();
   const profileCityId = useAppSelector(state => state.preferences.cityId);
+  const isLocationOff = useAppSelector(state => ['denied', 'unavailable'].includes(state.location.device.status));
   const positionMutation = useMutation({ mutationFn: useRequestPosition() });
   const isBrowsing = purpose === 'browse';
   const isOriginCity = origin?.source === 'pickedCity' || origin?.source === 'profileCity';
   const originCityId = isOriginCity ? origin.city?.id : null;
 
   function selectCity({ id, lat, lng }: City): void {
-    if (!isBrowsing || profileCityId === null) {
+    const isTemporary = isBrowsing && !isLocationOff;
+    if (!isTemporary || profileCityId === null) {
       dispatch(updatePreferences({ cityId: id }));
     }
     // A picked origin has priority over the profile city, so it would hide a change of that city.
-    dispatch(setPickedOrigin(isBrowsing ? { source: 'pickedCity', lat, lng } : null));
+    dispatch(setPickedOrigin(isTemporary ? { source: 'pickedCity', lat, lng } : null));
     navigation.goBack();
   }
 
@@ -57,6 +60,7 @@ export function useCitySelection(purpose: StackRoutes['CityPicker']['purpose']):
     selectedCityId: isBrowsing ? originCityId : profileCityId,
     isDeviceSelected: isBrowsing && origin?.source === 'device',
     isLocating: positionMutation.isPending,
+    hasLocatingFailed: positionMutation.data === null,
     selectCity,
     // The callback of mutate() is skipped if the picker closes before the position arrives.
     selectDevice: () =>

@@ -32,6 +32,14 @@ describe('InboxScreen', () => {
     expect(headings).toEqual(['Notifications', 'Today', 'Last 7 days', 'Earlier']);
   });
 
+  it("requests the device's language and not the profile's", async () => {
+    mockInbox([]);
+
+    await renderScreen(InboxScreen, { user: buildUser({ language: 'ar' }) });
+
+    expect(mockApi.history.get.find(({ url }) => url === '/me/notifications').params.language).toBe('en');
+  });
+
   it('marks only the unread rows', async () => {
     mockInbox([buildNotification(), buildNotification({ id: 'notification-2', isRead: true })]);
 

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useApi } from '../../../services/api/apiClient';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries, useRefreshScreen } from '../../../services/api/invalidation';
-import { useApiQuery, usePagedApiQuery } from '../../../services/api/queries';
+import { useApiQuery } from '../../../services/api/queries';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
@@ -21,6 +21,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
 import { InboxSkeleton } from './InboxSkeleton';
 import { NotificationRow } from './NotificationRow';
 import { NotificationToggles } from './NotificationToggles';
+import { useInbox } from './useInbox';
 import { useOpenNotification } from './useOpenNotification';
 
 function getPeriod({ createdAt }: Schemas['Notification']): 'today' | 'week' | 'earlier' {
@@ -47,7 +48,7 @@ function MarkAllReadLink({ until }: { until: string }): ReactElement | null {
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
-  const inboxQuery = usePagedApiQuery('/me/notifications', {});
+  const inboxQuery = useInbox();
   const refreshScreen = useRefreshScreen();
   const openNotification = useOpenNotification(CommonActions.navigate);
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);

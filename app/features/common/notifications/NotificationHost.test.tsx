@@ -9,6 +9,7 @@ import { advanceTime } from '../../../../test/launch';
 import { listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { useApiQuery } from '../../../services/api/queries';
+import { LanguageChip } from '../session/LanguageChip';
 import { useSignOut } from '../session/useSignOut';
 import { BellButton } from './BellButton';
 import { NotificationHost } from './NotificationHost';
@@ -19,6 +20,7 @@ function HostScreen() {
   return (
     <>
       <BellButton />
+      <LanguageChip />
       <Button title="Sign out" onPress={useSignOut()} />
       <NotificationHost />
     </>
@@ -45,8 +47,16 @@ describe('push registration', () => {
   it("sends a member's token without a permission prompt", async () => {
     const { push } = await renderHost();
 
-    expect(listRequestBodies('put', '/me/push-token')).toEqual([{ token: 'push-token' }]);
+    expect(listRequestBodies('put', '/me/push-token')).toEqual([{ token: 'push-token', language: 'en' }]);
     expect(push.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('is repeated when the language changes', async () => {
+    await renderHost();
+
+    await pressControl('العربية');
+
+    expect(listRequestBodies('put', '/me/push-token').at(-1)).toMatchObject({ language: 'ar' });
   });
 
   it('does not happen for a visitor', async () => {

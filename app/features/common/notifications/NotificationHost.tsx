@@ -6,7 +6,6 @@ import { AccessibilityInfo } from 'react-native';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { invalidateEntity } from '../../../services/api/invalidation';
 import { useServices } from '../../../services/services';
-import type { User } from '../session/sessionSlices';
 import { useCurrentUser } from '../session/useCurrentUser';
 import { NotificationBanner } from './NotificationBanner';
 import { NOTIFICATION_KINDS } from './notificationKinds';
@@ -15,7 +14,7 @@ import { usePushMessages } from './usePushMessages';
 
 const BANNER_DURATION_MS = 8000;
 
-function MemberNotificationHost({ user }: { user: User }): ReactElement | null {
+function MemberNotificationHost(): ReactElement | null {
   const { push } = useServices();
   const queryClient = useQueryClient();
   // 'navigate' would replace the params of the current screen when that is of the subject's route.
@@ -33,11 +32,6 @@ function MemberNotificationHost({ user }: { user: User }): ReactElement | null {
       setNotification(message.notification);
     }
   });
-
-  // The server composes the inbox in the language of the profile.
-  useEffect(() => {
-    invalidateEntity(queryClient, 'notification');
-  }, [queryClient, user.language]);
 
   useEffect(() => {
     if (!notification) {
@@ -67,5 +61,5 @@ function MemberNotificationHost({ user }: { user: User }): ReactElement | null {
 export function NotificationHost(): ReactElement | null {
   const user = useCurrentUser();
 
-  return user && <MemberNotificationHost key={user.id} user={user} />;
+  return user && <MemberNotificationHost key={user.id} />;
 }

@@ -73,6 +73,20 @@ describe('NotificationToggles', () => {
     expect(permissions.openSettings).toHaveBeenCalled();
   });
 
+  it('says what still reaches the inbox after a refusal', async () => {
+    await renderSettings({ isRefused: true });
+
+    expect(screen.getByText(/still appear under the bell/)).toHaveTextContent(/^Reviews, replies and promotions/);
+  });
+
+  it('turns off what still reaches the inbox after a refusal', async () => {
+    await renderSettings({ isRefused: true });
+
+    await pressControl('Turn off');
+
+    expect(listRequestBodies('patch', SETTINGS_PATH)).toEqual([{ activity: false }]);
+  });
+
   it('restores the toggles once the permission is granted in the system settings', async () => {
     const { push } = await renderSettings({ isRefused: true });
 

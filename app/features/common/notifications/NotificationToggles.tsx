@@ -27,6 +27,8 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
   const { isRefused, requestPermission } = usePushPermission();
   const { data: settings, isLoadingError, refetch } = useApiQuery('/me/notification-settings', {});
   const { mutate: saveToggle, error: saveError } = useSaveToggle();
+  // The settings belong to the account and the permission to this phone, so a refusal does not stop the inbox.
+  const inboxOnlyToggles = TOGGLES.filter(({ name }) => isRefused && settings?.[name]);
 
   async function changeToggle(change: ToggleChange): Promise<void> {
     if (!change.isOn || (await requestPermission())) {
@@ -61,6 +63,15 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
           action={<TextLink label={t('common.openSettings')} onPress={permissions.openSettings} />}
         />
       )}
+      {inboxOnlyToggles.map(({ name }) => (
+        <Notice
+          key={name}
+          tone="neutral"
+          icon="bell-outline"
+          message={t(`notifications.inboxOnly.${name}`)}
+          action={<TextLink label={t('notifications.turnOff')} onPress={() => saveToggle({ name, isOn: false })} />}
+        />
+      ))}
       {isLoadingError && (
         <Notice
           tone="neutral"

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useLanguage } from '../../../i18n/language';
 import { useApi } from '../../../services/api/apiClient';
 import { replaceUnknownValues } from '../../../services/api/unknownValues';
 import type { PushListener, PushMessage } from '../../../services/device/push/push';
@@ -14,11 +15,12 @@ function replaceUnknownKind(message: PushMessage): PushMessage {
     : message;
 }
 
-/** Registers the device's push token for each session, and calls `listener` until that session ends. */
+/** Registers the device's push token for each session and language, and calls `listener` until the session ends. */
 export function usePushMessages(listener: PushListener): void {
   const api = useApi();
   const { push } = useServices();
   const bearerToken = useAppSelector(state => state.bearerToken);
+  const language = useLanguage();
   const handleMessage = useEffectEvent(listener);
 
   useEffect(() => {
@@ -32,7 +34,7 @@ export function usePushMessages(listener: PushListener): void {
 
     async function registerToken(): Promise<boolean> {
       try {
-        await api.put('/me/push-token', { body: { token: await push.getToken() } });
+        await api.put('/me/push-token', { body: { token: await push.getToken(), language } });
         return true;
       } catch {
         return false;
@@ -58,5 +60,5 @@ export function usePushMessages(listener: PushListener): void {
       unsubscribe?.();
       push.deleteToken();
     };
-  }, [api, bearerToken, push]);
+  }, [api, bearerToken, language, push]);
 }

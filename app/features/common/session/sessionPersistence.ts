@@ -3,7 +3,7 @@ import { noop } from '@tanstack/react-query';
 import type { TokenStorage } from '../../../services/device/tokenStorage/tokenStorage';
 import type { AppStore } from '../../../state/store';
 import { subscribeToValue } from '../../../state/subscribeToValue';
-import { endSession, startSession } from './sessionSlices';
+import { endSession, resumeSession } from './sessionSlices';
 
 /** Restores the session of the previous launch, and from then on mirrors the bearer token to `tokenStorage`. */
 export async function restoreSession(store: AppStore, tokenStorage: TokenStorage): Promise<void> {
@@ -12,7 +12,7 @@ export async function restoreSession(store: AppStore, tokenStorage: TokenStorage
   const token = await tokenStorage.readToken().catch(() => null);
 
   if (user) {
-    store.dispatch(token ? startSession({ user, token }) : endSession());
+    store.dispatch(token ? resumeSession(token) : endSession());
   } else if (token) {
     // The iOS keychain outlives an uninstall, and the stored user does not. The next launch repeats a failed deletion.
     await tokenStorage.writeToken(null).catch(noop);

@@ -5,6 +5,8 @@ import type { Schemas } from '../../../services/api/apiTypes';
 export type User = Schemas['User'];
 
 export const startSession = createAction<Schemas['Session']>('session/startSession');
+/** Continues the stored user's session at a launch. The payload is the bearer token. */
+export const resumeSession = createAction<string>('session/resumeSession');
 export const endSession = createAction('session/endSession');
 
 export const currentUserSlice = createSlice({
@@ -26,7 +28,10 @@ export const bearerTokenSlice = createSlice({
   initialState: null as string | null,
   reducers: {},
   extraReducers: builder => {
-    builder.addCase(startSession, (_token, { payload }) => payload.token).addCase(endSession, () => null);
+    builder
+      .addCase(startSession, (_token, { payload }) => payload.token)
+      .addCase(resumeSession, (_token, { payload }) => payload)
+      .addCase(endSession, () => null);
   },
 });
 

@@ -2,11 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../../services/services';
-import { useAppSelector } from '../../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { Screen } from '../../../ui/Screen';
 import { createThemedStyles, shadows } from '../../../ui/theme';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { LocationBanner } from '../../common/location/LocationBanner';
+import { setIsBannerDismissed } from '../../common/location/locationSlice';
 import { MapBanner } from '../banners/MapBanner';
 import { MapControls } from './MapControls';
 import { NoOriginView } from './NoOriginView';
@@ -19,13 +20,14 @@ export function MapScreen(): ReactElement {
   const searchQuery = useStoreSearchQuery();
   const [mode, setMode] = useState<'map' | 'radar'>('map');
   const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
-  const [isLocationBannerDismissed, setIsLocationBannerDismissed] = useState(false);
+  const dispatch = useAppDispatch();
+  const isLocationBannerDismissed = useAppSelector(state => state.location.isBannerDismissed);
   const [isAdHidden, setIsAdHidden] = useState(false);
 
   /** One banner at a time, because two would cover most of a small map. */
   function renderBanner(): ReactElement | null {
     if (!isDeviceLocated && !isLocationBannerDismissed) {
-      return <LocationBanner onDismiss={() => setIsLocationBannerDismissed(true)} style={styles.locationBanner} />;
+      return <LocationBanner onDismiss={() => dispatch(setIsBannerDismissed(true))} style={styles.locationBanner} />;
     }
     return isAdHidden ? null : <MapBanner onHide={() => setIsAdHidden(true)} />;
   }

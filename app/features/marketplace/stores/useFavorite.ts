@@ -8,6 +8,7 @@ import { useCurrentUser } from '../../common/session/useCurrentUser';
 
 const FAVORITE_IDS_PATH = '/me/favorite-ids';
 const FAVORITE_IDS_FILTER = { queryKey: [FAVORITE_IDS_PATH] };
+const FAVORITE_MUTATION_KEY = ['favorite'];
 
 interface Favorite {
   isFavorite: boolean;
@@ -20,7 +21,7 @@ export function useFavorite(storeId: string): Favorite {
   const queryClient = useQueryClient();
   const user = useCurrentUser();
   const { data: savedIds } = useApiQuery(FAVORITE_IDS_PATH, user && {});
-  const mutationKey = ['favorite', storeId];
+  const mutationKey = [...FAVORITE_MUTATION_KEY, storeId];
 
   function cacheSavedValue(isFavorite: boolean): void {
     queryClient.setQueriesData<Schemas['FavoriteIds']>(FAVORITE_IDS_FILTER, cachedIds => {
@@ -60,4 +61,15 @@ export function useFavorite(storeId: string): Favorite {
     isFavorite: pendingValues.at(-1) ?? savedIds?.storeIds.includes(storeId) ?? false,
     setIsFavorite: mutate,
   };
+}
+
+/** True if the latest change on this device added the member's only favourite. */
+export function useHasAddedFirstFavorite(): boolean {
+  const isAddition = useMutationState({
+    filters: { mutationKey: FAVORITE_MUTATION_KEY },
+    select: ({ state }) => state.status === 'success' && state.variables === true,
+  }).at(-1);
+  const { data: savedIds } = useApiQuery(FAVORITE_IDS_PATH, isAddition ? {} : null);
+
+  return savedIds?.storeIds.length === 1;
 }

@@ -28,6 +28,18 @@ describe('the inbox', () => {
     expect(secondPage).toMatchObject({ data: [{ id: older.id }], nextCursor: null });
   });
 
+  it.each([
+    ['the requested language', { language: 'en' }, 'New article'],
+    ["the profile's language by default", {}, 'مقال جديد'],
+  ])('is in %s', async (_description, query, expectedTitle) => {
+    const member = await createUser({ language: 'ar' });
+    await createNotification(member);
+
+    const response = await member.api.get('/me/notifications').query(query);
+
+    expect(response.body.data).toMatchObject([{ title: expectedTitle }]);
+  });
+
   it("omits another member's notifications", async () => {
     await createInbox();
 

@@ -1,15 +1,16 @@
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
+import type { Language } from '../../platform/users/schemas.ts';
 import { selectVisibleNotifications, toNotification } from './notificationRows.ts';
 import { MAX_UNREAD_COUNT, type Notification } from './schemas.ts';
 
 export async function listNotifications(
   { database, user, now, baseUrl }: MemberContext,
-  pageQuery: NewestFirstQuery,
+  { language, ...pageQuery }: NewestFirstQuery & { language?: Language },
 ): Promise<Page<Notification>> {
   const query = selectVisibleNotifications(database, now).selectAll().where('userId', '=', user.id);
-  return mapPage(await fetchNewestFirstPage(query, 'inbox', pageQuery), row => toNotification(baseUrl, row));
+  return mapPage(await fetchNewestFirstPage(query, 'inbox', pageQuery), row => toNotification(baseUrl, row, language));
 }
 
 export async function countUnreadNotifications({ database, user, now }: MemberContext): Promise<number> {

@@ -53,12 +53,13 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
   return database.selectFrom(rows.as('inbox'));
 }
 
-export function toNotification(baseUrl: string, row: NotificationRow): Notification {
+/** `language` defaults to that of the recipient's profile. */
+export function toNotification(baseUrl: string, row: NotificationRow, language = row.language): Notification {
   const { id, kind, storeId, itemId, offerId, postId, isRead, createdAt } = row;
   return {
     id,
     kind,
-    ...composeNotificationText(row.kind, row.language, row),
+    ...composeNotificationText(row.kind, language, row),
     stars: kind === 'review' ? row.stars : null,
     thumbnailUrl: row.imageId && buildThumbnailUrl(baseUrl, row.imageId),
     storeId,

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
-import { createPageSchema, newestFirstQuerySchema } from '../../../http/pagination.ts';
+import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
 import { timestampInputSchema } from '../../../input/timestamps.ts';
 import { countUnreadNotifications, listNotifications, markInboxRead, markNotificationRead } from './inbox.ts';
 import { savePushToken } from './push/pushTokens.ts';
-import { notificationSchema, notificationSettingsSchema, pushTokenInputSchema, unreadCountSchema } from './schemas.ts';
+import {
+  inboxQuerySchema,
+  notificationSchema,
+  notificationSettingsSchema,
+  pushTokenInputSchema,
+  unreadCountSchema,
+} from './schemas.ts';
 import { getNotificationSettings, updateNotificationSettings } from './settings.ts';
 
 export const notificationRoutes = [
@@ -16,7 +22,7 @@ export const notificationRoutes = [
     method: 'get',
     path: '/me/notifications',
     access: 'member',
-    query: newestFirstQuerySchema,
+    query: inboxQuerySchema,
     response: { status: 200, schema: createPageSchema(notificationSchema) },
     handleRequest: (context, { query }) => listNotifications(context, query),
   }),
@@ -76,6 +82,6 @@ export const notificationRoutes = [
     access: 'member',
     body: pushTokenInputSchema,
     response: { status: 204 },
-    handleRequest: (context, { body }) => savePushToken(context, body.token),
+    handleRequest: (context, { body }) => savePushToken(context, body),
   }),
 ];

@@ -130,3 +130,21 @@ describe('a provider that is not configured', () => {
     expect(response.status).toBe(503);
   });
 });
+
+describe("the visitor's city in a provider sign-in", () => {
+  const profileCity = { city: 'Munich', lat: 48.1374, lng: 11.5755 };
+
+  it('is stored in a new account', async () => {
+    const response = await postGoogleSignIn({ body: { profileCity } });
+
+    expect(response.body.user).toMatchObject(profileCity);
+  });
+
+  it('is not stored in an existing account', async () => {
+    await postGoogleSignIn();
+
+    const response = await postGoogleSignIn({ body: { profileCity } });
+
+    expect(response.body.user.city).toBe('');
+  });
+});

@@ -6,7 +6,7 @@ import type { Identity } from '../../../integrations/identity/idTokens.ts';
 import { displayNameSchema, type Language, MAX_DISPLAY_NAME_LENGTH } from '../users/schemas.ts';
 import { enqueueCodeMail } from './codeMailJob.ts';
 import { createEmailTakenError } from './emailVerification.ts';
-import type { Session } from './schemas.ts';
+import type { InitialProfile, Session } from './schemas.ts';
 import { createSession } from './sessions.ts';
 import { transferUnverifiedAccount } from './unverifiedAccounts.ts';
 
@@ -35,7 +35,7 @@ async function findLinkedUserId(
 async function findOrCreateUser(
   transaction: DatabaseTransaction,
   identity: Identity,
-  language: Language,
+  { language, profileCity }: InitialProfile,
   now: Date,
 ): Promise<string> {
   const { provider: authProvider, email, isEmailVerified } = identity;
@@ -52,6 +52,7 @@ async function findOrCreateUser(
       displayName: displayName ?? DEFAULT_DISPLAY_NAMES[language],
       authProvider,
       language,
+      ...profileCity,
       createdAt: now,
     })
     .onConflict(conflict => conflict.column('email').doNothing())
@@ -80,7 +81,7 @@ async function findOrCreateUser(
 export async function signInWithProvider<Credential>(
   { database, now }: RequestContext,
   verifier: { verifyCredential: (credential: Credential) => Promise<Identity> } | undefined,
-  input: NoInfer<Credential> & { language: Language },
+  input: NoInfer<Credential> & InitialProfile,
 ): Promise<Session> {
   if (!verifier) {
     throw new ApiError('service_unavailable', 'The identity provider is not configured on this server');
@@ -90,8 +91,7 @@ export async function signInWithProvider<Credential>(
 
   return database.transaction().execute(async transaction => {
     const userId =
-      (await findLinkedUserId(transaction, identity)) ??
-      (await findOrCreateUser(transaction, identity, input.language, now));
+      (await findLinkedUserId(transaction, identity)) ?? (await findOrCreateUser(transaction, identity, input, now));
     await transaction
       .insertInto('identities')
       .values({ provider, subject, userId, appleRefreshToken, appleClientId })

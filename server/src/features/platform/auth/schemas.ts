@@ -3,19 +3,21 @@ import { z } from 'zod';
 import { createDigitCodeSchema } from '../../../input/digitCodes.ts';
 import { emailSchema } from '../../../input/emails.ts';
 import { limitCodePoints } from '../../../input/text.ts';
-import { displayNameSchema, languageSchema, userSchema } from '../users/schemas.ts';
+import { displayNameSchema, languageSchema, profileCitySchema, userSchema } from '../users/schemas.ts';
 import { CODE_DIGIT_COUNTS } from './emailCodes.ts';
 
 const MAX_PASSWORD_LENGTH = 128;
 
 const newPasswordSchema = limitCodePoints(z.string(), 8, MAX_PASSWORD_LENGTH);
 const currentPasswordSchema = limitCodePoints(z.string(), 1, MAX_PASSWORD_LENGTH);
+const initialCitySchema = profileCitySchema.optional().meta({ description: 'Stored only if the account is new.' });
 
 export const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
   displayName: displayNameSchema,
   language: languageSchema.optional(),
+  profileCity: initialCitySchema,
 });
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
@@ -39,7 +41,11 @@ export const changePasswordSchema = z.object({
   newPassword: newPasswordSchema,
 });
 
-export const providerSignInSchema = z.object({ idToken: z.string(), language: languageSchema.default('ar') });
+export const providerSignInSchema = z.object({
+  idToken: z.string(),
+  language: languageSchema.default('ar'),
+  profileCity: initialCitySchema,
+});
 
 export const appleSignInSchema = providerSignInSchema.extend({
   nonce: z.string().meta({ description: 'The raw value whose SHA-256 is the nonce claim of idToken.' }),
@@ -52,6 +58,7 @@ export const configuredProvidersSchema = z.object({ google: z.boolean(), apple: 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
 
 export type SignUpInput = z.infer<typeof signUpSchema>;
+export type InitialProfile = Omit<z.infer<typeof providerSignInSchema>, 'idToken'>;
 export type SignInInput = z.infer<typeof signInSchema>;
 export type ResetPasswordInput = z.infer<typeof resetPasswordSchema>;
 export type ChangePasswordInput = z.infer<typeof changePasswordSchema>;

@@ -13,6 +13,15 @@ describe('POST /auth/signup', () => {
     expect(response.body).toMatchObject({ displayName: 'ريم', emailVerified: false, language: 'ar', coinBalance: 0 });
   });
 
+  it("stores the visitor's city", async () => {
+    const profileCity = { city: 'Munich', lat: 48.1374, lng: 11.5755 };
+    const member = await signUpUser({ profileCity });
+
+    const response = await member.api.get('/me');
+
+    expect(response.body).toMatchObject(profileCity);
+  });
+
   it('rejects an address that differs from an existing one only in case and spaces', async () => {
     await signUpUser({ email: 'reem@example.com' });
 

@@ -17,7 +17,10 @@ export async function createSession(database: Database, userId: string, now: Dat
   return { token: await issueBearerToken(database, userId, now), user: await getUser(database, userId) };
 }
 
-export async function signUp(context: RequestContext, { password, ...profile }: SignUpInput): Promise<Session> {
+export async function signUp(
+  context: RequestContext,
+  { password, profileCity, ...profile }: SignUpInput,
+): Promise<Session> {
   await consumeRateLimit(context, SIGN_UP_LIMIT, context.clientIp);
   await assertEmailAvailable(context.database, profile.email);
   await consumeRateLimit(context, CODE_MAIL_LIMIT, profile.email);
@@ -26,7 +29,7 @@ export async function signUp(context: RequestContext, { password, ...profile }: 
   return context.database.transaction().execute(async transaction => {
     const { id: userId } = await transaction
       .insertInto('users')
-      .values({ ...profile, passwordHash, createdAt: context.now })
+      .values({ ...profile, ...profileCity, passwordHash, createdAt: context.now })
       .onConflict(conflict => conflict.column('email').doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(() => createEmailTakenError());

@@ -41,6 +41,8 @@ export const profileChangesSchema = z
   })
   .partial();
 
+export const profileCitySchema = profileChangesSchema.pick({ city: true, lat: true, lng: true }).required();
+
 export type Language = z.infer<typeof languageSchema>;
 export type User = z.infer<typeof userSchema>;
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;

@@ -2,6 +2,7 @@ import type { WebSocket } from 'ws';
 
 import type { Database } from '../../../../database/connection.ts';
 import type { Dependencies } from '../../../../dependencies.ts';
+import type { Language } from '../../../platform/users/schemas.ts';
 import { selectVisibleNotifications, toNotification } from '../notificationRows.ts';
 import type { Broadcast, NotificationBatch } from './broadcasts.ts';
 import { CLOSE_CODES, sendMessage } from './protocol.ts';
@@ -12,6 +13,8 @@ interface Connection {
   userId: string;
   /** The origin for the URLs in a notification. */
   baseUrl: string;
+  /** The language that the device registered, if any. */
+  language?: Language;
 }
 
 /** The authenticated connections of one server instance, by the id of their `auth_tokens` row. */
@@ -37,7 +40,12 @@ export async function authenticateSocket(
     socket.close(CLOSE_CODES.tokenInvalid);
     return;
   }
-  addConnection(connections, session.authTokenId, { socket, baseUrl, userId: session.userId });
+  addConnection(connections, session.authTokenId, {
+    socket,
+    baseUrl,
+    userId: session.userId,
+    language: session.language ?? undefined,
+  });
 
   // A revocation that was broadcast during the first query found no connection to close.
   const currentSession = await findPushSession(database, pushToken);
@@ -66,10 +74,10 @@ async function pushNotifications(
     .where('kind', '=', kind)
     .where('userId', 'in', connectedUserIds)
     .execute();
-  for (const { socket, userId, baseUrl } of recipientConnections) {
+  for (const { socket, userId, baseUrl, language } of recipientConnections) {
     const recipientRow = rows.find(row => row.userId === userId);
     if (recipientRow) {
-      sendMessage(socket, { type: 'notification', notification: toNotification(baseUrl, recipientRow) });
+      sendMessage(socket, { type: 'notification', notification: toNotification(baseUrl, recipientRow, language) });
     }
   }
 }

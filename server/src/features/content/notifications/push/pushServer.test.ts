@@ -69,6 +69,23 @@ describe('push delivery', () => {
     expect(await messages).toMatchObject([{ type: 'notification' }, { type: 'notification' }]);
   });
 
+  it.each([
+    ["the device's language", 'en', /^Review of/],
+    ["the profile's language if the device registered none", undefined, /^تقييم من/],
+  ])('uses %s', async (_description, language, expectedTitle) => {
+    const { owner, target } = await createRatingTarget();
+    await owner.api.patch('/me').send({ language: 'ar' }).expect(200);
+    await owner.api.put('/me/push-token').send({ token: 'push-token', language }).expect(204);
+    const { socket } = await openSocket(await startInstance());
+    socket.send('push-token');
+    await receiveMessage(socket);
+    const message = receiveMessage(socket);
+
+    await createRating(target);
+
+    expect((await message).notification.title).toMatch(expectedTitle);
+  });
+
   it("does not send one member's notification to another", async () => {
     const instance = await startInstance();
     const { owner, target } = await createRatingTarget();

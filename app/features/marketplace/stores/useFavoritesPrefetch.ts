@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+import { useIsOnline } from '../../../services/api/connectivity';
+import { usePrefetchQuery } from '../../../services/api/usePrefetchQuery';
+import { useFavoriteStores } from './useFavoriteStores';
+
+/** Caches the list of favourites and the page of each listed store. */
+export function useFavoritesPrefetch(): void {
+  const { data: stores } = useFavoriteStores();
+  const prefetchQuery = usePrefetchQuery();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (isOnline) {
+      stores?.forEach(({ id }) => prefetchQuery('/stores/{id}', { path: { id } }));
+    }
+  }, [isOnline, prefetchQuery, stores]);
+}

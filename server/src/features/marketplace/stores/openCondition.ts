@@ -58,8 +58,14 @@ export function computeHoursColumns(hours: OpeningHours, specialHours: SpecialHo
   };
 }
 
+/** Computing the offsets takes about 1 ms, and one request builds the condition several times. */
+let cachedOffsets: { utcMinute: number; json: string } | undefined;
+
 export function buildOpenCondition(time: Date): Expression<SqlBool> {
-  const offsetMinutes = sql`(${JSON.stringify(getOffsetMinutesByZone(time))}::jsonb -> stores.time_zone)::integer`;
-  const localMinute = sql`${getLocalMinute(time, 'UTC')}::integer + ${offsetMinutes}`;
+  const utcMinute = getLocalMinute(time, 'UTC');
+  if (cachedOffsets?.utcMinute !== utcMinute) {
+    cachedOffsets = { utcMinute, json: JSON.stringify(getOffsetMinutesByZone(time)) };
+  }
+  const localMinute = sql`${utcMinute}::integer + (${cachedOffsets.json}::jsonb -> stores.time_zone)::integer`;
   return sql`is_open_at(stores.open_minutes, stores.special_days, stores.special_open_boxes, ${localMinute})`;
 }

@@ -34,6 +34,7 @@ async function fillStoreForm(page, storeName) {
   await getButton(page, 'Set the location').click();
   await page.getByRole('dialog').getByTestId('map').click();
   await getButton(page, 'Confirm location').click();
+  await getButton(page, 'When you are open').click();
   await page.getByRole('switch', { name: 'Sunday' }).click();
 }
 
@@ -96,6 +97,7 @@ test('a new owner publishes a store, and a visitor finds it on Home, Map, Radar 
     await signUp(page, ownerEmail);
     await verifyEmail(page, ownerEmail);
     await fillStoreForm(page, storeName);
+    await getButton(page, 'Specialty and description').click();
     await getField(page, 'Description').fill('Flatbread from a clay oven.');
     await addPhoto(page);
     await publishStore(page);

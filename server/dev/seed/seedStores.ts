@@ -1,4 +1,5 @@
 import { storeInputSchema } from '../../src/features/marketplace/stores/schemas.ts';
+import { computeFactSources } from '../../src/features/owner/storeManagement/factSources.ts';
 import { computeStoreColumns } from '../../src/features/owner/storeManagement/storeColumns.ts';
 import { indexStoreText } from '../../src/features/platform/textSearch/textIndex.ts';
 import type { DemoStore } from './data/demoStore.ts';
@@ -35,7 +36,8 @@ async function seedItems(
 async function seedStore(context: SeedContext, demoStore: DemoStore, ownerId: string): Promise<SeededStore> {
   const { database, savePicture } = context;
   const photoIds = await Promise.all(demoStore.pictures.map(picture => savePicture(ownerId, picture)));
-  const columns = computeStoreColumns(storeInputSchema.parse(demoStore));
+  const input = storeInputSchema.parse(demoStore);
+  const columns = { ...computeStoreColumns(input), ...computeFactSources(input, 'owner') };
 
   const store = await database
     .insertInto('stores')

@@ -18,6 +18,7 @@ function computeCounts(date: string, viewFactor: number): Counts {
     views,
     mapTaps: Math.round(views * 0.34),
     calls: Math.round(views * 0.05),
+    whatsappTaps: Math.round(views * 0.09),
     directions: Math.round(views * 0.14),
     claims: Math.round(views * 0.06),
     redemptions: Math.round(views * 0.04),

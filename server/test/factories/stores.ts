@@ -1,4 +1,9 @@
-import { insertStore, writeStoreColumns } from '../../src/features/owner/storeManagement/storeWrites.ts';
+import { lockStoreForAction } from '../../src/features/marketplace/stores/storeRows.ts';
+import {
+  applyStoreChanges,
+  insertStore,
+  writeStoreColumns,
+} from '../../src/features/owner/storeManagement/storeWrites.ts';
 import { database } from '../testServer.ts';
 import { createPhotoUrl } from './media.ts';
 
@@ -30,6 +35,13 @@ export function createUnclaimedStore(fields = {}) {
   return database.transaction().execute(async transaction => {
     const draft = await insertStore(transaction, context, { ownerId: null, source: 'operator' }, input);
     return writeStoreColumns(transaction, context, draft, { status: 'published' });
+  });
+}
+
+export function editStoreAs(actor, { id }, changes) {
+  return database.transaction().execute(async transaction => {
+    const store = await lockStoreForAction(transaction, id, actor, 'edit');
+    return applyStoreChanges(transaction, { actor, now: new Date() }, store, changes);
   });
 }
 

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, type LayoutChangeEvent, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshScreen } from '../../../services/api/invalidation';
 import { Divider } from '../../../ui/Divider';
@@ -8,12 +9,19 @@ import type { SelectionProps } from '../../../ui/selection';
 import { useRefreshControl } from '../../../ui/states/useRefreshControl';
 import { TabStrip } from '../../../ui/TabStrip';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import type { Category } from '../categories/categories';
+import { PatternHeader } from '../categories/PatternHeader';
 import { GalleryTopBar, type GalleryTopBarProps } from './GalleryTopBar';
 import { GALLERY_OVERLAP, PhotoGallery, useGallerySize } from './PhotoGallery';
 import { useCollapsingHeader } from './useCollapsingHeader';
 
+/** Below the status bar. */
+const PATTERN_HEIGHT = 128;
+
 interface GalleryScreenProps<Tab> extends Pick<GalleryTopBarProps, 'renderActions'> {
   photoUrls: string[];
+  /** Its pattern replaces the photos if there are none. */
+  category?: Category;
   /** Below the photos. */
   heading: ReactNode;
   /** Appears in the top bar once `heading` has scrolled away. */
@@ -33,6 +41,7 @@ function useMeasuredHeight(): [number, (event: LayoutChangeEvent) => void] {
 /** A screen that starts with photos. Its floating buttons become a solid top bar as it scrolls. */
 export function GalleryScreen<Tab>({
   photoUrls,
+  category,
   heading,
   title,
   tabs,
@@ -45,16 +54,24 @@ export function GalleryScreen<Tab>({
   const [topBarHeight, measureTopBar] = useMeasuredHeight();
   const [headerHeight, measureHeader] = useMeasuredHeight();
   const refreshControl = useRefreshControl(useRefreshScreen(), topBarHeight);
+  const hasPhotos = photoUrls.length > 0;
+  const hasCover = hasPhotos || category !== undefined;
+  const galleryHeight = useGallerySize().height;
+  const patternHeight = useSafeAreaInsets().top + PATTERN_HEIGHT;
   const { listRef, handleScroll, isPastGallery, isPastHeading } = useCollapsingHeader({
-    galleryEndOffset: useGallerySize().height - GALLERY_OVERLAP - topBarHeight,
+    galleryEndOffset: (hasPhotos ? galleryHeight : patternHeight) - GALLERY_OVERLAP - topBarHeight,
     headingEndOffset: headerHeight - topBarHeight,
     sectionKey: tabs?.value,
   });
-  const hasPhotos = photoUrls.length > 0;
 
   const header = (
-    <View onLayout={measureHeader} style={!hasPhotos && { paddingTop: topBarHeight }}>
+    <View onLayout={measureHeader} style={!hasCover && { paddingTop: topBarHeight }}>
       {hasPhotos && <PhotoGallery key={photoUrls.join()} photoUrls={photoUrls} />}
+      {!hasPhotos && category && (
+        <View style={styles.pattern}>
+          <PatternHeader category={category} height={patternHeight} />
+        </View>
+      )}
       <View style={styles.heading}>{heading}</View>
     </View>
   );
@@ -69,7 +86,7 @@ export function GalleryScreen<Tab>({
   return (
     <Screen footer={footer}>
       <GalleryTopBar
-        isSolid={isPastGallery || !hasPhotos}
+        isSolid={isPastGallery || !hasCover}
         title={isPastHeading ? title : undefined}
         renderActions={renderActions}
         onLayout={measureTopBar}
@@ -94,6 +111,7 @@ export function GalleryScreen<Tab>({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  pattern: { marginBottom: -GALLERY_OVERLAP },
   heading: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,

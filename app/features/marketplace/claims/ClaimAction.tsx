@@ -15,7 +15,7 @@ export function ClaimAction({ claim }: { claim: Schemas['Claim'] }): ReactElemen
   const navigation = useNavigation();
   const recordVisit = useRecordVisit();
   const status = useClaimStatus(claim);
-  const { id: storeId, lat, lng } = claim.offer.store;
+  const { id: storeId, lat, lng, serviceRadiusKm } = claim.offer.store;
 
   if (status === 'expired') {
     return <BrowseOffersButton variant="inverse" />;
@@ -27,6 +27,16 @@ export function ClaimAction({ claim }: { claim: Schemas['Claim'] }): ReactElemen
         icon="star-outline"
         variant="inverse"
         onPress={() => navigation.navigate('StoreDetail', { storeId, tab: 'reviews' })}
+      />
+    );
+  }
+  if (serviceRadiusKm !== null) {
+    return (
+      <Button
+        label={t('stores.contactStore')}
+        icon="message-text-outline"
+        variant="inverse"
+        onPress={() => navigation.navigate('StoreDetail', { storeId })}
       />
     );
   }

@@ -11,7 +11,9 @@ import { ItemCard } from '../items/ItemCard';
 import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { ListingDescription } from '../stores/ListingDescription';
+import { FeaturesSection } from './FeaturesSection';
 import { StoreInfoCard } from './StoreInfoCard';
+import { StoreLinks } from './StoreLinks';
 import { useStoreItems } from './useStoreItems';
 
 const PREVIEW_ITEM_COUNT = 8;
@@ -42,6 +44,8 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
             isCompact
           />
         )}
+        <FeaturesSection store={store} />
+        <StoreLinks store={store} />
         <StoreOfferTeaser storeId={store.id} />
       </View>
       {previewItems.length > 0 && (

@@ -49,6 +49,7 @@ function StoreDetail({ store, tab, onTabChange }: StoreDetailProps): ReactElemen
   return (
     <GalleryScreen
       photoUrls={store.photos}
+      category={store.category ?? 'other'}
       title={store.name}
       heading={<StoreHeading store={store} />}
       renderActions={store.status === 'published' ? renderPublicActions : undefined}

@@ -43,6 +43,21 @@ describe('StoreInfoCard', () => {
     expect(screen.getAllByText('Closed')).toHaveLength(5);
   });
 
+  it('copies the address without direction marks', async () => {
+    const { services } = await renderCard();
+
+    await pressControl(/Sonnenallee/);
+
+    expect(services.clipboard.copyText).toHaveBeenCalledWith('Sonnenallee 84, 12045 Berlin');
+  });
+
+  it('shows a service area without coordinates or a link to the maps app', async () => {
+    await renderCard({ serviceRadiusKm: 15, address: '' });
+
+    expect(screen.getByText('Serves up to 15 km')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button', { name: /52\.48|maps app/ })).toEqual([]);
+  });
+
   it('links to the maps app in a build without a map', async () => {
     await renderCard({}, { services: { MapView: null } });
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
-import { radii } from '../../../ui/theme';
 import { computeRegionAround } from '../../common/location/geometry';
 import { MiniMap } from '../../common/location/MiniMap';
 
@@ -11,11 +10,10 @@ const MAP_RADIUS_KM = 0.15;
 interface StoreMiniMapProps {
   name: string;
   position: Coordinates;
-  isFullWidth: boolean;
   onPress: () => void;
 }
 
-export function StoreMiniMap({ name, position, isFullWidth, onPress }: StoreMiniMapProps): ReactElement {
+export function StoreMiniMap({ name, position, onPress }: StoreMiniMapProps): ReactElement {
   const centeredRegion = computeRegionAround(position, MAP_RADIUS_KM);
   // A pin stands above its position, so the centre moves north to keep the whole pin inside the small frame.
   const region = { ...centeredRegion, lat: centeredRegion.lat + centeredRegion.latDelta / 4 };
@@ -25,12 +23,11 @@ export function StoreMiniMap({ name, position, isFullWidth, onPress }: StoreMini
       pin={{ id: 'store', kind: 'store', label: name, ...position }}
       region={region}
       onPress={onPress}
-      style={[styles.map, !isFullWidth && styles.fixedWidth]}
+      style={styles.map}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  map: { alignSelf: 'stretch', minHeight: 84, borderRadius: radii.control },
-  fixedWidth: { width: 88 },
+  map: { height: 96 },
 });

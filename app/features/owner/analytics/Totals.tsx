@@ -56,6 +56,8 @@ export function Totals({ analytics: { totals, previousTotals } }: { analytics: S
       <Card style={styles.list}>
         <MetricRow icon="phone-outline" metric={getMetric('calls')} />
         <Divider />
+        <MetricRow icon="whatsapp" metric={getMetric('whatsappTaps')} />
+        <Divider />
         <MetricRow icon="directions" metric={getMetric('directions')} />
         <Divider />
         <MetricRow icon="check-decagram-outline" metric={getMetric('redemptions')} />

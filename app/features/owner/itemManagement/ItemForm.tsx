@@ -3,9 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../../services/api/apiClient';
-import type { Schemas } from '../../../services/api/apiTypes';
+import type { RequestBody, Schemas } from '../../../services/api/apiTypes';
 import fieldLimits from '../../../services/api/fieldLimits.json';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
+import { useChangeTracker } from '../../../services/api/useChangeTracker';
 import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
 import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../../ui/forms/FormScreen';
@@ -14,6 +15,7 @@ import { SubmitButton } from '../../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { showToast } from '../../../ui/toast';
 import { type FormPhoto, toFormPhotos, toPhotoUrls } from '../../common/photoUpload/formPhotos';
+import { retryFailedUploads } from '../../common/photoUpload/pendingUploads';
 import { PhotoField } from '../../common/photoUpload/PhotoField';
 import { AmountFields } from './AmountFields';
 import { getCountryCurrency } from './currencyLookup';
@@ -36,26 +38,30 @@ interface ItemFormProps {
   item?: Schemas['Item'];
 }
 
+function toRequestBody(values: ItemFormValues): RequestBody<'createItem'> {
+  return { ...values, photos: toPhotoUrls(values.photos) };
+}
+
 export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const header = useIdempotencyHeader();
   const invalidateQueries = useInvalidateQueries('item');
-  const form = useForm<ItemFormValues>({
-    defaultValues: {
-      photos: toFormPhotos(item),
-      title: item?.title ?? '',
-      price: String(item?.price ?? ''),
-      currency: item?.currency ?? getCountryCurrency(store.countryCode),
-      description: item?.description ?? '',
-    },
-  });
+  const defaultValues: ItemFormValues = {
+    photos: toFormPhotos(item),
+    title: item?.title ?? '',
+    price: String(item?.price ?? ''),
+    currency: item?.currency ?? getCountryCurrency(store.countryCode),
+    description: item?.description ?? '',
+  };
+  const form = useForm({ defaultValues });
   const { control } = form;
+  const saveChanges = useChangeTracker(toRequestBody(defaultValues), ['price', 'currency']);
 
   const submitForm = useFormSubmit(form, async values => {
-    const body = { ...values, photos: toPhotoUrls(values.photos) };
+    const body = toRequestBody(values);
     if (item) {
-      await api.patch('/items/{id}', { path: { id: item.id }, body });
+      await saveChanges(body, changes => api.patch('/items/{id}', { path: { id: item.id }, body: changes }));
     } else {
       await api.post('/stores/{id}/items', { path: { id: store.id }, header, body });
     }
@@ -63,10 +69,15 @@ export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
     showToast(t('itemManagement.saved'));
   });
 
+  function saveItem(): Promise<void> {
+    retryFailedUploads(form, 'photos');
+    return submitForm();
+  }
+
   return (
     <FormScreen
       title={title}
-      footer={<SubmitButton control={control} label={t('itemManagement.save')} onPress={submitForm} />}
+      footer={<SubmitButton control={control} label={t('itemManagement.save')} onPress={saveItem} />}
     >
       <PhotoField control={control} name="photos" maxCount={limits.photos.maxItems} />
       <FormTextField

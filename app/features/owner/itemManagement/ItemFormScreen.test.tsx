@@ -64,7 +64,7 @@ describe('ItemFormScreen', () => {
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('1.250');
   });
 
-  it('keeps the photos and the description of an edited item', async () => {
+  it('sends only the edited fields, and a price with its currency', async () => {
     const item = buildItem();
     mockApi.onGet('/items/item-1').reply(200, item);
     mockApi.onPatch('/items/item-1').reply(200, item);
@@ -72,8 +72,8 @@ describe('ItemFormScreen', () => {
 
     await saveItem('8');
 
-    expect(listRequestBodies('patch', '/items/item-1')).toMatchObject([
-      { photos: item.photos, description: item.description },
+    expect(listRequestBodies('patch', '/items/item-1')).toEqual([
+      { title: 'Mint tea', price: '8', currency: item.currency },
     ]);
   });
 

@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { TextField } from '../../../ui/forms/TextField';
+import type { IconName } from '../../../ui/Icon';
 import { normalizeNumericText } from './normalizeNumericText';
 import type { StoreFormValues } from './storeFormValues';
 
+interface PhoneFieldProps {
+  control: Control<StoreFormValues>;
+  name: 'phone' | 'whatsapp';
+  label: string;
+  icon: IconName;
+}
+
 /** Converts digits as they are typed, because groups of Arabic-Indic digits are laid out from right to left. */
-export function PhoneField({ control }: { control: Control<StoreFormValues> }): ReactElement {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'phone' });
+export function PhoneField({ control, name, label, icon }: PhoneFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
 
   return (
     <TextField
-      label={t('storeForm.phone')}
-      hint={t('common.optional')}
-      icon="phone-outline"
+      label={label}
+      icon={icon}
       value={field.value}
       errorMessage={fieldState.error?.message}
       isLeftToRight

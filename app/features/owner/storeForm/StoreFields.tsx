@@ -1,27 +1,24 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import fieldLimits from '../../../services/api/fieldLimits.json';
 import { FormTextField } from '../../../ui/forms/FormTextField';
 import { SelectField } from '../../../ui/forms/SelectField';
+import { Text } from '../../../ui/Text';
 import { useCategoryOptions } from '../../common/categories/useCategoryOptions';
 import { PhotoField } from '../../common/photoUpload/PhotoField';
-import { HoursField } from './hours/HoursField';
-import { PhoneField } from './PhoneField';
-import { PositionField } from './position/PositionField';
-import type { StoreFormValues } from './storeFormValues';
-import type { GetFieldRef } from './useScrollToFirstError';
+import { ContactSection } from './sections/ContactSection';
+import { DescriptionSection } from './sections/DescriptionSection';
+import { FactsSection } from './sections/FactsSection';
+import { HoursSection } from './sections/HoursSection';
+import { LocationFields } from './sections/LocationFields';
+import type { SectionProps } from './sections/sectionState';
 
 const limits = fieldLimits.createStore;
 
-interface StoreFieldsProps {
-  form: UseFormReturn<StoreFormValues>;
-  getFieldRef: GetFieldRef;
-}
-
-export function StoreFields({ form, getFieldRef }: StoreFieldsProps): ReactElement {
+export function StoreFields({ form, getFieldRef }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const categoryOptions = useCategoryOptions();
@@ -53,36 +50,14 @@ export function StoreFields({ form, getFieldRef }: StoreFieldsProps): ReactEleme
           onChange={category.field.onChange}
         />
       </View>
-      <View ref={getFieldRef('description')}>
-        <FormTextField
-          control={control}
-          name="description"
-          label={t('storeForm.description')}
-          placeholder={t('storeForm.descriptionPlaceholder')}
-          limits={limits.description}
-          multiline
-        />
-      </View>
-      <View ref={getFieldRef('address')}>
-        <FormTextField
-          control={control}
-          name="address"
-          label={t('storeForm.address')}
-          hint={t('common.optional')}
-          placeholder={t('storeForm.addressPlaceholder')}
-          icon="map-marker-outline"
-          limits={limits.address}
-          autoComplete="street-address"
-          returnKeyType="done"
-        />
-      </View>
-      <View ref={getFieldRef('position')}>
-        <PositionField control={control} />
-      </View>
-      <View ref={getFieldRef('phone')}>
-        <PhoneField control={control} />
-      </View>
-      <HoursField form={form} getFieldRef={getFieldRef} />
+      <LocationFields form={form} getFieldRef={getFieldRef} />
+      <Text variant="caption" color="textSecondary">
+        {t('storeForm.optionalSections')}
+      </Text>
+      <ContactSection form={form} getFieldRef={getFieldRef} />
+      <DescriptionSection form={form} getFieldRef={getFieldRef} />
+      <FactsSection form={form} />
+      <HoursSection form={form} getFieldRef={getFieldRef} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { type FieldPath, type UseFormReturn, useFormState } from 'react-hook-for
 import type { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { LINK_FIELDS } from '../../marketplace/stores/linkFields';
 import { WEEKDAYS } from '../../marketplace/stores/openingHours';
 import type { StoreFormValues } from './storeFormValues';
 
@@ -15,10 +16,13 @@ const FIELD_ORDER: FieldName[] = [
   'photos',
   'name',
   'category',
-  'description',
   'address',
   'position',
   'phone',
+  'whatsapp',
+  ...LINK_FIELDS.map(({ name }) => name),
+  'specialty',
+  'description',
   ...WEEKDAYS.map(weekday => `hours.${weekday}` as const),
 ];
 

@@ -6,11 +6,13 @@ import { Keyboard } from 'react-native';
 import { useApi } from '../../../services/api/apiClient';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
+import { useChangeTracker } from '../../../services/api/useChangeTracker';
 import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { showToast } from '../../../ui/toast';
+import { retryFailedUploads, waitForUploads } from '../../common/photoUpload/pendingUploads';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
-import { type StoreFormValues, toStoreRequestBody } from './storeFormValues';
+import { type StoreFormValues, toStoreFormValues, toStoreRequestBody } from './storeFormValues';
 
 const FIELD_ALIASES = { lat: 'position' } as const;
 
@@ -28,6 +30,7 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
   const api = useApi();
   const header = useIdempotencyHeader();
   const invalidateQueries = useInvalidateQueries('store');
+  const saveChanges = useChangeTracker(toStoreRequestBody(toStoreFormValues(initialStore)), ['lat', 'lng']);
   const [savedStore, setSavedStore] = useState(initialStore);
   const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
 
@@ -37,9 +40,12 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
 
   async function writeStore(values: StoreFormValues): Promise<Schemas['Store']> {
     const body = toStoreRequestBody(values);
-    const store = await (savedStore
-      ? api.patch('/stores/{id}', { path: { id: savedStore.id }, body })
-      : api.post('/stores', { header, body }));
+    const confirmedFacts = values.confirmsFacts && { halal: body.halal, attributes: body.attributes };
+    const store = await saveChanges(body, changes =>
+      savedStore
+        ? api.patch('/stores/{id}', { path: { id: savedStore.id }, body: { ...changes, ...confirmedFacts } })
+        : api.post('/stores', { header, body }),
+    );
     // If publishing is refused next, the form stays open on this store, with no unsaved changes.
     setSavedStore(store);
     form.resetDefaultValues(values);
@@ -85,6 +91,8 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
   async function submitStore(action: SubmitAction): Promise<void> {
     Keyboard.dismiss();
     setPendingAction(action);
+    retryFailedUploads(form, 'photos');
+    await waitForUploads(form, 'photos');
     await submitHandlers[action]();
     setPendingAction(null);
   }

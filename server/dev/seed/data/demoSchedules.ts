@@ -18,6 +18,7 @@ export const schedules = {
   lunchThenDinner: repeatEveryDay('12:00-15:00,18:30-23:00'),
   office: repeatMondayToFriday('09:00-18:00'),
   overnight: { ...repeatEveryDay('11:00-02:00'), fri: '14:00-04:00', sat: '11:00-04:00' },
+  prayerTimes: repeatEveryDay('05:00-22:30'),
   retail: { ...repeatMondayToFriday('10:00-20:00'), sat: '10:00-20:00' },
   splitShift: { ...repeatMondayToFriday('09:00-13:00,14:30-19:00'), sat: '10:00-18:00' },
   supermarket: { ...repeatMondayToFriday('08:00-20:00'), sat: '08:00-20:00' },

@@ -1,5 +1,5 @@
 import type { OpeningHours } from '../../../src/features/marketplace/stores/openingHours.ts';
-import type { Category } from '../../../src/features/marketplace/stores/schemas.ts';
+import type { Category, StoreInput } from '../../../src/features/marketplace/stores/schemas.ts';
 import type { DemoPicture } from '../pictures/renderDemoPicture.ts';
 
 interface DemoItem {
@@ -11,7 +11,12 @@ interface DemoItem {
   picture?: DemoPicture;
 }
 
-export interface DemoStore {
+type OptionalFields = Pick<
+  StoreInput,
+  'specialty' | 'halal' | 'attributes' | 'serviceRadiusKm' | 'whatsapp' | 'website'
+>;
+
+export interface DemoStore extends OptionalFields {
   name: string;
   category: Category;
   description: string;

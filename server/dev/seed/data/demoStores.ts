@@ -4,6 +4,7 @@ import { beautyStores } from './stores/beautyStores.ts';
 import { butcherStores } from './stores/butcherStores.ts';
 import { cafeStores } from './stores/cafeStores.ts';
 import { clothingStores } from './stores/clothingStores.ts';
+import { communityStores } from './stores/communityStores.ts';
 import { educationStores } from './stores/educationStores.ts';
 import { electronicsStores } from './stores/electronicsStores.ts';
 import { featuredStores } from './stores/featuredStores.ts';
@@ -12,6 +13,7 @@ import { healthStores } from './stores/healthStores.ts';
 import { householdStores } from './stores/householdStores.ts';
 import { legalStores } from './stores/legalStores.ts';
 import { restaurantStores } from './stores/restaurantStores.ts';
+import { serviceAreaStores } from './stores/serviceAreaStores.ts';
 import { transportStores } from './stores/transportStores.ts';
 
 export const demoStores: DemoStore[] = [
@@ -29,4 +31,6 @@ export const demoStores: DemoStore[] = [
   ...transportStores,
   ...electronicsStores,
   ...householdStores,
+  ...serviceAreaStores,
+  ...communityStores,
 ];

@@ -35,7 +35,7 @@ describe('opening hours', () => {
     await toggleDay('Friday');
     await toggleDay('Friday');
 
-    expect((await saveStoreForm()).hours).toEqual({ fri: '08:00-13:00' });
+    expect(await saveStoreForm()).toEqual({});
   });
 
   it('gives a newly opened day the times of the first open day', async () => {
@@ -57,7 +57,7 @@ describe('opening hours', () => {
     await pressControl('Add another period');
     await pressControl('Remove period 2 of Friday');
 
-    expect((await saveStoreForm()).hours).toEqual({ fri: '08:00-13:00' });
+    expect(await saveStoreForm()).toEqual({});
   });
 
   it('rewrites a time as HH:MM when its input loses focus', async () => {

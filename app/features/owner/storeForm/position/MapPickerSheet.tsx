@@ -10,27 +10,51 @@ import { Sheet } from '../../../../ui/sheets/Sheet';
 import { Text } from '../../../../ui/Text';
 import { radii, shadows, spacing } from '../../../../ui/theme';
 import { LocateButton } from './LocateButton';
+import { MapLinkField } from './MapLinkField';
 import { computeStreetRegion, usePinMapProps } from './usePinMapProps';
 
 const MAP_HEIGHT_RATIO = 0.48;
 
 interface MapPickerSheetProps {
   MapView: ComponentType<MapViewProps>;
+  isApproximate?: boolean;
   initialPosition: Coordinates | null;
   onConfirm: (position: Coordinates) => void;
   onClose: () => void;
 }
 
-export function MapPickerSheet({ MapView, initialPosition, onConfirm, onClose }: MapPickerSheetProps): ReactElement {
+export function MapPickerSheet({
+  MapView,
+  isApproximate,
+  initialPosition,
+  onConfirm,
+  onClose,
+}: MapPickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const mapRef = useRef<MapHandle>(null);
   const [position, setPosition] = useState(initialPosition);
+  const [isPasting, setIsPasting] = useState(false);
   const mapProps = usePinMapProps(position, setPosition);
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
 
   function moveToDevice(devicePosition: Coordinates): void {
     setPosition(devicePosition);
     mapRef.current?.animateToRegion(computeStreetRegion(devicePosition));
+  }
+
+  function showOnMap(pastedPosition: Coordinates): void {
+    setPosition(pastedPosition);
+    setIsPasting(false);
+  }
+
+  // The field replaces the map, because both do not fit above the keyboard.
+  if (isPasting) {
+    return (
+      <Sheet isVisible title={t('storeForm.position.label')} onClose={onClose}>
+        <MapLinkField submitLabel={t('storeForm.position.showOnMap')} onParsed={showOnMap} />
+        <Button label={t('storeForm.position.backToMap')} variant="text" onPress={() => setIsPasting(false)} />
+      </Sheet>
+    );
   }
 
   // The footer is outside the sheet's scroll view, which would otherwise compete with the map for vertical drags.
@@ -54,7 +78,16 @@ export function MapPickerSheet({ MapView, initialPosition, onConfirm, onClose }:
 
   return (
     <Sheet isVisible title={t('storeForm.position.label')} footer={footer} onClose={onClose}>
-      <Text color="textSecondary">{t('storeForm.position.instructions')}</Text>
+      <Text color="textSecondary">
+        {t(isApproximate ? 'storeForm.position.areaInstructions' : 'storeForm.position.instructions')}
+      </Text>
+      <Button
+        label={t('storeForm.position.pasteLink')}
+        icon="link-variant"
+        variant="neutral"
+        size="small"
+        onPress={() => setIsPasting(true)}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePermissions, DEVICE_POSITION } from '../../../../../test/fakes/fakeServices';
-import { pressControl } from '../../../../../test/interactions';
+import { fillFields, pressControl } from '../../../../../test/interactions';
+import { createProblemReply, mockApi } from '../../../../../test/mockApi';
 import { renderStoreForm, saveStoreForm } from '../../../../../test/storeForm';
 
 const NO_POSITION = { lat: null, lng: null };
@@ -24,6 +25,34 @@ describe('map pin', () => {
     await pressControl('Confirm location');
 
     expect(await saveStoreForm()).toMatchObject(HAMBURG);
+  });
+
+  it('is placed by a pasted map link', async () => {
+    const text = 'https://maps.apple.com/?ll=53.55,9.99';
+    mockApi.onPost('/coordinates/parse', { coordinates: text }).reply(200, HAMBURG);
+    await renderStoreForm(NO_POSITION);
+    await pressControl('Set the location');
+
+    await pressControl('Paste a map link or coordinates');
+    await fillFields({ 'Map link or coordinates': text });
+    await pressControl('Show on the map');
+    await pressControl('Confirm location');
+
+    expect(await saveStoreForm()).toEqual(HAMBURG);
+  });
+
+  it('clears the error of a phone number that lacked a country', async () => {
+    const fieldErrors = [{ path: 'phone', code: 'phone_country_unknown' }];
+    await renderStoreForm(NO_POSITION);
+    mockApi.onPatch('/stores/store-1').reply(...createProblemReply(422, 'validation_failed', fieldErrors));
+    await saveStoreForm();
+    const errorText = screen.getByText(/Start with the country code/);
+
+    await pressControl('Set the location');
+    await pressControl('Use my location');
+    await pressControl('Confirm location');
+
+    expect(errorText).not.toBeOnTheScreen();
   });
 
   it('is moved by a drag', async () => {
@@ -53,7 +82,7 @@ describe('map pin', () => {
     await pressControl('Use my location');
     await pressControl('Close');
 
-    expect(await saveStoreForm()).toMatchObject(HAMBURG);
+    expect(await saveStoreForm()).toEqual({});
   });
 
   it('explains a denied location inside the sheet', async () => {
@@ -70,19 +99,32 @@ describe('position without a map', () => {
   async function confirmCoordinates(text) {
     await renderStoreForm(NO_POSITION, { services: { MapView: null } });
     await pressControl('Location on the map');
-    fireEvent.changeText(screen.getByLabelText('Coordinates'), text);
+    fireEvent.changeText(screen.getByLabelText('Map link or coordinates'), text);
     await pressControl('Confirm location');
   }
 
   it('is set from pasted coordinates', async () => {
+    mockApi.onPost('/coordinates/parse', { coordinates: '53.55, 9.99' }).reply(200, HAMBURG);
+
     await confirmCoordinates('53.55, 9.99');
 
     expect(await saveStoreForm()).toMatchObject(HAMBURG);
   });
 
   it('rejects text that is not a pair of coordinates', async () => {
+    mockApi.onPost('/coordinates/parse').reply(...createProblemReply(422, 'validation_failed'));
+
     await confirmCoordinates('Hamburg');
 
-    expect(screen.getByText(/Enter the latitude and then the longitude/)).toBeOnTheScreen();
+    expect(screen.getByText(/No location found/)).toBeOnTheScreen();
+  });
+
+  it('keeps the text and does not call it invalid while offline', async () => {
+    mockApi.onPost('/coordinates/parse').networkError();
+
+    await confirmCoordinates('53.55, 9.99');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/connect/i);
+    expect(screen.getByDisplayValue('53.55, 9.99')).toBeOnTheScreen();
   });
 });

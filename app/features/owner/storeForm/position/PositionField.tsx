@@ -14,11 +14,18 @@ import { CoordinatesSheet } from './CoordinatesSheet';
 import { MapPickerSheet } from './MapPickerSheet';
 import { MapPreview } from './MapPreview';
 
+interface PositionFieldProps {
+  control: Control<StoreFormValues>;
+  /** The server will round the position. */
+  isApproximate: boolean;
+}
+
 /** The store's position, which changes only when the owner confirms one in a sheet. */
-export function PositionField({ control }: { control: Control<StoreFormValues> }): ReactElement {
+export function PositionField({ control, isApproximate }: PositionFieldProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useServices();
-  const { field, fieldState } = useController({ control, name: 'position' });
+  // The position gives the country of a local number, so a new one outdates the errors of `deps`.
+  const { field, fieldState } = useController({ control, name: 'position', rules: { deps: ['phone', 'whatsapp'] } });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const position = field.value;
 
@@ -50,7 +57,7 @@ export function PositionField({ control }: { control: Control<StoreFormValues> }
   return (
     <Field {...fieldProps} hint={position ? t('storeForm.position.changeHint') : undefined}>
       <MapPreview MapView={MapView} position={position} hasError={fieldState.invalid} onPress={openSheet} />
-      {isSheetVisible && <MapPickerSheet MapView={MapView} {...sheetProps} />}
+      {isSheetVisible && <MapPickerSheet MapView={MapView} isApproximate={isApproximate} {...sheetProps} />}
     </Field>
   );
 }

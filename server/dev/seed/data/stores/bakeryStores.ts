@@ -6,6 +6,9 @@ export const bakeryStores: DemoStore[] = [
   {
     name: 'فرن الضيعة',
     category: 'bakery_sweets',
+    specialty: 'مناقيش وفطائر',
+    halal: 'all',
+    attributes: ['takeaway'],
     description: 'مناقيش وفطاير من فرن الحجر، بزعتر بلدي من جنوب لبنان.',
     address: 'Donaustraße 102, 12043 Berlin',
     lat: 52.4826,
@@ -22,6 +25,8 @@ export const bakeryStores: DemoStore[] = [
   {
     name: 'كنافة جبل النار',
     category: 'bakery_sweets',
+    specialty: 'كنافة نابلسية',
+    attributes: ['takeaway', 'family_seating'],
     description: 'كنافة نابلسية خشنة وناعمة، تخرج ساخنة من السدر كل نصف ساعة.',
     address: 'Oranienstraße 172, 10999 Berlin',
     lat: 52.5013,

@@ -6,6 +6,8 @@ export const beautyStores: DemoStore[] = [
   {
     name: 'صالون البرنس للحلاقة',
     category: 'beauty',
+    specialty: 'حلاق رجالي',
+    attributes: ['arabic_spoken'],
     description: 'حلاقة رجالية وتحديد لحية بالموس والخيط، من دون موعد.',
     address: 'Pannierstraße 12, 12047 Berlin',
     lat: 52.4881,
@@ -22,6 +24,8 @@ export const beautyStores: DemoStore[] = [
   {
     name: 'صالون ست الحسن',
     category: 'beauty',
+    specialty: 'صالون نسائي',
+    attributes: ['arabic_spoken', 'female_staff'],
     description: 'صالون للسيدات فقط، بقسم مغلق للمحجّبات. تسريحات ومكياج عرائس ونقش حنّاء.',
     address: 'Tempelhofer Damm 152, 12099 Berlin',
     lat: 52.4643,
@@ -54,6 +58,8 @@ export const beautyStores: DemoStore[] = [
   {
     name: 'Hammam Yasmina',
     category: 'beauty',
+    specialty: 'حمّام نسائي',
+    attributes: ['female_staff'],
     description: 'حمّام تونسي تقليدي للنساء، بالطفل والصابون الأخضر. Sur rendez-vous.',
     address: '14 rue Monge, 75005 Paris',
     lat: 48.8477,

@@ -6,6 +6,9 @@ export const butcherStores: DemoStore[] = [
   {
     name: 'ملحمة الأمانة',
     category: 'butcher',
+    specialty: 'لحم غنم وعجل',
+    halal: 'all',
+    attributes: ['delivery', 'card_payment'],
     description: 'لحم غنم وعجل حلال يصل كل صباح، نقطّعه ونفرمه أمامك.',
     address: 'Sonnenallee 139, 12059 Berlin',
     lat: 52.4803,
@@ -22,6 +25,9 @@ export const butcherStores: DemoStore[] = [
   {
     name: 'Metzgerei Al Nour',
     category: 'butcher',
+    specialty: 'لحوم وسجق',
+    halal: 'all',
+    attributes: ['card_payment'],
     description: 'ملحمة النور: لحوم حلال وسجق ومقانق من صنعنا. Halal-Fleisch, täglich frisch.',
     address: 'Baumschulenstraße 14, 12437 Berlin',
     lat: 52.4662,
@@ -38,6 +44,8 @@ export const butcherStores: DemoStore[] = [
   {
     name: 'Boucherie de l’Atlas',
     category: 'butcher',
+    halal: 'all',
+    attributes: ['arabic_spoken'],
     description: 'جزارة الأطلس: لحم غنمي وبقري حلال، ومرقاز الدار كل يوم.',
     address: '46 rue d’Aubervilliers, 75019 Paris',
     lat: 48.8876,

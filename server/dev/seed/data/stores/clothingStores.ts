@@ -22,6 +22,8 @@ export const clothingStores: DemoStore[] = [
   {
     name: 'خياطة أبو سليم',
     category: 'clothing',
+    specialty: 'خيّاط',
+    attributes: ['arabic_spoken'],
     description: 'تقصير وتضييق وتفصيل بدلات، بخبرة ثلاثين سنة. التعديلات البسيطة في اليوم نفسه.',
     address: 'Hermannstraße 158, 12051 Berlin',
     lat: 52.4678,

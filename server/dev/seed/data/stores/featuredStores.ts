@@ -6,11 +6,16 @@ export const featuredStores: DemoStore[] = [
   {
     name: 'مطعم بيت الياسمين',
     category: 'restaurant',
+    specialty: 'مطبخ شامي',
+    halal: 'all',
+    attributes: ['no_alcohol', 'delivery', 'takeaway', 'family_seating', 'card_payment'],
     description: 'مطبخ شامي عائلي في قلب نويكولن. فطور دمشقي، وفلافل طازجة، وخبز من التنّور كل صباح.',
     address: 'Sonnenallee 84, 12045 Berlin',
     lat: 52.4866,
     lng: 13.4392,
     phone: '+493023125084',
+    whatsapp: '+491713920084',
+    website: 'example.com/bait-alyasmin',
     hours: schedules.breakfastToLate,
     pictures: [
       pictures.levantineTable,
@@ -50,11 +55,15 @@ export const featuredStores: DemoStore[] = [
   {
     name: 'حلويات قمر الشام',
     category: 'bakery_sweets',
+    specialty: 'حلويات شامية',
+    halal: 'all',
+    attributes: ['delivery', 'takeaway', 'card_payment'],
     description: 'بقلاوة ومعمول وحلاوة الجبن بالسمن العربي والفستق الحلبي. نجهّز صواني الأعراس والأعياد حسب الطلب.',
     address: 'Flughafenstraße 31, 12053 Berlin',
     lat: 52.4802,
     lng: 13.427,
     phone: '+493023125031',
+    whatsapp: '+491713920078',
     hours: schedules.dailyUntilTen,
     pictures: [
       pictures.damasceneSweets,
@@ -86,11 +95,15 @@ export const featuredStores: DemoStore[] = [
   {
     name: 'أسواق الزيتونة',
     category: 'grocery',
+    specialty: 'خضار ومونة',
+    halal: 'partial',
+    attributes: ['no_alcohol', 'delivery', 'card_payment'],
     description: 'خضار وفواكه طازجة كل يوم، ومونة البيت من زيت وزعتر وأجبان وبهارات.',
     address: 'Kottbusser Damm 62, 10967 Berlin',
     lat: 52.4888,
     lng: 13.4245,
     phone: '+493023125062',
+    whatsapp: '+491713920056',
     hours: schedules.supermarket,
     pictures: [pictures.groceryBasket, pictures.oliveOil, pictures.dairy, pictures.spices],
     items: [
@@ -111,6 +124,9 @@ export const featuredStores: DemoStore[] = [
   {
     name: 'فلافل أبو نديم',
     category: 'restaurant',
+    specialty: 'فلافل وحمّص',
+    halal: 'all',
+    attributes: ['no_alcohol', 'takeaway'],
     description: 'فلافل مقلية أمامك وحمّص وفول على الطريقة الفلسطينية. سفري أو على الواقف.',
     address: 'Richardplatz 8, 12055 Berlin',
     lat: 52.4745,
@@ -127,6 +143,9 @@ export const featuredStores: DemoStore[] = [
   {
     name: 'مطبخ ليالي دجلة',
     category: 'restaurant',
+    specialty: 'مطبخ عراقي',
+    halal: 'all',
+    attributes: ['no_alcohol', 'prayer_space', 'family_seating'],
     description: 'أكل بغدادي على أصوله: مسكوف على الحطب، دولمة، وقوزي مع تمّن عنبر. هلا بيكم.',
     address: 'Köpenicker Straße 4, 10997 Berlin',
     lat: 52.5022,
@@ -156,6 +175,8 @@ export const featuredStores: DemoStore[] = [
   {
     name: 'مقهى هيل وزعفران',
     category: 'cafe',
+    specialty: 'قهوة عربية',
+    attributes: ['no_alcohol', 'family_seating', 'wheelchair_access'],
     description: 'قهوة عربية بالهيل وشاي على الفحم في جلسة هادئة. عزف عود مساء كل خميس.',
     address: 'Bergmannstraße 59, 10961 Berlin',
     lat: 52.4885,

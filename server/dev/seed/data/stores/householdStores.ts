@@ -6,6 +6,8 @@ export const householdStores: DemoStore[] = [
   {
     name: 'أبو علي للكهرباء والصحية',
     category: 'home_services',
+    specialty: 'كهربائي وسبّاك',
+    attributes: ['arabic_spoken'],
     description: 'كهربائي وسبّاك للطوارئ على مدار الساعة في كل أحياء برلين.',
     address: 'Heinrich-Heine-Straße 30, 10179 Berlin',
     lat: 52.5075,
@@ -21,6 +23,7 @@ export const householdStores: DemoStore[] = [
   {
     name: 'نقليات النشامى',
     category: 'home_services',
+    specialty: 'نقل أثاث',
     description: 'نقل أثاث مع الفكّ والتركيب، ودهان الشقة قبل تسليمها.',
     address: 'Mariendorfer Damm 187, 12107 Berlin',
     lat: 52.4318,
@@ -52,6 +55,8 @@ export const householdStores: DemoStore[] = [
   {
     name: 'مجوهرات اللؤلؤة',
     category: 'other',
+    specialty: 'ذهب ومجوهرات',
+    attributes: ['card_payment'],
     description: 'ذهب عيار 21 وأطقم عرائس، وقلائد بالاسم بالخط العربي.',
     address: 'Kottbusser Straße 9, 10999 Berlin',
     lat: 52.4975,
@@ -67,6 +72,8 @@ export const householdStores: DemoStore[] = [
   {
     name: 'زهور الجوري',
     category: 'other',
+    specialty: 'ورد وهدايا',
+    attributes: ['delivery'],
     description: 'باقات ورد وتنسيق أعراس وخطوبات، وضيافة للمواليد.',
     address: 'Breite Straße 18, 13187 Berlin',
     lat: 52.5708,

@@ -6,6 +6,8 @@ export const legalStores: DemoStore[] = [
   {
     name: 'مكتب الجسر للترجمة',
     category: 'legal_translation',
+    specialty: 'مترجم محلّف',
+    attributes: ['arabic_spoken'],
     description: 'مترجم محلّف للعربية والألمانية. ترجمات مصدّقة تقبلها المحاكم والدوائر الرسمية.',
     address: 'Urbanstraße 71, 10967 Berlin',
     lat: 52.4903,
@@ -28,6 +30,8 @@ export const legalStores: DemoStore[] = [
   {
     name: 'المحامية هالة منصور',
     category: 'legal_translation',
+    specialty: 'محامية إقامة وهجرة',
+    attributes: ['arabic_spoken', 'female_staff'],
     description: 'قضايا الإقامة ولمّ الشمل والتجنيس وقانون العمل، باستشارة بلغتك.',
     address: 'Friedrichstraße 121, 10117 Berlin',
     lat: 52.5258,

@@ -6,6 +6,9 @@ export const restaurantStores: DemoStore[] = [
   {
     name: 'شاورما باب توما',
     category: 'restaurant',
+    specialty: 'شاورما',
+    halal: 'all',
+    attributes: ['delivery', 'takeaway'],
     description: 'شاورما دجاج ولحم على السيخ حتى آخر الليل، مع ثومية ومخلل من شغل البيت.',
     address: 'Sonnenallee 45, 12045 Berlin',
     lat: 52.4858,
@@ -28,6 +31,9 @@ export const restaurantStores: DemoStore[] = [
   {
     name: 'مندي وادي حضرموت',
     category: 'restaurant',
+    specialty: 'مطبخ يمني',
+    halal: 'all',
+    attributes: ['no_alcohol', 'prayer_space', 'family_seating'],
     description: 'مندي ومظبي من حفرة التنّور، وجلسات أرضية للعائلات. نستقبل طلبات الولائم.',
     address: 'Turmstraße 38, 10551 Berlin',
     lat: 52.5265,
@@ -44,6 +50,9 @@ export const restaurantStores: DemoStore[] = [
   {
     name: 'كشري المحروسة',
     category: 'restaurant',
+    specialty: 'مطبخ مصري',
+    halal: 'partial',
+    attributes: ['delivery', 'takeaway'],
     description: 'كشري وحواوشي وملوخية زي ما بتتعمل في وسط البلد. الدقّة والشطّة على مزاجك.',
     address: 'Torstraße 112, 10119 Berlin',
     lat: 52.5296,
@@ -61,6 +70,9 @@ export const restaurantStores: DemoStore[] = [
   {
     name: 'مشاوي قلعة حلب',
     category: 'restaurant',
+    specialty: 'مشاوي حلبية',
+    halal: 'all',
+    attributes: ['takeaway', 'family_seating', 'card_payment'],
     description: 'كباب حلبي وكبّة مشوية على الفحم، على بعد دقائق من محطة القطار الرئيسية.',
     address: 'Landwehrstraße 42, 80336 München',
     lat: 48.1366,
@@ -77,6 +89,9 @@ export const restaurantStores: DemoStore[] = [
   {
     name: 'Dar Zellige دار الزليج',
     category: 'restaurant',
+    specialty: 'مطبخ مغربي',
+    halal: 'all',
+    attributes: ['no_alcohol', 'family_seating'],
     description: 'طواجن مغربية وكسكس بسبع خضار كل جمعة. مرحبا بيكم في داركم.',
     address: '27 boulevard de Belleville, 75011 Paris',
     lat: 48.8685,
@@ -93,6 +108,9 @@ export const restaurantStores: DemoStore[] = [
   {
     name: 'Cedar & Sumac',
     category: 'restaurant',
+    specialty: 'مطبخ لبناني',
+    halal: 'partial',
+    attributes: ['delivery', 'wheelchair_access', 'card_payment'],
     description: 'Lebanese mezze and charcoal grills, served late. مازة لبنانية ومشاوي على الفحم.',
     address: '118 Edgware Road, London W2 2DZ',
     lat: 51.5168,

@@ -73,6 +73,8 @@ export const transportStores: DemoStore[] = [
   {
     name: 'Fahrschule Salam',
     category: 'automotive',
+    specialty: 'تعليم قيادة',
+    attributes: ['arabic_spoken', 'female_staff'],
     description: 'مدرسة سلام لتعليم القيادة: دروس نظرية بالعربية، ومدرّبة للسيدات.',
     address: 'Berliner Straße 87, 13507 Berlin',
     lat: 52.5875,

@@ -28,6 +28,7 @@ export async function getOfferResponses(
         eb
           .selectFrom('stores')
           .select(['stores.id', 'ownerId', 'name', 'status', 'address', 'lat', 'lng', 'photoIds', 'timeZone'])
+          .select('serviceRadiusKm')
           .whereRef('stores.id', '=', 'offers.storeId'),
       )
         .$notNull()

@@ -43,6 +43,7 @@ export const offerSchema = z
       address: true,
       lat: true,
       lng: true,
+      serviceRadiusKm: true,
       timeZone: true,
       thumbnailUrl: true,
       allowedActions: true,

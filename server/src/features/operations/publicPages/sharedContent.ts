@@ -3,6 +3,7 @@ import { getLandmark } from '../../content/landmarks/landmarkQueries.ts';
 import { getPublishedPost } from '../../content/news/newsQueries.ts';
 import { getItem } from '../../marketplace/items/itemQueries.ts';
 import { getOffer } from '../../marketplace/offers/offerQueries.ts';
+import type { Store } from '../../marketplace/stores/schemas.ts';
 import { getStore } from '../../marketplace/stores/storeQueries.ts';
 
 /** What templates/sharePage.eta shows. */
@@ -21,11 +22,17 @@ export interface SharedContent {
 /** Throws `not_found` for content that `context.user` cannot see. */
 export type ContentLoader = (context: RequestContext, id: string) => Promise<SharedContent>;
 
+/** The destination of the page's directions. A service-area store has none. */
+function getDestination(store: Pick<Store, 'lat' | 'lng' | 'serviceRadiusKm'>): Pick<SharedContent, 'lat' | 'lng'> {
+  return store.serviceRadiusKm === null ? { lat: store.lat, lng: store.lng } : {};
+}
+
 /** Keyed by the first segment of the app's deep link path. */
 export const CONTENT_LOADERS: Record<string, ContentLoader> = {
   stores: async (context, storeId) => {
-    const { name, address, description, coverUrl, lat, lng, phone } = await getStore(context, storeId);
-    return { title: name, subtitle: address, description, coverUrl, lat, lng, phone };
+    const store = await getStore(context, storeId);
+    const { name, address, description, coverUrl, phone } = store;
+    return { title: name, subtitle: address, description, coverUrl, phone, ...getDestination(store) };
   },
   items: async (context, itemId) => {
     const { title, store, price, currency, description, coverUrl } = await getItem(context, itemId);
@@ -34,8 +41,15 @@ export const CONTENT_LOADERS: Record<string, ContentLoader> = {
   },
   offers: async (context, offerId) => {
     const { title, store, coverUrl, state } = await getOffer(context, offerId);
-    const { name, address, lat, lng } = store;
-    return { title, subtitle: name, description: address, coverUrl, lat, lng, isEndedOffer: state === 'ended' };
+    const { name, address } = store;
+    return {
+      title,
+      subtitle: name,
+      description: address,
+      coverUrl,
+      ...getDestination(store),
+      isEndedOffer: state === 'ended',
+    };
   },
   landmarks: async (context, landmarkId) => {
     const { name, guide, coverUrl, lat, lng } = await getLandmark(context, landmarkId);

@@ -16,7 +16,7 @@ interface AnalyticsRequest {
 }
 
 function sumCounts(rows: Counts[]): Counts {
-  const totals = { views: 0, mapTaps: 0, calls: 0, directions: 0, claims: 0, redemptions: 0 };
+  const totals = { views: 0, mapTaps: 0, calls: 0, whatsappTaps: 0, directions: 0, claims: 0, redemptions: 0 };
   for (const row of rows) {
     for (const countName of COUNT_NAMES) {
       totals[countName] += row[countName];

@@ -9,7 +9,7 @@ import { recordVisit } from './visits.ts';
 export const analyticsRoutes = [
   defineRoute({
     operationId: 'recordVisit',
-    summary: 'Count a view, map tap, call or request for directions, once a day for a person',
+    summary: 'Count a view, map tap, call, WhatsApp tap or request for directions, once a day for a person',
     method: 'post',
     path: '/stores/:id/visit',
     access: 'public',

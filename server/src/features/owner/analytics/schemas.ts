@@ -4,7 +4,7 @@ import { createQueryNumberSchema } from '../../../input/queryParameters.ts';
 
 export const visitSchema = z.object({
   deviceId: z.string().min(1).max(200),
-  kind: z.enum(['view', 'mapTap', 'call', 'directions']).meta({ id: 'VisitKind' }).default('view'),
+  kind: z.enum(['view', 'mapTap', 'call', 'whatsapp', 'directions']).meta({ id: 'VisitKind' }).default('view'),
 });
 
 export const analyticsQuerySchema = z.object({ days: createQueryNumberSchema(z.literal([7, 30])).default(7) });
@@ -14,6 +14,7 @@ const countsSchema = z
     views: z.int(),
     mapTaps: z.int(),
     calls: z.int(),
+    whatsappTaps: z.int(),
     directions: z.int(),
     claims: z.int(),
     redemptions: z.int(),

@@ -72,11 +72,17 @@ describe('POST /stores/:id/visit', () => {
 
   it('counts each kind once for a device', async () => {
     const { owner, store } = await createOwnerWithStore();
-    const kinds = ['view', 'mapTap', 'call', 'directions'];
+    const kinds = ['view', 'mapTap', 'call', 'whatsapp', 'directions'];
 
     await Promise.all([...kinds, ...kinds].map(kind => createVisit(store, { kind, deviceId: 'phone' })));
 
-    expect((await getAnalytics(owner, store)).totals).toMatchObject({ views: 1, mapTaps: 1, calls: 1, directions: 1 });
+    expect((await getAnalytics(owner, store)).totals).toMatchObject({
+      views: 1,
+      mapTaps: 1,
+      calls: 1,
+      whatsappTaps: 1,
+      directions: 1,
+    });
   });
 
   it("does not count the owner's view", async () => {

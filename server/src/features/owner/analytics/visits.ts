@@ -13,6 +13,7 @@ const COUNT_NAMES_BY_KIND: Record<Visit['kind'], keyof Counts> = {
   view: 'views',
   mapTap: 'mapTaps',
   call: 'calls',
+  whatsapp: 'whatsappTaps',
   directions: 'directions',
 };
 

@@ -1,6 +1,11 @@
+import { z } from 'zod';
+
+import { createFieldError } from '../../../http/apiError.ts';
 import { creationHeadersSchema, createEntityOnce } from '../../../http/idempotency.ts';
 import { defineRoute } from '../../../http/route.ts';
+import { parseCoordinates } from '../../../input/pastedCoordinates.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
+import { createTextSchema } from '../../../input/text.ts';
 import { storeInputSchema, storeSchema, storeChangesSchema } from '../../marketplace/stores/schemas.ts';
 import { createStore, updateStore, deleteStore, setStoreStatus } from './storeEditing.ts';
 
@@ -63,5 +68,22 @@ export const storeManagementRoutes = [
     params: idParamsSchema,
     response: { status: 200, schema: storeSchema },
     handleRequest: (context, { params }) => setStoreStatus(context, params.id, 'draft'),
+  }),
+  defineRoute({
+    operationId: 'parseCoordinates',
+    summary: 'Read a position from pasted coordinates or a map link, which is not fetched',
+    // The text can be a home's position, which a query string would put in the access log.
+    method: 'post',
+    path: '/coordinates/parse',
+    access: 'member',
+    body: z.object({ coordinates: createTextSchema({ maxLength: 2000 }).meta({ example: '52.4865, 13.4394' }) }),
+    response: { status: 200, schema: z.object({ lat: z.number(), lng: z.number() }) },
+    handleRequest: (_context, { body }) => {
+      const position = parseCoordinates(body.coordinates);
+      if (position === null) {
+        throw createFieldError('coordinates', 'coordinates_invalid', 'coordinates contains no latitude and longitude');
+      }
+      return Promise.resolve(position);
+    },
   }),
 ];

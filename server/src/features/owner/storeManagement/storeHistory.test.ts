@@ -1,18 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
 import { createAdmin } from '../../../../test/factories/admins.ts';
-import { createPublishedStore } from '../../../../test/factories/stores.ts';
+import { createPublishedStore, editStoreAs } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import { database } from '../../../../test/testServer.ts';
-import { lockStoreForAction } from '../../marketplace/stores/storeRows.ts';
-import { applyStoreChanges } from './storeWrites.ts';
-
-function editStore(actor, { id }, changes) {
-  return database.transaction().execute(async transaction => {
-    const store = await lockStoreForAction(transaction, id, actor, 'edit');
-    await applyStoreChanges(transaction, { actor, now: new Date() }, store, changes);
-  });
-}
 
 function listChanges() {
   return database.selectFrom('storeRevisions').select(['actorRole', 'actorId', 'previousValues']).execute();
@@ -23,7 +14,7 @@ describe('the history of a store', () => {
     const store = await createPublishedStore(await createUser(), { name: 'Jasmine House', address: 'Sonnenallee 84' });
     const admin = await createAdmin();
 
-    await editStore({ kind, userId: admin.id }, store, { name: 'Cedar House', address: 'Sonnenallee 84' });
+    await editStoreAs({ kind, userId: admin.id }, store, { name: 'Cedar House', address: 'Sonnenallee 84' });
 
     expect(await listChanges()).toEqual([
       { actorRole: kind, actorId: admin.id, previousValues: { name: 'Jasmine House' } },

@@ -15,6 +15,12 @@ describe('indexStoreText', () => {
     expect([await searchStoreNames('الأصيل'), await searchStoreNames('الريان')]).toEqual([[], ['الريان']]);
   });
 
+  it('indexes the specialty', async () => {
+    await createPublishedStore(await createUser(), { name: 'سلمى', category: 'health', specialty: 'طبيبة أطفال' });
+
+    expect(await searchStoreNames('Kinderarzt')).toEqual(['سلمى']);
+  });
+
   it('keeps the terms of items that are written concurrently', async () => {
     const [store] = await insertStores([{ name: 'الأصيل' }]);
     const titles = ['فلافل', 'حمص', 'مندي', 'كشري', 'تبولة', 'كبة'];

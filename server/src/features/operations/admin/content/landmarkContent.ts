@@ -5,11 +5,11 @@ import type { Landmarks } from '../../../../database/tables.js';
 import { createFieldError } from '../../../../http/apiError.ts';
 import { fetchNewestFirstPage } from '../../../../http/pagination.ts';
 import type { Coordinates } from '../../../../input/coordinates.ts';
+import { formatCoordinates } from '../../../../input/pastedCoordinates.ts';
 import { toLandmarkResponse } from '../../../content/landmarks/landmarkQueries.ts';
 import { resolvePhotoIds } from '../../../platform/media/photoIds.ts';
 import { buildWordCondition, type SearchQuery, searchQuerySchema } from '../listSearch.ts';
 import type { ContentType } from './contentRoutes.ts';
-import { formatCoordinates } from './pastedCoordinates.ts';
 import { type AdminLandmark, adminLandmarkSchema, type LandmarkInput, landmarkInputSchema } from './schemas.ts';
 
 function findCountry({ lat, lng }: Coordinates): string | null {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { FieldErrorCode } from '../../../../http/errorCodes.ts';
 import { newestFirstQuerySchema } from '../../../../http/pagination.ts';
+import { parseCoordinates } from '../../../../input/pastedCoordinates.ts';
 import { createTextSchema } from '../../../../input/text.ts';
 import { timestampInputSchema } from '../../../../input/timestamps.ts';
 import { bannerPlacementSchema, bannerSchema } from '../../../content/banners/schemas.ts';
@@ -10,7 +11,6 @@ import { landmarkSchema } from '../../../content/landmarks/schemas.ts';
 import { newsKindSchema, newsPostSchema } from '../../../content/news/schemas.ts';
 import { createPhotoUrlsSchema } from '../../../platform/media/schemas.ts';
 import { searchQuerySchema } from '../listSearch.ts';
-import { parseCoordinates } from './pastedCoordinates.ts';
 import { parseVideoId } from './youTubeUrls.ts';
 
 /** The schema of pasted text that `parseText` converts to a value, or to `null` if the text is invalid. */

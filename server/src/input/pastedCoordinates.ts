@@ -1,7 +1,7 @@
 import { unescape } from 'node:querystring';
 
-import { type Coordinates, latitudeSchema, longitudeSchema } from '../../../../input/coordinates.ts';
-import { convertToWesternDigits } from '../../../../input/text.ts';
+import { type Coordinates, latitudeSchema, longitudeSchema } from './coordinates.ts';
+import { convertToWesternDigits } from './text.ts';
 
 const URL_NUMBER = String.raw`-?\d+(?:\.\d+)?`;
 const URL_PAIR = String.raw`(?<lat>${URL_NUMBER})[,~][+ ]*(?<lng>${URL_NUMBER})`;
@@ -62,8 +62,10 @@ function convertToDegrees(angle: string, hemisphere = ''): number {
 
 /** Reads a latitude and a longitude, in that order, from a decimal pair, degrees-minutes-seconds or a map URL. */
 export function parseCoordinates(pastedText: string): Coordinates | null {
-  const groups = /^(https?|geo):/i.test(pastedText)
-    ? findMatchGroups(URL_PATTERNS, unescape(pastedText))
+  // A maps app shares the name of the location before its URL.
+  const url = /\b(?:https?|geo):.*/is.exec(pastedText)?.[0];
+  const groups = url
+    ? findMatchGroups(URL_PATTERNS, unescape(url))
     : findMatchGroups([DECIMAL_PAIR_PATTERN, ...HEMISPHERE_PAIR_PATTERNS], normalizeSymbols(pastedText));
   if (!groups?.lat || !groups.lng) {
     return null;

@@ -28,6 +28,7 @@ it.each([
   'https://www.openstreetmap.org/#map=17/52.5163/13.3777',
   'https://www.bing.com/maps?cp=52.5163~13.3777&lvl=16',
   'geo:52.5163,13.3777?z=17',
+  'Brandenburger Tor https://maps.apple.com/?ll=52.5163,13.3777',
 ])('reads %s', pastedText => {
   expectPosition(pastedText, 52.5163, 13.3777);
 });

@@ -8,6 +8,8 @@ import { appleRevocationJob } from './features/platform/auth/identityRemoval.ts'
 import { mediaDeletionJob } from './features/platform/media/mediaDeletion.ts';
 import { mediaPruningJob } from './features/platform/media/mediaPruning.ts';
 import { reindexJob } from './features/platform/textSearch/reindexing.ts';
+import { termPruningJob } from './features/platform/textSearch/termPruning.ts';
+import { storeIndexingJob } from './features/platform/textSearch/textIndex.ts';
 import type { Job } from './jobs/job.ts';
 
 export const jobs: Job[] = [
@@ -18,6 +20,8 @@ export const jobs: Job[] = [
   expiredRowPruningJob,
   reindexJob,
   timeZoneCorrectionJob,
+  storeIndexingJob,
+  termPruningJob,
   ...walletJobs,
   ...analyticsJobs,
   ...notificationJobs,

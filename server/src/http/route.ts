@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { retryOnDeadlock } from '../database/concurrencyErrors.ts';
 import { type Access, assertAccess } from './access.ts';
 import type { MemberContext, RequestContext } from './context.ts';
+import { JsonStream, sendJsonStream } from './jsonStream.ts';
 import { consumeRateLimit, type RateLimit } from './rateLimits.ts';
 import { parseInput } from './validation.ts';
 
@@ -53,7 +54,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
     handleRequest: (
       context: ContextFor<RouteAccess>,
       input: { params: Params; query: Query; headers: Headers; body: Body },
-    ) => Promise<NoInfer<Result>> | NoInfer<Result>;
+    ) => Promise<NoInfer<Result | JsonStream<Result>>> | NoInfer<Result>;
   },
 ): Route {
   const { handleRequest, ...contract } = definition;
@@ -74,7 +75,11 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
     const result = await retryOnDeadlock(() => handleRequest(context as ContextFor<RouteAccess>, input));
 
     const { status, schema } = contract.response;
-    response.status(status).json(schema?.parse(result));
+    if (result instanceof JsonStream) {
+      await sendJsonStream(request, response.status(status), result.content);
+    } else {
+      response.status(status).json(schema?.parse(result));
+    }
   }
 
   return { contract, sendResponse };

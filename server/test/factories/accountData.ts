@@ -25,6 +25,9 @@ export const TYPED_VALUES = {
   feedback: 'Zaynab wants a wish list',
 };
 
+/** What that member types into a store and an item, and then removes. */
+export const REMOVED_VALUES = { description: 'Zubayda 01713920077', itemTitle: 'Qasemiyya' };
+
 async function createVerifiedAccount() {
   const { email, displayName, city } = TYPED_VALUES;
   const member = await signUpUser({ email, displayName });
@@ -38,10 +41,18 @@ async function createVerifiedAccount() {
   return member;
 }
 
+async function addAndRemoveText(member, store) {
+  await member.api.patch(`/stores/${store.id}`).send({ description: REMOVED_VALUES.description }).expect(200);
+  await member.api.patch(`/stores/${store.id}`).send({ description: store.description }).expect(200);
+  const item = await createItem(member, store, { title: REMOVED_VALUES.itemTitle });
+  await member.api.delete(`/items/${item.id}`).expect(204);
+}
+
 async function addOwnerActivity(member) {
   const { storeName: name, address, phone, itemTitle, offerTitle, reply } = TYPED_VALUES;
   const store = await createPublishedStore(member, { name, address, phone });
   await createItem(member, store, { title: itemTitle });
+  await addAndRemoveText(member, store);
   await createOffer(member, store, { title: offerTitle });
   await postReceipt(member, createDevReceipt(member));
   await createPromotion(member, store);

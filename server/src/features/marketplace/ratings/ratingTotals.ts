@@ -1,49 +1,62 @@
+import { sql } from 'kysely';
+
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { MAX_STARS, type RatingTarget } from './schemas.ts';
 
-const TARGET_TABLES = { store: 'stores', item: 'items' } as const;
+const STAR_COUNTS = Array.from(
+  { length: MAX_STARS },
+  (_, index) => sql`count(*) FILTER (WHERE stars = ${sql.lit(index + 1)})`,
+);
 
-interface RatingTotals {
-  ratingAvg: number;
-  ratingCount: number;
-  starCounts: number[];
+interface TargetRows {
+  tableName: 'stores' | 'items';
+  ids: string[];
 }
 
-async function computeTotals(transaction: DatabaseTransaction, targetId: string): Promise<RatingTotals> {
-  const groups = await transaction
-    .selectFrom('ratings')
-    .select(eb => ['stars', eb.fn.countAll<number>().as('count')])
-    .where('targetId', '=', targetId)
-    .where('status', '=', 'visible')
-    .groupBy('stars')
-    .execute();
+/** Stores come before items, which is the order in which a cascading delete locks them. */
+function groupByTable(targets: RatingTarget[]): TargetRows[] {
+  const listIds = (targetType: RatingTarget['targetType']): string[] =>
+    targets.filter(target => target.targetType === targetType).map(target => target.targetId);
+  const groups: TargetRows[] = [
+    { tableName: 'stores', ids: listIds('store') },
+    { tableName: 'items', ids: listIds('item') },
+  ];
+  return groups.filter(({ ids }) => ids.length > 0);
+}
 
-  const ratingCount = groups.reduce((sum, { count }) => sum + count, 0);
-  const starSum = groups.reduce((sum, { stars, count }) => sum + stars * count, 0);
-  const countsByStars = new Map(groups.map(({ stars, count }) => [stars, count]));
-  return {
-    ratingAvg: ratingCount === 0 ? 0 : starSum / ratingCount,
-    ratingCount,
-    starCounts: Array.from({ length: MAX_STARS }, (_, index) => countsByStars.get(index + 1) ?? 0),
-  };
+async function lockTargets(transaction: DatabaseTransaction, { tableName, ids }: TargetRows): Promise<void> {
+  await transaction.selectFrom(tableName).select('id').where('id', 'in', ids).orderBy('id').forNoKeyUpdate().execute();
+}
+
+async function recomputeTotals(transaction: DatabaseTransaction, { tableName, ids }: TargetRows): Promise<void> {
+  await sql`
+    UPDATE ${sql.table(tableName)} AS target
+    SET (rating_avg, rating_count, star_counts) = (
+      SELECT coalesce(avg(stars::double precision), 0), count(*), ARRAY[${sql.join(STAR_COUNTS)}]
+      FROM ratings WHERE ratings.target_id = target.id AND ratings.status = 'visible'
+    )
+    WHERE target.id = ANY(${ids})`.execute(transaction);
 }
 
 /**
- * Locks the target, runs `writeRatings`, and recomputes the target's average, count and histogram.
+ * Locks the targets, runs `writeRatings`, and recomputes each target's average, count and histogram.
  * Every write that adds, deletes, hides, restores or changes the stars of a rating goes through it.
- * A transaction that changes several targets calls it in ascending `targetId` order, so that two cannot deadlock.
+ * A transaction that changes several targets passes them in one call, so that two cannot deadlock.
  */
 export async function changeRatings<Result>(
   transaction: DatabaseTransaction,
-  { targetType, targetId }: RatingTarget,
+  targets: RatingTarget | RatingTarget[],
   writeRatings: () => Promise<Result>,
 ): Promise<Result> {
-  const tableName = TARGET_TABLES[targetType];
-  // The target is locked before its ratings, which is the order in which a cascading delete locks them.
-  await transaction.selectFrom(tableName).select('id').where('id', '=', targetId).forNoKeyUpdate().execute();
+  const groups = groupByTable([targets].flat());
+  // A target is locked before its ratings, as it is by a cascading delete.
+  for (const targetRows of groups) {
+    await lockTargets(transaction, targetRows);
+  }
   const result = await writeRatings();
 
-  const totals = await computeTotals(transaction, targetId);
-  await transaction.updateTable(tableName).set(totals).where('id', '=', targetId).execute();
+  for (const targetRows of groups) {
+    await recomputeTotals(transaction, targetRows);
+  }
   return result;
 }

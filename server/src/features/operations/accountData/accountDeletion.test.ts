@@ -3,9 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { createMemberApi, visitorApi } from '../../../../test/apiClient.ts';
 import { createClaim, createStoreWithOffer } from '../../../../test/factories/offers.ts';
 import { createRating, createRatingTarget } from '../../../../test/factories/ratings.ts';
+import { insertUnindexedStores } from '../../../../test/factories/storeRows.ts';
 import { createUser, signUpUser } from '../../../../test/factories/users.ts';
 import { createDevReceipt, getCoinBalance, postReceipt } from '../../../../test/factories/wallet.ts';
 import { appleRequests, postAppleSignIn } from '../../../../test/identityServer.ts';
+import { startTransaction, waitForBlockedQuery } from '../../../../test/locks.ts';
 import { database, runQueuedJobs } from '../../../../test/testServer.ts';
 import { deleteAccountByEmail } from './accountDeletion.ts';
 
@@ -28,6 +30,34 @@ describe('DELETE /me', () => {
 
     const { body: summary } = await visitorApi.get('/ratings/summary').query(target);
     expect(summary).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
+  });
+
+  it('recomputes the totals of more rated stores than one batch holds', async () => {
+    const member = await createUser();
+    const stores = await insertUnindexedStores(Array(1100).fill({ ratingAvg: 5, ratingCount: 1 }));
+    const ratings = stores.map(store => ({ storeId: store.id, userId: member.id, stars: 5 }));
+    await database.insertInto('ratings').values(ratings).execute();
+
+    await deleteAccount(member);
+
+    const totals = await database.selectFrom('stores').select(['ratingAvg', 'ratingCount']).distinct().execute();
+    expect(totals).toEqual([{ ratingAvg: 0, ratingCount: 0 }]);
+  });
+
+  it("does not wait for another member's deletion", async () => {
+    const { target } = await createRatingTarget();
+    const { author } = await createRating(target);
+    const member = await createUser();
+    const lockHolder = await startTransaction();
+    await lockHolder.selectFrom('stores').select('id').forUpdate().execute();
+    const blockedDeletion = Promise.resolve(deleteAccount(author));
+    await waitForBlockedQuery();
+
+    const response = await member.api.delete('/me');
+
+    await lockHolder.commit().execute();
+    await blockedDeletion;
+    expect(response.status).toBe(204);
   });
 
   it('returns an unredeemed claim to its offer', async () => {

@@ -6,34 +6,28 @@ import { computeSha256 } from '../../../hashing.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { normalizeEmail } from '../../../input/emails.ts';
 import { enqueueJob } from '../../../jobs/job.ts';
-import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
+import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { removeIdentities } from '../../platform/auth/identityRemoval.ts';
 import { clearFailedSignIns } from '../../platform/auth/sessions.ts';
 import { mediaDeletionJob } from '../../platform/media/mediaDeletion.ts';
+import { termPruningJob } from '../../platform/textSearch/termPruning.ts';
 import type { User } from '../../platform/users/schemas.ts';
+import { deleteOwnedStores, deleteRatings, RATING_BATCH_SIZE } from './batchedDeletion.ts';
 
 type Account = Pick<User, 'id' | 'email' | 'emailVerified'>;
 
 async function lockAccount(transaction: DatabaseTransaction, userId: string): Promise<void> {
-  // Deletions run one at a time, because those of two owners who rated each other's stores would deadlock.
-  await sql`SELECT pg_advisory_xact_lock(hashtext('accountDeletion'))`.execute(transaction);
   // A rating or a claim that another device wrote from here on would be left out of the recomputed totals.
   await transaction.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
-}
-
-async function deleteRatings(transaction: DatabaseTransaction, userId: string): Promise<void> {
-  const ratings = await transaction
-    .selectFrom('ratings')
-    .select(['id', 'itemId', 'targetId'])
-    .where('userId', '=', userId)
-    .orderBy('targetId')
-    .execute();
-
-  for (const { id, itemId, targetId } of ratings) {
-    await changeRatings(transaction, { targetType: itemId ? 'item' : 'store', targetId }, () =>
-      transaction.deleteFrom('ratings').where('id', '=', id).execute(),
-    );
-  }
+  // Every affected store is locked in one order, or the deletions of two owners who rated each other would deadlock.
+  await sql`
+    SELECT FROM stores WHERE id IN (
+      SELECT id FROM stores WHERE ${buildOwnerCondition(userId)}
+      UNION SELECT store_id FROM claims WHERE user_id = ${userId}
+      UNION SELECT coalesce(ratings.store_id, items.store_id)
+      FROM ratings LEFT JOIN items ON items.id = ratings.item_id WHERE ratings.user_id = ${userId}
+    )
+    ORDER BY id FOR NO KEY UPDATE`.execute(transaction);
 }
 
 /** A redeemed claim stays without its user, because it still counts towards its offer's maxClaims. */
@@ -65,17 +59,22 @@ async function deleteRateLimitCounters(transaction: DatabaseTransaction, key: st
 }
 
 /** The foreign keys to `users` delete or unlink the rows that this function does not name. */
-function deleteAccount(database: Database, { id: userId, email, emailVerified }: Account): Promise<void> {
-  return database.transaction().execute(async transaction => {
+async function deleteAccount(database: Database, { id: userId, email, emailVerified }: Account): Promise<void> {
+  // Thousands of rated stores must not stay locked until the end. An account with one batch is deleted atomically.
+  await deleteRatings(database, userId, { retainedCount: RATING_BATCH_SIZE });
+
+  await database.transaction().execute(async transaction => {
     await lockAccount(transaction, userId);
     await deleteRatings(transaction, userId);
     await releaseUnredeemedClaims(transaction, userId);
     await transaction.updateTable('reports').set({ note: '' }).where('reporterId', '=', userId).execute();
     await removeIdentities(transaction, userId);
+    await deleteOwnedStores(transaction, userId);
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
 
     await cancelUserJobs(transaction, userId);
     await enqueueJob(transaction, mediaDeletionJob, {});
+    await enqueueJob(transaction, termPruningJob, {});
     await deleteRateLimitCounters(transaction, userId);
     // An unverified address may be someone else's, and signing up again must not reset the limits that protect it.
     if (emailVerified) {

@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { createActiveMember, TYPED_VALUES } from '../../../../test/factories/accountData.ts';
+import { insertUnindexedItems } from '../../../../test/factories/items.ts';
+import { createDraftStore } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
+import { dependencies, server } from '../../../../test/testServer.ts';
 
 function getExport(member) {
   return member.api.get('/me/export').expect(200);
@@ -26,6 +29,27 @@ describe('GET /me/export', () => {
     const { body } = await getExport(member);
 
     expect(listNonEmptyKinds(body.records)).toEqual(Object.keys(body.records));
+  });
+
+  it('lists each of 400 items once although they have the same creation time', async () => {
+    const owner = await createUser();
+    const items = await insertUnindexedItems(await createDraftStore(owner), Array(400).fill({}));
+
+    const { body } = await getExport(owner);
+
+    expect(body.records.items.map(item => item.id)).toEqual(items.map(item => item.id).sort());
+  });
+
+  it('holds no database connection while its reader is paused', async () => {
+    const owner = await createUser();
+    await insertUnindexedItems(await createDraftStore(owner), Array(3000).fill({ description: '🥙'.repeat(2000) }));
+
+    const response = await fetch(`${server.url}/me/export`, {
+      headers: { authorization: `Bearer ${owner.token}`, 'accept-encoding': 'identity' },
+    });
+
+    await expect.poll(() => dependencies.pool.totalCount - dependencies.pool.idleCount, { timeout: 10_000 }).toBe(0);
+    expect((await response.json()).records.items).toHaveLength(3000);
   });
 
   it('contains no credential', async () => {

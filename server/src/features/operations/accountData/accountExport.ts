@@ -1,13 +1,15 @@
+import { streamRows } from '../../../database/rowStreams.ts';
 import type { MemberContext } from '../../../http/context.ts';
+import { JsonStream } from '../../../http/jsonStream.ts';
 import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
 import { getNotificationSettings } from '../../content/notifications/settings.ts';
 import { getUser } from '../../platform/users/profile.ts';
 import { exportListings } from './listingExport.ts';
-import type { AccountExport } from './schemas.ts';
+import type { AccountExport, ExportedRecords } from './schemas.ts';
 
 const EXPORT_LIMIT: RateLimit = { name: 'accountExports', maxCount: 20, windowSeconds: 60 * 60 };
 
-async function exportAccess({ database, user }: MemberContext): Promise<AccountExport['records']> {
+async function exportAccess({ database, user }: MemberContext): Promise<ExportedRecords> {
   return {
     linkedAccounts: await database
       .selectFrom('identities')
@@ -19,91 +21,104 @@ async function exportAccess({ database, user }: MemberContext): Promise<AccountE
       .select('lastUsedAt')
       .where('userId', '=', user.id)
       .execute(),
-    blockedUsers: await database
-      .selectFrom('blocks')
-      .innerJoin('users', 'users.id', 'blocks.blockedId')
-      .select(['displayName', 'blocks.createdAt'])
-      .where('blockerId', '=', user.id)
-      .execute(),
+    blockedUsers: streamRows(
+      database
+        .selectFrom('blocks')
+        .innerJoin('users', 'users.id', 'blocks.blockedId')
+        .select(['displayName', 'blocks.createdAt'])
+        .where('blockerId', '=', user.id),
+      'blocks',
+    ),
   };
 }
 
-async function exportActivity({ database, user }: MemberContext): Promise<AccountExport['records']> {
+function exportActivity({ database, user }: MemberContext): ExportedRecords {
   return {
-    ratings: await database
-      .selectFrom('ratings')
-      .leftJoin('stores', 'stores.id', 'ratings.storeId')
-      .leftJoin('items', 'items.id', 'ratings.itemId')
-      .select(eb => ['targetId', eb.fn.coalesce('stores.name', 'items.title').as('targetName')])
-      .select(['stars', 'text', 'ratings.status', 'ratings.hiddenReason', 'editedAt', 'ratings.createdAt'])
-      .where('userId', '=', user.id)
-      .execute(),
-    claims: await database
-      .selectFrom('claims')
-      .innerJoin('offers', 'offers.id', 'claims.offerId')
-      .select(['offerId', 'offers.title as offerTitle', 'code', 'redeemedAt', 'claims.createdAt'])
-      .where('userId', '=', user.id)
-      .execute(),
-    favorites: await database
-      .selectFrom('favorites')
-      .innerJoin('stores', 'stores.id', 'favorites.storeId')
-      .select(['storeId', 'stores.name as storeName', 'favorites.createdAt'])
-      .where('userId', '=', user.id)
-      .execute(),
+    ratings: streamRows(
+      database
+        .selectFrom('ratings')
+        .leftJoin('stores', 'stores.id', 'ratings.storeId')
+        .leftJoin('items', 'items.id', 'ratings.itemId')
+        .select(eb => ['targetId', eb.fn.coalesce('stores.name', 'items.title').as('targetName')])
+        .select(['stars', 'text', 'ratings.status', 'ratings.hiddenReason', 'editedAt', 'ratings.createdAt'])
+        .where('userId', '=', user.id),
+      'ratings',
+    ),
+    claims: streamRows(
+      database
+        .selectFrom('claims')
+        .innerJoin('offers', 'offers.id', 'claims.offerId')
+        .select(['offerId', 'offers.title as offerTitle', 'code', 'redeemedAt', 'claims.createdAt'])
+        .where('userId', '=', user.id),
+      'claims',
+    ),
+    favorites: streamRows(
+      database
+        .selectFrom('favorites')
+        .innerJoin('stores', 'stores.id', 'favorites.storeId')
+        .select(['storeId', 'stores.name as storeName', 'favorites.createdAt'])
+        .where('userId', '=', user.id),
+      'favorites',
+    ),
   };
 }
 
-async function exportWallet({ database, user }: MemberContext): Promise<AccountExport['records']> {
+function exportWallet({ database, user }: MemberContext): ExportedRecords {
   return {
-    coinTransactions: await database
-      .selectFrom('coinTransactions')
-      .select(['id', 'type', 'status', 'coins', 'packId', 'priceAmount', 'currency', 'paymentRef', 'createdAt'])
-      .where('userId', '=', user.id)
-      .orderBy('createdAt')
-      .execute(),
-    promotions: await database
-      .selectFrom('promotions')
-      .select(['transactionId', 'targetType', 'targetId', 'targetName', 'plan', 'coinsSpent', 'startsAt', 'endsAt'])
-      .where('userId', '=', user.id)
-      .orderBy('createdAt')
-      .execute(),
+    coinTransactions: streamRows(
+      database
+        .selectFrom('coinTransactions')
+        .select(['id', 'type', 'status', 'coins', 'packId', 'priceAmount', 'currency', 'paymentRef', 'createdAt'])
+        .where('userId', '=', user.id),
+      'coinTransactions',
+    ),
+    promotions: streamRows(
+      database
+        .selectFrom('promotions')
+        .select(['transactionId', 'targetType', 'targetId', 'targetName', 'plan', 'coinsSpent', 'startsAt', 'endsAt'])
+        .where('userId', '=', user.id),
+      'promotions',
+    ),
   };
 }
 
-async function exportMessages({ database, user }: MemberContext): Promise<AccountExport['records']> {
+function exportMessages({ database, user }: MemberContext): ExportedRecords {
   return {
-    notifications: await database
-      .selectFrom('notifications')
-      .select(['kind', 'storeId', 'itemId', 'offerId', 'postId', 'reason', 'isRead', 'createdAt'])
-      .where('userId', '=', user.id)
-      .execute(),
-    reports: await database
-      .selectFrom('reports')
-      .select(['targetType', 'targetId', 'reason', 'note', 'createdAt'])
-      .where('reporterId', '=', user.id)
-      .execute(),
-    feedback: await database
-      .selectFrom('feedback')
-      .select(['topic', 'message', 'createdAt'])
-      .where('userId', '=', user.id)
-      .execute(),
+    notifications: streamRows(
+      database
+        .selectFrom('notifications')
+        .select(['kind', 'storeId', 'itemId', 'offerId', 'postId', 'reason', 'isRead', 'createdAt'])
+        .where('userId', '=', user.id),
+      'notifications',
+    ),
+    reports: streamRows(
+      database
+        .selectFrom('reports')
+        .select(['targetType', 'targetId', 'reason', 'note', 'createdAt'])
+        .where('reporterId', '=', user.id),
+      'reports',
+    ),
+    feedback: streamRows(
+      database.selectFrom('feedback').select(['topic', 'message', 'createdAt']).where('userId', '=', user.id),
+      'feedback',
+    ),
   };
 }
 
 /** Each query names its columns, so that no credential or other user's data is exported when a table gains one. */
-export async function exportAccount(context: MemberContext): Promise<AccountExport> {
+export async function exportAccount(context: MemberContext): Promise<JsonStream<AccountExport>> {
   await consumeRateLimit(context, EXPORT_LIMIT, context.user.id);
 
-  return {
+  return new JsonStream<AccountExport>({
     exportedAt: context.now,
     profile: await getUser(context.database, context.user.id),
     notificationSettings: await getNotificationSettings(context.database, context.user.id),
     records: {
       ...(await exportAccess(context)),
       ...(await exportListings(context)),
-      ...(await exportActivity(context)),
-      ...(await exportWallet(context)),
-      ...(await exportMessages(context)),
+      ...exportActivity(context),
+      ...exportWallet(context),
+      ...exportMessages(context),
     },
-  };
+  });
 }

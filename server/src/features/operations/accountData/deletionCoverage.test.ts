@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { createActiveMember, TYPED_VALUES } from '../../../../test/factories/accountData.ts';
-import { dependencies } from '../../../../test/testServer.ts';
+import { createActiveMember, REMOVED_VALUES, TYPED_VALUES } from '../../../../test/factories/accountData.ts';
+import { dependencies, runQueuedJobs } from '../../../../test/testServer.ts';
 import { computeSha256 } from '../../../hashing.ts';
 
 /** A new table or user reference fails a test below until createActiveMember writes to it or it is listed here. */
@@ -62,6 +62,19 @@ describe('DELETE /me', () => {
 
     expect(await findRowsContaining(listIdentifyingValues(member))).toEqual([]);
   });
+
+  it.each(['Zaynab', ...Object.values(REMOVED_VALUES).flatMap(value => value.split(' '))])(
+    'removes the single word %s from every table',
+    async word => {
+      const { member } = await createActiveMember();
+      expect(await findRowsContaining([word])).not.toEqual([]);
+
+      await member.api.delete('/me').expect(204);
+      await runQueuedJobs();
+
+      expect(await findRowsContaining([word])).toEqual([]);
+    },
+  );
 });
 
 describe('the member of the deletion test', () => {

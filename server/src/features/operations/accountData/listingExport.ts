@@ -1,50 +1,72 @@
+import { streamRows } from '../../../database/rowStreams.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { buildPhotoUrl } from '../../platform/media/mediaUrls.ts';
-import type { AccountExport } from './schemas.ts';
+import type { ExportedRecord, ExportedRecords } from './schemas.ts';
 
-/** The caller's records as an owner. They include nothing that identifies a customer. */
-export async function exportListings({ database, user, baseUrl }: MemberContext): Promise<AccountExport['records']> {
-  const ownStores = database.selectFrom('stores').where(buildOwnerCondition(user.id));
-  const ownStoreIds = ownStores.select('id');
-  const ownItems = database.selectFrom('items').where('storeId', 'in', ownStoreIds);
+type RecordStream = AsyncIterable<ExportedRecord>;
 
-  function replacePhotoIds({ photoIds, ...listing }: { photoIds: string[] }): { photos: string[] } {
-    return { ...listing, photos: photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)) };
-  }
+function replacePhotoIds(baseUrl: string, { photoIds, ...listing }: { photoIds: string[] }): ExportedRecord {
+  return { ...listing, photos: photoIds.map(photoId => buildPhotoUrl(baseUrl, photoId)) };
+}
 
-  const stores = await ownStores.select(STORE_COLUMNS).orderBy('createdAt').execute();
-  const items = await ownItems
+async function* streamItems({ database, baseUrl }: MemberContext, storeId: string): RecordStream {
+  const items = database
+    .selectFrom('items')
     .select(['id', 'storeId', 'title', 'description', 'price', 'currency', 'photoIds', 'createdAt'])
-    .orderBy('createdAt')
-    .execute();
-  const uploads = await database
-    .selectFrom('media')
-    .select(['id', 'createdAt'])
-    .where('uploaderId', '=', user.id)
-    .orderBy('createdAt')
-    .execute();
+    .where('storeId', '=', storeId);
+  for await (const item of streamRows(items, 'items')) {
+    yield replacePhotoIds(baseUrl, item);
+  }
+}
+
+async function* streamPhotos({ database, user, baseUrl }: MemberContext): RecordStream {
+  const uploads = database.selectFrom('media').select(['id', 'createdAt']).where('uploaderId', '=', user.id);
+  for await (const { id, createdAt } of streamRows(uploads, 'media')) {
+    yield { url: buildPhotoUrl(baseUrl, id), createdAt };
+  }
+}
+
+function streamOffers({ database }: MemberContext, storeId: string): RecordStream {
+  const offers = database
+    .selectFrom('offers')
+    .select(['id', 'storeId', 'itemId', 'title', 'discountType', 'value', 'currency'])
+    .select(['startsAt', 'endsAt', 'maxClaims', 'claimCount', 'createdAt'])
+    .where('storeId', '=', storeId);
+  return streamRows(offers, 'offers');
+}
+
+async function* streamReplies({ database }: MemberContext, storeId: string): RecordStream {
   const replies = database
     .selectFrom('ratings')
     .select(['id as ratingId', 'replyText as text', 'repliedAt'])
     .where('replyText', 'is not', null);
+  const itemIds = database.selectFrom('items').select('id').where('storeId', '=', storeId);
+  yield* streamRows(replies.where('storeId', '=', storeId), 'ratings');
+  yield* streamRows(replies.where('itemId', 'in', itemIds), 'ratings');
+}
+
+/** The caller's records as an owner. They include nothing that identifies a customer. */
+export async function exportListings(context: MemberContext): Promise<ExportedRecords> {
+  const stores = await context.database
+    .selectFrom('stores')
+    .select(STORE_COLUMNS)
+    .where(buildOwnerCondition(context.user.id))
+    .orderBy('createdAt')
+    .execute();
+
+  async function* streamEachStore(streamRecords: typeof streamItems): RecordStream {
+    for (const store of stores) {
+      yield* streamRecords(context, store.id);
+    }
+  }
 
   return {
-    stores: stores.map(replacePhotoIds),
-    items: items.map(replacePhotoIds),
-    photos: uploads.map(({ id, createdAt }) => ({ url: buildPhotoUrl(baseUrl, id), createdAt })),
-    offers: await database
-      .selectFrom('offers')
-      .select(['id', 'storeId', 'itemId', 'title', 'discountType', 'value', 'currency'])
-      .select(['startsAt', 'endsAt', 'maxClaims', 'claimCount', 'createdAt'])
-      .where('storeId', 'in', ownStoreIds)
-      .orderBy('createdAt')
-      .execute(),
-    replies: await replies
-      .where('storeId', 'in', ownStoreIds)
-      .unionAll(replies.where('itemId', 'in', ownItems.select('id')))
-      .orderBy('repliedAt')
-      .execute(),
+    stores: stores.map(store => replacePhotoIds(context.baseUrl, store)),
+    items: streamEachStore(streamItems),
+    photos: streamPhotos(context),
+    offers: streamEachStore(streamOffers),
+    replies: streamEachStore(streamReplies),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Streamed } from '../../../http/jsonStream.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
 import { notificationSettingsSchema } from '../../content/notifications/schemas.ts';
 import { userSchema } from '../../platform/users/schemas.ts';
@@ -25,3 +26,6 @@ export const accountCountsSchema = z
 
 export type AccountCounts = z.infer<typeof accountCountsSchema>;
 export type AccountExport = z.infer<typeof accountExportSchema>;
+export type ExportedRecord = Record<string, unknown>;
+/** A list whose length has no small bound is streamed. */
+export type ExportedRecords = Streamed<AccountExport['records']>;

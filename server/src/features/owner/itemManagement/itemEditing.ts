@@ -9,7 +9,7 @@ import { getItemRow, ITEM_COLUMNS, type ItemRow } from '../../marketplace/items/
 import type { Item, ItemChanges, ItemInput } from '../../marketplace/items/schemas.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
-import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
+import { indexItemText, indexStoreText } from '../../platform/textSearch/textIndex.ts';
 
 const MAX_ITEMS_PER_STORE = 500;
 
@@ -62,7 +62,7 @@ export function createItem(
       .values({ ...columns, id, storeId, createdAt: context.now })
       .returning(ITEM_COLUMNS)
       .executeTakeFirstOrThrow();
-    await indexStoreText(transaction, storeId);
+    await indexItemText(transaction, item);
     return toItemResponse(context, item, store);
   });
 }
@@ -79,7 +79,7 @@ export function updateItem(context: MemberContext, itemId: string, changes: Item
       .where('id', '=', itemId)
       .returning(ITEM_COLUMNS)
       .executeTakeFirstOrThrow();
-    await indexStoreText(transaction, store.id);
+    await indexItemText(transaction, updatedItem);
     return toItemResponse(context, updatedItem, store);
   });
 }

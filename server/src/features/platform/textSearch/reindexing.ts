@@ -14,12 +14,12 @@ async function reindexBatch(database: Database, afterStoreId?: string): Promise<
   const stores = await (afterStoreId ? query.where('id', '>', afterStoreId) : query).execute();
   const storeIds = stores.map(store => store.id);
   if (storeIds.length > 0) {
-    await runInTransaction(database, transaction => indexStores(transaction, storeIds));
+    await indexStores(database, storeIds);
   }
   return storeIds;
 }
 
-/** Rewrites the terms of every store, one batch a transaction, so that the server can keep running. */
+/** Rewrites the terms of every store, in short transactions, so that the server can keep running. */
 export async function reindexAllStores(database: Database, onProgress: (indexedCount: number) => void): Promise<void> {
   let indexedCount = 0;
   let storeIds = await reindexBatch(database);

@@ -1,18 +1,25 @@
 import { sql } from 'kysely';
 
+import { splitIntoBatches } from '../../../batches.ts';
 import type { Database } from '../../../database/connection.ts';
 import { getConsonantKey } from './analyzer/consonantKeys.ts';
 
 const LAST_CODE_POINT = '\u{10FFFF}';
+const INSERT_BATCH_SIZE = 2000;
 
-/** Adds the `terms` that `search_terms` lacks. */
+/** Adds the `terms` that `search_terms` lacks. Pass the transaction that gives them to a store as `database`. */
 export async function insertTerms(database: Database, terms: string[]): Promise<void> {
   // Concurrent transactions that insert the same new terms in different orders would deadlock.
-  const sortedTerms = [...new Set(terms)].sort();
-  await sql`
-    INSERT INTO search_terms (term, consonant_key)
-    SELECT * FROM unnest(${sortedTerms}::text[], ${sortedTerms.map(getConsonantKey)}::text[])
-    ON CONFLICT DO NOTHING`.execute(database);
+  for (const batch of splitIntoBatches([...new Set(terms)].sort(), INSERT_BATCH_SIZE)) {
+    // The pruning job cannot see the store until the commit. This lock blocks only that job.
+    await sql`SELECT count(*) FROM (
+      SELECT FROM search_terms WHERE term = ANY(${batch}) ORDER BY term FOR KEY SHARE
+    ) AS locked_terms`.execute(database);
+    await sql`
+      INSERT INTO search_terms (term, consonant_key)
+      SELECT * FROM unnest(${batch}::text[], ${batch.map(getConsonantKey)}::text[])
+      ON CONFLICT DO NOTHING`.execute(database);
+  }
 }
 
 /** Finds the indexed terms that are among `terms` or have one of `consonantKeys`. */

@@ -1,62 +1,85 @@
-import { setImmediate } from 'node:timers/promises';
+import { z } from 'zod';
 
-import { sql } from 'kysely';
+import { splitIntoBatches } from '../../../batches.ts';
+import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
+import { runInTransaction } from '../../../database/transactions.ts';
+import { defineJob, enqueueJob } from '../../../jobs/job.ts';
+import { type ItemKey, listOutdatedItems, writeItemTerms } from './itemTerms.ts';
+import { writeStoreTerms } from './storeTerms.ts';
 
-import type { DatabaseTransaction } from '../../../database/connection.ts';
-import { analyzeStore } from './analyzer/documents.ts';
-import { insertTerms } from './termTable.ts';
+const ITEM_BATCH_SIZE = 200;
+/** Writing a store's terms takes time in proportion to its items, so a job does it for a store that has more. */
+const MAX_INLINE_ITEM_COUNT = 100;
+/** Each write postpones the job, so that a series of writes shares one run and does not wait for its lock. */
+const INDEXING_DELAY_MS = 2000;
 
-interface RowTerms {
-  id: string;
-  terms: string[];
-}
-
-async function writeTerms(
-  transaction: DatabaseTransaction,
-  table: 'stores' | 'items',
-  rows: RowTerms[],
+/** Text is read only under its store's lock, so that concurrent writes cannot drop each other's terms. */
+function runWithLockedStores(
+  database: Database,
+  storeIds: string[],
+  writeTerms: (transaction: DatabaseTransaction) => Promise<unknown>,
 ): Promise<void> {
-  // array_to_tsvector takes the terms as they are, whereas to_tsvector would parse them by the database's locale.
-  await sql`
-    UPDATE ${sql.table(table)} AS target SET text_terms = array_to_tsvector(source.terms)
-    FROM jsonb_to_recordset(${JSON.stringify(rows)}::jsonb) AS source (id uuid, terms text[])
-    WHERE target.id = source.id AND target.text_terms <> array_to_tsvector(source.terms)`.execute(transaction);
+  return runInTransaction(database, async transaction => {
+    const stores = transaction.selectFrom('stores').select('id').where('id', 'in', storeIds);
+    await stores.orderBy('id').forNoKeyUpdate().execute();
+    await writeTerms(transaction);
+  });
 }
 
-export async function indexStores(transaction: DatabaseTransaction, storeIds: string[]): Promise<void> {
-  // The stores are locked before their items are read, so that concurrent item writes cannot drop each other's terms.
-  const stores = await transaction
+async function listLargeStoreIds(database: Database, storeIds: string[]): Promise<string[]> {
+  const stores = await database
     .selectFrom('stores')
-    .select(['id', 'name', 'specialty', 'description', 'category'])
+    .select('id')
     .where('id', 'in', storeIds)
-    .orderBy('id')
-    .forNoKeyUpdate()
+    .where(eb =>
+      eb.exists(
+        eb.selectFrom('items').select('storeId').whereRef('storeId', '=', 'stores.id').offset(MAX_INLINE_ITEM_COUNT),
+      ),
+    )
     .execute();
-  const items = await transaction
-    .selectFrom('items')
-    .select(['id', 'storeId', 'title'])
-    .where('storeId', 'in', storeIds)
-    .execute();
+  return stores.map(store => store.id);
+}
 
-  const storeRows: RowTerms[] = [];
-  const itemRows: RowTerms[] = [];
-  const wordTerms: string[] = [];
-  for (const store of stores) {
-    const storeItems = items.filter(item => item.storeId === store.id);
-    const analysis = analyzeStore({ ...store, itemTitles: storeItems.map(item => item.title) });
-    storeRows.push({ id: store.id, terms: analysis.storeTerms });
-    itemRows.push(...storeItems.map((item, index) => ({ id: item.id, terms: analysis.itemTerms[index] ?? [] })));
-    wordTerms.push(...analysis.wordTerms);
-    // Analysis is synchronous, so a batch yields to the event loop after each store.
-    await setImmediate();
+/**
+ * Brings the terms of `storeIds` and of all their items up to date, as after an import. Only changed text is analyzed.
+ * Unless `database` is a transaction, each batch has its own, so that no store stays locked for long.
+ */
+export async function indexStores(database: Database, storeIds: string[]): Promise<void> {
+  for (const items of splitIntoBatches(await listOutdatedItems(database, storeIds), ITEM_BATCH_SIZE)) {
+    const itemIds = items.map(item => item.id);
+    const itemStoreIds = items.map(item => item.storeId);
+    await runWithLockedStores(database, itemStoreIds, transaction => writeItemTerms(transaction, itemIds));
   }
 
-  await writeTerms(transaction, 'stores', storeRows);
-  await writeTerms(transaction, 'items', itemRows);
-  await insertTerms(transaction, wordTerms);
+  const largeStoreIds = await listLargeStoreIds(database, storeIds);
+  const smallStoreIds = storeIds.filter(storeId => !largeStoreIds.includes(storeId));
+  const batches = [smallStoreIds, ...largeStoreIds.map(storeId => [storeId])].filter(batch => batch.length > 0);
+  for (const batchIds of batches) {
+    await runWithLockedStores(database, batchIds, transaction => writeStoreTerms(transaction, batchIds));
+  }
 }
 
-/** Rewrites the terms of a store and its items. Call it in the transaction that changes either. */
-export function indexStoreText(transaction: DatabaseTransaction, storeId: string): Promise<void> {
-  return indexStores(transaction, [storeId]);
+export const storeIndexingJob = defineJob({
+  name: 'indexStore',
+  payloadSchema: z.object({ storeId: z.uuid() }),
+  runJob: ({ database }, { storeId }) => indexStores(database, [storeId]),
+});
+
+/** Call it in the transaction that changes a store's text or deletes its items. */
+export async function indexStoreText(transaction: DatabaseTransaction, storeId: string): Promise<void> {
+  const largeStoreIds = await listLargeStoreIds(transaction, [storeId]);
+  if (largeStoreIds.includes(storeId)) {
+    const runAt = new Date(Date.now() + INDEXING_DELAY_MS);
+    await enqueueJob(transaction, storeIndexingJob, { storeId }, { runAt, jobKey: `indexStore:${storeId}` });
+  } else {
+    await indexStores(transaction, [storeId]);
+  }
+}
+
+/** Call it in the transaction that inserts or updates `item`, with its store locked. */
+export async function indexItemText(transaction: DatabaseTransaction, item: ItemKey): Promise<void> {
+  const analyzedCount = await writeItemTerms(transaction, [item.id]);
+  if (analyzedCount > 0) {
+    await indexStoreText(transaction, item.storeId);
+  }
 }

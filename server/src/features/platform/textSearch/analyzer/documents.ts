@@ -23,6 +23,13 @@ export interface StoreAnalysis {
   wordTerms: string[];
 }
 
+interface ItemAnalysis {
+  /** The lexemes of `items.text_terms`. */
+  terms: string[];
+  /** The further concepts that the item gives its store. */
+  tradeTerms: string[];
+}
+
 interface SegmentAnalysis {
   words: Word[];
   wordTerms: string[];
@@ -55,42 +62,69 @@ export function listTerms({ wordTerms, groups }: SegmentAnalysis): string[] {
   return [...wordTerms, ...groups.map(group => group.conceptTerm)];
 }
 
+/** Concepts and name terms start with a marker. */
+function isWordTerm(term: string): boolean {
+  return /^[\p{L}\p{N}]/u.test(term);
+}
+
 /** An item is not its store's trade: a search for a restaurant shows no dish as the match. */
-function listItemTerms(segment: SegmentAnalysis): string[] {
-  const trades = segment.groups.map(group => group.broaderGroups[0]);
-  return listTerms({ ...segment, groups: segment.groups.filter(group => !trades.includes(group)) });
+function listTrades({ groups }: SegmentAnalysis): Group[] {
+  return groups.filter(group => groups.some(({ broaderGroups }) => broaderGroups[0] === group));
 }
 
-function listCategoryTerms(category: StoreCategory, segments: SegmentAnalysis[]): string[] {
-  const categoryGroups = groupsBySection[category].slice(0, 1);
-  const namesOwnTrade = segments.some(({ groups }) =>
-    groups.some(group => group.section === category && !categoryGroups.includes(group)),
-  );
-  const defaultTrades = namesOwnTrade
-    ? []
-    : analyzeText(DEFAULT_TRADES[category] ?? '', { category, isStoreName: false });
-  return [...categoryGroups.map(group => group.conceptTerm), ...defaultTrades.flatMap(listTerms)];
+export function analyzeItem(title: string, category: StoreCategory | null): ItemAnalysis {
+  const segments = analyzeText(title, { category, isStoreName: false });
+  const terms = segments.flatMap(segment => {
+    const trades = listTrades(segment);
+    return listTerms({ ...segment, groups: segment.groups.filter(group => !trades.includes(group)) });
+  });
+  const tradeTerms = segments.flatMap(listTrades).map(group => group.conceptTerm);
+  return { terms: [...new Set(terms)], tradeTerms: [...new Set(tradeTerms)] };
 }
 
-export function analyzeStore({ name, specialty = '', description, category, itemTitles }: StoreText): StoreAnalysis {
+/** Returns the terms of a store's own text. */
+export function analyzeStoreText({
+  name,
+  specialty = '',
+  description,
+  category,
+}: Omit<StoreText, 'itemTitles'>): string[] {
   const nameSegments = analyzeText(name, { category, isStoreName: true });
   const descriptionSegments = [specialty, description].flatMap(text =>
     analyzeText(text, { category, isStoreName: false }),
   );
-  const segmentsByItem = itemTitles.map(title => analyzeText(title, { category, isStoreName: false }));
-  const segments = [...nameSegments, ...descriptionSegments, ...segmentsByItem.flat()];
-
-  const wordTerms = new Set(segments.flatMap(segment => segment.wordTerms));
-  const storeTerms = new Set([
-    ...segments.flatMap(listTerms),
+  const terms = new Set([
+    ...[...nameSegments, ...descriptionSegments].flatMap(listTerms),
     ...nameSegments.flatMap(listTerms).map(toNameTerm),
     ...listStoreNameTerms(nameSegments.flatMap(segment => segment.words)),
-    ...(category === null ? [] : listCategoryTerms(category, segments)),
   ]);
+  return [...terms];
+}
 
+function listCategoryTerms(category: StoreCategory, textTerms: Set<string>): string[] {
+  const conceptTerms = groupsBySection[category].map(group => group.conceptTerm);
+  const namesOwnTrade = conceptTerms.slice(1).some(conceptTerm => textTerms.has(conceptTerm));
+  const defaultTrades = namesOwnTrade
+    ? []
+    : analyzeText(DEFAULT_TRADES[category] ?? '', { category, isStoreName: false });
+  return [...conceptTerms.slice(0, 1), ...defaultTrades.flatMap(listTerms)];
+}
+
+/** `textTerms` are the results of `analyzeStoreText`, and of `analyzeItem` for each of the store's items. */
+export function combineStoreTerms(
+  category: StoreCategory | null,
+  textTerms: string[],
+): Omit<StoreAnalysis, 'itemTerms'> {
+  const distinctTerms = new Set(textTerms);
+  const categoryTerms = category === null ? [] : listCategoryTerms(category, distinctTerms);
   return {
-    storeTerms: [...storeTerms],
-    itemTerms: segmentsByItem.map(itemSegments => [...new Set(itemSegments.flatMap(listItemTerms))]),
-    wordTerms: [...wordTerms],
+    storeTerms: [...new Set([...distinctTerms, ...categoryTerms])],
+    wordTerms: [...distinctTerms].filter(isWordTerm),
   };
+}
+
+export function analyzeStore({ itemTitles, ...text }: StoreText): StoreAnalysis {
+  const items = itemTitles.map(title => analyzeItem(title, text.category));
+  const textTerms = [...analyzeStoreText(text), ...items.flatMap(item => [...item.terms, ...item.tradeTerms])];
+  return { ...combineStoreTerms(text.category, textTerms), itemTerms: items.map(item => item.terms) };
 }

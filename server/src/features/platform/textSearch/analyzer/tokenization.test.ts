@@ -19,6 +19,14 @@ describe('tokenizeText', () => {
     expect(tokenizeText(' %&🎂 ')).toEqual([]);
   });
 
+  it('bounds a text that normalization expands', () => {
+    expect(tokenizeText('ﷺ'.repeat(80)).join(' ').length).toBeLessThanOrEqual(180);
+  });
+
+  it('keeps the words that follow one ligature', () => {
+    expect(tokenizeText('ﷺ كتاب')).toContain('كتاب');
+  });
+
   it('truncates a word to 40 letters', () => {
     expect(tokenizeText('ab'.repeat(1000))).toEqual(['ab'.repeat(20)]);
   });

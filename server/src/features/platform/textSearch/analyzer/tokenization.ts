@@ -1,6 +1,9 @@
 import { normalizeText } from './normalization.ts';
 
 const MAX_WORD_LENGTH = 40;
+/** Normalization turns the one character ﷺ into 18, so the length limit of a field does not bound its result. */
+const MAX_EXPANSION_FACTOR = 2;
+const EXPANSION_ALLOWANCE = 20;
 
 /** Compound personal names are written joined or apart: عبدالله, Abdelrahman, Noureddine, Abuali. */
 const NAME_SPLITS: [RegExp, string][] = [
@@ -13,14 +16,15 @@ const NAME_SPLITS: [RegExp, string][] = [
   [/(?<=[a-z]{3})(?:[aeiu]llah|alla)\b/g, ' allah'],
 ];
 
-function truncateWord(word: string): string {
-  return word.length > MAX_WORD_LENGTH ? [...word].slice(0, MAX_WORD_LENGTH).join('') : word;
+function truncateText(text: string, maxLength: number): string {
+  return text.length > maxLength ? [...text].slice(0, maxLength).join('') : text;
 }
 
 /** Splits text into normalized words, which hold only letters and digits. */
 export function tokenizeText(text: string): string[] {
-  return NAME_SPLITS.reduce((result, [pattern, parts]) => result.replace(pattern, parts), normalizeText(text))
+  const normalizedText = truncateText(normalizeText(text), text.length * MAX_EXPANSION_FACTOR + EXPANSION_ALLOWANCE);
+  return NAME_SPLITS.reduce((result, [pattern, parts]) => result.replace(pattern, parts), normalizedText)
     .split(' ')
     .filter(word => word !== '')
-    .map(truncateWord);
+    .map(word => truncateText(word, MAX_WORD_LENGTH));
 }

@@ -1,0 +1,39 @@
+// An account's ratings and items can be too many to delete within one statement's timeout.
+import { splitIntoBatches } from '../../../batches.ts';
+import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
+import { runInTransaction } from '../../../database/transactions.ts';
+import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
+import type { RatingTarget } from '../../marketplace/ratings/schemas.ts';
+import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
+
+export const RATING_BATCH_SIZE = 500;
+
+/** Deletes all but `retainedCount` of a user's ratings. Unless `database` is a transaction, each batch has its own. */
+export async function deleteRatings(database: Database, userId: string, { retainedCount = 0 } = {}): Promise<void> {
+  const ratings = await database
+    .selectFrom('ratings')
+    .select(['id', 'itemId', 'targetId'])
+    .where('userId', '=', userId)
+    .offset(retainedCount)
+    .execute();
+
+  for (const batch of splitIntoBatches(ratings, RATING_BATCH_SIZE)) {
+    const ratingIds = batch.map(rating => rating.id);
+    const targets = batch.map<RatingTarget>(({ itemId, targetId }) => ({
+      targetType: itemId ? 'item' : 'store',
+      targetId,
+    }));
+    await runInTransaction(database, transaction =>
+      changeRatings(transaction, targets, () =>
+        transaction.deleteFrom('ratings').where('id', 'in', ratingIds).execute(),
+      ),
+    );
+  }
+}
+
+export async function deleteOwnedStores(transaction: DatabaseTransaction, userId: string): Promise<void> {
+  const stores = await transaction.selectFrom('stores').select('id').where(buildOwnerCondition(userId)).execute();
+  for (const { id } of stores) {
+    await transaction.deleteFrom('stores').where('id', '=', id).execute();
+  }
+}

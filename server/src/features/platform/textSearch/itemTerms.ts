@@ -1,0 +1,53 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { sql, type SqlBool } from 'kysely';
+
+import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
+import { analyzeItem } from './analyzer/documents.ts';
+import { ANALYZER_HASH } from './analyzerHash.ts';
+
+/** Covers every input of `analyzeItem`, so a write need not say which columns it changed. */
+const TEXT_HASH = sql<string>`md5(ROW(${ANALYZER_HASH}::text, stores.category, items.title)::text)`;
+const IS_OUTDATED = sql<SqlBool>`items.text_hash IS DISTINCT FROM ${TEXT_HASH}`;
+
+export interface ItemKey {
+  id: string;
+  storeId: string;
+}
+
+export function listOutdatedItems(database: Database, storeIds: string[]): Promise<ItemKey[]> {
+  return database
+    .selectFrom('items')
+    .innerJoin('stores', 'stores.id', 'items.storeId')
+    .select(['items.id', 'items.storeId'])
+    .where('stores.id', 'in', storeIds)
+    .where(IS_OUTDATED)
+    .orderBy('items.storeId')
+    .execute();
+}
+
+/** Analyzes those of `itemIds` whose terms are outdated, and returns their number. The caller has locked their stores. */
+export async function writeItemTerms(transaction: DatabaseTransaction, itemIds: string[]): Promise<number> {
+  const items = await transaction
+    .selectFrom('items')
+    .innerJoin('stores', 'stores.id', 'items.storeId')
+    .select(['items.id', 'items.title', 'stores.category', TEXT_HASH.as('hash')])
+    .where('items.id', 'in', itemIds)
+    .where(IS_OUTDATED)
+    .execute();
+
+  const rows = [];
+  for (const { id, hash, title, category } of items) {
+    rows.push({ id, hash, ...analyzeItem(title, category) });
+    // Analysis is synchronous, so a batch yields to the event loop after each text.
+    await setImmediate();
+  }
+
+  // array_to_tsvector takes the terms as they are, whereas to_tsvector would parse them by the database's locale.
+  await sql`
+    UPDATE items
+    SET text_hash = source.hash, text_terms = array_to_tsvector(source.terms), trade_terms = source."tradeTerms"
+    FROM json_to_recordset(${JSON.stringify(rows)}) AS source (id uuid, hash text, terms text[], "tradeTerms" text[])
+    WHERE items.id = source.id`.execute(transaction);
+  return rows.length;
+}

@@ -40,6 +40,8 @@ import { WalletScreen } from '../features/owner/wallet/WalletScreen';
 import { useStatusBarStyle } from '../ui/statusBar';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
+import { PromotedStoresScreen } from '../features/discovery/home/PromotedStoresScreen';
+import { PromotedItemsScreen } from '../features/discovery/search/PromotedItemsScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -59,6 +61,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tutorial" component={TutorialScreen} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="PromotedStores" component={PromotedStoresScreen} />
+      <Stack.Screen name="PromotedItems" component={PromotedItemsScreen} />
       <Stack.Screen name="StoreDetail" component={StoreDetailScreen} />
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Schemas } from '../services/api/apiTypes';
+import type { ApiInput, Schemas } from '../services/api/apiTypes';
 
 export type TabRoutes = {
   Offers: undefined;
@@ -17,6 +17,8 @@ export type StackRoutes = {
   /** 'browse' moves the search origin; 'profile' sets the profile city. */
   CityPicker: { purpose: 'browse' | 'profile' };
   Search: { category?: Schemas['Category']; startsWith?: 'keyboard' | 'voice' | 'results' } | undefined;
+  PromotedStores: undefined;
+  PromotedItems: { searchQuery: ApiInput<'get', '/promotions/items'>['query'] };
   StoreDetail: { storeId: string; tab?: 'about' | 'items' | 'offers' | 'reviews' };
   ItemDetail: { itemId: string };
   OfferDetail: { offerId: string };

@@ -15,6 +15,8 @@ export const en = {
   emptyFilteredMessage: 'Nothing within {{radiusKm}} km matches your filters.',
   emptyWidestMessage: 'We found nothing within {{radiusKm}} km. Try another city.',
   widenRadius: 'Widen to {{radiusKm}} km',
+  noPromotionsTitle: 'Nothing is promoted nearby',
+  noPromotionsMessage: 'Browse all the stores near you instead.',
   changeCity: 'Change city',
   listStore: 'List your store for free',
 };
@@ -38,6 +40,8 @@ export const ar: ArabicStrings<typeof en> = {
   emptyFilteredMessage: 'لم نجد ما يطابق اختياراتك ضمن {{radiusKm}} كم.',
   emptyWidestMessage: 'لم نجد متاجر ضمن {{radiusKm}} كم. جرّب مدينة أخرى.',
   widenRadius: 'وسّع النطاق إلى {{radiusKm}} كم',
+  noPromotionsTitle: 'لا شيء مُروَّج بالقرب منك',
+  noPromotionsMessage: 'تصفّح كل المتاجر القريبة منك.',
   changeCity: 'غيّر المدينة',
   listStore: 'أضف متجرك مجانًا',
 };

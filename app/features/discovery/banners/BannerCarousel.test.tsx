@@ -10,6 +10,7 @@ import { createPage, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { PageDots } from '../../../ui/PageDots';
 import { BannerCarousel } from './BannerCarousel';
+import { Pager } from '../../../ui/Pager';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -115,5 +116,35 @@ describe('BannerCarousel', () => {
     await advanceTime(5000);
 
     expect(getActiveIndex()).toBe(0);
+  });
+});
+
+describe('many banners', () => {
+  const SIX_BANNERS = Array.from({ length: 6 }, (_, index) => buildBanner({ id: `banner-${index}` }));
+
+  function getActiveBannerId() {
+    const { pages, activeIndex } = screen.UNSAFE_getByType(Pager).props;
+    return pages[activeIndex].id;
+  }
+
+  it('each get a turn', async () => {
+    await renderCarousel(SIX_BANNERS);
+    const shownIds = [];
+
+    while (shownIds.length < SIX_BANNERS.length) {
+      shownIds.push(getActiveBannerId());
+      await advanceTime(5000);
+    }
+
+    expect(shownIds.sort()).toEqual(SIX_BANNERS.map(banner => banner.id));
+  });
+
+  it('are loaded past the first page', async () => {
+    mockApi.onGet('/banners').reply(({ params }) => [200, params.cursor ? createPage(SIX_BANNERS.slice(3)) : createPage(SIX_BANNERS.slice(0, 3), 'next')]);
+
+    await renderScreen(() => <BannerCarousel isInViewport />);
+    await advanceTime();
+
+    expect(screen.UNSAFE_getByType(Pager).props.pages).toHaveLength(6);
   });
 });

@@ -11,6 +11,8 @@ import { BannerCard, useBannerHeight } from './BannerCard';
 import { useActiveBanners } from './useActiveBanners';
 
 const ADVANCE_INTERVAL_MS = 5000;
+/** Few users wait for more banners than this, so a longer carousel starts at a random one. Its dots repeat. */
+const MAX_DOT_COUNT = 5;
 
 /** Home's banners. Renders nothing unless one is active. */
 export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): ReactElement | null {
@@ -20,8 +22,10 @@ export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): Rea
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [isTouched, setIsTouched] = useState(false);
-  const [requestedIndex, setRequestedIndex] = useState(0);
-  const activeIndex = requestedIndex < banners.length ? requestedIndex : 0;
+  const [randomFraction] = useState(Math.random);
+  const [requestedIndex, setRequestedIndex] = useState<number | null>(null);
+  const initialIndex = banners.length > MAX_DOT_COUNT ? Math.floor(randomFraction * banners.length) : 0;
+  const activeIndex = (requestedIndex ?? initialIndex) % Math.max(banners.length, 1);
   const isAdvancing = banners.length > 1 && isFocused && isInViewport && !isTouched && !isMotionReduced;
 
   useEffect(() => {
@@ -63,7 +67,7 @@ export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): Rea
       />
       {banners.length > 1 && (
         <View style={styles.dots}>
-          <PageDots pageCount={banners.length} activeIndex={activeIndex} color="onInverseSurface" />
+          <PageDots pageCount={Math.min(banners.length, MAX_DOT_COUNT)} activeIndex={activeIndex % MAX_DOT_COUNT} color="onInverseSurface" />
         </View>
       )}
     </View>

@@ -2,16 +2,18 @@ import { useState } from 'react';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useIsOnline } from '../../../services/api/connectivity';
-import { useApiQuery } from '../../../services/api/queries';
+import { usePagedApiQuery } from '../../../services/api/queries';
 import { useHasElapsed } from '../../../ui/useHasElapsed';
+import { useRemainingPages } from '../../../services/api/useRemainingPages';
 
-const MAX_BANNER_COUNT = 5;
+const PAGE_SIZE = 50;
 
 /** Absent while they load. A cached response can outlive a banner, so its period is checked on the device too. */
 export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] | undefined {
   const isOnline = useIsOnline();
-  const { data: page, isPending } = useApiQuery('/banners', { query: { placement, limit: MAX_BANNER_COUNT } });
-  const banners = page?.data ?? [];
+  const bannersQuery = usePagedApiQuery('/banners', { query: { placement, limit: PAGE_SIZE } });
+  const { data: banners = [], isPending } = bannersQuery;
+  useRemainingPages(bannersQuery);
   // ISO 8601 timestamps in UTC sort as text.
   const now = new Date().toISOString();
   const [nextChangeTime] = banners

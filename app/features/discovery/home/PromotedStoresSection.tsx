@@ -26,7 +26,7 @@ export function PromotedStoresSection(): ReactElement | null {
     <View style={styles.section}>
       <SectionHeader
         title={t('home.promotedStores')}
-        onSeeAll={() => navigation.navigate('Search', { startsWith: 'results' })}
+        onSeeAll={() => navigation.navigate('PromotedStores')}
       />
       <StoreCardRow stores={page.data} />
     </View>

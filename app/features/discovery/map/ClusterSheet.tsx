@@ -12,6 +12,7 @@ import { Text } from '../../../ui/Text';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { NearbyStoreRow } from './NearbyStoreRow';
 import type { SearchArea } from './regions';
+import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 
 interface ClusterSheetProps {
   clusterArea: SearchArea;
@@ -23,13 +24,19 @@ interface ClusterSheetProps {
 export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheetProps): ReactElement {
   const { t } = useTranslation();
   const storesQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, ...clusterArea } });
+  const recordVisit = useRecordVisit();
   const canShowMore = storesQuery.hasNextPage && !storesQuery.isFetching && !storesQuery.isFetchNextPageError;
+
+  function handleOpen(storeId: string): void {
+    recordVisit(storeId, 'mapTap');
+    onClose();
+  }
 
   function renderStores(stores: Schemas['NearbyStore'][]): ReactElement | ReactElement[] {
     if (stores.length === 0) {
       return <Text color="textSecondary">{t('common.notFoundTitle')}</Text>;
     }
-    return stores.map(store => <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={onClose} />);
+    return stores.map(store => <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={() => handleOpen(store.id)} />);
   }
 
   return (

@@ -6,7 +6,7 @@ import { buildClusterMarker, buildStoreMarker } from '../../../../test/fixtures/
 import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { getLastQueryParams, getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../../test/mapScreen';
-import { createPage, mockApi } from '../../../../test/mockApi';
+import { createPage, listRequestBodies, mockApi } from '../../../../test/mockApi';
 
 describe('pins', () => {
   beforeEach(() => {
@@ -136,5 +136,24 @@ describe('clusters', () => {
     await pressControl('12 stores');
 
     expect(screen.getByText('0.4 km')).toBeOnTheScreen();
+  });
+
+  it("records a map tap for a store that is opened from a cluster's list", async () => {
+    mockMarkers([buildClusterMarker({ listRadius: 0.002 })]);
+    mockApi.onGet('/stores').reply(200, createPage([buildNearbyStore()]));
+    await renderMapScreen();
+    await pressControl('12 stores');
+
+    await pressControl(/^Jasmine House/);
+
+    expect(listRequestBodies('post', '/stores/store-1/visit')).toMatchObject([{ kind: 'mapTap' }]);
+  });
+
+  it('says that a cluster holds a promoted store', async () => {
+    mockMarkers([buildClusterMarker({ hasPromotedStore: true })]);
+
+    await renderMapScreen();
+
+    expect(screen.getByTestId('marker-cluster')).toHaveAccessibleName('12 stores, including a promoted one');
   });
 });

@@ -20,7 +20,7 @@ interface FixedMarker extends Coordinates {
   kind?: PinKind;
 }
 
-function computeLatPerDp(lat: number, lngPerDp: number): number {
+export function computeLatPerDp(lat: number, lngPerDp: number): number {
   return lngPerDp * Math.cos((lat * Math.PI) / 180);
 }
 

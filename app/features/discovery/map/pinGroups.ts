@@ -1,9 +1,13 @@
 import type { MapPin, MapRegion } from '../../../services/device/map/map';
 import { MARKER_LAYOUTS } from '../../../services/device/map/mapAppearance';
 import { computeDistanceKm, computeRegionAround } from '../../common/location/geometry';
+import { MIN_TOUCH_TARGET } from '../../../ui/theme';
+import { computeLatPerDp } from './clusterLayout';
 
 /** A narrower map shows every pin, since no zoom separates two pins at one address. */
-const MIN_GROUPING_WIDTH_KM = 0.5;
+const STREET_LEVEL_WIDTH_KM = 0.5;
+/** A pin that is nearer than this to another one leaves too little of it to tap. */
+const MIN_PIN_SPACING_DP = 24;
 const MIN_GROUP_RADIUS_KM = 0.1;
 const GROUP_PADDING_RATIO = 1.5;
 
@@ -13,12 +17,17 @@ interface PinGroup {
   pins: MapPin[];
 }
 
-/** Groups the pins that would overlap on a map that shows `region` across `mapWidth` points. */
-export function groupPins(pins: MapPin[], region: MapRegion, mapWidth: number): PinGroup[] {
-  const kmPerDegreeOfLongitude = computeDistanceKm(region, { lat: region.lat, lng: region.lng + 1 });
-  const mapWidthKm = region.lngDelta * kmPerDegreeOfLongitude;
-  const minDistanceKm = mapWidthKm < MIN_GROUPING_WIDTH_KM ? 0 : (mapWidthKm / mapWidth) * MARKER_LAYOUTS.cluster.width;
+function computeMapWidthKm(region: MapRegion): number {
+  return region.lngDelta * computeDistanceKm(region, { lat: region.lat, lng: region.lng + 1 });
+}
 
+export function isStreetLevel(region: MapRegion): boolean {
+  return computeMapWidthKm(region) < STREET_LEVEL_WIDTH_KM;
+}
+
+/** Groups the pins that are less than `spacingDp` apart on a map that shows `region` across `mapWidth` points. */
+export function groupPins(pins: MapPin[], region: MapRegion, mapWidth: number, spacingDp = MARKER_LAYOUTS.cluster.width): PinGroup[] {
+  const minDistanceKm = (computeMapWidthKm(region) / mapWidth) * spacingDp;
   const groups: PinGroup[] = [];
   for (const pin of pins) {
     const overlappedGroup = groups.find(group => computeDistanceKm(group.anchor, pin) < minDistanceKm);
@@ -29,6 +38,27 @@ export function groupPins(pins: MapPin[], region: MapRegion, mapWidth: number): 
     }
   }
   return groups;
+}
+
+/** Arranges the pins that would hide each other on a circle, one touch target apart. */
+export function spreadPins(pins: MapPin[], region: MapRegion, mapWidth: number): MapPin[] {
+  const lngPerDp = region.lngDelta / mapWidth;
+  const latPerDp = computeLatPerDp(region.lat, lngPerDp);
+
+  return groupPins(pins, region, mapWidth, MIN_PIN_SPACING_DP).flatMap(({ anchor, pins: groupedPins }) => {
+    if (groupedPins.length === 1) {
+      return groupedPins;
+    }
+    const stepRadians = (2 * Math.PI) / groupedPins.length;
+    const radiusDp = MIN_TOUCH_TARGET / (2 * Math.sin(stepRadians / 2));
+    // The server orders by distance from the centre of the map, which would swap the pins during a pan.
+    const orderedPins = [...groupedPins].sort((first, second) => first.id.localeCompare(second.id));
+    return orderedPins.map((pin, pinIndex) => ({
+      ...pin,
+      lat: anchor.lat + radiusDp * Math.sin(pinIndex * stepRadians) * latPerDp,
+      lng: anchor.lng + radiusDp * Math.cos(pinIndex * stepRadians) * lngPerDp,
+    }));
+  });
 }
 
 /** The region in which a group splits. */

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { MapCluster, MapPin, MapRegion } from '../../../services/device/map/map';
-import { computeGroupRegion, groupPins } from './pinGroups';
+import { computeGroupRegion, groupPins, isStreetLevel, spreadPins } from './pinGroups';
 
 export interface MarkerLayer {
   pins: MapPin[];
@@ -25,6 +25,10 @@ export function useClusterPins(
   const { width: mapWidth } = useWindowDimensions();
 
   return pins => {
+    if (isStreetLevel(region)) {
+      return { pins: spreadPins(pins, region, mapWidth), clusters: [] };
+    }
+
     const unselectedPins = pins.filter(pin => !isSelectedPin(pin));
     const groups = groupPins(unselectedPins, region, mapWidth).filter(group => group.pins.length > 1);
     const groupedPins = groups.flatMap(group => group.pins);

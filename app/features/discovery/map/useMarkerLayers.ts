@@ -49,9 +49,10 @@ export function useMarkerLayers({
   }
 
   function createCluster(cluster: Schemas['ClusterMarker']): MapCluster {
-    const { id, lat, lng, count, isCountExact } = cluster;
-    const label = t(isCountExact ? 'stores.storeCount' : 'map.minimumStoreCount', { count });
-    return { id, lat, lng, count, isCountExact, label, onPress: () => onClusterPress(cluster) };
+    const { id, lat, lng, count, isCountExact, hasPromotedStore } = cluster;
+    const countLabel = t(isCountExact ? 'stores.storeCount' : 'map.minimumStoreCount', { count });
+    const label = hasPromotedStore ? t('map.promotedCluster', { countLabel }) : countLabel;
+    return { id, lat, lng, count, isCountExact, hasPromotedStore, label, onPress: () => onClusterPress(cluster) };
   }
 
   const unselectedPins = markers.stores

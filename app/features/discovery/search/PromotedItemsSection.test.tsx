@@ -35,6 +35,20 @@ describe('PromotedItemsSection', () => {
     expect(mockApi.history.get[0].params).toMatchObject(SEARCH_QUERY);
   });
 
+  it('asks for at most two items of a store', async () => {
+    await renderSection([]);
+
+    expect(mockApi.history.get[0].params.perStoreLimit).toBe(2);
+  });
+
+  it('opens all promoted items of the same search', async () => {
+    const { onNavigate } = await renderSection([PROMOTED_ITEM]);
+
+    await pressControl('See all');
+
+    expect(onNavigate).toHaveBeenCalledWith('PromotedItems', { searchQuery: SEARCH_QUERY });
+  });
+
   it('has no heading without items', async () => {
     await renderSection([]);
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildLandmark } from '../../../../test/fixtures/content';
 import { pressControl } from '../../../../test/interactions';
@@ -85,6 +86,17 @@ describe('LandmarksScreen', () => {
       await renderOverlappingLandmarks(REICHSTAG);
 
       expect(screen.getByTestId(/^marker-/)).toHaveAccessibleName('2 landmarks');
+    });
+
+    it('draws two landmarks at one address side by side', async () => {
+      await renderOverlappingLandmarks({ lat: 52.5163, lng: 13.3777 });
+
+      await pressControl('2 landmarks');
+      await moveMap(getMapRegion());
+
+      const [firstLng, secondLng] = screen.getAllByTestId('marker-landmark').map(pin => pin.props.lng);
+      const lngPerDp = getMapRegion().lngDelta / Dimensions.get('window').width;
+      expect(Math.abs(firstLng - secondLng) / lngPerDp).toBeCloseTo(44);
     });
 
     it.each([

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Image, Text, View } from 'react-native';
 
 import { applyOpacity, createThemedStyles, radii, typography } from '../../../ui/theme';
 import type { MapCluster } from './map';
-import { MARKER_LAYOUTS } from './mapAppearance';
+import { MARKER_LAYOUTS, PROMOTED_BADGE_IMAGE } from './mapAppearance';
 
 const MAX_DISPLAYED_COUNT = 999;
 
 export function ClusterBadge({ cluster }: { cluster: MapCluster }): ReactElement {
   const styles = useStyles();
-  const { count, isCountExact, isLandmark } = cluster;
+  const { count, isCountExact, isLandmark, hasPromotedStore } = cluster;
   const isCapped = !isCountExact || count > MAX_DISPLAYED_COUNT;
 
   // Android clips a marker unless its one child has a fixed size and is exempt from view flattening.
@@ -23,6 +23,7 @@ export function ClusterBadge({ cluster }: { cluster: MapCluster }): ReactElement
           {isCapped ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+` : count}
         </Text>
       </View>
+      {hasPromotedStore && <Image source={PROMOTED_BADGE_IMAGE} fadeDuration={0} style={styles.promotedBadge} />}
     </View>
   );
 }
@@ -46,6 +47,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   count: { ...typography.label, color: colors.primary },
   cappedCount: { fontSize: typography.labelSmall.fontSize },
+  promotedBadge: { position: 'absolute', top: 0, end: 0, width: 20, height: 20 },
   landmarkRing: { backgroundColor: applyOpacity(colors.landmark, 0.32) },
   landmarkCircle: { borderColor: colors.landmark },
   landmarkCount: { color: colors.landmark },

@@ -84,7 +84,7 @@ export function NativeMapView({
       >
         {circle && <Circle center={toLatLng(circle.center)} radius={circle.radiusKm * 1000} {...CIRCLE_STYLE} />}
         {clusters.map(cluster => (
-          <NativeClusterMarker key={`${cluster.id}:${cluster.count}:${cluster.isCountExact}`} cluster={cluster} />
+          <NativeClusterMarker key={`${cluster.id}:${cluster.count}:${cluster.isCountExact}:${cluster.hasPromotedStore}`} cluster={cluster} />
         ))}
         {pins.map(pin => (
           <NativePinMarker key={`${pin.id}:${pin.kind}`} pin={pin} />

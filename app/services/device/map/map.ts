@@ -27,6 +27,7 @@ export interface MapCluster extends Coordinates {
   isCountExact: boolean;
   /** The cluster holds landmarks instead of stores, and has their colour. */
   isLandmark?: boolean;
+  hasPromotedStore?: boolean;
   label: string;
   onPress: () => void;
 }

@@ -22,6 +22,8 @@ export const PIN_IMAGES: Record<PinKind, ImageRequireSource> = {
   landmarkSelected: require('./pins/landmark-selected.png'),
 };
 
+export const PROMOTED_BADGE_IMAGE: ImageRequireSource = require('./pins/promoted-badge.png');
+
 export const MARKER_LAYOUTS: Record<PinKind | 'cluster', MarkerLayout> = {
   landmark: { width: 44, height: 44, anchor: CENTER_ANCHOR, zIndex: 1 },
   cluster: { width: 48, height: 48, anchor: CENTER_ANCHOR, zIndex: 2 },

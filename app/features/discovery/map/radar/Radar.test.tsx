@@ -84,3 +84,35 @@ describe('Radar', () => {
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 });
+
+describe('a crowded Radar', () => {
+  const PROMOTED_STORES = Array.from({ length: 6 }, (_, index) => buildNearbyStore({ id: `promoted-${index}`, name: 'Qamar Sweets', isPromoted: true, distanceKm: 0.41 }));
+  const NEAREST_STORE = buildNearbyStore({ distanceKm: 0.4 });
+
+  it('draws the nearest store although promoted ones rank before it', async () => {
+    mockApi.onGet('/stores').reply(200, createPage([...PROMOTED_STORES, NEAREST_STORE]));
+
+    await renderScreen(RadarAtDevice);
+
+    expect(screen.getByLabelText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it('draws the nearest store when the first page holds only promoted ones', async () => {
+    mockApi.onGet('/stores').replyOnce(200, createPage(PROMOTED_STORES, 'cursor-2'));
+    mockApi.onGet('/stores').replyOnce(200, createPage([NEAREST_STORE]));
+
+    await renderScreen(RadarAtDevice);
+    await advanceTime();
+
+    expect(screen.getByLabelText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it('says how many stores the dial omits', async () => {
+    mockApi.onGet('/stores').reply(200, createPage([...PROMOTED_STORES, NEAREST_STORE]));
+
+    await renderScreen(RadarAtDevice);
+
+    const omittedCount = PROMOTED_STORES.length - screen.queryAllByLabelText('Qamar Sweets, promoted').length;
+    expect(screen.getByText(`${omittedCount} more in the list below`)).toBeOnTheScreen();
+  });
+});

@@ -16,19 +16,17 @@ import { LandmarkPreviewCard } from '../LandmarkPreviewCard';
 import { NearbyStoreRow } from '../NearbyStoreRow';
 import { NoStoresCard } from '../NoStoresCard';
 import { ResultsHeading } from '../ResultsHeading';
-import { getStoreLabel } from '../storeLabel';
 import { StorePreviewCard } from '../StorePreviewCard';
 import { useAreaLandmarks } from '../useAreaLandmarks';
 import { useOfflineStores } from '../useOfflineStores';
 import { useSelection } from '../useSelection';
-import { LandmarkBlipSymbol } from './LandmarkBlipSymbol';
 import { RadarDial } from './RadarDial';
-import { StoreBlipSymbol } from './StoreBlipSymbol';
+import { useDialLayout } from './useDialLayout';
+import { Text } from '../../../../ui/Text';
+import { useRemainingPages } from '../../../../services/api/useRemainingPages';
 
 /** The API's largest page, so that the dial shows more than its innermost stores. */
 const PAGE_SIZE = 50;
-/** The number of top-ranked stores that take priority over landmarks on a crowded dial. */
-const PRIORITY_STORE_COUNT = 8;
 
 /** The dial is the header of the list, so that the list can take the whole screen when it scrolls. */
 export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
@@ -45,22 +43,9 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const isDialVisible = storesQuery.data ? stores.length + landmarks.length > 0 : storesQuery.isPending;
   const selectedStore = stores.find(store => store.id === selectedId);
   const selectedLandmark = landmarks.find(landmark => landmark.id === selectedId);
-
-  const storeBlips = stores.map(store => ({
-    ...store,
-    label: getStoreLabel(t, store),
-    symbol: <StoreBlipSymbol store={store} />,
-  }));
-  const landmarkBlips = landmarks.map(landmark => ({
-    ...landmark,
-    label: t('landmarks.pinLabel', { name: landmark.name }),
-    symbol: <LandmarkBlipSymbol />,
-  }));
-  const blips = [
-    ...storeBlips.slice(0, PRIORITY_STORE_COUNT),
-    ...landmarkBlips,
-    ...storeBlips.slice(PRIORITY_STORE_COUNT),
-  ];
+  const dialLayout = useDialLayout(searchQuery, stores, landmarks);
+  // The nearest store can follow a whole page of promoted ones.
+  useRemainingPages(radarQuery, stores.every(store => store.isPromoted));
 
   function selectBlip(blipId: string | null): void {
     setSelectedId(blipId);
@@ -77,7 +62,12 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const header = (
     <View style={styles.header}>
       <LocationBanner style={styles.banner} />
-      {isDialVisible && <RadarDial area={searchQuery} blips={blips} selectedId={selectedId} onSelect={selectBlip} />}
+      {isDialVisible && <RadarDial area={searchQuery} layout={dialLayout} selectedId={selectedId} onSelect={selectBlip} />}
+      {dialLayout.omittedStoreCount > 0 && (
+        <Text variant="caption" color="textSecondary" isCentered style={styles.omission}>
+          {t(storesQuery.hasNextPage ? 'map.minimumOmittedStores' : 'map.omittedStores', { storeCount: dialLayout.omittedStoreCount })}
+        </Text>
+      )}
       <View style={styles.panelHeader}>
         <SheetHandle />
         <ResultsHeading query={storesQuery} />
@@ -120,6 +110,7 @@ const useStyles = createThemedStyles(colors => ({
   list: { paddingVertical: 0, backgroundColor: colors.surface },
   header: { gap: spacing.xl, overflow: 'hidden', paddingTop: spacing.lg, backgroundColor: colors.primaryContainer },
   banner: { marginHorizontal: spacing.lg },
+  omission: { marginHorizontal: spacing.lg, marginBottom: -spacing.md },
   panelHeader: {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,

@@ -1,34 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
-import type { Coordinates } from '../../../../services/device/geolocation/geolocation';
 import { PressableScale } from '../../../../ui/PressableScale';
 import { Text } from '../../../../ui/Text';
 import { applyOpacity, createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../../../ui/theme';
-import { computeBearingDegrees, computeDistanceKm } from '../../../common/location/geometry';
 import type { SearchArea } from '../regions';
 import { DialFace } from './DialFace';
 import { computeDialOffset, type DialPoint, isClearOfLabel, layOutBlips, RING_DISTANCE_RATIOS } from './dialLayout';
 import { DialSweep } from './DialSweep';
-
-const MAX_DIAL_RADIUS = 156;
-/** Leaves the start of the list visible on a short screen. */
-const MAX_RADIUS_TO_WINDOW_HEIGHT_RATIO = 0.21;
-
-/** A place of any kind on the dial. */
-interface RadarBlip extends Coordinates {
-  id: string;
-  /** Read by screen readers. */
-  label: string;
-  /** A view whose width and height are BLIP_SIZE. */
-  symbol: ReactNode;
-}
+import type { DialLayout } from './useDialLayout';
 
 interface RadarDialProps {
   area: SearchArea;
-  /** In order of priority: a crowded dial omits the later ones. */
-  blips: RadarBlip[];
+  layout: DialLayout;
   selectedId: string | null;
   onSelect: (id: string | null) => void;
 }
@@ -38,23 +23,14 @@ function translateTo({ x, y }: DialPoint): ViewStyle {
   return { position: 'absolute', transform: [{ translateX: x }, { translateY: y }] };
 }
 
-export function RadarDial({ area, blips, selectedId, onSelect }: RadarDialProps): ReactElement {
+export function RadarDial({ area, layout, selectedId, onSelect }: RadarDialProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const radius = Math.min(
-    MAX_DIAL_RADIUS,
-    Math.round(useWindowDimensions().height * MAX_RADIUS_TO_WINDOW_HEIGHT_RATIO),
-  );
-  const polarBlips = blips.map(blip => ({
-    ...blip,
-    distanceRatio: computeDistanceKm(area, blip) / area.radius,
-    bearingDegrees: computeBearingDegrees(area, blip),
-  }));
-  const positionedBlips = layOutBlips(polarBlips, radius);
+  const { radius, blips } = layout;
   const uncoveredRingLabels = RING_DISTANCE_RATIOS.map(ratio => ({
     distanceKm: ratio * area.radius,
     y: computeDialOffset(ratio, radius),
-  })).filter(({ y }) => positionedBlips.every(blip => isClearOfLabel(blip, y)));
+  })).filter(({ y }) => blips.every(blip => isClearOfLabel(blip, y)));
 
   return (
     <View style={styles.centered}>
@@ -77,7 +53,7 @@ export function RadarDial({ area, blips, selectedId, onSelect }: RadarDialProps)
           </View>
         ))}
       </View>
-      {positionedBlips.map(blip => {
+      {blips.map(blip => {
         const isSelected = blip.id === selectedId;
         return (
           <View key={blip.id} style={translateTo(blip)}>

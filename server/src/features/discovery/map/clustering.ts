@@ -9,8 +9,8 @@ const MIN_KM_PER_DP = 0.0002;
 
 /** At most 150 points of the map are this far apart, which bounds the number of markers. */
 const MARKER_SPACING_DP = 52;
-/** A promoted pin may overlap a neighbour in part, as long as both can be tapped. */
-const PROMOTED_PIN_SPACING_DP = 32;
+/** A promoted pin may overlap another pin in part, as long as both can be tapped. */
+const PROMOTED_PIN_SPACING_DP = 20;
 
 /** One store, or several that share a marker at their mean coordinates. */
 export interface StoreGroup extends Coordinates, Bounds {
@@ -19,7 +19,7 @@ export interface StoreGroup extends Coordinates, Bounds {
   count: number;
   /** The bounds can hold more stores than `count`. */
   isPartial?: boolean;
-  isPromotedPin?: boolean;
+  hasPromotedStore?: boolean;
 }
 
 /** The degrees that one dp spans. */
@@ -39,9 +39,21 @@ export function computeMapScale(viewport: Bounds, originLat: number): MapScale {
   return { latPerDp, lngPerDp: latPerDp / parallelRatio };
 }
 
+function isPromotedPin({ count, hasPromotedStore = false }: StoreGroup): boolean {
+  return hasPromotedStore && count === 1;
+}
+
+function getMinSpacingDp(first: StoreGroup, second: StoreGroup): number {
+  if (!isPromotedPin(first) && !isPromotedPin(second)) {
+    return MARKER_SPACING_DP;
+  }
+  // A promoted pin joins no cluster: the app draws it on top, and moves the cluster aside.
+  return first.count > 1 || second.count > 1 ? 0 : PROMOTED_PIN_SPACING_DP;
+}
+
 function areOverlapping(first: StoreGroup, second: StoreGroup, { latPerDp, lngPerDp }: MapScale): boolean {
   const distanceDp = Math.hypot((first.lat - second.lat) / latPerDp, (first.lng - second.lng) / lngPerDp);
-  return distanceDp < (first.isPromotedPin || second.isPromotedPin ? PROMOTED_PIN_SPACING_DP : MARKER_SPACING_DP);
+  return distanceDp < getMinSpacingDp(first, second);
 }
 
 function mergeGroups(first: StoreGroup, second: StoreGroup): StoreGroup {
@@ -51,6 +63,7 @@ function mergeGroups(first: StoreGroup, second: StoreGroup): StoreGroup {
     id: first.id,
     count,
     isPartial: first.isPartial || second.isPartial,
+    hasPromotedStore: first.hasPromotedStore || second.hasPromotedStore,
     lat: first.lat + (second.lat - first.lat) * secondWeight,
     lng: first.lng + (second.lng - first.lng) * secondWeight,
     south: Math.min(first.south, second.south),

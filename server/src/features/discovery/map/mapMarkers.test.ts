@@ -107,10 +107,16 @@ describe('GET /map/markers', () => {
     expect(markers.map(marker => marker.kind)).toEqual(expectedKinds);
   });
 
-  it('clusters a promoted store whose pin would cover another store', async () => {
+  it('keeps a promoted store as its own pin in the middle of a cluster', async () => {
+    await insertStores([BERLIN, BERLIN, { ...computeDestination(BERLIN, 0.1), promotedUntil: '2100-01-01' }]);
+
+    expect(await listMarkers()).toMatchObject([{ count: 2, hasPromotedStore: false }, { isPromoted: true }]);
+  });
+
+  it('marks the cluster of a promoted store whose pin would cover another store', async () => {
     await insertStores([BERLIN, { ...BERLIN, promotedUntil: '2100-01-01' }]);
 
-    expect(await listMarkers()).toMatchObject([{ kind: 'cluster', count: 2 }]);
+    expect(await listMarkers()).toMatchObject([{ kind: 'cluster', count: 2, hasPromotedStore: true }]);
   });
 
   it.each([

@@ -32,11 +32,12 @@ async function resolveCriteria({ database, now }: MapContext, search: MapSearch)
   return data.length > 0 ? { ...criteria, tsquery } : null;
 }
 
-function toClusterMarker({ id, lat, lng, count, isPartial, south, west, north, east }: StoreGroup): MapMarker {
+function toClusterMarker(group: StoreGroup): MapMarker {
+  const { id, lat, lng, count, isPartial, hasPromotedStore = false, south, west, north, east } = group;
   const bounds = { south, west, north, east };
   const diameterKm = 2 * computeEnclosingArea(bounds).radius;
   const listRadius = diameterKm < MIN_SEPARABLE_DIAMETER_KM ? diameterKm + LIST_RADIUS_MARGIN_KM : null;
-  return { kind: 'cluster', id, lat, lng, count, isCountExact: !isPartial, bounds, listRadius };
+  return { kind: 'cluster', id, lat, lng, count, isCountExact: !isPartial, hasPromotedStore, bounds, listRadius };
 }
 
 async function getStoreMarkers({ database, now }: MapContext, storeIds: string[]): Promise<MapMarker[]> {

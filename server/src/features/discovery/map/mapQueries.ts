@@ -171,7 +171,7 @@ async function findPromotedPins(database: Database, query: MapQuery): Promise<St
   const promotedQuery = { ...query, criteria: { ...query.criteria, promoted: true } };
   // Ids are random, so this order spreads the pins over the map. The nearest ones would all overlap.
   const { rows } = await sql<StoreGroup>`
-    SELECT id, lat, lng, lat AS south, lng AS west, lat AS north, lng AS east, 1 AS count, true AS is_promoted_pin
+    SELECT id, lat, lng, lat AS south, lng AS west, lat AS north, lng AS east, 1 AS count, true AS has_promoted_store
     FROM stores WHERE ${buildViewCandidateCondition(promotedQuery)} AND ${hideFromPlanner(buildMatchCondition(query))}
     ORDER BY id LIMIT ${MAX_PROMOTED_PIN_COUNT}`.execute(database);
   return rows;

@@ -33,6 +33,7 @@ const clusterMarkerSchema = z
     lng: z.number(),
     count: z.int(),
     isCountExact: z.boolean().meta({ description: 'When false, the cluster has at least `count` stores.' }),
+    hasPromotedStore: z.boolean().meta({ description: 'It holds a promoted store whose pin would hide another pin.' }),
     bounds: boundsSchema,
     listRadius: z.number().nullable().meta({
       description:

@@ -6,7 +6,7 @@ import { createOffer } from '../../../../test/factories/offers.ts';
 import { createOwnerWithStore, createPromotion } from '../../../../test/factories/promotions.ts';
 import { BERLIN, setStoreColumns } from '../../../../test/factories/stores.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
-import { setCurrentTime } from '../../../../test/testServer.ts';
+import { database, setCurrentTime } from '../../../../test/testServer.ts';
 
 async function createPromotedItem(title, { distanceKm = 1, ...storeFields } = {}) {
   const { owner, store } = await createOwnerWithStore({ ...computeDestination(BERLIN, distanceKm), ...storeFields });
@@ -116,5 +116,44 @@ describe('GET /promotions/items', () => {
 
     const titles = [...firstPage.data, ...secondPage.data].map(item => item.title);
     expect(titles.toSorted()).toEqual(['Baklava', 'Falafel', 'Hummus']);
+  });
+
+  describe('with perStoreLimit', () => {
+    const TITLES = ['Baklava', 'Hummus', 'Kunafa', 'Tabbouleh'];
+
+    async function createStoreWithPromotedItems() {
+      const { owner, store } = await createOwnerWithStore(BERLIN);
+      for (const title of TITLES) {
+        await createItem(owner, store, { title });
+      }
+      await database.updateTable('items').set({ promotedUntil: '2100-01-01' }).execute();
+    }
+
+    it('leaves room for a more distant store', async () => {
+      await createStoreWithPromotedItems();
+      await createPromotedItem('Falafel', { distanceKm: 3 });
+
+      expect((await searchTitles({ perStoreLimit: 2, limit: 3 }))[2]).toBe('Falafel');
+    });
+
+    it('counts only the items that match the text', async () => {
+      await createStoreWithPromotedItems();
+
+      const results = await Promise.all(TITLES.map(q => searchTitles({ perStoreLimit: 1, q })));
+
+      expect(results.flat()).toEqual(TITLES);
+    });
+
+    it("gives each of a store's items a turn", async () => {
+      await createStoreWithPromotedItems();
+      const shownTitles = [];
+
+      for (let hour = 0; hour < 24; hour += 1) {
+        setCurrentTime(new Date(Date.UTC(2030, 0, 1, hour)).toISOString());
+        shownTitles.push(...(await searchTitles({ perStoreLimit: 2 })));
+      }
+
+      expect(new Set(shownTitles)).toEqual(new Set(TITLES));
+    });
   });
 });

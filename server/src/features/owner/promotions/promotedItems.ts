@@ -1,4 +1,4 @@
-import { sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import type { RequestContext } from '../../../http/context.ts';
@@ -17,15 +17,24 @@ import type { PromotedItem, PromotedItemSearch } from './schemas.ts';
 
 type PromotedItemRow = Omit<PromotedItem, 'thumbnailUrl' | 'distanceKm'> & { photoIds: string[]; chord: number };
 
+/** A random order of items that changes every hour. */
+function buildRotationOrder(now: Date): Expression<string> {
+  return sql`md5(items.id::text || date_trunc('hour', ${now}::timestamptz)::text)`;
+}
+
 /** Reads stores_promoted_items_index outwards, and returns the matches that follow the cursor: a page and one more. */
 function findNearestItems(database: Database, search: PromotedItemSearch & SearchCriteria): Promise<PromotedItemRow[]> {
-  const { tsquery, cursor, limit, now } = search;
+  const { tsquery, cursor, limit, perStoreLimit, now } = search;
   const chord = buildChord('stores.position', search);
   const maxChord = convertKmToChord(search.radius);
-  const isMatch = combineConditions([
-    buildRowFilterCondition(search),
+  // As in the store search, rows past the radius count towards the row limit, which is what ends the scan.
+  const isPastRadius = sql<SqlBool>`${chord} > ${maxChord}`;
+  const isItemMatch = combineConditions([
     // One term is enough, since the store's own text can hold the rest of the query.
     tsquery && sql<SqlBool>`items.text_terms @@ ${matchAnyTerm(listQueryTerms(tsquery))}::tsquery`,
+  ]);
+  const isMatch = combineConditions([
+    buildRowFilterCondition(search),
     cursor && sql<SqlBool>`(${chord}, items.id) > (${cursor.chord}, ${cursor.id})`,
   ]);
 
@@ -37,16 +46,18 @@ function findNearestItems(database: Database, search: PromotedItemSearch & Searc
         .selectAll('items')
         .whereRef('items.storeId', '=', 'stores.id')
         .where('items.promotedUntil', '>', now)
+        .where(eb.or([isPastRadius, isItemMatch]))
+        .orderBy(buildRotationOrder(now))
+        .limit(perStoreLimit ?? null)
         // Without OFFSET, the planner flattens this subquery into a hash join over all promoted items.
         .offset(sql.lit(0))
         .as('items'),
     )
     .select(['items.id', 'storeId', 'title', 'price', 'currency', 'items.photoIds', 'name as storeName'])
-    .select(chord.as('chord'))
+    .select(['category as storeCategory', chord.as('chord')])
     .where(buildCandidateCondition(search))
     .where('stores.itemsPromotedUntil', '>', now)
-    // As in the store search, rows past the radius count towards the row limit, which is what ends the scan.
-    .where(eb => eb.or([eb(chord, '>', maxChord), isMatch]))
+    .where(eb => eb.or([isPastRadius, isMatch]))
     .orderBy('chord')
     .modifyEnd(sql`FETCH FIRST ${sql.lit(limit + 1)} ROWS WITH TIES`);
   return database

@@ -7,6 +7,7 @@ import { storeFiltersSchema } from '../../discovery/storeSearch/schemas.ts';
 import { itemSchema } from '../../marketplace/items/schemas.ts';
 import { storeSchema } from '../../marketplace/stores/schemas.ts';
 import { planSchema } from '../wallet/schemas.ts';
+import { createQueryNumberSchema } from '../../../input/queryParameters.ts';
 
 export const promotionTargetSchema = z.object({ targetType: z.enum(['store', 'item']), targetId: z.uuid() });
 
@@ -67,12 +68,15 @@ export const quoteSchema = z
   .meta({ id: 'PromotionQuote' });
 
 export const promotedItemSearchSchema = storeFiltersSchema.omit({ promoted: true }).extend({
+  perStoreLimit: createQueryNumberSchema(z.int().min(1).max(50))
+    .optional()
+    .meta({ description: 'The most items of one store. Those of a store that has more take turns by the hour.' }),
   limit: pageLimitSchema,
   cursor: createCursorSchema(z.object({ chord: z.number().min(0).max(2), id: z.uuid() })),
 });
 
 export const promotedItemSchema = itemPreviewSchema
-  .extend({ storeName: z.string(), distanceKm: z.number() })
+  .extend({ storeName: z.string(), storeCategory: categorySchema.nullable(), distanceKm: z.number() })
   .meta({ id: 'PromotedItem' });
 
 export type PromotionTarget = z.infer<typeof promotionTargetSchema>;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -13,9 +14,12 @@ interface ChipProps {
   isSelected?: boolean;
   /** Adds the arrow that announces a list of options. */
   hasMenu?: boolean;
+  /** Adds the cross that announces that a press removes the chip. */
+  isRemovable?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, iconColor, isSelected, hasMenu }: ChipProps): ReactElement {
+export function Chip({ label, onPress, icon, iconColor, isSelected, hasMenu, isRemovable, style }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'text';
 
@@ -25,13 +29,14 @@ export function Chip({ label, onPress, icon, iconColor, isSelected, hasMenu }: C
       aria-selected={isSelected}
       hitSlop={spacing.xs}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={17} color={iconColor ?? color} />}
       <Text weight={isSelected ? 'semiBold' : 'medium'} color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {hasMenu && <Icon name="chevron-down" size={17} color={color} />}
+      {isRemovable && <Icon name="close" size={15} color={color} />}
     </PressableScale>
   );
 }

@@ -17,6 +17,7 @@ export function useRowThumbnailSize(): number {
 interface RowCardProps {
   photoUrl: string | null | undefined;
   placeholderIcon?: IconName;
+  photoFallback?: ReactNode;
   /** Absolutely positioned over the photo. */
   photoOverlay?: ReactNode;
   /** Below the text. Buttons belong here, not in `children`. */
@@ -28,6 +29,7 @@ interface RowCardProps {
 export function RowCard({
   photoUrl,
   placeholderIcon,
+  photoFallback,
   photoOverlay,
   footer,
   onPress,
@@ -40,6 +42,7 @@ export function RowCard({
       <Photo
         url={photoUrl}
         placeholderIcon={placeholderIcon}
+        fallback={photoFallback}
         style={[
           styles.photo,
           { width: thumbnailSize, minHeight: thumbnailSize, maxHeight: thumbnailSize * MAX_PHOTO_STRETCH },

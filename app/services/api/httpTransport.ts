@@ -61,6 +61,8 @@ export function createHttpTransport(
       const response = await axiosClient.request<Result>({
         ...request,
         headers: { ...request.headers, Authorization: token ? `Bearer ${token}` : undefined },
+        // An array repeats its name, as in attribute=a&attribute=b. The default would append brackets.
+        paramsSerializer: { indexes: null },
         signal: abortController.signal,
         onUploadProgress: progressEvent => {
           clearTimeout(timeoutId);

@@ -52,6 +52,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/ratings': ['rating', 'block', 'profile'],
   '/ratings/summary': ['rating', 'profile'],
   '/ratings/{id}': ['rating', 'profile'],
+  '/service-area-stores': ['store', 'item', 'offer', 'claim', 'rating', 'promotion'],
   '/stores': ['store', 'item', 'offer', 'claim', 'rating', 'promotion'],
   '/stores/{id}': ['store', 'rating', 'promotion'],
   '/stores/{id}/analytics': ['store', 'claim', 'rating', 'promotion'],

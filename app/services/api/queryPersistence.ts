@@ -36,6 +36,7 @@ const BROWSING_PATHS: ApiPath<'get'>[] = [
   '/stores/{id}/offers',
   '/items/{id}',
   '/promotions/items',
+  '/service-area-stores',
   '/offers',
   '/offers/{id}',
   '/ratings',

@@ -9,13 +9,14 @@ import { RowCardSkeleton } from './RowCardSkeleton';
 import { useNextPageRequest } from './useNextPageRequest';
 import { useRefreshControl } from './useRefreshControl';
 
-interface PaginatedListProps<Entry> extends Pick<FlatListProps<Entry>, 'onScroll' | 'contentContainerStyle'> {
+export interface PaginatedListProps<Entry> extends Pick<FlatListProps<Entry>, 'onScroll' | 'contentContainerStyle'> {
   query: PagedQuery<Entry>;
   /** Rows get the screen's horizontal gutter; `header` does not. */
   renderItem: (entry: Entry, index: number) => ReactNode;
   emptyState: ReactNode;
   skeleton?: ReactNode;
   header?: ReactElement;
+  footer?: ReactNode;
   rowGap?: number;
   /** Makes the error state small. A list with a header does so by default. */
   isCompact?: boolean;
@@ -31,6 +32,7 @@ export function PaginatedList<Entry extends { id: string }>({
   emptyState,
   skeleton = <RowCardSkeleton />,
   header,
+  footer,
   rowGap = spacing.md,
   isCompact = header !== undefined,
   onRefresh,
@@ -55,7 +57,7 @@ export function PaginatedList<Entry extends { id: string }>({
           </QueryView>
         </View>
       }
-      ListFooterComponent={<NextPageStatus query={query} />}
+      ListFooterComponent={<><NextPageStatus query={query} />{footer}</>}
       onEndReached={requestNextPage}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Photo } from '../../../ui/Photo';
 import { applyOpacity, radii } from '../../../ui/theme';
 import { type Category, CATEGORY_APPEARANCES } from './categories';
-import { PatternTile } from './PatternTile';
+import { FILL_PHOTO_STYLE, PatternTile } from './PatternTile';
 
 interface ListingPhotoProps {
   url: string | null | undefined;
@@ -26,7 +26,7 @@ export function ListingPhoto({ url, category, size, style, children }: ListingPh
     <Photo
       url={url}
       placeholderIcon={icon}
-      fallback={<PatternTile category={tileCategory} size={size} style={styles.tile} />}
+      fallback={<PatternTile category={tileCategory} size={size} style={FILL_PHOTO_STYLE} />}
       style={[styles.photo, { width: size, height: size, backgroundColor: applyOpacity(dark, 0.3) }, style]}
     >
       {children}
@@ -36,5 +36,4 @@ export function ListingPhoto({ url, category, size, style, children }: ListingPh
 
 const styles = StyleSheet.create({
   photo: { borderRadius: radii.control },
-  tile: { position: 'absolute', width: '100%', height: '100%', borderRadius: 0 },
 });

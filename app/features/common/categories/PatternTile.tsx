@@ -22,6 +22,9 @@ const PATTERN_PATH = Array.from({ length: ROW_COUNT * COLUMN_COUNT }, (_, cellIn
   return `M${computeStarPoints(CELL_SIZE, left, top)}Z`;
 }).join('');
 
+/** The `style` of a tile that is the fallback of a `Photo`. */
+export const FILL_PHOTO_STYLE: ViewStyle = { position: 'absolute', width: '100%', height: '100%', borderRadius: 0 };
+
 interface PatternTileProps {
   category: Category;
   /** The height, and the width unless `style` sets one. */

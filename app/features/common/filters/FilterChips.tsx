@@ -1,43 +1,40 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { Chip } from '../../../ui/Chip';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { HorizontalRow } from '../../../ui/HorizontalRow';
 import { spacing } from '../../../ui/theme';
 import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { CategoryChip } from '../categories/CategoryChip';
 import { RadiusChip } from '../location/RadiusChip';
-import { FLAG_FILTERS } from './flagFilters';
+import { ActiveFilterChips } from './ActiveFilterChips';
+import { OpenTimeChip } from './OpenTimeChip';
 import { updateSearchFilters } from './searchFiltersSlice';
+import { useFilterToggles } from './useFilterToggles';
 
+/** Only the start of the scrolling row is in view, so any later filter moves below the row while it is active. */
 export function FilterChips(): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowLayout();
   const filters = useAppSelector(state => state.searchFilters);
+  const { flags, attributes } = useFilterToggles();
+  const [firstToggle, ...laterToggles] = [...flags, ...attributes];
+  // A chosen time makes the first chip longer.
+  const isFirstToggleInView = !isNarrow && filters.openAt === null;
 
   return (
-    <HorizontalRow gap={spacing.sm}>
-      <RadiusChip
-        radiusKm={filters.radiusKm}
-        isCompact={isNarrow}
-        onChange={radiusKm => dispatch(updateSearchFilters({ radiusKm }))}
-      />
-      <CategoryChip
-        category={filters.category}
-        isCompact={isNarrow}
-        onChange={category => dispatch(updateSearchFilters({ category }))}
-      />
-      {FLAG_FILTERS.map(({ name, icon }) => (
-        <Chip
-          key={name}
-          label={t(`discovery.${name}`)}
-          icon={icon}
-          isSelected={filters[name]}
-          onPress={() => dispatch(updateSearchFilters({ [name]: !filters[name] }))}
-        />
-      ))}
-    </HorizontalRow>
+    <LimitedFontScale>
+      <HorizontalRow gap={spacing.sm}>
+        <OpenTimeChip />
+        {firstToggle && (isFirstToggleInView || !firstToggle.isSelected) && <Chip {...firstToggle} icon={firstToggle.isSelected ? 'check' : undefined} />}
+        <RadiusChip radiusKm={filters.radiusKm} isCompact onChange={radiusKm => dispatch(updateSearchFilters({ radiusKm }))} />
+        {filters.category === null && <CategoryChip category={null} isCompact onChange={category => dispatch(updateSearchFilters({ category }))} />}
+        {laterToggles.filter(toggle => !toggle.isSelected).map(toggle => (
+          <Chip key={toggle.name} {...toggle} />
+        ))}
+      </HorizontalRow>
+      <ActiveFilterChips excludedName={isFirstToggleInView ? firstToggle?.name : undefined} />
+    </LimitedFontScale>
   );
 }

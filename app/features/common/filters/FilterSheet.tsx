@@ -1,33 +1,30 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
-import { ListGroup } from '../../../ui/ListGroup';
-import { ListRow } from '../../../ui/ListRow';
 import { Sheet, type SheetProps } from '../../../ui/sheets/Sheet';
-import { Switch } from '../../../ui/Switch';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { CATEGORIES, type Category, useCategoryAppearance } from '../categories/categories';
-import { FLAG_FILTERS } from './flagFilters';
+import { OpenTimeChip } from './OpenTimeChip';
+import { OpenTimePicker } from './OpenTimePicker';
+import { type FilterToggle, useFilterToggles } from './useFilterToggles';
 import { clearSearchFilters, countActiveFilters, updateSearchFilters } from './searchFiltersSlice';
 
-function CategoryOption({ category }: { category: Category }): ReactElement {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const isSelected = useAppSelector(state => state.searchFilters.category === category);
-  const { icon } = useCategoryAppearance(category);
+function renderToggle(toggle: FilterToggle): ReactElement {
+  return <Chip key={toggle.name} {...toggle} />;
+}
 
+function ToggleGroup({ title, toggles }: { title: string; toggles: FilterToggle[] }): ReactElement {
   return (
-    <Chip
-      label={t(`categories.${category}`)}
-      icon={icon}
-      isSelected={isSelected}
-      onPress={() => dispatch(updateSearchFilters({ category: isSelected ? null : category }))}
-    />
+    <>
+      <Text role="heading" variant="label" color="textSecondary">
+        {title}
+      </Text>
+      <View style={styles.wrappingRow}>{toggles.map(renderToggle)}</View>
+    </>
   );
 }
 
@@ -36,6 +33,8 @@ export function FilterSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const filters = useAppSelector(state => state.searchFilters);
+  const { flags, attributes, categories } = useFilterToggles();
+  const [isChoosingTime, setIsChoosingTime] = useState(false);
 
   const footer = (
     <View style={styles.wrappingRow}>
@@ -50,38 +49,22 @@ export function FilterSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
     </View>
   );
 
+  if (isChoosingTime) {
+    return (
+      <Sheet isVisible={isVisible} title={t('discovery.chooseOpenTime')} onClose={() => setIsChoosingTime(false)}>
+        <OpenTimePicker onSelect={() => setIsChoosingTime(false)} />
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet isVisible={isVisible} title={t('discovery.filters')} footer={footer} onClose={onClose}>
-      <ListGroup>
-        {FLAG_FILTERS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            label={t(`discovery.${name}`)}
-            trailing={
-              <Switch
-                label={t(`discovery.${name}`)}
-                value={filters[name]}
-                onChange={value => dispatch(updateSearchFilters({ [name]: value }))}
-              />
-            }
-          />
-        ))}
-      </ListGroup>
-      <Text role="heading" variant="label" color="textSecondary">
-        {t('stores.category')}
-      </Text>
       <View style={styles.wrappingRow}>
-        <Chip
-          label={t('stores.allCategories')}
-          icon="view-grid"
-          isSelected={filters.category === null}
-          onPress={() => dispatch(updateSearchFilters({ category: null }))}
-        />
-        {CATEGORIES.map(category => (
-          <CategoryOption key={category} category={category} />
-        ))}
+        <OpenTimeChip onChooseTime={() => setIsChoosingTime(true)} />
+        {flags.map(renderToggle)}
       </View>
+      <ToggleGroup title={t('stores.category')} toggles={categories} />
+      <ToggleGroup title={t('discovery.attributes')} toggles={attributes} />
     </Sheet>
   );
 }

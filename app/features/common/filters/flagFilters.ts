@@ -1,7 +1,8 @@
 /** The boolean search filters, in display order. `name` is the query parameter, and the key of the label. */
 export const FLAG_FILTERS = [
-  { name: 'hasOffer', icon: 'tag-outline' },
   { name: 'openNow', icon: 'clock-outline' },
+  { name: 'halal', icon: 'food-halal' },
+  { name: 'hasOffer', icon: 'tag-outline' },
 ] as const;
 
 type FlagName = (typeof FLAG_FILTERS)[number]['name'];

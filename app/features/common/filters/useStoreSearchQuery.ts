@@ -1,6 +1,7 @@
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
 import { useAppSelector } from '../../../state/hooks';
 import type { Category } from '../categories/categories';
+import type { StoreAttribute } from '../categories/storeAttributes';
 import { useSearchOrigin } from '../location/useSearchOrigin';
 import { type Flags, listActiveFlags } from './flagFilters';
 
@@ -9,6 +10,8 @@ export interface StoreSearchQuery extends Coordinates, Partial<Flags> {
   radius: number;
   q?: string;
   category?: Category;
+  attribute?: StoreAttribute[];
+  openAt?: string;
 }
 
 /** Combines the search origin, the filters and `text`. Returns `null` while there is no origin. */
@@ -25,6 +28,8 @@ export function useStoreSearchQuery(text = ''): StoreSearchQuery | null {
     radius: filters.radiusKm,
     q: text.trim() || undefined,
     category: filters.category ?? undefined,
+    attribute: filters.attributes.length > 0 ? filters.attributes : undefined,
+    openAt: filters.openAt ?? undefined,
     ...Object.fromEntries(listActiveFlags(filters).map(name => [name, true])),
   };
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,34 +6,28 @@ import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useOfflineResults } from '../../../services/api/useOfflineResults';
 import { Badge } from '../../../ui/Badge';
-import { RowCard } from '../../../ui/RowCard';
 import { SectionHeader } from '../../../ui/SectionHeader';
-import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { StoreFacts } from '../../marketplace/stores/StoreFacts';
+import { StoreRowCard } from '../../marketplace/stores/StoreRowCard';
+import { useMeasureDistance } from '../../marketplace/stores/useMeasureDistance';
 
 const MAX_STORE_COUNT = 5;
 
-function CachedStoreCard({ store, loadedAt }: { store: Schemas['Store']; loadedAt: string }): ReactElement {
+function CachedStoreCard({ store, loadedAt }: { store: Schemas['Store']; loadedAt: string }): ReactElement | null {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
-  const navigation = useNavigation();
+  const measureDistance = useMeasureDistance();
+  const { category, lat, lng } = store;
+  // Only an owner's own draft lacks these.
+  if (category === null || lat === null || lng === null) {
+    return null;
+  }
 
   return (
-    <RowCard photoUrl={store.thumbnailUrl} onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })}>
-      <Text variant="subtitle" numberOfLines={1}>
-        {store.name}
-      </Text>
-      <StoreFacts store={store} />
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {store.address}
-      </Text>
-      <Badge
-        icon="cloud-off-outline"
-        label={t('offline.savedCopy', { age: formatRelativeTime(loadedAt) })}
-        style={styles.badge}
-      />
-    </RowCard>
+    <StoreRowCard
+      store={{ ...store, category, lat, lng, hasOffer: false, distanceKm: measureDistance(store) }}
+      footer={<Badge icon="cloud-off-outline" label={t('offline.savedCopy', { age: formatRelativeTime(loadedAt) })} style={styles.badge} />}
+    />
   );
 }
 
@@ -59,6 +52,6 @@ export function RecentlyViewedSection(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  badge: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  cards: { paddingHorizontal: spacing.lg },
+  badge: { alignSelf: 'flex-start' },
 });

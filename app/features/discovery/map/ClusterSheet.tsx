@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
-import { Button } from '../../../ui/Button';
 import { Sheet } from '../../../ui/sheets/Sheet';
-import { NextPageStatus } from '../../../ui/states/NextPageStatus';
+import { ShowMoreButton } from '../../../ui/states/ShowMoreButton';
 import { QueryView } from '../../../ui/states/QueryView';
-import { RowCardSkeleton } from '../../../ui/states/RowCardSkeleton';
+import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
 import { Text } from '../../../ui/Text';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { NearbyStoreRow } from './NearbyStoreRow';
@@ -25,27 +25,26 @@ export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheet
   const { t } = useTranslation();
   const storesQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, ...clusterArea } });
   const recordVisit = useRecordVisit();
-  const canShowMore = storesQuery.hasNextPage && !storesQuery.isFetching && !storesQuery.isFetchNextPageError;
+  const isApproximate = storesQuery.data?.some(store => store.serviceRadiusKm);
 
   function handleOpen(storeId: string): void {
     recordVisit(storeId, 'mapTap');
     onClose();
   }
 
-  function renderStores(stores: Schemas['NearbyStore'][]): ReactElement | ReactElement[] {
+  function renderStores(stores: Schemas['NearbyStore'][]): ReactElement {
     if (stores.length === 0) {
       return <Text color="textSecondary">{t('common.notFoundTitle')}</Text>;
     }
-    return stores.map(store => <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={() => handleOpen(store.id)} />);
+    return <View>{stores.map(store => <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={() => handleOpen(store.id)} />)}</View>;
   }
 
   return (
-    <Sheet isVisible title={t('map.clusterTitle')} onClose={onClose}>
-      <QueryView query={storesQuery} skeleton={<RowCardSkeleton rowCount={2} />} isCompact>
+    <Sheet isVisible title={t(isApproximate ? 'map.areaClusterTitle' : 'map.clusterTitle')} onClose={onClose}>
+      <QueryView query={storesQuery} skeleton={<StoreRowSkeleton rowCount={2} />} isCompact>
         {renderStores}
       </QueryView>
-      {canShowMore && <Button label={t('map.showMore')} variant="neutral" onPress={storesQuery.fetchNextPage} />}
-      <NextPageStatus query={storesQuery} />
+      <ShowMoreButton query={storesQuery} />
     </Sheet>
   );
 }

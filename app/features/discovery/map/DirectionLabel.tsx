@@ -6,8 +6,6 @@ import { useFormatters } from '../../../i18n/formatters';
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
 import { IconTile } from '../../../ui/IconTile';
 import { Text } from '../../../ui/Text';
-import { spacing } from '../../../ui/theme';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { computeBearingDegrees, computeDistanceKm } from '../../common/location/geometry';
 import { getCompassPoint } from './compass';
 
@@ -21,27 +19,21 @@ export function DirectionLabel({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
-  const isNarrow = useIsNarrowLayout();
   const bearingDegrees = computeBearingDegrees(origin, destination);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.values}>
-        <Text variant="label">{formatDistance(computeDistanceKm(origin, destination))}</Text>
-        <Text variant="labelSmall" color="textSecondary">
-          {t(`map.compass.${getCompassPoint(bearingDegrees)}`)}
-        </Text>
+    <View accessible style={styles.column}>
+      <View style={{ transform: [{ rotate: `${Math.round(bearingDegrees)}deg` }] }}>
+        <IconTile icon="navigation" size={30} isRound />
       </View>
-      {!isNarrow && (
-        <View style={{ transform: [{ rotate: `${Math.round(bearingDegrees)}deg` }] }}>
-          <IconTile icon="navigation" size={32} isRound />
-        </View>
-      )}
+      <Text variant="caption" weight="semiBold">{formatDistance(computeDistanceKm(origin, destination))}</Text>
+      <Text variant="labelSmall" color="textSecondary">
+        {t(`map.compass.${getCompassPoint(bearingDegrees)}`)}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  values: { alignItems: 'flex-end' },
+  column: { alignItems: 'center', minWidth: 60 },
 });

@@ -12,6 +12,9 @@ import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../../u
 import { FilterButton } from '../../common/filters/FilterButton';
 import { SearchLauncher } from '../voiceSearch/SearchLauncher';
 import { RadiusSelector } from './RadiusSelector';
+import { useAppSelector } from '../../../state/hooks';
+import { ActiveFilterChips } from '../../common/filters/ActiveFilterChips';
+import { OpenTimeChip } from '../../common/filters/OpenTimeChip';
 
 const MODE_ICONS = { map: 'map-outline', radar: 'radar', list: 'format-list-bulleted' } as const;
 
@@ -26,13 +29,14 @@ export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): React
   const { t } = useTranslation();
   const isTextLarge = useIsTextLarge();
   const styles = useStyles();
+  const hasTimeFilter = useAppSelector(({ searchFilters }) => searchFilters.openNow || searchFilters.openAt !== null);
   const modeName = t(`map.modes.${nextMode}`);
 
   return (
     <LimitedFontScale>
       <ScreenHeader style={styles.searchRow}>
         <View style={styles.searchLauncher}>
-          <SearchLauncher placeholder={t('map.searchPlaceholder')} isFloating />
+          <SearchLauncher placeholder={t('map.searchPlaceholder')} isOnMap />
         </View>
         <FilterButton />
       </ScreenHeader>
@@ -43,6 +47,7 @@ export function MapControls({ nextMode, onSwitchMode }: MapControlsProps): React
           {!isTextLarge && <Text variant="label">{modeName}</Text>}
         </PressableScale>
       </View>
+      <ActiveFilterChips leading={hasTimeFilter && <OpenTimeChip />} />
     </LimitedFontScale>
   );
 }

@@ -13,10 +13,12 @@ import { useHardwareBackPress } from './useHardwareBackPress';
 interface PreviewCardProps {
   name: string;
   photoUrl: string | null | undefined;
+  photoFallback?: ReactNode;
   isPromoted?: boolean;
   openLabel: string;
   onOpen: () => void;
-  onOpenDirections: () => void;
+  /** Absent for a place whose position is approximate. */
+  onOpenDirections?: () => void;
   onClose: () => void;
   /** The facts below the name. */
   children: ReactNode;
@@ -26,6 +28,7 @@ interface PreviewCardProps {
 export function PreviewCard({
   name,
   photoUrl,
+  photoFallback,
   isPromoted = false,
   openLabel,
   onOpen,
@@ -50,20 +53,20 @@ export function PreviewCard({
   const actions = (
     <View style={styles.actions}>
       <Button label={openLabel} size="small" onPress={onOpen} style={styles.action} />
-      <Button
+      {onOpenDirections && <Button
         label={t('common.directions')}
         icon={isNarrow ? undefined : 'directions'}
         variant="tonal"
         size="small"
         onPress={onOpenDirections}
         style={styles.action}
-      />
+      />}
     </View>
   );
 
   return (
     <View style={styles.card}>
-      <RowCard photoUrl={photoUrl} photoOverlay={closeButton} footer={actions} onPress={onOpen}>
+      <RowCard photoUrl={photoUrl} photoFallback={photoFallback} photoOverlay={closeButton} footer={actions} onPress={onOpen}>
         <ListingTitle title={name} isPromoted={isPromoted} />
         {children}
       </RowCard>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Schemas } from '../../../services/api/apiTypes';
@@ -16,6 +16,9 @@ import { OpenStatusLabel } from '../../marketplace/stores/OpenStatusLabel';
 import { StoreFacts } from '../../marketplace/stores/StoreFacts';
 import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 import { PreviewCard } from './PreviewCard';
+import { useRowThumbnailSize } from '../../../ui/RowCard';
+import { FILL_PHOTO_STYLE, PatternTile } from '../../common/categories/PatternTile';
+import { HalalBadge } from '../../marketplace/stores/FactBadges';
 
 interface StorePreviewCardProps {
   marker: Omit<Schemas['StoreMarker'], 'kind'>;
@@ -27,6 +30,7 @@ interface StorePreviewCardProps {
 export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const thumbnailSize = useRowThumbnailSize();
   const recordVisit = useRecordVisit();
   const { data: store, error } = useApiQuery('/stores/{id}', { path: { id: marker.id } });
 
@@ -39,14 +43,15 @@ export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardPr
     <PreviewCard
       name={marker.name}
       photoUrl={store?.thumbnailUrl}
+      photoFallback={store && <PatternTile category={store.category} size={thumbnailSize} style={FILL_PHOTO_STYLE} />}
       isPromoted={marker.isPromoted}
       openLabel={t('map.viewStore')}
       onOpen={() => navigation.navigate('StoreDetail', { storeId: marker.id })}
-      onOpenDirections={openStoreDirections}
+      onOpenDirections={marker.serviceRadiusKm ? undefined : openStoreDirections}
       onClose={onClose}
     >
       {store && <StoreFacts store={store} distanceKm={computeDistanceKm(origin, marker)} />}
-      {store && <OpenStatusLabel openStatus={store.openStatus} />}
+      {store && <View style={styles.statusRow}><OpenStatusLabel openStatus={store.openStatus} /><HalalBadge store={store} isCompact /></View>}
       {!store && error && (
         <Text variant="caption" color="textSecondary">
           {getErrorMessage(error)}
@@ -63,5 +68,6 @@ export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardPr
 }
 
 const styles = StyleSheet.create({
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   skeleton: { gap: 10, paddingVertical: spacing.xs },
 });

@@ -10,7 +10,7 @@ export interface MarkerLayer {
 }
 
 function isSelectedPin({ kind }: MapPin): boolean {
-  return kind === 'storeSelected' || kind === 'landmarkSelected';
+  return kind === 'storeSelected' || kind === 'serviceAreaSelected' || kind === 'landmarkSelected';
 }
 
 /**

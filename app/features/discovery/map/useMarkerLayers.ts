@@ -2,13 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
-import type { MapCluster, MapPin, MapRegion, PinKind } from '../../../services/device/map/map';
+import type { MapCluster, MapPin, MapRegion } from '../../../services/device/map/map';
 import { useAppSelector } from '../../../state/hooks';
 import { layOutClusters } from './clusterLayout';
 import { createLandmarkPin } from './landmarkPin';
 import { getStoreLabel } from './storeLabel';
 import { type MarkerLayer, useClusterPins } from './useClusterPins';
 import type { MapMarkers } from './useMapMarkers';
+
+const EXACT_PIN_KINDS = { regular: 'store', promoted: 'storePromoted', selected: 'storeSelected' } as const;
+const APPROXIMATE_PIN_KINDS = { regular: 'serviceArea', promoted: 'serviceAreaPromoted', selected: 'serviceAreaSelected' } as const;
 
 /** Exactly one property is set. */
 export interface MapSelection {
@@ -43,8 +46,9 @@ export function useMarkerLayers({
   const devicePosition = useAppSelector(state => state.location.device.position);
   const clusterPins = useClusterPins(region, onZoomIn);
 
-  function createPin(store: Schemas['StoreMarker'], kind: PinKind): MapPin {
-    const { id, lat, lng } = store;
+  function createPin(store: Schemas['StoreMarker'], variant: keyof typeof EXACT_PIN_KINDS): MapPin {
+    const { id, lat, lng, serviceRadiusKm } = store;
+    const kind = (serviceRadiusKm ? APPROXIMATE_PIN_KINDS : EXACT_PIN_KINDS)[variant];
     return { id, lat, lng, kind, label: getStoreLabel(t, store), onPress: () => onStorePress(store) };
   }
 
@@ -57,10 +61,10 @@ export function useMarkerLayers({
 
   const unselectedPins = markers.stores
     .filter(store => store.id !== selection?.store?.id)
-    .map(store => createPin(store, store.isPromoted ? 'storePromoted' : 'store'));
+    .map(store => createPin(store, store.isPromoted ? 'promoted' : 'regular'));
   // The selected pin stays even if the server clusters its store for the next viewport.
   const storePins = selection?.store
-    ? [...unselectedPins, createPin(selection.store, 'storeSelected')]
+    ? [...unselectedPins, createPin(selection.store, 'selected')]
     : unselectedPins;
   const landmarkPins = landmarks.map(landmark =>
     createLandmarkPin(t, landmark, {

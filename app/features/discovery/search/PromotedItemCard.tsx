@@ -21,7 +21,7 @@ export function PromotedItemCard({ item, width }: { item: Schemas['PromotedItem'
         <Text variant="label" numberOfLines={1}>
           {item.title}
         </Text>
-        <StoreByline storeName={item.storeName} distanceKm={item.distanceKm} />
+        <StoreByline storeName={item.storeName} distanceKm={item.distanceKm} serviceRadiusKm={item.storeServiceRadiusKm} />
         <View style={styles.footer}>
           <ItemPrice item={item} variant="subtitle" />
           <PromotedBadge />

@@ -7,8 +7,7 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
-import { PaginatedList } from '../../../ui/states/PaginatedList';
-import { RowCardSkeleton } from '../../../ui/states/RowCardSkeleton';
+import { StoreList } from '../../marketplace/stores/StoreList';
 import { createThemedStyles, spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
@@ -72,18 +71,19 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
       {isMapVisible ? (
         <StoreMap searchText={searchText} />
       ) : (
-        <PaginatedList
+        <StoreList
           ref={listRef}
           query={storesQuery}
           isCompact
           header={<PromotedItemsSection searchQuery={query} style={styles.promotedItems} />}
-          renderItem={(store, rowIndex) => (
+          searchQuery={query}
+          renderStore={(store, rowIndex) => (
             <>
               <SearchResultCard store={store} searchText={searchText} />
               {rowIndex === bannerRowIndex && <SearchBanner style={styles.banner} />}
             </>
           )}
-          emptyState={storesQuery.isPlaceholderData ? <RowCardSkeleton /> : <NoStoresState {...emptyText} isCompact />}
+          emptyState={<NoStoresState {...emptyText} isCompact />}
         />
       )}
     </>
@@ -96,11 +96,11 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
   },
-  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   promotedItems: {
-    marginBottom: spacing.md,
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,

@@ -22,3 +22,46 @@ describe('a category chosen on Home', () => {
     expect(mockApi.history.get.find(({ url }) => url === '/map/markers').params.category).toBeUndefined();
   });
 });
+
+describe('"Open now" set on the Map', () => {
+  async function setOpenNowOnMap() {
+    await renderApp();
+    await navigateTo('Tabs', { screen: 'Map' });
+    await pressControl('Filters');
+    await pressControl('Open now');
+    await pressControl('Show results');
+  }
+
+  it('stays in view on the Map', async () => {
+    await setOpenNowOnMap();
+
+    expect(screen.getByRole('button', { name: 'Open now' })).toBeSelected();
+  });
+
+  it('does not filter a search from Home', async () => {
+    await setOpenNowOnMap();
+
+    await navigateTo('Tabs', { screen: 'Home' });
+    await pressControl('Search stores, products, services');
+
+    expect(screen.getByRole('button', { name: 'Open now' })).not.toBeSelected();
+  });
+
+  it('filters a search from the Map', async () => {
+    await setOpenNowOnMap();
+
+    await pressControl('Search nearby');
+
+    expect(screen.getByRole('button', { name: 'Open now' })).toBeSelected();
+  });
+
+  it('does not return after it is cleared in a search from the Map', async () => {
+    await setOpenNowOnMap();
+    await pressControl('Search nearby');
+
+    await pressControl('Open now');
+    await pressControl('Back');
+
+    expect(screen.queryByRole('button', { name: 'Open now' })).not.toBeOnTheScreen();
+  });
+});

@@ -5,18 +5,19 @@ import { useAppStore } from '../../../state/hooks';
 import { clearSearchFilters, updateSearchFilters } from '../../common/filters/searchFiltersSlice';
 
 /**
- * Applies the route's filters, and on unmount restores every filter but the radius, because the Map shares them.
- * Returns `false` until they are applied, so that no request is sent without them.
+ * Unless Search was opened from the Map, starts with the route's filters alone, and on unmount gives the Map its own
+ * back, except for the radius. Returns `false` until they are applied, so that no request is sent without them.
  */
-export function useScopedFilters({ category, startsWith }: StackRoutes['Search'] = {}): boolean {
+export function useScopedFilters({ category, sharesMapFilters = false }: StackRoutes['Search'] = {}): boolean {
   const store = useAppStore();
   const [isApplied, setIsApplied] = useState(false);
 
   useLayoutEffect(() => {
-    const previousFilters = store.getState().searchFilters;
-    if (startsWith === 'results') {
-      store.dispatch(clearSearchFilters());
+    if (sharesMapFilters) {
+      return undefined;
     }
+    const previousFilters = store.getState().searchFilters;
+    store.dispatch(clearSearchFilters());
     if (category) {
       store.dispatch(updateSearchFilters({ category }));
     }
@@ -26,7 +27,7 @@ export function useScopedFilters({ category, startsWith }: StackRoutes['Search']
       const { radiusKm } = store.getState().searchFilters;
       store.dispatch(updateSearchFilters({ ...previousFilters, radiusKm }));
     };
-  }, [store, category, startsWith]);
+  }, [store, category, sharesMapFilters]);
 
-  return isApplied;
+  return sharesMapFilters || isApplied;
 }

@@ -11,20 +11,20 @@ import { MicrophoneButton } from './MicrophoneButton';
 
 interface SearchLauncherProps {
   placeholder: string;
-  /** For use above a map. */
-  isFloating?: boolean;
+  /** The bar floats, and Search shares the Map's filters. */
+  isOnMap?: boolean;
 }
 
 /** Looks like a search field, and opens the Search screen with its keyboard or its microphone. */
-export function SearchLauncher({ placeholder, isFloating }: SearchLauncherProps): ReactElement {
+export function SearchLauncher({ placeholder, isOnMap }: SearchLauncherProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
 
   return (
-    <View style={[styles.bar, isFloating && styles.floatingBar]}>
+    <View style={[styles.bar, isOnMap && styles.floatingBar]}>
       <PressableScale
         aria-label={placeholder}
-        onPress={() => navigation.navigate('Search', { startsWith: 'keyboard' })}
+        onPress={() => navigation.navigate('Search', { startsWith: 'keyboard', sharesMapFilters: isOnMap })}
         style={styles.field}
       >
         <Icon name="magnify" size={24} />
@@ -33,8 +33,8 @@ export function SearchLauncher({ placeholder, isFloating }: SearchLauncherProps)
         </Text>
       </PressableScale>
       <MicrophoneButton
-        isTinted={isFloating}
-        onActivate={() => navigation.navigate('Search', { startsWith: 'voice' })}
+        isTinted={isOnMap}
+        onActivate={() => navigation.navigate('Search', { startsWith: 'voice', sharesMapFilters: isOnMap })}
       />
     </View>
   );

@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../../i18n/formatters';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
+import { useFormatStoreDistance } from './useFormatStoreDistance';
+
+interface StoreBylineProps {
+  storeName: string;
+  distanceKm: number;
+  serviceRadiusKm?: number | null;
+}
 
 /** The line under the title of an item or an offer. `storeName` is truncated, so that the distance stays on the line. */
-export function StoreByline({ storeName, distanceKm }: { storeName: string; distanceKm: number }): ReactElement {
-  const { formatDistance } = useFormatters();
+export function StoreByline({ storeName, distanceKm, serviceRadiusKm }: StoreBylineProps): ReactElement {
+  const formatStoreDistance = useFormatStoreDistance();
 
   return (
     <View style={styles.row}>
@@ -16,7 +22,7 @@ export function StoreByline({ storeName, distanceKm }: { storeName: string; dist
       </Text>
       <Icon name="circle-small" size={16} color="outline" />
       <Text variant="caption" color="textSecondary" style={styles.distance}>
-        {formatDistance(distanceKm)}
+        {formatStoreDistance(distanceKm, serviceRadiusKm)}
       </Text>
     </View>
   );

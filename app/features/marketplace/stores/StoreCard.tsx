@@ -1,40 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Card, CardSummary } from '../../../ui/Card';
 import { useCardWidth } from '../../../ui/HorizontalRow';
 import { MetaRow } from '../../../ui/MetaRow';
-import { Photo } from '../../../ui/Photo';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { FavoriteButton } from './FavoriteButton';
-import { PromotedBadge } from './PromotedBadge';
 import { RatingLabel } from './RatingLabel';
+import { describeStoreKind } from './storeKind';
+import { useFormatStoreDistance } from './useFormatStoreDistance';
+import { StoreBadges } from './StoreBadges';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
 
 const BASE_CARD_WIDTH = 200;
 
 /** A store in a HorizontalRow. */
 export function StoreCard({ store }: { store: Schemas['NearbyStore'] }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const width = useCardWidth(BASE_CARD_WIDTH);
-  const { formatDistance } = useFormatters();
+  const formatStoreDistance = useFormatStoreDistance();
 
   return (
     <Card onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })} style={{ width }}>
-      <Photo url={store.thumbnailUrl} style={styles.photo}>
-        {store.isPromoted && <PromotedBadge style={styles.promotedBadge} />}
+      <ListingPhoto url={store.thumbnailUrl} category={store.category} size={108} style={styles.photo}>
+        <View style={styles.badges}><StoreBadges store={store} /></View>
         <FavoriteButton storeId={store.id} variant="floating" size={30} style={styles.favoriteButton} />
-      </Photo>
+      </ListingPhoto>
       <CardSummary style={styles.summary}>
         <Text variant="subtitle" numberOfLines={1}>
           {store.name}
         </Text>
+        <MetaRow>{describeStoreKind(t, store)}</MetaRow>
         <MetaRow>
           <RatingLabel listing={store} />
-          {formatDistance(store.distanceKm)}
+          {formatStoreDistance(store.distanceKm, store.serviceRadiusKm)}
         </MetaRow>
       </CardSummary>
     </Card>
@@ -42,8 +46,8 @@ export function StoreCard({ store }: { store: Schemas['NearbyStore'] }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 108 },
-  promotedBadge: { position: 'absolute', start: spacing.sm, top: spacing.sm },
+  photo: { width: '100%', borderRadius: 0 },
+  badges: { position: 'absolute', start: spacing.sm, end: spacing.xs, bottom: spacing.sm },
   favoriteButton: { position: 'absolute', end: spacing.sm, top: spacing.sm },
   summary: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 10 },
 });

@@ -7,7 +7,7 @@ import { spacing } from '../../../ui/theme';
 import { StoreCard } from './StoreCard';
 import { StoreRowCard } from './StoreRowCard';
 
-/** A single store gets a full-width card, because a StoreCard would leave half of the row empty. */
+/** A single store gets a full-width row, because a StoreCard would leave half of the row empty. */
 export function StoreCardRow({ stores }: { stores: Schemas['NearbyStore'][] }): ReactElement {
   const singleStore = stores.length === 1 ? stores[0] : undefined;
 

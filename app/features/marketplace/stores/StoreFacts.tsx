@@ -1,26 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { MetaRow } from '../../../ui/MetaRow';
 import { RatingLabel } from './RatingLabel';
+import { describeStoreKind } from './storeKind';
+import { useFormatStoreDistance } from './useFormatStoreDistance';
 
 interface StoreFactsProps {
-  store: Pick<Schemas['Store'], 'ratingAvg' | 'ratingCount' | 'category'>;
+  store: Pick<Schemas['Store'], 'ratingAvg' | 'ratingCount' | 'category'> & Partial<Pick<Schemas['Store'], 'specialty' | 'serviceRadiusKm'>>;
   distanceKm?: number;
 }
 
-/** The line under a store's name: rating, category and distance. */
+/** The line under a store's name: rating, specialty or category, and distance. */
 export function StoreFacts({ store, distanceKm }: StoreFactsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const formatStoreDistance = useFormatStoreDistance();
 
   return (
     <MetaRow>
       <RatingLabel listing={store} />
-      {store.category && t(`categories.${store.category}`)}
-      {distanceKm !== undefined && formatDistance(distanceKm)}
+      {describeStoreKind(t, store)}
+      {distanceKm !== undefined && formatStoreDistance(distanceKm, store.serviceRadiusKm)}
     </MetaRow>
   );
 }

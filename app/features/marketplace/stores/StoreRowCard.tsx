@@ -1,51 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
-import { Badge } from '../../../ui/Badge';
-import { RowCard } from '../../../ui/RowCard';
-import { FavoriteButton } from './FavoriteButton';
-import { ListingTitle } from './ListingTitle';
+import { CardSummary } from '../../../ui/Card';
+import { LimitedFontScale } from '../../../ui/fontScale';
+import { MetaRow } from '../../../ui/MetaRow';
+import { PressableScale } from '../../../ui/PressableScale';
+import { Text } from '../../../ui/Text';
+import { createThemedStyles, spacing } from '../../../ui/theme';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { OpenStatusLabel } from './OpenStatusLabel';
-import { StoreFacts } from './StoreFacts';
+import { RatingLabel } from './RatingLabel';
+import { StoreBadges } from './StoreBadges';
+import { StoreDistance } from './StoreDistance';
+import { describeStoreKind } from './storeKind';
+
+export function useStorePhotoSize(): number {
+  return useIsNarrowLayout() ? 56 : 68;
+}
 
 interface StoreRowCardProps {
   store: Schemas['StoreSummary'] & { distanceKm?: number };
+  /** Replaces the `StoreDistance`. */
+  trailing?: ReactNode;
   footer?: ReactNode;
   /** Called in addition to opening the store. */
   onOpen?: () => void;
 }
 
-export function StoreRowCard({ store, footer, onOpen }: StoreRowCardProps): ReactElement {
+/** A store in a vertical list. It has its own divider, so the list needs no gap. */
+export function StoreRowCard({ store, trailing, footer, onOpen }: StoreRowCardProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
+  const photoSize = useStorePhotoSize();
 
   function openStore(): void {
     onOpen?.();
     navigation.navigate('StoreDetail', { storeId: store.id });
   }
 
-  const photoOverlay = (
-    <>
-      {store.hasOffer && (
-        <Badge label={t('stores.hasOffer')} tone="primaryFilled" icon="tag" style={styles.offerBadge} />
-      )}
-      <FavoriteButton storeId={store.id} variant="floating" size={30} style={styles.favoriteButton} />
-    </>
-  );
-
+  // Screen readers cannot reach a button inside an accessible element, so only the summary is one.
   return (
-    <RowCard photoUrl={store.thumbnailUrl} photoOverlay={photoOverlay} footer={footer} onPress={openStore}>
-      <ListingTitle title={store.name} isPromoted={store.isPromoted} />
-      <StoreFacts store={store} distanceKm={store.distanceKm} />
-      <OpenStatusLabel openStatus={store.openStatus} />
-    </RowCard>
+    <PressableScale accessible={false} role="none" onPress={openStore} style={styles.container}>
+      <View style={styles.row}>
+        <ListingPhoto url={store.thumbnailUrl} category={store.category} size={photoSize} />
+        <CardSummary style={styles.summary}>
+          <View style={styles.titleRow}>
+            <Text variant="subtitle" numberOfLines={2} style={styles.name}>
+              {store.name}
+            </Text>
+            {store.ratingCount > 0 && <RatingLabel listing={store} />}
+          </View>
+          <MetaRow>
+            {describeStoreKind(t, store)}
+            {store.openStatus && <OpenStatusLabel openStatus={store.openStatus} />}
+          </MetaRow>
+          <StoreBadges store={store} />
+        </CardSummary>
+        <LimitedFontScale>{trailing ?? <StoreDistance store={store} distanceKm={store.distanceKm} />}</LimitedFontScale>
+      </View>
+      {footer && <View style={{ marginStart: photoSize + spacing.md }}>{footer}</View>}
+    </PressableScale>
   );
 }
 
-const styles = StyleSheet.create({
-  offerBadge: { position: 'absolute', start: 6, bottom: 6 },
-  favoriteButton: { position: 'absolute', end: 7, top: 7 },
-});
+const useStyles = createThemedStyles(colors => ({
+  container: { gap: 6, paddingVertical: 10, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  summary: { flex: 1, marginStart: spacing.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { flexShrink: 1 },
+}));

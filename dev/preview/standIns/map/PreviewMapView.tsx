@@ -5,7 +5,9 @@ import { Image } from 'react-native';
 import { ClusterBadge } from '../../../../app/services/device/map/ClusterBadge';
 import type { MapRegion, MapViewProps } from '../../../../app/services/device/map/map';
 import {
+  APPROXIMATE_PIN_RADIUS_KM,
   CIRCLE_STYLE,
+  isApproximatePin,
   PIN_IMAGES,
   REGION_ANIMATION_DURATION_MS,
 } from '../../../../app/services/device/map/mapAppearance';
@@ -107,6 +109,8 @@ export function PreviewMapView({
   const streetLayer = useMemo(() => new StreetPatternLayer(colorScheme), [colorScheme]);
   useLayer(map, streetLayer);
   useLayer(map, circle ? createCircleLayer(circle) : null);
+  const pinCircles = pins.filter(isApproximatePin).map(center => ({ center, radiusKm: APPROXIMATE_PIN_RADIUS_KM }));
+  useLayer(map, Leaflet.layerGroup(pinCircles.map(createCircleLayer)));
   useLayer(map, showsUserLocation ? createUserLocationLayer() : null);
 
   return (

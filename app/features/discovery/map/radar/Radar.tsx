@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { usePagedApiQuery } from '../../../../services/api/queries';
 import { LimitedFontScale } from '../../../../ui/fontScale';
 import { SheetHandle } from '../../../../ui/sheets/SheetHandle';
-import { PaginatedList } from '../../../../ui/states/PaginatedList';
+import { StoreList } from '../../../marketplace/stores/StoreList';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../ui/theme';
 import { useIsShortWindow } from '../../../../ui/useIsShortWindow';
 import { NoStoresState } from '../../../common/filters/NoStoresState';
@@ -80,15 +80,11 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
 
   return (
     <>
-      <PaginatedList
+      <StoreList
         query={storesQuery}
         header={header}
-        renderItem={store => (
-          <View style={styles.row}>
-            <NearbyStoreRow store={store} origin={searchQuery} />
-          </View>
-        )}
-        rowGap={spacing.sm}
+        searchQuery={searchQuery}
+        renderStore={store => <NearbyStoreRow store={store} origin={searchQuery} />}
         emptyState={emptyState}
         contentContainerStyle={styles.list}
       />
@@ -119,7 +115,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   emptyCard: { marginHorizontal: spacing.lg, marginBottom: spacing.lg, boxShadow: shadows.card },
-  row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.divider },
   preview: {
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,

@@ -4,17 +4,19 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../../services/api/apiTypes';
 import { Icon } from '../../../../ui/Icon';
 import { IconTile } from '../../../../ui/IconTile';
-import { createThemedStyles, radii, shadows } from '../../../../ui/theme';
+import { applyOpacity, createThemedStyles, radii, shadows } from '../../../../ui/theme';
 import { useCategoryAppearance } from '../../../common/categories/categories';
 import { BLIP_SIZE } from './dialLayout';
 
 export function StoreBlipSymbol({ store }: { store: Schemas['NearbyStore'] }): ReactElement {
   const styles = useStyles();
   const { icon, color } = useCategoryAppearance(store.category);
+  const isApproximate = store.serviceRadiusKm !== null;
+  const circleStyle = isApproximate ? [styles.approximateCircle, { borderColor: color, backgroundColor: applyOpacity(color, 0.14) }] : [styles.exactCircle, { backgroundColor: color }];
 
   return (
-    <View style={[styles.circle, { backgroundColor: color }]}>
-      <Icon name={icon} size={17} color="onPrimary" />
+    <View style={[styles.circle, circleStyle]}>
+      <Icon name={icon} size={17} color="onPrimary" style={isApproximate && { color }} />
       {store.isPromoted && (
         <View style={styles.promotedBadge}>
           <IconTile icon="lightning-bolt" tone="warning" size={18} isRound />
@@ -31,9 +33,9 @@ const useStyles = createThemedStyles(colors => ({
     width: BLIP_SIZE,
     height: BLIP_SIZE,
     borderWidth: 2,
-    borderColor: colors.surface,
     borderRadius: radii.pill,
-    boxShadow: shadows.floating,
   },
+  exactCircle: { borderColor: colors.surface, boxShadow: shadows.floating },
+  approximateCircle: { borderStyle: 'dashed' },
   promotedBadge: { position: 'absolute', top: -8, end: -8 },
 }));

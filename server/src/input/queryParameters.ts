@@ -11,3 +11,8 @@ export function createQueryNumberSchema<Output extends number>(numberSchema: z.Z
 }
 
 export const queryBooleanSchema = z.stringbool().meta({ override: { type: 'boolean' } });
+
+/** A parameter that may be repeated. Express gives a single occurrence as a string. */
+export function createQueryListSchema<Output>(entrySchema: z.ZodType<Output>): z.ZodType<Output[]> {
+  return z.preprocess(value => (typeof value === 'string' ? [value] : value), z.array(entrySchema));
+}

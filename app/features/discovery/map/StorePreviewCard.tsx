@@ -43,7 +43,7 @@ export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardPr
     <PreviewCard
       name={marker.name}
       photoUrl={store?.thumbnailUrl}
-      photoFallback={store && <PatternTile category={store.category} size={thumbnailSize} style={FILL_PHOTO_STYLE} />}
+      photoFallback={store?.category && <PatternTile category={store.category} size={thumbnailSize} style={FILL_PHOTO_STYLE} />}
       isPromoted={marker.isPromoted}
       openLabel={t('map.viewStore')}
       onOpen={() => navigation.navigate('StoreDetail', { storeId: marker.id })}

@@ -43,6 +43,12 @@ describe('markers', () => {
     expect(screen.UNSAFE_getByType(Marker).props).toMatchObject(expected);
   });
 
+  it('draws a circle around an approximate pin only', () => {
+    render(createMap({ pins: [PIN, { ...PIN, id: 'pin-2', kind: 'serviceArea', lat: 52.6 }] }));
+
+    expect(screen.UNSAFE_getByType(Circle).props).toMatchObject({ center: { latitude: 52.6 }, radius: 800 });
+  });
+
   it.each(['store', 'landmark'])('draws a %s pin from the image prop on Android', kind => {
     jest.replaceProperty(Platform, 'OS', 'android');
 

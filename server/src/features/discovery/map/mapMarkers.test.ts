@@ -30,7 +30,7 @@ describe('GET /map/markers', () => {
   it('returns a store marker for a store with no neighbour', async () => {
     const [store] = await insertStores([{ name: 'Alone' }]);
 
-    expect(await listMarkers()).toEqual([{ kind: 'store', id: store.id, name: 'Alone', ...BERLIN, isPromoted: false }]);
+    expect(await listMarkers()).toEqual([{ kind: 'store', id: store.id, name: 'Alone', ...BERLIN, isPromoted: false, serviceRadiusKm: null }]);
   });
 
   it('clusters stores whose markers would overlap', async () => {
@@ -126,11 +126,25 @@ describe('GET /map/markers', () => {
     ['in another category', { category: 'cafe' }, { category: 'grocery' }],
     ['that is not promoted when promoted is set', {}, { promoted: true }],
     ['without an offer when hasOffer is set', {}, { hasOffer: true }],
+    ['of unknown halal status when halal is set', {}, { halal: true }],
+    ['that lacks one of two attributes', { attributes: ['delivery'] }, { attribute: ['delivery', 'takeaway'] }],
     ['that does not match the text', {}, { q: 'zorv' }],
   ])('omits a store %s', async (_description, columns, query) => {
     await insertStores([columns]);
 
     expect(await listMarkers(query)).toEqual([]);
+  });
+
+  it('returns a store that matches halal and an attribute', async () => {
+    await insertStores([{ halal: 'partial', attributes: ['delivery', 'takeaway'] }]);
+
+    expect(await listMarkers({ halal: true, attribute: 'delivery' })).toHaveLength(1);
+  });
+
+  it('gives the service radius of a store whose position is approximate', async () => {
+    await insertStores([{ serviceRadiusKm: 15 }]);
+
+    expect(await listMarkers()).toMatchObject([{ serviceRadiusKm: 15 }]);
   });
 
   it('falls back to a prefix when no whole word matches inside the radius', async () => {

@@ -43,7 +43,7 @@ function toClusterMarker(group: StoreGroup): MapMarker {
 async function getStoreMarkers({ database, now }: MapContext, storeIds: string[]): Promise<MapMarker[]> {
   const stores = await database
     .selectFrom('stores')
-    .select(['id', 'name', 'lat', 'lng', 'promotedUntil'])
+    .select(['id', 'name', 'lat', 'lng', 'promotedUntil', 'serviceRadiusKm'])
     .where(eb => eb('id', '=', eb.fn.any(eb.val(storeIds))))
     .where('status', '=', 'published')
     .$narrowType<{ lat: NotNull; lng: NotNull }>()

@@ -21,7 +21,7 @@ export const mapSearchSchema = storeFiltersSchema.extend({
 });
 
 const storeMarkerSchema = storeSummarySchema
-  .pick({ id: true, name: true, lat: true, lng: true, isPromoted: true })
+  .pick({ id: true, name: true, lat: true, lng: true, isPromoted: true, serviceRadiusKm: true })
   .extend({ kind: z.literal('store') })
   .meta({ id: 'StoreMarker' });
 

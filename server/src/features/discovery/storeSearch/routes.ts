@@ -1,7 +1,7 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { nearbyStoreSchema, storeSearchSchema } from './schemas.ts';
-import { searchStores } from './storeSearch.ts';
+import { searchServiceAreaStores, searchStores } from './storeSearch.ts';
 
 export const storeSearchRoutes = [
   defineRoute({
@@ -13,5 +13,15 @@ export const storeSearchRoutes = [
     query: storeSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyStoreSchema) },
     handleRequest: (context, { query }) => searchStores(context, query),
+  }),
+  defineRoute({
+    operationId: 'searchServiceAreaStores',
+    summary: 'List the stores outside the radius whose service area covers the origin, in the order of `GET /stores`',
+    method: 'get',
+    path: '/service-area-stores',
+    access: 'public',
+    query: storeSearchSchema,
+    response: { status: 200, schema: createPageSchema(nearbyStoreSchema) },
+    handleRequest: (context, { query }) => searchServiceAreaStores(context, query),
   }),
 ];

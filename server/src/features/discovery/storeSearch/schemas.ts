@@ -2,12 +2,13 @@ import { z } from 'zod';
 
 import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts';
 import { latitudeSchema, longitudeSchema } from '../../../input/coordinates.ts';
-import { createQueryNumberSchema, queryBooleanSchema } from '../../../input/queryParameters.ts';
+import { createQueryListSchema, createQueryNumberSchema, queryBooleanSchema } from '../../../input/queryParameters.ts';
 import { createTextSchema } from '../../../input/text.ts';
 import { timestampInputSchema } from '../../../input/timestamps.ts';
 import { categorySchema, storeColumnsSchema, storeSchema } from '../../marketplace/stores/schemas.ts';
 import { matchedItemSchema } from '../../platform/textSearch/matchedItems.ts';
 import { flagFiltersShape } from './flagFilters.ts';
+import { storeAttributeSchema } from '../../marketplace/stores/storeFacts.ts';
 
 const DEFAULT_RADIUS_KM = 5;
 const MAX_RADIUS_KM = 100;
@@ -24,6 +25,7 @@ export const searchAreaSchema = z.object({
 export const storeFiltersSchema = searchAreaSchema.extend({
   q: createTextSchema({ maxLength: 200 }).optional(),
   category: categorySchema.optional(),
+  attribute: createQueryListSchema(storeAttributeSchema).optional().meta({ description: 'Repeatable. A store must have all of them.' }),
   ...flagFiltersShape,
   openAt: timestampInputSchema.optional().meta({ description: 'Only the stores that are open at this instant.' }),
   promoted: queryBooleanSchema.optional(),

@@ -5,7 +5,7 @@ import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivit
 import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
 import { listCoveringCells } from './bounds.ts';
 import { buildRadiusCondition, type SearchArea } from './distance.ts';
-import { buildFlagConditions } from './flagFilters.ts';
+import { buildFlagConditions, buildHalalCondition } from './flagFilters.ts';
 import type { StoreFilters, Tier } from './schemas.ts';
 
 /** The filters of a request, with its text resolved at one match level. */
@@ -36,19 +36,24 @@ function buildTextCondition(tsquery: string): Expression<SqlBool> {
   return sql`stores.text_terms @@ ${tsquery}::tsquery`;
 }
 
+function buildAttributeCondition(attributes: string[]): Expression<SqlBool> {
+  return sql`stores.attributes @> ${attributes}`;
+}
+
 /** The part of `criteria` that `buildCandidateCondition` and the search area leave open. */
 export function buildRowFilterCondition(criteria: SearchCriteria): Expression<SqlBool> {
-  const { tsquery, openAt, now } = criteria;
+  const { tsquery, attribute, openAt, now } = criteria;
   return combineConditions([
     tsquery && buildTextCondition(tsquery),
+    attribute && buildAttributeCondition(attribute),
     openAt && buildOpenCondition(openAt),
     ...buildFlagConditions(criteria, now),
   ]);
 }
 
 export function hasAnyFilter(criteria: SearchCriteria): boolean {
-  const { tsquery, category, promoted, openAt, now } = criteria;
-  return Boolean(tsquery || category || promoted || openAt) || buildFlagConditions(criteria, now).length > 0;
+  const { tsquery, category, attribute, promoted, openAt, now } = criteria;
+  return Boolean(tsquery || category || attribute || promoted || openAt) || buildFlagConditions(criteria, now).length > 0;
 }
 
 /** The GIN indexes intersect this with the text condition. */
@@ -66,19 +71,31 @@ function buildOfferInAreaCondition({ category, now }: SearchCriteria, area: Sear
   return sql`stores.id = ANY (ARRAY(SELECT store_id FROM offers WHERE ${offerCondition}))`;
 }
 
-/** Whether the index of terms or of offers finds the matches of `tier` in fewer rows than its position index does. */
-export function hasFilterIndex({ tsquery, hasOffer }: SearchCriteria, tier: Tier): boolean {
-  return Boolean(tsquery || (hasOffer && tier === 'regular'));
+/** Whether the GIN indexes serve `criteria`. Fewer stores have an offer than are halal. */
+function usesGinIndexes({ tsquery, attribute, halal, hasOffer }: SearchCriteria): boolean {
+  return Boolean(tsquery || attribute || (halal && !hasOffer));
+}
+
+/** Whether the index of terms, facts or offers finds the matches of `tier` in fewer rows than its position index does. */
+export function hasFilterIndex(criteria: SearchCriteria, tier: Tier): boolean {
+  return usesGinIndexes(criteria) || Boolean(criteria.hasOffer && tier === 'regular');
 }
 
 /** Holds for every match in `area` and some other stores. It needs `criteria` for which `hasFilterIndex` holds. */
 export function buildFilterIndexCondition(criteria: SearchCriteria, area: SearchArea): Expression<SqlBool> {
-  return criteria.tsquery
-    ? eb.and([buildCoveringCellsCondition(area), buildTextCondition(criteria.tsquery)])
-    : buildOfferInAreaCondition(criteria, area);
+  if (!usesGinIndexes(criteria)) {
+    return buildOfferInAreaCondition(criteria, area);
+  }
+  const { tsquery, attribute, halal } = criteria;
+  return combineConditions([
+    buildCoveringCellsCondition(area),
+    tsquery && buildTextCondition(tsquery),
+    attribute && buildAttributeCondition(attribute),
+    halal && buildHalalCondition(),
+  ]);
 }
 
-/** Omits the filter that `buildFilterIndexCondition` decides. A second copy would be tested again, and mislead the planner. */
+/** Omits the filters that `buildFilterIndexCondition` decides. A second copy would be tested again, and mislead the planner. */
 export function omitIndexedFilter(criteria: SearchCriteria): SearchCriteria {
-  return criteria.tsquery ? { ...criteria, tsquery: undefined } : { ...criteria, hasOffer: false };
+  return usesGinIndexes(criteria) ? { ...criteria, tsquery: undefined, attribute: undefined, halal: false } : { ...criteria, hasOffer: false };
 }

@@ -18,6 +18,8 @@ const RAMADAN_TIME = '2025-03-15T03:30:00Z';
 const STORE_COUNT = 8 * MAX_CANDIDATE_COUNT;
 const COMMON_WORD = 'zorvandel';
 const RARE_WORD = 'quimblet';
+const COMMON_ATTRIBUTES = ['delivery', 'takeaway'];
+const RARE_ATTRIBUTE = 'prayer_space';
 
 function createCoordinatesArbitrary(center, maxDistanceMeters) {
   return fc
@@ -42,6 +44,12 @@ async function insertRandomStores(center) {
     category: fc.constantFrom('cafe', 'cafe', 'grocery'),
     status: fc.constantFrom('draft', 'hidden', ...Array(18).fill('published')),
     promotedUntil: fc.constantFrom(null, EXPIRED_PROMOTION, RUNNING_PROMOTION),
+    halal: fc.constantFrom('all', 'partial', 'no', ...Array(7).fill(null)),
+    attributes: fc.oneof(
+      { arbitrary: fc.subarray(COMMON_ATTRIBUTES), weight: 15 },
+      { arbitrary: fc.constant(['delivery', RARE_ATTRIBUTE]), weight: 1 },
+    ),
+    serviceRadiusKm: fc.constantFrom(5, 12, 50, ...Array(12).fill(null)),
     ratingAvg: fc.constantFrom(0, 13 / 3, 5),
     hours: fc.constantFrom({}, ALWAYS_OPEN),
     specialHours: fc.constantFrom([], [{ ...RAMADAN, hours: '00:00-24:00' }], [{ ...RAMADAN, hours: null }]),
@@ -66,6 +74,8 @@ function createQueryArbitrary(center) {
     radius: fc.constantFrom(1, 5, 10, 25, 100),
     q: fc.constantFrom(undefined, COMMON_WORD, RARE_WORD, RARE_WORD),
     category: fc.constantFrom(undefined, undefined, 'cafe'),
+    attribute: fc.constantFrom(undefined, undefined, undefined, [RARE_ATTRIBUTE], COMMON_ATTRIBUTES),
+    halal: filterArbitrary,
     hasOffer: filterArbitrary,
     openNow: filterArbitrary,
     openAt: fc.constantFrom(undefined, undefined, undefined, RAMADAN_TIME),
@@ -78,12 +88,22 @@ function createQueryArbitrary(center) {
     .map(({ origin, ...query }) => ({ ...query, ...origin, limit: query.q === RARE_WORD ? query.limit : 50 }));
 }
 
-function rankByBruteForce(stores, query) {
+function isInsideRadius(store, query) {
+  return store.distanceKm <= query.radius;
+}
+
+function servesFromOutsideRadius(store, query) {
+  return !isInsideRadius(store, query) && store.serviceRadiusKm !== null && store.distanceKm <= store.serviceRadiusKm;
+}
+
+function rankByBruteForce(stores, query, isInArea = isInsideRadius) {
   return stores
     .map(store => ({ ...store, distanceKm: computeHaversineKm(query, store) }))
-    .filter(store => store.status === 'published' && store.distanceKm <= query.radius)
+    .filter(store => store.status === 'published' && isInArea(store, query))
     .filter(store => !query.q || store.name === query.q)
     .filter(store => !query.category || store.category === query.category)
+    .filter(store => !query.attribute || query.attribute.every(attribute => store.attributes.includes(attribute)))
+    .filter(store => !query.halal || ['all', 'partial'].includes(store.halal))
     .filter(store => !query.hasOffer || store.hasOffer)
     .filter(store => !query.openNow || store.hours === ALWAYS_OPEN)
     .filter(store => !query.openAt || store.isOpenInRamadan)
@@ -97,9 +117,9 @@ function rankByBruteForce(stores, query) {
     );
 }
 
-async function fetchAllPages(query) {
-  const { body } = await visitorApi.get('/stores').query(query).expect(200);
-  return body.nextCursor ? [...body.data, ...(await fetchAllPages({ ...query, cursor: body.nextCursor }))] : body.data;
+async function fetchAllPages(path, query) {
+  const { body } = await visitorApi.get(path).query(query).expect(200);
+  return body.nextCursor ? [...body.data, ...(await fetchAllPages(path, { ...query, cursor: body.nextCursor }))] : body.data;
 }
 
 function formatResult({ id, isPromoted, distanceKm }) {
@@ -117,9 +137,28 @@ describe('GET /stores over all pages', () => {
 
     await fc.assert(
       fc.asyncProperty(createQueryArbitrary(center), async query => {
-        const results = await fetchAllPages(query);
+        const results = await fetchAllPages('/stores', query);
 
         expect(results.map(formatResult)).toEqual(rankByBruteForce(stores, query).map(formatResult));
+      }),
+      { seed: SEED, numRuns: 40, endOnFailure: true },
+    );
+  });
+});
+
+describe('GET /service-area-stores over all pages', () => {
+  it.each([
+    ['Berlin', BERLIN],
+    ['the antimeridian', { lat: -16.8, lng: 180 }],
+  ])('equals a brute-force haversine ranking around %s', async (_name, center) => {
+    const stores = await insertRandomStores(center);
+
+    await fc.assert(
+      fc.asyncProperty(createQueryArbitrary(center), async query => {
+        const results = await fetchAllPages('/service-area-stores', query);
+
+        const expectedStores = rankByBruteForce(stores, query, servesFromOutsideRadius);
+        expect(results.map(formatResult)).toEqual(expectedStores.map(formatResult));
       }),
       { seed: SEED, numRuns: 40, endOnFailure: true },
     );

@@ -9,11 +9,15 @@ interface RankedStore extends SortKey {
   tier: Tier;
 }
 
-interface RankedPage extends Page<RankedStore> {
+export interface RankedPage extends Page<RankedStore> {
   /** The text at the level that matched. Absent when the text filters nothing or the page is empty. */
   tsquery?: string;
   hasIgnoredWords?: boolean;
+  /** The index of the level that matched, on a first page. 0 is the strictest. */
+  levelIndex?: number;
 }
+
+type FindMatches = typeof findTierMatches;
 
 export function listRemainingTiers({ promoted, cursor }: StoreSearch): Tier[] {
   const tiers = TIERS.slice(cursor ? TIERS.indexOf(cursor.tier) : 0);
@@ -23,6 +27,7 @@ export function listRemainingTiers({ promoted, cursor }: StoreSearch): Tier[] {
 async function rankStoresAtLevel(
   database: Database,
   search: StoreSearch & SearchCriteria,
+  findMatches: FindMatches,
   levelName?: string,
 ): Promise<RankedPage> {
   const { limit, cursor, queryTime, tsquery } = search;
@@ -31,7 +36,7 @@ async function rankStoresAtLevel(
   for (const tier of listRemainingTiers(search)) {
     const after = cursor?.tier === tier ? cursor : undefined;
     const count = limit + 1 - stores.length;
-    const matches = await findTierMatches(database, { criteria: search, tier, after, count });
+    const matches = await findMatches(database, { criteria: search, tier, after, count });
     stores.push(...matches.map(({ id, chord, ratingAvg }) => ({ id, chord, ratingAvg, tier })));
     if (stores.length > limit) {
       break;
@@ -41,17 +46,17 @@ async function rankStoresAtLevel(
 }
 
 /** Ranks one page at the strictest match level that has a result inside the radius and filters of `search`. */
-export async function rankStores(database: Database, search: StoreSearch, now: Date): Promise<RankedPage> {
+export async function rankStores(database: Database, search: StoreSearch, now: Date, findMatches: FindMatches = findTierMatches): Promise<RankedPage> {
   const { q, cursor } = search;
   const timedSearch = { ...search, now, queryTime: cursor?.queryTime ?? now };
   const allLevels = q ? listMatchLevels(database, q) : [];
   if (allLevels.length === 0) {
-    return rankStoresAtLevel(database, timedSearch);
+    return rankStoresAtLevel(database, timedSearch, findMatches);
   }
 
   const levels = allLevels.filter(({ name }) => !cursor?.levelName || name === cursor.levelName);
   const searchedTsqueries = new Set<string>();
-  for (const { name, resolveTsquery, hasIgnoredWords } of levels) {
+  for (const [levelIndex, { name, resolveTsquery, hasIgnoredWords }] of levels.entries()) {
     const tsquery = await resolveTsquery();
     // A level that repeats the tsquery of a stricter one would repeat its empty search.
     if (tsquery === null || searchedTsqueries.has(tsquery)) {
@@ -59,9 +64,9 @@ export async function rankStores(database: Database, search: StoreSearch, now: D
     }
     searchedTsqueries.add(tsquery);
 
-    const page = await rankStoresAtLevel(database, { ...timedSearch, tsquery }, name);
+    const page = await rankStoresAtLevel(database, { ...timedSearch, tsquery }, findMatches, name);
     if (page.data.length > 0) {
-      return { ...page, hasIgnoredWords };
+      return { ...page, hasIgnoredWords, levelIndex };
     }
   }
   return { data: [], nextCursor: null };

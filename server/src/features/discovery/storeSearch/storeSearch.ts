@@ -2,16 +2,12 @@ import type { Page } from '../../../http/pagination.ts';
 import { findMatchedItems } from '../../platform/textSearch/matchedItems.ts';
 import { convertChordToKm } from './distance.ts';
 import type { NearbyStore, StoreSearch } from './schemas.ts';
-import { rankStores } from './storeRanking.ts';
+import { rankServiceAreaStores } from './serviceAreaRanking.ts';
+import { type RankedPage, rankStores } from './storeRanking.ts';
 import { getStoreSummaries, type SummaryContext } from './storeSummaries.ts';
 
-export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
-  const {
-    data: rankedStores,
-    nextCursor,
-    tsquery,
-    hasIgnoredWords = false,
-  } = await rankStores(context.database, search, context.now);
+async function toNearbyStores(context: SummaryContext, page: RankedPage): Promise<Page<NearbyStore>> {
+  const { data: rankedStores, nextCursor, tsquery, hasIgnoredWords = false } = page;
   const storeIds = rankedStores.map(store => store.id);
   const [summaries, matchedItems] = await Promise.all([
     getStoreSummaries(context, storeIds),
@@ -33,4 +29,12 @@ export async function searchStores(context: SummaryContext, search: StoreSearch)
     };
   });
   return { data, nextCursor };
+}
+
+export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
+  return toNearbyStores(context, await rankStores(context.database, search, context.now));
+}
+
+export async function searchServiceAreaStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
+  return toNearbyStores(context, await rankServiceAreaStores(context.database, search, context.now));
 }

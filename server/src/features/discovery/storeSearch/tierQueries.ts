@@ -13,14 +13,14 @@ import {
   type SearchCriteria,
 } from './storeConditions.ts';
 
-/** How many of the nearest stores are tested before the index of terms or of offers takes over. */
+/** How many of the nearest stores are tested before the index of terms, facts or offers takes over. */
 export const MAX_CANDIDATE_COUNT = 150;
 /** Lets the radius grow when every candidate is at the origin. */
 const MIN_INITIAL_RADIUS_KM = 0.1;
 const RADIUS_GROWTH_AFTER_MATCH = 2.5;
 const RADIUS_GROWTH_WITHOUT_MATCH = 8;
 
-const SORT_KEY_ORDER = sql`chord, rating_avg DESC, id`;
+export const SORT_KEY_ORDER = sql`chord, rating_avg DESC, id`;
 
 /** Orders the stores of one tier. */
 export interface SortKey {
@@ -34,14 +34,14 @@ interface Candidate extends SortKey {
   isPastLimit: SqlBool;
 }
 
-interface TierQuery {
+export interface TierQuery {
   criteria: SearchCriteria;
   tier: Tier;
   after?: SortKey;
   count: number;
 }
 
-function buildAfterCursorCondition({ criteria, after }: TierQuery): Expression<SqlBool> {
+export function buildAfterCursorCondition({ criteria, after }: TierQuery): Expression<SqlBool> {
   if (!after) {
     return sql.lit(true);
   }
@@ -87,7 +87,7 @@ function scanNearestStores(database: Database, query: TierQuery): Promise<Candid
   return database.selectFrom(nearestStores.as('nearestStores')).selectAll().orderBy(SORT_KEY_ORDER).execute();
 }
 
-/** Reads every match within `radius` through the index of terms or of offers, and returns the first `count`. */
+/** Reads every match within `radius` through the index of terms, facts or offers, and returns the first `count`. */
 function searchFilterIndex(database: Database, query: TierQuery, radius: number): Promise<SortKey[]> {
   const { criteria, tier, count } = query;
   const chord = buildChord('stores.position', criteria);

@@ -71,6 +71,13 @@ describe('GET /promotions/items', () => {
     expect(await searchTitles({ category: 'bakery_sweets' })).toEqual(['Baklava']);
   });
 
+  it.each([{ halal: true }, { attribute: 'delivery' }])('filters by %j', async filters => {
+    await createPromotedItem('Falafel');
+    await createPromotedItem('Baklava', { halal: 'all', attributes: ['delivery'] });
+
+    expect(await searchTitles(filters)).toEqual(['Baklava']);
+  });
+
   it('filters by hasOffer', async () => {
     await createPromotedItem('Falafel');
     const { owner, store } = await createPromotedItem('Baklava');

@@ -54,7 +54,7 @@ function findNearestItems(database: Database, search: PromotedItemSearch & Searc
         .as('items'),
     )
     .select(['items.id', 'storeId', 'title', 'price', 'currency', 'items.photoIds', 'name as storeName'])
-    .select(['category as storeCategory', chord.as('chord')])
+    .select(['category as storeCategory', 'serviceRadiusKm as storeServiceRadiusKm', chord.as('chord')])
     .where(buildCandidateCondition(search))
     .where('stores.itemsPromotedUntil', '>', now)
     .where(eb => eb.or([isPastRadius, isMatch]))

@@ -76,7 +76,7 @@ export const promotedItemSearchSchema = storeFiltersSchema.omit({ promoted: true
 });
 
 export const promotedItemSchema = itemPreviewSchema
-  .extend({ storeName: z.string(), storeCategory: categorySchema.nullable(), distanceKm: z.number() })
+  .extend({ storeName: z.string(), storeCategory: storeSchema.shape.category, storeServiceRadiusKm: storeSchema.shape.serviceRadiusKm, distanceKm: z.number() })
   .meta({ id: 'PromotedItem' });
 
 export type PromotionTarget = z.infer<typeof promotionTargetSchema>;

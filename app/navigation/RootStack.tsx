@@ -13,7 +13,9 @@ import { FeedbackScreen } from '../features/account/settings/FeedbackScreen';
 import { CityPickerScreen } from '../features/common/location/CityPickerScreen';
 import { InboxScreen } from '../features/common/notifications/InboxScreen';
 import { useCurrentUser } from '../features/common/session/useCurrentUser';
+import { PromotedStoresScreen } from '../features/discovery/home/PromotedStoresScreen';
 import { NewsPostScreen } from '../features/discovery/news/NewsPostScreen';
+import { PromotedItemsScreen } from '../features/discovery/search/PromotedItemsScreen';
 import { SearchScreen } from '../features/discovery/search/SearchScreen';
 import { LandmarkDetailScreen } from '../features/explore/landmarks/LandmarkDetailScreen';
 import { LandmarksScreen } from '../features/explore/landmarks/LandmarksScreen';
@@ -40,8 +42,6 @@ import { WalletScreen } from '../features/owner/wallet/WalletScreen';
 import { useStatusBarStyle } from '../ui/statusBar';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
-import { PromotedStoresScreen } from '../features/discovery/home/PromotedStoresScreen';
-import { PromotedItemsScreen } from '../features/discovery/search/PromotedItemsScreen';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

@@ -16,7 +16,9 @@ export type StackRoutes = {
   Tutorial: undefined;
   /** 'browse' moves the search origin; 'profile' sets the profile city. */
   CityPicker: { purpose: 'browse' | 'profile' };
-  Search: { category?: Schemas['Category']; startsWith?: 'keyboard' | 'voice' | 'results'; sharesMapFilters?: boolean } | undefined;
+  Search:
+    | { category?: Schemas['Category']; startsWith?: 'keyboard' | 'voice' | 'results'; sharesMapFilters?: boolean }
+    | undefined;
   PromotedStores: undefined;
   PromotedItems: { searchQuery: ApiInput<'get', '/promotions/items'>['query'] };
   StoreDetail: { storeId: string; tab?: 'about' | 'items' | 'offers' | 'reviews' };

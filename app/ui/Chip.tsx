@@ -19,7 +19,16 @@ interface ChipProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, iconColor, isSelected, hasMenu, isRemovable, style }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  iconColor,
+  isSelected,
+  hasMenu,
+  isRemovable,
+  style,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'text';
 

@@ -57,7 +57,12 @@ export function PaginatedList<Entry extends { id: string }>({
           </QueryView>
         </View>
       }
-      ListFooterComponent={<><NextPageStatus query={query} />{footer}</>}
+      ListFooterComponent={
+        <>
+          <NextPageStatus query={query} />
+          {footer}
+        </>
+      }
       onEndReached={requestNextPage}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"

@@ -10,5 +10,9 @@ export function ShowMoreButton({ query }: { query: PagedQuery<unknown> }): React
   const { t } = useTranslation();
   const canShowMore = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
 
-  return canShowMore ? <Button label={t('map.showMore')} variant="neutral" onPress={query.fetchNextPage} /> : <NextPageStatus query={query} />;
+  return canShowMore ? (
+    <Button label={t('map.showMore')} variant="neutral" onPress={query.fetchNextPage} />
+  ) : (
+    <NextPageStatus query={query} />
+  );
 }

@@ -14,7 +14,9 @@ interface ActiveFilterChipsProps {
 /** The active filters, each removable. The row wraps instead of scrolling, so that none is out of view. */
 export function ActiveFilterChips({ excludedName, leading }: ActiveFilterChipsProps): ReactElement | null {
   const { flags, attributes, categories } = useFilterToggles();
-  const toggles = [...categories, ...flags, ...attributes].filter(({ name, isSelected }) => isSelected && name !== excludedName);
+  const toggles = [...categories, ...flags, ...attributes].filter(
+    ({ name, isSelected }) => isSelected && name !== excludedName,
+  );
   if (toggles.length === 0 && !leading) {
     return null;
   }

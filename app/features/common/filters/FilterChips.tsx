@@ -27,12 +27,22 @@ export function FilterChips(): ReactElement {
     <LimitedFontScale>
       <HorizontalRow gap={spacing.sm}>
         <OpenTimeChip />
-        {firstToggle && (isFirstToggleInView || !firstToggle.isSelected) && <Chip {...firstToggle} icon={firstToggle.isSelected ? 'check' : undefined} />}
-        <RadiusChip radiusKm={filters.radiusKm} isCompact onChange={radiusKm => dispatch(updateSearchFilters({ radiusKm }))} />
-        {filters.category === null && <CategoryChip category={null} isCompact onChange={category => dispatch(updateSearchFilters({ category }))} />}
-        {laterToggles.filter(toggle => !toggle.isSelected).map(toggle => (
-          <Chip key={toggle.name} {...toggle} />
-        ))}
+        {firstToggle && (isFirstToggleInView || !firstToggle.isSelected) && (
+          <Chip {...firstToggle} icon={firstToggle.isSelected ? 'check' : undefined} />
+        )}
+        <RadiusChip
+          radiusKm={filters.radiusKm}
+          isCompact
+          onChange={radiusKm => dispatch(updateSearchFilters({ radiusKm }))}
+        />
+        {filters.category === null && (
+          <CategoryChip category={null} isCompact onChange={category => dispatch(updateSearchFilters({ category }))} />
+        )}
+        {laterToggles
+          .filter(toggle => !toggle.isSelected)
+          .map(toggle => (
+            <Chip key={toggle.name} {...toggle} />
+          ))}
       </HorizontalRow>
       <ActiveFilterChips excludedName={isFirstToggleInView ? firstToggle?.name : undefined} />
     </LimitedFontScale>

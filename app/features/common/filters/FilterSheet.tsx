@@ -10,8 +10,8 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { OpenTimeChip } from './OpenTimeChip';
 import { OpenTimePicker } from './OpenTimePicker';
+import { clearSearchFilters, countActiveFilters } from './searchFiltersSlice';
 import { type FilterToggle, useFilterToggles } from './useFilterToggles';
-import { clearSearchFilters, countActiveFilters, updateSearchFilters } from './searchFiltersSlice';
 
 function renderToggle(toggle: FilterToggle): ReactElement {
   return <Chip key={toggle.name} {...toggle} />;

@@ -20,7 +20,9 @@ export function OpenTimePicker({ onSelect }: { onSelect: () => void }): ReactEle
   const isTextLarge = useIsTextLarge();
   const openAt = useAppSelector(state => state.searchFilters.openAt);
   const [days] = useState(() => listTimeSlots(new Date()));
-  const [selectedDay, setSelectedDay] = useState(days.find(day => openAt && day.timestamps.includes(openAt)) ?? days[0]);
+  const [selectedDay, setSelectedDay] = useState(
+    days.find(day => openAt && day.timestamps.includes(openAt)) ?? days[0],
+  );
   const relativeDayNames = [t('discovery.today'), t('discovery.tomorrow')];
 
   function selectTime(timestamp: string): void {
@@ -33,14 +35,24 @@ export function OpenTimePicker({ onSelect }: { onSelect: () => void }): ReactEle
       <View style={styles.days}>
         <HorizontalRow gap={spacing.sm}>
           {days.map(day => (
-            <Chip key={day.dayOffset} label={relativeDayNames[day.dayOffset] ?? formatDate(day.dayStart, 'EEEE')} isSelected={day === selectedDay} onPress={() => setSelectedDay(day)} />
+            <Chip
+              key={day.dayOffset}
+              label={relativeDayNames[day.dayOffset] ?? formatDate(day.dayStart, 'EEEE')}
+              isSelected={day === selectedDay}
+              onPress={() => setSelectedDay(day)}
+            />
           ))}
         </HorizontalRow>
       </View>
       <View style={styles.grid}>
         {selectedDay?.timestamps.map(timestamp => (
           <View key={timestamp} style={[styles.cell, isTextLarge && styles.wideCell]}>
-            <Chip label={formatDate(timestamp, 'HH:mm')} isSelected={timestamp === openAt} onPress={() => selectTime(timestamp)} style={styles.time} />
+            <Chip
+              label={formatDate(timestamp, 'HH:mm')}
+              isSelected={timestamp === openAt}
+              onPress={() => selectTime(timestamp)}
+              style={styles.time}
+            />
           </View>
         ))}
       </View>

@@ -14,13 +14,24 @@ interface SearchFilters extends Flags {
   openAt: string | null;
 }
 
-const initialState: SearchFilters = { radiusKm: DEFAULT_RADIUS_KM, category: null, attributes: [], openAt: null, ...DEFAULT_FLAGS };
+const initialState: SearchFilters = {
+  radiusKm: DEFAULT_RADIUS_KM,
+  category: null,
+  attributes: [],
+  openAt: null,
+  ...DEFAULT_FLAGS,
+};
 
 export const searchFiltersSlice = createSlice({
   name: 'searchFilters',
   initialState,
   reducers: {
-    updateSearchFilters: (filters, { payload }: PayloadAction<Partial<SearchFilters>>) => ({ ...filters, ...(payload.openNow && { openAt: null }), ...(payload.openAt && { openNow: false }), ...payload }),
+    updateSearchFilters: (filters, { payload }: PayloadAction<Partial<SearchFilters>>) => ({
+      ...filters,
+      ...(payload.openNow && { openAt: null }),
+      ...(payload.openAt && { openNow: false }),
+      ...payload,
+    }),
     /** Keeps `radiusKm`. */
     clearSearchFilters: ({ radiusKm }) => ({ ...initialState, radiusKm }),
   },
@@ -33,5 +44,9 @@ export const { updateSearchFilters, clearSearchFilters } = searchFiltersSlice.ac
 
 /** `radiusKm` always has a value, so it is not counted. */
 export function countActiveFilters(filters: SearchFilters): number {
-  return listActiveFlags(filters).length + filters.attributes.length + [filters.category, filters.openAt].filter(Boolean).length;
+  return (
+    listActiveFlags(filters).length +
+    filters.attributes.length +
+    [filters.category, filters.openAt].filter(Boolean).length
+  );
 }

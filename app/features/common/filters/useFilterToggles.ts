@@ -26,7 +26,11 @@ export function useFilterToggles(): Record<'flags' | 'attributes' | 'categories'
 
   function toggleAttribute(name: StoreAttribute): void {
     const otherAttributes = filters.attributes.filter(attribute => attribute !== name);
-    dispatch(updateSearchFilters({ attributes: filters.attributes.includes(name) ? otherAttributes : [...otherAttributes, name] }));
+    dispatch(
+      updateSearchFilters({
+        attributes: filters.attributes.includes(name) ? otherAttributes : [...otherAttributes, name],
+      }),
+    );
   }
 
   return {

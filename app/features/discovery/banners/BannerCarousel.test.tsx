@@ -9,8 +9,8 @@ import { advanceTime } from '../../../../test/launch';
 import { createPage, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { PageDots } from '../../../ui/PageDots';
-import { BannerCarousel } from './BannerCarousel';
 import { Pager } from '../../../ui/Pager';
+import { BannerCarousel } from './BannerCarousel';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -140,7 +140,12 @@ describe('many banners', () => {
   });
 
   it('are loaded past the first page', async () => {
-    mockApi.onGet('/banners').reply(({ params }) => [200, params.cursor ? createPage(SIX_BANNERS.slice(3)) : createPage(SIX_BANNERS.slice(0, 3), 'next')]);
+    mockApi
+      .onGet('/banners')
+      .reply(({ params }) => [
+        200,
+        params.cursor ? createPage(SIX_BANNERS.slice(3)) : createPage(SIX_BANNERS.slice(0, 3), 'next'),
+      ]);
 
     await renderScreen(() => <BannerCarousel isInViewport />);
     await advanceTime();

@@ -67,7 +67,11 @@ export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): Rea
       />
       {banners.length > 1 && (
         <View style={styles.dots}>
-          <PageDots pageCount={Math.min(banners.length, MAX_DOT_COUNT)} activeIndex={activeIndex % MAX_DOT_COUNT} color="onInverseSurface" />
+          <PageDots
+            pageCount={Math.min(banners.length, MAX_DOT_COUNT)}
+            activeIndex={activeIndex % MAX_DOT_COUNT}
+            color="onInverseSurface"
+          />
         </View>
       )}
     </View>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useIsOnline } from '../../../services/api/connectivity';
 import { usePagedApiQuery } from '../../../services/api/queries';
-import { useHasElapsed } from '../../../ui/useHasElapsed';
 import { useRemainingPages } from '../../../services/api/useRemainingPages';
+import { useHasElapsed } from '../../../ui/useHasElapsed';
 
 const PAGE_SIZE = 50;
 

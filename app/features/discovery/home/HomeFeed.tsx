@@ -7,7 +7,6 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { useRefreshScreen } from '../../../services/api/invalidation';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { SectionHeader } from '../../../ui/SectionHeader';
-import { StoreList } from '../../marketplace/stores/StoreList';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
@@ -15,6 +14,7 @@ import { useSearchArea } from '../../common/filters/useSearchArea';
 import { LocationBanner } from '../../common/location/LocationBanner';
 import { NoOriginState } from '../../common/location/NoOriginState';
 import { NearbyOffersSection } from '../../marketplace/offers/NearbyOffersSection';
+import { StoreList } from '../../marketplace/stores/StoreList';
 import { useBannerHeight } from '../banners/BannerCard';
 import { BannerCarousel } from '../banners/BannerCarousel';
 import { LatestNewsSection } from '../news/LatestNewsSection';
@@ -71,9 +71,7 @@ export function HomeFeed(): ReactElement {
       header={sections}
       searchQuery={area}
       skeleton={area ? undefined : appendNews(<NoOriginState isCompact />)}
-      emptyState={
-        appendNews(<NoStoresState isCompact ignoresFilters />)
-      }
+      emptyState={appendNews(<NoStoresState isCompact ignoresFilters />)}
       onRefresh={refreshScreen}
       onScroll={({ nativeEvent }) => setIsCarouselInViewport(nativeEvent.contentOffset.y < carouselHeight)}
     />

@@ -24,10 +24,7 @@ export function PromotedStoresSection(): ReactElement | null {
   }
   return (
     <View style={styles.section}>
-      <SectionHeader
-        title={t('home.promotedStores')}
-        onSeeAll={() => navigation.navigate('PromotedStores')}
-      />
+      <SectionHeader title={t('home.promotedStores')} onSeeAll={() => navigation.navigate('PromotedStores')} />
       <StoreCardRow stores={page.data} />
     </View>
   );

@@ -26,7 +26,13 @@ function CachedStoreCard({ store, loadedAt }: { store: Schemas['Store']; loadedA
   return (
     <StoreRowCard
       store={{ ...store, category, lat, lng, hasOffer: false, distanceKm: measureDistance(store) }}
-      footer={<Badge icon="cloud-off-outline" label={t('offline.savedCopy', { age: formatRelativeTime(loadedAt) })} style={styles.badge} />}
+      footer={
+        <Badge
+          icon="cloud-off-outline"
+          label={t('offline.savedCopy', { age: formatRelativeTime(loadedAt) })}
+          style={styles.badge}
+        />
+      }
     />
   );
 }

@@ -5,14 +5,14 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Sheet } from '../../../ui/sheets/Sheet';
-import { ShowMoreButton } from '../../../ui/states/ShowMoreButton';
 import { QueryView } from '../../../ui/states/QueryView';
-import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
+import { ShowMoreButton } from '../../../ui/states/ShowMoreButton';
 import { Text } from '../../../ui/Text';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
+import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 import { NearbyStoreRow } from './NearbyStoreRow';
 import type { SearchArea } from './regions';
-import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 
 interface ClusterSheetProps {
   clusterArea: SearchArea;
@@ -36,7 +36,13 @@ export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheet
     if (stores.length === 0) {
       return <Text color="textSecondary">{t('common.notFoundTitle')}</Text>;
     }
-    return <View>{stores.map(store => <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={() => handleOpen(store.id)} />)}</View>;
+    return (
+      <View>
+        {stores.map(store => (
+          <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={() => handleOpen(store.id)} />
+        ))}
+      </View>
+    );
   }
 
   return (

@@ -26,7 +26,9 @@ export function DirectionLabel({
       <View style={{ transform: [{ rotate: `${Math.round(bearingDegrees)}deg` }] }}>
         <IconTile icon="navigation" size={30} isRound />
       </View>
-      <Text variant="caption" weight="semiBold">{formatDistance(computeDistanceKm(origin, destination))}</Text>
+      <Text variant="caption" weight="semiBold">
+        {formatDistance(computeDistanceKm(origin, destination))}
+      </Text>
       <Text variant="labelSmall" color="textSecondary">
         {t(`map.compass.${getCompassPoint(bearingDegrees)}`)}
       </Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppSelector } from '../../../state/hooks';
 import { createFloatingSurface } from '../../../ui/floatingSurface';
 import { LimitedFontScale, useIsTextLarge } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
@@ -9,12 +10,11 @@ import { PressableScale } from '../../../ui/PressableScale';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../../ui/theme';
+import { ActiveFilterChips } from '../../common/filters/ActiveFilterChips';
 import { FilterButton } from '../../common/filters/FilterButton';
+import { OpenTimeChip } from '../../common/filters/OpenTimeChip';
 import { SearchLauncher } from '../voiceSearch/SearchLauncher';
 import { RadiusSelector } from './RadiusSelector';
-import { useAppSelector } from '../../../state/hooks';
-import { ActiveFilterChips } from '../../common/filters/ActiveFilterChips';
-import { OpenTimeChip } from '../../common/filters/OpenTimeChip';
 
 const MODE_ICONS = { map: 'map-outline', radar: 'radar', list: 'format-list-bulleted' } as const;
 

@@ -16,7 +16,11 @@ interface NearbyStoreRowProps {
 
 /** A row that points from `origin` to the store, unless the store's position is approximate. */
 export function NearbyStoreRow({ store, origin, onOpen }: NearbyStoreRowProps): ReactElement {
-  const trailing = store.serviceRadiusKm ? <StoreDistance store={store} distanceKm={computeDistanceKm(origin, store)} /> : <DirectionLabel origin={origin} destination={store} />;
+  const trailing = store.serviceRadiusKm ? (
+    <StoreDistance store={store} distanceKm={computeDistanceKm(origin, store)} />
+  ) : (
+    <DirectionLabel origin={origin} destination={store} />
+  );
 
   return <StoreRowCard store={store} trailing={trailing} onOpen={onOpen} />;
 }

@@ -53,20 +53,28 @@ export function PreviewCard({
   const actions = (
     <View style={styles.actions}>
       <Button label={openLabel} size="small" onPress={onOpen} style={styles.action} />
-      {onOpenDirections && <Button
-        label={t('common.directions')}
-        icon={isNarrow ? undefined : 'directions'}
-        variant="tonal"
-        size="small"
-        onPress={onOpenDirections}
-        style={styles.action}
-      />}
+      {onOpenDirections && (
+        <Button
+          label={t('common.directions')}
+          icon={isNarrow ? undefined : 'directions'}
+          variant="tonal"
+          size="small"
+          onPress={onOpenDirections}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 
   return (
     <View style={styles.card}>
-      <RowCard photoUrl={photoUrl} photoFallback={photoFallback} photoOverlay={closeButton} footer={actions} onPress={onOpen}>
+      <RowCard
+        photoUrl={photoUrl}
+        photoFallback={photoFallback}
+        photoOverlay={closeButton}
+        footer={actions}
+        onPress={onOpen}
+      >
         <ListingTitle title={name} isPromoted={isPromoted} />
         {children}
       </RowCard>

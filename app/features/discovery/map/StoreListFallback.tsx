@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Notice } from '../../../ui/Notice';
-import { StoreList } from '../../marketplace/stores/StoreList';
 import { spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { StoreList } from '../../marketplace/stores/StoreList';
 import { ResultsHeading } from './ResultsHeading';
 
 /** Replaces the map in a build that has no MapView. */

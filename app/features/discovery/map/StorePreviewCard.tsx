@@ -7,18 +7,18 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
+import { useRowThumbnailSize } from '../../../ui/RowCard';
 import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
+import { FILL_PHOTO_STYLE, PatternTile } from '../../common/categories/PatternTile';
 import { computeDistanceKm } from '../../common/location/geometry';
 import { openDirections } from '../../common/location/openDirections';
+import { HalalBadge } from '../../marketplace/stores/FactBadges';
 import { OpenStatusLabel } from '../../marketplace/stores/OpenStatusLabel';
 import { StoreFacts } from '../../marketplace/stores/StoreFacts';
 import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 import { PreviewCard } from './PreviewCard';
-import { useRowThumbnailSize } from '../../../ui/RowCard';
-import { FILL_PHOTO_STYLE, PatternTile } from '../../common/categories/PatternTile';
-import { HalalBadge } from '../../marketplace/stores/FactBadges';
 
 interface StorePreviewCardProps {
   marker: Omit<Schemas['StoreMarker'], 'kind'>;
@@ -43,7 +43,9 @@ export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardPr
     <PreviewCard
       name={marker.name}
       photoUrl={store?.thumbnailUrl}
-      photoFallback={store?.category && <PatternTile category={store.category} size={thumbnailSize} style={FILL_PHOTO_STYLE} />}
+      photoFallback={
+        store?.category && <PatternTile category={store.category} size={thumbnailSize} style={FILL_PHOTO_STYLE} />
+      }
       isPromoted={marker.isPromoted}
       openLabel={t('map.viewStore')}
       onOpen={() => navigation.navigate('StoreDetail', { storeId: marker.id })}
@@ -51,7 +53,12 @@ export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardPr
       onClose={onClose}
     >
       {store && <StoreFacts store={store} distanceKm={computeDistanceKm(origin, marker)} />}
-      {store && <View style={styles.statusRow}><OpenStatusLabel openStatus={store.openStatus} /><HalalBadge store={store} isCompact /></View>}
+      {store && (
+        <View style={styles.statusRow}>
+          <OpenStatusLabel openStatus={store.openStatus} />
+          <HalalBadge store={store} isCompact />
+        </View>
+      )}
       {!store && error && (
         <Text variant="caption" color="textSecondary">
           {getErrorMessage(error)}

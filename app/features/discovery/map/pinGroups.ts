@@ -1,7 +1,7 @@
 import type { MapPin, MapRegion } from '../../../services/device/map/map';
 import { MARKER_LAYOUTS } from '../../../services/device/map/mapAppearance';
-import { computeDistanceKm, computeRegionAround } from '../../common/location/geometry';
 import { MIN_TOUCH_TARGET } from '../../../ui/theme';
+import { computeDistanceKm, computeRegionAround } from '../../common/location/geometry';
 import { computeLatPerDp } from './clusterLayout';
 
 /** A narrower map shows every pin, since no zoom separates two pins at one address. */
@@ -26,7 +26,12 @@ export function isStreetLevel(region: MapRegion): boolean {
 }
 
 /** Groups the pins that are less than `spacingDp` apart on a map that shows `region` across `mapWidth` points. */
-export function groupPins(pins: MapPin[], region: MapRegion, mapWidth: number, spacingDp = MARKER_LAYOUTS.cluster.width): PinGroup[] {
+export function groupPins(
+  pins: MapPin[],
+  region: MapRegion,
+  mapWidth: number,
+  spacingDp = MARKER_LAYOUTS.cluster.width,
+): PinGroup[] {
   const minDistanceKm = (computeMapWidthKm(region) / mapWidth) * spacingDp;
   const groups: PinGroup[] = [];
   for (const pin of pins) {

@@ -11,7 +11,11 @@ import { type MarkerLayer, useClusterPins } from './useClusterPins';
 import type { MapMarkers } from './useMapMarkers';
 
 const EXACT_PIN_KINDS = { regular: 'store', promoted: 'storePromoted', selected: 'storeSelected' } as const;
-const APPROXIMATE_PIN_KINDS = { regular: 'serviceArea', promoted: 'serviceAreaPromoted', selected: 'serviceAreaSelected' } as const;
+const APPROXIMATE_PIN_KINDS = {
+  regular: 'serviceArea',
+  promoted: 'serviceAreaPromoted',
+  selected: 'serviceAreaSelected',
+} as const;
 
 /** Exactly one property is set. */
 export interface MapSelection {
@@ -63,9 +67,7 @@ export function useMarkerLayers({
     .filter(store => store.id !== selection?.store?.id)
     .map(store => createPin(store, store.isPromoted ? 'promoted' : 'regular'));
   // The selected pin stays even if the server clusters its store for the next viewport.
-  const storePins = selection?.store
-    ? [...unselectedPins, createPin(selection.store, 'selected')]
-    : unselectedPins;
+  const storePins = selection?.store ? [...unselectedPins, createPin(selection.store, 'selected')] : unselectedPins;
   const landmarkPins = landmarks.map(landmark =>
     createLandmarkPin(t, landmark, {
       isSelected: landmark.id === selection?.landmark?.id,

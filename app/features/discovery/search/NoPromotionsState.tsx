@@ -10,8 +10,16 @@ export function NoPromotionsState(): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <EmptyState illustration="megaphone" title={t('discovery.noPromotionsTitle')} message={t('discovery.noPromotionsMessage')}>
-      <Button label={t('favorites.findStores')} icon="magnify" onPress={() => navigation.navigate('Search', { startsWith: 'results' })} />
+    <EmptyState
+      illustration="megaphone"
+      title={t('discovery.noPromotionsTitle')}
+      message={t('discovery.noPromotionsMessage')}
+    >
+      <Button
+        label={t('favorites.findStores')}
+        icon="magnify"
+        onPress={() => navigation.navigate('Search', { startsWith: 'results' })}
+      />
     </EmptyState>
   );
 }

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Card, CardSummary } from '../../../ui/Card';
-import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { ItemPrice } from '../../marketplace/items/ItemPrice';
 import { PromotedBadge } from '../../marketplace/stores/PromotedBadge';
 import { StoreByline } from '../../marketplace/stores/StoreByline';
@@ -21,7 +21,11 @@ export function PromotedItemCard({ item, width }: { item: Schemas['PromotedItem'
         <Text variant="label" numberOfLines={1}>
           {item.title}
         </Text>
-        <StoreByline storeName={item.storeName} distanceKm={item.distanceKm} serviceRadiusKm={item.storeServiceRadiusKm} />
+        <StoreByline
+          storeName={item.storeName}
+          distanceKm={item.distanceKm}
+          serviceRadiusKm={item.storeServiceRadiusKm}
+        />
         <View style={styles.footer}>
           <ItemPrice item={item} variant="subtitle" />
           <PromotedBadge />

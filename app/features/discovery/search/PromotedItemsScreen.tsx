@@ -14,7 +14,11 @@ export function PromotedItemsScreen({ route }: StackScreenProps<'PromotedItems'>
 
   return (
     <Screen title={t('promotions.promotedItems')}>
-      <PaginatedList query={itemsQuery} renderItem={item => <PromotedItemCard item={item} />} emptyState={<NoPromotionsState />} />
+      <PaginatedList
+        query={itemsQuery}
+        renderItem={item => <PromotedItemCard item={item} />}
+        emptyState={<NoPromotionsState />}
+      />
     </Screen>
   );
 }

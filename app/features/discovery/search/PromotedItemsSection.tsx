@@ -24,7 +24,9 @@ export function PromotedItemsSection({ searchQuery, style }: PromotedItemsSectio
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cardWidth = useCardWidth(BASE_CARD_WIDTH);
-  const input = searchQuery && { query: { ...searchQuery, limit: MAX_ITEM_COUNT, perStoreLimit: MAX_ITEM_COUNT_PER_STORE } };
+  const input = searchQuery && {
+    query: { ...searchQuery, limit: MAX_ITEM_COUNT, perStoreLimit: MAX_ITEM_COUNT_PER_STORE },
+  };
   const items = useApiQuery('/promotions/items', input, { keepsPreviousData: true }).data?.data ?? [];
 
   if (!searchQuery || items.length === 0) {
@@ -32,7 +34,10 @@ export function PromotedItemsSection({ searchQuery, style }: PromotedItemsSectio
   }
   return (
     <View style={[styles.section, style]}>
-      <SectionHeader title={t('promotions.promotedItems')} onSeeAll={() => navigation.navigate('PromotedItems', { searchQuery })} />
+      <SectionHeader
+        title={t('promotions.promotedItems')}
+        onSeeAll={() => navigation.navigate('PromotedItems', { searchQuery })}
+      />
       <HorizontalRow>
         {items.map(item => (
           <PromotedItemCard key={item.id} item={item} width={cardWidth} />

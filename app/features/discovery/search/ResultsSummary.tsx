@@ -30,8 +30,14 @@ export function ResultsSummary({ query }: { query: PagedQuery<unknown> }): React
           </Text>
         )}
       </View>
-      <PressableScale aria-label={originName} onPress={() => navigation.navigate('CityPicker', { purpose: 'browse' })} style={styles.originButton}>
-        <Text variant="label" color="primary" numberOfLines={1} style={styles.originName}>{originName}</Text>
+      <PressableScale
+        aria-label={originName}
+        onPress={() => navigation.navigate('CityPicker', { purpose: 'browse' })}
+        style={styles.originButton}
+      >
+        <Text variant="label" color="primary" numberOfLines={1} style={styles.originName}>
+          {originName}
+        </Text>
         <Icon name="chevron-down" size={17} color="primary" />
       </PressableScale>
     </>

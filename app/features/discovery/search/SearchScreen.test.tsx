@@ -132,6 +132,7 @@ describe('results in SearchScreen', () => {
   it('searches a wider radius from the no-results state', async () => {
     mockResults([]);
     await renderResults();
+    await advanceTime();
 
     await pressControl('Widen to 10 km');
 

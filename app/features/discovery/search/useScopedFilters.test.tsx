@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { pressControl } from '../../../../test/interactions';
 import { mockApi } from '../../../../test/mockApi';
 import { navigateTo, renderApp } from '../../../../test/renderApp';

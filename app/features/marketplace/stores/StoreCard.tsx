@@ -9,12 +9,12 @@ import { useCardWidth } from '../../../ui/HorizontalRow';
 import { MetaRow } from '../../../ui/MetaRow';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { FavoriteButton } from './FavoriteButton';
 import { RatingLabel } from './RatingLabel';
+import { StoreBadges } from './StoreBadges';
 import { describeStoreKind } from './storeKind';
 import { useFormatStoreDistance } from './useFormatStoreDistance';
-import { StoreBadges } from './StoreBadges';
-import { ListingPhoto } from '../../common/categories/ListingPhoto';
 
 const BASE_CARD_WIDTH = 200;
 
@@ -28,7 +28,9 @@ export function StoreCard({ store }: { store: Schemas['NearbyStore'] }): ReactEl
   return (
     <Card onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })} style={{ width }}>
       <ListingPhoto url={store.thumbnailUrl} category={store.category} size={108} style={styles.photo}>
-        <View style={styles.badges}><StoreBadges store={store} /></View>
+        <View style={styles.badges}>
+          <StoreBadges store={store} />
+        </View>
         <FavoriteButton storeId={store.id} variant="floating" size={30} style={styles.favoriteButton} />
       </ListingPhoto>
       <CardSummary style={styles.summary}>

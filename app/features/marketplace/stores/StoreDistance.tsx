@@ -35,7 +35,14 @@ export function StoreDistance({ store, distanceKm, button }: StoreDistanceProps)
   const defaultButton = store.serviceRadiusKm ? (
     <Icon name="home-circle-outline" size={26} color="textSecondary" />
   ) : (
-    <IconButton icon="directions" label={t('common.directions')} color="primary" size={ROW_BUTTON_SIZE} onPress={openStoreDirections} style={styles.directionsButton} />
+    <IconButton
+      icon="directions"
+      label={t('common.directions')}
+      color="primary"
+      size={ROW_BUTTON_SIZE}
+      onPress={openStoreDirections}
+      style={styles.directionsButton}
+    />
   );
 
   return (

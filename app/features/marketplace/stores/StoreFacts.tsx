@@ -8,7 +8,8 @@ import { describeStoreKind } from './storeKind';
 import { useFormatStoreDistance } from './useFormatStoreDistance';
 
 interface StoreFactsProps {
-  store: Pick<Schemas['Store'], 'ratingAvg' | 'ratingCount' | 'category'> & Partial<Pick<Schemas['Store'], 'specialty' | 'serviceRadiusKm'>>;
+  store: Pick<Schemas['Store'], 'ratingAvg' | 'ratingCount' | 'category'> &
+    Partial<Pick<Schemas['Store'], 'specialty' | 'serviceRadiusKm'>>;
   distanceKm?: number;
 }
 

@@ -19,9 +19,19 @@ function renderDefaultRow(store: Schemas['NearbyStore']): ReactElement {
   return <StoreRowCard store={store} />;
 }
 
-export function StoreList({ query, searchQuery, renderStore = renderDefaultRow, skeleton = <StoreRowSkeleton />, emptyState, ...listProps }: StoreListProps): ReactElement {
+export function StoreList({
+  query,
+  searchQuery,
+  renderStore = renderDefaultRow,
+  skeleton = <StoreRowSkeleton />,
+  emptyState,
+  ...listProps
+}: StoreListProps): ReactElement {
   const isComplete = query.data !== undefined && !query.isPlaceholderData && !query.hasNextPage;
-  const serviceAreaQuery = usePagedApiQuery('/service-area-stores', searchQuery && isComplete ? { query: searchQuery } : null);
+  const serviceAreaQuery = usePagedApiQuery(
+    '/service-area-stores',
+    searchQuery && isComplete ? { query: searchQuery } : null,
+  );
   const isSearching = query.isPlaceholderData || (serviceAreaQuery.isLoading && serviceAreaQuery.failureCount === 0);
   const serviceAreaSection =
     searchQuery && serviceAreaQuery.data?.length ? (

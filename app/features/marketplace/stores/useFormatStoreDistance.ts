@@ -8,5 +8,7 @@ export function useFormatStoreDistance(): (distanceKm: number, serviceRadiusKm?:
   const { formatDistance } = useFormatters();
 
   return (distanceKm, serviceRadiusKm) =>
-    serviceRadiusKm ? t('discovery.approximateDistance', { value: Math.max(1, Math.round(distanceKm)) }) : formatDistance(distanceKm);
+    serviceRadiusKm
+      ? t('discovery.approximateDistance', { value: Math.max(1, Math.round(distanceKm)) })
+      : formatDistance(distanceKm);
 }

@@ -5,7 +5,12 @@ import MapView, { Circle, type MapPressEvent, type Region } from 'react-native-m
 
 import { useTheme } from '../../../ui/theme';
 import type { MapViewProps } from './map';
-import { APPROXIMATE_PIN_RADIUS_KM, CIRCLE_STYLE, isApproximatePin, REGION_ANIMATION_DURATION_MS } from './mapAppearance';
+import {
+  APPROXIMATE_PIN_RADIUS_KM,
+  CIRCLE_STYLE,
+  isApproximatePin,
+  REGION_ANIMATION_DURATION_MS,
+} from './mapAppearance';
 import { toCoordinates, toLatLng, toMapRegion, toNativeRegion } from './nativeGeometry';
 import { NativeClusterMarker, NativePinMarker } from './NativeMarkers';
 
@@ -84,10 +89,13 @@ export function NativeMapView({
       >
         {circle && <Circle center={toLatLng(circle.center)} radius={circle.radiusKm * 1000} {...CIRCLE_STYLE} />}
         {pins.filter(isApproximatePin).map(pin => (
-<Circle key={pin.id} center={toLatLng(pin)} radius={APPROXIMATE_PIN_RADIUS_KM * 1000} {...CIRCLE_STYLE} />
-))}
+          <Circle key={pin.id} center={toLatLng(pin)} radius={APPROXIMATE_PIN_RADIUS_KM * 1000} {...CIRCLE_STYLE} />
+        ))}
         {clusters.map(cluster => (
-          <NativeClusterMarker key={`${cluster.id}:${cluster.count}:${cluster.isCountExact}:${cluster.hasPromotedStore}`} cluster={cluster} />
+          <NativeClusterMarker
+            key={`${cluster.id}:${cluster.count}:${cluster.isCountExact}:${cluster.hasPromotedStore}`}
+            cluster={cluster}
+          />
         ))}
         {pins.map(pin => (
           <NativePinMarker key={`${pin.id}:${pin.kind}`} pin={pin} />

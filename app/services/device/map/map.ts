@@ -8,7 +8,15 @@ export interface MapRegion extends Coordinates {
   lngDelta: number;
 }
 
-export type PinKind = 'store' | 'storePromoted' | 'storeSelected' | 'serviceArea' | 'serviceAreaPromoted' | 'serviceAreaSelected' | 'landmark' | 'landmarkSelected';
+export type PinKind =
+  | 'store'
+  | 'storePromoted'
+  | 'storeSelected'
+  | 'serviceArea'
+  | 'serviceAreaPromoted'
+  | 'serviceAreaSelected'
+  | 'landmark'
+  | 'landmarkSelected';
 
 export interface MapPin extends Coordinates {
   id: string;

@@ -73,6 +73,7 @@ describe('Radar', () => {
     mockApi.onGet('/stores').reply(200, createPage([]));
 
     await renderScreen(RadarAtDevice);
+    await advanceTime();
 
     expect(screen.getByText('Widen the radius.')).toBeOnTheScreen();
   });
@@ -87,7 +88,9 @@ describe('Radar', () => {
 });
 
 describe('a crowded Radar', () => {
-  const PROMOTED_STORES = Array.from({ length: 6 }, (_, index) => buildNearbyStore({ id: `promoted-${index}`, name: 'Qamar Sweets', isPromoted: true, distanceKm: 0.41 }));
+  const PROMOTED_STORES = Array.from({ length: 6 }, (_, index) =>
+    buildNearbyStore({ id: `promoted-${index}`, name: 'Qamar Sweets', isPromoted: true, distanceKm: 0.41 }),
+  );
   const NEAREST_STORE = buildNearbyStore({ distanceKm: 0.4 });
 
   it('draws the nearest store although promoted ones rank before it', async () => {

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePagedApiQuery } from '../../../../services/api/queries';
+import { useRemainingPages } from '../../../../services/api/useRemainingPages';
 import { LimitedFontScale } from '../../../../ui/fontScale';
 import { SheetHandle } from '../../../../ui/sheets/SheetHandle';
-import { StoreList } from '../../../marketplace/stores/StoreList';
+import { Text } from '../../../../ui/Text';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../ui/theme';
 import { useIsShortWindow } from '../../../../ui/useIsShortWindow';
 import { NoStoresState } from '../../../common/filters/NoStoresState';
 import type { StoreSearchQuery } from '../../../common/filters/useStoreSearchQuery';
 import { LocationBanner } from '../../../common/location/LocationBanner';
+import { StoreList } from '../../../marketplace/stores/StoreList';
 import { useRecordVisit } from '../../../marketplace/stores/useRecordVisit';
 import { LandmarkPreviewCard } from '../LandmarkPreviewCard';
 import { NearbyStoreRow } from '../NearbyStoreRow';
@@ -22,8 +24,6 @@ import { useOfflineStores } from '../useOfflineStores';
 import { useSelection } from '../useSelection';
 import { RadarDial } from './RadarDial';
 import { useDialLayout } from './useDialLayout';
-import { Text } from '../../../../ui/Text';
-import { useRemainingPages } from '../../../../services/api/useRemainingPages';
 
 /** The API's largest page, so that the dial shows more than its innermost stores. */
 const PAGE_SIZE = 50;
@@ -45,7 +45,10 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const selectedLandmark = landmarks.find(landmark => landmark.id === selectedId);
   const dialLayout = useDialLayout(searchQuery, stores, landmarks);
   // The nearest store can follow a whole page of promoted ones.
-  useRemainingPages(radarQuery, stores.every(store => store.isPromoted));
+  useRemainingPages(
+    radarQuery,
+    stores.every(store => store.isPromoted),
+  );
 
   function selectBlip(blipId: string | null): void {
     setSelectedId(blipId);
@@ -62,10 +65,14 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   const header = (
     <View style={styles.header}>
       <LocationBanner style={styles.banner} />
-      {isDialVisible && <RadarDial area={searchQuery} layout={dialLayout} selectedId={selectedId} onSelect={selectBlip} />}
+      {isDialVisible && (
+        <RadarDial area={searchQuery} layout={dialLayout} selectedId={selectedId} onSelect={selectBlip} />
+      )}
       {dialLayout.omittedStoreCount > 0 && (
         <Text variant="caption" color="textSecondary" isCentered style={styles.omission}>
-          {t(storesQuery.hasNextPage ? 'map.minimumOmittedStores' : 'map.omittedStores', { storeCount: dialLayout.omittedStoreCount })}
+          {t(storesQuery.hasNextPage ? 'map.minimumOmittedStores' : 'map.omittedStores', {
+            storeCount: dialLayout.omittedStoreCount,
+          })}
         </Text>
       )}
       <View style={styles.panelHeader}>

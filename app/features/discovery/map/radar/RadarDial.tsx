@@ -7,7 +7,7 @@ import { Text } from '../../../../ui/Text';
 import { applyOpacity, createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../../../ui/theme';
 import type { SearchArea } from '../regions';
 import { DialFace } from './DialFace';
-import { computeDialOffset, type DialPoint, isClearOfLabel, layOutBlips, RING_DISTANCE_RATIOS } from './dialLayout';
+import { computeDialOffset, type DialPoint, isClearOfLabel, RING_DISTANCE_RATIOS } from './dialLayout';
 import { DialSweep } from './DialSweep';
 import type { DialLayout } from './useDialLayout';
 

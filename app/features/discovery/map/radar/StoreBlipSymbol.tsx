@@ -12,7 +12,9 @@ export function StoreBlipSymbol({ store }: { store: Schemas['NearbyStore'] }): R
   const styles = useStyles();
   const { icon, color } = useCategoryAppearance(store.category);
   const isApproximate = store.serviceRadiusKm !== null;
-  const circleStyle = isApproximate ? [styles.approximateCircle, { borderColor: color, backgroundColor: applyOpacity(color, 0.14) }] : [styles.exactCircle, { backgroundColor: color }];
+  const circleStyle = isApproximate
+    ? [styles.approximateCircle, { borderColor: color, backgroundColor: applyOpacity(color, 0.14) }]
+    : [styles.exactCircle, { backgroundColor: color }];
 
   return (
     <View style={[styles.circle, circleStyle]}>

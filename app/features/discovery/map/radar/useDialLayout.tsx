@@ -38,7 +38,11 @@ function moveNearestToStart(stores: Schemas['NearbyStore'][]): Schemas['NearbySt
   return nearestStore ? [nearestStore, ...stores.filter(store => store !== nearestStore)] : [];
 }
 
-export function useDialLayout(area: SearchArea, stores: Schemas['NearbyStore'][], landmarks: Schemas['NearbyLandmark'][]): DialLayout {
+export function useDialLayout(
+  area: SearchArea,
+  stores: Schemas['NearbyStore'][],
+  landmarks: Schemas['NearbyLandmark'][],
+): DialLayout {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
   const radius = Math.min(MAX_DIAL_RADIUS, Math.round(windowHeight * MAX_RADIUS_TO_WINDOW_HEIGHT_RATIO));

@@ -30,7 +30,9 @@ describe('GET /map/markers', () => {
   it('returns a store marker for a store with no neighbour', async () => {
     const [store] = await insertStores([{ name: 'Alone' }]);
 
-    expect(await listMarkers()).toEqual([{ kind: 'store', id: store.id, name: 'Alone', ...BERLIN, isPromoted: false, serviceRadiusKm: null }]);
+    expect(await listMarkers()).toEqual([
+      { kind: 'store', id: store.id, name: 'Alone', ...BERLIN, isPromoted: false, serviceRadiusKm: null },
+    ]);
   });
 
   it('clusters stores whose markers would overlap', async () => {

@@ -6,9 +6,9 @@ import { createQueryListSchema, createQueryNumberSchema, queryBooleanSchema } fr
 import { createTextSchema } from '../../../input/text.ts';
 import { timestampInputSchema } from '../../../input/timestamps.ts';
 import { categorySchema, storeColumnsSchema, storeSchema } from '../../marketplace/stores/schemas.ts';
+import { storeAttributeSchema } from '../../marketplace/stores/storeFacts.ts';
 import { matchedItemSchema } from '../../platform/textSearch/matchedItems.ts';
 import { flagFiltersShape } from './flagFilters.ts';
-import { storeAttributeSchema } from '../../marketplace/stores/storeFacts.ts';
 
 const DEFAULT_RADIUS_KM = 5;
 const MAX_RADIUS_KM = 100;
@@ -25,7 +25,9 @@ export const searchAreaSchema = z.object({
 export const storeFiltersSchema = searchAreaSchema.extend({
   q: createTextSchema({ maxLength: 200 }).optional(),
   category: categorySchema.optional(),
-  attribute: createQueryListSchema(storeAttributeSchema).optional().meta({ description: 'Repeatable. A store must have all of them.' }),
+  attribute: createQueryListSchema(storeAttributeSchema)
+    .optional()
+    .meta({ description: 'Repeatable. A store must have all of them.' }),
   ...flagFiltersShape,
   openAt: timestampInputSchema.optional().meta({ description: 'Only the stores that are open at this instant.' }),
   promoted: queryBooleanSchema.optional(),

@@ -53,7 +53,9 @@ export function buildRowFilterCondition(criteria: SearchCriteria): Expression<Sq
 
 export function hasAnyFilter(criteria: SearchCriteria): boolean {
   const { tsquery, category, attribute, promoted, openAt, now } = criteria;
-  return Boolean(tsquery || category || attribute || promoted || openAt) || buildFlagConditions(criteria, now).length > 0;
+  return (
+    Boolean(tsquery || category || attribute || promoted || openAt) || buildFlagConditions(criteria, now).length > 0
+  );
 }
 
 /** The GIN indexes intersect this with the text condition. */
@@ -97,5 +99,7 @@ export function buildFilterIndexCondition(criteria: SearchCriteria, area: Search
 
 /** Omits the filters that `buildFilterIndexCondition` decides. A second copy would be tested again, and mislead the planner. */
 export function omitIndexedFilter(criteria: SearchCriteria): SearchCriteria {
-  return usesGinIndexes(criteria) ? { ...criteria, tsquery: undefined, attribute: undefined, halal: false } : { ...criteria, hasOffer: false };
+  return usesGinIndexes(criteria)
+    ? { ...criteria, tsquery: undefined, attribute: undefined, halal: false }
+    : { ...criteria, hasOffer: false };
 }

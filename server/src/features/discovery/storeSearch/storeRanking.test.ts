@@ -119,7 +119,9 @@ function rankByBruteForce(stores, query, isInArea = isInsideRadius) {
 
 async function fetchAllPages(path, query) {
   const { body } = await visitorApi.get(path).query(query).expect(200);
-  return body.nextCursor ? [...body.data, ...(await fetchAllPages(path, { ...query, cursor: body.nextCursor }))] : body.data;
+  return body.nextCursor
+    ? [...body.data, ...(await fetchAllPages(path, { ...query, cursor: body.nextCursor }))]
+    : body.data;
 }
 
 function formatResult({ id, isPromoted, distanceKm }) {

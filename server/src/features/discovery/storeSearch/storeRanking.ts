@@ -46,7 +46,12 @@ async function rankStoresAtLevel(
 }
 
 /** Ranks one page at the strictest match level that has a result inside the radius and filters of `search`. */
-export async function rankStores(database: Database, search: StoreSearch, now: Date, findMatches: FindMatches = findTierMatches): Promise<RankedPage> {
+export async function rankStores(
+  database: Database,
+  search: StoreSearch,
+  now: Date,
+  findMatches: FindMatches = findTierMatches,
+): Promise<RankedPage> {
   const { q, cursor } = search;
   const timedSearch = { ...search, now, queryTime: cursor?.queryTime ?? now };
   const allLevels = q ? listMatchLevels(database, q) : [];

@@ -35,6 +35,9 @@ export async function searchStores(context: SummaryContext, search: StoreSearch)
   return toNearbyStores(context, await rankStores(context.database, search, context.now));
 }
 
-export async function searchServiceAreaStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
+export async function searchServiceAreaStores(
+  context: SummaryContext,
+  search: StoreSearch,
+): Promise<Page<NearbyStore>> {
   return toNearbyStores(context, await rankServiceAreaStores(context.database, search, context.now));
 }

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { idempotencyKeySchema } from '../../../http/idempotency.ts';
 import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts';
+import { createQueryNumberSchema } from '../../../input/queryParameters.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
 import { storeFiltersSchema } from '../../discovery/storeSearch/schemas.ts';
 import { itemSchema } from '../../marketplace/items/schemas.ts';
 import { storeSchema } from '../../marketplace/stores/schemas.ts';
 import { planSchema } from '../wallet/schemas.ts';
-import { createQueryNumberSchema } from '../../../input/queryParameters.ts';
 
 export const promotionTargetSchema = z.object({ targetType: z.enum(['store', 'item']), targetId: z.uuid() });
 
@@ -76,7 +76,12 @@ export const promotedItemSearchSchema = storeFiltersSchema.omit({ promoted: true
 });
 
 export const promotedItemSchema = itemPreviewSchema
-  .extend({ storeName: z.string(), storeCategory: storeSchema.shape.category, storeServiceRadiusKm: storeSchema.shape.serviceRadiusKm, distanceKm: z.number() })
+  .extend({
+    storeName: z.string(),
+    storeCategory: storeSchema.shape.category,
+    storeServiceRadiusKm: storeSchema.shape.serviceRadiusKm,
+    distanceKm: z.number(),
+  })
   .meta({ id: 'PromotedItem' });
 
 export type PromotionTarget = z.infer<typeof promotionTargetSchema>;

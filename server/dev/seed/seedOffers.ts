@@ -36,7 +36,6 @@ async function seedOffer(
   for (const { holder, isRedeemed } of claims) {
     await insertClaim(database, {
       offerId: offer.id,
-      storeId: store.id,
       userId: userIds[holder],
       createdAt: new Date(startMs + CLAIM_MINUTE_OF_DAY * MS_PER_MINUTE),
       redeemedAt: isRedeemed ? new Date(startMs + REDEMPTION_MINUTE_OF_DAY * MS_PER_MINUTE) : null,

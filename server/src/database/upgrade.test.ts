@@ -81,6 +81,15 @@ describe('a released database after the migration', () => {
     ]);
   });
 
+  it("copies the period and the store's name into a released claim", async () => {
+    const { data: claims } = await getWithToken('member-token', '/me/claims');
+
+    expect(claims[0].offer).toMatchObject({
+      endsAt: releasedRows.offers[0].ends_at.toISOString(),
+      store: { name: releasedRows.stores[0].name },
+    });
+  });
+
   it('lists a released notification', async () => {
     const { data: notifications } = await getWithToken('owner-token', '/me/notifications');
 

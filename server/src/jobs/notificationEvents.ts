@@ -10,8 +10,9 @@ import { enqueueJob } from './job.ts';
 const dateSchema = z.coerce.date();
 
 const notificationEventSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.enum(['reviewPosted', 'replyPosted']), ratingId: z.uuid() }),
+  z.object({ type: z.enum(['reviewPosted', 'reviewStarsChanged', 'replyPosted']), ratingId: z.uuid() }),
   z.object({ type: z.literal('offerScheduled'), offerId: z.uuid(), startsAt: dateSchema }),
+  z.object({ type: z.literal('claimsCancelled'), offerId: z.uuid() }),
   z.object({ type: z.literal('newsScheduled'), postId: z.uuid(), publishedAt: dateSchema }),
   z.object({ type: z.literal('ramadanApproaching'), startDate: z.iso.date(), endDate: z.iso.date() }),
   z.object({ type: z.literal('promotionBought'), promotionId: z.uuid(), endsAt: dateSchema }),
@@ -44,10 +45,13 @@ const PROMOTION_REMINDER_LEAD_MS = 12 * 60 * 60 * 1000;
 function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: Date } {
   switch (event.type) {
     case 'reviewPosted':
+    case 'reviewStarsChanged':
     case 'replyPosted':
       return { eventId: event.ratingId };
     case 'offerScheduled':
       return { eventId: event.offerId, runAt: event.startsAt };
+    case 'claimsCancelled':
+      return { eventId: event.offerId };
     case 'newsScheduled':
       return { eventId: event.postId, runAt: event.publishedAt };
     case 'ramadanApproaching':
@@ -64,4 +68,13 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
 export function enqueueNotification(transaction: Database, event: NotificationEvent): Promise<void> {
   const { eventId, runAt } = computeSchedule(event);
   return enqueueJob(transaction, fanOutContract, { event, eventId }, { runAt, jobKey: `${event.type}:${eventId}` });
+}
+
+/** Deletes the delivered notifications of an event, so that its next occurrence notifies their recipients again. */
+export async function deleteNotifications(
+  transaction: Database,
+  kind: 'reply' | 'review_changed',
+  eventId: string,
+): Promise<void> {
+  await transaction.deleteFrom('notifications').where('eventId', '=', eventId).where('kind', '=', kind).execute();
 }

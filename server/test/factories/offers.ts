@@ -29,3 +29,20 @@ export async function createClaim(member, offer) {
   const { body: claim } = await member.api.post(`/offers/${offer.id}/claim`).expect(201);
   return claim;
 }
+
+/** Like createStoreWithOffer, with a `member` named Samer who holds a claim of the offer. */
+export async function createClaimedOffer(offerFields = {}) {
+  const { owner, store, offer } = await createStoreWithOffer(offerFields);
+  const member = await createUser({ displayName: 'Samer' });
+  const claim = await createClaim(member, offer);
+  return { owner, store, offer, member, claim, code: claim.code };
+}
+
+export async function reloadClaim({ member, claim }) {
+  const { body } = await member.api.get(`/me/claims/${claim.id}`).expect(200);
+  return body;
+}
+
+export function postRedemption(user, store, code) {
+  return user.api.post(`/stores/${store.id}/redemptions`).send({ code });
+}

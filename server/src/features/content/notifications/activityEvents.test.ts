@@ -4,6 +4,7 @@ import { createItem } from '../../../../test/factories/items.ts';
 import { countNotificationRows, receiveNotifications, runJobsAt } from '../../../../test/factories/notifications.ts';
 import { createOwnerWithStore, createPromotion } from '../../../../test/factories/promotions.ts';
 import { createRating, createRatingTarget, hideRating } from '../../../../test/factories/ratings.ts';
+import { setStoreColumns } from '../../../../test/factories/stores.ts';
 import { database, runQueuedJobs, setCurrentTime } from '../../../../test/testServer.ts';
 import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
 
@@ -174,5 +175,17 @@ describe('a moderation decision', () => {
     await enqueueDecision('store', store, 'hide', 'Wrong address');
 
     expect(await receiveNotifications(owner)).toHaveLength(3);
+  });
+
+  it.each([
+    ['published', 'store_restored'],
+    ['draft', 'store_restored_as_draft'],
+  ])('announces a restored store with the status %s as %s', async (status, expectedKind) => {
+    const { owner, store } = await createRatingTarget();
+    await setStoreColumns(store, { status });
+
+    await enqueueDecision('store', store, 'restore');
+
+    expect(await receiveNotifications(owner)).toMatchObject([{ kind: expectedKind }]);
   });
 });

@@ -9,6 +9,7 @@ import type { NotificationKind } from './notificationKinds.ts';
 import {
   type RecipientQuery,
   selectActivityRecipient,
+  selectCancelledClaimHolders,
   selectModerationRecipient,
   selectNewsRecipients,
   selectOfferRecipients,
@@ -41,7 +42,7 @@ function findRatingDetails(database: Database, ratingId: string): Promise<Rating
 
 async function findRatingDelivery(
   database: Database,
-  kind: 'review' | 'reply',
+  kind: 'review' | 'review_changed' | 'reply',
   ratingId: string,
 ): Promise<Delivery | undefined> {
   const rating = await findRatingDetails(database, ratingId);
@@ -50,7 +51,7 @@ async function findRatingDelivery(
   }
 
   const { authorId, ownerId, storeId, itemId } = rating;
-  const [actorId, recipientId] = kind === 'review' ? [authorId, ownerId] : [ownerId, authorId];
+  const [actorId, recipientId] = kind === 'reply' ? [ownerId, authorId] : [authorId, ownerId];
   return {
     columns: { kind, actorId, storeId, itemId, ratingId },
     recipients: selectActivityRecipient(database, recipientId, actorId),
@@ -114,8 +115,13 @@ async function findStoreDecisionDelivery(
   database: Database,
   { targetId: storeId, action, reason }: ModerationEvent,
 ): Promise<Delivery | undefined> {
-  const store = await database.selectFrom('stores').select('ownerId').where('id', '=', storeId).executeTakeFirst();
-  const kind = action === 'hide' ? 'store_hidden' : 'store_restored';
+  const store = await database
+    .selectFrom('stores')
+    .select(['ownerId', 'status'])
+    .where('id', '=', storeId)
+    .executeTakeFirst();
+  const restoredKind = store?.status === 'draft' ? 'store_restored_as_draft' : 'store_restored';
+  const kind = action === 'hide' ? 'store_hidden' : restoredKind;
   return (
     store && { columns: { kind, storeId, reason }, recipients: selectModerationRecipient(database, store.ownerId) }
   );
@@ -140,14 +146,22 @@ function correctClockSkew(now: Date, scheduledAt: Date): Date {
   return now < scheduledAt ? scheduledAt : now;
 }
 
-export function findDelivery(database: Database, event: NotificationEvent, now: Date): Promise<Delivery | undefined> {
+export async function findDelivery(
+  database: Database,
+  event: NotificationEvent,
+  now: Date,
+): Promise<Delivery | undefined> {
   switch (event.type) {
     case 'reviewPosted':
       return findRatingDelivery(database, 'review', event.ratingId);
+    case 'reviewStarsChanged':
+      return findRatingDelivery(database, 'review_changed', event.ratingId);
     case 'replyPosted':
       return findRatingDelivery(database, 'reply', event.ratingId);
     case 'offerScheduled':
       return findOfferDelivery(database, event.offerId, correctClockSkew(now, event.startsAt));
+    case 'claimsCancelled':
+      return { columns: { kind: 'claim_cancelled' }, recipients: selectCancelledClaimHolders(database, event.offerId) };
     case 'newsScheduled':
       return findNewsDelivery(database, event.postId, correctClockSkew(now, event.publishedAt));
     case 'ramadanApproaching':

@@ -33,11 +33,28 @@ function composeReason({ reason }: TextSource): Translations | null {
   return reason ? { en: `Reason: ${isolateText(reason)}`, ar: `السبب: ${isolateText(reason)}` } : null;
 }
 
+/** `listingName` is empty once the owner's account is deleted. */
+function composeCancellation({ offerTitle, listingName }: TextSource): Translations {
+  const offer = isolateText(offerTitle);
+  const store = isolateText(listingName);
+  return listingName
+    ? { en: `The offer “${offer}” at ${store} was withdrawn.`, ar: `سُحب عرض «${offer}» من «${store}».` }
+    : { en: `The offer “${offer}” was withdrawn.`, ar: `سُحب عرض «${offer}».` };
+}
+
 const KIND_DEFINITIONS = {
   review: {
     composeTitle: (listing, actor) => ({
       en: `Review of ${listing} by ${actor}`,
       ar: `تقييم من ${actor} لـ«${listing}»`,
+    }),
+    composeBody: source => source.reviewText,
+    buildVisibleCondition: () => sql`ratings.status = 'visible'`,
+  },
+  review_changed: {
+    composeTitle: (listing, actor) => ({
+      en: `Rating of ${listing} changed by ${actor}`,
+      ar: `تغيّر تقييم ${actor} لـ«${listing}»`,
     }),
     composeBody: source => source.reviewText,
     buildVisibleCondition: () => sql`ratings.status = 'visible'`,
@@ -54,6 +71,10 @@ const KIND_DEFINITIONS = {
     composeTitle: listing => ({ en: `New offer at ${listing}`, ar: `عرض جديد من «${listing}»` }),
     composeBody: source => source.offerTitle,
     buildVisibleCondition: () => sql`stores.status = 'published'`,
+  },
+  claim_cancelled: {
+    composeTitle: () => ({ en: 'Your voucher was cancelled', ar: 'أُلغيت قسيمتك' }),
+    composeBody: composeCancellation,
   },
   article: {
     composeTitle: () => ({ en: 'New article', ar: 'مقال جديد' }),
@@ -86,6 +107,13 @@ const KIND_DEFINITIONS = {
   store_restored: {
     composeTitle: listing => ({ en: `Your store ${listing} was restored`, ar: `رُفع الإخفاء عن متجرك «${listing}»` }),
     composeBody: composeReason,
+  },
+  store_restored_as_draft: {
+    composeTitle: listing => ({
+      en: `Your store ${listing} was restored as a draft`,
+      ar: `رُفع الإخفاء عن متجرك «${listing}» وعاد مسودة`,
+    }),
+    composeBody: () => ({ en: 'Customers will see it once you publish it.', ar: 'سيراه الزبائن بعد أن تنشره.' }),
   },
   rating_hidden: {
     composeTitle: listing => ({ en: `Your review of ${listing} was hidden`, ar: `أُخفي تقييمك لـ«${listing}»` }),

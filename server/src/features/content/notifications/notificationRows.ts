@@ -34,17 +34,25 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
     .leftJoin('items', 'items.id', 'notifications.itemId')
     .leftJoin('ratings', 'ratings.id', 'notifications.ratingId')
     .leftJoin('offers', 'offers.id', 'notifications.offerId')
+    // The eventId of a cancellation is the offer's id, and a member has at most one claim of an offer.
+    .leftJoin('claims', join =>
+      join
+        .on('notifications.kind', '=', 'claim_cancelled')
+        .onRef('claims.offerId', '=', 'notifications.eventId')
+        .onRef('claims.userId', '=', 'notifications.userId'),
+    )
     .leftJoin('newsPosts', 'newsPosts.id', 'notifications.postId')
     .selectAll('notifications')
     .select(eb => [
       'recipients.language',
       'actors.displayName as actorName',
-      eb.fn.coalesce('items.title', 'stores.name').as('listingName'),
+      eb.fn.coalesce('items.title', 'stores.name', 'claims.storeName').as('listingName'),
       sql<string | null>`coalesce(news_posts.image_id, items.photo_ids[1], stores.photo_ids[1])`.as('imageId'),
       'ratings.stars',
       'ratings.text as reviewText',
       'ratings.replyText',
-      'offers.title as offerTitle',
+      eb.fn.coalesce('offers.title', 'claims.title').as('offerTitle'),
+      'claims.id as claimId',
       'newsPosts.title as postTitle',
     ])
     .where(buildSubjectVisibleCondition(now))
@@ -55,16 +63,17 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
 
 /** `language` defaults to that of the recipient's profile. */
 export function toNotification(baseUrl: string, row: NotificationRow, language = row.language): Notification {
-  const { id, kind, storeId, itemId, offerId, postId, isRead, createdAt } = row;
+  const { id, kind, storeId, itemId, offerId, claimId, postId, isRead, createdAt } = row;
   return {
     id,
     kind,
     ...composeNotificationText(row.kind, language, row),
-    stars: kind === 'review' ? row.stars : null,
+    stars: kind === 'review' || kind === 'review_changed' ? row.stars : null,
     thumbnailUrl: row.imageId && buildThumbnailUrl(baseUrl, row.imageId),
     storeId,
     itemId,
     offerId,
+    claimId,
     postId,
     isRead,
     createdAt,

@@ -19,6 +19,16 @@ export function selectOfferRecipients(database: Database, storeId: string): Reci
     .where('offerNotifications', '=', true);
 }
 
+/** No setting disables a cancellation, because the holder would otherwise learn of it at the store. */
+export function selectCancelledClaimHolders(database: Database, offerId: string): RecipientQuery {
+  return database
+    .selectFrom('claims')
+    .innerJoin('users', 'users.id', 'claims.userId')
+    .select('users.id as userId')
+    .where('offerId', '=', offerId)
+    .where('cancelledAt', 'is not', null);
+}
+
 export function selectNewsRecipients(database: Database): RecipientQuery {
   return database.selectFrom('users').select('id as userId').where('newsNotifications', '=', true);
 }

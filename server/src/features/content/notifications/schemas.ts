@@ -20,6 +20,7 @@ export const notificationSchema = z
     storeId: z.uuid().nullable(),
     itemId: z.uuid().nullable(),
     offerId: z.uuid().nullable(),
+    claimId: z.uuid().nullable(),
     postId: z.uuid().nullable(),
     isRead: z.boolean(),
     createdAt: timestampSchema,

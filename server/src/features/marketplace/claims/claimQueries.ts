@@ -1,10 +1,11 @@
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, type Page } from '../../../http/pagination.ts';
-import { getOfferResponse, getOfferResponses } from '../offers/offerResponses.ts';
+import { buildClaimStatus } from '../offers/claimStatus.ts';
+import { getOfferResponses } from '../offers/offerResponses.ts';
 import { getStoreForAction } from '../stores/storeRows.ts';
-import { selectClaims, toClaimResponse } from './claimResponse.ts';
-import { buildClaimStatus, countOpenClaims } from './claimStatus.ts';
+import { getClaimResponse, selectClaims, toClaimResponse } from './claimResponse.ts';
+import { countOpenClaims } from './openClaims.ts';
 import type { Claim, OpenClaimFilters, OwnClaimsQuery } from './schemas.ts';
 
 export async function getOwnClaim(context: MemberContext, claimId: string): Promise<Claim> {
@@ -12,7 +13,7 @@ export async function getOwnClaim(context: MemberContext, claimId: string): Prom
     .where('claims.id', '=', claimId)
     .where('claims.userId', '=', context.user.id)
     .executeTakeFirstOrThrow(() => createNotFoundError('Claim', claimId));
-  return toClaimResponse(claim, await getOfferResponse(context, claim.offerId));
+  return getClaimResponse(context, claim);
 }
 
 export async function listOwnClaims(
@@ -26,12 +27,7 @@ export async function listOwnClaims(
   const { data: claims, nextCursor } = await fetchNewestFirstPage(query, 'claims', pageQuery);
   const offerIds = claims.map(claim => claim.offerId);
   const offers = await getOfferResponses(context, offerIds);
-
-  const data = claims.flatMap(claim => {
-    const offer = offers.get(claim.offerId);
-    return offer ? toClaimResponse(claim, offer) : [];
-  });
-  return { data, nextCursor };
+  return { data: claims.map(claim => toClaimResponse(context, claim, offers)), nextCursor };
 }
 
 export async function getOpenClaimCount(

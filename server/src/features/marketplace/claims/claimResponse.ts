@@ -1,27 +1,33 @@
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
-import type { Claims, DB } from '../../../database/tables.js';
+import type { DB } from '../../../database/tables.js';
 import type { RequestContext } from '../../../http/context.ts';
+import { buildClaimStatus } from '../offers/claimStatus.ts';
+import { getOfferResponses } from '../offers/offerResponses.ts';
+import { selectOfferStore } from '../offers/offerStore.ts';
 import type { Offer } from '../offers/schemas.ts';
 import { formatLocalTime } from '../offers/storeLocalTime.ts';
-import { buildClaimStatus } from './claimStatus.ts';
+import { type ClaimRow, toClaimedOffer } from './claimedOffer.ts';
 import type { Claim } from './schemas.ts';
 
-type ClaimRow = Selectable<Claims> & Pick<Claim, 'status' | 'holderName'>;
-
-export function selectClaims({ database, now }: RequestContext): SelectQueryBuilder<DB, 'claims' | 'offers', ClaimRow> {
+export function selectClaims({ database, now }: RequestContext): SelectQueryBuilder<DB, 'claims', ClaimRow> {
   return database
     .selectFrom('claims')
-    .innerJoin('offers', 'offers.id', 'claims.offerId')
     .selectAll('claims')
     .select(eb => [
       buildClaimStatus(now).as('status'),
       eb.selectFrom('users').select('displayName').whereRef('users.id', '=', 'claims.userId').as('holderName'),
+      selectOfferStore(eb.ref('claims.storeId')).as('store'),
     ]);
 }
 
-export function toClaimResponse(claim: Omit<ClaimRow, 'storeId' | 'redemptionKey'>, offer: Offer): Claim {
+export function toClaimResponse(context: RequestContext, claim: ClaimRow, offersById: Map<string, Offer>): Claim {
   const { redeemedAt } = claim;
+  const offer = toClaimedOffer(context, claim, offersById.get(claim.offerId));
   const localRedeemedAt = redeemedAt && formatLocalTime(redeemedAt, offer.store.timeZone, "yyyy-MM-dd'T'HH:mm");
-  return { ...claim, offer, localRedeemedAt };
+  return { ...claim, offer, isStoreAvailable: claim.store?.status === 'published', localRedeemedAt };
+}
+
+export async function getClaimResponse(context: RequestContext, claim: ClaimRow): Promise<Claim> {
+  return toClaimResponse(context, claim, await getOfferResponses(context, [claim.offerId]));
 }

@@ -28,15 +28,24 @@ async function incrementClaimCount(transaction: DatabaseTransaction, offerId: st
   }
 }
 
-/** Generates random codes until one is unique in the store, and returns the id of the new claim. */
+/** Copies the offer's current terms, generates codes until one is unique in the store, and returns the claim's id. */
 export async function insertClaim(
   transaction: DatabaseTransaction,
-  columns: Omit<Insertable<Claims>, 'code'>,
+  columns: Pick<Insertable<Claims>, 'offerId' | 'userId' | 'createdAt' | 'redeemedAt'>,
 ): Promise<string> {
+  const terms = await transaction
+    .selectFrom('offers')
+    .innerJoin('stores', 'stores.id', 'offers.storeId')
+    .leftJoin('items', 'items.id', 'offers.itemId')
+    .select(['offers.storeId', 'offers.title', 'discountType', 'value', 'offers.currency', 'startsAt', 'endsAt'])
+    .select(['items.title as itemTitle', 'stores.name as storeName', 'timeZone', 'ownerId as issuerId'])
+    .where('offers.id', '=', columns.offerId)
+    .executeTakeFirstOrThrow();
+
   for (let attemptCount = 0; attemptCount < MAX_CODE_ATTEMPTS; attemptCount++) {
     const claim = await transaction
       .insertInto('claims')
-      .values({ ...columns, code: generateDigitCode(CLAIM_CODE_DIGIT_COUNT) })
+      .values({ ...columns, ...terms, code: generateDigitCode(CLAIM_CODE_DIGIT_COUNT) })
       .onConflict(conflict => conflict.columns(['storeId', 'code']).doNothing())
       .returning('id')
       .executeTakeFirst();
@@ -44,7 +53,7 @@ export async function insertClaim(
       return claim.id;
     }
   }
-  throw new Error(`Found no unused claim code for store ${columns.storeId} in ${MAX_CODE_ATTEMPTS} attempts`);
+  throw new Error(`Found no unused claim code for store ${terms.storeId} in ${MAX_CODE_ATTEMPTS} attempts`);
 }
 
 /** A repeated request returns the member's existing claim, also when the offer is no longer active. */
@@ -70,7 +79,7 @@ export async function claimOffer(context: MemberContext, offerId: string): Promi
 
     await incrementClaimCount(transaction, offerId, now);
     await incrementDailyCount(transaction, store, 'claims', now);
-    return insertClaim(transaction, { offerId, storeId: store.id, userId: user.id, createdAt: now });
+    return insertClaim(transaction, { offerId, userId: user.id, createdAt: now });
   });
   return getOwnClaim(context, claimId);
 }

@@ -1,20 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { createClaim, createStoreWithOffer } from '../../../../test/factories/offers.ts';
+import { createClaimedOffer, postRedemption } from '../../../../test/factories/offers.ts';
 import { createPublishedStore } from '../../../../test/factories/stores.ts';
-import { createUser } from '../../../../test/factories/users.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
-
-async function createClaimedOffer(offerFields) {
-  const { owner, store, offer } = await createStoreWithOffer(offerFields);
-  const member = await createUser({ displayName: 'Samer' });
-  const { code } = await createClaim(member, offer);
-  return { owner, store, offer, member, code };
-}
-
-function postRedemption(user, store, code) {
-  return user.api.post(`/stores/${store.id}/redemptions`).send({ code });
-}
 
 describe('POST /stores/:id/redemptions', () => {
   it('redeems a code and says what it is for', async () => {

@@ -1,47 +1,69 @@
+import { runInTransaction } from '../../../database/transactions.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
-import { getOfferResponse } from '../offers/offerResponses.ts';
 import { incrementDailyCount } from '../stores/dailyCounts.ts';
 import { getStoreForAction } from '../stores/storeRows.ts';
-import { selectClaims, toClaimResponse } from './claimResponse.ts';
+import type { ClaimRow } from './claimedOffer.ts';
+import { getClaimResponse, selectClaims } from './claimResponse.ts';
 import type { Claim } from './schemas.ts';
 
-export async function lookUpClaim(context: MemberContext, storeId: string, code: string): Promise<Claim> {
-  await getStoreForAction(context.database, storeId, context.actor, 'redeem');
-  const claim = await selectClaims(context)
+const ERROR_CODES_BY_STATUS = {
+  redeemed: 'claim_already_redeemed',
+  expired: 'claim_expired',
+  cancelled: 'claim_cancelled',
+} as const;
+
+function getClaimRow(context: MemberContext, storeId: string, code: string): Promise<ClaimRow> {
+  return selectClaims(context)
     .where('claims.storeId', '=', storeId)
     .where('claims.code', '=', code)
     .executeTakeFirstOrThrow(() => new ApiError('claim_unknown', `Store ${storeId} has no claim with this code`));
-  return toClaimResponse(claim, await getOfferResponse(context, claim.offerId));
+}
+
+function assertRedeemable({ id, status, startsAt }: ClaimRow, now: Date): void {
+  if (status !== 'active') {
+    throw new ApiError(ERROR_CODES_BY_STATUS[status], `Claim ${id} has the status ${status}`);
+  }
+  if (now < startsAt) {
+    throw new ApiError('claim_not_started', `Claim ${id} starts at ${startsAt.toISOString()}`);
+  }
+}
+
+export async function lookUpClaim(context: MemberContext, storeId: string, code: string): Promise<Claim> {
+  await getStoreForAction(context.database, storeId, context.actor, 'redeem');
+  return getClaimResponse(context, await getClaimRow(context, storeId, code));
 }
 
 export async function redeemClaim(
   context: MemberContext,
   storeId: string,
   code: string,
-  idempotencyKey: string | null = null,
+  idempotencyKey?: string,
 ): Promise<Claim> {
-  const claim = await lookUpClaim(context, storeId, code);
-  if (claim.status === 'expired') {
-    throw new ApiError('claim_expired', `Claim ${claim.id} expired at ${claim.offer.endsAt.toISOString()}`);
-  }
+  const { database, actor, now } = context;
+  const store = await getStoreForAction(database, storeId, actor, 'redeem');
 
-  const redeemedAt = await context.database.transaction().execute(async transaction => {
-    // Of several concurrent redemptions, only the first still finds redeemedAt unset. A null key equals no stored key.
-    const lockedClaim = await transaction
-      .updateTable('claims')
-      .set({ redemptionKey: idempotencyKey })
-      .where('id', '=', claim.id)
-      .where(eb => eb('redeemedAt', 'is', null).or('redemptionKey', '=', idempotencyKey))
-      .returning('redeemedAt')
-      .executeTakeFirstOrThrow(
-        () => new ApiError('claim_already_redeemed', `Claim ${claim.id} has already been redeemed`),
-      );
-    if (lockedClaim.redeemedAt === null) {
-      await transaction.updateTable('claims').set({ redeemedAt: context.now }).where('id', '=', claim.id).execute();
-      await incrementDailyCount(transaction, claim.offer.store, 'redemptions', context.now);
+  await runInTransaction(database, async transaction => {
+    // The store comes first, as in cancelOpenClaims, because counting the redemption locks it too.
+    await transaction.selectFrom('stores').select('id').where('id', '=', storeId).forKeyShare().execute();
+    await transaction
+      .selectFrom('claims')
+      .select('id')
+      .where(eb => eb.and({ storeId, code }))
+      .forNoKeyUpdate()
+      .execute();
+
+    const claim = await getClaimRow({ ...context, database: transaction }, storeId, code);
+    const isRetry = claim.redemptionKey === idempotencyKey;
+    if (!isRetry) {
+      assertRedeemable(claim, now);
+      await transaction
+        .updateTable('claims')
+        .set({ redeemedAt: now, redemptionKey: idempotencyKey })
+        .where('id', '=', claim.id)
+        .execute();
+      await incrementDailyCount(transaction, store, 'redemptions', now);
     }
-    return lockedClaim.redeemedAt ?? context.now;
   });
-  return toClaimResponse({ ...claim, status: 'redeemed', redeemedAt }, claim.offer);
+  return getClaimResponse(context, await getClaimRow(context, storeId, code));
 }

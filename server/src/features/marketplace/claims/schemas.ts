@@ -4,11 +4,12 @@ import { idempotencyKeySchema } from '../../../http/idempotency.ts';
 import { newestFirstQuerySchema } from '../../../http/pagination.ts';
 import { createDigitCodeSchema } from '../../../input/digitCodes.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
+import { CLAIM_STATUSES } from '../offers/claimStatus.ts';
 import { offerSchema } from '../offers/schemas.ts';
 
 export const CLAIM_CODE_DIGIT_COUNT = 6;
 
-const claimStatusSchema = z.enum(['active', 'redeemed', 'expired']).meta({ id: 'ClaimStatus' });
+const claimStatusSchema = z.enum(CLAIM_STATUSES).meta({ id: 'ClaimStatus' });
 
 export const claimCodeInputSchema = z.object({ code: createDigitCodeSchema(CLAIM_CODE_DIGIT_COUNT) });
 
@@ -29,6 +30,7 @@ export const claimSchema = z
     id: z.uuid(),
     offerId: z.uuid(),
     offer: offerSchema,
+    isStoreAvailable: z.boolean().meta({ description: 'False for an unpublished, hidden or deleted store.' }),
     userId: z.uuid().nullable().meta({ description: 'Null once the account is deleted.' }),
     holderName: z.string().nullable(),
     code: z.string(),
@@ -38,11 +40,15 @@ export const claimSchema = z
       .string()
       .nullable()
       .meta({ description: "`redeemedAt` in the store's time zone.", example: '2027-03-08T18:30' }),
+    cancelledAt: timestampSchema.nullable(),
     createdAt: timestampSchema,
   })
-  .meta({ id: 'Claim' });
+  .meta({
+    id: 'Claim',
+    description:
+      "`offer` has the claim's own title, discount, period and store name, also after the offer or the store is deleted. The store name is empty once its owner's account is deleted.",
+  });
 
-export type ClaimStatus = z.infer<typeof claimStatusSchema>;
 export type OwnClaimsQuery = z.infer<typeof ownClaimsQuerySchema>;
 export type OpenClaimFilters = z.infer<typeof openClaimFiltersSchema>;
 export type Claim = z.infer<typeof claimSchema>;

@@ -5,6 +5,11 @@ import type { Offer, OfferInput } from './schemas.ts';
 
 type Discount = Pick<Offer, 'discountType' | 'value' | 'currency'>;
 
+interface PricedItem {
+  price: number;
+  currency: string;
+}
+
 /** Drops the fields that `discountType` does not use. */
 export function parseDiscount({ discountType, value, currency }: OfferInput): Discount {
   if (discountType === 'free') {
@@ -22,12 +27,15 @@ export function parseDiscount({ discountType, value, currency }: OfferInput): Di
   return { discountType, value: parseAmount('value', value, currency, { minMinorUnits: 1 }), currency };
 }
 
-/** Returns `null` for a fixed discount whose currency is not that of the price. */
-export function computeDiscountedPrice(
-  { price, currency }: { price: number; currency: string },
-  discount: Discount,
-): number | null {
-  if (discount.discountType === 'fixed' && discount.currency !== currency) {
+export function isDiscountAbovePrice({ price, currency }: PricedItem, discount: Discount): boolean {
+  return discount.discountType === 'fixed' && discount.currency === currency && discount.value > price;
+}
+
+/** Returns `null` for a fixed discount that is in another currency than the price, or above it. */
+export function computeDiscountedPrice(item: PricedItem, discount: Discount): number | null {
+  const { price, currency } = item;
+  const isInOtherCurrency = discount.discountType === 'fixed' && discount.currency !== currency;
+  if (isInOtherCurrency || isDiscountAbovePrice(item, discount)) {
     return null;
   }
 
@@ -39,5 +47,5 @@ export function computeDiscountedPrice(
     fixed: discount.value * minorUnitsPerMajor,
     free: minorPrice,
   };
-  return Math.round(Math.max(minorPrice - reductions[discount.discountType], 0)) / minorUnitsPerMajor;
+  return Math.round(minorPrice - reductions[discount.discountType]) / minorUnitsPerMajor;
 }

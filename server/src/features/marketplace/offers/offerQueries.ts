@@ -3,9 +3,10 @@ import type { RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, type Page } from '../../../http/pagination.ts';
 import { isActionAllowed } from '../stores/storeAccess.ts';
 import { getVisibleStore } from '../stores/storeRows.ts';
+import { computeLocalDay } from './localDay.ts';
 import { buildOfferState } from './offerActivity.ts';
 import { getOfferResponse, getOfferResponses } from './offerResponses.ts';
-import type { Offer, StoreOffersQuery } from './schemas.ts';
+import type { LocalDay, Offer, StoreOffersQuery } from './schemas.ts';
 
 /** An ended offer stays public, so that a link to it can say that it has ended. */
 export async function getOffer(context: RequestContext, offerId: string): Promise<Offer> {
@@ -36,4 +37,9 @@ export async function listStoreOffers(
   const offerIds = rows.map(row => row.id);
   const offers = await getOfferResponses(context, offerIds);
   return { data: offerIds.flatMap(offerId => offers.get(offerId) ?? []), nextCursor };
+}
+
+export async function getStoreLocalDay({ database, actor, now }: RequestContext, storeId: string): Promise<LocalDay> {
+  const { timeZone } = await getVisibleStore(database, storeId, actor);
+  return computeLocalDay(now, timeZone);
 }

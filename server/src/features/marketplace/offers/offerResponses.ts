@@ -3,17 +3,17 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
-import { listAllowedActions } from '../stores/storeAccess.ts';
+import { buildClaimStatus } from './claimStatus.ts';
 import { computeDiscountedPrice } from './discounts.ts';
+import { computeLocalDay } from './localDay.ts';
 import { buildOfferState } from './offerActivity.ts';
+import { selectOfferStore, toOfferStore } from './offerStore.ts';
 import type { Offer } from './schemas.ts';
 import { formatLocalPeriod } from './storeLocalTime.ts';
 
 /** Returns the existing offers among `offerIds`, by id, from one query. The caller checks that they are visible. */
-export async function getOfferResponses(
-  { database, user, actor, baseUrl, now }: RequestContext,
-  offerIds: string[],
-): Promise<Map<string, Offer>> {
+export async function getOfferResponses(context: RequestContext, offerIds: string[]): Promise<Map<string, Offer>> {
+  const { database, user, baseUrl, now } = context;
   const rows = await database
     .selectFrom('offers')
     .leftJoin('claims', join =>
@@ -23,16 +23,8 @@ export async function getOfferResponses(
     .select(eb => [
       buildOfferState(now).as('state'),
       'claims.id as claimId',
-      'claims.redeemedAt',
-      jsonObjectFrom(
-        eb
-          .selectFrom('stores')
-          .select(['stores.id', 'ownerId', 'name', 'status', 'address', 'lat', 'lng', 'photoIds', 'timeZone'])
-          .select('serviceRadiusKm')
-          .whereRef('stores.id', '=', 'offers.storeId'),
-      )
-        .$notNull()
-        .as('store'),
+      buildClaimStatus(now).as('claimStatus'),
+      selectOfferStore(eb.ref('offers.storeId')).$notNull().as('store'),
       jsonObjectFrom(
         eb
           .selectFrom('items')
@@ -47,8 +39,10 @@ export async function getOfferResponses(
     ...offer,
     ...formatLocalPeriod(offer, store.timeZone),
     ...buildCoverUrls(baseUrl, [...(item?.photoIds ?? []), ...store.photoIds]),
-    isClaimRedeemed: offer.redeemedAt !== null,
-    store: { ...store, ...buildCoverUrls(baseUrl, store.photoIds), allowedActions: listAllowedActions(actor, store) },
+    localDay: computeLocalDay(now, store.timeZone),
+    isClaimRedeemed: offer.claimStatus === 'redeemed',
+    isClaimOpen: offer.claimStatus === 'active',
+    store: toOfferStore(context, store),
     item: item && {
       ...item,
       ...buildCoverUrls(baseUrl, item.photoIds),

@@ -1,8 +1,8 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
-import { getOffer, listStoreOffers } from './offerQueries.ts';
-import { offerSchema, storeOffersQuerySchema } from './schemas.ts';
+import { getOffer, getStoreLocalDay, listStoreOffers } from './offerQueries.ts';
+import { localDaySchema, offerSchema, storeOffersQuerySchema } from './schemas.ts';
 
 export const offerRoutes = [
   defineRoute({
@@ -25,5 +25,15 @@ export const offerRoutes = [
     params: idParamsSchema,
     response: { status: 200, schema: offerSchema },
     handleRequest: (context, { params }) => getOffer(context, params.id),
+  }),
+  defineRoute({
+    operationId: 'getStoreLocalDay',
+    summary: "Get the current day in a store's time zone, to which the dates of its offers refer",
+    method: 'get',
+    path: '/stores/:id/local-day',
+    access: 'public',
+    params: idParamsSchema,
+    response: { status: 200, schema: localDaySchema },
+    handleRequest: (context, { params }) => getStoreLocalDay(context, params.id),
   }),
 ];

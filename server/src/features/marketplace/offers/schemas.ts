@@ -31,6 +31,10 @@ export const offerChangesSchema = offerInputSchema.partial();
 
 export const storeOffersQuerySchema = newestFirstQuerySchema.extend({ state: offerStateSchema.default('active') });
 
+export const localDaySchema = z
+  .object({ date: z.iso.date(), endsAt: timestampSchema })
+  .meta({ id: 'LocalDay', description: "The current day in a store's time zone." });
+
 export const offerSchema = z
   .object({
     id: z.uuid(),
@@ -52,7 +56,10 @@ export const offerSchema = z
     item: itemSchema
       .pick({ id: true, title: true, price: true, currency: true, thumbnailUrl: true })
       .extend({
-        discountedPrice: z.number().nullable().meta({ description: 'Null for a discount in another currency.' }),
+        discountedPrice: z
+          .number()
+          .nullable()
+          .meta({ description: 'Null for a discount in another currency or above the price.' }),
       })
       .nullable(),
     title: z.string(),
@@ -66,10 +73,12 @@ export const offerSchema = z
     startDate: z.iso.date().meta({ description: "The first day, in the store's time zone." }),
     endDate: z.iso.date().meta({ description: "The last day, in the store's time zone." }),
     endTime: z.string().nullable().meta({ description: 'HH:MM on `endDate`, or null for the end of that day.' }),
+    localDay: localDaySchema,
     maxClaims: z.int().nullable(),
     claimCount: z.int(),
     claimId: z.uuid().nullable().meta({ description: "The caller's claim of this offer." }),
     isClaimRedeemed: z.boolean(),
+    isClaimOpen: z.boolean(),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Offer' });
@@ -77,4 +86,5 @@ export const offerSchema = z
 export type OfferInput = z.infer<typeof offerInputSchema>;
 export type OfferChanges = z.infer<typeof offerChangesSchema>;
 export type StoreOffersQuery = z.infer<typeof storeOffersQuerySchema>;
+export type LocalDay = z.infer<typeof localDaySchema>;
 export type Offer = z.infer<typeof offerSchema>;

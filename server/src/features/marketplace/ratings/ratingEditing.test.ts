@@ -156,3 +156,33 @@ describe('PUT /ratings/:id/reply', () => {
     expect(response.body.errors).toEqual([{ path: 'text', code: 'required' }]);
   });
 });
+
+describe('an identical resubmission', () => {
+  it('is not marked edited', async () => {
+    const { target } = await createRatingTarget();
+    const { author, stars, text } = await createRating(target);
+
+    const response = await author.api.post('/ratings').send({ ...target, stars, text });
+
+    expect(response.body.editedAt).toBeNull();
+  });
+});
+
+describe('DELETE /ratings/:id/reply', () => {
+  it('removes the reply', async () => {
+    const { owner, target } = await createRatingTarget();
+    const rating = await createRating(target);
+    await owner.api.put(`/ratings/${rating.id}/reply`).send({ text: 'Thank you' }).expect(200);
+
+    await owner.api.delete(`/ratings/${rating.id}/reply`).expect(204);
+
+    expect((await owner.api.get(`/ratings/${rating.id}`)).body.reply).toBeNull();
+  });
+
+  it('succeeds for a rating without a reply', async () => {
+    const { owner, target } = await createRatingTarget();
+    const rating = await createRating(target);
+
+    expect((await owner.api.delete(`/ratings/${rating.id}/reply`)).status).toBe(204);
+  });
+});

@@ -1,10 +1,10 @@
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
-import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { deleteNotifications, enqueueNotification } from '../../../jobs/notificationEvents.ts';
 import { isActionAllowed, assertActionAllowed } from '../stores/storeAccess.ts';
 import { getTargetColumn, getVisibleListing } from './ratedListings.ts';
-import { getVisibleRating } from './ratingQueries.ts';
+import { findOwnRating, getVisibleRating } from './ratingQueries.ts';
 import { changeRatings } from './ratingTotals.ts';
 import type { Rating, RatingInput } from './schemas.ts';
 
@@ -13,12 +13,12 @@ function upsertRating(
   transaction: DatabaseTransaction,
   { user, now }: MemberContext,
   { stars, text = '', ...target }: RatingInput,
-): Promise<Pick<Rating, 'id' | 'editedAt'>> {
+): Promise<Pick<Rating, 'id'>> {
   return transaction
     .insertInto('ratings')
     .values({ ...getTargetColumn(target), userId: user.id, stars, text, createdAt: now })
     .onConflict(conflict => conflict.columns(['userId', 'targetId']).doUpdateSet({ stars, text, editedAt: now }))
-    .returning(['id', 'editedAt'])
+    .returning('id')
     .executeTakeFirstOrThrow();
 }
 
@@ -32,9 +32,17 @@ export function submitRating(context: MemberContext, input: RatingInput): Promis
         throw new ApiError('own_listing', `The caller owns ${input.targetType} ${input.targetId}`);
       }
 
-      const { id, editedAt } = await upsertRating(transaction, context, input);
-      if (editedAt === null) {
+      const previousRating = await findOwnRating(transaction, input.targetId, userId);
+      if (previousRating?.stars === input.stars && previousRating.text === (input.text ?? '')) {
+        return previousRating;
+      }
+
+      const { id } = await upsertRating(transaction, context, input);
+      if (previousRating === null) {
         await enqueueNotification(transaction, { type: 'reviewPosted', ratingId: id });
+      } else if (previousRating.stars !== input.stars) {
+        await deleteNotifications(transaction, 'review_changed', id);
+        await enqueueNotification(transaction, { type: 'reviewStarsChanged', ratingId: id });
       }
       return getVisibleRating(transaction, id, userId);
     }),
@@ -66,6 +74,9 @@ export async function saveReply(
 ): Promise<Rating> {
   const rating = await getVisibleRating(database, ratingId, user.id);
   assertActionAllowed(actor, 'reply', await getVisibleListing(database, rating, actor));
+  if (rating.reply?.text === replyText) {
+    return rating;
+  }
 
   await database.transaction().execute(async transaction => {
     await transaction.updateTable('ratings').set({ replyText, repliedAt: now }).where('id', '=', ratingId).execute();
@@ -74,4 +85,18 @@ export async function saveReply(
     }
   });
   return { ...rating, reply: { text: replyText, repliedAt: now } };
+}
+
+export async function deleteReply({ database, user, actor }: MemberContext, ratingId: string): Promise<void> {
+  const rating = await getVisibleRating(database, ratingId, user.id);
+  assertActionAllowed(actor, 'reply', await getVisibleListing(database, rating, actor));
+
+  await database.transaction().execute(async transaction => {
+    await transaction
+      .updateTable('ratings')
+      .set({ replyText: null, repliedAt: null })
+      .where('id', '=', ratingId)
+      .execute();
+    await deleteNotifications(transaction, 'reply', ratingId);
+  });
 }

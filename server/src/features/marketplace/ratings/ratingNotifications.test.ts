@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { receiveNotifications } from '../../../../test/factories/notifications.ts';
 import { createRating, createRatingTarget } from '../../../../test/factories/ratings.ts';
 import { database, runQueuedJobs } from '../../../../test/testServer.ts';
 
@@ -15,6 +16,13 @@ async function createNotifiedRating() {
   return { owner, target, rating, notifications: await drainNotifications() };
 }
 
+function replaceRating(target, { author, stars }, changes) {
+  return author.api
+    .post('/ratings')
+    .send({ ...target, stars, ...changes })
+    .expect(200);
+}
+
 function putReply(owner, rating, text) {
   return owner.api.put(`/ratings/${rating.id}/reply`).send({ text }).expect(200);
 }
@@ -26,15 +34,43 @@ describe('rating notifications', () => {
     expect(notifications).toEqual([{ kind: 'review', userId: owner.id }]);
   });
 
-  it('sends nothing for an edited review', async () => {
+  it('sends nothing for a review whose text alone changes', async () => {
     const { target, rating } = await createNotifiedRating();
 
-    await rating.author.api
-      .post('/ratings')
-      .send({ ...target, stars: 1 })
-      .expect(200);
+    await replaceRating(target, rating, { text: 'Still good' });
 
     expect(await drainNotifications()).toEqual([]);
+  });
+
+  it('notifies the owner of changed stars', async () => {
+    const { owner, target, rating } = await createNotifiedRating();
+
+    await replaceRating(target, rating, { stars: 1 });
+
+    expect(await receiveNotifications(owner)).toMatchObject([{ kind: 'review_changed', stars: 1 }]);
+  });
+
+  it('replaces a read notification when the stars change again', async () => {
+    const { owner, target, rating } = await createNotifiedRating();
+    await replaceRating(target, rating, { stars: 1 });
+    const [notification] = await receiveNotifications(owner);
+    await owner.api.post(`/me/notifications/${notification.id}/read`).expect(204);
+
+    await replaceRating(target, rating, { stars: 2 });
+
+    expect(await receiveNotifications(owner)).toMatchObject([{ stars: 2, isRead: false }]);
+  });
+
+  it('notifies the author of a reply that follows a deleted one', async () => {
+    const { owner, rating } = await createNotifiedRating();
+    await putReply(owner, rating, 'Thank you');
+    const [notification] = await receiveNotifications(rating.author);
+    await rating.author.api.post(`/me/notifications/${notification.id}/read`).expect(204);
+    await owner.api.delete(`/ratings/${rating.id}/reply`).expect(204);
+
+    await putReply(owner, rating, 'Come again');
+
+    expect(await receiveNotifications(rating.author)).toMatchObject([{ body: 'Come again', isRead: false }]);
   });
 
   it('notifies the author of a new reply', async () => {

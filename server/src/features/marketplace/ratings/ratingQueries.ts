@@ -74,7 +74,7 @@ export async function listRatings(
   return mapPage(await fetchNewestFirstPage(viewerQuery, 'ratings', listQuery), toRatingResponse);
 }
 
-async function findOwnRating(database: Database, targetId: string, userId: string): Promise<Rating | null> {
+export async function findOwnRating(database: Database, targetId: string, userId: string): Promise<Rating | null> {
   const rating = await selectRatings(database)
     .where('ratings.targetId', '=', targetId)
     .where('ratings.userId', '=', userId)

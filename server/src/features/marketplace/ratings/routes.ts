@@ -1,7 +1,7 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
-import { deleteRating, saveReply, submitRating } from './ratingEditing.ts';
+import { deleteRating, deleteReply, saveReply, submitRating } from './ratingEditing.ts';
 import { getRating, getRatingSummary, listRatings } from './ratingQueries.ts';
 import {
   ratingInputSchema,
@@ -73,5 +73,15 @@ export const ratingRoutes = [
     body: replyInputSchema,
     response: { status: 200, schema: ratingSchema },
     handleRequest: (context, { params, body }) => saveReply(context, params.id, body.text),
+  }),
+  defineRoute({
+    operationId: 'deleteReply',
+    summary: "Delete the owner's reply to a rating, if it has one",
+    method: 'delete',
+    path: '/ratings/:id/reply',
+    access: 'member',
+    params: idParamsSchema,
+    response: { status: 204 },
+    handleRequest: (context, { params }) => deleteReply(context, params.id),
   }),
 ];

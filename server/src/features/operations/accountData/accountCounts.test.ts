@@ -13,7 +13,7 @@ describe('GET /me/counts', () => {
 
     const response = await owner.api.get('/me/counts');
 
-    expect(response.body).toEqual({ storeCount: 1, openClaimCount: 0, favoriteCount: 0 });
+    expect(response.body).toEqual({ storeCount: 1, openClaimCount: 0, customerClaimCount: 0, favoriteCount: 0 });
   });
 
   it.each([
@@ -40,5 +40,14 @@ describe('GET /me/counts', () => {
     const response = await member.api.get('/me/counts');
 
     expect(response.body.favoriteCount).toBe(1);
+  });
+
+  it("counts the open claims of an owner's customers", async () => {
+    const { owner, offer } = await createStoreWithOffer();
+    await createClaim(await createUser(), offer);
+
+    const response = await owner.api.get('/me/counts');
+
+    expect(response.body).toMatchObject({ openClaimCount: 0, customerClaimCount: 1 });
   });
 });

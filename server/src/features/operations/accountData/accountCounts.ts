@@ -1,16 +1,14 @@
 import type { MemberContext } from '../../../http/context.ts';
-import { buildClaimStatus } from '../../marketplace/claims/claimStatus.ts';
+import { buildClaimStatus } from '../../marketplace/offers/claimStatus.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import type { AccountCounts } from './schemas.ts';
 
 export function getAccountCounts({ database, user, now }: MemberContext): Promise<AccountCounts> {
   const rowCount = database.fn.countAll<number>().as('rowCount');
   const stores = database.selectFrom('stores').where(buildOwnerCondition(user.id));
-  const openClaims = database
-    .selectFrom('claims')
-    .innerJoin('offers', 'offers.id', 'claims.offerId')
-    .where('userId', '=', user.id)
-    .where(buildClaimStatus(now), '=', 'active');
+  const openClaims = database.selectFrom('claims').where(buildClaimStatus(now), '=', 'active');
+  const ownClaims = openClaims.where('userId', '=', user.id);
+  const customerClaims = openClaims.where('storeId', 'in', stores.select('id'));
   const favorites = database
     .selectFrom('favorites')
     .innerJoin('stores', 'stores.id', 'favorites.storeId')
@@ -20,7 +18,8 @@ export function getAccountCounts({ database, user, now }: MemberContext): Promis
   return database
     .selectNoFrom([
       stores.select(rowCount).$asScalar().as('storeCount'),
-      openClaims.select(rowCount).$asScalar().as('openClaimCount'),
+      ownClaims.select(rowCount).$asScalar().as('openClaimCount'),
+      customerClaims.select(rowCount).$asScalar().as('customerClaimCount'),
       favorites.select(rowCount).$asScalar().as('favoriteCount'),
     ])
     .executeTakeFirstOrThrow();

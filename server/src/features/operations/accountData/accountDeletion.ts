@@ -6,6 +6,7 @@ import { computeSha256 } from '../../../hashing.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { normalizeEmail } from '../../../input/emails.ts';
 import { enqueueJob } from '../../../jobs/job.ts';
+import { withdrawIssuedClaims } from '../../marketplace/claims/openClaims.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { removeIdentities } from '../../platform/auth/identityRemoval.ts';
 import { clearFailedSignIns } from '../../platform/auth/sessions.ts';
@@ -59,7 +60,11 @@ async function deleteRateLimitCounters(transaction: DatabaseTransaction, key: st
 }
 
 /** The foreign keys to `users` delete or unlink the rows that this function does not name. */
-async function deleteAccount(database: Database, { id: userId, email, emailVerified }: Account): Promise<void> {
+async function deleteAccount(
+  database: Database,
+  { id: userId, email, emailVerified }: Account,
+  now: Date,
+): Promise<void> {
   // Thousands of rated stores must not stay locked until the end. An account with one batch is deleted atomically.
   await deleteRatings(database, userId, { retainedCount: RATING_BATCH_SIZE });
 
@@ -67,6 +72,7 @@ async function deleteAccount(database: Database, { id: userId, email, emailVerif
     await lockAccount(transaction, userId);
     await deleteRatings(transaction, userId);
     await releaseUnredeemedClaims(transaction, userId);
+    await withdrawIssuedClaims(transaction, userId, now);
     await transaction.updateTable('reports').set({ note: '' }).where('reporterId', '=', userId).execute();
     await removeIdentities(transaction, userId);
     await deleteOwnedStores(transaction, userId);
@@ -86,7 +92,7 @@ async function deleteAccount(database: Database, { id: userId, email, emailVerif
 
 export async function deleteOwnAccount(context: MemberContext): Promise<void> {
   await clearFailedSignIns(context, context.user.email);
-  await deleteAccount(context.database, context.user);
+  await deleteAccount(context.database, context.user, context.now);
 }
 
 /** For a request that reaches the operator by e-mail. */
@@ -96,5 +102,5 @@ export async function deleteAccountByEmail(database: Database, typedEmail: strin
     .select(['id', 'email', 'emailVerified'])
     .where('email', '=', normalizeEmail(typedEmail))
     .executeTakeFirstOrThrow(() => new ConfigurationError(`No account has the address ${typedEmail}.`));
-  await deleteAccount(database, account);
+  await deleteAccount(database, account, new Date());
 }

@@ -47,8 +47,8 @@ function exportActivity({ database, user }: MemberContext): ExportedRecords {
     claims: streamRows(
       database
         .selectFrom('claims')
-        .innerJoin('offers', 'offers.id', 'claims.offerId')
-        .select(['offerId', 'offers.title as offerTitle', 'code', 'redeemedAt', 'claims.createdAt'])
+        .select(['offerId', 'title as offerTitle', 'storeName', 'code'])
+        .select(['endsAt', 'redeemedAt', 'cancelledAt', 'createdAt'])
         .where('userId', '=', user.id),
       'claims',
     ),

@@ -19,7 +19,8 @@ export const accountExportSchema = z
 export const accountCountsSchema = z
   .object({
     storeCount: z.int(),
-    openClaimCount: z.int().meta({ description: 'Claims that are neither redeemed nor expired.' }),
+    openClaimCount: z.int().meta({ description: "The caller's active claims." }),
+    customerClaimCount: z.int().meta({ description: "Customers' active claims at the caller's stores." }),
     favoriteCount: z.int().meta({ description: 'Favourite stores that are published.' }),
   })
   .meta({ id: 'AccountCounts' });

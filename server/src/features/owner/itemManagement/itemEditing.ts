@@ -4,6 +4,7 @@ import { runInTransaction } from '../../../database/transactions.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { parseAmount } from '../../../input/amounts.ts';
+import { cancelOpenClaims } from '../../marketplace/claims/openClaims.ts';
 import { toItemResponse } from '../../marketplace/items/itemResponse.ts';
 import { getItemRow, ITEM_COLUMNS, type ItemRow } from '../../marketplace/items/itemRows.ts';
 import type { Item, ItemChanges, ItemInput } from '../../marketplace/items/schemas.ts';
@@ -87,6 +88,7 @@ export function updateItem(context: MemberContext, itemId: string, changes: Item
 export function deleteItem(context: MemberContext, itemId: string): Promise<void> {
   return runInTransaction(context.database, async transaction => {
     const store = await lockStoreOfItem(transaction, itemId, context.actor);
+    await cancelOpenClaims(transaction, { storeId: store.id, itemId }, context.now);
     await transaction.deleteFrom('items').where('id', '=', itemId).execute();
     await indexStoreText(transaction, store.id);
   });

@@ -37,7 +37,7 @@ export const itemManagementRoutes = [
   }),
   defineRoute({
     operationId: 'deleteItem',
-    summary: 'Delete an item with its offers, their claims and its ratings',
+    summary: 'Delete an item with its offers and its ratings, and cancel its open claims',
     method: 'delete',
     path: '/items/:id',
     access: 'member',

@@ -4,17 +4,17 @@ import { runInTransaction } from '../../../database/transactions.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
-import { countOpenClaims } from '../../marketplace/claims/claimStatus.ts';
+import { countOpenClaims, expireOpenClaims, extendOpenClaims } from '../../marketplace/claims/openClaims.ts';
 import { getOfferResponse } from '../../marketplace/offers/offerResponses.ts';
 import { getStoreIdOfOffer, lockOffer, type OfferRow } from '../../marketplace/offers/offerRows.ts';
 import type { Offer, OfferChanges, OfferInput } from '../../marketplace/offers/schemas.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import {
   assertBelowOfferLimit,
-  assertDiscountUnchanged,
+  assertDiscountFitsItem,
   assertEndsInFuture,
-  assertItemInStore,
   computeOfferColumns,
+  isDiscountChanged,
 } from './offerRules.ts';
 
 async function lockOfferAndStore(
@@ -41,7 +41,7 @@ export function createOffer(
     const store = await lockStoreForAction(transaction, storeId, actor, 'manageOffers');
     const columns = computeOfferColumns(input, store.timeZone);
     assertEndsInFuture(columns, now);
-    await assertItemInStore(transaction, columns, store.id);
+    await assertDiscountFitsItem(transaction, columns, store.id);
     await assertBelowOfferLimit(transaction, store.id, now);
 
     const offer = await transaction
@@ -59,9 +59,11 @@ export function updateOffer(context: MemberContext, offerId: string, changes: Of
   return runInTransaction(database, async transaction => {
     const { store, offer } = await lockOfferAndStore(transaction, offerId, actor);
     const columns = computeOfferColumns({ ...offer, ...changes }, store.timeZone);
-    await assertItemInStore(transaction, columns, store.id);
-    if (offer.claimCount > 0) {
-      assertDiscountUnchanged(offer, columns);
+    if (isDiscountChanged(offer, columns)) {
+      if (offer.claimCount > 0) {
+        throw new ApiError('offer_discount_locked', 'The discount and itemId cannot change once claimCount is above 0');
+      }
+      await assertDiscountFitsItem(transaction, columns, store.id);
     }
     if (columns.endsAt.getTime() !== offer.endsAt.getTime()) {
       assertEndsInFuture(columns, now);
@@ -71,6 +73,7 @@ export function updateOffer(context: MemberContext, offerId: string, changes: Of
     }
 
     await transaction.updateTable('offers').set(columns).where('id', '=', offerId).execute();
+    await extendOpenClaims(transaction, { ...offer, ...columns }, now);
     if (columns.startsAt.getTime() !== offer.startsAt.getTime()) {
       await enqueueNotification(transaction, { type: 'offerScheduled', offerId, startsAt: columns.startsAt });
     }
@@ -87,6 +90,8 @@ export function endOffer(context: MemberContext, offerId: string): Promise<Offer
       const startsAt = new Date(Math.min(offer.startsAt.getTime(), now.getTime() - 1));
       await transaction.updateTable('offers').set({ startsAt, endsAt: now }).where('id', '=', offerId).execute();
     }
+    // Also after endsAt, because the claims of a shortened offer outlast it.
+    await expireOpenClaims(transaction, { storeId: offer.storeId, offerId }, now);
     return getOfferResponse({ ...context, database: transaction }, offerId);
   });
 }

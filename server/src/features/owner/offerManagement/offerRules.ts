@@ -1,7 +1,7 @@
 import type { Database } from '../../../database/connection.ts';
 import { ApiError, createFieldError } from '../../../http/apiError.ts';
 import { parseCount } from '../../../input/amounts.ts';
-import { parseDiscount } from '../../marketplace/offers/discounts.ts';
+import { isDiscountAbovePrice, parseDiscount } from '../../marketplace/offers/discounts.ts';
 import type { OfferRow } from '../../marketplace/offers/offerRows.ts';
 import type { OfferInput } from '../../marketplace/offers/schemas.ts';
 import { resolveEnd, resolveStart } from '../../marketplace/offers/storeLocalTime.ts';
@@ -35,20 +35,29 @@ export function assertEndsInFuture({ endsAt }: OfferColumns, now: Date): void {
   }
 }
 
-export function assertDiscountUnchanged(offer: OfferRow, columns: OfferColumns): void {
-  const changedColumn = DISCOUNT_COLUMNS.find(column => offer[column] !== columns[column]);
-  if (changedColumn) {
-    throw new ApiError('offer_discount_locked', `${changedColumn} cannot change once claimCount is above 0`);
-  }
+export function isDiscountChanged(offer: OfferRow, columns: OfferColumns): boolean {
+  return DISCOUNT_COLUMNS.some(column => offer[column] !== columns[column]);
 }
 
-export async function assertItemInStore(database: Database, { itemId }: OfferColumns, storeId: string): Promise<void> {
+export async function assertDiscountFitsItem(
+  database: Database,
+  columns: OfferColumns,
+  storeId: string,
+): Promise<void> {
+  const { itemId, value } = columns;
   if (itemId === null) {
     return;
   }
-  const item = await database.selectFrom('items').select('storeId').where('id', '=', itemId).executeTakeFirst();
-  if (item?.storeId !== storeId) {
-    throw createFieldError('itemId', 'item_not_in_store', `Store ${storeId} has no item ${itemId}`);
+  const item = await database
+    .selectFrom('items')
+    .select(['price', 'currency'])
+    .where('id', '=', itemId)
+    .where('storeId', '=', storeId)
+    .executeTakeFirstOrThrow(() =>
+      createFieldError('itemId', 'item_not_in_store', `Store ${storeId} has no item ${itemId}`),
+    );
+  if (isDiscountAbovePrice(item, columns)) {
+    throw createFieldError('value', 'discount_above_price', `value ${value} is above the item's price ${item.price}`);
   }
 }
 

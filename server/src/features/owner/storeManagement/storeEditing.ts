@@ -2,6 +2,7 @@ import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { runInTransaction } from '../../../database/transactions.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
+import { cancelOpenClaims } from '../../marketplace/claims/openClaims.ts';
 import type { Store, StoreChanges, StoreInput } from '../../marketplace/stores/schemas.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { toStoreResponse } from '../../marketplace/stores/storeResponse.ts';
@@ -45,9 +46,10 @@ export function setStoreStatus(context: MemberContext, storeId: string, status: 
   });
 }
 
-export function deleteStore({ database, actor }: MemberContext, storeId: string): Promise<void> {
+export function deleteStore({ database, actor, now }: MemberContext, storeId: string): Promise<void> {
   return runInTransaction(database, async transaction => {
     await lockStoreForAction(transaction, storeId, actor, 'delete');
+    await cancelOpenClaims(transaction, { storeId }, now);
     await transaction.deleteFrom('stores').where('id', '=', storeId).execute();
   });
 }

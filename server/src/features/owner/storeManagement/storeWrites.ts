@@ -9,6 +9,7 @@ import type { StoreChanges, StoreInput } from '../../marketplace/stores/schemas.
 import { type StoreRow, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
+import { announceRunningOffers } from '../offerManagement/offerAnnouncements.ts';
 import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
 import { computeFactSources, getActorSource } from './factSources.ts';
 import { computeStoreColumns } from './storeColumns.ts';
@@ -75,6 +76,9 @@ export async function writeStoreColumns(
   if (updatedStore.status === 'published') {
     assertPublishable(updatedStore);
   }
+  if (updatedStore.status === 'published' && store.status !== 'published') {
+    await announceRunningOffers(transaction, store.id, context.now);
+  }
 
   await recordStoreChange(transaction, context, store, updatedStore);
   return updatedStore;
@@ -92,7 +96,7 @@ export async function applyStoreChanges(
   if (updatedStore.serviceRadiusKm !== null) {
     await eraseLocationHistory(transaction, store.id);
   }
-  await moveOffersToTimeZone(transaction, store, updatedStore.timeZone);
+  await moveOffersToTimeZone(transaction, store, updatedStore.timeZone, context.now);
   await indexStoreText(transaction, store.id);
   return updatedStore;
 }

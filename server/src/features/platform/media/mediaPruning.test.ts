@@ -24,6 +24,9 @@ const MEDIA_COLUMNS = {
 /** The other uuid columns whose content no foreign key declares. */
 const OTHER_COLUMNS = [
   'admin_actions.target_id',
+  'claims.issuer_id',
+  'claims.offer_id',
+  'claims.store_id',
   'notifications.event_id',
   'promotions.target_id',
   'ratings.target_id',

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { LIMITED_FONT_SCALE, useIsTextLarge } from './fontScale';
+import { LIMITED_FONT_SCALE } from './fontScale';
 import { PressableScale } from './PressableScale';
 import type { SelectionProps } from './selection';
 import { Text } from './Text';
 import { createThemedStyles, radii, shadows, spacing } from './theme';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export function SegmentedControl<Value>({ options, value, onChange }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
     <View role="radiogroup" style={styles.track}>
@@ -22,7 +23,11 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
             aria-checked={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isTextLarge ? styles.labelWidth : styles.equalWidth, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isNarrowLayout ? styles.labelWidth : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               weight={isSelected ? 'semiBold' : 'medium'}

@@ -21,6 +21,7 @@ export function emitTestNotification(): void {
     storeId: null,
     itemId: null,
     offerId: null,
+    claimId: null,
     postId: null,
     // The server has no row to mark as read.
     isRead: true,

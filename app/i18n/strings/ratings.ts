@@ -35,6 +35,12 @@ export const en = {
     message: 'Your stars, your review and any reply to it will be removed.',
     done: 'Your rating was deleted.',
   },
+  replyDeletion: {
+    action: 'Delete reply',
+    title: 'Delete your reply?',
+    message: 'The review stays, and you can reply to it again.',
+    done: 'Your reply was deleted.',
+  },
   reply: {
     title: 'Reply from the owner',
     add: 'Reply',
@@ -90,6 +96,12 @@ export const ar: ArabicStrings<typeof en> = {
     title: 'هل تريد حذف تقييمك؟',
     message: 'ستُحذف النجوم ورأيك وأي ردّ عليه.',
     done: 'حُذف تقييمك.',
+  },
+  replyDeletion: {
+    action: 'احذف الرد',
+    title: 'هل تريد حذف ردّك؟',
+    message: 'يبقى التقييم، ويمكنك الرد عليه من جديد.',
+    done: 'حُذف ردّك.',
   },
   reply: {
     title: 'ردّ صاحب المتجر',

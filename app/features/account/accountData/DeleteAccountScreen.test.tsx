@@ -38,6 +38,23 @@ describe('DeleteAccountScreen', () => {
     expect(screen.queryByText(/You will lose/)).toBeNull();
   });
 
+  it("warns about customers' open claims", async () => {
+    mockApi.onGet('/me/counts').reply(200, { customerClaimCount: 3 });
+
+    await renderDeletion();
+
+    expect(screen.getByText('Customers still hold 3 vouchers, which will stop working.')).toBeOnTheScreen();
+  });
+
+  it('warns in the confirmation when the open claims cannot be counted', async () => {
+    mockApi.onGet('/me/counts').reply(500);
+    await renderDeletion();
+
+    await pressControl('Delete my account');
+
+    expect(screen.getByText(/Any vouchers that customers still hold/)).toBeOnTheScreen();
+  });
+
   it('sends nothing when the confirmation is declined', async () => {
     await renderDeletion();
 

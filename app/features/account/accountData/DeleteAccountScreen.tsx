@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { isolateLtr } from '../../../i18n/bidi';
 import { useApi } from '../../../services/api/apiClient';
+import { useApiQuery } from '../../../services/api/queries';
 import { useAppDispatch } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { ListGroup } from '../../../ui/ListGroup';
@@ -14,6 +15,7 @@ import { spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { endSession } from '../../common/session/sessionSlices';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { listOpenClaimWarnings } from '../../marketplace/claims/openClaimWarnings';
 import { useCoinBalance } from '../../owner/wallet/useCoinBalance';
 import { DeletionConsequences } from './DeletionConsequences';
 import { ExportDataRow } from './ExportDataRow';
@@ -25,6 +27,9 @@ export function DeleteAccountScreen(): ReactElement {
   const user = useCurrentUser();
   const coinBalance = useCoinBalance();
   const [isConfirming, setIsConfirming] = useState(false);
+  const countsQuery = useApiQuery('/me/counts', {});
+  const customerClaimCount =
+    countsQuery.isSuccess && !countsQuery.isFetching ? countsQuery.data.customerClaimCount : null;
 
   const confirmMessage =
     coinBalance > 0
@@ -54,7 +59,7 @@ export function DeleteAccountScreen(): ReactElement {
             <Text color="textSecondary">{t('accountData.introduction', { email: isolateLtr(user.email) })}</Text>
           )}
         </View>
-        <DeletionConsequences coinBalance={coinBalance} />
+        <DeletionConsequences coinBalance={coinBalance} customerClaimCount={customerClaimCount} />
         <ListGroup title={t('accountData.exportFirst')}>
           <ExportDataRow />
         </ListGroup>
@@ -65,7 +70,7 @@ export function DeleteAccountScreen(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('accountData.confirmTitle')}
-        message={confirmMessage}
+        message={[confirmMessage, ...listOpenClaimWarnings(t, 'invalidation', customerClaimCount)].join(' ')}
         confirmLabel={t('accountData.confirm')}
         cancelLabel={t('accountData.cancel')}
         isDestructive

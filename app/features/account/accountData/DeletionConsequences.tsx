@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { IconTile } from '../../../ui/IconTile';
 import { ListGroup } from '../../../ui/ListGroup';
+import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing, tones } from '../../../ui/theme';
 import { Coin } from '../../owner/wallet/Coin';
@@ -14,7 +15,13 @@ const CONSEQUENCES = [
   { key: 'activity', icon: 'star-outline' },
 ] as const;
 
-export function DeletionConsequences({ coinBalance }: { coinBalance: number }): ReactElement {
+interface DeletionConsequencesProps {
+  coinBalance: number;
+  /** `null` while it is unknown. */
+  customerClaimCount: number | null;
+}
+
+export function DeletionConsequences({ coinBalance, customerClaimCount }: DeletionConsequencesProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -30,6 +37,12 @@ export function DeletionConsequences({ coinBalance }: { coinBalance: number }): 
             <Text color="warning">{t('accountData.noRefund')}</Text>
           </View>
         </View>
+      )}
+      {customerClaimCount !== null && customerClaimCount > 0 && (
+        <Notice
+          icon="ticket-confirmation-outline"
+          message={t('claims.invalidationWarning.count', { count: customerClaimCount })}
+        />
       )}
       <ListGroup>
         {CONSEQUENCES.map(({ key, icon }) => (

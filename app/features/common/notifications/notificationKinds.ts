@@ -17,7 +17,10 @@ interface KindDefinition {
 }
 
 /** Opens the most specific subject that the notification refers to. */
-function getSubjectRoute({ storeId, itemId, offerId, postId }: Notification): StackRoute | null {
+function getSubjectRoute({ storeId, itemId, offerId, claimId, postId }: Notification): StackRoute | null {
+  if (claimId) {
+    return { name: 'Claim', params: { claimId } };
+  }
   if (postId) {
     return { name: 'NewsPost', params: { postId } };
   }
@@ -49,8 +52,15 @@ function getStoreFormRoute({ storeId }: Notification): StackRoute | null {
 export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown', KindDefinition> = {
   unknown: { icon: 'bell', tone: 'landmark', changedEntity: 'notification', getRoute: getSubjectRoute },
   review: { icon: 'star', tone: 'warning', changedEntity: 'rating', getRoute: getReviewsRoute },
+  review_changed: { icon: 'star-half-full', tone: 'warning', changedEntity: 'rating', getRoute: getReviewsRoute },
   reply: { icon: 'reply', tone: 'landmark', changedEntity: 'rating', getRoute: getReviewsRoute },
   offer: { icon: 'tag', tone: 'primaryFilled', changedEntity: 'offer', getRoute: getSubjectRoute },
+  claim_cancelled: {
+    icon: 'ticket-confirmation-outline',
+    tone: 'error',
+    changedEntity: 'claim',
+    getRoute: getSubjectRoute,
+  },
   article: { icon: 'newspaper-variant-outline', tone: 'landmark', changedEntity: 'news', getRoute: getSubjectRoute },
   video: { icon: 'play', tone: 'landmark', changedEntity: 'news', getRoute: getSubjectRoute },
   ramadan_hours: {
@@ -62,6 +72,12 @@ export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown',
   promotion_ending: { icon: 'lightning-bolt', tone: 'warning', changedEntity: 'promotion', getRoute: getPromoteRoute },
   store_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'store', getRoute: getStoreFormRoute },
   store_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'store', getRoute: getSubjectRoute },
+  store_restored_as_draft: {
+    icon: 'pencil-outline',
+    tone: 'warning',
+    changedEntity: 'store',
+    getRoute: getStoreFormRoute,
+  },
   rating_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'rating', getRoute: getReviewsRoute },
   rating_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'rating', getRoute: getReviewsRoute },
 };

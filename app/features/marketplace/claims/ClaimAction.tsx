@@ -17,7 +17,7 @@ export function ClaimAction({ claim }: { claim: Schemas['Claim'] }): ReactElemen
   const status = useClaimStatus(claim);
   const { id: storeId, lat, lng, serviceRadiusKm } = claim.offer.store;
 
-  if (status === 'expired') {
+  if (status === 'expired' || status === 'cancelled' || !claim.isStoreAvailable) {
     return <BrowseOffersButton variant="inverse" />;
   }
   if (status === 'redeemed') {

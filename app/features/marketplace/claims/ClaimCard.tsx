@@ -22,6 +22,9 @@ const STATUS_ICONS = {
   active: { icon: 'check-decagram', tone: 'success' },
   redeemed: { icon: 'check-all', tone: 'neutral' },
   expired: { icon: 'clock-alert-outline', tone: 'warning' },
+  cancelled: { icon: 'cancel', tone: 'error' },
+  scheduled: { icon: 'calendar-outline', tone: 'neutral' },
+  storeUnavailable: { icon: 'store-off-outline', tone: 'warning' },
 } as const;
 
 export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement {
@@ -30,6 +33,7 @@ export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement 
   const { clipboard } = useServices();
   const status = useClaimStatus(claim);
   const { offer, code } = claim;
+  const isUsableLater = status === 'scheduled' || status === 'storeUnavailable';
 
   function copyCode(): void {
     clipboard.copyText(code);
@@ -59,7 +63,7 @@ export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement 
           {status === 'active' ? (
             <CodeCells code={code} digitCount={code.length} />
           ) : (
-            <Text variant="headline" color="textSecondary" isCentered style={styles.invalidCode}>
+            <Text variant="headline" color="textSecondary" isCentered style={!isUsableLater && styles.invalidCode}>
               {code}
             </Text>
           )}
@@ -75,7 +79,7 @@ export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement 
           />
         )}
         <ClaimFacts claim={claim} />
-        {offer.store.address !== '' && (
+        {claim.isStoreAvailable && offer.store.address !== '' && (
           <>
             <Divider />
             <KeyValueRow label={t('claims.address')} value={isolateText(offer.store.address)} />

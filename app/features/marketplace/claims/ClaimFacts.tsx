@@ -5,20 +5,17 @@ import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Divider } from '../../../ui/Divider';
 import { KeyValueRow } from '../../../ui/KeyValueRow';
-import { useOfferText } from '../offers/useOfferText';
+import { getClaimDate } from './claimDate';
 import { useClaimStatus } from './useClaimStatus';
 
 /** The rows that both the holder and the store see: when the claim ends or was used, its item and its holder. */
 export function ClaimFacts({ claim }: { claim: Schemas['Claim'] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { formatEnd } = useOfferText();
   const status = useClaimStatus(claim);
-  const { offer, localRedeemedAt, holderName } = claim;
-  const [redeemedDate, redeemedTime] = localRedeemedAt?.split('T') ?? [];
-  const statusDate = redeemedDate
-    ? t('offers.dateAtTime', { date: formatDate(redeemedDate), time: redeemedTime })
-    : formatEnd(offer);
+  const { offer, holderName } = claim;
+  const { date, time } = getClaimDate(claim, status);
+  const statusDate = time ? t('offers.dateAtTime', { date: formatDate(date), time }) : formatDate(date);
 
   return (
     <>

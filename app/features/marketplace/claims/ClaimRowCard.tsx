@@ -3,12 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
+import { Badge } from '../../../ui/Badge';
 import { RowCard } from '../../../ui/RowCard';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { OfferHeading } from '../offers/OfferHeading';
 import { useOfferText } from '../offers/useOfferText';
 import { useOpenClaim } from '../offers/useOpenClaim';
+import { getClaimDate } from './claimDate';
+import { ClaimStoreName } from './ClaimStoreName';
 import { useClaimStatus } from './useClaimStatus';
 
 export function ClaimRowCard({ claim }: { claim: Schemas['Claim'] }): ReactElement {
@@ -17,18 +20,19 @@ export function ClaimRowCard({ claim }: { claim: Schemas['Claim'] }): ReactEleme
   const { formatShortDate } = useOfferText();
   const openClaim = useOpenClaim();
   const status = useClaimStatus(claim);
-  const { offer, code, localRedeemedAt } = claim;
+  const { offer, code } = claim;
 
   return (
     <RowCard photoUrl={offer.thumbnailUrl} placeholderIcon="tag-outline" onPress={() => openClaim(claim)}>
       <OfferHeading offer={offer} />
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
-        {offer.store.name}
-      </Text>
+      <ClaimStoreName name={offer.store.name} />
       <View style={styles.statusRow}>
         <Text variant="caption" weight="medium" color={status === 'active' ? 'success' : 'textSecondary'}>
-          {t(`claims.dateLabels.${status}`)} {formatShortDate(localRedeemedAt ?? offer.endDate)}
+          {t(`claims.dateLabels.${status}`)} {formatShortDate(getClaimDate(claim, status).date)}
         </Text>
+        {status === 'storeUnavailable' && (
+          <Badge label={t('claims.headlines.storeUnavailable')} icon="store-off-outline" tone="warning" />
+        )}
         {status === 'active' && (
           <View style={styles.code}>
             <Text variant="subtitle" color="primary">

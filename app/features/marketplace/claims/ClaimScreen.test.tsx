@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { buildClaim, buildOffer, buildRedeemedClaim } from '../../../../test/fixtures/offers';
+import { buildCancelledClaim, buildClaim, buildOffer, buildRedeemedClaim } from '../../../../test/fixtures/offers';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -109,5 +109,43 @@ describe('ClaimScreen', () => {
     await pressControl('Directions to the store');
 
     expect(listRequestBodies('post', '/stores/store-1/visit')).toMatchObject([{ kind: 'directions' }]);
+  });
+
+  it('shows a cancellation that happens while the code is on screen', async () => {
+    await renderClaim(buildClaim());
+    mockApi.onGet(CLAIM_URL).reply(200, buildCancelledClaim());
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('Voucher cancelled')).toBeOnTheScreen();
+  });
+
+  it('says that the store is unavailable, without directions', async () => {
+    await renderClaim(buildClaim({ isStoreAvailable: false }));
+
+    expect(screen.getByText('Store unavailable')).toBeOnTheScreen();
+    expect(screen.queryByText('Directions to the store')).not.toBeOnTheScreen();
+  });
+
+  it('does not ask for a rating of an unavailable store', async () => {
+    await renderClaim({ ...buildRedeemedClaim(), isStoreAvailable: false });
+
+    expect(screen.getByText('Voucher redeemed')).toBeOnTheScreen();
+    expect(screen.queryByText('Rate the store')).not.toBeOnTheScreen();
+  });
+
+  it('labels a store whose name was erased', async () => {
+    await renderClaim(buildClaim({ offer: buildOffer({ store: { ...buildOffer().store, name: '' } }) }));
+
+    expect(screen.getByText('Deleted store')).toBeOnTheScreen();
+  });
+
+  it('gives the first day of a claim that has not started', async () => {
+    const offer = buildOffer({ state: 'scheduled', startsAt: '2027-02-13T23:00:00Z', startDate: '2027-02-14' });
+
+    await renderClaim(buildClaim({ offer }));
+
+    expect(screen.getByText('Not valid yet')).toBeOnTheScreen();
+    expect(screen.getByText('14 February 2027')).toBeOnTheScreen();
   });
 });

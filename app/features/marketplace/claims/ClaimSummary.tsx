@@ -9,6 +9,7 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing, type Tone } from '../../../ui/theme';
 import { useIsShortWindow } from '../../../ui/useIsShortWindow';
 import { useOfferText } from '../offers/useOfferText';
+import { ClaimStoreName } from './ClaimStoreName';
 
 interface ClaimSummaryProps {
   offer: Schemas['Offer'];
@@ -47,9 +48,7 @@ export function ClaimSummary({ offer, isValid, icon, tone, title, message }: Cla
           <Text variant="subtitle" numberOfLines={3}>
             {offer.title}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {offer.store.name}
-          </Text>
+          <ClaimStoreName name={offer.store.name} />
         </View>
       </View>
     </>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildClaim, buildRedeemedClaim } from '../../../../test/fixtures/offers';
+import { buildCancelledClaim, buildClaim, buildRedeemedClaim } from '../../../../test/fixtures/offers';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -63,5 +63,22 @@ describe('MyClaimsScreen', () => {
     await pressControl(/Breakfast for two/);
 
     expect(screen.getByLabelText('Voucher code: 4 8 2 9 1 3')).toBeOnTheScreen();
+  });
+
+  it('lists cancelled claims with their date', async () => {
+    mockClaims([buildCancelledClaim()]);
+    await renderScreen(MyClaimsScreen, { user: buildUser() });
+
+    await pressControl('Cancelled', 'radio');
+
+    expect(screen.getByText('Cancelled on 11 Feb')).toBeOnTheScreen();
+  });
+
+  it('marks a claim whose store is unavailable', async () => {
+    mockClaims([buildClaim({ isStoreAvailable: false })]);
+
+    await renderScreen(MyClaimsScreen, { user: buildUser() });
+
+    expect(screen.getByText('Store unavailable')).toBeOnTheScreen();
   });
 });

@@ -12,7 +12,7 @@ import { BrowseOffersButton } from '../offers/BrowseOffersButton';
 import { ClaimRowCard } from './ClaimRowCard';
 import { useClaims } from './useClaims';
 
-const STATUSES: Schemas['ClaimStatus'][] = ['active', 'redeemed', 'expired'];
+const STATUSES: Schemas['ClaimStatus'][] = ['active', 'redeemed', 'expired', 'cancelled'];
 
 export function MyClaimsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
+import { listOpenClaimWarnings } from './openClaimWarnings';
 import { type ClaimScope, useOpenClaimCount } from './useOpenClaimCount';
 
 /** The sentences, if any, that say what deleting a store or an item costs. It sends no request while `listing` is `null`. */
@@ -9,10 +10,7 @@ export function useDeletionWarning(listing: (ClaimScope & { promotedUntil: strin
   const openClaimCount = useOpenClaimCount(listing);
   const promotionMsLeft = listing?.promotedUntil ? Date.parse(listing.promotedUntil) - Date.now() : 0;
 
-  const sentences: string[] = [];
-  if (openClaimCount > 0) {
-    sentences.push(t('claims.openClaimsWarning', { count: openClaimCount }));
-  }
+  const sentences = listOpenClaimWarnings(t, 'invalidation', openClaimCount);
   if (promotionMsLeft > 0) {
     sentences.push(t('claims.promotionWarning', { count: Math.ceil(promotionMsLeft / millisecondsInDay) }));
   }

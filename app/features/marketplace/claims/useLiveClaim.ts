@@ -22,7 +22,10 @@ export function useLiveClaim(claimId: string): LiveClaim {
   );
   // The list is always cached, so it supplies a claim that is first opened offline.
   const listedClaim = useClaims('active').data?.find(claim => claim.id === claimId);
-  const isListOutdated = listedClaim !== undefined && data !== undefined && data.status !== 'active';
+  const isListOutdated =
+    listedClaim !== undefined &&
+    data !== undefined &&
+    (data.status !== 'active' || data.isStoreAvailable !== listedClaim.isStoreAvailable);
 
   useEffect(() => {
     if (isListOutdated) {

@@ -6,11 +6,11 @@ export interface ClaimScope {
   offerId?: string;
 }
 
-/** How many claims in `scope` can still be redeemed. It is 0 until the count arrives, and while `scope` is `null`. */
-export function useOpenClaimCount(scope: ClaimScope | null): number {
+/** How many claims in `scope` can still be redeemed. It is `null` while the count is unknown or being refetched. */
+export function useOpenClaimCount(scope: ClaimScope | null): number | null {
   const countQuery = useApiQuery(
     '/stores/{id}/claims/open-count',
     scope && { path: { id: scope.storeId }, query: { itemId: scope.itemId, offerId: scope.offerId } },
   );
-  return countQuery.data?.openClaimCount ?? 0;
+  return countQuery.isSuccess && !countQuery.isFetching ? countQuery.data.openClaimCount : null;
 }

@@ -75,6 +75,21 @@ describe('OffersScreen', () => {
     ['an amount with cents', { discountType: 'fixed', value: 1.05, currency: 'EUR' }, '€1.05 off'],
     ['the last day', { endDate: '2027-02-12' }, 'Ends today'],
     ['the days left', { endDate: '2027-02-15' }, 'Ends in 3 days'],
+    [
+      "the days left on the store's date, not the phone's",
+      { endDate: '2027-02-12', localDay: { date: '2027-02-11', endsAt: '2027-02-12T13:00:00Z' } },
+      'Ends tomorrow',
+    ],
+    [
+      'the days left of an offer that was cached two days ago',
+      { endDate: '2027-02-15', localDay: { date: '2027-02-10', endsAt: '2027-02-10T23:00:00Z' } },
+      'Ends in 3 days',
+    ],
+    [
+      "that the member's claim of a reopened offer has expired",
+      { claimId: 'claim-1', isClaimOpen: false },
+      'Code expired',
+    ],
     ['a distant end as a date', { endDate: '2027-03-08' }, 'Until 8 Mar'],
     ['the year of an end in another year', { endDate: '2028-01-31' }, 'Until 31 Jan 2028'],
     ['the last claims', { maxClaims: 10, claimCount: 2 }, '8 vouchers left'],

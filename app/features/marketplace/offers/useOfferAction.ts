@@ -19,6 +19,18 @@ interface OfferAction {
   isLoading?: boolean;
 }
 
+function getClaimButton(offer: Schemas['Offer']): {
+  labelKey: 'showCode' | 'redeemed' | 'claimExpired';
+  icon: IconName;
+} {
+  if (offer.isClaimRedeemed) {
+    return { labelKey: 'redeemed', icon: 'check-all' };
+  }
+  return offer.isClaimOpen
+    ? { labelKey: 'showCode', icon: 'check' }
+    : { labelKey: 'claimExpired', icon: 'clock-alert-outline' };
+}
+
 /** What the viewer can do with `offer`: edit their own, show their claim or claim it. `null` once it is unavailable. */
 export function useOfferAction(offer: Schemas['Offer']): OfferAction | null {
   const { t } = useTranslation();
@@ -48,9 +60,10 @@ export function useOfferAction(offer: Schemas['Offer']): OfferAction | null {
     };
   }
   if (claimId !== null) {
+    const { labelKey, icon } = getClaimButton(offer);
     return {
-      label: t(offer.isClaimRedeemed ? 'offers.redeemed' : 'offers.showCode'),
-      icon: offer.isClaimRedeemed ? 'check-all' : 'check',
+      label: t(`offers.${labelKey}`),
+      icon,
       variant: 'neutral',
       onPress: () => navigation.navigate('Claim', { claimId }),
     };

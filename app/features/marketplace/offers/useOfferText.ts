@@ -7,6 +7,7 @@ import { isolateLtr } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import type { IconName } from '../../../ui/Icon';
+import { getStoreDate } from './storeDate';
 
 /** An offer that ends later shows its last day in place of a countdown. */
 const MAX_COUNTDOWN_DAYS = 7;
@@ -56,7 +57,7 @@ export function useOfferText(): OfferText {
   function describeAvailability(offer: Offer): Availability {
     const claimsLeft = (offer.maxClaims ?? Infinity) - offer.claimCount;
     const endDate = formatShortDate(offer.endDate);
-    const daysLeft = differenceInCalendarDays(parseISO(offer.endDate), Date.now());
+    const daysLeft = differenceInCalendarDays(parseISO(offer.endDate), getStoreDate(offer.localDay));
 
     if (Date.parse(offer.endsAt) <= Date.now()) {
       return { label: t('offers.endedOn', { date: endDate }), icon: 'clock-outline' };

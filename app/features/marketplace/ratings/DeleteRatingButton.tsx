@@ -7,33 +7,45 @@ import { IconButton } from '../../../ui/IconButton';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { showToast } from '../../../ui/toast';
 
-export function DeleteRatingButton({ ratingId }: { ratingId: string }): ReactElement {
+const SUBJECTS = {
+  rating: { pathTemplate: '/ratings/{id}', keyPrefix: 'ratings.deletion' },
+  reply: { pathTemplate: '/ratings/{id}/reply', keyPrefix: 'ratings.replyDeletion' },
+} as const;
+
+interface DeleteRatingButtonProps {
+  ratingId: string;
+  /** The whole rating, or only the owner's reply to it. */
+  subject?: keyof typeof SUBJECTS;
+}
+
+export function DeleteRatingButton({ ratingId, subject = 'rating' }: DeleteRatingButtonProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const invalidateQueries = useInvalidateQueries('rating');
   const [isConfirming, setIsConfirming] = useState(false);
+  const { pathTemplate, keyPrefix } = SUBJECTS[subject];
 
-  async function deleteRating(): Promise<void> {
-    await api.delete('/ratings/{id}', { path: { id: ratingId } });
+  async function deleteSubject(): Promise<void> {
+    await api.delete(pathTemplate, { path: { id: ratingId } });
     invalidateQueries();
-    showToast(t('ratings.deletion.done'));
+    showToast(t(`${keyPrefix}.done`));
   }
 
   return (
     <>
       <IconButton
         icon="trash-can-outline"
-        label={t('ratings.deletion.action')}
+        label={t(`${keyPrefix}.action`)}
         size={36}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isVisible={isConfirming}
-        title={t('ratings.deletion.title')}
-        message={t('ratings.deletion.message')}
+        title={t(`${keyPrefix}.title`)}
+        message={t(`${keyPrefix}.message`)}
         confirmLabel={t('common.delete')}
         isDestructive
-        onConfirm={deleteRating}
+        onConfirm={deleteSubject}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Button } from '../../../ui/Button';
 import { Divider } from '../../../ui/Divider';
 import { spacing } from '../../../ui/theme';
 import { ReviewMenuButton } from '../moderation/ReviewMenuButton';
+import { DeleteRatingButton } from './DeleteRatingButton';
 import { OwnerReply } from './OwnerReply';
 import type { RatedListing } from './ratedListing';
 import { Review } from './Review';
@@ -21,14 +22,16 @@ export function ReviewRow({ rating, listing }: { rating: Schemas['Rating']; list
     <Review rating={rating} menuButton={<ReviewMenuButton rating={rating} />}>
       {rating.reply && <OwnerReply reply={rating.reply} storeThumbnailUrl={listing.store.thumbnailUrl} />}
       {canReply && (
-        <Button
-          label={t(rating.reply ? 'ratings.reply.edit' : 'ratings.reply.add')}
-          icon={rating.reply ? 'pencil-outline' : 'reply'}
-          variant={rating.reply ? 'neutral' : 'tonal'}
-          size="small"
-          onPress={() => navigation.navigate('ReplyForm', { ratingId: rating.id })}
-          style={styles.replyButton}
-        />
+        <View style={styles.replyActions}>
+          <Button
+            label={t(rating.reply ? 'ratings.reply.edit' : 'ratings.reply.add')}
+            icon={rating.reply ? 'pencil-outline' : 'reply'}
+            variant={rating.reply ? 'neutral' : 'tonal'}
+            size="small"
+            onPress={() => navigation.navigate('ReplyForm', { ratingId: rating.id })}
+          />
+          {rating.reply && <DeleteRatingButton ratingId={rating.id} subject="reply" />}
+        </View>
       )}
       <Divider style={styles.divider} />
     </Review>
@@ -36,6 +39,6 @@ export function ReviewRow({ rating, listing }: { rating: Schemas['Rating']; list
 }
 
 const styles = StyleSheet.create({
-  replyButton: { alignSelf: 'flex-end' },
+  replyActions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
   divider: { marginTop: spacing.xs, marginBottom: spacing.md },
 });

@@ -73,6 +73,17 @@ describe('ReviewsSection', () => {
     expect(onNavigate).toHaveBeenCalledWith('ReplyForm', { ratingId: 'rating-1' });
   });
 
+  it('lets the owner delete a reply', async () => {
+    mockRatings([buildRating({ reply: { text: 'Thank you', repliedAt: '2027-02-11T12:00:00Z' } })]);
+    await renderReviews(buildUser({ id: 'owner-1' }), buildStore({ allowedActions: OWNER_ACTIONS }));
+    mockApi.onDelete('/ratings/rating-1/reply').reply(204);
+
+    await pressControl('Delete reply');
+    await pressControl('Delete');
+
+    expect(mockApi.history.delete).toMatchObject([{ url: '/ratings/rating-1/reply' }]);
+  });
+
   it('gives other members no Reply button', async () => {
     mockRatings([buildRating()]);
 

@@ -117,6 +117,26 @@ describe('a published store', () => {
     expect(screen.getByText('Draft')).toBeOnTheScreen();
   });
 
+  it('warns about open claims before unpublishing', async () => {
+    mockApi.onGet('/stores/store-1/claims/open-count').reply(200, { openClaimCount: 3 });
+    await renderMyStores([buildStore()]);
+
+    await pressControl('More actions');
+    await pressControl('Unpublish');
+
+    expect(screen.getByText(/3 vouchers, which will show the store as unavailable/)).toBeOnTheScreen();
+  });
+
+  it.each(['Unpublish', 'Delete store'])('warns on %s when the open claims cannot be counted', async actionLabel => {
+    mockApi.onGet('/stores/store-1/claims/open-count').reply(500);
+    await renderMyStores([buildStore()]);
+
+    await pressControl('More actions');
+    await pressControl(actionLabel);
+
+    expect(screen.getByText(/Any vouchers that customers still hold/)).toBeOnTheScreen();
+  });
+
   it('warns about its remaining promotion before a deletion', async () => {
     await renderMyStores([buildStore(PROMOTION)]);
 

@@ -9,7 +9,9 @@ import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { IconButton, type IconButtonVariant } from '../../../ui/IconButton';
 import { ActionSheet, type SheetAction } from '../../../ui/sheets/ActionSheet';
 import { showToast } from '../../../ui/toast';
+import { listOpenClaimWarnings } from '../../marketplace/claims/openClaimWarnings';
 import { useDeletionWarning } from '../../marketplace/claims/useDeletionWarning';
+import { useOpenClaimCount } from '../../marketplace/claims/useOpenClaimCount';
 import { useLastPromotionEnd } from './useLastPromotionEnd';
 import { useStoreShortcuts } from './useStoreShortcuts';
 
@@ -27,7 +29,11 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
   const shortcuts = useStoreShortcuts(store.id);
   const promotedUntil = useLastPromotionEnd(isVisible ? store : null);
   const deletionWarnings = useDeletionWarning(isVisible ? { storeId: store.id, promotedUntil } : null);
-  const unpublishWarnings = promotedUntil ? [t('myStores.unpublishPromotionWarning')] : [];
+  const openClaimCount = useOpenClaimCount(isVisible ? { storeId: store.id } : null);
+  const unpublishWarnings = [
+    ...listOpenClaimWarnings(t, 'unavailability', openClaimCount),
+    ...(promotedUntil ? [t('myStores.unpublishPromotionWarning')] : []),
+  ];
   const name = isolateText(store.name);
 
   async function unpublishStore(): Promise<void> {

@@ -15,9 +15,11 @@ interface DateFieldProps {
   name: 'startsAt' | 'endsAt';
   label: string;
   minDate?: string;
+  /** Called while the form still holds the previous date. */
+  onBeforeChange?: (date: string) => void;
 }
 
-export function DateField({ control, name, label, minDate }: DateFieldProps): ReactElement {
+export function DateField({ control, name, label, minDate, onBeforeChange }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { DatePicker } = useServices();
@@ -25,6 +27,11 @@ export function DateField({ control, name, label, minDate }: DateFieldProps): Re
   // The server's error about the order of the dates sits on endsAt, and a change of either date clears it.
   const { field, fieldState } = useController({ control, name, rules: { deps: 'endsAt' } });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function changeDate(date: string): void {
+    onBeforeChange?.(date);
+    field.onChange(date);
+  }
 
   function closePicker(): void {
     setIsPickerOpen(false);
@@ -43,7 +50,7 @@ export function DateField({ control, name, label, minDate }: DateFieldProps): Re
           value={field.value}
           minDate={minDate}
           locale={language}
-          onChange={field.onChange}
+          onChange={changeDate}
           onClose={closePicker}
           renderSheet={calendar => (
             <Sheet

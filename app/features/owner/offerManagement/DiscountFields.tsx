@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../services/api/apiTypes';
@@ -13,19 +13,26 @@ import type { OfferFormValues } from './offerFormValues';
 const DISCOUNT_TYPES: Schemas['DiscountType'][] = ['percent', 'fixed', 'free'];
 
 interface DiscountFieldsProps {
-  control: Control<OfferFormValues>;
+  form: UseFormReturn<OfferFormValues>;
   countryCode: string | null;
 }
 
-export function DiscountFields({ control, countryCode }: DiscountFieldsProps): ReactElement {
+export function DiscountFields({ form: { control, setValue }, countryCode }: DiscountFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { field: typeField } = useController({ control, name: 'discountType', rules: { deps: 'value' } });
   const typeOptions = DISCOUNT_TYPES.map(value => ({ value, label: t(`offerManagement.discountTypes.${value}`) }));
 
+  function changeType(discountType: Schemas['DiscountType']): void {
+    if (discountType !== typeField.value) {
+      setValue('value', '');
+      typeField.onChange(discountType);
+    }
+  }
+
   return (
     <>
       <Field label={t('offerManagement.discountType')}>
-        <SegmentedControl options={typeOptions} value={typeField.value} onChange={typeField.onChange} />
+        <SegmentedControl options={typeOptions} value={typeField.value} onChange={changeType} />
       </Field>
       {typeField.value === 'percent' && (
         <FormTextField

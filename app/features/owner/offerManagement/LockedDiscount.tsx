@@ -7,6 +7,7 @@ import { Card } from '../../../ui/Card';
 import { Divider } from '../../../ui/Divider';
 import { KeyValueRow } from '../../../ui/KeyValueRow';
 import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { useOfferText } from '../../marketplace/offers/useOfferText';
 
@@ -21,10 +22,14 @@ export function LockedDiscount({ offer }: { offer: Schemas['Offer'] }): ReactEle
       <Divider />
       <KeyValueRow label={t('offers.appliesTo')} value={offer.item?.title ?? t('offers.wholeStore')} />
       <Notice tone="neutral" icon="lock-outline" message={t('errors.offer_discount_locked')} />
+      <Text variant="caption" color="textSecondary" style={styles.hint}>
+        {t('offerManagement.claimedTermsHint')}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, paddingTop: spacing.xs },
+  hint: { marginTop: spacing.sm },
 });

@@ -23,17 +23,18 @@ import { PeriodFields } from './PeriodFields';
 interface OfferFormProps {
   title: string;
   store: Schemas['Store'];
+  localDay: Schemas['LocalDay'];
   /** Absent for a new offer. */
   offer?: Schemas['Offer'];
 }
 
-export function OfferForm({ title, store, offer }: OfferFormProps): ReactElement {
+export function OfferForm({ title, store, localDay, offer }: OfferFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const api = useApi();
   const header = useIdempotencyHeader();
   const invalidateQueries = useInvalidateQueries('offer');
-  const form = useForm({ defaultValues: createOfferFormValues(store, offer) });
+  const form = useForm({ defaultValues: createOfferFormValues(store, localDay, offer) });
   const { control } = form;
 
   const submitForm = useFormSubmit(form, async values => {
@@ -66,11 +67,11 @@ export function OfferForm({ title, store, offer }: OfferFormProps): ReactElement
         <LockedDiscount offer={offer} />
       ) : (
         <>
-          <DiscountFields control={control} countryCode={store.countryCode} />
+          <DiscountFields form={form} countryCode={store.countryCode} />
           <OfferItemField control={control} storeId={store.id} savedItem={offer?.item ?? null} />
         </>
       )}
-      <PeriodFields control={control} />
+      <PeriodFields form={form} />
       <FormTextField
         control={control}
         name="maxClaims"

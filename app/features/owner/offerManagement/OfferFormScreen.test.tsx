@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../../test/fixtures/items';
-import { buildOffer } from '../../../../test/fixtures/offers';
+import { buildOffer, LOCAL_DAY } from '../../../../test/fixtures/offers';
 import { buildStore } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { fillFields, pressControl } from '../../../../test/interactions';
@@ -11,9 +11,11 @@ import { OfferFormScreen } from './OfferFormScreen';
 
 const OFFERS_URL = '/stores/store-1/offers';
 const OFFER_URL = '/offers/offer-1';
+const LOCAL_DAY_URL = '/stores/store-1/local-day';
 const ITEMS_URL = '/stores/store-1/items';
 
 async function renderOfferForm(offer) {
+  mockApi.onGet(LOCAL_DAY_URL).reply(200, LOCAL_DAY);
   mockApi.onGet('/stores/store-1').reply(200, buildStore());
   mockApi.onGet(ITEMS_URL).reply(200, createPage([buildItem()]));
   mockApi.onGet(OFFER_URL).reply(200, offer);
@@ -56,6 +58,40 @@ describe('OfferFormScreen', () => {
     });
   });
 
+  it("starts on the store's date when the phone's is a day ahead", async () => {
+    mockApi.onGet(LOCAL_DAY_URL).replyOnce(200, { date: '2027-02-11', endsAt: '2027-02-12T13:00:00Z' });
+    await renderFilledForm();
+
+    expect(await saveNewOffer()).toMatchObject({ startsAt: '2027-02-11' });
+  });
+
+  it.each([
+    ['2027-02-18', '2027-02-18'],
+    ['2027-03-01', '2027-03-07'],
+  ])('with the first day %s, has the last day %s', async (startsAt, endsAt) => {
+    await renderFilledForm();
+
+    await pickDate('First day', startsAt);
+
+    expect(await saveNewOffer()).toMatchObject({ startsAt, endsAt });
+  });
+
+  it('does not turn a percentage into an amount', async () => {
+    await renderFilledForm();
+
+    await pressControl('Amount off', 'radio');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
+  it("does not turn a saved offer's percentage into an amount", async () => {
+    await renderOfferForm(buildOffer({ value: 20 }));
+
+    await pressControl('Amount off', 'radio');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+  });
+
   it('sends a picked day as a date without a time zone', async () => {
     await renderFilledForm();
 
@@ -96,6 +132,7 @@ describe('OfferFormScreen', () => {
 
   it.each([
     ['value', 'percent_out_of_range', 'Enter a percentage from 1 to 100.'],
+    ['value', 'discount_above_price', 'The amount is more than the item’s price.'],
     ['endsAt', 'end_before_start', 'The end cannot be before the start.'],
     ['itemId', 'item_not_in_store', "Choose one of this store's items."],
   ])('explains a refusal of %s with %s and keeps the values', async (path, code, expectedMessage) => {

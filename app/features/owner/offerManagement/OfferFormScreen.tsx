@@ -11,6 +11,7 @@ export function OfferFormScreen({ route }: StackScreenProps<'OfferForm'>): React
   const { storeId, offerId } = route.params;
   const storeQuery = useApiQuery('/stores/{id}', { path: { id: storeId } });
   const offerQuery = useApiQuery('/offers/{id}', offerId ? { path: { id: offerId } } : null);
+  const localDayQuery = useApiQuery('/stores/{id}/local-day', offerId ? null : { path: { id: storeId } });
   const title = t(offerId ? 'offerManagement.editTitle' : 'offerManagement.newTitle');
 
   return (
@@ -18,10 +19,12 @@ export function OfferFormScreen({ route }: StackScreenProps<'OfferForm'>): React
       {store =>
         offerId ? (
           <FormLoader title={title} query={offerQuery}>
-            {offer => <OfferForm title={title} store={store} offer={offer} />}
+            {offer => <OfferForm title={title} store={store} localDay={offer.localDay} offer={offer} />}
           </FormLoader>
         ) : (
-          <OfferForm title={title} store={store} />
+          <FormLoader title={title} query={localDayQuery}>
+            {localDay => <OfferForm title={title} store={store} localDay={localDay} />}
+          </FormLoader>
         )
       }
     </FormLoader>

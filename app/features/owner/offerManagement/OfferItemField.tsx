@@ -21,7 +21,8 @@ interface OfferItemFieldProps {
 
 export function OfferItemField({ control, storeId, savedItem }: OfferItemFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'itemId' });
+  // Another item clears the server's error about an amount above the price, which is on `value`.
+  const { field, fieldState } = useController({ control, name: 'itemId', rules: { deps: 'value' } });
   const itemsQuery = usePagedApiQuery('/stores/{id}/items', { path: { id: storeId } });
   const otherItems = itemsQuery.data?.filter(item => item.id !== savedItem?.id) ?? [];
 

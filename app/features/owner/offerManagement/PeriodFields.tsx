@@ -1,24 +1,32 @@
 import type { ReactElement } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldRow } from '../../../ui/forms/FieldRow';
 import { Text } from '../../../ui/Text';
 import { DateField } from './DateField';
-import type { OfferFormValues } from './offerFormValues';
+import { computeLastDay, type OfferFormValues } from './offerFormValues';
 
-export function PeriodFields({ control }: { control: Control<OfferFormValues> }): ReactElement {
+export function PeriodFields({ form }: { form: UseFormReturn<OfferFormValues> }): ReactElement {
   const { t } = useTranslation();
-  const [firstDay, lastDay] = useWatch({ control, name: ['startsAt', 'endsAt'] });
-  // iOS would show a value below minDate as minDate, without reporting a change.
-  const minLastDay = firstDay <= lastDay ? firstDay : undefined;
+  const { control, getValues, setValue } = form;
+  const firstDay = useWatch({ control, name: 'startsAt' });
+
+  function moveLastDay(newFirstDay: string): void {
+    setValue('endsAt', computeLastDay(getValues(), newFirstDay));
+  }
 
   return (
     <View style={styles.period}>
       <FieldRow>
-        <DateField control={control} name="startsAt" label={t('offerManagement.firstDay')} />
-        <DateField control={control} name="endsAt" label={t('offerManagement.lastDay')} minDate={minLastDay} />
+        <DateField
+          control={control}
+          name="startsAt"
+          label={t('offerManagement.firstDay')}
+          onBeforeChange={moveLastDay}
+        />
+        <DateField control={control} name="endsAt" label={t('offerManagement.lastDay')} minDate={firstDay} />
       </FieldRow>
       <Text variant="caption" color="textSecondary">
         {t('offerManagement.periodHint')}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildClaim, buildRedeemedClaim } from '../../../../test/fixtures/offers';
+import { buildCancelledClaim, buildClaim, buildRedeemedClaim } from '../../../../test/fixtures/offers';
 import { buildUser } from '../../../../test/fixtures/users';
 import { fillFields, pressControl } from '../../../../test/interactions';
 import { createProblemReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
@@ -47,6 +47,15 @@ describe('RedeemScreen', () => {
     await submitCode();
 
     expect(screen.getByText('Voucher expired')).toBeOnTheScreen();
+  });
+
+  it('says that a code was cancelled', async () => {
+    mockApi.onPost(REDEMPTIONS_URL).reply(...createProblemReply(409, 'claim_cancelled'));
+    mockApi.onPost(LOOKUP_URL).reply(200, buildCancelledClaim());
+
+    await submitCode();
+
+    expect(screen.getByText('Voucher cancelled')).toBeOnTheScreen();
   });
 
   it('keeps an unknown code for correction', async () => {

@@ -14,6 +14,7 @@ const OUTCOME_ICONS = {
   accepted: { icon: 'check-bold', tone: 'successFilled' },
   redeemed: { icon: 'close-thick', tone: 'error' },
   expired: { icon: 'clock-alert-outline', tone: 'error' },
+  cancelled: { icon: 'cancel', tone: 'error' },
 } as const;
 
 interface RedemptionResultProps {

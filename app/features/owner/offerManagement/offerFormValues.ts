@@ -1,7 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { RequestBody, Schemas } from '../../../services/api/apiTypes';
 import { toCalendarDate } from '../../../services/device/datePicker/datePicker';
+import { getStoreDate } from '../../marketplace/offers/storeDate';
 import { getCountryCurrency } from '../itemManagement/currencyLookup';
 
 const DEFAULT_DURATION_DAYS = 7;
@@ -18,9 +21,13 @@ export interface OfferFormValues {
   maxClaims: string;
 }
 
-/** A new offer starts on the phone's current date. */
-export function createOfferFormValues(store: Schemas['Store'], offer: Schemas['Offer'] | undefined): OfferFormValues {
-  const today = new Date();
+/** A new offer starts on the store's current date. */
+export function createOfferFormValues(
+  store: Schemas['Store'],
+  localDay: Schemas['LocalDay'],
+  offer: Schemas['Offer'] | undefined,
+): OfferFormValues {
+  const today = getStoreDate(localDay);
   return {
     title: offer?.title ?? '',
     discountType: offer?.discountType ?? 'percent',
@@ -31,6 +38,15 @@ export function createOfferFormValues(store: Schemas['Store'], offer: Schemas['O
     endsAt: offer?.endDate ?? toCalendarDate(addDays(today, DEFAULT_DURATION_DAYS - 1)),
     maxClaims: String(offer?.maxClaims ?? ''),
   };
+}
+
+/** A `newFirstDay` after the last day moves the whole period, which keeps its length. */
+export function computeLastDay({ startsAt, endsAt }: OfferFormValues, newFirstDay: string): string {
+  if (newFirstDay <= endsAt) {
+    return endsAt;
+  }
+  const offsetDays = differenceInCalendarDays(parseISO(newFirstDay), parseISO(startsAt));
+  return toCalendarDate(addDays(parseISO(endsAt), offsetDays));
 }
 
 export function toOfferInput(values: OfferFormValues): RequestBody<'createOffer'> {

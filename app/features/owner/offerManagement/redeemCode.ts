@@ -4,11 +4,17 @@ import type { ApiInput, Schemas } from '../../../services/api/apiTypes';
 
 export interface Redemption {
   /** 'redeemed' means that an earlier request redeemed the code. */
-  outcome: 'accepted' | 'redeemed' | 'expired';
+  outcome: 'accepted' | 'redeemed' | 'expired' | 'cancelled';
   claim: Schemas['Claim'];
 }
 
-/** Resolves for a used or an expired code too, so that the owner sees what it was for. */
+const REFUSALS = [
+  { errorCode: 'claim_already_redeemed', outcome: 'redeemed' },
+  { errorCode: 'claim_expired', outcome: 'expired' },
+  { errorCode: 'claim_cancelled', outcome: 'cancelled' },
+] as const;
+
+/** Resolves for a used, expired or cancelled code too, so that the owner sees what it was for. */
 export async function redeemCode(
   api: ApiClient,
   { path, body, header }: ApiInput<'post', '/stores/{id}/redemptions'>,
@@ -16,12 +22,12 @@ export async function redeemCode(
   try {
     return { outcome: 'accepted', claim: await api.post('/stores/{id}/redemptions', { path, body, header }) };
   } catch (error) {
-    const isExpired = hasErrorCode(error, 'claim_expired');
-    if (!isExpired && !hasErrorCode(error, 'claim_already_redeemed')) {
+    const refusal = REFUSALS.find(({ errorCode }) => hasErrorCode(error, errorCode));
+    if (!refusal) {
       throw error;
     }
     return {
-      outcome: isExpired ? 'expired' : 'redeemed',
+      outcome: refusal.outcome,
       claim: await api.post('/stores/{id}/claims/lookup', { path, body }),
     };
   }

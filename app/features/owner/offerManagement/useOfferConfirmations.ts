@@ -6,11 +6,12 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
 import type { Confirmation } from '../../../ui/sheets/ConfirmationPrompt';
 import { showToast } from '../../../ui/toast';
+import { listOpenClaimWarnings } from '../../marketplace/claims/openClaimWarnings';
 
 /** The confirmations for ending and for deleting `offer`, which `openClaimCount` claims still depend on. */
 export function useOfferConfirmations(
   offer: Schemas['Offer'],
-  openClaimCount: number,
+  openClaimCount: number | null,
 ): { endConfirmation: Confirmation; deleteConfirmation: Confirmation } {
   const { t } = useTranslation();
   const api = useApi();
@@ -23,9 +24,9 @@ export function useOfferConfirmations(
   }
 
   const claimWarnings =
-    openClaimCount > 0
-      ? [t('claims.openClaimsWarning', { count: openClaimCount }), t('offerManagement.keepClaimsHint')]
-      : [];
+    openClaimCount === 0
+      ? []
+      : [...listOpenClaimWarnings(t, 'invalidation', openClaimCount), t('offerManagement.keepClaimsHint')];
   const endConfirmation: Confirmation = {
     title: t('offerManagement.endTitle'),
     message: [t('offerManagement.endMessage'), ...claimWarnings].join(' '),
@@ -34,7 +35,8 @@ export function useOfferConfirmations(
     onConfirm: () => api.post('/offers/{id}/end', { path }).then(() => reportSuccess(t('offerManagement.ended'))),
   };
 
-  if (openClaimCount > 0) {
+  // While the count is unknown, the server's refusal protects the open claims.
+  if (openClaimCount !== null && openClaimCount > 0) {
     return {
       endConfirmation,
       deleteConfirmation: { ...endConfirmation, title: t('offerManagement.deleteRefusedTitle') },

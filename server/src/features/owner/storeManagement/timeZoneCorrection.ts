@@ -43,7 +43,7 @@ async function correctTimeZone(database: Database, pin: StorePin, now: Date): Pr
       .executeTakeFirst();
     if (store) {
       await writeStoreColumns(transaction, { actor: OPERATOR, now }, store, { timeZone });
-      await moveOffersToTimeZone(transaction, store, timeZone);
+      await moveOffersToTimeZone(transaction, store, timeZone, now);
     }
   });
 }

@@ -1,6 +1,6 @@
-import { getRow, openSection, signInAdmin, signInToConsole } from './support/adminConsole';
+import { getRow, openSection, signInAdmin, signInToConsole, submitSignInForm } from './support/adminConsole';
 import { callApi, createUniqueName, PHOTO_PATH } from './support/api';
-import { getButton, launchApp } from './support/app';
+import { getButton, getField, launchApp } from './support/app';
 import { expect, test } from './support/test';
 
 /** Far from the preview's position, so that the landmark is on no other test's map. */
@@ -112,12 +112,53 @@ test('a banner link that is not https is refused beside its field until it is co
   await expect(getRow(page, title)).toContainText('Scheduled');
 });
 
+test('Publish after a lost response creates one article', async ({ page }) => {
+  await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
+  await page.route('**/admin/api/news', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, 'Publish').click();
+  await page.getByText('The server cannot be reached').waitFor();
+
+  await publishEntry(page);
+
+  await expect(getRow(page, title)).toHaveCount(1);
+});
+
+test('a date without a time is refused beside its field', async ({ page }) => {
+  await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
+  await page.getByLabel('Publish at').pressSequentially('01012099');
+
+  await getButton(page, 'Publish').click();
+
+  await expect(page.getByLabel('Publish at')).toHaveAccessibleDescription('Enter both the date and the time');
+});
+
+test('an article is restored after an expired sign-in', async ({ page }) => {
+  await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
+  const session = await page.evaluate(() => JSON.parse(localStorage.getItem('admin.session')));
+  await callApi('POST', '/auth/logout', { session });
+
+  await getButton(page, 'Publish').click();
+  await submitSignInForm(page);
+
+  await expect(getField(page, 'Text')).toHaveValue('Forty publishers attend.');
+});
+
+test('a photo past the tenth is named as not added', async ({ page }) => {
+  await fillForm(page, 'Landmarks', 'New landmark', {});
+
+  await page.getByLabel('Add an image').setInputFiles(Array(11).fill(PHOTO_PATH));
+
+  await expect(page.getByText('The limit is 10 photos. Not added: storefront.jpg')).toBeVisible();
+});
+
 test.describe('a scheduled article', () => {
   test.use({ timezoneId: 'Asia/Beirut' });
 
+  let post;
+
   test.beforeEach(async ({ page }) => {
     const body = { kind: 'article', title, body: 'Soon.', publishedAt: '2099-01-01T07:00:00Z' };
-    await callApi('POST', '/admin/api/news', { session: await signInAdmin(), body });
+    post = await callApi('POST', '/admin/api/news', { session: await signInAdmin(), body });
     await openSection(page, 'News and videos');
     await getRow(page, title).getByRole('link', { name: 'Edit' }).click();
   });
@@ -129,6 +170,28 @@ test.describe('a scheduled article', () => {
     await getButton(page, 'Save changes').click();
 
     await expect(getRow(page, title)).toContainText('3 Feb 2099, 18:30');
+  });
+
+  test("retains another administrator's edit of another field", async ({ page }) => {
+    await getField(page, 'Text').fill('Next week.');
+    const body = { ...post, publishedAt: '2099-02-03T16:30:00Z' };
+    await callApi('PUT', `/admin/api/news/${post.id}`, { session: await signInAdmin(), body });
+
+    await getButton(page, 'Save changes').click();
+    await expect(page.getByLabel('Publish at')).toHaveValue('2099-02-03T18:30');
+    await expect(getField(page, 'Text')).toHaveValue('Next week.');
+    await getButton(page, 'Save changes').click();
+
+    await expect(getRow(page, title)).toContainText('3 Feb 2099, 18:30');
+  });
+
+  test('counts as deleted when it is already gone', async ({ page }) => {
+    await getButton(page, 'Delete').click();
+    await callApi('DELETE', `/admin/api/news/${post.id}`, { session: await signInAdmin() });
+
+    await getButton(page, 'Confirm').click();
+
+    await expect(page.getByText('Deleted', { exact: true })).toBeVisible();
   });
 
   test('is deleted after a confirmation', async ({ page }) => {

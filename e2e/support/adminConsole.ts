@@ -10,9 +10,13 @@ export function signInAdmin() {
 }
 
 /** Opens the console in English and submits its sign-in form. */
-export async function signInToConsole(page, { email, password } = ADMIN_CREDENTIALS) {
+export async function signInToConsole(page, credentials) {
   await page.goto(`${API_URL}/admin`);
   await getButton(page, 'English').click();
+  await submitSignInForm(page, credentials);
+}
+
+export async function submitSignInForm(page, { email, password } = ADMIN_CREDENTIALS) {
   await page.getByLabel('E-mail address').fill(email);
   await page.getByLabel(/^Password/).fill(password);
   await getButton(page, 'Sign in').click();

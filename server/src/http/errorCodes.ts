@@ -28,6 +28,7 @@ export const ERROR_STATUSES = {
   insufficient_coins: 409,
   listing_not_published: 409,
   idempotency_key_reused: 409,
+  version_outdated: 409,
   purchases_unavailable: 409,
   receipt_buyer_mismatch: 409,
 

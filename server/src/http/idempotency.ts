@@ -11,9 +11,12 @@ export const idempotencyKeySchema = z.string().min(1).max(255).optional();
 
 export const creationHeadersSchema = z.object({
   'idempotency-key': idempotencyKeySchema.meta({
-    description: 'A request that repeats the key applies its body to the entity that the first one created.',
+    description: 'A random value. A request that repeats it applies its body to the entity that the first one created.',
   }),
 });
+
+/** Visitors share one scope, because a phone's IP address can change between a request and its retry. */
+export const VISITOR_SCOPE_ID = 'visitor';
 
 /** A version 8 UUID, which is the version for application-defined content. */
 function deriveUuid(text: string): string {
@@ -21,7 +24,7 @@ function deriveUuid(text: string): string {
 }
 
 interface Creation<Context, Result> {
-  tableName: 'stores' | 'items' | 'offers';
+  tableName: 'stores' | 'items' | 'offers' | 'newsPosts' | 'landmarks' | 'banners' | 'feedback' | 'reports';
   /** The id of the owner or parent, within which `idempotencyKey` is unique. */
   scopeId: string;
   idempotencyKey: string | undefined;

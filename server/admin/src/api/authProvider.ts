@@ -1,8 +1,21 @@
 import type { AuthProvider } from 'react-admin';
 
-import { sendRequest } from './httpClient.ts';
-import { readSession, writeSession } from './session.ts';
+import { hasErrorCode, sendRequest } from './httpClient.ts';
+import { readSession, SESSION_EXPIRY_EVENT, writeSession } from './session.ts';
 import type { SignInResponse } from './types.ts';
+
+const REVOCATION_RETRY_MS = 5_000;
+
+/** An unsent token waits in memory only, so that the next user of the browser cannot read it from storage. */
+async function revokeToken(token: string): Promise<void> {
+  try {
+    await sendRequest('POST', '/auth/logout', { token });
+  } catch (error) {
+    if (!hasErrorCode(error, 'unauthenticated')) {
+      setTimeout(() => revokeToken(token), REVOCATION_RETRY_MS);
+    }
+  }
+}
 
 export const authProvider: AuthProvider = {
   async login(credentials) {
@@ -18,13 +31,13 @@ export const authProvider: AuthProvider = {
     const session = readSession();
     writeSession(null);
     if (session) {
-      // The token may be revoked already or the server unreachable; the browser is signed out in either case.
-      await sendRequest('POST', '/auth/logout', { token: session.token }).catch(() => undefined);
+      await revokeToken(session.token);
     }
   },
 
   async checkAuth() {
     if (!readSession()) {
+      window.dispatchEvent(new Event(SESSION_EXPIRY_EVENT));
       // A false `message` tells react-admin to show the sign-in page without a notification.
       throw Object.assign(new Error(), { message: false });
     }
@@ -32,6 +45,7 @@ export const authProvider: AuthProvider = {
 
   async checkError({ status }) {
     if (status === 401 || status === 403) {
+      window.dispatchEvent(new Event(SESSION_EXPIRY_EVENT));
       throw new Error('ra.notification.logged_out');
     }
   },

@@ -1,6 +1,6 @@
 import type { DataProvider, GetListParams, GetListResult, RaRecord } from 'react-admin';
 
-import { sendRequest } from './httpClient.ts';
+import { hasErrorCode, sendRequest } from './httpClient.ts';
 
 const API_PATH = '/admin/api';
 
@@ -23,6 +23,13 @@ async function getList<Entry extends RaRecord>(
   return { data, pageInfo: { hasNextPage: nextCursor !== null, hasPreviousPage: page > 1 } };
 }
 
+/** An entry that is already gone, as after a lost response, counts as deleted. */
+function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
+
 function rejectBulkOperation(resource: string): never {
   throw new Error(`The API has no bulk operations on ${resource}`);
 }
@@ -32,14 +39,15 @@ export const dataProvider: DataProvider = {
   getOne: async (resource, { id }) => ({
     data: await sendRequest('GET', `${API_PATH}/${resource}/${encodeURIComponent(id)}`),
   }),
-  create: async (resource, { data }) => ({
-    data: await sendRequest('POST', `${API_PATH}/${resource}`, { body: data }),
+  create: async (resource, { data, meta }) => ({
+    data: await sendRequest('POST', `${API_PATH}/${resource}`, { body: data, idempotencyKey: meta?.idempotencyKey }),
   }),
-  update: async (resource, { id, data }) => ({
-    data: await sendRequest('PUT', `${API_PATH}/${resource}/${id}`, { body: data }),
-  }),
+  async update(resource, { id, data, previousData }) {
+    const query = previousData?.version ? `?version=${previousData.version}` : '';
+    return { data: await sendRequest('PUT', `${API_PATH}/${resource}/${id}${query}`, { body: data }) };
+  },
   async delete(resource, { id, previousData }) {
-    await sendRequest('DELETE', `${API_PATH}/${resource}/${id}`);
+    await sendRequest('DELETE', `${API_PATH}/${resource}/${id}`).catch(ignoreNotFound);
     return { data: previousData as NonNullable<typeof previousData> };
   },
   getMany: rejectBulkOperation,

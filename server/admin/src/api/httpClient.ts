@@ -10,31 +10,38 @@ const UPLOAD_TIMEOUT_MS = 180_000;
 interface RequestOptions {
   body?: object;
   token?: string;
+  idempotencyKey?: string;
 }
 
 /** `problem` is absent if the server did not answer. react-admin shows `body.errors` beside the form's fields. */
 function createHttpError(status: number, problem?: Schemas['Problem']): HttpError {
   const { translate } = i18nProviders[readLanguage()];
-  const message = translate(`errors.${problem?.code ?? 'service_unavailable'}`, { _: translate('errors.unexpected') });
+  const code = problem?.code ?? 'service_unavailable';
+  const message = translate(`errors.${code}`, { _: translate('errors.unexpected') });
   const fieldMessages = (problem?.errors ?? []).map(({ path, code, limit }) => [
     path,
     translate(`fieldErrors.${code}`, { limit, _: translate('fieldErrors.invalid') }),
   ]);
   // Without any entry in `errors`, a form counts as saved and no longer warns before its text is discarded.
   const errors = fieldMessages.length > 0 ? Object.fromEntries(fieldMessages) : { root: { serverError: message } };
-  return new HttpError(message, status, { errors });
+  return new HttpError(message, status, { errors, code });
+}
+
+export function hasErrorCode(error: unknown, code: Schemas['ErrorCode']): boolean {
+  return error instanceof HttpError && error.body.code === code;
 }
 
 export async function sendRequest<Result = undefined>(
   method: 'GET' | 'POST' | 'PUT' | 'DELETE',
   path: string,
-  { body, token = readSession()?.token }: RequestOptions = {},
+  { body, idempotencyKey, token = readSession()?.token }: RequestOptions = {},
 ): Promise<Result> {
   const isUpload = body instanceof FormData;
   const response = await fetch(path, {
     method,
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),
+      ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       ...(!isUpload && { 'Content-Type': 'application/json' }),
     },
     body: isUpload ? body : JSON.stringify(body),

@@ -13,3 +13,6 @@ export function readSession(): Session | null {
 export function writeSession(session: Session | null): void {
   localStorage.setItem(STORAGE_KEY, JSON.stringify(session));
 }
+
+/** Dispatched on `window` before the console signs out an administrator who did not ask for it. */
+export const SESSION_EXPIRY_EVENT = 'sessionexpiry';

@@ -1,11 +1,25 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useLocation } from 'react-router-dom';
 
 import { sendRequest } from './httpClient.ts';
 import type { Schemas } from './types.ts';
 
+const REFETCH_INTERVAL_MS = 60_000;
+
+/** Reloads periodically and on each navigation, because the sidebar that shows its counts never remounts. */
 export function useOverview(): UseQueryResult<Schemas['AdminOverview']> {
-  return useQuery({
+  const location = useLocation();
+  const overviewQuery = useQuery({
     queryKey: ['overview'],
     queryFn: () => sendRequest<Schemas['AdminOverview']>('GET', '/admin/api/overview'),
+    refetchInterval: REFETCH_INTERVAL_MS,
   });
+  const { refetch } = overviewQuery;
+
+  useEffect(() => {
+    refetch({ cancelRefetch: false });
+  }, [location, refetch]);
+
+  return overviewQuery;
 }

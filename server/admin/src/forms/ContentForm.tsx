@@ -1,57 +1,37 @@
-import { Box, Button, Card, Skeleton, Stack } from '@mui/material';
-import { useIsMutating } from '@tanstack/react-query';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import {
-  CreateBase,
-  DeleteWithConfirmButton,
-  EditBase,
-  Form,
-  useEditContext,
-  useNotify,
-  useRecordContext,
-  useRedirect,
-  useResourceContext,
-  useTranslate,
-} from 'react-admin';
-import { useFormState, useWatch } from 'react-hook-form';
-import { Link, useParams } from 'react-router-dom';
+import { Box, Card, Skeleton, Stack } from '@mui/material';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import { CreateBase, EditBase, Form, useEditContext, useNotify, useRedirect, useRefresh, useResourceContext, useSaveContext, useTranslate } from 'react-admin';
+import { useParams } from 'react-router-dom';
 
+import { hasErrorCode } from '../api/httpClient.ts';
+import { readSession } from '../api/session.ts';
 import { ErrorState } from '../ui/EmptyState.tsx';
+import { ErrorNotice } from '../ui/ErrorNotice.tsx';
 import { PageHeader } from '../ui/PageHeader.tsx';
-import { UPLOAD_MUTATION_KEY } from './useImageUpload.ts';
+import { FormActions } from './FormActions.tsx';
+import { useFormDraft } from './useFormDraft.ts';
+
+/** A reloaded entry replaces only the fields that this administrator has not changed. */
+const RESET_OPTIONS = { keepDirtyValues: true };
 
 interface ContentFormProps extends PropsWithChildren {
   /** The inputs of the narrow column. */
   sideInputs: ReactNode;
 }
 
-function FormActions(): ReactElement {
-  const translate = useTranslate();
-  const resource = useResourceContext();
-  const isEditing = useRecordContext()?.id !== undefined;
-  const isUploading = useIsMutating({ mutationKey: UPLOAD_MUTATION_KEY }) > 0;
-  const { isSubmitting } = useFormState();
-  const [publishedAt, startsAt] = useWatch({ name: ['publishedAt', 'startsAt'] });
-  const creationLabelKey = new Date(publishedAt ?? startsAt) > new Date() ? 'form.schedule' : 'form.publish';
+function FormFields({ sideInputs, children }: ContentFormProps): ReactElement {
+  const { saving: isSaving } = useSaveContext();
+  useFormDraft();
 
   return (
-    <Stack direction="row" sx={{ flexWrap: 'wrap', gap: 1, mt: 2 }}>
-      <Button type="submit" variant="contained" loading={isSubmitting} disabled={isUploading} sx={{ minWidth: 140 }}>
-        {translate(isEditing ? 'form.save' : creationLabelKey)}
-      </Button>
-      <Button component={Link} to={`/${resource}`} color="secondary" sx={{ marginInlineEnd: 'auto' }}>
-        {translate('ra.action.cancel')}
-      </Button>
-      {isEditing && (
-        <DeleteWithConfirmButton
-          size="medium"
-          confirmColor="warning"
-          confirmTitle="form.deleteTitle"
-          confirmContent="form.deleteMessage"
-          successMessage="form.deleted"
-        />
-      )}
-    </Stack>
+    <Box inert={isSaving} sx={{ display: 'grid', gridTemplateColumns: { xs: '100%', lg: '1fr 360px' }, alignItems: 'start', gap: 2 }}>
+      <Stack component={Card} sx={{ gap: 2, p: 3 }}>
+        {children}
+      </Stack>
+      <Stack component={Card} sx={{ gap: 2, p: 3 }}>
+        {sideInputs}
+      </Stack>
+    </Box>
   );
 }
 
@@ -73,24 +53,29 @@ export function ContentForm({ sideInputs, children }: ContentFormProps): ReactEl
   const notify = useNotify();
   const redirect = useRedirect();
   const { id } = useParams();
+  const refresh = useRefresh();
+  const [idempotencyKey] = useState(() => crypto.getRandomValues(new Uint32Array(4)).join('-'));
+  const [hasConflict, setHasConflict] = useState(false);
 
-  const mutationOptions = {
-    onSuccess(): void {
+  function closeForm(): void {
+    // react-admin reports a request that ended the session as a success.
+    if (readSession()) {
       notify('form.saved');
       redirect('list', resource);
-    },
-  };
+    }
+  }
+
+  function reloadAfterConflict(error: unknown): void {
+    if (hasErrorCode(error, 'version_outdated')) {
+      setHasConflict(true);
+      refresh();
+    }
+  }
 
   const form = (
-    <Form noValidate warnWhenUnsavedChanges>
-      <Box sx={{ display: 'grid', gridTemplateColumns: { xs: '100%', lg: '1fr 360px' }, alignItems: 'start', gap: 2 }}>
-        <Stack component={Card} sx={{ gap: 2, p: 3 }}>
-          {children}
-        </Stack>
-        <Stack component={Card} sx={{ gap: 2, p: 3 }}>
-          {sideInputs}
-        </Stack>
-      </Box>
+    <Form noValidate warnWhenUnsavedChanges resetOptions={RESET_OPTIONS}>
+      {hasConflict && <ErrorNotice error={new Error('form.conflict')} />}
+      <FormFields sideInputs={sideInputs}>{children}</FormFields>
       <FormActions />
     </Form>
   );
@@ -104,7 +89,7 @@ export function ContentForm({ sideInputs, children }: ContentFormProps): ReactEl
       {id ? (
         <EditBase
           mutationMode="pessimistic"
-          mutationOptions={mutationOptions}
+          mutationOptions={{ onSuccess: closeForm, onError: reloadAfterConflict }}
           // The default handler would report any failure as a missing entry, and leave the page.
           queryOptions={{ onError: () => undefined, refetchOnWindowFocus: false, refetchOnReconnect: false }}
           loading={<Skeleton variant="rounded" height={420} />}
@@ -113,7 +98,7 @@ export function ContentForm({ sideInputs, children }: ContentFormProps): ReactEl
           {form}
         </EditBase>
       ) : (
-        <CreateBase mutationOptions={mutationOptions}>{form}</CreateBase>
+        <CreateBase mutationOptions={{ onSuccess: closeForm, meta: { idempotencyKey } }}>{form}</CreateBase>
       )}
     </>
   );

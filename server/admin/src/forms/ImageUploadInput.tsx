@@ -1,6 +1,6 @@
 import { Box, FormControl, FormHelperText, FormLabel } from '@mui/material';
-import type { ReactElement } from 'react';
-import { FieldTitle, InputHelperText, type InputProps, useEvent, useInput } from 'react-admin';
+import { type ReactElement, useState } from 'react';
+import { FieldTitle, InputHelperText, type InputProps, useEvent, useInput, useTranslate } from 'react-admin';
 
 import { CoverButton, FilePicker, UploadedImage } from './ImageTiles.tsx';
 import { useImageUpload } from './useImageUpload.ts';
@@ -19,6 +19,8 @@ export function ImageUploadInput({
   aspectRatio,
   maxCount = 1,
 }: ImageUploadInputProps): ReactElement {
+  const translate = useTranslate();
+  const [omittedFileNames, setOmittedFileNames] = useState<string[]>([]);
   const { field, fieldState, isRequired } = useInput({ source, validate });
   const isMultiple = maxCount > 1;
   const imageUrls: string[] = field.value ? [field.value].flat() : [];
@@ -28,7 +30,14 @@ export function ImageUploadInput({
   }
 
   const upload = useImageUpload(useEvent((imageUrl: string) => setImageUrls([...imageUrls, imageUrl])));
-  const errorMessage = upload.error?.message ?? fieldState.error?.message;
+  const omissionMessage = omittedFileNames.length > 0 ? translate('form.imagesOmitted', { maxCount, fileNames: omittedFileNames.join(', ') }) : undefined;
+  const errorMessage = upload.error?.message ?? fieldState.error?.message ?? omissionMessage;
+
+  function uploadFiles(files: File[]): void {
+    const remainingCount = maxCount - imageUrls.length;
+    setOmittedFileNames(files.slice(remainingCount).map(file => file.name));
+    upload.mutate(files.slice(0, remainingCount));
+  }
 
   return (
     <FormControl component="fieldset" error={errorMessage !== undefined}>
@@ -61,7 +70,7 @@ export function ImageUploadInput({
           <FilePicker
             isMultiple={isMultiple}
             isUploading={upload.isPending}
-            onPick={files => upload.mutate(files.slice(0, maxCount - imageUrls.length))}
+            onPick={uploadFiles}
           />
         )}
       </Box>

@@ -19,13 +19,17 @@ export function buildWordCondition(prefixColumn: string, searchText: string): Ex
   return sql`${sql.ref(prefixColumn)} @> split_words(${searchText})`;
 }
 
+export function findId(searchText: string): string | undefined {
+  return searchText.split(/[\s/?#]/).find(segment => z.regexes.guid.test(segment));
+}
+
 /** Reads `searchText` as a member's e-mail address, else as an id or a link that holds one, else as words. */
 export function buildSearchCondition(columns: SearchColumns, searchText: string): Expression<SqlBool> {
   if (z.regexes.email.test(searchText)) {
     return sql`${sql.ref(columns.userIdColumn)} = (SELECT id FROM users WHERE email = ${searchText.toLowerCase()})`;
   }
 
-  const id = searchText.split(/[\s/?#]/).find(segment => z.regexes.guid.test(segment));
+  const id = findId(searchText);
   if (id) {
     return sql`${id}::uuid IN (${sql.join(columns.idColumns.map(column => sql.ref(column)))})`;
   }

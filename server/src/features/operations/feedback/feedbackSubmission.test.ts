@@ -42,3 +42,25 @@ describe('POST /feedback', () => {
     expect(response.status).toBe(429);
   });
 });
+
+describe('POST /feedback with an Idempotency-Key', () => {
+  function postFeedback(api, message) {
+    return api.post('/feedback').set('Idempotency-Key', 'form-1').send({ message }).expect(204);
+  }
+
+  it('stores one message, with the text of the retry', async () => {
+    await postFeedback(visitorApi, 'Helo');
+
+    await postFeedback(visitorApi, 'Hello');
+
+    expect(await listFeedback()).toMatchObject([{ message: 'Hello' }]);
+  });
+
+  it("does not replace another sender's message", async () => {
+    await postFeedback((await createUser()).api, 'From a member');
+
+    await postFeedback(visitorApi, 'From a visitor');
+
+    expect(await listFeedback()).toHaveLength(2);
+  });
+});

@@ -1,3 +1,4 @@
+import { creationHeadersSchema } from '../../../http/idempotency.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { saveFeedback } from './feedbackSubmission.ts';
 import { feedbackInputSchema } from './schemas.ts';
@@ -9,8 +10,9 @@ export const feedbackRoutes = [
     method: 'post',
     path: '/feedback',
     access: 'public',
+    headers: creationHeadersSchema,
     body: feedbackInputSchema,
     response: { status: 204 },
-    handleRequest: (context, { body }) => saveFeedback(context, body),
+    handleRequest: (context, { headers, body }) => saveFeedback(context, body, headers['idempotency-key']),
   }),
 ];

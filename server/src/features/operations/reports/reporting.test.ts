@@ -129,3 +129,24 @@ describe("a member's repeated report", () => {
     expect(await listReports()).toHaveLength(2);
   });
 });
+
+describe('POST /reports with an Idempotency-Key', () => {
+  function postWithKey(api, target) {
+    return postReport(api, target).set('Idempotency-Key', 'form-1').expect(204);
+  }
+
+  it("stores a visitor's retried report once", async () => {
+    const target = await createTarget();
+
+    await Promise.all([postWithKey(visitorApi, target), postWithKey(visitorApi, target)]);
+
+    expect(await listReports()).toHaveLength(1);
+  });
+
+  it('stores a report for each target', async () => {
+    await postWithKey(visitorApi, await createTarget());
+    await postWithKey(visitorApi, await createTarget());
+
+    expect(await listReports()).toHaveLength(2);
+  });
+});

@@ -1,3 +1,4 @@
+import { createEntityOnce, VISITOR_SCOPE_ID } from '../../../http/idempotency.ts';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
@@ -24,17 +25,15 @@ async function assertTargetVisible(context: RequestContext, { targetType, target
 }
 
 /** A member has one open report for each target. A repeated report replaces its reason, and its note unless empty. */
-export async function submitReport(context: RequestContext, input: ReportInput): Promise<void> {
-  const { database, user, now, clientIp } = context;
+async function insertReport(context: RequestContext, id: string, input: ReportInput): Promise<void> {
+  const { database, user, now } = context;
   const { targetType, targetId, reason, note } = input;
-  if (!user) {
-    await consumeRateLimit(context, VISITOR_REPORT_LIMIT, clientIp);
-  }
 
   await assertTargetVisible(context, input);
   await database
     .insertInto('reports')
     .values({
+      id,
       targetType,
       [TARGET_COLUMNS[targetType]]: targetId,
       reporterId: user?.id,
@@ -49,4 +48,23 @@ export async function submitReport(context: RequestContext, input: ReportInput):
         .doUpdateSet(note ? { reason, note } : { reason }),
     )
     .execute();
+}
+
+async function updateOpenReport({ database }: RequestContext, id: string, { reason, note }: ReportInput): Promise<void> {
+  await database.updateTable('reports').set({ reason, note }).where('id', '=', id).where('resolvedAt', 'is', null).execute();
+}
+
+export async function submitReport(context: RequestContext, input: ReportInput, idempotencyKey: string | undefined): Promise<void> {
+  const { user, clientIp } = context;
+  if (!user) {
+    await consumeRateLimit(context, VISITOR_REPORT_LIMIT, clientIp);
+  }
+
+  await createEntityOnce(context, {
+    tableName: 'reports',
+    scopeId: `${user?.id ?? VISITOR_SCOPE_ID} ${input.targetId}`,
+    idempotencyKey,
+    createEntity: (transactionContext, id) => insertReport(transactionContext, id, input),
+    updateEntity: (transactionContext, id) => updateOpenReport(transactionContext, id, input),
+  });
 }

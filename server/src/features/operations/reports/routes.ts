@@ -1,3 +1,4 @@
+import { creationHeadersSchema } from '../../../http/idempotency.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { submitReport } from './reporting.ts';
 import { reportInputSchema } from './schemas.ts';
@@ -9,8 +10,9 @@ export const reportRoutes = [
     method: 'post',
     path: '/reports',
     access: 'public',
+    headers: creationHeadersSchema,
     body: reportInputSchema,
     response: { status: 204 },
-    handleRequest: (context, { body }) => submitReport(context, body),
+    handleRequest: (context, { headers, body }) => submitReport(context, body, headers['idempotency-key']),
   }),
 ];

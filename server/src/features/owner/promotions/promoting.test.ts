@@ -167,3 +167,24 @@ describe('the Idempotency-Key of POST /promotions', () => {
     expect(await getCoinBalance(owner)).toBe(0);
   });
 });
+
+describe('GET /promotions/outcome', () => {
+  it('returns the promotion that the key bought', async () => {
+    const { owner, store } = await createOwnerWithStore();
+    const promotion = await createPromotion(owner, store, { idempotencyKey: 'key-1' });
+
+    const response = await owner.api.get('/promotions/outcome?idempotencyKey=key-1');
+
+    expect(response.body).toEqual({ promotion });
+  });
+
+  it('returns null for a key that only another member used', async () => {
+    const { owner, store } = await createOwnerWithStore();
+    const { owner: otherOwner } = await createOwnerWithStore();
+    await createPromotion(owner, store, { idempotencyKey: 'key-1' });
+
+    const response = await otherOwner.api.get('/promotions/outcome?idempotencyKey=key-1');
+
+    expect(response.body).toEqual({ promotion: null });
+  });
+});

@@ -79,3 +79,7 @@ export function createPromotion(
     return (await findRepeatedPromotion(transaction, request)) ?? buyPromotion(transaction, request);
   });
 }
+
+export function findPromotionByKey({ database, user }: MemberContext, idempotencyKey: string): Promise<Promotion | undefined> {
+  return database.selectFrom('promotions').selectAll().where(eb => eb.and({ userId: user.id, idempotencyKey })).executeTakeFirst();
+}

@@ -1,9 +1,11 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { searchPromotedItems } from './promotedItems.ts';
-import { createPromotion } from './promoting.ts';
+import { createPromotion, findPromotionByKey } from './promoting.ts';
 import { getQuote } from './quotes.ts';
 import {
+  outcomeQuerySchema,
+  outcomeSchema,
   promotedItemSchema,
   promotedItemSearchSchema,
   promotionHeadersSchema,
@@ -23,6 +25,18 @@ export const promotionRoutes = [
     query: promotionTargetSchema,
     response: { status: 200, schema: quoteSchema },
     handleRequest: (context, { query }) => getQuote(context, query),
+  }),
+  defineRoute({
+    operationId: 'getPromotionOutcome',
+    summary: "Get the outcome of one of the caller's purchases whose response was lost",
+    method: 'get',
+    path: '/promotions/outcome',
+    access: 'member',
+    query: outcomeQuerySchema,
+    response: { status: 200, schema: outcomeSchema },
+    handleRequest: async (context, { query }) => ({
+      promotion: (await findPromotionByKey(context, query.idempotencyKey)) ?? null,
+    }),
   }),
   defineRoute({
     operationId: 'createPromotion',

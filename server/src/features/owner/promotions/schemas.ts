@@ -29,6 +29,14 @@ export const promotionSchema = promotionInputSchema
   })
   .meta({ id: 'Promotion' });
 
+export const outcomeQuerySchema = z.object({
+  idempotencyKey: z.string().regex(/^[ -~]{1,255}$/).meta({ description: 'The Idempotency-Key of the purchase.' }),
+});
+
+export const outcomeSchema = z.object({
+  promotion: promotionSchema.nullable().meta({ description: 'Null if no request with the key has spent coins.' }),
+});
+
 const itemPreviewSchema = itemSchema.pick({
   id: true,
   storeId: true,

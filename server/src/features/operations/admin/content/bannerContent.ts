@@ -38,7 +38,7 @@ export const bannerContent: ContentType<Selectable<Banners>, AdminBannerQuery, B
 
   findRow: (database, id) => database.selectFrom('banners').selectAll().where('id', '=', id).executeTakeFirst(),
 
-  async saveRow(transaction, { user, now }, { imageUrl, ...input }, currentBanner) {
+  async saveRow(transaction, { user, now }, { imageUrl, ...input }, id, currentBanner) {
     const startsAt = input.startsAt ?? now;
     if (input.endsAt <= startsAt) {
       throw createFieldError('endsAt', 'end_before_start', 'endsAt must be after startsAt');
@@ -51,7 +51,7 @@ export const bannerContent: ContentType<Selectable<Banners>, AdminBannerQuery, B
       ? transaction.updateTable('banners').set(columns).where('id', '=', currentBanner.id).returningAll()
       : transaction
           .insertInto('banners')
-          .values({ ...columns, createdAt: now })
+          .values({ ...columns, id, createdAt: now })
           .returningAll();
     return write.executeTakeFirstOrThrow();
   },

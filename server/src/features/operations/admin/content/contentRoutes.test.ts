@@ -26,7 +26,30 @@ describe.each([
 
     await editor.api.put(`/admin/api/${resource}/${entry.id}`).send(editedEntry).expect(200);
 
-    expect(await listAdminEntries(editor, resource)).toEqual([editedEntry]);
+    expect(await listAdminEntries(editor, resource)).toEqual([{ ...editedEntry, version: expect.any(String) }]);
+  });
+
+  it('creates one entry from requests with the same Idempotency-Key', async () => {
+    const admin = await createAdmin();
+    const input = await buildContentInput(admin, resource);
+    const postEntry = () => admin.api.post(`/admin/api/${resource}`).set('Idempotency-Key', 'form-1').send(input).expect(201);
+
+    await Promise.all([postEntry(), postEntry()]);
+
+    expect(await listAdminEntries(admin, resource)).toHaveLength(1);
+  });
+
+  it('refuses the second of two edits of the same version', async () => {
+    const admin = await createAdmin();
+    const { body: entry } = await postContent(admin, resource);
+    const putTitle = title =>
+      admin.api.put(`/admin/api/${resource}/${entry.id}`).query({ version: entry.version }).send({ ...entry, [titleField]: title });
+    await putTitle('First edit').expect(200);
+
+    const response = await putTitle('Second edit');
+
+    expect(response.body).toMatchObject({ status: 409, code: 'version_outdated' });
+    expect(await listAdminEntries(admin, resource)).toMatchObject([{ [titleField]: 'First edit' }]);
   });
 
   it("rejects a member's upload as the image", async () => {

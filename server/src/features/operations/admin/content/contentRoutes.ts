@@ -1,12 +1,18 @@
 import type { z } from 'zod';
 
 import type { Database, DatabaseTransaction } from '../../../../database/connection.ts';
-import { createNotFoundError } from '../../../../http/apiError.ts';
+import { computeSha256 } from '../../../../hashing.ts';
+import { runInTransaction } from '../../../../database/transactions.ts';
+import { createEntityOnce, creationHeadersSchema } from '../../../../http/idempotency.ts';
+import { versionQuerySchema } from './schemas.ts';
+import { ApiError, createNotFoundError } from '../../../../http/apiError.ts';
 import type { MemberContext } from '../../../../http/context.ts';
 import { createPageSchema, mapPage, type Page } from '../../../../http/pagination.ts';
 import { defineRoute, type Route } from '../../../../http/route.ts';
 import { idParamsSchema } from '../../../../input/queryParameters.ts';
 import { recordAction } from '../auditLog.ts';
+
+type Versioned<Entry> = Omit<Entry, 'version'> & { version: string };
 
 /** What differs between the kinds of content that administrators publish. */
 export interface ContentType<Row, Query, Input, Entry> {
@@ -17,13 +23,17 @@ export interface ContentType<Row, Query, Input, Entry> {
   targetType: 'news' | 'landmark' | 'banner';
   querySchema: z.ZodType<Query>;
   inputSchema: z.ZodType<Input>;
-  entrySchema: z.ZodType<Entry>;
+  entrySchema: z.ZodType<Versioned<Entry>>;
   listRows: (database: Database, query: Query) => Promise<Page<Row>>;
   findRow: (database: Database, id: string) => Promise<Row | undefined>;
-  /** Replaces `currentRow`, or inserts a row if it is absent. */
-  saveRow: (transaction: DatabaseTransaction, context: MemberContext, input: Input, currentRow?: Row) => Promise<Row>;
+  /** Replaces `currentRow`, or inserts a row with `id` if it is absent. */
+  saveRow: (transaction: DatabaseTransaction, context: MemberContext, input: Input, id: string, currentRow?: Row) => Promise<Row>;
   getTitle: (row: Row) => string;
-  toEntry: (context: MemberContext, row: Row) => Entry;
+  toEntry: (context: MemberContext, row: Row) => Omit<Entry, 'version'>;
+}
+
+function computeVersion(row: object): string {
+  return computeSha256(JSON.stringify(row));
 }
 
 /** Defines the list, get, create, update and delete routes of `contentType`. Each write is audited. */
@@ -31,7 +41,11 @@ export function defineContentRoutes<Row extends { id: string }, Query, Input, En
   contentType: ContentType<Row, Query, Input, Entry>,
 ): Route[] {
   const { entityName, path, tableName, targetType, querySchema, inputSchema, entrySchema } = contentType;
-  const { listRows, findRow, saveRow, getTitle, toEntry } = contentType;
+  const { listRows, findRow, saveRow, getTitle } = contentType;
+
+  function toEntry(context: MemberContext, row: Row): Versioned<Entry> {
+    return { ...contentType.toEntry(context, row), version: computeVersion(row) };
+  }
 
   async function getRow(database: Database, id: string): Promise<Row> {
     const row = await findRow(database, id);
@@ -50,11 +64,21 @@ export function defineContentRoutes<Row extends { id: string }, Query, Input, En
     context: MemberContext,
     action: 'create' | 'update' | 'delete',
     writeRow: (transaction: DatabaseTransaction) => Promise<Row>,
-  ): Promise<Entry> {
-    return context.database.transaction().execute(async transaction => {
+  ): Promise<Versioned<Entry>> {
+    return runInTransaction(context.database, async transaction => {
       const row = await writeRow(transaction);
       await recordAction(transaction, context, { action, targetType, targetId: row.id, targetTitle: getTitle(row) });
       return toEntry(context, row);
+    });
+  }
+
+  function updateEntry(context: MemberContext, id: string, input: Input, version?: string): Promise<Versioned<Entry>> {
+    return runAuditedWrite(context, 'update', async transaction => {
+      const row = await lockRow(transaction, id);
+      if (version !== undefined && version !== computeVersion(row)) {
+        throw new ApiError('version_outdated', `${entityName} ${id} has changed since version was read`);
+      }
+      return saveRow(transaction, context, input, id, row);
     });
   }
 
@@ -86,10 +110,18 @@ export function defineContentRoutes<Row extends { id: string }, Query, Input, En
       method: 'post',
       path,
       access: 'admin',
+      headers: creationHeadersSchema,
       body: inputSchema,
       response: { status: 201, schema: entrySchema },
-      handleRequest: (context, { body }) =>
-        runAuditedWrite(context, 'create', transaction => saveRow(transaction, context, body)),
+      handleRequest: (context, { headers, body }) =>
+        createEntityOnce(context, {
+          tableName,
+          scopeId: context.user.id,
+          idempotencyKey: headers['idempotency-key'],
+          createEntity: (transactionContext, id) =>
+            runAuditedWrite(transactionContext, 'create', transaction => saveRow(transaction, context, body, id)),
+          updateEntity: (transactionContext, id) => updateEntry(transactionContext, id, body),
+        }),
     }),
     defineRoute({
       operationId: `update${entityName}`,
@@ -98,12 +130,10 @@ export function defineContentRoutes<Row extends { id: string }, Query, Input, En
       path: `${path}/:id`,
       access: 'admin',
       params: idParamsSchema,
+      query: versionQuerySchema,
       body: inputSchema,
       response: { status: 200, schema: entrySchema },
-      handleRequest: (context, { params, body }) =>
-        runAuditedWrite(context, 'update', async transaction =>
-          saveRow(transaction, context, body, await lockRow(transaction, params.id)),
-        ),
+      handleRequest: (context, { params, query, body }) => updateEntry(context, params.id, body, query.version),
     }),
     defineRoute({
       operationId: `delete${entityName}`,

@@ -32,7 +32,7 @@ export const landmarkContent: ContentType<Selectable<Landmarks>, SearchQuery, La
 
   findRow: (database, id) => database.selectFrom('landmarks').selectAll().where('id', '=', id).executeTakeFirst(),
 
-  async saveRow(transaction, { user, now }, { name, guide, photos, coordinates, countryOverride }, currentLandmark) {
+  async saveRow(transaction, { user, now }, { name, guide, photos, coordinates, countryOverride }, id, currentLandmark) {
     const country = countryOverride ?? findCountry(coordinates);
     if (!country) {
       throw createFieldError(
@@ -52,7 +52,7 @@ export const landmarkContent: ContentType<Selectable<Landmarks>, SearchQuery, La
       ? transaction.updateTable('landmarks').set(columns).where('id', '=', currentLandmark.id).returningAll()
       : transaction
           .insertInto('landmarks')
-          .values({ ...columns, createdAt: now })
+          .values({ ...columns, id, createdAt: now })
           .returningAll();
     return write.executeTakeFirstOrThrow();
   },

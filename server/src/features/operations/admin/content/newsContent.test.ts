@@ -80,3 +80,15 @@ it('notifies nobody of an edit to a published article', async () => {
 
   expect(await receiveNotifications(subscriber)).toEqual([]);
 });
+
+it('notifies a subscriber once of an article whose publication is retried', async () => {
+  const admin = await createAdmin();
+  const subscriber = await createSubscriber();
+  const input = { kind: 'article', title: 'The book fair returns', body: 'Forty publishers attend.' };
+  const postArticle = () => admin.api.post('/admin/api/news').set('Idempotency-Key', 'form-1').send(input).expect(201);
+
+  await postArticle();
+  await postArticle();
+
+  expect(await receiveNotifications(subscriber)).toHaveLength(1);
+});

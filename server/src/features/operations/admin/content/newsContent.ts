@@ -39,7 +39,7 @@ export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, New
 
   findRow: (database, id) => database.selectFrom('newsPosts').selectAll().where('id', '=', id).executeTakeFirst(),
 
-  async saveRow(transaction, { user, now }, input, currentPost) {
+  async saveRow(transaction, { user, now }, input, id, currentPost) {
     const { kind, title, body, imageUrl, publishedAt } = input;
     const currentIds = currentPost ? [currentPost.imageId] : [];
     const columns = {
@@ -57,7 +57,7 @@ export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, New
       ? transaction.updateTable('newsPosts').set(columns).where('id', '=', currentPost.id).returningAll()
       : transaction
           .insertInto('newsPosts')
-          .values({ ...columns, createdAt: now })
+          .values({ ...columns, id, createdAt: now })
           .returningAll();
     const post = await write.executeTakeFirstOrThrow();
 

@@ -81,16 +81,20 @@ export const bannerInputSchema = z.object({
 export const adminNewsQuerySchema = searchQuerySchema.extend({ kind: newsKindSchema.optional() });
 export const adminBannerQuerySchema = newestFirstQuerySchema.extend({ placement: bannerPlacementSchema.optional() });
 
+export const versionQuerySchema = z.object({
+  version: z.string().max(64).optional().meta({ description: "The entry's `version` when it was read. The update is refused if the entry has changed." }),
+});
+
 export const adminNewsPostSchema = newsPostSchema
-  .extend({ videoUrl: z.string().nullable(), status: z.enum(['scheduled', 'published']) })
+  .extend({ videoUrl: z.string().nullable(), status: z.enum(['scheduled', 'published']), version: z.string() })
   .meta({ id: 'AdminNewsPost' });
 
 export const adminLandmarkSchema = landmarkSchema
-  .extend({ coordinates: z.string(), countryOverride: z.string().nullable() })
+  .extend({ coordinates: z.string(), countryOverride: z.string().nullable(), version: z.string() })
   .meta({ id: 'AdminLandmark' });
 
 export const adminBannerSchema = bannerSchema
-  .extend({ status: z.enum(['scheduled', 'active', 'expired']) })
+  .extend({ status: z.enum(['scheduled', 'active', 'expired']), version: z.string() })
   .meta({ id: 'AdminBanner' });
 
 export type NewsInput = z.infer<typeof newsInputSchema>;

@@ -68,6 +68,15 @@ describe('ratings', () => {
     expect(await listIds('ratings', { q: 'خدمه' })).toEqual([rating.id]);
   });
 
+  it("finds the ratings of a store's items by the store's id", async () => {
+    const { store, target } = await createRatingTarget('item');
+    const { target: otherTarget } = await createRatingTarget('item');
+    const rating = await createRating(target);
+    await createRating(otherTarget);
+
+    expect(await listIds('ratings', { q: store.id })).toEqual([rating.id]);
+  });
+
   it("finds a store's ratings by its id", async () => {
     const { target } = await createRatingTarget();
     const { target: otherTarget } = await createRatingTarget();

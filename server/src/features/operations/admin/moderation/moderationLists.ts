@@ -1,8 +1,10 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+
 import type { Database } from '../../../../database/connection.ts';
 import type { RequestContext } from '../../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
 import { buildCoverUrls } from '../../../platform/media/mediaUrls.ts';
-import { buildSearchCondition } from '../listSearch.ts';
+import { buildSearchCondition, findId } from '../listSearch.ts';
 import type { AdminRating, AdminRatingQuery, AdminStore, AdminStoreQuery } from './schemas.ts';
 
 const STORE_SEARCH_COLUMNS = {
@@ -36,6 +38,14 @@ export async function listStores(
   return mapPage(page, store => ({ ...store, ...buildCoverUrls(baseUrl, store.photoIds) }));
 }
 
+/** A store's id also finds the ratings of its items. */
+function buildRatingCondition(searchText: string): Expression<SqlBool> {
+  const condition = buildSearchCondition(RATING_SEARCH_COLUMNS, searchText);
+  const id = findId(searchText);
+  // Inside an OR, an array can use ratings_item_index, whereas IN (SELECT ...) scans the table.
+  return id ? sql`(${condition} OR ratings.item_id = ANY(ARRAY(SELECT id FROM items WHERE store_id = ${id})))` : condition;
+}
+
 export function listRatings(
   database: Database,
   { q, status, ...pageQuery }: AdminRatingQuery,
@@ -58,7 +68,7 @@ export function listRatings(
     query = query.where('ratings.status', '=', status);
   }
   if (q) {
-    query = query.where(buildSearchCondition(RATING_SEARCH_COLUMNS, q));
+    query = query.where(buildRatingCondition(q));
   }
   return fetchNewestFirstPage(query, 'ratings', pageQuery);
 }

@@ -44,6 +44,17 @@ test('hiding a reported rating removes it from the app and changes the average',
   await expect(page.getByLabel('Rated 5.0 out of 5. Ratings: 1').first()).toBeVisible();
 });
 
+test("the menu's report count is reloaded on navigation", async ({ page }) => {
+  await signInToConsole(page);
+  await openSection(page, 'Stores');
+  await page.route('**/admin/api/overview', route => route.fulfill({ json: { openReportCount: 42 } }));
+
+  await openSection(page, 'Reports');
+
+  await getButton(page, 'Open menu').click();
+  await expect(page.getByRole('navigation').getByRole('link', { name: 'Reports' })).toContainText('42');
+});
+
 test('a store named with a script tag is plain text in the console', async ({ page }) => {
   const store = await createPublishedStore(await createMember(), { name: SCRIPT_NAME });
 

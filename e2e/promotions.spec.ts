@@ -79,6 +79,21 @@ test('a retry after a lost response charges once', async ({ page, owner }) => {
   expect(await callApi('GET', '/me', { session: owner })).toMatchObject({ coinBalance: 50 });
 });
 
+test('a promotion whose response was lost is reported after a restart', async ({ page, owner }) => {
+  await buyCoins(owner);
+  await createPublishedStore(owner);
+  await launchApp(page, { session: owner });
+  await selectSevenDayPlan(page);
+  await page.route('**/promotions', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await getButton(page, 'Promote now for 50 coins').click();
+  await getButton(page, 'Try again').waitFor();
+
+  await relaunchApp(page);
+  await openStoreShortcut(page, 'Promote');
+
+  await expect(page.getByText('Your last promotion went through')).toBeVisible();
+});
+
 /** A position whose local time is hours from midnight, so that a test does not span two of its store's days. */
 function pickDaytimePosition() {
   const tokyo = { lat: 35.68, lng: 139.69 };

@@ -31,3 +31,7 @@ export function listRequestBodies(method, url) {
     .filter(request => request.url === url)
     .map(request => request.data && JSON.parse(request.data));
 }
+
+export function listIdempotencyKeys() {
+  return mockApi.history.post.map(request => request.headers['idempotency-key']);
+}

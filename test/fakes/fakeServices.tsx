@@ -26,10 +26,15 @@ export function createFakePermissions({ status = 'granted', answer = status } = 
 
 function createFakeTokenStorage() {
   let storedToken = null;
+  let unrevokedTokens = [];
   return {
     readToken: async () => storedToken,
     writeToken: async token => {
       storedToken = token;
+    },
+    readUnrevokedTokens: async () => unrevokedTokens,
+    writeUnrevokedTokens: async tokens => {
+      unrevokedTokens = tokens;
     },
   };
 }

@@ -22,6 +22,7 @@ export const en = {
   confirm: 'Delete for good',
   cancel: 'Keep my account',
   deleted: 'Your account has been deleted',
+  probablyDeleted: 'You are signed out, and your account has most likely been deleted',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -50,4 +51,5 @@ export const ar: ArabicStrings<typeof en> = {
   confirm: 'احذف نهائيًا',
   cancel: 'احتفظ بحسابي',
   deleted: 'تم حذف حسابك',
+  probablyDeleted: 'تم تسجيل خروجك، والأرجح أن حسابك قد حُذف',
 };

@@ -2,6 +2,8 @@ import type { ApiErrorCode } from '../../services/api/apiError';
 
 export const en: Record<ApiErrorCode, string> = {
   network_failure: 'Qareeb cannot be reached. Check your connection and try again.',
+  outcome_unknown: 'No answer arrived, so this may have gone through. Check your connection and try again.',
+  earlier_password_possible: 'Your earlier attempt may have worked. If so, your password is the one you chose then.',
   app_outdated: 'Update Qareeb to see this.',
   timeout: 'The server is taking too long. Try again.',
   malformed_request: 'The request could not be read. Try again.',
@@ -47,6 +49,8 @@ export const en: Record<ApiErrorCode, string> = {
 
 export const ar: typeof en = {
   network_failure: 'تعذّر الاتصال. تحقّق من الإنترنت وأعد المحاولة.',
+  outcome_unknown: 'لم يصلنا رد، وربما نُفّذ طلبك. تحقّق من الإنترنت وأعد المحاولة.',
+  earlier_password_possible: 'ربما نجحت محاولتك السابقة، فتكون كلمة مرورك هي التي اخترتها حينها.',
   app_outdated: 'حدّث تطبيق قريب لعرض هذا المحتوى.',
   timeout: 'تأخّر الخادم في الرد. أعد المحاولة.',
   malformed_request: 'تعذّرت قراءة الطلب. أعد المحاولة.',

@@ -54,6 +54,20 @@ describe('API client', () => {
     await expect(createClient().api.get('/me', {})).rejects.toMatchObject({ code: 'service_unavailable' });
   });
 
+  it('resolves the deletion of an entity that is already gone', async () => {
+    mockApi.onDelete('/items/item-1').reply(...createProblemReply(404, 'not_found'));
+
+    await expect(createClient().api.delete('/items/{id}', { path: { id: 'item-1' } })).resolves.toBeUndefined();
+  });
+
+  it("rejects a deletion that gets a proxy's 404 page", async () => {
+    mockApi.onDelete('/items/item-1').reply(404, '<h1>Not Found</h1>');
+
+    const request = createClient().api.delete('/items/{id}', { path: { id: 'item-1' } });
+
+    await expect(request).rejects.toMatchObject({ code: 'service_unavailable' });
+  });
+
   it('times out after 15 seconds', async () => {
     mockApi.onGet('/me').reply(rejectOnAbort);
     const onError = jest.fn();

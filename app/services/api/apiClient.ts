@@ -1,8 +1,10 @@
+import { noop } from '@tanstack/react-query';
 import axios from 'axios';
 import { createContext } from 'react';
 
 import type { PickedImage } from '../device/imagePicker/imagePicker';
 import { useRequiredContext } from '../useRequiredContext';
+import { ignoreErrorCode } from './apiError';
 import type { ApiInput, ApiPath, ApiResult, HttpMethod, Schemas } from './apiTypes';
 import { checkHealth } from './connectivity';
 import { createHttpTransport, type SessionCallbacks } from './httpTransport';
@@ -21,7 +23,11 @@ interface UploadOptions {
 }
 
 /** Typed by the OpenAPI file: `api.patch('/stores/{id}', { path: { id }, body })`. */
-export type ApiClient = { [Method in HttpMethod]: ApiMethod<Method> } & {
+export type ApiClient = { [Method in Exclude<HttpMethod, 'delete'>]: ApiMethod<Method> } & {
+  /** Also resolves if the entity is already gone, as after a lost response or a deletion on another device. */
+  delete: <Path extends ApiPath<'delete'>>(pathTemplate: Path, input: ApiInput<'delete', Path>) => Promise<void>;
+  /** Revokes a token that need not be the current one. Also resolves if it is already invalid. */
+  revokeToken: (token: string) => Promise<void>;
   uploadPhoto: (image: PickedImage, options: UploadOptions) => Promise<Schemas['Media']>;
   /** Resolves to whether the server answers, and updates the online flag. */
   checkConnection: () => Promise<boolean>;
@@ -49,6 +55,22 @@ export function createApiClient({ baseUrl, ...sessionCallbacks }: SessionCallbac
     };
   }
 
+  async function deleteEntity<Path extends ApiPath<'delete'>>(
+    pathTemplate: Path,
+    input: ApiInput<'delete', Path>,
+  ): Promise<void> {
+    await ignoreErrorCode(createApiMethod('delete')(pathTemplate, input), 'not_found');
+  }
+
+  async function revokeToken(token: string): Promise<void> {
+    const sendWithToken = createHttpTransport(axiosClient, {
+      ...sessionCallbacks,
+      getToken: () => token,
+      onTokenRejected: noop,
+    });
+    await ignoreErrorCode(sendWithToken({ method: 'post', url: '/auth/logout' }), 'unauthenticated');
+  }
+
   function uploadPhoto(image: PickedImage, { onProgress, signal }: UploadOptions): Promise<Schemas['Media']> {
     const formData = new FormData();
     formData.append('file', image);
@@ -66,7 +88,8 @@ export function createApiClient({ baseUrl, ...sessionCallbacks }: SessionCallbac
     post: createApiMethod('post'),
     put: createApiMethod('put'),
     patch: createApiMethod('patch'),
-    delete: createApiMethod('delete'),
+    delete: deleteEntity,
+    revokeToken,
     uploadPhoto,
     checkConnection: () => checkHealth(axiosClient),
   };

@@ -1,6 +1,6 @@
 // TanStack Query's onlineManager holds the one online flag. Only the server's health check sets it, so an unreachable
 // server counts as offline and a single failing route does not.
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { useSyncExternalStore } from 'react';
 
@@ -16,4 +16,15 @@ export async function checkHealth(axiosClient: AxiosInstance, timeoutMs = HEALTH
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+/** Calls `flushQueue` now, on each reconnection and on each return to the foreground, until unsubscribed. */
+export function subscribeToFlushTriggers(flushQueue: () => unknown): () => void {
+  flushQueue();
+  const unsubscribeFromFocus = focusManager.subscribe(isFocused => isFocused && flushQueue());
+  const unsubscribeFromOnline = onlineManager.subscribe(isOnline => isOnline && flushQueue());
+  return () => {
+    unsubscribeFromFocus();
+    unsubscribeFromOnline();
+  };
 }

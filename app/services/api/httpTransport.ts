@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
 
-import { ApiError, isConnectionError } from './apiError';
+import { ApiError, isConnectionError, UnsentWriteError } from './apiError';
 import type { Schemas } from './apiTypes';
 import { checkHealth } from './connectivity';
 
@@ -48,7 +48,7 @@ export function createHttpTransport(
   return async function sendRequest<Result>(request: AxiosRequestConfig): Promise<Result> {
     const token = getToken();
     if (isOfflineWrite(request) && !(await checkHealth(axiosClient, OFFLINE_WRITE_CHECK_TIMEOUT_MS))) {
-      throw new ApiError('network_failure', 'The write was not sent, because the server is unreachable');
+      throw new UnsentWriteError();
     }
 
     // axios's own timeout is unsuitable: on Android it includes upload time and is reported as a network error.

@@ -48,6 +48,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/offers': ['offer', 'claim', 'store', 'item'],
   '/offers/{id}': ['offer', 'claim', 'store', 'item'],
   '/promotions/items': ['promotion', 'item', 'store', 'offer'],
+  '/promotions/outcome': [],
   '/promotions/quote': ['promotion', 'wallet', 'store', 'item'],
   '/ratings': ['rating', 'block', 'profile'],
   '/ratings/summary': ['rating', 'profile'],

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
 import { spacing } from '../theme';
+import { useIsFormLocked } from './formLock';
 
 export interface FieldProps {
   label: string;
@@ -13,8 +14,11 @@ export interface FieldProps {
 
 /** Puts a label above a form control and its error below. */
 export function Field({ label, hint, errorMessage, children }: FieldProps & { children: ReactNode }): ReactElement {
+  const isLocked = useIsFormLocked();
+
   return (
-    <View style={styles.field}>
+    // A flattened view would be created when it is locked, which remounts the native input inside it.
+    <View style={[styles.field, isLocked && styles.locked]} collapsable={false}>
       <View style={styles.labelRow}>
         <Text variant="label">{label}</Text>
         {hint !== undefined && (
@@ -35,6 +39,7 @@ export function Field({ label, hint, errorMessage, children }: FieldProps & { ch
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  locked: { opacity: 0.6, pointerEvents: 'none' },
   labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

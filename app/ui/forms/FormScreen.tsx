@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-
 
 import { Screen, type ScreenProps } from '../Screen';
 import { spacing } from '../theme';
+import { useIsFormLocked } from './formLock';
 
 /** The space for the focused field's error message and the footer's padding. */
 const FOCUSED_FIELD_CLEARANCE = 76;
@@ -14,6 +15,7 @@ interface FormScreenProps extends ScreenProps {
 
 /** A screen that scrolls the focused field into view above the keyboard. */
 export function FormScreen({ scrollRef, footer, children, ...screenProps }: FormScreenProps): ReactElement {
+  const isLocked = useIsFormLocked();
   // The footer sits on the keyboard, and grows with an error notice or larger text.
   const [footerHeight, setFooterHeight] = useState(0);
   const measuredFooter = footer && (
@@ -28,7 +30,7 @@ export function FormScreen({ scrollRef, footer, children, ...screenProps }: Form
         ref={scrollRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isLocked && styles.locked]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -38,5 +40,6 @@ export function FormScreen({ scrollRef, footer, children, ...screenProps }: Form
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
+  locked: { pointerEvents: 'none' },
   footer: { gap: spacing.sm },
 });

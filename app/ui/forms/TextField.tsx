@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '../Icon';
 import { Field, type FieldProps } from './Field';
+import { useIsFormLocked } from './formLock';
 import { InputFrame } from './InputFrame';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -13,6 +14,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({ label, hint, errorMessage, icon, trailing, ...inputProps }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const isLocked = useIsFormLocked();
 
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage}>
@@ -20,6 +22,7 @@ export function TextField({ label, hint, errorMessage, icon, trailing, ...inputP
         {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           aria-label={label}
+          editable={!isLocked}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={inputProps.multiline && styles.multiline}

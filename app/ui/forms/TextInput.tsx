@@ -9,6 +9,7 @@ import {
 import { useIsRtl } from '../../i18n/language';
 import { useMaxFontScale } from '../fontScale';
 import { createThemedStyles, fonts, useTheme } from '../theme';
+import { useIsFormLocked } from './formLock';
 
 export type TextInputProps = NativeTextInputProps & {
   ref?: Ref<ComponentRef<typeof NativeTextInput>>;
@@ -25,10 +26,11 @@ const LEFT_TO_RIGHT_STYLE = Platform.select<TextStyle>({
 });
 
 /** An input without a frame, in the app's font and colours. */
-export function TextInput({ isLeftToRight, style, ...inputProps }: TextInputProps): ReactElement {
+export function TextInput({ isLeftToRight, style, onChangeText, ...inputProps }: TextInputProps): ReactElement {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const maxFontScale = useMaxFontScale(FONT_SIZE);
+  const isLocked = useIsFormLocked();
   // Unlike that of a Text, the alignment of a TextInput is physical.
   const textAlign = useIsRtl() ? 'right' : 'left';
 
@@ -40,6 +42,7 @@ export function TextInput({ isLeftToRight, style, ...inputProps }: TextInputProp
       selectionColor={colors.accent}
       keyboardAppearance={colorScheme}
       style={[styles.input, { textAlign }, isLeftToRight && LEFT_TO_RIGHT_STYLE, style]}
+      onChangeText={isLocked ? undefined : onChangeText}
       {...inputProps}
     />
   );

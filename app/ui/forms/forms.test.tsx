@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
+import { fillFields } from '../../../test/interactions';
 import { advanceTime } from '../../../test/launch';
 import { renderScreen } from '../../../test/renderScreen';
 import { ApiError } from '../../services/api/apiError';
@@ -72,6 +73,24 @@ describe('form', () => {
     await submitName('Jasmine');
 
     expect(saveValues).toHaveBeenCalledTimes(1);
+  });
+
+  it('ignores an edit during a save', async () => {
+    await renderForm(() => new Promise(() => {}));
+    await submitName('35');
+
+    await fillFields({ Name: '3,5' });
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('35');
+  });
+
+  it('accepts an edit after a failed save', async () => {
+    await renderForm(jest.fn().mockRejectedValue(new ApiError('timeout', '')));
+    await submitName('35');
+
+    await fillFields({ Name: '3,5' });
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('3,5');
   });
 
   it('closes after a save that succeeds on the second attempt', async () => {

@@ -1,9 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage, getFieldErrorMessage } from '../../i18n/errorMessages';
 import { ApiError } from '../../services/api/apiError';
+import { useSaveMutationKey } from './formLock';
 
 /** Maps an API field path to the form field that shows its error, where their names differ. */
 type FieldAliases<Values extends FieldValues> = Record<string, FieldPath<Values>>;
@@ -31,7 +33,7 @@ function setServerErrors<Values extends FieldValues>(
 }
 
 /**
- * Returns the handler that validates `form` and calls `saveValues`, once at a time.
+ * Returns the handler that validates `form` and calls `saveValues`, once at a time and with the fields locked.
  * If that rejects, the form keeps its values and shows the error beside each field and in its FormErrorNotice.
  */
 export function useFormSubmit<Values extends FieldValues>(
@@ -41,6 +43,12 @@ export function useFormSubmit<Values extends FieldValues>(
 ): () => Promise<void> {
   const { t, i18n } = useTranslation();
   const isSubmittingRef = useRef(false);
+  const saveMutation = useMutation({
+    mutationKey: useSaveMutationKey(),
+    mutationFn: (values: Values) => saveValues(values).catch(error => setServerErrors(form, error, fieldAliases)),
+    // The values can hold a password, which must not stay in the cache after the form closes.
+    gcTime: 0,
+  });
 
   useEffect(() => form.watch(() => form.clearErrors('root')).unsubscribe, [form]);
 
@@ -57,7 +65,7 @@ export function useFormSubmit<Values extends FieldValues>(
     }
     isSubmittingRef.current = true;
     await form.handleSubmit(
-      values => saveValues(values).catch(error => setServerErrors(form, error, fieldAliases)),
+      values => saveMutation.mutateAsync(values),
       () => {
         form.setError('root', { message: t('errors.validation_failed') });
         onInvalid?.();

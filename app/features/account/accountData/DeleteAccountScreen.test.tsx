@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
-import { mockApi } from '../../../../test/mockApi';
+import { createProblemReply, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
+import { readMemberValue, writeMemberValue } from '../../common/session/memberStorage';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 function renderDeletion(coinBalance = 0) {
@@ -70,6 +71,27 @@ describe('DeleteAccountScreen', () => {
     await answerConfirmation('Delete for good');
 
     expect(await services.tokenStorage.readToken()).toBeNull();
+  });
+
+  it("erases the member's drafts after the deletion", async () => {
+    mockApi.onDelete('/me').reply(204);
+    await writeMemberValue('user-1', 'draft.store.new', { name: 'Damascus Rose' });
+    await renderDeletion();
+
+    await answerConfirmation('Delete for good');
+
+    expect(await readMemberValue('user-1', 'draft.store.new')).toBeNull();
+  });
+
+  it('reports the probable deletion when the token is rejected after a lost response', async () => {
+    mockApi.onDelete('/me').networkErrorOnce();
+    mockApi.onDelete('/me').replyOnce(...createProblemReply(401, 'unauthenticated'));
+    await renderDeletion();
+    await answerConfirmation('Delete for good');
+
+    await pressControl('Delete for good');
+
+    expect(screen.getByText(/most likely been deleted/)).toBeOnTheScreen();
   });
 
   it('stays signed in when the deletion fails', async () => {

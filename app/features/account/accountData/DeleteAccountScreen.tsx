@@ -3,27 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { isolateLtr } from '../../../i18n/bidi';
-import { useApi } from '../../../services/api/apiClient';
 import { useApiQuery } from '../../../services/api/queries';
-import { useAppDispatch } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { ListGroup } from '../../../ui/ListGroup';
 import { Screen } from '../../../ui/Screen';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { showToast } from '../../../ui/toast';
-import { endSession } from '../../common/session/sessionSlices';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
 import { listOpenClaimWarnings } from '../../marketplace/claims/openClaimWarnings';
 import { useCoinBalance } from '../../owner/wallet/useCoinBalance';
 import { DeletionConsequences } from './DeletionConsequences';
 import { ExportDataRow } from './ExportDataRow';
+import { useDeleteAccount } from './useDeleteAccount';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const api = useApi();
-  const dispatch = useAppDispatch();
+  const deleteAccount = useDeleteAccount();
   const user = useCurrentUser();
   const coinBalance = useCoinBalance();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,13 +31,6 @@ export function DeleteAccountScreen(): ReactElement {
     coinBalance > 0
       ? t('accountData.confirmMessageWithCoins', { coinWarning: t('accountData.coinWarning', { count: coinBalance }) })
       : t('accountData.confirmMessage');
-
-  async function deleteAccount(): Promise<void> {
-    await api.delete('/me', {});
-    // This also closes the screen, since its route exists for members only.
-    dispatch(endSession());
-    showToast(t('accountData.deleted'));
-  }
 
   return (
     <Screen

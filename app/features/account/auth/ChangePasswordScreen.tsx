@@ -10,13 +10,20 @@ import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { PasswordField } from './PasswordField';
+import { usePasswordWrite } from './usePasswordWrite';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const sendPasswordWrite = usePasswordWrite();
   const form = useForm({ defaultValues: { currentPassword: '', newPassword: '' } });
-  const changePassword = useFormSubmit(form, async body => {
-    await api.put('/me/password', { body });
+  const changePassword = useFormSubmit(form, async ({ currentPassword, newPassword }) => {
+    await sendPasswordWrite({
+      password: newPassword,
+      sendRequest: () => api.put('/me/password', { body: { currentPassword, newPassword } }),
+      refusalCodes: ['validation_failed'],
+      confirmPassword: () => api.put('/me/password', { body: { currentPassword: newPassword, newPassword } }),
+    });
     showToast(t('auth.passwordChanged'));
   });
 

@@ -16,24 +16,33 @@ import { MailedCodeField } from './MailedCodeField';
 import { PasswordField } from './PasswordField';
 import { ResendCode } from './ResendCode';
 import { useAuthFlowExit } from './useAuthFlowExit';
+import { usePasswordWrite } from './usePasswordWrite';
 
 export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'ResetPassword'>): ReactElement {
   const { email } = route.params;
   const { t } = useTranslation();
   const api = useApi();
+  const sendPasswordWrite = usePasswordWrite();
   const dispatch = useAppDispatch();
   const form = useForm({ defaultValues: { code: '', password: '' } });
   useAuthFlowExit();
 
   const resetPassword = useFormSubmit(form, async ({ code, password }) => {
-    await api.post('/auth/reset', { body: { email, code, password } });
-    showToast(t('auth.passwordChanged'));
-    try {
+    async function signIn(): Promise<void> {
       dispatch(startSession(await api.post('/auth/login', { body: { email, password } })));
-    } catch {
-      // The code is used up, so this form cannot be submitted again.
-      navigation.popTo('SignIn');
     }
+
+    await sendPasswordWrite({
+      password,
+      async sendRequest() {
+        await api.post('/auth/reset', { body: { email, code, password } });
+        // The code is used up, so this form cannot be submitted again.
+        await signIn().catch(() => navigation.popTo('SignIn'));
+      },
+      refusalCodes: ['code_invalid'],
+      confirmPassword: signIn,
+    });
+    showToast(t('auth.passwordChanged'));
   });
 
   return (

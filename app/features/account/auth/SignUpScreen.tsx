@@ -17,16 +17,24 @@ import { ProviderButtons } from './ProviderButtons';
 import { QuestionLink } from './QuestionLink';
 import { useAuthFlowExit } from './useAuthFlowExit';
 import { useInitialProfile } from './useInitialProfile';
+import { usePasswordWrite } from './usePasswordWrite';
 
 export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const sendPasswordWrite = usePasswordWrite();
   const dispatch = useAppDispatch();
   const initialProfile = useInitialProfile();
   const form = useForm({ defaultValues: { displayName: '', email: '', password: '' } });
-  const signUp = useFormSubmit(form, async values => {
-    dispatch(startSession(await api.post('/auth/signup', { body: { ...values, ...initialProfile } })));
-  });
+  const signUp = useFormSubmit(form, ({ displayName, email, password }) =>
+    sendPasswordWrite({
+      password,
+      sendRequest: async () =>
+        dispatch(startSession(await api.post('/auth/signup', { body: { displayName, email, password, ...initialProfile } }))),
+      refusalCodes: ['email_taken'],
+      confirmPassword: async () => dispatch(startSession(await api.post('/auth/login', { body: { email, password } }))),
+    }),
+  );
   useAuthFlowExit({ opensVerification: true });
 
   return (

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../../test/fixtures/users';
 import { fillFields, pressControl } from '../../../../test/interactions';
-import { listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { listIdempotencyKeys, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { FeedbackScreen } from './FeedbackScreen';
 
@@ -46,6 +46,17 @@ describe('FeedbackScreen', () => {
     await submitFeedback({ 'Your message': '  ' });
 
     expect(listRequestBodies('post', '/feedback')).toEqual([]);
+  });
+
+  it('retries with the same Idempotency-Key', async () => {
+    mockApi.onPost('/feedback').networkError();
+    await renderScreen(FeedbackScreen);
+
+    await submitFeedback();
+    await pressControl('Send');
+
+    const [firstKey] = listIdempotencyKeys();
+    expect(listIdempotencyKeys()).toEqual([expect.any(String), firstKey]);
   });
 
   it('preserves the message after a failed send', async () => {

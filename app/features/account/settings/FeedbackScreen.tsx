@@ -7,6 +7,7 @@ import { isolateLtr } from '../../../i18n/bidi';
 import { useApi } from '../../../services/api/apiClient';
 import type { RequestBody } from '../../../services/api/apiTypes';
 import fieldLimits from '../../../services/api/fieldLimits.json';
+import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
 import { useIsTextLarge } from '../../../ui/fontScale';
 import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../../ui/forms/FormScreen';
@@ -42,12 +43,13 @@ function FeedbackIntroduction(): ReactElement {
 export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const header = useIdempotencyHeader();
   const user = useCurrentUser();
 
   const form = useForm<FeedbackValues>({ defaultValues: { topic: 'suggestion', message: '', contactEmail: '' } });
   const { field: topicField } = useController({ control: form.control, name: 'topic' });
   const submitForm = useFormSubmit(form, async values => {
-    await api.post('/feedback', { body: { ...values, contactEmail: values.contactEmail.trim() || undefined } });
+    await api.post('/feedback', { header, body: { ...values, contactEmail: values.contactEmail.trim() || undefined } });
     showToast(t('feedback.sent'));
   });
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useApi } from '../../../services/api/apiClient';
 import fieldLimits from '../../../services/api/fieldLimits.json';
+import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
 import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { FormTextField } from '../../../ui/forms/FormTextField';
@@ -17,11 +18,12 @@ import { ReportReasonField, type ReportValues } from './ReportReasonField';
 export function ReportScreen({ route }: StackScreenProps<'Report'>): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const header = useIdempotencyHeader();
   const { targetType, targetId } = route.params;
 
   const form = useForm<ReportValues>({ defaultValues: { reason: undefined, note: '' } });
   const submitForm = useFormSubmit(form, async values => {
-    await api.post('/reports', { body: { targetType, targetId, ...values } });
+    await api.post('/reports', { header, body: { targetType, targetId, ...values } });
     showToast(t('moderation.reportSent'));
   });
 

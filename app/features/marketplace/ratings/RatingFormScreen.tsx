@@ -15,6 +15,7 @@ import { FormTextField } from '../../../ui/forms/FormTextField';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
+import { useFormDraft } from '../../common/session/useFormDraft';
 import { HiddenRatingNotice } from './HiddenRatingNotice';
 import { useRatingSummary } from './ratingQueries';
 import { type RatingValues, StarsField } from './StarsField';
@@ -33,6 +34,7 @@ export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): Rea
     values: { stars: ownRating?.stars ?? 0, text: ownRating?.text ?? '' },
     resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });
+  useFormDraft(form, `rating.${target.targetId}`);
 
   /** An empty field must not erase a previous review that failed to load into it. */
   async function resolveText(typedText: string): Promise<string> {

@@ -17,6 +17,7 @@ import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { QueryView } from '../../../ui/states/QueryView';
 import { spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
+import { useFormDraft } from '../../common/session/useFormDraft';
 import { Review } from './Review';
 import { ReviewsSkeleton } from './ReviewsSkeleton';
 import { VisibilityHint } from './VisibilityHint';
@@ -32,6 +33,7 @@ export function ReplyFormScreen({ route }: StackScreenProps<'ReplyForm'>): React
     values: { text: ratingQuery.data?.reply?.text ?? '' },
     resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });
+  useFormDraft(form, `reply.${path.id}`);
   const submitForm = useFormSubmit(form, async body => {
     await api.put('/ratings/{id}/reply', { path, body });
     invalidateQueries();

@@ -17,6 +17,7 @@ import { showToast } from '../../../ui/toast';
 import { type FormPhoto, toFormPhotos, toPhotoUrls } from '../../common/photoUpload/formPhotos';
 import { retryFailedUploads } from '../../common/photoUpload/pendingUploads';
 import { PhotoField } from '../../common/photoUpload/PhotoField';
+import { useFormDraft } from '../../common/session/useFormDraft';
 import { AmountFields } from './AmountFields';
 import { getCountryCurrency } from './currencyLookup';
 
@@ -57,6 +58,7 @@ export function ItemForm({ title, store, item }: ItemFormProps): ReactElement {
   const form = useForm({ defaultValues });
   const { control } = form;
   const saveChanges = useChangeTracker(toRequestBody(defaultValues), ['price', 'currency']);
+  useFormDraft(form, `item.${store.id}.${item?.id ?? 'new'}`);
 
   const submitForm = useFormSubmit(form, async values => {
     const body = toRequestBody(values);

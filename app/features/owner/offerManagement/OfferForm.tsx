@@ -14,6 +14,7 @@ import { FormTextField } from '../../../ui/forms/FormTextField';
 import { SubmitButton } from '../../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { showToast } from '../../../ui/toast';
+import { useFormDraft } from '../../common/session/useFormDraft';
 import { DiscountFields } from './DiscountFields';
 import { LockedDiscount } from './LockedDiscount';
 import { createOfferFormValues, toOfferChanges, toOfferInput } from './offerFormValues';
@@ -36,6 +37,7 @@ export function OfferForm({ title, store, localDay, offer }: OfferFormProps): Re
   const invalidateQueries = useInvalidateQueries('offer');
   const form = useForm({ defaultValues: createOfferFormValues(store, localDay, offer) });
   const { control } = form;
+  useFormDraft(form, `offer.${store.id}.${offer?.id ?? 'new'}`);
 
   const submitForm = useFormSubmit(form, async values => {
     const { state, startDate } = offer

@@ -19,11 +19,16 @@ export function PromoteFooter({ planQuote, isOutdated, purchase }: PromoteFooter
   const navigation = useNavigation();
 
   // This precedes the balance check, because the unconfirmed request itself may have lowered the balance.
-  if (purchase.isUnconfirmed) {
+  if (purchase.retryAttempt) {
     return (
       <>
         <Notice tone="error" icon="cloud-off-outline" message={t('promotions.unconfirmed')} />
-        <Button label={t('common.retry')} icon="refresh" onPress={purchase.buyPromotion} />
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          isLoading={purchase.isPending}
+          onPress={purchase.retryAttempt}
+        />
       </>
     );
   }

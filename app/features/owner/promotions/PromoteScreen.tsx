@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { BalanceChip } from '../wallet/BalanceChip';
+import { EarlierPromotion } from './EarlierPromotion';
 import { ListingPreview } from './ListingPreview';
 import { PlanOption } from './PlanOption';
 import { PromoteFooter } from './PromoteFooter';
@@ -34,7 +35,11 @@ export function PromoteScreen({ route }: StackScreenProps<'Promote'>): ReactElem
     return (
       <Screen title={t('promotions.title')} headerActions={<BalanceChip />}>
         <ScrollView contentContainerStyle={styles.successContent}>
-          <PromotionSuccess promotion={purchase.promotion} storeId={selection.storeId} />
+          {purchase.dismissPromotion ? (
+            <EarlierPromotion promotion={purchase.promotion} onDismiss={purchase.dismissPromotion} />
+          ) : (
+            <PromotionSuccess promotion={purchase.promotion} storeId={selection.storeId} />
+          )}
         </ScrollView>
       </Screen>
     );

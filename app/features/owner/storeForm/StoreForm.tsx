@@ -8,6 +8,7 @@ import { FormErrorNotice } from '../../../ui/forms/FormErrorNotice';
 import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { spacing } from '../../../ui/theme';
+import { useFormDraft } from '../../common/session/useFormDraft';
 import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
 import { StoreFields } from './StoreFields';
 import { StoreFormButtons } from './StoreFormButtons';
@@ -24,6 +25,7 @@ export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement
   const storeSubmit = useStoreSubmit(form, store);
   const { scrollRef, contentRef, getFieldRef } = useScrollToFirstError(form);
   const { savedStore, pendingAction } = storeSubmit;
+  useFormDraft(form, `store.${savedStore?.id ?? 'new'}`);
 
   const footer = (
     <>

@@ -1,4 +1,4 @@
-import { noop, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../../services/api/apiClient';
@@ -6,6 +6,7 @@ import { useInvalidateQueries } from '../../../services/api/invalidation';
 import type { Billing } from '../../../services/device/billing/billing';
 import { showToast } from '../../../ui/toast';
 import { saveReceipt } from './receiptStorage';
+import { queueCancellation, useFlushCancellations } from './useCancellationQueue';
 import type { PricedPack } from './useCoinPacks';
 import { useFlushReceiptQueue } from './useReceiptQueue';
 
@@ -13,6 +14,7 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
   const { t } = useTranslation();
   const api = useApi();
   const flushQueue = useFlushReceiptQueue();
+  const flushCancellations = useFlushCancellations();
   const invalidateQueries = useInvalidateQueries('wallet');
 
   async function payForOrder(orderId: string, { packId }: PricedPack): Promise<void> {
@@ -30,10 +32,8 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
       showToast(t('wallet.outcomes.pending'), 'pending');
     } else {
       showToast(t(`wallet.outcomes.${result.status}`), 'error');
-      // If the request fails, the order expires as failed on the server.
-      await api
-        .post('/wallet/orders/{id}/cancel', { path: { id: orderId }, body: { reason: result.status } })
-        .catch(noop);
+      await queueCancellation(buyerId, { orderId, reason: result.status });
+      await flushCancellations(buyerId);
     }
   }
 

@@ -1,6 +1,6 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { subscribeToFlushTriggers } from '../../../services/api/connectivity';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
 import { useFlushReceiptQueue, useHasQueuedReceipts } from './useReceiptQueue';
 
@@ -17,13 +17,7 @@ export function useReceiptQueueSync(): void {
     if (verifiedUserId === null) {
       return;
     }
-    flushQueue();
-    const unsubscribeFromFocus = focusManager.subscribe(isFocused => isFocused && flushQueue());
-    const unsubscribeFromOnline = onlineManager.subscribe(isOnline => isOnline && flushQueue());
-    return () => {
-      unsubscribeFromFocus();
-      unsubscribeFromOnline();
-    };
+    return subscribeToFlushTriggers(flushQueue);
   }, [flushQueue, verifiedUserId]);
 
   useEffect(() => {

@@ -17,6 +17,14 @@ describe('nativeTokenStorage', () => {
     expect(await nativeTokenStorage.readToken()).toBe('token-1');
   });
 
+  it('retains the unrevoked tokens when the current token is deleted', async () => {
+    await nativeTokenStorage.writeUnrevokedTokens(['token-1']);
+
+    await nativeTokenStorage.writeToken(null);
+
+    expect(await nativeTokenStorage.readUnrevokedTokens()).toEqual(['token-1']);
+  });
+
   it('reads null after the token is deleted', async () => {
     await nativeTokenStorage.writeToken('token-1');
 

@@ -2,21 +2,25 @@ import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPasswor
 
 import type { TokenStorage } from './tokenStorage';
 
-const KEYCHAIN_SERVICE = 'com.qareeb.app.session';
+const SESSION_SERVICE = 'com.qareeb.app.session';
+const UNREVOKED_TOKENS_SERVICE = 'com.qareeb.app.unrevokedTokens';
+
+async function readSecret(service: string): Promise<string | null> {
+  const credentials = await getGenericPassword({ service });
+  return credentials ? credentials.password : null;
+}
+
+async function writeSecret(service: string, secret: string | null): Promise<void> {
+  if (secret === null) {
+    await resetGenericPassword({ service });
+  } else {
+    await setGenericPassword('bearer', secret, { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY });
+  }
+}
 
 export const nativeTokenStorage: TokenStorage = {
-  async readToken() {
-    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-    return credentials ? credentials.password : null;
-  },
-  async writeToken(token) {
-    if (token === null) {
-      await resetGenericPassword({ service: KEYCHAIN_SERVICE });
-    } else {
-      await setGenericPassword('bearer', token, {
-        service: KEYCHAIN_SERVICE,
-        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      });
-    }
-  },
+  readToken: () => readSecret(SESSION_SERVICE),
+  writeToken: token => writeSecret(SESSION_SERVICE, token),
+  readUnrevokedTokens: async () => JSON.parse((await readSecret(UNREVOKED_TOKENS_SERVICE)) ?? '[]'),
+  writeUnrevokedTokens: tokens => writeSecret(UNREVOKED_TOKENS_SERVICE, JSON.stringify(tokens)),
 };

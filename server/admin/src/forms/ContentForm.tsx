@@ -1,6 +1,17 @@
 import { Box, Card, Skeleton, Stack } from '@mui/material';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
-import { CreateBase, EditBase, Form, useEditContext, useNotify, useRedirect, useRefresh, useResourceContext, useSaveContext, useTranslate } from 'react-admin';
+import {
+  CreateBase,
+  EditBase,
+  Form,
+  useEditContext,
+  useNotify,
+  useRedirect,
+  useRefresh,
+  useResourceContext,
+  useSaveContext,
+  useTranslate,
+} from 'react-admin';
 import { useParams } from 'react-router-dom';
 
 import { hasErrorCode } from '../api/httpClient.ts';
@@ -24,7 +35,10 @@ function FormFields({ sideInputs, children }: ContentFormProps): ReactElement {
   useFormDraft();
 
   return (
-    <Box inert={isSaving} sx={{ display: 'grid', gridTemplateColumns: { xs: '100%', lg: '1fr 360px' }, alignItems: 'start', gap: 2 }}>
+    <Box
+      inert={isSaving}
+      sx={{ display: 'grid', gridTemplateColumns: { xs: '100%', lg: '1fr 360px' }, alignItems: 'start', gap: 2 }}
+    >
       <Stack component={Card} sx={{ gap: 2, p: 3 }}>
         {children}
       </Stack>

@@ -36,4 +36,3 @@ export function FormActions(): ReactElement {
     </Stack>
   );
 }
-

@@ -30,7 +30,10 @@ export function ImageUploadInput({
   }
 
   const upload = useImageUpload(useEvent((imageUrl: string) => setImageUrls([...imageUrls, imageUrl])));
-  const omissionMessage = omittedFileNames.length > 0 ? translate('form.imagesOmitted', { maxCount, fileNames: omittedFileNames.join(', ') }) : undefined;
+  const omissionMessage =
+    omittedFileNames.length > 0
+      ? translate('form.imagesOmitted', { maxCount, fileNames: omittedFileNames.join(', ') })
+      : undefined;
   const errorMessage = upload.error?.message ?? fieldState.error?.message ?? omissionMessage;
 
   function uploadFiles(files: File[]): void {
@@ -67,11 +70,7 @@ export function ImageUploadInput({
           </UploadedImage>
         ))}
         {imageUrls.length < maxCount && (
-          <FilePicker
-            isMultiple={isMultiple}
-            isUploading={upload.isPending}
-            onPick={uploadFiles}
-          />
+          <FilePicker isMultiple={isMultiple} isUploading={upload.isPending} onPick={uploadFiles} />
         )}
       </Box>
       <FormHelperText aria-live="polite">

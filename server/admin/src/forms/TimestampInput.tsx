@@ -25,6 +25,12 @@ export function TimestampInput({ validate = [], ...inputProps }: DateTimeInputPr
   }
 
   return (
-    <DateTimeInput id={id} parse={convertToTimestamp} validate={[validateCompleteness, validate].flat()} onChange={clearEmptiedValue} {...inputProps} />
+    <DateTimeInput
+      id={id}
+      parse={convertToTimestamp}
+      validate={[validateCompleteness, validate].flat()}
+      onChange={clearEmptiedValue}
+      {...inputProps}
+    />
   );
 }

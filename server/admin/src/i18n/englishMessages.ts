@@ -57,7 +57,8 @@ export const englishMessages = {
     makeCover: 'Make cover',
     imagesOmitted: 'The limit is %{maxCount} photos. Not added: %{fileNames}',
     draftRestored: 'Your unsaved changes have been restored',
-    conflict: 'This entry changed while you were editing. The form now shows its latest version with your changes on top. Check it and save again.',
+    conflict:
+      'This entry changed while you were editing. The form now shows its latest version with your changes on top. Check it and save again.',
   },
   moderation: {
     hideStore: 'Hide store',

@@ -1,6 +1,6 @@
-import { createEntityOnce, VISITOR_SCOPE_ID } from '../../../http/idempotency.ts';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
+import { createEntityOnce, VISITOR_SCOPE_ID } from '../../../http/idempotency.ts';
 import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
 import { getVisibleListing } from '../../marketplace/ratings/ratedListings.ts';
 import { getRating } from '../../marketplace/ratings/ratingQueries.ts';
@@ -50,11 +50,24 @@ async function insertReport(context: RequestContext, id: string, input: ReportIn
     .execute();
 }
 
-async function updateOpenReport({ database }: RequestContext, id: string, { reason, note }: ReportInput): Promise<void> {
-  await database.updateTable('reports').set({ reason, note }).where('id', '=', id).where('resolvedAt', 'is', null).execute();
+async function updateOpenReport(
+  { database }: RequestContext,
+  id: string,
+  { reason, note }: ReportInput,
+): Promise<void> {
+  await database
+    .updateTable('reports')
+    .set({ reason, note })
+    .where('id', '=', id)
+    .where('resolvedAt', 'is', null)
+    .execute();
 }
 
-export async function submitReport(context: RequestContext, input: ReportInput, idempotencyKey: string | undefined): Promise<void> {
+export async function submitReport(
+  context: RequestContext,
+  input: ReportInput,
+  idempotencyKey: string | undefined,
+): Promise<void> {
   const { user, clientIp } = context;
   if (!user) {
     await consumeRateLimit(context, VISITOR_REPORT_LIMIT, clientIp);

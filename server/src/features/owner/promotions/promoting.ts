@@ -80,6 +80,13 @@ export function createPromotion(
   });
 }
 
-export function findPromotionByKey({ database, user }: MemberContext, idempotencyKey: string): Promise<Promotion | undefined> {
-  return database.selectFrom('promotions').selectAll().where(eb => eb.and({ userId: user.id, idempotencyKey })).executeTakeFirst();
+export function findPromotionByKey(
+  { database, user }: MemberContext,
+  idempotencyKey: string,
+): Promise<Promotion | undefined> {
+  return database
+    .selectFrom('promotions')
+    .selectAll()
+    .where(eb => eb.and({ userId: user.id, idempotencyKey }))
+    .executeTakeFirst();
 }

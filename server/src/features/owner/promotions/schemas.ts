@@ -30,7 +30,10 @@ export const promotionSchema = promotionInputSchema
   .meta({ id: 'Promotion' });
 
 export const outcomeQuerySchema = z.object({
-  idempotencyKey: z.string().regex(/^[ -~]{1,255}$/).meta({ description: 'The Idempotency-Key of the purchase.' }),
+  idempotencyKey: z
+    .string()
+    .regex(/^[ -~]{1,255}$/)
+    .meta({ description: 'The Idempotency-Key of the purchase.' }),
 });
 
 export const outcomeSchema = z.object({

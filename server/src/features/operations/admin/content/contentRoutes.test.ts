@@ -32,7 +32,8 @@ describe.each([
   it('creates one entry from requests with the same Idempotency-Key', async () => {
     const admin = await createAdmin();
     const input = await buildContentInput(admin, resource);
-    const postEntry = () => admin.api.post(`/admin/api/${resource}`).set('Idempotency-Key', 'form-1').send(input).expect(201);
+    const postEntry = () =>
+      admin.api.post(`/admin/api/${resource}`).set('Idempotency-Key', 'form-1').send(input).expect(201);
 
     await Promise.all([postEntry(), postEntry()]);
 
@@ -43,7 +44,10 @@ describe.each([
     const admin = await createAdmin();
     const { body: entry } = await postContent(admin, resource);
     const putTitle = title =>
-      admin.api.put(`/admin/api/${resource}/${entry.id}`).query({ version: entry.version }).send({ ...entry, [titleField]: title });
+      admin.api
+        .put(`/admin/api/${resource}/${entry.id}`)
+        .query({ version: entry.version })
+        .send({ ...entry, [titleField]: title });
     await putTitle('First edit').expect(200);
 
     const response = await putTitle('Second edit');

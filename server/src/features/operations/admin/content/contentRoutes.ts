@@ -1,16 +1,16 @@
 import type { z } from 'zod';
 
 import type { Database, DatabaseTransaction } from '../../../../database/connection.ts';
-import { computeSha256 } from '../../../../hashing.ts';
 import { runInTransaction } from '../../../../database/transactions.ts';
-import { createEntityOnce, creationHeadersSchema } from '../../../../http/idempotency.ts';
-import { versionQuerySchema } from './schemas.ts';
+import { computeSha256 } from '../../../../hashing.ts';
 import { ApiError, createNotFoundError } from '../../../../http/apiError.ts';
 import type { MemberContext } from '../../../../http/context.ts';
+import { createEntityOnce, creationHeadersSchema } from '../../../../http/idempotency.ts';
 import { createPageSchema, mapPage, type Page } from '../../../../http/pagination.ts';
 import { defineRoute, type Route } from '../../../../http/route.ts';
 import { idParamsSchema } from '../../../../input/queryParameters.ts';
 import { recordAction } from '../auditLog.ts';
+import { versionQuerySchema } from './schemas.ts';
 
 type Versioned<Entry> = Omit<Entry, 'version'> & { version: string };
 
@@ -27,7 +27,13 @@ export interface ContentType<Row, Query, Input, Entry> {
   listRows: (database: Database, query: Query) => Promise<Page<Row>>;
   findRow: (database: Database, id: string) => Promise<Row | undefined>;
   /** Replaces `currentRow`, or inserts a row with `id` if it is absent. */
-  saveRow: (transaction: DatabaseTransaction, context: MemberContext, input: Input, id: string, currentRow?: Row) => Promise<Row>;
+  saveRow: (
+    transaction: DatabaseTransaction,
+    context: MemberContext,
+    input: Input,
+    id: string,
+    currentRow?: Row,
+  ) => Promise<Row>;
   getTitle: (row: Row) => string;
   toEntry: (context: MemberContext, row: Row) => Omit<Entry, 'version'>;
 }

@@ -32,7 +32,13 @@ export const landmarkContent: ContentType<Selectable<Landmarks>, SearchQuery, La
 
   findRow: (database, id) => database.selectFrom('landmarks').selectAll().where('id', '=', id).executeTakeFirst(),
 
-  async saveRow(transaction, { user, now }, { name, guide, photos, coordinates, countryOverride }, id, currentLandmark) {
+  async saveRow(
+    transaction,
+    { user, now },
+    { name, guide, photos, coordinates, countryOverride },
+    id,
+    currentLandmark,
+  ) {
     const country = countryOverride ?? findCountry(coordinates);
     if (!country) {
       throw createFieldError(

@@ -82,7 +82,11 @@ export const adminNewsQuerySchema = searchQuerySchema.extend({ kind: newsKindSch
 export const adminBannerQuerySchema = newestFirstQuerySchema.extend({ placement: bannerPlacementSchema.optional() });
 
 export const versionQuerySchema = z.object({
-  version: z.string().max(64).optional().meta({ description: "The entry's `version` when it was read. The update is refused if the entry has changed." }),
+  version: z
+    .string()
+    .max(64)
+    .optional()
+    .meta({ description: "The entry's `version` when it was read. The update is refused if the entry has changed." }),
 });
 
 export const adminNewsPostSchema = newsPostSchema

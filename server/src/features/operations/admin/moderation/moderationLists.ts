@@ -43,7 +43,9 @@ function buildRatingCondition(searchText: string): Expression<SqlBool> {
   const condition = buildSearchCondition(RATING_SEARCH_COLUMNS, searchText);
   const id = findId(searchText);
   // Inside an OR, an array can use ratings_item_index, whereas IN (SELECT ...) scans the table.
-  return id ? sql`(${condition} OR ratings.item_id = ANY(ARRAY(SELECT id FROM items WHERE store_id = ${id})))` : condition;
+  return id
+    ? sql`(${condition} OR ratings.item_id = ANY(ARRAY(SELECT id FROM items WHERE store_id = ${id})))`
+    : condition;
 }
 
 export function listRatings(

@@ -1,0 +1,61 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeBilling } from '../../../../test/fakes/fakeBilling';
+import { buildUser } from '../../../../test/fixtures/users';
+import { mockWalletApi } from '../../../../test/fixtures/wallet';
+import { pressControl } from '../../../../test/interactions';
+import { advanceTime } from '../../../../test/launch';
+import { listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { renderScreen } from '../../../../test/renderScreen';
+import { useCancellationQueueSync } from './useCancellationQueue';
+import { WalletScreen } from './WalletScreen';
+
+const CANCEL_URL = '/wallet/orders/order-1/cancel';
+
+function SyncedWallet() {
+  useCancellationQueueSync();
+  return <WalletScreen />;
+}
+
+function launchWallet(user = buildUser()) {
+  const billing = createFakeBilling({ purchase: async () => ({ status: 'cancelled' }) });
+  return renderScreen(SyncedWallet, { user, services: { billing } });
+}
+
+describe('a payment that is cancelled while offline', () => {
+  beforeEach(async () => {
+    mockWalletApi();
+    mockApi.onPost(CANCEL_URL).networkError();
+    mockApi.onHead('/health').networkError();
+    await launchWallet();
+    await pressControl(/^Buy 500 coins/);
+    mockApi.resetHistory();
+    mockApi.onHead('/health').reply(200);
+    mockApi.onPost(CANCEL_URL).reply(200, {});
+  });
+
+  it('is reported on reconnection', async () => {
+    act(() => onlineManager.setOnline(true));
+    await advanceTime();
+
+    expect(listRequestBodies('post', CANCEL_URL)).toEqual([{ reason: 'cancelled' }]);
+  });
+
+  it('is reported once across restarts', async () => {
+    screen.unmount();
+    await launchWallet();
+    screen.unmount();
+    await launchWallet();
+
+    expect(listRequestBodies('post', CANCEL_URL)).toEqual([{ reason: 'cancelled' }]);
+  });
+
+  it('is not reported by another account', async () => {
+    screen.unmount();
+
+    await launchWallet(buildUser({ id: 'user-2' }));
+
+    expect(listRequestBodies('post', CANCEL_URL)).toEqual([]);
+  });
+});

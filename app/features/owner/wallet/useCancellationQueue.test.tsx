@@ -23,12 +23,19 @@ function launchWallet(user = buildUser()) {
   return renderScreen(SyncedWallet, { user, services: { billing } });
 }
 
+/** A new process starts with the online flag set. */
+function relaunchWallet(user) {
+  screen.unmount();
+  onlineManager.setOnline(true);
+  return launchWallet(user);
+}
+
 describe('a payment that is cancelled while offline', () => {
   beforeEach(async () => {
     mockWalletApi();
     mockApi.onPost(CANCEL_URL).networkError();
-    mockApi.onHead('/health').networkError();
     await launchWallet();
+    mockApi.onHead('/health').networkError();
     await pressControl(/^Buy 500 coins/);
     mockApi.resetHistory();
     mockApi.onHead('/health').reply(200);
@@ -43,18 +50,14 @@ describe('a payment that is cancelled while offline', () => {
   });
 
   it('is reported once across restarts', async () => {
-    screen.unmount();
-    await launchWallet();
-    screen.unmount();
-    await launchWallet();
+    await relaunchWallet();
+    await relaunchWallet();
 
     expect(listRequestBodies('post', CANCEL_URL)).toEqual([{ reason: 'cancelled' }]);
   });
 
   it('is not reported by another account', async () => {
-    screen.unmount();
-
-    await launchWallet(buildUser({ id: 'user-2' }));
+    await relaunchWallet(buildUser({ id: 'user-2' }));
 
     expect(listRequestBodies('post', CANCEL_URL)).toEqual([]);
   });

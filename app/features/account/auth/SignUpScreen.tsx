@@ -30,7 +30,9 @@ export function SignUpScreen({ navigation }: StackScreenProps<'SignUp'>): ReactE
     sendPasswordWrite({
       password,
       sendRequest: async () =>
-        dispatch(startSession(await api.post('/auth/signup', { body: { displayName, email, password, ...initialProfile } }))),
+        dispatch(
+          startSession(await api.post('/auth/signup', { body: { displayName, email, password, ...initialProfile } })),
+        ),
       refusalCodes: ['email_taken'],
       confirmPassword: async () => dispatch(startSession(await api.post('/auth/login', { body: { email, password } }))),
     }),

@@ -14,6 +14,7 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'refund_decisions',
   'store_revisions',
   'text_index_version',
+  'time_zone_border_version',
 ];
 const ADMINISTRATOR_REFERENCES = ['admin_actions.admin_id', 'reports.resolved_by', 'store_revisions.actor_id'];
 

@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import createPrettyStream from 'pino-pretty';
 
 import { createApp } from '../src/app.ts';
+import { withMaintenanceConnection } from '../src/database/connection.ts';
 import { migrateDatabase } from '../src/database/migrator.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { createLogger } from '../src/logger.ts';
@@ -39,7 +40,7 @@ export async function startDevServer(config: DevConfig): Promise<RunningServer> 
     logger: createLogger('warn', createPrettyStream()),
   });
 
-  await migrateDatabase(dependencies);
+  await withMaintenanceConnection(config.DATABASE_URL, dependencies.logger, migrateDatabase);
   if (config.SEED_DEMO_DATA) {
     await seedDemoData(dependencies);
   }

@@ -9,7 +9,9 @@ import { createSharePageRouter } from './features/operations/publicPages/sharePa
 import { createMediaFileRouter } from './features/platform/media/mediaFileRouter.ts';
 import { createRequestContext } from './http/context.ts';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.ts';
+import { createLoadShedder, createRequestQueue, createRequestRateLimiter } from './http/requestLimits.ts';
 import { createRequestLogger } from './http/requestLogger.ts';
+import { createStallTimeout } from './http/stallTimeout.ts';
 import { routes } from './routeList.ts';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -19,6 +21,10 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(dependencies.logger));
   // Pages load same-origin resources only, and upgrading those would break a server that is reached over HTTP.
   app.use(helmet({ contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } }));
+  app.use(createRequestRateLimiter());
+  app.use(createRequestQueue());
+  app.use(createLoadShedder(dependencies.pool));
+  app.use(createStallTimeout());
   app.use(compression());
   app.use(express.json({ limit: '256kb' }));
 

@@ -5,6 +5,7 @@ import { readConfig } from './config.ts';
 const requiredEnvironment = {
   DATABASE_URL: 'postgres://qareeb@localhost/qareeb',
   PUBLIC_URL: 'https://api.example.com/',
+  TRUSTED_PROXIES: 'none',
   OPERATOR_NAME: 'Example GmbH',
   OPERATOR_EMAIL: 'support@example.com',
   SMTP_HOST: 'localhost',
@@ -23,6 +24,10 @@ describe('readConfig', () => {
 
   it('removes the trailing slash of PUBLIC_URL', () => {
     expect(readConfig(requiredEnvironment).PUBLIC_URL).toBe('https://api.example.com');
+  });
+
+  it('trusts no proxy when TRUSTED_PROXIES is none', () => {
+    expect(readConfig(requiredEnvironment).TRUSTED_PROXIES).toEqual([]);
   });
 
   it('rejects a TRUSTED_PROXIES entry that is not an IP address', () => {

@@ -12,11 +12,11 @@ const commonConfigSchema = databaseConfigSchema.extend({
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
+  // No default is safe: behind an unlisted proxy, all clients share one address and its limits.
   TRUSTED_PROXIES: z
-    .string()
-    .transform(list => list.split(',').map(address => address.trim()))
-    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or a subnet')))
-    .default([]),
+    .string('Not set. List the addresses or subnets of the reverse proxies, or set it to "none"')
+    .transform(list => (list === 'none' ? [] : list.split(',').map(address => address.trim())))
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or a subnet'))),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   OPERATOR_NAME: z.string(),
   OPERATOR_EMAIL: z.email(),

@@ -5,10 +5,19 @@ import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 
 const DATA_EXCEPTION_CLASS = '22';
 
 /** Omits an error's other properties: drivers attach row values, recipients and request bodies to them. */
-export function serializeError(error: Error & { code?: unknown }): Record<string, unknown> {
+export function serializeError(error: unknown): Record<string, unknown> {
+  if (!(error instanceof Error)) {
+    return { message: String(error) };
+  }
   const isDataException = error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS);
   const message = isDataException ? error.message.replace(/".*"/s, '[redacted]') : error.message;
-  return { type: error.name, message, code: error.code, stack: error.stack?.replace(error.message, () => message) };
+  return {
+    type: error.name,
+    message,
+    code: 'code' in error ? error.code : undefined,
+    stack: error.stack?.replace(error.message, () => message),
+    cause: error.cause instanceof Error ? serializeError(error.cause) : undefined,
+  };
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {

@@ -2,7 +2,7 @@ import type { Disk } from 'flydrive';
 
 import { createApp } from './app.ts';
 import { type Config, readConfig } from './config.ts';
-import { connectDatabase } from './database/connection.ts';
+import { connectDatabase, withMaintenanceConnection } from './database/connection.ts';
 import { migrateDatabase } from './database/migrator.ts';
 import type { Dependencies } from './dependencies.ts';
 import { runEntryPoint } from './environment.ts';
@@ -12,6 +12,9 @@ import { createDirectoryStorage, createS3Storage } from './integrations/mediaSto
 import { createReceiptVerifiers } from './integrations/receipts/receiptConfig.ts';
 import { createLogger } from './logger.ts';
 import { startServer, waitForShutdownSignal } from './server.ts';
+
+/** Shorter than the 30 seconds after which Kubernetes and ECS send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function createMediaStorage(config: Config): Promise<Disk> {
   if ('MEDIA_DIRECTORY' in config) {
@@ -52,15 +55,24 @@ async function createDependencies(config: Config): Promise<Dependencies> {
   };
 }
 
+/** A long job or a frozen database can block the shutdown. Another instance repeats an interrupted job. */
+function scheduleForcedExit({ logger }: Dependencies): void {
+  setTimeout(() => {
+    logger.error(`Shutdown did not finish in ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+}
+
 await runEntryPoint(async () => {
   const config = readConfig(process.env);
   const dependencies = await createDependencies(config);
-  await migrateDatabase(dependencies);
+  await withMaintenanceConnection(config.DATABASE_URL, dependencies.logger, migrateDatabase);
 
   const server = await startServer(createApp(dependencies), dependencies, { host: config.HOST, port: config.PORT });
   dependencies.logger.info({ url: server.url }, 'Server listening');
 
   await waitForShutdownSignal();
+  scheduleForcedExit(dependencies);
   await server.stopServer();
   await dependencies.pool.end();
 });

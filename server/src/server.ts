@@ -7,7 +7,20 @@ import { startPushServer, type UpgradeListener } from './features/content/notifi
 import { enqueueTimeZoneCorrectionIfOutdated } from './features/owner/storeManagement/timeZoneCorrection.ts';
 import { enqueueReindexIfOutdated } from './features/platform/textSearch/reindexing.ts';
 import { jobs } from './jobList.ts';
-import { startJobRunner } from './jobs/jobRunner.ts';
+import { startJobRunners } from './jobs/jobRunner.ts';
+
+const HTTP_TIMEOUTS = {
+  // Longer than a load balancer's usual 60 seconds, so that it never reuses a connection that is being closed.
+  keepAliveTimeout: 65_000,
+  headersTimeout: 70_000,
+  // Enough to receive the largest photo at 1 Mbit/s.
+  requestTimeout: 180_000,
+  connectionsCheckingInterval: 5000,
+};
+
+/** How long a shutdown waits for the requests in flight. */
+const DRAIN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 interface ListenAddress {
   host: string;
@@ -26,7 +39,7 @@ export async function startHttpServer(
   address: ListenAddress,
   handleUpgrade?: UpgradeListener,
 ): Promise<RunningServer> {
-  const httpServer = createServer(app).listen(address);
+  const httpServer = createServer(HTTP_TIMEOUTS, app).listen(address);
   if (handleUpgrade) {
     httpServer.on('upgrade', handleUpgrade);
   }
@@ -37,7 +50,11 @@ export async function startHttpServer(
     async stopServer() {
       // close() ends idle connections only, and a busy keep-alive connection would be served indefinitely.
       httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+      const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const drainTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
       await once(httpServer.close(), 'close');
+      clearInterval(idleTimer);
+      clearTimeout(drainTimer);
     },
   };
 }
@@ -52,14 +69,12 @@ export async function startServer(
   await enqueueTimeZoneCorrectionIfOutdated(dependencies.database);
   const pushServer = await startPushServer(dependencies);
   const httpServer = await startHttpServer(app, address, pushServer.handleUpgrade);
-  const stopJobRunner = startJobRunner(dependencies, jobs);
+  const stopJobRunners = startJobRunners(dependencies, jobs);
 
   return {
     url: httpServer.url,
     async stopServer() {
-      await pushServer.stopServer();
-      await httpServer.stopServer();
-      await stopJobRunner();
+      await Promise.all([pushServer.stopServer(), httpServer.stopServer(), stopJobRunners()]);
     },
   };
 }

@@ -32,6 +32,7 @@ beforeAll(async () => {
       HOST: url.hostname,
       PORT: url.port,
       PUBLIC_URL: url.origin,
+      TRUSTED_PROXIES: 'none',
       MEDIA_DIRECTORY: tmpdir(),
       OPERATOR_NAME: 'Qareeb Test',
       OPERATOR_EMAIL: 'support@example.com',

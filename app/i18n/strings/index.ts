@@ -30,6 +30,7 @@ export * as offline from './offline';
 export * as onboarding from './onboarding';
 export * as photos from './photos';
 export * as promotions from './promotions';
+export * as rateLimit from './rateLimit';
 export * as ratings from './ratings';
 export * as search from './search';
 export * as session from './session';

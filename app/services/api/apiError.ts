@@ -7,12 +7,19 @@ export type ApiErrorCode = Schemas['ErrorCode'] | ClientErrorCode;
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly fieldErrors: Schemas['FieldError'][];
+  readonly retryAfterSeconds?: number;
 
-  constructor(code: ApiErrorCode, detail: string, fieldErrors: Schemas['FieldError'][] = []) {
+  constructor(
+    code: ApiErrorCode,
+    detail: string,
+    fieldErrors: Schemas['FieldError'][] = [],
+    retryAfterSeconds?: number,
+  ) {
     super(detail);
     this.name = 'ApiError';
     this.code = code;
     this.fieldErrors = fieldErrors;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }
 

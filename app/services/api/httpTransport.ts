@@ -33,6 +33,7 @@ function toApiError(error: unknown, hasTimedOut: boolean): ApiError {
     problem?.code ?? 'service_unavailable',
     problem?.detail ?? `HTTP status ${status}`,
     problem?.errors,
+    problem?.retryAfterSeconds,
   );
 }
 

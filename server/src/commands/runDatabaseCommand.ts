@@ -1,5 +1,5 @@
 import { databaseConfigSchema } from '../config.ts';
-import { connectDatabase, type DatabaseConnection } from '../database/connection.ts';
+import { type DatabaseConnection, withMaintenanceConnection } from '../database/connection.ts';
 import { parseEnvironment, runEntryPoint } from '../environment.ts';
 import { createLogger } from '../logger.ts';
 
@@ -7,8 +7,6 @@ import { createLogger } from '../logger.ts';
 export function runDatabaseCommand(runCommand: (connection: DatabaseConnection) => Promise<void>): Promise<void> {
   return runEntryPoint(async () => {
     const { DATABASE_URL } = parseEnvironment(databaseConfigSchema, process.env);
-    const connection = connectDatabase(DATABASE_URL, createLogger('warn'));
-    await runCommand(connection);
-    await connection.pool.end();
+    await withMaintenanceConnection(DATABASE_URL, createLogger('warn'), runCommand);
   });
 }

@@ -1,3 +1,8 @@
+import pg from 'pg';
+
+const LOCK_NOT_AVAILABLE = '55P03';
+const QUERY_CANCELED = '57014';
+
 const SOCKET_ERROR_CODES = new Set([
   'ECONNREFUSED',
   'ECONNRESET',
@@ -26,4 +31,12 @@ export function isConnectionError(error: unknown): boolean {
     UNAVAILABLE_SQLSTATE_PATTERN.test(code) ||
     CONNECTION_MESSAGE_PATTERN.test(error.message)
   );
+}
+
+/** Whether `lock_timeout`, `statement_timeout` or pg's `query_timeout` ended a query. */
+export function isTimeoutError(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) {
+    return error.code === LOCK_NOT_AVAILABLE || error.code === QUERY_CANCELED;
+  }
+  return error instanceof Error && error.message === 'Query read timeout';
 }

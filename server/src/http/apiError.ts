@@ -17,6 +17,7 @@ export const problemSchema = z
     code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]).meta({ id: 'ErrorCode' }),
     detail: z.string(),
     errors: z.array(fieldErrorSchema).optional(),
+    retryAfterSeconds: z.int().optional().meta({ description: 'The value of the Retry-After header.' }),
   })
   .meta({ id: 'Problem' });
 

@@ -38,6 +38,7 @@ export const ERROR_STATUSES = {
   validation_failed: 422,
   credentials_invalid: 422,
   code_invalid: 422,
+  code_exhausted: 422,
   identity_token_invalid: 422,
   image_invalid: 422,
   store_incomplete: 422,

@@ -3,7 +3,7 @@ import { STATUS_CODES } from 'node:http';
 import type { NextFunction, Request, Response } from 'express';
 
 import { isDeadlockError, isDeletedRowError } from '../database/concurrencyErrors.ts';
-import { isConnectionError } from '../database/connectionErrors.ts';
+import { isConnectionError, isTimeoutError } from '../database/connectionErrors.ts';
 import { ApiError, type Problem } from './apiError.ts';
 import { ERROR_STATUSES } from './errorCodes.ts';
 
@@ -26,6 +26,9 @@ function toApiError(error: unknown): ApiError {
   }
   if (isDeadlockError(error)) {
     return new ApiError('service_unavailable', 'The request deadlocked in every attempt', { cause: error });
+  }
+  if (isTimeoutError(error)) {
+    return new ApiError('service_unavailable', 'A database query timed out', { cause: error });
   }
   if (isConnectionError(error)) {
     return new ApiError('service_unavailable', 'A dependency of the server is unreachable', { cause: error });
@@ -52,6 +55,13 @@ export function handleError(error: unknown, request: Request, response: Response
     response.set('Retry-After', String(retryAfterSeconds));
   }
 
-  const problem: Problem = { status, title: STATUS_CODES[status] ?? code, code, detail: message, errors: fieldErrors };
+  const problem: Problem = {
+    status,
+    title: STATUS_CODES[status] ?? code,
+    code,
+    detail: message,
+    errors: fieldErrors,
+    retryAfterSeconds,
+  };
   response.status(status).type('application/problem+json').json(problem);
 }

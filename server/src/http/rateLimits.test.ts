@@ -18,8 +18,10 @@ const createEmail = () => `${randomUUID()}@example.com`;
 const REQUESTS = {
   signUps: api => api.post('/auth/signup').send({ email: createEmail(), password, displayName: 'Reem' }),
   failedSignIns: (api, { email }) => api.post('/auth/login').send({ email, password }),
+  ipFailedSignIns: api => api.post('/auth/login').send({ email: createEmail(), password }),
   codeMails: (api, { email }) => api.post('/auth/forgot').send({ email }),
-  accountWrongCodes: (api, { email }) => api.post('/auth/reset').send({ email, password, code: '00000000' }),
+  accountWrongCodes: (api, { token }) =>
+    api.post('/auth/verify').auth(token, { type: 'bearer' }).send({ code: '000000' }),
   ipWrongCodes: api => api.post('/auth/reset').send({ email: createEmail(), password, code: '00000000' }),
   visits: (api, _owner, store) => api.post(`/stores/${store.id}/visit`).send({ deviceId: randomUUID() }),
   visitorReports: (api, _owner, store) =>
@@ -36,6 +38,7 @@ describe('a rate limit', () => {
   it.each([
     ['signUps', 100, HOUR],
     ['failedSignIns', 10, 15 * MINUTE],
+    ['ipFailedSignIns', 100, 15 * MINUTE],
     ['codeMails', 5, HOUR],
     ['accountWrongCodes', 10, DAY],
     ['ipWrongCodes', 50, DAY],

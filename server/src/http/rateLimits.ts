@@ -23,6 +23,11 @@ function createLimiter({ pool }: DatabaseConnection, rateLimit: RateLimit): Rate
   });
 }
 
+export function createRateLimitError({ name, maxCount, windowSeconds }: RateLimit, remainingMs: number): ApiError {
+  const detail = `Rate limit ${name} allows ${maxCount} in ${windowSeconds} seconds`;
+  return new ApiError('rate_limited', detail, { retryAfterSeconds: Math.ceil(remainingMs / 1000) });
+}
+
 /**
  * Counts one event for `key`, which is stored hashed, and throws `rate_limited` past `rateLimit.maxCount`.
  * It takes its own connection, so a call inside a transaction can exhaust the pool.
@@ -38,8 +43,7 @@ export async function consumeRateLimit(
     if (!(error instanceof RateLimiterRes)) {
       throw error;
     }
-    const detail = `Rate limit ${rateLimit.name} allows ${rateLimit.maxCount} in ${rateLimit.windowSeconds} seconds`;
-    throw new ApiError('rate_limited', detail, { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) });
+    throw createRateLimitError(rateLimit, error.msBeforeNext);
   }
 }
 
@@ -58,4 +62,23 @@ export async function limitFailedAttempts<Result>(
 
 export async function clearRateLimit(connection: DatabaseConnection, rateLimit: RateLimit, key: string): Promise<void> {
   await createLimiter(connection, rateLimit).delete(computeSha256(key));
+}
+
+/** Starts a new window for `key` with a count of 0. */
+export async function restartCounter(connection: DatabaseConnection, rateLimit: RateLimit, key: string): Promise<void> {
+  await createLimiter(connection, rateLimit).set(computeSha256(key), 0, rateLimit.windowSeconds);
+}
+
+export async function hasCounter(connection: DatabaseConnection, rateLimit: RateLimit, key: string): Promise<boolean> {
+  return (await createLimiter(connection, rateLimit).get(computeSha256(key))) !== null;
+}
+
+/** Returns the new count of `key`, for a caller that enforces `rateLimit.maxCount` itself. */
+export async function incrementCounter(
+  connection: DatabaseConnection,
+  rateLimit: RateLimit,
+  key: string,
+): Promise<number> {
+  const { consumedPoints } = await createLimiter(connection, rateLimit).penalty(computeSha256(key));
+  return consumedPoints;
 }

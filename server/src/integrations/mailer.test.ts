@@ -7,8 +7,11 @@ import { createSmtpMailer } from './mailer.ts';
 
 const MAIL = { to: 'reem@example.com', subject: 'Your code', text: '482913', html: '<p>482913</p>' };
 
-function refuseAddress(_address, _session, callback) {
-  callback(Object.assign(new Error('Refused by the test'), { responseCode: 550 }));
+function createRefusal(responseCode, message) {
+  return (addressOrStream, _session, callback) => {
+    addressOrStream.resume?.();
+    callback(Object.assign(new Error(message), { responseCode }));
+  };
 }
 
 async function sendMailThrough(serverHandlers) {
@@ -27,10 +30,21 @@ async function sendMailThrough(serverHandlers) {
 
 describe('the SMTP mailer', () => {
   it('reports a refused recipient as a permanent rejection', async () => {
-    expect(await sendMailThrough({ onRcptTo: refuseAddress })).toBe('rejected');
+    const outcome = await sendMailThrough({ onRcptTo: createRefusal(550, '5.1.1 User unknown') });
+
+    expect(outcome).toEqual({ status: 'rejected', responseCode: 550, enhancedStatus: '5.1.1' });
   });
 
-  it('throws for a refused sender, so that the job is retried', async () => {
-    await expect(sendMailThrough({ onMailFrom: refuseAddress })).rejects.toThrow('responseCode 550');
+  it.each([
+    ['onMailFrom', 550, 'Sender refused'],
+    ['onRcptTo', 451, '4.1.1 Try again later'],
+    ['onRcptTo', 550, 'relay not permitted'],
+    ['onRcptTo', 550, '5.1.0 Sender address rejected'],
+    ['onRcptTo', 554, '5.7.1 Relay access denied'],
+    ['onData', 554, 'Message rejected: Email address is not verified'],
+  ])('throws when %s answers %i %s, so that the job is retried', async (handlerName, responseCode, message) => {
+    const delivery = sendMailThrough({ [handlerName]: createRefusal(responseCode, message) });
+
+    await expect(delivery).rejects.toThrow(`responseCode ${responseCode}`);
   });
 });

@@ -7,9 +7,11 @@ export interface Mail {
   html: string;
 }
 
+type MailOutcome = { status: 'sent' } | { status: 'rejected'; responseCode?: number; enhancedStatus: string };
+
 export interface Mailer {
-  /** Resolves to 'rejected' when the SMTP server refuses the mail permanently, and throws when a retry can succeed. */
-  sendMail: (mail: Mail) => Promise<'sent' | 'rejected'>;
+  /** The status is 'rejected' when the recipient does not exist. Any other failure throws, because a retry can succeed. */
+  sendMail: (mail: Mail) => Promise<MailOutcome>;
 }
 
 export interface SmtpOptions {
@@ -23,9 +25,27 @@ export interface SmtpOptions {
 
 const SMTP_TIMEOUT_MS = 15_000;
 
-/** The codes of a refused recipient or message. Other failures, a refused sender too, last until an operator fixes them. */
-const MESSAGE_ERROR_CODES = ['EENVELOPE', 'EMESSAGE'];
-const BAD_COMMAND_SEQUENCE = 503;
+/** The enhanced status codes of a bad destination address. 5.1.0, 5.1.7 and 5.1.8 can refer to the sender's. */
+const BAD_RECIPIENT_STATUSES = ['5.1.1', '5.1.2', '5.1.3', '5.1.4', '5.1.6', '5.1.10'];
+const ENHANCED_STATUS_PATTERN = /^\d{3}[ -](\d\.\d+\.\d+)/;
+
+interface SmtpError {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+function handleSmtpError({ code, command, response = '', responseCode }: SmtpError): MailOutcome {
+  const enhancedStatus = ENHANCED_STATUS_PATTERN.exec(response)?.[1] ?? 'none';
+  if (command === 'RCPT TO' && BAD_RECIPIENT_STATUSES.includes(enhancedStatus)) {
+    return { status: 'rejected', responseCode, enhancedStatus };
+  }
+  // The original error is not the cause, because `response` can quote the recipient and this one is stored and logged.
+  throw new Error(
+    `SMTP delivery failed at ${command} with code ${code}, responseCode ${responseCode ?? 'none'} and enhancedStatus ${enhancedStatus}`,
+  );
+}
 
 export function createSmtpMailer({ host, port, security, user, password, from }: SmtpOptions): Mailer {
   const transport = createTransport({
@@ -42,23 +62,7 @@ export function createSmtpMailer({ host, port, security, user, password, from }:
   });
 
   return {
-    async sendMail(mail) {
-      try {
-        await transport.sendMail({ ...mail, from });
-        return 'sent';
-      } catch (error) {
-        const {
-          code = '',
-          command,
-          responseCode = 0,
-        } = error as { code?: string; command?: string; responseCode?: number };
-        const isMessageError = MESSAGE_ERROR_CODES.includes(code) && command !== 'MAIL FROM';
-        if (isMessageError && responseCode >= 500 && responseCode !== BAD_COMMAND_SEQUENCE) {
-          return 'rejected';
-        }
-        // The SMTP server's own message can quote the recipient, and the job queue stores and logs this one.
-        throw new Error(`SMTP delivery failed with code ${code} and responseCode ${responseCode}`, { cause: error });
-      }
-    },
+    sendMail: mail =>
+      transport.sendMail({ ...mail, from }).then((): MailOutcome => ({ status: 'sent' }), handleSmtpError),
   };
 }

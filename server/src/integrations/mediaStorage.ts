@@ -15,6 +15,13 @@ export interface S3Options {
 /** The AWS SDK has no timeout by default. Its three attempts end before the app's 15-second timeout. */
 const S3_TIMEOUTS = { connectionTimeout: 3000, requestTimeout: 4000, throwOnRequestTimeout: true };
 
+/** Some S3-compatible servers reject the CRC32 checksum that the AWS SDK sends by default. */
+const COMPATIBLE_SERVER_OPTIONS = {
+  forcePathStyle: true,
+  requestChecksumCalculation: 'WHEN_REQUIRED',
+  responseChecksumValidation: 'WHEN_REQUIRED',
+} as const;
+
 export function createDirectoryStorage(directory: string): Disk {
   return new Disk(new FSDriver({ location: path.resolve(directory), visibility: 'private' }));
 }
@@ -22,14 +29,13 @@ export function createDirectoryStorage(directory: string): Disk {
 export async function createS3Storage({ bucket, region, endpoint, ...credentials }: S3Options): Promise<Disk> {
   // The AWS SDK is large, so a server that stores media in a directory does not load it.
   const { S3Driver } = await import('flydrive/drivers/s3');
-  const forcePathStyle = endpoint !== undefined;
   return new Disk(
     new S3Driver({
       bucket,
       region,
       endpoint,
       credentials,
-      forcePathStyle,
+      ...(endpoint && COMPATIBLE_SERVER_OPTIONS),
       requestHandler: S3_TIMEOUTS,
       visibility: 'private',
       supportsACL: false,

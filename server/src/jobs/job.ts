@@ -10,6 +10,8 @@ export interface Job<Payload = unknown> {
   payloadSchema: z.ZodType<Payload>;
   /** A crontab pattern, in UTC, for a job that also runs on a schedule. */
   schedule?: string;
+  /** Such jobs have their own runner, so that a hanging SMTP server delays no other job. */
+  sendsMail?: boolean;
   runJob(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 

@@ -5,7 +5,8 @@ import { z } from 'zod';
 import { database, dependencies, logLines } from '../../test/testServer.ts';
 import { connectDatabase } from '../database/connection.ts';
 import { enqueueJob } from './job.ts';
-import { startJobRunner } from './jobRunner.ts';
+import { startJobRunner, startJobRunners } from './jobRunner.ts';
+import { JOB_CONCURRENCY } from './runnerOptions.ts';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
@@ -31,6 +32,20 @@ describe('the job runner', () => {
     await enqueueJob(database, job, {});
 
     await expect.poll(() => job.runJob, WAIT_OPTIONS).toHaveBeenCalledTimes(2);
+  });
+
+  it('runs another job while every mail job hangs', async () => {
+    let finishMailJobs;
+    const mailDelivery = new Promise(resolve => (finishMailJobs = resolve));
+    const mailJob = { name: 'mailJob', sendsMail: true, payloadSchema: z.unknown(), runJob: () => mailDelivery };
+    const otherJob = { name: 'otherJob', payloadSchema: z.unknown(), runJob: vi.fn() };
+    await Promise.all(Array.from({ length: 2 * JOB_CONCURRENCY }, () => enqueueJob(database, mailJob, {})));
+    await enqueueJob(database, otherJob, {});
+
+    onTestFinished(startJobRunners(dependencies, [mailJob, otherJob]));
+    onTestFinished(() => finishMailJobs());
+
+    await expect.poll(() => otherJob.runJob, WAIT_OPTIONS).toHaveBeenCalledOnce();
   });
 
   it('repeats the job of a runner whose heartbeat has stopped', async () => {

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { run, type WorkerEvents } from 'graphile-worker';
 
+import { connectDatabase, JOB_POOL_LIMITS } from '../database/connection.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from './job.ts';
 import { startRunnerHeartbeat } from './runnerHeartbeat.ts';
@@ -48,5 +49,17 @@ export function startJobRunner(dependencies: Dependencies, jobs: Job[]): () => P
   return async function stopJobRunner() {
     stopController.abort();
     await completion;
+  };
+}
+
+/** Starts one runner for mail and one for the other `jobs`, on a pool that requests do not share. */
+export function startJobRunners(dependencies: Dependencies, jobs: Job[]): () => Promise<void> {
+  const connection = connectDatabase(dependencies.databaseUrl, dependencies.logger, JOB_POOL_LIMITS);
+  const jobGroups = [jobs.filter(job => job.sendsMail), jobs.filter(job => !job.sendsMail)];
+  const stopFunctions = jobGroups.map(jobGroup => startJobRunner({ ...dependencies, ...connection }, jobGroup));
+
+  return async function stopJobRunners() {
+    await Promise.all(stopFunctions.map(stopJobRunner => stopJobRunner()));
+    await connection.pool.end();
   };
 }

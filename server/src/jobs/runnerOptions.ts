@@ -13,7 +13,8 @@ export function createRunnerOptions(dependencies: Dependencies, jobs: Job[]): Ru
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     logger: new WorkerLogger(
-      () => (level, message) => (level === 'error' ? logger.error(message) : logger.debug(message)),
+      () => (level, message, meta) =>
+        level === 'error' ? logger.error({ err: meta?.error }, message) : logger.debug(message),
     ),
     taskList: Object.fromEntries(
       jobs.map(job => [job.name, (payload: unknown) => job.runJob(dependencies, job.payloadSchema.parse(payload))]),

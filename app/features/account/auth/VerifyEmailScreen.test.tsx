@@ -39,13 +39,16 @@ describe('VerifyEmailScreen', () => {
     expect(onNavigate.mock.calls).toEqual([['GO_BACK', undefined]]);
   });
 
-  it('clears a wrong code and says why', async () => {
-    mockApi.onPost('/auth/verify').reply(...createProblemReply(422, 'code_invalid'));
+  it.each([
+    ['code_invalid', 'The code is wrong or has expired.'],
+    ['code_exhausted', 'Too many wrong tries. Ask for a new code.'],
+  ])('clears the code after %s and says why', async (errorCode, expectedMessage) => {
+    mockApi.onPost('/auth/verify').reply(...createProblemReply(422, errorCode));
     await renderVerifyEmail();
 
     await fillFields({ 'Verification code': '000000' });
 
-    expect(screen.getByText('The code is wrong or has expired.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(screen.getByLabelText('Verification code')).toHaveDisplayValue('');
   });
 

@@ -33,7 +33,7 @@ export function VerifyEmailScreen({ navigation }: StackScreenProps<'VerifyEmail'
     try {
       storeUser(await api.post('/auth/verify', { body }));
     } catch (error) {
-      if (hasErrorCode(error, 'code_invalid')) {
+      if (hasErrorCode(error, 'code_invalid') || hasErrorCode(error, 'code_exhausted')) {
         form.setValue('code', '');
       }
       throw error;

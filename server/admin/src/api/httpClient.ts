@@ -17,7 +17,11 @@ interface RequestOptions {
 function createHttpError(status: number, problem?: Schemas['Problem']): HttpError {
   const { translate } = i18nProviders[readLanguage()];
   const code = problem?.code ?? 'service_unavailable';
-  const message = translate(`errors.${code}`, { _: translate('errors.unexpected') });
+  const message = translate(`errors.${code}`, {
+    // Polyglot selects the plural form by `smart_count`.
+    smart_count: Math.ceil((problem?.retryAfterSeconds || 1) / 60),
+    _: translate('errors.unexpected'),
+  });
   const fieldMessages = (problem?.errors ?? []).map(({ path, code, limit }) => [
     path,
     translate(`fieldErrors.${code}`, { limit, _: translate('fieldErrors.invalid') }),

@@ -220,7 +220,9 @@ export const arabicMessages: typeof englishMessages = {
     service_unavailable: 'تعذّر الوصول إلى الخادم. تحقّق من اتصالك وحاول مجددًا.',
     credentials_invalid: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',
     validation_failed: 'راجع الحقول المعلَّمة.',
-    rate_limited: 'محاولات كثيرة. انتظر بضع دقائق ثم حاول مجددًا.',
+    rate_limited: ['قليل', 'دقيقة', 'دقيقتين', '%{smart_count} دقائق', '%{smart_count} دقيقة', '%{smart_count} دقيقة']
+      .map(duration => `محاولات كثيرة. حاول مجددًا بعد ${duration}.`)
+      .join(' |||| '),
     not_found: 'لم يعد هذا موجودًا.',
     version_outdated: 'لم يُحفظ: تغيّر هذا المحتوى.',
     image_invalid: 'اختر صورة بصيغة JPEG أو PNG أو WebP.',

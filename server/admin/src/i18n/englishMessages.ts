@@ -227,7 +227,8 @@ export const englishMessages = {
     service_unavailable: 'The server cannot be reached. Check your connection and try again.',
     credentials_invalid: 'The e-mail address or the password is wrong.',
     validation_failed: 'Check the marked fields.',
-    rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+    rate_limited:
+      'Too many attempts. Try again in 1 minute. |||| Too many attempts. Try again in %{smart_count} minutes.',
     not_found: 'This no longer exists.',
     version_outdated: 'Not saved: this entry has changed.',
     image_invalid: 'Choose a JPEG, PNG or WebP image.',

@@ -7,12 +7,13 @@ import { defineJob, enqueueJob } from '../../../jobs/job.ts';
 import { composeCodeMail } from './codeMail.ts';
 import { issueEmailCode } from './emailCodes.ts';
 
-/** Keyed by the recipient's address. */
+/** Keyed by the recipient's address, and for a password reset also by the client's IP address. */
 export const CODE_MAIL_LIMIT: RateLimit = { name: 'codeMails', maxCount: 5, windowSeconds: 60 * 60 };
 
 /** The job issues the code itself, so that the queue holds no code and a delayed mail carries an unexpired one. */
 export const codeMailJob = defineJob({
   name: 'sendCodeMail',
+  sendsMail: true,
   payloadSchema: z.object({ userId: z.uuid(), purpose: z.enum(['verify', 'reset']) }),
   async runJob(dependencies, { userId, purpose }) {
     const { database, mailer, logger } = dependencies;
@@ -26,8 +27,9 @@ export const codeMailJob = defineJob({
     }
 
     const code = await issueEmailCode(dependencies, recipient, purpose);
-    if ((await mailer.sendMail(composeCodeMail(recipient, purpose, code))) === 'rejected') {
-      logger.warn({ userId, purpose }, 'The SMTP server rejected a code mail permanently');
+    const outcome = await mailer.sendMail(composeCodeMail(recipient, purpose, code));
+    if (outcome.status === 'rejected') {
+      logger.warn({ userId, purpose, ...outcome }, 'The SMTP server rejected the recipient of a code mail');
     }
   },
 });

@@ -4,16 +4,12 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { computeSha256 } from '../../../hashing.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext, RequestContext } from '../../../http/context.ts';
-import { limitFailedAttempts, type RateLimit } from '../../../http/rateLimits.ts';
 import { generateDigitCode } from '../../../input/digitCodes.ts';
 import { MS_PER_MINUTE } from '../../../localTime.ts';
+import { MAX_ATTEMPT_COUNT } from './codeAttempts.ts';
 
 export const CODE_DIGIT_COUNTS: Record<EmailCodePurpose, number> = { verify: 6, reset: 8 };
 export const CODE_LIFETIME_MINUTES = 15;
-const MAX_ATTEMPT_COUNT = 5;
-
-const ACCOUNT_WRONG_CODE_LIMIT: RateLimit = { name: 'accountWrongCodes', maxCount: 10, windowSeconds: 24 * 60 * 60 };
-const IP_WRONG_CODE_LIMIT: RateLimit = { name: 'ipWrongCodes', maxCount: 50, windowSeconds: 24 * 60 * 60 };
 
 interface CodeAttempt {
   email: string;
@@ -59,62 +55,32 @@ export async function hasValidVerificationCode({ database, user, now }: MemberCo
   return (expiresAt ?? computeExpiry(createdAt)) > now && (attemptCount ?? 0) < MAX_ATTEMPT_COUNT;
 }
 
-/** Deletes the code and returns its user's id if `attempt` matches it; otherwise counts the attempt and returns `null`. */
-async function consumeCode(transaction: DatabaseTransaction, attempt: CodeAttempt, now: Date): Promise<string | null> {
-  const storedCode = await transaction
-    .selectFrom('users')
-    .innerJoin('emailCodes', 'emailCodes.userId', 'users.id')
-    .select(['userId', 'codeHash'])
-    .where('users.email', '=', attempt.email)
-    .where('emailCodes.email', '=', attempt.email)
-    .where('purpose', '=', attempt.purpose)
-    .where('expiresAt', '>', now)
-    .where('attemptCount', '<', MAX_ATTEMPT_COUNT)
-    .forUpdate()
-    .executeTakeFirst();
-  if (!storedCode) {
-    return null;
-  }
-
-  const primaryKey = { userId: storedCode.userId, purpose: attempt.purpose };
-  if (storedCode.codeHash !== computeSha256(attempt.code)) {
-    await transaction
-      .updateTable('emailCodes')
-      .set(eb => ({ attemptCount: eb('attemptCount', '+', 1) }))
-      .where(eb => eb.and(primaryKey))
-      .execute();
-    return null;
-  }
-
-  await transaction
-    .deleteFrom('emailCodes')
-    .where(eb => eb.and(primaryKey))
-    .execute();
-  return storedCode.userId;
-}
-
-/** Runs `applyChange` in the transaction that consumes the code, or throws `code_invalid`. */
-export async function redeemEmailCode(
-  context: RequestContext,
-  attempt: CodeAttempt,
+/**
+ * Runs `applyChange` in the transaction that deletes the code, or throws `code_invalid`.
+ * Call it through a limit of codeAttempts.ts.
+ */
+export function redeemEmailCode(
+  { database, now }: RequestContext,
+  { email, purpose, code }: CodeAttempt,
   applyChange: (transaction: DatabaseTransaction, userId: string) => Promise<unknown>,
 ): Promise<void> {
-  async function checkCode(): Promise<void> {
-    const isAccepted = await context.database.transaction().execute(async transaction => {
-      const userId = await consumeCode(transaction, attempt, context.now);
-      if (userId) {
-        await applyChange(transaction, userId);
-      }
-      return userId !== null;
-    });
+  return database.transaction().execute(async transaction => {
+    const { userId } = await transaction
+      .selectFrom('users')
+      .innerJoin('emailCodes', 'emailCodes.userId', 'users.id')
+      .select('userId')
+      .where('users.email', '=', email)
+      .where('emailCodes.email', '=', email)
+      .where('purpose', '=', purpose)
+      .where('codeHash', '=', computeSha256(code))
+      .where('expiresAt', '>', now)
+      .forUpdate()
+      .executeTakeFirstOrThrow(() => new ApiError('code_invalid', 'code is wrong, used or expired'));
 
-    // Thrown after the commit, so that the incremented attemptCount is not rolled back.
-    if (!isAccepted) {
-      throw new ApiError('code_invalid', `code is wrong, used, expired or past its ${MAX_ATTEMPT_COUNT} attempts`);
-    }
-  }
-
-  await limitFailedAttempts(context, IP_WRONG_CODE_LIMIT, context.clientIp, () =>
-    limitFailedAttempts(context, ACCOUNT_WRONG_CODE_LIMIT, attempt.email, checkCode),
-  );
+    await transaction
+      .deleteFrom('emailCodes')
+      .where(eb => eb.and({ userId, purpose }))
+      .execute();
+    await applyChange(transaction, userId);
+  });
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startSmtpSink } from '../../../../dev/smtpSink.ts';
 import { receiveMailedCode, signUpUser } from '../../../../test/factories/users.ts';
@@ -72,8 +72,8 @@ describe('verification mail', () => {
     expect(smtpSink.listMail(member.email)).toMatchObject([{ subject: expectedSubject }]);
   });
 
-  it('is sent again after a temporary SMTP failure', async () => {
-    refuseNextMail(451);
+  it.each([451, 554])('is sent again after the SMTP server refused the message with %i', async responseCode => {
+    refuseNextMail(responseCode);
     const member = await signUpUser();
     await runQueuedJobs();
 
@@ -82,14 +82,15 @@ describe('verification mail', () => {
     expect(smtpSink.listMail(member.email)).toHaveLength(1);
   });
 
-  it('is not sent again after a permanent rejection', async () => {
-    refuseNextMail(550);
+  it('is not sent again to a rejected recipient', async () => {
+    const sendMailSpy = vi.spyOn(dependencies.mailer, 'sendMail').mockResolvedValue({ status: 'rejected' });
+    onTestFinished(() => sendMailSpy.mockRestore());
     await signUpUser();
     await runQueuedJobs();
 
     await runQueuedJobs();
 
-    expect(onMail).toHaveBeenCalledOnce();
+    expect(sendMailSpy).toHaveBeenCalledOnce();
   });
 });
 
@@ -124,7 +125,17 @@ describe('POST /auth/verify', () => {
 
     const response = await postCode(member, '482913');
 
-    expect(response.body.code).toBe('code_invalid');
+    expect(response.body.code).toBe('code_exhausted');
+  });
+
+  it('accepts a new code after many attempts at an exhausted one', async () => {
+    const member = await signUpWithCode('482913');
+    await Promise.all(Array.from({ length: 12 }, () => postCode(member, '000000')));
+    await member.api.post('/auth/verify/resend').expect(204);
+
+    const response = await postCode(member, await receiveMailedCode(member.email));
+
+    expect(response.body.emailVerified).toBe(true);
   });
 
   it('rejects a used code', async () => {

@@ -6,6 +6,7 @@ import type { MemberContext } from '../../../http/context.ts';
 import { consumeRateLimit } from '../../../http/rateLimits.ts';
 import { getUser } from '../users/profile.ts';
 import type { User } from '../users/schemas.ts';
+import { limitVerificationAttempts } from './codeAttempts.ts';
 import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
 import { hasValidVerificationCode, redeemEmailCode } from './emailCodes.ts';
 
@@ -17,7 +18,7 @@ export function createEmailTakenError(): ApiError {
   return new ApiError('email_taken', 'email already belongs to an account');
 }
 
-/** Call it before consuming CODE_MAIL_LIMIT, so that refused requests cannot block the account's password reset. */
+/** Call it before consuming CODE_MAIL_LIMIT, so that refused requests cannot block the account's own mails. */
 export async function assertEmailAvailable(database: Database, email: string): Promise<void> {
   const account = await database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
   if (account) {
@@ -26,8 +27,10 @@ export async function assertEmailAvailable(database: Database, email: string): P
 }
 
 export async function verifyEmail(context: MemberContext, code: string): Promise<User> {
-  await redeemEmailCode(context, { email: context.user.email, purpose: 'verify', code }, (transaction, userId) =>
-    transaction.updateTable('users').set({ emailVerified: true }).where('id', '=', userId).execute(),
+  await limitVerificationAttempts(context, () =>
+    redeemEmailCode(context, { email: context.user.email, purpose: 'verify', code }, (transaction, userId) =>
+      transaction.updateTable('users').set({ emailVerified: true }).where('id', '=', userId).execute(),
+    ),
   );
   return getUser(context.database, context.user.id);
 }

@@ -88,7 +88,7 @@ describe('POST /auth/reset', () => {
 
     const response = await postReset(email, code);
 
-    expect(response.body.code).toBe('code_invalid');
+    expect(response.body.code).toBe('code_exhausted');
   });
 
   it('rejects a used code', async () => {

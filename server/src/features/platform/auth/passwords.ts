@@ -2,16 +2,22 @@ import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2'
 
 import { createFieldError } from '../../../http/apiError.ts';
 import type { MemberContext, RequestContext } from '../../../http/context.ts';
-import { consumeRateLimit } from '../../../http/rateLimits.ts';
+import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
+import { buildClientEmailKey, limitResetAttempts, restartResetAttempts } from './codeAttempts.ts';
 import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
 import { redeemEmailCode } from './emailCodes.ts';
 import type { ChangePasswordInput, ResetPasswordInput } from './schemas.ts';
 import { clearFailedSignIns } from './sessions.ts';
 import { transferUnverifiedAccount } from './unverifiedAccounts.ts';
 
-/** Responds, and counts towards the limit, in the same way whether or not `email` has an account. */
+/** Twice what one client may request, so that one client cannot use up a recipient's mails. */
+const RESET_MAIL_LIMIT: RateLimit = { ...CODE_MAIL_LIMIT, name: 'resetMails', maxCount: 2 * CODE_MAIL_LIMIT.maxCount };
+
+/** Responds, and counts towards the limits, in the same way whether or not `email` has an account. */
 export async function requestPasswordReset(context: RequestContext, email: string): Promise<void> {
-  await consumeRateLimit(context, CODE_MAIL_LIMIT, email);
+  await consumeRateLimit(context, CODE_MAIL_LIMIT, buildClientEmailKey(context, email));
+  await consumeRateLimit(context, RESET_MAIL_LIMIT, email);
+  await restartResetAttempts(context, email);
 
   const user = await context.database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
   if (user) {
@@ -23,12 +29,14 @@ export async function resetPassword(
   context: RequestContext,
   { email, code, password }: ResetPasswordInput,
 ): Promise<void> {
-  await redeemEmailCode(context, { email, purpose: 'reset', code }, async (transaction, userId) => {
-    const passwordHash = await hashPassword(password);
-    await transferUnverifiedAccount(transaction, userId);
-    await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-    await transaction.deleteFrom('authTokens').where('userId', '=', userId).execute();
-  });
+  await limitResetAttempts(context, email, () =>
+    redeemEmailCode(context, { email, purpose: 'reset', code }, async (transaction, userId) => {
+      const passwordHash = await hashPassword(password);
+      await transferUnverifiedAccount(transaction, userId);
+      await transaction.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
+      await transaction.deleteFrom('authTokens').where('userId', '=', userId).execute();
+    }),
+  );
   await clearFailedSignIns(context, email);
 }
 

@@ -6,12 +6,14 @@ import { issueBearerToken } from '../../../http/authentication.ts';
 import type { MemberContext, RequestContext } from '../../../http/context.ts';
 import { clearRateLimit, consumeRateLimit, limitFailedAttempts, type RateLimit } from '../../../http/rateLimits.ts';
 import { getUser } from '../users/profile.ts';
+import { buildClientEmailKey } from './codeAttempts.ts';
 import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
 import { assertEmailAvailable, createEmailTakenError } from './emailVerification.ts';
 import type { Session, SignInInput, SignUpInput } from './schemas.ts';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'signUps', maxCount: 100, windowSeconds: 60 * 60 };
 const FAILED_SIGN_IN_LIMIT: RateLimit = { name: 'failedSignIns', maxCount: 10, windowSeconds: 15 * 60 };
+const IP_FAILED_SIGN_IN_LIMIT: RateLimit = { name: 'ipFailedSignIns', maxCount: 100, windowSeconds: 15 * 60 };
 
 export async function createSession(database: Database, userId: string, now: Date): Promise<Session> {
   return { token: await issueBearerToken(database, userId, now), user: await getUser(database, userId) };
@@ -56,21 +58,16 @@ async function verifyCredentials(database: Database, { email, password }: SignIn
   throw createCredentialsError();
 }
 
-function buildSignInLimitKey({ clientIp }: RequestContext, email: string): string {
-  return `${email} ${clientIp}`;
-}
-
 export function clearFailedSignIns(context: RequestContext, email: string): Promise<void> {
-  return clearRateLimit(context, FAILED_SIGN_IN_LIMIT, buildSignInLimitKey(context, email));
+  return clearRateLimit(context, FAILED_SIGN_IN_LIMIT, buildClientEmailKey(context, email));
 }
 
 export async function signIn(context: RequestContext, credentials: SignInInput): Promise<Session> {
   const { email } = credentials;
-  const passwordHash = await limitFailedAttempts(
-    context,
-    FAILED_SIGN_IN_LIMIT,
-    buildSignInLimitKey(context, email),
-    () => verifyCredentials(context.database, credentials),
+  const passwordHash = await limitFailedAttempts(context, IP_FAILED_SIGN_IN_LIMIT, context.clientIp, () =>
+    limitFailedAttempts(context, FAILED_SIGN_IN_LIMIT, buildClientEmailKey(context, email), () =>
+      verifyCredentials(context.database, credentials),
+    ),
   );
 
   return context.database.transaction().execute(async transaction => {

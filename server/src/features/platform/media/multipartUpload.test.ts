@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -32,6 +33,18 @@ describe('the temporary file of POST /media', () => {
     const directory = await stubTemporaryDirectory();
 
     await member.api.post('/media').attach('file', bytes, 'photo.jpg');
+
+    await expect.poll(() => readdir(directory)).toEqual([]);
+  });
+
+  it('is removed when the disk becomes full', async () => {
+    const member = await createUser();
+    const directory = await stubTemporaryDirectory();
+    const diskError = Object.assign(new Error('ENOSPC'), { code: 'ENOSPC', syscall: 'write' });
+    const writeSpy = vi.spyOn(fs, 'write').mockImplementation((...writeArguments) => writeArguments.at(-1)(diskError));
+    onTestFinished(() => writeSpy.mockRestore());
+
+    await member.api.post('/media').attach('file', JPEG, 'photo.jpg').expect(503);
 
     await expect.poll(() => readdir(directory)).toEqual([]);
   });

@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { finished } from 'node:stream';
 import { promisify } from 'node:util';
 
@@ -9,21 +12,30 @@ import { ApiError } from '../../../http/apiError.ts';
 
 export const MAX_FILE_BYTES = 15 * 1024 * 1024;
 
-// A temporary file takes no memory while the upload waits to be decoded.
-const parseMultipartBody = promisify(
-  multer({ storage: multer.diskStorage({}), limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } }).single('file'),
-);
+/** A temporary file takes no memory while the upload waits to be decoded. */
+function saveMultipartFile(request: Request, response: Response, filePath: string): Promise<void> {
+  const storage = multer.diskStorage({
+    destination: (_request, _file, callback) => callback(null, path.dirname(filePath)),
+    filename: (_request, _file, callback) => callback(null, path.basename(filePath)),
+  });
+  const parseBody = multer({ storage, limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 0 } }).single('file');
+  return promisify(parseBody)(request, response);
+}
 
 function removeFileAfterResponse(request: Request, response: Response, filePath: string): void {
   finished(response, () => {
-    rm(filePath).catch(error => request.log.error({ err: error }, 'Failed to remove the temporary file of an upload'));
+    rm(filePath, { force: true }).catch(error =>
+      request.log.error({ err: error }, 'Failed to remove the temporary file of an upload'),
+    );
   });
 }
 
 /** `file` is the path of a temporary file, which exists until the response has ended. */
 export async function readUploadedFile(request: Request, response: Response): Promise<{ file?: string }> {
+  // multer neither removes nor names the partial file of a failed write, so the path is chosen here.
+  const filePath = path.join(tmpdir(), `qareeb-upload-${randomUUID()}`);
   try {
-    await parseMultipartBody(request, response);
+    await saveMultipartFile(request, response, filePath);
   } catch (cause) {
     if (cause instanceof multer.MulterError && cause.code === 'LIMIT_FILE_SIZE') {
       throw new ApiError('image_too_large', `file exceeds ${MAX_FILE_BYTES} bytes`, { cause });
@@ -32,11 +44,10 @@ export async function readUploadedFile(request: Request, response: Response): Pr
       throw new ApiError('service_unavailable', 'Failed to write file to the temporary directory', { cause });
     }
     throw new ApiError('malformed_request', 'Expected multipart/form-data with a single part named file', { cause });
+  } finally {
+    removeFileAfterResponse(request, response, filePath);
   }
 
-  if (request.file) {
-    removeFileAfterResponse(request, response, request.file.path);
-  }
   if (request.file?.size === 0) {
     throw new ApiError('image_invalid', 'file is empty');
   }

@@ -1,8 +1,9 @@
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { visitorApi } from '../../../../test/apiClient.ts';
 import { createUser } from '../../../../test/factories/users.ts';
+import { dependencies, logLines } from '../../../../test/testServer.ts';
 
 function createImage(width, height) {
   return sharp({ create: { width, height, channels: 3, background: 'coral' } });
@@ -86,6 +87,35 @@ describe('POST /media', () => {
     const response = await member.api.post('/media').send({});
 
     expect(response.body.errors).toEqual([{ path: 'file', code: 'required' }]);
+  });
+});
+
+describe('POST /media on a full disk', () => {
+  /** Returns the names of the files that the upload began to write. */
+  async function failUpload() {
+    const { mediaStorage } = dependencies;
+    const writeFile = mediaStorage.put.bind(mediaStorage);
+    const putSpy = vi.spyOn(mediaStorage, 'put').mockImplementationOnce(async fileName => {
+      await writeFile(fileName, 'partial');
+      throw new Error('Cannot write file', { cause: Object.assign(new Error('No space left'), { code: 'ENOSPC' }) });
+    });
+    onTestFinished(() => putSpy.mockRestore());
+    await uploadFile(await createImage(40, 30).jpeg().toBuffer());
+    return putSpy.mock.calls.map(([fileName]) => fileName);
+  }
+
+  it('leaves neither size behind', async () => {
+    const fileNames = await failUpload();
+
+    await expect
+      .poll(() => Promise.all(fileNames.map(fileName => dependencies.mediaStorage.exists(fileName))))
+      .toEqual([false, false]);
+  });
+
+  it('logs the cause', async () => {
+    await failUpload();
+
+    expect(JSON.parse(logLines[0]).err.cause.code).toBe('ENOSPC');
   });
 });
 

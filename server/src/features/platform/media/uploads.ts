@@ -18,9 +18,13 @@ export async function saveImage(dependencies: Dependencies, uploaderId: string, 
     .executeTakeFirstOrThrow();
 
   const fileNames = getMediaFileNames(mediaId);
+  const writes = [mediaStorage.put(fileNames.photo, photo), mediaStorage.put(fileNames.thumbnail, thumbnail)];
   try {
-    await Promise.all([mediaStorage.put(fileNames.photo, photo), mediaStorage.put(fileNames.thumbnail, thumbnail)]);
+    await Promise.all(writes);
   } catch (cause) {
+    await Promise.allSettled(writes);
+    // The response does not wait for a storage that may be down. The pruning job deletes any file that remains.
+    void Promise.allSettled(Object.values(fileNames).map(fileName => mediaStorage.delete(fileName)));
     throw new ApiError('service_unavailable', `Media storage failed to write media ${mediaId}`, { cause });
   }
   return mediaId;

@@ -1,6 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 
+import pLimit from 'p-limit';
 import { type WebSocket, WebSocketServer } from 'ws';
 
 import type { Dependencies } from '../../../../dependencies.ts';
@@ -10,6 +11,9 @@ import { startHeartbeat } from './heartbeat.ts';
 import { CLOSE_CODES, PUSH_PATH } from './protocol.ts';
 
 export const AUTHENTICATION_TIMEOUT_MS = 10_000;
+
+/** Sockets bypass the limits on requests, and many that connect at once must not occupy the database pool. */
+const TOKEN_LOOKUP_CONCURRENCY = 2;
 
 /** closeTimeout bounds how long an unreachable client delays a shutdown. */
 const SOCKET_OPTIONS = { noServer: true, path: PUSH_PATH, maxPayload: 16 * 1024, closeTimeout: 2000 };
@@ -25,6 +29,7 @@ export async function startPushServer(dependencies: Dependencies): Promise<PushS
   const { database, logger, settings } = dependencies;
   const webSocketServer = new WebSocketServer(SOCKET_OPTIONS);
   const connections: Connections = new Map();
+  const limitTokenLookups = pLimit(TOKEN_LOOKUP_CONCURRENCY);
 
   function acceptSocket(socket: WebSocket, request: IncomingMessage): void {
     const baseUrl = settings.publicUrl ?? `http://${request.headers.host}`;
@@ -34,7 +39,8 @@ export async function startPushServer(dependencies: Dependencies): Promise<PushS
     socket.once('close', () => clearTimeout(timer));
     socket.once('message', (data: Buffer) => {
       clearTimeout(timer);
-      authenticateSocket(database, connections, { socket, baseUrl, pushToken: data.toString() }).catch(error => {
+      const connection = { socket, baseUrl, pushToken: data.toString() };
+      limitTokenLookups(() => authenticateSocket(database, connections, connection)).catch(error => {
         logger.error({ err: error }, 'Push token lookup failed');
         socket.close(CLOSE_CODES.serverError);
       });

@@ -1,3 +1,5 @@
+import { Console } from 'node:console';
+
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
@@ -6,6 +8,7 @@ import { postReset, postSignIn, requestResetCode } from '../test/factories/crede
 import { createUser, signUpUser } from '../test/factories/users.ts';
 import { createDevReceipt, postReceipt } from '../test/factories/wallet.ts';
 import { database, dependencies, logLines, onMail, runQueuedJobs } from '../test/testServer.ts';
+import { redirectConsoleErrors } from './logger.ts';
 
 const POSITION = { lat: 52.516274, lng: 13.377704 };
 const POSITION_PATTERN = /52\.516274|13\.377704/;
@@ -65,6 +68,15 @@ describe('the log of a server error', () => {
 });
 
 describe('the log', () => {
+  it("receives a library's console.trace as one JSON line", () => {
+    const libraryConsole = new Console(process.stderr);
+    redirectConsoleErrors(dependencies.logger, libraryConsole);
+
+    libraryConsole.trace(new Error('Worker failed'));
+
+    expect(logLines.map(line => JSON.parse(line).msg)).toEqual([expect.stringContaining('Worker failed')]);
+  });
+
   it('omits a correct, a wrong and an unparsable password', async () => {
     const { email } = await signUpUser({ password: 'correct horse' });
 

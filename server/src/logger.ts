@@ -1,3 +1,5 @@
+import { format as formatValues } from 'node:util';
+
 import pg from 'pg';
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 
@@ -22,4 +24,10 @@ export function serializeError(error: unknown): Record<string, unknown> {
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
+}
+
+/** graphile-worker and Express write some failures to the console as plain text, whatever logger they are given. */
+export function redirectConsoleErrors(logger: Logger, target: Console = console): void {
+  target.warn = (...values) => logger.warn(formatValues(...values));
+  target.error = (...values) => logger.error(formatValues(...values));
 }

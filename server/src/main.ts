@@ -10,7 +10,7 @@ import { createIdentityVerifiers } from './integrations/identity/identityVerifie
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createDirectoryStorage, createS3Storage } from './integrations/mediaStorage.ts';
 import { createReceiptVerifiers } from './integrations/receipts/receiptConfig.ts';
-import { createLogger } from './logger.ts';
+import { createLogger, redirectConsoleErrors } from './logger.ts';
 import { startServer, waitForShutdownSignal } from './server.ts';
 
 /** Shorter than the 30 seconds after which Kubernetes and ECS send SIGKILL. */
@@ -66,6 +66,7 @@ function scheduleForcedExit({ logger }: Dependencies): void {
 await runEntryPoint(async () => {
   const config = readConfig(process.env);
   const dependencies = await createDependencies(config);
+  redirectConsoleErrors(dependencies.logger);
   await withMaintenanceConnection(config.DATABASE_URL, dependencies.logger, migrateDatabase);
 
   const server = await startServer(createApp(dependencies), dependencies, { host: config.HOST, port: config.PORT });

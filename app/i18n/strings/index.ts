@@ -34,6 +34,7 @@ export * as rateLimit from './rateLimit';
 export * as ratings from './ratings';
 export * as search from './search';
 export * as session from './session';
+export * as specialHours from './specialHours';
 export * as storeDetail from './storeDetail';
 export * as storeForm from './storeForm';
 export * as stores from './stores';

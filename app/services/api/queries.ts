@@ -14,6 +14,7 @@ import {
 
 import { useApi } from './apiClient';
 import type { ApiInput, ApiPath, ApiResult } from './apiTypes';
+import { computeStatusRefetchInterval } from './openStatusExpiry';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -49,7 +50,10 @@ export function useApiQuery<Path extends QueryPath>(
     queryKey: [pathTemplate, input],
     queryFn: input ? ({ signal }) => api.get(pathTemplate, input, signal) : skipToken,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    refetchInterval: ({ state }) => (state.data !== undefined && shouldPoll?.(state.data) ? POLL_INTERVAL_MS : false),
+    refetchInterval: ({ state }) =>
+      state.data !== undefined && shouldPoll?.(state.data)
+        ? POLL_INTERVAL_MS
+        : computeStatusRefetchInterval(input, state),
     subscribed: useIsFocused(),
   });
 }
@@ -73,6 +77,7 @@ export function usePagedApiQuery<Path extends QueryPath>(
     initialPageParam: null as string | null,
     getNextPageParam: lastPage => lastPage.nextCursor,
     select: flattenPages,
+    refetchInterval: ({ state }) => computeStatusRefetchInterval(input, state),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
   });

@@ -2,6 +2,7 @@ import { storeInputSchema } from '../../src/features/marketplace/stores/schemas.
 import { computeFactSources } from '../../src/features/owner/storeManagement/factSources.ts';
 import { computeStoreColumns } from '../../src/features/owner/storeManagement/storeColumns.ts';
 import { indexStoreText } from '../../src/features/platform/textSearch/textIndex.ts';
+import { createDemoSpecialHours } from './data/demoSpecialHours.ts';
 import type { DemoStore } from './data/demoStore.ts';
 import { demoStores } from './data/demoStores.ts';
 import type { SeedContext } from './seedContext.ts';
@@ -36,7 +37,8 @@ async function seedItems(
 async function seedStore(context: SeedContext, demoStore: DemoStore, ownerId: string): Promise<SeededStore> {
   const { database, savePicture } = context;
   const photoIds = await Promise.all(demoStore.pictures.map(picture => savePicture(ownerId, picture)));
-  const input = storeInputSchema.parse(demoStore);
+  const specialHours = createDemoSpecialHours(context.now)[demoStore.name];
+  const input = storeInputSchema.parse({ ...demoStore, specialHours });
   const columns = { ...computeStoreColumns(input), ...computeFactSources(input, 'owner') };
 
   const store = await database

@@ -12,6 +12,7 @@ import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { ListingDescription } from '../stores/ListingDescription';
 import { FeaturesSection } from './FeaturesSection';
+import { SpecialHours } from './SpecialHours';
 import { StoreInfoCard } from './StoreInfoCard';
 import { StoreLinks } from './StoreLinks';
 import { useStoreItems } from './useStoreItems';
@@ -44,6 +45,9 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
             isCompact
           />
         )}
+        {store.upcomingSpecialHours.map(range => (
+          <SpecialHours key={range.startDate} range={range} />
+        ))}
         <FeaturesSection store={store} />
         <StoreLinks store={store} />
         <StoreOfferTeaser storeId={store.id} />

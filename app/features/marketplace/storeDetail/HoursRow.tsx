@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
+import { getStatusExpiry } from '../../../services/api/openStatusExpiry';
 import { spacing } from '../../../ui/theme';
 import { useHasElapsed } from '../../../ui/useHasElapsed';
-import { describeToday } from './hoursText';
+import { describeToday, getComingWeekHours, getCurrentWeekday } from './hoursText';
 import { InfoRow } from './InfoRow';
 import { WeekHours } from './WeekHours';
 
@@ -13,14 +14,15 @@ import { WeekHours } from './WeekHours';
 export function HoursRow({ store }: { store: Schemas['Store'] }): ReactElement {
   const { t } = useTranslation();
   const [isWeekVisible, setIsWeekVisible] = useState(false);
-  const isStatusOutdated = useHasElapsed(store.openStatus?.nextChange?.at);
-  const today = isStatusOutdated ? undefined : store.openStatus?.today;
+  const isStatusOutdated = useHasElapsed(store.openStatus ? getStatusExpiry(store.openStatus) : undefined);
+  const openStatus = isStatusOutdated ? null : store.openStatus;
+  const hours = openStatus ? getComingWeekHours(store, openStatus) : store.hours;
 
   return (
     <>
       <InfoRow
         icon="clock-outline"
-        text={describeToday(t, store.hours, today)}
+        text={openStatus ? describeToday(t, hours, openStatus) : t('storeDetail.hours.title')}
         actionIcon={isWeekVisible ? 'chevron-up' : 'chevron-down'}
         actionHint={t('storeDetail.hours.expandHint')}
         isExpanded={isWeekVisible}
@@ -28,7 +30,7 @@ export function HoursRow({ store }: { store: Schemas['Store'] }): ReactElement {
       />
       {isWeekVisible && (
         <View style={styles.week}>
-          <WeekHours hours={store.hours} today={today} />
+          <WeekHours hours={hours} today={openStatus ? getCurrentWeekday(hours, openStatus) : undefined} />
         </View>
       )}
     </>

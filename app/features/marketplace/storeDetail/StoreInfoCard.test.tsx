@@ -19,11 +19,16 @@ describe('StoreInfoCard', () => {
   it.each([
     [{ fri: '09:00-13:00,18:00-02:00' }, 'Today 09:00 to 13:00, 18:00 to 02:00'],
     [{ fri: '00:00-24:00' }, 'Today 24 hours'],
-    [{ sat: '09:00-13:00' }, 'Closed today'],
   ])('describes %j on a Friday as "%s"', async (hours, expectedText) => {
     await renderCard({ hours });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that a store without hours on a Friday is closed today', async () => {
+    await renderCard({ hours: { sat: '09:00-13:00' }, openStatus: { ...buildStore().openStatus, isOpen: false } });
+
+    expect(screen.getByText('Closed today')).toBeOnTheScreen();
   });
 
   it('names no day as today once a cached status is outdated', async () => {

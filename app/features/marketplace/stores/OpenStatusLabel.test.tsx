@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildStore } from '../../../../test/fixtures/stores';
 import { advanceTime } from '../../../../test/launch';
 import { renderScreen } from '../../../../test/renderScreen';
 import { OpenStatusLabel } from './OpenStatusLabel';
 
-function renderStatus(isOpen, nextChange) {
-  return renderScreen(() => <OpenStatusLabel openStatus={{ isOpen, today: 'fri', nextChange }} />);
+function renderStatus(isOpen, nextChange, { reopeningDate = null, isCompact } = {}) {
+  const openStatus = { ...buildStore().openStatus, isOpen, nextChange, reopeningDate };
+  return renderScreen(() => <OpenStatusLabel openStatus={openStatus} isCompact={isCompact} />);
 }
 
 describe('OpenStatusLabel', () => {
@@ -19,6 +21,26 @@ describe('OpenStatusLabel', () => {
     await renderStatus(false, { at: '2027-02-15T08:00:00Z', weekday: 'mon', time: '09:00' });
 
     expect(screen.getByText('opens Monday 09:00')).toBeOnTheScreen();
+  });
+
+  it.each([false, true])('gives the reopening date when isCompact is %s', async isCompact => {
+    const nextChange = { at: '2027-03-08T08:00:00Z', weekday: 'mon', time: '09:00' };
+
+    await renderStatus(false, nextChange, { reopeningDate: '2027-03-08', isCompact });
+
+    expect(screen.getByText('reopens 8 March')).toBeOnTheScreen();
+  });
+
+  it('names no weekday for a closing that is weeks away', async () => {
+    await renderStatus(true, { at: '2027-03-08T23:00:00Z', weekday: 'tue', time: '00:00' });
+
+    expect(screen.getByText('24 hours')).toBeOnTheScreen();
+  });
+
+  it('does not say "24 hours" of a closed store whose next opening is unknown', async () => {
+    await renderStatus(false, null);
+
+    expect(screen.queryByText('24 hours')).not.toBeOnTheScreen();
   });
 
   it('hides a status once it has changed', async () => {

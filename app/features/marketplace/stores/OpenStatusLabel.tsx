@@ -1,42 +1,57 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
+import { getStatusExpiry } from '../../../services/api/openStatusExpiry';
 import { MetaRow } from '../../../ui/MetaRow';
 import { Text } from '../../../ui/Text';
 import { useHasElapsed } from '../../../ui/useHasElapsed';
+import { getDatePattern } from './openingHours';
 
 interface OpenStatusLabelProps {
   openStatus: Schemas['OpenStatus'] | null;
-  /** Omits the time of the next change. */
+  /** Omits the time of the next change, but not a reopening date. */
   isCompact?: boolean;
 }
 
-function describeNextChange(t: TFunction, { isOpen, nextChange }: Schemas['OpenStatus']): string {
-  if (!nextChange) {
+function describeNextChange(t: TFunction, { isOpen, nextChange }: Schemas['OpenStatus']): string | null {
+  const remainingMs = nextChange ? Date.parse(nextChange.at) - Date.now() : Infinity;
+  if (isOpen && remainingMs >= millisecondsInWeek) {
     return t('stores.allDay');
   }
-  const isWithinOneDay = Date.parse(nextChange.at) - Date.now() < millisecondsInDay;
-  const time = isWithinOneDay ? nextChange.time : `${t(`stores.weekdays.${nextChange.weekday}`)} ${nextChange.time}`;
+  if (!nextChange) {
+    return null;
+  }
+  const time =
+    remainingMs < millisecondsInDay
+      ? nextChange.time
+      : `${t(`stores.weekdays.${nextChange.weekday}`)} ${nextChange.time}`;
   return t(isOpen ? 'stores.closesAt' : 'stores.opensAt', { time });
 }
 
 /** Renders nothing when the hours are unknown, or when a cached status has passed its next change. */
 export function OpenStatusLabel({ openStatus, isCompact }: OpenStatusLabelProps): ReactElement | null {
   const { t } = useTranslation();
-  const isOutdated = useHasElapsed(openStatus?.nextChange?.at);
+  const { formatDate } = useFormatters();
+  const isOutdated = useHasElapsed(openStatus ? getStatusExpiry(openStatus) : undefined);
   if (!openStatus || isOutdated) {
     return null;
   }
+
+  const { date, reopeningDate } = openStatus;
+  const reopeningText =
+    reopeningDate &&
+    t('specialHours.reopensOn', { date: formatDate(reopeningDate, getDatePattern(reopeningDate, date)) });
 
   return (
     <MetaRow>
       <Text variant="caption" weight="semiBold" color={openStatus.isOpen ? 'success' : 'error'}>
         {t(openStatus.isOpen ? 'stores.open' : 'stores.closed')}
       </Text>
-      {!isCompact && describeNextChange(t, openStatus)}
+      {reopeningText ?? (!isCompact && describeNextChange(t, openStatus))}
     </MetaRow>
   );
 }

@@ -9,6 +9,7 @@ import { SelectField } from '../../../ui/forms/SelectField';
 import { Text } from '../../../ui/Text';
 import { useCategoryOptions } from '../../common/categories/useCategoryOptions';
 import { PhotoField } from '../../common/photoUpload/PhotoField';
+import { SpecialHoursSection } from './hours/SpecialHoursSection';
 import { ContactSection } from './sections/ContactSection';
 import { DescriptionSection } from './sections/DescriptionSection';
 import { FactsSection } from './sections/FactsSection';
@@ -58,6 +59,7 @@ export function StoreFields({ form, getFieldRef }: SectionProps): ReactElement {
       <DescriptionSection form={form} getFieldRef={getFieldRef} />
       <FactsSection form={form} />
       <HoursSection form={form} getFieldRef={getFieldRef} />
+      <SpecialHoursSection form={form} getFieldRef={getFieldRef} />
     </>
   );
 }

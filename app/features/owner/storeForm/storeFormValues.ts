@@ -3,6 +3,7 @@ import type { Coordinates } from '../../../services/device/geolocation/geolocati
 import type { Category } from '../../common/categories/categories';
 import { type FormPhoto, toFormPhotos, toPhotoUrls } from '../../common/photoUpload/formPhotos';
 import { type FormHours, toApiHours, toFormHours } from './hours/formHours';
+import { type FormSpecialRange, toApiSpecialHours, toFormSpecialHours } from './hours/formSpecialHours';
 
 export interface StoreFormValues {
   photos: FormPhoto[];
@@ -23,6 +24,7 @@ export interface StoreFormValues {
   /** Whether the owner confirms a halal status or attributes that someone else stated. Null if there are none. */
   confirmsFacts: boolean | null;
   hours: FormHours;
+  specialHours: FormSpecialRange[];
 }
 
 /** Without `store`, returns the values of an empty form. */
@@ -48,6 +50,7 @@ export function toStoreFormValues(store: Partial<Schemas['Store']> = {}): StoreF
     attributes: store.attributes ?? [],
     confirmsFacts: hasUnconfirmedFacts ? false : null,
     hours: toFormHours(store.hours ?? {}),
+    specialHours: toFormSpecialHours(store.specialHours ?? []),
   };
 }
 
@@ -58,6 +61,7 @@ export function toStoreRequestBody({
   attributes,
   confirmsFacts: _confirmsFacts,
   hours,
+  specialHours,
   ...otherValues
 }: StoreFormValues): RequestBody<'createStore'> {
   return {
@@ -69,5 +73,6 @@ export function toStoreRequestBody({
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
     hours: toApiHours(hours),
+    specialHours: toApiSpecialHours(specialHours),
   };
 }

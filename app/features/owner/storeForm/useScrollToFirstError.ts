@@ -34,20 +34,25 @@ interface ScrollRefs {
 }
 
 /** Scrolls to the topmost invalid field after each submit. */
-export function useScrollToFirstError({ control, getFieldState }: UseFormReturn<StoreFormValues>): ScrollRefs {
+export function useScrollToFirstError({
+  control,
+  getFieldState,
+  getValues,
+}: UseFormReturn<StoreFormValues>): ScrollRefs {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const fieldViewsRef = useRef(new Map<FieldName, View | null>());
   const { submitCount } = useFormState({ control });
 
   useEffect(() => {
-    const invalidName = FIELD_ORDER.find(name => getFieldState(name).invalid);
+    const rangeNames = getValues('specialHours').map((_, index) => `specialHours.${index}` as const);
+    const invalidName = [...FIELD_ORDER, ...rangeNames].find(name => getFieldState(name).invalid);
     if (invalidName && contentRef.current) {
       fieldViewsRef.current
         .get(invalidName)
         ?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
     }
-  }, [getFieldState, submitCount]);
+  }, [getFieldState, getValues, submitCount]);
 
   return {
     scrollRef,

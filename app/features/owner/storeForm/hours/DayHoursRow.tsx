@@ -10,7 +10,7 @@ import { Switch } from '../../../../ui/Switch';
 import { Text } from '../../../../ui/Text';
 import { MIN_TOUCH_TARGET, spacing } from '../../../../ui/theme';
 import type { StoreFormValues } from '../storeFormValues';
-import { ALL_DAY_PERIOD, parsePeriod, type Period, type Weekday } from './formHours';
+import { ALL_DAY_PERIOD, EMPTY_PERIOD, parsePeriod, type Period, type Weekday } from './formHours';
 import { PeriodRow } from './PeriodRow';
 
 const DEFAULT_PERIODS: Period[] = [{ start: '09:00', end: '18:00' }];
@@ -18,19 +18,26 @@ const MAX_PERIOD_COUNT = 4;
 const ROW_BUTTON_PROPS = { variant: 'plain', color: 'textSecondary', size: 32 } as const;
 
 interface DayHoursRowProps {
-  ref: Ref<View>;
+  ref?: Ref<View>;
   control: Control<StoreFormValues>;
-  weekday: Weekday;
-  /** Absent while every day is switched off, which means that the hours are unknown. */
-  firstOpenDayPeriods?: Period[];
-  onApplyToAllDays: (periods: Period[]) => void;
+  name: `hours.${Weekday}` | `specialHours.${number}.hours`;
+  /** The weekday, or the title of the special hours. */
+  dayName: string;
+  switchText?: string;
+  showsClosedBadge: boolean;
+  /** The periods that the day gets when it is first switched on. */
+  defaultPeriods?: Period[];
+  onApplyToAllDays?: (periods: Period[]) => void;
 }
 
 export function DayHoursRow({
   ref,
   control,
-  weekday,
-  firstOpenDayPeriods,
+  name,
+  dayName,
+  switchText = dayName,
+  showsClosedBadge,
+  defaultPeriods = DEFAULT_PERIODS,
   onApplyToAllDays,
 }: DayHoursRowProps): ReactElement {
   const { t } = useTranslation();
@@ -38,16 +45,15 @@ export function DayHoursRow({
   const [periodsBeforeClosing, setPeriodsBeforeClosing] = useState<Period[]>();
   const { field, fieldState } = useController({
     control,
-    name: `hours.${weekday}`,
+    name,
     rules: { validate: value => value.every(parsePeriod) || t('fieldErrors.hours_invalid') },
   });
   const { value: periods, onChange: setPeriods } = field;
-  const weekdayName = t(`stores.weekdays.${weekday}`);
   const isOpen = periods.length > 0;
 
   function toggleDay(): void {
     setPeriodsBeforeClosing(isOpen ? periods : undefined);
-    setPeriods(isOpen ? [] : (periodsBeforeClosing ?? firstOpenDayPeriods ?? DEFAULT_PERIODS));
+    setPeriods(isOpen ? [] : (periodsBeforeClosing ?? defaultPeriods));
   }
 
   function openMenu(): void {
@@ -60,14 +66,14 @@ export function DayHoursRow({
       <IconButton
         {...ROW_BUTTON_PROPS}
         icon="dots-vertical"
-        label={t('storeForm.hours.dayOptions', { weekday: weekdayName })}
+        label={t('storeForm.hours.dayOptions', { weekday: dayName })}
         onPress={openMenu}
       />
     ) : (
       <IconButton
         {...ROW_BUTTON_PROPS}
         icon="close"
-        label={t('storeForm.hours.removePeriod', { weekday: weekdayName, number: index + 1 })}
+        label={t('storeForm.hours.removePeriod', { weekday: dayName, number: index + 1 })}
         onPress={() => setPeriods(periods.filter((_, otherIndex) => otherIndex !== index))}
       />
     );
@@ -76,30 +82,36 @@ export function DayHoursRow({
   const addPeriodAction: SheetAction = {
     icon: 'plus',
     label: t('storeForm.hours.addPeriod'),
-    onPress: () => setPeriods([...periods, { start: '', end: '' }]),
+    onPress: () => setPeriods([...periods, EMPTY_PERIOD]),
   };
   const menuActions: SheetAction[] = [
     ...(periods.length < MAX_PERIOD_COUNT ? [addPeriodAction] : []),
     { icon: 'hours-24', label: t('storeForm.hours.allDay'), onPress: () => setPeriods([ALL_DAY_PERIOD]) },
-    { icon: 'content-copy', label: t('storeForm.hours.applyToAll'), onPress: () => onApplyToAllDays(periods) },
   ];
+  if (onApplyToAllDays) {
+    menuActions.push({
+      icon: 'content-copy',
+      label: t('storeForm.hours.applyToAll'),
+      onPress: () => onApplyToAllDays(periods),
+    });
+  }
 
   return (
     <View ref={ref} style={styles.field}>
       <View style={styles.row}>
         <View style={styles.day}>
-          <Switch label={weekdayName} value={isOpen} onChange={toggleDay} />
-          <Text weight="medium" color={isOpen ? 'text' : 'textSecondary'} style={styles.weekdayName}>
-            {weekdayName}
+          <Switch label={switchText} value={isOpen} onChange={toggleDay} />
+          <Text weight="medium" color={isOpen ? 'text' : 'textSecondary'} style={styles.dayName}>
+            {switchText}
           </Text>
-          {!isOpen && firstOpenDayPeriods && <Badge label={t('stores.closed')} style={styles.closedBadge} />}
+          {!isOpen && showsClosedBadge && <Badge label={t('stores.closed')} style={styles.closedBadge} />}
         </View>
         <View style={styles.periods}>
           {periods.map((period, index) => (
             <PeriodRow
               key={index}
               period={period}
-              weekdayName={weekdayName}
+              dayName={dayName}
               index={index}
               showsError={fieldState.invalid}
               action={renderPeriodAction(index)}
@@ -117,7 +129,7 @@ export function DayHoursRow({
       )}
       <ActionSheet
         isVisible={isMenuVisible}
-        title={weekdayName}
+        title={dayName}
         actions={menuActions}
         onClose={() => setIsMenuVisible(false)}
       />
@@ -136,7 +148,7 @@ const styles = StyleSheet.create({
   },
   day: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_TARGET },
   // Equal widths make every row wrap at the same screen width.
-  weekdayName: { minWidth: 76 },
+  dayName: { minWidth: 76 },
   closedBadge: { marginStart: 'auto', marginEnd: spacing.sm },
   periods: { flexShrink: 1, gap: spacing.sm },
 });

@@ -44,8 +44,11 @@ export function HoursField({ form, getFieldRef }: HoursFieldProps): ReactElement
           key={weekday}
           ref={getFieldRef(`hours.${weekday}`)}
           control={form.control}
-          weekday={weekday}
-          firstOpenDayPeriods={firstOpenDayPeriods}
+          name={`hours.${weekday}`}
+          dayName={t(`stores.weekdays.${weekday}`)}
+          // With every day switched off, the hours are unknown.
+          showsClosedBadge={firstOpenDayPeriods !== undefined}
+          defaultPeriods={firstOpenDayPeriods}
           onApplyToAllDays={applyToAllDays}
         />
       ))}

@@ -9,7 +9,7 @@ import { TimeInput } from './TimeInput';
 
 interface PeriodRowProps {
   period: Period;
-  weekdayName: string;
+  dayName: string;
   index: number;
   /** Marks the inputs if the period is invalid. */
   showsError: boolean;
@@ -17,9 +17,9 @@ interface PeriodRowProps {
   onChange: (period: Period) => void;
 }
 
-export function PeriodRow({ period, weekdayName, index, showsError, action, onChange }: PeriodRowProps): ReactElement {
+export function PeriodRow({ period, dayName, index, showsError, action, onChange }: PeriodRowProps): ReactElement {
   const { t } = useTranslation();
-  const labelValues = { weekday: weekdayName, number: index + 1 };
+  const labelValues = { weekday: dayName, number: index + 1 };
   const hasError = showsError && parsePeriod(period) === null;
   const periodKind = classifyPeriod(period);
 

@@ -13,6 +13,7 @@ export interface Period {
 /** The times are as typed. A day without periods is closed. */
 export type FormHours = Record<Weekday, Period[]>;
 
+export const EMPTY_PERIOD: Period = { start: '', end: '' };
 export const ALL_DAY_PERIOD: Period = { start: '00:00', end: '24:00' };
 
 /** Returns the period with both times as HH:MM, or `null` unless they are two different times. */
@@ -31,14 +32,14 @@ export function classifyPeriod(typedPeriod: Period): 'allDay' | 'overnight' | nu
   return period && period.end < period.start && period.end !== '00:00' ? 'overnight' : null;
 }
 
-function splitPeriods(dayHours: string | undefined): Period[] {
+export function splitPeriods(dayHours: string | undefined): Period[] {
   return (dayHours?.split(',') ?? []).map(period => {
     const [start = '', end = ''] = period.split('-');
     return { start, end };
   });
 }
 
-function joinPeriods(periods: Period[]): string {
+export function joinPeriods(periods: Period[]): string {
   return periods
     .flatMap(period => parsePeriod(period) ?? [])
     .map(({ start, end }) => `${start}-${end}`)

@@ -20,4 +20,10 @@ describe('AuthoredText', () => {
 
     expect(within(screen.getByTestId(expectedDirection)).getByText(text)).toBeOnTheScreen();
   });
+
+  it('marks the direction of mixed text', async () => {
+    await renderScreen(() => <AuthoredText>U-Bahn قريب، اتصلوا +49 171 3920012</AuthoredText>);
+
+    expect(screen.getByText('\u200FU-Bahn قريب، اتصلوا \u2066+49\u00A0171\u00A03920012\u2069')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform, type TextStyle } from 'react-native';
 
+import { markTextDirection } from '../i18n/textDirection';
 import { useMaxFontScale } from './fontScale';
 import { type ColorName, fonts, typography, useTheme } from './theme';
 
@@ -21,6 +22,7 @@ export function Text({
   weight,
   isCentered,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -32,6 +34,9 @@ export function Text({
       maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], weight && { fontFamily: fonts[weight] }, { color: colors[color], textAlign }, style]}
       {...textProps}
-    />
+    >
+      {/* Marks, because Android ignores the writingDirection style. */}
+      {typeof children === 'string' ? markTextDirection(children) : children}
+    </NativeText>
   );
 }

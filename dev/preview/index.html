@@ -60,6 +60,10 @@
       [dir='auto']:not(input, [class*='r-textAlign']) {
         text-align: inherit;
       }
+      /* On a phone, each line of a text has its own direction. */
+      [dir='auto'] {
+        unicode-bidi: plaintext;
+      }
       input,
       textarea {
         outline: none;

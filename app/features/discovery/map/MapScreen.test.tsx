@@ -84,6 +84,16 @@ describe('search area', () => {
     expect(screen.queryByText('Open settings')).not.toBeOnTheScreen();
   });
 
+  it('shows the dismissed banner again when the user asks for a blocked location', async () => {
+    const permissions = createFakePermissions({ status: 'blocked' });
+    await renderMapScreen({ services: { permissions }, preferences: { cityId: MUNICH.id } });
+    await pressControl('Close');
+
+    await pressControl('Go to my location');
+
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  });
+
   it('omits the user location, which would prompt on iOS, when location is denied', async () => {
     const permissions = createFakePermissions({ status: 'requestable' });
 

@@ -4,10 +4,15 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Badge } from '../../../ui/Badge';
 
-export function GuideBadge({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+export function GuideBadge({ isArabic, style }: { isArabic: boolean; style: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <Badge label={t('landmarks.arabicGuide')} icon="book-open-page-variant-outline" tone="landmark" style={style} />
+    <Badge
+      label={t(isArabic ? 'landmarks.arabicGuide' : 'landmarks.otherGuide')}
+      icon="book-open-page-variant-outline"
+      tone="landmark"
+      style={style}
+    />
   );
 }

@@ -27,7 +27,7 @@ export function LandmarkCard({
   return (
     <Card onPress={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })} style={{ width }}>
       <Photo url={landmark.thumbnailUrl} placeholderIcon="bank-outline" style={styles.photo}>
-        <GuideBadge style={styles.badge} />
+        <GuideBadge isArabic={landmark.isGuideArabic} style={styles.badge} />
       </Photo>
       <CardSummary style={styles.summary}>
         <Text variant="subtitle" numberOfLines={1}>

@@ -22,7 +22,7 @@ export function LandmarkRowCard({ landmark }: { landmark: Schemas['NearbyLandmar
         {landmark.name}
       </Text>
       <LandmarkFacts landmark={landmark} />
-      <GuideBadge style={styles.badge} />
+      <GuideBadge isArabic={landmark.isGuideArabic} style={styles.badge} />
     </RowCard>
   );
 }

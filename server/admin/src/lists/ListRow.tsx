@@ -2,6 +2,7 @@ import { Box, Stack, Typography } from '@mui/material';
 import { Fragment, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslate } from 'react-admin';
 
+import { markTextDirection } from '../../../src/textDirection.ts';
 import { getToneStyle, type Tone } from '../appearance/palettes.ts';
 
 interface ListRowProps extends PropsWithChildren {
@@ -40,7 +41,7 @@ export function ListRow({ tile, title, badges, facts, actions, children }: ListR
       >
         <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
           <Typography variant="h3">
-            <bdi>{title}</bdi>
+            <bdi>{markTextDirection(title)}</bdi>
           </Typography>
           {badges}
         </Stack>
@@ -49,7 +50,7 @@ export function ListRow({ tile, title, badges, facts, actions, children }: ListR
           {facts.filter(Boolean).map((fact, index) => (
             <Fragment key={index}>
               {index > 0 && ' • '}
-              <bdi>{fact}</bdi>
+              <bdi>{fact && markTextDirection(fact)}</bdi>
             </Fragment>
           ))}
         </Typography>
@@ -77,8 +78,8 @@ export function ListRow({ tile, title, badges, facts, actions, children }: ListR
 export function RowText({ text }: { text: string | null }): ReactNode {
   return (
     text && (
-      <Typography dir="auto" sx={{ whiteSpace: 'pre-line' }}>
-        {text}
+      <Typography dir="auto" sx={{ whiteSpace: 'pre-line', unicodeBidi: 'plaintext' }}>
+        {markTextDirection(text)}
       </Typography>
     )
   );
@@ -96,7 +97,7 @@ export function RowNote({ labelKey, text, tone = 'secondary' }: RowNoteProps): R
   return (
     text && (
       <Box sx={{ ...getToneStyle(tone), typography: 'body2', px: 1.5, py: 0.75, borderRadius: '8px' }}>
-        <b>{translate(labelKey)}:</b> <bdi>{text}</bdi>
+        <b>{translate(labelKey)}:</b> <bdi>{markTextDirection(text)}</bdi>
       </Box>
     )
   );

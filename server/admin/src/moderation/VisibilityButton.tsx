@@ -2,6 +2,7 @@ import { Button, Dialog, DialogActions, DialogContent, DialogTitle, Typography }
 import { type ReactElement, useState } from 'react';
 import { Form, required, TextInput, useTranslate } from 'react-admin';
 
+import { markTextDirection } from '../../../src/textDirection.ts';
 import { getFieldErrors } from '../api/httpClient.ts';
 import { ModerationButton } from './ModerationButton.tsx';
 import { useModeration } from './useModeration.ts';
@@ -41,7 +42,7 @@ function HideButton({ resource, id, description }: HidingTarget): ReactElement {
           <DialogTitle>{label}</DialogTitle>
           <DialogContent>
             <Typography sx={{ fontWeight: 600, overflowWrap: 'anywhere' }}>
-              <bdi>{description}</bdi>
+              <bdi>{markTextDirection(description)}</bdi>
             </Typography>
             <Typography color="textSecondary" sx={{ mb: 2 }}>
               {translate(`${HIDE_LABEL_KEYS[resource]}Message`)}

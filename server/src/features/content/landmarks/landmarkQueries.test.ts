@@ -23,6 +23,17 @@ describe('GET /landmarks', () => {
     expect(data.map(landmark => landmark.name)).toEqual(['Near', 'Far']);
   });
 
+  it.each([
+    ['Brandenburger Tor بوابة في وسط برلين', true],
+    ['A gate in central Berlin', false],
+  ])('says whether the guide "%s" is Arabic', async (guide, expectedValue) => {
+    await createLandmark({ guide });
+
+    const { data } = await listLandmarks();
+
+    expect(data[0].isGuideArabic).toBe(expectedValue);
+  });
+
   it('gives the haversine distance', async () => {
     await createLandmark({ lat: 51, lng: 10 });
 

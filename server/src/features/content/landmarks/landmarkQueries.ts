@@ -4,16 +4,23 @@ import type { Landmarks } from '../../../database/tables.js';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
+import { detectTextDirection } from '../../../textDirection.ts';
 import { buildChord, convertChordToKm, buildRadiusCondition } from '../../discovery/storeSearch/distance.ts';
 import { buildCoverUrls, buildPhotoUrls } from '../../platform/media/mediaUrls.ts';
 import type { Landmark, LandmarkSearch, NearbyLandmark } from './schemas.ts';
 
 const SUMMARY_COLUMNS = ['id', 'name', 'photoIds', 'lat', 'lng', 'country'] as const;
+/** The number of characters from which a guide's script is detected. */
+const GUIDE_SAMPLE_LENGTH = 500;
 
 type LandmarkRow = Pick<Selectable<Landmarks>, (typeof SUMMARY_COLUMNS)[number] | 'guide'>;
 
+function isArabicGuide(guide: string): boolean {
+  return detectTextDirection(guide.slice(0, GUIDE_SAMPLE_LENGTH)) === 'rtl';
+}
+
 export function toLandmarkResponse(baseUrl: string, landmark: LandmarkRow): Landmark {
-  return { ...landmark, ...buildPhotoUrls(baseUrl, landmark.photoIds) };
+  return { ...landmark, ...buildPhotoUrls(baseUrl, landmark.photoIds), isGuideArabic: isArabicGuide(landmark.guide) };
 }
 
 export async function getLandmark({ database, baseUrl }: RequestContext, landmarkId: string): Promise<Landmark> {
@@ -33,7 +40,7 @@ export async function listNearestLandmarks(
 
   let query = database
     .selectFrom('landmarks')
-    .select([...SUMMARY_COLUMNS, chord.as('chord')])
+    .select([...SUMMARY_COLUMNS, chord.as('chord'), sql<string>`left(guide, ${GUIDE_SAMPLE_LENGTH})`.as('guideSample')])
     .orderBy('chord')
     .orderBy('id')
     .limit(limit + 1);
@@ -48,6 +55,7 @@ export async function listNearestLandmarks(
   return mapPage(page, landmark => ({
     ...landmark,
     ...buildCoverUrls(baseUrl, landmark.photoIds),
+    isGuideArabic: isArabicGuide(landmark.guideSample),
     distanceKm: convertChordToKm(landmark.chord),
   }));
 }

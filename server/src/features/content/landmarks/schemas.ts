@@ -15,6 +15,7 @@ export const landmarkSchema = z
     id: z.uuid(),
     name: z.string(),
     guide: z.string().meta({ description: 'Plain text. A blank line separates paragraphs.' }),
+    isGuideArabic: z.boolean().meta({ description: 'Whether most words of the guide are in Arabic script.' }),
     photos: z.array(z.string()),
     ...coverUrlsShape,
     lat: z.number(),

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import { createRequestContext, type RequestContext } from '../../../http/context.ts';
 import { renderTemplate } from '../../../templates.ts';
+import { markTextDirection } from '../../../textDirection.ts';
 import { getPageLocale } from './pageLocale.ts';
 import { CONTENT_LOADERS, type ContentLoader, type SharedContent } from './sharedContent.ts';
 
@@ -49,7 +50,16 @@ export function createSharePageRouter(dependencies: Dependencies): Router {
       }
       const path = `${pathSegment}/${request.params.id}`;
       const url = `${context.baseUrl}/share/${path}`;
-      response.send(renderTemplate('sharePage', { ...locale, content, summary: summarizeContent(content), path, url }));
+      response.send(
+        renderTemplate('sharePage', {
+          ...locale,
+          content,
+          summary: summarizeContent(content),
+          path,
+          url,
+          markTextDirection,
+        }),
+      );
     });
   }
   return router;

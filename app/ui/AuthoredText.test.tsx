@@ -22,7 +22,9 @@ describe('AuthoredText', () => {
   });
 
   it('marks the direction of mixed text', async () => {
-    await renderScreen(() => <AuthoredText>U-Bahn قريب، اتصلوا +49 171 3920012</AuthoredText>);
+    const text = 'U-Bahn قريب، اتصلوا +49 171 3920012';
+
+    await renderScreen(() => <AuthoredText>{text}</AuthoredText>);
 
     expect(screen.getByText('\u200FU-Bahn قريب، اتصلوا \u2066+49\u00A0171\u00A03920012\u2069')).toBeOnTheScreen();
   });

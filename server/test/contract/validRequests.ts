@@ -30,6 +30,7 @@ function findPathEntity({ path }, entities) {
 function buildCommonValues({ owner, store, item, rating, claim, order }) {
   return {
     ...BERLIN,
+    profileCity: { city: 'Berlin', ...BERLIN },
     email: owner.email,
     password: PASSWORD,
     currentPassword: PASSWORD,

@@ -42,7 +42,7 @@ function HideButton({ resource, id, description }: HidingTarget): ReactElement {
           <DialogTitle>{label}</DialogTitle>
           <DialogContent>
             <Typography sx={{ fontWeight: 600, overflowWrap: 'anywhere' }}>
-              <bdi>{markTextDirection(description)}</bdi>
+              <bdi>{description && markTextDirection(description)}</bdi>
             </Typography>
             <Typography color="textSecondary" sx={{ mb: 2 }}>
               {translate(`${HIDE_LABEL_KEYS[resource]}Message`)}

@@ -39,7 +39,7 @@ export function ResetPasswordScreen({ navigation, route }: StackScreenProps<'Res
         // The code is used up, so this form cannot be submitted again.
         await signIn().catch(() => navigation.popTo('SignIn'));
       },
-      refusalCodes: ['code_invalid'],
+      refusalCodes: ['code_invalid', 'code_exhausted'],
       confirmPassword: signIn,
     });
     showToast(t('auth.passwordChanged'));

@@ -22,8 +22,8 @@ import { PageHeader } from '../ui/PageHeader.tsx';
 import { FormActions } from './FormActions.tsx';
 import { useFormDraft } from './useFormDraft.ts';
 
-/** A reloaded entry replaces only the fields that this administrator has not changed. */
-const RESET_OPTIONS = { keepDirtyValues: true };
+/** A reloaded entry replaces only the fields that this administrator has not changed, and a saved form stays saved. */
+const RESET_OPTIONS = { keepDirtyValues: true, keepIsSubmitSuccessful: true };
 
 interface ContentFormProps extends PropsWithChildren {
   /** The inputs of the narrow column. */
@@ -88,8 +88,12 @@ export function ContentForm({ sideInputs, children }: ContentFormProps): ReactEl
 
   const form = (
     <Form noValidate warnWhenUnsavedChanges resetOptions={RESET_OPTIONS}>
-      {hasConflict && <ErrorNotice error={new Error('form.conflict')} />}
       <FormFields sideInputs={sideInputs}>{children}</FormFields>
+      {hasConflict && (
+        <Box sx={{ mt: 2 }}>
+          <ErrorNotice error={new Error('form.conflict')} />
+        </Box>
+      )}
       <FormActions />
     </Form>
   );

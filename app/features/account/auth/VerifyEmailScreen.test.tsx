@@ -5,11 +5,17 @@ import { fillFields, pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
 import { createProblemReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
+import { useCurrentUserRefresh } from '../../common/session/useCurrentUserRefresh';
 import { VerifyEmailScreen } from './VerifyEmailScreen';
 
-function renderVerifyEmail() {
+function RefreshingVerifyEmail(props) {
+  useCurrentUserRefresh();
+  return <VerifyEmailScreen {...props} />;
+}
+
+function renderVerifyEmail(component = VerifyEmailScreen) {
   mockApi.onPost('/auth/verify/resend').reply(204);
-  return renderScreen(VerifyEmailScreen, { user: buildUser({ emailVerified: false }) });
+  return renderScreen(component, { user: buildUser({ emailVerified: false }) });
 }
 
 describe('VerifyEmailScreen', () => {
@@ -33,6 +39,16 @@ describe('VerifyEmailScreen', () => {
   it('closes once the address is verified', async () => {
     mockApi.onPost('/auth/verify').reply(200, buildUser());
     const { onNavigate } = await renderVerifyEmail();
+
+    await fillFields({ 'Verification code': '482913' });
+
+    expect(onNavigate.mock.calls).toEqual([['GO_BACK', undefined]]);
+  });
+
+  it('closes when a request whose response was lost has verified the address', async () => {
+    mockApi.onPost('/auth/verify').reply(504, '<h1>Gateway Timeout</h1>');
+    const { onNavigate } = await renderVerifyEmail(RefreshingVerifyEmail);
+    mockApi.onGet('/me').reply(200, buildUser());
 
     await fillFields({ 'Verification code': '482913' });
 

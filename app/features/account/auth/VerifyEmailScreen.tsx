@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +26,7 @@ const DIGIT_COUNT = fieldLimits.verifyEmail.code.maxLength;
 export function VerifyEmailScreen({ navigation }: StackScreenProps<'VerifyEmail'>): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const queryClient = useQueryClient();
   const { email = '', emailVerified } = useCurrentUser() ?? {};
   const storeUser = useUpdateCurrentUser();
   const form = useForm({ defaultValues: { code: '' } });
@@ -33,6 +34,8 @@ export function VerifyEmailScreen({ navigation }: StackScreenProps<'VerifyEmail'
     try {
       storeUser(await api.post('/auth/verify', { body }));
     } catch (error) {
+      // If a request whose response was lost has verified the address, the reloaded user closes the screen.
+      queryClient.invalidateQueries({ queryKey: ['/me'] });
       if (hasErrorCode(error, 'code_invalid') || hasErrorCode(error, 'code_exhausted')) {
         form.setValue('code', '');
       }

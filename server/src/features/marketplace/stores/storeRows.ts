@@ -7,8 +7,8 @@ import { createNotFoundError } from '../../../http/apiError.ts';
 import { storeColumnsSchema } from './schemas.ts';
 import { isStoreVisible, type StoreAction, assertActionAllowed } from './storeAccess.ts';
 
-/** The columns that a response needs. */
-export const STORE_COLUMNS = [...storeColumnsSchema.keyof().options, 'photoIds'] as const;
+/** The columns that a response or a write needs. */
+export const STORE_COLUMNS = [...storeColumnsSchema.keyof().options, 'photoIds', 'closedAt', 'mergedIntoId'] as const;
 
 export type StoreRow = Pick<Selectable<Stores>, (typeof STORE_COLUMNS)[number]>;
 

@@ -42,7 +42,8 @@ export function setStoreStatus(context: MemberContext, storeId: string, status: 
     if (store.status === 'hidden') {
       throw new ApiError('store_hidden', `Store ${storeId} is hidden; only an administrator can change its status`);
     }
-    return toStoreResponse(context, await writeStoreColumns(transaction, context, store, { status }));
+    const closedAt = status === 'published' ? null : store.closedAt;
+    return toStoreResponse(context, await writeStoreColumns(transaction, context, store, { status, closedAt }));
   });
 }
 

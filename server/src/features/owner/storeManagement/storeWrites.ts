@@ -15,7 +15,7 @@ import { computeFactSources, getActorSource } from './factSources.ts';
 import { computeStoreColumns } from './storeColumns.ts';
 import { eraseLocationHistory, recordStoreChange } from './storeHistory.ts';
 
-interface WriteContext {
+export interface WriteContext {
   actor: Actor;
   now: Date;
   /** Who stated the halal status and attributes, where the actor only relays them, as from a member's suggestion. */

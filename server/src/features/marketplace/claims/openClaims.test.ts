@@ -155,7 +155,11 @@ describe('deleting an offer', () => {
     expect(await reloadClaim(claimed)).toMatchObject({
       status: 'redeemed',
       isStoreAvailable: true,
-      offer: { title: 'Breakfast for two', store: { id: claimed.store.id, status: 'published' } },
+      offer: {
+        title: 'Breakfast for two',
+        thumbnailUrl: claimed.store.thumbnailUrl,
+        store: { id: claimed.store.id, status: 'published' },
+      },
     });
   });
 });

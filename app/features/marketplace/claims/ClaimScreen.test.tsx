@@ -56,6 +56,16 @@ describe('ClaimScreen', () => {
     expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('52.4865,13.4394'));
   });
 
+  it('leads to the page of a service-area store instead of directions', async () => {
+    const claim = buildClaim();
+    claim.offer.store.serviceRadiusKm = 15;
+    const { onNavigate } = await renderClaim(claim);
+
+    await pressControl('Contact the store');
+
+    expect(onNavigate).toHaveBeenCalledWith('StoreDetail', { storeId: 'store-1' });
+  });
+
   it("shows the store's local time once the store redeems the code", async () => {
     await renderClaim(buildClaim());
     mockApi.onGet(CLAIM_URL).reply(200, buildRedeemedClaim());

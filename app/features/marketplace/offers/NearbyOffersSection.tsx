@@ -49,7 +49,11 @@ export function NearbyOffersSection(): ReactElement | null {
               <Text variant="label" numberOfLines={1}>
                 {offer.title}
               </Text>
-              <StoreByline storeName={offer.store.name} distanceKm={offer.distanceKm} />
+              <StoreByline
+                storeName={offer.store.name}
+                distanceKm={offer.distanceKm}
+                serviceRadiusKm={offer.store.serviceRadiusKm}
+              />
             </CardSummary>
           </Card>
         ))}

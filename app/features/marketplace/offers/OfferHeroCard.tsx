@@ -23,7 +23,11 @@ export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
           <Text variant="subtitle" numberOfLines={2}>
             {offer.title}
           </Text>
-          <StoreByline storeName={offer.store.name} distanceKm={offer.distanceKm} />
+          <StoreByline
+            storeName={offer.store.name}
+            distanceKm={offer.distanceKm}
+            serviceRadiusKm={offer.store.serviceRadiusKm}
+          />
         </CardSummary>
         {action && <Button size="small" {...action} style={styles.button} />}
       </View>

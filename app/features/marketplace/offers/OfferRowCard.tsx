@@ -33,7 +33,13 @@ export function OfferRowCard({ offer }: { offer: Schemas['Offer'] | Schemas['Nea
       onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
     >
       <OfferHeading offer={offer} />
-      {'distanceKm' in offer && <StoreByline storeName={offer.store.name} distanceKm={offer.distanceKm} />}
+      {'distanceKm' in offer && (
+        <StoreByline
+          storeName={offer.store.name}
+          distanceKm={offer.distanceKm}
+          serviceRadiusKm={offer.store.serviceRadiusKm}
+        />
+      )}
     </RowCard>
   );
 }

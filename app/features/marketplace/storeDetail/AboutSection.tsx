@@ -35,6 +35,7 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
     <View style={styles.section}>
       <View style={styles.details}>
         <ListingDescription description={store.description} />
+        <StoreOfferTeaser storeId={store.id} />
         {hasInfo ? (
           <StoreInfoCard store={store} />
         ) : (
@@ -50,7 +51,6 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
         ))}
         <FeaturesSection store={store} />
         <StoreLinks store={store} />
-        <StoreOfferTeaser storeId={store.id} />
       </View>
       {previewItems.length > 0 && (
         <View style={styles.items}>

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { visitorApi } from '../../../../test/apiClient.ts';
 import { insertOffers } from '../../../../test/factories/storeRows.ts';
 import { BERLIN, createPublishedStore, editStoreAs } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
-import { visitorApi } from '../../../../test/apiClient.ts';
 import { database } from '../../../../test/testServer.ts';
 import { roundPosition } from './serviceArea.ts';
 
@@ -63,6 +63,7 @@ describe('a service-area store', () => {
       `/stores/${store.id}`,
       `/stores?${area}`,
       `/offers?${area}`,
+      `/map/markers?${area}&south=52.4&north=52.6&west=13.3&east=13.5`,
       '/me/claims',
       `/share/stores/${store.id}`,
       `/share/offers/${offer.id}`,

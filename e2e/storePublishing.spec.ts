@@ -108,6 +108,9 @@ test('a new owner publishes a store, and a visitor finds it on Home, Map, Radar 
 
   await test.step('Home lists the store', async () => {
     await openTab(page, 'Home');
+    // Signing out has removed the owner's city.
+    await page.getByPlaceholder('Search for a city or country').fill('Porto');
+    await page.getByRole('button', { name: /^Porto Portugal/ }).click();
     await expect(storeRow).toBeVisible();
   });
 

@@ -44,6 +44,7 @@ function buildCommonValues({ owner, store, item, rating, claim, order }) {
     website: 'example.com',
     instagram: '@jasmine',
     facebook: 'jasmine',
+    attributes: ['delivery'],
     hours: { mon: '09:00-18:00' },
     price: 3.5,
     value: 10,

@@ -27,7 +27,7 @@ export const specialHoursSchema = z
 export type SpecialHours = z.infer<typeof specialHoursSchema>;
 export type DateRange = Pick<SpecialHours, 'startDate' | 'endDate'>;
 
-export function haveCommonDate(first: DateRange, second: DateRange): boolean {
+function haveCommonDate(first: DateRange, second: DateRange): boolean {
   return first.startDate <= second.endDate && second.startDate <= first.endDate;
 }
 

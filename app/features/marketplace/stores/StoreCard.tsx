@@ -12,24 +12,28 @@ import { spacing } from '../../../ui/theme';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { FavoriteButton } from './FavoriteButton';
 import { RatingLabel } from './RatingLabel';
-import { StoreBadges } from './StoreBadges';
+import { AttributeBadge, HalalBadge } from './FactBadges';
+import { PromotedBadge } from './PromotedBadge';
 import { describeStoreKind } from './storeKind';
 import { useFormatStoreDistance } from './useFormatStoreDistance';
 
 const BASE_CARD_WIDTH = 200;
 
-/** A store in a HorizontalRow. */
+/** A store in a HorizontalRow. It shows one fact, since more would cover the photo. */
 export function StoreCard({ store }: { store: Schemas['NearbyStore'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const width = useCardWidth(BASE_CARD_WIDTH);
   const formatStoreDistance = useFormatStoreDistance();
+  const [firstAttribute] = store.attributes;
 
   return (
     <Card onPress={() => navigation.navigate('StoreDetail', { storeId: store.id })} style={{ width }}>
       <ListingPhoto url={store.thumbnailUrl} category={store.category} size={108} style={styles.photo}>
-        <View style={styles.badges}>
-          <StoreBadges store={store} />
+        {store.isPromoted && <PromotedBadge style={styles.promotedBadge} />}
+        <View style={styles.factBadge}>
+          <HalalBadge store={store} isCompact />
+          {!store.halal && firstAttribute && <AttributeBadge attribute={firstAttribute} isCompact />}
         </View>
         <FavoriteButton storeId={store.id} variant="floating" size={30} style={styles.favoriteButton} />
       </ListingPhoto>
@@ -49,7 +53,8 @@ export function StoreCard({ store }: { store: Schemas['NearbyStore'] }): ReactEl
 
 const styles = StyleSheet.create({
   photo: { width: '100%', borderRadius: 0 },
-  badges: { position: 'absolute', start: spacing.sm, end: spacing.xs, bottom: spacing.sm },
+  promotedBadge: { position: 'absolute', start: spacing.sm, top: spacing.sm },
+  factBadge: { position: 'absolute', start: spacing.sm, bottom: spacing.sm },
   favoriteButton: { position: 'absolute', end: spacing.sm, top: spacing.sm },
   summary: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 10 },
 });

@@ -11,7 +11,7 @@ export const en = {
   tomorrow: 'Tomorrow',
   halal: 'Halal',
   attributes: 'Features',
-  approximateDistance: 'About {{value}} km',
+  approximateDistance: '~{{value}} km',
   serviceAreaTitle: 'Serving your area',
   serviceAreaMessage: 'More than {{radiusKm}} km away, but they come to you.',
   hasOffer: 'Has offer',

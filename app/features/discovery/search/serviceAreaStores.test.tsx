@@ -65,7 +65,7 @@ describe('a service-area store inside the radius', () => {
 
     await pressControl('Radar');
 
-    expect(screen.getByText('About 1 km')).toBeOnTheScreen();
+    expect(screen.getByText('~1 km')).toBeOnTheScreen();
     expect(screen.queryByText('North-east')).not.toBeOnTheScreen();
   });
 });

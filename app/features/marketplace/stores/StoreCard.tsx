@@ -10,10 +10,10 @@ import { MetaRow } from '../../../ui/MetaRow';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
-import { FavoriteButton } from './FavoriteButton';
-import { RatingLabel } from './RatingLabel';
 import { AttributeBadge, HalalBadge } from './FactBadges';
+import { FavoriteButton } from './FavoriteButton';
 import { PromotedBadge } from './PromotedBadge';
+import { RatingLabel } from './RatingLabel';
 import { describeStoreKind } from './storeKind';
 import { useFormatStoreDistance } from './useFormatStoreDistance';
 

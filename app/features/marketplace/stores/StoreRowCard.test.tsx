@@ -17,7 +17,7 @@ describe.each([
     ['the category when there is no specialty', { category: 'health', specialty: '' }, 'Health'],
     ['a partial halal status', { halal: 'partial' }, 'Partly halal'],
     ['an attribute', { attributes: ['delivery'] }, 'Delivery'],
-    ['an approximate distance for a service-area store', { serviceRadiusKm: 15, distanceKm: 2.4 }, 'About 2 km'],
+    ['an approximate distance for a service-area store', { serviceRadiusKm: 15, distanceKm: 2.4 }, '~2 km'],
   ])('shows %s', async (_description, fields, expectedText) => {
     await renderScreen(() => <Component store={buildNearbyStore(fields)} />);
 

@@ -73,7 +73,7 @@ function mutateWithinType(value, schema, ids) {
     case 'number':
       return fc.oneof(numberArbitrary, fc.constantFrom(schema.minimum ?? 1, schema.maximum ?? 100));
     case 'array':
-      return fc.array(mutateValue(value[0], schema.items, ids), { maxLength: 3 });
+      return fc.array(mutateValue(value?.[0], schema.items, ids), { maxLength: 3 });
     case 'object':
       return mutateProperty(value, ids);
     default:

@@ -16,7 +16,7 @@ const featuresByArea = {
   content: ['notifications', 'landmarks', 'news', 'banners'],
   discovery: ['favorites', 'map', 'offerSearch', 'storeSearch'],
   marketplace: ['claims', 'offers', 'items', 'blocks', 'ratings', 'stores'],
-  platform: ['auth', 'users', 'textSearch', 'media'],
+  platform: ['auth', 'users', 'imports', 'textSearch', 'media'],
 };
 const featureZones = createFeatureZones(path.join(import.meta.dirname, 'src/features'), featuresByArea);
 const infrastructureZone = {

@@ -17,12 +17,16 @@ await runEntryPoint(async () => {
     dateParser: 'string',
     typeMapping: { int8: 'number', numeric: 'number' },
     customImports: {
+      ColumnMapping: '../features/platform/imports/files/columnMapping.ts',
+      FileColumn: '../features/platform/imports/files/fileContent.ts',
       StoreAttribute: '../features/marketplace/stores/storeFacts.ts',
       OpeningHours: '../features/marketplace/stores/openingHours.ts',
       SpecialHours: '../features/marketplace/stores/specialHours.ts',
     },
     overrides: {
       columns: {
+        'imports.columns': 'ColumnType<FileColumn[], string, string>',
+        'imports.mapping': 'ColumnMapping',
         'stores.attributes': 'Generated<StoreAttribute[]>',
         'stores.hours': 'Generated<OpeningHours>',
         // pg would write an array as a PostgreSQL array with commas, which is neither JSON nor a box[].

@@ -5,6 +5,7 @@ import { timeZoneCorrectionJob } from './features/owner/storeManagement/timeZone
 import { walletJobs } from './features/owner/wallet/jobs.ts';
 import { codeMailJob } from './features/platform/auth/codeMailJob.ts';
 import { appleRevocationJob } from './features/platform/auth/identityRemoval.ts';
+import { importPruningJob } from './features/platform/imports/importPruning.ts';
 import { mediaDeletionJob } from './features/platform/media/mediaDeletion.ts';
 import { mediaPruningJob } from './features/platform/media/mediaPruning.ts';
 import { reindexJob } from './features/platform/textSearch/reindexing.ts';
@@ -22,6 +23,7 @@ export const jobs: Job[] = [
   timeZoneCorrectionJob,
   storeIndexingJob,
   termPruningJob,
+  importPruningJob,
   ...walletJobs,
   ...analyticsJobs,
   ...notificationJobs,

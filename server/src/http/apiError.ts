@@ -17,6 +17,7 @@ export const problemSchema = z
     code: z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]).meta({ id: 'ErrorCode' }),
     detail: z.string(),
     errors: z.array(fieldErrorSchema).optional(),
+    rowNumber: z.int().optional().meta({ description: 'The row of an uploaded file that has the problem.' }),
     retryAfterSeconds: z.int().optional().meta({ description: 'The value of the Retry-After header.' }),
   })
   .meta({ id: 'Problem' });
@@ -26,6 +27,7 @@ export type Problem = z.infer<typeof problemSchema>;
 
 interface ApiErrorOptions {
   fieldErrors?: FieldError[];
+  rowNumber?: number;
   retryAfterSeconds?: number;
   cause?: unknown;
 }
@@ -34,6 +36,7 @@ interface ApiErrorOptions {
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly fieldErrors?: FieldError[];
+  readonly rowNumber?: number;
   readonly retryAfterSeconds?: number;
 
   constructor(code: ErrorCode, detail: string, options: ApiErrorOptions = {}) {
@@ -41,6 +44,7 @@ export class ApiError extends Error {
     this.name = 'ApiError';
     this.code = code;
     this.fieldErrors = options.fieldErrors;
+    this.rowNumber = options.rowNumber;
     this.retryAfterSeconds = options.retryAfterSeconds;
   }
 }

@@ -29,11 +29,14 @@ export const ERROR_STATUSES = {
   listing_not_published: 409,
   idempotency_key_reused: 409,
   version_outdated: 409,
+  import_status_conflict: 409,
   purchases_unavailable: 409,
   receipt_buyer_mismatch: 409,
 
   payload_too_large: 413,
   image_too_large: 413,
+  file_too_large: 413,
+  file_too_many_rows: 413,
 
   validation_failed: 422,
   credentials_invalid: 422,
@@ -41,6 +44,9 @@ export const ERROR_STATUSES = {
   code_exhausted: 422,
   identity_token_invalid: 422,
   image_invalid: 422,
+  file_empty: 422,
+  file_unreadable: 422,
+  file_quote_invalid: 422,
   store_incomplete: 422,
   receipt_invalid: 422,
 

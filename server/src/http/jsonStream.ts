@@ -54,11 +54,19 @@ async function* serializeJson(value: unknown): AsyncGenerator<string> {
 }
 
 /** Reads `content` only as fast as the client does. A failure closes the connection, so no partial body looks complete. */
-export async function sendJsonStream(request: Request, response: Response, content: unknown): Promise<void> {
-  response.type('json').setTimeout(STALLED_READER_TIMEOUT_MS);
+export async function sendChunks(
+  request: Request,
+  response: Response,
+  content: Buffer | AsyncIterable<string>,
+): Promise<void> {
+  response.setTimeout(STALLED_READER_TIMEOUT_MS);
   try {
-    await pipeline(Readable.from(serializeJson(content), { objectMode: false }), response);
+    await pipeline(Readable.from(content, { objectMode: false }), response);
   } catch (error) {
     request.log.warn({ err: error }, 'The response stream ended before its last byte');
   }
+}
+
+export function sendJsonStream(request: Request, response: Response, content: unknown): Promise<void> {
+  return sendChunks(request, response.type('json'), serializeJson(content));
 }

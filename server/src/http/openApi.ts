@@ -3,12 +3,20 @@ import { STATUS_CODES } from 'node:http';
 import {
   createDocument,
   type ZodObjectInput,
+  type ZodOpenApiContentObject,
   type ZodOpenApiOperationObject,
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
 
 import { problemSchema } from './apiError.ts';
 import type { Route } from './route.ts';
+
+function describeContent(response: Route['contract']['response']): ZodOpenApiContentObject | undefined {
+  if ('mediaType' in response) {
+    return { [response.mediaType]: { schema: { type: 'string', format: 'binary' } } };
+  }
+  return response.schema && { 'application/json': { schema: response.schema } };
+}
 
 function createOperation({ contract }: Route): ZodOpenApiOperationObject {
   const { operationId, summary, access, params, query, headers, body, response } = contract;
@@ -28,7 +36,7 @@ function createOperation({ contract }: Route): ZodOpenApiOperationObject {
     responses: {
       [response.status]: {
         description: STATUS_CODES[response.status],
-        content: response.schema && { 'application/json': { schema: response.schema } },
+        content: describeContent(response),
       },
       default: { $ref: '#/components/responses/Problem' },
     },

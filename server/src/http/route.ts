@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { retryOnDeadlock } from '../database/concurrencyErrors.ts';
 import { type Access, assertAccess } from './access.ts';
 import type { MemberContext, RequestContext } from './context.ts';
+import { FileDownload, sendFileDownload } from './fileDownload.ts';
 import { JsonStream, sendJsonStream } from './jsonStream.ts';
 import { consumeRateLimit, type RateLimit } from './rateLimits.ts';
 import { parseInput } from './validation.ts';
@@ -34,7 +35,10 @@ interface RouteContract<
   /** Replaces the default limit on a user's writes. */
   writeLimit?: RateLimit;
   /** `schema` also strips every property that it does not declare from the response. */
-  response: { status: 200 | 201; schema: z.ZodType<Result> } | { status: 204; schema?: undefined };
+  response:
+    | { status: 200 | 201; schema: z.ZodType<Result> }
+    | { status: 200; mediaType: string; schema?: undefined }
+    | { status: 204; schema?: undefined };
 }
 
 type ContextFor<RouteAccess> = RouteAccess extends 'public' ? RequestContext : MemberContext;
@@ -54,7 +58,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
     handleRequest: (
       context: ContextFor<RouteAccess>,
       input: { params: Params; query: Query; headers: Headers; body: Body },
-    ) => Promise<NoInfer<Result | JsonStream<Result>>> | NoInfer<Result>;
+    ) => Promise<NoInfer<Result | JsonStream<Result> | FileDownload>> | NoInfer<Result>;
   },
 ): Route {
   const { handleRequest, ...contract } = definition;
@@ -77,6 +81,8 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
     const { status, schema } = contract.response;
     if (result instanceof JsonStream) {
       await sendJsonStream(request, response.status(status), result.content);
+    } else if (result instanceof FileDownload) {
+      await sendFileDownload(request, response, result);
     } else {
       response.status(status).json(schema?.parse(result));
     }

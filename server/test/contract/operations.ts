@@ -45,6 +45,13 @@ function encodeValue(value) {
   return text.isWellFormed() ? encodeURIComponent(text) : '%ED%A0%80';
 }
 
+function encodeFormValue(name, value) {
+  if (value instanceof Blob) {
+    return value;
+  }
+  return name === 'file' ? new Blob([encodeValue(value)]) : encodeValue(value);
+}
+
 /** Sends `values`, which are keyed by field name, each in the part of the request that its field declares. */
 export function sendRequest(operation, caller, values) {
   const listEntries = location =>
@@ -65,9 +72,7 @@ export function sendRequest(operation, caller, values) {
   let body;
   if (operation.requestBody?.content['multipart/form-data']) {
     body = new FormData();
-    listEntries('form').forEach(([name, value]) =>
-      body.set(name, value instanceof Blob ? value : new Blob([encodeValue(value)])),
-    );
+    listEntries('form').forEach(([name, value]) => body.set(name, encodeFormValue(name, value)));
   } else if (operation.requestBody) {
     body = new Blob([JSON.stringify(Object.fromEntries(listEntries('body')))], { type: 'application/json' });
   }
@@ -95,6 +100,9 @@ export async function listSchemaViolations(operation, response) {
   const schema = declaredResponse?.content?.[mediaType]?.schema;
   if (!schema) {
     return [`Status ${response.status} with media type ${mediaType} is not declared`];
+  }
+  if (schema.format === 'binary') {
+    return [];
   }
   return getValidator(schema).safeParse(JSON.parse(text)).error?.issues ?? [];
 }

@@ -8,6 +8,9 @@ import { computeSha256 } from '../../../hashing.ts';
 const TABLES_WITHOUT_MEMBER_DATA = [
   'admin_actions',
   'banners',
+  'import_files',
+  'import_rows',
+  'imports',
   'job_runners',
   'landmarks',
   'news_posts',
@@ -16,7 +19,12 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'text_index_version',
   'time_zone_border_version',
 ];
-const ADMINISTRATOR_REFERENCES = ['admin_actions.admin_id', 'reports.resolved_by', 'store_revisions.actor_id'];
+const ADMINISTRATOR_REFERENCES = [
+  'admin_actions.admin_id',
+  'imports.user_id',
+  'reports.resolved_by',
+  'store_revisions.actor_id',
+];
 
 const TABLES_QUERY = `
   SELECT oid::regclass::text AS name, relnamespace::regnamespace::text AS schema FROM pg_class

@@ -27,6 +27,7 @@ const OTHER_COLUMNS = [
   'claims.issuer_id',
   'claims.offer_id',
   'claims.store_id',
+  'import_rows.target_id',
   'notifications.event_id',
   'promotions.target_id',
   'ratings.target_id',

@@ -1,0 +1,4 @@
+import { serveReadRequest } from './readerProcess.ts';
+import { parseTable } from './tableParsing.ts';
+
+serveReadRequest(parseTable);

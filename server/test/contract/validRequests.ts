@@ -54,7 +54,7 @@ function buildCommonValues({ owner, store, item, rating, claim, order }) {
     until: '2100-01-01T00:00:00Z',
     specialHours: [{ startDate: '2027-02-08', endDate: '2027-03-08', label: 'Ramadan', hours: '17:00-04:00' }],
     openAt: '2027-02-09T02:30:00Z',
-    attributes: ['delivery'],
+    attribute: ['delivery'],
     targetId: store.id,
     itemId: item.id,
     ratingId: rating.id,

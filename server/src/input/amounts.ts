@@ -28,6 +28,9 @@ export const amountInputSchema = z
   .union([z.number(), z.string().max(60)])
   .meta({ description: 'A number, or text as typed: `3,50`, `٣٫٥٠`, `1.250,50`, `3,50 €`.' });
 
+export const priceKindSchema = z.enum(['fixed', 'from', 'on_request']).meta({ id: 'PriceKind' });
+export const priceUnitSchema = z.enum(['kg', 'hour', 'person']).meta({ id: 'PriceUnit' });
+
 type AmountInput = z.infer<typeof amountInputSchema>;
 
 function normalizeLabel(label: string): string {

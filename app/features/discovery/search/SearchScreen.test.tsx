@@ -9,7 +9,15 @@ import { renderScreen } from '../../../../test/renderScreen';
 import { lightColors } from '../../../ui/theme';
 import { SearchScreen } from './SearchScreen';
 
-const MATCHED_ITEM = { id: 'item-1', title: 'Falafel plate', price: 7.5, currency: 'EUR', matchedWords: ['Falafel'] };
+const MATCHED_ITEM = {
+  id: 'item-1',
+  title: 'Falafel plate',
+  price: 7.5,
+  currency: 'EUR',
+  priceKind: 'fixed',
+  priceUnit: null,
+  matchedWords: ['Falafel'],
+};
 
 function mockResults(stores = [buildNearbyStore({ matchedItem: MATCHED_ITEM })], nextCursor = null) {
   mockApi.onGet('/stores').reply(200, createPage(stores, nextCursor));

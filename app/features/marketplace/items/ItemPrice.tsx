@@ -1,27 +1,22 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFormatters } from '../../../i18n/formatters';
-import type { Schemas } from '../../../services/api/apiTypes';
 import { Text } from '../../../ui/Text';
+import { isItemFree, type PricedItem, usePriceText } from './usePriceText';
 
 interface ItemPriceProps {
-  item: Pick<Schemas['Item'], 'price' | 'currency'>;
-  variant: 'caption' | 'body' | 'subtitle' | 'headline';
-  color?: 'primary' | 'text';
+  item: PricedItem;
+  variant: 'caption' | 'body' | 'subtitle' | 'headline' | 'display';
+  color?: 'primary' | 'text' | 'textSecondary' | 'success';
 }
 
 export function ItemPrice({ item, variant, color = 'primary' }: ItemPriceProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
-  const isFree = item.price === 0;
-  // With a no-break space beside the currency, a price wider than its card would wrap between two digits.
-  const priceText = formatPrice(item.price, item.currency).replace('\u00A0', ' ');
+  const { formatItemPrice } = usePriceText();
 
   return (
-    <Text variant={variant} weight="bold" color={isFree ? 'success' : color} style={styles.price}>
-      {isFree ? t('items.free') : priceText}
+    <Text variant={variant} weight="bold" color={isItemFree(item) ? 'success' : color} style={styles.price}>
+      {/* With a no-break space beside the currency, a price wider than its card would wrap between two digits. */}
+      {formatItemPrice(item).replace('\u00A0', ' ')}
     </Text>
   );
 }

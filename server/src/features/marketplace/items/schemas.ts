@@ -1,18 +1,32 @@
 import { z } from 'zod';
 
 import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts';
-import { amountInputSchema } from '../../../input/amounts.ts';
+import { amountInputSchema, priceKindSchema, priceUnitSchema } from '../../../input/amounts.ts';
 import { currencySchema } from '../../../input/currencies.ts';
-import { createTextSchema } from '../../../input/text.ts';
+import { convertToWesternDigits, createTextSchema } from '../../../input/text.ts';
 import { timestampInputSchema, timestampSchema } from '../../../input/timestamps.ts';
 import { createPhotoUrlsSchema, photoUrlsShape } from '../../platform/media/schemas.ts';
 import { storeSchema } from '../stores/schemas.ts';
 
+const sizeUnitSchema = z.enum(['kg', 'l']).meta({ id: 'SizeUnit' });
+const sectionSchema = createTextSchema({ maxLength: 60 });
+const barcodeSchema = createTextSchema({ maxLength: 40 }).overwrite(text =>
+  convertToWesternDigits(text).replaceAll(' ', ''),
+);
+
 export const itemInputSchema = z.object({
   title: createTextSchema({ minLength: 2, maxLength: 80 }),
   description: createTextSchema({ maxLength: 2000, isMultiline: true }).optional(),
-  price: amountInputSchema,
+  price: amountInputSchema.optional(),
   currency: currencySchema,
+  priceKind: priceKindSchema
+    .optional()
+    .meta({ description: '`fixed` by default. Only `on_request` needs no `price`.' }),
+  priceUnit: priceUnitSchema.nullish(),
+  section: sectionSchema.nullish(),
+  isAvailable: z.boolean().optional(),
+  barcode: barcodeSchema.nullish(),
+  sku: createTextSchema({ maxLength: 64 }).nullish(),
   photos: createPhotoUrlsSchema(6).optional(),
 });
 
@@ -44,8 +58,23 @@ export const itemSchema = z
     }),
     title: z.string(),
     description: z.string(),
-    price: z.number(),
+    price: z.number().meta({ description: '0 with `priceKind` `on_request`, which does not mean free.' }),
     currency: z.string(),
+    priceKind: priceKindSchema,
+    priceUnit: priceUnitSchema.nullable(),
+    priceChangedAt: timestampSchema,
+    size: z
+      .object({ amount: z.number(), unit: sizeUnitSchema })
+      .nullable()
+      .meta({ description: 'The weight or volume that `title` states with certainty.' }),
+    unitPrice: z
+      .object({ amount: z.number(), unit: sizeUnitSchema })
+      .nullable()
+      .meta({ description: 'The price of one `unit`, for a fixed price with a `size` or by the kilogram.' }),
+    section: z.string().nullable(),
+    isAvailable: z.boolean(),
+    barcode: z.string().nullable(),
+    sku: z.string().nullable(),
     ...photoUrlsShape,
     ratingAvg: z.number(),
     ratingCount: z.int(),
@@ -54,6 +83,9 @@ export const itemSchema = z
     createdAt: timestampSchema,
   })
   .meta({ id: 'Item' });
+
+/** A response that has one of these fields has all, because `price` alone would show an item on request as free. */
+export const ITEM_PRICE_MASK = { price: true, currency: true, priceKind: true, priceUnit: true } as const;
 
 export type ItemInput = z.infer<typeof itemInputSchema>;
 export type ItemChanges = z.infer<typeof itemChangesSchema>;

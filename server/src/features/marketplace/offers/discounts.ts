@@ -1,14 +1,12 @@
 import { createFieldError } from '../../../http/apiError.ts';
 import { parseAmount, parsePercent } from '../../../input/amounts.ts';
 import { getMinorDigitCount } from '../../../input/currencies.ts';
+import type { Item } from '../items/schemas.ts';
 import type { Offer, OfferInput } from './schemas.ts';
 
 type Discount = Pick<Offer, 'discountType' | 'value' | 'currency'>;
 
-interface PricedItem {
-  price: number;
-  currency: string;
-}
+type PricedItem = Pick<Item, 'price' | 'currency' | 'priceKind'>;
 
 /** Drops the fields that `discountType` does not use. */
 export function parseDiscount({ discountType, value, currency }: OfferInput): Discount {
@@ -27,15 +25,17 @@ export function parseDiscount({ discountType, value, currency }: OfferInput): Di
   return { discountType, value: parseAmount('value', value, currency, { minMinorUnits: 1 }), currency };
 }
 
-export function isDiscountAbovePrice({ price, currency }: PricedItem, discount: Discount): boolean {
-  return discount.discountType === 'fixed' && discount.currency === currency && discount.value > price;
+export function isDiscountAbovePrice({ price, currency, priceKind }: PricedItem, discount: Discount): boolean {
+  const isComparable =
+    priceKind !== 'on_request' && discount.discountType === 'fixed' && discount.currency === currency;
+  return isComparable && discount.value > price;
 }
 
-/** Returns `null` for a fixed discount that is in another currency than the price, or above it. */
+/** Returns `null` for a price on request, and for a fixed discount in another currency or above the price. */
 export function computeDiscountedPrice(item: PricedItem, discount: Discount): number | null {
   const { price, currency } = item;
   const isInOtherCurrency = discount.discountType === 'fixed' && discount.currency !== currency;
-  if (isInOtherCurrency || isDiscountAbovePrice(item, discount)) {
+  if (item.priceKind === 'on_request' || isInOtherCurrency || isDiscountAbovePrice(item, discount)) {
     return null;
   }
 

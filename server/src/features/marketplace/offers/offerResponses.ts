@@ -28,7 +28,7 @@ export async function getOfferResponses(context: RequestContext, offerIds: strin
       jsonObjectFrom(
         eb
           .selectFrom('items')
-          .select(['items.id', 'items.title', 'price', 'items.currency', 'photoIds'])
+          .select(['items.id', 'items.title', 'price', 'items.currency', 'priceKind', 'priceUnit', 'photoIds'])
           .whereRef('items.id', '=', 'offers.itemId'),
       ).as('item'),
     ])

@@ -6,7 +6,7 @@ import { currencySchema } from '../../../input/currencies.ts';
 import { createTextSchema } from '../../../input/text.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
 import { coverUrlsShape } from '../../platform/media/schemas.ts';
-import { itemSchema } from '../items/schemas.ts';
+import { ITEM_PRICE_MASK, itemSchema } from '../items/schemas.ts';
 import { storeSchema } from '../stores/schemas.ts';
 import { periodBoundSchema } from './storeLocalTime.ts';
 
@@ -54,12 +54,14 @@ export const offerSchema = z
     }),
     itemId: z.uuid().nullable(),
     item: itemSchema
-      .pick({ id: true, title: true, price: true, currency: true, thumbnailUrl: true })
+      .pick({ id: true, title: true, ...ITEM_PRICE_MASK, thumbnailUrl: true })
       .extend({
         discountedPrice: z
           .number()
           .nullable()
-          .meta({ description: 'Null for a discount in another currency or above the price.' }),
+          .meta({
+            description: 'Null for a price on request, and for a discount in another currency or above the price.',
+          }),
       })
       .nullable(),
     title: z.string(),

@@ -15,6 +15,7 @@ async function* streamItems({ database, baseUrl }: MemberContext, storeId: strin
   const items = database
     .selectFrom('items')
     .select(['id', 'storeId', 'title', 'description', 'price', 'currency', 'photoIds', 'createdAt'])
+    .select(['priceKind', 'priceUnit', 'section', 'isAvailable', 'barcode', 'sku'])
     .where('storeId', '=', storeId);
   for await (const item of streamRows(items, 'items')) {
     yield replacePhotoIds(baseUrl, item);

@@ -1,7 +1,6 @@
 import type { Actor } from '../../../actor.ts';
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { runInTransaction } from '../../../database/transactions.ts';
-import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { parseAmount } from '../../../input/amounts.ts';
 import { cancelOpenClaims } from '../../marketplace/claims/openClaims.ts';
@@ -11,36 +10,29 @@ import type { Item, ItemChanges, ItemInput } from '../../marketplace/items/schem
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
 import { indexItemText, indexStoreText } from '../../platform/textSearch/textIndex.ts';
+import { computeItemColumns, type ItemColumns } from './itemColumns.ts';
+import { assertWithinItemLimit } from './itemLimit.ts';
 
-const MAX_ITEMS_PER_STORE = 500;
-
-type ItemColumns = Pick<ItemRow, 'title' | 'price' | 'currency'> & Partial<Pick<ItemRow, 'description' | 'photoIds'>>;
-
-async function computeItemColumns(
+async function resolveItemColumns(
   transaction: DatabaseTransaction,
   actor: Actor,
-  { title, description, price, currency, photos, photoIds }: ItemInput & { photoIds?: string[] },
-): Promise<ItemColumns> {
+  { photos, photoIds, ...fields }: ItemInput & { photoIds?: string[] },
+): Promise<ItemColumns & { photoIds?: string[] }> {
   return {
-    title,
-    description,
-    price: parseAmount('price', price, currency),
-    currency,
+    ...computeItemColumns(fields),
     photoIds:
       photos && (await resolvePhotoIds(transaction, photos, { uploaderId: actor.userId, currentIds: photoIds })),
   };
 }
 
-async function assertBelowItemLimit(transaction: DatabaseTransaction, storeId: string): Promise<void> {
-  const { itemCount } = await transaction
-    .selectFrom('items')
-    .select(eb => eb.fn.countAll<number>().as('itemCount'))
-    .where('storeId', '=', storeId)
-    .executeTakeFirstOrThrow();
-
-  if (itemCount >= MAX_ITEMS_PER_STORE) {
-    throw new ApiError('item_limit_reached', `A store can have at most ${MAX_ITEMS_PER_STORE} items`);
+/** The stored 0 of an item on request is not a price: it is never kept, and a real price replaces the kind. */
+function applyItemChanges(item: ItemRow, changes: ItemChanges): ItemInput & { photoIds: string[] } {
+  if (item.priceKind !== 'on_request') {
+    return { ...item, ...changes };
   }
+  const { price, currency = item.currency } = changes;
+  const priceKind = changes.priceKind ?? (price && parseAmount('price', price, currency) > 0 ? 'fixed' : 'on_request');
+  return { ...item, ...changes, price, priceKind };
 }
 
 async function lockStoreOfItem(transaction: DatabaseTransaction, itemId: string, actor: Actor): Promise<StoreRow> {
@@ -55,8 +47,8 @@ export function createItem(
 ): Promise<Item> {
   return runInTransaction(context.database, async transaction => {
     const store = await lockStoreForAction(transaction, storeId, context.actor, 'manageItems');
-    await assertBelowItemLimit(transaction, storeId);
-    const columns = await computeItemColumns(transaction, context.actor, input);
+    await assertWithinItemLimit(transaction, storeId, 1);
+    const columns = await resolveItemColumns(transaction, context.actor, input);
 
     const item = await transaction
       .insertInto('items')
@@ -72,7 +64,7 @@ export function updateItem(context: MemberContext, itemId: string, changes: Item
   return runInTransaction(context.database, async transaction => {
     const store = await lockStoreOfItem(transaction, itemId, context.actor);
     const item = await getItemRow(transaction, itemId);
-    const columns = await computeItemColumns(transaction, context.actor, { ...item, ...changes });
+    const columns = await resolveItemColumns(transaction, context.actor, applyItemChanges(item, changes));
 
     const updatedItem = await transaction
       .updateTable('items')

@@ -50,7 +50,7 @@ export async function assertDiscountFitsItem(
   }
   const item = await database
     .selectFrom('items')
-    .select(['price', 'currency'])
+    .select(['price', 'currency', 'priceKind'])
     .where('id', '=', itemId)
     .where('storeId', '=', storeId)
     .executeTakeFirstOrThrow(() =>

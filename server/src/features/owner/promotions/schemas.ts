@@ -5,7 +5,7 @@ import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts
 import { createQueryNumberSchema } from '../../../input/queryParameters.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
 import { storeFiltersSchema } from '../../discovery/storeSearch/schemas.ts';
-import { itemSchema } from '../../marketplace/items/schemas.ts';
+import { ITEM_PRICE_MASK, itemSchema } from '../../marketplace/items/schemas.ts';
 import { storeSchema } from '../../marketplace/stores/schemas.ts';
 import { planSchema } from '../wallet/schemas.ts';
 
@@ -44,8 +44,7 @@ const itemPreviewSchema = itemSchema.pick({
   id: true,
   storeId: true,
   title: true,
-  price: true,
-  currency: true,
+  ...ITEM_PRICE_MASK,
   thumbnailUrl: true,
 });
 

@@ -4,6 +4,7 @@ import { sql, type SqlBool } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
 import { analyzeItem } from './analyzer/documents.ts';
+import { parseCertainSize } from './analyzer/sizes.ts';
 import { ANALYZER_HASH } from './analyzerHash.ts';
 
 /** Covers every input of `analyzeItem`, so a write need not say which columns it changed. */
@@ -38,7 +39,8 @@ export async function writeItemTerms(transaction: DatabaseTransaction, itemIds: 
 
   const rows = [];
   for (const { id, hash, title, category } of items) {
-    rows.push({ id, hash, ...analyzeItem(title, category) });
+    // The size too, so that stored items follow a changed parser.
+    rows.push({ id, hash, ...analyzeItem(title, category), ...parseCertainSize(title) });
     // Analysis is synchronous, so a batch yields to the event loop after each text.
     await setImmediate();
   }
@@ -46,8 +48,10 @@ export async function writeItemTerms(transaction: DatabaseTransaction, itemIds: 
   // array_to_tsvector takes the terms as they are, whereas to_tsvector would parse them by the database's locale.
   await sql`
     UPDATE items
-    SET text_hash = source.hash, text_terms = array_to_tsvector(source.terms), trade_terms = source."tradeTerms"
-    FROM json_to_recordset(${JSON.stringify(rows)}) AS source (id uuid, hash text, terms text[], "tradeTerms" text[])
+    SET text_hash = source.hash, text_terms = array_to_tsvector(source.terms), trade_terms = source."tradeTerms",
+      size_amount = source.amount, size_unit = source.unit
+    FROM json_to_recordset(${JSON.stringify(rows)})
+      AS source (id uuid, hash text, terms text[], "tradeTerms" text[], amount numeric, unit size_unit)
     WHERE items.id = source.id`.execute(transaction);
   return rows.length;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Database } from '../../../database/connection.ts';
 import type { StoreCategory } from '../../../database/tables.js';
+import { priceKindSchema, priceUnitSchema } from '../../../input/amounts.ts';
 import { analyzeText, listTerms } from './analyzer/documents.ts';
 import { tokenizeText } from './analyzer/tokenization.ts';
 import { listQueryTerms, matchAnyTerm, matchesQueryTerm } from './tsquery.ts';
@@ -13,6 +14,8 @@ export const matchedItemSchema = z
     title: z.string(),
     price: z.number(),
     currency: z.string(),
+    priceKind: priceKindSchema,
+    priceUnit: priceUnitSchema.nullable(),
     matchedWords: z
       .array(z.string())
       .meta({ description: 'The space-separated words of `title` that matched, as written.' }),
@@ -44,6 +47,7 @@ export async function findMatchedItems(
     .innerJoin('stores', 'stores.id', 'items.storeId')
     .distinctOn('items.storeId')
     .select(['items.id', 'items.storeId', 'items.title', 'items.price', 'items.currency', 'stores.category'])
+    .select(['items.priceKind', 'items.priceUnit'])
     .where(eb => eb('items.storeId', '=', eb.fn.any(eb.val(storeIds))))
     .where(sql<SqlBool>`items.text_terms @@ ${anyTermQuery}`)
     .orderBy('items.storeId')

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../../i18n/formatters';
+import type { Schemas } from '../../../services/api/apiTypes';
+
+export type PricedItem = Pick<Schemas['Item'], 'price' | 'currency' | 'priceKind' | 'priceUnit'>;
+
+interface PriceText {
+  formatItemPrice: (item: PricedItem) => string;
+  /** Returns `null` for an item without a unit price, or whose own price is already by the kilogram. */
+  formatUnitPrice: (item: Pick<Schemas['Item'], 'unitPrice' | 'currency' | 'priceUnit'>) => string | null;
+}
+
+export function isItemFree({ price, priceKind }: PricedItem): boolean {
+  return price === 0 && priceKind === 'fixed';
+}
+
+export function usePriceText(): PriceText {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+
+  return {
+    formatItemPrice(item) {
+      if (item.priceKind === 'on_request') {
+        return t('items.onRequest');
+      }
+      if (isItemFree(item)) {
+        return t('items.free');
+      }
+      const amount = formatPrice(item.price, item.currency);
+      const price = item.priceUnit ? t(`items.pricePer.${item.priceUnit}`, { price: amount }) : amount;
+      return item.priceKind === 'from' ? t('items.fromPrice', { price }) : price;
+    },
+    formatUnitPrice: ({ unitPrice, currency, priceUnit }) =>
+      unitPrice && !priceUnit
+        ? t(`items.pricePer.${unitPrice.unit}`, { price: formatPrice(unitPrice.amount, currency) })
+        : null,
+  };
+}

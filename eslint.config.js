@@ -11,7 +11,16 @@ const testFiles = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 /** A feature imports only from those that follow it. */
 const featuresByArea = {
   account: ['onboarding', 'settings', 'accountData', 'auth'],
-  owner: ['analytics', 'promotions', 'myStores', 'offerManagement', 'itemManagement', 'storeForm', 'wallet'],
+  owner: [
+    'analytics',
+    'promotions',
+    'myStores',
+    'offerManagement',
+    'itemManagement',
+    'ownership',
+    'storeForm',
+    'wallet',
+  ],
   explore: ['feed', 'landmarks'],
   discovery: ['home', 'search', 'map', 'news', 'banners', 'voiceSearch'],
   marketplace: ['storeDetail', 'itemDetail', 'claims', 'offers', 'items', 'ratings', 'moderation', 'stores'],

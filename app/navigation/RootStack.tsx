@@ -36,6 +36,7 @@ import { MyStoresScreen } from '../features/owner/myStores/MyStoresScreen';
 import { ManageOffersScreen } from '../features/owner/offerManagement/ManageOffersScreen';
 import { OfferFormScreen } from '../features/owner/offerManagement/OfferFormScreen';
 import { RedeemScreen } from '../features/owner/offerManagement/RedeemScreen';
+import { OwnershipRequestScreen } from '../features/owner/ownership/OwnershipRequestScreen';
 import { PromoteScreen } from '../features/owner/promotions/PromoteScreen';
 import { StoreFormScreen } from '../features/owner/storeForm/StoreFormScreen';
 import { WalletScreen } from '../features/owner/wallet/WalletScreen';
@@ -85,6 +86,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Claim" component={ClaimScreen} />
           <Stack.Screen name="MyStores" component={MyStoresScreen} />
           <Stack.Screen name="StoreForm" component={StoreFormScreen} />
+          <Stack.Screen name="OwnershipRequest" component={OwnershipRequestScreen} />
           <Stack.Screen name="ManageItems" component={ManageItemsScreen} />
           <Stack.Screen name="ItemForm" component={ItemFormScreen} />
           <Stack.Screen name="ManageOffers" component={ManageOffersScreen} />

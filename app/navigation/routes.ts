@@ -42,6 +42,7 @@ export type StackRoutes = {
   Claim: { claimId: string };
   MyStores: undefined;
   StoreForm: { storeId?: string } | undefined;
+  OwnershipRequest: { storeId: string };
   ManageItems: { storeId: string };
   ItemForm: { storeId: string; itemId?: string };
   ManageOffers: { storeId: string };

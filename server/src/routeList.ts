@@ -22,6 +22,7 @@ import { itemManagementRoutes } from './features/owner/itemManagement/routes.ts'
 import { offerManagementRoutes } from './features/owner/offerManagement/routes.ts';
 import { promotionRoutes } from './features/owner/promotions/routes.ts';
 import { storeManagementRoutes } from './features/owner/storeManagement/routes.ts';
+import { storeRequestRoutes } from './features/owner/storeRequests/routes.ts';
 import { walletRoutes } from './features/owner/wallet/routes.ts';
 import { authRoutes } from './features/platform/auth/routes.ts';
 import { mediaRoutes } from './features/platform/media/routes.ts';
@@ -37,6 +38,7 @@ export const routes: Route[] = [
   ...mapRoutes,
   ...storeRoutes,
   ...storeManagementRoutes,
+  ...storeRequestRoutes,
   ...itemRoutes,
   ...itemManagementRoutes,
   ...offerSearchRoutes,

@@ -11,6 +11,7 @@ const OWNER_OPERATION_STATUSES = {
   deleteStore: 403,
   publishStore: 403,
   unpublishStore: 403,
+  requestDuplicateReview: 403,
   createItem: 403,
   updateItem: 403,
   deleteItem: 403,
@@ -37,6 +38,7 @@ const OWNER_OPERATION_STATUSES = {
 /** The operations that take the id of a row that anyone may use. */
 const SHARED_OPERATION_IDS = [
   'getStore',
+  'requestOwnership',
   'listStoreItems',
   'getItem',
   'listStoreOffers',

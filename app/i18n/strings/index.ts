@@ -28,6 +28,7 @@ export * as offerManagement from './offerManagement';
 export * as offers from './offers';
 export * as offline from './offline';
 export * as onboarding from './onboarding';
+export * as ownership from './ownership';
 export * as photos from './photos';
 export * as promotions from './promotions';
 export * as rateLimit from './rateLimit';

@@ -39,6 +39,7 @@ export const en = {
   plans: { day1: '1-day promotion', day7: '7-day promotion', day30: '30-day promotion' },
   refund: 'Purchase refunded',
   refundReversal: 'Refund reversed',
+  promotionRefund: 'Unused promotion refunded',
   statuses: { pending: 'Pending', failed: 'Failed' },
   failureReasons: {
     cancelled: 'Payment cancelled',
@@ -95,6 +96,7 @@ export const ar: ArabicStrings<typeof en> = {
   plans: { day1: 'ترويج ليوم واحد', day7: 'ترويج لمدة 7 أيام', day30: 'ترويج لمدة 30 يومًا' },
   refund: 'استرداد ثمن الشراء',
   refundReversal: 'إلغاء الاسترداد',
+  promotionRefund: 'استرداد ما تبقّى من الترويج',
   statuses: { pending: 'قيد التأكيد', failed: 'لم تكتمل' },
   failureReasons: {
     cancelled: 'أُلغي الدفع',

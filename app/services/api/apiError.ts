@@ -23,6 +23,16 @@ export class ApiError extends Error {
   }
 }
 
+/** A write that would publish a copy of the store `duplicateStoreId`. */
+export class DuplicateStoreError extends ApiError {
+  readonly duplicateStoreId: string;
+
+  constructor(detail: string, duplicateStoreId: string) {
+    super('store_duplicate', detail);
+    this.duplicateStoreId = duplicateStoreId;
+  }
+}
+
 /** A write that never left the device, and so changed nothing. */
 export class UnsentWriteError extends ApiError {
   constructor() {

@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
 
-import { ApiError, isConnectionError, UnsentWriteError } from './apiError';
+import { ApiError, DuplicateStoreError, isConnectionError, UnsentWriteError } from './apiError';
 import type { Schemas } from './apiTypes';
 import { checkHealth } from './connectivity';
 
@@ -27,8 +27,11 @@ function toApiError(error: unknown, hasTimedOut: boolean): ApiError {
     return new ApiError('network_failure', `The request received no response: ${String(error)}`);
   }
 
-  // A response that is not a problem document comes from a proxy in front of the server.
   const { status, data: problem } = error.response;
+  if (problem?.duplicateStoreId) {
+    return new DuplicateStoreError(problem.detail, problem.duplicateStoreId);
+  }
+  // A response that is not a problem document comes from a proxy in front of the server.
   return new ApiError(
     problem?.code ?? 'service_unavailable',
     problem?.detail ?? `HTTP status ${status}`,

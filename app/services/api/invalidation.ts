@@ -42,6 +42,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/me/notification-settings': [],
   '/me/notifications': ['notification', 'block', 'store', 'item', 'rating'],
   '/me/notifications/unread-count': ['notification', 'block', 'store', 'item', 'rating'],
+  '/me/store-requests': ['store'],
   '/me/stores': ['store', 'rating', 'promotion'],
   '/news': ['news'],
   '/news/{id}': ['news'],

@@ -17,6 +17,8 @@ import { FeedbackList } from './pages/FeedbackList.tsx';
 import { NotFoundPage } from './pages/NotFoundPage.tsx';
 import { OverviewPage } from './pages/OverviewPage.tsx';
 import { SignInPage } from './pages/SignInPage.tsx';
+import { DuplicateReviewList, OwnershipRequestList } from './storeRequests/RequestLists.tsx';
+import { StoreForm } from './stores/StoreForm.tsx';
 
 // A request made offline fails at once with a message, instead of waiting silently for the network.
 const queryClient = new QueryClient({
@@ -36,7 +38,9 @@ export function Console(): ReactElement {
           disableTelemetry
         >
           <Resource name="reports" list={ReportList} />
-          <Resource name="stores" list={StoreList} />
+          <Resource name="stores" list={StoreList} create={StoreForm} edit={StoreForm} />
+          <Resource name="ownership-requests" list={OwnershipRequestList} />
+          <Resource name="duplicate-reviews" list={DuplicateReviewList} />
           <Resource name="ratings" list={RatingList} />
           <Resource name="news" list={NewsList} create={NewsForm} edit={NewsForm} />
           <Resource name="landmarks" list={LandmarkList} create={LandmarkForm} edit={LandmarkForm} />

@@ -7,6 +7,7 @@ import { seedPromotions } from './seedPromotions.ts';
 import { seedRatings } from './seedRatings.ts';
 import { seedReports } from './seedReports.ts';
 import { seedStores } from './seedStores.ts';
+import { seedUnclaimedStores } from './seedUnclaimedStores.ts';
 import { seedUsers } from './seedUsers.ts';
 import { seedVisits } from './seedVisits.ts';
 
@@ -26,6 +27,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     await seedRatings(context, users, stores);
     await seedPromotions(context, users, stores);
     await seedVisits(context, users, stores);
+    await seedUnclaimedStores(context, users);
     await seedContent(context, users);
     await seedReports(context, users, stores);
     await seedNotifications(context, users);

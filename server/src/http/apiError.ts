@@ -19,6 +19,7 @@ export const problemSchema = z
     errors: z.array(fieldErrorSchema).optional(),
     rowNumber: z.int().optional().meta({ description: 'The row of an uploaded file that has the problem.' }),
     retryAfterSeconds: z.int().optional().meta({ description: 'The value of the Retry-After header.' }),
+    duplicateStoreId: z.uuid().optional().meta({ description: 'For `store_duplicate`, the store that is listed.' }),
   })
   .meta({ id: 'Problem' });
 
@@ -29,6 +30,7 @@ interface ApiErrorOptions {
   fieldErrors?: FieldError[];
   rowNumber?: number;
   retryAfterSeconds?: number;
+  duplicateStoreId?: string;
   cause?: unknown;
 }
 
@@ -38,6 +40,7 @@ export class ApiError extends Error {
   readonly fieldErrors?: FieldError[];
   readonly rowNumber?: number;
   readonly retryAfterSeconds?: number;
+  readonly duplicateStoreId?: string;
 
   constructor(code: ErrorCode, detail: string, options: ApiErrorOptions = {}) {
     super(detail, { cause: options.cause });
@@ -46,6 +49,7 @@ export class ApiError extends Error {
     this.fieldErrors = options.fieldErrors;
     this.rowNumber = options.rowNumber;
     this.retryAfterSeconds = options.retryAfterSeconds;
+    this.duplicateStoreId = options.duplicateStoreId;
   }
 }
 

@@ -46,7 +46,7 @@ export function handleError(error: unknown, request: Request, response: Response
     return;
   }
 
-  const { code, message, fieldErrors, rowNumber, retryAfterSeconds, cause } = toApiError(error);
+  const { code, message, fieldErrors, rowNumber, retryAfterSeconds, duplicateStoreId, cause } = toApiError(error);
   const status = ERROR_STATUSES[code];
   if (status >= 500) {
     request.log.error({ err: cause ?? error }, message);
@@ -63,6 +63,7 @@ export function handleError(error: unknown, request: Request, response: Response
     errors: fieldErrors,
     rowNumber,
     retryAfterSeconds,
+    duplicateStoreId,
   };
   response.status(status).type('application/problem+json').json(problem);
 }

@@ -9,9 +9,28 @@ import { enqueueJob } from './job.ts';
 /** A job's payload is JSON, in which a Date is a string. */
 const dateSchema = z.coerce.date();
 
+/** A message to one member about a store's ownership or listing. */
+const storeNoticeSchema = z.object({
+  type: z.literal('storeNoticeIssued'),
+  kind: z.enum([
+    'ownership_requested',
+    'ownership_granted',
+    'ownership_rejected',
+    'ownership_removed',
+    'duplicate_review_approved',
+    'duplicate_review_rejected',
+    'store_closed',
+  ]),
+  storeId: z.uuid(),
+  userId: z.uuid(),
+  requestId: z.uuid().optional(),
+  reason: z.string().optional(),
+});
+
 const notificationEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['reviewPosted', 'reviewStarsChanged', 'replyPosted']), ratingId: z.uuid() }),
   z.object({ type: z.literal('offerScheduled'), offerId: z.uuid(), startsAt: dateSchema }),
+  storeNoticeSchema,
   z.object({ type: z.literal('claimsCancelled'), offerId: z.uuid() }),
   z.object({ type: z.literal('newsScheduled'), postId: z.uuid(), publishedAt: dateSchema }),
   z.object({ type: z.literal('ramadanApproaching'), startDate: z.iso.date(), endDate: z.iso.date() }),
@@ -50,6 +69,8 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
       return { eventId: event.ratingId };
     case 'offerScheduled':
       return { eventId: event.offerId, runAt: event.startsAt };
+    case 'storeNoticeIssued':
+      return { eventId: event.requestId ?? randomUUID() };
     case 'claimsCancelled':
       return { eventId: event.offerId };
     case 'newsScheduled':
@@ -67,7 +88,20 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
 /** Call it in the transaction that causes `event`, and again when the event's time changes. */
 export function enqueueNotification(transaction: Database, event: NotificationEvent): Promise<void> {
   const { eventId, runAt } = computeSchedule(event);
-  return enqueueJob(transaction, fanOutContract, { event, eventId }, { runAt, jobKey: `${event.type}:${eventId}` });
+  // An account's deletion cancels the jobs whose key ends with its id.
+  const keySuffix = 'userId' in event ? `:${event.userId}` : '';
+  const jobKey = `${event.type}:${eventId}${keySuffix}`;
+  return enqueueJob(transaction, fanOutContract, { event, eventId }, { runAt, jobKey });
+}
+
+/** A null `userId`, which is the owner of an unclaimed store, notifies nobody. */
+export async function enqueueStoreNotice(
+  transaction: Database,
+  { userId, ...notice }: Omit<z.infer<typeof storeNoticeSchema>, 'type' | 'userId'> & { userId: string | null },
+): Promise<void> {
+  if (userId !== null) {
+    await enqueueNotification(transaction, { type: 'storeNoticeIssued', userId, ...notice });
+  }
 }
 
 /** Deletes the delivered notifications of an event, so that its next occurrence notifies their recipients again. */

@@ -5,7 +5,7 @@ import { createItem } from '../factories/items.ts';
 import { createNotification } from '../factories/notifications.ts';
 import { createClaim, createOffer } from '../factories/offers.ts';
 import { createOwnerWithStore, createPromotion } from '../factories/promotions.ts';
-import { createPublishedStore } from '../factories/stores.ts';
+import { createPublishedStore, createUnclaimedStore } from '../factories/stores.ts';
 import { createUser } from '../factories/users.ts';
 import { createVisit } from '../factories/visits.ts';
 import { createOrder, grantCoins } from '../factories/wallet.ts';
@@ -33,6 +33,7 @@ async function insertEntities() {
   const store = await createPublishedStore(owner, { phone: '030 1234567', hours: { mon: '09:00-18:00' } });
   const item = await createItem(owner, store);
   const other = await createOwnerWithStore();
+  const unclaimedStore = await createUnclaimedStore();
   const blockedUser = await createUser();
   await grantCoins(owner, 100_000);
   await createPromotion(owner, item);
@@ -55,6 +56,17 @@ async function insertEntities() {
     notification: await createNotification(owner),
     block: await insertRow('blocks', { blockerId: owner.id, blockedId: blockedUser.id }),
     report: await insertRow('reports', { targetType: 'store', storeId: store.id, reason: 'closed' }),
+    unclaimedStore,
+    ownershipRequest: await insertRow('storeRequests', {
+      kind: 'ownership',
+      storeId: unclaimedStore.id,
+      userId: owner.id,
+    }),
+    duplicateReview: await insertRow('storeRequests', {
+      kind: 'duplicate_review',
+      storeId: store.id,
+      userId: owner.id,
+    }),
     landmark: await createLandmark(),
     post: await createNewsPost(),
     banner: await createBanner(),

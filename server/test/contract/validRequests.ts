@@ -8,9 +8,11 @@ import { PASSWORD } from './entities.ts';
 const file = new Blob([await createJpeg()]);
 
 function findPathEntity({ path }, entities) {
-  const collectionName = /(\w+)\/{id}/.exec(path)?.[1];
+  const collectionName = /([\w-]+)\/{id}/.exec(path)?.[1];
   const entitiesByCollection = {
     stores: entities.store,
+    'ownership-requests': entities.ownershipRequest,
+    'duplicate-reviews': entities.duplicateReview,
     items: entities.item,
     offers: entities.unclaimedOffer,
     claims: entities.other.claim,
@@ -79,6 +81,9 @@ const OVERRIDES = {
     code: await issueEmailCode(dependencies, other.owner, 'reset'),
   }),
   listMapMarkers: () => ({ south: 52.4, west: 13.3, north: 52.6, east: 13.5 }),
+  requestOwnership: ({ unclaimedStore }) => ({ id: unclaimedStore.id }),
+  releaseStore: ({ unclaimedStore }) => ({ id: unclaimedStore.id }),
+  mergeStore: ({ unclaimedStore }) => ({ id: unclaimedStore.id }),
   claimOffer: ({ other }) => ({ id: other.offer.id }),
   recordVisit: ({ other }) => ({ id: other.store.id }),
   submitRating: ({ other }) => ({ targetId: other.store.id }),

@@ -4,6 +4,7 @@ import { createItem } from './items.ts';
 import { createClaim, createOffer, createStoreWithOffer } from './offers.ts';
 import { createPromotion } from './promotions.ts';
 import { createRating } from './ratings.ts';
+import { postOwnershipRequest } from './storeRequests.ts';
 import { createPublishedStore } from './stores.ts';
 import { receiveMailedCode, signUpUser } from './users.ts';
 import { createVisit } from './visits.ts';
@@ -17,6 +18,8 @@ export const TYPED_VALUES = {
   storeName: 'Zaynab’s Kitchen',
   address: 'Lindenallee 71',
   phone: '+493023125771',
+  requestPhone: '+493023125772',
+  requestNote: 'Zaynab bought this shop',
   itemTitle: 'Zaynab’s kibbeh',
   offerTitle: 'Zaynab’s birthday offer',
   review: 'Zaynab came with her sons',
@@ -67,6 +70,7 @@ async function addCustomerActivity(member) {
   const target = { targetType: 'store', targetId: store.id };
   await createClaim(member, offer);
   await createVisit(store, { member });
+  await postOwnershipRequest(member, store, { phone: TYPED_VALUES.requestPhone, note: TYPED_VALUES.requestNote });
   await member.api.put(`/stores/${store.id}/favorite`).expect(204);
   await member.api.post('/feedback').send({ message: TYPED_VALUES.feedback }).expect(204);
 

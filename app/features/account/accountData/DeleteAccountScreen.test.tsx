@@ -47,6 +47,15 @@ describe('DeleteAccountScreen', () => {
     expect(screen.getByText('Customers still hold 3 vouchers, which will stop working.')).toBeOnTheScreen();
   });
 
+  it('says on the screen and in the confirmation that a once-unclaimed store stays listed', async () => {
+    mockApi.onGet('/me/counts').reply(200, { customerClaimCount: 0, onceUnclaimedStoreCount: 1 });
+    await renderDeletion();
+
+    await pressControl('Delete my account');
+
+    expect(screen.getAllByText(/stays listed with its reviews/, { includeHiddenElements: true })).toHaveLength(2);
+  });
+
   it('warns in the confirmation when the open claims cannot be counted', async () => {
     mockApi.onGet('/me/counts').reply(500);
     await renderDeletion();

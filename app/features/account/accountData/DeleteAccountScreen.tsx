@@ -6,6 +6,7 @@ import { isolateLtr } from '../../../i18n/bidi';
 import { useApiQuery } from '../../../services/api/queries';
 import { Button } from '../../../ui/Button';
 import { ListGroup } from '../../../ui/ListGroup';
+import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { Text } from '../../../ui/Text';
@@ -26,6 +27,8 @@ export function DeleteAccountScreen(): ReactElement {
   const countsQuery = useApiQuery('/me/counts', {});
   const customerClaimCount =
     countsQuery.isSuccess && !countsQuery.isFetching ? countsQuery.data.customerClaimCount : null;
+  // It is also shown while the count is unknown.
+  const listingNotices = countsQuery.data?.onceUnclaimedStoreCount === 0 ? [] : [t('ownership.accountDeletionNotice')];
 
   const confirmMessage =
     coinBalance > 0
@@ -49,6 +52,9 @@ export function DeleteAccountScreen(): ReactElement {
           )}
         </View>
         <DeletionConsequences coinBalance={coinBalance} customerClaimCount={customerClaimCount} />
+        {Boolean(countsQuery.data?.onceUnclaimedStoreCount) && (
+          <Notice tone="landmark" icon="storefront-outline" message={t('ownership.accountDeletionNotice')} />
+        )}
         <ListGroup title={t('accountData.exportFirst')}>
           <ExportDataRow />
         </ListGroup>
@@ -59,7 +65,11 @@ export function DeleteAccountScreen(): ReactElement {
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('accountData.confirmTitle')}
-        message={[confirmMessage, ...listOpenClaimWarnings(t, 'invalidation', customerClaimCount)].join(' ')}
+        message={[
+          confirmMessage,
+          ...listOpenClaimWarnings(t, 'invalidation', customerClaimCount),
+          ...listingNotices,
+        ].join(' ')}
         confirmLabel={t('accountData.confirm')}
         cancelLabel={t('accountData.cancel')}
         isDestructive

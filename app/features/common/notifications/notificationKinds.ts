@@ -48,6 +48,14 @@ function getStoreFormRoute({ storeId }: Notification): StackRoute | null {
   return storeId ? { name: 'StoreForm', params: { storeId } } : null;
 }
 
+function getMyStoresRoute(): StackRoute {
+  return { name: 'MyStores', params: undefined };
+}
+
+function getFeedbackRoute(): StackRoute {
+  return { name: 'Feedback', params: undefined };
+}
+
 /** `unknown` replaces a kind that a newer server sends. */
 export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown', KindDefinition> = {
   unknown: { icon: 'bell', tone: 'landmark', changedEntity: 'notification', getRoute: getSubjectRoute },
@@ -67,7 +75,7 @@ export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown',
     icon: 'weather-night',
     tone: 'landmark',
     changedEntity: 'notification',
-    getRoute: () => ({ name: 'MyStores', params: undefined }),
+    getRoute: getMyStoresRoute,
   },
   promotion_ending: { icon: 'lightning-bolt', tone: 'warning', changedEntity: 'promotion', getRoute: getPromoteRoute },
   store_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'store', getRoute: getStoreFormRoute },
@@ -78,6 +86,13 @@ export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown',
     changedEntity: 'store',
     getRoute: getStoreFormRoute,
   },
+  store_closed: { icon: 'store-off', tone: 'error', changedEntity: 'store', getRoute: getMyStoresRoute },
+  ownership_requested: { icon: 'shield-alert', tone: 'warning', changedEntity: 'store', getRoute: getFeedbackRoute },
+  ownership_granted: { icon: 'shield-check', tone: 'success', changedEntity: 'store', getRoute: getMyStoresRoute },
+  ownership_rejected: { icon: 'shield-off', tone: 'error', changedEntity: 'store', getRoute: getSubjectRoute },
+  ownership_removed: { icon: 'shield-off', tone: 'error', changedEntity: 'promotion', getRoute: getFeedbackRoute },
+  duplicate_review_approved: { icon: 'check-bold', tone: 'success', changedEntity: 'store', getRoute: getSubjectRoute },
+  duplicate_review_rejected: { icon: 'close', tone: 'error', changedEntity: 'store', getRoute: getStoreFormRoute },
   rating_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'rating', getRoute: getReviewsRoute },
   rating_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'rating', getRoute: getReviewsRoute },
 };

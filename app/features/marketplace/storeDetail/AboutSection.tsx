@@ -12,6 +12,7 @@ import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { ListingDescription } from '../stores/ListingDescription';
 import { FeaturesSection } from './FeaturesSection';
+import { OwnershipCard } from './OwnershipCard';
 import { SpecialHours } from './SpecialHours';
 import { StoreInfoCard } from './StoreInfoCard';
 import { StoreLinks } from './StoreLinks';
@@ -62,6 +63,7 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
           </HorizontalRow>
         </View>
       )}
+      {store.allowedActions.includes('requestOwnership') && <OwnershipCard store={store} />}
       {!canEdit && <ReportLink targetType="store" targetId={store.id} />}
     </View>
   );

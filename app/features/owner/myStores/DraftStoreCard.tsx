@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useApi } from '../../../services/api/apiClient';
+import { DuplicateStoreError } from '../../../services/api/apiError';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { Button } from '../../../ui/Button';
@@ -13,7 +14,8 @@ import { useIsTextLarge } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
-import { showToast } from '../../../ui/toast';
+import { showErrorToast, showToast } from '../../../ui/toast';
+import { DuplicateSheet } from '../storeForm/DuplicateSheet';
 import { UnpublishedStoreCard } from './UnpublishedStoreCard';
 
 /** In the form's order. `lat` stands for the pin, which also sets `lng`. */
@@ -34,6 +36,18 @@ export function DraftStoreCard({ store }: { store: Schemas['Store'] }): ReactEle
     onSuccess: async () => {
       await invalidateQueries();
       showToast(t('storeForm.published'));
+    },
+    onError: error => {
+      if (!(error instanceof DuplicateStoreError)) {
+        showErrorToast(error);
+      }
+    },
+  });
+  const reviewMutation = useMutation({
+    mutationFn: () => api.post('/stores/{id}/duplicate-reviews', { path: { id: store.id }, body: {} }),
+    onSuccess: async () => {
+      await invalidateQueries();
+      showToast(t('ownership.sent'));
     },
   });
 
@@ -60,11 +74,18 @@ export function DraftStoreCard({ store }: { store: Schemas['Store'] }): ReactEle
           <Button
             label={t('storeForm.publish')}
             size="small"
-            isLoading={publishMutation.isPending}
+            isLoading={publishMutation.isPending || reviewMutation.isPending}
             onPress={publishMutation.mutate}
           />
         )}
       </View>
+      {publishMutation.error instanceof DuplicateStoreError && (
+        <DuplicateSheet
+          duplicateStoreId={publishMutation.error.duplicateStoreId}
+          onRequestReview={reviewMutation.mutate}
+          onClose={publishMutation.reset}
+        />
+      )}
     </UnpublishedStoreCard>
   );
 }

@@ -40,6 +40,36 @@ describe('MyStoresScreen', () => {
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
   });
 
+  it('says that a once-unclaimed store stays listed when it is deleted', async () => {
+    await renderMyStores([buildStore({ wasUnclaimed: true })]);
+
+    await pressControl('More actions');
+    await pressControl('Delete store');
+
+    expect(screen.getByText(/Its earlier listing returns without an owner/)).toBeOnTheScreen();
+  });
+
+  it('requests a review of a draft that is refused as a duplicate', async () => {
+    mockApi.onPost('/stores/store-1/publish').reply(409, { code: 'store_duplicate', duplicateStoreId: 'store-2' });
+    mockApi.onPost('/stores/store-1/duplicate-reviews').reply(201, {});
+    await renderMyStores([buildStore({ status: 'draft' })]);
+
+    await pressControl('Publish');
+    await pressControl('It is a different one');
+
+    expect(listRequestBodies('post', '/stores/store-1/duplicate-reviews')).toEqual([{}]);
+  });
+
+  it('does not offer to publish a draft that is in review', async () => {
+    const request = { id: 'request-1', kind: 'duplicate_review', storeId: 'store-1', storeName: 'Jasmine House' };
+    mockApi.onGet('/me/store-requests').reply(200, { data: [request] });
+
+    await renderMyStores([buildStore({ status: 'draft' })]);
+
+    expect(screen.getByText(/differs from the store beside it/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Publish' })).toBeNull();
+  });
+
   it('shows the empty state to a member without stores', async () => {
     await renderMyStores([]);
 

@@ -15,17 +15,23 @@ import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { spacing } from '../../../ui/theme';
 import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotice';
 import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
+import { OpenRequestNotice } from '../../marketplace/stores/OpenRequestNotice';
+import { useOpenStoreRequests } from '../../marketplace/stores/useOpenStoreRequests';
 import { BalanceChip } from '../wallet/BalanceChip';
 import { DraftStoreCard } from './DraftStoreCard';
 import { PublishedStoreCard } from './PublishedStoreCard';
 import { UnpublishedStoreCard } from './UnpublishedStoreCard';
 
-function renderStoreCard(store: Schemas['Store']): ReactElement {
+function renderStoreCard(store: Schemas['Store'], openRequests: Schemas['StoreRequest'][]): ReactElement {
   switch (store.status) {
     case 'published':
       return <PublishedStoreCard store={store} />;
     case 'draft':
-      return <DraftStoreCard store={store} />;
+      return openRequests.some(request => request.storeId === store.id) ? (
+        <UnpublishedStoreCard store={store} />
+      ) : (
+        <DraftStoreCard store={store} />
+      );
     case 'hidden':
       return (
         <UnpublishedStoreCard store={store}>
@@ -39,6 +45,7 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
   const { t } = useTranslation();
   const storesQuery = usePagedApiQuery('/me/stores', {});
   const refreshScreen = useRefreshScreen();
+  const openRequests = useOpenStoreRequests();
 
   return (
     <Screen
@@ -48,8 +55,15 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
     >
       <PaginatedList
         query={storesQuery}
-        renderItem={renderStoreCard}
-        header={<UnverifiedEmailNotice message={t('myStores.unverifiedNotice')} style={styles.notice} />}
+        renderItem={store => renderStoreCard(store, openRequests)}
+        header={
+          <>
+            <UnverifiedEmailNotice message={t('myStores.unverifiedNotice')} style={styles.notice} />
+            {openRequests.map(request => (
+              <OpenRequestNotice key={request.id} request={request} style={styles.notice} />
+            ))}
+          </>
+        }
         isCompact={false}
         onRefresh={refreshScreen}
         skeleton={<MyStoresSkeleton />}

@@ -45,7 +45,7 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
   async function deleteStore(): Promise<void> {
     await api.delete('/stores/{id}', { path: { id: store.id } });
     await invalidateQueries();
-    showToast(t('myStores.deleted'));
+    showToast(t(store.wasUnclaimed ? 'ownership.deleted' : 'myStores.deleted'));
   }
 
   const viewAction: SheetAction = {
@@ -68,7 +68,10 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
     label: t('myStores.delete'),
     confirmation: {
       title: t('myStores.deleteTitle'),
-      message: [t('myStores.deleteMessage', { name }), ...deletionWarnings].join(' '),
+      message: [
+        t(store.wasUnclaimed ? 'ownership.deleteMessage' : 'myStores.deleteMessage', { name }),
+        ...deletionWarnings,
+      ].join(' '),
       confirmLabel: t('myStores.delete'),
       isDestructive: true,
       onConfirm: deleteStore,

@@ -19,7 +19,7 @@ interface UnpublishedStoreCardProps {
   store: Schemas['Store'];
   /** Shown beside the photo, below the store's facts. */
   progress?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function UnpublishedStoreCard({ store, progress, children }: UnpublishedStoreCardProps): ReactElement {

@@ -1,20 +1,24 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 
 import { TextField } from '../../../ui/forms/TextField';
 import type { IconName } from '../../../ui/Icon';
 import { normalizeNumericText } from './normalizeNumericText';
-import type { StoreFormValues } from './storeFormValues';
 
-interface PhoneFieldProps {
-  control: Control<StoreFormValues>;
-  name: 'phone' | 'whatsapp';
+interface PhoneFieldProps<Values extends FieldValues> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string>;
   label: string;
   icon: IconName;
 }
 
 /** Converts digits as they are typed, because groups of Arabic-Indic digits are laid out from right to left. */
-export function PhoneField({ control, name, label, icon }: PhoneFieldProps): ReactElement {
+export function PhoneField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  icon,
+}: PhoneFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
 
   return (

@@ -10,6 +10,7 @@ import { FormScreen } from '../../../ui/forms/FormScreen';
 import { spacing } from '../../../ui/theme';
 import { useFormDraft } from '../../common/session/useFormDraft';
 import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
+import { DuplicateSheet } from './DuplicateSheet';
 import { StoreFields } from './StoreFields';
 import { StoreFormButtons } from './StoreFormButtons';
 import { toStoreFormValues } from './storeFormValues';
@@ -24,7 +25,7 @@ export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement
   const form = useForm({ defaultValues: toStoreFormValues(store), shouldFocusError: false });
   const storeSubmit = useStoreSubmit(form, store);
   const { scrollRef, contentRef, getFieldRef } = useScrollToFirstError(form);
-  const { savedStore, pendingAction } = storeSubmit;
+  const { savedStore, pendingAction, submitStore, duplicateStoreId, dismissDuplicate } = storeSubmit;
   useFormDraft(form, `store.${savedStore?.id ?? 'new'}`);
 
   const footer = (
@@ -45,6 +46,13 @@ export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement
         {savedStore?.status === 'hidden' && <HiddenStoreNotice reason={savedStore.hiddenReason} />}
         <StoreFields form={form} getFieldRef={getFieldRef} />
       </View>
+      {duplicateStoreId && (
+        <DuplicateSheet
+          duplicateStoreId={duplicateStoreId}
+          onRequestReview={() => submitStore('review')}
+          onClose={dismissDuplicate}
+        />
+      )}
       <FormExitGuard control={form.control} />
     </FormScreen>
   );

@@ -9,10 +9,16 @@ import type { StoreSubmit } from './useStoreSubmit';
 export function StoreFormButtons({ savedStore, pendingAction, submitStore }: StoreSubmit): ReactElement {
   const { t } = useTranslation();
   const isSaving = pendingAction === 'save';
-  const isPublishing = pendingAction === 'publish';
+  const isPublishing = pendingAction === 'publish' || pendingAction === 'review';
 
   if (savedStore && savedStore.status !== 'draft') {
-    return <Button label={t('storeForm.saveChanges')} isLoading={isSaving} onPress={() => submitStore('save')} />;
+    return (
+      <Button
+        label={t('storeForm.saveChanges')}
+        isLoading={pendingAction !== null}
+        onPress={() => submitStore('save')}
+      />
+    );
   }
   return (
     <View style={styles.row}>

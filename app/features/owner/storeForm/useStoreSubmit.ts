@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { useApi } from '../../../services/api/apiClient';
+import { DuplicateStoreError } from '../../../services/api/apiError';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { useChangeTracker } from '../../../services/api/useChangeTracker';
@@ -16,13 +17,16 @@ import { type StoreFormValues, toStoreFormValues, toStoreRequestBody } from './s
 
 const FIELD_ALIASES = { lat: 'position' } as const;
 
-type SubmitAction = 'save' | 'publish';
+type SubmitAction = 'save' | 'publish' | 'review';
 
 export interface StoreSubmit {
   /** Absent until the first save of a new store. */
   savedStore: Schemas['Store'] | undefined;
   pendingAction: SubmitAction | null;
   submitStore: (action: SubmitAction) => Promise<void>;
+  /** The listed store of which the last submit would have made a copy. */
+  duplicateStoreId: string | null;
+  dismissDuplicate: () => void;
 }
 
 export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStore?: Schemas['Store']): StoreSubmit {
@@ -33,6 +37,7 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
   const saveChanges = useChangeTracker(toStoreRequestBody(toStoreFormValues(initialStore)), ['lat', 'lng']);
   const [savedStore, setSavedStore] = useState(initialStore);
   const [pendingAction, setPendingAction] = useState<SubmitAction | null>(null);
+  const [duplicateStoreId, setDuplicateStoreId] = useState<string | null>(null);
 
   // The refusal of an unverified owner is outdated once they return from the verify screen.
   const isEmailVerified = useCurrentUser()?.emailVerified;
@@ -52,8 +57,15 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
     return store;
   }
 
+  function detectDuplicate(error: unknown): never {
+    if (error instanceof DuplicateStoreError) {
+      setDuplicateStoreId(error.duplicateStoreId);
+    }
+    throw error;
+  }
+
   async function saveStore(values: StoreFormValues): Promise<void> {
-    const { status } = await writeStore(values);
+    const { status } = await writeStore(values).catch(detectDuplicate);
     invalidateQueries();
     showToast(t(status === 'draft' ? 'storeForm.draftSaved' : 'storeForm.changesSaved'));
   }
@@ -61,11 +73,24 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
   async function publishStore(values: StoreFormValues): Promise<void> {
     const { id } = await writeStore(values);
     try {
-      await api.post('/stores/{id}/publish', { path: { id } });
+      await api.post('/stores/{id}/publish', { path: { id } }).catch(detectDuplicate);
     } finally {
       invalidateQueries();
     }
     showToast(t('storeForm.published'));
+  }
+
+  /** A published store keeps its name and location until an administrator approves. Its other edits are saved now. */
+  async function requestReview(values: StoreFormValues): Promise<void> {
+    const { name, address, position, serviceRadiusKm } = toStoreFormValues(savedStore);
+    const { id, status } = await writeStore({ ...values, name, address, position, serviceRadiusKm });
+    const body = status === 'published' ? toStoreRequestBody(values) : {};
+    try {
+      await api.post('/stores/{id}/duplicate-reviews', { path: { id }, body });
+    } finally {
+      invalidateQueries();
+    }
+    showToast(t('ownership.sent'));
   }
 
   /** The server reports these fields too, but an invalid form is never sent to it. */
@@ -86,6 +111,7 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
   const submitHandlers = {
     save: useFormSubmit(form, saveStore, { fieldAliases: FIELD_ALIASES }),
     publish: useFormSubmit(form, publishStore, { fieldAliases: FIELD_ALIASES, onInvalid: markMissingPublishFields }),
+    review: useFormSubmit(form, requestReview, { fieldAliases: FIELD_ALIASES }),
   };
 
   async function submitStore(action: SubmitAction): Promise<void> {
@@ -97,5 +123,11 @@ export function useStoreSubmit(form: UseFormReturn<StoreFormValues>, initialStor
     setPendingAction(null);
   }
 
-  return { savedStore, pendingAction, submitStore };
+  return {
+    savedStore,
+    pendingAction,
+    submitStore,
+    duplicateStoreId,
+    dismissDuplicate: () => setDuplicateStoreId(null),
+  };
 }

@@ -22,6 +22,7 @@ const TILES = {
   purchase: { icon: 'plus', tone: 'success' },
   spend: { icon: 'lightning-bolt', tone: 'warning' },
   refund: { icon: 'cash-refund', tone: 'neutral' },
+  promotion_refund: { icon: 'cash-refund', tone: 'success' },
   pending: { icon: 'clock-outline', tone: 'neutral' },
   failed: { icon: 'close', tone: 'error' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
@@ -34,6 +35,8 @@ function getTitle({ type, coins, promotionPlan }: Transaction, t: TFunction): st
       return t(promotionPlan ? `wallet.plans.${promotionPlan}` : 'wallet.promotion');
     case 'refund':
       return t(coins < 0 ? 'wallet.refund' : 'wallet.refundReversal');
+    case 'promotion_refund':
+      return t('wallet.promotionRefund');
   }
 }
 

@@ -4,6 +4,7 @@ import {
   CreateBase,
   EditBase,
   Form,
+  type TransformData,
   useEditContext,
   useNotify,
   useRedirect,
@@ -28,6 +29,9 @@ const RESET_OPTIONS = { keepDirtyValues: true, keepIsSubmitSuccessful: true };
 interface ContentFormProps extends PropsWithChildren {
   /** The inputs of the narrow column. */
   sideInputs: ReactNode;
+  /** Converts the form's values to the request's body. */
+  transform?: TransformData;
+  isDeletable?: boolean;
 }
 
 function FormFields({ sideInputs, children }: ContentFormProps): ReactElement {
@@ -61,7 +65,7 @@ function EntryLoadError(): ReactNode {
 }
 
 /** The create page of the enclosing resource, or its edit page if the route has an id. */
-export function ContentForm({ sideInputs, children }: ContentFormProps): ReactElement {
+export function ContentForm({ sideInputs, transform, isDeletable = true, children }: ContentFormProps): ReactElement {
   const translate = useTranslate();
   const resource = useResourceContext();
   const notify = useNotify();
@@ -94,7 +98,7 @@ export function ContentForm({ sideInputs, children }: ContentFormProps): ReactEl
           <ErrorNotice error={new Error('form.conflict')} />
         </Box>
       )}
-      <FormActions />
+      <FormActions isDeletable={isDeletable} />
     </Form>
   );
 
@@ -107,6 +111,7 @@ export function ContentForm({ sideInputs, children }: ContentFormProps): ReactEl
       {id ? (
         <EditBase
           mutationMode="pessimistic"
+          transform={transform}
           mutationOptions={{ onSuccess: closeForm, onError: reloadAfterConflict }}
           // The default handler would report any failure as a missing entry, and leave the page.
           queryOptions={{ onError: () => undefined, refetchOnWindowFocus: false, refetchOnReconnect: false }}
@@ -116,7 +121,9 @@ export function ContentForm({ sideInputs, children }: ContentFormProps): ReactEl
           {form}
         </EditBase>
       ) : (
-        <CreateBase mutationOptions={{ onSuccess: closeForm, meta: { idempotencyKey } }}>{form}</CreateBase>
+        <CreateBase transform={transform} mutationOptions={{ onSuccess: closeForm, meta: { idempotencyKey } }}>
+          {form}
+        </CreateBase>
       )}
     </>
   );

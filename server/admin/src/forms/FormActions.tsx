@@ -7,7 +7,7 @@ import { Link } from 'react-router-dom';
 
 import { UPLOAD_MUTATION_KEY } from './useImageUpload.ts';
 
-export function FormActions(): ReactElement {
+export function FormActions({ isDeletable }: { isDeletable: boolean }): ReactElement {
   const translate = useTranslate();
   const resource = useResourceContext();
   const isEditing = useRecordContext()?.id !== undefined;
@@ -24,7 +24,7 @@ export function FormActions(): ReactElement {
       <Button component={Link} to={`/${resource}`} color="secondary" sx={{ marginInlineEnd: 'auto' }}>
         {translate('ra.action.cancel')}
       </Button>
-      {isEditing && (
+      {isEditing && isDeletable && (
         <DeleteWithConfirmButton
           size="medium"
           confirmColor="warning"

@@ -14,7 +14,7 @@ import { LanguageButton } from './LanguageButton.tsx';
 import { RESOURCE_ICONS, type ResourceName } from './resourceIcons.ts';
 
 const MENU_GROUPS: Record<string, ResourceName[]> = {
-  moderation: ['reports', 'stores', 'ratings'],
+  moderation: ['reports', 'ownership-requests', 'duplicate-reviews', 'stores', 'ratings'],
   content: ['news', 'landmarks', 'banners'],
   activity: ['feedback', 'actions'],
 };
@@ -50,6 +50,11 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
   const translate = useTranslate();
   const logout = useLogout();
   const { data: overview } = useOverview();
+  const openCounts: Partial<Record<ResourceName, number>> = {
+    reports: overview?.openReportCount,
+    'ownership-requests': overview?.openOwnershipRequestCount,
+    'duplicate-reviews': overview?.openDuplicateReviewCount,
+  };
   const session = readSession();
   const isFormOpen = useMatch('/:resource/:id') !== null;
 
@@ -78,7 +83,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
                 path={`/${resource}`}
                 icon={RESOURCE_ICONS[resource]}
                 label={translate(`${resource}.title`)}
-                count={resource === 'reports' ? overview?.openReportCount : 0}
+                count={openCounts[resource]}
               />
             ))}
           </Fragment>

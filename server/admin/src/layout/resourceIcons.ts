@@ -1,15 +1,19 @@
 import AccountBalanceOutlined from '@mui/icons-material/AccountBalanceOutlined';
 import CampaignOutlined from '@mui/icons-material/CampaignOutlined';
+import DifferenceOutlined from '@mui/icons-material/DifferenceOutlined';
 import FlagOutlined from '@mui/icons-material/FlagOutlined';
 import ForumOutlined from '@mui/icons-material/ForumOutlined';
 import HistoryOutlined from '@mui/icons-material/HistoryOutlined';
 import NewspaperOutlined from '@mui/icons-material/NewspaperOutlined';
 import StarBorderRounded from '@mui/icons-material/StarBorderRounded';
 import StorefrontOutlined from '@mui/icons-material/StorefrontOutlined';
+import VerifiedUserOutlined from '@mui/icons-material/VerifiedUserOutlined';
 
 export const RESOURCE_ICONS = {
   reports: FlagOutlined,
   stores: StorefrontOutlined,
+  'ownership-requests': VerifiedUserOutlined,
+  'duplicate-reviews': DifferenceOutlined,
   ratings: StarBorderRounded,
   news: NewspaperOutlined,
   landmarks: AccountBalanceOutlined,

@@ -12,9 +12,11 @@ interface ListRowProps extends PropsWithChildren {
   /** Empty entries are left out. */
   facts: (string | null | undefined | false)[];
   actions?: ReactNode;
+  /** Takes the row's whole width, below everything else. */
+  details?: ReactNode;
 }
 
-export function ListRow({ tile, title, badges, facts, actions, children }: ListRowProps): ReactElement {
+export function ListRow({ tile, title, badges, facts, actions, details, children }: ListRowProps): ReactElement {
   return (
     <Stack
       component="li"
@@ -70,6 +72,7 @@ export function ListRow({ tile, title, badges, facts, actions, children }: ListR
           {actions}
         </Stack>
       )}
+      {details && <Box sx={{ width: '100%', overflowWrap: 'anywhere' }}>{details}</Box>}
     </Stack>
   );
 }

@@ -8,7 +8,8 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
-import { StatusBadge } from '../ui/Badge.tsx';
+import { StoreMenu } from '../stores/StoreMenu.tsx';
+import { Badge, StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { VisibilityButton } from './VisibilityButton.tsx';
 
@@ -19,6 +20,13 @@ const STATUSES: Store['status'][] = ['published', 'draft', 'hidden'];
 function StoreActions({ store }: { store: Store }): ReactElement {
   const translate = useTranslate();
   const ratingsPath = `/ratings?${new URLSearchParams({ filter: JSON.stringify({ q: store.id }) })}`;
+  if (store.mergedIntoId) {
+    return (
+      <Button color="secondary" href={`/share/stores/${store.mergedIntoId}`} target="_blank">
+        {translate('storeActions.openRemainingStore')}
+      </Button>
+    );
+  }
   return (
     <>
       {store.status === 'published' && (
@@ -30,6 +38,7 @@ function StoreActions({ store }: { store: Store }): ReactElement {
         {translate('stores.showRatings')}
       </Button>
       <VisibilityButton resource="stores" id={store.id} description={store.name} isHidden={store.status === 'hidden'} />
+      <StoreMenu store={store} />
     </>
   );
 }
@@ -42,7 +51,14 @@ export function StoreRow({ entry: store }: { entry: Store }): ReactElement {
     <ListRow
       tile={<IconTile icon={RESOURCE_ICONS.stores} imageUrl={store.thumbnailUrl} />}
       title={store.name}
-      badges={<StatusBadge status={store.status} />}
+      badges={
+        <>
+          {(!store.closedAt || store.status === 'hidden') && <StatusBadge status={store.status} />}
+          {store.closedAt && (
+            <Badge labelKey={`storeActions.${store.mergedIntoId ? 'merged' : 'closed'}`} tone="warning" />
+          )}
+        </>
+      }
       facts={[
         ratingSummary,
         store.ownerName ?? translate('stores.unclaimed'),

@@ -4,9 +4,20 @@ import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
 import { sendRequest } from '../api/httpClient.ts';
 
 export interface ModerationRequest {
-  resource: 'stores' | 'ratings' | 'reports';
+  resource: 'stores' | 'ratings' | 'reports' | 'ownership-requests' | 'duplicate-reviews';
   id: string;
-  action: 'hide' | 'restore' | 'resolve' | 'dismiss';
+  action:
+    | 'hide'
+    | 'restore'
+    | 'resolve'
+    | 'dismiss'
+    | 'approve'
+    | 'reject'
+    | 'close'
+    | 'reopen'
+    | 'transfer'
+    | 'release'
+    | 'merge';
 }
 
 /** The mutation takes the request's body. It stays pending until the lists on screen show its result. */

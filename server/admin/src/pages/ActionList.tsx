@@ -20,6 +20,13 @@ const ACTION_TONES: Record<AdminAction['action'], Tone> = {
   restore: 'success',
   resolve: 'success',
   dismiss: 'secondary',
+  approve: 'success',
+  reject: 'secondary',
+  close: 'error',
+  reopen: 'success',
+  transfer: 'info',
+  release: 'error',
+  merge: 'info',
 };
 
 const TARGET_RESOURCES: Record<AdminAction['targetType'], ResourceName> = {
@@ -29,6 +36,8 @@ const TARGET_RESOURCES: Record<AdminAction['targetType'], ResourceName> = {
   store: 'stores',
   rating: 'ratings',
   report: 'reports',
+  ownership_request: 'ownership-requests',
+  duplicate_review: 'duplicate-reviews',
 };
 
 function ActionRow({ entry }: { entry: AdminAction }): ReactElement {

@@ -141,6 +141,14 @@ async function findRatingDecisionDelivery(
   );
 }
 
+async function findStoreNoticeDelivery(
+  database: Database,
+  { kind, storeId, userId, reason }: Extract<NotificationEvent, { type: 'storeNoticeIssued' }>,
+): Promise<Delivery | undefined> {
+  const store = await database.selectFrom('stores').select('id').where('id', '=', storeId).executeTakeFirst();
+  return store && { columns: { kind, storeId, reason }, recipients: selectModerationRecipient(database, userId) };
+}
+
 /** The queue starts a job by the database's clock, which can be ahead of this process's. */
 function correctClockSkew(now: Date, scheduledAt: Date): Date {
   return now < scheduledAt ? scheduledAt : now;
@@ -160,6 +168,8 @@ export async function findDelivery(
       return findRatingDelivery(database, 'reply', event.ratingId);
     case 'offerScheduled':
       return findOfferDelivery(database, event.offerId, correctClockSkew(now, event.startsAt));
+    case 'storeNoticeIssued':
+      return findStoreNoticeDelivery(database, event);
     case 'claimsCancelled':
       return { columns: { kind: 'claim_cancelled' }, recipients: selectCancelledClaimHolders(database, event.offerId) };
     case 'newsScheduled':

@@ -115,6 +115,59 @@ const KIND_DEFINITIONS = {
     }),
     composeBody: () => ({ en: 'Customers will see it once you publish it.', ar: 'سيراه الزبائن بعد أن تنشره.' }),
   },
+  store_closed: {
+    composeTitle: listing => ({
+      en: `Your store ${listing} was marked as closed for good`,
+      ar: `سُجّل متجرك «${listing}» مغلقًا نهائيًا`,
+    }),
+    composeBody: () => ({ en: 'If it is still open, publish it again.', ar: 'إن كان ما زال يعمل فانشره من جديد.' }),
+  },
+  ownership_requested: {
+    composeTitle: listing => ({
+      en: `Someone asked to take over ${listing}`,
+      ar: `طلب أحدهم ملكية متجرك «${listing}»`,
+    }),
+    composeBody: () => ({
+      en: 'Nothing changes unless we approve. If the store is still yours, write to us.',
+      ar: 'لن يتغيّر شيء دون موافقتنا. إن كان المتجر ما زال لك فراسلنا.',
+    }),
+  },
+  ownership_granted: {
+    composeTitle: listing => ({ en: `You now own ${listing}`, ar: `أصبحت مالك «${listing}»` }),
+    composeBody: () => ({
+      en: 'Check its details, and add your photos, items and offers.',
+      ar: 'راجع بياناته وأضف صورك ومنتجاتك وعروضك.',
+    }),
+  },
+  ownership_rejected: {
+    composeTitle: listing => ({
+      en: `Your request to own ${listing} was declined`,
+      ar: `لم يُقبل طلبك لملكية «${listing}»`,
+    }),
+    composeBody: source =>
+      composeReason(source) ?? { en: 'The store was given to another member.', ar: 'نُقل المتجر إلى عضو آخر.' },
+  },
+  ownership_removed: {
+    composeTitle: listing => ({ en: `You no longer own ${listing}`, ar: `لم تعد مالك «${listing}»` }),
+    composeBody: () => ({
+      en: 'Any unused promotion days were refunded. If this is a mistake, write to us.',
+      ar: 'أعدنا إليك ثمن أي أيام ترويج متبقية. إن كان هذا خطأ فراسلنا.',
+    }),
+  },
+  duplicate_review_approved: {
+    composeTitle: listing => ({ en: `Your store ${listing} is published`, ar: `نُشر متجرك «${listing}»` }),
+    composeBody: () => ({
+      en: 'We confirmed that it is a different business.',
+      ar: 'تأكّدنا أنه نشاط مختلف عن المتجر المجاور.',
+    }),
+  },
+  duplicate_review_rejected: {
+    composeTitle: listing => ({
+      en: `Your request to list ${listing} separately was declined`,
+      ar: `لم يُقبل طلب إدراج «${listing}» متجرًا مستقلًا`,
+    }),
+    composeBody: composeReason,
+  },
   rating_hidden: {
     composeTitle: listing => ({ en: `Your review of ${listing} was hidden`, ar: `أُخفي تقييمك لـ«${listing}»` }),
     composeBody: composeReason,

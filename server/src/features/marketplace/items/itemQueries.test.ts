@@ -18,7 +18,7 @@ describe('GET /items/:id', () => {
       id: store.id,
       name: store.name,
       ownerId: owner.id,
-      allowedActions: ['rate', 'claim', 'recordVisit'],
+      allowedActions: ['rate', 'claim', 'recordVisit', 'requestOwnership'],
       status: 'published',
       thumbnailUrl: store.thumbnailUrl,
     });

@@ -11,7 +11,7 @@ import { getStore, listOwnStores } from './storeQueries.ts';
 export const storeRoutes = [
   defineRoute({
     operationId: 'getStore',
-    summary: "Get a published store, or any store of the caller's",
+    summary: "Get a published store, or any store of the caller's; a merged store's id gives its replacement",
     method: 'get',
     path: '/stores/:id',
     access: 'public',

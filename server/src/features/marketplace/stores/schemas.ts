@@ -10,6 +10,8 @@ import { specialHoursListSchema, specialHoursSchema } from './specialHours.ts';
 import { storeActionSchema } from './storeAccess.ts';
 import { halalStatusSchema, storeAttributeSchema } from './storeFacts.ts';
 
+export const MAX_STORE_PHOTO_COUNT = 10;
+
 export const categorySchema = z
   .enum([
     'restaurant',
@@ -41,7 +43,7 @@ export const storeInputSchema = z.object({
   category: categorySchema.nullish(),
   specialty: createTextSchema({ maxLength: 40 }).optional(),
   description: createTextSchema({ maxLength: 2000, isMultiline: true }).optional(),
-  photos: createPhotoUrlsSchema(10).optional(),
+  photos: createPhotoUrlsSchema(MAX_STORE_PHOTO_COUNT).optional(),
   address: createTextSchema({ maxLength: 200 }).optional(),
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
@@ -123,6 +125,7 @@ export const storeSchema = storeColumnsSchema
       .array(z.enum(['category', 'lat', 'lng', 'photos']))
       .meta({ description: 'The unset fields that publishing requires.' }),
     isPromoted: z.boolean(),
+    wasUnclaimed: z.boolean().meta({ description: 'If its owner deletes the store, its unclaimed listing returns.' }),
     shareUrl: z.string(),
     allowedActions: z
       .array(storeActionSchema)

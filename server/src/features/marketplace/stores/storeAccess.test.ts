@@ -4,12 +4,13 @@ import { visitorApi } from '../../../../test/apiClient.ts';
 import { createAdmin } from '../../../../test/factories/admins.ts';
 import { createClaim, createStoreWithOffer } from '../../../../test/factories/offers.ts';
 import { createRating } from '../../../../test/factories/ratings.ts';
+import { postOwnershipRequest } from '../../../../test/factories/storeRequests.ts';
 import { setStoreColumns } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import { database } from '../../../../test/testServer.ts';
 import { listAllowedActions, storeActionSchema } from './storeAccess.ts';
 
-const CUSTOMER_ACTIONS = ['rate', 'claim', 'recordVisit'];
+const CUSTOMER_ACTIONS = ['rate', 'claim', 'recordVisit', 'requestOwnership'];
 const OWNER_ACTIONS = [
   'viewUnpublished',
   'edit',
@@ -52,6 +53,7 @@ const ACTION_REQUESTS = {
   promote: (api, { store }) => api.get('/promotions/quote').query(buildTarget(store)),
   rate: (api, { store }) => api.post('/ratings').send({ ...buildTarget(store), stars: 5 }),
   claim: (api, { offer }) => api.post(`/offers/${offer.id}/claim`),
+  requestOwnership: (_api, { store }, caller) => postOwnershipRequest(caller, store),
   async recordVisit(api, { store }) {
     await api.post(`/stores/${store.id}/visit`).send({ deviceId: 'device-1', kind: 'view' }).expect(204);
     const counts = await database.selectFrom('dailyCounts').select('views').executeTakeFirst();
@@ -85,9 +87,9 @@ describe.each(ACTORS)('$name', ({ createCaller, expectedActions }) => {
 
   it.each(cases)('is allowed the action %s: %s', async (action, isAllowed) => {
     const entities = await createStoreWithOffer();
-    const { api } = await createCaller(entities);
+    const caller = await createCaller(entities);
 
-    const response = await ACTION_REQUESTS[action](api, entities);
+    const response = await ACTION_REQUESTS[action](caller.api, entities, caller);
 
     expect(response.ok).toBe(isAllowed);
   });

@@ -24,6 +24,7 @@ const ROLES_BY_ACTION = {
   rate: ['customer'],
   claim: ['customer'],
   recordVisit: ['customer'],
+  requestOwnership: ['customer'],
 } satisfies Record<string, StoreRole[]>;
 
 export type StoreAction = keyof typeof ROLES_BY_ACTION;

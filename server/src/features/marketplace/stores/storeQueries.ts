@@ -5,8 +5,11 @@ import { buildOwnerCondition } from './storeAccess.ts';
 import { toStoreResponse } from './storeResponse.ts';
 import { getVisibleStore, STORE_COLUMNS } from './storeRows.ts';
 
+/** The id of a merged store gives the store that replaced it. */
 export async function getStore(context: RequestContext, storeId: string): Promise<Store> {
-  return toStoreResponse(context, await getVisibleStore(context.database, storeId, context.actor));
+  const { database, actor } = context;
+  const store = await database.selectFrom('stores').select('mergedIntoId').where('id', '=', storeId).executeTakeFirst();
+  return toStoreResponse(context, await getVisibleStore(database, store?.mergedIntoId ?? storeId, actor));
 }
 
 export async function listOwnStores(context: MemberContext, pageQuery: NewestFirstQuery): Promise<Page<Store>> {

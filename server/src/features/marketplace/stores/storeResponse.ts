@@ -22,6 +22,7 @@ export function toStoreResponse({ actor, baseUrl, now }: RequestContext, store: 
     upcomingSpecialHours: listUpcomingSpecialHours(store.specialHours, formatLocalDate(now, store.timeZone)),
     missingFields: listMissingFields(store),
     isPromoted: isPromoted(store, now),
+    wasUnclaimed: store.ownedSince !== null,
     allowedActions: listAllowedActions(actor, store),
     shareUrl: `${baseUrl}/share/stores/${store.id}`,
   };

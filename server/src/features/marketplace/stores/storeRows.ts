@@ -8,7 +8,13 @@ import { storeColumnsSchema } from './schemas.ts';
 import { isStoreVisible, type StoreAction, assertActionAllowed } from './storeAccess.ts';
 
 /** The columns that a response or a write needs. */
-export const STORE_COLUMNS = [...storeColumnsSchema.keyof().options, 'photoIds', 'closedAt', 'mergedIntoId'] as const;
+export const STORE_COLUMNS = [
+  ...storeColumnsSchema.keyof().options,
+  'photoIds',
+  'closedAt',
+  'mergedIntoId',
+  'ownedSince',
+] as const;
 
 export type StoreRow = Pick<Selectable<Stores>, (typeof STORE_COLUMNS)[number]>;
 

@@ -13,7 +13,13 @@ describe('GET /me/counts', () => {
 
     const response = await owner.api.get('/me/counts');
 
-    expect(response.body).toEqual({ storeCount: 1, openClaimCount: 0, customerClaimCount: 0, favoriteCount: 0 });
+    expect(response.body).toEqual({
+      storeCount: 1,
+      onceUnclaimedStoreCount: 0,
+      openClaimCount: 0,
+      customerClaimCount: 0,
+      favoriteCount: 0,
+    });
   });
 
   it.each([

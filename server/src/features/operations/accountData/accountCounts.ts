@@ -18,6 +18,7 @@ export function getAccountCounts({ database, user, now }: MemberContext): Promis
   return database
     .selectNoFrom([
       stores.select(rowCount).$asScalar().as('storeCount'),
+      stores.where('ownedSince', 'is not', null).select(rowCount).$asScalar().as('onceUnclaimedStoreCount'),
       ownClaims.select(rowCount).$asScalar().as('openClaimCount'),
       customerClaims.select(rowCount).$asScalar().as('customerClaimCount'),
       favorites.select(rowCount).$asScalar().as('favoriteCount'),

@@ -75,7 +75,7 @@ async function deleteAccount(
     await withdrawIssuedClaims(transaction, userId, now);
     await transaction.updateTable('reports').set({ note: '' }).where('reporterId', '=', userId).execute();
     await removeIdentities(transaction, userId);
-    await deleteOwnedStores(transaction, userId);
+    await deleteOwnedStores(transaction, userId, now);
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
 
     await cancelUserJobs(transaction, userId);

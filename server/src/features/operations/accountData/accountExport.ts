@@ -91,6 +91,13 @@ function exportMessages({ database, user }: MemberContext): ExportedRecords {
         .where('userId', '=', user.id),
       'notifications',
     ),
+    storeRequests: streamRows(
+      database
+        .selectFrom('storeRequests')
+        .select(['kind', 'storeId', 'phone', 'note', 'changes', 'status', 'reason', 'createdAt'])
+        .where('userId', '=', user.id),
+      'storeRequests',
+    ),
     reports: streamRows(
       database
         .selectFrom('reports')

@@ -5,6 +5,8 @@ import { runInTransaction } from '../../../database/transactions.ts';
 import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
 import type { RatingTarget } from '../../marketplace/ratings/schemas.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
+import { STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
+import { removeOwnedStore } from '../../owner/storeManagement/ownerChange.ts';
 
 export const RATING_BATCH_SIZE = 500;
 
@@ -31,9 +33,13 @@ export async function deleteRatings(database: Database, userId: string, { retain
   }
 }
 
-export async function deleteOwnedStores(transaction: DatabaseTransaction, userId: string): Promise<void> {
-  const stores = await transaction.selectFrom('stores').select('id').where(buildOwnerCondition(userId)).execute();
-  for (const { id } of stores) {
-    await transaction.deleteFrom('stores').where('id', '=', id).execute();
+export async function deleteOwnedStores(transaction: DatabaseTransaction, userId: string, now: Date): Promise<void> {
+  const stores = await transaction
+    .selectFrom('stores')
+    .select(STORE_COLUMNS)
+    .where(buildOwnerCondition(userId))
+    .execute();
+  for (const store of stores) {
+    await removeOwnedStore(transaction, { actor: { kind: 'member', userId }, now }, store);
   }
 }

@@ -8,6 +8,7 @@ import { computeSha256 } from '../../../hashing.ts';
 const TABLES_WITHOUT_MEMBER_DATA = [
   'admin_actions',
   'banners',
+  'distinct_stores',
   'import_files',
   'import_rows',
   'imports',

@@ -19,6 +19,7 @@ export const accountExportSchema = z
 export const accountCountsSchema = z
   .object({
     storeCount: z.int(),
+    onceUnclaimedStoreCount: z.int().meta({ description: 'The stores whose unclaimed listing outlives the account.' }),
     openClaimCount: z.int().meta({ description: "The caller's active claims." }),
     customerClaimCount: z.int().meta({ description: "Customers' active claims at the caller's stores." }),
     favoriteCount: z.int().meta({ description: 'Favourite stores that are published.' }),

@@ -9,11 +9,13 @@ import { listFeedback } from './feedbackList.ts';
 import { moderationRoutes } from './moderation/routes.ts';
 import { getOverview } from './overview.ts';
 import { adminActionSchema, adminFeedbackSchema, overviewSchema } from './schemas.ts';
+import { adminStoreRequestRoutes } from './storeRequests/routes.ts';
+import { adminStoreRoutes } from './stores/routes.ts';
 
 export const adminRoutes = [
   defineRoute({
     operationId: 'getAdminOverview',
-    summary: 'Count the open reports, and the stores and members of the last 7 days',
+    summary: 'Count the open reports and requests, and the stores and members of the last 7 days',
     method: 'get',
     path: '/admin/api/overview',
     access: 'admin',
@@ -41,6 +43,8 @@ export const adminRoutes = [
     handleRequest: ({ database }, { query }) => listFeedback(database, query),
   }),
   ...moderationRoutes,
+  ...adminStoreRoutes,
+  ...adminStoreRequestRoutes,
   ...defineContentRoutes(newsContent),
   ...defineContentRoutes(landmarkContent),
   ...defineContentRoutes(bannerContent),

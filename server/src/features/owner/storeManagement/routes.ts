@@ -41,7 +41,7 @@ export const storeManagementRoutes = [
   }),
   defineRoute({
     operationId: 'deleteStore',
-    summary: 'Delete a store with its items, offers and ratings',
+    summary: 'Delete a store with its items, offers and ratings; one that was unclaimed returns to that listing',
     method: 'delete',
     path: '/stores/:id',
     access: 'member',

@@ -13,15 +13,19 @@ type TransactionQuery = SelectQueryBuilder<
 >;
 
 const TYPES_BY_FILTER: Record<HistoryQuery['filter'], CoinTransaction['type'][]> = {
-  all: ['purchase', 'refund', 'spend'],
+  all: ['purchase', 'refund', 'spend', 'promotion_refund'],
   purchases: ['purchase', 'refund'],
-  promotions: ['spend'],
+  promotions: ['spend', 'promotion_refund'],
 };
 
 function selectOwnTransactions({ database, user }: MemberContext): TransactionQuery {
   return database
     .selectFrom('coinTransactions')
-    .leftJoin('promotions', 'promotions.transactionId', 'coinTransactions.id')
+    .leftJoin('promotions', join =>
+      join.on(eb =>
+        eb('coinTransactions.id', 'in', [eb.ref('promotions.transactionId'), eb.ref('promotions.refundTransactionId')]),
+      ),
+    )
     .selectAll('coinTransactions')
     .select(['promotions.plan as promotionPlan', 'promotions.targetName as promotionTargetName'])
     .where('coinTransactions.userId', '=', user.id);

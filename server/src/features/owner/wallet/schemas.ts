@@ -32,7 +32,7 @@ export const coinTransactionSchema = z
   .object({
     id: z.uuid(),
     userId: z.uuid().nullable(),
-    type: z.enum(['purchase', 'spend', 'refund']),
+    type: z.enum(['purchase', 'spend', 'refund', 'promotion_refund']),
     status: z.enum(['pending', 'completed', 'failed']),
     coins: z.int().meta({ description: 'Negative for a spend or a refund; positive for the reversal of a refund.' }),
     packId: z.string().nullable(),

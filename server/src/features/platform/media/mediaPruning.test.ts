@@ -4,7 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { createAdmin, postContent } from '../../../../test/factories/admins.ts';
 import { createItem } from '../../../../test/factories/items.ts';
 import { createPhotoUrl } from '../../../../test/factories/media.ts';
-import { createDraftStore } from '../../../../test/factories/stores.ts';
+import { postOwnershipRequest } from '../../../../test/factories/storeRequests.ts';
+import { createDraftStore, createUnclaimedStore } from '../../../../test/factories/stores.ts';
 import { fetchStatuses, pruneAfterDays, uploadPhoto } from '../../../../test/factories/uploads.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import { startTransaction, waitForBlockedQuery } from '../../../../test/locks.ts';
@@ -16,6 +17,8 @@ import { parseMediaId } from './mediaUrls.ts';
 const MEDIA_COLUMNS = {
   'stores.photo_ids': (user, url) => createDraftStore(user, { photos: [url] }),
   'items.photo_ids': async (user, url) => createItem(user, await createDraftStore(user), { photos: [url] }),
+  'store_requests.photo_ids': async (user, url) =>
+    postOwnershipRequest(user, await createUnclaimedStore(), { photos: [url] }),
   'landmarks.photo_ids': (user, url) => postContent(user, 'landmarks', { photos: [url] }),
   'news_posts.image_id': (user, imageUrl) => postContent(user, 'news', { imageUrl }),
   'banners.image_id': (user, imageUrl) => postContent(user, 'banners', { imageUrl }),

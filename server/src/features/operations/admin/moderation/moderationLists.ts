@@ -26,6 +26,7 @@ export async function listStores(
     .selectFrom('stores')
     .leftJoin('users', 'users.id', 'stores.ownerId')
     .select(['stores.id', 'name', 'description', 'address', 'photoIds', 'ratingAvg', 'ratingCount'])
+    .select(['closedAt', 'mergedIntoId', sql<boolean>`owned_since IS NOT NULL`.as('wasUnclaimed')])
     .select(['status', 'hiddenReason', 'stores.createdAt', 'displayName as ownerName', 'email as ownerEmail']);
   if (status) {
     query = query.where('status', '=', status);

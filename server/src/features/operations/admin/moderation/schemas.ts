@@ -30,7 +30,14 @@ export const adminStoreSchema = storeSchema
     status: true,
     createdAt: true,
   })
-  .extend({ hiddenReason: z.string().nullable(), ownerName: z.string().nullable(), ownerEmail: z.string().nullable() })
+  .extend({
+    hiddenReason: z.string().nullable(),
+    ownerName: z.string().nullable(),
+    ownerEmail: z.string().nullable(),
+    wasUnclaimed: z.boolean(),
+    closedAt: timestampSchema.nullable(),
+    mergedIntoId: z.uuid().nullable(),
+  })
   .meta({ id: 'AdminStore' });
 
 export const adminRatingSchema = ratingSchema

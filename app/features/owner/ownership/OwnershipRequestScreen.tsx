@@ -1,0 +1,107 @@
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useApi } from '../../../services/api/apiClient';
+import type { Schemas } from '../../../services/api/apiTypes';
+import fieldLimits from '../../../services/api/fieldLimits.json';
+import { useInvalidateQueries } from '../../../services/api/invalidation';
+import { useApiQuery } from '../../../services/api/queries';
+import { Button } from '../../../ui/Button';
+import { FormErrorNotice } from '../../../ui/forms/FormErrorNotice';
+import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
+import { FormLoader } from '../../../ui/forms/FormLoader';
+import { FormScreen } from '../../../ui/forms/FormScreen';
+import { FormTextField } from '../../../ui/forms/FormTextField';
+import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
+import { Notice } from '../../../ui/Notice';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { showToast } from '../../../ui/toast';
+import { type FormPhoto, toPhotoUrls } from '../../common/photoUpload/formPhotos';
+import { retryFailedUploads, waitForUploads } from '../../common/photoUpload/pendingUploads';
+import { PhotoField } from '../../common/photoUpload/PhotoField';
+import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotice';
+import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { ListedStoreCard } from '../storeForm/ListedStoreCard';
+import { PhoneField } from '../storeForm/PhoneField';
+import { RequestSteps } from './RequestSteps';
+
+interface RequestValues {
+  photos: FormPhoto[];
+  phone: string;
+  note: string;
+}
+
+function RequestForm({ store }: { store: Schemas['Store'] }): ReactElement {
+  const { t } = useTranslation();
+  const api = useApi();
+  const invalidateQueries = useInvalidateQueries('store');
+  const isEmailVerified = useCurrentUser()?.emailVerified;
+  const [isSending, setIsSending] = useState(false);
+
+  const form = useForm<RequestValues>({ defaultValues: { photos: [], phone: '', note: '' } });
+  const submitForm = useFormSubmit(form, async values => {
+    const body = { ...values, photos: toPhotoUrls(values.photos) };
+    await api.post('/stores/{id}/ownership-requests', { path: { id: store.id }, body });
+    invalidateQueries();
+    showToast(t('ownership.sent'));
+  });
+
+  async function sendRequest(): Promise<void> {
+    setIsSending(true);
+    retryFailedUploads(form, 'photos');
+    await waitForUploads(form, 'photos');
+    await submitForm();
+    setIsSending(false);
+  }
+
+  const footer = (
+    <>
+      <UnverifiedEmailNotice message={t('ownership.unverifiedNotice')} />
+      <FormErrorNotice control={form.control} />
+      <Button label={t('ownership.send')} isLoading={isSending} isDisabled={!isEmailVerified} onPress={sendRequest} />
+    </>
+  );
+
+  return (
+    <FormScreen title={t('ownership.formTitle')} footer={footer}>
+      <ListedStoreCard store={store} />
+      {store.ownerId !== null && <Notice message={t('ownership.ownedNotice')} />}
+      <RequestSteps />
+      <PhotoField control={form.control} name="photos" maxCount={fieldLimits.requestOwnership.photos.maxItems} />
+      <View style={styles.phone}>
+        <PhoneField control={form.control} name="phone" label={t('ownership.phone')} icon="phone-outline" />
+        <Text variant="caption" color="textSecondary">
+          {t('ownership.phonePrivacy')}
+        </Text>
+      </View>
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('ownership.note')}
+        placeholder={t('ownership.notePlaceholder')}
+        limits={fieldLimits.requestOwnership.note}
+        multiline
+      />
+      <FormExitGuard control={form.control} />
+    </FormScreen>
+  );
+}
+
+export function OwnershipRequestScreen({ route }: StackScreenProps<'OwnershipRequest'>): ReactElement {
+  const { t } = useTranslation();
+  const storeQuery = useApiQuery('/stores/{id}', { path: { id: route.params.storeId } });
+
+  return (
+    <FormLoader title={t('ownership.formTitle')} query={storeQuery}>
+      {store => <RequestForm store={store} />}
+    </FormLoader>
+  );
+}
+
+const styles = StyleSheet.create({
+  phone: { gap: spacing.xs },
+});

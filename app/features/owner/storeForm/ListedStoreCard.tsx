@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isolateText } from '../../../i18n/bidi';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { Card } from '../../../ui/Card';
+import { MetaRow } from '../../../ui/MetaRow';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
+
+/** Identifies the listed store that a request is about. */
+export function ListedStoreCard({ store }: { store: Schemas['Store'] }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <ListingPhoto url={store.thumbnailUrl} category={store.category} size={56} />
+      <View accessible style={styles.summary}>
+        <Text variant="subtitle">{store.name}</Text>
+        <MetaRow>{store.address && isolateText(store.address)}</MetaRow>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  summary: { flex: 1 },
+});

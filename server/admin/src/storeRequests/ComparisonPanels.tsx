@@ -1,0 +1,126 @@
+import { Box, Link, Typography } from '@mui/material';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslate } from 'react-admin';
+
+import { markTextDirection } from '../../../src/textDirection.ts';
+import type { Schemas } from '../api/types.ts';
+import { useFormatters } from '../i18n/useFormatters.ts';
+
+const LINK_FIELDS = ['website', 'instagram', 'facebook'] as const;
+
+function Panel({ titleKey, children }: PropsWithChildren<{ titleKey: string }>): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Box sx={{ flex: '1 1 280px', minWidth: 0, p: 2, border: 1, borderColor: 'divider', borderRadius: 1 }}>
+      <Typography sx={{ fontWeight: 600, mb: 0.5 }}>{translate(titleKey)}</Typography>
+      <Box
+        component="dl"
+        sx={{
+          display: 'grid',
+          gridTemplateColumns: 'max-content 1fr',
+          columnGap: 2,
+          rowGap: 0.5,
+          m: 0,
+          typography: 'body2',
+        }}
+      >
+        {children}
+      </Box>
+    </Box>
+  );
+}
+
+/** It renders nothing without `children`. */
+function Detail({
+  labelKey,
+  href,
+  children,
+}: PropsWithChildren<{ labelKey: string; href?: string | null }>): ReactNode {
+  const translate = useTranslate();
+  const value = <bdi>{typeof children === 'string' ? markTextDirection(children) : children}</bdi>;
+  return (
+    children && (
+      <>
+        <Box component="dt" sx={{ color: 'text.secondary' }}>
+          {translate(labelKey)}
+        </Box>
+        <Box component="dd" sx={{ m: 0 }}>
+          {href ? (
+            <Link href={href} target="_blank" rel="noreferrer" underline="hover">
+              {value}
+            </Link>
+          ) : (
+            value
+          )}
+        </Box>
+      </>
+    )
+  );
+}
+
+function PhotoLink({ url }: { url: string }): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Link href={url} target="_blank" sx={{ display: 'inline-flex', marginInlineEnd: 1, mt: 0.5 }}>
+      <Box
+        component="img"
+        src={url}
+        alt={translate('storeRequests.openPhoto')}
+        loading="lazy"
+        sx={{ width: 128, height: 96, objectFit: 'cover', borderRadius: 1 }}
+      />
+    </Link>
+  );
+}
+
+export function RequesterPanel({ request }: { request: Schemas['AdminStoreRequest'] }): ReactElement {
+  const { formatDateTime } = useFormatters();
+  return (
+    <Panel titleKey="storeRequests.fromMember">
+      <Detail labelKey="storeForm.name">{request.requesterName}</Detail>
+      <Detail labelKey="storeForm.phone" href={`tel:${request.phone}`}>
+        {request.formattedPhone}
+      </Detail>
+      <Detail labelKey="storeRequests.joined">{formatDateTime(request.requesterJoinedAt)}</Detail>
+      <Detail labelKey="storeForm.photos">
+        {request.photos.map(url => (
+          <PhotoLink key={url} url={url} />
+        ))}
+      </Detail>
+    </Panel>
+  );
+}
+
+export function StorePanel({
+  titleKey,
+  store,
+}: {
+  titleKey: string;
+  store: Schemas['AdminRequestedStore'];
+}): ReactElement {
+  const translate = useTranslate();
+  const mapUrl = `https://www.openstreetmap.org/?mlat=${store.lat}&mlon=${store.lng}&zoom=19`;
+  return (
+    <Panel titleKey={titleKey}>
+      <Detail labelKey="storeForm.name" href={store.status === 'published' ? `/share/stores/${store.id}` : null}>
+        {store.name}
+      </Detail>
+      <Detail labelKey="storeForm.phone" href={`tel:${store.phone}`}>
+        {store.formattedPhone}
+      </Detail>
+      <Detail labelKey="storeForm.whatsapp" href={`https://wa.me/${store.whatsapp?.slice(1)}`}>
+        {store.whatsapp}
+      </Detail>
+      {LINK_FIELDS.map(field => (
+        <Detail key={field} labelKey={`storeForm.${field}`} href={store[field]}>
+          {store[field]}
+        </Detail>
+      ))}
+      <Detail labelKey="storeForm.address" href={mapUrl}>
+        {store.address || translate('landmarks.showOnMap')}
+      </Detail>
+      <Detail labelKey="storeRequests.owner">{store.ownerEmail ?? translate('stores.unclaimed')}</Detail>
+      <Detail labelKey="storeForm.photos">{store.coverUrl && <PhotoLink url={store.coverUrl} />}</Detail>
+    </Panel>
+  );
+}

@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+
+import type { DatabaseTransaction } from '../../../database/connection.ts';
+import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
+import type { RatingTarget } from '../../marketplace/ratings/schemas.ts';
+import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
+import { closeStore } from './storeClosure.ts';
+import { type WriteContext, writeStoreColumns } from './storeWrites.ts';
+import { saveUnclaimedListing } from './unclaimedListing.ts';
+
+/** A member who rated both stores keeps the rating that they wrote or edited last. */
+function moveRatings(transaction: DatabaseTransaction, store: StoreRow, target: StoreRow): Promise<void> {
+  const ratingTargets = [store, target].map<RatingTarget>(({ id }) => ({ targetType: 'store', targetId: id }));
+
+  return changeRatings(transaction, ratingTargets, async () => {
+    await transaction
+      .deleteFrom('ratings')
+      .where('storeId', '=', store.id)
+      .where('userId', '=', target.ownerId)
+      .execute();
+    await sql`
+      DELETE FROM ratings AS older USING ratings AS newer
+      WHERE older.store_id IN (${store.id}, ${target.id}) AND newer.store_id IN (${store.id}, ${target.id})
+        AND older.user_id = newer.user_id
+        AND (coalesce(older.edited_at, older.created_at), older.id) < (coalesce(newer.edited_at, newer.created_at), newer.id)
+    `.execute(transaction);
+    await transaction.updateTable('ratings').set({ storeId: target.id }).where('storeId', '=', store.id).execute();
+  });
+}
+
+async function moveFavorites(transaction: DatabaseTransaction, storeId: string, targetId: string): Promise<void> {
+  await sql`
+    WITH moved_favorites AS (DELETE FROM favorites WHERE store_id = ${storeId} RETURNING user_id, created_at)
+    INSERT INTO favorites (store_id, user_id, created_at) SELECT ${targetId}, user_id, created_at FROM moved_favorites
+    ON CONFLICT DO NOTHING`.execute(transaction);
+}
+
+/** Merges the unclaimed `store` into `target`. Both are locked. */
+export async function mergeStore(
+  transaction: DatabaseTransaction,
+  context: WriteContext,
+  store: StoreRow,
+  target: StoreRow,
+): Promise<void> {
+  await moveRatings(transaction, store, target);
+  await moveFavorites(transaction, store.id, target.id);
+  const closedStore = await closeStore(transaction, context, store);
+  await writeStoreColumns(transaction, context, closedStore, { mergedIntoId: target.id });
+  // Every earlier link then leads to `target` in one step.
+  await transaction
+    .updateTable('stores')
+    .set({ mergedIntoId: target.id })
+    .where('mergedIntoId', '=', store.id)
+    .execute();
+
+  // Otherwise the owner could delete the directory's listing and its ratings by deleting `target`.
+  if (target.ownerId !== null && target.ownedSince === null) {
+    await saveUnclaimedListing(transaction, target.id, store, target.createdAt);
+  }
+}

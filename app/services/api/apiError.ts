@@ -27,8 +27,8 @@ export class ApiError extends Error {
 export class DuplicateStoreError extends ApiError {
   readonly duplicateStoreId: string;
 
-  constructor(detail: string, duplicateStoreId: string) {
-    super('store_duplicate', detail);
+  constructor(duplicateStoreId: string) {
+    super('store_duplicate', `The write would duplicate store ${duplicateStoreId}`);
     this.duplicateStoreId = duplicateStoreId;
   }
 }

@@ -29,7 +29,7 @@ function toApiError(error: unknown, hasTimedOut: boolean): ApiError {
 
   const { status, data: problem } = error.response;
   if (problem?.duplicateStoreId) {
-    return new DuplicateStoreError(problem.detail, problem.duplicateStoreId);
+    return new DuplicateStoreError(problem.duplicateStoreId);
   }
   // A response that is not a problem document comes from a proxy in front of the server.
   return new ApiError(

@@ -62,7 +62,7 @@ const ACTION_REQUESTS = {
 };
 
 const ACTORS = [
-  { name: 'a visitor', createCaller: () => ({ api: visitorApi }), expectedActions: ['recordVisit'] },
+  { name: 'a visitor', createCaller: () => ({ id: null, api: visitorApi }), expectedActions: ['recordVisit'] },
   { name: 'a member', createCaller: () => createUser(), expectedActions: CUSTOMER_ACTIONS },
   { name: 'the owner', createCaller: ({ owner }) => owner, expectedActions: OWNER_ACTIONS },
   { name: 'an administrator', createCaller: () => createAdmin(), expectedActions: ['moderate', ...CUSTOMER_ACTIONS] },

@@ -11,7 +11,7 @@ const COMPARED_COLUMNS = ['name', 'lat', 'lng', 'status'] as const;
 /** Applies the duplicate rule to `store`, ignoring its owner's other stores and those recorded as distinct from it. */
 export async function findDuplicateId(
   transaction: DatabaseTransaction,
-  { id, ownerId, name, lat, lng }: StoreRow,
+  { id, ownerId, name, lat, lng }: Pick<StoreRow, 'id' | 'ownerId' | 'name' | 'lat' | 'lng'>,
 ): Promise<string | undefined> {
   if (lat === null || lng === null) {
     return undefined;

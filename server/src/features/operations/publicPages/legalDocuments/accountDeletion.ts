@@ -37,6 +37,7 @@ export const accountDeletion: LegalDocument = {
         entries: [
           'Coin transactions with the app store’s payment reference, so that no purchase is credited twice.',
           'The fact that a voucher was used, for the store’s totals.',
+          'A store that was listed before you took it over, with its reviews and without anything that you added.',
           'The title, discount and dates on your customers’ vouchers, without your store’s name. Unused ones are cancelled.',
           'What you reported and the reason that you chose, without your note.',
         ],
@@ -84,6 +85,7 @@ export const accountDeletion: LegalDocument = {
         entries: [
           'عمليات العملات مع مرجع الدفع لدى متجر التطبيقات، كي لا تُحتسب عملية شراء مرتين.',
           'سجلّ استخدام القسائم، لتبقى أعداد المتجر صحيحة.',
+          'المتجر الذي كان مُدرجًا قبل أن تملكه، مع تقييماته ودون أي شيء أضفته.',
           'عنوان العرض وخصمه ومدته في قسائم زبائنك، دون اسم متجرك. وتُلغى القسائم غير المستخدمة.',
           'ما أبلغت عنه والسبب الذي اخترته، دون التفاصيل التي كتبتها.',
         ],

@@ -14,7 +14,7 @@ const featuresByArea = {
   operations: ['admin', 'accountData', 'publicPages', 'feedback', 'reports', 'maintenance'],
   owner: ['analytics', 'promotions', 'storeRequests', 'storeManagement', 'itemManagement', 'offerManagement', 'wallet'],
   content: ['notifications', 'landmarks', 'news', 'banners'],
-  discovery: ['favorites', 'map', 'offerSearch', 'storeSearch'],
+  discovery: ['favorites', 'map', 'itemSearch', 'offerSearch', 'storeSearch'],
   marketplace: ['claims', 'offers', 'items', 'blocks', 'ratings', 'stores'],
   platform: ['auth', 'users', 'imports', 'textSearch', 'media'],
 };

@@ -3,6 +3,7 @@ import { landmarkRoutes } from './features/content/landmarks/routes.ts';
 import { newsRoutes } from './features/content/news/routes.ts';
 import { notificationRoutes } from './features/content/notifications/routes.ts';
 import { favoriteRoutes } from './features/discovery/favorites/routes.ts';
+import { itemSearchRoutes } from './features/discovery/itemSearch/routes.ts';
 import { mapRoutes } from './features/discovery/map/routes.ts';
 import { offerSearchRoutes } from './features/discovery/offerSearch/routes.ts';
 import { storeSearchRoutes } from './features/discovery/storeSearch/routes.ts';
@@ -39,6 +40,7 @@ export const routes: Route[] = [
   ...storeRoutes,
   ...storeManagementRoutes,
   ...storeRequestRoutes,
+  ...itemSearchRoutes,
   ...itemRoutes,
   ...itemManagementRoutes,
   ...offerSearchRoutes,

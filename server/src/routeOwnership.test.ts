@@ -41,6 +41,7 @@ const SHARED_OPERATION_IDS = [
   'requestOwnership',
   'listStoreItems',
   'getItem',
+  'searchSameProduct',
   'listStoreOffers',
   'getOffer',
   'getStoreLocalDay',

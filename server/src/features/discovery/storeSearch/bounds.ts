@@ -79,11 +79,9 @@ function estimateCellCount(bounds: Bounds, geohashLength: number): number {
 }
 
 /** Returns geohash cells that together cover `area`, or `null` near a pole, where too many are needed. */
-export function listCoveringCells(area: SearchArea): string[] | null {
+export function listCoveringCells(area: SearchArea, maxCellCount = MAX_COVERING_CELL_COUNT): string[] | null {
   const bounds = computeEnclosingBounds(area);
-  const geohashLength = CELL_GEOHASH_LENGTHS.find(
-    length => estimateCellCount(bounds, length) <= MAX_COVERING_CELL_COUNT,
-  );
+  const geohashLength = CELL_GEOHASH_LENGTHS.find(length => estimateCellCount(bounds, length) <= maxCellCount);
   if (geohashLength === undefined) {
     return null;
   }

@@ -3,12 +3,14 @@ import { setImmediate } from 'node:timers/promises';
 import { sql, type SqlBool } from 'kysely';
 
 import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
-import { analyzeItem } from './analyzer/documents.ts';
+import { computeItemTermColumns } from './analyzer/itemDocuments.ts';
 import { parseCertainSize } from './analyzer/sizes.ts';
 import { ANALYZER_HASH } from './analyzerHash.ts';
 
-/** Covers every input of `analyzeItem`, so a write need not say which columns it changed. */
-const TEXT_HASH = sql<string>`md5(ROW(${ANALYZER_HASH}::text, stores.category, items.title)::text)`;
+/** Covers every input of `writeItemTerms`, so a write need not say which columns it changed. */
+const TEXT_HASH = sql<string>`md5(ROW(
+  ${ANALYZER_HASH}::text, stores.id, stores.category, stores.lat, stores.lng, items.title, items.description, items.barcode
+)::text)`;
 const IS_OUTDATED = sql<SqlBool>`items.text_hash IS DISTINCT FROM ${TEXT_HASH}`;
 
 export interface ItemKey {
@@ -32,26 +34,28 @@ export async function writeItemTerms(transaction: DatabaseTransaction, itemIds: 
   const items = await transaction
     .selectFrom('items')
     .innerJoin('stores', 'stores.id', 'items.storeId')
-    .select(['items.id', 'items.title', 'stores.category', TEXT_HASH.as('hash')])
+    .select(['items.id', 'items.title', 'items.description', 'items.barcode', 'stores.category', TEXT_HASH.as('hash')])
     .where('items.id', 'in', itemIds)
     .where(IS_OUTDATED)
     .execute();
 
   const rows = [];
-  for (const { id, hash, title, category } of items) {
+  for (const { id, hash, category, ...text } of items) {
     // The size too, so that stored items follow a changed parser.
-    rows.push({ id, hash, ...analyzeItem(title, category), ...parseCertainSize(title) });
+    rows.push({ id, hash, ...computeItemTermColumns(text, category), ...parseCertainSize(text.title) });
     // Analysis is synchronous, so a batch yields to the event loop after each text.
     await setImmediate();
   }
 
-  // array_to_tsvector takes the terms as they are, whereas to_tsvector would parse them by the database's locale.
+  // A tsvector literal takes the terms as they are, whereas to_tsvector would parse them by the database's locale.
   await sql`
     UPDATE items
-    SET text_hash = source.hash, text_terms = array_to_tsvector(source.terms), trade_terms = source."tradeTerms",
+    SET text_hash = source.hash, text_terms = source."textTerms", product_terms = source."productTerms",
+      trade_terms = source."tradeTerms", store_position = stores.position, store_geohash = stores.geohash,
       size_amount = source.amount, size_unit = source.unit
-    FROM json_to_recordset(${JSON.stringify(rows)})
-      AS source (id uuid, hash text, terms text[], "tradeTerms" text[], amount numeric, unit size_unit)
-    WHERE items.id = source.id`.execute(transaction);
+    FROM stores, json_to_recordset(${JSON.stringify(rows)}) AS source (
+      id uuid, hash text, "textTerms" tsvector, "productTerms" tsvector, "tradeTerms" text[], amount numeric, unit size_unit
+    )
+    WHERE items.id = source.id AND stores.id = items.store_id`.execute(transaction);
   return rows.length;
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { insertGrocery } from '../../../../test/factories/catalogues.ts';
 import { insertStores } from '../../../../test/factories/storeRows.ts';
 import { insertIndexedItem, searchByText } from '../../../../test/textSearch.ts';
 
@@ -17,6 +18,30 @@ describe('the matched item of a result', () => {
     const item = await findMatchedItem('مطعم شاورما دجاج', ['شاورما لحم', 'شاورما دجاج', 'مندي دجاج']);
 
     expect(item.title).toBe('شاورما دجاج');
+  });
+
+  it('has the closest title', async () => {
+    const item = await findMatchedItem('قص شعر', ['قص شعر للأطفال', 'قصّ شعر', 'غسيل وقص شعر']);
+
+    expect(item.title).toBe('قصّ شعر');
+  });
+
+  it('counts the other items that match every word', async () => {
+    const item = await findMatchedItem('شاورما دجاج', ['شاورما لحم', 'شاورما دجاج', 'صحن شاورما دجاج']);
+
+    expect(item.otherMatchCount).toBe(1);
+  });
+
+  it('can match by its description', async () => {
+    await insertGrocery([{ title: 'قمح أخضر', description: 'فريكة بلدية' }]);
+
+    expect(await searchByText('فريكة')).toMatchObject([{ matchedItem: { title: 'قمح أخضر' } }]);
+  });
+
+  it('is an available item', async () => {
+    await insertGrocery([{ title: 'فريكة', isAvailable: false }, { title: 'فريكة خشنة' }]);
+
+    expect(await searchByText('فريكة')).toMatchObject([{ matchedItem: { title: 'فريكة خشنة', otherMatchCount: 0 } }]);
   });
 
   it('is null when only the store matches', async () => {

@@ -6,6 +6,7 @@ import type { StoreCategory } from '../../../database/tables.js';
 import { priceKindSchema, priceUnitSchema } from '../../../input/amounts.ts';
 import { analyzeText, listTerms } from './analyzer/documents.ts';
 import { tokenizeText } from './analyzer/tokenization.ts';
+import { buildTitleRank } from './titleRank.ts';
 import { listQueryTerms, matchAnyTerm, matchesQueryTerm } from './tsquery.ts';
 
 export const matchedItemSchema = z
@@ -19,6 +20,9 @@ export const matchedItemSchema = z
     matchedWords: z
       .array(z.string())
       .meta({ description: 'The space-separated words of `title` that matched, as written.' }),
+    otherMatchCount: z
+      .int()
+      .meta({ description: "The number of the store's other available items that match as well." }),
   })
   .meta({ id: 'MatchedItem' });
 
@@ -32,29 +36,34 @@ function listMatchedWords(title: string, category: StoreCategory | null, queryTe
   return title.split(' ').filter(writtenWord => tokenizeText(writtenWord).some(token => matchedTokens.includes(token)));
 }
 
-/** Returns the item that matches `tsquery` best for each of `storeIds` that has one, by store id. */
+/** Returns the available item that matches `tsquery` best for each of `storeIds` that has one, by store id. */
 export async function findMatchedItems(
   database: Database,
   storeIds: string[],
   tsquery: string,
 ): Promise<Map<string, MatchedItem>> {
-  // One term is enough, since the store's own text can hold the rest of the query.
   const queryTerms = listQueryTerms(tsquery);
   const anyTermQuery = sql`${matchAnyTerm(queryTerms)}::tsquery`;
+  const matchesAllWords = sql`items.text_terms @@ ${tsquery}::tsquery`;
+  const titleTerms = sql`strip(ts_filter(items.text_terms, '{a,b}'))`;
+  // One term in the title is enough, since the store's own text can hold the rest of the query.
+  const isMatch = sql<SqlBool>`items.text_terms @@ ${anyTermQuery} AND (${matchesAllWords} OR ${titleTerms} @@ ${anyTermQuery})`;
 
-  const rows = await database
+  const matches = database
     .selectFrom('items')
-    .innerJoin('stores', 'stores.id', 'items.storeId')
-    .distinctOn('items.storeId')
-    .select(['items.id', 'items.storeId', 'items.title', 'items.price', 'items.currency', 'stores.category'])
-    .select(['items.priceKind', 'items.priceUnit'])
-    .where(eb => eb('items.storeId', '=', eb.fn.any(eb.val(storeIds))))
-    .where(sql<SqlBool>`items.text_terms @@ ${anyTermQuery}`)
-    .orderBy('items.storeId')
-    .orderBy(sql`items.text_terms @@ ${tsquery}::tsquery`, 'desc')
-    .orderBy(sql`ts_rank(items.text_terms, ${anyTermQuery})`, 'desc')
-    .orderBy('items.createdAt')
-    .orderBy('items.id')
+    .select(['id', 'storeId', 'title', 'price', 'currency', 'priceKind', 'priceUnit'])
+    .select(sql`CASE WHEN ${matchesAllWords} THEN 1 ELSE ts_rank(${titleTerms}, ${anyTermQuery}) END`.as('wordShare'))
+    .select(buildTitleRank(tsquery).as('titleRank'))
+    .where(eb => eb('storeId', '=', eb.fn.any(eb.val(storeIds))))
+    .where('isAvailable', '=', true)
+    .where(isMatch);
+  const rows = await database
+    .selectFrom(matches.as('matches'))
+    .innerJoin('stores', 'stores.id', 'storeId')
+    .distinctOn('storeId')
+    .select(['matches.id', 'storeId', 'title', 'price', 'currency', 'priceKind', 'priceUnit', 'category'])
+    .select(sql<number>`count(*) OVER (PARTITION BY store_id, word_share) - 1`.as('otherMatchCount'))
+    .orderBy(sql`store_id, word_share DESC, title_rank, matches.id`)
     .execute();
 
   return new Map(

@@ -41,6 +41,11 @@ export function listQueryTerms(tsquery: string): string[] {
   return [...tsquery.matchAll(/'([^']+)'(:\*)?/g)].map(([, term = '', flag]) => (flag ? term + PREFIX_WILDCARD : term));
 }
 
+/** Replaces each term of a tsquery that this module built. */
+export function mapQueryTerms(tsquery: string, mapTerm: (term: string) => string): string {
+  return tsquery.replaceAll(/'([^']+)'/g, (_, term: string) => `'${mapTerm(term)}'`);
+}
+
 export function matchesQueryTerm(queryTerm: string, term: string): boolean {
   return queryTerm.endsWith(PREFIX_WILDCARD) ? term.startsWith(queryTerm.slice(0, -1)) : term === queryTerm;
 }

@@ -4,6 +4,7 @@ import { groupsBySection } from '../vocabulary/sections.ts';
 import { findGroups, type TextContext } from './concepts.ts';
 import { listStoreNameTerms, toNameTerm } from './nameTerms.ts';
 import { segmentText, type Word } from './segmentation.ts';
+import { listSizeSegments } from './sizeSegments.ts';
 import { listNameForms, listWordForms, stemWord } from './stemming.ts';
 
 export interface StoreText {
@@ -24,10 +25,11 @@ export interface StoreAnalysis {
 }
 
 interface ItemAnalysis {
-  /** The lexemes of `items.text_terms`. */
+  /** The title's lexemes of `items.text_terms`. */
   terms: string[];
   /** The further concepts that the item gives its store. */
   tradeTerms: string[];
+  segments: SegmentAnalysis[];
 }
 
 interface SegmentAnalysis {
@@ -51,7 +53,7 @@ function listWordTerms(word: Word, { isStoreName }: TextContext): string[] {
 }
 
 export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
-  return segmentText(text).map(segment => ({
+  return [...segmentText(text), ...listSizeSegments(text)].map(segment => ({
     words: segment.words,
     wordTerms: segment.words.flatMap(word => listWordTerms(word, context)),
     groups: findGroups(segment, context),
@@ -63,7 +65,7 @@ export function listTerms({ wordTerms, groups }: SegmentAnalysis): string[] {
 }
 
 /** Concepts and name terms start with a marker. */
-function isWordTerm(term: string): boolean {
+export function isWordTerm(term: string): boolean {
   return /^[\p{L}\p{N}]/u.test(term);
 }
 
@@ -79,7 +81,7 @@ export function analyzeItem(title: string, category: StoreCategory | null): Item
     return listTerms({ ...segment, groups: segment.groups.filter(group => !trades.includes(group)) });
   });
   const tradeTerms = segments.flatMap(listTrades).map(group => group.conceptTerm);
-  return { terms: [...new Set(terms)], tradeTerms: [...new Set(tradeTerms)] };
+  return { terms: [...new Set(terms)], tradeTerms: [...new Set(tradeTerms)], segments };
 }
 
 /** Returns the terms of a store's own text. */

@@ -15,6 +15,11 @@ export function toNameTerm(term: string): string {
   return term.startsWith(NAME_MARKER) ? term : NAME_MARKER + term;
 }
 
+/** An item has the translations and sounds of a name, but its words and concepts have no marker. */
+export function toTitleTerm(term: string): string {
+  return term.replace(/^\^(?![=~])/, '');
+}
+
 function listSoundTerms(forms: string[], minConsonantCount: number): string[] {
   return forms.flatMap(form => listSoundKeys(form, minConsonantCount)).map(key => toNameTerm(`~${key}`));
 }

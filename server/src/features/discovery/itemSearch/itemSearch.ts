@@ -1,0 +1,64 @@
+import type { RequestContext } from '../../../http/context.ts';
+import type { Page } from '../../../http/pagination.ts';
+import { toItemResponse } from '../../marketplace/items/itemResponse.ts';
+import { getItemRow, ITEM_COLUMNS } from '../../marketplace/items/itemRows.ts';
+import { computeOpenStatus } from '../../marketplace/stores/openStatus.ts';
+import { getVisibleStore, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
+import { listProductKeys } from '../../platform/textSearch/analyzer/productKeys.ts';
+import { matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
+import { convertChordToKm } from '../storeSearch/distance.ts';
+import { type RankedItemPage, rankItems, rankMatchingItems } from './itemRanking.ts';
+import type { ItemSearch, NearbyItem, SameProductSearch } from './schemas.ts';
+
+async function toNearbyItems(context: RequestContext, page: RankedItemPage): Promise<Page<NearbyItem>> {
+  const { database, now } = context;
+  const { data: rankedItems, nextCursor, hasIgnoredWords = false } = page;
+  const itemIds = rankedItems.map(({ sortKey }) => sortKey.id);
+  const pageItems = database.selectFrom('items').where(eb => eb('items.id', '=', eb.fn.any(eb.val(itemIds))));
+  const [items, stores] = await Promise.all([
+    pageItems.select(ITEM_COLUMNS).execute(),
+    database.selectFrom('stores').select(STORE_COLUMNS).where('id', 'in', pageItems.select('storeId')).execute(),
+  ]);
+
+  const data = rankedItems.flatMap(({ tier, sortKey }) => {
+    const item = items.find(({ id }) => id === sortKey.id);
+    const store = stores.find(({ id }) => id === item?.storeId);
+    // Either is absent when it was deleted after the ranking.
+    if (!item || !store) {
+      return [];
+    }
+    const response = toItemResponse(context, item, store);
+    return {
+      ...response,
+      store: { ...store, ...response.store, openStatus: computeOpenStatus(store, now) },
+      isPromoted: tier === 'promoted',
+      distanceKm: convertChordToKm(sortKey.chord),
+      hasIgnoredWords,
+    };
+  });
+  return { data, nextCursor };
+}
+
+export async function searchItems(context: RequestContext, search: ItemSearch): Promise<Page<NearbyItem>> {
+  return toNearbyItems(context, await rankItems(context.database, search, context.now));
+}
+
+export async function searchSameProduct(
+  context: RequestContext,
+  itemId: string,
+  search: SameProductSearch,
+): Promise<Page<NearbyItem>> {
+  const { database, actor, now } = context;
+  const item = await getItemRow(database, itemId);
+  const store = await getVisibleStore(database, item.storeId, actor);
+
+  const page = await rankMatchingItems(database, {
+    ...search,
+    tsquery: matchAnyTerm(listProductKeys(item)) ?? '',
+    sort: 'price',
+    firstGroup: { currency: item.currency, unit: null },
+    excludedStoreId: store.id,
+    now,
+  });
+  return toNearbyItems(context, page);
+}

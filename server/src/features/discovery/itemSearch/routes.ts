@@ -1,0 +1,30 @@
+import { createPageSchema } from '../../../http/pagination.ts';
+import { defineRoute } from '../../../http/route.ts';
+import { idParamsSchema } from '../../../input/queryParameters.ts';
+import { searchItems, searchSameProduct } from './itemSearch.ts';
+import { itemSearchSchema, nearbyItemSchema, sameProductSearchSchema } from './schemas.ts';
+
+export const itemSearchRoutes = [
+  defineRoute({
+    operationId: 'searchItems',
+    summary: 'List the available items that match `q` within a radius: promoted first, then by `sort`',
+    method: 'get',
+    path: '/items',
+    access: 'public',
+    query: itemSearchSchema,
+    response: { status: 200, schema: createPageSchema(nearbyItemSchema) },
+    handleRequest: (context, { query }) => searchItems(context, query),
+  }),
+  defineRoute({
+    operationId: 'searchSameProduct',
+    summary:
+      "List other stores' items with the barcode, or the words and size, of an item: promoted first, then by price",
+    method: 'get',
+    path: '/items/:id/same-product',
+    access: 'public',
+    params: idParamsSchema,
+    query: sameProductSearchSchema,
+    response: { status: 200, schema: createPageSchema(nearbyItemSchema) },
+    handleRequest: (context, { params, query }) => searchSameProduct(context, params.id, query),
+  }),
+];

@@ -4,7 +4,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 const LIMIT_KEYWORDS = ['minLength', 'maxLength', 'maxItems'];
 
 interface JsonSchema {
-  properties?: Record<string, object>;
+  properties?: Record<string, JsonSchema>;
+  /** The first entry of a nullable field holds its limits. */
+  anyOf?: JsonSchema[];
 }
 
 interface Operation {
@@ -16,8 +18,9 @@ function createObjectOfNonEmptyEntries(entries: [string, object][]): object {
   return Object.fromEntries(entries.filter(([, value]) => Object.keys(value).length > 0));
 }
 
-function pickLimits(fieldSchema: object): object {
-  return Object.fromEntries(Object.entries(fieldSchema).filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
+function pickLimits(fieldSchema: JsonSchema): object {
+  const entries = Object.entries(fieldSchema.anyOf?.[0] ?? fieldSchema);
+  return Object.fromEntries(entries.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
 }
 
 function collectFieldLimits({ requestBody }: Operation): object {

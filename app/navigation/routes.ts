@@ -45,10 +45,11 @@ export type StackRoutes = {
   OwnershipRequest: { storeId: string };
   ManageItems: { storeId: string };
   ItemForm: { storeId: string; itemId?: string };
+  CopyItems: { storeId: string };
   ManageOffers: { storeId: string };
   OfferForm: { storeId: string; offerId?: string };
   Redeem: { storeId: string };
-  RatingForm: { targetType: 'store' | 'item'; targetId: string; targetName: string };
+  RatingForm: { targetType: 'store' | 'item'; targetId: string; targetName: string; initialStars?: number };
   ReplyForm: { ratingId: string };
   Wallet: undefined;
   Promote: { storeId: string; itemId?: string };

@@ -9,6 +9,8 @@ import { type ColorName, createThemedStyles, radii, spacing } from './theme';
 interface ChipProps {
   label: string;
   onPress: () => void;
+  /** Follows the label in a lighter style. */
+  count?: number;
   icon?: IconName;
   iconColor?: ColorName;
   isSelected?: boolean;
@@ -22,6 +24,7 @@ interface ChipProps {
 export function Chip({
   label,
   onPress,
+  count,
   icon,
   iconColor,
   isSelected,
@@ -44,6 +47,11 @@ export function Chip({
       <Text weight={isSelected ? 'semiBold' : 'medium'} color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {count !== undefined && (
+        <Text variant="caption" color={isSelected ? 'primary' : 'textSecondary'}>
+          {count.toLocaleString('en')}
+        </Text>
+      )}
       {hasMenu && <Icon name="chevron-down" size={17} color={color} />}
       {isRemovable && <Icon name="close" size={15} color={color} />}
     </PressableScale>

@@ -21,9 +21,14 @@ export function RadioGroup<Value>({ options, value, onChange }: SelectionProps<V
             style={styles.option}
           >
             {option.leading}
-            <Text variant={isSelected ? 'subtitle' : 'bodyLarge'} style={styles.label}>
-              {option.label}
-            </Text>
+            <View style={styles.label}>
+              <Text variant={isSelected ? 'subtitle' : 'bodyLarge'}>{option.label}</Text>
+              {Boolean(option.description) && (
+                <Text variant="caption" color="textSecondary">
+                  {option.description}
+                </Text>
+              )}
+            </View>
             <Icon
               name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
               size={24}

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 export interface SelectOption<Value> {
   value: Value;
   label: string;
+  /** Shown below the label in a RadioGroup. */
+  description?: string;
   /** Shown before the label in an OptionSheet. */
   leading?: ReactNode;
 }

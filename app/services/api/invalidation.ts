@@ -61,6 +61,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/stores/{id}': ['store', 'rating', 'promotion'],
   '/stores/{id}/analytics': ['store', 'claim', 'rating', 'promotion'],
   '/stores/{id}/claims/open-count': ['claim', 'offer', 'item'],
+  '/stores/{id}/item-sections': ['item', 'store'],
   '/stores/{id}/items': ['item', 'store', 'rating', 'promotion'],
   '/stores/{id}/local-day': ['store'],
   '/stores/{id}/offers': ['offer', 'claim', 'store', 'item'],

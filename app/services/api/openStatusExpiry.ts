@@ -12,16 +12,20 @@ export function getStatusExpiry({ nextChange, dayEndsAt }: Schemas['OpenStatus']
   return nextChange && Date.parse(nextChange.at) < Date.parse(dayEndsAt) ? nextChange.at : dayEndsAt;
 }
 
-/** A store, a page of entries, or the pages of a list. */
+/** A store, an item with its store, a page of entries, or the pages of a list. */
 interface StatusContainer {
   openStatus?: Schemas['OpenStatus'] | null;
+  store?: StatusContainer;
   data?: StatusContainer[];
   pages?: StatusContainer[];
 }
 
-function findEarliestExpiryMs({ openStatus, data, pages }: StatusContainer): number {
+function findEarliestExpiryMs({ openStatus, store, data, pages }: StatusContainer): number {
   if (openStatus) {
     return Date.parse(getStatusExpiry(openStatus));
+  }
+  if (store) {
+    return findEarliestExpiryMs(store);
   }
   return (pages ?? data ?? []).reduce((expiryMs, entry) => Math.min(expiryMs, findEarliestExpiryMs(entry)), Infinity);
 }

@@ -33,6 +33,7 @@ const BROWSING_PATHS: ApiPath<'get'>[] = [
   '/stores',
   '/stores/{id}',
   '/stores/{id}/items',
+  '/stores/{id}/item-sections',
   '/stores/{id}/offers',
   '/items/{id}',
   '/promotions/items',

@@ -1,12 +1,17 @@
 import { storeInputSchema } from '../../src/features/marketplace/stores/schemas.ts';
+import { computeItemColumns } from '../../src/features/owner/itemManagement/itemColumns.ts';
 import { computeFactSources } from '../../src/features/owner/storeManagement/factSources.ts';
 import { computeStoreColumns } from '../../src/features/owner/storeManagement/storeColumns.ts';
-import { indexStoreText } from '../../src/features/platform/textSearch/textIndex.ts';
+import { indexStores } from '../../src/features/platform/textSearch/textIndex.ts';
+import { MS_PER_DAY } from '../../src/localTime.ts';
+import { createDemoCatalogue } from './data/demoCatalogue.ts';
 import { createDemoSpecialHours } from './data/demoSpecialHours.ts';
 import type { DemoStore } from './data/demoStore.ts';
 import { demoStores } from './data/demoStores.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededUsers } from './seedUsers.ts';
+
+const CATALOGUE_AGE_DAYS = 30;
 
 export interface SeededStore {
   id: string;
@@ -24,14 +29,21 @@ async function seedItems(
 ): Promise<string[]> {
   const itemColumns = await Promise.all(
     demoStore.items.map(async ({ picture, ...fields }, itemIndex) => ({
-      ...fields,
+      ...computeItemColumns(fields),
       storeId: store.id,
       photoIds: picture ? [await context.savePicture(store.ownerId, picture)] : [],
       createdAt: new Date(context.now.getTime() - itemIndex),
     })),
   );
-  const items = await context.database.insertInto('items').values(itemColumns).returning('id').execute();
-  return items.map(item => item.id);
+  const catalogueColumns = createDemoCatalogue(demoStore).map(({ priceAgeDays, ...fields }) => ({
+    ...computeItemColumns(fields),
+    storeId: store.id,
+    priceChangedAt: new Date(context.now.getTime() - priceAgeDays * MS_PER_DAY),
+    createdAt: new Date(context.now.getTime() - CATALOGUE_AGE_DAYS * MS_PER_DAY),
+  }));
+  const rows = [...itemColumns, ...catalogueColumns];
+  const items = await context.database.insertInto('items').values(rows).returning('id').execute();
+  return items.slice(0, itemColumns.length).map(item => item.id);
 }
 
 async function seedStore(context: SeedContext, demoStore: DemoStore, ownerId: string): Promise<SeededStore> {
@@ -47,7 +59,7 @@ async function seedStore(context: SeedContext, demoStore: DemoStore, ownerId: st
     .returning(['id', 'timeZone'])
     .executeTakeFirstOrThrow();
   const itemIds = await seedItems(context, { ...store, ownerId }, demoStore);
-  await indexStoreText(database, store.id);
+  await indexStores(database, [store.id]);
   return { ...store, ownerId, itemIds, demoStore };
 }
 

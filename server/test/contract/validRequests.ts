@@ -58,6 +58,7 @@ function buildCommonValues({ owner, store, item, rating, claim, order }) {
     openAt: '2027-02-09T02:30:00Z',
     attribute: ['delivery'],
     targetId: store.id,
+    targetStoreId: store.id,
     itemId: item.id,
     ratingId: rating.id,
     orderId: order.id,

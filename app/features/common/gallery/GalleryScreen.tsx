@@ -13,10 +13,12 @@ import type { Category } from '../categories/categories';
 import { PatternHeader } from '../categories/PatternHeader';
 import { GalleryTopBar, type GalleryTopBarProps } from './GalleryTopBar';
 import { GALLERY_OVERLAP, PhotoGallery, useGallerySize } from './PhotoGallery';
-import { useCollapsingHeader } from './useCollapsingHeader';
+import { CollapseHeaderContext, useCollapsingHeader } from './useCollapsingHeader';
 
 /** Below the status bar. */
 const PATTERN_HEIGHT = 128;
+/** How much of the pattern a heading card covers. */
+const CARD_OVERLAP = 64;
 
 interface GalleryScreenProps<Tab> extends Pick<GalleryTopBarProps, 'renderActions'> {
   photoUrls: string[];
@@ -24,6 +26,8 @@ interface GalleryScreenProps<Tab> extends Pick<GalleryTopBarProps, 'renderAction
   category?: Category;
   /** Below the photos. */
   heading: ReactNode;
+  /** `heading` is a card, which floats over the photos instead of standing on a panel. */
+  isHeadingCard?: boolean;
   /** Appears in the top bar once `heading` has scrolled away. */
   title: string;
   /** They follow `heading`, and then stay below the top bar. */
@@ -43,6 +47,7 @@ export function GalleryScreen<Tab>({
   photoUrls,
   category,
   heading,
+  isHeadingCard,
   title,
   tabs,
   renderActions,
@@ -58,7 +63,8 @@ export function GalleryScreen<Tab>({
   const hasCover = hasPhotos || category !== undefined;
   const galleryHeight = useGallerySize().height;
   const patternHeight = useSafeAreaInsets().top + PATTERN_HEIGHT;
-  const { listRef, handleScroll, isPastGallery, isPastHeading } = useCollapsingHeader({
+  const patternOverlap = isHeadingCard ? CARD_OVERLAP : GALLERY_OVERLAP;
+  const { listRef, handleScroll, collapseHeader, isPastGallery, isPastHeading } = useCollapsingHeader({
     galleryEndOffset: (hasPhotos ? galleryHeight : patternHeight) - GALLERY_OVERLAP - topBarHeight,
     headingEndOffset: headerHeight - topBarHeight,
     sectionKey: tabs?.value,
@@ -68,18 +74,20 @@ export function GalleryScreen<Tab>({
     <View onLayout={measureHeader} style={!hasCover && { paddingTop: topBarHeight }}>
       {hasPhotos && <PhotoGallery key={photoUrls.join()} photoUrls={photoUrls} />}
       {!hasPhotos && category && (
-        <View style={styles.pattern}>
-          <PatternHeader category={category} height={patternHeight} />
+        <View style={{ marginBottom: -patternOverlap }}>
+          <PatternHeader category={category} height={patternHeight + patternOverlap - GALLERY_OVERLAP} />
         </View>
       )}
-      <View style={styles.heading}>{heading}</View>
+      <View style={isHeadingCard ? styles.headingCard : styles.heading}>{heading}</View>
     </View>
   );
   // The minimum height lets the tabs stay pinned when a short section replaces a long one.
   const body = (
     <View style={tabs && { minHeight: listHeight - topBarHeight }}>
       <View aria-hidden={isPastHeading}>{tabs && <TabStrip {...tabs} />}</View>
-      <View style={styles.section}>{children}</View>
+      <View style={styles.section}>
+        <CollapseHeaderContext value={collapseHeader}>{children}</CollapseHeaderContext>
+      </View>
     </View>
   );
 
@@ -104,6 +112,8 @@ export function GalleryScreen<Tab>({
         onScroll={handleScroll}
         scrollEventThrottle={16}
         refreshControl={refreshControl}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
       />
     </Screen>
@@ -111,7 +121,7 @@ export function GalleryScreen<Tab>({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  pattern: { marginBottom: -GALLERY_OVERLAP },
+  headingCard: { paddingHorizontal: spacing.lg },
   heading: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,

@@ -1,8 +1,11 @@
-import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import type { FlatList, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /** A scroll offset is rounded to device pixels, so it can stop just short of the requested one. */
 const OFFSET_TOLERANCE = 1;
+
+/** Scrolls a GalleryScreen past its heading, to make room above the keyboard. It is absent on other screens. */
+export const CollapseHeaderContext = createContext<(() => void) | undefined>(undefined);
 
 interface CollapseOptions {
   /** The scroll offset at which the top bar covers the last of the gallery. */
@@ -16,6 +19,7 @@ interface CollapseOptions {
 interface CollapsingHeader {
   listRef: RefObject<FlatList | null>;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  collapseHeader: () => void;
   isPastGallery: boolean;
   isPastHeading: boolean;
 }
@@ -42,5 +46,9 @@ export function useCollapsingHeader({
     setIsPastHeading(offset >= headingEndOffset);
   }
 
-  return { listRef, handleScroll, isPastGallery, isPastHeading };
+  function collapseHeader(): void {
+    listRef.current?.scrollToOffset({ offset: headingEndOffset });
+  }
+
+  return { listRef, handleScroll, collapseHeader, isPastGallery, isPastHeading };
 }

@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 
 import { buildItem } from '../../../../test/fixtures/items';
 import { buildOffer } from '../../../../test/fixtures/offers';
 import { buildRating, mockRatings } from '../../../../test/fixtures/ratings';
-import { OWNER_ACTIONS } from '../../../../test/fixtures/stores';
+import { buildStore, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { createPage, createProblemReply, mockApi } from '../../../../test/mockApi';
@@ -25,6 +25,47 @@ describe('ItemDetailScreen', () => {
     await renderItem({ price });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ priceKind: 'on_request', price: 0 }, 'Price on request'],
+    [{ priceKind: 'from', priceUnit: 'person', price: 18 }, 'From €18.00 / person'],
+    [{ unitPrice: { amount: 2.5, unit: 'l' } }, '€2.50 / litre'],
+    [{ priceChangedAt: '2027-01-01T00:00:00.000Z' }, /^Price updated .*month ago/],
+    [{ isAvailable: false }, 'Unavailable'],
+  ])('shows %j as %s', async (fields, expectedText) => {
+    await renderItem(fields);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows a pattern in place of missing photos', async () => {
+    await renderItem({ photos: [] });
+
+    expect(screen.getByTestId('pattern-header')).toBeOnTheScreen();
+  });
+
+  it("shows the store's open status", async () => {
+    await renderItem();
+
+    expect(screen.getByText('Open')).toBeOnTheScreen();
+  });
+
+  it('names the item in a WhatsApp message', async () => {
+    Linking.openURL.mockResolvedValue();
+    await renderItem({ store: buildStore({ whatsapp: '+491713920084' }) });
+
+    await pressControl(/WhatsApp/);
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringMatching(/wa\.me\/491713920084.*Falafel%20plate/));
+  });
+
+  it('passes a pressed star to the rating form', async () => {
+    const { onNavigate } = await renderItem({}, buildUser());
+
+    await pressControl('4 stars');
+
+    expect(onNavigate).toHaveBeenCalledWith('RatingForm', expect.objectContaining({ initialStars: 4 }));
   });
 
   it('labels a promoted item', async () => {

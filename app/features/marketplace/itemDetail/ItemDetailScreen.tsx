@@ -12,17 +12,18 @@ import { ShareButton } from '../../../ui/ShareButton';
 import { spacing } from '../../../ui/theme';
 import { GalleryQueryView } from '../../common/gallery/GalleryQueryView';
 import { GalleryScreen } from '../../common/gallery/GalleryScreen';
-import { ItemFacts } from '../items/ItemFacts';
 import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
-import { RateButton } from '../ratings/RateButton';
 import type { RatedListing } from '../ratings/ratedListing';
+import { RatingPrompt } from '../ratings/RatingPrompt';
+import { useRatingSummary } from '../ratings/ratingQueries';
 import { ReviewsSection } from '../ratings/ReviewsSection';
+import { ContactBar } from '../stores/ContactBar';
 import { ListingDescription } from '../stores/ListingDescription';
-import { ListingTitle } from '../stores/ListingTitle';
-import { ItemStoreLink } from './ItemStoreLink';
+import { ItemPriceCard } from './ItemPriceCard';
+import { ItemStoreCard } from './ItemStoreCard';
 
-function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
+function ItemDetail({ item }: { item: Schemas['ItemDetail'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = item.store.allowedActions.includes('manageItems');
@@ -31,13 +32,10 @@ function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
     name: item.title,
     store: item.store,
   };
+  const summary = useRatingSummary(listing.target).data;
+  const hasReviews = (summary ?? item).ratingCount > 0 || Boolean(summary?.ownRating);
+  const hasContact = item.store.whatsapp !== null || item.store.phone !== null;
 
-  const heading = (
-    <>
-      <ListingTitle title={item.title} isPromoted={item.isPromoted} isHeading />
-      <ItemFacts item={item} isLarge />
-    </>
-  );
   const editButton = (
     <Button
       label={t('items.edit')}
@@ -54,17 +52,20 @@ function ItemDetail({ item }: { item: Schemas['Item'] }): ReactElement {
     <GalleryScreen
       photoUrls={item.photos}
       title={item.title}
-      heading={heading}
+      category={item.store.category ?? 'other'}
+      heading={<ItemPriceCard item={item} />}
+      isHeadingCard
       renderActions={item.store.status === 'published' ? renderShareButton : undefined}
-      footer={canEdit ? editButton : item.store.allowedActions.includes('rate') && <RateButton listing={listing} />}
+      footer={canEdit ? editButton : hasContact && <ContactBar store={item.store} itemTitle={item.title} />}
     >
       <View style={styles.details}>
         <ListingDescription description={item.description} />
         <StoreOfferTeaser storeId={item.storeId} itemId={item.id} />
-        <ItemStoreLink store={item.store} />
+        <ItemStoreCard store={item.store} />
+        {item.store.allowedActions.includes('rate') && <RatingPrompt listing={listing} />}
         {!canEdit && <ReportLink {...listing.target} />}
       </View>
-      <ReviewsSection listing={listing} />
+      {hasReviews && <ReviewsSection listing={listing} />}
     </GalleryScreen>
   );
 }

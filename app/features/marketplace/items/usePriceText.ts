@@ -12,7 +12,12 @@ interface PriceText {
 }
 
 export function isItemFree({ price, priceKind }: PricedItem): boolean {
-  return price === 0 && priceKind === 'fixed';
+  return price === 0 && priceKind !== 'on_request';
+}
+
+/** The price's text is one amount, without words. */
+export function isPlainAmount({ priceKind, priceUnit }: PricedItem): boolean {
+  return priceKind === 'fixed' && priceUnit === null;
 }
 
 export function usePriceText(): PriceText {

@@ -22,7 +22,7 @@ import { type RatingValues, StarsField } from './StarsField';
 import { VisibilityHint } from './VisibilityHint';
 
 export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): ReactElement {
-  const { targetName, ...target } = route.params;
+  const { targetName, initialStars, ...target } = route.params;
   const { t } = useTranslation();
   const api = useApi();
   const invalidateQueries = useInvalidateQueries('rating');
@@ -31,7 +31,7 @@ export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): Rea
 
   // The form opens at once. A previous rating that loads later fills the fields that are still untouched.
   const form = useForm<RatingValues>({
-    values: { stars: ownRating?.stars ?? 0, text: ownRating?.text ?? '' },
+    values: { stars: initialStars ?? ownRating?.stars ?? 0, text: ownRating?.text ?? '' },
     resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });
   useFormDraft(form, `rating.${target.targetId}`);

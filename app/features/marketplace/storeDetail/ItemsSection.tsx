@@ -5,21 +5,20 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/states/EmptyState';
-import { PaginatedList } from '../../../ui/states/PaginatedList';
-import { ItemRowCard } from '../items/ItemRowCard';
-import { useStoreItems } from './useStoreItems';
+import { CatalogueList } from '../items/CatalogueList';
+import { useStoreOffers } from '../offers/useStoreOffers';
+import { StoreItemRow } from './StoreItemRow';
 
 export function ItemsSection({ store }: { store: Schemas['Store'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManageItems = store.allowedActions.includes('manageItems');
-  const itemsQuery = useStoreItems(store.id);
+  const offers = useStoreOffers(store.id).data;
 
   return (
-    <PaginatedList
-      query={itemsQuery}
-      renderItem={item => <ItemRowCard item={item} />}
-      isCompact
+    <CatalogueList
+      storeId={store.id}
+      renderItem={item => <StoreItemRow item={item} offer={offers?.find(offer => offer.itemId === item.id)} />}
       emptyState={
         <EmptyState
           illustration="basket"

@@ -20,7 +20,7 @@ interface BarAction {
 
 interface ContactBarProps {
   store: ContactableStore;
-  /** Named in the WhatsApp message. */
+  /** Named in the WhatsApp message. An item's page has directions in its store card, so its bar has none. */
   itemTitle?: string;
   lastAction?: BarAction;
 }
@@ -28,7 +28,8 @@ interface ContactBarProps {
 /** Directions, WhatsApp and a call, as far as the store offers them. The first is the main button. */
 export function ContactBar({ store, itemTitle, lastAction }: ContactBarProps): ReactElement {
   const { t } = useTranslation();
-  const { location, whatsapp, phone } = useStoreContact(store, itemTitle);
+  const { location: storeLocation, whatsapp, phone } = useStoreContact(store, itemTitle);
+  const location = itemTitle === undefined ? storeLocation : null;
   const isNarrow = useIsNarrowLayout();
   const whatsappLabel = t(location ? 'stores.whatsapp' : 'storeDetail.askOnWhatsapp');
 

@@ -4,7 +4,7 @@ import { buildItem } from '../../../../test/fixtures/items';
 import { buildStore } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { fillFields, pressControl } from '../../../../test/interactions';
-import { createProblemReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { createProblemReply, listIdempotencyKeys, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ItemFormScreen } from './ItemFormScreen';
 
@@ -64,7 +64,7 @@ describe('ItemFormScreen', () => {
     expect(screen.getByLabelText('Price')).toHaveDisplayValue('1.250');
   });
 
-  it('sends only the edited fields, and a price with its currency', async () => {
+  it('sends only the edited fields, and a price with its currency and kind', async () => {
     const item = buildItem();
     mockApi.onGet('/items/item-1').reply(200, item);
     mockApi.onPatch('/items/item-1').reply(200, item);
@@ -73,8 +73,55 @@ describe('ItemFormScreen', () => {
     await saveItem('8');
 
     expect(listRequestBodies('patch', '/items/item-1')).toEqual([
-      { title: 'Mint tea', price: '8', currency: item.currency },
+      { title: 'Mint tea', price: '8', currency: item.currency, priceKind: 'fixed' },
     ]);
+  });
+
+  it('saves an item on request without a price', async () => {
+    mockApi.onPost(ITEMS_URL).reply(201, buildItem());
+    await renderItemForm();
+    await saveItem('');
+
+    await pressControl('On request', 'radio');
+    await pressControl('Save item');
+
+    expect(listRequestBodies('post', ITEMS_URL)).toMatchObject([{ priceKind: 'on_request' }]);
+  });
+
+  it("sends a section that is chosen among the store's", async () => {
+    mockApi
+      .onGet('/stores/store-1/item-sections')
+      .reply(200, { itemCount: 1, sections: [{ name: 'Drinks', itemCount: 1 }] });
+    mockApi.onPost(ITEMS_URL).reply(201, buildItem());
+    await renderItemForm();
+    await screen.findByText('Drinks');
+
+    await pressControl('Drinks');
+    await saveItem('2');
+
+    expect(listRequestBodies('post', ITEMS_URL)).toMatchObject([{ section: 'Drinks' }]);
+  });
+
+  it('starts another item in the same section', async () => {
+    mockApi.onPost(ITEMS_URL).reply(201, buildItem());
+    await renderItemForm();
+    await fillFields({ 'Item name': 'Coffee', Price: '3', Section: 'Drinks' });
+
+    await pressControl('Save and add another');
+
+    expect(screen.getByLabelText('Item name')).toHaveDisplayValue('');
+    expect(screen.getByLabelText('Section')).toHaveDisplayValue('Drinks');
+  });
+
+  it('gives another item its own idempotency key', async () => {
+    mockApi.onPost(ITEMS_URL).reply(201, buildItem());
+    await renderItemForm();
+    await fillFields({ 'Item name': 'Coffee', Price: '3' });
+    await pressControl('Save and add another');
+
+    await saveItem('2');
+
+    expect(new Set(listIdempotencyKeys()).size).toBe(2);
   });
 
   it('says that a deleted item is gone', async () => {

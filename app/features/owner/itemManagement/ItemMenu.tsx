@@ -57,7 +57,13 @@ export function ItemMenu({ item }: { item: Schemas['Item'] }): ReactElement {
 
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('common.moreActions')} size={36} onPress={() => setIsVisible(true)} />
+      <IconButton
+        icon="dots-vertical"
+        variant="plain"
+        label={t('common.moreActions')}
+        size={36}
+        onPress={() => setIsVisible(true)}
+      />
       <ActionSheet isVisible={isVisible} title={item.title} actions={actions} onClose={() => setIsVisible(false)} />
     </>
   );

@@ -2,8 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../../test/fixtures/items';
 import { buildUser } from '../../../../test/fixtures/users';
-import { pressControl } from '../../../../test/interactions';
-import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
+import { fillFields, pressControl } from '../../../../test/interactions';
+import {
+  createPage,
+  createPendingReply,
+  createProblemReply,
+  listRequestBodies,
+  mockApi,
+} from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ManageItemsScreen } from './ManageItemsScreen';
 
@@ -18,6 +24,12 @@ function renderItems(items) {
 async function openDeleteConfirmation() {
   await pressControl('More actions');
   await pressControl('Delete');
+}
+
+async function changePrice(price) {
+  await pressControl(/Change the price/);
+  await fillFields({ Price: price });
+  await pressControl('Save price');
 }
 
 describe('ManageItemsScreen', () => {
@@ -53,6 +65,55 @@ describe('ManageItemsScreen', () => {
     await pressControl(/Falafel plate/);
 
     expect(onNavigate).toHaveBeenCalledWith('ItemForm', { storeId: 'store-1', itemId: 'item-1' });
+  });
+
+  it('shows a changed price without loading the list again', async () => {
+    mockApi.onPatch('/items/item-1').reply(200, buildItem({ price: 8.25 }));
+    await renderItems([buildItem()]);
+
+    await changePrice('8,25');
+
+    expect(screen.getByText('€8.25')).toBeOnTheScreen();
+  });
+
+  it('gives an item on request a fixed price', async () => {
+    mockApi.onPatch('/items/item-1').reply(200, buildItem());
+    await renderItems([buildItem({ priceKind: 'on_request', price: 0 })]);
+
+    await changePrice('7,50');
+
+    expect(listRequestBodies('patch', '/items/item-1')).toEqual([
+      { price: '7,50', currency: 'EUR', priceKind: 'fixed' },
+    ]);
+  });
+
+  it('explains a refused price in its sheet', async () => {
+    mockApi
+      .onPatch('/items/item-1')
+      .reply(...createProblemReply(422, 'validation_failed', [{ path: 'price', code: 'amount_ambiguous' }]));
+    await renderItems([buildItem()]);
+
+    await changePrice('1.250');
+
+    expect(screen.getByText(/could mean thousands or decimals/)).toBeOnTheScreen();
+  });
+
+  it('marks an item unavailable from its row', async () => {
+    mockApi.onPatch('/items/item-1', { isAvailable: false }).reply(200, buildItem({ isAvailable: false }));
+    await renderItems([buildItem()]);
+
+    await pressControl('Available now', 'switch');
+
+    expect(screen.getByText('Unavailable')).toBeOnTheScreen();
+  });
+
+  it('restores the availability switch when the save fails', async () => {
+    mockApi.onPatch('/items/item-1').networkError();
+    await renderItems([buildItem()]);
+
+    await pressControl('Available now', 'switch');
+
+    expect(screen.getByRole('switch')).toBeChecked();
   });
 
   it('warns about open claims before a deletion', async () => {

@@ -2,24 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '../../../navigation/routes';
-import { usePagedApiQuery } from '../../../services/api/queries';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states/EmptyState';
-import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { CatalogueList } from '../../marketplace/items/CatalogueList';
 import { useStoreName } from '../../marketplace/stores/useStoreName';
-import { OwnItemCard } from './OwnItemCard';
+import { CatalogueMenu } from './CatalogueMenu';
+import { OwnItemRow } from './OwnItemRow';
 
 export function ManageItemsScreen({ route, navigation }: StackScreenProps<'ManageItems'>): ReactElement {
   const { t } = useTranslation();
   const { storeId } = route.params;
   const storeName = useStoreName(storeId);
-  const itemsQuery = usePagedApiQuery('/stores/{id}/items', { path: { id: storeId } });
 
   return (
     <Screen
       title={t('itemManagement.title')}
       subtitle={storeName}
+      headerActions={<CatalogueMenu storeId={storeId} />}
       footer={
         <Button
           label={t('itemManagement.add')}
@@ -28,9 +28,9 @@ export function ManageItemsScreen({ route, navigation }: StackScreenProps<'Manag
         />
       }
     >
-      <PaginatedList
-        query={itemsQuery}
-        renderItem={item => <OwnItemCard item={item} />}
+      <CatalogueList
+        storeId={storeId}
+        renderItem={item => <OwnItemRow item={item} />}
         emptyState={
           <EmptyState
             illustration="basket"

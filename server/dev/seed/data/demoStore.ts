@@ -1,8 +1,9 @@
+import type { ItemInput } from '../../../src/features/marketplace/items/schemas.ts';
 import type { OpeningHours } from '../../../src/features/marketplace/stores/openingHours.ts';
 import type { Category, StoreInput } from '../../../src/features/marketplace/stores/schemas.ts';
 import type { DemoPicture } from '../pictures/renderDemoPicture.ts';
 
-interface DemoItem {
+export interface DemoItem extends Pick<ItemInput, 'priceKind' | 'priceUnit' | 'section' | 'isAvailable'> {
   title: string;
   description?: string;
   /** In major units of `currency`. */
@@ -29,4 +30,6 @@ export interface DemoStore extends OptionalFields {
   /** The first picture is the cover. */
   pictures: DemoPicture[];
   items: DemoItem[];
+  /** The share of DEMO_GROCERIES that the store also sells, from 0 to 1. */
+  groceryShare?: number;
 }

@@ -12,6 +12,7 @@ import { groceryStores } from './stores/groceryStores.ts';
 import { healthStores } from './stores/healthStores.ts';
 import { householdStores } from './stores/householdStores.ts';
 import { legalStores } from './stores/legalStores.ts';
+import { pantryStores } from './stores/pantryStores.ts';
 import { restaurantStores } from './stores/restaurantStores.ts';
 import { serviceAreaStores } from './stores/serviceAreaStores.ts';
 import { transportStores } from './stores/transportStores.ts';
@@ -33,4 +34,5 @@ export const demoStores: DemoStore[] = [
   ...householdStores,
   ...serviceAreaStores,
   ...communityStores,
+  ...pantryStores,
 ];

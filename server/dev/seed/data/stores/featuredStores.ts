@@ -106,6 +106,7 @@ export const featuredStores: DemoStore[] = [
     whatsapp: '+491713920056',
     hours: schedules.supermarket,
     pictures: [pictures.groceryBasket, pictures.oliveOil, pictures.dairy, pictures.spices],
+    groceryShare: 1,
     items: [
       {
         title: 'زيت زيتون بكر ممتاز',

@@ -45,6 +45,7 @@ export const groceryStores: DemoStore[] = [
     phone: '+493023125429',
     hours: schedules.supermarket,
     pictures: [pictures.freshFruit],
+    groceryShare: 0.5,
     items: [
       { title: 'خمسة كيلو رز بسمتي', price: 13.9, currency: 'EUR', picture: pictures.riceDish },
       { title: 'ورق عنب', price: 4.29, currency: 'EUR', picture: pictures.pickles },

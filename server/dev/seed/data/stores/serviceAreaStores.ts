@@ -22,6 +22,7 @@ export const serviceAreaStores: DemoStore[] = [
     items: [
       { title: 'كبّة مقلية، 20 حبة', price: 24, currency: 'EUR', picture: pictures.falafelPlate },
       { title: 'طنجرة يبرق ومحاشي', price: 38, currency: 'EUR', picture: pictures.stuffedVegetables },
+      { title: 'وليمة للمناسبات', price: 18, priceKind: 'from', priceUnit: 'person', currency: 'EUR' },
     ],
   },
   {
@@ -38,6 +39,10 @@ export const serviceAreaStores: DemoStore[] = [
     whatsapp: '+491713920034',
     hours: schedules.workshop,
     pictures: [pictures.plumber],
-    items: [{ title: 'تسليك مغسلة أو بالوعة', price: 70, currency: 'EUR', picture: pictures.plumber }],
+    items: [
+      { title: 'تسليك مغسلة أو بالوعة', price: 70, priceKind: 'from', currency: 'EUR', picture: pictures.plumber },
+      { title: 'صيانة سخّان', price: 55, priceUnit: 'hour', currency: 'EUR' },
+      { title: 'تجديد حمّام كامل', price: 0, priceKind: 'on_request', currency: 'EUR' },
+    ],
   },
 ];

@@ -33,15 +33,33 @@ export const itemInputSchema = z.object({
 export const itemChangesSchema = itemInputSchema.partial();
 
 export const itemPageQuerySchema = z.object({
+  q: createTextSchema({ maxLength: 200 }).optional().meta({ description: 'Words of an item, a barcode or an SKU.' }),
+  section: sectionSchema.optional(),
+  sort: z
+    .enum(['newest', 'title', 'price', 'unitPrice'])
+    .optional()
+    .meta({ description: 'By default the newest come first, or with `q` the closest titles.' }),
   limit: pageLimitSchema,
   cursor: createCursorSchema(
     z.object({
       queryTime: timestampInputSchema,
-      isPromoted: z.boolean(),
-      createdAt: timestampInputSchema,
-      id: z.uuid(),
+      sortKey: z.tuple([z.string().regex(/^\w+$/), z.number(), itemInputSchema.shape.title, z.uuid()]),
     }),
   ),
+});
+
+export const itemSectionsSchema = z
+  .object({
+    itemCount: z.int().meta({ description: 'Includes the items without a section.' }),
+    sections: z.array(z.object({ name: z.string(), itemCount: z.int() })),
+  })
+  .meta({ id: 'ItemSections' });
+
+export const itemCopyInputSchema = z.object({ targetStoreId: z.uuid() });
+
+export const itemCopyResultSchema = z.object({
+  copiedCount: z.int(),
+  existingCount: z.int().meta({ description: 'The items that the target already had, by barcode, SKU or title.' }),
 });
 
 export const itemSchema = z
@@ -84,10 +102,15 @@ export const itemSchema = z
   })
   .meta({ id: 'Item' });
 
+export const itemDetailSchema = itemSchema.extend({ store: storeSchema }).meta({ id: 'ItemDetail' });
+
 /** A response that has one of these fields has all, because `price` alone would show an item on request as free. */
 export const ITEM_PRICE_MASK = { price: true, currency: true, priceKind: true, priceUnit: true } as const;
 
 export type ItemInput = z.infer<typeof itemInputSchema>;
 export type ItemChanges = z.infer<typeof itemChangesSchema>;
 export type ItemPageQuery = z.infer<typeof itemPageQuerySchema>;
+export type ItemSections = z.infer<typeof itemSectionsSchema>;
+export type ItemCopyResult = z.infer<typeof itemCopyResultSchema>;
+export type ItemDetail = z.infer<typeof itemDetailSchema>;
 export type Item = z.infer<typeof itemSchema>;

@@ -10,6 +10,10 @@ const ENGLISH_STRINGS = {
   call: 'Call',
   watchOnYouTube: 'Watch on YouTube',
   offerEnded: 'This offer has ended.',
+  priceOnRequest: 'Price on request',
+  priceFrom: 'From',
+  priceUnits: { kg: '/ kg', hour: '/ hour', person: '/ person' },
+  itemUnavailable: 'Currently unavailable',
   lastUpdated: 'Last updated',
   notFoundTitle: 'This page is no longer available',
   notFoundMessage: 'It may have been removed. Find more places in the app.',
@@ -23,15 +27,21 @@ const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
   call: 'اتصل',
   watchOnYouTube: 'شاهد على يوتيوب',
   offerEnded: 'انتهى هذا العرض.',
+  priceOnRequest: 'السعر عند الطلب',
+  priceFrom: 'من',
+  priceUnits: { kg: 'للكيلو', hour: 'للساعة', person: 'للشخص' },
+  itemUnavailable: 'غير متوفر حاليًا',
   lastUpdated: 'آخر تحديث',
   notFoundTitle: 'هذه الصفحة لم تعد متاحة',
   notFoundMessage: 'ربما حُذفت. اكتشف أماكن أخرى في التطبيق.',
 };
 
+export type PageStrings = typeof ENGLISH_STRINGS;
+
 interface PageLocale {
   language: Language;
   direction: 'rtl' | 'ltr';
-  strings: typeof ENGLISH_STRINGS;
+  strings: PageStrings;
 }
 
 /** The `lang` query parameter decides. Without it, pages are in Arabic unless the browser prefers English. */

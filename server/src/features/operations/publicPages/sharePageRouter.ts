@@ -7,19 +7,20 @@ import { ApiError } from '../../../http/apiError.ts';
 import { createRequestContext, type RequestContext } from '../../../http/context.ts';
 import { renderTemplate } from '../../../templates.ts';
 import { markTextDirection } from '../../../textDirection.ts';
-import { getPageLocale } from './pageLocale.ts';
+import { getPageLocale, type PageStrings } from './pageLocale.ts';
 import { CONTENT_LOADERS, type ContentLoader, type SharedContent } from './sharedContent.ts';
 
 async function findPublicContent(
   context: RequestContext,
   loadContent: ContentLoader,
   id: string,
+  strings: PageStrings,
 ): Promise<SharedContent | undefined> {
   if (!z.uuid().safeParse(id).success) {
     return undefined;
   }
   try {
-    return await loadContent({ ...context, user: null, actor: VISITOR }, id);
+    return await loadContent({ ...context, user: null, actor: VISITOR }, id, strings);
   } catch (error) {
     if (error instanceof ApiError && error.code === 'not_found') {
       return undefined;
@@ -40,8 +41,8 @@ export function createSharePageRouter(dependencies: Dependencies): Router {
   for (const [pathSegment, loadContent] of Object.entries(CONTENT_LOADERS)) {
     router.get(`/share/${pathSegment}/:id`, async (request, response) => {
       const context = await createRequestContext(dependencies, request, 'public');
-      const content = await findPublicContent(context, loadContent, request.params.id);
       const locale = getPageLocale(request);
+      const content = await findPublicContent(context, loadContent, request.params.id, locale.strings);
 
       response.vary('Accept-Language');
       if (!content) {

@@ -18,6 +18,19 @@ describe('item share page', () => {
     expect(text).toContain('€7.50 · Jasmine House');
   });
 
+  it.each([
+    [{ priceKind: 'on_request' }, 'Price on request'],
+    [{ priceKind: 'from', priceUnit: 'hour', price: 40 }, 'From €40.00 / hour'],
+    [{ isAvailable: false }, 'Currently unavailable'],
+  ])('shows an item with %j as %s', async (fields, expectedText) => {
+    const owner = await createUser();
+    const item = await createItem(owner, await createPublishedStore(owner), fields);
+
+    const { text } = await visitorApi.get(`/share/items/${item.id}?lang=en`);
+
+    expect(text).toContain(expectedText);
+  });
+
   it('does not reveal an item of a draft store', async () => {
     const owner = await createUser();
     const item = await createItem(owner, await createDraftStore(owner));

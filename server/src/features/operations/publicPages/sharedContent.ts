@@ -2,9 +2,11 @@ import type { RequestContext } from '../../../http/context.ts';
 import { getLandmark } from '../../content/landmarks/landmarkQueries.ts';
 import { getPublishedPost } from '../../content/news/newsQueries.ts';
 import { getItem } from '../../marketplace/items/itemQueries.ts';
+import type { Item } from '../../marketplace/items/schemas.ts';
 import { getOffer } from '../../marketplace/offers/offerQueries.ts';
 import type { Store } from '../../marketplace/stores/schemas.ts';
 import { getStore } from '../../marketplace/stores/storeQueries.ts';
+import type { PageStrings } from './pageLocale.ts';
 
 /** What templates/sharePage.eta shows. */
 export interface SharedContent {
@@ -20,7 +22,16 @@ export interface SharedContent {
 }
 
 /** Throws `not_found` for content that `context.user` cannot see. */
-export type ContentLoader = (context: RequestContext, id: string) => Promise<SharedContent>;
+export type ContentLoader = (context: RequestContext, id: string, strings: PageStrings) => Promise<SharedContent>;
+
+function formatItemPrice({ price, currency, priceKind, priceUnit }: Item, strings: PageStrings): string {
+  if (priceKind === 'on_request') {
+    return strings.priceOnRequest;
+  }
+  const amount = price.toLocaleString('en', { style: 'currency', currency });
+  const amountPerUnit = priceUnit ? `${amount} ${strings.priceUnits[priceUnit]}` : amount;
+  return priceKind === 'from' ? `${strings.priceFrom} ${amountPerUnit}` : amountPerUnit;
+}
 
 /** The destination of the page's directions. A service-area store has none. */
 function getDestination(store: Pick<Store, 'lat' | 'lng' | 'serviceRadiusKm'>): Pick<SharedContent, 'lat' | 'lng'> {
@@ -34,10 +45,11 @@ export const CONTENT_LOADERS: Record<string, ContentLoader> = {
     const { name, address, description, coverUrl, phone } = store;
     return { title: name, subtitle: address, description, coverUrl, phone, ...getDestination(store) };
   },
-  items: async (context, itemId) => {
-    const { title, store, price, currency, description, coverUrl } = await getItem(context, itemId);
-    const formattedPrice = price.toLocaleString('en', { style: 'currency', currency });
-    return { title, subtitle: `${formattedPrice} · ${store.name}`, description, coverUrl };
+  items: async (context, itemId, strings) => {
+    const item = await getItem(context, itemId);
+    const { title, store, description, coverUrl } = item;
+    const priceText = item.isAvailable ? formatItemPrice(item, strings) : strings.itemUnavailable;
+    return { title, subtitle: `${priceText} · ${store.name}`, description, coverUrl };
   },
   offers: async (context, offerId) => {
     const { title, store, coverUrl, state } = await getOffer(context, offerId);

@@ -1,7 +1,14 @@
 import { creationHeadersSchema, createEntityOnce } from '../../../http/idempotency.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
-import { itemInputSchema, itemSchema, itemChangesSchema } from '../../marketplace/items/schemas.ts';
+import {
+  itemInputSchema,
+  itemSchema,
+  itemChangesSchema,
+  itemCopyInputSchema,
+  itemCopyResultSchema,
+} from '../../marketplace/items/schemas.ts';
+import { copyItems } from './itemCopying.ts';
 import { createItem, updateItem, deleteItem } from './itemEditing.ts';
 
 export const itemManagementRoutes = [
@@ -23,6 +30,17 @@ export const itemManagementRoutes = [
         createEntity: (transactionContext, id) => createItem(transactionContext, params.id, { ...body, id }),
         updateEntity: (transactionContext, id) => updateItem(transactionContext, id, body),
       }),
+  }),
+  defineRoute({
+    operationId: 'copyItems',
+    summary: "Copy to another of the caller's stores the items that it lacks",
+    method: 'post',
+    path: '/stores/:id/items/copy',
+    access: 'member',
+    params: idParamsSchema,
+    body: itemCopyInputSchema,
+    response: { status: 200, schema: itemCopyResultSchema },
+    handleRequest: (context, { params, body }) => copyItems(context, params.id, body.targetStoreId),
   }),
   defineRoute({
     operationId: 'updateItem',

@@ -61,19 +61,17 @@ function normalizeNotation(text: string): string {
     .replaceAll(/\s+/g, ' ')
     .trim();
   const rewrittenText = SPELLING_REWRITES.reduce((result, rewrite) => result.replace(...rewrite), bareText);
-  return rewrittenText.includes('ملم') && hasAnyWord(text, LIQUID_WORDS)
+  return rewrittenText.includes('ملم') && hasAnyWord(normalizeText(text), LIQUID_WORDS)
     ? rewrittenText.replaceAll(/(?<=\d ?)ملم/g, 'مل')
     : rewrittenText;
 }
 
-function hasAnyWord(text: string, words: Set<string>): boolean {
-  return normalizeText(text)
-    .split(' ')
-    .some(word => words.has(word.replace(/^\d+/, '')));
+function hasAnyWord(normalizedText: string, words: Set<string>): boolean {
+  return normalizedText.split(' ').some(word => words.has(word.replace(/^\d+/, '')));
 }
 
-function hasPieceCount(text: string): boolean {
-  const counts = [...normalizeText(text).matchAll(/(\d+) ?(\p{L}+)/gu)];
+function hasPieceCount(normalizedText: string): boolean {
+  const counts = [...normalizedText.matchAll(/(\d+) ?(\p{L}+)/gu)];
   return counts.some(([, count, word = '']) => Number(count) > 1 && PIECE_WORDS.has(word));
 }
 
@@ -127,10 +125,11 @@ export function parseCertainSize(title: string): Size | null {
   if (!size) {
     return null;
   }
+  const otherWords = normalizeText(remainingText);
   const isUncertain =
     sizes.some(({ amount, unit }) => amount !== size.amount || unit !== size.unit) ||
-    hasAnyWord(remainingText, CAPACITY_WORDS) ||
-    (size.packCount === 1 && (hasAnyWord(remainingText, UNKNOWN_QUANTITY_WORDS) || hasPieceCount(remainingText))) ||
+    hasAnyWord(otherWords, CAPACITY_WORDS) ||
+    (size.packCount === 1 && (hasAnyWord(otherWords, UNKNOWN_QUANTITY_WORDS) || hasPieceCount(otherWords))) ||
     UNCERTAIN_NOTATION_PATTERN.test(remainingText) ||
     NETWORK_OR_NUTRIENT_PATTERN.test(title);
   return isUncertain ? null : { amount: size.amount, unit: size.unit };

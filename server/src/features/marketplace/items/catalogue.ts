@@ -1,0 +1,81 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+
+import type { RequestContext } from '../../../http/context.ts';
+import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
+import { getVisibleStore } from '../stores/storeRows.ts';
+import { buildCatalogueCondition } from './catalogueSearch.ts';
+import { toItemResponse } from './itemResponse.ts';
+import { ITEM_COLUMNS } from './itemRows.ts';
+import type { Item, ItemPageQuery, ItemSections } from './schemas.ts';
+
+const MAX_SECTION_COUNT = 100;
+
+/** Rows ascend by `group`, then by `value`, and then by title. */
+interface SortKey {
+  group: RawBuilder<unknown>;
+  value: RawBuilder<unknown>;
+}
+
+/** The groups put the items without a comparable price last, and keep currencies and units apart. */
+const SORT_KEYS: Record<NonNullable<ItemPageQuery['sort']> | 'closest', SortKey> = {
+  newest: { group: sql`''`, value: sql`-date_part('epoch', created_at)` },
+  closest: { group: sql`''`, value: sql`char_length(title)` },
+  title: { group: sql`''`, value: sql`0` },
+  price: { group: sql`concat(price_kind = 'on_request', currency)`, value: sql`price` },
+  unitPrice: { group: sql`concat(unit_price IS NULL, currency, unit_price_unit)`, value: sql`coalesce(unit_price, 0)` },
+};
+
+export async function listStoreItems(
+  context: RequestContext,
+  storeId: string,
+  { q, section, sort, limit, cursor }: ItemPageQuery,
+): Promise<Page<Item>> {
+  const { database } = context;
+  const store = await getVisibleStore(database, storeId, context.actor);
+  // queryTime is the same on every page, so that a promotion that ends meanwhile repeats no item.
+  const queryTime = cursor?.queryTime ?? context.now;
+  const { group, value } = SORT_KEYS[sort ?? (q ? 'closest' : 'newest')];
+  const sortGroup = sql<string>`concat((promoted_until > ${queryTime}) IS NOT TRUE, ${group}) COLLATE "C"`;
+  const sortValue = sql<number>`(${value})::float8`;
+
+  let query = database
+    .selectFrom('items')
+    .select([...ITEM_COLUMNS, sortGroup.as('sortGroup'), sortValue.as('sortValue')])
+    .where('storeId', '=', storeId)
+    .orderBy(sql`sort_group, sort_value, title, id`)
+    .limit(limit + 1);
+  if (section) {
+    query = query.where('section', '=', section);
+  }
+  if (q) {
+    query = query.where(await buildCatalogueCondition(database, storeId, q));
+  }
+  if (cursor) {
+    query = query.where(sql<SqlBool>`(${sortGroup}, ${sortValue}, title, id) > (${sql.join(cursor.sortKey)})`);
+  }
+
+  const page = createPage(await query.execute(), limit, item => ({
+    queryTime,
+    sortKey: [item.sortGroup, item.sortValue, item.title, item.id],
+  }));
+  return mapPage(page, item => toItemResponse(context, item, store));
+}
+
+export async function listItemSections({ database, actor }: RequestContext, storeId: string): Promise<ItemSections> {
+  await getVisibleStore(database, storeId, actor);
+  const groups = await database
+    .selectFrom('items')
+    .select(eb => ['section', eb.fn.countAll<number>().as('itemCount')])
+    .where('storeId', '=', storeId)
+    .groupBy('section')
+    .orderBy('itemCount', 'desc')
+    .orderBy('section')
+    .execute();
+
+  return {
+    itemCount: groups.reduce((total, { itemCount }) => total + itemCount, 0),
+    sections: groups
+      .flatMap(({ section, itemCount }) => (section === null ? [] : [{ name: section, itemCount }]))
+      .slice(0, MAX_SECTION_COUNT),
+  };
+}

@@ -11,7 +11,7 @@ const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** A feature imports only from those that follow it. */
 const featuresByArea = {
-  operations: ['admin', 'accountData', 'publicPages', 'feedback', 'reports', 'maintenance'],
+  operations: ['storeImport', 'admin', 'accountData', 'publicPages', 'feedback', 'reports', 'maintenance'],
   owner: ['analytics', 'promotions', 'storeRequests', 'storeManagement', 'itemManagement', 'offerManagement', 'wallet'],
   content: ['notifications', 'landmarks', 'news', 'banners'],
   discovery: ['favorites', 'map', 'itemSearch', 'offerSearch', 'storeSearch'],

@@ -1,5 +1,7 @@
 import { notificationJobs } from './features/content/notifications/jobs.ts';
 import { expiredRowPruningJob } from './features/operations/maintenance/expiredRowPruning.ts';
+import { storeImportJob } from './features/operations/storeImport/storeImportJob.ts';
+import { importUndoJob } from './features/operations/storeImport/undoJob.ts';
 import { analyticsJobs } from './features/owner/analytics/jobs.ts';
 import { timeZoneCorrectionJob } from './features/owner/storeManagement/timeZoneCorrection.ts';
 import { walletJobs } from './features/owner/wallet/jobs.ts';
@@ -23,6 +25,8 @@ export const jobs: Job[] = [
   timeZoneCorrectionJob,
   storeIndexingJob,
   termPruningJob,
+  storeImportJob,
+  importUndoJob,
   importPruningJob,
   ...walletJobs,
   ...analyticsJobs,

@@ -18,6 +18,7 @@ import { adminRoutes } from './features/operations/admin/routes.ts';
 import { feedbackRoutes } from './features/operations/feedback/routes.ts';
 import { healthRoutes } from './features/operations/maintenance/healthRoutes.ts';
 import { reportRoutes } from './features/operations/reports/routes.ts';
+import { storeImportRoutes } from './features/operations/storeImport/routes.ts';
 import { analyticsRoutes } from './features/owner/analytics/routes.ts';
 import { itemManagementRoutes } from './features/owner/itemManagement/routes.ts';
 import { offerManagementRoutes } from './features/owner/offerManagement/routes.ts';
@@ -61,4 +62,5 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...accountDataRoutes,
   ...adminRoutes,
+  ...storeImportRoutes,
 ];

@@ -35,6 +35,7 @@ export const en = {
   item_not_in_store: "Choose one of this store's items.",
   https_required: 'Enter an address that starts with https.',
   video_url_invalid: 'Enter the address of a YouTube video.',
+  already_listed: 'A store with this name is already listed there.',
   coordinates_invalid: 'Enter a latitude and a longitude.',
 };
 
@@ -81,5 +82,6 @@ export const ar: ArabicStrings<typeof en> = {
   item_not_in_store: 'اختر منتجًا من هذا المتجر.',
   https_required: 'أدخل رابطًا يبدأ بـ https',
   video_url_invalid: 'أدخل رابط فيديو من يوتيوب.',
+  already_listed: 'يوجد متجر بهذا الاسم في الموقع نفسه.',
   coordinates_invalid: 'أدخل خط العرض وخط الطول.',
 };

@@ -8,6 +8,10 @@ import { AppearanceProvider } from './appearance/AppearanceProvider.tsx';
 import { BannerForm, BannerList } from './content/BannerPages.tsx';
 import { LandmarkForm, LandmarkList } from './content/LandmarkPages.tsx';
 import { NewsForm, NewsList } from './content/NewsPages.tsx';
+import { ImportList } from './imports/ImportList.tsx';
+import { ImportPage } from './imports/ImportPage.tsx';
+import { UnplacedList } from './imports/UnplacedList.tsx';
+import { UploadPage } from './imports/UploadPage.tsx';
 import { ConsoleLayout } from './layout/ConsoleLayout.tsx';
 import { RatingList } from './moderation/RatingList.tsx';
 import { ReportList } from './moderation/ReportList.tsx';
@@ -42,6 +46,8 @@ export function Console(): ReactElement {
           <Resource name="ownership-requests" list={OwnershipRequestList} />
           <Resource name="duplicate-reviews" list={DuplicateReviewList} />
           <Resource name="ratings" list={RatingList} />
+          <Resource name="store-imports" list={ImportList} create={UploadPage} show={ImportPage} />
+          <Resource name="unplaced-stores" list={UnplacedList} />
           <Resource name="news" list={NewsList} create={NewsForm} edit={NewsForm} />
           <Resource name="landmarks" list={LandmarkList} create={LandmarkForm} edit={LandmarkForm} />
           <Resource name="banners" list={BannerList} create={BannerForm} edit={BannerForm} />

@@ -98,6 +98,7 @@ export const FIELD_ERROR_CODES = [
   'item_not_in_store',
   'https_required',
   'video_url_invalid',
+  'already_listed',
   'coordinates_invalid',
 ] as const;
 

@@ -5,6 +5,7 @@ import { createItem } from '../factories/items.ts';
 import { createNotification } from '../factories/notifications.ts';
 import { createClaim, createOffer } from '../factories/offers.ts';
 import { createOwnerWithStore, createPromotion } from '../factories/promotions.ts';
+import { insertImport, insertUnplacedStore } from '../factories/storeImports.ts';
 import { createPublishedStore, createUnclaimedStore } from '../factories/stores.ts';
 import { createUser } from '../factories/users.ts';
 import { createVisit } from '../factories/visits.ts';
@@ -67,6 +68,9 @@ async function insertEntities() {
       storeId: store.id,
       userId: owner.id,
     }),
+    storeImport: await insertImport(),
+    completedImport: await insertImport({ status: 'completed', confirmedAt: new Date() }),
+    unplacedStore: await insertUnplacedStore(),
     landmark: await createLandmark(),
     post: await createNewsPost(),
     banner: await createBanner(),

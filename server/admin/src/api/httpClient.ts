@@ -5,12 +5,13 @@ import { readSession } from './session.ts';
 import type { Schemas } from './types.ts';
 
 const JSON_TIMEOUT_MS = 15_000;
-const UPLOAD_TIMEOUT_MS = 180_000;
+export const TRANSFER_TIMEOUT_MS = 180_000;
 
 interface RequestOptions {
   body?: object;
   token?: string;
   idempotencyKey?: string;
+  timeoutMs?: number;
 }
 
 /** `problem` is absent if the server did not answer. react-admin shows `body.errors` beside the form's fields. */
@@ -20,6 +21,7 @@ function createHttpError(status: number, problem?: Schemas['Problem']): HttpErro
   const message = translate(`errors.${code}`, {
     // Polyglot selects the plural form by `smart_count`.
     smart_count: Math.ceil((problem?.retryAfterSeconds || 1) / 60),
+    rowNumber: problem?.rowNumber,
     _: translate('errors.unexpected'),
   });
   const fieldMessages = (problem?.errors ?? []).map(({ path, code, limit }) => [
@@ -35,11 +37,12 @@ export function hasErrorCode(error: unknown, code: Schemas['ErrorCode']): boolea
   return error instanceof HttpError && error.body.code === code;
 }
 
-export async function sendRequest<Result = undefined>(
+/** Throws unless the response is a success. */
+export async function fetchResponse(
   method: 'GET' | 'POST' | 'PUT' | 'DELETE',
   path: string,
-  { body, idempotencyKey, token = readSession()?.token }: RequestOptions = {},
-): Promise<Result> {
+  { body, idempotencyKey, timeoutMs, token = readSession()?.token }: RequestOptions = {},
+): Promise<Response> {
   const isUpload = body instanceof FormData;
   const response = await fetch(path, {
     method,
@@ -49,7 +52,7 @@ export async function sendRequest<Result = undefined>(
       ...(!isUpload && { 'Content-Type': 'application/json' }),
     },
     body: isUpload ? body : JSON.stringify(body),
-    signal: AbortSignal.timeout(isUpload ? UPLOAD_TIMEOUT_MS : JSON_TIMEOUT_MS),
+    signal: AbortSignal.timeout(timeoutMs ?? (isUpload ? TRANSFER_TIMEOUT_MS : JSON_TIMEOUT_MS)),
   }).catch(() => {
     throw createHttpError(0);
   });
@@ -58,6 +61,11 @@ export async function sendRequest<Result = undefined>(
     const isProblem = response.headers.get('Content-Type')?.startsWith('application/problem+json');
     throw createHttpError(response.status, isProblem ? await response.json() : undefined);
   }
+  return response;
+}
+
+export async function sendRequest<Result = undefined>(...request: Parameters<typeof fetchResponse>): Promise<Result> {
+  const response = await fetchResponse(...request);
   return response.status === 204 ? (undefined as Result) : response.json();
 }
 

@@ -1,7 +1,9 @@
+import { arabicImportMessages } from './arabicImportMessages.ts';
 import { arabicStoreMessages } from './arabicStoreMessages.ts';
 import type { englishMessages } from './englishMessages.ts';
 
 export const arabicMessages: typeof englishMessages = {
+  ...arabicImportMessages,
   ...arabicStoreMessages,
   consoleName: 'إدارة قريب',
   brandName: 'قريب',
@@ -230,8 +232,10 @@ export const arabicMessages: typeof englishMessages = {
       transfer: 'نقل ملكية',
       release: 'إزالة المالك',
       merge: 'دمج',
+      undo: 'تراجع',
     },
     targetTypes: {
+      import: 'استيراد',
       news: 'منشور',
       landmark: 'معلم',
       banner: 'إعلان',
@@ -259,6 +263,12 @@ export const arabicMessages: typeof englishMessages = {
     store_incomplete: 'يحتاج المتجر المنشور إلى فئة وموقع، وإلى صورة إن كان له مالك.',
     store_limit_reached: 'وصل هذا العضو إلى الحد الأقصى لعدد المتاجر.',
     request_decided: 'سبق البتّ في هذا الطلب.',
+    file_too_large: 'الملف أكبر من 15 ميغابايت، أو 80 بعد فك الضغط. قسّمه إلى ملفات أصغر.',
+    file_too_many_rows: 'في الملف أكثر من 50,000 صف. قسّمه إلى ملفات أصغر.',
+    file_empty: 'لا صفوف في الملف. إن كان من Overpass فتحقّق من اسم المدينة.',
+    file_unreadable: 'هذا ليس ملف Overpass JSON أو GeoJSON أو CSV أو XLSX كاملًا. احفظه أو نزّله من جديد.',
+    file_quote_invalid: 'في الصف %{rowNumber} علامة اقتباس غير مغلقة. صحّحها وارفع الملف مجددًا.',
+    import_status_conflict: 'تغيّرت حالة هذا الاستيراد. راجعه وحاول مجددًا.',
     image_invalid: 'اختر صورة بصيغة JPEG أو PNG أو WebP.',
     image_too_large: 'الصورة أكبر من 15 ميغابايت أو 64 ميغابكسل.',
     payload_too_large: 'المحتوى أكبر من أن يُرسل.',
@@ -280,6 +290,7 @@ export const arabicMessages: typeof englishMessages = {
     timestamp_incomplete: 'أدخل التاريخ والوقت معًا',
     end_before_start: 'يجب أن تكون النهاية بعد البداية',
     https_required: 'أدخل رابطًا كاملًا يبدأ بـ https',
+    already_listed: 'يوجد متجر بهذا الاسم ضمن 50 مترًا من هذا الموقع.',
     video_url_invalid: 'هذا ليس رابط فيديو على يوتيوب',
     coordinates_invalid:
       'الصق خط العرض ثم خط الطول لمكان على اليابسة. الرابط المختصر لا يحتوي عليهما: افتحه وانسخ الرابط الكامل.',

@@ -1,6 +1,8 @@
+import { englishImportMessages } from './englishImportMessages.ts';
 import { englishStoreMessages } from './englishStoreMessages.ts';
 
 export const englishMessages = {
+  ...englishImportMessages,
   ...englishStoreMessages,
   consoleName: 'Qareeb Admin',
   brandName: 'Qareeb',
@@ -231,8 +233,10 @@ export const englishMessages = {
       transfer: 'Transferred',
       release: 'Owner removed',
       merge: 'Merged',
+      undo: 'Undone',
     },
     targetTypes: {
+      import: 'Import',
       news: 'Post',
       landmark: 'Landmark',
       banner: 'Banner',
@@ -260,6 +264,12 @@ export const englishMessages = {
     store_incomplete: 'A published store needs a category, a position and, if it has an owner, a photo.',
     store_limit_reached: 'This member already has the maximum number of stores.',
     request_decided: 'This request has already been decided.',
+    file_too_large: 'The file is over 15 MB, or over 80 MB unpacked. Split it into smaller files.',
+    file_too_many_rows: 'The file has over 50,000 rows. Split it into smaller files.',
+    file_empty: 'The file has no rows. For an Overpass export, check the city’s name.',
+    file_unreadable: 'This is not a complete Overpass JSON, GeoJSON, CSV or XLSX file. Save or download it again.',
+    file_quote_invalid: 'Row %{rowNumber} has a quotation mark that is not closed. Correct it and upload again.',
+    import_status_conflict: 'This import has changed meanwhile. Check it and try again.',
     image_invalid: 'Choose a JPEG, PNG or WebP image.',
     image_too_large: 'The image is over 15 MB or 64 megapixels.',
     payload_too_large: 'This is too large to send.',
@@ -281,6 +291,7 @@ export const englishMessages = {
     timestamp_incomplete: 'Enter both the date and the time',
     end_before_start: 'The end must be after the start',
     https_required: 'Enter a full address that starts with https://',
+    already_listed: 'A store with this name is already listed within 50 m of there.',
     video_url_invalid: 'This is not the address of a YouTube video',
     coordinates_invalid:
       'Paste the latitude, then the longitude, of a place on land. A short map link holds neither: open it and copy the full address.',

@@ -15,7 +15,7 @@ import { RESOURCE_ICONS, type ResourceName } from './resourceIcons.ts';
 
 const MENU_GROUPS: Record<string, ResourceName[]> = {
   moderation: ['reports', 'ownership-requests', 'duplicate-reviews', 'stores', 'ratings'],
-  content: ['news', 'landmarks', 'banners'],
+  content: ['store-imports', 'unplaced-stores', 'news', 'landmarks', 'banners'],
   activity: ['feedback', 'actions'],
 };
 

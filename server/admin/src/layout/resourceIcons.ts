@@ -1,4 +1,5 @@
 import AccountBalanceOutlined from '@mui/icons-material/AccountBalanceOutlined';
+import AddLocationAltOutlined from '@mui/icons-material/AddLocationAltOutlined';
 import CampaignOutlined from '@mui/icons-material/CampaignOutlined';
 import DifferenceOutlined from '@mui/icons-material/DifferenceOutlined';
 import FlagOutlined from '@mui/icons-material/FlagOutlined';
@@ -8,6 +9,7 @@ import NewspaperOutlined from '@mui/icons-material/NewspaperOutlined';
 import StarBorderRounded from '@mui/icons-material/StarBorderRounded';
 import StorefrontOutlined from '@mui/icons-material/StorefrontOutlined';
 import VerifiedUserOutlined from '@mui/icons-material/VerifiedUserOutlined';
+import UploadFileOutlined from '@mui/icons-material/UploadFileOutlined';
 
 export const RESOURCE_ICONS = {
   reports: FlagOutlined,
@@ -15,6 +17,8 @@ export const RESOURCE_ICONS = {
   'ownership-requests': VerifiedUserOutlined,
   'duplicate-reviews': DifferenceOutlined,
   ratings: StarBorderRounded,
+  'store-imports': UploadFileOutlined,
+  'unplaced-stores': AddLocationAltOutlined,
   news: NewspaperOutlined,
   landmarks: AccountBalanceOutlined,
   banners: CampaignOutlined,

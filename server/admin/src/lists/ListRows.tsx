@@ -13,7 +13,7 @@ export interface ListRowsProps<Entry> {
   row: ComponentType<{ entry: Entry }>;
 }
 
-function ListSkeleton(): ReactElement {
+export function ListSkeleton(): ReactElement {
   const translate = useTranslate();
   return (
     <Box role="status" aria-label={translate('ra.page.loading')}>

@@ -1,7 +1,8 @@
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
-import { useLogoutIfAccessDenied, useNotify } from 'react-admin';
+import { useNotify } from 'react-admin';
 
 import { sendRequest } from '../api/httpClient.ts';
+import { useErrorNotification } from '../api/useErrorNotification.ts';
 
 export interface ModerationRequest {
   resource: 'stores' | 'ratings' | 'reports' | 'ownership-requests' | 'duplicate-reviews';
@@ -28,7 +29,6 @@ export function useModeration({
 }: ModerationRequest): UseMutationResult<undefined, Error, object> {
   const queryClient = useQueryClient();
   const notify = useNotify();
-  const logoutIfAccessDenied = useLogoutIfAccessDenied();
 
   return useMutation({
     mutationFn: body => sendRequest('POST', `/admin/api/${resource}/${id}/${action}`, { body }),
@@ -36,10 +36,6 @@ export function useModeration({
       await queryClient.invalidateQueries();
       notify(`moderation.done.${action}`);
     },
-    async onError(error) {
-      if (!(await logoutIfAccessDenied(error))) {
-        notify(error.message, { type: 'error', messageArgs: { _: error.message } });
-      }
-    },
+    onError: useErrorNotification(),
   });
 }

@@ -16,6 +16,7 @@ const ACTION_TONES: Record<AdminAction['action'], Tone> = {
   create: 'success',
   update: 'info',
   delete: 'error',
+  undo: 'warning',
   hide: 'error',
   restore: 'success',
   resolve: 'success',
@@ -30,6 +31,7 @@ const ACTION_TONES: Record<AdminAction['action'], Tone> = {
 };
 
 const TARGET_RESOURCES: Record<AdminAction['targetType'], ResourceName> = {
+  import: 'store-imports',
   news: 'news',
   landmark: 'landmarks',
   banner: 'banners',

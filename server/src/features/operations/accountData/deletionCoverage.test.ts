@@ -19,6 +19,7 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'store_revisions',
   'text_index_version',
   'time_zone_border_version',
+  'unplaced_stores',
 ];
 const ADMINISTRATOR_REFERENCES = [
   'admin_actions.admin_id',

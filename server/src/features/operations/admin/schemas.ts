@@ -33,8 +33,10 @@ export const adminActionSchema = z
       'transfer',
       'release',
       'merge',
+      'undo',
     ]),
     targetType: z.enum([
+      'import',
       'news',
       'landmark',
       'banner',

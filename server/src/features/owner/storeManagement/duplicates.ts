@@ -3,10 +3,11 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import type { Coordinates } from '../../../input/coordinates.ts';
-import { convertKmToChord } from '../../discovery/storeSearch/distance.ts';
+import { convertKmToChord, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../discovery/storeSearch/distance.ts';
 import { isSameName, type ParsedName, parseName } from './duplicateNames.ts';
 
-const MAX_CHORD = convertKmToChord(0.05);
+const RADIUS_KM = 0.05;
+const MAX_CHORD = convertKmToChord(RADIUS_KM);
 /** Bounds the work for a file that gives thousands of rows the same position. */
 const MAX_NEIGHBOR_COUNT = 200;
 
@@ -19,6 +20,17 @@ export interface DuplicateCandidate extends Coordinates {
 export interface Duplicate {
   id: string;
   name: string;
+}
+
+/** Over 50 m the Earth is flat enough. */
+export function isWithinDuplicateRadius(first: Coordinates, second: Coordinates): boolean {
+  const lngDifference = (first.lng - second.lng) * Math.cos(first.lat * RADIANS_PER_DEGREE);
+  return Math.hypot(first.lat - second.lat, lngDifference) * KM_PER_DEGREE <= RADIUS_KM;
+}
+
+/** For two candidates that are not stored yet. */
+export function isDuplicate(first: DuplicateCandidate, second: DuplicateCandidate): boolean {
+  return isWithinDuplicateRadius(first, second) && isSameName(parseName(first.name), parseName(second.name));
 }
 
 const PUBLISHED_STORES = sql`SELECT id, name, position FROM stores WHERE status = 'published'`;

@@ -22,7 +22,7 @@ type StoreColumns = Partial<Pick<StoreRow, Exclude<keyof StoreFields, keyof Hour
   HoursColumns;
 
 /** A territory has its own code only if it has its own telephone numbering plan: Réunion is RE, and Ceuta is ES. */
-function findCountryCode(lat: number, lng: number): string | null {
+export function findCountryCode(lat: number, lng: number): string | null {
   const territoryCode = lookUpCountryCode([lng, lat], { level: 'territory' });
   return territoryCode && isSupportedCountry(territoryCode) ? territoryCode : lookUpCountryCode([lng, lat]);
 }
@@ -43,7 +43,7 @@ export function computeLocationColumns(lat: number | null, lng: number | null): 
   };
 }
 
-function computeContactColumns(
+export function computeContactColumns(
   { phone, whatsapp, website, instagram, facebook }: Partial<ContactColumns>,
   countryCode: string | null,
 ): ContactColumns {

@@ -26,7 +26,15 @@ export const importSchema = z.object({
   id: z.uuid(),
   status: z.enum(['analyzing', 'ready', 'importing', 'completed', 'failed']).meta({ id: 'ImportStatus' }),
   counts: z
-    .record(importOutcomeSchema, z.int())
+    .object({
+      new: z.int(),
+      changed: z.int(),
+      unchanged: z.int(),
+      duplicate: z.int(),
+      review: z.int(),
+      invalid: z.int(),
+      skipped: z.int(),
+    })
     .meta({ id: 'ImportCounts', description: 'Each non-empty data row of the file is in exactly one count.' }),
   selectedCount: z.int().meta({ description: 'The number of rows that a confirmation writes.' }),
   processedCount: z.int().meta({ description: 'The progress of `analyzing` or `importing`, out of `totalCount`.' }),

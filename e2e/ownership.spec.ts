@@ -27,7 +27,7 @@ async function requestOwnership(page) {
 }
 
 async function approveRequest(consolePage, name) {
-  await openSection(consolePage, 'Ownership requests');
+  await openSection(consolePage, 'Ownership');
   await getButton(getRow(consolePage, name), 'Approve').click();
   await getButton(consolePage.getByRole('dialog'), 'Approve').click();
 }

@@ -49,6 +49,17 @@ describe('MyStoresScreen', () => {
     expect(screen.getByText(/Its earlier listing returns without an owner/)).toBeOnTheScreen();
   });
 
+  it('counts a once-unclaimed store that has already lost its owner as deleted', async () => {
+    mockApi.onDelete('/stores/store-1').reply(403, { code: 'forbidden' });
+    await renderMyStores([buildStore({ wasUnclaimed: true })]);
+
+    await pressControl('More actions');
+    await pressControl('Delete store');
+    await pressControl('Delete store');
+
+    expect(screen.getByText('The store is listed without an owner again')).toBeOnTheScreen();
+  });
+
   it('requests a review of a draft that is refused as a duplicate', async () => {
     mockApi.onPost('/stores/store-1/publish').reply(409, { code: 'store_duplicate', duplicateStoreId: 'store-2' });
     mockApi.onPost('/stores/store-1/duplicate-reviews').reply(201, {});

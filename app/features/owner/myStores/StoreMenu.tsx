@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isolateText } from '../../../i18n/bidi';
 import { useApi } from '../../../services/api/apiClient';
+import { ignoreErrorCode } from '../../../services/api/apiError';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { IconButton, type IconButtonVariant } from '../../../ui/IconButton';
@@ -43,7 +44,9 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
   }
 
   async function deleteStore(): Promise<void> {
-    await api.delete('/stores/{id}', { path: { id: store.id } });
+    const request = api.delete('/stores/{id}', { path: { id: store.id } });
+    // After a lost response, the retry finds the unclaimed listing, which is no longer the member's.
+    await (store.wasUnclaimed ? ignoreErrorCode(request, 'forbidden') : request);
     await invalidateQueries();
     showToast(t(store.wasUnclaimed ? 'ownership.deleted' : 'myStores.deleted'));
   }

@@ -11,6 +11,7 @@ const FIELD_OVERRIDES: ThemeOptions['components'] = {
     },
   },
   MuiInputLabel: { styleOverrides: { root: { position: 'static', transform: 'none', pointerEvents: 'auto' } } },
+  RaCheckboxGroupInput: { styleOverrides: { root: { '& .RaCheckboxGroupInput-label': { transform: 'none' } } } },
   MuiFormHelperText: { styleOverrides: { root: { marginLeft: 0, marginRight: 0, fontSize: 13 } } },
   MuiOutlinedInput: {
     styleOverrides: {

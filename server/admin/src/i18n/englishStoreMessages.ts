@@ -104,7 +104,7 @@ export const englishStoreMessages = {
     hasOtherRequests: 'Requested by others too',
   },
   'ownership-requests': {
-    title: 'Ownership requests',
+    title: 'Ownership',
     description: 'Anyone can type a number or take a photo. Confirm through a listed contact before you approve.',
     emptyTitle: 'No open requests',
     emptyMessage: 'Members who say that a listed store is theirs appear here.',
@@ -115,7 +115,7 @@ export const englishStoreMessages = {
     rejectMessage: 'The store stays as it is, and the member’s number is deleted.',
   },
   'duplicate-reviews': {
-    title: 'Possible duplicates',
+    title: 'Duplicates',
     description: 'Stores within 50 m of one with a similar name, whose owners say that they are different.',
     emptyTitle: 'Nothing to compare',
     emptyMessage: 'A store that looks like a listed one waits here for your decision.',

@@ -31,6 +31,8 @@ function RequestRow({ resource, request, warnings, children }: RequestRowProps):
   const { formatDateTime, formatNumber } = useFormatters();
   const { id, store, rejectedCount } = request;
   const isOpen = request.status === 'open';
+  // Several members can request one store.
+  const description = `${store.name} • ${request.requesterEmail}`;
 
   return (
     <ListRow
@@ -44,7 +46,7 @@ function RequestRow({ resource, request, warnings, children }: RequestRowProps):
             <DecisionButton
               request={{ resource, id, action: 'reject' }}
               labelKey={`${resource}.reject`}
-              description={store.name}
+              description={description}
               color="error"
             >
               <ReasonInput />
@@ -52,7 +54,7 @@ function RequestRow({ resource, request, warnings, children }: RequestRowProps):
             <DecisionButton
               request={{ resource, id, action: 'approve' }}
               labelKey={`${resource}.approve`}
-              description={store.name}
+              description={description}
               variant="contained"
             />
           </>

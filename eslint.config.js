@@ -16,6 +16,7 @@ const featuresByArea = {
     'promotions',
     'myStores',
     'offerManagement',
+    'itemImport',
     'itemManagement',
     'ownership',
     'storeForm',

@@ -12,7 +12,16 @@ const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
 /** A feature imports only from those that follow it. */
 const featuresByArea = {
   operations: ['storeImport', 'admin', 'accountData', 'publicPages', 'feedback', 'reports', 'maintenance'],
-  owner: ['analytics', 'promotions', 'storeRequests', 'storeManagement', 'itemManagement', 'offerManagement', 'wallet'],
+  owner: [
+    'analytics',
+    'promotions',
+    'storeRequests',
+    'storeManagement',
+    'itemImport',
+    'itemManagement',
+    'offerManagement',
+    'wallet',
+  ],
   content: ['notifications', 'landmarks', 'news', 'banners'],
   discovery: ['favorites', 'map', 'itemSearch', 'offerSearch', 'storeSearch'],
   marketplace: ['claims', 'offers', 'items', 'blocks', 'ratings', 'stores'],

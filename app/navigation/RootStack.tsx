@@ -30,6 +30,7 @@ import { ReplyFormScreen } from '../features/marketplace/ratings/ReplyFormScreen
 import { StoreDetailScreen } from '../features/marketplace/storeDetail/StoreDetailScreen';
 import { FavoritesScreen } from '../features/marketplace/stores/FavoritesScreen';
 import { AnalyticsScreen } from '../features/owner/analytics/AnalyticsScreen';
+import { ItemImportScreen } from '../features/owner/itemImport/ItemImportScreen';
 import { CopyItemsScreen } from '../features/owner/itemManagement/CopyItemsScreen';
 import { ItemFormScreen } from '../features/owner/itemManagement/ItemFormScreen';
 import { ManageItemsScreen } from '../features/owner/itemManagement/ManageItemsScreen';
@@ -89,6 +90,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="StoreForm" component={StoreFormScreen} />
           <Stack.Screen name="OwnershipRequest" component={OwnershipRequestScreen} />
           <Stack.Screen name="ManageItems" component={ManageItemsScreen} />
+          <Stack.Screen name="ItemImport" component={ItemImportScreen} />
           <Stack.Screen name="ItemForm" component={ItemFormScreen} />
           <Stack.Screen name="CopyItems" component={CopyItemsScreen} />
           <Stack.Screen name="ManageOffers" component={ManageOffersScreen} />

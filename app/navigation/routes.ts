@@ -44,6 +44,7 @@ export type StackRoutes = {
   StoreForm: { storeId?: string } | undefined;
   OwnershipRequest: { storeId: string };
   ManageItems: { storeId: string };
+  ItemImport: { storeId: string };
   ItemForm: { storeId: string; itemId?: string };
   CopyItems: { storeId: string };
   ManageOffers: { storeId: string };

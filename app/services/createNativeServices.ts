@@ -10,6 +10,7 @@ import { nativeClipboard } from './device/clipboard/nativeClipboard';
 import { NativeDatePicker } from './device/datePicker/NativeDatePicker';
 import { nativeDeviceId } from './device/deviceId/nativeDeviceId';
 import { NativeDirectionContainer } from './device/direction/NativeDirectionContainer';
+import { nativeFilePicker } from './device/filePicker/nativeFilePicker';
 import { nativeGeolocation } from './device/geolocation/nativeGeolocation';
 import { createNativeIdentityProviders } from './device/identity/nativeIdentityProviders';
 import { nativeImagePicker } from './device/imagePicker/nativeImagePicker';
@@ -30,6 +31,7 @@ export function createNativeServices(apiUrl: string): Services {
     billing: null,
     clipboard: nativeClipboard,
     deviceId: nativeDeviceId,
+    filePicker: nativeFilePicker,
     geolocation: nativeGeolocation,
     identityProviders: createNativeIdentityProviders(),
     imagePicker: nativeImagePicker,

@@ -7,6 +7,7 @@ import type { Clipboard } from './device/clipboard/clipboard';
 import type { DatePickerProps } from './device/datePicker/datePicker';
 import type { DeviceId } from './device/deviceId/deviceId';
 import type { DirectionContainerProps } from './device/direction/direction';
+import type { FilePicker } from './device/filePicker/filePicker';
 import type { Geolocation } from './device/geolocation/geolocation';
 import type { IdentityProviders } from './device/identity/identity';
 import type { ImagePicker } from './device/imagePicker/imagePicker';
@@ -28,6 +29,7 @@ export interface Services {
   billing: Billing | null;
   clipboard: Clipboard;
   deviceId: DeviceId;
+  filePicker: FilePicker;
   geolocation: Geolocation;
   identityProviders: IdentityProviders;
   imagePicker: ImagePicker;

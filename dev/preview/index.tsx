@@ -11,6 +11,7 @@ import { PreviewCachedImage } from './standIns/PreviewCachedImage';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewDeviceId } from './standIns/previewDeviceId';
 import { PreviewDirectionContainer } from './standIns/PreviewDirectionContainer';
+import { previewFilePicker } from './standIns/previewFilePicker';
 import { previewGeolocation } from './standIns/previewGeolocation';
 import { previewIdentityProviders } from './standIns/previewIdentityProviders';
 import { previewImagePicker } from './standIns/previewImagePicker';
@@ -29,6 +30,7 @@ const services: Services = {
   billing: null,
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   deviceId: previewDeviceId,
+  filePicker: previewFilePicker,
   geolocation: previewGeolocation,
   identityProviders: previewIdentityProviders,
   imagePicker: previewImagePicker,

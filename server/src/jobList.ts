@@ -3,6 +3,7 @@ import { expiredRowPruningJob } from './features/operations/maintenance/expiredR
 import { storeImportJob } from './features/operations/storeImport/storeImportJob.ts';
 import { importUndoJob } from './features/operations/storeImport/undoJob.ts';
 import { analyticsJobs } from './features/owner/analytics/jobs.ts';
+import { itemImportJob } from './features/owner/itemImport/itemImportJob.ts';
 import { timeZoneCorrectionJob } from './features/owner/storeManagement/timeZoneCorrection.ts';
 import { walletJobs } from './features/owner/wallet/jobs.ts';
 import { codeMailJob } from './features/platform/auth/codeMailJob.ts';
@@ -23,6 +24,7 @@ export const jobs: Job[] = [
   expiredRowPruningJob,
   reindexJob,
   timeZoneCorrectionJob,
+  itemImportJob,
   storeIndexingJob,
   termPruningJob,
   storeImportJob,

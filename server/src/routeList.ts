@@ -20,6 +20,7 @@ import { healthRoutes } from './features/operations/maintenance/healthRoutes.ts'
 import { reportRoutes } from './features/operations/reports/routes.ts';
 import { storeImportRoutes } from './features/operations/storeImport/routes.ts';
 import { analyticsRoutes } from './features/owner/analytics/routes.ts';
+import { itemImportRoutes } from './features/owner/itemImport/routes.ts';
 import { itemManagementRoutes } from './features/owner/itemManagement/routes.ts';
 import { offerManagementRoutes } from './features/owner/offerManagement/routes.ts';
 import { promotionRoutes } from './features/owner/promotions/routes.ts';
@@ -44,6 +45,7 @@ export const routes: Route[] = [
   ...itemSearchRoutes,
   ...itemRoutes,
   ...itemManagementRoutes,
+  ...itemImportRoutes,
   ...offerSearchRoutes,
   ...offerRoutes,
   ...offerManagementRoutes,

@@ -15,6 +15,7 @@ export * as feedback from './feedback';
 export * as fieldErrors from './fieldErrors';
 export * as gallery from './gallery';
 export * as home from './home';
+export * as itemImport from './itemImport';
 export * as itemManagement from './itemManagement';
 export * as items from './items';
 export * as landmarks from './landmarks';

@@ -2,7 +2,7 @@ import { noop } from '@tanstack/react-query';
 import axios from 'axios';
 import { createContext } from 'react';
 
-import type { PickedImage } from '../device/imagePicker/imagePicker';
+import type { PickedFile } from '../device/filePicker/filePicker';
 import { useRequiredContext } from '../useRequiredContext';
 import { ignoreErrorCode } from './apiError';
 import type { ApiInput, ApiPath, ApiResult, HttpMethod, Schemas } from './apiTypes';
@@ -17,6 +17,9 @@ type ApiMethod<Method extends HttpMethod> = <Path extends ApiPath<Method>>(
 ) => Promise<ApiResult<Method, Path>>;
 
 interface UploadOptions {
+  timeoutMs?: number;
+  /** The text parts of the multipart body. */
+  fields?: Record<string, string>;
   /** `fraction` is from 0 to 1. */
   onProgress: (fraction: number) => void;
   signal?: AbortSignal;
@@ -28,7 +31,9 @@ export type ApiClient = { [Method in Exclude<HttpMethod, 'delete'>]: ApiMethod<M
   delete: <Path extends ApiPath<'delete'>>(pathTemplate: Path, input: ApiInput<'delete', Path>) => Promise<void>;
   /** Revokes a token that need not be the current one. Also resolves if it is already invalid. */
   revokeToken: (token: string) => Promise<void>;
-  uploadPhoto: (image: PickedImage, options: UploadOptions) => Promise<Schemas['Media']>;
+  uploadPhoto: (image: PickedFile, options: UploadOptions) => Promise<Schemas['Media']>;
+  uploadItemFile: (storeId: string, file: PickedFile, options: UploadOptions) => Promise<Schemas['ItemImport']>;
+  downloadItemExport: (storeId: string, language: string) => Promise<Uint8Array<ArrayBuffer>>;
   /** Resolves to whether the server answers, and updates the online flag. */
   checkConnection: () => Promise<boolean>;
 };
@@ -71,16 +76,29 @@ export function createApiClient({ baseUrl, ...sessionCallbacks }: SessionCallbac
     await ignoreErrorCode(sendWithToken({ method: 'post', url: '/auth/logout' }), 'unauthenticated');
   }
 
-  function uploadPhoto(image: PickedImage, { onProgress, signal }: UploadOptions): Promise<Schemas['Media']> {
+  function uploadFile<Result>(
+    url: string,
+    file: PickedFile,
+    { fields = {}, onProgress, signal, timeoutMs }: UploadOptions,
+  ): Promise<Result> {
     const formData = new FormData();
-    formData.append('file', image);
+    Object.entries(fields).forEach(([name, value]) => formData.append(name, value));
+    formData.append('file', file);
     return sendRequest({
       method: 'post',
-      url: '/media',
+      url,
       data: formData,
+      timeoutMs,
       signal,
       onUploadProgress: ({ progress = 0 }) => onProgress(progress),
     });
+  }
+
+  async function downloadItemExport(storeId: string, language: string): Promise<Uint8Array<ArrayBuffer>> {
+    const url = `/stores/${storeId}/item-export`;
+    return new Uint8Array(
+      await sendRequest<ArrayBuffer>({ method: 'get', url, params: { language }, responseType: 'arraybuffer' }),
+    );
   }
 
   return {
@@ -90,7 +108,9 @@ export function createApiClient({ baseUrl, ...sessionCallbacks }: SessionCallbac
     patch: createApiMethod('patch'),
     delete: deleteEntity,
     revokeToken,
-    uploadPhoto,
+    uploadPhoto: (image, options) => uploadFile('/media', image, options),
+    uploadItemFile: (storeId, file, options) => uploadFile(`/stores/${storeId}/item-imports`, file, options),
+    downloadItemExport,
     checkConnection: () => checkHealth(axiosClient),
   };
 }

@@ -17,11 +17,16 @@ export interface SessionCallbacks {
   onEmailUnverified: () => void;
 }
 
-type SendRequest = <Result>(request: AxiosRequestConfig) => Promise<Result>;
+interface HttpRequest extends AxiosRequestConfig {
+  /** The longest time without progress. */
+  timeoutMs?: number;
+}
+
+type SendRequest = <Result>(request: HttpRequest) => Promise<Result>;
 
 function toApiError(error: unknown, hasTimedOut: boolean): ApiError {
   if (hasTimedOut) {
-    return new ApiError('timeout', `The request made no progress for ${TIMEOUT_MS} ms`);
+    return new ApiError('timeout', 'The request made no progress within timeoutMs');
   }
   if (!isAxiosError<Partial<Schemas['Problem']> | undefined>(error) || !error.response) {
     return new ApiError('network_failure', `The request received no response: ${String(error)}`);
@@ -49,7 +54,7 @@ export function createHttpTransport(
   axiosClient: AxiosInstance,
   { getToken, onTokenRejected, onEmailUnverified }: SessionCallbacks,
 ): SendRequest {
-  return async function sendRequest<Result>(request: AxiosRequestConfig): Promise<Result> {
+  return async function sendRequest<Result>({ timeoutMs = TIMEOUT_MS, ...request }: HttpRequest): Promise<Result> {
     const token = getToken();
     if (isOfflineWrite(request) && !(await checkHealth(axiosClient, OFFLINE_WRITE_CHECK_TIMEOUT_MS))) {
       throw new UnsentWriteError();
@@ -58,7 +63,7 @@ export function createHttpTransport(
     // axios's own timeout is unsuitable: on Android it includes upload time and is reported as a network error.
     const abortController = new AbortController();
     const abortRequest = (): void => abortController.abort();
-    let timeoutId = setTimeout(abortRequest, TIMEOUT_MS);
+    let timeoutId = setTimeout(abortRequest, timeoutMs);
     request.signal?.addEventListener?.('abort', abortRequest);
 
     try {
@@ -70,7 +75,7 @@ export function createHttpTransport(
         signal: abortController.signal,
         onUploadProgress: progressEvent => {
           clearTimeout(timeoutId);
-          timeoutId = setTimeout(abortRequest, TIMEOUT_MS);
+          timeoutId = setTimeout(abortRequest, timeoutMs);
           request.onUploadProgress?.(progressEvent);
         },
       });

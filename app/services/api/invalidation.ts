@@ -9,6 +9,7 @@ export type Entity =
   | 'claim'
   | 'favorite'
   | 'item'
+  | 'itemImport'
   | 'news'
   | 'notification'
   | 'offer'
@@ -27,6 +28,8 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/health': [],
   '/holidays': [],
   '/items': ['item', 'store', 'offer', 'promotion'],
+  '/item-imports/{id}': ['itemImport'],
+  '/item-imports/{id}/rows': ['itemImport'],
   '/items/{id}': ['item', 'store', 'rating', 'promotion'],
   '/items/{id}/same-product': ['item', 'store', 'promotion'],
   '/landmarks': [],
@@ -62,6 +65,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/stores/{id}/analytics': ['store', 'claim', 'rating', 'promotion'],
   '/stores/{id}/claims/open-count': ['claim', 'offer', 'item'],
   '/stores/{id}/item-sections': ['item', 'store'],
+  '/stores/{id}/item-export': [],
   '/stores/{id}/items': ['item', 'store', 'rating', 'promotion'],
   '/stores/{id}/local-day': ['store'],
   '/stores/{id}/offers': ['offer', 'claim', 'store', 'item'],

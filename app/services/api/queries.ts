@@ -34,6 +34,11 @@ interface QueryOptions {
   keepsPreviousData?: boolean;
 }
 
+interface PollOptions<Path extends QueryPath> {
+  shouldPoll?: (result: ApiResult<'get', Path>) => boolean;
+  pollIntervalMs?: number;
+}
+
 function flattenPages<Entry>({ pages }: InfiniteData<Page<Entry>>): Entry[] {
   return pages.flatMap(page => page.data);
 }
@@ -42,7 +47,7 @@ function flattenPages<Entry>({ pages }: InfiniteData<Page<Entry>>): Entry[] {
 export function useApiQuery<Path extends QueryPath>(
   pathTemplate: Path,
   input: ApiInput<'get', Path> | null,
-  { keepsPreviousData, shouldPoll }: QueryOptions & { shouldPoll?: (result: ApiResult<'get', Path>) => boolean } = {},
+  { keepsPreviousData, shouldPoll, pollIntervalMs = POLL_INTERVAL_MS }: QueryOptions & PollOptions<Path> = {},
 ): UseQueryResult<ApiResult<'get', Path>> {
   const api = useApi();
 
@@ -52,7 +57,7 @@ export function useApiQuery<Path extends QueryPath>(
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     refetchInterval: ({ state }) =>
       state.data !== undefined && shouldPoll?.(state.data)
-        ? POLL_INTERVAL_MS
+        ? pollIntervalMs
         : computeStatusRefetchInterval(input, state),
     subscribed: useIsFocused(),
   });

@@ -6,9 +6,11 @@ export const previewSharing: Sharing = {
     await showSystemDialog(url, ['Close']);
   },
 
-  async shareTextFile({ fileName, mimeType, text }) {
+  shareTextFile: ({ text, ...file }) => previewSharing.shareFile({ ...file, bytes: new TextEncoder().encode(text) }),
+
+  async shareFile({ fileName, mimeType, bytes }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
     link.download = fileName;
     link.click();
     URL.revokeObjectURL(link.href);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ERROR_STATUSES, type ErrorCode, FIELD_ERROR_CODES, type FieldErrorCode } from './errorCodes.ts';
 
-const fieldErrorSchema = z
+export const fieldErrorSchema = z
   .object({
     path: z.string().meta({ description: 'The dotted path of the field.', example: 'hours.mon' }),
     code: z.enum(FIELD_ERROR_CODES).meta({ id: 'FieldErrorCode' }),

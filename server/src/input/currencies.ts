@@ -11,17 +11,27 @@ export const currencySchema = z
   .refine(code => CURRENCY_CODES.has(code), 'currency_unknown')
   .meta({ description: 'An ISO 4217 code.', example: 'EUR' });
 
-export function getMinorDigitCount(currency: string): number {
-  return new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 0;
+/** Intl's constructors are too slow to run for each row of an import. */
+function cacheByCurrency<Result>(computeResult: (currency: string) => Result): (currency: string) => Result {
+  const results = new Map<string, Result>();
+  return currency => {
+    const result = results.get(currency) ?? computeResult(currency);
+    results.set(currency, result);
+    return result;
+  };
 }
 
+export const getMinorDigitCount = cacheByCurrency(currency => {
+  return new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 0;
+});
+
 /** The code, symbols and names that a person may write beside an amount in `currency`. */
-export function listCurrencyLabels(currency: string): string[] {
-  return ['en', 'ar'].flatMap(locale => {
+export const listCurrencyLabels = cacheByCurrency(currency =>
+  ['en', 'ar'].flatMap(locale => {
     const parts = CURRENCY_DISPLAYS.flatMap(currencyDisplay =>
       new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay }).formatToParts(1),
     );
     const singularName = new Intl.DisplayNames(locale, { type: 'currency' }).of(currency) ?? currency;
     return [singularName, ...parts.filter(part => part.type === 'currency').map(part => part.value)];
-  });
-}
+  }),
+);

@@ -1,6 +1,7 @@
 import { hash as hashPassword } from '@node-rs/argon2';
 
 import { createBanner, createLandmark, createNewsPost } from '../factories/content.ts';
+import { uploadItemFile } from '../factories/itemImports.ts';
 import { createItem } from '../factories/items.ts';
 import { createNotification } from '../factories/notifications.ts';
 import { createClaim, createOffer } from '../factories/offers.ts';
@@ -13,6 +14,7 @@ import { createOrder, grantCoins } from '../factories/wallet.ts';
 import { database } from '../testServer.ts';
 import { restoreSnapshot, saveSnapshot } from './snapshot.ts';
 
+export const PRICE_LIST = 'Name,Price\nFreekeh,4.49';
 export const PASSWORD = 'correct horse';
 const passwordHash = await hashPassword(PASSWORD);
 
@@ -52,6 +54,7 @@ async function insertEntities() {
     ...(await createStoreActivity(owner, store, other.owner)),
     other: await createStoreActivity(other.owner, other.store, owner),
     item,
+    itemImport: await uploadItemFile(owner, store, PRICE_LIST),
     unclaimedOffer: await createOffer(owner, store, { itemId: item.id }),
     order: await createOrder(owner),
     notification: await createNotification(owner),

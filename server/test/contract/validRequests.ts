@@ -3,7 +3,7 @@ import { BERLIN } from '../factories/stores.ts';
 import { createJpeg } from '../factories/uploads.ts';
 import { createDevReceipt } from '../factories/wallet.ts';
 import { dependencies } from '../testServer.ts';
-import { PASSWORD } from './entities.ts';
+import { PASSWORD, PRICE_LIST } from './entities.ts';
 
 const file = new Blob([await createJpeg()]);
 
@@ -14,6 +14,7 @@ function findPathEntity({ path }, entities) {
     'ownership-requests': entities.ownershipRequest,
     'duplicate-reviews': entities.duplicateReview,
     items: entities.item,
+    'item-imports': entities.itemImport,
     offers: entities.unclaimedOffer,
     claims: entities.other.claim,
     ratings: entities.rating,
@@ -91,6 +92,9 @@ const OVERRIDES = {
   requestOwnership: ({ unclaimedStore }) => ({ id: unclaimedStore.id }),
   releaseStore: ({ unclaimedStore }) => ({ id: unclaimedStore.id }),
   mergeStore: ({ unclaimedStore }) => ({ id: unclaimedStore.id }),
+  createItemImport: () => ({ file: new Blob([PRICE_LIST]) }),
+  updateItemImport: () => ({ mapping: { title: 0, price: 1 } }),
+  correctItemImportRow: () => ({ rowNumber: 2, price: '3.50' }),
   claimOffer: ({ other }) => ({ id: other.offer.id }),
   recordVisit: ({ other }) => ({ id: other.store.id }),
   submitRating: ({ other }) => ({ targetId: other.store.id }),

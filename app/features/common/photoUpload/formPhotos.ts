@@ -1,14 +1,14 @@
 import { nanoid } from '@reduxjs/toolkit';
 
 import type { Schemas } from '../../../services/api/apiTypes';
-import type { PickedImage } from '../../../services/device/imagePicker/imagePicker';
+import type { PickedFile } from '../../../services/device/filePicker/filePicker';
 
 /** Parallel uploads share the connection, and one that makes no progress times out. */
 const MAX_CONCURRENT_UPLOADS = 2;
 
 export type FormPhoto = { id: string; previewUrl: string } & (
-  | { status: 'queued' | 'uploading'; image: PickedImage }
-  | { status: 'failed'; image: PickedImage; errorMessage: string }
+  | { status: 'queued' | 'uploading'; image: PickedFile }
+  | { status: 'failed'; image: PickedFile; errorMessage: string }
   | { status: 'uploaded'; url: string }
 );
 
@@ -22,7 +22,7 @@ export function toPhotoUrls(photos: FormPhoto[]): string[] {
   return photos.flatMap(photo => (photo.status === 'uploaded' ? [photo.url] : []));
 }
 
-export function createQueuedPhoto(image: PickedImage): FormPhoto {
+export function createQueuedPhoto(image: PickedFile): FormPhoto {
   return { id: nanoid(), previewUrl: image.uri, status: 'queued', image };
 }
 

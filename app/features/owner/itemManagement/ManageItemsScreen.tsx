@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { StackScreenProps } from '../../../navigation/routes';
 import { Button } from '../../../ui/Button';
+import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { CatalogueList } from '../../marketplace/items/CatalogueList';
@@ -14,12 +15,18 @@ export function ManageItemsScreen({ route, navigation }: StackScreenProps<'Manag
   const { t } = useTranslation();
   const { storeId } = route.params;
   const storeName = useStoreName(storeId);
+  const openImport = (): void => navigation.navigate('ItemImport', { storeId });
 
   return (
     <Screen
       title={t('itemManagement.title')}
       subtitle={storeName}
-      headerActions={<CatalogueMenu storeId={storeId} />}
+      headerActions={
+        <>
+          <IconButton icon="file-swap-outline" label={t('itemImport.title')} onPress={openImport} />
+          <CatalogueMenu storeId={storeId} />
+        </>
+      }
       footer={
         <Button
           label={t('itemManagement.add')}
@@ -36,7 +43,9 @@ export function ManageItemsScreen({ route, navigation }: StackScreenProps<'Manag
             illustration="basket"
             title={t('itemManagement.emptyTitle')}
             message={t('itemManagement.emptyMessage')}
-          />
+          >
+            <Button label={t('itemImport.entry')} icon="file-upload-outline" variant="tonal" onPress={openImport} />
+          </EmptyState>
         }
       />
     </Screen>

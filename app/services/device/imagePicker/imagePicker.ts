@@ -1,11 +1,6 @@
-/** The shape that React Native's FormData accepts as a file. */
-export interface PickedImage {
-  uri: string;
-  name: string;
-  type: string;
-}
+import type { PickedFile } from '../filePicker/filePicker';
 
 export interface ImagePicker {
   /** Resolves to at most `maxCount` images, and to none if the user cancels. */
-  pickImages: (maxCount: number) => Promise<PickedImage[]>;
+  pickImages: (maxCount: number) => Promise<PickedFile[]>;
 }

@@ -8,10 +8,12 @@ export const nativeSharing: Sharing = {
     await Share.open({ title, message: title, url, failOnCancel: false });
   },
 
-  async shareTextFile({ fileName, mimeType, text }) {
+  shareTextFile: ({ text, ...file }) => nativeSharing.shareFile({ ...file, bytes: new TextEncoder().encode(text) }),
+
+  async shareFile({ fileName, mimeType, bytes }) {
     await Share.open({
       // With the singular url and filename, Android appends an extension to the name and iOS does not.
-      urls: [`data:${mimeType};base64,${fromByteArray(new TextEncoder().encode(text))}`],
+      urls: [`data:${mimeType};base64,${fromByteArray(bytes)}`],
       filenames: [fileName],
       type: mimeType,
       // Android's default, the external cache directory, is outside the paths of the library's FileProvider.

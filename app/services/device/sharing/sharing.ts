@@ -3,4 +3,5 @@ export interface Sharing {
   shareLink: (link: { title: string; url: string }) => Promise<void>;
   /** `fileName` includes the extension. `text` is written as UTF-8. */
   shareTextFile: (file: { fileName: string; mimeType: string; text: string }) => Promise<void>;
+  shareFile: (file: { fileName: string; mimeType: string; bytes: Uint8Array<ArrayBuffer> }) => Promise<void>;
 }

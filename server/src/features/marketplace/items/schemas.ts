@@ -8,15 +8,17 @@ import { timestampInputSchema, timestampSchema } from '../../../input/timestamps
 import { createPhotoUrlsSchema, photoUrlsShape } from '../../platform/media/schemas.ts';
 import { storeSchema } from '../stores/schemas.ts';
 
+export const ITEM_TEXT_LIMITS = { title: 80, description: 2000, section: 60 };
+
 const sizeUnitSchema = z.enum(['kg', 'l']).meta({ id: 'SizeUnit' });
-const sectionSchema = createTextSchema({ maxLength: 60 });
+const sectionSchema = createTextSchema({ maxLength: ITEM_TEXT_LIMITS.section });
 const barcodeSchema = createTextSchema({ maxLength: 40 }).overwrite(text =>
   convertToWesternDigits(text).replaceAll(' ', ''),
 );
 
 export const itemInputSchema = z.object({
-  title: createTextSchema({ minLength: 2, maxLength: 80 }),
-  description: createTextSchema({ maxLength: 2000, isMultiline: true }).optional(),
+  title: createTextSchema({ minLength: 2, maxLength: ITEM_TEXT_LIMITS.title }),
+  description: createTextSchema({ maxLength: ITEM_TEXT_LIMITS.description, isMultiline: true }).optional(),
   price: amountInputSchema.optional(),
   currency: currencySchema,
   priceKind: priceKindSchema

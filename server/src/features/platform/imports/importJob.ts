@@ -13,7 +13,7 @@ import {
   lockImport,
   updateImport,
 } from './importRecords.ts';
-import { type AnalyzedRow, insertRows, takePendingRows } from './importRows.ts';
+import { type AnalyzedRow, takePendingRows, upsertRows } from './importRows.ts';
 
 /** A longer import continues in a new job, so that a shutdown and the other jobs need not wait for all of it. */
 const MAX_RUN_MS = 8000;
@@ -49,7 +49,7 @@ async function analyzeNextBatch(importer: AnyImporter, context: BatchContext, co
     return false;
   }
   const rows = await importer.analyzeRows(context, JSON.parse(batch));
-  await insertRows(transaction, record.id, rows);
+  await upsertRows(transaction, record.id, rows);
   await updateImport(transaction, record.id, { processedCount: record.processedCount + rows.length, failureCount: 0 });
   return true;
 }

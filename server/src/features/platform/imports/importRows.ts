@@ -20,7 +20,8 @@ export interface AnalyzedRow<Fields = unknown, Problem = unknown> {
   isSelected: boolean;
 }
 
-export async function insertRows(
+/** Replaces the stored row of the same number, which keeps `isApplied`. */
+export async function upsertRows(
   transaction: DatabaseTransaction,
   importId: string,
   rows: AnalyzedRow[],
@@ -31,7 +32,15 @@ export async function insertRows(
     fields: JSON.stringify(row.fields),
     problems: JSON.stringify(row.problems),
   }));
-  await transaction.insertInto('importRows').values(values).execute();
+  await transaction
+    .insertInto('importRows')
+    .values(values)
+    .onConflict(conflict =>
+      conflict
+        .columns(['importId', 'rowNumber'])
+        .doUpdateSet(eb => Object.fromEntries(ROW_COLUMNS.map(name => [name, eb.ref(`excluded.${name}`)]))),
+    )
+    .execute();
 }
 
 /** Marks the next batch of selected rows as applied, and returns it in the order of the file. */

@@ -13,11 +13,12 @@ function normalizeTitle(title: string): string {
   return normalizeText(title).replaceAll(/(?<=^| )ال(?=\S{2})/g, '');
 }
 
-function matchesAlias(normalizedTitle: string, alias: string): boolean {
-  if (!alias.includes('*')) {
-    return normalizedTitle.replaceAll(' ', '') === normalizeTitle(alias).replaceAll(' ', '');
-  }
-  return new RegExp(`^${alias.split('*').map(normalizeTitle).join(' .+ ').trim()}$`).test(normalizedTitle);
+/** Returns the pattern of the normalized titles that match `alias`. Without `*`, spaces do not count. */
+function compileAlias(alias: string): RegExp {
+  const source = alias.includes('*')
+    ? alias.split('*').map(normalizeTitle).join(' .+ ').trim()
+    : [...normalizeTitle(alias).replaceAll(' ', '')].join(' ?');
+  return new RegExp(`^${source}$`);
 }
 
 /** Gives each column to at most one field. A whole title wins over a match with `*`, and an earlier alias over a later. */
@@ -27,12 +28,12 @@ export function suggestMapping<Field extends string>(
 ): ColumnMapping<Field> {
   const normalizedTitles = titles.map(title => (title.length > MAX_TITLE_LENGTH ? '' : normalizeTitle(title)));
   const aliases = (Object.keys(headerAliases) as Field[])
-    .flatMap(field => headerAliases[field].split(',').map(alias => ({ field, alias })))
+    .flatMap(field => headerAliases[field].split(',').map(alias => ({ field, alias, pattern: compileAlias(alias) })))
     .toSorted((first, second) => Number(first.alias.includes('*')) - Number(second.alias.includes('*')));
 
   const mapping: ColumnMapping<Field> = {};
-  for (const { field, alias } of aliases) {
-    const columnIndex = normalizedTitles.findIndex(title => title !== '' && matchesAlias(title, alias));
+  for (const { field, pattern } of aliases) {
+    const columnIndex = normalizedTitles.findIndex(title => title !== '' && pattern.test(title));
     if (mapping[field] === undefined && columnIndex !== -1) {
       mapping[field] = columnIndex;
       normalizedTitles[columnIndex] = '';

@@ -132,10 +132,24 @@ test('a date without a time is refused beside its field', async ({ page }) => {
   await expect(page.getByLabel('Publish at')).toHaveAccessibleDescription('Enter both the date and the time');
 });
 
-test('an article is restored after an expired sign-in', async ({ page }) => {
+async function fillArticleAndExpireSession(page) {
   await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
   const session = await page.evaluate(() => JSON.parse(localStorage.getItem('admin.session')));
   await callApi('POST', '/auth/logout', { session });
+}
+
+test('no error is queued between the notices of an expired sign-in and of the restored article', async ({ page }) => {
+  await fillArticleAndExpireSession(page);
+
+  await getButton(page, 'Publish').click();
+  await submitSignInForm(page);
+
+  const nextNotice = page.getByRole('alert').filter({ hasNotText: 'Your session has ended' });
+  expect(await nextNotice.textContent()).toBe('Your unsaved changes have been restored');
+});
+
+test('an article is restored after an expired sign-in', async ({ page }) => {
+  await fillArticleAndExpireSession(page);
 
   await getButton(page, 'Publish').click();
   await submitSignInForm(page);

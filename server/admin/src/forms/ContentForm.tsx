@@ -121,7 +121,11 @@ export function ContentForm({ sideInputs, transform, isDeletable = true, childre
           {form}
         </EditBase>
       ) : (
-        <CreateBase transform={transform} mutationOptions={{ onSuccess: closeForm, meta: { idempotencyKey } }}>
+        <CreateBase
+          transform={transform}
+          // The form shows the server's errors. The default handler would add "missing id" after an expired sign-in.
+          mutationOptions={{ onSuccess: closeForm, onError: () => undefined, meta: { idempotencyKey } }}
+        >
           {form}
         </CreateBase>
       )}

@@ -197,6 +197,10 @@ describe('an attempt that a gateway answers with 504', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/could not confirm the promotion/);
   });
 
+  it('is not followed by a count of missing coins', () => {
+    expect(screen.queryByText('Still needed')).not.toBeOnTheScreen();
+  });
+
   it('is resolved after a restart, before another purchase is offered', async () => {
     await restartApp();
 

@@ -77,7 +77,8 @@ export function PromoteScreen({ route }: StackScreenProps<'Promote'>): ReactElem
                   />
                 ))}
               </View>
-              {planQuote && <QuoteSummary quote={quote} planQuote={planQuote} />}
+              {/* After an unconfirmed purchase that was applied, the quote is that of a second one. */}
+              {planQuote && !purchase.retryAttempt && <QuoteSummary quote={quote} planQuote={planQuote} />}
             </>
           )}
         </QuoteView>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import type { IconName } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
-import { radii, spacing } from '../../../ui/theme';
+import { MIN_TOUCH_TARGET, radii, spacing } from '../../../ui/theme';
 import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { type ContactableStore, useStoreContact } from './useStoreContact';
 
@@ -48,7 +48,12 @@ export function ContactBar({ store, itemTitle, lastAction }: ContactBarProps): R
       {mainAction && <Button {...mainAction} style={[styles.button, styles.mainButton]} />}
       {otherActions.map(action =>
         isCrowded ? (
-          <IconButton key={action.icon} {...action} size={BUTTON_HEIGHT} style={styles.iconButton} />
+          <IconButton
+            key={action.icon}
+            {...action}
+            size={BUTTON_HEIGHT}
+            style={[styles.iconButton, isNarrow && styles.narrowIconButton]}
+          />
         ) : (
           <Button key={action.icon} {...action} variant="neutral" style={styles.button} />
         ),
@@ -62,4 +67,5 @@ const styles = StyleSheet.create({
   button: { flexGrow: 1, gap: 6, paddingHorizontal: 6 },
   mainButton: { flexGrow: 2.5, flexShrink: 1 },
   iconButton: { borderRadius: radii.control },
+  narrowIconButton: { width: MIN_TOUCH_TARGET },
 });

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
 import { renderScreen } from '../../test/renderScreen';
@@ -15,6 +15,12 @@ const CachedImage = jest.fn(function ImageWithRequestSpy() {
 });
 
 describe('Photo', () => {
+  it('draws a pattern tile when there is no photo', async () => {
+    await renderScreen(() => <Photo url={null} style={{ height: 52 }} />);
+
+    expect(screen.getByTestId('pattern-tile', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   it('requests an image that failed offline again after a reconnection', async () => {
     await renderScreen(() => <Photo url="https://example.com/1.jpg" />, { services: { CachedImage } });
     const [{ onError }] = CachedImage.mock.lastCall;

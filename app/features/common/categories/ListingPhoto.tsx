@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Photo } from '../../../ui/Photo';
+import { FILL_PHOTO_STYLE } from '../../../ui/StarTile';
 import { applyOpacity, radii } from '../../../ui/theme';
 import { type Category, CATEGORY_APPEARANCES } from './categories';
-import { FILL_PHOTO_STYLE, PatternTile } from './PatternTile';
+import { PatternTile } from './PatternTile';
 
 interface ListingPhotoProps {
   url: string | null | undefined;

@@ -1,29 +1,8 @@
-import { memo, type ReactElement, useId } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Polygon, Rect, Stop } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Icon } from '../../../ui/Icon';
-import { computeStarPoints } from '../../../ui/starPolygon';
-import { lightColors, radii } from '../../../ui/theme';
+import { StarTile } from '../../../ui/StarTile';
 import { type Category, CATEGORY_APPEARANCES } from './categories';
-
-// The drawing is wider than any tile and is cropped at its sides, so its scale follows the tile's height.
-const CELL_SIZE = 30;
-const ROW_COUNT = 3;
-const COLUMN_COUNT = 11;
-const WIDTH = COLUMN_COUNT * CELL_SIZE;
-const HEIGHT = ROW_COUNT * CELL_SIZE;
-const STAR_SIZE = HEIGHT * 0.74;
-const STAR_POINTS = computeStarPoints(STAR_SIZE, (WIDTH - STAR_SIZE) / 2, (HEIGHT - STAR_SIZE) / 2);
-// One path, because an SVG pattern allocates a bitmap for each tile of a list.
-const PATTERN_PATH = Array.from({ length: ROW_COUNT * COLUMN_COUNT }, (_, cellIndex) => {
-  const left = (cellIndex % COLUMN_COUNT) * CELL_SIZE;
-  const top = Math.floor(cellIndex / COLUMN_COUNT) * CELL_SIZE;
-  return `M${computeStarPoints(CELL_SIZE, left, top)}Z`;
-}).join('');
-
-/** The `style` of a tile that is the fallback of a `Photo`. */
-export const FILL_PHOTO_STYLE: ViewStyle = { position: 'absolute', width: '100%', height: '100%', borderRadius: 0 };
 
 interface PatternTileProps {
   category: Category;
@@ -32,37 +11,9 @@ interface PatternTileProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The picture of a listing without a photo. Like a photo, it does not follow the colour scheme. */
-export const PatternTile = memo(function PatternTileView({ category, size, style }: PatternTileProps): ReactElement {
+/** The picture of a listing without a photo, in the colours of its category. */
+export function PatternTile({ category, size, style }: PatternTileProps): ReactElement {
   const { icon, light, dark } = CATEGORY_APPEARANCES[category];
-  const gradientId = useId();
 
-  return (
-    <View aria-hidden testID="pattern-tile" style={[styles.tile, { width: size, height: size }, style]}>
-      <View style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMid slice">
-          <Defs>
-            <LinearGradient id={gradientId} x1={0.35} y1={0} x2={0.65} y2={1}>
-              <Stop offset={0} stopColor={dark} stopOpacity={0.3} />
-              <Stop offset={1} stopColor={dark} stopOpacity={0.75} />
-            </LinearGradient>
-          </Defs>
-          <Rect width={WIDTH} height={HEIGHT} fill={`url(#${gradientId})`} />
-          <Path d={PATTERN_PATH} fill="none" stroke={lightColors.surface} strokeOpacity={0.55} />
-          <Polygon points={STAR_POINTS} fill={lightColors.surface} />
-        </Svg>
-      </View>
-      <Icon name={icon} size={Math.round(size * 0.36)} style={{ color: light }} />
-    </View>
-  );
-});
-
-const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.control,
-    backgroundColor: lightColors.surface,
-  },
-});
+  return <StarTile icon={icon} iconColor={light} tintColor={dark} size={size} style={style} />;
+}

@@ -108,7 +108,12 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
             {!selection && banner}
             {!selection && <MarkersNotice markers={markers} />}
             {selection?.store && (
-              <StorePreviewCard marker={selection.store} origin={searchQuery} onClose={clearSelection} />
+              <StorePreviewCard
+                marker={selection.store}
+                origin={searchQuery}
+                openAt={searchQuery.openAt}
+                onClose={clearSelection}
+              />
             )}
             {selection?.landmark && (
               <LandmarkPreviewCard landmark={selection.landmark} origin={searchQuery} onClose={clearSelection} />

@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
 import { useRowThumbnailSize } from '../../../ui/RowCard';
+import { FILL_PHOTO_STYLE } from '../../../ui/StarTile';
 import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { FILL_PHOTO_STYLE, PatternTile } from '../../common/categories/PatternTile';
+import { PatternTile } from '../../common/categories/PatternTile';
 import { computeDistanceKm } from '../../common/location/geometry';
 import { openDirections } from '../../common/location/openDirections';
 import { HalalBadge } from '../../marketplace/stores/FactBadges';
@@ -23,12 +25,15 @@ import { PreviewCard } from './PreviewCard';
 interface StorePreviewCardProps {
   marker: Omit<Schemas['StoreMarker'], 'kind'>;
   origin: Coordinates;
+  /** The `openAt` filter that `marker` matches. It replaces the current status. */
+  openAt: string | undefined;
   onClose: () => void;
 }
 
 /** The name and both actions come from `marker`, so they work before the store's details have loaded. */
-export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardProps): ReactElement {
+export function StorePreviewCard({ marker, origin, openAt, onClose }: StorePreviewCardProps): ReactElement {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const thumbnailSize = useRowThumbnailSize();
   const recordVisit = useRecordVisit();
@@ -55,7 +60,13 @@ export function StorePreviewCard({ marker, origin, onClose }: StorePreviewCardPr
       {store && <StoreFacts store={store} distanceKm={computeDistanceKm(origin, marker)} />}
       {store && (
         <View style={styles.statusRow}>
-          <OpenStatusLabel openStatus={store.openStatus} />
+          {openAt ? (
+            <Text variant="caption" weight="semiBold" color="success">
+              {t('discovery.openAt', { time: formatDate(openAt, 'EEEE HH:mm') })}
+            </Text>
+          ) : (
+            <OpenStatusLabel openStatus={store.openStatus} />
+          )}
           <HalalBadge store={store} isCompact />
         </View>
       )}

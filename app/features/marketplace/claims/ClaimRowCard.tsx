@@ -4,10 +4,9 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Badge } from '../../../ui/Badge';
-import { RowCard, useRowThumbnailSize } from '../../../ui/RowCard';
+import { RowCard } from '../../../ui/RowCard';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
-import { FILL_PHOTO_STYLE, PatternTile } from '../../common/categories/PatternTile';
 import { OfferHeading } from '../offers/OfferHeading';
 import { useOfferText } from '../offers/useOfferText';
 import { useOpenClaim } from '../offers/useOpenClaim';
@@ -20,17 +19,11 @@ export function ClaimRowCard({ claim }: { claim: Schemas['Claim'] }): ReactEleme
   const styles = useStyles();
   const { formatShortDate } = useOfferText();
   const openClaim = useOpenClaim();
-  const thumbnailSize = useRowThumbnailSize();
   const status = useClaimStatus(claim);
   const { offer, code } = claim;
 
   return (
-    <RowCard
-      photoUrl={offer.thumbnailUrl}
-      placeholderIcon="tag-outline"
-      photoFallback={<PatternTile category="other" size={thumbnailSize} style={FILL_PHOTO_STYLE} />}
-      onPress={() => openClaim(claim)}
-    >
+    <RowCard photoUrl={offer.thumbnailUrl} placeholderIcon="tag-outline" onPress={() => openClaim(claim)}>
       <OfferHeading offer={offer} />
       <ClaimStoreName name={offer.store.name} />
       <View style={styles.statusRow}>

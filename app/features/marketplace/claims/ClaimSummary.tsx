@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import type { Schemas } from '../../../services/api/apiTypes';
 import type { IconName } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
+import { Photo } from '../../../ui/Photo';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing, type Tone } from '../../../ui/theme';
 import { useIsShortWindow } from '../../../ui/useIsShortWindow';
-import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { useOfferText } from '../offers/useOfferText';
 import { ClaimStoreName } from './ClaimStoreName';
 
@@ -40,7 +40,7 @@ export function ClaimSummary({ offer, isValid, icon, tone, title, message }: Cla
         </Text>
       </View>
       <View accessible style={styles.offer}>
-        <ListingPhoto url={offer.thumbnailUrl} category="other" size={64} />
+        <Photo url={offer.thumbnailUrl} placeholderIcon="tag-outline" style={styles.photo} />
         <View style={styles.offerText}>
           <Text variant="label" color={isValid ? discountColor : 'textSecondary'}>
             {formatDiscount(offer)}
@@ -67,5 +67,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.inputBackground,
   },
+  photo: { width: 64, height: 64, borderRadius: radii.control },
   offerText: { flex: 1 },
 }));

@@ -98,7 +98,14 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
       {(selectedStore || selectedLandmark) && (
         <View style={styles.preview}>
           <LimitedFontScale>
-            {selectedStore && <StorePreviewCard marker={selectedStore} origin={searchQuery} onClose={clearSelection} />}
+            {selectedStore && (
+              <StorePreviewCard
+                marker={selectedStore}
+                origin={searchQuery}
+                openAt={searchQuery.openAt}
+                onClose={clearSelection}
+              />
+            )}
             {selectedLandmark && (
               <LandmarkPreviewCard landmark={selectedLandmark} origin={searchQuery} onClose={clearSelection} />
             )}

@@ -2,9 +2,10 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import axios from 'axios';
 import { addDays } from 'date-fns/addDays';
 
-import { buildNearbyStore } from '../../../../test/fixtures/stores';
+import { buildStoreMarker } from '../../../../test/fixtures/mapMarkers';
+import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
-import { getLastQueryParams, renderMapScreen } from '../../../../test/mapScreen';
+import { getLastQueryParams, mockMarkers, renderMapScreen } from '../../../../test/mapScreen';
 import { createPage, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
@@ -79,6 +80,19 @@ describe('the filters of the Map', () => {
     await pressControl('Delivery');
 
     expect(getLastQueryParams()).toMatchObject({ halal: true, attribute: ['delivery'], openAt });
+  });
+
+  it("put a chosen time in place of the current status in a pin's preview", async () => {
+    mockMarkers([buildStoreMarker()]);
+    mockApi.onGet('/stores/store-1').reply(200, buildStore());
+    await renderMapScreen();
+    await pressControl('Filters');
+    await chooseTomorrowAt0330();
+    await pressControl('Show results');
+
+    await pressControl('Jasmine House');
+
+    expect(screen.getByRole('button', { name: /0\.4 km/ })).toHaveTextContent(/Open Saturday 03:30/);
   });
 });
 

@@ -5,8 +5,8 @@ import { advanceTime } from '../../../../test/launch';
 import { renderScreen } from '../../../../test/renderScreen';
 import { OpenStatusLabel } from './OpenStatusLabel';
 
-function renderStatus(isOpen, nextChange, { reopeningDate = null, isCompact } = {}) {
-  const openStatus = { ...buildStore().openStatus, isOpen, nextChange, reopeningDate };
+function renderStatus(isOpen, nextChange, { isCompact, ...fields } = {}) {
+  const openStatus = { ...buildStore().openStatus, isOpen, nextChange, ...fields };
   return renderScreen(() => <OpenStatusLabel openStatus={openStatus} isCompact={isCompact} />);
 }
 
@@ -35,6 +35,14 @@ describe('OpenStatusLabel', () => {
     await renderStatus(true, { at: '2027-03-08T23:00:00Z', weekday: 'tue', time: '00:00' });
 
     expect(screen.getByText('24 hours')).toBeOnTheScreen();
+  });
+
+  it('gives the closing time in the status of a day that is a week ahead', async () => {
+    const nextChange = { at: '2027-02-19T22:00:00Z', weekday: 'fri', time: '23:00' };
+
+    await renderStatus(true, nextChange, { dayEndsAt: '2027-02-19T23:00:00Z' });
+
+    expect(screen.getByText('until 23:00')).toBeOnTheScreen();
   });
 
   it('does not say "24 hours" of a closed store whose next opening is unknown', async () => {

@@ -17,8 +17,10 @@ interface OpenStatusLabelProps {
   isCompact?: boolean;
 }
 
-function describeNextChange(t: TFunction, { isOpen, nextChange }: Schemas['OpenStatus']): string | null {
-  const remainingMs = nextChange ? Date.parse(nextChange.at) - Date.now() : Infinity;
+function describeNextChange(t: TFunction, { isOpen, nextChange, dayEndsAt }: Schemas['OpenStatus']): string | null {
+  // Under the `openAt` filter, the status can be that of a later day.
+  const statusTimeMs = Math.max(Date.now(), Date.parse(dayEndsAt) - millisecondsInDay);
+  const remainingMs = nextChange ? Date.parse(nextChange.at) - statusTimeMs : Infinity;
   if (isOpen && remainingMs >= millisecondsInWeek) {
     return t('stores.allDay');
   }

@@ -29,7 +29,9 @@ export const storeFiltersSchema = searchAreaSchema.extend({
     .optional()
     .meta({ description: 'Repeatable. A store must have all of them.' }),
   ...flagFiltersShape,
-  openAt: timestampInputSchema.optional().meta({ description: 'Only the stores that are open at this instant.' }),
+  openAt: timestampInputSchema
+    .optional()
+    .meta({ description: 'Only the stores that are open at this instant, which their `openStatus` then describes.' }),
   promoted: queryBooleanSchema.optional(),
 });
 

@@ -6,11 +6,15 @@ import { rankServiceAreaStores } from './serviceAreaRanking.ts';
 import { type RankedPage, rankStores } from './storeRanking.ts';
 import { getStoreSummaries, type SummaryContext } from './storeSummaries.ts';
 
-async function toNearbyStores(context: SummaryContext, page: RankedPage): Promise<Page<NearbyStore>> {
+async function toNearbyStores(
+  context: SummaryContext,
+  page: RankedPage,
+  openAt: Date | undefined,
+): Promise<Page<NearbyStore>> {
   const { data: rankedStores, nextCursor, tsquery, hasIgnoredWords = false } = page;
   const storeIds = rankedStores.map(store => store.id);
   const [summaries, matchedItems] = await Promise.all([
-    getStoreSummaries(context, storeIds),
+    getStoreSummaries(context, storeIds, openAt),
     tsquery ? findMatchedItems(context.database, storeIds, tsquery) : undefined,
   ]);
 
@@ -32,12 +36,12 @@ async function toNearbyStores(context: SummaryContext, page: RankedPage): Promis
 }
 
 export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
-  return toNearbyStores(context, await rankStores(context.database, search, context.now));
+  return toNearbyStores(context, await rankStores(context.database, search, context.now), search.openAt);
 }
 
 export async function searchServiceAreaStores(
   context: SummaryContext,
   search: StoreSearch,
 ): Promise<Page<NearbyStore>> {
-  return toNearbyStores(context, await rankServiceAreaStores(context.database, search, context.now));
+  return toNearbyStores(context, await rankServiceAreaStores(context.database, search, context.now), search.openAt);
 }

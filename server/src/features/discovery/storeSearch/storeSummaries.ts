@@ -13,6 +13,7 @@ export type SummaryContext = Pick<RequestContext, 'database' | 'baseUrl' | 'now'
 export async function getStoreSummaries(
   { database, baseUrl, now }: SummaryContext,
   storeIds: string[],
+  statusTime: Date = now,
 ): Promise<Map<string, StoreSummary>> {
   const stores = await database
     .selectFrom('stores')
@@ -27,7 +28,7 @@ export async function getStoreSummaries(
   const summaries = stores.map(store => ({
     ...store,
     ...buildCoverUrls(baseUrl, store.photoIds),
-    openStatus: computeOpenStatus(store, now),
+    openStatus: computeOpenStatus(store, statusTime),
     isPromoted: isPromoted(store, now),
   }));
   return new Map(summaries.map(summary => [summary.id, summary]));

@@ -113,3 +113,13 @@ describe.each(['/stores', '/map/markers'])('GET %s with openAt', path => {
     expect((await fetchNearby(path, { openAt })).data).toHaveLength(expectedCount);
   });
 });
+
+describe('the openStatus of a search result', () => {
+  it('describes openAt instead of the current time', async () => {
+    await createUnclaimedStore({ hours: repeatDaily('09:00-18:00'), specialHours: [RAMADAN] });
+
+    const { data } = await fetchNearby('/stores', { openAt: '2027-03-02T03:30+01:00' });
+
+    expect(data[0].openStatus).toMatchObject({ isOpen: true, date: '2027-03-02', nextChange: { time: '04:00' } });
+  });
+});

@@ -51,3 +51,24 @@ export function parseGroups(section: Section, source: string): Group[] {
   }
   return groups;
 }
+
+/**
+ * Adds the groups of a file in `data/products`. A group whose concept exists adds its phrases to that one, in whichever
+ * section it is. A new group joins the section of the group that it is indented under.
+ */
+export function mergeGroups(groupsBySection: Record<Section, Group[]>, addedGroups: Group[]): void {
+  const groupsByConcept = new Map(Object.values(groupsBySection).flat().map(group => [group.conceptTerm, group]));
+
+  for (const group of addedGroups) {
+    const existingGroup = groupsByConcept.get(group.conceptTerm);
+    if (existingGroup) {
+      const existingTexts = existingGroup.phrases.map(phrase => phrase.text);
+      existingGroup.phrases.push(...group.phrases.filter(phrase => !existingTexts.includes(phrase.text)));
+      continue;
+    }
+    const parent = groupsByConcept.get(group.broaderGroups.at(-1)?.conceptTerm ?? '');
+    const newGroup = parent ? { ...group, section: parent.section, broaderGroups: [...parent.broaderGroups, parent] } : group;
+    groupsBySection[newGroup.section].push(newGroup);
+    groupsByConcept.set(newGroup.conceptTerm, newGroup);
+  }
+}

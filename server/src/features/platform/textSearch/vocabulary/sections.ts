@@ -14,9 +14,14 @@ import { homeServicesGroups } from './data/homeServices.ts';
 import { legalTranslationGroups } from './data/legalTranslation.ts';
 import { arabOriginGroups, otherOriginGroups } from './data/origins.ts';
 import { otherGroups } from './data/other.ts';
+import { freshFoodGroups } from './data/products/freshFood.ts';
+import { householdGroups } from './data/products/household.ts';
+import { pantryGroups } from './data/products/pantry.ts';
+import { qualifierGroups } from './data/products/qualifiers.ts';
+import { snackAndDrinkGroups } from './data/products/snacksAndDrinks.ts';
 import { restaurantGroups } from './data/restaurant.ts';
 import { travelShippingGroups } from './data/travelShipping.ts';
-import { parseGroups, type Group, type Section } from './groups.ts';
+import { mergeGroups, parseGroups, type Group, type Section } from './groups.ts';
 
 /** The first group of a category's section names the category itself. */
 export const groupsBySection: Record<Section, Group[]> = {
@@ -41,3 +46,8 @@ export const groupsBySection: Record<Section, Group[]> = {
   arabOrigins: parseGroups('arabOrigins', arabOriginGroups),
   otherOrigins: parseGroups('otherOrigins', otherOriginGroups),
 };
+
+mergeGroups(groupsBySection, [
+  ...[freshFoodGroups, pantryGroups, snackAndDrinkGroups, householdGroups].flatMap(source => parseGroups('grocery', source)),
+  ...parseGroups('attributes', qualifierGroups),
+]);

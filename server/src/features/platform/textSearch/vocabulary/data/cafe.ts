@@ -10,7 +10,7 @@ export const cafeGroups = `
     قهوة مختصة, قهوة مقطرة | specialty coffee, filter coffee, filterkaffee
     قهوة باردة, آيس كوفي, فرابيه | iced coffee, cold brew, eiskaffee, frappé
     موكا | mocha
-  شاي, شاهي, (جاي), تشاي, أتاي, (تاي), استكان, شاهى, (شايات) | tea, tee, chai, çay, thee, atay, shai, thé à la menthe, thé vert
+  شاي, شاهي, (جاي), تشاي, أتاي, (تاي), استكان, شاهى, (شايات) | tea, tee, chai, çay, thee, atay, shai, thé à la menthe
     كرك, شاي كرك, شاي عدني | karak
   متة | (mate), (matte), yerba
   زهورات, شاي أعشاب | herbal tea, kräutertee, tisane
@@ -35,7 +35,7 @@ export const cafeGroups = `
       زعزع | zaazaa
     ميلك شيك, ميلكشيك | milkshake
     عيران, شنينة, لبن عيران | ayran
-    مشروبات غازية, كازوز, كولا, بيبسي, مونادا, مشروب غازي, قازوز, حاجة ساقعة, ببسي | soda, cola, soft drink
+    مشروبات غازية, كازوز, مونادا, مشروب غازي, قازوز, حاجة ساقعة | soda, soft drink
     مشروب طاقة, مشروبات طاقة | energy drink
   شيشة, أركيلة, أرجيلة, أرغيلة, نرجيلة, نركيلة, نارجيلة, ناركيلة, أراكيل, أراجيل, نراكيل, معسل, مداعة, أرقيلة, نرغيلة, (جوزة), شيش تفاحتين, أأركل, نأركل, أشيش, نشيش, أراغيل | shisha, sheesha, schischa, chicha, hookah, narghile, nargile, argileh, wasserpfeife, waterpijp, vattenpipa, shishabar, argile, arguileh, narguilé
   طاولة زهر, طاولي | backgammon, tavla

@@ -76,7 +76,7 @@ export const groceryGroups = `
     زنجبيل, سكنجبير | ginger, ingwer, gingembre
     حلبة | fenugreek, bockshornklee, fenugrec
     قرنفل | cloves, nelken, girofle
-    فلفل, فليفلة | pepper, pfeffer, poivre
+    فلفل | pepper, pfeffer, poivre
     سمسم, جلجلان | sesame, sesam
     راس الحانوت | ras el hanout
     حبة البركة, حبة سوداء, سانوج | black seed, schwarzkümmel, nigelle
@@ -133,20 +133,18 @@ export const groceryGroups = `
   عسل, عسل سدر, مناحل, منحل, عسل نحل, عسال, شهد العسل | honey, honig, miel, honing, honung, imker
   أملو | amlou
   هريسة, شطة, دبس فليفلة | harissa, chili paste
-  صلصة, معجون طماطم, رب البندورة | sauce, tomato paste, tomatenmark
   خل | vinegar, essig, vinaigre
   ملح | salt, salz
   خميرة | yeast, hefe, levure
   شيبس, شبس, شيبسي | crisps, chips
   علكة, علك, (لبان) | chewing gum, kaugummi
   مياه معدنية, مياه شرب | mineral water, mineralwasser
-  منظفات, مسحوق غسيل | detergent, waschmittel, lessive
-  حفاضات, حفاظات, بامبرز | nappies, diapers, windeln, couches
+  حفاضات, حفاظات | nappies, diapers, windeln, couches
   مستكة | mastic
   محلب | mahlab, mahleb
   ماء ورد, مي ورد, ماورد | rose water, rosenwasser, eau de rose
   ماء زهر, مازهر, مي زهر | orange blossom water, orangenblütenwasser, fleur d'oranger
-  رز, أرز, تمن, (روز), بسمتي | rice, reis, riz, basmati, pirinç, rijst
+  رز, أرز, تمن, (روز) | rice, reis, riz, pirinç, rijst
   برغل | bulgur, boulgour
   شوفان | oats, haferflocken, avoine
   شعير, بلبولة | barley, gerste, orge
@@ -162,7 +160,7 @@ export const groceryGroups = `
   نشا, نشاء | starch, stärke
   سميد, سميدة | semolina, grieß, semoule
   سكر | sugar, zucker, sucre
-  معكرونة, مكرونة, مقرونة, باستا, سباغيتي, سباجيتي, اسباجتي, معكرونا | pasta, noodle, nudeln, pâtes, spaghetti, macaroni, penne
+  معكرونة, مكرونة, مقرونة, باستا, معكرونا | pasta, noodle, nudeln, pâtes, macaroni, penne
     شعيرية, شعرية | vermicelli, fadennudeln
     اندومي | indomie
   معلبات, كونسروة | canned food, konserven, conserves

@@ -2,7 +2,7 @@
 export const nameModifiers = `
 ملكي, رويال | royal
 ذهبي, جولدن, غولدن | golden, goldene, doré
-أخضر, خضراء, جرين, غرين | green, grün, vert
+أخضر, خضراء, جرين, غرين | green, grün, vert, verte
 شرق, شرقي | east, eastern, orient
 وطني, أهلي | national
 دولي, عالمي | international, global
@@ -12,9 +12,9 @@ export const nameModifiers = `
 قديم, عتيق | old, vieux
 كبير, كبرى | big, grand
 أول, أولى | first, premier
-أبيض, بيضاء | white, weiß, blanc
+أبيض, بيضاء | white, weiß, blanc, blanche
 أسود, سوداء | black, schwarz, noir
-أحمر, حمراء | red, rouge
+أحمر, حمراء | red, rouge, rot, rote, roter, rotes
 أزرق, زرقاء | blue, blau, bleu
 سريع, إكسبرس, إكسبريس | express, quick, fast, speed, rapide
 تجارة, تجاري | trading, trade, commercial

@@ -67,7 +67,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="PromotedStores" component={PromotedStoresScreen} />
       <Stack.Screen name="PromotedItems" component={PromotedItemsScreen} />
       <Stack.Screen name="StoreDetail" component={StoreDetailScreen} />
-      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} getId={({ params }) => params.itemId} />
       <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />

@@ -31,6 +31,7 @@ export * as offline from './offline';
 export * as onboarding from './onboarding';
 export * as ownership from './ownership';
 export * as photos from './photos';
+export * as productSearch from './productSearch';
 export * as promotions from './promotions';
 export * as rateLimit from './rateLimit';
 export * as ratings from './ratings';

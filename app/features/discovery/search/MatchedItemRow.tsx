@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
@@ -13,6 +14,7 @@ interface MatchedItemRowProps {
 }
 
 export function MatchedItemRow({ item, onPress }: MatchedItemRowProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
 
   return (
@@ -32,6 +34,11 @@ export function MatchedItemRow({ item, onPress }: MatchedItemRowProps): ReactEle
             </Fragment>
           ))}
         </Text>
+        {item.otherMatchCount > 0 && (
+          <Text variant="labelSmall" color="textSecondary">
+            {t('productSearch.otherMatchCount', { count: item.otherMatchCount })}
+          </Text>
+        )}
       </View>
       <ItemPrice item={item} variant="body" color="text" />
     </PressableScale>

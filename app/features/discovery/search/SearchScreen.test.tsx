@@ -17,6 +17,7 @@ const MATCHED_ITEM = {
   priceKind: 'fixed',
   priceUnit: null,
   matchedWords: ['Falafel'],
+  otherMatchCount: 0,
 };
 
 function mockResults(stores = [buildNearbyStore({ matchedItem: MATCHED_ITEM })], nextCursor = null) {

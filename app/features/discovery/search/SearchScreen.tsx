@@ -16,8 +16,11 @@ import { SearchBanner } from '../banners/SearchBanner';
 import { MicrophoneButton } from '../voiceSearch/MicrophoneButton';
 import { VoiceSearchSheet } from '../voiceSearch/VoiceSearchSheet';
 import { CategoryShortcuts } from './CategoryShortcuts';
+import { ProductResults } from './ProductResults';
 import { RecentSearches } from './RecentSearches';
+import { type ResultSegment, ResultSegments } from './ResultSegments';
 import { SearchResults } from './SearchResults';
+import type { ProductSort } from './useProductSearch';
 import { useScopedFilters } from './useScopedFilters';
 import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from './useSearchText';
 
@@ -26,9 +29,17 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
   const { t } = useTranslation();
   const { inputText, searchText, setInputText, submitText } = useSearchText();
   const [inputMode, setInputMode] = useState(startsWith);
+  const [segment, setSegment] = useState<ResultSegment>('stores');
+  const [productSort, setProductSort] = useState<ProductSort>('distance');
   const areFiltersReady = useScopedFilters(route.params);
   const hasFilters = useAppSelector(state => countActiveFilters(state.searchFilters) > 0);
   const showsResults = searchText !== '' || hasFilters || startsWith === 'results';
+  const results =
+    searchText !== '' && segment === 'products' ? (
+      <ProductResults searchText={searchText} sort={productSort} onSortChange={setProductSort} />
+    ) : (
+      <SearchResults searchText={searchText} />
+    );
 
   function startVoiceSearch(): void {
     Keyboard.dismiss();
@@ -57,10 +68,13 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
           style={styles.flexible}
         />
       </ScreenHeader>
+      {searchText !== '' && (
+        <ResultSegments searchText={searchText} productSort={productSort} value={segment} onChange={setSegment} />
+      )}
       <FilterChips />
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.flexible}>
         {showsResults ? (
-          areFiltersReady && <SearchResults searchText={searchText} />
+          areFiltersReady && results
         ) : (
           <ScrollView
             keyboardDismissMode="on-drag"

@@ -32,7 +32,7 @@ interface ItemAnalysis {
   segments: SegmentAnalysis[];
 }
 
-interface SegmentAnalysis {
+export interface SegmentAnalysis {
   words: Word[];
   wordTerms: string[];
   groups: Group[];

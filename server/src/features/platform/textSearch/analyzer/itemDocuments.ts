@@ -1,5 +1,6 @@
 import type { StoreCategory } from '../../../../database/tables.js';
 import { analyzeItem, analyzeText, listTerms } from './documents.ts';
+import { listIngredientTerms, listNarrowestGroups } from './ingredients.ts';
 import { listStoreNameTerms, listTranslationTerms } from './nameTerms.ts';
 import { listProductKeys } from './productKeys.ts';
 import type { Word } from './segmentation.ts';
@@ -30,10 +31,7 @@ function formatLexemes(terms: string[], weight?: 'A' | 'B' | 'D'): string[] {
 /** A description mentions ingredients and uses, so it has no broader concepts: "with mint" is not a vegetable. */
 function listDescriptionTerms(description: string, category: StoreCategory | null): string[] {
   const text = description.split(/\s+/, MAX_DESCRIPTION_WORD_COUNT).join(' ');
-  return analyzeText(text, { category, isStoreName: false }).flatMap(segment => {
-    const broaderGroups = segment.groups.flatMap(group => group.broaderGroups);
-    return listTerms({ ...segment, groups: segment.groups.filter(group => !broaderGroups.includes(group)) });
-  });
+  return analyzeText(text, { category, isStoreName: false }).flatMap(segment => listTerms({ ...segment, groups: listNarrowestGroups(segment) }));
 }
 
 /** An unknown word is often a brand, which is sought as a store's name is. A colour is translated in the same way. */
@@ -48,6 +46,8 @@ export function computeItemTermColumns(item: ItemText, category: StoreCategory |
     .flatMap(listTerms)
     .filter(term => terms.includes(term));
   const nameTerms = segments.flatMap(segment => segment.words).flatMap(listNameTerms);
+  // A shopper who asks for chicken may want a restaurant's chicken dish, but not a grocer's chicken stock.
+  const ingredientTerms = category === 'grocery' ? listIngredientTerms(segments) : [];
   return {
     // Of several weights at one position, a tsvector keeps the highest.
     textTerms: [
@@ -55,7 +55,7 @@ export function computeItemTermColumns(item: ItemText, category: StoreCategory |
       ...formatLexemes(terms, 'B'),
       ...formatLexemes(listDescriptionTerms(item.description, category), 'D'),
     ].join(' '),
-    productTerms: formatLexemes([...nameTerms, ...listProductKeys(item)]).join(' '),
+    productTerms: formatLexemes([...nameTerms, ...ingredientTerms, ...listProductKeys(item)]).join(' '),
     tradeTerms,
   };
 }

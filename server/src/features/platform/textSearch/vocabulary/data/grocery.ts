@@ -102,7 +102,7 @@ export const groceryGroups = `
   (بن), (قهوة), قهوة مطحونة, بن مطحون, بن محمص, حبوب قهوة, مطحنة بن | coffee beans, (coffee), (kaffee), kaffeebohnen
   فواكه مجففة, مشمش مجفف, ياميش | dried fruit, trockenfrüchte
     زبيب, كشمش | raisins, rosinen
-  ألبان, (لبان), ملبنة, محلبة | dairy, milchprodukte, produits laitiers
+  ألبان, ملبنة, محلبة | dairy, milchprodukte, produits laitiers
     جبنة, جبن, أجبان, فرماج, فروماج, (رومي), (قريش), تشيز, جبنات | cheese, käse, fromage, peynir, kaas, fromagerie, käserei
       حلوم, حلومي | halloumi
       عكاوي | akkawi
@@ -111,9 +111,10 @@ export const groceryGroups = `
       شنكليش | shanklish
       فيتا, جبنة بيضاء, جبنة بيضا, دمياطي | feta, white cheese, schafskäse
       موزاريلا, موتزاريلا | mozzarella
-    لبنة | labneh, labne, labna
-    لبن, زبادي, (روب), رايب, ياغورت | yogurt, yoghurt, joghurt, yaourt, laban
-    حليب, لبن | milk, milch, lait, süt, melk, mjölk
+    لبنة | labneh, labne, labna, labaneh, labane
+    لبن | laban
+      لبن, زبادي, (روب), رايب, ياغورت | yogurt, yoghurt, joghurt, yaourt
+      حليب, لبن حليب, لبن بقري, لبن جاموسي, لبن كامل الدسم, لبن طويل الأجل | milk, milch, lait, süt, melk, mjölk
     قشطة, قشدة, قيمر, كيمر | ashta, kaymak, clotted cream
     سمن, سمنة, دهن حر, سمن بلدي | ghee, smen
     زبدة | butter, beurre

@@ -68,7 +68,7 @@ export const freshFoodGroups = `
     ريكوتا | ricotta
     ماسكربوني, مسكربوني, ماسكاربوني, مسكربون | mascarpone
     ريكفورد, روكفور, جبنة زرقاء | blue cheese, roquefort, gorgonzola, blauschimmelkäse
-  لبن, يوغرت, يوجرت, يوغورت, يوغرات, ياوورت, ياورت, خاثر, (روبة), رائب | yogurt, yogourt, jogurt, zabadi, zabady
+  زبادي, يوغرت, يوجرت, يوغورت, يوغرات, ياوورت, ياورت, خاثر, (روبة), رائب | yogurt, yogourt, jogurt, zabadi, zabady
     أكتيفيا, اكتفيا | activia
     دانون, دانونا, دنونة | danone
     أكتيميل, اكتمل | actimel

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { Schemas } from '../../../services/api/apiTypes';
+import { MetaRow } from '../../../ui/MetaRow';
+import { PressableScale } from '../../../ui/PressableScale';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
+import { OpenStatusLabel } from '../stores/OpenStatusLabel';
+import { PromotedBadge } from '../stores/PromotedBadge';
+import { useFormatStoreDistance } from '../stores/useFormatStoreDistance';
+import { ItemPrice } from './ItemPrice';
+import { usePriceText } from './usePriceText';
+
+interface NearbyItemRowProps {
+  item: Schemas['NearbyItem'];
+  /** For a list of one product, whose rows differ by their store. */
+  isTitledByStore?: boolean;
+  /** Says that the price is a good one. */
+  priceBadge?: ReactNode;
+  /** Called in addition to opening the item. */
+  onOpen?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NearbyItemRow({ item, isTitledByStore, priceBadge, onOpen, style }: NearbyItemRowProps): ReactElement {
+  const navigation = useNavigation();
+  const formatStoreDistance = useFormatStoreDistance();
+  const unitPrice = usePriceText().formatUnitPrice(item);
+  const { store } = item;
+
+  function openItem(): void {
+    onOpen?.();
+    navigation.navigate('ItemDetail', { itemId: item.id });
+  }
+
+  return (
+    <PressableScale onPress={openItem} style={[styles.row, style]}>
+      <ListingPhoto url={(isTitledByStore ? store : item).thumbnailUrl} category={store.category} size={48} />
+      <View style={styles.summary}>
+        <View style={styles.titleRow}>
+          <Text variant="subtitle" numberOfLines={2} style={styles.title}>
+            {isTitledByStore ? store.name : item.title}
+          </Text>
+          {item.isPromoted && <PromotedBadge />}
+          {priceBadge}
+        </View>
+        <MetaRow>
+          {!isTitledByStore && store.name}
+          {formatStoreDistance(item.distanceKm, store.serviceRadiusKm)}
+          {store.openStatus && <OpenStatusLabel openStatus={store.openStatus} isCompact={!isTitledByStore} />}
+        </MetaRow>
+      </View>
+      <View style={styles.prices}>
+        <ItemPrice item={item} variant={item.priceKind === 'on_request' ? 'caption' : 'subtitle'} color="text" />
+        {unitPrice && (
+          <Text variant="caption" color={priceBadge ? 'success' : 'textSecondary'}>
+            {unitPrice}
+          </Text>
+        )}
+      </View>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 72, paddingVertical: spacing.sm },
+  summary: { flex: 1, marginStart: spacing.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  title: { flexShrink: 1 },
+  prices: { alignItems: 'flex-end', maxWidth: '36%' },
+});

@@ -1,0 +1,33 @@
+import type { ArabicStrings } from '../stringTypes';
+
+export const en = {
+  segments: { stores: 'Stores', products: 'Products' },
+  sortTitle: 'Sort products',
+  sortLabel: 'Sort:',
+  sorts: { distance: 'Nearest', price: 'Lowest price', unitPrice: 'Price per kg or litre' },
+  cheapest: { item: 'Cheapest', kg: 'Cheapest per kg', l: 'Cheapest per litre' },
+  partialMatch: 'No product matches every word. These match only some of them.',
+  noResultsTitle: 'No such product nearby',
+  otherMatchCount_one: '{{count}} more match',
+  otherMatchCount_other: '{{count}} more matches',
+  sameProductTitle: 'The same product nearby',
+  saving: 'Save {{amount}}',
+};
+
+export const ar: ArabicStrings<typeof en> = {
+  segments: { stores: 'المتاجر', products: 'المنتجات' },
+  sortTitle: 'ترتيب المنتجات',
+  sortLabel: 'الترتيب:',
+  sorts: { distance: 'الأقرب', price: 'الأقل سعرًا', unitPrice: 'سعر الكيلو أو اللتر' },
+  cheapest: { item: 'الأرخص', kg: 'الأرخص للكيلو', l: 'الأرخص للّتر' },
+  partialMatch: 'لا منتج يطابق كل الكلمات. هذه النتائج تطابق بعضها فقط.',
+  noResultsTitle: 'لم نجد هذا المنتج بالقرب منك',
+  otherMatchCount_zero: 'لا نتائج أخرى',
+  otherMatchCount_one: 'ونتيجة أخرى',
+  otherMatchCount_two: 'ونتيجتان أخريان',
+  otherMatchCount_few: 'و{{count}} نتائج أخرى',
+  otherMatchCount_many: 'و{{count}} نتيجة أخرى',
+  otherMatchCount_other: 'و{{count}} نتيجة أخرى',
+  sameProductTitle: 'المنتج نفسه بالقرب منك',
+  saving: 'وفّر {{amount}}',
+};

@@ -58,11 +58,11 @@ describe('the Products segment of SearchScreen', () => {
   });
 
   it('opens a product', async () => {
-    const { getCurrentRoute } = await showProducts();
+    const { onNavigate } = await showProducts();
 
     await pressControl(/Freekeh 500 g/);
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'ItemDetail', params: { itemId: 'item-2' } });
+    expect(onNavigate).toHaveBeenCalledWith('ItemDetail', { itemId: 'item-2' });
   });
 
   it('offers a wider radius when nothing matches', async () => {

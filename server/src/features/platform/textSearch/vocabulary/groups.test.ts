@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { parseGroups } from './groups.ts';
+import { mergeGroups, parseGroups } from './groups.ts';
 
 describe('parseGroups', () => {
   it('nests groups by indentation', () => {
@@ -22,5 +22,25 @@ describe('parseGroups', () => {
 
   it('rejects a line without a Latin phrase', () => {
     expect(() => parseGroups('cafe', 'شاي')).toThrow('has no phrase after "|"');
+  });
+});
+
+describe('mergeGroups', () => {
+  function mergeIntoCafe(source) {
+    const groupsBySection = { cafe: parseGroups('cafe', 'شاي | tea'), grocery: [] };
+    mergeGroups(groupsBySection, parseGroups('grocery', source));
+    return groupsBySection.cafe;
+  }
+
+  it('adds the new phrases of an existing concept', () => {
+    const [tea] = mergeIntoCafe('شاي | tea, tee');
+
+    expect(tea.phrases.map(phrase => phrase.text)).toEqual(['شاي', 'tea', 'tee']);
+  });
+
+  it('puts a narrower group in the section of its broader one', () => {
+    const [tea, lipton] = mergeIntoCafe('شاي | tea\n  ليبتون | lipton');
+
+    expect(lipton).toMatchObject({ section: 'cafe', broaderGroups: [tea] });
   });
 });

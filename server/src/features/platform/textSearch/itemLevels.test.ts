@@ -1,0 +1,34 @@
+import { describe, expect, it } from 'vitest';
+
+import { visitorApi } from '../../../../test/apiClient.ts';
+import { insertGrocery } from '../../../../test/factories/catalogues.ts';
+import { BERLIN } from '../../../../test/factories/stores.ts';
+
+async function searchTitles(q, titles) {
+  await insertGrocery(titles.map(title => ({ title })));
+  const { body } = await visitorApi.get('/items').query({ ...BERLIN, q }).expect(200);
+  return body.data.map(item => item.title);
+}
+
+describe('the text of GET /items', () => {
+  it.each([
+    ["another dialect's word", 'صابون مواعين', 'سائل جلي ليمون', 'صابون غار'],
+    ['German', 'Sonnenblumenöl', 'زيت دوار الشمس', 'زيت ذرة'],
+    ['French', 'fromage râpé', 'موزاريلا مبروشة', 'جبنة شرائح'],
+    ['a colour in another language', 'roter Kohl', 'ملفوف أحمر', 'ملفوف أبيض'],
+    ['a listed brand', 'Pepsi', 'بيبسي ماكس', 'كوكاكولا'],
+    ['an unlisted brand', 'Balconi', 'كيك بالكوني', 'كيك صباحو'],
+    ["a brand's product", 'Windeln', 'بامبرز رقم 4', 'أولويز رقم 4'],
+    ['milk, which in the Levant is not لبن', 'Milch', 'حليب طازج', 'لبن بلدي'],
+    ['a product, and not a flavour', 'عسل', 'عسل سدر', 'بسكويت بالعسل'],
+    ['a product, and not what is made of it', 'زيتون', 'زيتون بلدي', 'زيت زيتون'],
+    ['a kind after its product', 'موزاريلا', 'جبنة موزاريلا', 'بيتزا موزاريلا'],
+    ['a product with its flavour', 'Erdbeerjoghurt', 'لبن بالفراولة', 'لبن بالموز'],
+  ])('matches %s', async (_, q, title, otherTitle) => {
+    expect(await searchTitles(q, [title, otherTitle])).toEqual([title]);
+  });
+
+  it('matches a flavour when no item is the product itself', async () => {
+    expect(await searchTitles('عسل', ['بسكويت بالعسل'])).toEqual(['بسكويت بالعسل']);
+  });
+});

@@ -1,11 +1,10 @@
 import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatList, Keyboard, View } from 'react-native';
+import { type FlatList, View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
-import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import { createThemedStyles, spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
@@ -14,6 +13,7 @@ import { StoreList } from '../../marketplace/stores/StoreList';
 import { SearchBanner } from '../banners/SearchBanner';
 import { NoOriginView } from '../map/NoOriginView';
 import { StoreMap } from '../map/StoreMap';
+import { MapToggleButton } from './MapToggleButton';
 import { PromotedItemsSection } from './PromotedItemsSection';
 import { ResultsSummary } from './ResultsSummary';
 import { SearchResultCard } from './SearchResultCard';
@@ -47,11 +47,6 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [serializedQuery]);
 
-  function toggleMap(): void {
-    Keyboard.dismiss();
-    setIsMapVisible(!isMapVisible);
-  }
-
   if (!query) {
     return <NoOriginView />;
   }
@@ -59,13 +54,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
     <>
       <View style={styles.header}>
         <ResultsSummary query={storesQuery} />
-        <Button
-          label={t(isMapVisible ? 'map.modes.list' : 'map.modes.map')}
-          icon={isMapVisible ? 'view-agenda-outline' : 'map-outline'}
-          variant="tonal"
-          size="small"
-          onPress={toggleMap}
-        />
+        <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
       </View>
       {storesQuery.data?.[0]?.hasIgnoredWords && <Notice message={t('search.partialMatch')} style={styles.notice} />}
       {isMapVisible ? (

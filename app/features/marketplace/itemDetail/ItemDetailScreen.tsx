@@ -22,6 +22,7 @@ import { ContactBar } from '../stores/ContactBar';
 import { ListingDescription } from '../stores/ListingDescription';
 import { ItemPriceCard } from './ItemPriceCard';
 import { ItemStoreCard } from './ItemStoreCard';
+import { SameProductSection } from './SameProductSection';
 
 function ItemDetail({ item }: { item: Schemas['ItemDetail'] }): ReactElement {
   const { t } = useTranslation();
@@ -62,6 +63,7 @@ function ItemDetail({ item }: { item: Schemas['ItemDetail'] }): ReactElement {
         <ListingDescription description={item.description} />
         <StoreOfferTeaser storeId={item.storeId} itemId={item.id} />
         <ItemStoreCard store={item.store} />
+        <SameProductSection item={item} />
         {item.store.allowedActions.includes('rate') && <RatingPrompt listing={listing} />}
         {!canEdit && <ReportLink {...listing.target} />}
       </View>

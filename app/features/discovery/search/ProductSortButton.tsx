@@ -7,6 +7,7 @@ import { PressableScale } from '../../../ui/PressableScale';
 import { OptionSheet } from '../../../ui/sheets/OptionSheet';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { PRODUCT_SORTS, type ProductSort } from './useProductSearch';
 
 interface ProductSortButtonProps {
@@ -17,6 +18,8 @@ interface ProductSortButtonProps {
 export function ProductSortButton({ sort, onChange }: ProductSortButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
+  const sortName = t(`productSearch.sorts.${sort}`);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openSheet(): void {
@@ -26,10 +29,16 @@ export function ProductSortButton({ sort, onChange }: ProductSortButtonProps): R
 
   return (
     <>
-      <PressableScale hitSlop={spacing.xs} onPress={openSheet} style={styles.button}>
+      <PressableScale
+        aria-label={`${t('productSearch.sortLabel')} ${sortName}`}
+        hitSlop={spacing.xs}
+        onPress={openSheet}
+        style={styles.button}
+      >
         <Icon name="swap-vertical" size={18} />
-        <Text color="textSecondary" numberOfLines={1} style={styles.label}>
-          {t('productSearch.sortLabel')} <Text variant="label">{t(`productSearch.sorts.${sort}`)}</Text>
+        {!isNarrowLayout && <Text color="textSecondary">{t('productSearch.sortLabel')}</Text>}
+        <Text variant="label" numberOfLines={1} style={styles.label}>
+          {sortName}
         </Text>
         <Icon name="chevron-down" size={17} />
       </PressableScale>

@@ -26,7 +26,10 @@ export function ResultSegments({ searchText, productSort, value, onChange }: Res
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
   const productsQuery = useProductSearch(searchText, productSort);
 
-  function createOption(segment: ResultSegment, { data, hasNextPage }: PagedQuery<unknown>): SelectOption<ResultSegment> {
+  function createOption(
+    segment: ResultSegment,
+    { data, hasNextPage }: PagedQuery<unknown>,
+  ): SelectOption<ResultSegment> {
     const name = t(`productSearch.segments.${segment}`);
     const count = data && isolateLtr(`${data.length}${hasNextPage ? '+' : ''}`);
     return { value: segment, label: count ? `${name} ${count}` : name };

@@ -8,7 +8,12 @@ describe('findCheapestItem', () => {
   it.each([
     ['skips a dearer promoted item', 'price', [promoted({ price: 9 }), { price: 2 }], 'item-2'],
     ['returns a cheaper promoted item', 'price', [promoted({ price: 1 }), { price: 2 }], 'item-1'],
-    ['skips another currency', 'price', [promoted({ price: 1, currency: 'GBP' }), { price: 2 }, { price: 3 }], 'item-2'],
+    [
+      'skips another currency',
+      'price',
+      [promoted({ price: 1, currency: 'GBP' }), { price: 2 }, { price: 3 }],
+      'item-2',
+    ],
     ['compares unit prices', 'unitPrice', [promoted({ price: 1, ...perKg(9) }), perKg(4)], 'item-2'],
   ])('%s', (_, sort, items, expectedId) => {
     expect(findCheapestItem(buildNearbyItems(...items), sort).id).toBe(expectedId);

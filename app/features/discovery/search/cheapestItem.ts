@@ -16,7 +16,9 @@ function listComparablePrices(items: Item[], sort: ProductSort): ComparablePrice
     if (sort === 'unitPrice' && unitPrice) {
       return { item, amount: unitPrice.amount, basis: `${currency}/${unitPrice.unit}` };
     }
-    return sort === 'price' && priceKind !== 'on_request' ? { item, amount: price, basis: `${currency}/${priceUnit}` } : [];
+    return sort === 'price' && priceKind !== 'on_request'
+      ? { item, amount: price, basis: `${currency}/${priceUnit}` }
+      : [];
   });
 }
 

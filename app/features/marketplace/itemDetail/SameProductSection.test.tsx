@@ -18,14 +18,16 @@ describe('SameProductSection', () => {
     expect(screen.getByText(/Save.*0\.30/)).toBeOnTheScreen();
   });
 
-  it.each([{ price: 5 }, { price: 1, currency: 'GBP' }, { price: 0, priceKind: 'on_request' }, { price: 1, priceUnit: 'kg' }])(
-    'shows no saving for %o',
-    async otherItem => {
-      await renderSection(otherItem);
+  it.each([
+    { price: 5 },
+    { price: 1, currency: 'GBP' },
+    { price: 0, priceKind: 'on_request' },
+    { price: 1, priceUnit: 'kg' },
+  ])('shows no saving for %o', async otherItem => {
+    await renderSection(otherItem);
 
-      expect(screen.getByRole('button')).not.toHaveTextContent(/Save/);
-    },
-  );
+    expect(screen.getByRole('button')).not.toHaveTextContent(/Save/);
+  });
 
   it('has no heading when no other store has the product', async () => {
     await renderSection();

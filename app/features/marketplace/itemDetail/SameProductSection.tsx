@@ -50,7 +50,12 @@ export function SameProductSection({ item }: { item: PricedItem & { id: string }
         {otherItems.map((otherItem, index) => (
           <Fragment key={otherItem.id}>
             {index > 0 && <Divider />}
-            <NearbyItemRow item={otherItem} isTitledByStore priceBadge={renderSavingBadge(otherItem)} style={styles.row} />
+            <NearbyItemRow
+              item={otherItem}
+              isTitledByStore
+              priceBadge={renderSavingBadge(otherItem)}
+              style={styles.row}
+            />
           </Fragment>
         ))}
       </Card>

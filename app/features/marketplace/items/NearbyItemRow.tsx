@@ -7,6 +7,7 @@ import { MetaRow } from '../../../ui/MetaRow';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { OpenStatusLabel } from '../stores/OpenStatusLabel';
 import { PromotedBadge } from '../stores/PromotedBadge';
@@ -29,6 +30,7 @@ export function NearbyItemRow({ item, isTitledByStore, priceBadge, onOpen, style
   const navigation = useNavigation();
   const formatStoreDistance = useFormatStoreDistance();
   const unitPrice = usePriceText().formatUnitPrice(item);
+  const isStatusCompact = useIsNarrowLayout() || !isTitledByStore;
   const { store } = item;
 
   function openItem(): void {
@@ -50,7 +52,7 @@ export function NearbyItemRow({ item, isTitledByStore, priceBadge, onOpen, style
         <MetaRow>
           {!isTitledByStore && store.name}
           {formatStoreDistance(item.distanceKm, store.serviceRadiusKm)}
-          {store.openStatus && <OpenStatusLabel openStatus={store.openStatus} isCompact={!isTitledByStore} />}
+          {store.openStatus && <OpenStatusLabel openStatus={store.openStatus} isCompact={isStatusCompact} />}
         </MetaRow>
       </View>
       <View style={styles.prices}>

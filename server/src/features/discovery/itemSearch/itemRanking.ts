@@ -1,6 +1,7 @@
 import type { Database } from '../../../database/connection.ts';
 import { createPage, type Page } from '../../../http/pagination.ts';
 import { listItemMatchLevels } from '../../platform/textSearch/itemLevels.ts';
+import { addProductLevel } from '../../platform/textSearch/productLevel.ts';
 import { type Tier, TIERS } from '../storeSearch/schemas.ts';
 import type { ItemCriteria } from './itemConditions.ts';
 import { findFirstGroup, findTierItems } from './itemSampling.ts';
@@ -55,7 +56,9 @@ export async function rankMatchingItems(
 /** Ranks one page at the strictest match level that has a result inside the radius and filters of `search`. */
 export async function rankItems(database: Database, search: ItemSearch, now: Date): Promise<RankedItemPage> {
   const { q, cursor } = search;
-  const levels = listItemMatchLevels(database, q).filter(({ name }) => !cursor || name === cursor.levelName);
+  const levels = addProductLevel(listItemMatchLevels(database, q)).filter(
+    ({ name }) => !cursor || name === cursor.levelName,
+  );
   const searchedTsqueries = new Set<string>();
   for (const { name, resolveTsquery, hasIgnoredWords } of levels) {
     const tsquery = await resolveTsquery();

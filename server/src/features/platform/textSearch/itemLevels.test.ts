@@ -6,7 +6,10 @@ import { BERLIN } from '../../../../test/factories/stores.ts';
 
 async function searchTitles(q, titles) {
   await insertGrocery(titles.map(title => ({ title })));
-  const { body } = await visitorApi.get('/items').query({ ...BERLIN, q }).expect(200);
+  const { body } = await visitorApi
+    .get('/items')
+    .query({ ...BERLIN, q })
+    .expect(200);
   return body.data.map(item => item.title);
 }
 

@@ -4,10 +4,11 @@ import { isArabicWord } from './normalization.ts';
 
 const INGREDIENT_MARKER = '%';
 /** Foods that are sold alone, and also name the flavour or the filling of others. */
-const INGREDIENT_CONCEPTS = `fruit vegetable nuts spice herb dates honey milk butter cheese ashta cooking_cream egg chicken
+const INGREDIENT_CONCEPTS =
+  `fruit vegetable nuts spice herb dates honey milk butter cheese ashta cooking_cream egg chicken
   tuna chocolate hot_chocolate coffee caramel vanilla salt sugar vinegar oil olive oats rice wheat soy`
-  .split(/\s+/)
-  .map(name => `+${name}`);
+    .split(/\s+/)
+    .map(name => `+${name}`);
 /** These say how a food is kept, and not what it is. */
 const PACKAGING_CONCEPTS = ['+canned_food', '+frozen'];
 /** "With the". */
@@ -32,7 +33,9 @@ export function listNarrowestGroups({ groups }: SegmentAnalysis): Group[] {
 /** Mozzarella after cheese is a kind of it, and no ingredient. */
 function isIngredientOf(groups: Group[], products: Group[]): boolean {
   const isRelated = (group: Group): boolean =>
-    products.some(product => [product, ...product.broaderGroups].includes(group) || group.broaderGroups.includes(product));
+    products.some(
+      product => [product, ...product.broaderGroups].includes(group) || group.broaderGroups.includes(product),
+    );
   return groups.some(isIngredient) && !groups.some(isRelated);
 }
 
@@ -51,7 +54,12 @@ export function listIngredientTerms(segments: SegmentAnalysis[]): string[] {
     products = groups.filter(isProduct);
     productTerms = segment.groups.map(group => group.conceptTerm);
     // The second word of a phrase: زيتون in زيت زيتون.
-    const ingredientWords = segment.words.slice(1).filter(({ senses }) => isIngredientOf(senses.map(sense => sense.group), groups));
+    const ingredientWords = segment.words.slice(1).filter(({ senses }) =>
+      isIngredientOf(
+        senses.map(sense => sense.group),
+        groups,
+      ),
+    );
     terms.push(...ingredientWords.map(word => word.headword));
   }
   return terms.filter(term => !productTerms.includes(term)).map(toIngredientTerm);

@@ -31,7 +31,9 @@ function formatLexemes(terms: string[], weight?: 'A' | 'B' | 'D'): string[] {
 /** A description mentions ingredients and uses, so it has no broader concepts: "with mint" is not a vegetable. */
 function listDescriptionTerms(description: string, category: StoreCategory | null): string[] {
   const text = description.split(/\s+/, MAX_DESCRIPTION_WORD_COUNT).join(' ');
-  return analyzeText(text, { category, isStoreName: false }).flatMap(segment => listTerms({ ...segment, groups: listNarrowestGroups(segment) }));
+  return analyzeText(text, { category, isStoreName: false }).flatMap(segment =>
+    listTerms({ ...segment, groups: listNarrowestGroups(segment) }),
+  );
 }
 
 /** An unknown word is often a brand, which is sought as a store's name is. A colour is translated in the same way. */

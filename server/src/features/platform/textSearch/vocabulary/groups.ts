@@ -57,7 +57,11 @@ export function parseGroups(section: Section, source: string): Group[] {
  * section it is. A new group joins the section of the group that it is indented under.
  */
 export function mergeGroups(groupsBySection: Record<Section, Group[]>, addedGroups: Group[]): void {
-  const groupsByConcept = new Map(Object.values(groupsBySection).flat().map(group => [group.conceptTerm, group]));
+  const groupsByConcept = new Map(
+    Object.values(groupsBySection)
+      .flat()
+      .map(group => [group.conceptTerm, group]),
+  );
 
   for (const group of addedGroups) {
     const existingGroup = groupsByConcept.get(group.conceptTerm);
@@ -67,7 +71,9 @@ export function mergeGroups(groupsBySection: Record<Section, Group[]>, addedGrou
       continue;
     }
     const parent = groupsByConcept.get(group.broaderGroups.at(-1)?.conceptTerm ?? '');
-    const newGroup = parent ? { ...group, section: parent.section, broaderGroups: [...parent.broaderGroups, parent] } : group;
+    const newGroup = parent
+      ? { ...group, section: parent.section, broaderGroups: [...parent.broaderGroups, parent] }
+      : group;
     groupsBySection[newGroup.section].push(newGroup);
     groupsByConcept.set(newGroup.conceptTerm, newGroup);
   }

@@ -48,6 +48,8 @@ export const groupsBySection: Record<Section, Group[]> = {
 };
 
 mergeGroups(groupsBySection, [
-  ...[freshFoodGroups, pantryGroups, snackAndDrinkGroups, householdGroups].flatMap(source => parseGroups('grocery', source)),
+  ...[freshFoodGroups, pantryGroups, snackAndDrinkGroups, householdGroups].flatMap(source =>
+    parseGroups('grocery', source),
+  ),
   ...parseGroups('attributes', qualifierGroups),
 ]);

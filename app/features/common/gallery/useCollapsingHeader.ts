@@ -33,9 +33,13 @@ export function useCollapsingHeader({
   const [isPastGallery, setIsPastGallery] = useState(false);
   const [isPastHeading, setIsPastHeading] = useState(false);
 
+  function collapseHeader(): void {
+    listRef.current?.scrollToOffset({ offset: headingEndOffset, animated: false });
+  }
+
   const scrollToSectionStart = useEffectEvent(() => {
     if (isPastHeading) {
-      listRef.current?.scrollToOffset({ offset: headingEndOffset, animated: false });
+      collapseHeader();
     }
   });
   useLayoutEffect(() => scrollToSectionStart(), [sectionKey]);
@@ -44,10 +48,6 @@ export function useCollapsingHeader({
     const offset = nativeEvent.contentOffset.y + OFFSET_TOLERANCE;
     setIsPastGallery(offset >= galleryEndOffset);
     setIsPastHeading(offset >= headingEndOffset);
-  }
-
-  function collapseHeader(): void {
-    listRef.current?.scrollToOffset({ offset: headingEndOffset });
   }
 
   return { listRef, handleScroll, collapseHeader, isPastGallery, isPastHeading };

@@ -57,7 +57,7 @@ export function ItemStoreCard({ store }: { store: Schemas['Store'] }): ReactElem
         <View style={styles.addressRow}>
           <Icon name="map-marker-outline" size={20} color="textSecondary" />
           <View style={styles.address}>
-            <Text numberOfLines={2}>{store.address || t('items.storePosition')}</Text>
+            <Text>{store.address || t('items.storePosition')}</Text>
           </View>
           <Button
             label={t('common.directions')}

@@ -24,7 +24,11 @@ export function CatalogueControls({ catalogue }: { catalogue: Catalogue }): Reac
     <View style={styles.controls}>
       <View style={styles.searchRow}>
         <SearchField
-          placeholder={itemCount ? t('items.searchAmong', { count: itemCount }) : t('items.search')}
+          placeholder={
+            itemCount
+              ? t('items.searchAmong', { count: itemCount, countText: itemCount.toLocaleString('en') })
+              : t('items.search')
+          }
           value={catalogue.inputText}
           maxLength={MAX_ITEM_SEARCH_LENGTH}
           onChangeText={catalogue.changeText}

@@ -41,7 +41,7 @@ function SectionHeading({ section }: { section: ItemSection }): ReactElement {
         {section.name}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {t('items.count', { count: section.itemCount })}
+        {t('items.count', { count: section.itemCount, countText: section.itemCount.toLocaleString('en') })}
       </Text>
     </View>
   );

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Badge } from '../../../ui/Badge';
 import { MetaRow } from '../../../ui/MetaRow';
+import { Photo } from '../../../ui/Photo';
 import { Text } from '../../../ui/Text';
+import { radii } from '../../../ui/theme';
 import { CatalogueRow } from '../items/CatalogueRow';
 import { ItemPrice } from '../items/ItemPrice';
 import { usePriceText } from '../items/usePriceText';
@@ -20,12 +23,16 @@ interface StoreItemRowProps {
 }
 
 export function StoreItemRow({ item, offer }: StoreItemRowProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
   const { formatUnitPrice } = usePriceText();
   const { formatDiscount } = useOfferText();
   const discountedPrice = item.isAvailable ? (offer?.item?.discountedPrice ?? null) : null;
+  // It would contradict a discounted price.
+  const unitPriceText = discountedPrice === null ? formatUnitPrice(item) : null;
 
+  const offerBadge = offer && <Badge label={formatDiscount(offer)} tone="primary" icon="ticket-percent" />;
   const prices =
     discountedPrice === null ? (
       <ItemPrice item={item} variant="body" color={item.isAvailable ? 'text' : 'textSecondary'} />
@@ -41,20 +48,28 @@ export function StoreItemRow({ item, offer }: StoreItemRowProps): ReactElement {
   return (
     <CatalogueRow
       item={item}
-      badge={offer && <Badge label={formatDiscount(offer)} tone="primary" icon="ticket-percent" />}
+      badge={item.isAvailable ? offerBadge : <Badge label={t('items.unavailable')} icon="cancel" />}
       facts={
         <MetaRow>
           {item.ratingCount > 0 && <RatingLabel listing={item} />}
-          {formatUnitPrice(item) ?? item.description}
+          {unitPriceText ?? item.description}
         </MetaRow>
       }
-      trailing={<View style={styles.prices}>{prices}</View>}
+      trailing={
+        <>
+          {item.thumbnailUrl !== null && (
+            <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />
+          )}
+          <View style={styles.prices}>{prices}</View>
+        </>
+      }
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  photo: { width: 44, height: 44, borderRadius: radii.control },
   prices: { alignItems: 'flex-end', minWidth: 60, maxWidth: '36%' },
   regularPrice: { textDecorationLine: 'line-through' },
 });

@@ -57,6 +57,7 @@ function AvailabilitySwitch({ item }: { item: Schemas['Item'] }): ReactElement {
 }
 
 export function OwnItemRow({ item }: { item: Schemas['Item'] }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatUnitPrice } = usePriceText();
 
@@ -66,7 +67,7 @@ export function OwnItemRow({ item }: { item: Schemas['Item'] }): ReactElement {
       facts={
         <MetaRow>
           {item.ratingCount > 0 && <RatingLabel listing={item} />}
-          {formatUnitPrice(item) ?? item.section}
+          {item.isAvailable ? (formatUnitPrice(item) ?? item.section) : t('items.unavailable')}
         </MetaRow>
       }
       controls={

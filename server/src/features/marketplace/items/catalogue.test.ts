@@ -57,6 +57,18 @@ describe('GET /stores/:id/items with q', () => {
     expect(await listTitles(store, { q: 'قص شعر' })).toEqual(['قص شعر', 'قص شعر أطفال']);
   });
 
+  it('lists a match in the description after a match in the title', async () => {
+    const store = await createCatalogue([{ title: 'Soup', description: 'With freekeh' }, { title: 'Roasted freekeh' }]);
+
+    expect(await listTitles(store, { q: 'freekeh' })).toEqual(['Roasted freekeh', 'Soup']);
+  });
+
+  it('matches an equal size in another notation', async () => {
+    const store = await createCatalogue([{ title: 'رز 5 كيلو' }, { title: 'رز 1 كيلو' }]);
+
+    expect(await listTitles(store, { q: 'Reis 5kg' })).toEqual(['رز 5 كيلو']);
+  });
+
   it('finds an item that is not indexed yet', async () => {
     const store = await createCatalogue([]);
     await insertUnindexedItems(store, [{ title: 'Zwetschgenmus' }]);

@@ -3,7 +3,7 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { getVisibleStore } from '../stores/storeRows.ts';
-import { buildCatalogueCondition } from './catalogueSearch.ts';
+import { buildCatalogueSearch } from './catalogueSearch.ts';
 import { toItemResponse } from './itemResponse.ts';
 import { ITEM_COLUMNS } from './itemRows.ts';
 import type { Item, ItemPageQuery, ItemSections } from './schemas.ts';
@@ -17,9 +17,8 @@ interface SortKey {
 }
 
 /** The groups put the items without a comparable price last, and keep currencies and units apart. */
-const SORT_KEYS: Record<NonNullable<ItemPageQuery['sort']> | 'closest', SortKey> = {
+const SORT_KEYS: Record<NonNullable<ItemPageQuery['sort']>, SortKey> = {
   newest: { group: sql`''`, value: sql`-date_part('epoch', created_at)` },
-  closest: { group: sql`''`, value: sql`char_length(title)` },
   title: { group: sql`''`, value: sql`0` },
   price: { group: sql`concat(price_kind = 'on_request', currency)`, value: sql`price` },
   unitPrice: { group: sql`concat(unit_price IS NULL, currency, unit_price_unit)`, value: sql`coalesce(unit_price, 0)` },
@@ -34,7 +33,8 @@ export async function listStoreItems(
   const store = await getVisibleStore(database, storeId, context.actor);
   // queryTime is the same on every page, so that a promotion that ends meanwhile repeats no item.
   const queryTime = cursor?.queryTime ?? context.now;
-  const { group, value } = SORT_KEYS[sort ?? (q ? 'closest' : 'newest')];
+  const search = q ? await buildCatalogueSearch(database, storeId, q) : null;
+  const { group, value } = search && !sort ? { group: sql`''`, value: search.rank } : SORT_KEYS[sort ?? 'newest'];
   const sortGroup = sql<string>`concat((promoted_until > ${queryTime}) IS NOT TRUE, ${group}) COLLATE "C"`;
   const sortValue = sql<number>`(${value})::float8`;
 
@@ -47,8 +47,8 @@ export async function listStoreItems(
   if (section) {
     query = query.where('section', '=', section);
   }
-  if (q) {
-    query = query.where(await buildCatalogueCondition(database, storeId, q));
+  if (search) {
+    query = query.where(search.isMatch);
   }
   if (cursor) {
     query = query.where(sql<SqlBool>`(${sortGroup}, ${sortValue}, title, id) > (${sql.join(cursor.sortKey)})`);

@@ -1,17 +1,29 @@
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import { convertToWesternDigits } from '../../../input/text.ts';
-import { listMatchLevels } from '../../platform/textSearch/matchLevels.ts';
+import { listItemMatchLevels } from '../../platform/textSearch/itemLevels.ts';
+import { buildTitleRank } from '../../platform/textSearch/titleRank.ts';
+
+interface CatalogueSearch {
+  /** Holds for the items that match by their words, their barcode or their SKU. */
+  isMatch: RawBuilder<SqlBool>;
+  /** Lowest for the closest title. */
+  rank: RawBuilder<number>;
+}
+
+function buildTermCondition(tsquery: string): RawBuilder<SqlBool> {
+  return sql`(text_terms || product_terms) @@ ${tsquery}::tsquery`;
+}
 
 /** Returns the tsquery of the strictest level at which an item of the store matches every word of `text`. */
 async function findMatchingTsquery(database: Database, storeId: string, text: string): Promise<string | null> {
   const storeItems = database.selectFrom('items').select('id').where('storeId', '=', storeId).limit(1);
   const triedTsqueries = new Set<string>();
-  for (const level of listMatchLevels(database, text).filter(({ hasIgnoredWords }) => !hasIgnoredWords)) {
+  for (const level of listItemMatchLevels(database, text).filter(({ hasIgnoredWords }) => !hasIgnoredWords)) {
     const tsquery = await level.resolveTsquery();
     if (tsquery !== null && !triedTsqueries.has(tsquery)) {
-      if (await storeItems.where(sql<SqlBool>`text_terms @@ ${tsquery}::tsquery`).executeTakeFirst()) {
+      if (await storeItems.where(buildTermCondition(tsquery)).executeTakeFirst()) {
         return tsquery;
       }
       triedTsqueries.add(tsquery);
@@ -20,15 +32,17 @@ async function findMatchingTsquery(database: Database, storeId: string, text: st
   return null;
 }
 
-/** Holds for the store's items that match `text` by their words, their barcode or their SKU. */
-export async function buildCatalogueCondition(
+export async function buildCatalogueSearch(
   database: Database,
   storeId: string,
   text: string,
-): Promise<Expression<SqlBool>> {
+): Promise<CatalogueSearch> {
   const tsquery = await findMatchingTsquery(database, storeId, text);
   // A part of a title also finds the items whose words a pending job has yet to index.
-  const isTextMatch = tsquery ? sql`text_terms @@ ${tsquery}::tsquery` : sql`strpos(lower(title), lower(${text})) > 0`;
+  const isTextMatch = tsquery ? buildTermCondition(tsquery) : sql`strpos(lower(title), lower(${text})) > 0`;
   const code = convertToWesternDigits(text);
-  return sql`(${isTextMatch} OR barcode = ${code.replaceAll(' ', '')} OR lower(sku) = lower(${code}))`;
+  return {
+    isMatch: sql`(${isTextMatch} OR barcode = ${code.replaceAll(' ', '')} OR lower(sku) = lower(${code}))`,
+    rank: tsquery ? buildTitleRank(tsquery) : sql`char_length(title)`,
+  };
 }

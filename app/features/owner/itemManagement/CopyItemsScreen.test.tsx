@@ -36,7 +36,7 @@ describe('CopyItemsScreen', () => {
 
     await copyToBranch();
 
-    expect(screen.getByText(/maximum number of items/)).toBeOnTheScreen();
+    expect(screen.getByText(/at most 10,000 items/)).toBeOnTheScreen();
   });
 
   it('offers to add a branch to the owner of one store', async () => {

@@ -19,6 +19,7 @@ const featuresByArea = {
     'itemImport',
     'itemManagement',
     'ownership',
+    'suggestions',
     'storeForm',
     'wallet',
   ],

@@ -16,6 +16,7 @@ const featuresByArea = {
     'analytics',
     'promotions',
     'storeRequests',
+    'suggestions',
     'storeManagement',
     'itemImport',
     'itemManagement',

@@ -41,6 +41,9 @@ import { RedeemScreen } from '../features/owner/offerManagement/RedeemScreen';
 import { OwnershipRequestScreen } from '../features/owner/ownership/OwnershipRequestScreen';
 import { PromoteScreen } from '../features/owner/promotions/PromoteScreen';
 import { StoreFormScreen } from '../features/owner/storeForm/StoreFormScreen';
+import { ReceivedSuggestionsScreen } from '../features/owner/suggestions/ReceivedSuggestionsScreen';
+import { SuggestEditScreen } from '../features/owner/suggestions/SuggestEditScreen';
+import { SuggestStoreScreen } from '../features/owner/suggestions/SuggestStoreScreen';
 import { WalletScreen } from '../features/owner/wallet/WalletScreen';
 import { useStatusBarStyle } from '../ui/statusBar';
 import type { StackRoutes } from './routes';
@@ -98,6 +101,9 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Redeem" component={RedeemScreen} />
           <Stack.Screen name="RatingForm" component={RatingFormScreen} />
           <Stack.Screen name="ReplyForm" component={ReplyFormScreen} />
+          <Stack.Screen name="SuggestStore" component={SuggestStoreScreen} />
+          <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />
+          <Stack.Screen name="ReceivedSuggestions" component={ReceivedSuggestionsScreen} />
           <Stack.Screen name="Wallet" component={WalletScreen} />
           <Stack.Screen name="Promote" component={PromoteScreen} />
           <Stack.Screen name="Analytics" component={AnalyticsScreen} />

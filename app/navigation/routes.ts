@@ -52,6 +52,9 @@ export type StackRoutes = {
   Redeem: { storeId: string };
   RatingForm: { targetType: 'store' | 'item'; targetId: string; targetName: string; initialStars?: number };
   ReplyForm: { ratingId: string };
+  SuggestStore: undefined;
+  SuggestEdit: { storeId: string };
+  ReceivedSuggestions: undefined;
   Wallet: undefined;
   Promote: { storeId: string; itemId?: string };
   Analytics: { storeId: string };

@@ -22,6 +22,7 @@ await runEntryPoint(async () => {
       StoreAttribute: '../features/marketplace/stores/storeFacts.ts',
       OpeningHours: '../features/marketplace/stores/openingHours.ts',
       SpecialHours: '../features/marketplace/stores/specialHours.ts',
+      SuggestedFields: '../features/owner/suggestions/schemas.ts',
     },
     overrides: {
       columns: {
@@ -32,6 +33,7 @@ await runEntryPoint(async () => {
         // pg would write an array as a PostgreSQL array with commas, which is neither JSON nor a box[].
         'stores.special_hours': 'ColumnType<SpecialHours[], string | undefined, string>',
         'stores.special_open_boxes': 'Generated<string>',
+        'suggestions.fields': 'SuggestedFields',
       },
     },
   });

@@ -26,6 +26,7 @@ import { offerManagementRoutes } from './features/owner/offerManagement/routes.t
 import { promotionRoutes } from './features/owner/promotions/routes.ts';
 import { storeManagementRoutes } from './features/owner/storeManagement/routes.ts';
 import { storeRequestRoutes } from './features/owner/storeRequests/routes.ts';
+import { suggestionRoutes } from './features/owner/suggestions/routes.ts';
 import { walletRoutes } from './features/owner/wallet/routes.ts';
 import { authRoutes } from './features/platform/auth/routes.ts';
 import { mediaRoutes } from './features/platform/media/routes.ts';
@@ -55,6 +56,7 @@ export const routes: Route[] = [
   ...walletRoutes,
   ...promotionRoutes,
   ...analyticsRoutes,
+  ...suggestionRoutes,
   ...landmarkRoutes,
   ...newsRoutes,
   ...bannerRoutes,

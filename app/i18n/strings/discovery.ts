@@ -28,7 +28,10 @@ export const en = {
   noPromotionsTitle: 'Nothing is promoted nearby',
   noPromotionsMessage: 'Browse all the stores near you instead.',
   changeCity: 'Change city',
-  listStore: 'List your store for free',
+  showCity: 'Show stores in {{cityName}}',
+  showNearest: 'Show the nearest stores',
+  nearestDistance: 'The nearest is {{distanceKm}} km away.',
+  noFartherMatch: 'We found nothing farther away either.',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -63,5 +66,8 @@ export const ar: ArabicStrings<typeof en> = {
   noPromotionsTitle: 'لا شيء مُروَّج بالقرب منك',
   noPromotionsMessage: 'تصفّح كل المتاجر القريبة منك.',
   changeCity: 'غيّر المدينة',
-  listStore: 'أضف متجرك مجانًا',
+  showCity: 'اعرض متاجر {{cityName}}',
+  showNearest: 'اعرض أقرب المتاجر',
+  nearestDistance: 'أقرب متجر على بُعد {{distanceKm}} كم.',
+  noFartherMatch: 'لم نجد شيئًا في نطاق أوسع أيضًا.',
 };

@@ -41,4 +41,5 @@ export * as specialHours from './specialHours';
 export * as storeDetail from './storeDetail';
 export * as storeForm from './storeForm';
 export * as stores from './stores';
+export * as suggestions from './suggestions';
 export * as wallet from './wallet';

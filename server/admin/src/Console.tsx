@@ -23,6 +23,7 @@ import { OverviewPage } from './pages/OverviewPage.tsx';
 import { SignInPage } from './pages/SignInPage.tsx';
 import { DuplicateReviewList, OwnershipRequestList } from './storeRequests/RequestLists.tsx';
 import { StoreForm } from './stores/StoreForm.tsx';
+import { SuggestionList } from './suggestions/SuggestionList.tsx';
 
 // A request made offline fails at once with a message, instead of waiting silently for the network.
 const queryClient = new QueryClient({
@@ -48,6 +49,7 @@ export function Console(): ReactElement {
           <Resource name="ratings" list={RatingList} />
           <Resource name="store-imports" list={ImportList} create={UploadPage} show={ImportPage} />
           <Resource name="unplaced-stores" list={UnplacedList} />
+          <Resource name="suggestions" list={SuggestionList} />
           <Resource name="news" list={NewsList} create={NewsForm} edit={NewsForm} />
           <Resource name="landmarks" list={LandmarkList} create={LandmarkForm} edit={LandmarkForm} />
           <Resource name="banners" list={BannerList} create={BannerForm} edit={BannerForm} />

@@ -7,6 +7,7 @@ import { seedPromotions } from './seedPromotions.ts';
 import { seedRatings } from './seedRatings.ts';
 import { seedReports } from './seedReports.ts';
 import { seedStores } from './seedStores.ts';
+import { seedSuggestions } from './seedSuggestions.ts';
 import { seedUnclaimedStores } from './seedUnclaimedStores.ts';
 import { seedUsers } from './seedUsers.ts';
 import { seedVisits } from './seedVisits.ts';
@@ -25,6 +26,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     const stores = await seedStores(context, users);
     await seedOffers(context, users, stores);
     await seedRatings(context, users, stores);
+    await seedSuggestions(context, users);
     await seedPromotions(context, users, stores);
     await seedVisits(context, users, stores);
     await seedUnclaimedStores(context, users);

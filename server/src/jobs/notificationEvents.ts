@@ -31,6 +31,7 @@ const notificationEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['reviewPosted', 'reviewStarsChanged', 'replyPosted']), ratingId: z.uuid() }),
   z.object({ type: z.literal('offerScheduled'), offerId: z.uuid(), startsAt: dateSchema }),
   storeNoticeSchema,
+  z.object({ type: z.enum(['editSuggested', 'suggestionDecided']), suggestionId: z.uuid() }),
   z.object({ type: z.literal('claimsCancelled'), offerId: z.uuid() }),
   z.object({ type: z.literal('newsScheduled'), postId: z.uuid(), publishedAt: dateSchema }),
   z.object({ type: z.literal('ramadanApproaching'), startDate: z.iso.date(), endDate: z.iso.date() }),
@@ -67,6 +68,9 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
     case 'reviewStarsChanged':
     case 'replyPosted':
       return { eventId: event.ratingId };
+    case 'editSuggested':
+    case 'suggestionDecided':
+      return { eventId: event.suggestionId };
     case 'offerScheduled':
       return { eventId: event.offerId, runAt: event.startsAt };
     case 'storeNoticeIssued':

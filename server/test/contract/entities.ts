@@ -75,6 +75,14 @@ async function insertEntities() {
     completedImport: await insertImport({ status: 'completed', confirmedAt: new Date() }),
     unplacedStore: await insertUnplacedStore(),
     landmark: await createLandmark(),
+    // Its owner's deadline has passed, so that an administrator can decide it too.
+    suggestion: await insertRow('suggestions', {
+      userId: other.owner.id,
+      storeId: store.id,
+      kind: 'phone',
+      fields: { phone: '+493023125290' },
+      createdAt: '2020-01-01T00:00:00Z',
+    }),
     post: await createNewsPost(),
     banner: await createBanner(),
     unverifiedUser: await createUser({ emailVerified: false }),

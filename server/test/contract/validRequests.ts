@@ -25,6 +25,7 @@ function findPathEntity({ path }, entities) {
     'store-imports': entities.storeImport,
     'unplaced-stores': entities.unplacedStore,
     landmarks: entities.landmark,
+    suggestions: entities.suggestion,
     news: entities.post,
     banners: entities.banner,
   };
@@ -98,6 +99,8 @@ const OVERRIDES = {
   claimOffer: ({ other }) => ({ id: other.offer.id }),
   recordVisit: ({ other }) => ({ id: other.store.id }),
   submitRating: ({ other }) => ({ targetId: other.store.id }),
+  suggestEdit: ({ other }) => ({ id: other.store.id, lat: 52.5 }),
+  suggestNewStore: () => ({ name: 'Cedar Roastery' }),
   deleteRating: ({ other }) => ({ id: other.rating.id }),
   createOrder: () => ({ price: { amount: 4.99, currency: 'EUR' } }),
 };

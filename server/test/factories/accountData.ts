@@ -71,6 +71,7 @@ async function addCustomerActivity(member) {
   await createClaim(member, offer);
   await createVisit(store, { member });
   await postOwnershipRequest(member, store, { phone: TYPED_VALUES.requestPhone, note: TYPED_VALUES.requestNote });
+  await member.api.post(`/stores/${store.id}/suggestions`).send({ kind: 'closed' }).expect(201);
   await member.api.put(`/stores/${store.id}/favorite`).expect(204);
   await member.api.post('/feedback').send({ message: TYPED_VALUES.feedback }).expect(204);
 

@@ -15,6 +15,7 @@ import { LocationBanner } from '../../common/location/LocationBanner';
 import { NoOriginState } from '../../common/location/NoOriginState';
 import { NearbyOffersSection } from '../../marketplace/offers/NearbyOffersSection';
 import { StoreList } from '../../marketplace/stores/StoreList';
+import { StoreRowCard } from '../../marketplace/stores/StoreRowCard';
 import { useBannerHeight } from '../banners/BannerCard';
 import { BannerCarousel } from '../banners/BannerCarousel';
 import { LatestNewsSection } from '../news/LatestNewsSection';
@@ -23,15 +24,8 @@ import { CategoriesSection } from './CategoriesSection';
 import { PromotedStoresSection } from './PromotedStoresSection';
 import { RecentlyViewedSection } from './RecentlyViewedSection';
 
-/** Above a state that needs the user's action, the news would push it off the screen. */
-function appendNews(state: ReactElement): ReactElement {
-  return (
-    <>
-      {state}
-      <LatestNewsSection />
-    </>
-  );
-}
+/** A long list has no reachable end, so the news interrupts it after this many stores. */
+const STORE_COUNT_ABOVE_NEWS = 6;
 
 /** Its lists keep their content while those of a new position or radius load. */
 export function HomeFeed(): ReactElement {
@@ -42,7 +36,7 @@ export function HomeFeed(): ReactElement {
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
   const carouselHeight = useBannerHeight();
   const [isCarouselInViewport, setIsCarouselInViewport] = useState(true);
-  const expectsStores = storesQuery.isLoading || Boolean(storesQuery.data?.length);
+  const isListLong = (storesQuery.data?.length ?? 0) > STORE_COUNT_ABOVE_NEWS;
   useScrollToTop(listRef);
 
   const sections = (
@@ -54,7 +48,6 @@ export function HomeFeed(): ReactElement {
       <PromotedStoresSection />
       <NearbyOffersSection />
       <PromotedItemsSection searchQuery={area} />
-      {expectsStores && <LatestNewsSection />}
       {area && (
         <SectionHeader
           title={t('home.nearbyStores')}
@@ -70,8 +63,20 @@ export function HomeFeed(): ReactElement {
       query={storesQuery}
       header={sections}
       searchQuery={area}
-      skeleton={area ? undefined : appendNews(<NoOriginState isCompact />)}
-      emptyState={appendNews(<NoStoresState isCompact ignoresFilters />)}
+      skeleton={area ? undefined : <NoOriginState isCompact />}
+      emptyState={area && <NoStoresState searchQuery={area} isCompact ignoresFilters />}
+      renderStore={(store, rowIndex) => (
+        <>
+          {rowIndex === STORE_COUNT_ABOVE_NEWS && (
+            <LatestNewsSection
+              footer={<SectionHeader title={t('home.moreStores')} style={styles.moreStores} />}
+              style={styles.inlineNews}
+            />
+          )}
+          <StoreRowCard store={store} />
+        </>
+      )}
+      footer={!isListLong && <LatestNewsSection />}
       onRefresh={refreshScreen}
       onScroll={({ nativeEvent }) => setIsCarouselInViewport(nativeEvent.contentOffset.y < carouselHeight)}
     />
@@ -81,4 +86,6 @@ export function HomeFeed(): ReactElement {
 const styles = StyleSheet.create({
   sections: { gap: spacing.md },
   banner: { marginHorizontal: spacing.lg },
+  inlineNews: { marginHorizontal: -spacing.lg, marginTop: spacing.lg },
+  moreStores: { marginTop: spacing.md },
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePermissions } from '../../../../test/fakes/fakeServices';
+import { buildArticle } from '../../../../test/fixtures/content';
 import { buildNearbyStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -29,6 +30,22 @@ describe('HomeScreen', () => {
     await renderHome();
 
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [2, ['Store 0', 'Store 1', 'Book fair']],
+    [7, ['Store 0', 'Store 1', 'Store 2', 'Store 3', 'Store 4', 'Store 5', 'Book fair', 'Store 6']],
+  ])('shows the nearest of %i stores above the news', async (storeCount, expectedTitles) => {
+    mockStores(
+      Array.from({ length: storeCount }, (_, index) =>
+        buildNearbyStore({ id: `store-${index}`, name: `Store ${index}` }),
+      ),
+    );
+    mockApi.onGet('/news').reply(200, createPage([buildArticle({ title: 'Book fair' })]));
+
+    await renderHome();
+
+    expect(screen.getAllByText(/^(Store \d|Book fair)$/).map(({ props }) => props.children)).toEqual(expectedTitles);
   });
 
   it('names the origin', async () => {

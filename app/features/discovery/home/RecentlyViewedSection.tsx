@@ -8,6 +8,7 @@ import { useOfflineResults } from '../../../services/api/useOfflineResults';
 import { Badge } from '../../../ui/Badge';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/theme';
+import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowCard } from '../../marketplace/stores/StoreRowCard';
 import { useMeasureDistance } from '../../marketplace/stores/useMeasureDistance';
 
@@ -48,6 +49,7 @@ export function RecentlyViewedSection(): ReactElement | null {
   return (
     <View>
       <SectionHeader title={t('offline.recentlyViewed')} />
+      <SourceCredit stores={cachedStores.map(({ result }) => result)} />
       <View style={styles.cards}>
         {cachedStores.map(({ result: store, loadedAt }) => (
           <CachedStoreCard key={store.id} store={store} loadedAt={loadedAt} />

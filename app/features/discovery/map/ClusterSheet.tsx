@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
@@ -9,6 +9,7 @@ import { QueryView } from '../../../ui/states/QueryView';
 import { ShowMoreButton } from '../../../ui/states/ShowMoreButton';
 import { Text } from '../../../ui/Text';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
 import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 import { NearbyStoreRow } from './NearbyStoreRow';
@@ -38,6 +39,7 @@ export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheet
     }
     return (
       <View>
+        <SourceCredit stores={stores} style={styles.credit} />
         {stores.map(store => (
           <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={() => handleOpen(store.id)} />
         ))}
@@ -54,3 +56,7 @@ export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheet
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  credit: { paddingHorizontal: 0 },
+});

@@ -6,11 +6,17 @@ import { useIsOnline } from '../../../services/api/connectivity';
 import { Notice } from '../../../ui/Notice';
 import { TextLink } from '../../../ui/TextLink';
 import { shadows } from '../../../ui/theme';
+import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { NoStoresCard } from './NoStoresCard';
 import type { MapMarkers } from './useMapMarkers';
 
+interface MarkersNoticeProps {
+  markers: MapMarkers;
+  searchQuery: StoreSearchQuery;
+}
+
 /** The map's offline, error or empty state. Renders nothing otherwise. */
-export function MarkersNotice({ markers }: { markers: MapMarkers }): ReactElement | null {
+export function MarkersNotice({ markers, searchQuery }: MarkersNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
@@ -28,7 +34,7 @@ export function MarkersNotice({ markers }: { markers: MapMarkers }): ReactElemen
       />
     );
   }
-  return markers.hasNoResults ? <NoStoresCard /> : null;
+  return markers.hasNoResults ? <NoStoresCard searchQuery={searchQuery} /> : null;
 }
 
 const styles = StyleSheet.create({

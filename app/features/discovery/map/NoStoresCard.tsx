@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '../../../ui/Button';
@@ -7,10 +8,19 @@ import { Illustration } from '../../../ui/states/Illustration';
 import { Text } from '../../../ui/Text';
 import { shadows, spacing } from '../../../ui/theme';
 import { useNoStoresContent } from '../../common/filters/useNoStoresContent';
+import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { useSuggestStore } from '../../common/filters/useSuggestStore';
+
+interface NoStoresCardProps {
+  searchQuery: StoreSearchQuery;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** The empty state as a low card, which leaves a map or a dial visible. */
-export function NoStoresCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {
-  const { title, message, mainAction } = useNoStoresContent();
+export function NoStoresCard({ searchQuery, style }: NoStoresCardProps): ReactElement {
+  const { t } = useTranslation();
+  const suggestStore = useSuggestStore();
+  const { title, message, mainAction } = useNoStoresContent(searchQuery);
 
   return (
     <Card style={[styles.card, style]}>
@@ -22,7 +32,20 @@ export function NoStoresCard({ style }: { style?: StyleProp<ViewStyle> }): React
         <Text variant="caption" color="textSecondary">
           {message}
         </Text>
-        <Button label={mainAction.label} size="small" onPress={mainAction.onPress} style={styles.button} />
+        <Button
+          label={mainAction.label}
+          size="small"
+
+          onPress={mainAction.onPress}
+          style={styles.button}
+        />
+        <Button
+          label={t('suggestions.addStore')}
+          variant="tonal"
+          size="small"
+          onPress={suggestStore}
+          style={styles.button}
+        />
       </View>
     </Card>
   );

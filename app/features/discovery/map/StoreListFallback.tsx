@@ -25,7 +25,7 @@ export function StoreListFallback({ searchQuery }: { searchQuery: StoreSearchQue
         </View>
       }
       searchQuery={searchQuery}
-      emptyState={<NoStoresState isCompact />}
+      emptyState={<NoStoresState searchQuery={searchQuery} isCompact />}
     />
   );
 }

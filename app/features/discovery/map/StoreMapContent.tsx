@@ -12,6 +12,7 @@ import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 import { ATTRIBUTION_HEIGHT } from './attribution';
 import { ClusterSheet } from './ClusterSheet';
 import { LandmarkPreviewCard } from './LandmarkPreviewCard';
+import { MapCredit } from './MapCredit';
 import { MapStatusPill } from './MapStatusPill';
 import { MapToolbar } from './MapToolbar';
 import { MarkersNotice } from './MarkersNotice';
@@ -106,7 +107,7 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
           <View style={styles.footer}>
             {!(isNarrow && selection) && <MapToolbar onLocate={centerOnDevice} />}
             {!selection && banner}
-            {!selection && <MarkersNotice markers={markers} />}
+            {!selection && <MarkersNotice markers={markers} searchQuery={searchQuery} />}
             {selection?.store && (
               <StorePreviewCard
                 marker={selection.store}
@@ -118,6 +119,7 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
             {selection?.landmark && (
               <LandmarkPreviewCard landmark={selection.landmark} origin={searchQuery} onClose={clearSelection} />
             )}
+            {markers.hasOpenStreetMapData && <MapCredit />}
           </View>
         </View>
       </LimitedFontScale>

@@ -2,6 +2,7 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
 import type { MapRegion } from '../../../services/device/map/map';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { hasOpenStreetMapStore } from '../../marketplace/stores/SourceCredit';
 import { computeBounds } from './regions';
 import { useOfflineStores } from './useOfflineStores';
 
@@ -10,6 +11,7 @@ export interface MapMarkers {
   clusters: Schemas['ClusterMarker'][];
   /** False for a cached list of `stores`, whose pins can overlap. */
   isClustered: boolean;
+  hasOpenStreetMapData: boolean;
   isLoading: boolean;
   /** Nothing in the whole search area matches. */
   hasNoResults: boolean;
@@ -38,6 +40,7 @@ export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapR
       stores: offlineStores.map(store => ({ ...store, kind: 'store' })),
       clusters: [],
       isClustered: false,
+      hasOpenStreetMapData: hasOpenStreetMapStore(offlineStores),
       isLoading: false,
       hasNoResults: false,
       areResultsOutOfView: false,
@@ -49,6 +52,7 @@ export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapR
     stores: markers.filter(marker => marker.kind === 'store'),
     clusters: markers.filter(marker => marker.kind === 'cluster'),
     isClustered: true,
+    hasOpenStreetMapData: markers.length > 0 && Boolean(markersQuery.data?.hasOpenStreetMapData),
     isLoading,
     hasNoResults: firstResultCount === 0,
     areResultsOutOfView: !isLoading && firstResultCount === 1,

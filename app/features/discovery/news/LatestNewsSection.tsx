@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useApiQuery } from '../../../services/api/queries';
 import { SectionHeader } from '../../../ui/SectionHeader';
@@ -10,8 +10,13 @@ import { NewsRowCard } from './NewsRowCard';
 
 const POST_COUNT = 2;
 
+interface LatestNewsSectionProps {
+  footer?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Renders nothing until there is a published post. */
-export function LatestNewsSection(): ReactElement | null {
+export function LatestNewsSection({ footer, style }: LatestNewsSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const posts = useApiQuery('/news', { query: { limit: POST_COUNT } }).data?.data ?? [];
@@ -20,7 +25,7 @@ export function LatestNewsSection(): ReactElement | null {
     return null;
   }
   return (
-    <View>
+    <View style={style}>
       <SectionHeader
         title={t('news.latestTitle')}
         onSeeAll={() => navigation.navigate('Tabs', { screen: 'Explore', params: { section: 'all' } })}
@@ -30,6 +35,7 @@ export function LatestNewsSection(): ReactElement | null {
           <NewsRowCard key={post.id} post={post} />
         ))}
       </View>
+      {footer}
     </View>
   );
 }

@@ -31,8 +31,13 @@ export const ProductResults = memo(({ searchText, sort, onSortChange }: ProductR
   const itemsQuery = useProductSearch(searchText, sort);
   const currentItems = itemsQuery.isPlaceholderData ? [] : (itemsQuery.data ?? []);
   const cheapestItem = findCheapestItem(currentItems, sort);
-  const emptyState = (
-    <NoStoresState title={t('productSearch.noResultsTitle')} hint={t('search.spellingHint')} isCompact />
+  const emptyState = searchQuery && (
+    <NoStoresState
+      searchQuery={searchQuery}
+      title={t('productSearch.noResultsTitle')}
+      hint={t('search.spellingHint')}
+      isCompact
+    />
   );
 
   if (!searchQuery) {

@@ -72,7 +72,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
               {rowIndex === bannerRowIndex && <SearchBanner style={styles.banner} />}
             </>
           )}
-          emptyState={<NoStoresState {...emptyText} isCompact />}
+          emptyState={<NoStoresState searchQuery={query} {...emptyText} isCompact />}
         />
       )}
     </>

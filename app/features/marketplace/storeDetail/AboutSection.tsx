@@ -12,6 +12,7 @@ import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { ListingDescription } from '../stores/ListingDescription';
 import { FeaturesSection } from './FeaturesSection';
+import { ListingFooter } from './ListingFooter';
 import { OwnershipCard } from './OwnershipCard';
 import { SpecialHours } from './SpecialHours';
 import { StoreInfoCard } from './StoreInfoCard';
@@ -64,6 +65,7 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
         </View>
       )}
       {store.allowedActions.includes('requestOwnership') && <OwnershipCard store={store} />}
+      <ListingFooter store={store} />
       {!canEdit && <ReportLink targetType="store" targetId={store.id} />}
     </View>
   );

@@ -7,6 +7,7 @@ import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { FavoriteButton } from './FavoriteButton';
+import { SourceCredit } from './SourceCredit';
 import { ROW_BUTTON_SIZE, StoreDistance } from './StoreDistance';
 import { StoreRowCard } from './StoreRowCard';
 import { StoreRowSkeleton } from './StoreRowSkeleton';
@@ -34,6 +35,8 @@ export function FavoritesScreen({ navigation }: StackScreenProps<'Favorites'>): 
             }
           />
         )}
+        header={<SourceCredit stores={favoritesQuery.data} />}
+        isCompact={false}
         rowGap={0}
         skeleton={<StoreRowSkeleton />}
         emptyState={

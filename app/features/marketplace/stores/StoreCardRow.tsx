@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { HorizontalRow } from '../../../ui/HorizontalRow';
 import { spacing } from '../../../ui/theme';
+import { SourceCredit } from './SourceCredit';
 import { StoreCard } from './StoreCard';
 import { StoreRowCard } from './StoreRowCard';
 
@@ -11,19 +12,21 @@ import { StoreRowCard } from './StoreRowCard';
 export function StoreCardRow({ stores }: { stores: Schemas['NearbyStore'][] }): ReactElement {
   const singleStore = stores.length === 1 ? stores[0] : undefined;
 
-  if (singleStore) {
-    return (
-      <View style={styles.singleStore}>
-        <StoreRowCard store={singleStore} />
-      </View>
-    );
-  }
   return (
-    <HorizontalRow>
-      {stores.map(store => (
-        <StoreCard key={store.id} store={store} />
-      ))}
-    </HorizontalRow>
+    <View>
+      {singleStore ? (
+        <View style={styles.singleStore}>
+          <StoreRowCard store={singleStore} />
+        </View>
+      ) : (
+        <HorizontalRow>
+          {stores.map(store => (
+            <StoreCard key={store.id} store={store} />
+          ))}
+        </HorizontalRow>
+      )}
+      <SourceCredit stores={stores} />
+    </View>
   );
 }
 

@@ -17,6 +17,7 @@ import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotic
 import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
 import { OpenRequestNotice } from '../../marketplace/stores/OpenRequestNotice';
 import { useOpenStoreRequests } from '../../marketplace/stores/useOpenStoreRequests';
+import { ReceivedSuggestionsNotice } from '../suggestions/ReceivedSuggestionsNotice';
 import { BalanceChip } from '../wallet/BalanceChip';
 import { DraftStoreCard } from './DraftStoreCard';
 import { PublishedStoreCard } from './PublishedStoreCard';
@@ -59,6 +60,7 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
         header={
           <>
             <UnverifiedEmailNotice message={t('myStores.unverifiedNotice')} style={styles.notice} />
+            <ReceivedSuggestionsNotice style={styles.notice} />
             {openRequests.map(request => (
               <OpenRequestNotice key={request.id} request={request} style={styles.notice} />
             ))}

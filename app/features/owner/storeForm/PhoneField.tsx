@@ -9,6 +9,7 @@ interface PhoneFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;
+  hint?: string;
   icon: IconName;
 }
 
@@ -17,6 +18,7 @@ export function PhoneField<Values extends FieldValues>({
   control,
   name,
   label,
+  hint,
   icon,
 }: PhoneFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -24,6 +26,7 @@ export function PhoneField<Values extends FieldValues>({
   return (
     <TextField
       label={label}
+      hint={hint}
       icon={icon}
       value={field.value}
       errorMessage={fieldState.error?.message}

@@ -1,6 +1,7 @@
 import { arabicImportMessages } from './arabicImportMessages.ts';
 import { arabicStoreMessages } from './arabicStoreMessages.ts';
 import type { englishMessages } from './englishMessages.ts';
+import { arabicSuggestionMessages } from './suggestionMessages.ts';
 
 export const arabicMessages: typeof englishMessages = {
   ...arabicImportMessages,
@@ -204,6 +205,7 @@ export const arabicMessages: typeof englishMessages = {
     titleHint: 'يُكتب فوق الصورة. اتركه فارغًا إن كان النص ضمن الصورة.',
     imageHint: 'أفضل مقاس: عرض 1200 بكسل وارتفاع 420.',
   },
+  suggestions: arabicSuggestionMessages,
   feedback: {
     title: 'الملاحظات',
     description: 'اقتراحات ومشكلات أُرسلت من التطبيق.',
@@ -242,6 +244,7 @@ export const arabicMessages: typeof englishMessages = {
       store: 'متجر',
       rating: 'تقييم',
       report: 'بلاغ',
+      suggestion: 'اقتراح',
       ownership_request: 'طلب ملكية',
       duplicate_review: 'تكرار محتمل',
     },
@@ -262,6 +265,8 @@ export const arabicMessages: typeof englishMessages = {
     store_hidden: 'هذا المتجر مخفي. أعد إظهاره أولًا.',
     store_incomplete: 'يحتاج المتجر المنشور إلى فئة وموقع، وإلى صورة إن كان له مالك.',
     store_limit_reached: 'وصل هذا العضو إلى الحد الأقصى لعدد المتاجر.',
+    suggestion_decided: 'سبق البتّ في هذا الاقتراح.',
+    suggestion_awaits_owner: 'ما زال لدى صاحب المتجر وقت للرد.',
     request_decided: 'سبق البتّ في هذا الطلب.',
     file_too_large: 'الملف أكبر من 15 ميغابايت، أو 80 بعد فك الضغط. قسّمه إلى ملفات أصغر.',
     file_too_many_rows: 'في الملف أكثر من 50,000 صف. قسّمه إلى ملفات أصغر.',

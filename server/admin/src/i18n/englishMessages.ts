@@ -1,5 +1,6 @@
 import { englishImportMessages } from './englishImportMessages.ts';
 import { englishStoreMessages } from './englishStoreMessages.ts';
+import { englishSuggestionMessages } from './suggestionMessages.ts';
 
 export const englishMessages = {
   ...englishImportMessages,
@@ -205,6 +206,7 @@ export const englishMessages = {
     titleHint: 'Drawn over the image. Leave it empty if the image has its own text.',
     imageHint: 'Best at 1200 pixels wide and 420 high.',
   },
+  suggestions: englishSuggestionMessages,
   feedback: {
     title: 'Feedback',
     description: 'Suggestions and problems sent from the app.',
@@ -243,6 +245,7 @@ export const englishMessages = {
       store: 'Store',
       rating: 'Rating',
       report: 'Report',
+      suggestion: 'Suggestion',
       ownership_request: 'Ownership request',
       duplicate_review: 'Possible duplicate',
     },
@@ -263,6 +266,8 @@ export const englishMessages = {
     store_hidden: 'This store is hidden. Restore it first.',
     store_incomplete: 'A published store needs a category, a position and, if it has an owner, a photo.',
     store_limit_reached: 'This member already has the maximum number of stores.',
+    suggestion_decided: 'This suggestion has already been decided.',
+    suggestion_awaits_owner: 'The store’s owner still has time to answer.',
     request_decided: 'This request has already been decided.',
     file_too_large: 'The file is over 15 MB, or over 80 MB unpacked. Split it into smaller files.',
     file_too_many_rows: 'The file has over 50,000 rows. Split it into smaller files.',

@@ -14,7 +14,7 @@ import { LanguageButton } from './LanguageButton.tsx';
 import { RESOURCE_ICONS, type ResourceName } from './resourceIcons.ts';
 
 const MENU_GROUPS: Record<string, ResourceName[]> = {
-  moderation: ['reports', 'ownership-requests', 'duplicate-reviews', 'stores', 'ratings'],
+  moderation: ['reports', 'ownership-requests', 'duplicate-reviews', 'suggestions', 'stores', 'ratings'],
   content: ['store-imports', 'unplaced-stores', 'news', 'landmarks', 'banners'],
   activity: ['feedback', 'actions'],
 };
@@ -54,6 +54,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
     reports: overview?.openReportCount,
     'ownership-requests': overview?.openOwnershipRequestCount,
     'duplicate-reviews': overview?.openDuplicateReviewCount,
+    suggestions: overview?.openSuggestionCount,
   };
   const session = readSession();
   const isFormOpen = useMatch('/:resource/:id') !== null;

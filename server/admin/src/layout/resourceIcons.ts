@@ -10,6 +10,7 @@ import StarBorderRounded from '@mui/icons-material/StarBorderRounded';
 import StorefrontOutlined from '@mui/icons-material/StorefrontOutlined';
 import VerifiedUserOutlined from '@mui/icons-material/VerifiedUserOutlined';
 import UploadFileOutlined from '@mui/icons-material/UploadFileOutlined';
+import EditLocationAltOutlined from '@mui/icons-material/EditLocationAltOutlined';
 
 export const RESOURCE_ICONS = {
   reports: FlagOutlined,
@@ -19,6 +20,7 @@ export const RESOURCE_ICONS = {
   ratings: StarBorderRounded,
   'store-imports': UploadFileOutlined,
   'unplaced-stores': AddLocationAltOutlined,
+  suggestions: EditLocationAltOutlined,
   news: NewspaperOutlined,
   landmarks: AccountBalanceOutlined,
   banners: CampaignOutlined,

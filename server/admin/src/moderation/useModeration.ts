@@ -5,7 +5,7 @@ import { sendRequest } from '../api/httpClient.ts';
 import { useErrorNotification } from '../api/useErrorNotification.ts';
 
 export interface ModerationRequest {
-  resource: 'stores' | 'ratings' | 'reports' | 'ownership-requests' | 'duplicate-reviews';
+  resource: 'stores' | 'ratings' | 'reports' | 'ownership-requests' | 'duplicate-reviews' | 'suggestions';
   id: string;
   action:
     | 'hide'

@@ -38,6 +38,7 @@ const TARGET_RESOURCES: Record<AdminAction['targetType'], ResourceName> = {
   store: 'stores',
   rating: 'ratings',
   report: 'reports',
+  suggestion: 'suggestions',
   ownership_request: 'ownership-requests',
   duplicate_review: 'duplicate-reviews',
 };

@@ -83,7 +83,11 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
   );
 
   const emptyState =
-    isDialVisible || isShortWindow ? <NoStoresCard style={styles.emptyCard} /> : <NoStoresState isCompact />;
+    isDialVisible || isShortWindow ? (
+      <NoStoresCard searchQuery={searchQuery} style={styles.emptyCard} />
+    ) : (
+      <NoStoresState searchQuery={searchQuery} isCompact />
+    );
 
   return (
     <>

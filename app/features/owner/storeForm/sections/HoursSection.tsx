@@ -5,14 +5,15 @@ import { OptionalSection } from '../../../../ui/forms/OptionalSection';
 import { HoursField } from '../hours/HoursField';
 import { type SectionProps, useSectionState } from './sectionState';
 
-export function HoursSection({ form, getFieldRef }: SectionProps): ReactElement {
+/** The default `title` addresses the owner. */
+export function HoursSection({ form, getFieldRef, title }: SectionProps & { title?: string }): ReactElement {
   const { t } = useTranslation();
   const sectionState = useSectionState(form, ['hours']);
 
   return (
     <OptionalSection
       icon="clock-outline"
-      title={t('storeForm.schedule.title')}
+      title={title ?? t('storeForm.schedule.title')}
       summary={t('storeForm.schedule.summary')}
       {...sectionState}
     >

@@ -3,12 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import fieldLimits from '../../../../services/api/fieldLimits.json';
 import { Field } from '../../../../ui/forms/Field';
-import { FormTextField } from '../../../../ui/forms/FormTextField';
 import { SelectField } from '../../../../ui/forms/SelectField';
 import { Notice } from '../../../../ui/Notice';
 import { SegmentedControl } from '../../../../ui/SegmentedControl';
+import { AddressField } from '../position/AddressField';
 import { PositionField } from '../position/PositionField';
 import type { SectionProps } from './sectionState';
 
@@ -64,17 +63,7 @@ export function LocationFields({ form, getFieldRef }: SectionProps): ReactElemen
         </>
       ) : (
         <View ref={getFieldRef('address')}>
-          <FormTextField
-            control={control}
-            name="address"
-            label={t('storeForm.address')}
-            hint={t('common.optional')}
-            placeholder={t('storeForm.addressPlaceholder')}
-            icon="map-marker-outline"
-            limits={fieldLimits.createStore.address}
-            autoComplete="street-address"
-            returnKeyType="done"
-          />
+          <AddressField control={control} />
         </View>
       )}
       <View ref={getFieldRef('position')}>

@@ -15,6 +15,7 @@ import {
   selectOfferRecipients,
   selectOwnersWithoutSpecialHours,
 } from './recipients.ts';
+import { findSuggestedEditDelivery, findSuggestionOutcomeDelivery } from './suggestionDeliveries.ts';
 
 export interface Delivery {
   /** The columns that the rows of all recipients share. */
@@ -166,6 +167,10 @@ export async function findDelivery(
       return findRatingDelivery(database, 'review_changed', event.ratingId);
     case 'replyPosted':
       return findRatingDelivery(database, 'reply', event.ratingId);
+    case 'editSuggested':
+      return findSuggestedEditDelivery(database, event.suggestionId);
+    case 'suggestionDecided':
+      return findSuggestionOutcomeDelivery(database, event.suggestionId);
     case 'offerScheduled':
       return findOfferDelivery(database, event.offerId, correctClockSkew(now, event.startsAt));
     case 'storeNoticeIssued':

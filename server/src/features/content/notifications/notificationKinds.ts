@@ -1,6 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Language } from '../../platform/users/schemas.ts';
+import { SUGGESTION_KIND_DEFINITIONS } from './suggestionKinds.ts';
 
 /** The joined columns that a notification's text is composed from. Each kind uses some of them. */
 export interface TextSource {
@@ -15,7 +16,7 @@ export interface TextSource {
 
 type Translations = Record<Language, string>;
 
-interface KindDefinition {
+export interface KindDefinition {
   /** No title starts with a name, because its first letter determines the direction of the paragraph. */
   composeTitle: (listing: string, actor: string) => Translations;
   /** A string is a user's text, which is not translated. */
@@ -76,6 +77,7 @@ const KIND_DEFINITIONS = {
     composeTitle: () => ({ en: 'Your voucher was cancelled', ar: 'أُلغيت قسيمتك' }),
     composeBody: composeCancellation,
   },
+  ...SUGGESTION_KIND_DEFINITIONS,
   article: {
     composeTitle: () => ({ en: 'New article', ar: 'مقال جديد' }),
     composeBody: source => source.postTitle,

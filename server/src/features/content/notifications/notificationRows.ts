@@ -42,11 +42,14 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
         .onRef('claims.userId', '=', 'notifications.userId'),
     )
     .leftJoin('newsPosts', 'newsPosts.id', 'notifications.postId')
+    .leftJoin('suggestions', 'suggestions.id', 'notifications.eventId')
     .selectAll('notifications')
     .select(eb => [
       'recipients.language',
       'actors.displayName as actorName',
-      eb.fn.coalesce('items.title', 'stores.name', 'claims.storeName').as('listingName'),
+      eb.fn
+        .coalesce('items.title', 'stores.name', 'claims.storeName', sql<string | null>`suggestions.fields ->> 'name'`)
+        .as('listingName'),
       sql<string | null>`coalesce(news_posts.image_id, items.photo_ids[1], stores.photo_ids[1])`.as('imageId'),
       'ratings.stars',
       'ratings.text as reviewText',

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-
 import { defineRoute } from '../../../http/route.ts';
+import { hasOpenStreetMapStore } from './mapCredit.ts';
 import { listMapMarkers } from './mapMarkers.ts';
-import { mapSearchSchema, mapMarkerSchema } from './schemas.ts';
+import { mapSearchSchema, mapMarkersSchema } from './schemas.ts';
 
 export const mapRoutes = [
   defineRoute({
@@ -12,7 +11,10 @@ export const mapRoutes = [
     path: '/map/markers',
     access: 'public',
     query: mapSearchSchema,
-    response: { status: 200, schema: z.object({ data: z.array(mapMarkerSchema) }) },
-    handleRequest: (context, { query }) => listMapMarkers(context, query),
+    response: { status: 200, schema: mapMarkersSchema },
+    handleRequest: async (context, { query }) => ({
+      ...(await listMapMarkers(context, query)),
+      hasOpenStreetMapData: await hasOpenStreetMapStore(context.database, query),
+    }),
   }),
 ];

@@ -42,9 +42,16 @@ const clusterMarkerSchema = z
   })
   .meta({ id: 'ClusterMarker' });
 
-export const mapMarkerSchema = z
+const mapMarkerSchema = z
   .discriminatedUnion('kind', [storeMarkerSchema, clusterMarkerSchema])
   .meta({ id: 'MapMarker' });
+
+export const mapMarkersSchema = z.object({
+  data: z.array(mapMarkerSchema),
+  hasOpenStreetMapData: z
+    .boolean()
+    .meta({ description: 'A store within `radius` is from OpenStreetMap, so the map must show its credit.' }),
+});
 
 export type MapSearch = z.infer<typeof mapSearchSchema>;
 export type MapMarker = z.infer<typeof mapMarkerSchema>;

@@ -1,6 +1,7 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
-import { nearbyStoreSchema, storeSearchSchema } from './schemas.ts';
+import { findNearestMatch } from './nearestMatch.ts';
+import { nearbyStoreSchema, nearestMatchQuerySchema, nearestMatchSchema, storeSearchSchema } from './schemas.ts';
 import { searchServiceAreaStores, searchStores } from './storeSearch.ts';
 
 export const storeSearchRoutes = [
@@ -23,5 +24,16 @@ export const storeSearchRoutes = [
     query: storeSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyStoreSchema) },
     handleRequest: (context, { query }) => searchServiceAreaStores(context, query),
+  }),
+  defineRoute({
+    operationId: 'findNearestStore',
+    summary:
+      'Locate the nearest published store at any distance, or with text or filters the nearest match within 300 km',
+    method: 'get',
+    path: '/nearest-store',
+    access: 'public',
+    query: nearestMatchQuerySchema,
+    response: { status: 200, schema: nearestMatchSchema },
+    handleRequest: (context, { query }) => findNearestMatch(context, query),
   }),
 ];

@@ -54,6 +54,7 @@ export const storeSearchSchema = storeFiltersSchema.extend({
 export const summaryColumnsSchema = storeColumnsSchema
   .pick({
     id: true,
+    source: true,
     name: true,
     specialty: true,
     address: true,
@@ -84,9 +85,17 @@ export const nearbyStoreSchema = storeSummarySchema
   })
   .meta({ id: 'NearbyStore' });
 
+export const nearestMatchQuerySchema = storeFiltersSchema.omit({ radius: true });
+
+export const nearestMatchSchema = z
+  .object({ store: nearbyStoreSchema.pick({ id: true, lat: true, lng: true, distanceKm: true }).nullable() })
+  .meta({ id: 'NearestMatch' });
+
 export type Tier = (typeof TIERS)[number];
 export type StoreFilters = z.infer<typeof storeFiltersSchema>;
 export type SearchCursor = z.infer<typeof searchCursorSchema>;
 export type StoreSearch = z.infer<typeof storeSearchSchema>;
 export type StoreSummary = z.infer<typeof storeSummarySchema>;
 export type NearbyStore = z.infer<typeof nearbyStoreSchema>;
+export type NearestMatchQuery = z.infer<typeof nearestMatchQuerySchema>;
+export type NearestMatch = z.infer<typeof nearestMatchSchema>;

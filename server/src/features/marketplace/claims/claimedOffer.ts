@@ -17,6 +17,7 @@ export interface ClaimRow extends Selectable<Claims> {
 
 const DELETED_STORE_FIELDS = {
   ownerId: null,
+  source: 'owner',
   status: 'draft',
   address: '',
   lat: null,

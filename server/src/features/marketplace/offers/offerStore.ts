@@ -11,6 +11,7 @@ import type { Offer } from './schemas.ts';
 const OFFER_STORE_COLUMNS = [
   'id',
   'ownerId',
+  'source',
   'name',
   'status',
   'address',

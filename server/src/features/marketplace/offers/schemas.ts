@@ -42,6 +42,7 @@ export const offerSchema = z
     store: storeSchema.pick({
       id: true,
       ownerId: true,
+      source: true,
       name: true,
       status: true,
       address: true,
@@ -56,12 +57,9 @@ export const offerSchema = z
     item: itemSchema
       .pick({ id: true, title: true, ...ITEM_PRICE_MASK, thumbnailUrl: true })
       .extend({
-        discountedPrice: z
-          .number()
-          .nullable()
-          .meta({
-            description: 'Null for a price on request, and for a discount in another currency or above the price.',
-          }),
+        discountedPrice: z.number().nullable().meta({
+          description: 'Null for a price on request, and for a discount in another currency or above the price.',
+        }),
       })
       .nullable(),
     title: z.string(),

@@ -22,6 +22,7 @@ const ROLES_BY_ACTION = {
   readAnalytics: ['owner'],
   promote: ['owner'],
   rate: ['customer'],
+  suggestEdit: ['customer'],
   claim: ['customer'],
   recordVisit: ['customer'],
   requestOwnership: ['customer'],

@@ -52,6 +52,13 @@ function exportActivity({ database, user }: MemberContext): ExportedRecords {
         .where('userId', '=', user.id),
       'claims',
     ),
+    suggestions: streamRows(
+      database
+        .selectFrom('suggestions')
+        .select(['storeId', 'kind', 'fields', 'status', 'decidedAt', 'createdAt'])
+        .where('userId', '=', user.id),
+      'suggestions',
+    ),
     favorites: streamRows(
       database
         .selectFrom('favorites')

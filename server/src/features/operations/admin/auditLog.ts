@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
@@ -20,11 +22,15 @@ export async function recordAction(
 }
 
 export function listActions(database: Database, pageQuery: NewestFirstQuery): Promise<Page<AdminAction>> {
+  const storeName = sql<string | null>`coalesce(stores.name, suggestions.fields ->> 'name')`;
   const query = database
     .selectFrom('adminActions')
     .leftJoin('reports', 'reports.id', 'adminActions.targetId')
+    .leftJoin('suggestions', 'suggestions.id', 'adminActions.targetId')
     .leftJoin('stores', join =>
-      join.on(eb => eb('stores.id', '=', eb.fn.coalesce('reports.storeId', 'adminActions.targetId'))),
+      join.on(eb =>
+        eb('stores.id', '=', eb.fn.coalesce('reports.storeId', 'suggestions.storeId', 'adminActions.targetId')),
+      ),
     )
     .leftJoin('ratings', join =>
       join.on(eb => eb('ratings.id', '=', eb.fn.coalesce('reports.ratingId', 'adminActions.targetId'))),
@@ -40,7 +46,7 @@ export function listActions(database: Database, pageQuery: NewestFirstQuery): Pr
       'adminActions.reason',
       'adminActions.createdAt',
       eb.fn
-        .coalesce('adminActions.targetTitle', 'stores.name', 'ratings.text', 'items.title', 'banners.title')
+        .coalesce('adminActions.targetTitle', storeName, 'ratings.text', 'items.title', 'banners.title')
         .as('targetTitle'),
     ]);
   return fetchNewestFirstPage(query, 'adminActions', pageQuery);

@@ -2,6 +2,7 @@ import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { RequestContext } from '../../../http/context.ts';
 import type { Overview } from './schemas.ts';
+import { selectSuggestionQueue } from './suggestions/suggestionQueue.ts';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -26,6 +27,7 @@ export async function getOverview({ database, now }: RequestContext): Promise<Ov
       buildRowCount(openRequests.where('kind', '=', 'duplicate_review')).as('openDuplicateReviewCount'),
       buildRowCount(newStores).as('newStoreCount'),
       buildRowCount(newMembers).as('newMemberCount'),
+      buildRowCount(selectSuggestionQueue(database, 'administrator', now)).as('openSuggestionCount'),
     ])
     .executeTakeFirstOrThrow();
   return { ...counts, countLimit: COUNT_LIMIT };

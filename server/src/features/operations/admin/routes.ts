@@ -11,6 +11,7 @@ import { getOverview } from './overview.ts';
 import { adminActionSchema, adminFeedbackSchema, overviewSchema } from './schemas.ts';
 import { adminStoreRequestRoutes } from './storeRequests/routes.ts';
 import { adminStoreRoutes } from './stores/routes.ts';
+import { adminSuggestionRoutes } from './suggestions/routes.ts';
 
 export const adminRoutes = [
   defineRoute({
@@ -42,6 +43,7 @@ export const adminRoutes = [
     response: { status: 200, schema: createPageSchema(adminFeedbackSchema) },
     handleRequest: ({ database }, { query }) => listFeedback(database, query),
   }),
+  ...adminSuggestionRoutes,
   ...moderationRoutes,
   ...adminStoreRoutes,
   ...adminStoreRequestRoutes,

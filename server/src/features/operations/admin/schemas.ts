@@ -10,6 +10,7 @@ export const overviewSchema = z
     openDuplicateReviewCount: z.int(),
     newStoreCount: z.int(),
     newMemberCount: z.int(),
+    openSuggestionCount: z.int().meta({ description: 'Those that await an administrator.' }),
     countLimit: z.int().meta({ description: 'Counting stops at this value.' }),
   })
   .meta({ id: 'AdminOverview' });
@@ -43,6 +44,7 @@ export const adminActionSchema = z
       'store',
       'rating',
       'report',
+      'suggestion',
       'ownership_request',
       'duplicate_review',
     ]),

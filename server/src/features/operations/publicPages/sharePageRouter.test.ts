@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { visitorApi } from '../../../../test/apiClient.ts';
-import { createDraftStore, createPublishedStore } from '../../../../test/factories/stores.ts';
+import {
+  createDraftStore,
+  createPublishedStore,
+  createUnclaimedStore,
+  setStoreColumns,
+} from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 
 async function fetchSharePage(store, headers = {}) {
@@ -17,6 +22,18 @@ describe('store share page', () => {
 
     expect(html).toContain('<meta property="og:title" content="بيت الياسمين" />');
     expect(html).toContain(`<meta property="og:image" content="${store.coverUrl}" />`);
+  });
+
+  it.each([
+    ['openstreetmap', true],
+    ['operator', false],
+  ])('credits OpenStreetMap for the source %s: %s', async (source, expectsCredit) => {
+    const store = await createUnclaimedStore();
+    await setStoreColumns(store, { source });
+
+    const { html } = await fetchSharePage(store);
+
+    expect(html.includes('© OpenStreetMap contributors')).toBe(expectsCredit);
   });
 
   it('links into the app', async () => {

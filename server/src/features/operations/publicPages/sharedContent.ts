@@ -19,6 +19,7 @@ export interface SharedContent {
   phone?: string | null;
   videoId?: string | null;
   isEndedOffer?: boolean;
+  storeSource?: Store['source'];
 }
 
 /** Throws `not_found` for content that `context.user` cannot see. */
@@ -43,7 +44,15 @@ export const CONTENT_LOADERS: Record<string, ContentLoader> = {
   stores: async (context, storeId) => {
     const store = await getStore(context, storeId);
     const { name, address, description, coverUrl, phone } = store;
-    return { title: name, subtitle: address, description, coverUrl, phone, ...getDestination(store) };
+    return {
+      title: name,
+      subtitle: address,
+      description,
+      coverUrl,
+      phone,
+      storeSource: store.source,
+      ...getDestination(store),
+    };
   },
   items: async (context, itemId, strings) => {
     const item = await getItem(context, itemId);
@@ -60,6 +69,7 @@ export const CONTENT_LOADERS: Record<string, ContentLoader> = {
       description: address,
       coverUrl,
       ...getDestination(store),
+      storeSource: store.source,
       isEndedOffer: state === 'ended',
     };
   },

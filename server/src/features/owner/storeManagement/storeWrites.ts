@@ -14,6 +14,7 @@ import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
 import { computeFactSources, getActorSource } from './factSources.ts';
 import { computeStoreColumns } from './storeColumns.ts';
 import { eraseLocationHistory, recordStoreChange } from './storeHistory.ts';
+import { decideObsoleteSuggestions } from './suggestionOutcomes.ts';
 
 export interface WriteContext {
   actor: Actor;
@@ -80,6 +81,7 @@ export async function writeStoreColumns(
     await announceRunningOffers(transaction, store.id, context.now);
   }
 
+  await decideObsoleteSuggestions(transaction, store, updatedStore, context.now);
   await recordStoreChange(transaction, context, store, updatedStore);
   return updatedStore;
 }

@@ -28,7 +28,7 @@ export const privacy: LegalDocument = {
           'A token for each device that receives notifications and, if you sign in with Apple, one that lets us revoke that sign-in when you delete your account.',
           'Your stores, items, offers and photos. Location and camera details are removed from photos.',
           'Your requests to own a store. Only administrators see the phone number and the note, which are deleted after the decision.',
-          'Your reviews, vouchers, favourites, notifications and blocked users.',
+          'Your reviews, suggested places and edits, vouchers, favourites, notifications and blocked users.',
           'Your coin transactions and promotions. Apple or Google takes the payment, and we never see your card.',
         ],
       },
@@ -36,6 +36,7 @@ export const privacy: LegalDocument = {
         heading: 'What others see',
         entries: [
           'Your published stores are public, and so are your reviews, with your name. A store’s owner sees your name when checking your voucher.',
+          'A store’s owner sees the edit that you suggest, but not who sent it. An accepted suggestion becomes part of the directory, without your name.',
           'Only our administrators see your e-mail address, reports and feedback.',
         ],
       },
@@ -86,7 +87,7 @@ export const privacy: LegalDocument = {
           'رمز لكل جهاز يستقبل الإشعارات، وإن دخلت عبر Apple فرمز نلغي به هذا الربط عند حذف حسابك.',
           'متاجرك ومنتجاتك وعروضك وصورك. ونزيل من الصور بيانات الموقع والكاميرا.',
           'طلباتك لملكية المتاجر. لا ترى رقم الهاتف والملاحظة إلا الإدارة، ويُحذفان بعد البتّ في الطلب.',
-          'تقييماتك وقسائمك ومفضلتك وإشعاراتك ومن حظرتهم.',
+          'تقييماتك وما اقترحته من أماكن وتعديلات، وقسائمك ومفضلتك وإشعاراتك ومن حظرتهم.',
           'عمليات العملات والترويج. تتولّى Apple أو Google الدفع، ولا نطّلع على بطاقتك أبدًا.',
         ],
       },
@@ -94,6 +95,7 @@ export const privacy: LegalDocument = {
         heading: 'ما يراه الآخرون',
         entries: [
           'متاجرك المنشورة ظاهرة للجميع، وكذلك تقييماتك مع اسمك. ويرى صاحب المتجر اسمك عندما يتحقّق من قسيمتك.',
+          'يرى صاحب المتجر التعديل الذي تقترحه ولا يعرف من أرسله. ويصبح الاقتراح المقبول جزءًا من الدليل من دون اسمك.',
           'لا يطّلع على بريدك وبلاغاتك وملاحظاتك إلا المشرفون لدينا.',
         ],
       },

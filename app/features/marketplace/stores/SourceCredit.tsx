@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+
+import { isolateLtr } from '../../../i18n/bidi';
+import type { Schemas } from '../../../services/api/apiTypes';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+
+/** The ODbL requires it wherever a listing from OpenStreetMap is shown. It is the same in every language. */
+export const OPENSTREETMAP_CREDIT = isolateLtr('© OpenStreetMap contributors');
+
+interface SourceCreditProps {
+  stores: { source: Schemas['StoreSource'] }[] | undefined;
+  /** The credit has the screen's horizontal gutter unless this overrides it. */
+  style?: StyleProp<TextStyle>;
+}
+
+export function hasOpenStreetMapStore(stores: SourceCreditProps['stores'] = []): boolean {
+  return stores.some(store => store.source === 'openstreetmap');
+}
+
+/** Renders nothing unless one of `stores` is from OpenStreetMap. */
+export function SourceCredit({ stores, style }: SourceCreditProps): ReactElement | null {
+  if (!hasOpenStreetMapStore(stores)) {
+    return null;
+  }
+  return (
+    <Text variant="labelSmall" weight="regular" color="textSecondary" style={[styles.credit, style]}>
+      {OPENSTREETMAP_CREDIT}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { alignSelf: 'flex-end', paddingHorizontal: spacing.lg },
+});

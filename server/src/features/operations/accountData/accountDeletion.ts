@@ -8,6 +8,7 @@ import { normalizeEmail } from '../../../input/emails.ts';
 import { enqueueJob } from '../../../jobs/job.ts';
 import { withdrawIssuedClaims } from '../../marketplace/claims/openClaims.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
+import { buildClientEmailKey } from '../../platform/auth/codeAttempts.ts';
 import { removeIdentities } from '../../platform/auth/identityRemoval.ts';
 import { clearFailedSignIns } from '../../platform/auth/sessions.ts';
 import { mediaDeletionJob } from '../../platform/media/mediaDeletion.ts';
@@ -52,8 +53,8 @@ async function cancelUserJobs(transaction: DatabaseTransaction, userId: string):
 }
 
 /** Deletes the counter of `key` under every rate limit. */
-async function deleteRateLimitCounters(transaction: DatabaseTransaction, key: string): Promise<void> {
-  await transaction
+async function deleteRateLimitCounters(database: Database, key: string): Promise<void> {
+  await database
     .deleteFrom('rateLimits')
     .where('key', 'like', `%:${computeSha256(key)}`)
     .execute();
@@ -93,6 +94,9 @@ async function deleteAccount(
 export async function deleteOwnAccount(context: MemberContext): Promise<void> {
   await clearFailedSignIns(context, context.user.email);
   await deleteAccount(context.database, context.user, context.now);
+  if (context.user.emailVerified) {
+    await deleteRateLimitCounters(context.database, buildClientEmailKey(context, context.user.email));
+  }
 }
 
 /** For a request that reaches the operator by e-mail. */

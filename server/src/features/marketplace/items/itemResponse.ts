@@ -10,7 +10,7 @@ import type { Item } from './schemas.ts';
 /** The scale of `items.unit_price`. */
 const UNIT_PRICE_DIGIT_COUNT = 6;
 
-export function toUnitPrice(item: Pick<ItemRow, 'unitPrice' | 'unitPriceUnit' | 'currency'>): Item['unitPrice'] {
+function toUnitPrice(item: Pick<ItemRow, 'unitPrice' | 'unitPriceUnit' | 'currency'>): Item['unitPrice'] {
   if (item.unitPrice === null || item.unitPriceUnit === null) {
     return null;
   }

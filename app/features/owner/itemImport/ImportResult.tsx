@@ -3,7 +3,6 @@ import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
-import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states/EmptyState';
@@ -11,16 +10,13 @@ import { countRows, formatCount, type ItemImport } from './itemImport';
 import { UploadErrorNotice } from './UploadErrorNotice';
 import type { ImportUpload } from './useImportUpload';
 
-/** Also a failed import can have written items. */
 function ImportResult(stateProps: ComponentProps<typeof EmptyState>): ReactElement {
   const { t } = useTranslation();
-  const invalidateItems = useInvalidateQueries('item');
   const { title } = stateProps;
 
   useEffect(() => {
-    invalidateItems();
     AccessibilityInfo.announceForAccessibility(title);
-  }, [invalidateItems, title]);
+  }, [title]);
 
   return (
     <Screen title={t('itemImport.title')}>

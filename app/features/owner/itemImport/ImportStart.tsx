@@ -37,7 +37,6 @@ export function ImportStart({ storeId, upload }: { storeId: string; upload: Impo
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState
           illustration="package"
-          isCompact
           title={t('itemImport.start.title')}
           message={t('itemImport.start.message')}
         />

@@ -10,6 +10,9 @@ export function ItemImportScreen({ route }: StackScreenProps<'ItemImport'>): Rea
   const { storeId } = route.params;
   const upload = useImportUpload(storeId);
 
+  if (upload.progress === 1) {
+    return <ImportProgress step="analyzing" fraction={0} />;
+  }
   if (upload.progress !== null) {
     return <ImportProgress step="uploading" fraction={upload.progress} />;
   }

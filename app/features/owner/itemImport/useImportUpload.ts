@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useApi } from '../../../services/api/apiClient';
 import type { Schemas } from '../../../services/api/apiTypes';
+import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { usePrimeQuery } from '../../../services/api/queries';
 import type { PickedFile } from '../../../services/device/filePicker/filePicker';
 import { useServices } from '../../../services/services';
@@ -31,6 +32,7 @@ export function useImportUpload(storeId: string): ImportUpload {
   const api = useApi();
   const { filePicker } = useServices();
   const primeQuery = usePrimeQuery();
+  const invalidateItems = useInvalidateQueries('item');
   const [upload, setUpload] = useState<{ file: PickedFile; importId: string }>();
   const [progress, setProgress] = useState(0);
 
@@ -61,14 +63,15 @@ export function useImportUpload(storeId: string): ImportUpload {
     onSuccess: file => file && uploadMutation.mutate({ file }),
   });
 
-  // Discards a preview that was left or replaced. The server keeps a confirmed import, and prunes what this misses.
+  // Discards a preview that was left or replaced. The server keeps a confirmed import, which has changed items.
   useEffect(
     () => () => {
       if (upload) {
         api.delete('/item-imports/{id}', { path: { id: upload.importId } }).catch(noop);
+        invalidateItems();
       }
     },
-    [api, upload],
+    [api, invalidateItems, upload],
   );
 
   return {

@@ -62,14 +62,19 @@ function ProblemSummary({ row, problem }: { row: ImportRow; problem: Schemas['Fi
 }
 
 function ItemSummary({ row }: { row: ImportRow }): ReactElement {
+  const { t } = useTranslation();
   const { formatItemPrice } = usePriceText();
   const { values, price, previousPrice } = row.fields;
 
   return (
     <>
-      <Text weight="medium" numberOfLines={2} style={styles.texts}>
-        {values.title || '–'}
-      </Text>
+      <View accessible style={styles.texts}>
+        <Text weight="medium" numberOfLines={2}>{values.title || '–'}</Text>
+        <MetaRow>
+          {row.outcome === 'changed' && !previousPrice && t('itemImport.detailsChange')}
+          {values.section}
+        </MetaRow>
+      </View>
       <View style={styles.prices}>
         {price && <Text variant="label">{formatItemPrice(price)}</Text>}
         {previousPrice && (

@@ -182,6 +182,12 @@ describe('a later import', () => {
     expect((await uploadFile('Name,Price\nRice,5\nTea,ask')).missingCount).toBe(1);
   });
 
+  it('updates an item whose title is also that of a heading without a price', async () => {
+    await createItem(owner, store, { title: 'Tea' });
+
+    expect((await uploadFile('Name,Price\nTea,\nTea,2')).counts).toMatchObject({ invalid: 1, changed: 1 });
+  });
+
   it('makes a missing item available when it returns', async () => {
     await createItem(owner, store, { title: 'Tea' });
     await importFile('Name,Price\nRice,5', { markMissingUnavailable: true });

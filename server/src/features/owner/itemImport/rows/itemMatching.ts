@@ -39,15 +39,14 @@ export function buildSourceKey(identity: Identity): string {
   return JSON.stringify(codes.some(code => code !== '') ? codes : identity.titleKey);
 }
 
-/** Holds for the items that no row of the import matches, apart from the rows `ignoredRowNumbers`. */
-export function buildUnmatchedCondition(importId: string, ignoredRowNumbers: number[] = []): Expression<SqlBool> {
+/** Holds for the items that none of the import's rows with `rowCondition` matches. */
+export function buildUnmatchedCondition(importId: string, rowCondition = sql`true`): Expression<SqlBool> {
   return sql`items.id NOT IN (
-    SELECT target_id FROM import_rows
-    WHERE import_id = ${importId} AND target_id IS NOT NULL AND row_number <> ALL(${ignoredRowNumbers})
+    SELECT target_id FROM import_rows WHERE import_id = ${importId} AND target_id IS NOT NULL AND ${rowCondition}
   )`;
 }
 
-/** Lists the items that share a code or the title with one of `rows`, and that no other row matches. */
+/** Lists the items that share a code or the title with one of `rows`, and that no other valid row matches. */
 export function listCandidates(
   database: Database,
   record: ItemImportRecord,
@@ -60,7 +59,7 @@ export function listCandidates(
     .selectFrom('items')
     .select([...ITEM_COLUMNS, 'isMissingFromImport', titleKey.as('titleKey')])
     .where('storeId', '=', record.storeId)
-    .where(buildUnmatchedCondition(record.id, rowNumbers))
+    .where(buildUnmatchedCondition(record.id, sql`outcome <> 'invalid' AND row_number <> ALL(${rowNumbers})`))
     .where(
       sql<SqlBool>`(
         ltrim(barcode, '0') = ANY(${codes.map(([barcode]) => barcode)})

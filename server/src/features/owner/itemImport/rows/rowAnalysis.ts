@@ -101,7 +101,7 @@ async function listUsedKeys(database: Database, importId: string, rows: Identifi
   return new Set(otherRows.map(row => row.sourceKey));
 }
 
-/** Compares `sourceRows` with the store's items and the import's other rows. An item matches at most one row. */
+/** Compares `sourceRows` with the store's items and the import's other rows. An item matches at most one valid row. */
 export async function analyzeRows(
   database: Database,
   record: ItemImportRecord,
@@ -119,8 +119,10 @@ export async function analyzeRows(
       return { row: buildRow(row, 'skipped') };
     }
     const analysis = analyzeRow(row, listBestMatches(row, candidates), usedKeys);
-    usedKeys.add(analysis.row.sourceKey);
-    candidates = candidates.filter(candidate => candidate.id !== analysis.row.targetId);
+    if (analysis.row.outcome !== 'invalid') {
+      usedKeys.add(analysis.row.sourceKey);
+      candidates = candidates.filter(candidate => candidate.id !== analysis.row.targetId);
+    }
     return analysis;
   });
 }

@@ -69,9 +69,12 @@ function ItemSummary({ row }: { row: ImportRow }): ReactElement {
   return (
     <>
       <View accessible style={styles.texts}>
-        <Text weight="medium" numberOfLines={2}>{values.title || '–'}</Text>
+        <Text weight="medium" numberOfLines={2}>
+          {values.title || '–'}
+        </Text>
         <MetaRow>
           {row.outcome === 'changed' && !previousPrice && t('itemImport.detailsChange')}
+          {values.size}
           {values.section}
         </MetaRow>
       </View>

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import { ApiError } from '../../../../http/apiError.ts';
 import type { HeaderAliases } from './columnMapping.ts';
+import { assertWithinRowLimit } from './fileContent.ts';
 import { findHeader, HEADER_SEARCH_ROW_COUNT } from './headerRow.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -27,13 +28,21 @@ function removeSpacesAroundQuotedCells(text: string, delimiter: string): string 
 export function parseCsv(fileText: string, headerAliases: HeaderAliases): string[][] {
   const text = fileText.replaceAll(/\r+\n|\r/g, '\n');
   const delimiter = chooseDelimiter(text, headerAliases);
-  const { data, errors } = Papa.parse<string[]>(removeSpacesAroundQuotedCells(text, delimiter), { delimiter });
+  const rows: string[][] = [];
+  let nonEmptyRowCount = 0;
 
-  // After an unbalanced quote, the following rows would be read as one cell.
-  const [error] = errors;
-  if (error) {
-    const rowNumber = (error.row ?? 0) + 1;
-    throw new ApiError('file_quote_invalid', `Row ${rowNumber} of file has an unbalanced quote`, { rowNumber });
-  }
-  return data;
+  Papa.parse<string[]>(removeSpacesAroundQuotedCells(text, delimiter), {
+    delimiter,
+    step({ data: cells, errors }) {
+      const rowNumber = rows.push(cells);
+      // After an unbalanced quote, the following rows would be read as one cell.
+      if (errors.length > 0) {
+        throw new ApiError('file_quote_invalid', `Row ${rowNumber} of file has an unbalanced quote`, { rowNumber });
+      }
+      nonEmptyRowCount += cells.some(cell => cell.trim() !== '') ? 1 : 0;
+      // Stops before millions of short rows fill the heap.
+      assertWithinRowLimit(nonEmptyRowCount - HEADER_SEARCH_ROW_COUNT);
+    },
+  });
+  return rows;
 }

@@ -21,14 +21,18 @@ export interface FileContent {
   rowBatches: string[];
 }
 
+export function assertWithinRowLimit(rowCount: number): void {
+  if (rowCount > MAX_ROW_COUNT) {
+    throw new ApiError('file_too_many_rows', `file has more than ${MAX_ROW_COUNT} rows`);
+  }
+}
+
 /** Throws unless the number of `rows` is within the limits. */
 export function serializeRows(rows: unknown[]): Pick<FileContent, 'rowCount' | 'rowBatches'> {
   if (rows.length === 0) {
     throw new ApiError('file_empty', 'file has no data rows');
   }
-  if (rows.length > MAX_ROW_COUNT) {
-    throw new ApiError('file_too_many_rows', `file has more than ${MAX_ROW_COUNT} rows`);
-  }
+  assertWithinRowLimit(rows.length);
   const rowBatches = splitIntoBatches(rows, ROW_BATCH_SIZE).map(batch => JSON.stringify(batch));
   return { rowCount: rows.length, rowBatches };
 }

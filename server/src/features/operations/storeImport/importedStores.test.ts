@@ -4,6 +4,8 @@ import { createAdmin, postAdminAction } from '../../../../test/factories/admins.
 import { buildNode, listStoreRows, postImportAction, runImport } from '../../../../test/factories/storeImports.ts';
 import { createOwnershipRequest, postAsAdmin } from '../../../../test/factories/storeRequests.ts';
 import { createUnclaimedStore, editStoreAs, setStoreColumns } from '../../../../test/factories/stores.ts';
+import { createEditSuggestion } from '../../../../test/factories/suggestions.ts';
+import { createVisit } from '../../../../test/factories/visits.ts';
 
 vi.mock('../../platform/imports/files/readerProcess.ts', () => import('../../../../test/inProcessReader.ts'));
 
@@ -79,6 +81,7 @@ describe('an undo', () => {
   it.each([
     ['edited', () => editAsAdmin({ address: 'Sonnenallee 2' })],
     ['rated', () => admin.api.post('/ratings').send({ targetType: 'store', targetId: store.id, stars: 5 })],
+    ['suggested an edit to', () => createEditSuggestion(store)],
     ['requested', () => createOwnershipRequest(store)],
     [
       'merged another into',
@@ -89,6 +92,12 @@ describe('an undo', () => {
     await useStore();
 
     expect(await postImportAction(admin, firstImport, 'undo')).toMatchObject({ retainedCount: 1 });
+  });
+
+  it('deletes a store that was only viewed', async () => {
+    await createVisit(store);
+
+    expect(await postImportAction(admin, firstImport, 'undo')).toMatchObject({ retainedCount: 0 });
   });
 
   it('restores the changed values that nobody has edited since', async () => {

@@ -8,8 +8,8 @@ import { HEADER_ALIASES } from './list/listColumns.ts';
 import { analyzeRows } from './rowAnalysis.ts';
 import { applyRows } from './rowWriting.ts';
 
-/** A line that starts with a brace. It also matches after a byte order mark, and in UTF-16. */
-const JSON_START_PATTERN = /^[^\w"]*\{/m;
+/** A line that starts an object or an array. It also matches after a byte order mark, and in UTF-16. */
+const JSON_START_PATTERN = /^[^\w"]*(?:\{|\[\s*")/m;
 
 export function readStoreFile(file: Buffer, encoding?: string | null): Promise<FileContent> {
   return JSON_START_PATTERN.test(file.toString('latin1', 0, 100))

@@ -110,8 +110,10 @@ export async function placeStore(context: MemberContext, id: string, coordinates
       throw createFieldError('coordinates', 'already_listed', `Store ${duplicate.id} has this name at coordinates`);
     }
 
-    const storesWithId = await findStoresBySourceId(transaction, entry.source, [entry.sourceId]);
-    const sourceId = storesWithId.size > 0 ? deriveSourceId(fields) : entry.sourceId;
+    // A store of another list can have taken the entry's id.
+    const sourceIds = [entry.sourceId, deriveSourceId(fields)];
+    const storesBySourceId = await findStoresBySourceId(transaction, entry.source, sourceIds);
+    const sourceId = sourceIds.find(candidateId => !storesBySourceId.has(candidateId));
     const draft = await insertStore(
       transaction,
       context,

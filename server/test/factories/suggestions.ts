@@ -1,7 +1,7 @@
 import { BERLIN } from './stores.ts';
 import { createUser } from './users.ts';
 
-export const PHONE_EDIT = { kind: 'phone', phone: '030 23125290' };
+const PHONE_EDIT = { kind: 'phone', phone: '030 23125290' };
 export const NEW_STORE = { name: 'Bab Touma Roastery', category: 'grocery', ...BERLIN };
 
 export function postEdit(member, store, edit = PHONE_EDIT) {

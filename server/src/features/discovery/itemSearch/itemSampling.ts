@@ -10,6 +10,9 @@ import { buildSortKeyRow, getPriceLimits, selectSortKey, SORT_KEY_COLUMNS } from
 
 export const FIRST_SAMPLE_SIZE = 400;
 const SAMPLE_GROWTH = 4;
+/** GIN collects every index entry of an area before it returns a row, so a sample of this area is tried first. */
+const INNER_RADIUS_KM = 3;
+const MIN_INNER_GROUP_SIZE = 20;
 /** Keeps an item inside a radius that is computed from its own chord, despite rounding. */
 const RADIUS_MARGIN_KM = 0.001;
 
@@ -67,13 +70,24 @@ async function readSample(
   return rows[0] as Sample;
 }
 
+/** Returns the key that ends a page of the matches within INNER_RADIUS_KM. Promoted items are too few to need it. */
+async function findInnerLastKey(database: Database, query: TierQuery): Promise<SortKey | undefined> {
+  if (query.tier === 'promoted' || query.criteria.radius <= INNER_RADIUS_KM) {
+    return undefined;
+  }
+  const criteria = { ...query.criteria, radius: INNER_RADIUS_KM };
+  const { matches } = await readSample(database, { ...query, criteria }, FIRST_SAMPLE_SIZE);
+  return matches[query.count - 1];
+}
+
 /**
  * Returns the first `count` matches of one tier that follow `after`. GIN returns rows in no order, but the last of the
  * best `count` rows in any sample bounds the result. So each sample narrows the next, until one holds all that remain.
  */
 export async function findTierItems(database: Database, query: TierQuery): Promise<SortKey[]> {
-  let sampleSize = FIRST_SAMPLE_SIZE;
-  let sample = await readSample(database, query, sampleSize);
+  const innerKey = await findInnerLastKey(database, query);
+  let sampleSize = innerKey ? FIRST_SAMPLE_SIZE * SAMPLE_GROWTH : FIRST_SAMPLE_SIZE;
+  let sample = await readSample(database, query, sampleSize, innerKey);
   while (sample.rowCount === sampleSize) {
     sampleSize *= SAMPLE_GROWTH;
     sample = await readSample(database, query, sampleSize, sample.matches[query.count - 1]);
@@ -81,14 +95,26 @@ export async function findTierItems(database: Database, query: TierQuery): Promi
   return sample.matches;
 }
 
-/** Returns the most frequent price group in a sample of the matches, or `undefined` when nothing matches. */
-export async function findFirstGroup(database: Database, criteria: ItemCriteria): Promise<PriceGroup | undefined> {
+async function findMostFrequentGroup(
+  database: Database,
+  criteria: ItemCriteria,
+  minItemCount: number,
+): Promise<PriceGroup | undefined> {
   const { rows } = await sql<PriceGroup>`
     SELECT currency, mode() WITHIN GROUP (ORDER BY unit_price_unit) FILTER (WHERE unit_price IS NOT NULL) AS unit
     FROM (SELECT * FROM items WHERE ${buildItemCondition(criteria)} LIMIT ${FIRST_SAMPLE_SIZE}) AS items
-    GROUP BY currency
+    GROUP BY currency HAVING count(*) >= ${minItemCount}
     ORDER BY count(*) FILTER (WHERE price_kind <> 'on_request') DESC,
       min(${buildChord('items.storePosition', criteria)}), currency
     LIMIT 1`.execute(database);
   return rows[0];
+}
+
+/** Returns the most frequent price group in a sample of the matches, or `undefined` when nothing matches. */
+export async function findFirstGroup(database: Database, criteria: ItemCriteria): Promise<PriceGroup | undefined> {
+  const innerGroup =
+    criteria.radius > INNER_RADIUS_KM
+      ? await findMostFrequentGroup(database, { ...criteria, radius: INNER_RADIUS_KM }, MIN_INNER_GROUP_SIZE)
+      : undefined;
+  return innerGroup ?? findMostFrequentGroup(database, criteria, 1);
 }

@@ -105,6 +105,13 @@ describe('sort=price', () => {
     expect(await listValues('priceKind', { sort })).toEqual(['fixed', 'from', 'on_request']);
   });
 
+  it('finds a cheaper item beyond a page of nearer ones', async () => {
+    await insertGrocery([{ price: 5 }, { price: 6 }, { price: 7 }]);
+    await insertGrocery([{ price: 5.5 }], { distanceKm: 4.9 });
+
+    expect(await listValues('price', { sort, limit: 2 })).toEqual([5, 5.5]);
+  });
+
   it('sorts each currency apart, the most frequent first', async () => {
     await insertGrocery([{ price: 2 }, { price: 20 }]);
     await insertGrocery([30, 1, 10].map(price => ({ price, currency: 'PLN' })));

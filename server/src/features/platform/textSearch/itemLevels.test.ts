@@ -17,6 +17,7 @@ describe('the text of GET /items', () => {
   it.each([
     ["another dialect's word", 'صابون مواعين', 'سائل جلي ليمون', 'صابون غار'],
     ['German', 'Sonnenblumenöl', 'زيت دوار الشمس', 'زيت ذرة'],
+    ['a German compound with a short last part', 'Vanilleeis', 'بوظة فانيلا', 'بوظة فستق'],
     ['French', 'fromage râpé', 'موزاريلا مبروشة', 'جبنة شرائح'],
     ['a colour in another language', 'roter Kohl', 'ملفوف أحمر', 'ملفوف أبيض'],
     ['a listed brand', 'Pepsi', 'بيبسي ماكس', 'كوكاكولا'],

@@ -3,6 +3,8 @@ const MIN_PART_LENGTH = 4;
 const MIN_SOLE_KNOWN_PART_LENGTH = 6;
 /** A single digit can be an Arabizi letter, as in 7alla2. */
 const NUMBERED_WORD_PATTERN = /^([a-z]+)(\d{2,})$/;
+/** The German last parts that are shorter than MIN_PART_LENGTH: Walnussöl, Ingwertee, Vanilleeis. */
+const SHORT_LAST_PART_PATTERN = /^(.{4,})(oe?l|tee|eis)$/;
 
 /**
  * Splits a German, Dutch or Swedish compound in two: Handyreparatur, Hochzeitstorte. A split into two known words is
@@ -15,6 +17,11 @@ export function splitCompound(word: string, isKnownWord: (part: string) => boole
   }
   if (!/^[a-z]{8,}$/.test(word) || isKnownWord(word)) {
     return [word];
+  }
+
+  const shortSplit = SHORT_LAST_PART_PATTERN.exec(word)?.slice(1);
+  if (shortSplit?.every(isKnownWord)) {
+    return shortSplit;
   }
 
   let partlyKnownSplit: string[] | undefined;

@@ -6,6 +6,7 @@ export const freshFoodGroups = `
   بطاطا, بطاطة, بطاط | potato, potatoes, patate, erdäpfel
   (خيار), قثاء, مقتي | cucumber, khyar, khiar
   بامية, كناوية | okra, okraschoten, ladies fingers
+  نعناع, ليقامة | mint, peppermint, pfefferminz, pfefferminze
   ثوم, ثومة, (تومة) | garlic, ail, toum
   بقدونس, مقدونس | parsley, ba2dounes
   كزبرة, كسبرة, قصبر, كسبر | coriander, cilantro
@@ -107,7 +108,8 @@ export const freshFoodGroups = `
   ماكريل, مكاريل, إسقمري | mackerel, makrele, maquereau
   أصابع سمك | fish fingers, fischstäbchen
   بلح البحر | mussels, muscheln, moules
-بطاطا مقلية, أصابع بطاطا, بطاطا أصابع | fries
+بطاطا مقلية, أصابع بطاطا, بطاطا أصابع, بطاطا مجمدة, بطاطا مفرزة, بطاطس مجمدة | fries
+ورق عنب, دوالي, ورق دوالي | vine leaves
 بقالة | grocery
   توفو | tofu
   عجينة, (عجين) | dough, teig

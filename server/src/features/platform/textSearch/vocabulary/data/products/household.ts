@@ -23,6 +23,7 @@ export const householdGroups = `
       ديتول | dettol
     منظف أرضيات, سائل أرضيات, معطر أرضيات | floor cleaner, bodenreiniger, nettoyant sol
     منظف زجاج, ملمع زجاج | glass cleaner, glasreiniger, nettoyant vitres
+    مزيل دهون, مزيل شحوم | degreaser, fettlöser, dégraissant
     أجاكس, اجكس | ajax
     هاربيك, هاربك | harpic
   معطر جو, ملطف جو, (معطر), معطر غرف | air freshener, lufterfrischer, raumspray, raumduft, désodorisant
@@ -32,18 +33,23 @@ export const householdGroups = `
   ممسحة, مماسح, قشاطة, (مساحة), شرشوبة, جفاف أرض | mop, squeegee, wischmopp, wischer, serpillière
   مقشة, (مكنسة), (مكانس) | broom, besen, balai
   قفازات, كفوف, جوانتي, كفات | gloves, handschuhe, gants
-  محارم, مناديل, محرمة, منديل, مناديل ورقية, كلينكس, كلينيكس | tissues, napkins, taschentücher, servietten, tücher, mouchoirs, kleenex, ma7arem
+  محارم, مناديل, محرمة, منديل, مناديل ورقية, كلينكس, كلينيكس, مناديل ورق, محارم ورق | tissues, napkins, taschentücher, servietten, tücher, mouchoirs, kleenex, ma7arem
     ورق تواليت, محارم تواليت, ورق حمام, مناديل حمام, مناديل تواليت, محارم حمام | toilet paper, toilet roll, toilettenpapier, klopapier, papier toilette, papier hygiénique
     ورق مطبخ, محارم مطبخ, مناديل مطبخ, بشاكير ورق | kitchen roll, paper towels, kitchen towels, küchenrolle, küchenpapier, essuie tout, sopalin
     محارم مبللة, مناديل مبللة, محارم معطرة, مناديل معطرة, فوط مبللة, وايبس | wet wipes, wipes, feuchttücher, lingettes
   أكياس زبالة, كياس زبالة, أكياس نفايات, أكياس قمامة, كيس زبالة, كيس نفايات | bin bags, garbage bags, trash bags, müllbeutel, müllsäcke, mülltüten, sacs poubelle, sac poubelle
-  قصدير, ورق ألمنيوم, ورق ألومنيوم, ورق قصدير, فويل, رول ألمنيوم | aluminium foil, aluminum foil, tin foil, foil, alufolie, aluminiumfolie, papier aluminium, papier alu
+  قصدير, ورق ألمنيوم, ورق ألومنيوم, ورق قصدير, فويل, ورق فويل, ورق سلفان, ورق سيلوفان, رول ألمنيوم | aluminium foil, aluminum foil, tin foil, foil, alufolie, aluminiumfolie, papier aluminium, papier alu
   نايلون لاصق, نايلون تغليف, ورق نايلون, بلاستيك تغليف | cling film, plastic wrap, frischhaltefolie, film alimentaire
   ورق زبدة, ورق خبز, ورق فرن | baking paper, parchment paper, backpapier, papier cuisson, papier sulfurisé
   كاسات, (أكواب), كبايات, كوبايات, (كاسة), (كيسان) | cups, (cup), becher, gobelets
   (صحون), (أطباق), (مواعين) | plates, (teller), (assiettes)
   ملاعق, معالق, ملعقة, معلقة, خواشيق | spoons, löffel, cuillères
   (شوك), شوكات | forks, gabeln, fourchettes
+  شلمونات, شفاطات, مصاصات عصير | straws, strohhalme, pailles
+  ملاقط غسيل, مشابك غسيل | clothes pegs, wäscheklammern, pinces à linge
+  سلك جلي, سلكة, سلك مواعين, خريس | steel wool, stahlwolle, paille de fer
+  سطل, جردل, دلو | bucket, eimer, seau
+  مشط, أمشاط | comb, kamm, peigne
   نكاشات أسنان, عيدان أسنان, خلة أسنان | toothpicks, zahnstocher, cure dents
   شمع, شموع, شمعة | candle, kerze, bougie
   ولاعة, قداحة, ولاعات, قداحات, بريكة | lighter, feuerzeug, briquet

@@ -25,6 +25,7 @@ export const pantryGroups = `
   بيكنج باودر, بيكنج بودر, باكنج باودر, بكنج باودر, بيكنغ باودر, باكينج باودر, بيكن باودر, خميرة كيميائية, خميرة الحلويات | baking powder, backpulver, levure chimique
   كربونة, كربونات, بيكربونات, بيكنج صودا, صودا الخبز | baking soda, natron, bicarbonate
   فانيلا, فانيليا, فانيل, فنيلا, فانيلة, فانيللا | vanilla, vanille
+  صبغة طعام, ملون طعام, ألوان طعام | food colouring, food coloring, lebensmittelfarbe, colorant alimentaire
   جيلي, جيلو, جلو | jelly, jello, götterspeise, wackelpudding, gelée
   معكرونة, مكرونه, معكروني, مقارونية | pasta, makkaroni, makarona, ma3karona, teigwaren
     سباغيتي, سباجيتي, اسباجتي, سباجتي, سبجتي, سبكتي, سباغتي, سباكيتي, اسباغيتي, سبغيتي | spaghetti, spagetti
@@ -39,6 +40,7 @@ export const pantryGroups = `
     فاصوليا حمراء, فاصولياء حمراء, فاصوليا حمرا | kidney beans, red beans, kidneybohnen, haricots rouges
     فاصوليا خضراء, فاصولياء خضراء, فاصوليا خضرا | green beans, grüne bohnen, haricots verts
   (فول), (باقلاء), (باجلا), (فول مدمس) | fava beans, broad beans, saubohnen, ackerbohnen, dicke bohnen, fèves, (foul), (ful)
+  حمص حب, نخي, (لبلبي) | chickpea, garbanzo
   صويا, صوجا | soy, soya, soja
   زيت | oil, speiseöl, cooking oil, zayt
     زيت ذرة | corn oil, maisöl, maiskeimöl, huile de maïs

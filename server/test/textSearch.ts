@@ -3,9 +3,12 @@ import { visitorApi } from './apiClient.ts';
 import { BERLIN } from './factories/stores.ts';
 import { database } from './testServer.ts';
 
-export function insertIndexedItem(store, title) {
+export function insertIndexedItem(store, title, columns = {}) {
   return database.transaction().execute(async transaction => {
-    await transaction.insertInto('items').values({ storeId: store.id, title, price: 5, currency: 'EUR' }).execute();
+    await transaction
+      .insertInto('items')
+      .values({ storeId: store.id, title, price: 5, currency: 'EUR', ...columns })
+      .execute();
     await indexStoreText(transaction, store.id);
   });
 }

@@ -34,6 +34,22 @@ describe('GET /landmarks', () => {
     expect(data[0].isGuideArabic).toBe(expectedValue);
   });
 
+  it.each([
+    ['برج إيفل', ['برج إيفل']],
+    ['وين برج ايفل في باريس', ['برج إيفل']],
+    ['Eiffel Tower', ['برج إيفل']],
+    ['مسجد', ['مسجد باريس الكبير']],
+    ['Moschee', ['مسجد باريس الكبير']],
+    ['شاورما', []],
+  ])('filters by the name %s', async (q, expectedNames) => {
+    await createLandmark({ name: 'برج إيفل' });
+    await createLandmark({ name: 'مسجد باريس الكبير' });
+
+    const { data } = await listLandmarks({ q });
+
+    expect(data.map(landmark => landmark.name)).toEqual(expectedNames);
+  });
+
   it('gives the haversine distance', async () => {
     await createLandmark({ lat: 51, lng: 10 });
 

@@ -7,6 +7,7 @@ import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { detectTextDirection } from '../../../textDirection.ts';
 import { buildChord, convertChordToKm, buildRadiusCondition } from '../../discovery/storeSearch/distance.ts';
 import { buildCoverUrls, buildPhotoUrls } from '../../platform/media/mediaUrls.ts';
+import { findLandmarkIdsByName } from './landmarkNames.ts';
 import type { Landmark, LandmarkSearch, NearbyLandmark } from './schemas.ts';
 
 const SUMMARY_COLUMNS = ['id', 'name', 'photoIds', 'lat', 'lng', 'country'] as const;
@@ -34,7 +35,7 @@ export async function getLandmark({ database, baseUrl }: RequestContext, landmar
 
 export async function listNearestLandmarks(
   { database, baseUrl }: RequestContext,
-  { radius, limit, cursor, ...origin }: LandmarkSearch,
+  { radius, q, limit, cursor, ...origin }: LandmarkSearch,
 ): Promise<Page<NearbyLandmark>> {
   const chord = buildChord('landmarks.position', origin);
 
@@ -46,6 +47,10 @@ export async function listNearestLandmarks(
     .limit(limit + 1);
   if (radius !== undefined) {
     query = query.where(buildRadiusCondition('landmarks.position', { ...origin, radius }));
+  }
+  if (q) {
+    const landmarkIds = await findLandmarkIdsByName(database, origin, q);
+    query = query.where(eb => eb('id', '=', eb.fn.any(eb.val(landmarkIds))));
   }
   if (cursor) {
     query = query.where(sql<SqlBool>`(${chord}, id) > (${cursor.chord}, ${cursor.id})`);

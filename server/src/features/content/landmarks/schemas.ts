@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
 import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts';
-import { searchAreaSchema } from '../../discovery/storeSearch/schemas.ts';
+import { searchAreaSchema, storeFiltersSchema } from '../../discovery/storeSearch/schemas.ts';
 import { coverUrlsShape } from '../../platform/media/schemas.ts';
 
 export const landmarkSearchSchema = searchAreaSchema.extend({
   radius: searchAreaSchema.shape.radius.unwrap().optional(),
+  q: storeFiltersSchema.shape.q.meta({
+    description: 'Only the landmarks whose name has these words, in either script.',
+  }),
   limit: pageLimitSchema,
   cursor: createCursorSchema(z.object({ chord: z.number().nonnegative(), id: z.uuid() })),
 });

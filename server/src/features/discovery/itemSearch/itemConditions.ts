@@ -19,6 +19,8 @@ const MAX_CELL_COUNT = 128;
 /** The filters apply to an item's store, and `tsquery` to the item. */
 export interface ItemCriteria extends SearchCriteria {
   tsquery: string;
+  /** The facts that the text asks of the store. */
+  storeTsquery?: string;
   sort: ItemSort;
   /** The group that a price sort starts with. */
   firstGroup?: PriceGroup;
@@ -78,7 +80,7 @@ export function buildItemCondition(criteria: ItemCriteria, priceLimits?: PriceLi
 /** Holds when the store of a row of `items` is published and passes the filters. It takes one lookup for each row. */
 export function buildStoreCondition(criteria: ItemCriteria): Expression<SqlBool> {
   return sql`(
-    SELECT ${buildCandidateCondition(criteria)} AND ${buildRowFilterCondition({ ...criteria, tsquery: undefined })}
+    SELECT ${buildCandidateCondition(criteria)} AND ${buildRowFilterCondition({ ...criteria, tsquery: criteria.storeTsquery })}
     FROM stores WHERE stores.id = items.store_id
   )`;
 }

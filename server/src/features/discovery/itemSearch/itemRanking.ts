@@ -1,8 +1,12 @@
 import type { Database } from '../../../database/connection.ts';
 import { createPage, type Page } from '../../../http/pagination.ts';
+import { analyzeQuery } from '../../platform/textSearch/analyzer/queries.ts';
+import { listConditionLevels } from '../../platform/textSearch/conditionLevels.ts';
 import { listItemMatchLevels } from '../../platform/textSearch/itemLevels.ts';
 import { addProductLevel } from '../../platform/textSearch/productLevel.ts';
+import { listStoreConditions } from '../../platform/textSearch/queryConditions.ts';
 import { type Tier, TIERS } from '../storeSearch/schemas.ts';
+import { applyLevel } from '../storeSearch/searchLevels.ts';
 import type { ItemCriteria } from './itemConditions.ts';
 import { findFirstGroup, findTierItems } from './itemSampling.ts';
 import type { ItemCursor, ItemSearch, PriceGroup, SortKey } from './schemas.ts';
@@ -56,7 +60,10 @@ export async function rankMatchingItems(
 /** Ranks one page at the strictest match level that has a result inside the radius and filters of `search`. */
 export async function rankItems(database: Database, search: ItemSearch, now: Date): Promise<RankedItemPage> {
   const { q, cursor } = search;
-  const levels = addProductLevel(listItemMatchLevels(database, q)).filter(
+  const query = analyzeQuery(q);
+  const [storeLevel] = listConditionLevels(query, listStoreConditions(query));
+  const { tsquery: storeTsquery, hasOffer, openingTimes } = applyLevel({ ...search, now, queryTime: now }, storeLevel);
+  const levels = addProductLevel(listItemMatchLevels(database, query)).filter(
     ({ name }) => !cursor || name === cursor.levelName,
   );
   const searchedTsqueries = new Set<string>();
@@ -67,7 +74,11 @@ export async function rankItems(database: Database, search: ItemSearch, now: Dat
     }
     searchedTsqueries.add(tsquery);
 
-    const page = await rankMatchingItems(database, { ...search, tsquery, now }, name);
+    const page = await rankMatchingItems(
+      database,
+      { ...search, storeTsquery, hasOffer, openingTimes, tsquery, now },
+      name,
+    );
     if (page.data.length > 0) {
       return { ...page, hasIgnoredWords };
     }

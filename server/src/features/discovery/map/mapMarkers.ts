@@ -28,8 +28,8 @@ async function resolveCriteria({ database, now }: MapContext, search: MapSearch)
   if (!search.q) {
     return criteria;
   }
-  const { data, tsquery } = await rankStores(database, { ...search, limit: 1 }, now);
-  return data.length > 0 ? { ...criteria, tsquery } : null;
+  const page = await rankStores(database, { ...search, limit: 1 }, now);
+  return page.data.length > 0 ? page.criteria : null;
 }
 
 function toClusterMarker(group: StoreGroup): MapMarker {

@@ -19,7 +19,9 @@ export async function findNearestMatch(context: RequestContext, query: NearestMa
   const { database, now } = context;
   const isFiltered = Boolean(query.q) || hasAnyFilter({ ...query, radius: FILTERED_RADIUS_KM, now, queryTime: now });
   const radius = isFiltered ? FILTERED_RADIUS_KM : UNFILTERED_RADIUS_KM;
-  const page = await rankStores(database, { ...query, radius, limit: TIERS.length }, now, findFirstTierMatch);
+  const page = await rankStores(database, { ...query, radius, limit: TIERS.length }, now, {
+    findMatches: findFirstTierMatch,
+  });
 
   const [match] = page.data.toSorted((first, second) => first.chord - second.chord);
   if (!match) {

@@ -1,7 +1,13 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { findNearestMatch } from './nearestMatch.ts';
-import { nearbyStoreSchema, nearestMatchQuerySchema, nearestMatchSchema, storeSearchSchema } from './schemas.ts';
+import {
+  nearbyStoreSchema,
+  nearestMatchQuerySchema,
+  nearestMatchSchema,
+  storePageSchema,
+  storeSearchSchema,
+} from './schemas.ts';
 import { searchServiceAreaStores, searchStores } from './storeSearch.ts';
 
 export const storeSearchRoutes = [
@@ -12,7 +18,7 @@ export const storeSearchRoutes = [
     path: '/stores',
     access: 'public',
     query: storeSearchSchema,
-    response: { status: 200, schema: createPageSchema(nearbyStoreSchema) },
+    response: { status: 200, schema: storePageSchema },
     handleRequest: (context, { query }) => searchStores(context, query),
   }),
   defineRoute({

@@ -7,6 +7,7 @@ import { createTextSchema } from '../../../input/text.ts';
 import { timestampInputSchema } from '../../../input/timestamps.ts';
 import { categorySchema, storeColumnsSchema, storeSchema } from '../../marketplace/stores/schemas.ts';
 import { storeAttributeSchema } from '../../marketplace/stores/storeFacts.ts';
+import { interpretationSchema } from '../../platform/textSearch/interpretation.ts';
 import { matchedItemSchema } from '../../platform/textSearch/matchedItems.ts';
 import { flagFiltersShape } from './flagFilters.ts';
 
@@ -46,6 +47,9 @@ const searchCursorSchema = z.object({
 });
 
 export const storeSearchSchema = storeFiltersSchema.extend({
+  halalUnknown: queryBooleanSchema.optional().meta({
+    description: 'For a `q` that asks for halal: the stores that say neither yes nor no, instead of the halal ones.',
+  }),
   limit: pageLimitSchema,
   cursor: createCursorSchema(searchCursorSchema),
 });
@@ -91,6 +95,13 @@ export const nearestMatchSchema = z
   .object({ store: nearbyStoreSchema.pick({ id: true, lat: true, lng: true, distanceKm: true }).nullable() })
   .meta({ id: 'NearestMatch' });
 
+export const storePageSchema = z.object({
+  data: z.array(nearbyStoreSchema),
+  nextCursor: z.string().nullable(),
+  interpretation: interpretationSchema.optional().meta({ description: 'Present for a search with `q`.' }),
+});
+
+export type StorePage = z.infer<typeof storePageSchema>;
 export type Tier = (typeof TIERS)[number];
 export type StoreFilters = z.infer<typeof storeFiltersSchema>;
 export type SearchCursor = z.infer<typeof searchCursorSchema>;

@@ -3,14 +3,18 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 import type { DB } from '../../../database/tables.js';
 import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
 import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
+import type { ProductQuery } from '../../platform/textSearch/productQueries.ts';
 import { listCoveringCells } from './bounds.ts';
-import { buildRadiusCondition, type SearchArea } from './distance.ts';
+import { buildChord, buildRadiusCondition, convertKmToChord, type SearchArea } from './distance.ts';
 import { buildFlagConditions, buildHalalCondition } from './flagFilters.ts';
+import { buildOpeningTimeCondition, type OpeningTime } from './openingTimes.ts';
 import type { StoreFilters, Tier } from './schemas.ts';
 
 /** The filters of a request, with its text resolved at one match level. */
 export interface SearchCriteria extends Omit<StoreFilters, 'q'> {
   tsquery?: string;
+  products?: ProductQuery[];
+  openingTimes?: OpeningTime[];
   now: Date;
   /** Decides the tiers. It is the same on every page, so that a promotion that ends meanwhile repeats no store. */
   queryTime: Date;
@@ -36,25 +40,32 @@ function buildTextCondition(tsquery: string): Expression<SqlBool> {
   return sql`stores.text_terms @@ ${tsquery}::tsquery`;
 }
 
+export function buildProductCondition(products: ProductQuery[] = []): Expression<SqlBool> | false {
+  return products.length > 0 && sql`has_products(stores.id, ${JSON.stringify(products)})`;
+}
+
 function buildAttributeCondition(attributes: string[]): Expression<SqlBool> {
   return sql`stores.attributes @> ${attributes}`;
 }
 
 /** The part of `criteria` that `buildCandidateCondition` and the search area leave open. */
 export function buildRowFilterCondition(criteria: SearchCriteria): Expression<SqlBool> {
-  const { tsquery, attribute, openAt, now } = criteria;
+  const { tsquery, products, attribute, openAt, openingTimes = [], now } = criteria;
   return combineConditions([
     tsquery && buildTextCondition(tsquery),
     attribute && buildAttributeCondition(attribute),
     openAt && buildOpenCondition(openAt),
+    ...openingTimes.map(openingTime => buildOpeningTimeCondition(openingTime, now)),
     ...buildFlagConditions(criteria, now),
+    buildProductCondition(products),
   ]);
 }
 
 export function hasAnyFilter(criteria: SearchCriteria): boolean {
-  const { tsquery, category, attribute, promoted, openAt, now } = criteria;
+  const { tsquery, category, attribute, promoted, openAt, openingTimes, now } = criteria;
   return (
-    Boolean(tsquery || category || attribute || promoted || openAt) || buildFlagConditions(criteria, now).length > 0
+    Boolean(tsquery || category || attribute || promoted || openAt || openingTimes?.length) ||
+    buildFlagConditions(criteria, now).length > 0
   );
 }
 
@@ -62,6 +73,12 @@ export function hasAnyFilter(criteria: SearchCriteria): boolean {
 function buildCoveringCellsCondition(area: SearchArea): Expression<SqlBool> {
   const cells = listCoveringCells(area);
   return cells ? sql`stores.geohash_cells && ${cells}` : buildRadiusCondition('stores.position', area);
+}
+
+/** Holds for exactly the stores in `area`, in a form that the GIN indexes serve. */
+export function buildIndexedRadiusCondition(area: SearchArea): Expression<SqlBool> {
+  const isInRadius = eb(buildChord('stores.position', area), '<=', convertKmToChord(area.radius));
+  return eb.and([buildCoveringCellsCondition(area), isInRadius]);
 }
 
 function buildOfferInAreaCondition({ category, now }: SearchCriteria, area: SearchArea): Expression<SqlBool> {

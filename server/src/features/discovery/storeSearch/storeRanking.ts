@@ -1,8 +1,18 @@
+import type { Expression, SqlBool } from 'kysely';
+
 import type { Database } from '../../../database/connection.ts';
 import { createPage, type Page } from '../../../http/pagination.ts';
-import { listMatchLevels } from '../../platform/textSearch/matchLevels.ts';
+import { analyzeQuery } from '../../platform/textSearch/analyzer/queries.ts';
+import type { TextResult } from '../../platform/textSearch/interpretation.ts';
+import {
+  isHalalCondition,
+  listQueryConditions,
+  toUnknownHalalCondition,
+} from '../../platform/textSearch/queryConditions.ts';
+import type { SearchArea } from './distance.ts';
 import { type SearchCursor, type StoreSearch, type Tier, TIERS } from './schemas.ts';
-import type { SearchCriteria } from './storeConditions.ts';
+import { generateSearchLevels } from './searchLevels.ts';
+import { buildIndexedRadiusCondition, type SearchCriteria } from './storeConditions.ts';
 import { findTierMatches, type SortKey } from './tierQueries.ts';
 
 interface RankedStore extends SortKey {
@@ -12,12 +22,21 @@ interface RankedStore extends SortKey {
 export interface RankedPage extends Page<RankedStore> {
   /** The text at the level that matched. Absent when the text filters nothing or the page is empty. */
   tsquery?: string;
-  hasIgnoredWords?: boolean;
-  /** The index of the level that matched, on a first page. 0 is the strictest. */
+  /** What the stores of the page match, with the filters that the text sets. */
+  criteria: SearchCriteria;
+  /** Absent for a search without text. */
+  textResult?: TextResult;
+  /** The index of the level that matched. 0 is the strictest. */
   levelIndex?: number;
 }
 
 type FindMatches = typeof findTierMatches;
+
+/** Where a search looks: `findMatches` ranks the stores for which `buildAreaCondition` holds. */
+interface StoreFinder {
+  findMatches: FindMatches;
+  buildAreaCondition: (area: SearchArea) => Expression<SqlBool>;
+}
 
 export function listRemainingTiers({ promoted, cursor }: StoreSearch): Tier[] {
   const tiers = TIERS.slice(cursor ? TIERS.indexOf(cursor.tier) : 0);
@@ -30,7 +49,7 @@ async function rankStoresAtLevel(
   findMatches: FindMatches,
   levelName?: string,
 ): Promise<RankedPage> {
-  const { limit, cursor, queryTime, tsquery } = search;
+  const { limit, cursor, queryTime } = search;
   const stores: RankedStore[] = [];
 
   for (const tier of listRemainingTiers(search)) {
@@ -42,37 +61,42 @@ async function rankStoresAtLevel(
       break;
     }
   }
-  return { ...createPage(stores, limit, (store): SearchCursor => ({ ...store, levelName, queryTime })), tsquery };
+  return {
+    ...createPage(stores, limit, (store): SearchCursor => ({ ...store, levelName, queryTime })),
+    criteria: search,
+  };
 }
 
-/** Ranks one page at the strictest match level that has a result inside the radius and filters of `search`. */
+/** Ranks one page at the strictest match level that has a result inside the area and filters of `search`. */
 export async function rankStores(
   database: Database,
   search: StoreSearch,
   now: Date,
-  findMatches: FindMatches = findTierMatches,
+  { findMatches = findTierMatches, buildAreaCondition = buildIndexedRadiusCondition }: Partial<StoreFinder> = {},
 ): Promise<RankedPage> {
   const { q, cursor } = search;
-  const timedSearch = { ...search, now, queryTime: cursor?.queryTime ?? now };
-  const allLevels = q ? listMatchLevels(database, q) : [];
-  if (allLevels.length === 0) {
-    return rankStoresAtLevel(database, timedSearch, findMatches);
+  const criteria = { ...search, now, queryTime: cursor?.queryTime ?? now };
+  if (!q?.trim()) {
+    return rankStoresAtLevel(database, criteria, findMatches);
   }
 
-  const levels = allLevels.filter(({ name }) => !cursor?.levelName || name === cursor.levelName);
-  const searchedTsqueries = new Set<string>();
-  for (const [levelIndex, { name, resolveTsquery, hasIgnoredWords }] of levels.entries()) {
-    const tsquery = await resolveTsquery();
-    // A level that repeats the tsquery of a stricter one would repeat its empty search.
-    if (tsquery === null || searchedTsqueries.has(tsquery)) {
-      continue;
-    }
-    searchedTsqueries.add(tsquery);
-
-    const page = await rankStoresAtLevel(database, { ...timedSearch, tsquery }, findMatches, name);
+  const query = analyzeQuery(q);
+  const conditions = listQueryConditions(query).map(condition =>
+    search.halalUnknown && isHalalCondition(condition) ? toUnknownHalalCondition(condition) : condition,
+  );
+  const areaCondition = buildAreaCondition(criteria);
+  const textSearch = { criteria, query, conditions, areaCondition, levelName: cursor?.levelName };
+  for await (const level of generateSearchLevels(database, textSearch)) {
+    const page = await rankStoresAtLevel(database, { ...search, ...level.criteria }, findMatches, level.name);
     if (page.data.length > 0) {
-      return { ...page, hasIgnoredWords, levelIndex };
+      const { match, unmetConditions } = level;
+      return {
+        ...page,
+        tsquery: level.criteria.tsquery,
+        levelIndex: level.index,
+        textResult: { query, conditions, match, unmetConditions },
+      };
     }
   }
-  return { data: [], nextCursor: null };
+  return { data: [], nextCursor: null, criteria, textResult: { query, conditions, unmetConditions: [] } };
 }

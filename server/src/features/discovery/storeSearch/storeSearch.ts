@@ -1,22 +1,22 @@
 import type { Page } from '../../../http/pagination.ts';
+import { describeTextResult } from '../../platform/textSearch/interpretation.ts';
 import { findMatchedItems } from '../../platform/textSearch/matchedItems.ts';
 import { convertChordToKm } from './distance.ts';
-import type { NearbyStore, StoreSearch } from './schemas.ts';
+import { asksForCheapest, rankStoresByPrice } from './priceRanking.ts';
+import type { NearbyStore, StorePage, StoreSearch } from './schemas.ts';
 import { rankServiceAreaStores } from './serviceAreaRanking.ts';
 import { type RankedPage, rankStores } from './storeRanking.ts';
 import { getStoreSummaries, type SummaryContext } from './storeSummaries.ts';
 
-async function toNearbyStores(
-  context: SummaryContext,
-  page: RankedPage,
-  openAt: Date | undefined,
-): Promise<Page<NearbyStore>> {
-  const { data: rankedStores, nextCursor, tsquery, hasIgnoredWords = false } = page;
+async function toNearbyStores(context: SummaryContext, page: RankedPage, openAt: Date | undefined): Promise<StorePage> {
+  const { data: rankedStores, nextCursor, tsquery, textResult } = page;
   const storeIds = rankedStores.map(store => store.id);
-  const [summaries, matchedItems] = await Promise.all([
+  const [summaries, matchedItems, interpretation] = await Promise.all([
     getStoreSummaries(context, storeIds, openAt),
-    tsquery ? findMatchedItems(context.database, storeIds, tsquery) : undefined,
+    tsquery ? findMatchedItems(context.database, storeIds, tsquery, asksForCheapest(page)) : undefined,
+    textResult && describeTextResult(context.database, textResult, storeIds),
   ]);
+  const hasIgnoredWords = Boolean(interpretation?.ignoredWords.length);
 
   const data = rankedStores.flatMap(({ id, chord, tier }) => {
     const summary = summaries.get(id);
@@ -32,11 +32,16 @@ async function toNearbyStores(
       hasIgnoredWords,
     };
   });
-  return { data, nextCursor };
+  return { data, nextCursor, interpretation };
 }
 
-export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<Page<NearbyStore>> {
-  return toNearbyStores(context, await rankStores(context.database, search, context.now), search.openAt);
+export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<StorePage> {
+  const page = await rankStores(context.database, search, context.now);
+  return toNearbyStores(
+    context,
+    asksForCheapest(page) ? await rankStoresByPrice(context, search) : page,
+    search.openAt,
+  );
 }
 
 export async function searchServiceAreaStores(

@@ -80,7 +80,14 @@ export async function searchPromotedItems(
     return { data: [], nextCursor: null };
   }
 
-  const rows = await findNearestItems(database, { ...search, tsquery: storePage?.tsquery, now, queryTime: now });
+  const rows = await findNearestItems(database, {
+    ...search,
+    now,
+    queryTime: now,
+    ...storePage?.criteria,
+    limit: search.limit,
+    cursor: search.cursor,
+  });
   const page = createPage(rows, search.limit, ({ chord, id }) => ({ chord, id }));
   return mapPage(page, row => ({
     ...row,

@@ -26,6 +26,16 @@ describe('match levels', () => {
     expect(await searchStoreNames('zorba')).toEqual(['Zorbazar']);
   });
 
+  it.each([
+    ['دهوك', 'دهۆک'],
+    ['كركوك', 'کەرکووک'],
+    ['هەولێر', 'هولير'],
+  ])('matches %s with %s despite Kurdish letters', async (q, name) => {
+    await insertStores([{ name }]);
+
+    expect(await searchStoreNames(q)).toEqual([name]);
+  });
+
   it('omits typo matches when a nearby store matches exactly', async () => {
     await insertStores([{ name: 'حمدان' }, { name: 'حندان' }]);
 
@@ -113,6 +123,21 @@ describe('category labels', () => {
     await insertStores([{ name: 'ليلى', category }, { name: 'سلمى' }]);
 
     expect([await searchStoreNames(arabicLabel), await searchStoreNames(englishLabel)]).toEqual([['ليلى'], ['ليلى']]);
+  });
+
+  it.each([
+    ['Bakeries', 'bakery_sweets', 'كنافة'],
+    ['مخابز', 'bakery_sweets', 'كنافة'],
+    ['مخابز و حلويات', 'bakery_sweets', 'صمون'],
+    ['Beauty', 'beauty', 'حلاق'],
+    ['Travel & shipping', 'travel_shipping', 'حوالات'],
+    ['travel and shipping', 'travel_shipping', 'حوالات'],
+    ['Legal & translation', 'legal_translation', 'محاسب'],
+    ['Other', 'other', 'مجوهرات'],
+  ])('finds by %s a store of category %s that names only %s', async (label, category, description) => {
+    await insertStores([{ name: 'ليلى', category, description }]);
+
+    expect(await searchStoreNames(label)).toEqual(['ليلى']);
   });
 });
 

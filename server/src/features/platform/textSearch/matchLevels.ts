@@ -1,98 +1,176 @@
 import type { Database } from '../../../database/connection.ts';
-import { analyzeQuery, type QueryAnalysis } from './analyzer/queries.ts';
-import { buildRelaxedQueries, isAttribute } from './analyzer/relaxation.ts';
-import { namesTrade, type Segment } from './analyzer/segmentation.ts';
+import { listPlaceTerms } from './analyzer/addresses.ts';
+import { listWords, type QueryAnalysis } from './analyzer/queries.ts';
+import { buildRelaxedQueries, isAttribute, isSubject } from './analyzer/relaxation.ts';
+import { hasSenseIn, namesTrade, type Segment, type Word } from './analyzer/segmentation.ts';
 import { listPartialNameLevels, matchJoinedWords, matchName } from './nameLevels.ts';
+import { canBeListOfDishes, listProductQueries, type ProductQuery } from './productQueries.ts';
 import { matchAll, matchAny, matchAnyTerm, type MatchLevel, type Tsquery } from './tsquery.ts';
 import { createWordResolver, TOLERANCES, type Tolerance, type WordResolver } from './wordResolver.ts';
 
 /** A longer query with filler is a sentence, not a name. */
 const MAX_FILLER_NAME_WORD_COUNT = 3;
+/** No store has every word of a longer query in another spelling. */
+const MAX_INEXACT_WORD_COUNT = 5;
 
-interface TextLevel extends MatchLevel {
-  /** A store can match this level without some words of the text. */
-  hasIgnoredWords: boolean;
+/** The sought words of a query at one level. Its conditions are in `conditionLevels.ts`. */
+export interface TextMatch {
+  /** Over `stores.text_terms` or `items.text_terms`. */
+  tsquery: string;
+  products?: ProductQuery[];
+  /** The words that the level leaves out. */
+  ignoredWords?: Word[];
+  /** The words that only some matches have. */
+  optionalWords?: { word: Word; tsquery: Tsquery }[];
 }
 
-/** A phrase matches by its concept, or by all of its words wherever they stand. */
-async function matchSegment(resolveWord: WordResolver, segment: Segment, tolerances: Tolerance[]): Promise<Tsquery> {
+export interface TextLevel {
+  name: MatchLevel['name'];
+  /** Resolves to `null` when nothing can match. */
+  resolveMatch: () => Promise<TextMatch | null>;
+}
+
+interface LevelContext {
+  query: QueryAnalysis;
+  resolveWord: WordResolver;
+}
+
+/** A phrase matches by its concept, or by all of its words. */
+async function matchSegment(
+  { resolveWord }: LevelContext,
+  segment: Segment,
+  tolerances: Tolerance[],
+): Promise<Tsquery> {
   const termLists = await Promise.all(segment.words.map(word => resolveWord(word, tolerances)));
-  const phraseTerms = segment.words.length > 1 ? segment.senses.map(({ group }) => group.conceptTerm) : [];
+  const phraseTerms =
+    segment.words.length > 1
+      ? [...segment.senses.map(({ group }) => group.conceptTerm), ...listPlaceTerms(segment)]
+      : [];
   return matchAny([matchAnyTerm(phraseTerms), matchAll(termLists.map(matchAnyTerm))]);
 }
 
 async function matchSegments(
-  resolveWord: WordResolver,
+  context: LevelContext,
   segments: Segment[],
   tolerances: Tolerance[],
-): Promise<Tsquery> {
-  return matchAll(await Promise.all(segments.map(segment => matchSegment(resolveWord, segment, tolerances))));
+): Promise<TextMatch | null> {
+  const tsqueries = await Promise.all(segments.map(segment => matchSegment(context, segment, tolerances)));
+  const tsquery = matchAll(tsqueries);
+  if (tsquery === null) {
+    return null;
+  }
+  const tsqueryBySegment = new Map(segments.map((segment, index) => [segment, tsqueries[index] ?? null]));
+  return {
+    tsquery,
+    products: listProductQueries(context.query, tsqueryBySegment),
+    ignoredWords: listWords(context.query.segments.filter(segment => !segments.includes(segment))),
+  };
 }
 
 /** Omits the words that no store has, which in a sentence are filler that the vocabulary does not list. */
-async function matchIndexedSegments(resolveWord: WordResolver, segments: Segment[]): Promise<Tsquery> {
-  const tsqueries = await Promise.all(segments.map(segment => matchSegment(resolveWord, segment, ['exact'])));
+async function matchIndexedSegments(context: LevelContext, tolerances: Tolerance[]): Promise<TextMatch | null> {
+  const { segments, addressSegments } = context.query;
+  const tsqueries = await Promise.all(segments.map(segment => matchSegment(context, segment, tolerances)));
   const indexedSegments = segments.filter((_, index) => tsqueries[index] !== null);
-  return indexedSegments.every(isAttribute) ? null : matchSegments(resolveWord, indexedSegments, ['exact']);
+  const hasSubject = indexedSegments.some(segment => !isAttribute(segment) && !addressSegments.includes(segment));
+  return hasSubject ? matchSegments(context, indexedSegments, tolerances) : null;
 }
 
-/** Filler can be a part of a name: مركز النور, Home Center. */
-function listNameWithFillerLevels(resolveWord: WordResolver, query: QueryAnalysis): MatchLevel[] {
-  const words = query.typedWords.filter(word => word.kind !== 'particle');
+function toTextLevel(
+  { name, resolveTsquery }: MatchLevel,
+  context: LevelContext,
+  optionalWords: Word[] = [],
+): TextLevel {
+  async function resolveMatch(): Promise<TextMatch | null> {
+    const tsquery = await resolveTsquery();
+    if (tsquery === null) {
+      return null;
+    }
+    const wordQueries = optionalWords.map(async word => ({
+      word,
+      tsquery: await matchName(context.resolveWord, [word]),
+    }));
+    return { tsquery, optionalWords: await Promise.all(wordQueries) };
+  }
+  return { name, resolveMatch };
+}
+
+/** Filler and filter words can be a part of a name: مركز النور, Home Center, Mega Deal. */
+function listNameWithFillerLevels(context: LevelContext): TextLevel[] {
+  const { typedWords, hasFillerWords, segments, conditionSegments } = context.query;
+  const words = typedWords.filter(word => word.kind !== 'particle');
   const canBeName =
-    query.hasFillerWords && words.length <= MAX_FILLER_NAME_WORD_COUNT && !query.segments.some(namesTrade);
-  return canBeName ? [{ name: 'nameWithFiller', resolveTsquery: () => matchName(resolveWord, words) }] : [];
+    hasFillerWords &&
+    words.length <= MAX_FILLER_NAME_WORD_COUNT &&
+    segments.length > 0 &&
+    !segments.some(namesTrade) &&
+    conditionSegments.every(segment => hasSenseIn(segment, 'filters'));
+  const level = { name: 'nameWithFiller', resolveTsquery: () => matchName(context.resolveWord, words) };
+  return canBeName ? [toTextLevel(level, context)] : [];
 }
 
 /** One level for each of TOLERANCES, which also allows the stricter ones. */
-function listToleranceLevels(resolveWord: WordResolver, { segments, words }: QueryAnalysis): MatchLevel[] {
+function listToleranceLevels(context: LevelContext): TextLevel[] {
+  const { segments, words } = context.query;
   // One vocabulary word matches its concept, not a name that translates it: flowers is not صالون الزهرة.
   const isVocabularyWord = words.length === 1 && words.every(word => word.senses.length > 0);
   const tolerances = TOLERANCES.filter(tolerance => !isVocabularyWord || tolerance !== 'translation');
-  return tolerances.map((name, index) => ({
+  return tolerances.slice(0, words.length > MAX_INEXACT_WORD_COUNT ? 1 : undefined).map((name, index) => ({
     name,
-    resolveTsquery: () => matchSegments(resolveWord, segments, tolerances.slice(0, index + 1)),
+    resolveMatch: () => matchSegments(context, segments, tolerances.slice(0, index + 1)),
   }));
 }
 
-function createJoinedLevel(resolveWord: WordResolver, { typedWords, words }: QueryAnalysis): MatchLevel {
+function listSeparateItemsLevels(context: LevelContext): TextLevel[] {
+  async function resolveMatch(): Promise<TextMatch | null> {
+    const match = await matchSegments(context, context.query.segments, ['exact']);
+    return match && { ...match, products: [] };
+  }
+  return canBeListOfDishes(context.query.segments) ? [{ name: 'separateItems', resolveMatch }] : [];
+}
+
+function listNameLevels(context: LevelContext): TextLevel[] {
+  const { typedWords, words, segments, addressSegments } = context.query;
+  // In "I want knafeh for my mother", mother is not a part of a name.
+  const isSentence = typedWords[0]?.kind === 'filler' && segments.some(namesTrade);
   const wordsWithParticles = typedWords.filter(word => word.kind === 'particle' || words.includes(word));
-  return { name: 'joined', resolveTsquery: () => matchJoinedWords(resolveWord, wordsWithParticles) };
-}
-
-function listRelaxedLevels(resolveWord: WordResolver, { segments, hasFillerWords }: QueryAnalysis): MatchLevel[] {
-  const indexedWordsLevel = {
-    name: 'relaxed.indexedWords',
-    resolveTsquery: () => matchIndexedSegments(resolveWord, segments),
-  };
-  const levels = Object.entries(buildRelaxedQueries(segments, hasFillerWords)).map(([name, relaxedSegments]) => ({
-    name: `relaxed.${name}`,
-    resolveTsquery: () => matchSegments(resolveWord, relaxedSegments, ['exact']),
-  }));
-  return hasFillerWords ? [indexedWordsLevel, ...levels] : levels;
-}
-
-/** Returns the match levels of `text`, strictest first. An empty list means that `text` filters nothing. */
-export function listMatchLevels(database: Database, text: string): TextLevel[] {
-  if (text.trim() === '') {
+  if (typedWords.length - wordsWithParticles.length > MAX_FILLER_NAME_WORD_COUNT) {
     return [];
   }
-  const query = analyzeQuery(text);
-  const resolveWord = createWordResolver(database, query.words.at(-1));
-  // In "I want knafeh for my mother", mother is not a part of a name.
-  const isSentence = query.typedWords[0]?.kind === 'filler' && query.segments.some(namesTrade);
+  const joinedLevel = {
+    name: 'joined',
+    resolveTsquery: () => matchJoinedWords(context.resolveWord, wordsWithParticles),
+  };
+  const nameWords = listWords(segments.filter(segment => !addressSegments.includes(segment)));
+  const partialLevels = isSentence ? [] : listPartialNameLevels(context.resolveWord, nameWords);
+  return [toTextLevel(joinedLevel, context), ...partialLevels.map(level => toTextLevel(level, context, words))];
+}
 
-  const completeLevels = [
-    ...listNameWithFillerLevels(resolveWord, query),
-    ...listToleranceLevels(resolveWord, query),
-    createJoinedLevel(resolveWord, query),
-  ];
-  const partialLevels = [
-    ...(isSentence ? [] : listPartialNameLevels(resolveWord, query.words)),
-    ...listRelaxedLevels(resolveWord, query),
-  ];
+function listRelaxedLevels(context: LevelContext): TextLevel[] {
+  const { hasFillerWords, segments } = context.query;
+  const levels = Object.entries(buildRelaxedQueries(context.query)).map(([name, relaxedSegments]) => ({
+    name: `relaxed.${name}`,
+    resolveMatch: () => matchSegments(context, relaxedSegments, ['exact']),
+  }));
+  const isSubjectMisspelled = hasFillerWords && !segments.some(segment => isSubject(segment) && namesTrade(segment));
   return [
-    ...completeLevels.map(level => ({ ...level, hasIgnoredWords: false })),
-    ...partialLevels.map(level => ({ ...level, hasIgnoredWords: true })),
+    hasFillerWords && { name: 'relaxed.indexedWords', resolveMatch: () => matchIndexedSegments(context, ['exact']) },
+    isSubjectMisspelled && {
+      name: 'relaxed.correctedWords',
+      resolveMatch: () => matchIndexedSegments(context, ['exact', 'typo']),
+    },
+    ...levels,
+  ].filter(level => level !== false);
+}
+
+/** Returns the match levels of `query`, strictest first. */
+export function listMatchLevels(database: Database, query: QueryAnalysis): TextLevel[] {
+  const context = { query, resolveWord: createWordResolver(database, query) };
+  return [
+    ...listNameWithFillerLevels(context),
+    ...listToleranceLevels(context),
+    ...listSeparateItemsLevels(context),
+    ...listNameLevels(context),
+    ...listRelaxedLevels(context),
   ];
 }

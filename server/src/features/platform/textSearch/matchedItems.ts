@@ -41,6 +41,7 @@ export async function findMatchedItems(
   database: Database,
   storeIds: string[],
   tsquery: string,
+  prefersLowPrice = false,
 ): Promise<Map<string, MatchedItem>> {
   const queryTerms = listQueryTerms(tsquery);
   const anyTermQuery = sql`${matchAnyTerm(queryTerms)}::tsquery`;
@@ -63,7 +64,9 @@ export async function findMatchedItems(
     .distinctOn('storeId')
     .select(['matches.id', 'storeId', 'title', 'price', 'currency', 'priceKind', 'priceUnit', 'category'])
     .select(sql<number>`count(*) OVER (PARTITION BY store_id, word_share) - 1`.as('otherMatchCount'))
-    .orderBy(sql`store_id, word_share DESC, title_rank, matches.id`)
+    .orderBy(sql`store_id, word_share DESC`)
+    .$if(prefersLowPrice, query => query.orderBy(sql`price_kind = 'on_request', price`))
+    .orderBy(sql`title_rank, matches.id`)
     .execute();
 
   return new Map(

@@ -24,7 +24,7 @@ async function refreshOwnTerms(transaction: DatabaseTransaction, storeIds: strin
     .selectFrom('stores')
     .leftJoin('storeTexts', 'storeTexts.storeId', 'stores.id')
     .select(['id', 'textHash as storedHash', 'terms as storedTerms'])
-    .select(['name', 'specialty', 'description', 'category'])
+    .select(['name', 'specialty', 'description', 'category', 'address', 'phone', 'whatsapp', 'halal', 'attributes'])
     .where('id', 'in', storeIds)
     .execute();
 
@@ -76,7 +76,7 @@ export async function writeStoreTerms(transaction: DatabaseTransaction, storeIds
   const itemTermsByStoreId = await readItemTerms(transaction, storeIds);
   const stores = analyzedStores.map(({ id, category, ownTerms }) => ({
     id,
-    ...combineStoreTerms(category, ownTerms.concat(itemTermsByStoreId.get(id) ?? [])),
+    ...combineStoreTerms(category, ownTerms, itemTermsByStoreId.get(id) ?? []),
   }));
 
   const rows = stores.map(({ id, storeTerms }) => ({ id, terms: storeTerms }));

@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { describe, expect, it } from 'vitest';
 
 import { database, dependencies } from '../../../../test/testServer.ts';
+import { analyzeQuery } from './analyzer/queries.ts';
 import { listMatchLevels } from './matchLevels.ts';
 import { insertTerms } from './termTable.ts';
 
@@ -34,7 +35,9 @@ describe('resolving the words of a query', () => {
     const queries = [];
 
     for (const text of ['مخبز القواميس', 'Abou Samer Grill', 'س']) {
-      await Promise.all(listMatchLevels(createRecordingDatabase(queries), text).map(level => level.resolveTsquery()));
+      await Promise.all(
+        listMatchLevels(createRecordingDatabase(queries), analyzeQuery(text)).map(level => level.resolveMatch()),
+      );
     }
 
     const scanTypes = await Promise.all(queries.map(listScanTypes));
@@ -43,7 +46,10 @@ describe('resolving the words of a query', () => {
 
   it('takes no database query for vocabulary words at the first level', async () => {
     const queries = [];
-    const [{ resolveTsquery: resolveFirstLevel }] = listMatchLevels(createRecordingDatabase(queries), 'بدي مطعم سوري');
+    const [{ resolveMatch: resolveFirstLevel }] = listMatchLevels(
+      createRecordingDatabase(queries),
+      analyzeQuery('بدي مطعم سوري'),
+    );
 
     await resolveFirstLevel();
 

@@ -36,9 +36,16 @@ export function matchAnyTerm(terms: string[]): Tsquery {
   return matchAny(terms.map(formatTerm));
 }
 
-/** Lists the terms of a tsquery that this module built. */
+/** Returns operands for `matchAll`. */
+export function excludeTerms(terms: string[]): Tsquery[] {
+  return terms.map(term => `!${formatTerm(term)}`);
+}
+
+/** Lists the terms of a tsquery that this module built, except those that it excludes. */
 export function listQueryTerms(tsquery: string): string[] {
-  return [...tsquery.matchAll(/'([^']+)'(:\*)?/g)].map(([, term = '', flag]) => (flag ? term + PREFIX_WILDCARD : term));
+  return [...tsquery.matchAll(/!?'([^']+)'(:\*)?/g)]
+    .filter(([operand]) => !operand.startsWith('!'))
+    .map(([, term = '', flag]) => (flag ? term + PREFIX_WILDCARD : term));
 }
 
 /** Replaces each term of a tsquery that this module built. */

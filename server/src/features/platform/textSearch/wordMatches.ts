@@ -11,7 +11,12 @@ import { listTypoCorrections } from './analyzer/typos.ts';
 import { findTerms, findTermsByPrefix } from './termTable.ts';
 import { PREFIX_WILDCARD } from './tsquery.ts';
 import type { Sense } from './vocabulary/entries.ts';
-import { findEntriesByPrefix, getWordEntry, listArabicCandidates } from './vocabulary/lookup.ts';
+import {
+  findEntriesByPrefix,
+  getWordEntry,
+  listArabicCandidates,
+  listJoinedPhraseCandidates,
+} from './vocabulary/lookup.ts';
 
 /** Up to this many completions are listed in the tsquery, since GIN can skip through exact terms but not a prefix. */
 const MAX_COMPLETION_COUNT = 24;
@@ -107,10 +112,22 @@ export async function findCompletions(database: Database, prefix: string): Promi
   return conceptTerms.size === 1 ? [...terms, ...conceptTerms] : terms;
 }
 
+/** The concepts of the phrases that `word` spells without their spaces: ورقعنب, kalbelouz. */
+function listJoinedPhraseConcepts(word: string): string[] {
+  const getCost = createSpellingVerifier(word);
+  return listJoinedPhraseCandidates(word)
+    .filter(({ words }) => words.join('') === word || getCost(words.join('')) <= RARE_COST)
+    .flatMap(({ senses }) => listUnboundConcepts(senses));
+}
+
 export async function findTypoMatches(database: Database, word: Word): Promise<string[]> {
   if (word.kind === 'unknown') {
     const corrections = listQueryForms(word.text).flatMap(listTypoCorrections);
-    return [...(await findTerms(database, corrections)), ...corrections.flatMap(listConceptsOfWord)];
+    return [
+      ...(await findTerms(database, corrections)),
+      ...corrections.flatMap(listConceptsOfWord),
+      ...listJoinedPhraseConcepts(word.text),
+    ];
   }
   if (word.headword.length < MIN_MISSPELLED_VOCABULARY_LENGTH) {
     return [];

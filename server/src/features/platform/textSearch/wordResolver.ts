@@ -1,5 +1,8 @@
 import type { Database } from '../../../database/connection.ts';
+import { listAddressWordTerms, listSimilarAddressTerms } from './analyzer/addresses.ts';
 import { listSimilarNameTerms, listTranslationTerms } from './analyzer/nameTerms.ts';
+import { listPhoneSuffixTerms } from './analyzer/phoneNumbers.ts';
+import { listWords, type QueryAnalysis } from './analyzer/queries.ts';
 import type { Word } from './analyzer/segmentation.ts';
 import { removeArticle } from './analyzer/stemming.ts';
 import {
@@ -13,11 +16,16 @@ import {
 /** The ways in which a term can differ from the typed word, strictest first. */
 export const TOLERANCES = ['exact', 'prefix', 'spelling', 'translation', 'typo', 'sound'] as const;
 
+/** The number of a query's words in which a typo is sought, since each takes hundreds of index lookups. */
+const MAX_TYPO_COUNT = 2;
+/** The lookups grow with a word's length, so a longer word is corrected only if it is the likeliest. */
+const MAX_SECOND_TYPO_WORD_LENGTH = 12;
+
 export type Tolerance = (typeof TOLERANCES)[number];
 export type WordResolver = (word: Word, tolerances: Tolerance[]) => Promise<string[]>;
 
-function memoizeByWord<Result>(findResult: (word: Word) => Promise<Result>): (word: Word) => Promise<Result> {
-  const resultsByWord = new Map<Word, Promise<Result>>();
+function memoizeByWord<Result>(findResult: (word: Word) => Result): (word: Word) => Result {
+  const resultsByWord = new Map<Word, Result>();
   return word => {
     const result = resultsByWord.get(word) ?? findResult(word);
     resultsByWord.set(word, result);
@@ -27,16 +35,40 @@ function memoizeByWord<Result>(findResult: (word: Word) => Promise<Result>): (wo
 
 /**
  * Creates the function that gives the index terms for a word of one query. Each lookup runs once, when a match level
- * first needs it. Only `lastWord` can be unfinished.
+ * first needs it. Only the last word can be unfinished.
  */
-export function createWordResolver(database: Database, lastWord: Word | undefined): WordResolver {
+export function createWordResolver(database: Database, { words, addressSegments }: QueryAnalysis): WordResolver {
+  const lastWord = words.at(-1);
+  const addressWords = listWords(addressSegments);
   const findSpellings = memoizeByWord(word => findSpellingMatches(database, word));
+  const findExactTerms = memoizeByWord(async word => [
+    ...listVocabularyTerms(word),
+    ...(word.kind === 'unknown' ? (await findSpellings(word)).closeTerms : []),
+    ...(addressWords.includes(word) ? listAddressWordTerms(word) : []),
+    ...listPhoneSuffixTerms(word.text).slice(0, 1),
+  ]);
+
+  /** The words with the fewest exact terms are the likeliest to be misspelled, and vocabulary words the least. */
+  async function canHaveTypo(word: Word): Promise<boolean> {
+    const termCounts = await Promise.all(
+      words.map(async other => ({
+        other,
+        count: other.kind === 'unknown' ? (await findExactTerms(other)).length : Number.MAX_VALUE,
+      })),
+    );
+    const likeliestWords = termCounts.toSorted((first, second) => first.count - second.count).slice(0, MAX_TYPO_COUNT);
+    return likeliestWords.some(
+      ({ other }, index) => other === word && (index === 0 || word.text.length <= MAX_SECOND_TYPO_WORD_LENGTH),
+    );
+  }
+
+  function listSoundTerms(word: Word): string[] {
+    const canBeAddress = word.senses.length === 0 || addressWords.includes(word);
+    return [...listSimilarNameTerms(word), ...(canBeAddress ? listSimilarAddressTerms(word, words.length === 1) : [])];
+  }
 
   const findersByTolerance: Record<Tolerance, (word: Word) => string[] | Promise<string[]>> = {
-    exact: async word => [
-      ...listVocabularyTerms(word),
-      ...(word.kind === 'unknown' ? (await findSpellings(word)).closeTerms : []),
-    ],
+    exact: findExactTerms,
     prefix: memoizeByWord(async word => (word === lastWord ? findCompletions(database, word.text) : [])),
     spelling: memoizeByWord(async word => {
       const bareWord = removeArticle(word.text);
@@ -47,9 +79,9 @@ export function createWordResolver(database: Database, lastWord: Word | undefine
       ]);
       return [...completions, ...numberVariants, ...spellings.allTerms];
     }),
-    translation: listTranslationTerms,
-    typo: memoizeByWord(word => findTypoMatches(database, word)),
-    sound: listSimilarNameTerms,
+    translation: memoizeByWord(listTranslationTerms),
+    typo: memoizeByWord(async word => ((await canHaveTypo(word)) ? findTypoMatches(database, word) : [])),
+    sound: memoizeByWord(listSoundTerms),
   };
 
   return async (word, tolerances) => {

@@ -14,7 +14,7 @@ import {
   suggestMapping,
 } from '../../../platform/imports/files/columnMapping.ts';
 import type { TableRow } from '../../../platform/imports/files/tableParsing.ts';
-import { hasSenseIn, segmentText } from '../../../platform/textSearch/analyzer/segmentation.ts';
+import { hasSenseIn, segmentClauses } from '../../../platform/textSearch/analyzer/segmentation.ts';
 import { type Listing, truncateValue } from '../listings.ts';
 import { joinNames } from '../names.ts';
 import type { RowProblem } from '../schemas.ts';
@@ -77,7 +77,9 @@ function findCategory(text: string): StoreCategory | undefined {
   const categories = categorySchema.options;
   return (
     categories.find(category => category === text.toLowerCase()) ??
-    segmentText(text).flatMap(segment => categories.filter(category => hasSenseIn(segment, category)))[0]
+    segmentClauses(text)
+      .flat()
+      .flatMap(segment => categories.filter(category => hasSenseIn(segment, category)))[0]
   );
 }
 

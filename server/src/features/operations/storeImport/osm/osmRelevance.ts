@@ -1,4 +1,4 @@
-import { hasSenseIn, segmentText } from '../../../platform/textSearch/analyzer/segmentation.ts';
+import { hasSenseIn, segmentClauses } from '../../../platform/textSearch/analyzer/segmentation.ts';
 import { type Listing, truncateValue } from '../listings.ts';
 import { hasArabicScript } from '../names.ts';
 import { ARAB_CUISINES, ARAB_DISHES, UNCERTAIN_CUISINES } from './cuisines.ts';
@@ -52,7 +52,9 @@ function hasArabName({ name = '', 'name:ar': arabicName = '' }: Tags): boolean {
   return (
     hasArabicScript(name + arabicName) ||
     ARAB_NAME_PATTERN.test(name) ||
-    segmentText(truncateValue(name)).some(segment => hasSenseIn(segment, 'arabOrigins'))
+    segmentClauses(truncateValue(name))
+      .flat()
+      .some(segment => hasSenseIn(segment, 'arabOrigins'))
   );
 }
 

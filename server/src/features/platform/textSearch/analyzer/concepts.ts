@@ -1,6 +1,6 @@
 import type { StoreCategory } from '../../../../database/tables.js';
 import type { Sense } from '../vocabulary/entries.ts';
-import { isSharedSection, type Group, type Section } from '../vocabulary/groups.ts';
+import { isSharedSection, PREPARED_FOOD_SECTIONS, type Group, type Section } from '../vocabulary/groups.ts';
 import { getWordEntry, listArabicCandidates } from '../vocabulary/lookup.ts';
 import { isArabicWord } from './normalization.ts';
 import { bindToCategory, type Segment, type Word } from './segmentation.ts';
@@ -15,9 +15,16 @@ export interface TextContext {
 
 type SectionSet = ReadonlySet<Section | null>;
 
-const PREPARED_FOOD_SECTIONS: SectionSet = new Set(['restaurant', 'cafe', 'bakery_sweets'] as const);
 const INGREDIENT_SECTIONS: SectionSet = new Set(['grocery', 'butcher'] as const);
 const FOOD_SECTIONS: SectionSet = new Set([...PREPARED_FOOD_SECTIONS, ...INGREDIENT_SECTIONS]);
+/** Hilal is a name, and must not be read as حلال. */
+const UNGUESSED_SECTIONS: SectionSet = new Set([
+  'attributes',
+  'impliedAttributes',
+  'facts',
+  'filters',
+  'places',
+] as const);
 
 function isShared({ group }: Sense): boolean {
   return isSharedSection(group.section);
@@ -33,7 +40,7 @@ function findTransliteratedSenses(word: Word): Sense[] {
   return listArabicCandidates(latinWord)
     .filter(arabicWord => getCost(arabicWord) === 0)
     .flatMap(arabicWord => getWordEntry(arabicWord)?.senses ?? [])
-    .filter(({ group }) => group.section !== 'attributes' && group.section !== 'impliedAttributes')
+    .filter(({ group }) => !UNGUESSED_SECTIONS.has(group.section))
     .map(bindToCategory);
 }
 

@@ -1,23 +1,32 @@
 import type { StoreCategory } from '../../../../database/tables.js';
 import type { Group } from '../vocabulary/groups.ts';
 import { groupsBySection } from '../vocabulary/sections.ts';
+import { listAddressTerms } from './addresses.ts';
 import { findGroups, type TextContext } from './concepts.ts';
+import { applyStoreFacts, listImpliedTerms, listStatedFactTerms, removeDeniedTerms, type StoreFacts } from './facts.ts';
 import { listStoreNameTerms, toNameTerm } from './nameTerms.ts';
-import { segmentText, type Word } from './segmentation.ts';
+import { listNegatedTerms, segmentWithNegations } from './negation.ts';
+import { listPhoneTerms } from './phoneNumbers.ts';
+import { hasConcept, type Segment, type Word } from './segmentation.ts';
 import { listSizeSegments } from './sizeSegments.ts';
 import { listNameForms, listWordForms, stemWord } from './stemming.ts';
 
-export interface StoreText {
+export interface StoreText extends StoreFacts {
   name: string;
   specialty?: string;
   description: string;
   category: StoreCategory | null;
+  address?: string;
+  phone?: string | null;
+  whatsapp?: string | null;
   itemTitles: string[];
 }
 
 export interface StoreAnalysis {
   /** The lexemes of `stores.text_terms`. */
   storeTerms: string[];
+  /** The content of `store_texts.terms`. */
+  ownTerms: string[];
   /** The lexemes of `items.text_terms`, in the order of `itemTitles`. */
   itemTerms: string[][];
   /** The terms that are words, for `search_terms`. */
@@ -36,6 +45,8 @@ export interface SegmentAnalysis {
   words: Word[];
   wordTerms: string[];
   groups: Group[];
+  /** What the segment denies, and the facts that it states in other words than the vocabulary's. */
+  factTerms: string[];
 }
 
 /** The trades of each category that has two. A store whose text names neither is taken to have both. */
@@ -52,16 +63,34 @@ function listWordTerms(word: Word, { isStoreName }: TextContext): string[] {
   return word.kind === 'vocabulary' ? [word.token, ...forms] : [word.token, ...forms, ...forms.map(stemWord)];
 }
 
-export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
-  return [...segmentText(text), ...listSizeSegments(text)].map(segment => ({
-    words: segment.words,
-    wordTerms: segment.words.flatMap(word => listWordTerms(word, context)),
-    groups: findGroups(segment, context),
-  }));
+function analyzeClause(clause: Segment[], context: TextContext): SegmentAnalysis[] {
+  const negatedSegments = clause.filter(segment => segment.negatedBy);
+  // Beer without alcohol is no alcohol.
+  const isAffirmed = (group: Group): boolean =>
+    !negatedSegments.some(negated => hasConcept(negated, group.conceptTerm));
+  // The token of a suffix is the whole compound, which a search for its start would find: alkoholfrei.
+  return clause
+    .filter(segment => !(segment.negator && segment.kind === 'particle' && !context.isStoreName))
+    .map(segment =>
+      segment.negatedBy
+        ? { words: segment.words, wordTerms: [], groups: [], factTerms: listNegatedTerms(segment) }
+        : {
+            words: segment.words,
+            wordTerms: segment.words.flatMap(word => listWordTerms(word, context)),
+            groups: findGroups(segment, context).filter(isAffirmed),
+            factTerms: listStatedFactTerms(segment, clause, context),
+          },
+    );
 }
 
-export function listTerms({ wordTerms, groups }: SegmentAnalysis): string[] {
-  return [...wordTerms, ...groups.map(group => group.conceptTerm)];
+export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
+  const clauses = segmentWithNegations(text, context.isStoreName ? 'name' : 'description');
+  return [...clauses, listSizeSegments(text)].flatMap(clause => analyzeClause(clause, context));
+}
+
+export function listTerms({ wordTerms, groups, factTerms }: SegmentAnalysis): string[] {
+  const conceptTerms = [...groups.map(group => group.conceptTerm), ...factTerms];
+  return [...wordTerms, ...conceptTerms, ...conceptTerms.flatMap(listImpliedTerms)];
 }
 
 /** Concepts and name terms start with a marker. */
@@ -85,12 +114,8 @@ export function analyzeItem(title: string, category: StoreCategory | null): Item
 }
 
 /** Returns the terms of a store's own text. */
-export function analyzeStoreText({
-  name,
-  specialty = '',
-  description,
-  category,
-}: Omit<StoreText, 'itemTitles'>): string[] {
+export function analyzeStoreText(store: Omit<StoreText, 'itemTitles'>): string[] {
+  const { name, specialty = '', description, category, address = '', phone, whatsapp } = store;
   const nameSegments = analyzeText(name, { category, isStoreName: true });
   const descriptionSegments = [specialty, description].flatMap(text =>
     analyzeText(text, { category, isStoreName: false }),
@@ -99,8 +124,10 @@ export function analyzeStoreText({
     ...[...nameSegments, ...descriptionSegments].flatMap(listTerms),
     ...nameSegments.flatMap(listTerms).map(toNameTerm),
     ...listStoreNameTerms(nameSegments.flatMap(segment => segment.words)),
+    ...listAddressTerms(address),
+    ...[phone ?? '', whatsapp ?? '', description].flatMap(listPhoneTerms),
   ]);
-  return [...terms];
+  return applyStoreFacts([...terms], store);
 }
 
 function listCategoryTerms(category: StoreCategory, textTerms: Set<string>): string[] {
@@ -112,12 +139,13 @@ function listCategoryTerms(category: StoreCategory, textTerms: Set<string>): str
   return [...conceptTerms.slice(0, 1), ...defaultTrades.flatMap(listTerms)];
 }
 
-/** `textTerms` are the results of `analyzeStoreText`, and of `analyzeItem` for each of the store's items. */
+/** `ownTerms` are the result of `analyzeStoreText`, and `itemTerms` those of `analyzeItem` for each of the store's items. */
 export function combineStoreTerms(
   category: StoreCategory | null,
-  textTerms: string[],
-): Omit<StoreAnalysis, 'itemTerms'> {
-  const distinctTerms = new Set(textTerms);
+  ownTerms: string[],
+  itemTerms: string[],
+): Pick<StoreAnalysis, 'storeTerms' | 'wordTerms'> {
+  const distinctTerms = new Set(removeDeniedTerms(ownTerms.concat(itemTerms), ownTerms));
   const categoryTerms = category === null ? [] : listCategoryTerms(category, distinctTerms);
   return {
     storeTerms: [...new Set([...distinctTerms, ...categoryTerms])],
@@ -127,6 +155,11 @@ export function combineStoreTerms(
 
 export function analyzeStore({ itemTitles, ...text }: StoreText): StoreAnalysis {
   const items = itemTitles.map(title => analyzeItem(title, text.category));
-  const textTerms = [...analyzeStoreText(text), ...items.flatMap(item => [...item.terms, ...item.tradeTerms])];
-  return { ...combineStoreTerms(text.category, textTerms), itemTerms: items.map(item => item.terms) };
+  const itemTerms = items.flatMap(item => [...item.terms, ...item.tradeTerms]);
+  const ownTerms = analyzeStoreText(text);
+  return {
+    ...combineStoreTerms(text.category, ownTerms, itemTerms),
+    ownTerms,
+    itemTerms: items.map(item => item.terms),
+  };
 }

@@ -2,7 +2,11 @@ import { convertToWesternDigits } from '../../../../input/text.ts';
 
 /** Letters that keyboards and writers use interchangeably. NFKD has already split hamza and accents from the rest. */
 const VARIANTS_BY_LETTER = {
-  ي: 'ىیےې',
+  ي: 'ىیےېێ',
+  و: 'ۆۇۈۉۊۋ',
+  ر: 'ڕڒڔ',
+  ل: 'ڵڶ',
+  ز: 'ژ',
   ه: 'ةەہھ',
   ك: 'کگڭݣ',
   ف: 'ڤڥڢ',
@@ -28,10 +32,22 @@ const CLITIC_PATTERN = /'s\b|\b[djl]'/g;
 const WORD_PATTERN = /[ا-ي]+|(?:(?![ا-ي])[\p{L}\p{N}])+/gu;
 const ELONGATION_PATTERN = /(\p{L})\1{2,}/gu;
 
+const KURDISH_WORD_PATTERN = /(?<!\S)(?:ئ|\S*?[ەۆێڕڵ])\S*/g;
+
+/** Kurdish writes the short vowel ە, doubles a long و, and starts a word's first vowel with ئ: کەرکووک is كركوك. */
+function respellKurdishWord(word: string): string {
+  return word
+    .replace(/^ئ[اە]?/, 'ا')
+    .replace(/ە(?=\p{L})/gu, '')
+    .replaceAll('وو', 'و');
+}
+
 /** Reduces a document or a query to lower-case words in one spelling, separated by single spaces. */
 export function normalizeText(text: string): string {
-  const bareText = convertToWesternDigits(text.normalize('NFKD').toLowerCase())
+  const respelledText = text.replace(KURDISH_WORD_PATTERN, respellKurdishWord);
+  const bareText = convertToWesternDigits(respelledText.normalize('NFKD').toLowerCase())
     .replace(IGNORED_CHARACTER_PATTERN, '')
+    .replaceAll(' & ', ' and ')
     .replace(APOSTROPHE_PATTERN, "'")
     .replace(CLITIC_PATTERN, ' ')
     .replaceAll("'", '');

@@ -3,8 +3,13 @@ import { isSharedSection, type Section } from '../vocabulary/groups.ts';
 import { findEntriesByStem, findPhraseEntry, getWordEntry } from '../vocabulary/lookup.ts';
 import { listNameMeanings } from '../vocabulary/nameTranslations.ts';
 import { splitCompound } from './compounds.ts';
+import { findPlainForm } from './gender.ts';
+import { normalizeText } from './normalization.ts';
 import { listQueryForms, listWordForms, stemWord } from './stemming.ts';
-import { tokenizeText } from './tokenization.ts';
+import { tokenizeClauses } from './tokenization.ts';
+
+/** Such a word seldom has the stem of another one by chance, so its guessed senses hold in any store: Pistazien. */
+const LONG_LATIN_WORD_PATTERN = /^[a-z]{7,}$/;
 
 export interface Word {
   text: string;
@@ -14,6 +19,7 @@ export interface Word {
   /** The word as the vocabulary lists it, which is without attached particles. For an unknown word, `text`. */
   headword: string;
   senses: Sense[];
+  negator?: Entry['negator'];
 }
 
 /** One word, or the words of a vocabulary phrase with the senses of that phrase. */
@@ -21,6 +27,21 @@ export interface Segment {
   words: Word[];
   kind: Word['kind'];
   senses: Sense[];
+  negator?: Entry['negator'];
+  /** The segment that negates this one. */
+  negatedBy?: Segment;
+}
+
+export function isContent({ kind }: Segment): boolean {
+  return kind === 'vocabulary' || kind === 'unknown';
+}
+
+export function isWordIn({ words }: Segment, wordSet: ReadonlySet<string>): boolean {
+  return words.length === 1 && words.every(word => wordSet.has(word.text));
+}
+
+export function hasConcept({ senses }: Segment | Word, conceptTerm: string): boolean {
+  return senses.some(({ group }) => group.conceptTerm === conceptTerm);
 }
 
 export function hasSenseIn({ senses }: Segment | Word, section: Section): boolean {
@@ -38,6 +59,11 @@ export function bindToCategory(sense: Sense): Sense {
 }
 
 function findInflectedSenses(form: string): Sense[] {
+  const plainForm = findPlainForm(form);
+  const plainEntry = plainForm === undefined ? undefined : getWordEntry(normalizeText(plainForm));
+  if (plainEntry) {
+    return plainEntry.senses;
+  }
   // A final y derives a new word, often a brand, and does not inflect one: Cheesy.
   const stem = form.endsWith('y') ? form : stemWord(form);
   const entry = getWordEntry(stem) ?? getWordEntry(stem.replace(/ه?$/, 'ات')) ?? getWordEntry(`${stem}s`);
@@ -48,13 +74,17 @@ function findInflectedSenses(form: string): Sense[] {
   return findEntriesByStem(stem).flatMap(({ senses }) => senses.filter(sense => !sense.isCategoryBound));
 }
 
+/** Filler is dropped from a query, so it is never guessed from a word's last letters: ليلى is not ل and يلي. */
+function isFillerForm(text: string, headword: string): boolean {
+  return listQueryForms(text).includes(headword) || (text === `و${headword}` && headword.length > 3);
+}
+
 function lookUpWord(text: string, token: string): Word {
   const forms = listWordForms(text);
   for (const headword of forms) {
     const entry = getWordEntry(headword);
-    // Filler is dropped from a query, so it is never guessed from a word's last letters: ليلى is not ل and يلي.
-    if (entry && (entry.kind === 'vocabulary' || listQueryForms(text).includes(headword))) {
-      return { text, token, kind: entry.kind, headword, senses: entry.senses };
+    if (entry && (entry.kind === 'vocabulary' || isFillerForm(text, headword))) {
+      return { text, token, kind: entry.kind, headword, senses: entry.senses, negator: entry.negator };
     }
   }
 
@@ -63,7 +93,9 @@ function lookUpWord(text: string, token: string): Word {
     token,
     kind: 'unknown',
     headword: text,
-    senses: forms.flatMap(findInflectedSenses).map(bindToCategory),
+    senses: forms
+      .flatMap(findInflectedSenses)
+      .map(sense => (LONG_LATIN_WORD_PATTERN.test(text) ? sense : bindToCategory(sense))),
   };
 }
 
@@ -71,11 +103,8 @@ function isKnownWord(word: string): boolean {
   return getWordEntry(word) !== undefined || findInflectedSenses(word).length > 0 || listNameMeanings(word).length > 0;
 }
 
-/** Splits a document or a query into words and phrases, and looks each one up in the vocabulary. */
-export function segmentText(text: string): Segment[] {
-  const words = tokenizeText(text).flatMap(token =>
-    splitCompound(token, isKnownWord).map(part => lookUpWord(part, token)),
-  );
+function segmentTokens(tokens: string[]): Segment[] {
+  const words = tokens.flatMap(token => splitCompound(token, isKnownWord).map(part => lookUpWord(part, token)));
   const wordTexts = words.map(word => word.text);
   const segments: Segment[] = [];
   let nextIndex = 0;
@@ -83,10 +112,15 @@ export function segmentText(text: string): Segment[] {
   for (const [index, word] of words.entries()) {
     if (index === nextIndex) {
       const phrase = findPhraseEntry(wordTexts, index);
-      const { kind, senses } = phrase ?? word;
+      const { kind, senses, negator } = phrase ?? word;
       nextIndex += phrase?.words.length ?? 1;
-      segments.push({ words: words.slice(index, nextIndex), kind, senses });
+      segments.push({ words: words.slice(index, nextIndex), kind, senses, negator });
     }
   }
   return segments;
+}
+
+/** Splits each clause of a document or a query into words and phrases, and looks each one up in the vocabulary. */
+export function segmentClauses(text: string): Segment[][] {
+  return tokenizeClauses(text).map(segmentTokens);
 }

@@ -16,15 +16,29 @@ const NAME_SPLITS: [RegExp, string][] = [
   [/(?<=[a-z]{3})(?:[aeiu]llah|alla)\b/g, ' allah'],
 ];
 
+/** A number and its unit are written joined or apart: 24h, 128GB, 55R16. */
+const NUMBER_SPLITS: [RegExp, string][] = [[/\b(\d+)(?=(?:[gt]b|[cm]m|h|er|r\d+)\b)/g, '$1 ']];
+
+/** A point or comma before a digit is a part of a number. */
+const CLAUSE_END_PATTERN = /[.,](?!\d)|[،;؛!?؟()|•·\n]|\s[-–—]\s/;
+const CLAUSE_SEPARATOR = ' \n ';
+
 function truncateText(text: string, maxLength: number): string {
   return text.length > maxLength ? [...text].slice(0, maxLength).join('') : text;
 }
 
-/** Splits text into normalized words, which hold only letters and digits. */
+/** Splits text at its punctuation, and each part into normalized words, which hold only letters and digits. */
+export function tokenizeClauses(text: string): string[][] {
+  const normalizedText = truncateText(
+    text.split(CLAUSE_END_PATTERN).map(normalizeText).filter(Boolean).join(CLAUSE_SEPARATOR),
+    text.length * MAX_EXPANSION_FACTOR + EXPANSION_ALLOWANCE,
+  );
+  return [...NAME_SPLITS, ...NUMBER_SPLITS]
+    .reduce((result, [pattern, parts]) => result.replace(pattern, parts), normalizedText)
+    .split(CLAUSE_SEPARATOR)
+    .map(clause => (clause.match(/\S+/g) ?? []).map(word => truncateText(word, MAX_WORD_LENGTH)));
+}
+
 export function tokenizeText(text: string): string[] {
-  const normalizedText = truncateText(normalizeText(text), text.length * MAX_EXPANSION_FACTOR + EXPANSION_ALLOWANCE);
-  return NAME_SPLITS.reduce((result, [pattern, parts]) => result.replace(pattern, parts), normalizedText)
-    .split(' ')
-    .filter(word => word !== '')
-    .map(word => truncateText(word, MAX_WORD_LENGTH));
+  return tokenizeClauses(text).flat();
 }

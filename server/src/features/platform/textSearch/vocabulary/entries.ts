@@ -1,5 +1,6 @@
 import { tokenizeText } from '../analyzer/tokenization.ts';
 import { fillerWords, particles } from './data/fillerWords.ts';
+import { absenceSuffixes, negationFillerWords, negators } from './data/negations.ts';
 import type { Group } from './groups.ts';
 import { groupsBySection } from './sections.ts';
 
@@ -13,6 +14,7 @@ export interface Entry {
   words: string[];
   kind: 'vocabulary' | 'filler' | 'particle';
   senses: Sense[];
+  negator?: keyof typeof negators;
 }
 
 /** German is typed with ä, a or ae, and normalization covers only the first two. */
@@ -20,13 +22,17 @@ function listUmlautSpellings(text: string): string[] {
   return [...new Set([text, text.replaceAll('ä', 'ae').replaceAll('ö', 'oe').replaceAll('ü', 'ue')])];
 }
 
+function splitLists(...sources: string[]): string[] {
+  return sources.flatMap(source => source.split(',')).flatMap(listUmlautSpellings);
+}
+
 /** Lists each distinct word and phrase of the data files. One that is also in a group is not filler. */
 export function listEntries(): Entry[] {
   const entriesByText = new Map<string, Entry>();
 
-  function addEntry(text: string, kind: Entry['kind'], senses: Sense[]): void {
+  function addEntry(text: string, kind: Entry['kind'], senses: Sense[], negator?: Entry['negator']): void {
     const words = tokenizeText(text);
-    const entry = entriesByText.get(words.join(' ')) ?? { words, kind, senses: [] };
+    const entry = entriesByText.get(words.join(' ')) ?? { words, kind, senses: [], negator };
     entry.senses.push(...senses);
     entriesByText.set(words.join(' '), entry);
   }
@@ -36,10 +42,10 @@ export function listEntries(): Entry[] {
       listUmlautSpellings(text).forEach(spelling => addEntry(spelling, 'vocabulary', [{ group, isCategoryBound }]));
     }
   }
-  particles.split(',').forEach(text => addEntry(text, 'particle', []));
-  Object.values(fillerWords)
-    .flatMap(source => source.split(','))
-    .forEach(text => addEntry(text, 'filler', []));
+  splitLists(negators.exclusion).forEach(text => addEntry(text, 'filler', [], 'exclusion'));
+  splitLists(negators.denial).forEach(text => addEntry(text, 'filler', [], 'denial'));
+  splitLists(particles, absenceSuffixes).forEach(text => addEntry(text, 'particle', []));
+  splitLists(...Object.values(fillerWords), negationFillerWords).forEach(text => addEntry(text, 'filler', []));
 
   return [...entriesByText.values()];
 }

@@ -1,7 +1,15 @@
 import type { StoreCategory } from '../../../../database/tables.js';
 import { tokenizeText } from '../analyzer/tokenization.ts';
 
-const SHARED_SECTIONS = ['attributes', 'impliedAttributes', 'arabOrigins', 'otherOrigins'] as const;
+const SHARED_SECTIONS = [
+  'attributes',
+  'impliedAttributes',
+  'arabOrigins',
+  'otherOrigins',
+  'facts',
+  'filters',
+  'places',
+] as const;
 
 /** A list of groups: one for each category, and the shared ones, whose words any store can use. */
 export type Section = StoreCategory | (typeof SHARED_SECTIONS)[number];
@@ -24,6 +32,22 @@ export interface Group {
 
 const INDENT_WIDTH = 2;
 const CONCEPT_MARKER = '+';
+
+export const PREPARED_FOOD_SECTIONS: ReadonlySet<Section | null> = new Set([
+  'restaurant',
+  'cafe',
+  'bakery_sweets',
+] as const);
+
+/** The categories whose stores have practitioners and clients, not products. */
+export const SERVICE_SECTIONS: ReadonlySet<Section | null> = new Set([
+  'health',
+  'legal_translation',
+  'education',
+  'travel_shipping',
+  'home_services',
+  'community',
+] as const);
 
 export function isSharedSection(section: Section): boolean {
   return SHARED_SECTIONS.some(sharedSection => sharedSection === section);

@@ -7,13 +7,17 @@ function getFirstWord(entry: Entry): string {
   return entry.words[0] ?? '';
 }
 
-function indexByFirstWord(entries: Entry[], getKey: (word: string) => string): Map<string, Entry[]> {
+function indexEntries(entries: Entry[], getKey: (entry: Entry) => string): Map<string, Entry[]> {
   const entriesByKey = new Map<string, Entry[]>();
   for (const entry of entries) {
-    const key = getKey(getFirstWord(entry));
+    const key = getKey(entry);
     entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
   }
   return entriesByKey;
+}
+
+function indexByFirstWord(entries: Entry[], getKey: (word: string) => string): Map<string, Entry[]> {
+  return indexEntries(entries, entry => getKey(getFirstWord(entry)));
 }
 
 const longestFirstEntries = listEntries().toSorted((first, second) => second.words.length - first.words.length);
@@ -25,6 +29,7 @@ const entryByWord = new Map(wordEntries.map(entry => [getFirstWord(entry), entry
 const entriesByStem = indexByFirstWord(wordEntries, stemWord);
 const phrasesByFirstStem = indexByFirstWord(phraseEntries, stemWord);
 const arabicEntriesByConsonantKey = indexByFirstWord(arabicEntries, getConsonantKey);
+const phrasesByJoinedKey = indexEntries(phraseEntries, entry => getConsonantKey(entry.words.join('')));
 
 export function getWordEntry(word: string): Entry | undefined {
   return entryByWord.get(word);
@@ -57,4 +62,9 @@ export function listArabicCandidates(latinWord: string): string[] {
 
 export function findEntriesByPrefix(prefix: string): Entry[] {
   return wordEntries.filter(entry => getFirstWord(entry).startsWith(prefix));
+}
+
+/** Lists the phrases that have the consonants of `word` when they are typed without spaces. */
+export function listJoinedPhraseCandidates(word: string): Entry[] {
+  return phrasesByJoinedKey.get(getConsonantKey(word)) ?? [];
 }

@@ -8,6 +8,7 @@ import { clothingGroups } from './data/clothing.ts';
 import { communityGroups } from './data/community.ts';
 import { educationGroups } from './data/education.ts';
 import { electronicsGroups } from './data/electronics.ts';
+import { factGroups, filterGroups } from './data/facts.ts';
 import { groceryGroups } from './data/grocery.ts';
 import { healthGroups } from './data/health.ts';
 import { homeServicesGroups } from './data/homeServices.ts';
@@ -19,6 +20,7 @@ import { householdGroups } from './data/products/household.ts';
 import { pantryGroups } from './data/products/pantry.ts';
 import { qualifierGroups } from './data/products/qualifiers.ts';
 import { snackAndDrinkGroups } from './data/products/snacksAndDrinks.ts';
+import { placeGroups } from './data/places.ts';
 import { restaurantGroups } from './data/restaurant.ts';
 import { travelShippingGroups } from './data/travelShipping.ts';
 import { mergeGroups, parseGroups, type Group, type Section } from './groups.ts';
@@ -45,6 +47,9 @@ export const groupsBySection: Record<Section, Group[]> = {
   impliedAttributes: parseGroups('impliedAttributes', impliedAttributeGroups),
   arabOrigins: parseGroups('arabOrigins', arabOriginGroups),
   otherOrigins: parseGroups('otherOrigins', otherOriginGroups),
+  facts: parseGroups('facts', factGroups),
+  filters: parseGroups('filters', filterGroups),
+  places: parseGroups('places', placeGroups),
 };
 
 mergeGroups(groupsBySection, [

@@ -14,11 +14,10 @@ export const attributeGroups = `
 تصليح, إصلاح, صيانة, تصليحات, مصلح, يصلح, أصلح, نصلح, بصلح, بيصلح, تصلاح, خربان, عطلان, بايظ, معطل, أعطال, مكسور, انكسر, يصاوب, نصاوب, خربانة, بايظة, يظبط, يزبط, تصلح, بيصلحوا, يصلحون, كيصلح, صيانات, خربانه, خربت, تعطل, تعطلت, عطلانة, مكسورة, انكسرت, اتكسرت, خاسر | repair, fix, maintenance, broken, technician, reparatur, reparieren, wartung, kaputt, réparation, réparateur, réparer, dépannage, tamir, reparatie, repairs, defekt, panne, cassé
 تبديل, تغيير, استبدال, أغير, أبدل | replacement, replace, change, wechsel, austausch, remplacement, changement
 تركيب, يركب, تجميع, أركب, نركب, بيركب, تركيبات | installation, assembly, fitting, montage, einbau, aufbau, install, pose
-توصيل, دليفري, ديليفري, دلفري, ليفريزون, يوصل, بيوصل, يوصلون, توصيل طلبات | delivery, lieferung, lieferservice, lieferdienst, livraison, bezorging, deliver, liefern
 مستعمل, بالة, خردة | used, second hand, secondhand, gebraucht, occasion
 تأجير, إيجار, أجار, كراء, استئجار, أستأجر, أأجر, نكري, يأجر, نستأجر, للإيجار | rental, rent, hire, vermietung, verleih, mieten, location, louer
 جملة | wholesale, großhandel, grossiste
-حجز, حجوزات, أحجز, نحجز, يحجز, موعد, مواعيد | booking, reservation, buchung, buchen, appointment, termin, rendez vous
+حجز, حجوزات, أحجز, نحجز, يحجز, موعد, مواعيد, ميعاد, موعد مسبق, حجز مسبق, رونديفو, ترمين | booking, reservation, buchung, buchen, appointment, termin, rendez vous, rdv, termine, appointments, voranmeldung, terminvereinbarung, reservierung
 استشارة, استشارات, مستشار | consultation, consulting, advice, advisor, beratung, berater, conseil
 فحص, فحوصات, كشف, معاينة | checkup, check up, untersuchung
 بيت, بيوت, منزل, منازل, منزلي | home, house, haus, maison
@@ -28,17 +27,33 @@ export const attributeGroups = `
 رمضان, رمضاني | ramadan, ramazan
 عيد الفطر, عيد الأضحى | eid, aïd, bayram
 أونلاين, أون لاين, عن بعد | online, en ligne
-مجاني, مجانا, ببلاش | free, kostenlos, gratis, gratuit
+مجاني, مجانا, ببلاش | free, kostenlos, kostenfrei, gratis, gratuit
 شتوي, شتاء | winter, hiver
 صيفي, صيف | summer, sommer
-بدون غلوتين, خالي من الغلوتين | gluten free, glutenfrei, sans gluten
-بدون سكر, خالي من السكر | sugar free, zuckerfrei, sans sucre
 شعر, شعري | hair, haar, cheveux
+محجبات, محجبة, محتجبات, منقبات | hijabi, hijabis, veiled, hijab friendly, kopftuchträgerinnen, mit kopftuch, mit hijab, voilée, voilées, femme voilée
+مقاسات كبيرة, قياسات كبيرة, مقاسات خاصة | plus size, large sizes, übergrößen, große größen, grande taille
+غلوتين, جلوتين, كلوتين, قلوتين | gluten
+لاكتوز | lactose, laktose
+جيلاتين, جلاتين | gelatin, gelatine
+مواد حافظة, مادة حافظة | preservatives, konservierungsstoffe, konservierungsmittel, conservateurs
+إضافات, ملونات, ألوان صناعية | additives, zusatzstoffe, farbstoffe, additifs, colorants
+كافيين, كافين | caffeine, koffein, caféine
+ديكاف | decaf, decaffeinated, entkoffeiniert, décaféiné
+نيكوتين | nicotine, nikotin
+صعق, تدويخ, صعق كهربائي | stunning, stunned, betäubung, étourdissement, électronarcose
+زيت نخيل | palm oil, palmöl, huile de palme
+دسم, دهون | fat, fett, matière grasse
+أمونيا, نشادر | ammonia, ammoniak, ammoniaque
+فوائد, فائدة, ربا | interest, zinsen, zins, intérêts, riba
+عمولة, رسوم | commission, fees, gebühren, provision
+تدخين, مدخنين | smoking, smoke, rauchen, rauch, raucher, fumeur, fumeurs, fumer
+لغير المدخنين | nonsmoking, nichtraucher
+دخول مباشر | walk in, walk ins, walkin, laufkundschaft
 `;
 
 /** True of most stores, and stated by few. A query drops these when no store nearby states them. */
 export const impliedAttributeGroups = `
-حلال, ذبح حلال, ذبح إسلامي | halal, helal, hallal
 طازج, طازة, فريش | fresh, frisch, frais, fraîche, taze
 إسلامي, شرعي, مسلم | islamic, muslim, islamisch, islamique, musulman
 تقليدي, تراثي, شعبي, بلدي | traditional, traditionell, traditionnel, authentic

@@ -29,15 +29,19 @@ export const automotiveGroups = `
 حادث, حوادث, خبير حوادث, تقدير أضرار, كسيدة | accident, unfall, gutachter, gutachten
 دراجة نارية, موتوسيكل, موتسكل, ماطور, سكوتر | motorcycle, scooter, motorrad, moto
 شاحنة, شاحنات, كميون, تريلا | truck, lorry, lkw, camion
-مرسيدس, مارسيدس | mercedes
+مرسيدس, مارسيدس, مرسيدس بنز | mercedes, mercedes benz
 بي إم دبليو, بي إم | bmw
 تويوتا | toyota
-فولكس فاغن, فولكس واجن | volkswagen, vw
+فولكس فاغن, فولكس واجن, فولكس فاجن, فولكسفاغن, فولكس | volkswagen, vw
 نيسان | nissan
 هيونداي, هونداي | hyundai
 بيجو | peugeot
 رينو | renault
 أوبل | opel
 أودي | audi
+فورد | ford
+سكودا | skoda
+سيتروين, ستروين | citroën
+فولفو | volvo
 دراجة, دراجات, بسكليت, بسكليتة, بايسكل, سيكل, بشكليط | bicycle, bike, fahrrad, vélo, fiets, cykel
 `;

@@ -1,5 +1,5 @@
 export const bakerySweetsGroups = `
-مخابز وحلويات, مخبوزات وحلويات | bakery and sweets
+مخابز وحلويات, مخابز و حلويات, مخبوزات وحلويات, (مخابز) | bakery and sweets, (bakeries)
   حلويات, حلوى, (حلو), (حلا), حلاويات, تحلية, حلويات شرقية, حلويات عربية, حلواني, حلونجي, حلوانجي, باتيسري, باتسري, سويت, سويتس, حلاوى, حلواجي, حلاوجي, ديزرت, تحلاية | sweets, (sweet), dessert, süßigkeiten, süßwaren, süßspeisen, süßes, nachtisch, douceurs, patisserie, tatlı, sötsaker, halawiyat, pâtissier, konditorei, konditor, confectionery, pastry shop, pastane, tatlıcı, banketbakkerij, konditori, confiserie, pâtisseries, zoetigheden
     كنافة, كنايف, كنافة نابلسية, (نابلسية), كنافه خشنة, كنفاني | knafeh, kunafa, kanafeh, kunafeh, knafe, konafa, kounafa, künefe, knefe, kenafa, kunafah, knafa, kenafeh
     بقلاوة, بقلاوا, بكلاوة, بقلاوى, كول وشكور | baklava, baklawa, baqlawa, baklawah
@@ -68,7 +68,7 @@ export const bakerySweetsGroups = `
     وافل | waffle, waffel, gaufre
     بان كيك | pancake
     دونات, (سفنج), بمبلوني, دوناتس, دونتس | donut, beignet, sfenj, doughnut
-مخبز, مخابز, مخبزة, (فرن), (أفران), فران, خباز, (كوشة), طابونة, بولانجي, مخبوزات, (خبز), (عيش), بيكري, مخبزات, خبازة, خبازين, بولونجي | bakery, baker, bakehouse, bäckerei, bäcker, backstube, backwaren, boulangerie, boulanger, fırın, bakkerij, bakker, bageri, panadería, (bread), (brot), backhaus, backshop, forn, furn
+مخبز, مخابز, مخبزة, (فرن), (أفران), فران, خباز, (كوشة), طابونة, بولانجي, مخبوزات, (خبز), (عيش), بيكري, مخبزات, خبازة, خبازين, بولونجي | bakery, bakeries, baker, bakehouse, bäckerei, bäcker, backstube, backwaren, boulangerie, boulanger, fırın, bakkerij, bakker, bageri, panadería, (bread), (brot), backhaus, backshop, forn, furn
   خبز, عيش, رغيف, أرغفة, خبزة, خبز عربي, عيش بلدي, عيش شامي, كماج | bread, pita, flatbread, brot, fladenbrot, (pain), ekmek, brood, bröd, khubz, khobz
     صمون, سمون, صامولي, عيش فينو | samoon, samoun, sammoun
     تنور, خبز تنور, طابون | tannour, tandoor, taboon

@@ -1,5 +1,5 @@
 export const beautyGroups = `
-تجميل وحلاقة, (صالون), (صالونات) | (salon)
+تجميل وحلاقة, تجميل و حلاقة, (صالون), (صالونات) | (salon), (beauty)
 حلاق, حلاقة, حلاقين, (مزين), حفاف, باربر, أحلق, صالون رجالي, كوافير رجالي, يحلق, نحلق, قص شعر, قصة شعر, قصات شعر, أقص شعري, يقص شعر, (قص), (أقص), (قصات), تحسينة, حلاق رجالي, حلاق رجال, حلاقة رجالية, صالون حلاقة, حلاقات, باربر شوب, حفافين, أتحلق, نحسن شعري, (تدريج), ديغرادي | barber, barbershop, barbier, herrenfriseur, friseur, frisör, coiffeur, hairdresser, (berber), kapper, haircut, hair cut, haarschnitt, haare schneiden, (coupe), coupe de cheveux, (fade), herrensalon, dégradé
   لحية, لحى, ذقن, دقن, شنب, شوارب | beard, shave, (bart), rasur, barbe, sakal
 كوافير, كوافيرة, كوافور, كوفير, حلاقة نسائية, حفافة, مصفف شعر, مصففة شعر, صالون نسائي, صالون سيدات, مشغل نسائي, تصفيف شعر, تصفيف, صالون حريمي, كوافيرات, كوافير نسائي, كوافير سيدات, كوافير حريمي | hairdresser, hair salon, hairstylist, friseur, frisör, friseurin, damenfriseur, coiffeur, coiffeuse, coiffure, kuaför, kapper, kapsalon
@@ -27,6 +27,9 @@ export const beautyGroups = `
 سولاريوم, تسمير | tanning, solarium
 سواك, مسواك | miswak, siwak
 عطور, عطر, عطورات, برفان, بارفان, برفيوم, (ريحة), روائح, روايح, عطورات شرقية, بارفيوم, برفانات, كولونيا, مخمرية | perfume, fragrance, perfumery, parfum, parfümerie, duft, düfte, parfym, parfumerie
+  (لطافة) | lattafa
+  أرماف | armaf
+  الرصاصي | rasasi
   (عود), دهن العود | oud, oudh
   (مسك) | musk, moschus, musc
   (عنبر) | amber, ambre

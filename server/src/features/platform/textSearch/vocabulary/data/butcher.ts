@@ -18,7 +18,7 @@ export const butcherGroups = `
     أفخاذ دجاج, فخاد دجاج, وراك, أوراك, (دبابيس) | chicken thighs, drumsticks, hähnchenschenkel, cuisses de poulet
   ديك رومي, (حبش), داند, علي شيش | pute, truthahn, dinde
   بط | duck, ente, canard
-  خنزير | pork, bacon, schwein, schweinefleisch, porc
+  خنزير, لحم خنزير, لحمة خنزير, لحوم خنزير, دهن خنزير, حلوف | pork, pork meat, bacon, lard, schwein, schweinefleisch, porc, viande de porc, cochon
   أرانب, أرنب | rabbit, kaninchen, lapin
   (سمان), (فري) | quail, wachtel, caille
   (حمام), زغاليل | pigeon, squab

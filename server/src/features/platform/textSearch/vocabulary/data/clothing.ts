@@ -25,7 +25,6 @@ export const clothingGroups = `
   ملابس رياضية, ترينج, بدلة رياضة | sportswear, tracksuit, trainingsanzug, survêtement
   ربطة عنق, كرافتة, كرافات | necktie, krawatte, cravate
   حزام, أحزمة, قشاط | belt, gürtel, ceinture
-  مقاسات كبيرة, قياسات كبيرة | plus size, übergrößen, grande taille
   جاكيت, جاكيتات, معطف, معاطف, قمصلة, كبوط | jacket, coat, jacke, mantel, veste, manteau
   بشت, بشوت, مشلح, (فروة) | bisht
   شماغ, غترة, كوفية, (حطة), يشماغ, عقال | keffiyeh, kufiya, shemagh, ghutra

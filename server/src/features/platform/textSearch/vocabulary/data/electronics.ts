@@ -1,6 +1,9 @@
 export const electronicsGroups = `
 إلكترونيات, إلكتروني, الكترونيك, أجهزة إلكترونية, إلكترونيكس | electronics, elektronik, électronique, elektronica, elektromarkt
 موبايل, موبايلات, موبيل, مبايل, جوال, جوالات, هاتف, هواتف, تلفون, تليفون, تيليفون, تلفونات, (محمول), خليوي, خلوي, (نقال), بورطابل, برطابل, سمارت فون, فون, هاتف محمول, هاتف نقال, تلفون محمول, هاتف ذكي, موبايلي, جوالي, تلفوني, تليفوني, تليفونات, موبيلات, بورتابل, خلويات, تيليفونات | phone, (mobile), cellphone, cell phone, smartphone, telephone, handy, telefon, mobilfunk, (portable), téléphonie, gsm, telefoon, (mobil), handys, handyshop, handyladen, mobiltelefon
+  نوكيا | nokia
+  أوبو | oppo
+  ريدمي | redmi
   آيفون, أيفونات, ايفن | iphone
   سامسونج, سامسونغ, سامسونك, سمسونج, جالكسي, غالاكسي | samsung, galaxy
   هواوي | huawei
@@ -9,18 +12,29 @@ export const electronicsGroups = `
 بطارية, بطاريات, باتري | battery, akku, batterie, batarya
 شاحن, شواحن, شارجور, كابل, كيبل, (وصلة), باور بانك, شاحنات موبايل, شارجر, كابلات, مدخل شحن, سوكيت شحن | charger, cable, powerbank, ladegerät, ladekabel, kabel, chargeur, ladebuchse, adapter
 (كفر), (كفرات), جراب, جرابات, (غطاء), لزقة حماية, حماية شاشة, لزقة شاشة, (سكرينة), (بوشيت) | phone case, (cover), hülle, panzerglas, coque, screen protector, handyhülle, schutzfolie
-سماعة, سماعات, سبيكر, ايربودز | headphones, earphones, (speaker), airpods, kopfhörer, lautsprecher, écouteurs
+سماعة, سماعات, سبيكر | headphones, earphones, (speaker), kopfhörer, lautsprecher, écouteurs
+  ايربودز, اير بودز | airpods
 (شريحة), (شرائح), (شرايح), سيم كارت, (خط), (خطوط), (بيس) | sim, sim card, sim karte, simkarte, carte sim, esim
-رصيد, شحن رصيد, تعبئة رصيد, كرت شحن, كروت شحن, بطاقات شحن, بطاقات اتصال, (وحدات), روشارج, كروت, كارت شحن, (تعبئة), أشحن رصيد, فليكسي, كارتات | top up, topup, prepaid, guthaben, aufladen, recharge, lycamobile, lebara, phone credit, calling card
+رصيد, شحن رصيد, تعبئة رصيد, كرت شحن, كروت شحن, بطاقات شحن, بطاقات اتصال, (وحدات), روشارج, كروت, كارت شحن, (تعبئة), أشحن رصيد, فليكسي, كارتات | top up, topup, prepaid, guthaben, aufladen, recharge, phone credit, calling card
+  لايكا, لايكا موبايل, لايكاموبايل, ليكا موبايل | lycamobile, lyca, lyca mobile
+  ليبارا, لبارا | lebara
+  أورتيل, أورتل | ortel, ortel mobile
+  فودافون | vodafone
+  آي يلدز | ay yildiz
 كمبيوتر, كومبيوتر, كمبيوترات, حاسوب, حواسيب, (حاسب), حاسبة, أورديناتور, بي سي, حاسبات, كمبيوتري, ميكرو | computer, pc, rechner, ordinateur, informatique, bilgisayar, dator, edv
-  لابتوب, لاب توب, لابتوبات, (لاب), حاسوب محمول, ماك بوك | laptop, notebook, macbook, ordinateur portable
+  لابتوب, لاب توب, لابتوبات, (لاب), حاسوب محمول | laptop, notebook, ordinateur portable
+    ماك بوك, ماكبوك | macbook
+    لينوفو | lenovo
   فرمتة, فورمات, سوفت وير, ويندوز, استعادة بيانات | software, windows, data recovery, datenrettung
 تابلت, آيباد, (تاب), (لوحي) | tablet, ipad, tablette
 تلفزيون, تلفاز, تليفزيون, تلفزة, تلفزيونات, تلفزيوني, شاشة تلفزيون, تي في | tv, television, fernseher, télé, televizyon, fernsehen, téléviseur
 ستلايت, ساتلايت, ستالايت, (دش), صحن لاقط, رسيفر, ريسيفر, رسيفرات, بارابول, قنوات, قنوات عربية, نايل سات, أقمار صناعية, طبق فضائي, فضائيات, قناة, دشات, ستلايتات, آي بي تي في, (صحن), عرب سات | satellite, receiver, iptv, satellit, satellitenschüssel, parabole, uydu, parabol, sat anlage, satellite dish
 إنترنت, نت, واي فاي, وايفاي, راوتر, مودم, (شبكات) | internet, wifi, router, wlan, dsl
 كاميرا, كاميرات, كمرة, كاميرات مراقبة, (إنذار) | camera, cctv, kamera, videoüberwachung, vidéosurveillance
-بلايستيشن, بلاي ستيشن, بليستيشن, اكس بوكس, ألعاب فيديو, بلاستيشن, نينتندو, (سوني), جيمنج | playstation, xbox, ps5, gaming, konsole, console, ps4, nintendo, video games, jeux vidéo
+ألعاب فيديو, جيمنج | gaming, konsole, console, video games, jeux vidéo
+  بلايستيشن, بلاي ستيشن, بليستيشن, بلاستيشن, (سوني) | playstation, ps5, ps4
+  اكس بوكس | xbox
+  نينتندو | nintendo
 طابعة, طابعات, (حبر) | printer, drucker, imprimante
 كيبورد, لوحة مفاتيح, ماوس | keyboard, tastatur, clavier
 فلاشة, هارد, كرت ذاكرة, ميموري | memory card, hard drive, usb, festplatte

@@ -18,6 +18,23 @@ export const fillerWords = {
     قليل, كيلو,
     أجرب, نجرب, أذوق, كثير, بحثت عن, زوجتي, زوجي, ضيوف, هذه الأيام, يريد, تريد, يحتاج, تحتاج, نشتري,
     أذهب, نجد, أحتاج إلى`,
+  packaging: `
+    تنكة, علبة, علب, كيس, شوال, كرتونة, كرتون, قنينة, قزازة, زجاجة, قارورة, مرطبان, برطمان, قطرميز, جالون, غالون, عبوة, نص كيلو, نصف كيلو, ربع كيلو, وقية, دزينة,
+    kilo, kg, jar of, pack of, can of, eine dose, bottle, packet, carton, packung, flasche, kanister, beutel, bouteille, bidon, paquet, sachet, bocal`,
+  situations: `
+    وبدي, وأبي, وأنا, ويكون, تفتح, بتفتح, بفتح, لسا, لسه, صار, صارلي, كان, كنت, رح, راح, حابين, جاي, جاية, جايين, رايح, رايحة, ساكن, ساكنة,
+    ساكنين, وصلت, إني, إنه, إنو, لأنه, لأنو, لأني, بما, كذا, هاد, هاي, هيدا, هيدي, هادا, هذي, ذا, إلي, إلنا, عليه, عليها, معه, معي, معاه, معايا,
+    لصاحبي, لصديقي, لأمي, لأبوي, لأختي, لأخي, لزوجتي, لزوجي, لمرتي, لمراتي, لجوزي, للوالدة, للضيوف, مراتي, أهلي, لأهلي, صحابي, رفقاتي,
+    أسوي, نسوي, أساوي, نعمل, جيب, يجيب, أجد لي, تلاقيلي, تلاقي, تقولي, قلي, قولولي, خبرني, خبروني, انصحوني, بتنصحوني, بتنصحني, ساعدوني,
+    تساعدني, سؤال, بسأل, عفوا, أهلا, هلو, ألو, يسلمو, مشكور, مشكورين, جزاكم الله خير, يعطيكم العافية, يا ناس, يا جماعه الخير, يا غالي, 
+    سريع, بأسرع وقت, بأقرب وقت, حالا, قوام, ثقة, محترم, فاهم, نظامي, زاكية, لذيذه, منطقتنا, حينا, حارتنا, عندهن, يتوفر عنده, المسا, الصبح, الظهر,
+    حد يعرف, يا ترى, أبد, أصلا, تقريبا, شكل, نوع, أنواع, مثل, متل,
+    hello, hey, i just, im craving, am craving, to grab, i grab, ich bin, mal wieder, okay, really, very, also, still, was, should, help, wanna, gonna, trying, try, going, give, got,
+    us, our, they, them, their, this, these, about, anywhere, anybody, proper, quickly, asap, urgently, because, so, if, but, only,
+    hallo, hätte, gern, würde, habe, hat, haben, sind, muss, müssen, soll, kannst, können, könnt, du, ihr, sie, es, uns, unser, unsere, denn, doch, auch, nur, aber, weil,
+    sehr, schnell, gleich, gerade, irgendwo, was, wie, welcher, welches, kriege, bekommt, findet, benötige, empfehlen, empfehlung, lassen, machen, macht, gehen, lecker, leckere, leckeres, gegend, zu, zur nähe,
+    bonjour, salut, ai, faut, il, on, me, te, tu, avez, connaissez, connais, cherchons, faire, fait, aller, prendre, sont, suis, très, vite, rapidement,
+    quelque, quelquun, endroit, pas loin, notre, votre, cette, ça, mais, parce, bons, bonnes, meilleurs, stp`,
   levantine: `
     بدي, بدنا, بدو, بدها, وين, وينو, فين, فيه, فيها, فيني, شي, شو, ايش, هون, هوني, هلق, هسا, عم, بدور, بدور على, دلني على, كتير, يكون, تكون, دور, دورلي,
     بلاقي, لاقي, ألاقي, بقدر, لازمني, لازم, جنبي, جنب, حدي, حوالي, حواليي, عندي, عنا, عنده, عندو, عندها, عندهم, عندكم, منيح,
@@ -92,3 +109,13 @@ export const fillerWords = {
 export const particles = `
   و, ال, ب, ل, لل, al, el, ul, ad, ed, an, ar, er, as, es, ash, ach, ech, esh, at, az, ez, w, wa, wal, bi, bil, bel, lil,
   a, the, and, of, der, die, das, den, dem, und, gmbh, ltd, le, la, les, l, d, de, du, des, et`;
+
+/** Beside a number, these are dropped from a query, since titles write them in many ways. Weights and volumes are sizes. */
+export const units = `
+  جيجا, غيغا, جيغا, انش, بوصة, مقاس, قياس, نمرة, حجم, gb, tb, cm, mm, zoll, inch, pouces, size, größe, taille`;
+
+/** The filler that introduces what a sentence asks for. */
+export const requestWords = `
+  أريد, نريد, أحتاج, نحتاج, أبحث, أين, بدي, بدنا, وين, فين, لازمني, عايز, عاوز, عايزة, عاوزة, عايزين, محتاج, محتاجة, أكو, أدور,
+  بغيت, نحب, خصني, كنقلب, نحوس, أبي, أبغى, نبي, نبغى, ودي, أشتي, داير,
+  want, need, looking, where, suche, suchen, brauche, brauchen, möchte, wo, cherche, veux, voudrais, besoin`;

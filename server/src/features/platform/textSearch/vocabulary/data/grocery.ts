@@ -171,6 +171,6 @@ export const groceryGroups = `
   كشك | kishk
   فسيخ, رنجة | feseekh
   زمزم, ماء زمزم | zamzam
-  كحول, خمر, خمور, نبيذ, بيرة | alcohol, wine, beer, liquor, bier, vin, bière
+  كحول, كحولي, كحولية, كحوليات, مشروبات كحولية, مشروبات روحية, خمر, خمرة, خمور, نبيذ, بيرة | alcohol, alcoholic, alcoholic drinks, wine, beer, liquor, alkohol, alkoholisch, alkoholische getränke, alkoholausschank, bier, wein, alcool, alcoolisé, boissons alcoolisées, vin, bière
   (فحم) | charcoal, kohle, charbon
 `;

@@ -1,5 +1,5 @@
 export const legalTranslationGroups = `
-قانون وترجمة | legal and translation
+قانون وترجمة, قانون و ترجمة | legal and translation
 محامي, محام, محامية, محامين, محامون, محاماة, أفوكاتو, أفوكا, بوكاضو, (قانون), قانوني, مستشار قانوني, استشارة قانونية, حقوقي, محاميين, محاميات, أفوكات, مكتب محاماة, محامى | lawyer, attorney, solicitor, barrister, law, law firm, legal, anwalt, anwältin, anwälte, rechtsanwalt, rechtsanwältin, kanzlei, rechtsberatung, avocat, juridique, avukat, advocaat, advokat, abogado, anwaltskanzlei, avocate, juriste
   طلاق, حضانة أولاد, (نفقة), قانون أسرة, أحوال شخصية | divorce, family law, scheidung, familienrecht
   جنائي, جزائي, جنايات | criminal law, strafrecht, pénal

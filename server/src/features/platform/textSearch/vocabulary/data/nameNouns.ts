@@ -37,7 +37,9 @@ export const nameNouns = `
 وادي | valley, tal, vallée
 نهر | river, fluss
 حديقة, حدائق, بستان, جنينة, جاردن, غاردن | garden, garten, jardin
-برج, أبراج | tower, turm
+برج, أبراج | tower, turm, tour
+متحف, متاحف | museum, musée
+كاتدرائية | cathedral, dom, kathedrale, cathédrale
 جسر | bridge, brücke, pont
 جزيرة | island, insel
 عالم, دنيا | world, welt, monde

@@ -1,5 +1,5 @@
 export const otherGroups = `
-(أخرى), متفرقات | miscellaneous, sonstiges
+(أخرى), متفرقات | miscellaneous, (other), sonstiges
 مجوهرات, صائغ, صايغ, صاغة, (صياغة), جواهرجي, جوهرجي, مصوغات, (حلي), ذهايبي, بيجوتري, جواهر, جواهري, صياغ, مصاغ, صيغة, محل ذهب, مجوهراتي | jewellery, jewelry, jeweller, jeweler, goldsmith, juwelier, schmuck, goldschmied, bijouterie, bijoux, bijoutier, kuyumcu, sieraden, smycken, joaillerie
   ذهب, دهب, سبائك, ليرات ذهب | gold, altın, goud, guld
   فضة, فضيات, (نقرة) | silver, silber, gümüş

@@ -1,6 +1,6 @@
 export const restaurantGroups = `
 مطعم, مطاعم, ريستوران, رستوران, ريسطو, (أكل), (أكلات), (طعام), (مأكولات), (ماكلة), (طبخ), (طبيخ), (مطبخ), (أطباق), (وجبة), (غداء), (عشاء), (ناكل), (أتغدى), (نتغدى), (أتعشى), (نتعشى), (جوعان), (جعان), ريستورانت, (أكلة), (وجبات), (غدا), (عشا), (كيتشن), (فود) | restaurant, resto, gaststätte, eatery, diner, lokanta, restoran, restaurang, ristorante, restaurante, (food), (cuisine), (kitchen), (meal), (dishes), (eat), (lunch), (dinner), (essen), (küche), (gerichte), (speisen), (manger), (repas), (plats), (yemek), (eten), bistro, brasserie, speiselokal, (mittagessen), (abendessen), (déjeuner), (dîner)
-  وجبات سريعة, أكل سريع, سناك, فاست فود, سناكات, تيك أواي, سفري | fast food, snack, imbiss, takeaway, restauration rapide, snackbar, take away, schnellimbiss
+  وجبات سريعة, أكل سريع, سناك, فاست فود, سناكات | fast food, snack, imbiss, restauration rapide, snackbar, schnellimbiss
   شاورما, شاورمة, شورما, شوارما, شورمة, (كص), دونر, دونير, قص عراقي, شاورمات | shawarma, shawerma, shawurma, shwarma, schawarma, schawerma, chawarma, shoarma, döner, gyros, doner, shawrma
   فلافل, طعمية, فلافيل | falafel, felafel, falafil, taameya, tameya, taamia
   مشاوي, مشويات, مشوي, شواء, شوا, شواية, مشواة, باربكيو, (على الفحم), حاتي, شواي, جريل, غريل, قريل, مشاوى, شوايات | grill, grilled, barbecue, bbq, gegrillt, grillgerichte, grillteller, grillade, mashawi, ızgara, mangal, grillhaus, grills, rôtisserie

@@ -1,0 +1,136 @@
+import { leadingStreetWords, trailingStreetWords } from '../vocabulary/data/places.ts';
+import { parseWordSet } from '../vocabulary/wordLists.ts';
+import { isArabicWord } from './normalization.ts';
+import {
+  hasSenseIn,
+  isContent,
+  isWordIn,
+  namesTrade,
+  segmentClauses,
+  type Segment,
+  type Word,
+} from './segmentation.ts';
+import { listSoundKeys } from './soundKeys.ts';
+import { listWordForms } from './stemming.ts';
+
+const ADDRESS_MARKER = '@';
+/** Marks the name in a street's compound, such as the Kastanien of Kastanienallee, which a product must not find. */
+const STREET_NAME_MARKER = '@@';
+const MIN_CONSONANT_COUNT = 3;
+const STRICT_MIN_CONSONANT_COUNT = 4;
+const MAX_STREET_NAME_LENGTH = 4;
+
+const LEADING_STREET_WORDS = parseWordSet(leadingStreetWords);
+const TRAILING_STREET_WORDS = parseWordSet(trailingStreetWords);
+const PLACE_PREPOSITIONS = parseWordSet('in, im, à, near, nähe, في');
+/** The kind of street that ends a German, Dutch or Swedish compound. */
+const STREET_SUFFIX_PATTERN =
+  /(?<=...)(?:strasse|str|allee|damm|platz|(?<!ein|mehr)weg|(?<!ka)ufer|chaussee|gasse|straat|laan|plein|gatan|[سش]تراس[هيا]|بلات[زس])$/;
+const POSTCODE_PATTERN = /^\d{5}$/;
+const HOUSE_NUMBER_PATTERN = /^\d{1,4}(?:[a-z]|eme)?$/;
+
+/** The terms of an address have a marker, so that ordinary words of a query do not match them. */
+function toAddressTerm(marker: string, word: string): string {
+  return marker + word.replace(/(?<=...)str$/, 'strasse').replace(/(?<=[aou])e/g, '');
+}
+
+export function isStreetWord(segment: Segment): boolean {
+  return isWordIn(segment, LEADING_STREET_WORDS) || isWordIn(segment, TRAILING_STREET_WORDS);
+}
+
+function removeStreetSuffix(token: string): string {
+  return token.replace(STREET_SUFFIX_PATTERN, '');
+}
+
+function listSoundTerms(marker: string, word: string, minConsonantCount = MIN_CONSONANT_COUNT): string[] {
+  const germanPronunciation = word
+    .replace(/^s(?=[pt])|s(?=trasse)/g, 'sh')
+    .replaceAll('w', 'v')
+    .replace(/t?z/g, 'ts');
+  return [...new Set([...listWordForms(word), germanPronunciation])]
+    .flatMap(spelling => listSoundKeys(spelling, minConsonantCount))
+    .map(key => `${marker}~${key}`);
+}
+
+export function listPlaceTerms({ senses }: Segment | Word): string[] {
+  return senses
+    .filter(({ group }) => group.section === 'places')
+    .map(({ group }) => ADDRESS_MARKER + group.conceptTerm);
+}
+
+function listTokenTerms(marker: string, token: string): string[] {
+  return [toAddressTerm(marker, token), ...listSoundTerms(marker, token)];
+}
+
+export function listAddressTerms(address: string): string[] {
+  const segments = segmentClauses(address)
+    .flat()
+    .filter(segment => isContent(segment) && !isStreetWord(segment));
+  const tokens = segments.flatMap(segment => segment.words.map(word => word.token));
+  const streetNames = tokens.filter(token => STREET_SUFFIX_PATTERN.test(token)).map(removeStreetSuffix);
+  return [
+    ...segments.flatMap(listPlaceTerms),
+    ...tokens.flatMap(token => listTokenTerms(ADDRESS_MARKER, token)),
+    ...streetNames.flatMap(name => listTokenTerms(STREET_NAME_MARKER, name)),
+  ];
+}
+
+/** The terms for a query's word that says where. Turmstraße, Turmstr. and Turm Straße find each other. */
+export function listAddressWordTerms(word: Word): string[] {
+  return [
+    ...listPlaceTerms(word),
+    toAddressTerm(ADDRESS_MARKER, word.token),
+    toAddressTerm(ADDRESS_MARKER, removeStreetSuffix(word.token)),
+    ...(hasSenseIn(word, 'places') ? [] : [toAddressTerm(STREET_NAME_MARKER, word.token)]),
+  ];
+}
+
+/** The terms of the addresses that have a query's word, or one that sounds like it. A sole word must sound closer. */
+export function listSimilarAddressTerms({ token }: Word, isSoleWord: boolean): string[] {
+  const minConsonantCount = isSoleWord ? STRICT_MIN_CONSONANT_COUNT : MIN_CONSONANT_COUNT;
+  const streetName = removeStreetSuffix(token);
+  return [
+    // A short number is a size or a model unless a street's name stands beside it.
+    ...(/^\d{1,3}$/.test(token) ? [] : [toAddressTerm(ADDRESS_MARKER, token)]),
+    ...listSoundTerms(ADDRESS_MARKER, token, minConsonantCount),
+    ...(isArabicWord(token) ? listSoundTerms(STREET_NAME_MARKER, streetName, minConsonantCount) : []),
+  ];
+}
+
+function namesLocation(segment: Segment, index: number, segments: Segment[]): boolean {
+  if (segment.words.some(({ token }) => POSTCODE_PATTERN.test(token) || STREET_SUFFIX_PATTERN.test(token))) {
+    return true;
+  }
+  if (hasSenseIn(segment, 'places')) {
+    // Wedding is a district in "Friseur in Wedding", but not in "wedding cake".
+    const hasOtherSense = segment.senses.some(({ group }) => group.section !== 'places');
+    const previous = segments[index - 1];
+    return !hasOtherSense || (previous !== undefined && introducesPlace(previous));
+  }
+  // "Boulevard Café" is a name, and no address.
+  if (segment.senses.some(({ group }) => namesTrade(segment) && group.broaderGroups.length === 0)) {
+    return false;
+  }
+  const nameStart = segments.slice(Math.max(0, index - MAX_STREET_NAME_LENGTH), index);
+  const nameEnd = segments.slice(index + 1, index + MAX_STREET_NAME_LENGTH - 1);
+  return (
+    nameStart.some(other => isWordIn(other, LEADING_STREET_WORDS)) ||
+    nameEnd.some(
+      (other, distance) => isWordIn(other, TRAILING_STREET_WORDS) && (distance === 0 || segment.senses.length === 0),
+    )
+  );
+}
+
+function introducesPlace(segment: Segment): boolean {
+  return hasSenseIn(segment, 'places') || isWordIn(segment, PLACE_PREPOSITIONS);
+}
+
+/** Lists the segments of a query that say where: places, streets, postcodes, and the numbers beside them. */
+export function listAddressSegments(segments: Segment[]): Segment[] {
+  const locations = segments.filter(namesLocation).filter(isContent);
+  return segments.filter(isContent).filter((segment, index, contentSegments) => {
+    const isNumber = segment.words.every(word => HOUSE_NUMBER_PATTERN.test(word.text));
+    const neighbors = isNumber ? contentSegments.slice(Math.max(0, index - 1), index + 2) : [segment];
+    return neighbors.some(neighbor => locations.includes(neighbor));
+  });
+}

@@ -1,0 +1,34 @@
+import { describe, expect, it } from 'vitest';
+
+import { insertStores } from '../../../../test/factories/storeRows.ts';
+import { fetchNearby } from '../../../../test/nearbyRequests.ts';
+
+const fetchInterpretation = async q => (await fetchNearby('/stores', { q })).interpretation;
+
+describe('the interpretation of a search', () => {
+  it.each([
+    ['صيدلية مفتوحة الآن', 'open', 'مفتوحة الآن', 'صيدلية'],
+    ['Apotheke 24/7', 'all_hours', '24/7', 'Apotheke'],
+    ['Halal-Metzgerei', 'halal', 'Halal', 'Metzgerei'],
+    ['Kuchen ohne Zucker', 'no_sugar', 'ohne Zucker', 'Kuchen'],
+    ['طبيبة أطفال', 'female_staff', 'طبيبة', 'طبيب أطفال'],
+    ['Zahnärztin', 'female_staff', 'Zahnärztin', 'zahnarzt'],
+    ['female doctor', 'female_staff', 'female', 'doctor'],
+    ['Reis 4,5kg günstig', 'cheapest', 'günstig', 'Reis 4,5kg'],
+    ['وين في عروض', 'offers', 'عروض', ''],
+  ])('names the filter of %s', async (q, name, text, remainingText) => {
+    expect(await fetchInterpretation(q)).toMatchObject({ filters: [{ name, text, remainingText }] });
+  });
+
+  it.each([
+    ['مخبز السلطان', []],
+    ['Syrian bakery', ['Syrian']],
+    ['مخبز في هامبورغ', ['هامبورغ']],
+    ['بدي مخبز للأولاد', ['للأولاد']],
+    ['Sultan Delights', ['Delights']],
+  ])('names the ignored words of %s', async (q, ignoredWords) => {
+    await insertStores([{ name: 'مخبز السلطان', category: 'bakery_sweets' }]);
+
+    expect(await fetchInterpretation(q)).toMatchObject({ ignoredWords });
+  });
+});

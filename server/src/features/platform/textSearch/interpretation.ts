@@ -1,0 +1,120 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import type { Database } from '../../../database/connection.ts';
+import { findPlainForm } from './analyzer/gender.ts';
+import type { QueryAnalysis } from './analyzer/queries.ts';
+import type { Word } from './analyzer/segmentation.ts';
+import { tokenizeText } from './analyzer/tokenization.ts';
+import type { TextMatch } from './matchLevels.ts';
+import type { QueryCondition } from './queryConditions.ts';
+
+const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}\p{N}](?:[\p{L}\p{M}\p{N}'’]|[.,/](?=\p{N}))*/gu;
+
+export const interpretationSchema = z
+  .object({
+    filters: z
+      .array(
+        z
+          .object({
+            name: z.string().meta({
+              description:
+                '`halal`, a store attribute, `no_` and what is absent, `offers`, `cheapest`, `open`, `all_hours`, `late`, `weekend` or a weekday such as `sunday`.',
+            }),
+            text: z.string().meta({ description: 'The words of `q` that set the filter, as written.' }),
+            isMet: z
+              .boolean()
+              .meta({
+                description:
+                  'When false, no store is known to meet the filter, and none of the page states the opposite.',
+              }),
+            remainingText: z.string().meta({ description: 'The `q` that searches without the filter.' }),
+          })
+          .meta({ id: 'TextFilter' }),
+      )
+      .meta({ description: 'The filters that the words of `q` set.' }),
+    ignoredWords: z
+      .array(z.string())
+      .meta({ description: 'The words of `q`, as written, that a store of this page is not known to match.' }),
+  })
+  .meta({ id: 'SearchInterpretation' });
+
+export type Interpretation = z.infer<typeof interpretationSchema>;
+
+/** How a page's stores match the text of its search. */
+export interface TextResult {
+  query: QueryAnalysis;
+  conditions: QueryCondition[];
+  unmetConditions: QueryCondition[];
+  match?: TextMatch;
+}
+
+interface WrittenWord {
+  text: string;
+  words: Word[];
+}
+
+function listWrittenWords({ text, typedWords }: QueryAnalysis): WrittenWord[] {
+  return (text.match(WRITTEN_WORD_PATTERN) ?? []).map(writtenText => {
+    const tokens = tokenizeText(writtenText);
+    return { text: writtenText, words: typedWords.filter(word => tokens.includes(word.token)) };
+  });
+}
+
+/** A phone number has no written word of its own, since its parts were joined. */
+function formatWords(writtenWords: WrittenWord[], words: Word[]): string[] {
+  const texts = writtenWords.filter(written => written.words.some(word => words.includes(word)));
+  const joinedWords = words.filter(word => !texts.some(written => written.words.includes(word)));
+  return [...new Set([...texts, ...joinedWords].map(({ text }) => text))];
+}
+
+/** A feminine form gives way to the plain one, and a compound keeps its other part. */
+function removeWords(writtenWords: WrittenWord[], removedWords: Word[], query: QueryAnalysis): string {
+  const texts = writtenWords.flatMap(({ text, words }) => {
+    if (!words.some(word => removedWords.includes(word))) {
+      return text;
+    }
+    const keptWords = words.filter(word => !removedWords.includes(word) || query.words.includes(word));
+    const keptTexts = keptWords.length === words.length ? text : keptWords.map(word => word.text);
+    return findPlainForm(words[0]?.token ?? '') ?? keptTexts;
+  });
+  return texts.join(' ');
+}
+
+/** Finds the optional words of `match` that one of `storeIds` lacks. */
+async function findMissingWords(database: Database, storeIds: string[], match?: TextMatch): Promise<Word[]> {
+  const { optionalWords = [] } = match ?? {};
+  if (optionalWords.length === 0) {
+    return [];
+  }
+  const { rows } = await sql<{ tsquery: string }>`
+    SELECT tsquery FROM unnest(${optionalWords.map(({ tsquery }) => tsquery)}::text[]) AS tsquery, stores
+    WHERE id = ANY(${storeIds})
+    GROUP BY tsquery HAVING bool_and(text_terms @@ tsquery::tsquery)`.execute(database);
+  return optionalWords.filter(({ tsquery }) => !rows.some(row => row.tsquery === tsquery)).map(({ word }) => word);
+}
+
+/** Says which words of a query acted as filters, and which ones the stores of `storeIds` were found without. */
+export async function describeTextResult(
+  database: Database,
+  { query, conditions, unmetConditions, match }: TextResult,
+  storeIds: string[],
+): Promise<Interpretation> {
+  const ignoredWords = [
+    ...(match?.ignoredWords ?? []),
+    ...(await findMissingWords(database, storeIds, match)),
+    ...unmetConditions.flatMap(condition => condition.words),
+    ...(storeIds.length > 0 ? query.excessWords : []),
+  ];
+  const writtenWords = listWrittenWords(query);
+  const isSoleContent = query.segments.length === 0 && conditions.length === 1;
+  const filters = conditions
+    .filter(condition => condition.requirement)
+    .map(condition => ({
+      name: condition.name,
+      text: formatWords(writtenWords, condition.words).join(' '),
+      isMet: !unmetConditions.includes(condition),
+      remainingText: isSoleContent ? '' : removeWords(writtenWords, condition.words, query),
+    }));
+  return { filters, ignoredWords: formatWords(writtenWords, ignoredWords) };
+}

@@ -1,0 +1,37 @@
+import { describe, expect, it } from 'vitest';
+
+import { insertStores } from '../../../../test/factories/storeRows.ts';
+import { insertIndexedItem, searchStoreNames } from '../../../../test/textSearch.ts';
+
+async function insertGrocery(itemTitles, description = '') {
+  const [store] = await insertStores([{ name: 'البركة', category: 'grocery', description }]);
+  for (const title of itemTitles) {
+    await insertIndexedItem(store, title);
+  }
+}
+
+describe("a product's words", () => {
+  it.each([
+    ['زيت زيتون', ['زيت ذرة', 'زيتون أخضر']],
+    ['وين بلاقي زيت سمسم', ['زيت ذرة', 'سمسم']],
+    ['رز محمود', ['رز بسمتي', 'شاي محمود']],
+    ['Reis 5kg', ['Reis 1kg', 'Bulgur 5kg']],
+    ['كيك بدون سكر', ['كيك', 'معمول بدون سكر']],
+  ])('do not match %s across %j', async (q, itemTitles) => {
+    await insertGrocery(itemTitles);
+
+    expect(await searchStoreNames(q)).toEqual([]);
+  });
+
+  it.each([
+    ['in one item', 'زيت سمسم', ['زيت ذرة', 'زيت السمسم'], ''],
+    ['in the description', 'زيت سمسم', ['زيت ذرة'], 'زيت سمسم'],
+    ["beside the store's name and trade", 'بقالة البركة زيت ذرة', ['زيت ذرة'], ''],
+    ['as a list', 'رز وعدس', ['رز', 'عدس'], ''],
+    ['as a list of dishes', 'فلافل شاورما', ['فلافل', 'شاورما'], ''],
+  ])('match %s', async (_, q, itemTitles, description) => {
+    await insertGrocery(itemTitles, description);
+
+    expect(await searchStoreNames(q)).toEqual(['البركة']);
+  });
+});

@@ -1,5 +1,5 @@
 import cities from './cities.json';
-import { getCountryNames, searchCities } from './citySearch';
+import { findCityInText, getCountryNames, searchCities } from './citySearch';
 
 function searchCityNames(text) {
   return searchCities(text).map(city => city.en);
@@ -15,6 +15,15 @@ describe('searchCities', () => {
     ['مِيـــونِخ', 'Munich'],
     ['\u200Fمیونخ', 'Munich'],
     ['Munich, Germany', 'Munich'],
+    ['Kopenhagen', 'Copenhagen'],
+    ['Mailand', 'Milan'],
+    ['Straßburg', 'Strasbourg'],
+    ['Londres', 'London'],
+    ['Deutschland', 'Berlin'],
+    ['Allemagne', 'Berlin'],
+    ['Belin', 'Berlin'],
+    ['Hambrug', 'Hamburg'],
+    ['دهۆک', 'Duhok'],
     ['lodz', 'Łódź'],
     ['diyarbakir', 'Diyarbakır'],
     ['kobenhavn', 'Copenhagen'],
@@ -38,6 +47,21 @@ describe('searchCities', () => {
 
   it.each(['qqqq', '.*', '😀'])('finds nothing for %j', text => {
     expect(searchCities(text)).toEqual([]);
+  });
+});
+
+describe('findCityInText', () => {
+  it.each([
+    ['حلاق في هامبورغ', 'Hamburg', 'حلاق'],
+    ['دكتور ببرلين', 'Berlin', 'دكتور'],
+    ['New York bakery', 'New York', 'bakery'],
+    ['Friseur in Essen', 'Essen', 'Friseur'],
+  ])('splits %j into %s and the rest', (text, cityName, remainingText) => {
+    expect(findCityInText(text)).toMatchObject({ city: { en: expect.stringContaining(cityName) }, remainingText });
+  });
+
+  it.each(['syrisches Essen', 'فتة حمص', ''])('finds no city in %j', text => {
+    expect(findCityInText(text)).toBeUndefined();
   });
 });
 

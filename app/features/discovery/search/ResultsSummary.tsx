@@ -11,8 +11,15 @@ import { MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
 import { formatResultCount } from '../../common/filters/resultCount';
 import { useOriginName } from '../../common/location/useOriginName';
 
+interface ResultsSummaryProps {
+  query: PagedQuery<unknown>;
+  /** Replaces the number of results. */
+  title?: string;
+  isOrderedByPrice?: boolean;
+}
+
 /** The number of results and their order, then the button that changes their origin. Its parent is a row. */
-export function ResultsSummary({ query }: { query: PagedQuery<unknown> }): ReactElement {
+export function ResultsSummary({ query, title, isOrderedByPrice }: ResultsSummaryProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const originName = useOriginName();
@@ -22,11 +29,11 @@ export function ResultsSummary({ query }: { query: PagedQuery<unknown> }): React
     <>
       <View aria-live="polite" style={styles.summary}>
         {!query.isLoadingError && (
-          <Text variant="label">{isSearching ? t('search.searching') : formatResultCount(t, query)}</Text>
+          <Text variant="label">{isSearching ? t('search.searching') : (title ?? formatResultCount(t, query))}</Text>
         )}
         {Boolean(query.data?.length) && (
           <Text variant="caption" color="textSecondary">
-            {t('discovery.resultsOrder')}
+            {t(isOrderedByPrice ? 'search.priceOrder' : 'discovery.resultsOrder')}
           </Text>
         )}
       </View>

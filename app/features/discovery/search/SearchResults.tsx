@@ -13,13 +13,23 @@ import { StoreList } from '../../marketplace/stores/StoreList';
 import { SearchBanner } from '../banners/SearchBanner';
 import { NoOriginView } from '../map/NoOriginView';
 import { StoreMap } from '../map/StoreMap';
+import { LandmarkResults, useMatchingLandmarks } from './LandmarkResults';
 import { MapToggleButton } from './MapToggleButton';
+import { OtherCityOffer } from './OtherCityOffer';
 import { PromotedItemsSection } from './PromotedItemsSection';
 import { ResultsSummary } from './ResultsSummary';
 import { SearchResultCard } from './SearchResultCard';
+import { TextFilterChips } from './TextFilterChips';
+import { UnknownHalalHeading, UnknownHalalSection } from './UnknownHalalSection';
+import { useInterpretation } from './useInterpretation';
 
 const MAX_QUOTED_LENGTH = 40;
 const MAX_RESULT_COUNT_ABOVE_BANNER = 3;
+
+interface SearchResultsProps {
+  searchText: string;
+  onChangeText: (text: string) => void;
+}
 
 function truncateText(text: string): string {
   const codePoints = [...text];
@@ -27,19 +37,26 @@ function truncateText(text: string): string {
 }
 
 /** Memoized, so that a keystroke in the search field renders none of it. */
-export const SearchResults = memo(({ searchText }: { searchText: string }): ReactElement => {
+export const SearchResults = memo(({ searchText, onChangeText }: SearchResultsProps): ReactElement => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMapVisible, setIsMapVisible] = useState(false);
   const query = useStoreSearchQuery(searchText);
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
+  const { filters, ignoredWords } = useInterpretation(query);
+  const halalFilter = filters.find(({ name }) => name === 'halal');
+  // The heading over the stores says it of halal.
+  const reportedWords = ignoredWords.filter(word => !halalFilter?.text.split(' ').includes(word));
+  const hasNoStores = storesQuery.data?.length === 0 && !storesQuery.isPlaceholderData;
+  const landmarks = useMatchingLandmarks(query, hasNoStores);
+  const hasOnlyLandmarks = hasNoStores && landmarks.length > 0;
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
   const bannerRowIndex = Math.min(MAX_RESULT_COUNT_ABOVE_BANNER, storesQuery.data?.length ?? 0) - 1;
   const serializedQuery = JSON.stringify(query);
   const emptyText = searchText
     ? {
         title: t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) }),
-        hint: t('search.spellingHint'),
+        hint: t(filters.length > 0 ? 'search.filterHint' : 'search.spellingHint'),
       }
     : {};
 
@@ -52,11 +69,30 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
   }
   return (
     <>
+      <TextFilterChips filters={filters} onChangeText={onChangeText} />
       <View style={styles.header}>
-        <ResultsSummary query={storesQuery} />
+        <ResultsSummary
+          query={storesQuery}
+          title={hasOnlyLandmarks ? t('search.onlyLandmarks') : undefined}
+          isOrderedByPrice={filters.some(({ name }) => name === 'cheapest')}
+        />
         <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
       </View>
-      {storesQuery.data?.[0]?.hasIgnoredWords && <Notice message={t('search.partialMatch')} style={styles.notice} />}
+      <OtherCityOffer
+        searchText={searchText}
+        hasCompleteMatch={landmarks.length > 0 || (!hasNoStores && reportedWords.length === 0)}
+        onChangeText={onChangeText}
+        style={styles.notice}
+      />
+      {reportedWords.length > 0 && (
+        <Notice
+          message={t('search.ignoredWords', { words: isolateText(reportedWords.join(' ')) })}
+          style={styles.notice}
+        />
+      )}
+      {isMapVisible && halalFilter?.isMet === false && (
+        <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
+      )}
       {isMapVisible ? (
         <StoreMap searchText={searchText} />
       ) : (
@@ -64,7 +100,19 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
           ref={listRef}
           query={storesQuery}
           isCompact
-          header={<PromotedItemsSection searchQuery={query} style={styles.promotedItems} />}
+          header={
+            <>
+              <LandmarkResults landmarks={landmarks} />
+              {halalFilter?.isMet === false && <UnknownHalalHeading />}
+              <PromotedItemsSection searchQuery={query} style={styles.promotedItems} />
+            </>
+          }
+          footer={
+            halalFilter?.isMet &&
+            halalFilter.remainingText !== '' &&
+            !hasNoStores &&
+            !storesQuery.hasNextPage && <UnknownHalalSection searchQuery={query} />
+          }
           searchQuery={query}
           renderStore={(store, rowIndex) => (
             <>
@@ -72,7 +120,7 @@ export const SearchResults = memo(({ searchText }: { searchText: string }): Reac
               {rowIndex === bannerRowIndex && <SearchBanner style={styles.banner} />}
             </>
           )}
-          emptyState={<NoStoresState searchQuery={query} {...emptyText} isCompact />}
+          emptyState={!hasOnlyLandmarks && <NoStoresState searchQuery={query} {...emptyText} isCompact />}
         />
       )}
     </>
@@ -88,7 +136,7 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  notice: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
   promotedItems: {
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,

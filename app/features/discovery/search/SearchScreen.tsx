@@ -27,7 +27,7 @@ import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from './useSearchText';
 export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElement {
   const startsWith = route.params?.startsWith ?? 'keyboard';
   const { t } = useTranslation();
-  const { inputText, searchText, setInputText, submitText } = useSearchText();
+  const { inputText, searchText, setInputText, replaceText, submitText } = useSearchText();
   const [inputMode, setInputMode] = useState(startsWith);
   const [segment, setSegment] = useState<ResultSegment>('stores');
   const [productSort, setProductSort] = useState<ProductSort>('distance');
@@ -38,7 +38,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
     searchText !== '' && segment === 'products' ? (
       <ProductResults searchText={searchText} sort={productSort} onSortChange={setProductSort} />
     ) : (
-      <SearchResults searchText={searchText} />
+      <SearchResults searchText={searchText} onChangeText={replaceText} />
     );
 
   function startVoiceSearch(): void {

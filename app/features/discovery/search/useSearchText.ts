@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppDispatch } from '../../../state/hooks';
@@ -14,6 +14,8 @@ interface SearchText {
   /** Follows `inputText` after a pause in typing, or at once after `submitText`. */
   searchText: string;
   setInputText: (text: string) => void;
+  /** Searches at once, and adds no recent search. Its identity is stable. */
+  replaceText: (text: string) => void;
   submitText: (text: string) => void;
 }
 
@@ -27,13 +29,17 @@ export function useSearchText(): SearchText {
     return () => clearTimeout(timeoutId);
   }, [inputText]);
 
+  const replaceText = useCallback((text: string) => {
+    setInputText(text);
+    setSearchText(text);
+  }, []);
+
   function submitText(text: string): void {
     const submittedText = text.slice(0, MAX_SEARCH_TEXT_LENGTH).trim();
-    setInputText(submittedText);
-    setSearchText(submittedText);
+    replaceText(submittedText);
     dispatch(addRecentSearch(submittedText));
     Keyboard.dismiss();
   }
 
-  return { inputText, searchText, setInputText, submitText };
+  return { inputText, searchText, setInputText, replaceText, submitText };
 }

@@ -2,6 +2,7 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import { convertToWesternDigits } from '../../../input/text.ts';
+import { analyzeQuery } from '../../platform/textSearch/analyzer/queries.ts';
 import { listItemMatchLevels } from '../../platform/textSearch/itemLevels.ts';
 import { buildTitleRank } from '../../platform/textSearch/titleRank.ts';
 
@@ -20,7 +21,9 @@ function buildTermCondition(tsquery: string): RawBuilder<SqlBool> {
 async function findMatchingTsquery(database: Database, storeId: string, text: string): Promise<string | null> {
   const storeItems = database.selectFrom('items').select('id').where('storeId', '=', storeId).limit(1);
   const triedTsqueries = new Set<string>();
-  for (const level of listItemMatchLevels(database, text).filter(({ hasIgnoredWords }) => !hasIgnoredWords)) {
+  for (const level of listItemMatchLevels(database, analyzeQuery(text)).filter(
+    ({ hasIgnoredWords }) => !hasIgnoredWords,
+  )) {
     const tsquery = await level.resolveTsquery();
     if (tsquery !== null && !triedTsqueries.has(tsquery)) {
       if (await storeItems.where(buildTermCondition(tsquery)).executeTakeFirst()) {

@@ -22,12 +22,10 @@ export const interpretationSchema = z
                 '`halal`, a store attribute, `no_` and what is absent, `offers`, `cheapest`, `open`, `all_hours`, `late`, `weekend` or a weekday such as `sunday`.',
             }),
             text: z.string().meta({ description: 'The words of `q` that set the filter, as written.' }),
-            isMet: z
-              .boolean()
-              .meta({
-                description:
-                  'When false, no store is known to meet the filter, and none of the page states the opposite.',
-              }),
+            isMet: z.boolean().meta({
+              description:
+                'When false, no store is known to meet the filter, and none of the page states the opposite.',
+            }),
             remainingText: z.string().meta({ description: 'The `q` that searches without the filter.' }),
           })
           .meta({ id: 'TextFilter' }),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../../../ui/fontScale';
 import { PressableScale } from '../../../../ui/PressableScale';
 import { Text } from '../../../../ui/Text';
 import { TextLink } from '../../../../ui/TextLink';
@@ -24,6 +25,7 @@ interface OutcomeTilesProps {
 export function OutcomeTiles({ itemImport, value, onChange }: OutcomeTilesProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const skippedCount = itemImport.counts.skipped;
 
   return (
@@ -38,6 +40,7 @@ export function OutcomeTiles({ itemImport, value, onChange }: OutcomeTilesProps)
             onPress={() => onChange(filter)}
             style={[
               styles.tile,
+              isTextLarge && styles.wideTile,
               { backgroundColor: colors[background], borderColor: colors[filter === value ? foreground : background] },
             ]}
           >
@@ -67,13 +70,14 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: 66,
+    flexBasis: '20%',
     alignItems: 'center',
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
     borderWidth: 1.5,
     borderRadius: radii.control,
   },
+  wideTile: { flexBasis: '40%' },
   skipped: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   skippedText: { flex: 1 },
 });

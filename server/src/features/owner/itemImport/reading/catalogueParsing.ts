@@ -18,6 +18,8 @@ const MAX_SAMPLE_LENGTH = 80;
 const MAX_TOTAL_LENGTH = 25_000_000;
 /** What databases and spreadsheets write for no value. */
 const PLACEHOLDER_PATTERN = /^(null|nan|#?n\/a|\p{Pd}+|uncategori[sz]ed)$/iu;
+/** No field takes a link, and image links can be half of a file. */
+const LINK_PATTERN = /^https?:\/\/\S+$/;
 
 /** A file as it is stored until the confirmation. It has no value of a cost column. */
 export interface Catalogue extends FileContent, ColumnDetection {
@@ -32,7 +34,8 @@ function removeCostCells(row: TableRow, costColumns: number[]): TableRow {
 }
 
 function convertCell(cell: string): string {
-  return PLACEHOLDER_PATTERN.test(cell) ? '' : cleanText(convertHtmlToText(cell).slice(0, MAX_CELL_LENGTH));
+  const isEmpty = PLACEHOLDER_PATTERN.test(cell) || LINK_PATTERN.test(cell);
+  return isEmpty ? '' : cleanText(convertHtmlToText(cell).slice(0, MAX_CELL_LENGTH));
 }
 
 function assertWithinLimits(rows: CatalogueRow[], rowBatches: string[], titleIndex = 0): void {

@@ -4,12 +4,12 @@ import { convertToWesternDigits } from '../../../../input/text.ts';
 export type DecimalSeparator = '.' | ',';
 
 const AMOUNT_PATTERN = /^\D{0,12}\d[\d.,٫٬'’\s]{0,18}\D{0,16}$/u;
-const CODE_OR_URL_PATTERN = /^\S*\d\S*$|^https?:/;
+const CODE_PATTERN = /^[^\s\d]*\d\S*$/;
 /** In fewer rows, equal values can be a coincidence. */
 const MIN_CONSTANT_ROW_COUNT = 20;
 
 export function countDistinctTexts(values: string[]): number {
-  return new Set(values.filter(value => /\p{L}{2}/u.test(value) && !CODE_OR_URL_PATTERN.test(value))).size;
+  return new Set(values.filter(value => /\p{L}{2}/u.test(value) && !CODE_PATTERN.test(value))).size;
 }
 
 export function countNonZeroAmounts(values: string[]): number {

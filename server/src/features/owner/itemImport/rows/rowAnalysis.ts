@@ -1,5 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { sql, type SqlBool } from 'kysely';
 
+import { splitIntoBatches } from '../../../../batches.ts';
 import type { Database } from '../../../../database/connection.ts';
 import type { ImportOutcome } from '../../../../database/tables.js';
 import type { FieldError } from '../../../../http/apiError.ts';
@@ -17,6 +20,8 @@ import {
 } from './itemMatching.ts';
 import { getPriceSettings, hasColumns, mergeColumns, type ParsedRow, parseRow } from './rowEvaluation.ts';
 import type { SourceRow } from './sourceRows.ts';
+
+const ROWS_PER_TICK = 10;
 
 export type ItemImportRow = AnalyzedRow<
   { values: RowValues; price: ItemPrice | null; previousPrice: ItemPrice | null },
@@ -74,13 +79,23 @@ function analyzeRow(row: IdentifiedRow, matches: Candidate[], usedKeys: Set<stri
   };
 }
 
+/** Yields to the event loop as it goes, so that other requests do not wait for a whole batch. */
+async function mapRows<Row, Result>(rows: Row[], mapRow: (row: Row) => Result): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const batch of splitIntoBatches(rows, ROWS_PER_TICK)) {
+    results.push(...batch.map(mapRow));
+    await setImmediate();
+  }
+  return results;
+}
+
 async function identifyRows(
   database: Database,
   record: ItemImportRecord,
   sourceRows: SourceRow[],
 ): Promise<IdentifiedRow[]> {
   const priceSettings = getPriceSettings(record);
-  const rows = sourceRows.map(row => ({ ...row, ...parseRow(row.values, record, priceSettings) }));
+  const rows = await mapRows(sourceRows, row => ({ ...row, ...parseRow(row.values, record, priceSettings) }));
   const titles = rows.map(row => row.details.title);
   const titleKeys = await computeTitleKeys(database, titles);
   return rows.map(row => {
@@ -114,7 +129,7 @@ export async function analyzeRows(
   const usedKeys = await listUsedKeys(database, record.id, rows);
   let candidates = await listCandidates(database, record, rows);
 
-  return rows.map(row => {
+  return mapRows(rows, row => {
     if (row.isSkipped) {
       return { row: buildRow(row, 'skipped') };
     }

@@ -11,7 +11,7 @@ const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** A feature imports only from those that follow it. */
 const featuresByArea = {
-  operations: ['storeImport', 'admin', 'accountData', 'publicPages', 'feedback', 'reports', 'maintenance'],
+  operations: ['storeImport', 'admin', 'accountData', 'publicPages', 'appeals', 'feedback', 'reports', 'maintenance'],
   owner: [
     'analytics',
     'promotions',
@@ -26,7 +26,7 @@ const featuresByArea = {
   content: ['notifications', 'landmarks', 'news', 'banners'],
   discovery: ['favorites', 'map', 'itemSearch', 'offerSearch', 'storeSearch'],
   marketplace: ['claims', 'offers', 'items', 'blocks', 'ratings', 'stores'],
-  platform: ['auth', 'users', 'imports', 'textSearch', 'media'],
+  platform: ['auth', 'users', 'moderation', 'imports', 'textSearch', 'media'],
 };
 const featureZones = createFeatureZones(path.join(import.meta.dirname, 'src/features'), featuresByArea);
 const infrastructureZone = {

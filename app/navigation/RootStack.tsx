@@ -22,7 +22,9 @@ import { LandmarksScreen } from '../features/explore/landmarks/LandmarksScreen';
 import { ClaimScreen } from '../features/marketplace/claims/ClaimScreen';
 import { MyClaimsScreen } from '../features/marketplace/claims/MyClaimsScreen';
 import { ItemDetailScreen } from '../features/marketplace/itemDetail/ItemDetailScreen';
+import { AppealScreen } from '../features/marketplace/moderation/AppealScreen';
 import { BlockedUsersScreen } from '../features/marketplace/moderation/BlockedUsersScreen';
+import { MyAppealsScreen } from '../features/marketplace/moderation/MyAppealsScreen';
 import { ReportScreen } from '../features/marketplace/moderation/ReportScreen';
 import { OfferDetailScreen } from '../features/marketplace/offers/OfferDetailScreen';
 import { RatingFormScreen } from '../features/marketplace/ratings/RatingFormScreen';
@@ -109,6 +111,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Analytics" component={AnalyticsScreen} />
           <Stack.Screen name="Inbox" component={InboxScreen} />
           <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="Appeal" component={AppealScreen} />
+          <Stack.Screen name="MyAppeals" component={MyAppealsScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </Stack.Group>
       )}

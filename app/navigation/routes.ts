@@ -31,7 +31,7 @@ export type StackRoutes = {
   Landmarks: { view?: 'list' | 'map' } | undefined;
   LandmarkDetail: { landmarkId: string };
   NewsPost: { postId: string };
-  Report: { targetType: 'store' | 'item' | 'rating' | 'banner'; targetId: string };
+  Report: { targetType: 'store' | 'item' | 'offer' | 'rating' | 'reply' | 'member' | 'banner'; targetId: string };
   Feedback: undefined;
 
   // The routes below exist for members only.
@@ -60,6 +60,13 @@ export type StackRoutes = {
   Analytics: { storeId: string };
   Inbox: undefined;
   BlockedUsers: undefined;
+  Appeal: {
+    subjectType: 'store' | 'item' | 'offer' | 'rating' | 'reply' | 'account';
+    subjectId: string;
+    subjectTitle: string;
+    decisionReason: string | null;
+  };
+  MyAppeals: undefined;
   DeleteAccount: undefined;
 };
 

@@ -1,5 +1,6 @@
 import { notificationJobs } from './features/content/notifications/jobs.ts';
 import { expiredRowPruningJob } from './features/operations/maintenance/expiredRowPruning.ts';
+import { noticeMailJob } from './features/operations/reports/noticeMailJob.ts';
 import { storeImportJob } from './features/operations/storeImport/storeImportJob.ts';
 import { importUndoJob } from './features/operations/storeImport/undoJob.ts';
 import { analyticsJobs } from './features/owner/analytics/jobs.ts';
@@ -29,6 +30,7 @@ export const jobs: Job[] = [
   termPruningJob,
   storeImportJob,
   importUndoJob,
+  noticeMailJob,
   importPruningJob,
   ...walletJobs,
   ...analyticsJobs,

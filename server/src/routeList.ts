@@ -15,6 +15,7 @@ import { ratingRoutes } from './features/marketplace/ratings/routes.ts';
 import { storeRoutes } from './features/marketplace/stores/routes.ts';
 import { accountDataRoutes } from './features/operations/accountData/routes.ts';
 import { adminRoutes } from './features/operations/admin/routes.ts';
+import { appealRoutes } from './features/operations/appeals/routes.ts';
 import { feedbackRoutes } from './features/operations/feedback/routes.ts';
 import { healthRoutes } from './features/operations/maintenance/healthRoutes.ts';
 import { reportRoutes } from './features/operations/reports/routes.ts';
@@ -61,6 +62,7 @@ export const routes: Route[] = [
   ...newsRoutes,
   ...bannerRoutes,
   ...reportRoutes,
+  ...appealRoutes,
   ...blockRoutes,
   ...feedbackRoutes,
   ...notificationRoutes,

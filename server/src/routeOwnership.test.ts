@@ -40,6 +40,7 @@ const OWNER_OPERATION_STATUSES = {
   getPromotionQuote: 403,
   createPromotion: 403,
   getOwnClaim: 404,
+  submitAppeal: 404,
   cancelOrder: 404,
   markNotificationRead: 404,
   submitReceipt: 409,

@@ -1,6 +1,7 @@
 export * as account from './account';
 export * as accountData from './accountData';
 export * as analytics from './analytics';
+export * as appeals from './appeals';
 export * as auth from './auth';
 export * as banners from './banners';
 export * as categories from './categories';

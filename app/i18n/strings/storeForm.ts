@@ -43,8 +43,6 @@ export const en = {
   published: 'Your store is published',
   draftSaved: 'Draft saved',
   changesSaved: 'Changes saved',
-  hiddenReason: 'A moderator has hidden this store. Reason: {{reason}}',
-  requestReview: 'Fixed it? Write to us',
   statuses: { draft: 'Draft', published: 'Published', hidden: 'Hidden' },
   position: {
     label: 'Location on the map',
@@ -124,8 +122,6 @@ export const ar: ArabicStrings<typeof en> = {
   published: 'تم نشر متجرك',
   draftSaved: 'تم حفظ المسودة',
   changesSaved: 'تم حفظ التغييرات',
-  hiddenReason: 'أخفت الإدارة هذا المتجر. السبب: {{reason}}',
-  requestReview: 'عالجت السبب؟ راسلنا',
   statuses: { draft: 'مسودة', published: 'منشور', hidden: 'مخفي' },
   position: {
     label: 'الموقع على الخريطة',

@@ -5,6 +5,7 @@ import type { ApiPath } from './apiTypes';
 
 /** What a write or a notification changes on the server. */
 export type Entity =
+  | 'appeal'
   | 'block'
   | 'claim'
   | 'favorite'
@@ -37,6 +38,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/map/markers': ['store', 'item', 'offer', 'promotion'],
   '/me': ['wallet', 'promotion'],
   '/me/analytics/today': ['store', 'claim'],
+  '/me/appeals': ['appeal'],
   '/me/blocks': ['block'],
   '/me/claims': ['claim', 'profile'],
   '/me/claims/{id}': ['claim', 'profile'],

@@ -13,6 +13,7 @@ import { ImportPage } from './imports/ImportPage.tsx';
 import { UnplacedList } from './imports/UnplacedList.tsx';
 import { UploadPage } from './imports/UploadPage.tsx';
 import { ConsoleLayout } from './layout/ConsoleLayout.tsx';
+import { AppealList } from './moderation/AppealList.tsx';
 import { RatingList } from './moderation/RatingList.tsx';
 import { ReportList } from './moderation/ReportList.tsx';
 import { StoreList } from './moderation/StoreList.tsx';
@@ -43,6 +44,7 @@ export function Console(): ReactElement {
           disableTelemetry
         >
           <Resource name="reports" list={ReportList} />
+          <Resource name="appeals" list={AppealList} />
           <Resource name="stores" list={StoreList} create={StoreForm} edit={StoreForm} />
           <Resource name="ownership-requests" list={OwnershipRequestList} />
           <Resource name="duplicate-reviews" list={DuplicateReviewList} />

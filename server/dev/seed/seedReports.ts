@@ -1,4 +1,5 @@
 import { changeRatings } from '../../src/features/marketplace/ratings/ratingTotals.ts';
+import { readEvidence } from '../../src/features/platform/moderation/reportEvidence.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';
 import type { SeededUsers } from './seedUsers.ts';
@@ -28,13 +29,16 @@ export async function seedReports(context: SeedContext, users: SeededUsers, stor
     .insertInto('reports')
     .values([
       {
-        targetType: 'rating',
-        ratingId,
+        ...(await readEvidence(context.database, { targetType: 'rating', targetId: ratingId })),
         reporterId: users.memberId,
         reason: 'spam',
         note: 'إعلان لا علاقة له بالمتجر.',
       },
-      { targetType: 'store', storeId: closedStore.id, reason: 'closed', note: 'مررت به مرتين ووجدته مغلقًا.' },
+      {
+        ...(await readEvidence(context.database, { targetType: 'store', targetId: closedStore.id })),
+        reason: 'closed',
+        note: 'مررت به مرتين ووجدته مغلقًا.',
+      },
     ])
     .execute();
 

@@ -32,13 +32,15 @@ const notificationEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('offerScheduled'), offerId: z.uuid(), startsAt: dateSchema }),
   storeNoticeSchema,
   z.object({ type: z.enum(['editSuggested', 'suggestionDecided']), suggestionId: z.uuid() }),
+  z.object({ type: z.literal('reportDecided'), reportId: z.uuid() }),
+  z.object({ type: z.literal('appealAnswered'), appealId: z.uuid() }),
   z.object({ type: z.literal('claimsCancelled'), offerId: z.uuid() }),
   z.object({ type: z.literal('newsScheduled'), postId: z.uuid(), publishedAt: dateSchema }),
   z.object({ type: z.literal('ramadanApproaching'), startDate: z.iso.date(), endDate: z.iso.date() }),
   z.object({ type: z.literal('promotionBought'), promotionId: z.uuid(), endsAt: dateSchema }),
   z.object({
     type: z.literal('moderationDecided'),
-    targetType: z.enum(['store', 'rating']),
+    targetType: z.enum(['store', 'item', 'offer', 'rating', 'reply']),
     targetId: z.uuid(),
     action: z.enum(['hide', 'restore']),
     reason: z.string().nullish(),
@@ -75,6 +77,10 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
       return { eventId: event.offerId, runAt: event.startsAt };
     case 'storeNoticeIssued':
       return { eventId: event.requestId ?? randomUUID() };
+    case 'reportDecided':
+      return { eventId: event.reportId };
+    case 'appealAnswered':
+      return { eventId: event.appealId };
     case 'claimsCancelled':
       return { eventId: event.offerId };
     case 'newsScheduled':

@@ -59,7 +59,14 @@ async function insertEntities() {
     order: await createOrder(owner),
     notification: await createNotification(owner),
     block: await insertRow('blocks', { blockerId: owner.id, blockedId: blockedUser.id }),
-    report: await insertRow('reports', { targetType: 'store', storeId: store.id, reason: 'closed' }),
+    report: await insertRow('reports', { targetType: 'store', targetId: store.id, reason: 'closed' }),
+    appeal: await insertRow('appeals', {
+      userId: owner.id,
+      subjectType: 'store',
+      subjectId: store.id,
+      subjectTitle: store.name,
+      message: 'The photos are ours',
+    }),
     unclaimedStore,
     ownershipRequest: await insertRow('storeRequests', {
       kind: 'ownership',

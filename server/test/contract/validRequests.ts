@@ -1,4 +1,5 @@
 import { issueEmailCode } from '../../src/features/platform/auth/emailCodes.ts';
+import { postAdminAction } from '../factories/admins.ts';
 import { BERLIN } from '../factories/stores.ts';
 import { createJpeg } from '../factories/uploads.ts';
 import { createDevReceipt } from '../factories/wallet.ts';
@@ -22,6 +23,8 @@ function findPathEntity({ path }, entities) {
     notifications: entities.notification,
     blocks: entities.block,
     reports: entities.report,
+    replies: entities.rating,
+    appeals: entities.appeal,
     'store-imports': entities.storeImport,
     'unplaced-stores': entities.unplacedStore,
     landmarks: entities.landmark,
@@ -75,6 +78,10 @@ function buildCommonValues({ owner, store, item, rating, claim, order }) {
   };
 }
 
+async function createReply({ owner, rating }) {
+  await owner.api.put(`/ratings/${rating.id}/reply`).send({ text: 'Thank you' }).expect(200);
+}
+
 /** Keyed by operationId. `caller` replaces the owner as the sender of the request. */
 const OVERRIDES = {
   signUp: () => ({ email: 'samer@example.com' }),
@@ -96,6 +103,12 @@ const OVERRIDES = {
   createItemImport: () => ({ file: new Blob([PRICE_LIST]) }),
   updateItemImport: () => ({ mapping: { title: 0, price: 1 } }),
   correctItemImportRow: () => ({ rowNumber: 2, price: '3.50' }),
+  submitAppeal: async ({ owner, item }) => {
+    await postAdminAction(owner, 'items', item.id, 'hide').expect(204);
+    return { subjectType: 'item', subjectId: item.id };
+  },
+  hideReply: createReply,
+  restoreReply: createReply,
   claimOffer: ({ other }) => ({ id: other.offer.id }),
   recordVisit: ({ other }) => ({ id: other.store.id }),
   submitRating: ({ other }) => ({ targetId: other.store.id }),

@@ -1,4 +1,5 @@
 import { database, runQueuedJobs } from '../testServer.ts';
+import { createAdmin, postAdminAction } from './admins.ts';
 import { postSignIn } from './credentials.ts';
 import { createItem } from './items.ts';
 import { createClaim, createOffer, createStoreWithOffer } from './offers.ts';
@@ -24,6 +25,7 @@ export const TYPED_VALUES = {
   offerTitle: 'Zaynab’s birthday offer',
   review: 'Zaynab came with her sons',
   reply: 'Zaynab thanks you',
+  appeal: 'I really ate there',
   reportNote: 'Zaynab saw it closed',
   feedback: 'Zaynab wants a wish list',
 };
@@ -82,11 +84,21 @@ async function addCustomerActivity(member) {
   return rating;
 }
 
+async function addAppeal(member, { id: ratingId }) {
+  const admin = await createAdmin();
+  await admin.api.post('/reports').send({ targetType: 'rating', targetId: ratingId, reason: 'spam' }).expect(204);
+  await postAdminAction(admin, 'ratings', ratingId, 'hide').expect(204);
+  const appeal = { subjectType: 'rating', subjectId: ratingId, message: TYPED_VALUES.appeal };
+  await member.api.post('/me/appeals').send(appeal).expect(204);
+  await postAdminAction(admin, 'ratings', ratingId, 'restore').expect(204);
+}
+
 /** Creates a member who has used every feature, and a `customer` who has rated that member's store. */
 export async function createActiveMember() {
   const member = await createVerifiedAccount();
   const { author: customer, id: receivedRatingId } = await addOwnerActivity(member);
   const ownRating = await addCustomerActivity(member);
+  await addAppeal(member, ownRating);
   // Before the blocks, which would suppress the notifications.
   await runQueuedJobs();
 

@@ -25,6 +25,7 @@ export function PrivacySection({ user }: { user: User }): ReactElement {
         label={t('moderation.blockedUsers')}
         onPress={() => navigation.navigate('BlockedUsers')}
       />
+      <ListRow icon="gavel" label={t('appeals.title')} onPress={() => navigation.navigate('MyAppeals')} />
       <ExportDataRow />
     </ListGroup>
   );

@@ -52,6 +52,10 @@ function getMyStoresRoute(): StackRoute {
   return { name: 'MyStores', params: undefined };
 }
 
+function getMyAppealsRoute(): StackRoute {
+  return { name: 'MyAppeals', params: undefined };
+}
+
 function getFeedbackRoute(): StackRoute {
   return { name: 'Feedback', params: undefined };
 }
@@ -104,6 +108,16 @@ export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown',
   ownership_removed: { icon: 'shield-off', tone: 'error', changedEntity: 'promotion', getRoute: getFeedbackRoute },
   duplicate_review_approved: { icon: 'check-bold', tone: 'success', changedEntity: 'store', getRoute: getSubjectRoute },
   duplicate_review_rejected: { icon: 'close', tone: 'error', changedEntity: 'store', getRoute: getStoreFormRoute },
+  item_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'item', getRoute: getSubjectRoute },
+  item_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'item', getRoute: getSubjectRoute },
+  offer_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'offer', getRoute: getSubjectRoute },
+  offer_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'offer', getRoute: getSubjectRoute },
+  reply_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'rating', getRoute: getReviewsRoute },
+  reply_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'rating', getRoute: getReviewsRoute },
+  report_actioned: { icon: 'flag', tone: 'success', changedEntity: 'notification', getRoute: () => null },
+  report_dismissed: { icon: 'flag', tone: 'neutral', changedEntity: 'notification', getRoute: () => null },
+  appeal_approved: { icon: 'gavel', tone: 'success', changedEntity: 'appeal', getRoute: getMyAppealsRoute },
+  appeal_rejected: { icon: 'gavel', tone: 'neutral', changedEntity: 'appeal', getRoute: getMyAppealsRoute },
   rating_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'rating', getRoute: getReviewsRoute },
   rating_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'rating', getRoute: getReviewsRoute },
 };

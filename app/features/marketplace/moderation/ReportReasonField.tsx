@@ -14,13 +14,19 @@ type Report = RequestBody<'submitReport'>;
 export interface ReportValues {
   reason: Report['reason'];
   note: string;
+  notifierName: string;
+  notifierEmail: string;
+  isInGoodFaith: boolean;
 }
 
 const REASONS_BY_TARGET_TYPE: Record<Report['targetType'], Report['reason'][]> = {
-  store: ['incorrect', 'closed', 'fraud', 'offensive', 'spam', 'other'],
-  item: ['incorrect', 'fraud', 'offensive', 'spam', 'other'],
-  rating: ['offensive', 'spam', 'fraud', 'incorrect', 'other'],
-  banner: ['incorrect', 'fraud', 'offensive', 'other'],
+  store: ['incorrect', 'closed', 'fraud', 'offensive', 'spam', 'illegal', 'other'],
+  item: ['incorrect', 'fraud', 'offensive', 'spam', 'illegal', 'other'],
+  rating: ['offensive', 'spam', 'fraud', 'incorrect', 'illegal', 'other'],
+  offer: ['incorrect', 'fraud', 'offensive', 'spam', 'illegal', 'other'],
+  reply: ['offensive', 'spam', 'incorrect', 'illegal', 'other'],
+  member: ['offensive', 'spam', 'fraud', 'illegal', 'other'],
+  banner: ['incorrect', 'fraud', 'offensive', 'illegal', 'other'],
 };
 
 const REASON_ICONS: Record<Report['reason'], IconName> = {
@@ -29,6 +35,7 @@ const REASON_ICONS: Record<Report['reason'], IconName> = {
   fraud: 'shield-alert-outline',
   offensive: 'emoticon-angry-outline',
   spam: 'bullhorn-outline',
+  illegal: 'scale-balance',
   other: 'dots-horizontal-circle-outline',
 };
 

@@ -15,6 +15,15 @@ async function submitReport() {
   await pressControl('Send report');
 }
 
+async function fillNotice() {
+  await pressControl(/Against the law/, 'radio');
+  await fillFields({
+    'Why is it illegal?': 'Counterfeit',
+    'Your full name': 'Huda',
+    'E-mail for our decision': 'huda@example.com',
+  });
+}
+
 describe('ReportScreen', () => {
   it("sends a visitor's report and closes", async () => {
     mockApi.onPost('/reports').reply(204);
@@ -26,6 +35,42 @@ describe('ReportScreen', () => {
       { targetType: 'store', targetId: 'target-1', reason: 'closed', note: 'Empty since May' },
     ]);
     expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
+  });
+
+  it('sends a notice of illegal content with its notifier', async () => {
+    mockApi.onPost('/reports').reply(204);
+    await renderReport();
+    await fillNotice();
+
+    await pressControl(/good faith/, 'switch');
+    await pressControl('Send report');
+
+    expect(listRequestBodies('post', '/reports')).toMatchObject([
+      { reason: 'illegal', notifierName: 'Huda', notifierEmail: 'huda@example.com', isInGoodFaith: true },
+    ]);
+  });
+
+  it('sends no notice without the statement of good faith', async () => {
+    await renderReport();
+    await fillNotice();
+
+    await pressControl('Send report');
+
+    expect(screen.getByText('Confirm this statement to send the report.')).toBeOnTheScreen();
+  });
+
+  it('omits the notifier after another reason is chosen', async () => {
+    mockApi.onPost('/reports').reply(204);
+    await renderReport();
+    await pressControl(/Against the law/, 'radio');
+    await pressControl('Send report');
+
+    await pressControl(/Spam/, 'radio');
+    await pressControl('Send report');
+
+    expect(listRequestBodies('post', '/reports')).toEqual([
+      { targetType: 'store', targetId: 'target-1', reason: 'spam', note: '' },
+    ]);
   });
 
   it('sends nothing without a reason', async () => {

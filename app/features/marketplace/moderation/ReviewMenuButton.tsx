@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
+import type { StackRoutes } from '../../../navigation/routes';
 import { useApi } from '../../../services/api/apiClient';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
@@ -15,7 +16,7 @@ import { showErrorToast, showToast } from '../../../ui/toast';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
 import { useSignInAndResume } from '../../common/session/useSignInAndResume';
 
-/** Offers to report another member's review or to block its author. */
+/** Offers to report another member's review, and to report or block its author. */
 export function ReviewMenuButton({ rating }: { rating: Schemas['Rating'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,6 +31,14 @@ export function ReviewMenuButton({ rating }: { rating: Schemas['Rating'] }): Rea
     await api.post('/me/blocks', { body: { ratingId: rating.id } });
     invalidateQueries();
     showToast(t('moderation.blocked', { name }));
+  }
+
+  function createReportAction(icon: SheetAction['icon'], target: StackRoutes['Report']): SheetAction {
+    return {
+      icon,
+      label: t(`moderation.reportTitles.${target.targetType}`),
+      onPress: () => navigation.navigate('Report', target),
+    };
   }
 
   const blockConfirmation: Confirmation = {
@@ -47,11 +56,8 @@ export function ReviewMenuButton({ rating }: { rating: Schemas['Rating'] }): Rea
     onConfirm: () => signInAndResume('SignIn', () => blockAuthor().catch(showErrorToast)),
   };
   const actions: SheetAction[] = [
-    {
-      icon: 'flag-outline',
-      label: t('moderation.reportTitles.rating'),
-      onPress: () => navigation.navigate('Report', { targetType: 'rating', targetId: rating.id }),
-    },
+    createReportAction('flag-outline', { targetType: 'rating', targetId: rating.id }),
+    createReportAction('account-alert-outline', { targetType: 'member', targetId: rating.userId }),
     {
       icon: 'account-cancel-outline',
       label: t('moderation.blockAuthor'),

@@ -15,6 +15,7 @@ import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { useRefreshControl } from '../../../ui/states/useRefreshControl';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
+import { ReportLink } from '../moderation/ReportLink';
 import { BrowseOffersButton } from './BrowseOffersButton';
 import { OfferCover } from './OfferCover';
 import { OfferLinks } from './OfferLinks';
@@ -70,6 +71,7 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
               </Text>
               <OfferLinks offer={offer} />
               <OfferTerms offer={offer} />
+              {offer.store.allowedActions.includes('claim') && <ReportLink targetType="offer" targetId={offer.id} />}
             </View>
           )}
         </QueryView>

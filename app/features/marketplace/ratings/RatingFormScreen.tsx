@@ -16,7 +16,7 @@ import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/toast';
 import { useFormDraft } from '../../common/session/useFormDraft';
-import { HiddenRatingNotice } from './HiddenRatingNotice';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { useRatingSummary } from './ratingQueries';
 import { type RatingValues, StarsField } from './StarsField';
 import { VisibilityHint } from './VisibilityHint';
@@ -83,7 +83,7 @@ export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): Rea
         multiline
       />
       {ownRating?.status === 'hidden' ? (
-        <HiddenRatingNotice reason={ownRating.hiddenReason} />
+        <HiddenNotice subjectType="rating" subject={ownRating} title={ownRating.text || ownRating.authorName} />
       ) : (
         <VisibilityHint message={t('ratings.form.visibility')} />
       )}

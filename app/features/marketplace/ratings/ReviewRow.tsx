@@ -20,7 +20,7 @@ export function ReviewRow({ rating, listing }: { rating: Schemas['Rating']; list
 
   return (
     <Review rating={rating} menuButton={<ReviewMenuButton rating={rating} />}>
-      {rating.reply && <OwnerReply reply={rating.reply} storeThumbnailUrl={listing.store.thumbnailUrl} />}
+      <OwnerReply rating={rating} store={listing.store} />
       {canReply && (
         <View style={styles.replyActions}>
           <Button
@@ -30,7 +30,9 @@ export function ReviewRow({ rating, listing }: { rating: Schemas['Rating']; list
             size="small"
             onPress={() => navigation.navigate('ReplyForm', { ratingId: rating.id })}
           />
-          {rating.reply && <DeleteRatingButton ratingId={rating.id} subject="reply" />}
+          {rating.reply && rating.reply.status !== 'hidden' && (
+            <DeleteRatingButton ratingId={rating.id} subject="reply" />
+          )}
         </View>
       )}
       <Divider style={styles.divider} />

@@ -7,8 +7,8 @@ import { Card } from '../../../ui/Card';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { DeleteRatingButton } from './DeleteRatingButton';
-import { HiddenRatingNotice } from './HiddenRatingNotice';
 import { OwnerReply } from './OwnerReply';
 import type { RatedListing } from './ratedListing';
 import { RatingSummaryCard } from './RatingSummaryCard';
@@ -37,8 +37,10 @@ export function ReviewsHeader({ summary, listing }: ReviewsHeaderProps): ReactEl
           />
           <Card style={styles.ownCard}>
             <Review rating={ownRating}>
-              {ownRating.reply && <OwnerReply reply={ownRating.reply} storeThumbnailUrl={listing.store.thumbnailUrl} />}
-              {ownRating.status === 'hidden' && <HiddenRatingNotice reason={ownRating.hiddenReason} />}
+              <OwnerReply rating={ownRating} store={listing.store} />
+              {ownRating.status === 'hidden' && (
+                <HiddenNotice subjectType="rating" subject={ownRating} title={ownRating.text || ownRating.authorName} />
+              )}
             </Review>
           </Card>
         </>

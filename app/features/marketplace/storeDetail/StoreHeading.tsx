@@ -7,7 +7,7 @@ import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { PatternTile } from '../../common/categories/PatternTile';
-import { HiddenStoreNotice } from '../stores/HiddenStoreNotice';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { ListingTitle } from '../stores/ListingTitle';
 import { OpenStatusLabel } from '../stores/OpenStatusLabel';
 import { PromotedBadge } from '../stores/PromotedBadge';
@@ -53,7 +53,7 @@ export function StoreHeading({ store }: { store: Schemas['Store'] }): ReactEleme
       {store.status === 'draft' && (
         <Notice icon="eye-off-outline" message={t('storeDetail.draftNotice')} style={styles.notice} />
       )}
-      {store.status === 'hidden' && <HiddenStoreNotice reason={store.hiddenReason} />}
+      {store.status === 'hidden' && <HiddenNotice subjectType="store" subject={store} title={store.name} />}
     </>
   );
 }

@@ -14,7 +14,7 @@ import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { spacing } from '../../../ui/theme';
 import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotice';
-import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
+import { HiddenNotice } from '../../marketplace/moderation/HiddenNotice';
 import { OpenRequestNotice } from '../../marketplace/stores/OpenRequestNotice';
 import { useOpenStoreRequests } from '../../marketplace/stores/useOpenStoreRequests';
 import { ReceivedSuggestionsNotice } from '../suggestions/ReceivedSuggestionsNotice';
@@ -36,7 +36,7 @@ function renderStoreCard(store: Schemas['Store'], openRequests: Schemas['StoreRe
     case 'hidden':
       return (
         <UnpublishedStoreCard store={store}>
-          <HiddenStoreNotice reason={store.hiddenReason} />
+          <HiddenNotice subjectType="store" subject={store} title={store.name} />
         </UnpublishedStoreCard>
       );
   }

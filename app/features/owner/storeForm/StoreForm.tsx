@@ -9,7 +9,7 @@ import { FormExitGuard } from '../../../ui/forms/FormExitGuard';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { spacing } from '../../../ui/theme';
 import { useFormDraft } from '../../common/session/useFormDraft';
-import { HiddenStoreNotice } from '../../marketplace/stores/HiddenStoreNotice';
+import { HiddenNotice } from '../../marketplace/moderation/HiddenNotice';
 import { DuplicateSheet } from './DuplicateSheet';
 import { StoreFields } from './StoreFields';
 import { StoreFormButtons } from './StoreFormButtons';
@@ -43,7 +43,9 @@ export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement
       scrollRef={scrollRef}
     >
       <View ref={contentRef} style={[styles.fields, pendingAction && styles.lockedFields]}>
-        {savedStore?.status === 'hidden' && <HiddenStoreNotice reason={savedStore.hiddenReason} />}
+        {savedStore?.status === 'hidden' && (
+          <HiddenNotice subjectType="store" subject={savedStore} title={savedStore.name} />
+        )}
         <StoreFields form={form} getFieldRef={getFieldRef} />
       </View>
       {duplicateStoreId && (

@@ -14,7 +14,7 @@ import { LanguageButton } from './LanguageButton.tsx';
 import { RESOURCE_ICONS, type ResourceName } from './resourceIcons.ts';
 
 const MENU_GROUPS: Record<string, ResourceName[]> = {
-  moderation: ['reports', 'ownership-requests', 'duplicate-reviews', 'suggestions', 'stores', 'ratings'],
+  moderation: ['reports', 'appeals', 'ownership-requests', 'duplicate-reviews', 'suggestions', 'stores', 'ratings'],
   content: ['store-imports', 'unplaced-stores', 'news', 'landmarks', 'banners'],
   activity: ['feedback', 'actions'],
 };
@@ -52,6 +52,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
   const { data: overview } = useOverview();
   const openCounts: Partial<Record<ResourceName, number>> = {
     reports: overview?.openReportCount,
+    appeals: overview?.openAppealCount,
     'ownership-requests': overview?.openOwnershipRequestCount,
     'duplicate-reviews': overview?.openDuplicateReviewCount,
     suggestions: overview?.openSuggestionCount,

@@ -4,6 +4,7 @@ import CampaignOutlined from '@mui/icons-material/CampaignOutlined';
 import DifferenceOutlined from '@mui/icons-material/DifferenceOutlined';
 import FlagOutlined from '@mui/icons-material/FlagOutlined';
 import ForumOutlined from '@mui/icons-material/ForumOutlined';
+import GavelOutlined from '@mui/icons-material/GavelOutlined';
 import HistoryOutlined from '@mui/icons-material/HistoryOutlined';
 import NewspaperOutlined from '@mui/icons-material/NewspaperOutlined';
 import StarBorderRounded from '@mui/icons-material/StarBorderRounded';
@@ -14,6 +15,7 @@ import EditLocationAltOutlined from '@mui/icons-material/EditLocationAltOutlined
 
 export const RESOURCE_ICONS = {
   reports: FlagOutlined,
+  appeals: GavelOutlined,
   stores: StorefrontOutlined,
   'ownership-requests': VerifiedUserOutlined,
   'duplicate-reviews': DifferenceOutlined,

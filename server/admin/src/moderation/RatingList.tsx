@@ -29,16 +29,27 @@ function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
       }
       facts={[rating.storeName, rating.itemTitle, rating.authorEmail, formatDateTime(rating.createdAt)]}
       actions={
-        <VisibilityButton
-          resource="ratings"
-          id={rating.id}
-          description={rating.text || rating.authorName}
-          isHidden={isHidden}
-        />
+        <>
+          {rating.replyText && (
+            <VisibilityButton
+              resource="replies"
+              id={rating.id}
+              description={rating.replyText}
+              isHidden={rating.replyStatus === 'hidden'}
+            />
+          )}
+          <VisibilityButton
+            resource="ratings"
+            id={rating.id}
+            description={rating.text || rating.authorName}
+            isHidden={isHidden}
+          />
+        </>
       }
     >
       <RowText text={rating.text} />
       <RowNote labelKey="moderation.ownerReply" text={rating.replyText} />
+      <RowNote labelKey="moderation.replyHiddenReason" text={rating.replyHiddenReason} tone="error" />
       <RowNote labelKey="moderation.hiddenReason" text={rating.hiddenReason} tone="error" />
     </ListRow>
   );

@@ -17,29 +17,31 @@ type Report = Schemas['AdminReport'];
 
 const STATUS_TABS = { source: 'status', values: ['closed'], labelPrefix: 'statuses', defaultLabelKey: 'statuses.open' };
 
-/** An item has no status of its own, so its report offers to hide its store. */
-function TargetAction({ report: { targetType, targetId, target } }: { report: Report }): ReactElement {
-  if (targetType === 'rating') {
-    return (
-      <VisibilityButton
-        resource="ratings"
-        id={targetId}
-        description={target.text || target.title}
-        isHidden={target.isHidden}
-      />
-    );
+const HIDEABLE_RESOURCES = {
+  store: 'stores',
+  item: 'items',
+  offer: 'offers',
+  rating: 'ratings',
+  reply: 'replies',
+} as const;
+
+function TargetAction({ report: { targetType, targetId, target } }: { report: Report }): ReactElement | null {
+  if (targetType === 'member') {
+    return null;
   }
-  if (target.storeId) {
-    return (
-      <VisibilityButton
-        resource="stores"
-        id={target.storeId}
-        description={target.storeName}
-        isHidden={target.isHidden}
-      />
-    );
+  if (targetType === 'banner') {
+    return <EditLink path={`/banners/${targetId}`} />;
   }
-  return <EditLink path={`/banners/${targetId}`} />;
+
+  const isUntitled = targetType === 'rating' || targetType === 'reply';
+  return (
+    <VisibilityButton
+      resource={HIDEABLE_RESOURCES[targetType]}
+      id={targetId}
+      description={(isUntitled && target.currentText) || target.currentTitle}
+      isHidden={target.isHidden}
+    />
+  );
 }
 
 function ReportActions({ report }: { report: Report }): ReactElement {
@@ -52,7 +54,7 @@ function ReportActions({ report }: { report: Report }): ReactElement {
           {translate(`reports.${action}`)}
         </ModerationButton>
       ))}
-      <TargetAction report={report} />
+      {!report.target.isDeleted && <TargetAction report={report} />}
     </>
   );
 }
@@ -61,25 +63,42 @@ export function ReportRow({ entry: report }: { entry: Report }): ReactElement {
   const translate = useTranslate();
   const { formatDateTime } = useFormatters();
   const { target } = report;
-  const reporter = `${translate('reports.reporter')}: ${report.reporterName ?? translate('list.visitor')}`;
+  const anonymousName = translate(report.isAutomatic ? 'reports.automatic' : 'list.visitor');
+  const reporter = `${translate('reports.reporter')}: ${report.notifierName ?? report.reporterName ?? anonymousName}`;
+  const changedTexts = [
+    target.currentTitle !== target.title && target.currentTitle,
+    target.currentText !== target.text && target.currentText,
+  ];
 
   return (
     <ListRow
       tile={<IconTile icon={RESOURCE_ICONS.reports} imageUrl={target.thumbnailUrl} />}
-      title={target.title ?? translate('banners.untitled')}
+      title={target.title ?? translate(report.targetType === 'banner' ? 'banners.untitled' : 'reports.erased')}
       badges={
         <>
           {target.stars !== null && <Stars value={target.stars} />}
           <Badge labelKey={`reports.targetTypes.${report.targetType}`} />
-          <Badge labelKey={`reports.reasons.${report.reason}`} tone="warning" />
+          <Badge
+            labelKey={`reports.reasons.${report.reason}`}
+            tone={report.reason === 'illegal' ? 'error' : 'warning'}
+          />
           {report.resolution && <StatusBadge status={report.resolution} />}
           {target.isHidden && <StatusBadge status="hidden" />}
+          {target.isDeleted && <Badge labelKey="reports.deleted" />}
         </>
       }
-      facts={[report.targetType !== 'store' && target.storeName, reporter, formatDateTime(report.createdAt)]}
+      facts={[
+        target.storeName !== target.title && target.storeName,
+        target.authorEmail,
+        reporter,
+        report.notifierEmail,
+        formatDateTime(report.createdAt),
+      ]}
       actions={<ReportActions report={report} />}
     >
       <RowText text={target.text} />
+      <RowNote labelKey="reports.currentText" text={changedTexts.filter(Boolean).join('\n')} />
+      <RowNote labelKey="reports.answeredReview" text={target.reviewText} />
       <RowNote labelKey="moderation.ownerReply" text={target.replyText} />
       <RowNote labelKey="reports.note" text={report.note} />
     </ListRow>

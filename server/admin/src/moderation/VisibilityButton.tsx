@@ -4,10 +4,16 @@ import { useTranslate } from 'react-admin';
 import { DecisionButton, ReasonInput } from './DecisionDialog.tsx';
 import { ModerationButton } from './ModerationButton.tsx';
 
-const HIDE_LABEL_KEYS = { stores: 'moderation.hideStore', ratings: 'moderation.hideRating' };
+const HIDE_LABEL_KEYS = {
+  stores: 'moderation.hideStore',
+  items: 'moderation.hideItem',
+  offers: 'moderation.hideOffer',
+  ratings: 'moderation.hideRating',
+  replies: 'moderation.hideReply',
+};
 
 interface HidingTarget {
-  resource: 'stores' | 'ratings';
+  resource: keyof typeof HIDE_LABEL_KEYS;
   id: string;
   /** Tells the administrator in the dialog what is about to be hidden. */
   description: string | null;
@@ -34,7 +40,7 @@ export function VisibilityButton({
   }
   return (
     <ModerationButton resource={resource} id={id} action="restore" variant="outlined" color="success">
-      {translate('moderation.restore')}
+      {translate(resource === 'replies' ? 'moderation.restoreReply' : 'moderation.restore')}
     </ModerationButton>
   );
 }

@@ -5,7 +5,17 @@ import { sendRequest } from '../api/httpClient.ts';
 import { useErrorNotification } from '../api/useErrorNotification.ts';
 
 export interface ModerationRequest {
-  resource: 'stores' | 'ratings' | 'reports' | 'ownership-requests' | 'duplicate-reviews' | 'suggestions';
+  resource:
+    | 'stores'
+    | 'items'
+    | 'offers'
+    | 'ratings'
+    | 'replies'
+    | 'appeals'
+    | 'reports'
+    | 'ownership-requests'
+    | 'duplicate-reviews'
+    | 'suggestions';
   id: string;
   action:
     | 'hide'

@@ -5,6 +5,8 @@ import type { Database } from '../../../database/connection.ts';
 import type { Notifications, RatingStatus } from '../../../database/tables.js';
 import type { ModerationEvent, NotificationEvent } from '../../../jobs/notificationEvents.ts';
 import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
+import { findTargetContent } from '../../platform/moderation/targets.ts';
+import { findAppealDelivery, findReportDelivery } from './moderationDeliveries.ts';
 import type { NotificationKind } from './notificationKinds.ts';
 import {
   type RecipientQuery,
@@ -128,16 +130,21 @@ async function findStoreDecisionDelivery(
   );
 }
 
-async function findRatingDecisionDelivery(
-  database: Database,
-  { targetId: ratingId, action, reason }: ModerationEvent,
-): Promise<Delivery | undefined> {
-  const rating = await findRatingDetails(database, ratingId);
-  const kind = action === 'hide' ? 'rating_hidden' : 'rating_restored';
+async function findDecisionDelivery(database: Database, event: ModerationEvent): Promise<Delivery | undefined> {
+  const { targetType, targetId, action, reason } = event;
+  if (targetType === 'store') {
+    return findStoreDecisionDelivery(database, event);
+  }
+
+  const kind = `${targetType}_${action === 'hide' ? 'hidden' : 'restored'}` as const;
+  const content = await findTargetContent(database, event);
+  const rating = await findRatingDetails(database, targetId);
+  const listingColumns = targetType === 'item' ? { itemId: targetId } : { offerId: targetId };
+  const subjectColumns = rating ? { itemId: rating.itemId, ratingId: targetId } : listingColumns;
   return (
-    rating && {
-      columns: { kind, storeId: rating.storeId, itemId: rating.itemId, ratingId, reason },
-      recipients: selectModerationRecipient(database, rating.authorId),
+    content && {
+      columns: { ...subjectColumns, kind, storeId: content.storeId, reason },
+      recipients: selectModerationRecipient(database, content.authorId),
     }
   );
 }
@@ -175,6 +182,10 @@ export async function findDelivery(
       return findOfferDelivery(database, event.offerId, correctClockSkew(now, event.startsAt));
     case 'storeNoticeIssued':
       return findStoreNoticeDelivery(database, event);
+    case 'reportDecided':
+      return findReportDelivery(database, event.reportId);
+    case 'appealAnswered':
+      return findAppealDelivery(database, event.appealId);
     case 'claimsCancelled':
       return { columns: { kind: 'claim_cancelled' }, recipients: selectCancelledClaimHolders(database, event.offerId) };
     case 'newsScheduled':
@@ -187,8 +198,6 @@ export async function findDelivery(
     case 'promotionBought':
       return findPromotionDelivery(database, event.promotionId, now);
     case 'moderationDecided':
-      return event.targetType === 'store'
-        ? findStoreDecisionDelivery(database, event)
-        : findRatingDecisionDelivery(database, event);
+      return findDecisionDelivery(database, event);
   }
 }

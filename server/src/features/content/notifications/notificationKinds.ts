@@ -1,7 +1,9 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Language } from '../../platform/users/schemas.ts';
+import { MODERATION_KIND_DEFINITIONS } from './moderationKinds.ts';
 import { SUGGESTION_KIND_DEFINITIONS } from './suggestionKinds.ts';
+import { composeReason, isolateText } from './textParts.ts';
 
 /** The joined columns that a notification's text is composed from. Each kind uses some of them. */
 export interface TextSource {
@@ -11,10 +13,11 @@ export interface TextSource {
   replyText: string | null;
   offerTitle: string | null;
   postTitle: string | null;
+  reportedTitle: string | null;
   reason: string | null;
 }
 
-type Translations = Record<Language, string>;
+export type Translations = Record<Language, string>;
 
 export interface KindDefinition {
   /** No title starts with a name, because its first letter determines the direction of the paragraph. */
@@ -23,15 +26,6 @@ export interface KindDefinition {
   composeBody: (source: TextSource) => Translations | string | null;
   /** While it is false, the inbox omits the notification. It reads the tables of selectVisibleNotifications. */
   buildVisibleCondition?: (now: Date) => Expression<SqlBool>;
-}
-
-/** Wraps `text` in bidirectional isolates, so that a name in either script cannot reorder the sentence around it. */
-function isolateText(text: string | null): string {
-  return `\u2068${text ?? ''}\u2069`;
-}
-
-function composeReason({ reason }: TextSource): Translations | null {
-  return reason ? { en: `Reason: ${isolateText(reason)}`, ar: `السبب: ${isolateText(reason)}` } : null;
 }
 
 /** `listingName` is empty once the owner's account is deleted. */
@@ -66,7 +60,8 @@ const KIND_DEFINITIONS = {
       ar: `ردّ على تقييمك لـ«${listing}»`,
     }),
     composeBody: source => source.replyText,
-    buildVisibleCondition: () => sql`ratings.reply_text IS NOT NULL AND stores.status = 'published'`,
+    buildVisibleCondition: () =>
+      sql`ratings.reply_text IS NOT NULL AND ratings.reply_status = 'visible' AND stores.status = 'published'`,
   },
   offer: {
     composeTitle: listing => ({ en: `New offer at ${listing}`, ar: `عرض جديد من «${listing}»` }),
@@ -78,6 +73,7 @@ const KIND_DEFINITIONS = {
     composeBody: composeCancellation,
   },
   ...SUGGESTION_KIND_DEFINITIONS,
+  ...MODERATION_KIND_DEFINITIONS,
   article: {
     composeTitle: () => ({ en: 'New article', ar: 'مقال جديد' }),
     composeBody: source => source.postTitle,

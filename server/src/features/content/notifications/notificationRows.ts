@@ -43,6 +43,7 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
     )
     .leftJoin('newsPosts', 'newsPosts.id', 'notifications.postId')
     .leftJoin('suggestions', 'suggestions.id', 'notifications.eventId')
+    .leftJoin('reports', 'reports.id', 'notifications.eventId')
     .selectAll('notifications')
     .select(eb => [
       'recipients.language',
@@ -56,6 +57,7 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
       'ratings.replyText',
       eb.fn.coalesce('offers.title', 'claims.title').as('offerTitle'),
       'claims.id as claimId',
+      'reports.targetTitle as reportedTitle',
       'newsPosts.title as postTitle',
     ])
     .where(buildSubjectVisibleCondition(now))

@@ -84,7 +84,7 @@ export async function saveReply(
       await enqueueNotification(transaction, { type: 'replyPosted', ratingId });
     }
   });
-  return { ...rating, reply: { text: replyText, repliedAt: now } };
+  return getVisibleRating(database, ratingId, user.id);
 }
 
 export async function deleteReply({ database, user, actor }: MemberContext, ratingId: string): Promise<void> {
@@ -92,11 +92,14 @@ export async function deleteReply({ database, user, actor }: MemberContext, rati
   assertActionAllowed(actor, 'reply', await getVisibleListing(database, rating, actor));
 
   await database.transaction().execute(async transaction => {
+    // Deleting a hidden reply and writing it again would make it visible.
     await transaction
       .updateTable('ratings')
-      .set({ replyText: null, repliedAt: null })
+      .set({ replyText: null, repliedAt: null, replyStatus: 'visible' })
       .where('id', '=', ratingId)
-      .execute();
+      .where('replyStatus', '<>', 'hidden')
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new ApiError('content_hidden', `The reply to rating ${ratingId} is hidden`));
     await deleteNotifications(transaction, 'reply', ratingId);
   });
 }

@@ -1,4 +1,4 @@
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { type Selectable, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import type { DB, Ratings } from '../../../database/tables.js';
@@ -6,6 +6,7 @@ import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { buildNotBlockedCondition } from '../../platform/users/blockCondition.ts';
+import { buildOwnerCondition } from '../stores/storeAccess.ts';
 import { getVisibleListing } from './ratedListings.ts';
 import type { Rating, RatingListQuery, RatingSummary, RatingTarget } from './schemas.ts';
 
@@ -21,25 +22,41 @@ const RATING_COLUMNS = [
   'hiddenReason',
   'replyText',
   'repliedAt',
+  'replyStatus',
+  'replyHiddenReason',
   'editedAt',
   'ratings.createdAt',
 ] as const;
 
-type RatingRow = Omit<Selectable<Ratings>, 'storeId' | 'textPrefixes'> & { authorName: string };
+type RatingRow = Omit<Selectable<Ratings>, 'storeId' | 'textPrefixes'> & {
+  authorName: string;
+  isReplyVisible: boolean;
+};
 
-function selectRatings(database: Database): SelectQueryBuilder<DB, 'ratings' | 'users', RatingRow> {
+function selectRatings(
+  database: Database,
+  viewerId: string | undefined,
+): SelectQueryBuilder<DB, 'ratings' | 'users', RatingRow> {
+  const isReplyVisible = sql<boolean>`reply_status = 'visible' OR EXISTS (
+    SELECT FROM stores
+    WHERE stores.id = coalesce(ratings.store_id, (SELECT store_id FROM items WHERE items.id = ratings.item_id))
+      AND ${buildOwnerCondition(sql`${viewerId ?? null}`)}
+  )`;
   return database
     .selectFrom('ratings')
     .innerJoin('users', 'users.id', 'ratings.userId')
     .select(RATING_COLUMNS)
-    .select('users.displayName as authorName');
+    .select(['users.displayName as authorName', isReplyVisible.as('isReplyVisible')]);
 }
 
 function toRatingResponse({ replyText, repliedAt, ...rating }: RatingRow): Rating {
   return {
     ...rating,
     targetType: rating.itemId ? 'item' : 'store',
-    reply: replyText && repliedAt ? { text: replyText, repliedAt } : null,
+    reply:
+      rating.isReplyVisible && replyText && repliedAt
+        ? { text: replyText, repliedAt, status: rating.replyStatus, hiddenReason: rating.replyHiddenReason }
+        : null,
   };
 }
 
@@ -49,7 +66,7 @@ export async function getVisibleRating(
   ratingId: string,
   viewerId: string | undefined,
 ): Promise<Rating> {
-  const rating = await selectRatings(database).where('ratings.id', '=', ratingId).executeTakeFirst();
+  const rating = await selectRatings(database, viewerId).where('ratings.id', '=', ratingId).executeTakeFirst();
   if (!rating || (rating.status === 'hidden' && rating.userId !== viewerId)) {
     throw createNotFoundError('Rating', ratingId);
   }
@@ -67,7 +84,7 @@ export async function listRatings(
   listQuery: RatingListQuery,
 ): Promise<Page<Rating>> {
   await getVisibleListing(database, listQuery, actor);
-  const query = selectRatings(database)
+  const query = selectRatings(database, user?.id)
     .where('ratings.targetId', '=', listQuery.targetId)
     .where('ratings.status', '=', 'visible');
   const viewerQuery = user ? query.where(eb => buildNotBlockedCondition(user.id, eb.ref('ratings.userId'))) : query;
@@ -75,7 +92,7 @@ export async function listRatings(
 }
 
 export async function findOwnRating(database: Database, targetId: string, userId: string): Promise<Rating | null> {
-  const rating = await selectRatings(database)
+  const rating = await selectRatings(database, userId)
     .where('ratings.targetId', '=', targetId)
     .where('ratings.userId', '=', userId)
     .executeTakeFirst();

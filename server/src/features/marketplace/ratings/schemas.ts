@@ -26,6 +26,8 @@ export const replyInputSchema = z.object({
   text: createTextSchema({ minLength: 1, maxLength: MAX_TEXT_LENGTH, isMultiline: true }),
 });
 
+export const replyStatusSchema = z.enum(['visible', 'pending', 'hidden']);
+
 export const ratingSchema = z
   .object({
     id: z.uuid(),
@@ -36,7 +38,15 @@ export const ratingSchema = z
     text: z.string(),
     status: z.enum(['visible', 'hidden']).meta({ id: 'RatingStatus' }),
     hiddenReason: z.string().nullable(),
-    reply: z.object({ text: z.string(), repliedAt: timestampSchema }).nullable(),
+    reply: z
+      .object({
+        text: z.string(),
+        repliedAt: timestampSchema,
+        status: replyStatusSchema,
+        hiddenReason: z.string().nullable(),
+      })
+      .nullable()
+      .meta({ description: "Only the store's owner gets a reply that is not visible." }),
     editedAt: timestampSchema.nullable(),
     createdAt: timestampSchema,
   })

@@ -12,11 +12,14 @@ import { buildClientEmailKey } from '../../platform/auth/codeAttempts.ts';
 import { removeIdentities } from '../../platform/auth/identityRemoval.ts';
 import { clearFailedSignIns } from '../../platform/auth/sessions.ts';
 import { mediaDeletionJob } from '../../platform/media/mediaDeletion.ts';
+import { eraseAuthorEvidence } from '../../platform/moderation/reportEvidence.ts';
 import { termPruningJob } from '../../platform/textSearch/termPruning.ts';
 import type { User } from '../../platform/users/schemas.ts';
 import { deleteOwnedStores, deleteRatings, RATING_BATCH_SIZE } from './batchedDeletion.ts';
 
 type Account = Pick<User, 'id' | 'email' | 'emailVerified'>;
+
+const ERASED_REPORTER = { note: '', notifierName: null, notifierEmail: null };
 
 async function lockAccount(transaction: DatabaseTransaction, userId: string): Promise<void> {
   // A rating or a claim that another device wrote from here on would be left out of the recomputed totals.
@@ -74,7 +77,8 @@ async function deleteAccount(
     await deleteRatings(transaction, userId);
     await releaseUnredeemedClaims(transaction, userId);
     await withdrawIssuedClaims(transaction, userId, now);
-    await transaction.updateTable('reports').set({ note: '' }).where('reporterId', '=', userId).execute();
+    await transaction.updateTable('reports').set(ERASED_REPORTER).where('reporterId', '=', userId).execute();
+    await eraseAuthorEvidence(transaction, userId);
     await removeIdentities(transaction, userId);
     await deleteOwnedStores(transaction, userId, now);
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
@@ -87,6 +91,7 @@ async function deleteAccount(
     if (emailVerified) {
       await deleteRateLimitCounters(transaction, email);
       await transaction.deleteFrom('feedback').where('contactEmail', '=', email).execute();
+      await transaction.updateTable('reports').set(ERASED_REPORTER).where('notifierEmail', '=', email).execute();
     }
   });
 }

@@ -108,9 +108,34 @@ function exportMessages({ database, user }: MemberContext): ExportedRecords {
     reports: streamRows(
       database
         .selectFrom('reports')
-        .select(['targetType', 'targetId', 'reason', 'note', 'createdAt'])
+        .select([
+          'targetType',
+          'targetId',
+          'reason',
+          'note',
+          'notifierName',
+          'notifierEmail',
+          'resolution',
+          'createdAt',
+        ])
         .where('reporterId', '=', user.id),
       'reports',
+    ),
+    appeals: streamRows(
+      database
+        .selectFrom('appeals')
+        .select([
+          'subjectType',
+          'subjectTitle',
+          'subjectText',
+          'decisionReason',
+          'message',
+          'status',
+          'answer',
+          'createdAt',
+        ])
+        .where('userId', '=', user.id),
+      'appeals',
     ),
     feedback: streamRows(
       database.selectFrom('feedback').select(['topic', 'message', 'createdAt']).where('userId', '=', user.id),

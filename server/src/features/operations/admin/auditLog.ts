@@ -6,7 +6,9 @@ import { fetchNewestFirstPage, type NewestFirstQuery, type Page } from '../../..
 import type { AdminAction } from './schemas.ts';
 
 interface ActionRecord extends Pick<AdminAction, 'action' | 'targetType' | 'targetId'> {
-  targetTitle?: string;
+  targetTitle?: string | null;
+  /** The member who wrote `targetTitle`, with whose account it is erased. */
+  authorId?: string | null;
   reason?: string | null;
 }
 
@@ -23,20 +25,19 @@ export async function recordAction(
 
 export function listActions(database: Database, pageQuery: NewestFirstQuery): Promise<Page<AdminAction>> {
   const storeName = sql<string | null>`coalesce(stores.name, suggestions.fields ->> 'name')`;
+  const reportedText = sql<string | null>`CASE
+    WHEN reports.target_type IN ('rating', 'reply') THEN reports.target_text ELSE reports.target_title
+  END`;
   const query = database
     .selectFrom('adminActions')
     .leftJoin('reports', 'reports.id', 'adminActions.targetId')
     .leftJoin('suggestions', 'suggestions.id', 'adminActions.targetId')
     .leftJoin('stores', join =>
-      join.on(eb =>
-        eb('stores.id', '=', eb.fn.coalesce('reports.storeId', 'suggestions.storeId', 'adminActions.targetId')),
-      ),
+      join.on(eb => eb('stores.id', '=', eb.fn.coalesce('suggestions.storeId', 'adminActions.targetId'))),
     )
     .leftJoin('ratings', join =>
-      join.on(eb => eb('ratings.id', '=', eb.fn.coalesce('reports.ratingId', 'adminActions.targetId'))),
+      join.onRef('ratings.id', '=', 'adminActions.targetId').on('adminActions.targetType', '=', 'rating'),
     )
-    .leftJoin('items', 'items.id', 'reports.itemId')
-    .leftJoin('banners', 'banners.id', 'reports.bannerId')
     .select(eb => [
       'adminActions.id',
       'adminActions.adminEmail',
@@ -45,9 +46,7 @@ export function listActions(database: Database, pageQuery: NewestFirstQuery): Pr
       'adminActions.targetId',
       'adminActions.reason',
       'adminActions.createdAt',
-      eb.fn
-        .coalesce('adminActions.targetTitle', storeName, 'ratings.text', 'items.title', 'banners.title')
-        .as('targetTitle'),
+      eb.fn.coalesce('adminActions.targetTitle', reportedText, storeName, 'ratings.text').as('targetTitle'),
     ]);
   return fetchNewestFirstPage(query, 'adminActions', pageQuery);
 }

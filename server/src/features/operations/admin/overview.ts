@@ -16,6 +16,7 @@ function buildRowCount(rows: Expression<unknown>): RawBuilder<number> {
 export async function getOverview({ database, now }: RequestContext): Promise<Overview> {
   const weekStart = new Date(now.getTime() - WEEK_MS);
   const openReports = database.selectFrom('reports').select('id').where('resolvedAt', 'is', null);
+  const openAppeals = database.selectFrom('appeals').select('id').where('status', '=', 'open');
   const openRequests = database.selectFrom('storeRequests').select('id').where('status', '=', 'open');
   const newStores = database.selectFrom('stores').select('createdAt').where('createdAt', '>', weekStart);
   const newMembers = database.selectFrom('users').select('createdAt').where('createdAt', '>', weekStart);
@@ -23,6 +24,7 @@ export async function getOverview({ database, now }: RequestContext): Promise<Ov
   const counts = await database
     .selectNoFrom([
       buildRowCount(openReports).as('openReportCount'),
+      buildRowCount(openAppeals).as('openAppealCount'),
       buildRowCount(openRequests.where('kind', '=', 'ownership')).as('openOwnershipRequestCount'),
       buildRowCount(openRequests.where('kind', '=', 'duplicate_review')).as('openDuplicateReviewCount'),
       buildRowCount(newStores).as('newStoreCount'),

@@ -6,6 +6,7 @@ import { feedbackTopicSchema } from '../feedback/schemas.ts';
 export const overviewSchema = z
   .object({
     openReportCount: z.int(),
+    openAppealCount: z.int(),
     openOwnershipRequestCount: z.int(),
     openDuplicateReviewCount: z.int(),
     newStoreCount: z.int(),
@@ -42,7 +43,11 @@ export const adminActionSchema = z
       'landmark',
       'banner',
       'store',
+      'item',
+      'offer',
       'rating',
+      'reply',
+      'appeal',
       'report',
       'suggestion',
       'ownership_request',

@@ -6,7 +6,7 @@ import { reportInputSchema } from './schemas.ts';
 export const reportRoutes = [
   defineRoute({
     operationId: 'submitReport',
-    summary: 'Report a store, an item, a rating or a banner to the administrators',
+    summary: 'Report content or a member to the administrators',
     method: 'post',
     path: '/reports',
     access: 'public',

@@ -38,7 +38,7 @@ async function deleteOwnerContent(transaction: DatabaseTransaction, storeId: str
   }
   await transaction
     .updateTable('ratings')
-    .set({ replyText: null, repliedAt: null })
+    .set({ replyText: null, repliedAt: null, replyStatus: 'visible', replyHiddenReason: null })
     .where('storeId', '=', storeId)
     .where('replyText', 'is not', null)
     .execute();

@@ -27,6 +27,7 @@ const MEDIA_COLUMNS = {
 /** The other uuid columns whose content no foreign key declares. */
 const OTHER_COLUMNS = [
   'admin_actions.target_id',
+  'appeals.subject_id',
   'claims.issuer_id',
   'claims.offer_id',
   'claims.store_id',

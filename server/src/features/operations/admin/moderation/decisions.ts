@@ -1,84 +1,41 @@
-import type { DatabaseTransaction } from '../../../../database/connection.ts';
-import { createNotFoundError } from '../../../../http/apiError.ts';
+import { runInTransaction } from '../../../../database/transactions.ts';
 import type { MemberContext } from '../../../../http/context.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
-import { changeRatings } from '../../../marketplace/ratings/ratingTotals.ts';
-import { listMissingFields } from '../../../marketplace/stores/publishRequirements.ts';
-import { lockStoreForAction } from '../../../marketplace/stores/storeRows.ts';
-import { writeStoreColumns } from '../../../owner/storeManagement/storeWrites.ts';
+import { getTargetContent } from '../../../platform/moderation/targets.ts';
 import { recordAction } from '../auditLog.ts';
 import { resolveTargetReports } from './reportQueue.ts';
 import type { ModerationDecision } from './schemas.ts';
-
-type TargetedDecision = ModerationDecision & { targetType: 'store' | 'rating'; targetId: string };
+import { type HideableType, VISIBILITY_WRITERS } from './visibilityWrites.ts';
 
 /** A repeated decision is not recorded again, and sends the author no second notification. */
-function isInEffect(decision: ModerationDecision, target: { status: string; hiddenReason: string | null }): boolean {
-  const isHidden = target.status === 'hidden';
-  return decision.action === 'hide' ? isHidden && target.hiddenReason === decision.reason : !isHidden;
-}
-
-async function recordDecision(
-  transaction: DatabaseTransaction,
+export function moderateContent(
   context: MemberContext,
-  decision: TargetedDecision,
+  target: { targetType: HideableType; targetId: string },
+  decision: ModerationDecision,
 ): Promise<void> {
-  if (decision.action === 'hide') {
-    await resolveTargetReports(transaction, context, decision.targetId);
-  }
-  await recordAction(transaction, context, decision);
-  await enqueueNotification(transaction, { type: 'moderationDecided', ...decision });
-}
+  const { targetType, targetId } = target;
 
-export function moderateStore(context: MemberContext, storeId: string, decision: ModerationDecision): Promise<void> {
-  return context.database.transaction().execute(async transaction => {
-    const store = await lockStoreForAction(transaction, storeId, context.actor, 'moderate');
-    if (isInEffect(decision, store)) {
+  return runInTransaction(context.database, async transaction => {
+    const content = await getTargetContent(transaction, target);
+    const hasChanged = await VISIBILITY_WRITERS[targetType]({ ...decision, transaction, context, targetId });
+    if (!hasChanged) {
       return;
     }
 
-    const { statusBeforeHiding } = await transaction
-      .selectFrom('stores')
-      .select('statusBeforeHiding')
-      .where('id', '=', storeId)
-      .executeTakeFirstOrThrow();
-    const ownerStatus = statusBeforeHiding ?? store.status;
-    // The owner can edit a hidden store, so it may no longer have what publishing requires.
-    const isPublishable = ownerStatus === 'published' && listMissingFields(store).length === 0;
-    const restoredStatus = isPublishable ? 'published' : 'draft';
-    await writeStoreColumns(
-      transaction,
-      context,
-      store,
-      decision.action === 'hide'
-        ? { status: 'hidden', statusBeforeHiding: ownerStatus, hiddenReason: decision.reason }
-        : { status: restoredStatus, statusBeforeHiding: null, hiddenReason: null },
-    );
-    await recordDecision(transaction, context, { ...decision, targetType: 'store', targetId: storeId });
-  });
-}
+    const firstReport = await transaction
+      .selectFrom('reports')
+      .select(['targetTitle as title', 'targetText as text', 'authorId'])
+      .where(eb => eb.and({ targetType, targetId, isAuthorDeleted: false }))
+      .where('resolvedAt', 'is', null)
+      .orderBy('createdAt')
+      .executeTakeFirst();
+    const { title, text, authorId } = firstReport ?? content;
+    const targetTitle = targetType === 'rating' || targetType === 'reply' ? text : title;
 
-export function moderateRating(context: MemberContext, ratingId: string, decision: ModerationDecision): Promise<void> {
-  return context.database.transaction().execute(async transaction => {
-    const ratingQuery = transaction.selectFrom('ratings').where('id', '=', ratingId);
-    const createError = (): Error => createNotFoundError('Rating', ratingId);
-    const { storeId, targetId } = await ratingQuery
-      .select(['storeId', 'targetId'])
-      .executeTakeFirstOrThrow(createError);
-
-    await changeRatings(transaction, { targetType: storeId ? 'store' : 'item', targetId }, async () => {
-      // The status is read under the lock that changeRatings holds, so that concurrent decisions see each other.
-      const rating = await ratingQuery.select(['status', 'hiddenReason']).executeTakeFirstOrThrow(createError);
-      if (isInEffect(decision, rating)) {
-        return;
-      }
-
-      await transaction
-        .updateTable('ratings')
-        .set({ status: decision.action === 'hide' ? 'hidden' : 'visible', hiddenReason: decision.reason })
-        .where('id', '=', ratingId)
-        .execute();
-      await recordDecision(transaction, context, { ...decision, targetType: 'rating', targetId: ratingId });
-    });
+    if (decision.action === 'hide') {
+      await resolveTargetReports(transaction, context, target);
+    }
+    await recordAction(transaction, context, { ...target, ...decision, targetTitle, authorId });
+    await enqueueNotification(transaction, { type: 'moderationDecided', ...target, ...decision });
   });
 }

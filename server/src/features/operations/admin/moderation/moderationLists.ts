@@ -66,6 +66,8 @@ export function listRatings(
       'email as authorEmail',
       'stores.name as storeName',
       'items.title as itemTitle',
+      'replyStatus',
+      'replyHiddenReason',
     ]);
   if (status) {
     query = query.where('ratings.status', '=', status);

@@ -1,8 +1,16 @@
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
+
 import type { DatabaseTransaction } from '../../../../database/connection.ts';
+import type { DB, ReportResolution } from '../../../../database/tables.js';
 import { createNotFoundError } from '../../../../http/apiError.ts';
 import type { MemberContext, RequestContext } from '../../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
+import { enqueueJob } from '../../../../jobs/job.ts';
+import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
 import { buildThumbnailUrl } from '../../../platform/media/mediaUrls.ts';
+import { eraseDecidedEvidence } from '../../../platform/moderation/reportEvidence.ts';
+import { type ModerationTarget, selectTargetContent } from '../../../platform/moderation/targets.ts';
+import { noticeMailJob } from '../../reports/noticeMailJob.ts';
 import { recordAction } from '../auditLog.ts';
 import type { AdminReport, AdminReportQuery } from './schemas.ts';
 
@@ -15,74 +23,88 @@ export async function listReports(
   const query = database
     .selectFrom('reports')
     .leftJoin('users as reporters', 'reporters.id', 'reports.reporterId')
-    .leftJoin('banners', 'banners.id', 'reports.bannerId')
-    .leftJoin('ratings', 'ratings.id', 'reports.ratingId')
-    .leftJoin('users as authors', 'authors.id', 'ratings.userId')
-    .leftJoin('items', join => join.on(eb => eb('items.id', '=', eb.fn.coalesce('reports.itemId', 'ratings.itemId'))))
-    .leftJoin('stores', join =>
-      join.on(eb => eb('stores.id', '=', eb.fn.coalesce('reports.storeId', 'ratings.storeId', 'items.storeId'))),
+    .leftJoin('users as authors', 'authors.id', 'reports.authorId')
+    .leftJoin('stores', 'stores.id', 'reports.storeId')
+    .leftJoin('ratings', 'ratings.id', 'reports.targetId')
+    .leftJoinLateral(
+      eb => selectTargetContent(eb.ref('reports.targetType'), eb.ref('reports.targetId')).as('content'),
+      join => join.onTrue(),
     )
-    .select([
-      'reports.id',
-      'reports.targetType',
-      'reports.targetId',
-      'reason',
-      'note',
-      'resolution',
-      'reports.createdAt',
-    ])
-    .select(['reporters.displayName as reporterName', 'stars', 'replyText', 'banners.imageId'])
-    .select(['stores.id as storeId', 'stores.name as storeName'])
-    .select(['stores.status as storeStatus', 'ratings.status as ratingStatus'])
-    .select(({ fn }) => [
-      fn.coalesce('authors.displayName', 'items.title', 'stores.name', 'banners.title').as('title'),
-      fn.coalesce('ratings.text', 'items.description', 'stores.description', 'banners.targetUrl').as('text'),
-      fn.coalesce('items.photoIds', 'stores.photoIds').as('photoIds'),
-    ])
+    .selectAll('reports')
+    .select(['reporters.displayName as reporterName', 'authors.email as authorEmail', 'stores.name as storeName'])
+    .select(['ratings.replyText', 'ratings.text as reviewText', 'content.imageId', 'content.hiddenReason'])
+    .select(['content.title as currentTitle', 'content.text as currentText'])
     .where('reports.resolvedAt', status === 'open' ? 'is' : 'is not', null);
 
-  return mapPage(await fetchNewestFirstPage(query, 'reports', pageQuery), row => {
-    const { title, text, stars, replyText, storeId, storeName } = row;
-    const imageId = row.imageId ?? row.photoIds?.[0];
-    const thumbnailUrl = imageId ? buildThumbnailUrl(baseUrl, imageId) : null;
-    const isHidden = (row.ratingStatus ?? row.storeStatus) === 'hidden';
-    return { ...row, target: { title, text, stars, replyText, storeId, storeName, thumbnailUrl, isHidden } };
-  });
+  return mapPage(await fetchNewestFirstPage(query, 'reports', pageQuery), row => ({
+    ...row,
+    target: {
+      ...row,
+      title: row.targetTitle,
+      text: row.targetText,
+      stars: row.targetStars,
+      replyText: row.targetType === 'rating' ? row.replyText : null,
+      reviewText: row.targetType === 'reply' ? row.reviewText : null,
+      thumbnailUrl: row.imageId && buildThumbnailUrl(baseUrl, row.imageId),
+      isHidden: row.hiddenReason !== null,
+      isDeleted: row.currentTitle === null && row.currentText === null,
+    },
+  }));
+}
+
+/** Closes the open reports that meet `condition`, tells their reporters, and returns their number. */
+async function decideReports(
+  transaction: DatabaseTransaction,
+  { user, now }: MemberContext,
+  resolution: ReportResolution,
+  condition: ExpressionOrFactory<DB, 'reports', SqlBool>,
+): Promise<number> {
+  const reports = await transaction
+    .updateTable('reports')
+    .set({ resolution, resolvedBy: user.id, resolvedAt: now })
+    .where(condition)
+    .where('resolvedAt', 'is', null)
+    .returning(['id', 'reporterId', 'notifierEmail'])
+    .execute();
+
+  for (const { id: reportId, reporterId, notifierEmail } of reports) {
+    if (reporterId) {
+      await enqueueNotification(transaction, { type: 'reportDecided', reportId });
+    }
+    if (notifierEmail) {
+      await enqueueJob(transaction, noticeMailJob, { reportId });
+    }
+  }
+  const reportIds = reports.map(report => report.id);
+  await eraseDecidedEvidence(transaction, reportIds);
+  return reports.length;
 }
 
 /** A report that another administrator has already closed keeps that resolution. */
 export function closeReport(context: MemberContext, reportId: string, action: 'resolve' | 'dismiss'): Promise<void> {
   return context.database.transaction().execute(async transaction => {
-    const { resolvedAt } = await transaction
-      .selectFrom('reports')
-      .select('resolvedAt')
-      .where('id', '=', reportId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(() => createNotFoundError('Report', reportId));
-    if (resolvedAt) {
-      return;
-    }
-
     await transaction
-      .updateTable('reports')
-      .set({ resolution: RESOLUTIONS[action], resolvedBy: context.user.id, resolvedAt: context.now })
+      .selectFrom('reports')
+      .select('id')
       .where('id', '=', reportId)
-      .execute();
-    await recordAction(transaction, context, { action, targetType: 'report', targetId: reportId });
+      .executeTakeFirstOrThrow(() => createNotFoundError('Report', reportId));
+
+    const closedCount = await decideReports(transaction, context, RESOLUTIONS[action], eb => eb('id', '=', reportId));
+    if (closedCount > 0) {
+      await recordAction(transaction, context, { action, targetType: 'report', targetId: reportId });
+    }
   });
 }
 
-/** Resolves the open reports of `targetId` and, if it is a store, those of its items. */
+/** Resolves the open reports of a target and, if it is a store, those of its items and offers. */
 export async function resolveTargetReports(
   transaction: DatabaseTransaction,
-  { user, now }: MemberContext,
-  targetId: string,
+  context: MemberContext,
+  { targetType, targetId }: ModerationTarget,
 ): Promise<void> {
-  const items = await transaction.selectFrom('items').select('id').where('storeId', '=', targetId).execute();
-  await transaction
-    .updateTable('reports')
-    .set({ resolution: 'actioned', resolvedBy: user.id, resolvedAt: now })
-    .where('targetId', 'in', [targetId, ...items.map(item => item.id)])
-    .where('resolvedAt', 'is', null)
-    .execute();
+  await decideReports(transaction, context, 'actioned', eb =>
+    targetType === 'store'
+      ? eb('storeId', '=', targetId).and('targetType', 'in', ['store', 'item', 'offer'])
+      : eb.and({ targetType, targetId }),
+  );
 }

@@ -1,18 +1,50 @@
 import { createPageSchema } from '../../../../http/pagination.ts';
-import { defineRoute } from '../../../../http/route.ts';
+import { defineRoute, type Route } from '../../../../http/route.ts';
 import { idParamsSchema } from '../../../../input/queryParameters.ts';
-import { moderateRating, moderateStore } from './decisions.ts';
+import { answerAppeal, listAppeals } from './appealQueue.ts';
+import { moderateContent } from './decisions.ts';
 import { listRatings, listStores } from './moderationLists.ts';
 import { closeReport, listReports } from './reportQueue.ts';
 import {
+  adminAppealSchema,
   adminRatingQuerySchema,
   adminRatingSchema,
   adminReportQuerySchema,
   adminReportSchema,
   adminStoreQuerySchema,
   adminStoreSchema,
+  appealAnswerSchema,
   hidingInputSchema,
 } from './schemas.ts';
+import type { HideableType } from './visibilityWrites.ts';
+
+function defineVisibilityRoutes(targetType: HideableType, operationSuffix: string, collectionName: string): Route[] {
+  return [
+    defineRoute({
+      operationId: `hide${operationSuffix}`,
+      summary: `Hide one ${targetType} with a reason that its author sees, and resolve its open reports`,
+      method: 'post',
+      path: `/admin/api/${collectionName}/:id/hide`,
+      access: 'admin',
+      params: idParamsSchema,
+      body: hidingInputSchema,
+      response: { status: 204 },
+      handleRequest: (context, { params, body }) =>
+        moderateContent(context, { targetType, targetId: params.id }, { action: 'hide', ...body }),
+    }),
+    defineRoute({
+      operationId: `restore${operationSuffix}`,
+      summary: `Restore a hidden ${targetType}`,
+      method: 'post',
+      path: `/admin/api/${collectionName}/:id/restore`,
+      access: 'admin',
+      params: idParamsSchema,
+      response: { status: 204 },
+      handleRequest: (context, { params }) =>
+        moderateContent(context, { targetType, targetId: params.id }, { action: 'restore', reason: null }),
+    }),
+  ];
+}
 
 export const moderationRoutes = [
   defineRoute({
@@ -56,27 +88,6 @@ export const moderationRoutes = [
     handleRequest: (context, { query }) => listStores(context, query),
   }),
   defineRoute({
-    operationId: 'hideStore',
-    summary: 'Hide a store with a reason that its owner sees, and resolve its open reports',
-    method: 'post',
-    path: '/admin/api/stores/:id/hide',
-    access: 'admin',
-    params: idParamsSchema,
-    body: hidingInputSchema,
-    response: { status: 204 },
-    handleRequest: (context, { params, body }) => moderateStore(context, params.id, { action: 'hide', ...body }),
-  }),
-  defineRoute({
-    operationId: 'restoreStore',
-    summary: 'Return a hidden store to its earlier status, or to draft if it is now incomplete',
-    method: 'post',
-    path: '/admin/api/stores/:id/restore',
-    access: 'admin',
-    params: idParamsSchema,
-    response: { status: 204 },
-    handleRequest: (context, { params }) => moderateStore(context, params.id, { action: 'restore', reason: null }),
-  }),
-  defineRoute({
     operationId: 'listAdminRatings',
     summary: "List ratings of any status; q is words of the text, the author's e-mail address or a store link",
     method: 'get',
@@ -86,25 +97,41 @@ export const moderationRoutes = [
     response: { status: 200, schema: createPageSchema(adminRatingSchema) },
     handleRequest: ({ database }, { query }) => listRatings(database, query),
   }),
+  ...defineVisibilityRoutes('store', 'Store', 'stores'),
+  ...defineVisibilityRoutes('item', 'Item', 'items'),
+  ...defineVisibilityRoutes('offer', 'Offer', 'offers'),
+  ...defineVisibilityRoutes('rating', 'Rating', 'ratings'),
+  ...defineVisibilityRoutes('reply', 'Reply', 'replies'),
   defineRoute({
-    operationId: 'hideRating',
-    summary: 'Hide a rating with a reason that its author sees, and resolve its open reports',
-    method: 'post',
-    path: '/admin/api/ratings/:id/hide',
+    operationId: 'listAdminAppeals',
+    summary: 'List the open or the answered appeals, newest first',
+    method: 'get',
+    path: '/admin/api/appeals',
     access: 'admin',
-    params: idParamsSchema,
-    body: hidingInputSchema,
-    response: { status: 204 },
-    handleRequest: (context, { params, body }) => moderateRating(context, params.id, { action: 'hide', ...body }),
+    query: adminReportQuerySchema,
+    response: { status: 200, schema: createPageSchema(adminAppealSchema) },
+    handleRequest: ({ database }, { query }) => listAppeals(database, query),
   }),
   defineRoute({
-    operationId: 'restoreRating',
-    summary: 'Make a hidden rating visible',
+    operationId: 'approveAppeal',
+    summary: 'Answer an appeal and restore its subject',
     method: 'post',
-    path: '/admin/api/ratings/:id/restore',
+    path: '/admin/api/appeals/:id/approve',
     access: 'admin',
     params: idParamsSchema,
+    body: appealAnswerSchema,
     response: { status: 204 },
-    handleRequest: (context, { params }) => moderateRating(context, params.id, { action: 'restore', reason: null }),
+    handleRequest: (context, { params, body }) => answerAppeal(context, params.id, 'approve', body.answer),
+  }),
+  defineRoute({
+    operationId: 'rejectAppeal',
+    summary: 'Answer an appeal and uphold the decision',
+    method: 'post',
+    path: '/admin/api/appeals/:id/reject',
+    access: 'admin',
+    params: idParamsSchema,
+    body: appealAnswerSchema,
+    response: { status: 204 },
+    handleRequest: (context, { params, body }) => answerAppeal(context, params.id, 'reject', body.answer),
   }),
 ];

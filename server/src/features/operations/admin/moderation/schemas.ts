@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { newestFirstQuerySchema } from '../../../../http/pagination.ts';
 import { createTextSchema } from '../../../../input/text.ts';
 import { timestampSchema } from '../../../../input/timestamps.ts';
-import { ratingSchema } from '../../../marketplace/ratings/schemas.ts';
+import { ratingSchema, replyStatusSchema } from '../../../marketplace/ratings/schemas.ts';
 import { storeSchema } from '../../../marketplace/stores/schemas.ts';
+import { AUTOMATIC_REASONS } from '../../../platform/moderation/automaticReports.ts';
+import { appealSchema } from '../../appeals/schemas.ts';
 import { reportInputSchema } from '../../reports/schemas.ts';
 import { searchQuerySchema } from '../listSearch.ts';
 
@@ -46,26 +48,38 @@ export const adminRatingSchema = ratingSchema
     authorEmail: z.string(),
     storeName: z.string(),
     itemTitle: z.string().nullable(),
+    replyStatus: replyStatusSchema,
+    replyHiddenReason: z.string().nullable(),
     replyText: z.string().nullable(),
   })
   .meta({ id: 'AdminRating' });
 
 const reportTargetSchema = z.object({
-  title: z.string().nullable().meta({ description: "The name of the target, or of a rating's author." }),
+  title: z.string().nullable().meta({ description: "The name of the target, or of a rating's author, as reported." }),
   text: z.string().nullable(),
   stars: z.int().nullable(),
   replyText: z.string().nullable(),
+  reviewText: z.string().nullable().meta({ description: 'The review that a reported reply answers.' }),
+  currentTitle: z.string().nullable(),
+  currentText: z.string().nullable(),
+  authorId: z.uuid().nullable(),
+  authorEmail: z.string().nullable(),
   thumbnailUrl: z.string().nullable(),
-  storeId: z.uuid().nullable().meta({ description: 'The store that the target is or belongs to. Null for a banner.' }),
+  storeId: z.uuid().nullable().meta({ description: 'The store that the target is or belongs to.' }),
   storeName: z.string().nullable(),
   isHidden: z.boolean(),
+  isDeleted: z.boolean(),
 });
 
 export const adminReportSchema = reportInputSchema
-  .pick({ targetType: true, targetId: true, reason: true })
+  .pick({ targetType: true, targetId: true })
   .extend({
     id: z.uuid(),
+    reason: z.enum([...reportInputSchema.shape.reason.options, ...AUTOMATIC_REASONS]),
     note: z.string(),
+    isAutomatic: z.boolean(),
+    notifierName: z.string().nullable(),
+    notifierEmail: z.string().nullable(),
     target: reportTargetSchema,
     reporterName: z.string().nullable(),
     resolution: z.enum(['actioned', 'dismissed']).nullable(),
@@ -73,6 +87,15 @@ export const adminReportSchema = reportInputSchema
   })
   .meta({ id: 'AdminReport' });
 
+export const adminAppealSchema = appealSchema
+  .extend({ userId: z.uuid(), senderName: z.string(), senderEmail: z.string() })
+  .meta({ id: 'AdminAppeal' });
+
+export const appealAnswerSchema = z.object({
+  answer: createTextSchema({ minLength: 2, maxLength: 1000, isMultiline: true }),
+});
+
+export type AdminAppeal = z.infer<typeof adminAppealSchema>;
 export type ModerationDecision = { action: 'hide'; reason: string } | { action: 'restore'; reason: null };
 export type AdminStoreQuery = z.infer<typeof adminStoreQuerySchema>;
 export type AdminRatingQuery = z.infer<typeof adminRatingQuerySchema>;

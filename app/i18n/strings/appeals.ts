@@ -1,0 +1,58 @@
+import type { ArabicStrings } from '../stringTypes';
+
+export const en = {
+  hiddenNotices: {
+    store: 'A moderator has hidden this store. Reason: {{reason}}',
+    item: 'A moderator has hidden this item. Reason: {{reason}}',
+    offer: 'A moderator has hidden this offer. Reason: {{reason}}',
+    rating: 'A moderator has hidden this rating, so only you can see it. Reason: {{reason}}',
+    reply: 'A moderator has hidden your reply. Reason: {{reason}}',
+  },
+  appeal: 'Appeal',
+  formTitle: 'Appeal a decision',
+  subjectTypes: {
+    store: 'Your store',
+    item: 'Your item',
+    offer: 'Your offer',
+    rating: 'Your review',
+    reply: 'Your reply',
+    account: 'Your account',
+  },
+  decisionReason: 'Reason for the decision',
+  message: 'Your appeal',
+  messagePlaceholder: 'Tell us what you fixed, or why the decision is wrong',
+  explanation: 'A person on our team reads every appeal. The answer arrives in your notifications.',
+  alreadyOpen: 'Your earlier appeal is waiting for an answer. A new one replaces it.',
+  submit: 'Send appeal',
+  sent: 'Your appeal has reached us.',
+  title: 'My appeals',
+  statuses: { open: 'Waiting', approved: 'Accepted', rejected: 'Declined' },
+  answer: 'Our answer',
+  emptyTitle: 'No appeals',
+  emptyMessage: 'If we hide something of yours, you can appeal and read our answer here.',
+};
+
+export const ar: ArabicStrings<typeof en> = {
+  hiddenNotices: {
+    store: 'أخفت الإدارة هذا المتجر. السبب: {{reason}}',
+    item: 'أخفت الإدارة هذا المنتج. السبب: {{reason}}',
+    offer: 'أخفت الإدارة هذا العرض. السبب: {{reason}}',
+    rating: 'أخفت الإدارة هذا التقييم، فلا يراه غيرك. السبب: {{reason}}',
+    reply: 'أخفت الإدارة ردّك. السبب: {{reason}}',
+  },
+  appeal: 'اعترض',
+  formTitle: 'الاعتراض على قرار',
+  subjectTypes: { store: 'متجرك', item: 'منتجك', offer: 'عرضك', rating: 'تقييمك', reply: 'ردّك', account: 'حسابك' },
+  decisionReason: 'سبب القرار',
+  message: 'اعتراضك',
+  messagePlaceholder: 'أخبرنا بما أصلحته، أو لماذا ترى القرار خاطئًا',
+  explanation: 'يقرأ أحد أعضاء فريقنا كل اعتراض، ويصلك الردّ في الإشعارات.',
+  alreadyOpen: 'اعتراضك السابق بانتظار الردّ، والجديد يحلّ محلّه.',
+  submit: 'أرسل الاعتراض',
+  sent: 'وصلنا اعتراضك.',
+  title: 'اعتراضاتي',
+  statuses: { open: 'بانتظار الردّ', approved: 'مقبول', rejected: 'مرفوض' },
+  answer: 'ردّنا',
+  emptyTitle: 'لا اعتراضات',
+  emptyMessage: 'إن أخفينا شيئًا لك فيمكنك الاعتراض، وتجد ردّنا هنا.',
+};

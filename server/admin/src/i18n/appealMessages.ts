@@ -1,0 +1,31 @@
+export const englishAppealMessages = {
+  title: 'Appeals',
+  description: 'Members who contest a decision on their content or account.',
+  emptyTitle: 'No appeals here',
+  emptyMessage: 'An appeal arrives here with its subject and the reason that you gave.',
+  outcomes: { approved: 'Accepted', rejected: 'Declined' },
+  decisionReason: 'Reason for the decision',
+  message: 'Member’s appeal',
+  answer: 'Answer',
+  answerHint: 'The member reads this exactly as you write it.',
+  approve: 'Accept and restore',
+  approveMessage: 'The decision is lifted, and the member gets your answer.',
+  reject: 'Decline',
+  rejectMessage: 'The decision stays, and the member gets your answer.',
+};
+
+export const arabicAppealMessages: typeof englishAppealMessages = {
+  title: 'الاعتراضات',
+  description: 'أعضاء يعترضون على قرار بشأن محتواهم أو حسابهم.',
+  emptyTitle: 'لا اعتراضات هنا',
+  emptyMessage: 'يصل الاعتراض إلى هنا مع موضوعه والسبب الذي ذكرته.',
+  outcomes: { approved: 'مقبول', rejected: 'مرفوض' },
+  decisionReason: 'سبب القرار',
+  message: 'اعتراض العضو',
+  answer: 'الردّ',
+  answerHint: 'سيقرأ العضو الردّ كما تكتبه تمامًا.',
+  approve: 'اقبل وألغِ القرار',
+  approveMessage: 'يُلغى القرار، ويصل ردّك إلى العضو.',
+  reject: 'ارفض الاعتراض',
+  rejectMessage: 'يبقى القرار، ويصل ردّك إلى العضو.',
+};

@@ -1,0 +1,77 @@
+import type { Database } from '../../../../database/connection.ts';
+import { createNotFoundError } from '../../../../http/apiError.ts';
+import type { MemberContext } from '../../../../http/context.ts';
+import { fetchNewestFirstPage, type Page } from '../../../../http/pagination.ts';
+import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
+import { findTargetContent } from '../../../platform/moderation/targets.ts';
+import { getAppealTarget } from '../../appeals/appealing.ts';
+import type { Appeal } from '../../appeals/schemas.ts';
+import { recordAction } from '../auditLog.ts';
+import { moderateContent } from './decisions.ts';
+import type { AdminAppeal, AdminReportQuery } from './schemas.ts';
+
+const STATUSES = { approve: 'approved', reject: 'rejected' } as const;
+
+export function listAppeals(
+  database: Database,
+  { status, ...pageQuery }: AdminReportQuery,
+): Promise<Page<AdminAppeal>> {
+  const query = database
+    .selectFrom('appeals')
+    .innerJoin('users', 'users.id', 'appeals.userId')
+    .selectAll('appeals')
+    .select(['displayName as senderName', 'email as senderEmail'])
+    .where('appeals.status', status === 'open' ? '=' : '<>', 'open');
+  return fetchNewestFirstPage(query, 'appeals', pageQuery);
+}
+
+/** A subject that was deleted since the appeal has nothing to restore. */
+async function restoreSubject(context: MemberContext, appeal: Appeal): Promise<void> {
+  const { subjectType, subjectId } = appeal;
+  const subject = await findTargetContent(context.database, getAppealTarget(appeal));
+  if (subject && subjectType !== 'account') {
+    await moderateContent(
+      context,
+      { targetType: subjectType, targetId: subjectId },
+      { action: 'restore', reason: null },
+    );
+  }
+}
+
+/** An appeal that another administrator has already answered keeps that answer. */
+export function answerAppeal(
+  context: MemberContext,
+  appealId: string,
+  action: 'approve' | 'reject',
+  answer: string,
+): Promise<void> {
+  return context.database.transaction().execute(async transaction => {
+    const appeal = await transaction
+      .selectFrom('appeals')
+      .selectAll()
+      .where('id', '=', appealId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => createNotFoundError('Appeal', appealId));
+    if (appeal.status !== 'open') {
+      return;
+    }
+
+    if (action === 'approve') {
+      await restoreSubject({ ...context, database: transaction }, appeal);
+    }
+    await transaction
+      .updateTable('appeals')
+      .set({ status: STATUSES[action], answer })
+      .where('id', '=', appealId)
+      .execute();
+    await recordAction(transaction, context, {
+      action,
+      targetType: 'appeal',
+      targetId: appealId,
+      targetTitle: appeal.subjectTitle,
+      authorId: appeal.userId,
+      reason: answer,
+    });
+    await enqueueNotification(transaction, { type: 'appealAnswered', appealId });
+  });
+}

@@ -34,6 +34,7 @@ export function createDevDependencies({
     mediaStorage: createDirectoryStorage(mediaDirectory),
     identityVerifiers: fakeIdentityVerifiers,
     receiptVerifiers: fakeReceiptVerifiers,
+    isSecondFactorSatisfied: () => true,
     getCurrentTime: () => new Date(),
   };
 }

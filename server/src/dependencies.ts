@@ -23,5 +23,7 @@ export interface Dependencies extends DatabaseConnection {
   mediaStorage: Disk;
   identityVerifiers: IdentityVerifiers;
   receiptVerifiers: ReceiptVerifiers;
+  /** Whether a session may call admin routes. `passedAt` is the time of its last valid TOTP code. */
+  isSecondFactorSatisfied: (passedAt: Date | null, now: Date) => boolean;
   getCurrentTime: () => Date;
 }

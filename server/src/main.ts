@@ -6,6 +6,7 @@ import { connectDatabase, withMaintenanceConnection } from './database/connectio
 import { migrateDatabase } from './database/migrator.ts';
 import type { Dependencies } from './dependencies.ts';
 import { runEntryPoint } from './environment.ts';
+import { isSecondFactorSatisfied } from './features/operations/admin/secondFactor/totp.ts';
 import { createIdentityVerifiers } from './integrations/identity/identityVerifiers.ts';
 import { createSmtpMailer } from './integrations/mailer.ts';
 import { createDirectoryStorage, createS3Storage } from './integrations/mediaStorage.ts';
@@ -51,6 +52,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
     mediaStorage: await createMediaStorage(config),
     identityVerifiers: createIdentityVerifiers(config),
     receiptVerifiers: await createReceiptVerifiers(config),
+    isSecondFactorSatisfied,
     getCurrentTime: () => new Date(),
   };
 }

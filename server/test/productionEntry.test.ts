@@ -7,6 +7,9 @@ import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { startHttpServer } from '../src/server.ts';
+import { operations } from './contract/operations.ts';
+import { createAdmin } from './factories/admins.ts';
+import { generateTotpCode, insertTotpSecret } from './factories/secondFactors.ts';
 import { createUser } from './factories/users.ts';
 import { createDevReceipt } from './factories/wallet.ts';
 import { dependencies, smtpSink } from './testServer.ts';
@@ -63,6 +66,31 @@ describe('the production entry', () => {
       .send({ platform: 'ios', receipt: createDevReceipt(buyer) });
 
     expect(response.body.code).toBe('receipt_invalid');
+  });
+
+  it('answers no admin route without the second factor', async () => {
+    const admin = await createAdmin();
+    const adminOperations = operations.filter(
+      operation => operation.path.startsWith('/admin') || operation['x-access'] === 'admin',
+    );
+    expect(adminOperations).not.toHaveLength(0);
+
+    for (const operation of adminOperations) {
+      const url = operation.path.replaceAll(/{\w+}/g, admin.id);
+      const { body } = await productionApi[operation.method](url).auth(admin.token, { type: 'bearer' });
+
+      expect(body, operation.operationId).toMatchObject({ status: 403, code: 'second_factor_required' });
+    }
+  });
+
+  it('answers an admin route after the second factor', async () => {
+    const admin = await createAdmin();
+    const code = generateTotpCode(await insertTotpSecret(admin));
+    await productionApi.post('/auth/second-factor/verify').auth(admin.token, { type: 'bearer' }).send({ code });
+
+    const response = await productionApi.get('/admin/api/overview').auth(admin.token, { type: 'bearer' });
+
+    expect(response.status).toBe(200);
   });
 
   it('has no stand-in for an identity provider', async () => {

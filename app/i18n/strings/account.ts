@@ -3,6 +3,11 @@ import type { ArabicStrings } from '../stringTypes';
 export const en = {
   visitorTitle: 'Welcome to Qareeb',
   visitorMessage: 'Sign in to claim offers and rate stores',
+  suspendedTitle: 'Your account is suspended',
+  suspendedMessage:
+    'Your stores and reviews are hidden, and you cannot post or claim offers. You can still browse, export your data or delete your account.',
+  suspensionReason: 'Reason',
+  appealSuspension: 'Appeal this decision',
   listStoreTitle: 'Do you own a store?',
   listStoreMessage: 'List it for free so that your neighbours find it',
   listStoreReason: 'With an account, you can put your store on the map for free.',
@@ -27,6 +32,11 @@ export const en = {
 export const ar: ArabicStrings<typeof en> = {
   visitorTitle: 'أهلًا بك في قريب',
   visitorMessage: 'سجّل الدخول لتحصل على العروض وتقيّم المتاجر',
+  suspendedTitle: 'حسابك موقوف',
+  suspendedMessage:
+    'متاجرك وتقييماتك مخفية، ولا يمكنك النشر أو الحصول على العروض. ما زال بإمكانك التصفح وتصدير بياناتك وحذف حسابك.',
+  suspensionReason: 'السبب',
+  appealSuspension: 'اعترض على القرار',
   listStoreTitle: 'هل لديك متجر؟',
   listStoreMessage: 'أضفه مجانًا ليجده جيرانك',
   listStoreReason: 'يكفيك حساب لتضع متجرك على الخريطة مجانًا.',

@@ -40,6 +40,7 @@ export const en = {
   refund: 'Purchase refunded',
   refundReversal: 'Refund reversed',
   promotionRefund: 'Unused promotion refunded',
+  adjustment: 'Adjustment by Qareeb',
   statuses: { pending: 'Pending', failed: 'Failed' },
   failureReasons: {
     cancelled: 'Payment cancelled',
@@ -97,6 +98,7 @@ export const ar: ArabicStrings<typeof en> = {
   refund: 'استرداد ثمن الشراء',
   refundReversal: 'إلغاء الاسترداد',
   promotionRefund: 'استرداد ما تبقّى من الترويج',
+  adjustment: 'تعديل من إدارة قريب',
   statuses: { pending: 'قيد التأكيد', failed: 'لم تكتمل' },
   failureReasons: {
     cancelled: 'أُلغي الدفع',

@@ -18,6 +18,7 @@ export type Entity =
   | 'promotion'
   | 'rating'
   | 'store'
+  | 'suspension'
   | 'wallet';
 
 type AppQueryPath = Exclude<ApiPath<'get'>, `/admin/${string}`>;
@@ -36,7 +37,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/landmarks': [],
   '/landmarks/{id}': [],
   '/map/markers': ['store', 'item', 'offer', 'promotion'],
-  '/me': ['wallet', 'promotion'],
+  '/me': ['wallet', 'promotion', 'suspension'],
   '/me/analytics/today': ['store', 'claim'],
   '/me/appeals': ['appeal'],
   '/me/blocks': ['block'],
@@ -51,7 +52,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/me/notifications/unread-count': ['notification', 'block', 'store', 'item', 'rating'],
   '/me/store-requests': ['store'],
   '/me/received-suggestions': ['store'],
-  '/me/stores': ['store', 'rating', 'promotion'],
+  '/me/stores': ['store', 'rating', 'promotion', 'suspension'],
   '/nearest-store': ['store', 'item', 'offer'],
   '/news': ['news'],
   '/news/{id}': ['news'],
@@ -60,12 +61,12 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/promotions/items': ['promotion', 'item', 'store', 'offer'],
   '/promotions/outcome': [],
   '/promotions/quote': ['promotion', 'wallet', 'store', 'item'],
-  '/ratings': ['rating', 'block', 'profile'],
-  '/ratings/summary': ['rating', 'profile'],
+  '/ratings': ['rating', 'block', 'profile', 'suspension'],
+  '/ratings/summary': ['rating', 'profile', 'suspension'],
   '/ratings/{id}': ['rating', 'profile'],
   '/service-area-stores': ['store', 'item', 'offer', 'claim', 'rating', 'promotion'],
   '/stores': ['store', 'item', 'offer', 'claim', 'rating', 'promotion'],
-  '/stores/{id}': ['store', 'rating', 'promotion'],
+  '/stores/{id}': ['store', 'rating', 'promotion', 'suspension'],
   '/stores/{id}/analytics': ['store', 'claim', 'rating', 'promotion'],
   '/stores/{id}/claims/open-count': ['claim', 'offer', 'item'],
   '/stores/{id}/item-sections': ['item', 'store'],

@@ -13,6 +13,8 @@ import { ImportPage } from './imports/ImportPage.tsx';
 import { UnplacedList } from './imports/UnplacedList.tsx';
 import { UploadPage } from './imports/UploadPage.tsx';
 import { ConsoleLayout } from './layout/ConsoleLayout.tsx';
+import { MemberList } from './members/MemberList.tsx';
+import { MemberPage } from './members/MemberPage.tsx';
 import { AppealList } from './moderation/AppealList.tsx';
 import { RatingList } from './moderation/RatingList.tsx';
 import { ReportList } from './moderation/ReportList.tsx';
@@ -49,6 +51,7 @@ export function Console(): ReactElement {
           <Resource name="ownership-requests" list={OwnershipRequestList} />
           <Resource name="duplicate-reviews" list={DuplicateReviewList} />
           <Resource name="ratings" list={RatingList} />
+          <Resource name="users" list={MemberList} show={MemberPage} />
           <Resource name="store-imports" list={ImportList} create={UploadPage} show={ImportPage} />
           <Resource name="unplaced-stores" list={UnplacedList} />
           <Resource name="suggestions" list={SuggestionList} />

@@ -18,3 +18,7 @@ export function assertAccess(access: Access, user: AuthenticatedUser | null): vo
     throw new ApiError('forbidden', 'The route requires the admin role');
   }
 }
+
+export function createSuspendedError(): ApiError {
+  return new ApiError('account_suspended', 'The account is suspended; GET /me returns suspensionReason');
+}

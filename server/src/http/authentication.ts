@@ -11,8 +11,10 @@ export interface AuthenticatedUser {
   email: string;
   emailVerified: boolean;
   role: UserRole;
+  suspendedAt: Date | null;
   /** The `auth_tokens` row that authenticated the request. */
   tokenId: string;
+  secondFactorPassedAt: Date | null;
 }
 
 const TOKEN_BYTE_COUNT = 32;
@@ -51,6 +53,7 @@ export async function authenticateUser(
     .selectFrom('authTokens')
     .innerJoin('users', 'users.id', 'authTokens.userId')
     .select(['users.id', 'email', 'emailVerified', 'role', 'authTokens.id as tokenId', 'lastUsedAt'])
+    .select(['suspendedAt', 'secondFactorPassedAt'])
     .where('tokenHash', '=', computeSha256(token))
     .where('lastUsedAt', '>', computeTokenCutoff(now))
     .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The bearer token is unknown, revoked or expired'));

@@ -6,12 +6,16 @@ export const ERROR_STATUSES = {
 
   email_unverified: 403,
   forbidden: 403,
+  account_suspended: 403,
+  second_factor_required: 403,
 
   not_found: 404,
   claim_unknown: 404,
 
   email_taken: 409,
   email_already_verified: 409,
+  member_is_admin: 409,
+  member_suspended: 409,
   store_limit_reached: 409,
   store_hidden: 409,
   store_copy_hidden: 409,

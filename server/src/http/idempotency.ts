@@ -24,7 +24,8 @@ function deriveUuid(text: string): string {
 }
 
 interface Creation<Context, Result> {
-  tableName: 'stores' | 'items' | 'offers' | 'newsPosts' | 'landmarks' | 'banners' | 'feedback' | 'reports';
+  tableName:
+    'coinTransactions' | 'stores' | 'items' | 'offers' | 'newsPosts' | 'landmarks' | 'banners' | 'feedback' | 'reports';
   /** The id of the owner or parent, within which `idempotencyKey` is unique. */
   scopeId: string;
   idempotencyKey: string | undefined;

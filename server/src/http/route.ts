@@ -2,7 +2,8 @@ import type { Request, Response } from 'express';
 import type { z } from 'zod';
 
 import { retryOnDeadlock } from '../database/concurrencyErrors.ts';
-import { type Access, assertAccess } from './access.ts';
+import { type Access, assertAccess, createSuspendedError } from './access.ts';
+import { ApiError } from './apiError.ts';
 import type { MemberContext, RequestContext } from './context.ts';
 import { FileDownload, sendFileDownload } from './fileDownload.ts';
 import { JsonStream, sendJsonStream } from './jsonStream.ts';
@@ -25,6 +26,8 @@ interface RouteContract<
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   access: RouteAccess;
+  /** Without it, any method but GET refuses a suspended member. */
+  allowsSuspended?: true;
   params?: z.ZodType<Params>;
   query?: z.ZodType<Query>;
   /** Keys are lower-case header names. */
@@ -53,6 +56,16 @@ function parseRequestPart<Output>(schema: z.ZodType<Output> | undefined, input: 
   return (schema && parseInput(schema, input ?? {})) as Output;
 }
 
+function assertCallerAllowed(contract: RouteContract, { user, now, isSecondFactorSatisfied }: RequestContext): void {
+  if (user?.suspendedAt && contract.method !== 'get' && !contract.allowsSuspended) {
+    throw createSuspendedError();
+  }
+  assertAccess(contract.access, user);
+  if (user && contract.access === 'admin' && !isSecondFactorSatisfied(user.secondFactorPassedAt, now)) {
+    throw new ApiError('second_factor_required', 'The route requires a session that has passed the second factor');
+  }
+}
+
 export function defineRoute<RouteAccess extends Access, Params, Query, Headers, Body, Result = void>(
   definition: RouteContract<RouteAccess, Params, Query, Headers, Body, Result> & {
     handleRequest: (
@@ -64,7 +77,7 @@ export function defineRoute<RouteAccess extends Access, Params, Query, Headers, 
   const { handleRequest, ...contract } = definition;
 
   async function sendResponse(context: RequestContext, request: Request, response: Response): Promise<void> {
-    assertAccess(contract.access, context.user);
+    assertCallerAllowed(contract, context);
     if (context.user && contract.method !== 'get') {
       await consumeRateLimit(context, contract.writeLimit ?? DEFAULT_WRITE_LIMIT, context.user.id);
     }

@@ -35,6 +35,12 @@ const notificationEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('reportDecided'), reportId: z.uuid() }),
   z.object({ type: z.literal('appealAnswered'), appealId: z.uuid() }),
   z.object({ type: z.literal('claimsCancelled'), offerId: z.uuid() }),
+  z.object({
+    type: z.literal('accountNoticeIssued'),
+    kind: z.enum(['account_suspended', 'account_restored', 'coins_adjusted']),
+    userId: z.uuid(),
+    reason: z.string().optional(),
+  }),
   z.object({ type: z.literal('newsScheduled'), postId: z.uuid(), publishedAt: dateSchema }),
   z.object({ type: z.literal('ramadanApproaching'), startDate: z.iso.date(), endDate: z.iso.date() }),
   z.object({ type: z.literal('promotionBought'), promotionId: z.uuid(), endsAt: dateSchema }),
@@ -90,6 +96,7 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
       return { eventId: `${event.startDate.replaceAll('-', '')}-0000-8000-8000-000000000000` };
     case 'promotionBought':
       return { eventId: event.promotionId, runAt: new Date(event.endsAt.getTime() - PROMOTION_REMINDER_LEAD_MS) };
+    case 'accountNoticeIssued':
     case 'moderationDecided':
       return { eventId: randomUUID() };
   }

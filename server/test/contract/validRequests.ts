@@ -1,5 +1,6 @@
 import { issueEmailCode } from '../../src/features/platform/auth/emailCodes.ts';
 import { postAdminAction } from '../factories/admins.ts';
+import { generateTotpCode, insertTotpSecret } from '../factories/secondFactors.ts';
 import { BERLIN } from '../factories/stores.ts';
 import { createJpeg } from '../factories/uploads.ts';
 import { createDevReceipt } from '../factories/wallet.ts';
@@ -12,6 +13,7 @@ function findPathEntity({ path }, entities) {
   const collectionName = /([\w-]+)\/{id}/.exec(path)?.[1];
   const entitiesByCollection = {
     stores: entities.store,
+    users: entities.other.owner,
     'ownership-requests': entities.ownershipRequest,
     'duplicate-reviews': entities.duplicateReview,
     items: entities.item,
@@ -92,6 +94,8 @@ const OVERRIDES = {
     email: other.owner.email,
     code: await issueEmailCode(dependencies, other.owner, 'reset'),
   }),
+  verifySecondFactor: async ({ owner }) => ({ code: generateTotpCode(await insertTotpSecret(owner)) }),
+  adjustCoins: () => ({ coins: 100 }),
   uploadStoreImport: () => ({ file: new Blob(['name\nCedar']) }),
   analyzeStoreImport: () => ({ mapping: { name: 0 } }),
   selectStoreImportRows: () => ({ isSelected: true }),

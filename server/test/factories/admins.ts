@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createPhotoUrl } from './media.ts';
 import { createUser } from './users.ts';
 
@@ -32,4 +34,22 @@ export async function listAdminEntries(admin, resource, query = {}) {
 
 export function postAdminAction(admin, resource, id, action, reason = 'Advertising') {
   return admin.api.post(`/admin/api/${resource}/${id}/${action}`).send({ reason });
+}
+
+export function postCoinAdjustment(admin, member, coins, idempotencyKey = randomUUID()) {
+  return admin.api
+    .post(`/admin/api/users/${member.id}/coin-adjustments`)
+    .set('Idempotency-Key', idempotencyKey)
+    .send({ coins, reason: 'Missing purchase' });
+}
+
+/** Returns the administrator who suspended `member`. */
+export async function suspendMember(member) {
+  const admin = await createAdmin();
+  await postAdminAction(admin, 'users', member.id, 'suspend').expect(204);
+  return admin;
+}
+
+export async function restoreMember(member) {
+  await postAdminAction(await createAdmin(), 'users', member.id, 'restore').expect(204);
 }

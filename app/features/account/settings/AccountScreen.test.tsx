@@ -144,3 +144,19 @@ describe('AccountScreen for a member', () => {
     expect(await services.tokenStorage.readToken()).toBeNull();
   });
 });
+
+describe('AccountScreen for a suspended member', () => {
+  it('shows the reason', async () => {
+    await renderForMember({ suspensionReason: 'Repeated advertising' });
+
+    expect(screen.getByText(/Repeated advertising/)).toBeOnTheScreen();
+  });
+
+  it('leads to an appeal for the account', async () => {
+    const { onNavigate } = await renderForMember({ suspensionReason: 'Repeated advertising' });
+
+    await pressControl('Appeal this decision');
+
+    expect(onNavigate).toHaveBeenCalledWith('Appeal', expect.objectContaining({ subjectType: 'account' }));
+  });
+});

@@ -14,6 +14,7 @@ import { PreferencesSection } from './PreferencesSection';
 import { PrivacySection } from './PrivacySection';
 import { ProfileHeader } from './ProfileHeader';
 import { ShortcutTiles } from './ShortcutTiles';
+import { SuspensionNotice } from './SuspensionNotice';
 import { VisitorInvitation } from './VisitorInvitation';
 
 export function AccountScreen(): ReactElement {
@@ -35,6 +36,7 @@ export function AccountScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         {user ? <ProfileHeader user={user} /> : <VisitorInvitation />}
+        {user?.suspensionReason && <SuspensionNotice user={user} reason={user.suspensionReason} />}
         {user && <ShortcutTiles />}
         <PreferencesSection />
         {user && <NotificationToggles title={t('notifications.title')} />}

@@ -1,4 +1,4 @@
-import { type NavigationAction, useNavigation } from '@react-navigation/native';
+import { type NavigationAction, StackActions, useNavigation } from '@react-navigation/native';
 import { noop, useMutation } from '@tanstack/react-query';
 
 import { useApi } from '../../../services/api/apiClient';
@@ -26,7 +26,9 @@ export function useOpenNotification(
     }
     const route = NOTIFICATION_KINDS[notification.kind].getRoute(notification);
     if (route) {
-      navigation.dispatch(createAction(route.name, route.params));
+      // The tabs are the stack's first screen, and must not be mounted twice.
+      const createRouteAction = route.name === 'Tabs' ? StackActions.popTo : createAction;
+      navigation.dispatch(createRouteAction(route.name, route.params));
     }
   };
 }

@@ -23,6 +23,7 @@ const TILES = {
   spend: { icon: 'lightning-bolt', tone: 'warning' },
   refund: { icon: 'cash-refund', tone: 'neutral' },
   promotion_refund: { icon: 'cash-refund', tone: 'success' },
+  adjustment: { icon: 'plus-minus-variant', tone: 'landmark' },
   pending: { icon: 'clock-outline', tone: 'neutral' },
   failed: { icon: 'close', tone: 'error' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
@@ -37,6 +38,8 @@ function getTitle({ type, coins, promotionPlan }: Transaction, t: TFunction): st
       return t(coins < 0 ? 'wallet.refund' : 'wallet.refundReversal');
     case 'promotion_refund':
       return t('wallet.promotionRefund');
+    case 'adjustment':
+      return t('wallet.adjustment');
   }
 }
 
@@ -52,6 +55,7 @@ export function TransactionRow({ transaction }: { transaction: Transaction }): R
       <IconTile {...TILES[status === 'completed' ? type : status]} />
       <View style={styles.description}>
         <Text variant="label">{getTitle(transaction, t)}</Text>
+        {transaction.reason && <Text variant="caption">{transaction.reason}</Text>}
         <MetaRow>
           {formatDate(createdAt, isThisYear(createdAt) ? 'd MMMM' : undefined)}
           {failureReason ? t(`wallet.failureReasons.${failureReason}`) : price}

@@ -153,6 +153,7 @@ describe('history', () => {
     [{ priceAmount: 19.99, currency: 'EUR' }, ['Purchase of 500 coins', '€19.99', /\+500/]],
     [{ status: 'pending' }, ['Pending']],
     [{ status: 'failed', failureReason: 'declined' }, ['Failed', 'Payment declined']],
+    [{ type: 'adjustment', coins: 500, reason: 'Missing purchase' }, ['Adjustment by Qareeb', /Missing purchase/]],
     [{ type: 'spend', coins: -50, promotionPlan: 'day7', promotionTargetName: 'Sham' }, ['7-day promotion', /Sham/]],
     [{ type: 'refund', coins: -500 }, ['Purchase refunded', /−500/]],
     [{ type: 'refund', coins: 500 }, ['Refund reversed']],

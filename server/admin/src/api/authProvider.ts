@@ -1,13 +1,12 @@
 import type { AuthProvider } from 'react-admin';
 
 import { hasErrorCode, sendRequest } from './httpClient.ts';
-import { readSession, SESSION_EXPIRY_EVENT, writeSession } from './session.ts';
-import type { SignInResponse } from './types.ts';
+import { readSession, type Session, SESSION_EXPIRY_EVENT, writeSession } from './session.ts';
 
 const REVOCATION_RETRY_MS = 5_000;
 
 /** An unsent token waits in memory only, so that the next user of the browser cannot read it from storage. */
-async function revokeToken(token: string): Promise<void> {
+export async function revokeToken(token: string): Promise<void> {
   try {
     await sendRequest('POST', '/auth/logout', { token });
   } catch (error) {
@@ -18,13 +17,8 @@ async function revokeToken(token: string): Promise<void> {
 }
 
 export const authProvider: AuthProvider = {
-  async login(credentials) {
-    const { token, user } = await sendRequest<SignInResponse>('POST', '/auth/login', { body: credentials, token: '' });
-    if (user.role !== 'admin') {
-      await sendRequest('POST', '/auth/logout', { token });
-      throw new Error('signIn.notAdmin');
-    }
-    writeSession({ token, email: user.email, displayName: user.displayName });
+  async login(session: Session) {
+    writeSession(session);
   },
 
   async logout() {

@@ -1,6 +1,6 @@
 const STORAGE_KEY = 'admin.session';
 
-interface Session {
+export interface Session {
   token: string;
   email: string;
   displayName: string;

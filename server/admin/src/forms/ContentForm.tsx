@@ -17,6 +17,7 @@ import { useParams } from 'react-router-dom';
 
 import { hasErrorCode } from '../api/httpClient.ts';
 import { readSession } from '../api/session.ts';
+import { useIdempotencyKey } from '../api/useIdempotencyKey.ts';
 import { ErrorState } from '../ui/EmptyState.tsx';
 import { ErrorNotice } from '../ui/ErrorNotice.tsx';
 import { PageHeader } from '../ui/PageHeader.tsx';
@@ -72,7 +73,7 @@ export function ContentForm({ sideInputs, transform, isDeletable = true, childre
   const redirect = useRedirect();
   const { id } = useParams();
   const refresh = useRefresh();
-  const [idempotencyKey] = useState(() => crypto.getRandomValues(new Uint32Array(4)).join('-'));
+  const idempotencyKey = useIdempotencyKey();
   const [hasConflict, setHasConflict] = useState(false);
 
   function closeForm(): void {

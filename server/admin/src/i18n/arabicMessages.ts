@@ -2,6 +2,7 @@ import { arabicAppealMessages } from './appealMessages.ts';
 import { arabicImportMessages } from './arabicImportMessages.ts';
 import { arabicStoreMessages } from './arabicStoreMessages.ts';
 import type { englishMessages } from './englishMessages.ts';
+import { arabicMemberMessages } from './memberMessages.ts';
 import { arabicSuggestionMessages } from './suggestionMessages.ts';
 
 export const arabicMessages: typeof englishMessages = {
@@ -28,6 +29,28 @@ export const arabicMessages: typeof englishMessages = {
     forgotPassword: 'نسيت كلمة المرور؟ أعد تعيينها من تطبيق قريب.',
     notAdmin: 'هذا الحساب ليس حساب مشرف. اطلب الصلاحية من مسؤول الخادم.',
   },
+  secondFactor: {
+    enrollment: {
+      title: 'فعّل التحقق بخطوتين',
+      message: 'امسح الصورة بتطبيق مصادقة على هاتفك، ثم أدخل الرمز الذي يظهر فيه.',
+    },
+    verification: { title: 'أدخل رمز التحقق', message: 'افتح تطبيق المصادقة وابحث عن رمز Qareeb.' },
+    qrCode: 'رمز QR لتطبيق المصادقة',
+    manualKey: 'أو أدخل هذا المفتاح في التطبيق',
+    code: 'رمز من ستة أرقام',
+    submit: 'متابعة',
+    lostDevice: 'فقدت هاتفك؟ اطلب من مسؤول الخادم إعادة ضبط التحقق بخطوتين.',
+  },
+  statistics: {
+    title: 'آخر 30 يومًا',
+    description: 'الأيام بالتوقيت العالمي، ولا تُحتسب المشتريات التجريبية.',
+    members: 'أعضاء جدد',
+    stores: 'متاجر جديدة',
+    claims: 'مرات الحصول على العروض',
+    coinsSold: 'عملات مبيعة',
+    coinsSpent: 'عملات مصروفة',
+  },
+  users: arabicMemberMessages,
   overview: {
     description: 'ما يحتاج إلى انتباهك، وكيف نما قريب هذا الأسبوع.',
     openReportCount: 'بلاغات مفتوحة',
@@ -96,6 +119,8 @@ export const arabicMessages: typeof englishMessages = {
       transfer: 'نُقلت ملكية المتجر',
       release: 'أصبح المتجر بلا مالك',
       merge: 'تم دمج المتجرين',
+      suspend: 'أُوقف الحساب، وسيصل إشعار إلى العضو.',
+      'coin-adjustments': 'عُدّل الرصيد',
     },
     stars: '%{stars} من 5 نجوم',
     ownerReply: 'ردّ صاحب المتجر',
@@ -261,11 +286,14 @@ export const arabicMessages: typeof englishMessages = {
       reopen: 'إعادة فتح',
       transfer: 'نقل ملكية',
       release: 'إزالة المالك',
+      suspend: 'إيقاف',
+      adjust_coins: 'تعديل الرصيد',
       merge: 'دمج',
       undo: 'تراجع',
     },
     targetTypes: {
       import: 'استيراد',
+      member: 'عضو',
       news: 'منشور',
       landmark: 'معلم',
       banner: 'إعلان',
@@ -285,6 +313,11 @@ export const arabicMessages: typeof englishMessages = {
     unexpected: 'حدث خطأ. حاول مجددًا.',
     service_unavailable: 'تعذّر الوصول إلى الخادم. تحقّق من اتصالك وحاول مجددًا.',
     credentials_invalid: 'البريد الإلكتروني أو كلمة المرور غير صحيحة.',
+    code_invalid: 'الرمز غير صحيح أو سبق استخدامه. أدخل الرمز التالي.',
+    member_is_admin: 'لا يمكن إيقاف حساب مشرف.',
+    member_suspended: 'حساب هذا العضو موقوف. ارفع الإيقاف أولًا.',
+    insufficient_coins: 'لا يمكن خصم أكثر من رصيد العضو.',
+    idempotency_key_reused: 'حُفظت محاولتك السابقة. أعد تحميل الصفحة لتراها.',
     validation_failed: 'راجع الحقول المعلَّمة.',
     rate_limited: ['قليل', 'دقيقة', 'دقيقتين', '%{smart_count} دقائق', '%{smart_count} دقيقة', '%{smart_count} دقيقة']
       .map(duration => `محاولات كثيرة. حاول مجددًا بعد ${duration}.`)
@@ -315,6 +348,8 @@ export const arabicMessages: typeof englishMessages = {
     invalid: 'هذه القيمة غير صالحة',
     too_short: 'الحد الأدنى لعدد الأحرف %{limit}',
     too_long: 'الحد الأقصى لعدد الأحرف %{limit}',
+    too_small: 'الحد الأدنى \u2066%{limit}\u2069',
+    too_large: 'الحد الأقصى %{limit}',
     email_invalid: 'أدخل بريدًا إلكترونيًا صحيحًا',
     member_unknown: 'لا حساب مؤكَّدًا بهذا البريد',
     phone_invalid: 'أدخل رقم هاتف صحيحًا',

@@ -1,6 +1,7 @@
 import { englishAppealMessages } from './appealMessages.ts';
 import { englishImportMessages } from './englishImportMessages.ts';
 import { englishStoreMessages } from './englishStoreMessages.ts';
+import { englishMemberMessages } from './memberMessages.ts';
 import { englishSuggestionMessages } from './suggestionMessages.ts';
 
 export const englishMessages = {
@@ -27,6 +28,28 @@ export const englishMessages = {
     forgotPassword: 'Forgot your password? Reset it in the Qareeb app.',
     notAdmin: 'This account is not an administrator. Ask whoever runs the server to give it access.',
   },
+  secondFactor: {
+    enrollment: {
+      title: 'Set up two-step sign-in',
+      message: 'Scan this with an authenticator app on your phone, then enter the code that it shows.',
+    },
+    verification: { title: 'Enter your code', message: 'Open your authenticator app and find the code for Qareeb.' },
+    qrCode: 'QR code for an authenticator app',
+    manualKey: 'Or enter this key in the app',
+    code: 'Six-digit code',
+    submit: 'Continue',
+    lostDevice: 'Lost your phone? Ask whoever runs the server to reset your two-step sign-in.',
+  },
+  statistics: {
+    title: 'The last 30 days',
+    description: 'Days are in UTC. Sandbox purchases are left out.',
+    members: 'New members',
+    stores: 'New stores',
+    claims: 'Offers claimed',
+    coinsSold: 'Coins sold',
+    coinsSpent: 'Coins spent',
+  },
+  users: englishMemberMessages,
   overview: {
     description: 'What needs your attention, and how Qareeb grew this week.',
     openReportCount: 'Open reports',
@@ -97,6 +120,8 @@ export const englishMessages = {
       transfer: 'Store transferred',
       release: 'The store has no owner now',
       merge: 'Stores merged',
+      suspend: 'Suspended. The member is being notified.',
+      'coin-adjustments': 'Balance adjusted',
     },
     stars: '%{stars} out of 5 stars',
     ownerReply: 'Owner’s reply',
@@ -262,11 +287,14 @@ export const englishMessages = {
       reopen: 'Reopened',
       transfer: 'Transferred',
       release: 'Owner removed',
+      suspend: 'Suspended',
+      adjust_coins: 'Coins adjusted',
       merge: 'Merged',
       undo: 'Undone',
     },
     targetTypes: {
       import: 'Import',
+      member: 'Member',
       news: 'Post',
       landmark: 'Landmark',
       banner: 'Banner',
@@ -286,6 +314,11 @@ export const englishMessages = {
     unexpected: 'Something went wrong. Try again.',
     service_unavailable: 'The server cannot be reached. Check your connection and try again.',
     credentials_invalid: 'The e-mail address or the password is wrong.',
+    code_invalid: 'The code is wrong or already used. Enter the next one.',
+    member_is_admin: 'An administrator cannot be suspended.',
+    member_suspended: 'This member is suspended. Restore the account first.',
+    insufficient_coins: 'You cannot deduct more coins than the member has.',
+    idempotency_key_reused: 'Your earlier attempt was saved. Reload the page to see it.',
     validation_failed: 'Check the marked fields.',
     rate_limited:
       'Too many attempts. Try again in 1 minute. |||| Too many attempts. Try again in %{smart_count} minutes.',
@@ -316,6 +349,8 @@ export const englishMessages = {
     invalid: 'This value is not valid',
     too_short: 'Use at least %{limit} characters',
     too_long: 'Use at most %{limit} characters',
+    too_small: 'The minimum is %{limit}',
+    too_large: 'The maximum is %{limit}',
     email_invalid: 'Enter a valid e-mail address',
     member_unknown: 'No verified account has this address',
     phone_invalid: 'Enter a valid phone number',

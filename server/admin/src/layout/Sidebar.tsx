@@ -16,7 +16,7 @@ import { RESOURCE_ICONS, type ResourceName } from './resourceIcons.ts';
 const MENU_GROUPS: Record<string, ResourceName[]> = {
   moderation: ['reports', 'appeals', 'ownership-requests', 'duplicate-reviews', 'suggestions', 'stores', 'ratings'],
   content: ['store-imports', 'unplaced-stores', 'news', 'landmarks', 'banners'],
-  activity: ['feedback', 'actions'],
+  activity: ['users', 'feedback', 'actions'],
 };
 
 interface MenuLinkProps {

@@ -12,11 +12,13 @@ import StorefrontOutlined from '@mui/icons-material/StorefrontOutlined';
 import VerifiedUserOutlined from '@mui/icons-material/VerifiedUserOutlined';
 import UploadFileOutlined from '@mui/icons-material/UploadFileOutlined';
 import EditLocationAltOutlined from '@mui/icons-material/EditLocationAltOutlined';
+import PeopleAltOutlined from '@mui/icons-material/PeopleAltOutlined';
 
 export const RESOURCE_ICONS = {
   reports: FlagOutlined,
   appeals: GavelOutlined,
   stores: StorefrontOutlined,
+  users: PeopleAltOutlined,
   'ownership-requests': VerifiedUserOutlined,
   'duplicate-reviews': DifferenceOutlined,
   ratings: StarBorderRounded,

@@ -21,7 +21,7 @@ interface ListPageProps<Entry> extends ListRowsProps<Entry> {
   tabs?: FilterTabsProps;
 }
 
-function LoadMoreButton(): ReactNode {
+export function LoadMoreButton(): ReactNode {
   const translate = useTranslate();
   const { hasNextPage, fetchNextPage, isFetchingNextPage } = useInfinitePaginationContext();
   return (

@@ -11,6 +11,8 @@ const SKELETON_ROW_COUNT = 4;
 export interface ListRowsProps<Entry> {
   resource: ResourceName;
   row: ComponentType<{ entry: Entry }>;
+  /** Replaces the empty state of `resource`. */
+  emptyState?: ReactElement;
 }
 
 export function ListSkeleton(): ReactElement {
@@ -31,7 +33,11 @@ export function ListSkeleton(): ReactElement {
 }
 
 /** The rows of the enclosing list, or its loading, error or empty state. */
-export function ListRows<Entry extends RaRecord>({ resource, row: Row }: ListRowsProps<Entry>): ReactElement {
+export function ListRows<Entry extends RaRecord>({
+  resource,
+  row: Row,
+  emptyState,
+}: ListRowsProps<Entry>): ReactElement {
   const translate = useTranslate();
   const { data, error, refetch, filterValues, setFilters } = useListContext<Entry>();
 
@@ -49,6 +55,9 @@ export function ListRows<Entry extends RaRecord>({ resource, row: Row }: ListRow
         ))}
       </Box>
     );
+  }
+  if (emptyState) {
+    return emptyState;
   }
   if (Object.keys(filterValues).length > 0) {
     return (

@@ -6,6 +6,7 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { MemberLink } from '../members/MemberLink.tsx';
 import { Badge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { DecisionButton } from './DecisionDialog.tsx';
@@ -47,7 +48,12 @@ function AppealRow({ entry: appeal }: { entry: Schemas['AdminAppeal'] }): ReactE
         </>
       }
       facts={[appeal.senderName, appeal.senderEmail, formatDateTime(appeal.createdAt)]}
-      actions={status === 'open' && answerButtons}
+      actions={
+        <>
+          <MemberLink memberId={appeal.userId} labelKey="users.member" />
+          {status === 'open' && answerButtons}
+        </>
+      }
     >
       <RowText text={appeal.subjectText} />
       <RowNote labelKey="appeals.decisionReason" text={appeal.decisionReason} tone="error" />

@@ -1,6 +1,7 @@
 import { Button, type ButtonProps, Dialog, DialogActions, DialogContent, DialogTitle, Typography } from '@mui/material';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { Form, required, TextInput, useTranslate } from 'react-admin';
+import { Form, required, TextInput, type TextInputProps, useTranslate } from 'react-admin';
+import type { FieldValues } from 'react-hook-form';
 
 import { markTextDirection } from '../../../src/textDirection.ts';
 import { getFieldErrors } from '../api/httpClient.ts';
@@ -14,6 +15,8 @@ interface DecisionProps extends PropsWithChildren {
   /** Tells the administrator what the decision is about. */
   description: string | null;
   color?: ButtonProps['color'];
+  /** Converts the inputs' values, where the request does not take them as typed. */
+  buildBody?: (values: FieldValues) => object;
 }
 
 export function DecisionDialog({
@@ -21,6 +24,7 @@ export function DecisionDialog({
   labelKey,
   description,
   color,
+  buildBody = values => values,
   onClose,
   children,
 }: DecisionProps & { onClose: () => void }): ReactElement {
@@ -32,7 +36,7 @@ export function DecisionDialog({
       <Form
         noValidate
         disableInvalidFormNotification
-        onSubmit={(values: object) => mutateAsync(values).then(onClose, getFieldErrors)}
+        onSubmit={(values: object) => mutateAsync(buildBody(values)).then(onClose, getFieldErrors)}
       >
         <DialogTitle>{translate(labelKey)}</DialogTitle>
         <DialogContent>
@@ -74,7 +78,7 @@ export function DecisionButton({
   );
 }
 
-export function ReasonInput(): ReactElement {
+export function ReasonInput(overrides: Pick<TextInputProps, 'helperText' | 'autoFocus'>): ReactElement {
   return (
     <TextInput
       source="reason"
@@ -84,6 +88,7 @@ export function ReasonInput(): ReactElement {
       multiline
       minRows={3}
       autoFocus
+      {...overrides}
     />
   );
 }

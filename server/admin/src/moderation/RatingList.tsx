@@ -5,6 +5,7 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { MemberLink } from '../members/MemberLink.tsx';
 import { StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { Stars } from './Stars.tsx';
@@ -14,7 +15,7 @@ type Rating = Schemas['AdminRating'];
 
 const STATUSES: Rating['status'][] = ['visible', 'hidden'];
 
-function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
+export function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
   const { formatDateTime } = useFormatters();
   const isHidden = rating.status === 'hidden';
   return (
@@ -30,6 +31,7 @@ function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
       facts={[rating.storeName, rating.itemTitle, rating.authorEmail, formatDateTime(rating.createdAt)]}
       actions={
         <>
+          <MemberLink memberId={rating.authorId} labelKey="users.author" />
           {rating.replyText && (
             <VisibilityButton
               resource="replies"

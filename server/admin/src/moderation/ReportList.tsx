@@ -7,6 +7,7 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { MemberLink } from '../members/MemberLink.tsx';
 import { Badge, StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { ModerationButton } from './ModerationButton.tsx';
@@ -49,6 +50,10 @@ function ReportActions({ report }: { report: Report }): ReactElement {
   const closingActions = report.resolution ? [] : (['dismiss', 'resolve'] as const);
   return (
     <>
+      <MemberLink
+        memberId={report.target.authorId}
+        labelKey={report.targetType === 'member' ? 'users.member' : 'users.author'}
+      />
       {closingActions.map(action => (
         <ModerationButton key={action} resource="reports" id={report.id} action={action} color="secondary">
           {translate(`reports.${action}`)}
@@ -83,7 +88,9 @@ export function ReportRow({ entry: report }: { entry: Report }): ReactElement {
             tone={report.reason === 'illegal' ? 'error' : 'warning'}
           />
           {report.resolution && <StatusBadge status={report.resolution} />}
-          {target.isHidden && <StatusBadge status="hidden" />}
+          {target.isHidden && (
+            <Badge labelKey={report.targetType === 'member' ? 'users.suspended' : 'statuses.hidden'} tone="error" />
+          )}
           {target.isDeleted && <Badge labelKey="reports.deleted" />}
         </>
       }

@@ -8,6 +8,7 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { MemberLink } from '../members/MemberLink.tsx';
 import { StoreMenu } from '../stores/StoreMenu.tsx';
 import { Badge, StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
@@ -34,6 +35,7 @@ function StoreActions({ store }: { store: Store }): ReactElement {
           {translate('stores.openPage')}
         </Button>
       )}
+      <MemberLink memberId={store.ownerId} labelKey="users.owner" />
       <Button color="secondary" component={Link} to={ratingsPath}>
         {translate('stores.showRatings')}
       </Button>

@@ -3,10 +3,12 @@ import { useNotify } from 'react-admin';
 
 import { sendRequest } from '../api/httpClient.ts';
 import { useErrorNotification } from '../api/useErrorNotification.ts';
+import { useIdempotencyKey } from '../api/useIdempotencyKey.ts';
 
 export interface ModerationRequest {
   resource:
     | 'stores'
+    | 'users'
     | 'items'
     | 'offers'
     | 'ratings'
@@ -28,7 +30,9 @@ export interface ModerationRequest {
     | 'reopen'
     | 'transfer'
     | 'release'
-    | 'merge';
+    | 'merge'
+    | 'suspend'
+    | 'coin-adjustments';
 }
 
 /** The mutation takes the request's body. It stays pending until the lists on screen show its result. */
@@ -39,9 +43,10 @@ export function useModeration({
 }: ModerationRequest): UseMutationResult<undefined, Error, object> {
   const queryClient = useQueryClient();
   const notify = useNotify();
+  const idempotencyKey = useIdempotencyKey();
 
   return useMutation({
-    mutationFn: body => sendRequest('POST', `/admin/api/${resource}/${id}/${action}`, { body }),
+    mutationFn: body => sendRequest('POST', `/admin/api/${resource}/${id}/${action}`, { body, idempotencyKey }),
     async onSuccess() {
       await queryClient.invalidateQueries();
       notify(`moderation.done.${action}`);

@@ -7,6 +7,7 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { CoinChange } from '../members/CoinChange.tsx';
 import { Badge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 
@@ -19,6 +20,8 @@ const ACTION_TONES: Record<AdminAction['action'], Tone> = {
   undo: 'warning',
   hide: 'error',
   restore: 'success',
+  suspend: 'error',
+  adjust_coins: 'warning',
   resolve: 'success',
   dismiss: 'secondary',
   approve: 'success',
@@ -32,6 +35,7 @@ const ACTION_TONES: Record<AdminAction['action'], Tone> = {
 
 const TARGET_RESOURCES: Record<AdminAction['targetType'], ResourceName> = {
   import: 'store-imports',
+  member: 'users',
   news: 'news',
   landmark: 'landmarks',
   banner: 'banners',
@@ -59,6 +63,7 @@ function ActionRow({ entry }: { entry: AdminAction }): ReactElement {
       facts={[entry.adminEmail, formatDateTime(entry.createdAt)]}
     >
       <RowText text={entry.targetTitle} />
+      {entry.coins !== null && <CoinChange coins={entry.coins} />}
       <RowNote labelKey="moderation.reason" text={entry.reason} />
     </ListRow>
   );

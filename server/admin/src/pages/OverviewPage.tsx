@@ -10,6 +10,7 @@ import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListRows, type ListRowsProps } from '../lists/ListRows.tsx';
 import { ReportRow } from '../moderation/ReportList.tsx';
 import { StoreRow } from '../moderation/StoreList.tsx';
+import { DailyCharts } from '../overview/DailyCharts.tsx';
 import { ErrorState } from '../ui/EmptyState.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { PageHeader } from '../ui/PageHeader.tsx';
@@ -77,6 +78,7 @@ export function OverviewPage(): ReactElement {
     <>
       <PageHeader title={translate('navigation.overview')} description={translate('overview.description')} />
       <Figures />
+      <DailyCharts />
       <ListPreview resource="reports" row={ReportRow} />
       <ListPreview resource="stores" row={StoreRow} />
     </>

@@ -1,12 +1,14 @@
 import { Box, Button, Stack, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Form, PasswordInput, required, TextInput, useLogin, useTranslate } from 'react-admin';
 
 import { getFieldErrors } from '../api/httpClient.ts';
 import { BRAND_SURFACE } from '../appearance/palettes.ts';
 import { Brand } from '../layout/Brand.tsx';
 import { LanguageButton } from '../layout/LanguageButton.tsx';
+import { SecondFactorForm } from '../signIn/SecondFactorForm.tsx';
+import { type PendingSignIn, startSignIn } from '../signIn/signInApi.ts';
 import { ErrorNotice } from '../ui/ErrorNotice.tsx';
 import { StarOrnament } from '../ui/StarOrnament.tsx';
 
@@ -39,8 +41,21 @@ function BrandPanel(): ReactElement {
 function SignInForm(): ReactElement {
   const translate = useTranslate();
   const login = useLogin();
-  const { mutateAsync, isPending, error } = useMutation({ mutationFn: (credentials: object) => login(credentials) });
+  const [pendingSignIn, setPendingSignIn] = useState<PendingSignIn | null>(null);
+  const { mutateAsync, isPending, error } = useMutation({
+    async mutationFn(credentials: object) {
+      const signIn = await startSignIn(credentials);
+      if (signIn.isCodeRequired) {
+        setPendingSignIn(signIn);
+      } else {
+        await login(signIn.session);
+      }
+    },
+  });
 
+  if (pendingSignIn) {
+    return <SecondFactorForm {...pendingSignIn} onCancel={() => setPendingSignIn(null)} />;
+  }
   return (
     <Form
       noValidate

@@ -188,6 +188,11 @@ export async function findDelivery(
       return findAppealDelivery(database, event.appealId);
     case 'claimsCancelled':
       return { columns: { kind: 'claim_cancelled' }, recipients: selectCancelledClaimHolders(database, event.offerId) };
+    case 'accountNoticeIssued':
+      return {
+        columns: { kind: event.kind, reason: event.reason },
+        recipients: selectModerationRecipient(database, event.userId),
+      };
     case 'newsScheduled':
       return findNewsDelivery(database, event.postId, correctClockSkew(now, event.publishedAt));
     case 'ramadanApproaching':

@@ -98,6 +98,21 @@ const KIND_DEFINITIONS = {
       ar: 'مدّده لتبقى في صدارة النتائج القريبة.',
     }),
   },
+  account_suspended: {
+    composeTitle: () => ({ en: 'Your account was suspended', ar: 'أُوقف حسابك' }),
+    composeBody: composeReason,
+  },
+  account_restored: {
+    composeTitle: () => ({ en: 'Your account was restored', ar: 'رُفع الإيقاف عن حسابك' }),
+    composeBody: () => ({
+      en: 'The stores and reviews that the suspension hid are back.',
+      ar: 'عادت المتاجر والتقييمات التي أخفاها الإيقاف.',
+    }),
+  },
+  coins_adjusted: {
+    composeTitle: () => ({ en: 'We adjusted your coin balance', ar: 'عدّلنا رصيد عملاتك' }),
+    composeBody: composeReason,
+  },
   store_hidden: {
     composeTitle: listing => ({ en: `Your store ${listing} was hidden`, ar: `أُخفي متجرك «${listing}»` }),
     composeBody: composeReason,

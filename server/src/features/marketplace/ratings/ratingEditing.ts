@@ -1,7 +1,9 @@
 import type { DatabaseTransaction } from '../../../database/connection.ts';
+import { createSuspendedError } from '../../../http/access.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { deleteNotifications, enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { isSuspended } from '../../platform/users/suspension.ts';
 import { isActionAllowed, assertActionAllowed } from '../stores/storeAccess.ts';
 import { getTargetColumn, getVisibleListing } from './ratedListings.ts';
 import { findOwnRating, getVisibleRating } from './ratingQueries.ts';
@@ -27,6 +29,11 @@ export function submitRating(context: MemberContext, input: RatingInput): Promis
 
   return context.database.transaction().execute(transaction =>
     changeRatings(transaction, input, async () => {
+      // A suspension that began after the route's check would otherwise miss this rating.
+      if (await isSuspended(transaction, userId)) {
+        throw createSuspendedError();
+      }
+
       const listing = await getVisibleListing(transaction, input, context.actor);
       if (!isActionAllowed(context.actor, 'rate', listing)) {
         throw new ApiError('own_listing', `The caller owns ${input.targetType} ${input.targetId}`);

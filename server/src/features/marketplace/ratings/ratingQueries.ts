@@ -28,7 +28,7 @@ const RATING_COLUMNS = [
   'ratings.createdAt',
 ] as const;
 
-type RatingRow = Omit<Selectable<Ratings>, 'storeId' | 'textPrefixes'> & {
+type RatingRow = Omit<Selectable<Ratings>, 'storeId' | 'textPrefixes' | 'isHiddenBySuspension'> & {
   authorName: string;
   isReplyVisible: boolean;
 };

@@ -13,6 +13,10 @@ interface TargetRows {
   ids: string[];
 }
 
+export function toRatingTarget({ itemId, targetId }: { itemId: string | null; targetId: string }): RatingTarget {
+  return { targetType: itemId ? 'item' : 'store', targetId };
+}
+
 /** Stores come before items, which is the order in which a cascading delete locks them. */
 function groupByTable(targets: RatingTarget[]): TargetRows[] {
   const listIds = (targetType: RatingTarget['targetType']): string[] =>

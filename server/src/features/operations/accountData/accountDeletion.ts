@@ -80,6 +80,7 @@ async function deleteAccount(
     await transaction.updateTable('reports').set(ERASED_REPORTER).where('reporterId', '=', userId).execute();
     await eraseAuthorEvidence(transaction, userId);
     await removeIdentities(transaction, userId);
+    await transaction.updateTable('coinTransactions').set({ reason: null }).where('userId', '=', userId).execute();
     await deleteOwnedStores(transaction, userId, now);
     await transaction.deleteFrom('users').where('id', '=', userId).execute();
 

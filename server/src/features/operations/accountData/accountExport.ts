@@ -75,7 +75,8 @@ function exportWallet({ database, user }: MemberContext): ExportedRecords {
     coinTransactions: streamRows(
       database
         .selectFrom('coinTransactions')
-        .select(['id', 'type', 'status', 'coins', 'packId', 'priceAmount', 'currency', 'paymentRef', 'createdAt'])
+        .select(['id', 'type', 'status', 'coins', 'packId', 'priceAmount', 'currency', 'paymentRef'])
+        .select(['reason', 'createdAt'])
         .where('userId', '=', user.id),
       'coinTransactions',
     ),

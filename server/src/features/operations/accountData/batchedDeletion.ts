@@ -2,8 +2,7 @@
 import { splitIntoBatches } from '../../../batches.ts';
 import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
 import { runInTransaction } from '../../../database/transactions.ts';
-import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
-import type { RatingTarget } from '../../marketplace/ratings/schemas.ts';
+import { changeRatings, toRatingTarget } from '../../marketplace/ratings/ratingTotals.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { removeOwnedStore } from '../../owner/storeManagement/ownerChange.ts';
@@ -21,10 +20,7 @@ export async function deleteRatings(database: Database, userId: string, { retain
 
   for (const batch of splitIntoBatches(ratings, RATING_BATCH_SIZE)) {
     const ratingIds = batch.map(rating => rating.id);
-    const targets = batch.map<RatingTarget>(({ itemId, targetId }) => ({
-      targetType: itemId ? 'item' : 'store',
-      targetId,
-    }));
+    const targets = batch.map(toRatingTarget);
     await runInTransaction(database, transaction =>
       changeRatings(transaction, targets, () =>
         transaction.deleteFrom('ratings').where('id', 'in', ratingIds).execute(),

@@ -15,7 +15,9 @@ const TABLES_WITHOUT_MEMBER_DATA = [
   'landmarks',
   'news_posts',
   'refund_decisions',
+  'second_factors',
   'store_revisions',
+  'suspended_emails',
   'text_index_version',
   'time_zone_border_version',
   'unplaced_stores',
@@ -24,6 +26,7 @@ const ADMINISTRATOR_REFERENCES = [
   'admin_actions.admin_id',
   'imports.user_id',
   'reports.resolved_by',
+  'second_factors.user_id',
   'store_revisions.actor_id',
 ];
 

@@ -29,6 +29,7 @@ export const accountDataRoutes = [
     method: 'delete',
     path: '/me',
     access: 'member',
+    allowsSuspended: true,
     response: { status: 204 },
     handleRequest: context => deleteOwnAccount(context),
   }),

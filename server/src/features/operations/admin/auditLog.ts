@@ -10,6 +10,7 @@ interface ActionRecord extends Pick<AdminAction, 'action' | 'targetType' | 'targ
   /** The member who wrote `targetTitle`, with whose account it is erased. */
   authorId?: string | null;
   reason?: string | null;
+  coins?: number;
 }
 
 export async function recordAction(
@@ -38,6 +39,7 @@ export function listActions(database: Database, pageQuery: NewestFirstQuery): Pr
     .leftJoin('ratings', join =>
       join.onRef('ratings.id', '=', 'adminActions.targetId').on('adminActions.targetType', '=', 'rating'),
     )
+    .leftJoin('users', 'users.id', 'adminActions.targetId')
     .select(eb => [
       'adminActions.id',
       'adminActions.adminEmail',
@@ -45,8 +47,11 @@ export function listActions(database: Database, pageQuery: NewestFirstQuery): Pr
       'adminActions.targetType',
       'adminActions.targetId',
       'adminActions.reason',
+      'adminActions.coins',
       'adminActions.createdAt',
-      eb.fn.coalesce('adminActions.targetTitle', reportedText, storeName, 'ratings.text').as('targetTitle'),
+      eb.fn
+        .coalesce('adminActions.targetTitle', reportedText, storeName, 'ratings.text', 'users.displayName')
+        .as('targetTitle'),
     ]);
   return fetchNewestFirstPage(query, 'adminActions', pageQuery);
 }

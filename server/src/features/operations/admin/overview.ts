@@ -29,6 +29,7 @@ export async function getOverview({ database, now }: RequestContext): Promise<Ov
       buildRowCount(openRequests.where('kind', '=', 'duplicate_review')).as('openDuplicateReviewCount'),
       buildRowCount(newStores).as('newStoreCount'),
       buildRowCount(newMembers).as('newMemberCount'),
+      buildRowCount(database.selectFrom('unplacedStores').select('id')).as('unplacedStoreCount'),
       buildRowCount(selectSuggestionQueue(database, 'administrator', now)).as('openSuggestionCount'),
     ])
     .executeTakeFirstOrThrow();

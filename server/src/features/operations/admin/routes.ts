@@ -5,10 +5,13 @@ import { bannerContent } from './content/bannerContent.ts';
 import { defineContentRoutes } from './content/contentRoutes.ts';
 import { landmarkContent } from './content/landmarkContent.ts';
 import { newsContent } from './content/newsContent.ts';
+import { getDailyStatistics } from './dailyStatistics.ts';
 import { listFeedback } from './feedbackList.ts';
+import { adminMemberRoutes } from './members/routes.ts';
 import { moderationRoutes } from './moderation/routes.ts';
 import { getOverview } from './overview.ts';
-import { adminActionSchema, adminFeedbackSchema, overviewSchema } from './schemas.ts';
+import { adminActionSchema, adminFeedbackSchema, dailyStatisticsSchema, overviewSchema } from './schemas.ts';
+import { secondFactorRoutes } from './secondFactor/routes.ts';
 import { adminStoreRequestRoutes } from './storeRequests/routes.ts';
 import { adminStoreRoutes } from './stores/routes.ts';
 import { adminSuggestionRoutes } from './suggestions/routes.ts';
@@ -22,6 +25,15 @@ export const adminRoutes = [
     access: 'admin',
     response: { status: 200, schema: overviewSchema },
     handleRequest: getOverview,
+  }),
+  defineRoute({
+    operationId: 'getAdminDailyStatistics',
+    summary: 'Count 30 days of new members, stores and claims, and of coins sold and spent without sandbox purchases',
+    method: 'get',
+    path: '/admin/api/daily-statistics',
+    access: 'admin',
+    response: { status: 200, schema: dailyStatisticsSchema },
+    handleRequest: getDailyStatistics,
   }),
   defineRoute({
     operationId: 'listAdminActions',
@@ -45,6 +57,8 @@ export const adminRoutes = [
   }),
   ...adminSuggestionRoutes,
   ...moderationRoutes,
+  ...adminMemberRoutes,
+  ...secondFactorRoutes,
   ...adminStoreRoutes,
   ...adminStoreRequestRoutes,
   ...defineContentRoutes(newsContent),

@@ -11,10 +11,26 @@ export const overviewSchema = z
     openDuplicateReviewCount: z.int(),
     newStoreCount: z.int(),
     newMemberCount: z.int(),
+    unplacedStoreCount: z.int(),
     openSuggestionCount: z.int().meta({ description: 'Those that await an administrator.' }),
     countLimit: z.int().meta({ description: 'Counting stops at this value.' }),
   })
   .meta({ id: 'AdminOverview' });
+
+const dailyValuesSchema = z.array(z.int());
+
+export const dailyStatisticsSchema = z
+  .object({
+    dates: z
+      .array(z.iso.date())
+      .meta({ description: 'UTC days, oldest first. Each other array has a value for each.' }),
+    members: dailyValuesSchema,
+    stores: dailyValuesSchema,
+    claims: dailyValuesSchema,
+    coinsSold: dailyValuesSchema,
+    coinsSpent: dailyValuesSchema,
+  })
+  .meta({ id: 'AdminDailyStatistics' });
 
 export const adminActionSchema = z
   .object({
@@ -26,6 +42,8 @@ export const adminActionSchema = z
       'delete',
       'hide',
       'restore',
+      'suspend',
+      'adjust_coins',
       'resolve',
       'dismiss',
       'approve',
@@ -39,6 +57,7 @@ export const adminActionSchema = z
     ]),
     targetType: z.enum([
       'import',
+      'member',
       'news',
       'landmark',
       'banner',
@@ -56,6 +75,7 @@ export const adminActionSchema = z
     targetId: z.uuid(),
     targetTitle: z.string().nullable(),
     reason: z.string().nullable(),
+    coins: z.int().nullable().meta({ description: 'The signed amount of a coin adjustment.' }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'AdminAction' });
@@ -72,5 +92,6 @@ export const adminFeedbackSchema = z
   .meta({ id: 'AdminFeedback' });
 
 export type Overview = z.infer<typeof overviewSchema>;
+export type DailyStatistics = z.infer<typeof dailyStatisticsSchema>;
 export type AdminAction = z.infer<typeof adminActionSchema>;
 export type AdminFeedback = z.infer<typeof adminFeedbackSchema>;

@@ -15,7 +15,7 @@ export async function submitAppeal({ database, user, now }: MemberContext, input
   if (subject?.authorId !== user.id) {
     throw createNotFoundError(`The ${subjectType}`, subjectId);
   }
-  if (subject.hiddenReason === null && subjectType !== 'account') {
+  if (subject.hiddenReason === null) {
     throw new ApiError('nothing_to_appeal', `No decision is in effect on ${subjectType} ${subjectId}`);
   }
 

@@ -10,6 +10,7 @@ export const appealRoutes = [
     method: 'post',
     path: '/me/appeals',
     access: 'member',
+    allowsSuspended: true,
     body: appealInputSchema,
     response: { status: 204 },
     handleRequest: (context, { body }) => submitAppeal(context, body),

@@ -10,6 +10,7 @@ export const feedbackRoutes = [
     method: 'post',
     path: '/feedback',
     access: 'public',
+    allowsSuspended: true,
     headers: creationHeadersSchema,
     body: feedbackInputSchema,
     response: { status: 204 },

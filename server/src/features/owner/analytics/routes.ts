@@ -13,6 +13,7 @@ export const analyticsRoutes = [
     method: 'post',
     path: '/stores/:id/visit',
     access: 'public',
+    allowsSuspended: true,
     params: idParamsSchema,
     body: visitSchema,
     response: { status: 204 },

@@ -1,13 +1,16 @@
 import type { DatabaseTransaction } from '../../../database/connection.ts';
+import { ApiError } from '../../../http/apiError.ts';
 import { enqueueStoreNotice } from '../../../jobs/notificationEvents.ts';
 import { cancelOpenClaims } from '../../marketplace/claims/openClaims.ts';
 import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
 import { listMissingFields } from '../../marketplace/stores/publishRequirements.ts';
 import { MAX_STORE_PHOTO_COUNT } from '../../marketplace/stores/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
+import { isSuspended } from '../../platform/users/suspension.ts';
 import { withdrawDuplicateReview } from './duplicateGuard.ts';
 import { endPromotions, refundPromotions } from './promotionEnding.ts';
 import { buildStatusColumns, publishUnclaimedStore } from './storeClosure.ts';
+import { restoreStoreIfHiddenBySuspension } from './storeHiding.ts';
 import { assertBelowStoreLimit } from './storeLimit.ts';
 import { type WriteContext, writeStoreColumns } from './storeWrites.ts';
 import { restoreUnclaimedListing, saveUnclaimedListing } from './unclaimedListing.ts';
@@ -63,6 +66,9 @@ export async function changeStoreOwner(
   }
 
   if (ownerId !== null) {
+    if (await isSuspended(transaction, ownerId)) {
+      throw new ApiError('member_suspended', `User ${ownerId} is suspended and cannot receive a store`);
+    }
     await assertBelowStoreLimit(transaction, ownerId);
     await deleteOwnerRatings(transaction, storeId, ownerId);
     await enqueueStoreNotice(transaction, { kind: 'ownership_granted', storeId, userId: ownerId });
@@ -70,11 +76,12 @@ export async function changeStoreOwner(
 
   const photoIds = [...new Set([...addedPhotoIds, ...store.photoIds])].slice(0, MAX_STORE_PHOTO_COUNT);
   const isIncomplete = listMissingFields({ ...store, ownerId, photoIds }).length > 0;
-  return writeStoreColumns(transaction, context, store, {
+  const transferredStore = await writeStoreColumns(transaction, context, store, {
     ownerId,
     photoIds,
     ...(isIncomplete && buildStatusColumns(store, 'draft')),
   });
+  return restoreStoreIfHiddenBySuspension(transaction, context, transferredStore);
 }
 
 /** Deletes a locked store for its owner. One that was once unclaimed returns to that listing, with its ratings. */

@@ -1,24 +1,27 @@
 import type { Nullable, SelectQueryBuilder } from 'kysely';
 
+import type { Database } from '../../../database/connection.ts';
 import type { DB } from '../../../database/tables.js';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, type Page } from '../../../http/pagination.ts';
 import type { CoinTransaction, HistoryQuery } from './schemas.ts';
 
+type TransactionRow = CoinTransaction & { isUnpaid: boolean };
+
 type TransactionQuery = SelectQueryBuilder<
   Omit<DB, 'promotions'> & { promotions: Nullable<DB['promotions']> },
   'coinTransactions' | 'promotions',
-  CoinTransaction
+  TransactionRow
 >;
 
 const TYPES_BY_FILTER: Record<HistoryQuery['filter'], CoinTransaction['type'][]> = {
-  all: ['purchase', 'refund', 'spend', 'promotion_refund'],
+  all: ['purchase', 'refund', 'spend', 'promotion_refund', 'adjustment'],
   purchases: ['purchase', 'refund'],
   promotions: ['spend', 'promotion_refund'],
 };
 
-function selectOwnTransactions({ database, user }: MemberContext): TransactionQuery {
+function selectTransactions(database: Database, userId: string): TransactionQuery {
   return database
     .selectFrom('coinTransactions')
     .leftJoin('promotions', join =>
@@ -28,19 +31,24 @@ function selectOwnTransactions({ database, user }: MemberContext): TransactionQu
     )
     .selectAll('coinTransactions')
     .select(['promotions.plan as promotionPlan', 'promotions.targetName as promotionTargetName'])
-    .where('coinTransactions.userId', '=', user.id);
+    .where('coinTransactions.userId', '=', userId);
 }
 
-export function getOwnTransaction(context: MemberContext, transactionId: string): Promise<CoinTransaction> {
-  return selectOwnTransactions(context)
+export function getTransaction(database: Database, userId: string, transactionId: string): Promise<CoinTransaction> {
+  return selectTransactions(database, userId)
     .where('coinTransactions.id', '=', transactionId)
     .executeTakeFirstOrThrow(() => createNotFoundError('CoinTransaction', transactionId));
 }
 
-export function listOwnTransactions(
-  context: MemberContext,
+export function getOwnTransaction({ database, user }: MemberContext, transactionId: string): Promise<CoinTransaction> {
+  return getTransaction(database, user.id, transactionId);
+}
+
+export function listTransactions(
+  database: Database,
+  userId: string,
   { filter, ...pageQuery }: HistoryQuery,
-): Promise<Page<CoinTransaction>> {
-  const query = selectOwnTransactions(context).where('coinTransactions.type', 'in', TYPES_BY_FILTER[filter]);
+): Promise<Page<TransactionRow>> {
+  const query = selectTransactions(database, userId).where('coinTransactions.type', 'in', TYPES_BY_FILTER[filter]);
   return fetchNewestFirstPage(query, 'coinTransactions', pageQuery);
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { buildAppStoreTransaction, postAppStoreNotification, postAppStoreReceipt } from '../../../../test/appStore.ts';
+import { createAdmin, postCoinAdjustment } from '../../../../test/factories/admins.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import {
   createOrder,
@@ -22,6 +23,11 @@ const OPERATIONS = {
   async cancelOrder(buyer, { productId }) {
     const order = await createOrder(buyer, { packId: productId });
     return buyer.api.post(`/wallet/orders/${order.id}/cancel`);
+  },
+  addCoins: async (buyer, _payment, { coins }) => postCoinAdjustment(await createAdmin(), buyer, coins),
+  async deductCoins(buyer, _payment, { coins }) {
+    const { body } = await postCoinAdjustment(await createAdmin(), buyer, -coins);
+    expect(body.code).toBeOneOf([undefined, 'insufficient_coins']);
   },
   async spend(buyer, _payment, { coins }) {
     await spendCoins(buyer, coins).catch(error => expect(error.code).toBe('insufficient_coins'));

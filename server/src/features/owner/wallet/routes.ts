@@ -2,7 +2,7 @@ import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
 import { COIN_PACKS } from './coinPacks.ts';
-import { getOwnTransaction, listOwnTransactions } from './history.ts';
+import { getOwnTransaction, listTransactions } from './history.ts';
 import { createOrder, failOwnOrder } from './orders.ts';
 import { getVerifier, listConfiguredPlatforms } from './platforms.ts';
 import { submitReceipt } from './purchases.ts';
@@ -39,7 +39,7 @@ export const walletRoutes = [
     access: 'member',
     query: historyQuerySchema,
     response: { status: 200, schema: createPageSchema(coinTransactionSchema) },
-    handleRequest: (context, { query }) => listOwnTransactions(context, query),
+    handleRequest: ({ database, user }, { query }) => listTransactions(database, user.id, query),
   }),
   defineRoute({
     operationId: 'createOrder',
@@ -57,6 +57,7 @@ export const walletRoutes = [
     method: 'post',
     path: '/wallet/orders/:id/cancel',
     access: 'member',
+    allowsSuspended: true,
     params: idParamsSchema,
     body: cancellationInputSchema,
     response: { status: 200, schema: coinTransactionSchema },
@@ -71,6 +72,7 @@ export const walletRoutes = [
     method: 'post',
     path: '/wallet/purchases',
     access: 'verified',
+    allowsSuspended: true,
     body: purchaseInputSchema,
     response: { status: 200, schema: coinTransactionSchema },
     handleRequest: (context, { body }) => submitReceipt(context, body),

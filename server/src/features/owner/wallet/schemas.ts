@@ -32,7 +32,7 @@ export const coinTransactionSchema = z
   .object({
     id: z.uuid(),
     userId: z.uuid().nullable(),
-    type: z.enum(['purchase', 'spend', 'refund', 'promotion_refund']),
+    type: z.enum(['purchase', 'spend', 'refund', 'promotion_refund', 'adjustment']),
     status: z.enum(['pending', 'completed', 'failed']),
     coins: z.int().meta({ description: 'Negative for a spend or a refund; positive for the reversal of a refund.' }),
     packId: z.string().nullable(),
@@ -40,6 +40,7 @@ export const coinTransactionSchema = z
     priceAmount: z.number().nullable(),
     currency: z.string().nullable(),
     failureReason: z.enum(['cancelled', 'declined', 'expired', 'rejected']).nullable(),
+    reason: z.string().nullable().meta({ description: "The administrator's reason for an adjustment." }),
     promotionPlan: planSchema.nullable(),
     promotionTargetName: z.string().nullable(),
     createdAt: timestampSchema,

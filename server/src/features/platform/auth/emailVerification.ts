@@ -6,6 +6,7 @@ import type { MemberContext } from '../../../http/context.ts';
 import { consumeRateLimit } from '../../../http/rateLimits.ts';
 import { getUser } from '../users/profile.ts';
 import type { User } from '../users/schemas.ts';
+import { assertEmailNotSuspended } from '../users/suspension.ts';
 import { limitVerificationAttempts } from './codeAttempts.ts';
 import { CODE_MAIL_LIMIT, enqueueCodeMail } from './codeMailJob.ts';
 import { hasValidVerificationCode, redeemEmailCode } from './emailCodes.ts';
@@ -24,6 +25,7 @@ export async function assertEmailAvailable(database: Database, email: string): P
   if (account) {
     throw createEmailTakenError();
   }
+  await assertEmailNotSuspended(database, email);
 }
 
 export async function verifyEmail(context: MemberContext, code: string): Promise<User> {

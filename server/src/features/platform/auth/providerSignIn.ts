@@ -4,6 +4,7 @@ import type { RequestContext } from '../../../http/context.ts';
 import { cleanText } from '../../../input/text.ts';
 import type { Identity } from '../../../integrations/identity/idTokens.ts';
 import { displayNameSchema, type Language, MAX_DISPLAY_NAME_LENGTH } from '../users/schemas.ts';
+import { assertEmailNotSuspended } from '../users/suspension.ts';
 import { enqueueCodeMail } from './codeMailJob.ts';
 import { createEmailTakenError } from './emailVerification.ts';
 import type { InitialProfile, Session } from './schemas.ts';
@@ -59,6 +60,7 @@ async function findOrCreateUser(
     .returning('id')
     .executeTakeFirst();
   if (newUser) {
+    await assertEmailNotSuspended(transaction, email);
     if (!isEmailVerified) {
       await enqueueCodeMail(transaction, newUser.id, 'verify');
     }

@@ -18,7 +18,7 @@ export interface TargetContent {
   text: string | null;
   stars: number | null;
   imageId: string | null;
-  /** Null unless an administrator has hidden the target itself. */
+  /** Null unless an administrator has hidden the target itself or, for a member, suspended them. */
   hiddenReason: string | null;
 }
 
@@ -42,7 +42,7 @@ const TARGET_CONTENTS = sql`(
   SELECT 'reply', ratings.id, owner_id, stores.id, name, reply_text, NULL::smallint, stores.photo_ids[1], reply_hidden_reason
   FROM ratings ${RATED_STORE} WHERE reply_text IS NOT NULL
   UNION ALL
-  SELECT 'member', id, id, NULL::uuid, display_name, NULL::text, NULL::smallint, NULL::uuid, NULL::text FROM users
+  SELECT 'member', id, id, NULL::uuid, display_name, NULL::text, NULL::smallint, NULL::uuid, suspension_reason FROM users
   UNION ALL
   SELECT 'banner', id, NULL::uuid, NULL::uuid, title, target_url, NULL::smallint, image_id, NULL::text FROM banners
 ) AS contents (target_type, id, author_id, store_id, title, text, stars, image_id, hidden_reason)`;

@@ -25,6 +25,7 @@ export const userSchema = z
     tutorialSeen: z.boolean(),
     locationAsked: z.boolean(),
     coinBalance: z.int(),
+    suspensionReason: z.string().nullable().meta({ description: 'Null unless the account is suspended.' }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'User' });

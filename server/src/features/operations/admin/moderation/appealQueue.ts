@@ -7,6 +7,7 @@ import { findTargetContent } from '../../../platform/moderation/targets.ts';
 import { getAppealTarget } from '../../appeals/appealing.ts';
 import type { Appeal } from '../../appeals/schemas.ts';
 import { recordAction } from '../auditLog.ts';
+import { restoreMember } from '../members/suspension.ts';
 import { moderateContent } from './decisions.ts';
 import type { AdminAppeal, AdminReportQuery } from './schemas.ts';
 
@@ -28,8 +29,9 @@ export function listAppeals(
 /** A subject that was deleted since the appeal has nothing to restore. */
 async function restoreSubject(context: MemberContext, appeal: Appeal): Promise<void> {
   const { subjectType, subjectId } = appeal;
-  const subject = await findTargetContent(context.database, getAppealTarget(appeal));
-  if (subject && subjectType !== 'account') {
+  if (subjectType === 'account') {
+    await restoreMember(context, subjectId);
+  } else if (await findTargetContent(context.database, getAppealTarget(appeal))) {
     await moderateContent(
       context,
       { targetType: subjectType, targetId: subjectId },

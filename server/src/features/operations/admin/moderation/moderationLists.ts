@@ -10,12 +10,12 @@ import type { AdminRating, AdminRatingQuery, AdminStore, AdminStoreQuery } from 
 const STORE_SEARCH_COLUMNS = {
   prefixColumn: 'stores.namePrefixes',
   userIdColumn: 'stores.ownerId',
-  idColumns: ['stores.id'],
+  idColumns: ['stores.id', 'stores.ownerId'],
 };
 const RATING_SEARCH_COLUMNS = {
   prefixColumn: 'ratings.textPrefixes',
   userIdColumn: 'ratings.userId',
-  idColumns: ['ratings.id', 'ratings.storeId', 'ratings.itemId'],
+  idColumns: ['ratings.id', 'ratings.storeId', 'ratings.itemId', 'ratings.userId'],
 };
 
 export async function listStores(
@@ -26,7 +26,7 @@ export async function listStores(
     .selectFrom('stores')
     .leftJoin('users', 'users.id', 'stores.ownerId')
     .select(['stores.id', 'name', 'description', 'address', 'photoIds', 'ratingAvg', 'ratingCount'])
-    .select(['closedAt', 'mergedIntoId', sql<boolean>`owned_since IS NOT NULL`.as('wasUnclaimed')])
+    .select(['ownerId', 'closedAt', 'mergedIntoId', sql<boolean>`owned_since IS NOT NULL`.as('wasUnclaimed')])
     .select(['status', 'hiddenReason', 'stores.createdAt', 'displayName as ownerName', 'email as ownerEmail']);
   if (status) {
     query = query.where('status', '=', status);
@@ -62,6 +62,7 @@ export function listRatings(
     )
     .select(['ratings.id', 'stars', 'text', 'replyText', 'ratings.status', 'ratings.hiddenReason', 'ratings.createdAt'])
     .select([
+      'ratings.userId as authorId',
       'displayName as authorName',
       'email as authorEmail',
       'stores.name as storeName',

@@ -12,15 +12,15 @@ import { eraseDecidedEvidence } from '../../../platform/moderation/reportEvidenc
 import { type ModerationTarget, selectTargetContent } from '../../../platform/moderation/targets.ts';
 import { noticeMailJob } from '../../reports/noticeMailJob.ts';
 import { recordAction } from '../auditLog.ts';
-import type { AdminReport, AdminReportQuery } from './schemas.ts';
+import type { AdminReport, AdminReportSearch } from './schemas.ts';
 
 const RESOLUTIONS = { resolve: 'actioned', dismiss: 'dismissed' } as const;
 
 export async function listReports(
   { database, baseUrl }: RequestContext,
-  { status, ...pageQuery }: AdminReportQuery,
+  { status, authorId, reporterId, ...pageQuery }: AdminReportSearch,
 ): Promise<Page<AdminReport>> {
-  const query = database
+  let query = database
     .selectFrom('reports')
     .leftJoin('users as reporters', 'reporters.id', 'reports.reporterId')
     .leftJoin('users as authors', 'authors.id', 'reports.authorId')
@@ -33,8 +33,16 @@ export async function listReports(
     .selectAll('reports')
     .select(['reporters.displayName as reporterName', 'authors.email as authorEmail', 'stores.name as storeName'])
     .select(['ratings.replyText', 'ratings.text as reviewText', 'content.imageId', 'content.hiddenReason'])
-    .select(['content.title as currentTitle', 'content.text as currentText'])
-    .where('reports.resolvedAt', status === 'open' ? 'is' : 'is not', null);
+    .select(['content.title as currentTitle', 'content.text as currentText']);
+  if (status !== 'all') {
+    query = query.where('reports.resolvedAt', status === 'open' ? 'is' : 'is not', null);
+  }
+  if (authorId) {
+    query = query.where('reports.authorId', '=', authorId);
+  }
+  if (reporterId) {
+    query = query.where('reports.reporterId', '=', reporterId);
+  }
 
   return mapPage(await fetchNewestFirstPage(query, 'reports', pageQuery), row => ({
     ...row,

@@ -19,6 +19,11 @@ export const adminRatingQuerySchema = searchQuerySchema.extend({ status: ratingS
 export const adminReportQuerySchema = newestFirstQuerySchema.extend({
   status: z.enum(['open', 'closed']).default('open'),
 });
+export const adminReportSearchSchema = newestFirstQuerySchema.extend({
+  status: z.enum(['open', 'closed', 'all']).default('open'),
+  authorId: z.uuid().optional(),
+  reporterId: z.uuid().optional(),
+});
 
 export const adminStoreSchema = storeSchema
   .pick({
@@ -34,6 +39,7 @@ export const adminStoreSchema = storeSchema
   })
   .extend({
     hiddenReason: z.string().nullable(),
+    ownerId: z.uuid().nullable(),
     ownerName: z.string().nullable(),
     ownerEmail: z.string().nullable(),
     wasUnclaimed: z.boolean(),
@@ -45,6 +51,7 @@ export const adminStoreSchema = storeSchema
 export const adminRatingSchema = ratingSchema
   .pick({ id: true, authorName: true, stars: true, text: true, status: true, hiddenReason: true, createdAt: true })
   .extend({
+    authorId: z.uuid(),
     authorEmail: z.string(),
     storeName: z.string(),
     itemTitle: z.string().nullable(),
@@ -100,6 +107,7 @@ export type ModerationDecision = { action: 'hide'; reason: string } | { action: 
 export type AdminStoreQuery = z.infer<typeof adminStoreQuerySchema>;
 export type AdminRatingQuery = z.infer<typeof adminRatingQuerySchema>;
 export type AdminReportQuery = z.infer<typeof adminReportQuerySchema>;
+export type AdminReportSearch = z.infer<typeof adminReportSearchSchema>;
 export type AdminStore = z.infer<typeof adminStoreSchema>;
 export type AdminRating = z.infer<typeof adminRatingSchema>;
 export type AdminReport = z.infer<typeof adminReportSchema>;

@@ -4,9 +4,8 @@ import { createNotFoundError } from '../../../../http/apiError.ts';
 import type { MemberContext } from '../../../../http/context.ts';
 import { getItemRow } from '../../../marketplace/items/itemRows.ts';
 import { changeRatings } from '../../../marketplace/ratings/ratingTotals.ts';
-import { listMissingFields } from '../../../marketplace/stores/publishRequirements.ts';
 import { lockStoreForAction } from '../../../marketplace/stores/storeRows.ts';
-import { writeStoreColumns } from '../../../owner/storeManagement/storeWrites.ts';
+import { getHidingState, hideStore, restoreStore } from '../../../owner/storeManagement/storeHiding.ts';
 import { indexStoreText } from '../../../platform/textSearch/textIndex.ts';
 import type { ModerationDecision } from './schemas.ts';
 
@@ -18,27 +17,16 @@ type VisibilityWrite = ModerationDecision & {
 
 async function writeStoreVisibility({ transaction, context, targetId, reason }: VisibilityWrite): Promise<boolean> {
   const store = await lockStoreForAction(transaction, targetId, context.actor, 'moderate');
-  if (reason === null ? store.status !== 'hidden' : store.hiddenReason === reason) {
+  const { isHiddenBySuspension } = await getHidingState(transaction, targetId);
+  if (reason === null ? store.status !== 'hidden' : store.hiddenReason === reason && !isHiddenBySuspension) {
     return false;
   }
 
-  const { statusBeforeHiding } = await transaction
-    .selectFrom('stores')
-    .select('statusBeforeHiding')
-    .where('id', '=', targetId)
-    .executeTakeFirstOrThrow();
-  const ownerStatus = statusBeforeHiding ?? store.status;
-  // The owner can edit a hidden store, so it may no longer have what publishing requires.
-  const isPublishable = ownerStatus === 'published' && listMissingFields(store).length === 0;
-  const restoredStatus = isPublishable ? 'published' : 'draft';
-  await writeStoreColumns(
-    transaction,
-    context,
-    store,
-    reason === null
-      ? { status: restoredStatus, statusBeforeHiding: null, hiddenReason: null }
-      : { status: 'hidden', statusBeforeHiding: ownerStatus, hiddenReason: reason },
-  );
+  if (reason === null) {
+    await restoreStore(transaction, context, store);
+  } else {
+    await hideStore(transaction, context, store, { hiddenReason: reason, isHiddenBySuspension: false });
+  }
   return true;
 }
 
@@ -79,9 +67,13 @@ async function writeRatingVisibility({ transaction, targetId: ratingId, reason }
     () =>
       transaction
         .updateTable('ratings')
-        .set({ status, hiddenReason: reason })
+        .set({ status, hiddenReason: reason, isHiddenBySuspension: false })
         .where('id', '=', ratingId)
-        .where(eb => eb('status', '<>', status).or('hiddenReason', 'is distinct from', reason))
+        .where(eb =>
+          eb('status', '<>', status)
+            .or('hiddenReason', 'is distinct from', reason)
+            .or('isHiddenBySuspension', '=', true),
+        )
         .executeTakeFirstOrThrow(),
   );
   return numUpdatedRows > 0;

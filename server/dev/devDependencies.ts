@@ -24,7 +24,10 @@ export function createDevDependencies({
   return {
     ...connectDatabase(databaseUrl, logger),
     logger,
-    settings: { trustedProxies: [], operator: { name: 'Qareeb Development', email: 'support@example.com' } },
+    settings: {
+      trustedProxies: [],
+      operator: { name: 'Qareeb Development', address: 'Musterstraße 1, 12045 Berlin', email: 'support@example.com' },
+    },
     mailer: createSmtpMailer({
       host: '127.0.0.1',
       port: smtpPort,

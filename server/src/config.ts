@@ -19,6 +19,7 @@ const commonConfigSchema = databaseConfigSchema.extend({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or a subnet'))),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
   OPERATOR_NAME: z.string(),
+  OPERATOR_ADDRESS: z.string().optional(),
   OPERATOR_EMAIL: z.email(),
   SMTP_HOST: z.string(),
   SMTP_PORT: portSchema.default(587),

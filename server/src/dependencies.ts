@@ -12,7 +12,7 @@ interface Settings {
   /** Addresses or subnets of the proxies whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
   /** The legal entity that the terms and privacy pages name. */
-  operator: { name: string; email: string };
+  operator: { name: string; address?: string; email: string };
 }
 
 /** Everything that an entry point hands to the routes and jobs. */

@@ -39,7 +39,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
     settings: {
       publicUrl: config.PUBLIC_URL,
       trustedProxies: config.TRUSTED_PROXIES,
-      operator: { name: config.OPERATOR_NAME, email: config.OPERATOR_EMAIL },
+      operator: { name: config.OPERATOR_NAME, address: config.OPERATOR_ADDRESS, email: config.OPERATOR_EMAIL },
     },
     mailer: createSmtpMailer({
       host: config.SMTP_HOST,

@@ -27,11 +27,12 @@ describe.each([
   });
 
   it('names the configured operator', async () => {
-    const { name, email } = dependencies.settings.operator;
+    const { name, address, email } = dependencies.settings.operator;
 
     const response = await visitorApi.get(path).expect(200);
 
     expect(response.text).toContain(name);
+    expect(response.text).toContain(address);
     expect(response.text).toContain(`href="mailto:${email}"`);
   });
 });

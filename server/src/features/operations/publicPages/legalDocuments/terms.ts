@@ -19,13 +19,15 @@ export const terms: LegalDocument = {
         heading: 'Stores and offers',
         entries: [
           'Listing a store is free. Owners write their own listings and are responsible for their accuracy and for honouring their offers. What you buy, you buy from the store and not from Qareeb.',
-          'A member can claim an offer once, and its voucher can be used once before the offer ends. A voucher lapses if its store or item is deleted.',
+          'Some stores have no owner in Qareeb yet. Their details come from us, from members’ suggestions or from OpenStreetMap, and their real owner can ask to take them over. We do not certify that anything is halal.',
+          'A member can claim an offer once, and its voucher can be used once before the offer ends. A voucher keeps the terms on which it was claimed. If it is cancelled, as when its store is deleted, you are told.',
         ],
       },
       {
         heading: 'What you publish',
         entries: [
           'Your texts and photos stay yours. You allow us to store them, resize them and show them in Qareeb and on its shared pages until you delete them.',
+          'A place or an edit that you suggest stays in the directory once it is accepted.',
         ],
       },
       {
@@ -39,10 +41,20 @@ export const terms: LegalDocument = {
         ],
       },
       {
+        heading: 'How reviews are checked',
+        entries: [
+          'Any member can rate, and we do not check that they bought anything. A review says so when its author has used a voucher at that store.',
+          'Accounts without a verified e-mail address can give only a few ratings, and claim only a few vouchers, from one network in a day.',
+        ],
+      },
+      {
         heading: 'Reports and moderation',
         entries: [
-          'Anyone can report a store, an item, a review or an ad in the app, and members can block a review’s author.',
-          'We may hide a store or a review that breaks these terms. Its author sees the reason in the app, and can write to us to contest the decision.',
+          'Anyone can report a store, an item, an offer, a review, a reply, a member or an ad in the app. Members can block a member or a store.',
+          'A report that something is illegal needs your name, your e-mail address and a statement that you make it in good faith. We tell you our decision.',
+          'A review or a reply with a link or a listed offensive word waits for an administrator. The same in a store or an item, and a sudden run of ratings, is reported to us automatically. A person takes every decision.',
+          'We may hide content that breaks these terms, and suspend an account for serious or repeated breaches. A suspension hides the account’s stores and reviews, stops it from publishing, and keeps its e-mail address from signing up again. It can still export its data and be deleted.',
+          'You see the reason for such a decision in the app, and can appeal there. We answer every appeal. You remain free to go to court.',
         ],
       },
       {
@@ -52,6 +64,7 @@ export const terms: LegalDocument = {
           'Coins are bought through the App Store or Google Play, and pay only for promoting your own stores and items. They cannot be transferred or exchanged for money.',
           'Refunds are handled by the app store. The coins of a refunded purchase are taken off your balance, even if it falls below zero.',
           'Promotion days are not refunded when a listing is unpublished, hidden or deleted.',
+          'We may correct your balance, for example after a complaint. Your Wallet shows each correction and its reason.',
           'Deleting your account forfeits its coins.',
         ],
       },
@@ -59,6 +72,13 @@ export const terms: LegalDocument = {
         heading: 'Ranking and ads',
         entries: [
           'Promoted listings that match your search come first and are labelled. The others are ordered by distance, then by rating. Offers are ordered by distance, then by which ends first. Ads are labelled too, and open the advertiser’s own site.',
+          'An ad or a sponsored post names its advertiser. It can be limited to an area, and is never chosen from your behaviour.',
+        ],
+      },
+      {
+        heading: 'Changes to these terms',
+        entries: [
+          'We e-mail store owners at least 15 days before a change that affects them, unless the law or an urgent danger requires it sooner. You can delete your store or account before it takes effect.',
         ],
       },
       {
@@ -86,13 +106,15 @@ export const terms: LegalDocument = {
         heading: 'المتاجر والعروض',
         entries: [
           'إضافة المتجر مجانية. يكتب أصحاب المتاجر بياناتهم بأنفسهم، وهم المسؤولون عن صحتها وعن الوفاء بعروضهم. وما تشتريه فإنما تشتريه من المتجر لا من قريب.',
-          'يحصل العضو على العرض مرة واحدة، وتُستخدم قسيمته مرة واحدة قبل انتهاء العرض. وتسقط القسيمة إذا حُذف متجرها أو منتجها.',
+          'بعض المتاجر لا مالك لها في قريب بعد، وبياناتها منّا أو من اقتراحات الأعضاء أو من OpenStreetMap، ولصاحبها أن يطلب ملكيتها. ونحن لا نمنح شهادات حلال.',
+          'يحصل العضو على العرض مرة واحدة، وتُستخدم قسيمته مرة واحدة قبل انتهاء العرض. وتحتفظ القسيمة بشروطها وقت الحصول عليها، ونبلغك إن أُلغيت، كما يحدث عند حذف متجرها.',
         ],
       },
       {
         heading: 'ما تنشره',
         entries: [
           'تبقى نصوصك وصورك ملكًا لك. وتأذن لنا بحفظها وتغيير مقاسها وعرضها في قريب وفي صفحات المشاركة إلى أن تحذفها.',
+          'وما تقترحه من أماكن أو تعديلات يبقى في الدليل بعد قبوله.',
         ],
       },
       {
@@ -106,10 +128,20 @@ export const terms: LegalDocument = {
         ],
       },
       {
+        heading: 'كيف نتحقّق من التقييمات',
+        entries: [
+          'يستطيع كل عضو أن يقيّم، ولا نتحقّق من أنه اشترى شيئًا. وإذا استخدم كاتب التقييم قسيمة في المتجر ظهر ذلك على تقييمه.',
+          'للحسابات التي لم تؤكّد بريدها عدد محدود من التقييمات والقسائم في اليوم من الشبكة الواحدة.',
+        ],
+      },
+      {
         heading: 'البلاغات والإشراف',
         entries: [
-          'يستطيع أي شخص الإبلاغ عن متجر أو منتج أو تقييم أو إعلان من التطبيق، ويستطيع الأعضاء حظر كاتب التقييم.',
-          'قد نُخفي متجرًا أو تقييمًا يخالف هذه الشروط. يرى صاحبه السبب في التطبيق، ويمكنه مراسلتنا للاعتراض على القرار.',
+          'يستطيع أي شخص الإبلاغ من التطبيق عن متجر أو منتج أو عرض أو تقييم أو ردّ أو عضو أو إعلان. ويستطيع الأعضاء حظر عضو أو متجر.',
+          'يتطلّب الإبلاغ عن محتوى غير قانوني اسمك وبريدك وإقرارًا بحسن النية. ونبلغك بقرارنا.',
+          'ينتظر التقييم أو الرد مراجعة مشرف إذا احتوى على رابط أو كلمة من قائمة الكلمات المسيئة. ويصلنا بلاغ تلقائي إن ورد ذلك في متجر أو منتج، أو توالت التقييمات فجأة. وكل قرار يتخذه إنسان.',
+          'قد نُخفي ما يخالف هذه الشروط، ونوقف الحساب عند المخالفة الجسيمة أو المتكررة. يُخفي الإيقاف متاجر الحساب وتقييماته، ويمنعه من النشر، ويمنع التسجيل ببريده من جديد. ويبقى لصاحبه تصدير بياناته وحذف حسابه.',
+          'ترى سبب القرار في التطبيق ويمكنك الاعتراض عليه من هناك، ونردّ على كل اعتراض. ويبقى لك حق اللجوء إلى القضاء.',
         ],
       },
       {
@@ -119,6 +151,7 @@ export const terms: LegalDocument = {
           'تُشترى العملات عبر App Store أو Google Play، وتُستخدم لترويج متاجرك ومنتجاتك فقط. لا يمكن نقلها ولا تحويلها إلى نقود.',
           'يتولّى متجر التطبيقات ردّ المبالغ. وتُخصم عملات العملية المستردّة من رصيدك ولو صار دون الصفر.',
           'لا تُعوَّض أيام الترويج عند إلغاء نشر المتجر أو المنتج أو إخفائه أو حذفه.',
+          'قد نصحّح رصيدك، بعد شكوى مثلًا. ويظهر كل تصحيح مع سببه في محفظتك.',
           'بحذف حسابك تخسر ما فيه من عملات.',
         ],
       },
@@ -126,6 +159,13 @@ export const terms: LegalDocument = {
         heading: 'ترتيب النتائج والإعلانات',
         entries: [
           'تظهر النتائج المروَّجة المطابقة لبحثك أولًا وعليها علامة تميّزها، ثم تُرتَّب البقية حسب المسافة فالتقييم. أما العروض فتُرتَّب حسب المسافة فالأقرب انتهاءً. وللإعلانات علامتها أيضًا، وهي تفتح موقع المعلن.',
+          'يحمل الإعلان أو المنشور المدفوع اسم المعلن. وقد يقتصر على منطقة معيّنة، ولا يُختار أبدًا بناءً على سلوكك.',
+        ],
+      },
+      {
+        heading: 'تعديل هذه الشروط',
+        entries: [
+          'نراسل أصحاب المتاجر بالبريد قبل 15 يومًا على الأقل من أي تعديل يمسّهم، ما لم يقتضِ القانون أو خطر عاجل غير ذلك. ويمكنك حذف متجرك أو حسابك قبل سريانه.',
         ],
       },
       {

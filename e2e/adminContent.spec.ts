@@ -38,7 +38,7 @@ async function uploadImage(page) {
 }
 
 async function fillBannerForm(page, link) {
-  await fillForm(page, 'Banners', 'New banner', { Title: title, Link: link });
+  await fillForm(page, 'Banners', 'New banner', { Title: title, Link: link, Advertiser: 'Sununu Cargo' });
   await page.getByLabel('Ends at').fill('2099-12-31T23:00');
   await uploadImage(page);
 }

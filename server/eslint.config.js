@@ -23,7 +23,7 @@ const featuresByArea = {
     'offerManagement',
     'wallet',
   ],
-  content: ['notifications', 'landmarks', 'news', 'banners'],
+  content: ['notifications', 'landmarks', 'news', 'banners', 'targeting'],
   discovery: ['favorites', 'map', 'itemSearch', 'offerSearch', 'storeSearch'],
   marketplace: ['claims', 'offers', 'items', 'blocks', 'ratings', 'stores'],
   platform: ['auth', 'users', 'moderation', 'imports', 'textSearch', 'media'],

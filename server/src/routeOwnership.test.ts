@@ -67,6 +67,7 @@ const SHARED_OPERATION_IDS = [
   'addFavorite',
   'removeFavorite',
   'recordVisit',
+  'recordBannerEvent',
   'submitReport',
   'blockRatingAuthor',
   'getLandmark',

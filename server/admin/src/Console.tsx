@@ -27,6 +27,7 @@ import { SignInPage } from './pages/SignInPage.tsx';
 import { DuplicateReviewList, OwnershipRequestList } from './storeRequests/RequestLists.tsx';
 import { StoreForm } from './stores/StoreForm.tsx';
 import { SuggestionList } from './suggestions/SuggestionList.tsx';
+import { BannerStatisticsPage } from './content/BannerStatisticsPage.tsx';
 
 // A request made offline fails at once with a message, instead of waiting silently for the network.
 const queryClient = new QueryClient({
@@ -57,7 +58,13 @@ export function Console(): ReactElement {
           <Resource name="suggestions" list={SuggestionList} />
           <Resource name="news" list={NewsList} create={NewsForm} edit={NewsForm} />
           <Resource name="landmarks" list={LandmarkList} create={LandmarkForm} edit={LandmarkForm} />
-          <Resource name="banners" list={BannerList} create={BannerForm} edit={BannerForm} />
+          <Resource
+            name="banners"
+            list={BannerList}
+            create={BannerForm}
+            edit={BannerForm}
+            show={BannerStatisticsPage}
+          />
           <Resource name="feedback" list={FeedbackList} />
           <Resource name="actions" list={ActionList} />
         </AdminUI>

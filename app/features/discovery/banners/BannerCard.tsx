@@ -42,6 +42,11 @@ export function BannerCard({ banner }: { banner: Schemas['Banner'] }): ReactElem
           <Photo url={banner.imageUrl} style={styles.image}>
             {captionText ? <BannerCaption banner={banner} direction={direction} /> : null}
           </Photo>
+          {banner.advertiser ? (
+            <LimitedFontScale>
+              <Badge label={banner.advertiser} tone="surface" style={styles.advertiser} />
+            </LimitedFontScale>
+          ) : null}
         </BannerLink>
         <PressableScale
           aria-label={t('moderation.reportTitles.banner')}
@@ -62,4 +67,5 @@ const styles = StyleSheet.create({
   link: { flex: 1 },
   image: { flex: 1, borderRadius: radii.card },
   adLabel: { position: 'absolute', top: spacing.sm, end: spacing.sm },
+  advertiser: { position: 'absolute', bottom: spacing.sm, end: spacing.sm, maxWidth: '38%' },
 });

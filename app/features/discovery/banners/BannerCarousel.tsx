@@ -9,6 +9,7 @@ import { SkeletonBlock } from '../../../ui/states/Skeleton';
 import { radii, spacing } from '../../../ui/theme';
 import { BannerCard, useBannerHeight } from './BannerCard';
 import { useActiveBanners } from './useActiveBanners';
+import { useBannerViewTracking } from './useBannerEvents';
 
 const ADVANCE_INTERVAL_MS = 5000;
 /** Few users wait for more banners than this, so a longer carousel starts at a random one. Its dots repeat. */
@@ -27,6 +28,7 @@ export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): Rea
   const initialIndex = banners.length > MAX_DOT_COUNT ? Math.floor(randomFraction * banners.length) : 0;
   const activeIndex = (requestedIndex ?? initialIndex) % Math.max(banners.length, 1);
   const isAdvancing = banners.length > 1 && isFocused && isInViewport && !isTouched && !isMotionReduced;
+  const viewRef = useBannerViewTracking(isInViewport ? banners[activeIndex]?.id : undefined);
 
   useEffect(() => {
     if (!isAdvancing) {
@@ -49,6 +51,7 @@ export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): Rea
   }
   return (
     <View
+      ref={viewRef}
       onTouchStart={() => setIsTouched(true)}
       onTouchEnd={() => setIsTouched(false)}
       onTouchCancel={() => setIsTouched(false)}

@@ -13,6 +13,7 @@ import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { BANNER_ASPECT_RATIO } from './BannerCard';
 import { BannerLink } from './BannerLink';
 import { useRandomBanner } from './useActiveBanners';
+import { useBannerViewTracking } from './useBannerEvents';
 
 /** A banner as a low strip, which leaves the map visible. */
 export function MapBanner({ onHide }: { onHide: () => void }): ReactElement | null {
@@ -20,13 +21,14 @@ export function MapBanner({ onHide }: { onHide: () => void }): ReactElement | nu
   const styles = useStyles();
   const navigation = useNavigation();
   const banner = useRandomBanner('map');
+  const viewRef = useBannerViewTracking(banner?.id);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   if (!banner) {
     return null;
   }
   return (
-    <View style={styles.strip}>
+    <View ref={viewRef} style={styles.strip}>
       <BannerLink banner={banner} style={styles.link}>
         <Photo url={banner.imageUrl} style={styles.image} />
         <View style={styles.caption}>
@@ -36,7 +38,7 @@ export function MapBanner({ onHide }: { onHide: () => void }): ReactElement | nu
           <View style={styles.details}>
             <Badge label={t('banners.ad')} style={styles.adLabel} />
             <Text variant="labelSmall" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
-              {banner.subtitle}
+              {banner.advertiser ?? banner.subtitle}
             </Text>
           </View>
         </View>

@@ -5,13 +5,19 @@ import { useIsOnline } from '../../../services/api/connectivity';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { useRemainingPages } from '../../../services/api/useRemainingPages';
 import { useHasElapsed } from '../../../ui/useHasElapsed';
+import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
 
 const PAGE_SIZE = 50;
 
 /** Absent while they load. A cached response can outlive a banner, so its period is checked on the device too. */
 export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] | undefined {
   const isOnline = useIsOnline();
-  const bannersQuery = usePagedApiQuery('/banners', { query: { placement, limit: PAGE_SIZE } });
+  const origin = useApproximateOrigin();
+  const bannersQuery = usePagedApiQuery(
+    '/banners',
+    { query: { placement, limit: PAGE_SIZE, ...origin } },
+    { keepsPreviousData: true },
+  );
   const { data: banners = [], isPending } = bannersQuery;
   useRemainingPages(bannersQuery);
   // ISO 8601 timestamps in UTC sort as text.

@@ -78,7 +78,7 @@ export function HomeFeed(): ReactElement {
       )}
       footer={!isListLong && <LatestNewsSection />}
       onRefresh={refreshScreen}
-      onScroll={({ nativeEvent }) => setIsCarouselInViewport(nativeEvent.contentOffset.y < carouselHeight)}
+      onScroll={({ nativeEvent }) => setIsCarouselInViewport(nativeEvent.contentOffset.y < carouselHeight / 2)}
     />
   );
 }

@@ -7,6 +7,7 @@ import { useApiQuery } from '../../../services/api/queries';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/theme';
 import { NewsRowCard } from './NewsRowCard';
+import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
 
 const POST_COUNT = 2;
 
@@ -19,7 +20,9 @@ interface LatestNewsSectionProps {
 export function LatestNewsSection({ footer, style }: LatestNewsSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const posts = useApiQuery('/news', { query: { limit: POST_COUNT } }).data?.data ?? [];
+  const origin = useApproximateOrigin();
+  const postsQuery = useApiQuery('/news', { query: { limit: POST_COUNT, ...origin } }, { keepsPreviousData: true });
+  const posts = postsQuery.data?.data ?? [];
 
   if (posts.length === 0) {
     return null;

@@ -6,10 +6,12 @@ import { usePagedApiQuery } from '../../../services/api/queries';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { NewsRowCard } from './NewsRowCard';
+import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
 
 export function NewsList({ kind }: { kind: Schemas['NewsKind'] }): ReactElement {
   const { t } = useTranslation();
-  const postsQuery = usePagedApiQuery('/news', { query: { kind } });
+  const origin = useApproximateOrigin();
+  const postsQuery = usePagedApiQuery('/news', { query: { kind, ...origin } });
 
   return (
     <PaginatedList

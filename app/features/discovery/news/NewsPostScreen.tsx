@@ -14,6 +14,7 @@ import { GalleryQueryView } from '../../common/gallery/GalleryQueryView';
 import { GalleryScreen } from '../../common/gallery/GalleryScreen';
 import { NewsKindBadge } from './NewsKindBadge';
 import { VideoEmbed } from './VideoEmbed';
+import { SponsorLabel } from './SponsorLabel';
 
 function NewsPost({ post }: { post: Schemas['NewsPost'] }): ReactElement {
   const { formatDate } = useFormatters();
@@ -28,6 +29,7 @@ function NewsPost({ post }: { post: Schemas['NewsPost'] }): ReactElement {
       <AuthoredText role="heading" variant="headline">
         {post.title}
       </AuthoredText>
+      <SponsorLabel advertiser={post.advertiser} />
     </View>
   );
 

@@ -9,6 +9,7 @@ import { RowCard } from '../../../ui/RowCard';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { NewsKindBadge } from './NewsKindBadge';
+import { SponsorLabel } from './SponsorLabel';
 
 export function NewsRowCard({ post }: { post: Schemas['NewsPostSummary'] }): ReactElement {
   const navigation = useNavigation();
@@ -31,6 +32,7 @@ export function NewsRowCard({ post }: { post: Schemas['NewsPostSummary'] }): Rea
       <Text variant="subtitle" numberOfLines={3}>
         {post.title}
       </Text>
+      <SponsorLabel advertiser={post.advertiser} />
       <Text variant="caption" color="textSecondary">
         {formatRelativeTime(post.publishedAt)}
       </Text>

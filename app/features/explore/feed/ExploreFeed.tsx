@@ -15,13 +15,15 @@ import { NearestLandmarksSection } from '../landmarks/NearestLandmarksSection';
 import { SavedGuidesSection } from '../landmarks/SavedGuidesSection';
 import { useNearestLandmarks } from '../landmarks/useNearestLandmarks';
 import { useOfflineLandmarks } from '../landmarks/useOfflineLandmarks';
+import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
 
 /** The nearest landmarks, or the saved guides while offline, above every article and video. */
 export function ExploreFeed(): ReactElement {
   const { t } = useTranslation();
   const landmarksQuery = useNearestLandmarks();
   const offlineLandmarks = useOfflineLandmarks();
-  const postsQuery = usePagedApiQuery('/news', {});
+  const origin = useApproximateOrigin();
+  const postsQuery = usePagedApiQuery('/news', { query: origin }, { keepsPreviousData: true });
   const refreshScreen = useRefreshScreen();
   const listRef = useRef<FlatList<Schemas['NewsPostSummary']>>(null);
   useScrollToTop(listRef);

@@ -1,6 +1,8 @@
-import { Link } from '@mui/material';
+import BarChartOutlined from '@mui/icons-material/BarChartOutlined';
+import { Button, Link } from '@mui/material';
 import type { ReactElement } from 'react';
 import { required, TextInput, useTranslate } from 'react-admin';
+import { Link as RouterLink } from 'react-router-dom';
 
 import type { Schemas } from '../api/types.ts';
 import { ChoiceInput } from '../forms/ChoiceInput.tsx';
@@ -14,6 +16,7 @@ import { ListRow } from '../lists/ListRow.tsx';
 import { StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { EditLink } from './EditLink.tsx';
+import { TargetAreaInputs, TargetAreaNote } from './TargetArea.tsx';
 
 const PLACEMENTS: Schemas['BannerPlacement'][] = ['home', 'search', 'map'];
 const PLACEMENT_CHOICES = { source: 'placement', values: PLACEMENTS, labelPrefix: 'banners.placements' };
@@ -30,12 +33,26 @@ function BannerRow({ entry: banner }: { entry: Schemas['AdminBanner'] }): ReactE
       tile={<IconTile icon={RESOURCE_ICONS.banners} imageUrl={banner.imageUrl} width={172} />}
       title={banner.title ?? translate('banners.untitled')}
       badges={<StatusBadge status={banner.status} />}
-      facts={[translate(`banners.placements.${banner.placement}`), period]}
-      actions={<EditLink path={`/banners/${banner.id}`} />}
+      facts={[banner.advertiser, translate(`banners.placements.${banner.placement}`), period]}
+      actions={
+        <>
+          <Button
+            component={RouterLink}
+            to={`/banners/${banner.id}/show`}
+            state={{ _scrollToTop: true }}
+            color="secondary"
+            startIcon={<BarChartOutlined />}
+          >
+            {translate('advertising.statistics')}
+          </Button>
+          <EditLink path={`/banners/${banner.id}`} />
+        </>
+      }
     >
       <Link dir="ltr" variant="body2" href={banner.targetUrl} target="_blank" rel="noreferrer">
         {banner.targetUrl}
       </Link>
+      <TargetAreaNote entry={banner} />
     </ListRow>
   );
 }
@@ -52,6 +69,7 @@ export function BannerForm(): ReactElement {
           <ChoiceInput label="banners.fields.placement" {...PLACEMENT_CHOICES} />
           <TimestampInput source="startsAt" label="banners.fields.startsAt" helperText="form.startHint" />
           <TimestampInput source="endsAt" label="banners.fields.endsAt" helperText={false} validate={required()} />
+          <TargetAreaInputs />
         </>
       }
     >
@@ -67,6 +85,12 @@ export function BannerForm(): ReactElement {
         type="url"
         label="banners.fields.targetUrl"
         helperText="banners.targetUrlHint"
+        validate={required()}
+      />
+      <TextInput
+        source="advertiser"
+        label="advertising.advertiser"
+        helperText="advertising.bannerAdvertiserHint"
         validate={required()}
       />
       <TextInput source="title" label="banners.fields.title" helperText="banners.titleHint" />

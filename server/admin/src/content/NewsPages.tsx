@@ -15,6 +15,7 @@ import { ListRow } from '../lists/ListRow.tsx';
 import { StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { EditLink } from './EditLink.tsx';
+import { TargetAreaInputs, TargetAreaNote } from './TargetArea.tsx';
 
 const KINDS: Schemas['NewsKind'][] = ['article', 'video'];
 const KIND_CHOICES = { source: 'kind', values: KINDS, labelPrefix: 'news.kinds' };
@@ -34,7 +35,9 @@ function NewsRow({ entry: post }: { entry: Schemas['AdminNewsPost'] }): ReactEle
       badges={<StatusBadge status={post.status} />}
       facts={[translate(`news.kinds.${post.kind}`), formatDateTime(post.publishedAt)]}
       actions={<EditLink path={`/news/${post.id}`} />}
-    />
+    >
+      <TargetAreaNote entry={post} />
+    </ListRow>
   );
 }
 
@@ -79,6 +82,8 @@ export function NewsForm(): ReactElement {
             aspectRatio="16 / 9"
           />
           <TimestampInput source="publishedAt" label="news.fields.publishedAt" helperText="form.startHint" />
+          <TextInput source="advertiser" label="advertising.advertiser" helperText="advertising.postAdvertiserHint" />
+          <TargetAreaInputs />
         </>
       }
     >

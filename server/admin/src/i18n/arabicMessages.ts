@@ -4,6 +4,7 @@ import { arabicStoreMessages } from './arabicStoreMessages.ts';
 import type { englishMessages } from './englishMessages.ts';
 import { arabicMemberMessages } from './memberMessages.ts';
 import { arabicSuggestionMessages } from './suggestionMessages.ts';
+import { arabicAdvertisingMessages } from './advertisingMessages.ts';
 
 export const arabicMessages: typeof englishMessages = {
   ...arabicImportMessages,
@@ -235,6 +236,7 @@ export const arabicMessages: typeof englishMessages = {
     countryHint: 'حرفان مثل DE. اتركه فارغًا لتُحدَّد الدولة من الإحداثيات.',
     photosHint: 'حتى 10 صور، والأولى هي الغلاف.',
   },
+  advertising: arabicAdvertisingMessages,
   banners: {
     title: 'الإعلانات',
     description: 'إعلانات في الرئيسية وفي البحث وعلى الخريطة.',

@@ -3,6 +3,7 @@ import { englishImportMessages } from './englishImportMessages.ts';
 import { englishStoreMessages } from './englishStoreMessages.ts';
 import { englishMemberMessages } from './memberMessages.ts';
 import { englishSuggestionMessages } from './suggestionMessages.ts';
+import { englishAdvertisingMessages } from './advertisingMessages.ts';
 
 export const englishMessages = {
   ...englishImportMessages,
@@ -236,6 +237,7 @@ export const englishMessages = {
     countryHint: 'Two letters, such as DE. Leave it empty to use the coordinates’ country.',
     photosHint: 'Up to 10 photos. The first is the cover.',
   },
+  advertising: englishAdvertisingMessages,
   banners: {
     title: 'Banners',
     description: 'Ads on Home, in search and on the map.',

@@ -8,6 +8,10 @@ interface Formatters {
   formatDay: (date: string) => string;
   formatNumber: (value: number) => string;
   formatCountry: (countryCode: string) => string | undefined;
+  /** `month` is YYYY-MM. */
+  formatMonth: (month: string) => string;
+  /** `date` is YYYY-MM-DD. */
+  formatWeekdayDate: (date: string) => string;
 }
 
 function createFormatters(locale: string): Formatters {
@@ -20,11 +24,20 @@ function createFormatters(locale: string): Formatters {
   });
   const dayFormat = new Intl.DateTimeFormat(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' });
   const countryNames = new Intl.DisplayNames(locale, { type: 'region' });
+  const monthFormat = new Intl.DateTimeFormat(locale, { month: 'long', year: 'numeric', timeZone: 'UTC' });
+  const weekdayDateFormat = new Intl.DateTimeFormat(locale, {
+    weekday: 'short',
+    day: 'numeric',
+    month: 'short',
+    timeZone: 'UTC',
+  });
   return {
     formatDateTime: timestamp => dateTimeFormat.format(new Date(timestamp)),
     formatDay: date => dayFormat.format(new Date(date)),
     formatNumber: value => value.toLocaleString(locale),
     formatCountry: countryCode => countryNames.of(countryCode),
+    formatMonth: month => monthFormat.format(new Date(month)),
+    formatWeekdayDate: date => weekdayDateFormat.format(new Date(date)),
   };
 }
 

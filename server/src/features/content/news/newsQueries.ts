@@ -6,8 +6,9 @@ import type { RequestContext } from '../../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { buildPhotoUrl, buildThumbnailUrl } from '../../platform/media/mediaUrls.ts';
 import type { NewsPost, NewsPostSummary, NewsQuery } from './schemas.ts';
+import { buildTargetAreaCondition } from '../targeting/targetArea.ts';
 
-const SUMMARY_COLUMNS = ['id', 'kind', 'title', 'videoId', 'imageId', 'publishedAt'] as const;
+const SUMMARY_COLUMNS = ['id', 'kind', 'title', 'advertiser', 'videoId', 'imageId', 'publishedAt'] as const;
 
 type SummaryRow = Pick<Selectable<NewsPosts>, (typeof SUMMARY_COLUMNS)[number]>;
 
@@ -31,12 +32,13 @@ export async function getPublishedPost({ database, baseUrl, now }: RequestContex
 
 export async function listPublishedPosts(
   { database, baseUrl, now }: RequestContext,
-  { kind, limit, cursor }: NewsQuery,
+  { kind, lat, lng, limit, cursor }: NewsQuery,
 ): Promise<Page<NewsPostSummary>> {
   let query = database
     .selectFrom('newsPosts')
     .select(SUMMARY_COLUMNS)
     .where('publishedAt', '<=', now)
+    .where(buildTargetAreaCondition('newsPosts', { lat, lng }))
     .orderBy('publishedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);

@@ -85,7 +85,7 @@ async function findNewsDelivery(database: Database, postId: string, now: Date): 
     .where('id', '=', postId)
     .where('publishedAt', '<=', now)
     .executeTakeFirst();
-  return post && { columns: { kind: post.kind, postId }, recipients: selectNewsRecipients(database) };
+  return post && { columns: { kind: post.kind, postId }, recipients: selectNewsRecipients(database, postId) };
 }
 
 async function findPromotionDelivery(

@@ -14,6 +14,7 @@ export interface TextSource {
   offerTitle: string | null;
   postTitle: string | null;
   reportedTitle: string | null;
+  postAdvertiser: string | null;
   reason: string | null;
 }
 
@@ -35,6 +36,14 @@ function composeCancellation({ offerTitle, listingName }: TextSource): Translati
   return listingName
     ? { en: `The offer “${offer}” at ${store} was withdrawn.`, ar: `سُحب عرض «${offer}» من «${store}».` }
     : { en: `The offer “${offer}” was withdrawn.`, ar: `سُحب عرض «${offer}».` };
+}
+
+function composePostBody({ postTitle, postAdvertiser }: TextSource): Translations | string | null {
+  const advertiser = isolateText(postAdvertiser);
+  const title = isolateText(postTitle);
+  return postAdvertiser
+    ? { en: `Sponsored by ${advertiser}: ${title}`, ar: `برعاية ${advertiser}: ${title}` }
+    : postTitle;
 }
 
 const KIND_DEFINITIONS = {
@@ -76,12 +85,12 @@ const KIND_DEFINITIONS = {
   ...MODERATION_KIND_DEFINITIONS,
   article: {
     composeTitle: () => ({ en: 'New article', ar: 'مقال جديد' }),
-    composeBody: source => source.postTitle,
+    composeBody: composePostBody,
     buildVisibleCondition: now => sql`news_posts.published_at <= ${now}`,
   },
   video: {
     composeTitle: () => ({ en: 'New video', ar: 'فيديو جديد' }),
-    composeBody: source => source.postTitle,
+    composeBody: composePostBody,
     buildVisibleCondition: now => sql`news_posts.published_at <= ${now}`,
   },
   ramadan_hours: {

@@ -59,6 +59,7 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
       'claims.id as claimId',
       'reports.targetTitle as reportedTitle',
       'newsPosts.title as postTitle',
+      'newsPosts.advertiser as postAdvertiser',
     ])
     .where(buildSubjectVisibleCondition(now))
     .where(isActorAllowed)

@@ -5,6 +5,7 @@ import { parseEpochDay } from '../../../localTime.ts';
 import type { DateRange } from '../../marketplace/stores/specialHours.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import { buildNotBlockedCondition } from '../../platform/users/blockCondition.ts';
+import { buildTargetAreaCondition } from '../targeting/targetArea.ts';
 
 export type RecipientQuery = AliasableExpression<{ userId: string }>;
 
@@ -29,8 +30,14 @@ export function selectCancelledClaimHolders(database: Database, offerId: string)
     .where('cancelledAt', 'is not', null);
 }
 
-export function selectNewsRecipients(database: Database): RecipientQuery {
-  return database.selectFrom('users').select('id as userId').where('newsNotifications', '=', true);
+/** The server stores no device's position, so a post's area is compared with the profile city. */
+export function selectNewsRecipients(database: Database, postId: string): RecipientQuery {
+  return database
+    .selectFrom(['users', 'newsPosts'])
+    .select('users.id as userId')
+    .where('newsPosts.id', '=', postId)
+    .where('newsNotifications', '=', true)
+    .where(buildTargetAreaCondition('newsPosts', { lat: sql.ref('users.lat'), lng: sql.ref('users.lng') }));
 }
 
 /** Selects the owners of a published store that has no special hours in the middle of `range`, whose ends vary locally. */

@@ -15,6 +15,7 @@ import { secondFactorRoutes } from './secondFactor/routes.ts';
 import { adminStoreRequestRoutes } from './storeRequests/routes.ts';
 import { adminStoreRoutes } from './stores/routes.ts';
 import { adminSuggestionRoutes } from './suggestions/routes.ts';
+import { bannerStatisticsRoutes } from './bannerStatistics/routes.ts';
 
 export const adminRoutes = [
   defineRoute({
@@ -64,4 +65,5 @@ export const adminRoutes = [
   ...defineContentRoutes(newsContent),
   ...defineContentRoutes(landmarkContent),
   ...defineContentRoutes(bannerContent),
+  ...bannerStatisticsRoutes,
 ];

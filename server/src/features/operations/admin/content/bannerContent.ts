@@ -14,6 +14,7 @@ import {
   type BannerInput,
   bannerInputSchema,
 } from './schemas.ts';
+import { toTargetArea, toTargetingColumns } from './targeting.ts';
 
 function getBannerStatus({ startsAt, endsAt }: Selectable<Banners>, now: Date): AdminBanner['status'] {
   if (endsAt <= now) {
@@ -38,15 +39,24 @@ export const bannerContent: ContentType<Selectable<Banners>, AdminBannerQuery, B
 
   findRow: (database, id) => database.selectFrom('banners').selectAll().where('id', '=', id).executeTakeFirst(),
 
-  async saveRow(transaction, { user, now }, { imageUrl, ...input }, id, currentBanner) {
+  async saveRow(transaction, { user, now }, input, id, currentBanner) {
     const startsAt = input.startsAt ?? now;
     if (input.endsAt <= startsAt) {
       throw createFieldError('endsAt', 'end_before_start', 'endsAt must be after startsAt');
     }
 
     const currentIds = currentBanner ? [currentBanner.imageId] : [];
-    const imageId = await resolvePhotoId(transaction, 'imageUrl', imageUrl, { uploaderId: user.id, currentIds });
-    const columns = { ...input, title: input.title || null, subtitle: input.subtitle || null, startsAt, imageId };
+    const imageId = await resolvePhotoId(transaction, 'imageUrl', input.imageUrl, { uploaderId: user.id, currentIds });
+    const columns = {
+      ...toTargetingColumns(input),
+      targetUrl: input.targetUrl,
+      placement: input.placement,
+      title: input.title || null,
+      subtitle: input.subtitle || null,
+      startsAt,
+      endsAt: input.endsAt,
+      imageId,
+    };
     const write = currentBanner
       ? transaction.updateTable('banners').set(columns).where('id', '=', currentBanner.id).returningAll()
       : transaction
@@ -60,6 +70,7 @@ export const bannerContent: ContentType<Selectable<Banners>, AdminBannerQuery, B
 
   toEntry: ({ baseUrl, now }, banner) => ({
     ...banner,
+    ...toTargetArea(banner),
     imageUrl: buildPhotoUrl(baseUrl, banner.imageId),
     status: getBannerStatus(banner, now),
   }),

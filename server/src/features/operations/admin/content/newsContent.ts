@@ -16,6 +16,7 @@ import {
   newsInputSchema,
 } from './schemas.ts';
 import { buildVideoUrl } from './youTubeUrls.ts';
+import { toTargetArea, toTargetingColumns } from './targeting.ts';
 
 export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, NewsInput, AdminNewsPost> = {
   entityName: 'NewsPost',
@@ -43,6 +44,7 @@ export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, New
     const { kind, title, body, imageUrl, publishedAt } = input;
     const currentIds = currentPost ? [currentPost.imageId] : [];
     const columns = {
+      ...toTargetingColumns(input),
       kind,
       title,
       body: body || null,
@@ -72,6 +74,7 @@ export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, New
 
   toEntry: ({ baseUrl, now }, post) => ({
     ...toPostSummary(baseUrl, post),
+    ...toTargetArea(post),
     body: post.body,
     videoUrl: post.videoId && buildVideoUrl(post.videoId),
     status: post.publishedAt > now ? 'scheduled' : 'published',

@@ -41,7 +41,19 @@ function parseCountryCode(text: string): string | null {
 const longTextOptions = { maxLength: 20_000, isMultiline: true };
 const startTimeSchema = timestampInputSchema.nullish().meta({ description: 'The default is the current time.' });
 
-const postInputSchema = z.object({
+const targetingInputSchema = z.object({
+  advertiser: createTextSchema({ maxLength: 40 }).nullish(),
+  areaCenter: createParsedTextSchema(parseCoordinates, 'coordinates_invalid')
+    .nullish()
+    .meta({
+      description: 'A decimal pair or a map URL. Without it and `areaRadiusKm`, the entry is shown everywhere.',
+    }),
+  areaRadiusKm: z.int().min(1).max(2000).nullish(),
+});
+
+const targetAreaSchema = z.object({ areaCenter: z.string().nullable(), areaRadiusKm: z.int().nullable() });
+
+const postInputSchema = targetingInputSchema.extend({
   title: createTextSchema({ minLength: 2, maxLength: 160 }),
   imageUrl: z.string().nullish(),
   publishedAt: startTimeSchema,
@@ -68,7 +80,7 @@ export const landmarkInputSchema = z.object({
     .meta({ description: 'An ISO 3166-1 alpha-2 code that replaces the country of the coordinates.' }),
 });
 
-export const bannerInputSchema = z.object({
+export const bannerInputSchema = targetingInputSchema.extend({
   imageUrl: z.string(),
   targetUrl: createParsedTextSchema(parseHttpsUrl, 'https_required'),
   title: createTextSchema({ maxLength: 40 }).nullish(),
@@ -90,6 +102,7 @@ export const versionQuerySchema = z.object({
 });
 
 export const adminNewsPostSchema = newsPostSchema
+  .extend(targetAreaSchema.shape)
   .extend({ videoUrl: z.string().nullable(), status: z.enum(['scheduled', 'published']), version: z.string() })
   .meta({ id: 'AdminNewsPost' });
 
@@ -98,9 +111,12 @@ export const adminLandmarkSchema = landmarkSchema
   .meta({ id: 'AdminLandmark' });
 
 export const adminBannerSchema = bannerSchema
+  .extend(targetAreaSchema.shape)
   .extend({ status: z.enum(['scheduled', 'active', 'expired']), version: z.string() })
   .meta({ id: 'AdminBanner' });
 
+export type TargetingInput = z.infer<typeof targetingInputSchema>;
+export type TargetArea = z.infer<typeof targetAreaSchema>;
 export type NewsInput = z.infer<typeof newsInputSchema>;
 export type LandmarkInput = z.infer<typeof landmarkInputSchema>;
 export type BannerInput = z.infer<typeof bannerInputSchema>;

@@ -77,8 +77,9 @@ export const CONTENT_LOADERS: Record<string, ContentLoader> = {
     const { name, guide, coverUrl, lat, lng } = await getLandmark(context, landmarkId);
     return { title: name, description: guide, coverUrl, lat, lng };
   },
-  news: async (context, postId) => {
-    const { title, body, imageUrl, videoId } = await getPublishedPost(context, postId);
-    return { title, description: body, coverUrl: imageUrl, videoId };
+  news: async (context, postId, strings) => {
+    const { title, body, imageUrl, videoId, advertiser } = await getPublishedPost(context, postId);
+    const subtitle = advertiser ? `${strings.sponsoredBy} ${advertiser}` : undefined;
+    return { title, subtitle, description: body, coverUrl: imageUrl, videoId };
   },
 };

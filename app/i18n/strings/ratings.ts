@@ -9,6 +9,17 @@ export const en = {
   newestFirst: 'Newest first',
   ownTitle: 'Your rating',
   edited: 'edited',
+  redeemedClaim: 'Used a voucher here',
+  savedAsPending: 'Saved. It will appear once a moderator approves it.',
+  pendingNotice:
+    'Your review is waiting for a moderator, because it has a link or a word that we check. Only you can see it for now.',
+  checks: {
+    title: 'How reviews are checked',
+    purchase: 'Any member can rate, except the owner. We do not check that they bought anything.',
+    claim: '“Used a voucher here” means that this store redeemed the author’s Qareeb voucher.',
+    screening:
+      'A review with a link or an offensive word waits for a moderator, who also looks into reports and sudden runs of ratings.',
+  },
   emptyTitle: 'No reviews yet',
   emptyMessage: 'Be the first to share your experience.',
   emptyOwnerMessage: 'What customers write appears here, and you can reply to it.',
@@ -49,6 +60,8 @@ export const en = {
     visibility: 'Your reply appears under the review for everyone to see.',
     submit: 'Post reply',
     saved: 'Your reply is posted.',
+    pendingNotice:
+      'Your reply is waiting for a moderator, because it has a link or a word that we check. Customers cannot see it yet.',
   },
 };
 
@@ -61,6 +74,15 @@ export const ar: ArabicStrings<typeof en> = {
   newestFirst: 'الأحدث أولًا',
   ownTitle: 'تقييمك',
   edited: 'مُعدَّل',
+  redeemedClaim: 'استخدم قسيمة هنا',
+  savedAsPending: 'تم الحفظ، وسيظهر بعد موافقة المشرف.',
+  pendingNotice: 'تقييمك بانتظار مراجعة المشرف لأن فيه رابطًا أو كلمة نتحقّق منها. لا يراه غيرك حاليًا.',
+  checks: {
+    title: 'كيف نتحقّق من التقييمات؟',
+    purchase: 'يستطيع كل عضو أن يقيّم، عدا صاحب المتجر. ولا نتحقّق من أنه اشترى شيئًا.',
+    claim: '«استخدم قسيمة هنا» تعني أن المتجر قبِل من كاتب التقييم قسيمة من قريب.',
+    screening: 'يراجع مشرف كل تقييم فيه رابط أو كلمة مسيئة قبل نشره، وينظر في البلاغات وفي التقييمات التي تتوالى فجأة.',
+  },
   emptyTitle: 'لا توجد تقييمات بعد',
   emptyMessage: 'كن أول من يشارك تجربته.',
   emptyOwnerMessage: 'ستظهر هنا آراء زبائنك، ويمكنك الرد عليها.',
@@ -109,5 +131,6 @@ export const ar: ArabicStrings<typeof en> = {
     visibility: 'يظهر ردّك للجميع تحت التقييم.',
     submit: 'انشر الرد',
     saved: 'نُشر ردّك.',
+    pendingNotice: 'ردّك بانتظار مراجعة المشرف لأن فيه رابطًا أو كلمة نتحقّق منها. لا يراه الزبائن بعد.',
   },
 };

@@ -6,6 +6,7 @@ import { authProvider } from './api/authProvider.ts';
 import { dataProvider } from './api/dataProvider.ts';
 import { AppearanceProvider } from './appearance/AppearanceProvider.tsx';
 import { BannerForm, BannerList } from './content/BannerPages.tsx';
+import { BannerStatisticsPage } from './content/BannerStatisticsPage.tsx';
 import { LandmarkForm, LandmarkList } from './content/LandmarkPages.tsx';
 import { NewsForm, NewsList } from './content/NewsPages.tsx';
 import { ImportList } from './imports/ImportList.tsx';
@@ -27,7 +28,6 @@ import { SignInPage } from './pages/SignInPage.tsx';
 import { DuplicateReviewList, OwnershipRequestList } from './storeRequests/RequestLists.tsx';
 import { StoreForm } from './stores/StoreForm.tsx';
 import { SuggestionList } from './suggestions/SuggestionList.tsx';
-import { BannerStatisticsPage } from './content/BannerStatisticsPage.tsx';
 
 // A request made offline fails at once with a message, instead of waiting silently for the network.
 const queryClient = new QueryClient({

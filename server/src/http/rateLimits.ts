@@ -1,6 +1,7 @@
+import { sql } from 'kysely';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import type { DatabaseConnection } from '../database/connection.ts';
+import type { DatabaseConnection, DatabaseTransaction } from '../database/connection.ts';
 import { computeSha256 } from '../hashing.ts';
 import { ApiError } from './apiError.ts';
 
@@ -81,4 +82,26 @@ export async function incrementCounter(
 ): Promise<number> {
   const { consumedPoints } = await createLimiter(connection, rateLimit).penalty(computeSha256(key));
   return consumedPoints;
+}
+
+/** Like incrementCounter, on the connection of `transaction`, whose rollback also reverts the count. */
+export async function incrementCounterInTransaction(
+  transaction: DatabaseTransaction,
+  { name, windowSeconds }: RateLimit,
+  key: string,
+  now: Date,
+): Promise<number> {
+  const isExpired = sql`rate_limits.expire <= ${now.getTime()}`;
+  const { points } = await transaction
+    .insertInto('rateLimits')
+    .values({ key: `${name}:${computeSha256(key)}`, points: 1, expire: now.getTime() + windowSeconds * 1000 })
+    .onConflict(conflict =>
+      conflict.column('key').doUpdateSet({
+        points: sql`CASE WHEN ${isExpired} THEN 1 ELSE rate_limits.points + 1 END`,
+        expire: sql`CASE WHEN ${isExpired} THEN excluded.expire ELSE rate_limits.expire END`,
+      }),
+    )
+    .returning('points')
+    .executeTakeFirstOrThrow();
+  return points;
 }

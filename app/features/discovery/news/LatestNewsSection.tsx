@@ -6,8 +6,8 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useApiQuery } from '../../../services/api/queries';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/theme';
-import { NewsRowCard } from './NewsRowCard';
 import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
+import { NewsRowCard } from './NewsRowCard';
 
 const POST_COUNT = 2;
 

@@ -5,8 +5,8 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
-import { NewsRowCard } from './NewsRowCard';
 import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
+import { NewsRowCard } from './NewsRowCard';
 
 export function NewsList({ kind }: { kind: Schemas['NewsKind'] }): ReactElement {
   const { t } = useTranslation();

@@ -13,8 +13,8 @@ import { spacing } from '../../../ui/theme';
 import { GalleryQueryView } from '../../common/gallery/GalleryQueryView';
 import { GalleryScreen } from '../../common/gallery/GalleryScreen';
 import { NewsKindBadge } from './NewsKindBadge';
-import { VideoEmbed } from './VideoEmbed';
 import { SponsorLabel } from './SponsorLabel';
+import { VideoEmbed } from './VideoEmbed';
 
 function NewsPost({ post }: { post: Schemas['NewsPost'] }): ReactElement {
   const { formatDate } = useFormatters();

@@ -10,12 +10,12 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { spacing } from '../../../ui/theme';
+import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
 import { NewsRowCard } from '../../discovery/news/NewsRowCard';
 import { NearestLandmarksSection } from '../landmarks/NearestLandmarksSection';
 import { SavedGuidesSection } from '../landmarks/SavedGuidesSection';
 import { useNearestLandmarks } from '../landmarks/useNearestLandmarks';
 import { useOfflineLandmarks } from '../landmarks/useOfflineLandmarks';
-import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
 
 /** The nearest landmarks, or the saved guides while offline, above every article and video. */
 export function ExploreFeed(): ReactElement {

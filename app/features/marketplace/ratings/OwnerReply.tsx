@@ -7,6 +7,7 @@ import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { AuthoredText } from '../../../ui/AuthoredText';
 import { IconButton } from '../../../ui/IconButton';
+import { Notice } from '../../../ui/Notice';
 import { Photo } from '../../../ui/Photo';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
@@ -51,6 +52,7 @@ export function OwnerReply({ rating: { id, reply }, store }: OwnerReplyProps): R
         )}
       </View>
       <AuthoredText>{reply.text}</AuthoredText>
+      {reply.status === 'pending' && <Notice icon="clock-outline" message={t('ratings.reply.pendingNotice')} />}
       <HiddenNotice subjectType="reply" subject={{ id, hiddenReason: reply.hiddenReason }} title={reply.text} />
     </View>
   );

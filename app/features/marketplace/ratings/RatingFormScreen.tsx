@@ -46,9 +46,9 @@ export function RatingFormScreen({ route }: StackScreenProps<'RatingForm'>): Rea
   }
 
   const submitForm = useFormSubmit(form, async ({ stars, text }) => {
-    await api.post('/ratings', { body: { ...target, stars, text: await resolveText(text) } });
+    const { status } = await api.post('/ratings', { body: { ...target, stars, text: await resolveText(text) } });
     invalidateQueries();
-    showToast(t('ratings.form.saved'));
+    showToast(t(status === 'pending' ? 'ratings.savedAsPending' : 'ratings.form.saved'));
   });
 
   const footer = (

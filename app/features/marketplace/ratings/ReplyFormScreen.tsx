@@ -35,9 +35,9 @@ export function ReplyFormScreen({ route }: StackScreenProps<'ReplyForm'>): React
   });
   useFormDraft(form, `reply.${path.id}`);
   const submitForm = useFormSubmit(form, async body => {
-    await api.put('/ratings/{id}/reply', { path, body });
+    const { reply } = await api.put('/ratings/{id}/reply', { path, body });
     invalidateQueries();
-    showToast(t('ratings.reply.saved'));
+    showToast(t(reply?.status === 'pending' ? 'ratings.savedAsPending' : 'ratings.reply.saved'));
   });
 
   const footer = <SubmitButton control={form.control} label={t('ratings.reply.submit')} onPress={submitForm} />;

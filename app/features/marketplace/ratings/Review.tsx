@@ -6,6 +6,7 @@ import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { AuthoredText } from '../../../ui/AuthoredText';
 import { Avatar } from '../../../ui/Avatar';
+import { Badge } from '../../../ui/Badge';
 import { useIsTextLarge } from '../../../ui/fontScale';
 import { MetaRow } from '../../../ui/MetaRow';
 import { Stars } from '../../../ui/Stars';
@@ -43,6 +44,14 @@ export function Review({ rating, menuButton, children }: ReviewProps): ReactElem
         </View>
         {menuButton}
       </View>
+      {rating.hasRedeemedClaim && (
+        <Badge
+          label={t('ratings.redeemedClaim')}
+          icon="ticket-confirmation-outline"
+          tone="success"
+          style={styles.badge}
+        />
+      )}
       {rating.text !== '' && <AuthoredText>{rating.text}</AuthoredText>}
       {children}
     </View>
@@ -53,4 +62,5 @@ const styles = StyleSheet.create({
   review: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   flexible: { flex: 1 },
+  badge: { alignSelf: 'flex-start' },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Card } from '../../../ui/Card';
+import { Notice } from '../../../ui/Notice';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
@@ -13,6 +14,7 @@ import { OwnerReply } from './OwnerReply';
 import type { RatedListing } from './ratedListing';
 import { RatingSummaryCard } from './RatingSummaryCard';
 import { Review } from './Review';
+import { ReviewChecksLink } from './ReviewChecksLink';
 
 interface ReviewsHeaderProps {
   summary: Schemas['RatingSummary'];
@@ -28,16 +30,18 @@ export function ReviewsHeader({ summary, listing }: ReviewsHeaderProps): ReactEl
   return (
     <View style={styles.header}>
       {ratingCount > 0 && <RatingSummaryCard summary={summary} />}
+      {ratingCount > 0 && <ReviewChecksLink />}
       {ownRating && (
         <>
           <SectionHeader
             title={t('ratings.ownTitle')}
-            trailing={ownRating.status === 'visible' && <DeleteRatingButton ratingId={ownRating.id} />}
+            trailing={ownRating.status !== 'hidden' && <DeleteRatingButton ratingId={ownRating.id} />}
             style={styles.title}
           />
           <Card style={styles.ownCard}>
             <Review rating={ownRating}>
               <OwnerReply rating={ownRating} store={listing.store} />
+              {ownRating.status === 'pending' && <Notice icon="clock-outline" message={t('ratings.pendingNotice')} />}
               {ownRating.status === 'hidden' && (
                 <HiddenNotice subjectType="rating" subject={ownRating} title={ownRating.text || ownRating.authorName} />
               )}

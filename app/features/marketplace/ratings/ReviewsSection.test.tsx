@@ -49,6 +49,40 @@ describe('ReviewsSection', () => {
     expect(screen.getByText(/hidden this rating.*Advertising/)).toBeOnTheScreen();
   });
 
+  it('tells the author that their rating is pending', async () => {
+    mockRatings([], buildRating({ status: 'pending' }));
+
+    await renderReviews(buildUser());
+
+    expect(screen.getByText(/Your review is waiting for a moderator/)).toBeOnTheScreen();
+  });
+
+  it('tells the owner that their reply is pending', async () => {
+    const reply = { text: 'See example.com', repliedAt: '2027-02-11T12:00:00Z', status: 'pending' };
+    mockRatings([buildRating({ reply })]);
+
+    await renderReviews(buildUser(), buildStore({ allowedActions: OWNER_ACTIONS }));
+
+    expect(screen.getByText(/Your reply is waiting for a moderator/)).toBeOnTheScreen();
+  });
+
+  it('marks the review of a member who redeemed a claim', async () => {
+    mockRatings([buildRating({ hasRedeemedClaim: true }), buildRating({ id: 'rating-2' })]);
+
+    await renderReviews();
+
+    expect(screen.getAllByText('Used a voucher here')).toHaveLength(1);
+  });
+
+  it('explains what is checked', async () => {
+    mockRatings([buildRating()]);
+    await renderReviews();
+
+    await pressControl('How reviews are checked');
+
+    expect(screen.getByText(/We do not check that they bought anything/)).toBeOnTheScreen();
+  });
+
   it("deletes the member's rating after a confirmation", async () => {
     mockRatings([buildRating()], buildRating());
     await renderReviews(buildUser());

@@ -1,10 +1,10 @@
+import { arabicAdvertisingMessages } from './advertisingMessages.ts';
 import { arabicAppealMessages } from './appealMessages.ts';
 import { arabicImportMessages } from './arabicImportMessages.ts';
 import { arabicStoreMessages } from './arabicStoreMessages.ts';
 import type { englishMessages } from './englishMessages.ts';
 import { arabicMemberMessages } from './memberMessages.ts';
 import { arabicSuggestionMessages } from './suggestionMessages.ts';
-import { arabicAdvertisingMessages } from './advertisingMessages.ts';
 
 export const arabicMessages: typeof englishMessages = {
   ...arabicImportMessages,
@@ -134,6 +134,7 @@ export const arabicMessages: typeof englishMessages = {
     draft: 'مسودة',
     hidden: 'مخفي',
     visible: 'ظاهر',
+    pending: 'بانتظار المراجعة',
     open: 'المفتوحة',
     closed: 'المغلقة',
     actioned: 'تمت معالجته',
@@ -195,6 +196,9 @@ export const arabicMessages: typeof englishMessages = {
     searchHint: 'النص أو بريد الكاتب أو رابط المتجر',
     emptyTitle: 'لا تقييمات بعد',
     emptyMessage: 'تظهر التقييمات هنا حين ينشرها الأعضاء.',
+    pendingReply: 'الرد بانتظار المراجعة',
+    approve: 'قبول التقييم',
+    approveReply: 'قبول الرد',
   },
   news: {
     title: 'الأخبار والفيديو',

@@ -1,9 +1,9 @@
+import { englishAdvertisingMessages } from './advertisingMessages.ts';
 import { englishAppealMessages } from './appealMessages.ts';
 import { englishImportMessages } from './englishImportMessages.ts';
 import { englishStoreMessages } from './englishStoreMessages.ts';
 import { englishMemberMessages } from './memberMessages.ts';
 import { englishSuggestionMessages } from './suggestionMessages.ts';
-import { englishAdvertisingMessages } from './advertisingMessages.ts';
 
 export const englishMessages = {
   ...englishImportMessages,
@@ -135,6 +135,7 @@ export const englishMessages = {
     draft: 'Draft',
     hidden: 'Hidden',
     visible: 'Visible',
+    pending: 'Waiting',
     open: 'Open',
     closed: 'Closed',
     actioned: 'Resolved',
@@ -196,6 +197,9 @@ export const englishMessages = {
     searchHint: 'Text, author’s e-mail or store link',
     emptyTitle: 'No ratings yet',
     emptyMessage: 'Ratings appear here as members post them.',
+    pendingReply: 'Reply waiting',
+    approve: 'Approve rating',
+    approveReply: 'Approve reply',
   },
   news: {
     title: 'News and videos',

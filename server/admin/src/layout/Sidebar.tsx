@@ -52,6 +52,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
   const { data: overview } = useOverview();
   const openCounts: Partial<Record<ResourceName, number>> = {
     reports: overview?.openReportCount,
+    ratings: overview?.pendingRatingCount,
     appeals: overview?.openAppealCount,
     'ownership-requests': overview?.openOwnershipRequestCount,
     'duplicate-reviews': overview?.openDuplicateReviewCount,

@@ -3,10 +3,17 @@ import type { ReactElement } from 'react';
 
 import { type ModerationRequest, useModeration } from './useModeration.ts';
 
-type ModerationButtonProps = ModerationRequest & Pick<ButtonProps, 'variant' | 'color' | 'children'>;
+type ModerationButtonProps = ModerationRequest &
+  Pick<ButtonProps, 'variant' | 'color' | 'children'> & { body?: object };
 
 /** For an action that needs no further input. */
-export function ModerationButton({ resource, id, action, ...buttonProps }: ModerationButtonProps): ReactElement {
+export function ModerationButton({
+  resource,
+  id,
+  action,
+  body = {},
+  ...buttonProps
+}: ModerationButtonProps): ReactElement {
   const { mutate, isPending } = useModeration({ resource, id, action });
-  return <Button loading={isPending} onClick={() => mutate({})} {...buttonProps} />;
+  return <Button loading={isPending} onClick={() => mutate(body)} {...buttonProps} />;
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslate } from 'react-admin';
 
 import type { Schemas } from '../api/types.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
@@ -6,16 +7,18 @@ import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
 import { MemberLink } from '../members/MemberLink.tsx';
-import { StatusBadge } from '../ui/Badge.tsx';
+import { Badge, StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
+import { ModerationButton } from './ModerationButton.tsx';
 import { Stars } from './Stars.tsx';
 import { VisibilityButton } from './VisibilityButton.tsx';
 
 type Rating = Schemas['AdminRating'];
 
-const STATUSES: Rating['status'][] = ['visible', 'hidden'];
+const STATUSES: Rating['status'][] = ['pending', 'visible', 'hidden'];
 
 export function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
+  const translate = useTranslate();
   const { formatDateTime } = useFormatters();
   const isHidden = rating.status === 'hidden';
   return (
@@ -26,12 +29,38 @@ export function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
         <>
           <Stars value={rating.stars} />
           {isHidden && <StatusBadge status="hidden" />}
+          {rating.status === 'pending' && <StatusBadge status="pending" />}
+          {rating.replyStatus === 'pending' && <Badge labelKey="ratings.pendingReply" tone="warning" />}
         </>
       }
       facts={[rating.storeName, rating.itemTitle, rating.authorEmail, formatDateTime(rating.createdAt)]}
       actions={
         <>
           <MemberLink memberId={rating.authorId} labelKey="users.author" />
+          {rating.status === 'pending' && (
+            <ModerationButton
+              resource="ratings"
+              id={rating.id}
+              action="approve"
+              body={{ text: rating.text }}
+              variant="outlined"
+              color="success"
+            >
+              {translate('ratings.approve')}
+            </ModerationButton>
+          )}
+          {rating.replyStatus === 'pending' && (
+            <ModerationButton
+              resource="replies"
+              id={rating.id}
+              action="approve"
+              body={{ text: rating.replyText }}
+              variant="outlined"
+              color="success"
+            >
+              {translate('ratings.approveReply')}
+            </ModerationButton>
+          )}
           {rating.replyText && (
             <VisibilityButton
               resource="replies"

@@ -9,6 +9,7 @@ const STATUS_TONES = {
   active: 'success',
   actioned: 'success',
   scheduled: 'warning',
+  pending: 'warning',
   expired: 'secondary',
   draft: 'secondary',
   dismissed: 'secondary',

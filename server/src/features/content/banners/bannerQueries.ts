@@ -1,8 +1,8 @@
 import type { RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { buildPhotoUrl } from '../../platform/media/mediaUrls.ts';
-import type { Banner, BannerQuery } from './schemas.ts';
 import { buildTargetAreaCondition } from '../targeting/targetArea.ts';
+import type { Banner, BannerQuery } from './schemas.ts';
 
 export async function listActiveBanners(
   { database, baseUrl, now }: RequestContext,

@@ -1,9 +1,9 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
-import { listActiveBanners } from './bannerQueries.ts';
-import { bannerEventSchema, bannerQuerySchema, bannerSchema } from './schemas.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
 import { recordBannerEvent } from './bannerEvents.ts';
+import { listActiveBanners } from './bannerQueries.ts';
+import { bannerEventSchema, bannerQuerySchema, bannerSchema } from './schemas.ts';
 
 export const bannerRoutes = [
   defineRoute({

@@ -5,8 +5,8 @@ import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { buildPhotoUrl, buildThumbnailUrl } from '../../platform/media/mediaUrls.ts';
-import type { NewsPost, NewsPostSummary, NewsQuery } from './schemas.ts';
 import { buildTargetAreaCondition } from '../targeting/targetArea.ts';
+import type { NewsPost, NewsPostSummary, NewsQuery } from './schemas.ts';
 
 const SUMMARY_COLUMNS = ['id', 'kind', 'title', 'advertiser', 'videoId', 'imageId', 'publishedAt'] as const;
 

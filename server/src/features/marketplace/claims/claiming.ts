@@ -5,6 +5,7 @@ import type { Claims } from '../../../database/tables.js';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { generateDigitCode } from '../../../input/digitCodes.ts';
+import { consumeUnverifiedLimit } from '../../platform/moderation/unverifiedLimit.ts';
 import { buildActiveOfferCondition } from '../offers/offerActivity.ts';
 import { getStoreIdOfOffer, lockOffer } from '../offers/offerRows.ts';
 import { incrementDailyCount } from '../stores/dailyCounts.ts';
@@ -78,6 +79,7 @@ export async function claimOffer(context: MemberContext, offerId: string): Promi
     }
 
     await incrementClaimCount(transaction, offerId, now);
+    await consumeUnverifiedLimit(transaction, context, offerId);
     await incrementDailyCount(transaction, store, 'claims', now);
     return insertClaim(transaction, { offerId, userId: user.id, createdAt: now });
   });

@@ -1,25 +1,30 @@
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { createSuspendedError } from '../../../http/access.ts';
-import { ApiError } from '../../../http/apiError.ts';
+import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { deleteNotifications, enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { consumeUnverifiedLimit } from '../../platform/moderation/unverifiedLimit.ts';
 import { isSuspended } from '../../platform/users/suspension.ts';
 import { isActionAllowed, assertActionAllowed } from '../stores/storeAccess.ts';
 import { getTargetColumn, getVisibleListing } from './ratedListings.ts';
 import { findOwnRating, getVisibleRating } from './ratingQueries.ts';
+import { computeTextStatus, reportRatingBurst } from './ratingScreening.ts';
 import { changeRatings } from './ratingTotals.ts';
 import type { Rating, RatingInput } from './schemas.ts';
 
-/** A replacement keeps `status`, so a hidden rating stays hidden, and `createdAt`, so it keeps its list position. */
+/** A replacement keeps `createdAt`, so it keeps its list position. */
 function upsertRating(
   transaction: DatabaseTransaction,
   { user, now }: MemberContext,
   { stars, text = '', ...target }: RatingInput,
+  status: Rating['status'],
 ): Promise<Pick<Rating, 'id'>> {
   return transaction
     .insertInto('ratings')
-    .values({ ...getTargetColumn(target), userId: user.id, stars, text, createdAt: now })
-    .onConflict(conflict => conflict.columns(['userId', 'targetId']).doUpdateSet({ stars, text, editedAt: now }))
+    .values({ ...getTargetColumn(target), userId: user.id, stars, text, status, createdAt: now })
+    .onConflict(conflict =>
+      conflict.columns(['userId', 'targetId']).doUpdateSet({ stars, text, status, editedAt: now }),
+    )
     .returning('id')
     .executeTakeFirstOrThrow();
 }
@@ -44,8 +49,15 @@ export function submitRating(context: MemberContext, input: RatingInput): Promis
         return previousRating;
       }
 
-      const { id } = await upsertRating(transaction, context, input);
+      const status = computeTextStatus(input.text ?? '', previousRating);
+      const { id } = await upsertRating(transaction, context, input, status);
       if (previousRating === null) {
+        await consumeUnverifiedLimit(transaction, context, input.targetId);
+        await reportRatingBurst(transaction, listing.id, context.now);
+      }
+
+      // The event of a pending rating notifies nobody, so it is repeated.
+      if (previousRating === null || previousRating.status === 'pending') {
         await enqueueNotification(transaction, { type: 'reviewPosted', ratingId: id });
       } else if (previousRating.stars !== input.stars) {
         await deleteNotifications(transaction, 'review_changed', id);
@@ -86,8 +98,19 @@ export async function saveReply(
   }
 
   await database.transaction().execute(async transaction => {
-    await transaction.updateTable('ratings').set({ replyText, repliedAt: now }).where('id', '=', ratingId).execute();
-    if (rating.reply === null) {
+    const previousReply = await transaction
+      .selectFrom('ratings')
+      .select(['replyText as text', 'replyStatus as status'])
+      .where('id', '=', ratingId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(() => createNotFoundError('Rating', ratingId));
+    const replyStatus = computeTextStatus(replyText, previousReply);
+    await transaction
+      .updateTable('ratings')
+      .set({ replyText, replyStatus, repliedAt: now })
+      .where('id', '=', ratingId)
+      .execute();
+    if (replyStatus === 'visible' && rating.reply?.status !== 'visible') {
       await enqueueNotification(transaction, { type: 'replyPosted', ratingId });
     }
   });

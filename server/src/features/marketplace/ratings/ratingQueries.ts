@@ -30,8 +30,15 @@ const RATING_COLUMNS = [
 
 type RatingRow = Omit<Selectable<Ratings>, 'storeId' | 'textPrefixes' | 'isHiddenBySuspension'> & {
   authorName: string;
+  hasRedeemedClaim: boolean;
   isReplyVisible: boolean;
 };
+
+const HAS_REDEEMED_CLAIM = sql<boolean>`EXISTS (
+  SELECT FROM claims
+  WHERE claims.user_id = ratings.user_id AND claims.redeemed_at IS NOT NULL
+    AND claims.store_id = coalesce(ratings.store_id, (SELECT store_id FROM items WHERE items.id = ratings.item_id))
+)`;
 
 function selectRatings(
   database: Database,
@@ -46,7 +53,11 @@ function selectRatings(
     .selectFrom('ratings')
     .innerJoin('users', 'users.id', 'ratings.userId')
     .select(RATING_COLUMNS)
-    .select(['users.displayName as authorName', isReplyVisible.as('isReplyVisible')]);
+    .select([
+      'users.displayName as authorName',
+      HAS_REDEEMED_CLAIM.as('hasRedeemedClaim'),
+      isReplyVisible.as('isReplyVisible'),
+    ]);
 }
 
 function toRatingResponse({ replyText, repliedAt, ...rating }: RatingRow): Rating {
@@ -60,14 +71,14 @@ function toRatingResponse({ replyText, repliedAt, ...rating }: RatingRow): Ratin
   };
 }
 
-/** A hidden rating is visible to its author only. */
+/** A pending or hidden rating is visible to its author only. */
 export async function getVisibleRating(
   database: Database,
   ratingId: string,
   viewerId: string | undefined,
 ): Promise<Rating> {
   const rating = await selectRatings(database, viewerId).where('ratings.id', '=', ratingId).executeTakeFirst();
-  if (!rating || (rating.status === 'hidden' && rating.userId !== viewerId)) {
+  if (!rating || (rating.status !== 'visible' && rating.userId !== viewerId)) {
     throw createNotFoundError('Rating', ratingId);
   }
   return toRatingResponse(rating);

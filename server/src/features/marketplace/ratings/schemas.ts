@@ -36,7 +36,8 @@ export const ratingSchema = z
     authorName: z.string(),
     stars: starsSchema,
     text: z.string(),
-    status: z.enum(['visible', 'hidden']).meta({ id: 'RatingStatus' }),
+    status: z.enum(['visible', 'pending', 'hidden']).meta({ id: 'RatingStatus' }),
+    hasRedeemedClaim: z.boolean().meta({ description: 'The author has redeemed a claim at the store.' }),
     hiddenReason: z.string().nullable(),
     reply: z
       .object({
@@ -57,7 +58,7 @@ export const ratingSummarySchema = z
     ratingAvg: z.number(),
     ratingCount: z.int(),
     histogram: z.array(z.object({ stars: starsSchema, count: z.int() })).meta({ description: 'From 5 stars to 1.' }),
-    ownRating: ratingSchema.nullable().meta({ description: "The caller's rating, also when it is hidden." }),
+    ownRating: ratingSchema.nullable().meta({ description: "The caller's rating, also when it is pending or hidden." }),
   })
   .meta({ id: 'RatingSummary' });
 

@@ -1,6 +1,7 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { RequestContext } from '../../../http/context.ts';
+import { HAS_PENDING_TEXT } from './moderation/approvals.ts';
 import type { Overview } from './schemas.ts';
 import { selectSuggestionQueue } from './suggestions/suggestionQueue.ts';
 
@@ -24,6 +25,7 @@ export async function getOverview({ database, now }: RequestContext): Promise<Ov
   const counts = await database
     .selectNoFrom([
       buildRowCount(openReports).as('openReportCount'),
+      buildRowCount(database.selectFrom('ratings').select('id').where(HAS_PENDING_TEXT)).as('pendingRatingCount'),
       buildRowCount(openAppeals).as('openAppealCount'),
       buildRowCount(openRequests.where('kind', '=', 'ownership')).as('openOwnershipRequestCount'),
       buildRowCount(openRequests.where('kind', '=', 'duplicate_review')).as('openDuplicateReviewCount'),

@@ -1,6 +1,7 @@
 import { createPageSchema, newestFirstQuerySchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { listActions } from './auditLog.ts';
+import { bannerStatisticsRoutes } from './bannerStatistics/routes.ts';
 import { bannerContent } from './content/bannerContent.ts';
 import { defineContentRoutes } from './content/contentRoutes.ts';
 import { landmarkContent } from './content/landmarkContent.ts';
@@ -15,7 +16,6 @@ import { secondFactorRoutes } from './secondFactor/routes.ts';
 import { adminStoreRequestRoutes } from './storeRequests/routes.ts';
 import { adminStoreRoutes } from './stores/routes.ts';
 import { adminSuggestionRoutes } from './suggestions/routes.ts';
-import { bannerStatisticsRoutes } from './bannerStatistics/routes.ts';
 
 export const adminRoutes = [
   defineRoute({

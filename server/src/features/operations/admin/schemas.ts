@@ -6,6 +6,7 @@ import { feedbackTopicSchema } from '../feedback/schemas.ts';
 export const overviewSchema = z
   .object({
     openReportCount: z.int(),
+    pendingRatingCount: z.int(),
     openAppealCount: z.int(),
     openOwnershipRequestCount: z.int(),
     openDuplicateReviewCount: z.int(),

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { deserialize } from 'node:v8';
 
 import type { DatabaseTransaction } from '../../../database/connection.ts';
-import { lockStoreForAction } from '../../marketplace/stores/storeRows.ts';
+import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { type BatchContext, defineImportJob } from '../../platform/imports/importJob.ts';
 import { upsertRows } from '../../platform/imports/importRows.ts';
+import { screenItems } from '../../platform/moderation/listingScreening.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import type { ItemColumns } from '../itemManagement/itemColumns.ts';
 import { assertWithinItemLimit } from '../itemManagement/itemLimit.ts';
@@ -17,11 +18,8 @@ import { toSourceRow } from './rows/sourceRows.ts';
 type ItemWrite = ItemColumns & { id: string };
 
 /** The user who confirmed can have lost the store since. */
-async function lockImportedStore(
-  transaction: DatabaseTransaction,
-  { storeId, userId }: ItemImportRecord,
-): Promise<void> {
-  await lockStoreForAction(transaction, storeId, { kind: 'member', userId }, 'manageItems');
+function lockImportedStore(transaction: DatabaseTransaction, { storeId, userId }: ItemImportRecord): Promise<StoreRow> {
+  return lockStoreForAction(transaction, storeId, { kind: 'member', userId }, 'manageItems');
 }
 
 /** An existing item keeps the columns that `items` lack: its photos, ratings and promotion. */
@@ -46,7 +44,7 @@ async function upsertItems({ transaction, now }: BatchContext, storeId: string, 
 async function applyRows(context: BatchContext, previewRows: ItemImportRow[]): Promise<void> {
   const { transaction } = context;
   const record = toItemImportRecord(context.record);
-  await lockImportedStore(transaction, record);
+  const store = await lockImportedStore(transaction, record);
   const sourceRows = previewRows.map(({ rowNumber, fields }) => ({ rowNumber, values: fields.values }));
 
   const rows: ItemImportRow[] = [];
@@ -61,6 +59,7 @@ async function applyRows(context: BatchContext, previewRows: ItemImportRow[]): P
 
   await assertWithinItemLimit(transaction, record.storeId, rows.filter(row => row.outcome === 'new').length);
   await upsertItems(context, record.storeId, items);
+  await screenItems(transaction, store, items, context.now);
   await upsertRows(transaction, record.id, rows);
   await indexStoreText(transaction, record.storeId);
 }

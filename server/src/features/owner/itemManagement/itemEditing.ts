@@ -9,6 +9,7 @@ import { getItemRow, ITEM_COLUMNS, type ItemRow } from '../../marketplace/items/
 import type { Item, ItemChanges, ItemInput } from '../../marketplace/items/schemas.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
+import { screenItems } from '../../platform/moderation/listingScreening.ts';
 import { indexItemText, indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import { computeItemColumns, type ItemColumns } from './itemColumns.ts';
 import { assertWithinItemLimit } from './itemLimit.ts';
@@ -56,6 +57,7 @@ export function createItem(
       .returning(ITEM_COLUMNS)
       .executeTakeFirstOrThrow();
     await indexItemText(transaction, item);
+    await screenItems(transaction, store, [item], context.now);
     return toItemResponse(context, item, store);
   });
 }
@@ -73,6 +75,7 @@ export function updateItem(context: MemberContext, itemId: string, changes: Item
       .returning(ITEM_COLUMNS)
       .executeTakeFirstOrThrow();
     await indexItemText(transaction, updatedItem);
+    await screenItems(transaction, store, [updatedItem], context.now);
     return toItemResponse(context, updatedItem, store);
   });
 }

@@ -5,6 +5,7 @@ import type { StoreSource } from '../../../database/tables.js';
 import { assertPublishable } from '../../marketplace/stores/publishRequirements.ts';
 import type { StoreChanges, StoreInput } from '../../marketplace/stores/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
+import { screenStores } from '../../platform/moderation/listingScreening.ts';
 import { indexStores } from '../../platform/textSearch/textIndex.ts';
 import { computeFactSources, getActorSource } from './factSources.ts';
 import { computeStoreColumns } from './storeColumns.ts';
@@ -39,6 +40,7 @@ export async function insertUnclaimedStores(
   }));
   rows.forEach(assertPublishable);
   await transaction.insertInto('stores').values(rows).execute();
+  await screenStores(transaction, null, rows, now);
 
   const storeIds = stores.map(store => store.id);
   await indexStores(transaction, storeIds);
@@ -55,7 +57,11 @@ export async function updateUnclaimedStores(
   }
   for (const { store, changes } of updates) {
     const factSources = computeFactSources(changes, getActorSource(context.actor, store), store);
-    await writeStoreColumns(transaction, context, store, { ...computeStoreColumns(changes, store), ...factSources });
+    const updatedStore = await writeStoreColumns(transaction, context, store, {
+      ...computeStoreColumns(changes, store),
+      ...factSources,
+    });
+    await screenStores(transaction, null, [updatedStore], context.now);
   }
 
   const storeIds = updates.map(({ store }) => store.id);

@@ -8,6 +8,7 @@ import { assertPublishable } from '../../marketplace/stores/publishRequirements.
 import type { StoreChanges, StoreInput } from '../../marketplace/stores/schemas.ts';
 import { type StoreRow, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
+import { screenStores } from '../../platform/moderation/listingScreening.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import { announceRunningOffers } from '../offerManagement/offerAnnouncements.ts';
 import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
@@ -58,6 +59,7 @@ export async function insertStore(
     .returning(STORE_COLUMNS)
     .executeTakeFirstOrThrow();
   await indexStoreText(transaction, store.id);
+  await screenStores(transaction, store.ownerId, [store], now);
   return store;
 }
 
@@ -100,5 +102,6 @@ export async function applyStoreChanges(
   }
   await moveOffersToTimeZone(transaction, store, updatedStore.timeZone, context.now);
   await indexStoreText(transaction, store.id);
+  await screenStores(transaction, store.ownerId, [updatedStore], context.now);
   return updatedStore;
 }

@@ -1,10 +1,16 @@
-import type { Insertable } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import type { Reports } from '../../../database/tables.js';
 import { getTargetContent, type ModerationTarget } from './targets.ts';
 
-const ERASED_EVIDENCE = { targetTitle: null, targetText: null, targetStars: null };
+const ERASED_EVIDENCE = {
+  targetTitle: null,
+  targetText: null,
+  targetStars: null,
+  // An automatic report's note quotes the target.
+  note: sql<string>`CASE WHEN is_automatic THEN '' ELSE note END`,
+};
 
 /** The columns of a new report that name `target` and copy its present content. */
 export async function readEvidence(

@@ -15,8 +15,8 @@ import {
   type NewsInput,
   newsInputSchema,
 } from './schemas.ts';
-import { buildVideoUrl } from './youTubeUrls.ts';
 import { toTargetArea, toTargetingColumns } from './targeting.ts';
+import { buildVideoUrl } from './youTubeUrls.ts';
 
 export const newsContent: ContentType<Selectable<NewsPosts>, AdminNewsQuery, NewsInput, AdminNewsPost> = {
   entityName: 'NewsPost',

@@ -43,11 +43,9 @@ const startTimeSchema = timestampInputSchema.nullish().meta({ description: 'The 
 
 const targetingInputSchema = z.object({
   advertiser: createTextSchema({ maxLength: 40 }).nullish(),
-  areaCenter: createParsedTextSchema(parseCoordinates, 'coordinates_invalid')
-    .nullish()
-    .meta({
-      description: 'A decimal pair or a map URL. Without it and `areaRadiusKm`, the entry is shown everywhere.',
-    }),
+  areaCenter: createParsedTextSchema(parseCoordinates, 'coordinates_invalid').nullish().meta({
+    description: 'A decimal pair or a map URL. Without it and `areaRadiusKm`, the entry is shown everywhere.',
+  }),
   areaRadiusKm: z.int().min(1).max(2000).nullish(),
 });
 

@@ -68,8 +68,6 @@ describe("a post's notification", () => {
 
     await postContent(await createAdmin(), 'news', { title: 'Parcels', advertiser: 'Sununu' });
 
-    expect(await receiveNotifications(member)).toMatchObject([
-      { body: 'Sponsored by \u2068Sununu\u2069: \u2068Parcels\u2069' },
-    ]);
+    expect(await receiveNotifications(member)).toMatchObject([{ body: 'Sponsored by Sununu: Parcels' }]);
   });
 });

@@ -5,6 +5,7 @@ import type { RequestContext } from '../../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
 import { buildCoverUrls } from '../../../platform/media/mediaUrls.ts';
 import { buildSearchCondition, findId } from '../listSearch.ts';
+import { HAS_PENDING_TEXT } from './approvals.ts';
 import type { AdminRating, AdminRatingQuery, AdminStore, AdminStoreQuery } from './schemas.ts';
 
 const STORE_SEARCH_COLUMNS = {
@@ -70,7 +71,9 @@ export function listRatings(
       'replyStatus',
       'replyHiddenReason',
     ]);
-  if (status) {
+  if (status === 'pending') {
+    query = query.where(HAS_PENDING_TEXT);
+  } else if (status) {
     query = query.where('ratings.status', '=', status);
   }
   if (q) {

@@ -2,6 +2,7 @@ import { createPageSchema } from '../../../../http/pagination.ts';
 import { defineRoute, type Route } from '../../../../http/route.ts';
 import { idParamsSchema } from '../../../../input/queryParameters.ts';
 import { answerAppeal, listAppeals } from './appealQueue.ts';
+import { approveText } from './approvals.ts';
 import { moderateContent } from './decisions.ts';
 import { listRatings, listStores } from './moderationLists.ts';
 import { closeReport, listReports } from './reportQueue.ts';
@@ -15,6 +16,7 @@ import {
   adminStoreQuerySchema,
   adminStoreSchema,
   appealAnswerSchema,
+  approvalInputSchema,
   hidingInputSchema,
 } from './schemas.ts';
 import type { HideableType } from './visibilityWrites.ts';
@@ -45,6 +47,20 @@ function defineVisibilityRoutes(targetType: HideableType, operationSuffix: strin
         moderateContent(context, { targetType, targetId: params.id }, { action: 'restore', reason: null }),
     }),
   ];
+}
+
+function defineApprovalRoute(targetType: 'rating' | 'reply', operationId: string, collectionName: string): Route {
+  return defineRoute({
+    operationId,
+    summary: `Publish a pending ${targetType}`,
+    method: 'post',
+    path: `/admin/api/${collectionName}/:id/approve`,
+    access: 'admin',
+    params: idParamsSchema,
+    body: approvalInputSchema,
+    response: { status: 204 },
+    handleRequest: (context, { params, body }) => approveText(context, { targetType, targetId: params.id }, body.text),
+  });
 }
 
 export const moderationRoutes = [
@@ -103,6 +119,8 @@ export const moderationRoutes = [
   ...defineVisibilityRoutes('offer', 'Offer', 'offers'),
   ...defineVisibilityRoutes('rating', 'Rating', 'ratings'),
   ...defineVisibilityRoutes('reply', 'Reply', 'replies'),
+  defineApprovalRoute('rating', 'approveRating', 'ratings'),
+  defineApprovalRoute('reply', 'approveReply', 'replies'),
   defineRoute({
     operationId: 'listAdminAppeals',
     summary: 'List the open or the answered appeals, newest first',

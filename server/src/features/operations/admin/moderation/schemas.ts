@@ -14,6 +14,10 @@ export const hidingInputSchema = z.object({
   reason: createTextSchema({ minLength: 2, maxLength: 300, isMultiline: true }),
 });
 
+export const approvalInputSchema = z.object({
+  text: z.string().meta({ description: 'The text as it was read. The approval is refused if it has changed.' }),
+});
+
 export const adminStoreQuerySchema = searchQuerySchema.extend({ status: storeSchema.shape.status.optional() });
 export const adminRatingQuerySchema = searchQuerySchema.extend({ status: ratingSchema.shape.status.optional() });
 export const adminReportQuerySchema = newestFirstQuerySchema.extend({

@@ -1,0 +1,92 @@
+import type { Database } from '../../../database/connection.ts';
+import { raiseReport } from './automaticReports.ts';
+import { screenText } from './textScreening.ts';
+
+/** For one author and target type, so that an import of thousands of rows cannot fill the queue. */
+const MAX_OPEN_REPORT_COUNT = 5;
+
+interface ReportScope {
+  targetType: 'store' | 'item';
+  /** Null for the listings of unclaimed stores. */
+  authorId: string | null;
+}
+
+type OptionalText = string | null | undefined;
+
+interface ListingText {
+  id: string;
+  storeId: string;
+  texts: OptionalText[];
+}
+
+async function countOpenReports(transaction: Database, { targetType, authorId }: ReportScope): Promise<number> {
+  const reports = await transaction
+    .selectFrom('reports')
+    .select('id')
+    .where('resolvedAt', 'is', null)
+    .where('reason', 'in', ['link', 'listed_word'])
+    .where('targetType', '=', targetType)
+    .where('authorId', authorId === null ? 'is' : '=', authorId)
+    .limit(MAX_OPEN_REPORT_COUNT)
+    .execute();
+  return reports.length;
+}
+
+/** The same matches in a listing are reported once, so a dismissed report does not return with each edit. */
+async function screenListings(
+  transaction: Database,
+  scope: ReportScope,
+  listings: ListingText[],
+  now: Date,
+): Promise<void> {
+  const reports = listings.flatMap(({ id: targetId, texts }) =>
+    screenText(texts.join('\n')).map(({ reason, matches }) => ({ targetId, reason, note: matches.join(', ') })),
+  );
+  if (reports.length === 0) {
+    return;
+  }
+
+  const earlierReports = await transaction
+    .selectFrom('reports')
+    .select(['targetId', 'note'])
+    .where('storeId', 'in', [...new Set(listings.map(listing => listing.storeId))])
+    .where('isAutomatic', '=', true)
+    .execute();
+  const newReports = reports.filter(
+    ({ targetId, note }) => !earlierReports.some(earlier => earlier.targetId === targetId && earlier.note === note),
+  );
+  const availableCount = MAX_OPEN_REPORT_COUNT - (await countOpenReports(transaction, scope));
+  for (const report of newReports.slice(0, availableCount)) {
+    await raiseReport(transaction, { ...report, targetType: scope.targetType }, now);
+  }
+}
+
+/** Reports links and listed words in `stores`. Call it after the write that stores them. */
+export function screenStores(
+  transaction: Database,
+  authorId: string | null,
+  stores: { id: string; name: string; specialty?: OptionalText; description?: OptionalText; address?: OptionalText }[],
+  now: Date,
+): Promise<void> {
+  const listings = stores.map(({ id, name, specialty, description, address }) => ({
+    id,
+    storeId: id,
+    texts: [name, specialty, description, address],
+  }));
+  return screenListings(transaction, { targetType: 'store', authorId }, listings, now);
+}
+
+/** Like screenStores, for the `items` of `store`. */
+export function screenItems(
+  transaction: Database,
+  store: { id: string; ownerId: string | null },
+  items: { id: string; title: string; section?: OptionalText; description?: OptionalText }[],
+  now: Date,
+): Promise<void> {
+  const listings = items.map(({ id, title, section, description }) => ({
+    id,
+    storeId: store.id,
+    texts: [title, section, description],
+  }));
+  return screenListings(transaction, { targetType: 'item', authorId: store.ownerId }, listings, now);
+}

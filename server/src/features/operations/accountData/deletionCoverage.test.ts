@@ -6,6 +6,7 @@ import { computeSha256 } from '../../../hashing.ts';
 
 /** A new table or user reference fails a test below until createActiveMember writes to it or it is listed here. */
 const TABLES_WITHOUT_MEMBER_DATA = [
+  'banner_daily_counts',
   'banners',
   'distinct_stores',
   'import_files',

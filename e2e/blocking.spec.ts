@@ -36,7 +36,7 @@ test('a member unblocks an author in Account', async ({ page }) => {
 
   await getButton(page, 'Back').click();
   await openTab(page, 'Account');
-  await getButton(page, 'Blocked users').click();
+  await getButton(page, 'Blocked people and stores').click();
   await getButton(page, 'Unblock').click();
 
   await expect(page.getByText('You have not blocked anyone')).toBeVisible();

@@ -70,6 +70,7 @@ const SHARED_OPERATION_IDS = [
   'recordBannerEvent',
   'submitReport',
   'blockRatingAuthor',
+  'blockStore',
   'getLandmark',
   'getPublishedPost',
 ];

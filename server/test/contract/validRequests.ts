@@ -113,6 +113,7 @@ const OVERRIDES = {
   },
   hideReply: createReply,
   restoreReply: createReply,
+  blockStore: ({ other }) => ({ id: other.store.id }),
   claimOffer: ({ other }) => ({ id: other.offer.id }),
   recordVisit: ({ other }) => ({ id: other.store.id }),
   submitRating: ({ other }) => ({ targetId: other.store.id }),

@@ -6,7 +6,7 @@ import { createClaim, createOffer, createStoreWithOffer } from './offers.ts';
 import { createPromotion } from './promotions.ts';
 import { createRating } from './ratings.ts';
 import { postOwnershipRequest } from './storeRequests.ts';
-import { createPublishedStore } from './stores.ts';
+import { createPublishedStore, createUnclaimedStore } from './stores.ts';
 import { receiveMailedCode, signUpUser } from './users.ts';
 import { createVisit } from './visits.ts';
 import { createDevReceipt, postReceipt } from './wallet.ts';
@@ -26,6 +26,7 @@ export const TYPED_VALUES = {
   review: 'Zaynab came with her sons',
   reply: 'Zaynab thanks you',
   appeal: 'I really ate there',
+  hiddenStoreName: 'Bargain Phones',
   reportNote: 'Zaynab saw it closed',
   feedback: 'Zaynab wants a wish list',
 };
@@ -93,17 +94,26 @@ async function addAppeal(member, { id: ratingId }) {
   await postAdminAction(admin, 'ratings', ratingId, 'restore').expect(204);
 }
 
+async function addHiddenListing(member) {
+  const store = await createPublishedStore(member, { name: TYPED_VALUES.hiddenStoreName });
+  await postAdminAction(await createAdmin(), 'stores', store.id, 'hide').expect(204);
+  await member.api.delete(`/stores/${store.id}`).expect(204);
+}
+
 /** Creates a member who has used every feature, and a `customer` who has rated that member's store. */
 export async function createActiveMember() {
   const member = await createVerifiedAccount();
   const { author: customer, id: receivedRatingId } = await addOwnerActivity(member);
   const ownRating = await addCustomerActivity(member);
   await addAppeal(member, ownRating);
+  await addHiddenListing(member);
   // Before the blocks, which would suppress the notifications.
   await runQueuedJobs();
 
   await member.api.post('/me/blocks').send({ ratingId: receivedRatingId }).expect(204);
   await customer.api.post('/me/blocks').send({ ratingId: ownRating.id }).expect(204);
+  const blockedStore = await createUnclaimedStore();
+  await member.api.put(`/stores/${blockedStore.id}/block`).expect(204);
   // Leaves a job for the member in the queue.
   await member.api.post('/auth/forgot').send({ email: member.email }).expect(204);
   return { member, customer };

@@ -40,7 +40,9 @@ describe('AccountScreen for a visitor', () => {
   it('omits the settings that need an account', async () => {
     await renderScreen(AccountScreen);
 
-    expect(screen.queryByText(/Wallet|Notifications|Blocked users|Export my data|Delete account/)).toBeNull();
+    expect(
+      screen.queryByText(/Wallet|Notifications|Blocked people and stores|Export my data|Delete account/),
+    ).toBeNull();
   });
 
   it('applies the chosen theme at once', async () => {
@@ -72,7 +74,7 @@ describe('AccountScreen for a member', () => {
 
   it.each([
     [/Wallet/, 'Wallet'],
-    ['Blocked users', 'BlockedUsers'],
+    ['Blocked people and stores', 'BlockedUsers'],
     ['Delete account', 'DeleteAccount'],
   ])('leads from %s to %s', async (buttonName, expectedRouteName) => {
     const { onNavigate } = await renderForMember();

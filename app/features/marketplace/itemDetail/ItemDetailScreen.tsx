@@ -12,6 +12,7 @@ import { ShareButton } from '../../../ui/ShareButton';
 import { spacing } from '../../../ui/theme';
 import { GalleryQueryView } from '../../common/gallery/GalleryQueryView';
 import { GalleryScreen } from '../../common/gallery/GalleryScreen';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import type { RatedListing } from '../ratings/ratedListing';
@@ -56,10 +57,11 @@ function ItemDetail({ item }: { item: Schemas['ItemDetail'] }): ReactElement {
       category={item.store.category ?? 'other'}
       heading={<ItemPriceCard item={item} />}
       isHeadingCard
-      renderActions={item.store.status === 'published' ? renderShareButton : undefined}
+      renderActions={item.store.status === 'published' && !item.hiddenReason ? renderShareButton : undefined}
       footer={canEdit ? editButton : hasContact && <ContactBar store={item.store} itemTitle={item.title} />}
     >
       <View style={styles.details}>
+        <HiddenNotice subjectType="item" subject={item} title={item.title} />
         <ListingDescription description={item.description} />
         <StoreOfferTeaser storeId={item.storeId} itemId={item.id} />
         <ItemStoreCard store={item.store} />

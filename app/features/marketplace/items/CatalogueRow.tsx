@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
+import { Badge } from '../../../ui/Badge';
 import { useIsTextLarge } from '../../../ui/fontScale';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
@@ -24,6 +26,7 @@ interface CatalogueRowProps {
 
 /** A compact row of a store's items, for customers and for the owner. */
 export function CatalogueRow({ item, badge, facts, trailing, controls, onPress }: CatalogueRowProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
 
@@ -36,6 +39,7 @@ export function CatalogueRow({ item, badge, facts, trailing, controls, onPress }
               {item.title}
             </Text>
             {item.isPromoted && <PromotedBadge />}
+            {item.hiddenReason && <Badge label={t('moderation.hidden')} tone="error" icon="eye-off-outline" />}
             {badge}
           </View>
           {facts}

@@ -11,6 +11,7 @@ import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { Avatar } from '../../../ui/Avatar';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { IconTile } from '../../../ui/IconTile';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
@@ -34,7 +35,7 @@ export function BlockedUserRow({ block }: { block: Schemas['Block'] }): ReactEle
 
   return (
     <Card style={styles.row}>
-      <Avatar name={block.displayName} />
+      {block.storeId ? <IconTile icon="storefront-outline" /> : <Avatar name={block.displayName} />}
       <View accessible style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
         <Text variant="label" numberOfLines={2}>
           {block.displayName}

@@ -15,6 +15,7 @@ import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { useRefreshControl } from '../../../ui/states/useRefreshControl';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
+import { HiddenNotice } from '../moderation/HiddenNotice';
 import { ReportLink } from '../moderation/ReportLink';
 import { BrowseOffersButton } from './BrowseOffersButton';
 import { OfferCover } from './OfferCover';
@@ -53,7 +54,8 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
   const offerQuery = useApiQuery('/offers/{id}', { path: { id: route.params.offerId } });
   const refreshControl = useRefreshControl(offerQuery.refetch);
   const visibleOffer = getVisibleData(offerQuery);
-  const isPublic = visibleOffer?.store.status === 'published' && visibleOffer.state !== 'scheduled';
+  const isPublic =
+    visibleOffer?.store.status === 'published' && visibleOffer.state !== 'scheduled' && !visibleOffer.isHidden;
 
   return (
     <Screen
@@ -69,6 +71,10 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
               <Text role="heading" variant="headline">
                 {offer.title}
               </Text>
+              <HiddenNotice subjectType="offer" subject={offer} title={offer.title} />
+              {offer.isHidden && !offer.hiddenReason && (
+                <Notice icon="eye-off-outline" message={t('moderation.hiddenWithItem')} />
+              )}
               <OfferLinks offer={offer} />
               <OfferTerms offer={offer} />
               {offer.store.allowedActions.includes('claim') && <ReportLink targetType="offer" targetId={offer.id} />}

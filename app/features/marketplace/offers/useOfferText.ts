@@ -59,6 +59,9 @@ export function useOfferText(): OfferText {
     const endDate = formatShortDate(offer.endDate);
     const daysLeft = differenceInCalendarDays(parseISO(offer.endDate), getStoreDate(offer.localDay));
 
+    if (offer.isHidden) {
+      return { label: t('moderation.hidden'), icon: 'eye-off-outline', isUrgent: true };
+    }
     if (Date.parse(offer.endsAt) <= Date.now()) {
       return { label: t('offers.endedOn', { date: endDate }), icon: 'clock-outline' };
     }

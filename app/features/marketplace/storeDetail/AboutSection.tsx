@@ -8,6 +8,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { spacing } from '../../../ui/theme';
 import { ItemCard } from '../items/ItemCard';
+import { BlockStoreLink } from '../moderation/BlockStoreLink';
 import { ReportLink } from '../moderation/ReportLink';
 import { StoreOfferTeaser } from '../offers/StoreOfferTeaser';
 import { ListingDescription } from '../stores/ListingDescription';
@@ -66,13 +67,19 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
       )}
       {store.allowedActions.includes('requestOwnership') && <OwnershipCard store={store} />}
       <ListingFooter store={store} />
-      {!canEdit && <ReportLink targetType="store" targetId={store.id} />}
+      {!canEdit && (
+        <View style={styles.moderationLinks}>
+          <ReportLink targetType="store" targetId={store.id} />
+          {store.allowedActions.includes('block') && <BlockStoreLink store={store} />}
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
+  moderationLinks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg },
   items: { gap: spacing.xs },
 });

@@ -219,3 +219,16 @@ describe('StoreDetailScreen visits', () => {
     expect(listVisitKinds()).toEqual(['view', expectedKind]);
   });
 });
+
+describe('StoreDetailScreen moderation', () => {
+  it('blocks the store after a confirmation', async () => {
+    mockStore();
+    mockApi.onPut('/stores/store-1/block').reply(204);
+    await renderStore({ user: buildUser() });
+
+    await pressControl('Block this store');
+    await pressControl('Block');
+
+    expect(mockApi.history.put).toMatchObject([{ url: '/stores/store-1/block' }]);
+  });
+});

@@ -104,6 +104,7 @@ async function findPromotionDelivery(
     .where('promotions.id', '=', promotionId)
     .where('promotions.endsAt', '>', now)
     .where('stores.status', '=', 'published')
+    .where('items.hiddenReason', 'is', null)
     .where(isLastPromotion)
     .executeTakeFirst();
   return (

@@ -1,5 +1,6 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
+import { IS_OFFER_HIDDEN } from '../../marketplace/offers/offerActivity.ts';
 import type { Language } from '../../platform/users/schemas.ts';
 import { MODERATION_KIND_DEFINITIONS } from './moderationKinds.ts';
 import { SUGGESTION_KIND_DEFINITIONS } from './suggestionKinds.ts';
@@ -46,6 +47,10 @@ function composePostBody({ postTitle, postAdvertiser }: TextSource): Translation
     : postTitle;
 }
 
+const IS_STORE_BLOCKED = sql`EXISTS (
+  SELECT FROM blocks WHERE blocker_id = notifications.user_id AND blocked_store_id = notifications.store_id
+)`;
+
 const KIND_DEFINITIONS = {
   review: {
     composeTitle: (listing, actor) => ({
@@ -70,12 +75,14 @@ const KIND_DEFINITIONS = {
     }),
     composeBody: source => source.replyText,
     buildVisibleCondition: () =>
-      sql`ratings.reply_text IS NOT NULL AND ratings.reply_status = 'visible' AND stores.status = 'published'`,
+      sql`ratings.reply_text IS NOT NULL AND ratings.reply_status = 'visible'
+      AND stores.status = 'published' AND items.hidden_reason IS NULL AND NOT ${IS_STORE_BLOCKED}`,
   },
   offer: {
     composeTitle: listing => ({ en: `New offer at ${listing}`, ar: `عرض جديد من «${listing}»` }),
     composeBody: source => source.offerTitle,
-    buildVisibleCondition: () => sql`stores.status = 'published'`,
+    buildVisibleCondition: () =>
+      sql`stores.status = 'published' AND NOT ${IS_OFFER_HIDDEN} AND NOT ${IS_STORE_BLOCKED}`,
   },
   claim_cancelled: {
     composeTitle: () => ({ en: 'Your voucher was cancelled', ar: 'أُلغيت قسيمتك' }),

@@ -70,7 +70,7 @@ function buildIndexCondition(criteria: ItemCriteria, priceLimits?: PriceLimits):
 /** Holds for the available matches in the radius. With `priceLimits`, it omits most of those above them. */
 export function buildItemCondition(criteria: ItemCriteria, priceLimits?: PriceLimits): Expression<SqlBool> {
   return combineConditions([
-    sql`is_available`,
+    sql`is_available AND items.hidden_reason IS NULL`,
     buildIndexCondition(criteria, priceLimits),
     sql`${buildChord('items.storePosition', criteria)} <= ${convertKmToChord(criteria.radius)}`,
     criteria.excludedStoreId && sql`store_id <> ${criteria.excludedStoreId}`,

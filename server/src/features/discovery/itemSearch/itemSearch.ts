@@ -1,9 +1,9 @@
 import type { RequestContext } from '../../../http/context.ts';
 import type { Page } from '../../../http/pagination.ts';
 import { toItemResponse } from '../../marketplace/items/itemResponse.ts';
-import { getItemRow, ITEM_COLUMNS } from '../../marketplace/items/itemRows.ts';
+import { getVisibleItem, ITEM_COLUMNS } from '../../marketplace/items/itemRows.ts';
 import { computeOpenStatus } from '../../marketplace/stores/openStatus.ts';
-import { getVisibleStore, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
+import { STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { listProductKeys } from '../../platform/textSearch/analyzer/productKeys.ts';
 import { matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
 import { convertChordToKm } from '../storeSearch/distance.ts';
@@ -49,8 +49,7 @@ export async function searchSameProduct(
   search: SameProductSearch,
 ): Promise<Page<NearbyItem>> {
   const { database, actor, now } = context;
-  const item = await getItemRow(database, itemId);
-  const store = await getVisibleStore(database, item.storeId, actor);
+  const { item, store } = await getVisibleItem(database, itemId, actor);
 
   const page = await rankMatchingItems(database, {
     ...search,

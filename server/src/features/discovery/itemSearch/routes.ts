@@ -1,6 +1,7 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
+import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
 import { searchItems, searchSameProduct } from './itemSearch.ts';
 import { itemSearchSchema, nearbyItemSchema, sameProductSearchSchema } from './schemas.ts';
 
@@ -13,7 +14,7 @@ export const itemSearchRoutes = [
     access: 'public',
     query: itemSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyItemSchema) },
-    handleRequest: (context, { query }) => searchItems(context, query),
+    handleRequest: async (context, { query }) => searchItems(context, await excludeBlockedStores(context, query)),
   }),
   defineRoute({
     operationId: 'searchSameProduct',
@@ -25,6 +26,7 @@ export const itemSearchRoutes = [
     params: idParamsSchema,
     query: sameProductSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyItemSchema) },
-    handleRequest: (context, { params, query }) => searchSameProduct(context, params.id, query),
+    handleRequest: async (context, { params, query }) =>
+      searchSameProduct(context, params.id, await excludeBlockedStores(context, query)),
   }),
 ];

@@ -1,4 +1,5 @@
 import { defineRoute } from '../../../http/route.ts';
+import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
 import { hasOpenStreetMapStore } from './mapCredit.ts';
 import { listMapMarkers } from './mapMarkers.ts';
 import { mapSearchSchema, mapMarkersSchema } from './schemas.ts';
@@ -13,7 +14,7 @@ export const mapRoutes = [
     query: mapSearchSchema,
     response: { status: 200, schema: mapMarkersSchema },
     handleRequest: async (context, { query }) => ({
-      ...(await listMapMarkers(context, query)),
+      ...(await listMapMarkers(context, await excludeBlockedStores(context, query))),
       hasOpenStreetMapData: await hasOpenStreetMapStore(context.database, query),
     }),
   }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '../../../input/coordinates.ts';
 import { createQueryNumberSchema } from '../../../input/queryParameters.ts';
+import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
 import { storeFiltersSchema, storeSummarySchema } from '../storeSearch/schemas.ts';
 
 export const boundsSchema = z
@@ -53,5 +54,5 @@ export const mapMarkersSchema = z.object({
     .meta({ description: 'A store within `radius` is from OpenStreetMap, so the map must show its credit.' }),
 });
 
-export type MapSearch = z.infer<typeof mapSearchSchema>;
+export type MapSearch = z.infer<typeof mapSearchSchema> & BlockedStoreFilter;
 export type MapMarker = z.infer<typeof mapMarkerSchema>;

@@ -29,6 +29,7 @@ function findNearestOffers({ database, now }: RequestContext, search: OfferSearc
   ]);
   const matchesOtherColumns = combineConditions([
     buildActiveOfferCondition(now),
+    search.blockedStoreIds && sql`offers.store_id <> ALL (${search.blockedStoreIds})`,
     discountType === 'reduced' && eb('discountType', 'in', REDUCED_TYPES),
     cursor && sql<SqlBool>`(${chord}, ends_at, id) > (${cursor.chord}, ${cursor.endsAt}, ${cursor.id})`,
   ]);

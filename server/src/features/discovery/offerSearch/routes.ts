@@ -1,5 +1,6 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
+import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
 import { searchOffers } from './offerSearch.ts';
 import { offerSearchSchema, nearbyOfferSchema } from './schemas.ts';
 
@@ -12,6 +13,6 @@ export const offerSearchRoutes = [
     access: 'public',
     query: offerSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyOfferSchema) },
-    handleRequest: (context, { query }) => searchOffers(context, query),
+    handleRequest: async (context, { query }) => searchOffers(context, await excludeBlockedStores(context, query)),
   }),
 ];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { pageLimitSchema, createCursorSchema } from '../../../http/pagination.ts';
 import { timestampInputSchema } from '../../../input/timestamps.ts';
+import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
 import { discountTypeSchema, offerSchema } from '../../marketplace/offers/schemas.ts';
 import { categorySchema } from '../../marketplace/stores/schemas.ts';
 import { searchAreaSchema } from '../storeSearch/schemas.ts';
@@ -18,5 +19,5 @@ export const offerSearchSchema = searchAreaSchema.extend({
 
 export const nearbyOfferSchema = offerSchema.extend({ distanceKm: z.number() }).meta({ id: 'NearbyOffer' });
 
-export type OfferSearch = z.infer<typeof offerSearchSchema>;
+export type OfferSearch = z.infer<typeof offerSearchSchema> & BlockedStoreFilter;
 export type NearbyOffer = z.infer<typeof nearbyOfferSchema>;

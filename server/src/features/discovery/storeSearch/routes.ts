@@ -1,5 +1,6 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
+import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
 import { findNearestMatch } from './nearestMatch.ts';
 import {
   nearbyStoreSchema,
@@ -19,7 +20,7 @@ export const storeSearchRoutes = [
     access: 'public',
     query: storeSearchSchema,
     response: { status: 200, schema: storePageSchema },
-    handleRequest: (context, { query }) => searchStores(context, query),
+    handleRequest: async (context, { query }) => searchStores(context, await excludeBlockedStores(context, query)),
   }),
   defineRoute({
     operationId: 'searchServiceAreaStores',
@@ -29,7 +30,8 @@ export const storeSearchRoutes = [
     access: 'public',
     query: storeSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyStoreSchema) },
-    handleRequest: (context, { query }) => searchServiceAreaStores(context, query),
+    handleRequest: async (context, { query }) =>
+      searchServiceAreaStores(context, await excludeBlockedStores(context, query)),
   }),
   defineRoute({
     operationId: 'findNearestStore',
@@ -40,6 +42,6 @@ export const storeSearchRoutes = [
     access: 'public',
     query: nearestMatchQuerySchema,
     response: { status: 200, schema: nearestMatchSchema },
-    handleRequest: (context, { query }) => findNearestMatch(context, query),
+    handleRequest: async (context, { query }) => findNearestMatch(context, await excludeBlockedStores(context, query)),
   }),
 ];

@@ -1,6 +1,7 @@
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { DB } from '../../../database/tables.js';
+import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
 import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
 import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
 import type { ProductQuery } from '../../platform/textSearch/productQueries.ts';
@@ -11,7 +12,7 @@ import { buildOpeningTimeCondition, type OpeningTime } from './openingTimes.ts';
 import type { StoreFilters, Tier } from './schemas.ts';
 
 /** The filters of a request, with its text resolved at one match level. */
-export interface SearchCriteria extends Omit<StoreFilters, 'q'> {
+export interface SearchCriteria extends Omit<StoreFilters, 'q'>, BlockedStoreFilter {
   tsquery?: string;
   products?: ProductQuery[];
   openingTimes?: OpeningTime[];
@@ -57,6 +58,7 @@ export function buildRowFilterCondition(criteria: SearchCriteria): Expression<Sq
     openAt && buildOpenCondition(openAt),
     ...openingTimes.map(openingTime => buildOpeningTimeCondition(openingTime, now)),
     ...buildFlagConditions(criteria, now),
+    criteria.blockedStoreIds && sql`stores.id <> ALL (${criteria.blockedStoreIds})`,
     buildProductCondition(products),
   ]);
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { getRating } from '../ratings/ratingQueries.ts';
+import { getStoreForAction } from '../stores/storeRows.ts';
 
 export async function blockRatingAuthor(context: MemberContext, ratingId: string): Promise<void> {
   const { database, user, now } = context;
@@ -14,6 +15,19 @@ export async function blockRatingAuthor(context: MemberContext, ratingId: string
     .values({ blockerId: user.id, blockedId: authorId, createdAt: now })
     .onConflict(conflict => conflict.doNothing())
     .execute();
+}
+
+export async function blockStore({ database, user, actor, now }: MemberContext, storeId: string): Promise<void> {
+  const store = await getStoreForAction(database, storeId, actor, 'block');
+
+  await database.transaction().execute(async transaction => {
+    await transaction
+      .insertInto('blocks')
+      .values({ blockerId: user.id, blockedStoreId: storeId, storeName: store.name, createdAt: now })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+    await transaction.deleteFrom('favorites').where('userId', '=', user.id).where('storeId', '=', storeId).execute();
+  });
 }
 
 export async function removeBlock({ database, user }: MemberContext, blockId: string): Promise<void> {

@@ -32,6 +32,8 @@ const DELETED_OFFER_FIELDS = {
   item: null,
   coverUrl: null,
   state: 'ended',
+  isHidden: false,
+  hiddenReason: null,
   maxClaims: null,
   claimCount: 1,
 } satisfies Partial<Offer>;
@@ -42,7 +44,8 @@ export function toClaimedOffer(context: RequestContext, claim: ClaimRow, current
   const store = claim.store
     ? toOfferStore(context, claim.store)
     : { ...DELETED_STORE_FIELDS, id: storeId, timeZone: claim.timeZone };
-  const offer = currentOffer ?? {
+  const visibleOffer = currentOffer?.isHidden ? undefined : currentOffer;
+  const offer = visibleOffer ?? {
     ...DELETED_OFFER_FIELDS,
     id: offerId,
     storeId,
@@ -50,7 +53,7 @@ export function toClaimedOffer(context: RequestContext, claim: ClaimRow, current
     localDay: computeLocalDay(context.now, store.timeZone),
     claimId: claim.id,
     isClaimRedeemed: claim.status === 'redeemed',
-    isClaimOpen: false,
+    isClaimOpen: claim.status === 'active',
     createdAt: claim.createdAt,
   };
 

@@ -1,8 +1,10 @@
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
+import type { Actor } from '../../../actor.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
-import { getVisibleStore } from '../stores/storeRows.ts';
+import { isActionAllowed } from '../stores/storeAccess.ts';
+import { getVisibleStore, type StoreRow } from '../stores/storeRows.ts';
 import { buildCatalogueSearch } from './catalogueSearch.ts';
 import { toItemResponse } from './itemResponse.ts';
 import { ITEM_COLUMNS } from './itemRows.ts';
@@ -24,6 +26,10 @@ const SORT_KEYS: Record<NonNullable<ItemPageQuery['sort']>, SortKey> = {
   unitPrice: { group: sql`concat(unit_price IS NULL, currency, unit_price_unit)`, value: sql`coalesce(unit_price, 0)` },
 };
 
+function buildVisibleCondition(actor: Actor, store: StoreRow): RawBuilder<SqlBool> {
+  return isActionAllowed(actor, 'viewUnpublished', store) ? sql`true` : sql`hidden_reason IS NULL`;
+}
+
 export async function listStoreItems(
   context: RequestContext,
   storeId: string,
@@ -42,6 +48,7 @@ export async function listStoreItems(
     .selectFrom('items')
     .select([...ITEM_COLUMNS, sortGroup.as('sortGroup'), sortValue.as('sortValue')])
     .where('storeId', '=', storeId)
+    .where(buildVisibleCondition(context.actor, store))
     .orderBy(sql`sort_group, sort_value, title, id`)
     .limit(limit + 1);
   if (section) {
@@ -62,11 +69,12 @@ export async function listStoreItems(
 }
 
 export async function listItemSections({ database, actor }: RequestContext, storeId: string): Promise<ItemSections> {
-  await getVisibleStore(database, storeId, actor);
+  const store = await getVisibleStore(database, storeId, actor);
   const groups = await database
     .selectFrom('items')
     .select(eb => ['section', eb.fn.countAll<number>().as('itemCount')])
     .where('storeId', '=', storeId)
+    .where(buildVisibleCondition(actor, store))
     .groupBy('section')
     .orderBy('itemCount', 'desc')
     .orderBy('section')

@@ -100,6 +100,7 @@ export const itemSchema = z
     ratingCount: z.int(),
     promotedUntil: timestampSchema.nullable(),
     isPromoted: z.boolean(),
+    hiddenReason: z.string().nullable().meta({ description: 'Set for a hidden item, which only its owner gets.' }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Item' });

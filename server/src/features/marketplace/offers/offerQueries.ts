@@ -1,10 +1,10 @@
 import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, type Page } from '../../../http/pagination.ts';
-import { isActionAllowed } from '../stores/storeAccess.ts';
+import { assertContentVisible, isActionAllowed } from '../stores/storeAccess.ts';
 import { getVisibleStore } from '../stores/storeRows.ts';
 import { computeLocalDay } from './localDay.ts';
-import { buildOfferState } from './offerActivity.ts';
+import { buildOfferState, IS_OFFER_HIDDEN } from './offerActivity.ts';
 import { getOfferResponse, getOfferResponses } from './offerResponses.ts';
 import type { LocalDay, Offer, StoreOffersQuery } from './schemas.ts';
 
@@ -12,6 +12,7 @@ import type { LocalDay, Offer, StoreOffersQuery } from './schemas.ts';
 export async function getOffer(context: RequestContext, offerId: string): Promise<Offer> {
   const offer = await getOfferResponse(context, offerId);
   const store = await getVisibleStore(context.database, offer.storeId, context.actor);
+  assertContentVisible(context.actor, store, offer);
   if (offer.state === 'scheduled' && !isActionAllowed(context.actor, 'manageOffers', store)) {
     throw createNotFoundError('Offer', offerId);
   }
@@ -33,7 +34,10 @@ export async function listStoreOffers(
     .select(['id', 'createdAt'])
     .where('storeId', '=', storeId)
     .where(buildOfferState(context.now), '=', state);
-  const { data: rows, nextCursor } = await fetchNewestFirstPage(query, 'offers', pageQuery);
+  const viewerQuery = isActionAllowed(context.actor, 'viewUnpublished', store)
+    ? query
+    : query.where(eb => eb.not(IS_OFFER_HIDDEN));
+  const { data: rows, nextCursor } = await fetchNewestFirstPage(viewerQuery, 'offers', pageQuery);
   const offerIds = rows.map(row => row.id);
   const offers = await getOfferResponses(context, offerIds);
   return { data: offerIds.flatMap(offerId => offers.get(offerId) ?? []), nextCursor };

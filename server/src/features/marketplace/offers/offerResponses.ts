@@ -6,7 +6,7 @@ import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
 import { buildClaimStatus } from './claimStatus.ts';
 import { computeDiscountedPrice } from './discounts.ts';
 import { computeLocalDay } from './localDay.ts';
-import { buildOfferState } from './offerActivity.ts';
+import { buildOfferState, IS_OFFER_HIDDEN } from './offerActivity.ts';
 import { selectOfferStore, toOfferStore } from './offerStore.ts';
 import type { Offer } from './schemas.ts';
 import { formatLocalPeriod } from './storeLocalTime.ts';
@@ -22,6 +22,7 @@ export async function getOfferResponses(context: RequestContext, offerIds: strin
     .selectAll('offers')
     .select(eb => [
       buildOfferState(now).as('state'),
+      IS_OFFER_HIDDEN.as('isHidden'),
       'claims.id as claimId',
       buildClaimStatus(now).as('claimStatus'),
       selectOfferStore(eb.ref('offers.storeId')).$notNull().as('store'),

@@ -68,6 +68,8 @@ export const offerSchema = z
     currency: z.string().nullable(),
     ...coverUrlsShape,
     state: offerStateSchema,
+    isHidden: z.boolean().meta({ description: 'The offer or its item is hidden, so only its owner gets it.' }),
+    hiddenReason: z.string().nullable().meta({ description: 'Set when the offer itself is hidden.' }),
     startsAt: timestampSchema,
     endsAt: timestampSchema,
     startDate: z.iso.date().meta({ description: "The first day, in the store's time zone." }),

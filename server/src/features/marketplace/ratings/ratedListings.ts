@@ -1,7 +1,7 @@
 import type { Actor } from '../../../actor.ts';
 import type { Database } from '../../../database/connection.ts';
 import { createNotFoundError } from '../../../http/apiError.ts';
-import { type StoreAccessColumns, isStoreVisible } from '../stores/storeAccess.ts';
+import { type StoreAccessColumns, assertContentVisible, isStoreVisible } from '../stores/storeAccess.ts';
 import type { RatingTarget } from './schemas.ts';
 
 /** The totals of a store or an item, with the access columns of the store. */
@@ -9,6 +9,7 @@ interface RatedListing extends StoreAccessColumns {
   ratingAvg: number;
   ratingCount: number;
   starCounts: number[];
+  itemHiddenReason?: string | null;
 }
 
 function findListing(database: Database, { targetType, targetId }: RatingTarget): Promise<RatedListing | undefined> {
@@ -18,7 +19,7 @@ function findListing(database: Database, { targetType, targetId }: RatingTarget)
   }
   return storeQuery
     .innerJoin('items', 'items.storeId', 'stores.id')
-    .select(['items.ratingAvg', 'items.ratingCount', 'items.starCounts'])
+    .select(['items.ratingAvg', 'items.ratingCount', 'items.starCounts', 'items.hiddenReason as itemHiddenReason'])
     .where('items.id', '=', targetId)
     .executeTakeFirst();
 }
@@ -28,6 +29,7 @@ export async function getVisibleListing(database: Database, target: RatingTarget
   if (!listing || !isStoreVisible(actor, listing)) {
     throw createNotFoundError(`The ${target.targetType}`, target.targetId);
   }
+  assertContentVisible(actor, listing, { id: target.targetId, isHidden: Boolean(listing.itemHiddenReason) });
   return listing;
 }
 

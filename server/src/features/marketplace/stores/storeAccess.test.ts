@@ -10,7 +10,7 @@ import { createUser } from '../../../../test/factories/users.ts';
 import { database } from '../../../../test/testServer.ts';
 import { listAllowedActions, storeActionSchema } from './storeAccess.ts';
 
-const CUSTOMER_ACTIONS = ['rate', 'suggestEdit', 'claim', 'recordVisit', 'requestOwnership'];
+const CUSTOMER_ACTIONS = ['rate', 'block', 'suggestEdit', 'claim', 'recordVisit', 'requestOwnership'];
 const OWNER_ACTIONS = [
   'viewUnpublished',
   'edit',
@@ -52,6 +52,7 @@ const ACTION_REQUESTS = {
   readAnalytics: (api, { store }) => api.get(`/stores/${store.id}/analytics`).query({ days: 7 }),
   promote: (api, { store }) => api.get('/promotions/quote').query(buildTarget(store)),
   rate: (api, { store }) => api.post('/ratings').send({ ...buildTarget(store), stars: 5 }),
+  block: (api, { store }) => api.put(`/stores/${store.id}/block`),
   suggestEdit: (api, { store }) => api.post(`/stores/${store.id}/suggestions`).send({ kind: 'closed' }),
   claim: (api, { offer }) => api.post(`/offers/${offer.id}/claim`),
   requestOwnership: (_api, { store }, caller) => postOwnershipRequest(caller, store),

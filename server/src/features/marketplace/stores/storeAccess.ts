@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { Actor } from '../../../actor.ts';
 import type { StoreStatus } from '../../../database/tables.js';
-import { ApiError } from '../../../http/apiError.ts';
+import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
 
 /** A customer is a visitor or a member with no other role. A route's `access` decides whether it needs a sign-in. */
 type StoreRole = 'customer' | 'owner' | 'administrator' | 'import';
@@ -22,6 +22,7 @@ const ROLES_BY_ACTION = {
   readAnalytics: ['owner'],
   promote: ['owner'],
   rate: ['customer'],
+  block: ['customer'],
   suggestEdit: ['customer'],
   claim: ['customer'],
   recordVisit: ['customer'],
@@ -58,6 +59,17 @@ export function listAllowedActions(actor: Actor, store: StoreAccessColumns): Sto
 
 export function isStoreVisible(actor: Actor, store: StoreAccessColumns): boolean {
   return store.status === 'published' || isActionAllowed(actor, 'viewUnpublished', store);
+}
+
+/** For an item or an offer of `store`. One that is hidden exists only for those who see unpublished content. */
+export function assertContentVisible(
+  actor: Actor,
+  store: StoreAccessColumns,
+  content: { id: string; isHidden: boolean },
+): void {
+  if (content.isHidden && !isActionAllowed(actor, 'viewUnpublished', store)) {
+    throw createNotFoundError('The item or offer', content.id);
+  }
 }
 
 export function assertActionAllowed(actor: Actor, action: StoreAction, store: StoreAccessColumns): void {

@@ -21,6 +21,14 @@ async function exportAccess({ database, user }: MemberContext): Promise<Exported
       .select('lastUsedAt')
       .where('userId', '=', user.id)
       .execute(),
+    blockedStores: streamRows(
+      database
+        .selectFrom('blocks')
+        .select(['storeName', 'createdAt'])
+        .where('blockerId', '=', user.id)
+        .where('blockedStoreId', 'is not', null),
+      'blocks',
+    ),
     blockedUsers: streamRows(
       database
         .selectFrom('blocks')
@@ -121,6 +129,10 @@ function exportMessages({ database, user }: MemberContext): ExportedRecords {
         ])
         .where('reporterId', '=', user.id),
       'reports',
+    ),
+    hiddenStores: streamRows(
+      database.selectFrom('hiddenListings').select(['name', 'createdAt']).where('ownerId', '=', user.id),
+      'hiddenListings',
     ),
     appeals: streamRows(
       database

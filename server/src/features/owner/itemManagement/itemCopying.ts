@@ -23,6 +23,7 @@ const COPIED_COLUMNS = [
   'sizeAmount',
   'sizeUnit',
   'photoIds',
+  'hiddenReason',
   'createdAt',
 ] as const;
 

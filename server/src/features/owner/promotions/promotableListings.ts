@@ -22,6 +22,9 @@ export async function getPromotableListing(
   if (store.status !== 'published') {
     throw new ApiError('listing_not_published', `Store ${store.id} has the status ${store.status}`);
   }
+  if (item?.hiddenReason) {
+    throw new ApiError('content_hidden', `Item ${item.id} is hidden`);
+  }
   return { store, item };
 }
 

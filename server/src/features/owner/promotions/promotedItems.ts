@@ -46,6 +46,7 @@ function findNearestItems(database: Database, search: PromotedItemSearch & Searc
         .selectAll('items')
         .whereRef('items.storeId', '=', 'stores.id')
         .where('items.promotedUntil', '>', now)
+        .where('items.hiddenReason', 'is', null)
         .where(eb.or([isPastRadius, isItemMatch]))
         .orderBy(buildRotationOrder(now))
         .limit(perStoreLimit ?? null)

@@ -1,5 +1,6 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
+import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
 import { searchPromotedItems } from './promotedItems.ts';
 import { createPromotion, findPromotionByKey } from './promoting.ts';
 import { getQuote } from './quotes.ts';
@@ -57,6 +58,7 @@ export const promotionRoutes = [
     access: 'public',
     query: promotedItemSearchSchema,
     response: { status: 200, schema: createPageSchema(promotedItemSchema) },
-    handleRequest: (context, { query }) => searchPromotedItems(context, query),
+    handleRequest: async (context, { query }) =>
+      searchPromotedItems(context, await excludeBlockedStores(context, query)),
   }),
 ];

@@ -5,6 +5,7 @@ import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts
 import { createQueryNumberSchema } from '../../../input/queryParameters.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
 import { storeFiltersSchema } from '../../discovery/storeSearch/schemas.ts';
+import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
 import { ITEM_PRICE_MASK, itemSchema } from '../../marketplace/items/schemas.ts';
 import { storeSchema } from '../../marketplace/stores/schemas.ts';
 import { planSchema } from '../wallet/schemas.ts';
@@ -98,5 +99,5 @@ export type PromotionTarget = z.infer<typeof promotionTargetSchema>;
 export type PromotionInput = z.infer<typeof promotionInputSchema>;
 export type Promotion = z.infer<typeof promotionSchema>;
 export type Quote = z.infer<typeof quoteSchema>;
-export type PromotedItemSearch = z.infer<typeof promotedItemSearchSchema>;
+export type PromotedItemSearch = z.infer<typeof promotedItemSearchSchema> & BlockedStoreFilter;
 export type PromotedItem = z.infer<typeof promotedItemSchema>;

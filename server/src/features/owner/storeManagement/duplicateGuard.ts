@@ -5,6 +5,7 @@ import { ApiError } from '../../../http/apiError.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { findDuplicate } from './duplicates.ts';
+import { refuseHiddenCopy } from './hiddenListings.ts';
 
 const COMPARED_COLUMNS = ['name', 'lat', 'lng', 'status'] as const;
 
@@ -58,6 +59,7 @@ export async function refuseNewDuplicate(
     return;
   }
 
+  await refuseHiddenCopy(transaction, store);
   // Without the lock, two copies that are published concurrently would not see each other.
   await sql`SELECT pg_advisory_xact_lock(hashtextextended('storeDuplicates', 0))`.execute(transaction);
   const duplicateStoreId = await findDuplicateId(transaction, store);

@@ -35,6 +35,14 @@ async function moveFavorites(transaction: DatabaseTransaction, storeId: string, 
     ON CONFLICT DO NOTHING`.execute(transaction);
 }
 
+async function moveBlocks(transaction: DatabaseTransaction, storeId: string, targetId: string): Promise<void> {
+  await sql`
+    WITH moved_blocks AS (DELETE FROM blocks WHERE blocked_store_id = ${storeId} RETURNING *)
+    INSERT INTO blocks (blocked_store_id, blocker_id, store_name, created_at)
+    SELECT ${targetId}, blocker_id, store_name, created_at FROM moved_blocks
+    ON CONFLICT DO NOTHING`.execute(transaction);
+}
+
 /** Merges the unclaimed `store` into `target`. Both are locked. */
 export async function mergeStore(
   transaction: DatabaseTransaction,
@@ -44,6 +52,7 @@ export async function mergeStore(
 ): Promise<void> {
   await moveRatings(transaction, store, target);
   await moveFavorites(transaction, store.id, target.id);
+  await moveBlocks(transaction, store.id, target.id);
   const closedStore = await closeStore(transaction, context, store);
   await writeStoreColumns(transaction, context, closedStore, { mergedIntoId: target.id });
   // Every earlier link then leads to `target` in one step.

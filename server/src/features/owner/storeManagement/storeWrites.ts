@@ -13,6 +13,7 @@ import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import { announceRunningOffers } from '../offerManagement/offerAnnouncements.ts';
 import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
 import { computeFactSources, getActorSource } from './factSources.ts';
+import { updateHiddenListing } from './hiddenListings.ts';
 import { computeStoreColumns } from './storeColumns.ts';
 import { eraseLocationHistory, recordStoreChange } from './storeHistory.ts';
 import { decideObsoleteSuggestions } from './suggestionOutcomes.ts';
@@ -83,6 +84,7 @@ export async function writeStoreColumns(
     await announceRunningOffers(transaction, store.id, context.now);
   }
 
+  await updateHiddenListing(transaction, store, updatedStore, context.now);
   await decideObsoleteSuggestions(transaction, store, updatedStore, context.now);
   await recordStoreChange(transaction, context, store, updatedStore);
   return updatedStore;

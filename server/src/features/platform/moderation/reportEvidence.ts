@@ -27,6 +27,7 @@ export async function eraseAuthorEvidence(transaction: Database, authorId: strin
   await reports.set({ isAuthorDeleted: true }).execute();
   await reports.set(ERASED_EVIDENCE).where('resolvedAt', 'is not', null).execute();
   await transaction.updateTable('adminActions').set({ targetTitle: null }).where('authorId', '=', authorId).execute();
+  await transaction.updateTable('hiddenListings').set({ name: null }).where('ownerId', '=', authorId).execute();
 }
 
 /** Call it when `reportIds` are decided. */

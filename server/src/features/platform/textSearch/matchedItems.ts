@@ -57,6 +57,7 @@ export async function findMatchedItems(
     .select(buildTitleRank(tsquery).as('titleRank'))
     .where(eb => eb('storeId', '=', eb.fn.any(eb.val(storeIds))))
     .where('isAvailable', '=', true)
+    .where('hiddenReason', 'is', null)
     .where(isMatch);
   const rows = await database
     .selectFrom(matches.as('matches'))

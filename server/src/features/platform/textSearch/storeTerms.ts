@@ -62,7 +62,7 @@ async function readItemTerms(transaction: DatabaseTransaction, storeIds: string[
       SELECT store_id, term,
         sum(octet_length(term)) OVER (PARTITION BY store_id ORDER BY count(*) DESC, term) AS byte_count
       FROM items, unnest(tsvector_to_array(text_terms) || trade_terms COLLATE "C") AS term
-      WHERE store_id = ANY(${storeIds})
+      WHERE store_id = ANY(${storeIds}) AND hidden_reason IS NULL
       GROUP BY store_id, term
     ) AS ranked_terms
     WHERE byte_count <= ${MAX_ITEM_TERM_BYTES}

@@ -3,6 +3,7 @@ import { createNotFoundError } from '../../../../http/apiError.ts';
 import type { MemberContext } from '../../../../http/context.ts';
 import { fetchNewestFirstPage, type Page } from '../../../../http/pagination.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
+import { deleteHiddenListing } from '../../../owner/storeManagement/hiddenListings.ts';
 import { findTargetContent } from '../../../platform/moderation/targets.ts';
 import { getAppealTarget } from '../../appeals/appealing.ts';
 import type { Appeal } from '../../appeals/schemas.ts';
@@ -60,6 +61,10 @@ export function answerAppeal(
 
     if (action === 'approve') {
       await restoreSubject({ ...context, database: transaction }, appeal);
+    }
+    if (action === 'approve' && appeal.subjectType === 'store') {
+      // The owner may have deleted the store, and can now publish it again.
+      await deleteHiddenListing(transaction, appeal.subjectId);
     }
     await transaction
       .updateTable('appeals')

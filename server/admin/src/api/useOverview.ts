@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useLocation } from 'react-router-dom';
 
+import type { ResourceName } from '../layout/resourceIcons.ts';
 import { sendRequest } from './httpClient.ts';
 import type { Schemas } from './types.ts';
 
@@ -22,4 +23,17 @@ export function useOverview(): UseQueryResult<Schemas['AdminOverview']> {
   }, [location, refetch]);
 
   return overviewQuery;
+}
+
+/** The number of entries that await an administrator, for each resource that has a queue. */
+export function getWaitingCounts(overview: Schemas['AdminOverview']): Partial<Record<ResourceName, number>> {
+  return {
+    reports: overview.openReportCount,
+    ratings: overview.pendingRatingCount,
+    appeals: overview.openAppealCount,
+    'ownership-requests': overview.openOwnershipRequestCount,
+    'duplicate-reviews': overview.openDuplicateReviewCount,
+    suggestions: overview.openSuggestionCount,
+    'unplaced-stores': overview.unplacedStoreCount,
+  };
 }

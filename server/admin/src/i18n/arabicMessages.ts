@@ -53,10 +53,9 @@ export const arabicMessages: typeof englishMessages = {
   },
   users: arabicMemberMessages,
   overview: {
-    description: 'ما يحتاج إلى انتباهك، وكيف نما قريب هذا الأسبوع.',
-    openReportCount: 'بلاغات مفتوحة',
-    newStoreCount: 'متاجر جديدة في آخر 7 أيام',
-    newMemberCount: 'أعضاء جدد في آخر 7 أيام',
+    description: 'ما يحتاج إلى انتباهك، وكيف ينمو قريب.',
+    waiting: 'بانتظار قرارك',
+    nothingWaiting: 'لا شيء ينتظر قرارك الآن.',
     reports: 'أحدث البلاغات المفتوحة',
     stores: 'أحدث المتاجر',
     seeAll: 'عرض الكل',

@@ -52,10 +52,9 @@ export const englishMessages = {
   },
   users: englishMemberMessages,
   overview: {
-    description: 'What needs your attention, and how Qareeb grew this week.',
-    openReportCount: 'Open reports',
-    newStoreCount: 'New stores, last 7 days',
-    newMemberCount: 'New members, last 7 days',
+    description: 'What needs your attention, and how Qareeb is growing.',
+    waiting: 'Waiting for you',
+    nothingWaiting: 'Nothing needs a decision right now.',
     reports: 'Latest open reports',
     stores: 'Newest stores',
     seeAll: 'See all',

@@ -7,7 +7,7 @@ import { useLogout, useTranslate } from 'react-admin';
 import { NavLink, useMatch } from 'react-router-dom';
 
 import { readSession } from '../api/session.ts';
-import { useOverview } from '../api/useOverview.ts';
+import { getWaitingCounts, useOverview } from '../api/useOverview.ts';
 import { getToneStyle } from '../appearance/palettes.ts';
 import { Brand } from './Brand.tsx';
 import { LanguageButton } from './LanguageButton.tsx';
@@ -50,14 +50,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
   const translate = useTranslate();
   const logout = useLogout();
   const { data: overview } = useOverview();
-  const openCounts: Partial<Record<ResourceName, number>> = {
-    reports: overview?.openReportCount,
-    ratings: overview?.pendingRatingCount,
-    appeals: overview?.openAppealCount,
-    'ownership-requests': overview?.openOwnershipRequestCount,
-    'duplicate-reviews': overview?.openDuplicateReviewCount,
-    suggestions: overview?.openSuggestionCount,
-  };
+  const openCounts = overview ? getWaitingCounts(overview) : {};
   const session = readSession();
   const isFormOpen = useMatch('/:resource/:id') !== null;
 

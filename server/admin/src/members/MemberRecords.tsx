@@ -54,7 +54,13 @@ export function MemberRecords({ memberId }: { memberId: string }): ReactElement 
 
   return (
     <>
-      <Tabs value={tabName} onChange={(_event, name: TabName) => setTabName(name)} variant="scrollable" sx={{ my: 2 }}>
+      <Tabs
+        value={tabName}
+        onChange={(_event, name: TabName) => setTabName(name)}
+        variant="scrollable"
+        allowScrollButtonsMobile
+        sx={{ my: 2 }}
+      >
         {TAB_NAMES.map(name => (
           <Tab key={name} value={name} label={translate(`users.tabs.${name}`)} />
         ))}

@@ -22,7 +22,7 @@ function Enrollment({ uri, secret }: NonNullable<PendingSignIn['enrollment']>): 
       <Typography variant="body2" color="textSecondary">
         {translate('secondFactor.manualKey')}
       </Typography>
-      <Box component="code" dir="ltr" sx={{ fontSize: 14, textAlign: 'center', userSelect: 'all' }}>
+      <Box component="code" dir="ltr" sx={{ maxWidth: '21ch', fontSize: 14, textAlign: 'center', userSelect: 'all' }}>
         {secret.replaceAll(/.{4}(?!$)/g, '$& ')}
       </Box>
     </Stack>

@@ -1,0 +1,64 @@
+import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined';
+import { Box, Card, CardActionArea, Skeleton, Stack, Typography } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useTranslate } from 'react-admin';
+import { Link } from 'react-router-dom';
+
+import { getWaitingCounts, useOverview } from '../api/useOverview.ts';
+import { useFormatters } from '../i18n/useFormatters.ts';
+import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
+import { ErrorState } from '../ui/EmptyState.tsx';
+import { IconTile } from '../ui/IconTile.tsx';
+
+const PENDING_RATINGS_PATH = `/ratings?${new URLSearchParams({ filter: JSON.stringify({ status: 'pending' }) })}`;
+
+export function WaitingQueues(): ReactElement {
+  const translate = useTranslate();
+  const { formatNumber } = useFormatters();
+  const { data: overview, error, refetch } = useOverview();
+
+  if (!overview) {
+    return error ? (
+      <Card>
+        <ErrorState error={error} onRetry={refetch} />
+      </Card>
+    ) : (
+      <Skeleton variant="rounded" height={94} />
+    );
+  }
+
+  const counts = Object.entries(getWaitingCounts(overview)) as [ResourceName, number][];
+  const queues = counts.filter(([, count]) => count > 0);
+  if (queues.length === 0) {
+    return (
+      <Stack component={Card} direction="row" sx={{ alignItems: 'center', gap: 2, p: 2 }}>
+        <IconTile icon={TaskAltOutlined} tone="success" />
+        <Typography>{translate('overview.nothingWaiting')}</Typography>
+      </Stack>
+    );
+  }
+  return (
+    <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fit, minmax(200px, 1fr))', gap: 1.5 }}>
+      {queues.map(([resource, count]) => (
+        <Card key={resource}>
+          <CardActionArea
+            component={Link}
+            to={resource === 'ratings' ? PENDING_RATINGS_PATH : `/${resource}`}
+            sx={{ display: 'flex', justifyContent: 'flex-start', gap: 2, p: 2, height: 1 }}
+          >
+            <IconTile icon={RESOURCE_ICONS[resource]} />
+            <div>
+              <Typography variant="h1" component="p">
+                {formatNumber(count)}
+                {count === overview.countLimit && '+'}
+              </Typography>
+              <Typography variant="body2" color="textSecondary">
+                {translate(`${resource}.title`)}
+              </Typography>
+            </div>
+          </CardActionArea>
+        </Card>
+      ))}
+    </Box>
+  );
+}

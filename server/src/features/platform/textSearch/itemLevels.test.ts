@@ -28,6 +28,11 @@ describe('the text of GET /items', () => {
     ['a product, and not what is made of it', 'زيتون', 'زيتون بلدي', 'زيت زيتون'],
     ['a kind after its product', 'موزاريلا', 'جبنة موزاريلا', 'بيتزا موزاريلا'],
     ['a product with its flavour', 'Erdbeerjoghurt', 'لبن بالفراولة', 'لبن بالموز'],
+    ['a word, and not a size that spells it in Arabizi', 'خل', 'خل عنب', 'مياه 1.5L'],
+    ['a listed spelling with an Arabizi digit', '7alawa', 'حلاوة طحينية', 'بقلاوة'],
+    ['an adjective that states an absence', 'pitted olives', 'زيتون بدون عجم', 'زيتون مع عجم'],
+    ['a grade with or without its hyphen', '5W-30', 'Castrol 5W30', 'Castrol 5W40'],
+    ['a material in French', 'خاتم فضة', 'Bague en argent', 'Bague en or'],
   ])('matches %s', async (_, q, title, otherTitle) => {
     expect(await searchTitles(q, [title, otherTitle])).toEqual([title]);
   });

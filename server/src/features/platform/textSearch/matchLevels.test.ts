@@ -36,6 +36,12 @@ describe('match levels', () => {
     expect(await searchStoreNames(q)).toEqual([name]);
   });
 
+  it('does not match pork with a similar spelling in Arabic script', async () => {
+    await insertStores([{ name: 'بورك الشام' }, { name: 'البرق' }]);
+
+    expect(await searchStoreNames('pork')).toEqual([]);
+  });
+
   it('omits typo matches when a nearby store matches exactly', async () => {
     await insertStores([{ name: 'حمدان' }, { name: 'حندان' }]);
 

@@ -19,6 +19,16 @@ describe("negation in a store's text", () => {
     ['توصيل', 'التوصيل غير متوفر'],
     ['شيشة', 'بدون كحول وشيشة'],
     ['Sushi', 'Kein Sushi'],
+    ['لحم خنزير', 'لا نتعامل مع لحم الخنزير'],
+    ['alcohol', 'We do not cook with alcohol'],
+    ['Alkohol', 'Wir kochen nicht mit Alkohol'],
+    ['تأجير', 'لا نقوم بالتأجير'],
+    ['catering', 'We do not offer catering'],
+    ['شيشة', 'لم نعد نقدم الشيشة'],
+    ['سجاير', 'مابنبيعش سجاير'],
+    ['chicha', 'Nous ne servons plus de chicha'],
+    ['فطور', 'الفطور غير متوفر'],
+    ['Pizza', 'Pizza machen wir nicht mehr'],
   ])('does not match %s in %j', async (q, description) => {
     await insertRestaurants([{ description }]);
 
@@ -31,6 +41,10 @@ describe("negation in a store's text", () => {
     ['falafel', 'Nicht nur Falafel'],
     ['delivery', 'Delivery free'],
     ['شاورما', 'لا تفوتوا الشاورما'],
+    ['توصيل', 'بدون كحول مع توصيل'],
+    ['لحمة', 'لحمة ولا أطيب'],
+    ['مندي', 'مندي غير متوفر إلا عندنا'],
+    ['pizza', 'Nous proposons plus de pizzas'],
   ])('still matches %s in %j', async (q, description) => {
     await insertRestaurants([{ name: 'ليلى', description }]);
 

@@ -4,7 +4,7 @@ import { listConsonantKeys } from './analyzer/consonantKeys.ts';
 import { toNameTerm } from './analyzer/nameTerms.ts';
 import { isArabicWord } from './analyzer/normalization.ts';
 import { listPronunciations } from './analyzer/pronunciations.ts';
-import type { Word } from './analyzer/segmentation.ts';
+import { hasConcept, type Word } from './analyzer/segmentation.ts';
 import { listQueryForms, removeArticle, stemWord } from './analyzer/stemming.ts';
 import { createSpellingVerifier } from './analyzer/transliteration.ts';
 import { listTypoCorrections } from './analyzer/typos.ts';
@@ -25,6 +25,8 @@ const USUAL_COST = 0;
 const RARE_COST = 1;
 /** A shorter vocabulary word is one letter away from too many names. */
 const MIN_MISSPELLED_VOCABULARY_LENGTH = 6;
+/** A similar spelling must not list a store for these: pork is not بورك, a pastry. */
+const UNTRANSLITERATED_CONCEPTS = ['+pork', '+alcohol'];
 
 interface VerifiedSpelling {
   term: string;
@@ -71,6 +73,10 @@ function listTermsUpToCost(spellings: VerifiedSpelling[], maxCost: number): stri
 }
 
 export async function findSpellingMatches(database: Database, word: Word): Promise<SpellingMatches> {
+  if (UNTRANSLITERATED_CONCEPTS.some(conceptTerm => hasConcept(word, conceptTerm)) && word.kind === 'vocabulary') {
+    return { closeTerms: [], allTerms: [] };
+  }
+
   const isUnknown = word.kind === 'unknown';
   const forms = listQueryForms(word.text);
   const stems = isUnknown ? forms.map(stemWord) : [];

@@ -6,7 +6,7 @@ const INGREDIENT_MARKER = '%';
 /** Foods that are sold alone, and also name the flavour or the filling of others. */
 const INGREDIENT_CONCEPTS =
   `fruit vegetable nuts spice herb dates honey milk butter cheese ashta cooking_cream egg chicken
-  tuna chocolate hot_chocolate coffee caramel vanilla salt sugar vinegar oil olive oats rice wheat soy`
+  tuna chocolate hot_chocolate coffee tea caramel vanilla salt sugar vinegar oil olive oats rice wheat soy`
     .split(/\s+/)
     .map(name => `+${name}`);
 /** These say how a food is kept, and not what it is. */

@@ -7,6 +7,8 @@ import {
   disjunctions,
   drawbacks,
   negationBoundaries,
+  objectPrepositions,
+  offeringWords,
 } from '../vocabulary/data/negations.ts';
 import { parseConceptSet, parseWordSet } from '../vocabulary/wordLists.ts';
 import { hasConcept, hasSenseIn, isContent, isWordIn, segmentClauses, type Segment } from './segmentation.ts';
@@ -22,6 +24,8 @@ const CLOSING_WORDS = parseWordSet(closingWords);
 const CONJUNCTIONS = parseWordSet(conjunctions);
 const DISJUNCTIONS = parseWordSet(disjunctions);
 const DRAWBACKS = parseWordSet(drawbacks);
+const OBJECT_PREPOSITIONS = parseWordSet(objectPrepositions);
+const OFFERING_WORDS = parseWordSet(offeringWords);
 const AVOIDED_CONCEPTS = parseConceptSet(avoidedConcepts);
 const DENIABLE_CONCEPTS = parseConceptSet(deniableConcepts);
 
@@ -63,8 +67,19 @@ export function startsListEntry(segment: Segment): boolean {
   return isWordIn(segment, CONJUNCTIONS) || isWordIn(segment, DISJUNCTIONS) || hasAttachedConjunction(segment);
 }
 
-function listScope(followingSegments: Segment[]): Segment[] {
-  const endIndex = followingSegments.findIndex(segment => segment.negator || isWordIn(segment, BOUNDARIES));
+function isOfferingWord(segment: Segment): boolean {
+  return isWordIn(segment, OFFERING_WORDS);
+}
+
+function endsScope(segment: Segment, index: number): boolean {
+  const introducesObject = index === 0 && isWordIn(segment, OBJECT_PREPOSITIONS);
+  return segment.negator !== undefined || (isWordIn(segment, BOUNDARIES) && !introducesObject);
+}
+
+/** Lists the segments of `clause` that the negator at `negatorIndex` can be about. */
+function listScope(clause: Segment[], negatorIndex: number): Segment[] {
+  const followingSegments = clause.slice(negatorIndex + 1).filter(segment => !isOfferingWord(segment));
+  const endIndex = followingSegments.findIndex(endsScope);
   return endIndex === -1 ? followingSegments : followingSegments.slice(0, endIndex);
 }
 
@@ -104,6 +119,12 @@ function isPredicate(segment: Segment): boolean {
   return isContent(segment) || isWordIn(segment, DRAWBACKS);
 }
 
+/** Whether the rest of `clause` only says whether `subject` is offered: التصليح غير متوفر, but not غير متوفر إلا عندنا. */
+function isFollowedByAvailability(subject: Segment, clause: Segment[]): boolean {
+  const followingSegments = clause.slice(clause.indexOf(subject) + 1);
+  return followingSegments.some(isOfferingWord) && !followingSegments.some(segment => isWordIn(segment, BOUNDARIES));
+}
+
 /** Lists the segments of `clause` that the one at `index` negates. */
 function listTargets(clause: Segment[], index: number, textKind: TextKind): Segment[] {
   const [segment, previous] = [clause[index], clause[index - 1]];
@@ -118,7 +139,7 @@ function listTargets(clause: Segment[], index: number, textKind: TextKind): Segm
     return [];
   }
 
-  const scope = listScope(clause.slice(index + 1));
+  const scope = listScope(clause, index);
   const target = findTarget(scope, segment, UNRESTRICTED_NEGATORS[textKind].includes(segment.negator));
   if (target) {
     return [target, ...listCoordinatedSegments(scope.slice(scope.indexOf(target) + 1))];
@@ -126,7 +147,10 @@ function listTargets(clause: Segment[], index: number, textKind: TextKind): Segm
   // The subject can come first: "Lieferung nicht möglich".
   const isFinalDenial = segment.negator === 'denial' && textKind === 'description' && !scope.some(isPredicate);
   const subject = clause.slice(0, index).findLast(({ senses }) => senses.length > 0);
-  return isFinalDenial && subject && isListedConcept(subject) ? [subject] : [];
+  if (!isFinalDenial || !subject) {
+    return [];
+  }
+  return isListedConcept(subject) || isFollowedByAvailability(subject, clause) ? [subject] : [];
 }
 
 /** Whether `clause` only continues a list, as the second one of "ohne Zucker, Gluten und Laktose" does. */

@@ -79,9 +79,14 @@ function isFillerForm(text: string, headword: string): boolean {
   return listQueryForms(text).includes(headword) || (text === `و${headword}` && headword.length > 3);
 }
 
+/** The vocabulary lists most Latin spellings without Arabizi digits: 7alawa as halawa, and 5obz as khobz. */
+function respellArabiziDigits(word: string): string {
+  return /[a-z]{3}/.test(word) ? word.replaceAll('7', 'h').replaceAll('5', 'kh') : word;
+}
+
 function lookUpWord(text: string, token: string): Word {
   const forms = listWordForms(text);
-  for (const headword of forms) {
+  for (const headword of [...forms, respellArabiziDigits(text)]) {
     const entry = getWordEntry(headword);
     if (entry && (entry.kind === 'vocabulary' || isFillerForm(text, headword))) {
       return { text, token, kind: entry.kind, headword, senses: entry.senses, negator: entry.negator };

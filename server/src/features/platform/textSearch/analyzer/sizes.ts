@@ -24,16 +24,18 @@ interface WrittenSize extends Size {
 /** A larger amount is a typing error, a capacity, or a price in lira (`500 ل`). */
 const MAX_AMOUNTS: Record<SizeUnit, number> = { kg: 50, l: 30 };
 
+const QUANTITY_WORDS = [...quantitiesByWord.keys()].join('|');
+
 /** Rewrites the spellings that have no numeral, or more than one. */
 const SPELLING_REWRITES: [RegExp, string][] = [
   [/[×*]/g, 'x'],
   [/(?<=\d)[,،٫٬](?=\d)/g, '.'],
   [/كيلو [غج]رام/g, 'كيلو'],
   [/(?<!\p{L})(كيلو|لتر)ين(?!\p{L})/gu, '2 $1'],
+  [new RegExp(String.raw`(?<!\p{L}|(?:\d|${QUANTITY_WORDS}) ?)(?=(?:كيلو|لتر) و ?(?:نص|ربع))`, 'gu'), '1 '],
   [/\b(half|demi)(?: a |-)/g, '$1 '],
 ];
 
-const QUANTITY_WORDS = [...quantitiesByWord.keys()].join('|');
 const SIZE_PATTERN = new RegExp(
   [
     // Not the end of a number, a range, a ratio or a product.

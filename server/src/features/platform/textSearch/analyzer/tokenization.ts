@@ -16,8 +16,11 @@ const NAME_SPLITS: [RegExp, string][] = [
   [/(?<=[a-z]{3})(?:[aeiu]llah|alla)\b/g, ' allah'],
 ];
 
-/** A number and its unit are written joined or apart: 24h, 128GB, 55R16. */
-const NUMBER_SPLITS: [RegExp, string][] = [[/\b(\d+)(?=(?:[gt]b|[cm]m|h|er|r\d+)\b)/g, '$1 ']];
+/** A number and its unit are written joined or apart: 24h, 128GB, 55R16, 5W30. Joined, 5l would be Arabizi for خل. */
+const NUMBER_SPLITS: [RegExp, string][] = [
+  [/\b(\d+)(?=(?:[gt]b|[cm]m|[cm]?l|k?g|h|er|r\d+)\b)/g, '$1 '],
+  [/\b(\d+w)(?=\d+\b)/g, '$1 '],
+];
 
 /** A point or comma before a digit is a part of a number. */
 const CLAUSE_END_PATTERN = /[.,](?!\d)|[،;؛!?؟()|•·\n]|\s[-–—]\s/;

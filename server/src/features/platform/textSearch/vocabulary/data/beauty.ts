@@ -1,17 +1,17 @@
 export const beautyGroups = `
 تجميل وحلاقة, تجميل و حلاقة, (صالون), (صالونات) | (salon), (beauty)
 حلاق, حلاقة, حلاقين, (مزين), حفاف, باربر, أحلق, صالون رجالي, كوافير رجالي, يحلق, نحلق, قص شعر, قصة شعر, قصات شعر, أقص شعري, يقص شعر, (قص), (أقص), (قصات), تحسينة, حلاق رجالي, حلاق رجال, حلاقة رجالية, صالون حلاقة, حلاقات, باربر شوب, حفافين, أتحلق, نحسن شعري, (تدريج), ديغرادي | barber, barbershop, barbier, herrenfriseur, friseur, frisör, coiffeur, hairdresser, (berber), kapper, haircut, hair cut, haarschnitt, haare schneiden, (coupe), coupe de cheveux, (fade), herrensalon, dégradé
-  لحية, لحى, ذقن, دقن, شنب, شوارب | beard, shave, (bart), rasur, barbe, sakal
+  لحية, لحى, ذقن, دقن, شنب, شوارب | beard, shave, (bart), rasur, rasieren, bart stutzen, bart trimmen, barbe, rasage, sakal
 كوافير, كوافيرة, كوافور, كوفير, حلاقة نسائية, حفافة, مصفف شعر, مصففة شعر, صالون نسائي, صالون سيدات, مشغل نسائي, تصفيف شعر, تصفيف, صالون حريمي, كوافيرات, كوافير نسائي, كوافير سيدات, كوافير حريمي | hairdresser, hair salon, hairstylist, friseur, frisör, friseurin, damenfriseur, coiffeur, coiffeuse, coiffure, kuaför, kapper, kapsalon
   صبغة, (صبغ), صبغات, صبغة شعر, ميش, هايلايت, بالياج, أصبغ شعري, يصبغ شعر, تصبغ شعر, سحب لون, أومبريه | hair colour, hair color, hair dye, (highlights), balayage, färben, strähnen, coloration, haarfarbe, mèches
   تسريحة, تسريحات, تساريح, سشوار, سيشوار, استشوار, براشينغ | hairstyle, blow dry, frisur, föhnen, brushing, chignon
-  كيراتين, كرياتين, بروتين شعر, فرد شعر, تمليس, ليساج | keratin, straightening, glättung, lissage
+  كيراتين, كرياتين, بروتين شعر, فرد شعر, تمليس, ليساج | keratin, straightening, glättung, haare glätten, lissage
   ضفائر, ضفاير, جدائل, (مشاط) | braids, zöpfe, tresses
 باروكة, بواريك, اكستنشن, وصلات شعر | wig, (extensions), perücke, perruque
 تجميل, صالون تجميل, مركز تجميل, بيوتي, بيوتي سنتر, خبيرة تجميل, صالونات تجميل, معهد تجميل, تجميلي | beauty, beautician, beauty salon, kosmetik, kosmetikstudio, schönheitssalon, beauté, esthétique, esthéticienne, institut de beauté, güzellik, schoonheidssalon, kosmetikerin, beauty parlour
   مكياج, ماكياج, ميك اب, ميكاب, ميكب, مكيجة, ميك أب أرتست, ماكيير, مكياجات | makeup, make up, schminke, schminken, visagistin, maquillage, makyaj, maquilleuse
   أظافر, أظفار, ضوافر, اضافر, مناكير, منيكير, مانيكير, بديكير, باديكير, أكريليك, جل أظافر, نيلز, بدكير, ظفر, ضفر | nail, manicure, pedicure, nägel, nagelstudio, maniküre, pediküre, ongle, manucure, onglerie
-  حواجب, (حاجب), مايكروبليدنج, مايكروبليدنغ | eyebrow, brow, microblading, augenbrauen, sourcil
+  حواجب, (حاجب), مايكروبليدنج, مايكروبليدنغ | eyebrow, brow, microblading, augenbrauen, augenbrauen zupfen, eyebrow shaping, sourcil
   رموش, رمش | lashes, eyelash, wimpern, cils
   إزالة شعر, نزع شعر, واكس, (شمع), (حف), فتلة, (خيط), (حلاوة), (سكر), (عقيدة), (سويت), نتف | hair removal, waxing, threading, sugaring, haarentfernung, fadentechnik, épilation, ağda, wax
   ليزر | laser
@@ -23,7 +23,7 @@ export const beautyGroups = `
 حمام مغربي, حمام تركي, حمام بخار, حمام شامي, (سبا), ساونا, حمام بلدي, حمام شعبي, (حمام), تكييس, (ليفة) | hammam, hamam, spa, sauna, gommage
 مساج, تدليك, ماساج | massage, masaj
 وشم, تاتو | tattoo, tatouage
-بيرسينغ, ثقب أذن | piercing
+بيرسينغ, ثقب أذن, تخريم أذن | piercing, ear piercing, ohrloch, ohrlöcher, ohrloch stechen, ohrlöcher stechen
 سولاريوم, تسمير | tanning, solarium
 سواك, مسواك | miswak, siwak
 عطور, عطر, عطورات, برفان, بارفان, برفيوم, (ريحة), روائح, روايح, عطورات شرقية, بارفيوم, برفانات, كولونيا, مخمرية | perfume, fragrance, perfumery, parfum, parfümerie, duft, düfte, parfym, parfumerie

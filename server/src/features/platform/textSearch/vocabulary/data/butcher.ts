@@ -24,8 +24,12 @@ export const butcherGroups = `
   (حمام), زغاليل | pigeon, squab
   كبدة, كبد, (سودة), (قصبة), معلاق, معلاك | liver, leber, (foie), ciğer
   كلاوي, كلى غنم | kidneys, nieren, rognons
+  (لسان), (لسانات), (لسن) | tongue, zunge, (langue)
+  (قلب), (قلوب) | (hearts), (herzen), (coeurs)
+  قوانص, كوانص | gizzards, mägen, gésiers
+  (مخ), نخاعات | (brains), hirn, cervelle
   كرشة, كروش, (دوارة), فشة, (عفشة), (سقط), لحمة راس, مصارين, بوزلوف, نخاعات, (لسانات), طحال, فوارغ, (مخ) | tripe, offal, innereien, abats
-  سجق, نقانق, مقانق, صوصيص, سوسيس, صوصج, سوسيج, سجوق, صاصيج | sausage, wurst, würstchen, würste, saucisse, sucuk, sujuk, soujouk, (worst), korv
+  سجق, نقانق, مقانق, صوصيص, سوسيس, صوصج, سوسيج, سجوق, صاصيج, (هوت دوج), (هوت دوغ) | sausage, wurst, würstchen, würste, saucisse, sucuk, sujuk, soujouk, (worst), korv, (hot dog), (hotdog)
     مرقاز, مركاز, مرغاز | merguez
   بسطرمة, بسطرما, باسطرمة | basturma, pastirma, pastrami
   مرتديلا, لانشون, (كاشير), لحوم باردة | mortadella, cold cuts, aufschnitt, charcuterie

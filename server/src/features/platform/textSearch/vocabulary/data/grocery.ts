@@ -100,7 +100,8 @@ export const groceryGroups = `
     بزر, (لب), حب شمسي, زريعة, فصفص | sunflower seeds, sonnenblumenkerne, graines de tournesol
     كستناء, كستنا, أبو فروة | chestnut, maronen, châtaigne
   (بن), (قهوة), قهوة مطحونة, بن مطحون, بن محمص, حبوب قهوة, مطحنة بن | coffee beans, (coffee), (kaffee), kaffeebohnen
-  فواكه مجففة, مشمش مجفف, ياميش | dried fruit, trockenfrüchte
+  فواكه مجففة, ياميش | dried fruit, trockenfrüchte
+    مشمش مجفف, مشمشية | dried apricots, getrocknete aprikosen, abricots secs
     زبيب, كشمش | raisins, rosinen
   ألبان, ملبنة, محلبة | dairy, milchprodukte, produits laitiers
     جبنة, جبن, أجبان, فرماج, فروماج, (رومي), (قريش), تشيز, جبنات | cheese, käse, fromage, peynir, kaas, fromagerie, käserei

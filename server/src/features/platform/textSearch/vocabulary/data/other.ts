@@ -1,8 +1,8 @@
 export const otherGroups = `
 (أخرى), متفرقات | miscellaneous, (other), sonstiges
 مجوهرات, صائغ, صايغ, صاغة, (صياغة), جواهرجي, جوهرجي, مصوغات, (حلي), ذهايبي, بيجوتري, جواهر, جواهري, صياغ, مصاغ, صيغة, محل ذهب, مجوهراتي | jewellery, jewelry, jeweller, jeweler, goldsmith, juwelier, schmuck, goldschmied, bijouterie, bijoux, bijoutier, kuyumcu, sieraden, smycken, joaillerie
-  ذهب, دهب, سبائك, ليرات ذهب | gold, altın, goud, guld
-  فضة, فضيات, (نقرة) | silver, silber, gümüş
+  ذهب, دهب, سبائك, ليرات ذهب | gold, altın, goud, guld, en or, plaqué or
+  فضة, فضيات, (نقرة) | silver, silber, gümüş, en argent, argent massif, zilver
   خاتم, خواتم, دبلة, (دبل), (محبس), محابس | (ring), trauring, ehering, bague, (alliance)
   أساور, إسوارة, سوار, غوايش, غويشة | bracelet, armband
   قلادة, قلائد, سلسال, (سلاسل), (عقد), سلسلة, سنسال, طوق, (عقود), تعليقة | necklace, halskette, collier, pendant, kette, pendentif

@@ -6,6 +6,10 @@ export const qualifierGroups = `
 مبشور, مبشورة, مبروش, مبروشة | grated, shredded, gerieben, geriebener, râpé, râpée
 (شرائح), مشرح, مقطع, مقطعة, سلايس | sliced, slices, scheiben, geschnitten, tranches, tranché
 مقشر, مقشرة, مقشور | peeled, geschält, geschälte, pelé, pelées
+نوى, نواة, عجم | pits, noyau, noyaux
+مفصص, مفصصة | pitted, entsteint, entsteinte, entkernt, entkernte, dénoyauté, dénoyautés, dénoyautées
+عظم, عضم | bones, bone, knochen, gräten, arêtes
+مخلي, مخلية | boneless, entbeint, grätenfrei, désossé, désossée
 مملح, مملحة, مالح, مالحة | salted, salty, gesalzen, gesalzene, salées
 بودرة, (مسحوق), باودر | powder, pulver, poudre
 (سائل), سائلة | liquid, flüssig, liquide

@@ -14,6 +14,13 @@ describe('convertHours', () => {
     expect(convertHours(value)).toEqual(expectedHours);
   });
 
+  it.each(['Mo-Fr 09:00-18:00', 'Sa-Mo 11:30-02:00; Su 00:00-24:00', 'Mo-Su 10:00-00:00; We 12:00-15:00'])(
+    'converts the standard value %s as it does after normalization',
+    value => {
+      expect(convertHours(value)).toEqual({ ...convertHours(value.toLowerCase()) });
+    },
+  );
+
   it('opens every whole day for 24/7', () => {
     expect(Object.values(convertHours('24/7'))).toEqual(Array(7).fill('00:00-24:00'));
   });

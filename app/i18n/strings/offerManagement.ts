@@ -55,7 +55,7 @@ export const en = {
     accepted: 'Give the customer this offer',
     redeemed: 'This code cannot be used again',
     expired: 'The offer has ended, so the code is no longer valid',
-    cancelled: 'The offer was withdrawn, so the code is no longer valid',
+    cancelled: 'Its offer was withdrawn, or the store closed or changed owner',
   },
 };
 
@@ -114,6 +114,6 @@ export const ar: ArabicStrings<typeof en> = {
     accepted: 'قدّم للزبون هذا العرض',
     redeemed: 'لا يمكن استخدام هذا الرمز مرة أخرى',
     expired: 'انتهى العرض، فلم يعد الرمز صالحًا',
-    cancelled: 'سُحب العرض، فلم يعد الرمز صالحًا',
+    cancelled: 'سُحب عرضها، أو أُغلق المتجر أو تغيّر مالكه',
   },
 };

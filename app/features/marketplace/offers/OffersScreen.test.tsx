@@ -88,7 +88,7 @@ describe('OffersScreen', () => {
     [
       "that the member's claim of a reopened offer has expired",
       { claimId: 'claim-1', isClaimOpen: false },
-      'Code expired',
+      'Code not valid',
     ],
     ['a distant end as a date', { endDate: '2027-03-08' }, 'Until 8 Mar'],
     ['the year of an end in another year', { endDate: '2028-01-31' }, 'Until 31 Jan 2028'],

@@ -20,7 +20,7 @@ interface OfferAction {
 }
 
 function getClaimButton(offer: Schemas['Offer']): {
-  labelKey: 'showCode' | 'redeemed' | 'claimExpired';
+  labelKey: 'showCode' | 'redeemed' | 'claimInvalid';
   icon: IconName;
 } {
   if (offer.isClaimRedeemed) {
@@ -28,7 +28,7 @@ function getClaimButton(offer: Schemas['Offer']): {
   }
   return offer.isClaimOpen
     ? { labelKey: 'showCode', icon: 'check' }
-    : { labelKey: 'claimExpired', icon: 'clock-alert-outline' };
+    : { labelKey: 'claimInvalid', icon: 'clock-alert-outline' };
 }
 
 /** What the viewer can do with `offer`: edit their own, show their claim or claim it. `null` once it is unavailable. */

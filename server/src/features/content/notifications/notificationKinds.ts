@@ -35,8 +35,11 @@ function composeCancellation({ offerTitle, listingName }: TextSource): Translati
   const offer = isolateText(offerTitle);
   const store = isolateText(listingName);
   return listingName
-    ? { en: `The offer “${offer}” at ${store} was withdrawn.`, ar: `سُحب عرض «${offer}» من «${store}».` }
-    : { en: `The offer “${offer}” was withdrawn.`, ar: `سُحب عرض «${offer}».` };
+    ? {
+        en: `Your code for “${offer}” at ${store} is no longer valid.`,
+        ar: `لم يعد رمز عرض «${offer}» صالحًا في «${store}».`,
+      }
+    : { en: `Your code for “${offer}” is no longer valid.`, ar: `لم يعد رمز عرض «${offer}» صالحًا.` };
 }
 
 function composePostBody({ postTitle, postAdvertiser }: TextSource): Translations | string | null {

@@ -69,8 +69,8 @@ describe.each([
 
 describe('a cancellation', () => {
   it.each([
-    ['a store', deleteStore, 'The offer “Breakfast for two” at Jasmine House was withdrawn.'],
-    ['an account', deleteAccount, 'The offer “Breakfast for two” was withdrawn.'],
+    ['a store', deleteStore, 'Your code for “Breakfast for two” at Jasmine House is no longer valid.'],
+    ['an account', deleteAccount, 'Your code for “Breakfast for two” is no longer valid.'],
   ])('by deleting %s names what was withdrawn', async (_subject, deleteSubject, expectedBody) => {
     const claimed = await createClaimedItemOffer();
 

@@ -232,3 +232,29 @@ describe('StoreDetailScreen moderation', () => {
     expect(mockApi.history.put).toMatchObject([{ url: '/stores/store-1/block' }]);
   });
 });
+
+describe('an unclaimed store', () => {
+  it('has no tabs for items and offers', async () => {
+    mockStore({ ownerId: null });
+
+    await renderStore();
+
+    expect(screen.getAllByRole('tab')).toEqual(['About', 'Reviews'].map(name => screen.getByRole('tab', { name })));
+  });
+
+  it('opens on About from a link to its former offers', async () => {
+    mockStore({ ownerId: null });
+
+    await renderStore({ tab: 'offers' });
+
+    expect(screen.getByRole('tab', { name: 'About' })).toBeSelected();
+  });
+
+  it('is not called new for lacking ratings', async () => {
+    mockStore({ ownerId: null, ratingCount: 0 });
+
+    await renderStore();
+
+    expect(screen.queryByText('New')).toBeNull();
+  });
+});

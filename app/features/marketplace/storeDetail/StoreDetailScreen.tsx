@@ -23,6 +23,8 @@ import { TabPreloader } from './TabPreloader';
 type StoreTab = NonNullable<StackRoutes['StoreDetail']['tab']>;
 
 const STORE_TABS: StoreTab[] = ['about', 'items', 'offers', 'reviews'];
+/** Only an owner adds items and offers. */
+const UNCLAIMED_STORE_TABS: StoreTab[] = ['about', 'reviews'];
 
 interface StoreDetailProps {
   store: Schemas['Store'];
@@ -30,11 +32,13 @@ interface StoreDetailProps {
   onTabChange: (tab: StoreTab) => void;
 }
 
-function StoreDetail({ store, tab, onTabChange }: StoreDetailProps): ReactElement {
+function StoreDetail({ store, tab: requestedTab, onTabChange }: StoreDetailProps): ReactElement {
   const { t } = useTranslation();
   const canRate = store.allowedActions.includes('rate');
   const listing: RatedListing = { target: { targetType: 'store', targetId: store.id }, name: store.name, store };
-  const tabOptions = STORE_TABS.map(value => ({ value, label: t(`storeDetail.tabs.${value}`) }));
+  const tabs = store.ownerId === null ? UNCLAIMED_STORE_TABS : STORE_TABS;
+  const tab = tabs.includes(requestedTab) ? requestedTab : 'about';
+  const tabOptions = tabs.map(value => ({ value, label: t(`storeDetail.tabs.${value}`) }));
   useRecordView(store.id);
 
   function renderPublicActions(variant: IconButtonVariant): ReactElement {

@@ -9,7 +9,7 @@ import { useFormatStoreDistance } from './useFormatStoreDistance';
 
 interface StoreFactsProps {
   store: Pick<Schemas['Store'], 'ratingAvg' | 'ratingCount' | 'category'> &
-    Partial<Pick<Schemas['Store'], 'specialty' | 'serviceRadiusKm'>>;
+    Partial<Pick<Schemas['Store'], 'ownerId' | 'specialty' | 'serviceRadiusKm'>>;
   distanceKm?: number;
 }
 
@@ -17,10 +17,12 @@ interface StoreFactsProps {
 export function StoreFacts({ store, distanceKm }: StoreFactsProps): ReactElement {
   const { t } = useTranslation();
   const formatStoreDistance = useFormatStoreDistance();
+  // Without ratings the label says "New", whereas an unclaimed store can have traded for years.
+  const hasRatingLabel = store.ratingCount > 0 || store.ownerId !== null;
 
   return (
     <MetaRow>
-      <RatingLabel listing={store} />
+      {hasRatingLabel && <RatingLabel listing={store} />}
       {describeStoreKind(t, store)}
       {distanceKm !== undefined && formatStoreDistance(distanceKm, store.serviceRadiusKm)}
     </MetaRow>

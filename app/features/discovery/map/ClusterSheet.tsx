@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
@@ -39,7 +39,7 @@ export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheet
     }
     return (
       <View>
-        <SourceCredit stores={stores} style={styles.credit} />
+        <SourceCredit stores={stores} hasGutter={false} />
         {stores.map(store => (
           <NearbyStoreRow key={store.id} store={store} origin={searchQuery} onOpen={() => handleOpen(store.id)} />
         ))}
@@ -56,7 +56,3 @@ export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheet
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  credit: { paddingHorizontal: 0 },
-});

@@ -7,6 +7,7 @@ import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { createThemedStyles, spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
 import { NoOriginView } from '../map/NoOriginView';
 import { StoreMap } from '../map/StoreMap';
@@ -57,6 +58,7 @@ export const ProductResults = memo(({ searchText, sort, onSortChange }: ProductR
           // Another search starts at the top.
           key={JSON.stringify([searchQuery, sort])}
           query={itemsQuery}
+          header={<SourceCredit stores={itemsQuery.data?.map(item => item.store)} />}
           renderItem={item => (
             <ProductResultRow item={item} sort={sort} isCheapest={item === cheapestItem} searchText={searchText} />
           )}

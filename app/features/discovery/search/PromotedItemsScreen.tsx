@@ -5,6 +5,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Screen } from '../../../ui/Screen';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { NoPromotionsState } from './NoPromotionsState';
 import { PromotedItemCard } from './PromotedItemCard';
 
@@ -16,6 +17,8 @@ export function PromotedItemsScreen({ route }: StackScreenProps<'PromotedItems'>
     <Screen title={t('promotions.promotedItems')}>
       <PaginatedList
         query={itemsQuery}
+        header={<SourceCredit stores={itemsQuery.data?.map(item => ({ source: item.storeSource }))} />}
+        isCompact={false}
         renderItem={item => <PromotedItemCard item={item} />}
         emptyState={<NoPromotionsState />}
       />

@@ -8,6 +8,7 @@ import { HorizontalRow, useCardWidth } from '../../../ui/HorizontalRow';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/theme';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { PromotedItemCard } from './PromotedItemCard';
 
 const MAX_ITEM_COUNT = 10;
@@ -43,6 +44,7 @@ export function PromotedItemsSection({ searchQuery, style }: PromotedItemsSectio
           <PromotedItemCard key={item.id} item={item} width={cardWidth} />
         ))}
       </HorizontalRow>
+      <SourceCredit stores={items.map(item => ({ source: item.storeSource }))} />
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { KeyValueRow } from '../../../ui/KeyValueRow';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
+import { SourceCredit } from '../stores/SourceCredit';
 import { ClaimCardDivider } from './ClaimCardDivider';
 import { ClaimFacts } from './ClaimFacts';
 import { ClaimSummary } from './ClaimSummary';
@@ -85,6 +86,7 @@ export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement 
             <KeyValueRow label={t('claims.address')} value={isolateText(offer.store.address)} />
           </>
         )}
+        <SourceCredit stores={[offer.store]} hasGutter={false} />
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { spacing } from '../../../ui/theme';
 import { BrowseOffersButton } from '../offers/BrowseOffersButton';
+import { SourceCredit } from '../stores/SourceCredit';
 import { ClaimRowCard } from './ClaimRowCard';
 import { useClaims } from './useClaims';
 
@@ -28,6 +29,8 @@ export function MyClaimsScreen(): ReactElement {
       <PaginatedList
         key={status}
         query={claimsQuery}
+        header={<SourceCredit stores={claimsQuery.data?.map(claim => claim.offer.store)} />}
+        isCompact={false}
         renderItem={claim => <ClaimRowCard claim={claim} />}
         emptyState={
           <EmptyState

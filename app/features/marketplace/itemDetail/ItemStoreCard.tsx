@@ -13,6 +13,7 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { OpenStatusLabel } from '../stores/OpenStatusLabel';
+import { SourceCredit } from '../stores/SourceCredit';
 import { StoreFacts } from '../stores/StoreFacts';
 import { useMeasureDistance } from '../stores/useMeasureDistance';
 import { useStoreContact } from '../stores/useStoreContact';
@@ -68,6 +69,7 @@ export function ItemStoreCard({ store }: { store: Schemas['Store'] }): ReactElem
           />
         </View>
       )}
+      <SourceCredit stores={[store]} hasGutter={false} />
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import { spacing } from '../../../ui/theme';
 import { useSearchArea } from '../../common/filters/useSearchArea';
 import { NearbyItemRow } from '../items/NearbyItemRow';
 import type { PricedItem } from '../items/usePriceText';
+import { SourceCredit } from '../stores/SourceCredit';
 
 const MAX_ITEM_COUNT = 5;
 
@@ -59,6 +60,7 @@ export function SameProductSection({ item }: { item: PricedItem & { id: string }
           </Fragment>
         ))}
       </Card>
+      <SourceCredit stores={otherItems.map(otherItem => otherItem.store)} hasGutter={false} />
     </View>
   );
 }

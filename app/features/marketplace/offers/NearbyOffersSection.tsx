@@ -11,6 +11,7 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
 import { useSearchArea } from '../../common/filters/useSearchArea';
+import { SourceCredit } from '../stores/SourceCredit';
 import { StoreByline } from '../stores/StoreByline';
 import { DiscountBadge } from './DiscountBadge';
 
@@ -58,6 +59,7 @@ export function NearbyOffersSection(): ReactElement | null {
           </Card>
         ))}
       </HorizontalRow>
+      <SourceCredit stores={page.data.map(offer => offer.store)} />
     </View>
   );
 }

@@ -17,6 +17,7 @@ import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
 import { HiddenNotice } from '../moderation/HiddenNotice';
 import { ReportLink } from '../moderation/ReportLink';
+import { SourceCredit } from '../stores/SourceCredit';
 import { BrowseOffersButton } from './BrowseOffersButton';
 import { OfferCover } from './OfferCover';
 import { OfferLinks } from './OfferLinks';
@@ -77,6 +78,7 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
               )}
               <OfferLinks offer={offer} />
               <OfferTerms offer={offer} />
+              <SourceCredit stores={[offer.store]} hasGutter={false} />
               {offer.store.allowedActions.includes('claim') && <ReportLink targetType="offer" targetId={offer.id} />}
             </View>
           )}

@@ -10,6 +10,7 @@ import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { NoOriginState } from '../../common/location/NoOriginState';
 import { OriginChip } from '../../common/location/OriginChip';
 import { useSearchOrigin } from '../../common/location/useSearchOrigin';
+import { SourceCredit } from '../stores/SourceCredit';
 import { MyClaimsButton } from './MyClaimsButton';
 import { NoOffersState } from './NoOffersState';
 import { OfferFilterChips } from './OfferFilterChips';
@@ -53,6 +54,8 @@ export function OffersScreen(): ReactElement {
         <PaginatedList
           ref={listRef}
           query={offersQuery}
+          header={<SourceCredit stores={offersQuery.data?.map(offer => offer.store)} />}
+          isCompact={false}
           renderItem={(offer, index) =>
             index === 0 ? <OfferHeroCard offer={offer} /> : <OfferRowCard offer={offer} />
           }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { isolateLtr } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
@@ -11,8 +11,8 @@ export const OPENSTREETMAP_CREDIT = isolateLtr('© OpenStreetMap contributors');
 
 interface SourceCreditProps {
   stores: { source: Schemas['StoreSource'] }[] | undefined;
-  /** The credit has the screen's horizontal gutter unless this overrides it. */
-  style?: StyleProp<TextStyle>;
+  /** False inside a container that has its own horizontal padding. */
+  hasGutter?: boolean;
 }
 
 export function hasOpenStreetMapStore(stores: SourceCreditProps['stores'] = []): boolean {
@@ -20,17 +20,23 @@ export function hasOpenStreetMapStore(stores: SourceCreditProps['stores'] = []):
 }
 
 /** Renders nothing unless one of `stores` is from OpenStreetMap. */
-export function SourceCredit({ stores, style }: SourceCreditProps): ReactElement | null {
+export function SourceCredit({ stores, hasGutter = true }: SourceCreditProps): ReactElement | null {
   if (!hasOpenStreetMapStore(stores)) {
     return null;
   }
   return (
-    <Text variant="labelSmall" weight="regular" color="textSecondary" style={[styles.credit, style]}>
+    <Text
+      variant="labelSmall"
+      weight="regular"
+      color="textSecondary"
+      style={[styles.credit, hasGutter && styles.gutter]}
+    >
       {OPENSTREETMAP_CREDIT}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  credit: { alignSelf: 'flex-end', paddingHorizontal: spacing.lg },
+  credit: { alignSelf: 'flex-end' },
+  gutter: { paddingHorizontal: spacing.lg },
 });

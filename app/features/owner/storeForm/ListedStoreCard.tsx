@@ -8,6 +8,7 @@ import { MetaRow } from '../../../ui/MetaRow';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
+import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 
 /** Identifies the listed store that a request is about. */
 export function ListedStoreCard({ store }: { store: Schemas['Store'] }): ReactElement {
@@ -17,6 +18,7 @@ export function ListedStoreCard({ store }: { store: Schemas['Store'] }): ReactEl
       <View accessible style={styles.summary}>
         <Text variant="subtitle">{store.name}</Text>
         <MetaRow>{store.address && isolateText(store.address)}</MetaRow>
+        <SourceCredit stores={[store]} hasGutter={false} />
       </View>
     </Card>
   );

@@ -72,6 +72,7 @@ export const itemSchema = z
       id: true,
       name: true,
       ownerId: true,
+      source: true,
       status: true,
       thumbnailUrl: true,
       allowedActions: true,

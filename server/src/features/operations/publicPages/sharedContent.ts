@@ -58,7 +58,7 @@ export const CONTENT_LOADERS: Record<string, ContentLoader> = {
     const item = await getItem(context, itemId);
     const { title, store, description, coverUrl } = item;
     const priceText = item.isAvailable ? formatItemPrice(item, strings) : strings.itemUnavailable;
-    return { title, subtitle: `${priceText} · ${store.name}`, description, coverUrl };
+    return { title, subtitle: `${priceText} · ${store.name}`, description, coverUrl, storeSource: store.source };
   },
   offers: async (context, offerId) => {
     const { title, store, coverUrl, state } = await getOffer(context, offerId);

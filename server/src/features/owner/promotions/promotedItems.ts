@@ -54,7 +54,7 @@ function findNearestItems(database: Database, search: PromotedItemSearch & Searc
         .offset(sql.lit(0))
         .as('items'),
     )
-    .select(['items.id', 'storeId', 'title', 'items.photoIds', 'name as storeName'])
+    .select(['items.id', 'storeId', 'title', 'items.photoIds', 'name as storeName', 'source as storeSource'])
     .select(['price', 'currency', 'priceKind', 'priceUnit'])
     .select(['category as storeCategory', 'serviceRadiusKm as storeServiceRadiusKm', chord.as('chord')])
     .where(buildCandidateCondition(search))

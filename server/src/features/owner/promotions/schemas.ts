@@ -89,6 +89,7 @@ export const promotedItemSearchSchema = storeFiltersSchema.omit({ promoted: true
 export const promotedItemSchema = itemPreviewSchema
   .extend({
     storeName: z.string(),
+    storeSource: storeSchema.shape.source,
     storeCategory: storeSchema.shape.category,
     storeServiceRadiusKm: storeSchema.shape.serviceRadiusKm,
     distanceKm: z.number(),

@@ -6,6 +6,8 @@ export const arabicStoreMessages: typeof englishStoreMessages = {
     category: 'الفئة',
     specialty: 'التخصص',
     address: 'العنوان',
+    serviceRadius: 'نطاق الخدمة (كم)',
+    serviceRadiusHint: 'لنشاط بلا محل فقط. عند تحديده لا يُحفظ العنوان ولا الموقع الدقيق.',
     description: 'الوصف',
     contacts: 'التواصل',
     phone: 'الهاتف',

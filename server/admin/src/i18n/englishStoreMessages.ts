@@ -7,6 +7,8 @@ export const englishStoreMessages = {
     category: 'Category',
     specialty: 'Specialty',
     address: 'Address',
+    serviceRadius: 'Service radius (km)',
+    serviceRadiusHint: 'Only for a business without a shop. With a radius, no address or exact position is kept.',
     description: 'Description',
     contacts: 'Contacts',
     phone: 'Phone',

@@ -1,6 +1,14 @@
 import { Box, FormHelperText, Typography } from '@mui/material';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { BooleanInput, CheckboxGroupInput, required, SelectInput, TextInput, useTranslate } from 'react-admin';
+import {
+  BooleanInput,
+  CheckboxGroupInput,
+  NumberInput,
+  required,
+  SelectInput,
+  TextInput,
+  useTranslate,
+} from 'react-admin';
 
 import type { Schemas } from '../api/types.ts';
 import { ContentForm } from '../forms/ContentForm.tsx';
@@ -100,6 +108,7 @@ export function StoreForm(): ReactElement {
         helperText="landmarks.coordinatesHint"
         validate={required()}
       />
+      <NumberInput source="serviceRadiusKm" label="storeForm.serviceRadius" helperText="storeForm.serviceRadiusHint" />
       <TextInput source="description" label="storeForm.description" helperText={false} multiline minRows={3} />
       <Typography variant="h2">{translate('storeForm.contacts')}</Typography>
       <InputGrid>

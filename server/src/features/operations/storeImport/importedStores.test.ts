@@ -51,6 +51,8 @@ describe('a repeated import', () => {
   it.each([
     ['hidden', () => postAdminAction(admin, 'stores', store.id, 'hide')],
     ['closed', () => postAsAdmin(`stores/${store.id}/close`)],
+    ['closed, owned', () => setStoreColumns(store, { ownerId: admin.id, status: 'draft', closedAt: new Date() })],
+    ['transferred, unpublished', () => postAsAdmin(`stores/${store.id}/transfer`, { email: admin.email })],
     ['merged', async () => postAsAdmin(`stores/${store.id}/merge`, { targetId: (await createUnclaimedStore()).id })],
   ])('revives a %s store neither by its id nor as a copy', async (_description, unlistStore) => {
     await unlistStore();

@@ -3,6 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { formatCoordinates } from '../../../input/pastedCoordinates.ts';
 import { isSameName, parseName } from '../../owner/storeManagement/duplicateNames.ts';
 import { isWithinDuplicateRadius } from '../../owner/storeManagement/duplicates.ts';
+import { ABSENT_LOCATION } from '../../owner/storeManagement/locationErasure.ts';
 import { findCountryCode } from '../../owner/storeManagement/storeColumns.ts';
 import type { TableRow } from '../../platform/imports/files/tableParsing.ts';
 import type { BatchContext } from '../../platform/imports/importJob.ts';
@@ -54,10 +55,12 @@ function analyzeListing(listing: Listing, storesBySourceId: Map<string | null, I
   }
 
   if (store) {
-    const update = planUpdate(store, fields);
+    const retainedFields = store.serviceRadiusKm === null ? fields : { ...fields, ...ABSENT_LOCATION };
+    const update = planUpdate(store, retainedFields);
     const valueProblems = problems.filter(({ field, code }) => field !== undefined || code === 'coordinates_invalid');
     return {
       ...row,
+      fields: retainedFields,
       outcome: update.outcome,
       targetId: store.id,
       problems: [...valueProblems, ...update.problems],

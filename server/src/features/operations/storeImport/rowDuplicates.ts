@@ -8,15 +8,26 @@ import {
   type DuplicateCandidate,
   findDuplicates,
   isDuplicate,
+  PUBLISHED_STORES,
 } from '../../owner/storeManagement/duplicates.ts';
+import { findListedStores } from '../../owner/storeManagement/listedStores.ts';
 import { getPosition } from './listings.ts';
 import type { RowProblem, StoreImportRow } from './schemas.ts';
 
-/** A copy of a hidden, merged or closed store would revive it. Only an owner's draft does not count. */
-export const KNOWN_STORES = sql`
-  SELECT id, name, position FROM stores WHERE status = 'published'
+/** A copy of a hidden, merged or closed store would revive it. Only a draft that its owner created does not count. */
+const KNOWN_STORES = sql`
+  ${PUBLISHED_STORES}
   UNION ALL
-  SELECT id, name, position FROM stores WHERE status <> 'published' AND (status <> 'draft' OR owner_id IS NULL)`;
+  SELECT id, name, position, service_radius_km FROM stores
+  WHERE status <> 'published'
+    AND (status <> 'draft' OR owner_id IS NULL OR closed_at IS NOT NULL OR owned_since IS NOT NULL)`;
+
+export function findKnownStores(
+  database: Database,
+  candidates: DuplicateCandidate[],
+): Promise<(Duplicate | undefined)[]> {
+  return findListedStores(database, candidates, KNOWN_STORES);
+}
 
 /** As text the id matches no index. The planner has no statistics on a new import, and would read all of its rows. */
 function buildImportCondition(importId: string): RawBuilder<SqlBool> {
@@ -34,14 +45,13 @@ function toCandidate({ outcome, fields }: StoreImportRow): DuplicateCandidate | 
 }
 
 async function markDuplicatesIn(
-  database: Database,
   rows: StoreImportRow[],
-  listings: RawBuilder<unknown>,
+  findOriginals: (candidates: DuplicateCandidate[]) => Promise<(Duplicate | undefined)[]>,
   describeDuplicate: (duplicate: Duplicate) => RowProblem,
 ): Promise<StoreImportRow[]> {
   const candidateRows = rows.filter(toCandidate);
   const candidates = candidateRows.flatMap(row => toCandidate(row) ?? []);
-  const duplicates = await findDuplicates(database, candidates, listings);
+  const duplicates = await findOriginals(candidates);
   return rows.map(row => {
     const duplicate = duplicates[candidateRows.indexOf(row)];
     return duplicate ? markDuplicate(row, describeDuplicate(duplicate)) : row;
@@ -52,10 +62,12 @@ async function markDuplicatesIn(
 export async function markDuplicates(database: Database, rows: StoreImportRow[]): Promise<StoreImportRow[]> {
   const newStores: (DuplicateCandidate & { rowNumber: number })[] = [];
   const markedRows = [];
-  for (const row of await markDuplicatesIn(database, rows, KNOWN_STORES, ({ name }) => ({
-    code: 'duplicate_store',
-    value: name,
-  }))) {
+  const comparedRows = await markDuplicatesIn(
+    rows,
+    candidates => findKnownStores(database, candidates),
+    ({ name }) => ({ code: 'duplicate_store', value: name }),
+  );
+  for (const row of comparedRows) {
     const candidate = toCandidate(row);
     const original = candidate && newStores.find(newStore => isDuplicate(newStore, candidate));
     markedRows.push(original ? markDuplicate(row, { code: 'duplicate_row', value: String(original.rowNumber) }) : row);
@@ -78,7 +90,11 @@ export function markCopiesOfEarlierRows(
       compute_position((fields ->> 'lat')::float, (fields ->> 'lng')::float) AS position
     FROM import_rows
     WHERE ${buildImportCondition(importId)} AND outcome = 'new' AND fields ->> 'lat' IS NOT NULL`;
-  return markDuplicatesIn(database, rows, earlierRows, ({ id }) => ({ code: 'duplicate_row', value: id }));
+  return markDuplicatesIn(
+    rows,
+    candidates => findDuplicates(database, candidates, earlierRows),
+    ({ id }) => ({ code: 'duplicate_row', value: id }),
+  );
 }
 
 /** Marks each row whose source id an earlier row of the import has. */

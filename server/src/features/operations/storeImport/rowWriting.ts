@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import type { DatabaseTransaction } from '../../../database/connection.ts';
+import { eraseImportRowLocations } from '../../owner/storeManagement/locationErasure.ts';
 import { insertUnclaimedStores, updateUnclaimedStores } from '../../owner/storeManagement/storeBatchWrites.ts';
 import type { BatchContext } from '../../platform/imports/importJob.ts';
+import { updateImport } from '../../platform/imports/importRecords.ts';
 import {
   buildSourceCondition,
   findStoresBySourceId,
@@ -91,4 +93,13 @@ export async function applyRows(context: BatchContext, rows: StoreImportRow[]): 
   const writtenRows = [...(await updateStores(context, matches)), ...(await createStores(context, placedRows))];
   await enqueueRows(context, unplacedRows);
   await saveResults(transaction, record.id, writtenRows);
+}
+
+/** Column samples, duplicates and queued rows have no link to a store, so its conversion to a service area misses them. */
+export async function eraseUnlinkedLocations({ transaction, record }: BatchContext): Promise<void> {
+  await updateImport(transaction, record.id, { columns: '[]' });
+  await eraseImportRowLocations(
+    transaction,
+    sql`import_id = ${record.id} AND (outcome = 'duplicate' OR (outcome = 'review' AND is_selected))`,
+  );
 }

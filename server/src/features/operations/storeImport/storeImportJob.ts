@@ -6,7 +6,7 @@ import { readTable } from '../../platform/imports/files/tableReading.ts';
 import { defineImportJob } from '../../platform/imports/importJob.ts';
 import { HEADER_ALIASES } from './list/listColumns.ts';
 import { analyzeRows } from './rowAnalysis.ts';
-import { applyRows } from './rowWriting.ts';
+import { applyRows, eraseUnlinkedLocations } from './rowWriting.ts';
 
 /** A line that starts an object or an array. It also matches after a byte order mark, and in UTF-16. */
 const JSON_START_PATTERN = /^[^\w"]*(?:\{|\[\s*")/m;
@@ -23,4 +23,5 @@ export const storeImportJob = defineImportJob({
   readContent: readStoreFile,
   analyzeRows,
   applyRows,
+  finishImport: eraseUnlinkedLocations,
 });

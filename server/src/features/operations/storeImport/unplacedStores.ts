@@ -8,14 +8,13 @@ import { createFieldError, createNotFoundError } from '../../../http/apiError.ts
 import type { MemberContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
 import { parseCoordinates } from '../../../input/pastedCoordinates.ts';
-import { findDuplicate } from '../../owner/storeManagement/duplicates.ts';
 import { findCountryCode } from '../../owner/storeManagement/storeColumns.ts';
 import { applyStoreChanges, insertStore, writeStoreColumns } from '../../owner/storeManagement/storeWrites.ts';
 import type { BatchContext } from '../../platform/imports/importJob.ts';
 import { recordAction } from '../admin/auditLog.ts';
 import { findStoresBySourceId, getSource } from './importedStores.ts';
 import { cleanListing, deriveSourceId } from './listings.ts';
-import { KNOWN_STORES } from './rowDuplicates.ts';
+import { findKnownStores } from './rowDuplicates.ts';
 import { type ImportedFields, importedFieldsSchema, type StoreImportRow, type UnplacedStore } from './schemas.ts';
 
 /** Serializes the transactions that create imported stores, so that two of them cannot both add the same one. */
@@ -105,7 +104,7 @@ export async function placeStore(context: MemberContext, id: string, coordinates
       problems: [],
     };
     const { fields } = cleanListing(listing, countryCode);
-    const duplicate = await findDuplicate(transaction, { name: fields.name, ...position }, KNOWN_STORES);
+    const [duplicate] = await findKnownStores(transaction, [{ name: fields.name, ...position }]);
     if (duplicate) {
       throw createFieldError('coordinates', 'already_listed', `Store ${duplicate.id} has this name at coordinates`);
     }

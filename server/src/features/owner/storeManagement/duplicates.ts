@@ -33,7 +33,7 @@ export function isDuplicate(first: DuplicateCandidate, second: DuplicateCandidat
   return isWithinDuplicateRadius(first, second) && isSameName(parseName(first.name), parseName(second.name));
 }
 
-const PUBLISHED_STORES = sql`SELECT id, name, position FROM stores WHERE status = 'published'`;
+export const PUBLISHED_STORES = sql`SELECT id, name, position, service_radius_km FROM stores WHERE status = 'published'`;
 
 /**
  * Returns the nearest duplicate of each of `candidates`, in their order, with one query.

@@ -9,11 +9,12 @@ import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { isSuspended } from '../../platform/users/suspension.ts';
 import { withdrawDuplicateReview } from './duplicateGuard.ts';
 import { endPromotions, refundPromotions } from './promotionEnding.ts';
+import { saveUnclaimedListing } from './savedListing.ts';
 import { buildStatusColumns, publishUnclaimedStore } from './storeClosure.ts';
 import { restoreStoreIfHiddenBySuspension } from './storeHiding.ts';
 import { assertBelowStoreLimit } from './storeLimit.ts';
 import { type WriteContext, writeStoreColumns } from './storeWrites.ts';
-import { restoreUnclaimedListing, saveUnclaimedListing } from './unclaimedListing.ts';
+import { restoreUnclaimedListing } from './unclaimedListing.ts';
 
 interface OwnerChange {
   /** `null` leaves the store unclaimed. */

@@ -1,13 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { sql } from 'kysely';
-
 import type { Actor } from '../../../actor.ts';
 import type { Database } from '../../../database/connection.ts';
 import { getStoreRole } from '../../marketplace/stores/storeAccess.ts';
 import { type StoreRow, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
-
-const LOCATION_COLUMNS: (keyof StoreRow)[] = ['address', 'lat', 'lng', 'geohash'];
 
 /** Records who changed the store and the values that they replaced, unless that is its owner. */
 export async function recordStoreChange(
@@ -32,14 +28,5 @@ export async function recordStoreChange(
       previousValues: JSON.stringify(previousValues),
       createdAt: now,
     })
-    .execute();
-}
-
-/** Removes every earlier position and street address from the store's revisions. */
-export async function eraseLocationHistory(database: Database, storeId: string): Promise<void> {
-  await database
-    .updateTable('storeRevisions')
-    .set({ previousValues: sql`previous_values - ${LOCATION_COLUMNS}::text[]` })
-    .where('storeId', '=', storeId)
     .execute();
 }

@@ -4,9 +4,9 @@ import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
 import type { RatingTarget } from '../../marketplace/ratings/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
+import { saveUnclaimedListing } from './savedListing.ts';
 import { closeStore } from './storeClosure.ts';
-import { type WriteContext, writeStoreColumns } from './storeWrites.ts';
-import { saveUnclaimedListing } from './unclaimedListing.ts';
+import { eraseExactLocation, type WriteContext, writeStoreColumns } from './storeWrites.ts';
 
 /** A member who rated both stores keeps the rating that they wrote or edited last. */
 function moveRatings(transaction: DatabaseTransaction, store: StoreRow, target: StoreRow): Promise<void> {
@@ -65,5 +65,8 @@ export async function mergeStore(
   // Otherwise the owner could delete the directory's listing and its ratings by deleting `target`.
   if (target.ownerId !== null && target.ownedSince === null) {
     await saveUnclaimedListing(transaction, target.id, store, target.createdAt);
+  }
+  if (target.serviceRadiusKm !== null) {
+    await eraseExactLocation(transaction, context, target.id);
   }
 }

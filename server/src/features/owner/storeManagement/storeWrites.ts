@@ -14,8 +14,9 @@ import { announceRunningOffers } from '../offerManagement/offerAnnouncements.ts'
 import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
 import { computeFactSources, getActorSource } from './factSources.ts';
 import { updateHiddenListing } from './hiddenListings.ts';
+import { eraseLocationHistory } from './locationErasure.ts';
 import { computeStoreColumns } from './storeColumns.ts';
-import { eraseLocationHistory, recordStoreChange } from './storeHistory.ts';
+import { recordStoreChange } from './storeHistory.ts';
 import { decideObsoleteSuggestions } from './suggestionOutcomes.ts';
 
 export interface WriteContext {
@@ -90,6 +91,23 @@ export async function writeStoreColumns(
   return updatedStore;
 }
 
+/** Erases the former locations of a service-area store, including those of the stores that are merged into it. */
+export async function eraseExactLocation(
+  transaction: DatabaseTransaction,
+  context: WriteContext,
+  storeId: string,
+): Promise<void> {
+  const storeQuery = transaction.selectFrom('stores').select(STORE_COLUMNS);
+  const store = await storeQuery.where('id', '=', storeId).executeTakeFirstOrThrow();
+  await eraseLocationHistory(transaction, store);
+
+  for (const mergedStore of await storeQuery.where('mergedIntoId', '=', storeId).execute()) {
+    const columns = computeStoreColumns({ serviceRadiusKm: store.serviceRadiusKm }, mergedStore);
+    await eraseLocationHistory(transaction, await writeStoreColumns(transaction, context, mergedStore, columns));
+    await indexStoreText(transaction, mergedStore.id);
+  }
+}
+
 export async function applyStoreChanges(
   transaction: DatabaseTransaction,
   context: WriteContext,
@@ -99,8 +117,8 @@ export async function applyStoreChanges(
   const columns = await resolveColumns(transaction, context.actor, changes, store);
   const factSources = computeFactSources(changes, context.factSource ?? getActorSource(context.actor, store), store);
   const updatedStore = await writeStoreColumns(transaction, context, store, { ...columns, ...factSources });
-  if (updatedStore.serviceRadiusKm !== null) {
-    await eraseLocationHistory(transaction, store.id);
+  if (updatedStore.serviceRadiusKm !== null && store.serviceRadiusKm === null) {
+    await eraseExactLocation(transaction, context, store.id);
   }
   await moveOffersToTimeZone(transaction, store, updatedStore.timeZone, context.now);
   await indexStoreText(transaction, store.id);

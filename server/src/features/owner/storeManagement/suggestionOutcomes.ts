@@ -37,9 +37,6 @@ export async function decideObsoleteSuggestions(
     await recordOutcome(transaction, sql`store_id = ${store.id}`, 'rejected', now);
   }
   if (store.serviceRadiusKm !== null && previousStore.serviceRadiusKm === null) {
-    const isPositionEdit = sql<SqlBool>`store_id = ${store.id} AND kind = 'position'`;
-    await recordOutcome(transaction, isPositionEdit, 'rejected', now);
-    // No table may hold the exact position of a service-area store.
-    await transaction.updateTable('suggestions').set({ fields: {} }).where(isPositionEdit).execute();
+    await recordOutcome(transaction, sql`store_id = ${store.id} AND kind = 'position'`, 'rejected', now);
   }
 }

@@ -15,7 +15,9 @@ const OWNER_CHANGES = {
   phone: '030 23125771',
   instagram: '@zaynab',
   halal: 'all',
-  serviceRadiusKm: 5,
+  address: 'Weserstraße 12',
+  lat: 52.4865,
+  lng: 13.4394,
   hours: { mon: '09:00-18:00' },
   specialHours: [{ startDate: '2090-02-08', endDate: '2090-03-08', hours: null }],
 };

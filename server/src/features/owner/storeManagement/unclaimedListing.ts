@@ -1,36 +1,8 @@
-// A listing that existed before its owner belongs to the directory, so a copy of it is kept while the store is owned.
 import type { DatabaseTransaction } from '../../../database/connection.ts';
-import { storeInputSchema } from '../../marketplace/stores/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
+import { getSavedListing } from './savedListing.ts';
+import { recordStoreChange } from './storeHistory.ts';
 import { applyStoreChanges, type WriteContext, writeStoreColumns } from './storeWrites.ts';
-
-const LISTING_COLUMNS = [
-  ...storeInputSchema.omit({ photos: true }).keyof().options,
-  'photoIds',
-  'source',
-  'halalSource',
-  'attributesSource',
-] as const;
-
-type Listing = Pick<StoreRow, (typeof LISTING_COLUMNS)[number]>;
-
-/** The JSON of the columns that an edit can change. */
-export function serializeListing(store: StoreRow): string {
-  return JSON.stringify(Object.fromEntries(LISTING_COLUMNS.map(column => [column, store[column]])));
-}
-
-export async function saveUnclaimedListing(
-  transaction: DatabaseTransaction,
-  storeId: string,
-  unclaimedStore: StoreRow,
-  ownedSince: Date,
-): Promise<void> {
-  await transaction
-    .updateTable('stores')
-    .set({ unclaimedListing: serializeListing(unclaimedStore), ownedSince })
-    .where('id', '=', storeId)
-    .execute();
-}
 
 async function deleteOwnerContent(transaction: DatabaseTransaction, storeId: string): Promise<void> {
   for (const tableName of ['offers', 'items', 'dailyCounts'] as const) {
@@ -51,13 +23,8 @@ export async function restoreUnclaimedListing(
   context: WriteContext,
   store: StoreRow,
 ): Promise<StoreRow> {
-  const { unclaimedListing } = await transaction
-    .selectFrom('stores')
-    .select('unclaimedListing')
-    .where('id', '=', store.id)
-    .$castTo<{ unclaimedListing: Listing }>()
-    .executeTakeFirstOrThrow();
-  const { photoIds, source, halalSource, attributesSource, ...fields } = unclaimedListing;
+  const listing = await getSavedListing(transaction, store.id);
+  const { photoIds, source, halalSource, attributesSource, replacedValues, ...fields } = listing;
 
   await deleteOwnerContent(transaction, store.id);
   const editedStore = await applyStoreChanges(transaction, context, store, fields);
@@ -75,5 +42,12 @@ export async function restoreUnclaimedListing(
     .where('storeId', '=', store.id)
     .where('createdAt', '>=', store.ownedSince)
     .execute();
+  // This revision protects the administrators' corrections from later imports, as the deleted ones did.
+  await recordStoreChange(
+    transaction,
+    { actor: { kind: 'administrator', userId: null }, now: context.now },
+    { ...restoredStore, ...replacedValues },
+    restoredStore,
+  );
   return restoredStore;
 }

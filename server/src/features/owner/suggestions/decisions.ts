@@ -5,6 +5,8 @@ import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
 import { assertActionAllowed } from '../../marketplace/stores/storeAccess.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { refuseNewDuplicate } from '../storeManagement/duplicateGuard.ts';
+import { findListedStores } from '../storeManagement/listedStores.ts';
+import { correctSavedListing } from '../storeManagement/savedListing.ts';
 import { closeStore } from '../storeManagement/storeClosure.ts';
 import {
   applyStoreChanges,
@@ -13,7 +15,6 @@ import {
   writeStoreColumns,
 } from '../storeManagement/storeWrites.ts';
 import { recordOutcome, type SuggestionOutcome } from '../storeManagement/suggestionOutcomes.ts';
-import { findListedStores } from './listedStores.ts';
 import { type NewStoreInput, newStoreInputSchema } from './schemas.ts';
 import { buildSameContentCondition, selectSuggestions, type SuggestionRow } from './suggestionRows.ts';
 
@@ -78,6 +79,9 @@ async function acceptEdit(
   } else {
     const updatedStore = await applyStoreChanges(transaction, context, store, fields);
     await refuseNewDuplicate(transaction, store, updatedStore);
+    if (context.actor.kind === 'administrator') {
+      await correctSavedListing(transaction, store, updatedStore);
+    }
   }
 }
 

@@ -6,7 +6,7 @@ import type { MemberContext } from '../../../http/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
 import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
 import { lockStoreForAction } from '../../marketplace/stores/storeRows.ts';
-import { findListedStores } from './listedStores.ts';
+import { findListedStores } from '../storeManagement/listedStores.ts';
 import type { EditInput, NewStoreInput, SubmittedSuggestion } from './schemas.ts';
 import { normalizeFields, pickFields } from './suggestedFields.ts';
 import { buildSameContentCondition, type SuggestionContent } from './suggestionRows.ts';

@@ -6,9 +6,9 @@ import { formatCoordinates } from '../../../../input/pastedCoordinates.ts';
 import { toStoreResponse } from '../../../marketplace/stores/storeResponse.ts';
 import { getStoreForAction, type StoreRow } from '../../../marketplace/stores/storeRows.ts';
 import { refuseNewDuplicate } from '../../../owner/storeManagement/duplicateGuard.ts';
+import { correctSavedListing, serializeListing } from '../../../owner/storeManagement/savedListing.ts';
 import { publishUnclaimedStore } from '../../../owner/storeManagement/storeClosure.ts';
 import { applyStoreChanges, insertStore } from '../../../owner/storeManagement/storeWrites.ts';
-import { serializeListing } from '../../../owner/storeManagement/unclaimedListing.ts';
 import { recordAction } from '../auditLog.ts';
 import type { AdminStoreDetails, AdminStoreInput } from './schemas.ts';
 import { lockUnmergedStore } from './storeDecisions.ts';
@@ -68,6 +68,7 @@ export function updateStoreEntry(
     if (!isDistinct) {
       await refuseNewDuplicate(transaction, store, updatedStore);
     }
+    await correctSavedListing(transaction, store, updatedStore);
     await recordAction(transaction, context, { action: 'update', targetType: 'store', targetId: storeId });
     return toStoreEntry(context, updatedStore);
   });

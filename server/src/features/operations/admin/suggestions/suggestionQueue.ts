@@ -3,9 +3,9 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../../../database/connection.ts';
 import type { MemberContext, RequestContext } from '../../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
+import { findListedStores } from '../../../owner/storeManagement/listedStores.ts';
 import type { SuggestionOutcome } from '../../../owner/storeManagement/suggestionOutcomes.ts';
 import { decideSuggestion } from '../../../owner/suggestions/decisions.ts';
-import { findListedStores } from '../../../owner/suggestions/listedStores.ts';
 import { newStoreInputSchema } from '../../../owner/suggestions/schemas.ts';
 import {
   selectSuggestions,

@@ -31,12 +31,14 @@ function formatOsmHours(hours: OpeningHours): string {
 async function* streamListings(database: Database): AsyncGenerator<Cell[]> {
   const query = database
     .selectFrom('stores')
-    .select([...PLAIN_COLUMNS, 'sourceId', 'attributes', 'hours'])
+    .select([...PLAIN_COLUMNS, 'sourceId', 'serviceRadiusKm', 'attributes', 'hours'])
     .where('source', '=', 'openstreetmap')
     .where('status', '=', 'published');
   for await (const store of streamRows(query, 'stores')) {
     const plainCells = PLAIN_COLUMNS.map(column => store[column]);
-    yield [store.sourceId, ...plainCells, store.attributes.join(', '), formatOsmHours(store.hours), LICENSE_NOTICE];
+    // The id leads to the exact position, which a service-area store does not publish.
+    const osmId = store.serviceRadiusKm === null ? store.sourceId : null;
+    yield [osmId, ...plainCells, store.attributes.join(', '), formatOsmHours(store.hours), LICENSE_NOTICE];
   }
 }
 

@@ -6,8 +6,9 @@ import { createClaim, createOffer, createStoreWithOffer } from './offers.ts';
 import { createPromotion } from './promotions.ts';
 import { createRating } from './ratings.ts';
 import { postOwnershipRequest } from './storeRequests.ts';
-import { createPublishedStore, createUnclaimedStore } from './stores.ts';
+import { createPublishedStore } from './stores.ts';
 import { receiveMailedCode, signUpUser } from './users.ts';
+import { createUser } from './users.ts';
 import { createVisit } from './visits.ts';
 import { createDevReceipt, postReceipt } from './wallet.ts';
 
@@ -112,7 +113,7 @@ export async function createActiveMember() {
 
   await member.api.post('/me/blocks').send({ ratingId: receivedRatingId }).expect(204);
   await customer.api.post('/me/blocks').send({ ratingId: ownRating.id }).expect(204);
-  const blockedStore = await createUnclaimedStore();
+  const blockedStore = await createPublishedStore(await createUser());
   await member.api.put(`/stores/${blockedStore.id}/block`).expect(204);
   // Leaves a job for the member in the queue.
   await member.api.post('/auth/forgot').send({ email: member.email }).expect(204);

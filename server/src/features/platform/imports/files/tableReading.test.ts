@@ -87,3 +87,14 @@ describe('an exported table', () => {
     expect(await parseRows(await writeFile())).toEqual([{ rowNumber: 2, cells }]);
   });
 });
+
+describe('writeXlsx', () => {
+  it('leaves the event loop mostly idle while it writes 10,000 rows', async () => {
+    const rows = Array.from({ length: 10_000 }, (_, index) => [`Item ${index}`, index]);
+    const initialUtilization = performance.eventLoopUtilization();
+
+    await writeXlsx(['Name', 'Price'], rows);
+
+    expect(performance.eventLoopUtilization(initialUtilization).utilization).toBeLessThan(0.5);
+  });
+});

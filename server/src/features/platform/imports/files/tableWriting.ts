@@ -1,24 +1,27 @@
+import path from 'node:path';
+
 import Papa from 'papaparse';
-import writeXlsxFile from 'write-excel-file/node';
+
+import { runChildProcess } from './childProcess.ts';
 
 export const CSV_MEDIA_TYPE = 'text/csv';
 export const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
-const TEXT_FORMAT = '@';
-const COLUMN_WIDTH = 24;
 /** Papa Parse's own pattern misses a formula that has a line break. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 
 export type Cell = string | number | null;
 
+export interface XlsxContent {
+  titles: string[];
+  rows: Cell[][];
+  isRightToLeft: boolean;
+}
+
 /** A string stays text in a spreadsheet, also if it looks like a formula, a date or a number. */
 export function writeXlsx(titles: string[], rows: Cell[][], { isRightToLeft = false } = {}): Promise<Buffer> {
-  const header = titles.map(value => ({ value, fontWeight: 'bold' as const }));
-  const body = rows.map(cells =>
-    cells.map(value => (typeof value === 'string' ? { value, type: String, format: TEXT_FORMAT } : value)),
-  );
-  const columns = titles.map(() => ({ width: COLUMN_WIDTH }));
-  return writeXlsxFile([header, ...body], { columns, stickyRowsCount: 1, rightToLeft: isRightToLeft }).toBuffer();
+  const content: XlsxContent = { titles, rows, isRightToLeft };
+  return runChildProcess(path.join(import.meta.dirname, 'xlsxProcess'), content) as Promise<Buffer>;
 }
 
 function formatCsvLine(cells: Cell[]): string {

@@ -36,7 +36,7 @@ export const en = {
 export const ar: ArabicStrings<typeof en> = {
   tabs: { about: 'نبذة', items: 'المنتجات', offers: 'العروض', reviews: 'التقييمات' },
   call: 'اتصل',
-  askOnWhatsapp: 'اطلب عبر واتساب',
+  askOnWhatsapp: 'اسأل عبر واتساب',
   whatsappMessage: 'مرحبًا، وجدت «{{storeName}}» في تطبيق قريب ولديّ سؤال.',
   whatsappItemMessage: 'مرحبًا، رأيت «{{itemTitle}}» لدى «{{storeName}}» في تطبيق قريب. هل هو متوفر؟',
   copyHint: 'ينسخ هذا النص',

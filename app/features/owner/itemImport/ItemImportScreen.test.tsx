@@ -114,6 +114,17 @@ describe('ItemImportScreen', () => {
     expect(listRequestBodies('post', `${IMPORT_URL}/corrections`)).toEqual([{ rowNumber: 3, price: '2,50' }]);
   });
 
+  it('says once why a correction failed', async () => {
+    await chooseFile();
+    mockApi.onPost(`${IMPORT_URL}/corrections`).networkError();
+
+    await pressControl('Fix');
+    await fillFields({ Price: '2,50' });
+    await pressControl('Save row');
+
+    expect(screen.getAllByText(/connect/i)).toHaveLength(1);
+  });
+
   it('confirms with the choice to mark missing items unavailable', async () => {
     await chooseFile({ missingCount: 4 });
 

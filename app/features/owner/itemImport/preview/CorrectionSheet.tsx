@@ -3,7 +3,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFieldErrorMessage } from '../../../../i18n/errorMessages';
-import { FormErrorNotice } from '../../../../ui/forms/FormErrorNotice';
 import { FormTextField } from '../../../../ui/forms/FormTextField';
 import { SubmitButton } from '../../../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../../../ui/forms/useFormSubmit';
@@ -57,12 +56,7 @@ export function CorrectionSheet({ itemImport, row, onClose }: CorrectionSheetPro
       isVisible
       title={t('itemImport.rowTitle', { rowNumber })}
       onClose={onClose}
-      footer={
-        <>
-          <FormErrorNotice control={control} />
-          <SubmitButton control={control} label={t('itemImport.saveRow')} onPress={submitForm} />
-        </>
-      }
+      footer={<SubmitButton control={control} label={t('itemImport.saveRow')} onPress={submitForm} />}
     >
       <FormTextField control={control} name="title" label={t('itemImport.fields.title')} isRequired />
       {optionalFields.map(field => (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isolateLtr } from '../../../../i18n/bidi';
 import { Card } from '../../../../ui/Card';
 import { IconTile } from '../../../../ui/IconTile';
 import { MetaRow } from '../../../../ui/MetaRow';
@@ -24,7 +25,7 @@ export function FileCard({
       <IconTile icon="file-table-outline" tone="success" size={44} />
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
-          {itemImport.fileName}
+          {isolateLtr(itemImport.fileName)}
         </Text>
         <MetaRow>
           {t('itemImport.rowCount', buildCountOptions(itemImport.totalCount))}

@@ -139,6 +139,7 @@ describe('a later import', () => {
     ['barcode', { barcode: '012345678905' }, 'Basmati,9,12345678905,'],
     ['SKU', { sku: 'R-1' }, 'Basmati,9,,R-1'],
     ['title', { title: 'أرز مصري 5 كغ' }, 'ارز مصرى 5كغ,9,,'],
+    ['title with other digits', { title: 'برغل 1 كغ' }, 'برغل ١ كغ,9,,'],
   ])('updates an item by its %s', async (_key, fields, line) => {
     const item = await createItem(owner, store, fields);
 

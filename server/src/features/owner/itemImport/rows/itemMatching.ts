@@ -4,9 +4,9 @@ import type { Database } from '../../../../database/connection.ts';
 import { ITEM_COLUMNS, type ItemRow } from '../../../marketplace/items/itemRows.ts';
 import type { ItemImportRecord } from '../itemImportRecord.ts';
 
-/** The first five are replaced by FOLDED_LETTERS. The space, the tatweel and the vowel marks are removed. */
-const VARIANT_CHARACTERS = 'أإآةى \u0640\u064B\u064E\u064F\u0650\u0651\u0652';
-const FOLDED_LETTERS = 'اااهي';
+/** The letters and digits are replaced by FOLDED_CHARACTERS. The space, the tatweel and the vowel marks are removed. */
+const VARIANT_CHARACTERS = 'أإآةى٠١٢٣٤٥٦٧٨٩ \u0640\u064B\u064E\u064F\u0650\u0651\u0652';
+const FOLDED_CHARACTERS = 'اااهي0123456789';
 
 export interface Identity {
   titleKey: string;
@@ -17,7 +17,7 @@ export interface Identity {
 export type Candidate = ItemRow & { titleKey: string; isMissingFromImport: boolean };
 
 function buildTitleKey(title: Expression<unknown>): RawBuilder<string> {
-  return sql`translate(lower(${title}), ${VARIANT_CHARACTERS}, ${FOLDED_LETTERS})`;
+  return sql`translate(lower(${title}), ${VARIANT_CHARACTERS}, ${FOLDED_CHARACTERS})`;
 }
 
 /** PostgreSQL computes the keys of both rows and items, because its lower() depends on the database's locale. */

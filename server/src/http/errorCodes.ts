@@ -44,6 +44,7 @@ export const ERROR_STATUSES = {
   claim_not_started: 409,
   insufficient_coins: 409,
   listing_not_published: 409,
+  item_unavailable: 409,
   idempotency_key_reused: 409,
   version_outdated: 409,
   import_status_conflict: 409,

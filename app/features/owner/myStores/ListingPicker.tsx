@@ -12,6 +12,7 @@ interface ListingPickerProps {
   listings: { id: string; name: string; thumbnailUrl: string | null }[];
   selectedId: string;
   onChange: (listingId: string) => void;
+  /** Loads other listings. */
   sheetFooter?: ReactNode;
   /** The selected listing, laid out in a row. */
   children: ReactNode;
@@ -28,7 +29,7 @@ export function ListingPicker({
 }: ListingPickerProps): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  if (listings.every(listing => listing.id === selectedId)) {
+  if (!sheetFooter && listings.every(listing => listing.id === selectedId)) {
     return <View style={styles.row}>{children}</View>;
   }
 

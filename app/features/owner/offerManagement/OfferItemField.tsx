@@ -3,21 +3,13 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
-import { usePagedApiQuery } from '../../../services/api/queries';
-import { Button } from '../../../ui/Button';
-import { SearchField } from '../../../ui/forms/SearchField';
 import { SelectField } from '../../../ui/forms/SelectField';
-import { useDebouncedText } from '../../../ui/forms/useDebouncedText';
 import { IconTile } from '../../../ui/IconTile';
 import { Photo } from '../../../ui/Photo';
-import { Text } from '../../../ui/Text';
 import { radii } from '../../../ui/theme';
-import { MAX_ITEM_SEARCH_LENGTH } from '../../marketplace/items/useCatalogue';
+import { useItemOptions } from '../itemManagement/useItemOptions';
 import type { OfferFormValues } from './offerFormValues';
-
-const MAX_UNSEARCHED_ITEM_COUNT = 10;
 
 interface OfferItemFieldProps {
   control: Control<OfferFormValues>;
@@ -34,14 +26,8 @@ export function OfferItemField({ control, storeId, savedItem }: OfferItemFieldPr
   const [chosenItem, setChosenItem] = useState<Pick<Schemas['Item'], 'id' | 'title' | 'thumbnailUrl'> | null>(
     savedItem,
   );
-  const [inputText, setInputText] = useState('');
-  const q = useDebouncedText(inputText);
-  const itemsQuery = usePagedApiQuery(
-    '/stores/{id}/items',
-    { path: { id: storeId }, query: q ? { q } : undefined },
-    { keepsPreviousData: true },
-  );
-  const otherItems = itemsQuery.data?.filter(item => item.id !== chosenItem?.id) ?? [];
+  const { items, sheetFooter } = useItemOptions(storeId);
+  const otherItems = items.filter(item => item.id !== chosenItem?.id);
 
   function selectItem(itemId: string | null): void {
     setChosenItem(otherItems.find(item => item.id === itemId) ?? chosenItem);
@@ -56,29 +42,6 @@ export function OfferItemField({ control, storeId, savedItem }: OfferItemFieldPr
       leading: <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />,
     })),
   ];
-
-  const loadButton = (itemsQuery.hasNextPage || !itemsQuery.isSuccess) && (
-    <Button
-      label={t(itemsQuery.isError ? 'offerManagement.retryItems' : 'itemManagement.moreItems')}
-      variant="tonal"
-      isLoading={itemsQuery.isFetching}
-      onPress={itemsQuery.hasNextPage ? itemsQuery.fetchNextPage : itemsQuery.refetch}
-    />
-  );
-  const sheetFooter = (loadButton || inputText !== '' || otherItems.length > MAX_UNSEARCHED_ITEM_COUNT) && (
-    <>
-      {q !== '' && itemsQuery.data?.length === 0 && (
-        <Text color="textSecondary">{t('items.noMatchTitle', { text: isolateText(q) })}</Text>
-      )}
-      {loadButton}
-      <SearchField
-        placeholder={t('items.search')}
-        value={inputText}
-        maxLength={MAX_ITEM_SEARCH_LENGTH}
-        onChangeText={setInputText}
-      />
-    </>
-  );
 
   return (
     <SelectField<string | null>

@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
-import { Button } from '../../../ui/Button';
 import { MetaRow } from '../../../ui/MetaRow';
 import { PatternBackground } from '../../../ui/PatternBackground';
 import { Photo } from '../../../ui/Photo';
@@ -13,6 +12,7 @@ import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { ItemPrice } from '../../marketplace/items/ItemPrice';
 import { PromotedBadge } from '../../marketplace/stores/PromotedBadge';
 import { StoreFacts } from '../../marketplace/stores/StoreFacts';
+import { useItemOptions } from '../itemManagement/useItemOptions';
 import { ListingPicker } from '../myStores/ListingPicker';
 import type { TargetSelection } from './usePromotionTarget';
 
@@ -25,16 +25,6 @@ interface ListingPreviewProps {
 export function ListingPreview({ quote: { store, item }, selection }: ListingPreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data: items = [], hasNextPage, isFetchingNextPage, fetchNextPage } = selection.itemsQuery;
-
-  const nextPageButton = hasNextPage && (
-    <Button
-      label={t('itemManagement.moreItems')}
-      variant="tonal"
-      isLoading={isFetchingNextPage}
-      onPress={fetchNextPage}
-    />
-  );
 
   return (
     <View style={styles.frame}>
@@ -44,13 +34,7 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
       </Text>
       <View style={styles.listing}>
         {item ? (
-          <ListingPicker
-            title={t('promotions.chooseItem')}
-            listings={items.map(({ id, title, thumbnailUrl }) => ({ id, name: title, thumbnailUrl }))}
-            selectedId={item.id}
-            sheetFooter={nextPageButton}
-            onChange={selection.selectItem}
-          >
+          <ItemPicker storeId={store.id} selectedId={item.id} onChange={selection.selectItem}>
             <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />
             <View style={styles.facts}>
               <PromotedName name={item.title} />
@@ -59,7 +43,7 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
                 {isolateText(store.name)}
               </MetaRow>
             </View>
-          </ListingPicker>
+          </ItemPicker>
         ) : (
           <ListingPicker
             title={t('myStores.chooseStore')}
@@ -76,6 +60,27 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
         )}
       </View>
     </View>
+  );
+}
+
+interface ItemPickerProps {
+  storeId: string;
+  selectedId: string;
+  onChange: (itemId: string) => void;
+  children: ReactNode;
+}
+
+function ItemPicker({ storeId, ...pickerProps }: ItemPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { items, sheetFooter } = useItemOptions(storeId);
+
+  return (
+    <ListingPicker
+      {...pickerProps}
+      title={t('promotions.chooseItem')}
+      listings={items.map(({ id, title, thumbnailUrl }) => ({ id, name: title, thumbnailUrl }))}
+      sheetFooter={sheetFooter}
+    />
   );
 }
 

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../../test/fixtures/items';
 import { buildPromotion, buildQuote } from '../../../../test/fixtures/promotions';
 import { buildStore } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
+import { advanceTime } from '../../../../test/launch';
 import {
   createPage,
   createPendingReply,
@@ -88,6 +89,15 @@ describe('PromoteScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith('StoreForm', { storeId: 'store-1' });
   });
 
+  it('offers no purchase for an unavailable item', async () => {
+    mockQuote({ item: buildItem({ isAvailable: false }) });
+
+    await renderPromote({ itemId: 'item-1' });
+
+    expect(screen.getByText(/Make it available/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: CONFIRM_LABEL })).not.toBeOnTheScreen();
+  });
+
   it('offers no purchase for an item when the store has none', async () => {
     mockQuote();
     mockItems([]);
@@ -136,6 +146,24 @@ describe('buying a promotion', () => {
     expect(listRequestBodies('post', '/promotions')).toEqual([
       { targetType: 'item', targetId: 'item-2', plan: 'day7' },
     ]);
+  });
+
+  it('promotes an item that a search in the picker finds', async () => {
+    const foundPage = createPage([buildItem({ id: 'item-2', title: 'Freekeh' })]);
+    mockQuote({ item: buildItem() });
+    mockApi
+      .onGet('/stores/store-1/items')
+      .reply(({ params }) => [200, params.q ? foundPage : createPage([buildItem()], 'cursor-1')]);
+    await renderPromote({ itemId: 'item-1' });
+
+    await pressControl(/Jasmine House/);
+    fireEvent.changeText(screen.getByPlaceholderText('Search items'), 'freekeh');
+    await advanceTime(300);
+    await advanceTime();
+    await pressControl('Freekeh', 'radio');
+    await pressControl(CONFIRM_LABEL);
+
+    expect(listRequestBodies('post', '/promotions')).toMatchObject([{ targetId: 'item-2' }]);
   });
 
   it('ignores a second press while the request is pending', async () => {

@@ -6,6 +6,7 @@ import type { StackScreenProps } from '../../../navigation/routes';
 import { hasErrorCode } from '../../../services/api/apiError';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
+import { Notice } from '../../../ui/Notice';
 import { Screen } from '../../../ui/Screen';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
@@ -48,7 +49,8 @@ export function PromoteScreen({ route }: StackScreenProps<'Promote'>): ReactElem
   const planQuote = quoteQuery.data?.plans.find(candidate => candidate.plan === plan);
   const isRefused =
     hasErrorCode(quoteQuery.error, 'listing_not_published') || hasErrorCode(quoteQuery.error, 'not_found');
-  const footer = target && !isRefused && planQuote && (
+  const isItemUnavailable = quoteQuery.data?.item?.isAvailable === false;
+  const footer = target && !isRefused && !isItemUnavailable && planQuote && (
     <PromoteFooter planQuote={planQuote} isOutdated={quoteQuery.isPlaceholderData} purchase={purchase} />
   );
 
@@ -64,6 +66,7 @@ export function PromoteScreen({ route }: StackScreenProps<'Promote'>): ReactElem
           {quote => (
             <>
               <ListingPreview quote={quote} selection={selection} />
+              {isItemUnavailable && <Notice message={t('errors.item_unavailable')} />}
               <Text role="heading" variant="title">
                 {t('promotions.choosePlan')}
               </Text>

@@ -28,7 +28,7 @@ export async function getPromotableListing(
   return { store, item };
 }
 
-/** Like getPromotableListing, and the listing cannot change or be deleted until `transaction` ends. */
+/** Like getPromotableListing, but an item must be available, and the listing cannot change or be deleted until `transaction` ends. */
 export async function lockPromotableListing(
   transaction: DatabaseTransaction,
   target: PromotionTarget,
@@ -36,5 +36,9 @@ export async function lockPromotableListing(
 ): Promise<Listing> {
   const { store } = await getPromotableListing(transaction, target, actor);
   await lockStoreForAction(transaction, store.id, actor, 'promote');
-  return getPromotableListing(transaction, target, actor);
+  const listing = await getPromotableListing(transaction, target, actor);
+  if (listing.item?.isAvailable === false) {
+    throw new ApiError('item_unavailable', `Item ${listing.item.id} has isAvailable false`);
+  }
+  return listing;
 }

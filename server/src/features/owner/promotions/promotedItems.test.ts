@@ -43,6 +43,14 @@ describe('GET /promotions/items', () => {
     expect(await searchTitles({ radius: 5 })).toEqual([]);
   });
 
+  it('omits an item that has become unavailable', async () => {
+    const { owner, promotion } = await createPromotedItem('Falafel');
+
+    await owner.api.patch(`/items/${promotion.targetId}`).send({ isAvailable: false }).expect(200);
+
+    expect(await searchTitles()).toEqual([]);
+  });
+
   it("omits the store's other items", async () => {
     const { owner, store } = await createPromotedItem('Falafel');
     await createItem(owner, store, { title: 'Baklava' });

@@ -47,6 +47,7 @@ function findNearestItems(database: Database, search: PromotedItemSearch & Searc
         .whereRef('items.storeId', '=', 'stores.id')
         .where('items.promotedUntil', '>', now)
         .where('items.hiddenReason', 'is', null)
+        .where('items.isAvailable', '=', true)
         .where(eb.or([isPastRadius, isItemMatch]))
         .orderBy(buildRotationOrder(now))
         .limit(perStoreLimit ?? null)

@@ -103,6 +103,13 @@ describe('POST /promotions', () => {
     expect((await postPromotion(owner, item)).body.code).toBe('listing_not_published');
   });
 
+  it('refuses an unavailable item', async () => {
+    const { owner, store } = await createOwnerWithStore();
+    const item = await createItem(owner, store, { isAvailable: false });
+
+    expect((await postPromotion(owner, item)).body.code).toBe('item_unavailable');
+  });
+
   it("refuses another owner's store and items", async () => {
     const { owner, store } = await createOwnerWithStore();
     const item = await createItem(owner, store);

@@ -71,7 +71,7 @@ export const quoteSchema = z
       ratingAvg: true,
       ratingCount: true,
     }),
-    item: itemPreviewSchema.nullable(),
+    item: itemPreviewSchema.extend({ isAvailable: z.boolean() }).nullable(),
     isPromoted: z.boolean().meta({ description: 'A new promotion would extend the current one.' }),
     coinBalance: z.int(),
     plans: z.array(planQuoteSchema),

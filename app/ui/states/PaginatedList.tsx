@@ -44,10 +44,13 @@ export function PaginatedList<Entry extends { id: string }>({
 
   return (
     <FlatList
+      aria-busy={query.isPlaceholderData}
       data={query.data}
       keyExtractor={entry => entry.id}
       renderItem={({ item, index }) => (
-        <View style={[styles.row, { paddingBottom: rowGap }]}>{renderItem(item, index)}</View>
+        <View style={[styles.row, query.isPlaceholderData && styles.outdatedRow, { paddingBottom: rowGap }]}>
+          {renderItem(item, index)}
+        </View>
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={
@@ -76,5 +79,6 @@ export function PaginatedList<Entry extends { id: string }>({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingVertical: spacing.sm },
   row: { paddingHorizontal: spacing.lg },
+  outdatedRow: { opacity: 0.4 },
   placeholder: { flexGrow: 1 },
 });

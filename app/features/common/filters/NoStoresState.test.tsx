@@ -77,6 +77,14 @@ describe('NoStoresState', () => {
     expect(screen.queryByRole('button', { name: /^Widen/ })).toBeNull();
   });
 
+  it('does not advise a wider radius that has no store', async () => {
+    mockNearestStore(null);
+
+    await renderEmptyResults();
+
+    expect(screen.queryByText('Widen the radius.')).toBeNull();
+  });
+
   it('widens the radius to the next option when the nearest store is unknown', async () => {
     await renderEmptyResults();
 

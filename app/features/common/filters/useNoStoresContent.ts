@@ -10,7 +10,7 @@ import type { StoreSearchQuery } from './useStoreSearchQuery';
 interface NoStoresContent {
   title: string;
   message: string;
-  /** Explains why the main action does not widen the radius. */
+  /** Explains why the main action does not widen the radius, when `message` is about the filters. */
   note?: string;
   mainAction: RecoveryAction;
   secondaryAction?: RecoveryAction;
@@ -44,8 +44,8 @@ export function useNoStoresContent(searchQuery: StoreSearchQuery, { ignoresFilte
 
   return {
     title: t('discovery.emptyTitle'),
-    message: isFiltered ? t('discovery.emptyFilteredMessage', { radiusKm }) : unfilteredMessage,
-    note,
+    message: isFiltered ? t('discovery.emptyFilteredMessage', { radiusKm }) : (note ?? unfilteredMessage),
+    note: isFiltered ? note : undefined,
     mainAction: areaAction ?? otherAction,
     secondaryAction: areaAction && otherAction,
   };

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isolateText } from '../../../i18n/bidi';
 import { Notice } from '../../../ui/Notice';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { createThemedStyles, spacing } from '../../../ui/theme';
@@ -13,44 +14,72 @@ import { NoOriginView } from '../map/NoOriginView';
 import { StoreMap } from '../map/StoreMap';
 import { findCheapestItem } from './cheapestItem';
 import { MapToggleButton } from './MapToggleButton';
+import { OtherCityOffer } from './OtherCityOffer';
 import { ProductResultRow } from './ProductResultRow';
 import { ProductSortButton } from './ProductSortButton';
+import { TextFilterChips } from './TextFilterChips';
+import { UnknownHalalHeading } from './UnknownHalalSection';
 import { type ProductSort, useProductSearch } from './useProductSearch';
 
 interface ProductResultsProps {
   searchText: string;
   sort: ProductSort;
   onSortChange: (sort: ProductSort) => void;
+  onChangeText: (text: string) => void;
 }
 
 /** Memoized, so that a keystroke in the search field renders none of it. */
-export const ProductResults = memo(({ searchText, sort, onSortChange }: ProductResultsProps): ReactElement => {
+export const ProductResults = memo((props: ProductResultsProps): ReactElement => {
+  const { searchText, sort, onSortChange, onChangeText } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMapVisible, setIsMapVisible] = useState(false);
   const searchQuery = useStoreSearchQuery(searchText);
-  const itemsQuery = useProductSearch(searchText, sort);
+  const { itemsQuery, filters, ignoredWords, halalFilter, cheapestFilter } = useProductSearch(searchText, sort);
+  const appliedSort = cheapestFilter && sort === 'distance' ? 'price' : sort;
   const currentItems = itemsQuery.isPlaceholderData ? [] : (itemsQuery.data ?? []);
-  const cheapestItem = findCheapestItem(currentItems, sort);
+  const cheapestItem = findCheapestItem(currentItems, appliedSort);
   const emptyState = searchQuery && (
     <NoStoresState
       searchQuery={searchQuery}
       title={t('productSearch.noResultsTitle')}
-      hint={t('search.spellingHint')}
+      hint={t(filters.length > 0 ? 'search.filterHint' : 'search.spellingHint')}
       isCompact
     />
   );
+
+  function selectSort(selectedSort: ProductSort): void {
+    onSortChange(selectedSort);
+    if (cheapestFilter && selectedSort === 'distance') {
+      onChangeText(cheapestFilter.remainingText);
+    }
+  }
 
   if (!searchQuery) {
     return <NoOriginView />;
   }
   return (
     <>
+      <TextFilterChips filters={filters} onChangeText={onChangeText} />
       <View style={styles.header}>
-        <ProductSortButton sort={sort} onChange={onSortChange} />
+        <ProductSortButton sort={appliedSort} onChange={selectSort} />
         <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
       </View>
-      {currentItems[0]?.hasIgnoredWords && <Notice message={t('productSearch.partialMatch')} style={styles.notice} />}
+      <OtherCityOffer
+        searchText={searchText}
+        hasCompleteMatch={itemsQuery.data?.length !== 0 && ignoredWords.length === 0}
+        onChangeText={onChangeText}
+        style={styles.notice}
+      />
+      {ignoredWords.length > 0 && (
+        <Notice
+          message={t('productSearch.ignoredWords', { words: isolateText(ignoredWords.join(' ')) })}
+          style={styles.notice}
+        />
+      )}
+      {isMapVisible && halalFilter?.isMet === false && (
+        <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
+      )}
       {isMapVisible ? (
         <StoreMap searchText={searchText} />
       ) : (
@@ -58,9 +87,19 @@ export const ProductResults = memo(({ searchText, sort, onSortChange }: ProductR
           // Another search starts at the top.
           key={JSON.stringify([searchQuery, sort])}
           query={itemsQuery}
-          header={<SourceCredit stores={itemsQuery.data?.map(item => item.store)} />}
+          header={
+            <>
+              {halalFilter?.isMet === false && <UnknownHalalHeading />}
+              <SourceCredit stores={itemsQuery.data?.map(item => item.store)} />
+            </>
+          }
           renderItem={item => (
-            <ProductResultRow item={item} sort={sort} isCheapest={item === cheapestItem} searchText={searchText} />
+            <ProductResultRow
+              item={item}
+              sort={appliedSort}
+              isCheapest={item === cheapestItem}
+              searchText={searchText}
+            />
           )}
           rowGap={0}
           isCompact

@@ -24,7 +24,7 @@ export function ResultSegments({ searchText, productSort, value, onChange }: Res
   const { t } = useTranslation();
   const query = useStoreSearchQuery(searchText);
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
-  const productsQuery = useProductSearch(searchText, productSort);
+  const productsQuery = useProductSearch(searchText, productSort).itemsQuery;
 
   function createOption(
     segment: ResultSegment,

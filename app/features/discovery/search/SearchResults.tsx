@@ -43,10 +43,7 @@ export const SearchResults = memo(({ searchText, onChangeText }: SearchResultsPr
   const [isMapVisible, setIsMapVisible] = useState(false);
   const query = useStoreSearchQuery(searchText);
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
-  const { filters, ignoredWords } = useInterpretation(query);
-  const halalFilter = filters.find(({ name }) => name === 'halal');
-  // The heading over the stores says it of halal.
-  const reportedWords = ignoredWords.filter(word => !halalFilter?.text.split(' ').includes(word));
+  const { filters, ignoredWords, halalFilter, cheapestFilter } = useInterpretation('/stores', query && { query });
   const hasNoStores = storesQuery.data?.length === 0 && !storesQuery.isPlaceholderData;
   const landmarks = useMatchingLandmarks(query, hasNoStores);
   const hasOnlyLandmarks = hasNoStores && landmarks.length > 0;
@@ -74,19 +71,19 @@ export const SearchResults = memo(({ searchText, onChangeText }: SearchResultsPr
         <ResultsSummary
           query={storesQuery}
           title={hasOnlyLandmarks ? t('search.onlyLandmarks') : undefined}
-          isOrderedByPrice={filters.some(({ name }) => name === 'cheapest')}
+          isOrderedByPrice={cheapestFilter !== undefined}
         />
         <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
       </View>
       <OtherCityOffer
         searchText={searchText}
-        hasCompleteMatch={landmarks.length > 0 || (!hasNoStores && reportedWords.length === 0)}
+        hasCompleteMatch={landmarks.length > 0 || (!hasNoStores && ignoredWords.length === 0)}
         onChangeText={onChangeText}
         style={styles.notice}
       />
-      {reportedWords.length > 0 && (
+      {ignoredWords.length > 0 && (
         <Notice
-          message={t('search.ignoredWords', { words: isolateText(reportedWords.join(' ')) })}
+          message={t('search.ignoredWords', { words: isolateText(ignoredWords.join(' ')) })}
           style={styles.notice}
         />
       )}

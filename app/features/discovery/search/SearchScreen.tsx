@@ -36,7 +36,12 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
   const showsResults = searchText !== '' || hasFilters || startsWith === 'results';
   const results =
     searchText !== '' && segment === 'products' ? (
-      <ProductResults searchText={searchText} sort={productSort} onSortChange={setProductSort} />
+      <ProductResults
+        searchText={searchText}
+        sort={productSort}
+        onSortChange={setProductSort}
+        onChangeText={replaceText}
+      />
     ) : (
       <SearchResults searchText={searchText} onChangeText={replaceText} />
     );

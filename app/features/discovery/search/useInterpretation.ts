@@ -1,16 +1,30 @@
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 
-import type { ApiResult, Schemas } from '../../../services/api/apiTypes';
-import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import type { ApiInput, ApiResult, Schemas } from '../../../services/api/apiTypes';
 
-const NO_INTERPRETATION: Schemas['SearchInterpretation'] = { filters: [], ignoredWords: [] };
+type SearchPath = '/stores' | '/items';
 
-/** How the server read the text of `query`. It reads the cache, so the caller must subscribe to that list of stores. */
-export function useInterpretation(query: StoreSearchQuery | null): Schemas['SearchInterpretation'] {
-  const result = useQueryClient().getQueryData<InfiniteData<ApiResult<'get', '/stores'>>>([
-    '/stores',
-    { query },
-    'pages',
-  ]);
-  return result?.pages[0]?.interpretation ?? NO_INTERPRETATION;
+export interface Interpretation {
+  filters: Schemas['TextFilter'][];
+  /** Without the words of `halalFilter`, which has its own heading. */
+  ignoredWords: string[];
+  halalFilter: Schemas['TextFilter'] | undefined;
+  cheapestFilter: Schemas['TextFilter'] | undefined;
+}
+
+/** How the server read the text of `input`. It reads the cache, so the caller must subscribe to that list. */
+export function useInterpretation<Path extends SearchPath>(
+  path: Path,
+  input: ApiInput<'get', Path> | null,
+): Interpretation {
+  const result = useQueryClient().getQueryData<InfiniteData<ApiResult<'get', SearchPath>>>([path, input, 'pages']);
+  const { filters = [], ignoredWords = [] } = result?.pages[0]?.interpretation ?? {};
+  const halalFilter = filters.find(({ name }) => name === 'halal');
+
+  return {
+    filters,
+    ignoredWords: ignoredWords.filter(word => !halalFilter?.text.split(' ').includes(word)),
+    halalFilter,
+    cheapestFilter: filters.find(({ name }) => name === 'cheapest'),
+  };
 }

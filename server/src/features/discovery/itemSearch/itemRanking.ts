@@ -2,9 +2,14 @@ import type { Database } from '../../../database/connection.ts';
 import { createPage, type Page } from '../../../http/pagination.ts';
 import { analyzeQuery } from '../../platform/textSearch/analyzer/queries.ts';
 import { listConditionLevels } from '../../platform/textSearch/conditionLevels.ts';
+import type { TextResult } from '../../platform/textSearch/interpretation.ts';
 import { listItemMatchLevels } from '../../platform/textSearch/itemLevels.ts';
 import { addProductLevel } from '../../platform/textSearch/productLevel.ts';
-import { listStoreConditions } from '../../platform/textSearch/queryConditions.ts';
+import {
+  asksForCheapest,
+  listAbsenceConditions,
+  listStoreConditions,
+} from '../../platform/textSearch/queryConditions.ts';
 import { type Tier, TIERS } from '../storeSearch/schemas.ts';
 import { applyLevel } from '../storeSearch/searchLevels.ts';
 import type { ItemCriteria } from './itemConditions.ts';
@@ -20,7 +25,10 @@ export interface RankedItemPage extends Page<RankedItem> {
   /** The text at the level that matched. */
   tsquery?: string;
   firstGroup?: PriceGroup;
-  hasIgnoredWords?: boolean;
+}
+
+interface MatchedItemPage extends RankedItemPage {
+  textResult: TextResult;
 }
 
 type RankingQuery = Omit<ItemCriteria, 'queryTime'> & Pick<ItemSearch, 'limit' | 'cursor'>;
@@ -58,30 +66,41 @@ export async function rankMatchingItems(
 }
 
 /** Ranks one page at the strictest match level that has a result inside the radius and filters of `search`. */
-export async function rankItems(database: Database, search: ItemSearch, now: Date): Promise<RankedItemPage> {
+export async function rankItems(database: Database, search: ItemSearch, now: Date): Promise<MatchedItemPage> {
   const { q, cursor } = search;
   const query = analyzeQuery(q);
-  const [storeLevel] = listConditionLevels(query, listStoreConditions(query));
-  const { tsquery: storeTsquery, hasOffer, openingTimes } = applyLevel({ ...search, now, queryTime: now }, storeLevel);
-  const levels = addProductLevel(listItemMatchLevels(database, query)).filter(
-    ({ name }) => !cursor || name === cursor.levelName,
+  const storeConditions = listStoreConditions(query);
+  const conditions = [...listAbsenceConditions(query), ...storeConditions];
+  const conditionLevels = listConditionLevels(query, storeConditions);
+  const textLevels = addProductLevel(listItemMatchLevels(database, query)).filter(
+    ({ name }) => !cursor || cursor.levelName?.startsWith(`${name}/`),
   );
+  const sort = search.sort === 'distance' && asksForCheapest(conditions) ? 'price' : search.sort;
+
   const searchedTsqueries = new Set<string>();
-  for (const { name, resolveTsquery, hasIgnoredWords } of levels) {
-    const tsquery = await resolveTsquery();
-    if (tsquery === null || searchedTsqueries.has(tsquery)) {
+  for (const textLevel of textLevels) {
+    const match = await textLevel.resolveMatch();
+    if (!match || searchedTsqueries.has(match.tsquery)) {
       continue;
     }
-    searchedTsqueries.add(tsquery);
+    searchedTsqueries.add(match.tsquery);
 
-    const page = await rankMatchingItems(
-      database,
-      { ...search, storeTsquery, hasOffer, openingTimes, tsquery, now },
-      name,
-    );
-    if (page.data.length > 0) {
-      return { ...page, hasIgnoredWords };
+    for (const [conditionIndex, conditionLevel] of conditionLevels.entries()) {
+      const levelName = `${textLevel.name}/${conditionIndex}`;
+      if (cursor && cursor.levelName !== levelName) {
+        continue;
+      }
+      const {
+        tsquery: storeTsquery,
+        hasOffer,
+        openingTimes,
+      } = applyLevel({ ...search, now, queryTime: now }, conditionLevel);
+      const rankingQuery = { ...search, sort, storeTsquery, hasOffer, openingTimes, tsquery: match.tsquery, now };
+      const page = await rankMatchingItems(database, rankingQuery, levelName);
+      if (page.data.length > 0) {
+        return { ...page, textResult: { query, conditions, unmetConditions: conditionLevel.unmetConditions, match } };
+      }
     }
   }
-  return EMPTY_PAGE;
+  return { ...EMPTY_PAGE, textResult: { query, conditions, unmetConditions: [] } };
 }

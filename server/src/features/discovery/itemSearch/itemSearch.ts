@@ -5,14 +5,15 @@ import { getVisibleItem, ITEM_COLUMNS } from '../../marketplace/items/itemRows.t
 import { computeOpenStatus } from '../../marketplace/stores/openStatus.ts';
 import { STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { listProductKeys } from '../../platform/textSearch/analyzer/productKeys.ts';
+import { describeTextResult } from '../../platform/textSearch/interpretation.ts';
 import { matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
 import { convertChordToKm } from '../storeSearch/distance.ts';
 import { type RankedItemPage, rankItems, rankMatchingItems } from './itemRanking.ts';
-import type { ItemSearch, NearbyItem, SameProductSearch } from './schemas.ts';
+import type { ItemPage, ItemSearch, NearbyItem, SameProductSearch } from './schemas.ts';
 
 async function toNearbyItems(context: RequestContext, page: RankedItemPage): Promise<Page<NearbyItem>> {
   const { database, now } = context;
-  const { data: rankedItems, nextCursor, hasIgnoredWords = false } = page;
+  const { data: rankedItems, nextCursor } = page;
   const itemIds = rankedItems.map(({ sortKey }) => sortKey.id);
   const pageItems = database.selectFrom('items').where(eb => eb('items.id', '=', eb.fn.any(eb.val(itemIds))));
   const [items, stores] = await Promise.all([
@@ -33,14 +34,19 @@ async function toNearbyItems(context: RequestContext, page: RankedItemPage): Pro
       store: { ...store, ...response.store, openStatus: computeOpenStatus(store, now) },
       isPromoted: tier === 'promoted',
       distanceKm: convertChordToKm(sortKey.chord),
-      hasIgnoredWords,
     };
   });
   return { data, nextCursor };
 }
 
-export async function searchItems(context: RequestContext, search: ItemSearch): Promise<Page<NearbyItem>> {
-  return toNearbyItems(context, await rankItems(context.database, search, context.now));
+export async function searchItems(context: RequestContext, search: ItemSearch): Promise<ItemPage> {
+  const rankedPage = await rankItems(context.database, search, context.now);
+  const ids = rankedPage.data.map(({ sortKey }) => sortKey.id);
+  const [page, interpretation] = await Promise.all([
+    toNearbyItems(context, rankedPage),
+    describeTextResult(context.database, rankedPage.textResult, { table: 'items', ids }),
+  ]);
+  return { ...page, interpretation };
 }
 
 export async function searchSameProduct(

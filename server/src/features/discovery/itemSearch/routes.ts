@@ -3,7 +3,7 @@ import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
 import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
 import { searchItems, searchSameProduct } from './itemSearch.ts';
-import { itemSearchSchema, nearbyItemSchema, sameProductSearchSchema } from './schemas.ts';
+import { itemPageSchema, itemSearchSchema, nearbyItemSchema, sameProductSearchSchema } from './schemas.ts';
 
 export const itemSearchRoutes = [
   defineRoute({
@@ -13,7 +13,7 @@ export const itemSearchRoutes = [
     path: '/items',
     access: 'public',
     query: itemSearchSchema,
-    response: { status: 200, schema: createPageSchema(nearbyItemSchema) },
+    response: { status: 200, schema: itemPageSchema },
     handleRequest: async (context, { query }) => searchItems(context, await excludeBlockedStores(context, query)),
   }),
   defineRoute({

@@ -6,6 +6,7 @@ import { timestampInputSchema } from '../../../input/timestamps.ts';
 import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
 import { itemSchema } from '../../marketplace/items/schemas.ts';
 import { storeSchema } from '../../marketplace/stores/schemas.ts';
+import { interpretationSchema } from '../../platform/textSearch/interpretation.ts';
 import { searchAreaSchema, storeFiltersSchema, TIERS } from '../storeSearch/schemas.ts';
 
 export const ITEM_SORTS = ['distance', 'price', 'unitPrice'] as const;
@@ -43,7 +44,8 @@ export const itemSearchSchema = storeFiltersSchema.omit({ promoted: true }).exte
     .meta({
       description:
         'Each currency, and for `unitPrice` each unit, is sorted apart, starting with the most frequent. ' +
-        'Items without a unit price follow by price, and items on request are last.',
+        'Items without a unit price follow by price, and items on request are last. ' +
+        'A `q` that asks for the cheapest turns `distance` into `price`.',
     }),
   ...pageShape,
 });
@@ -56,10 +58,16 @@ export const nearbyItemSchema = itemSchema
       storeSchema.pick({ category: true, openStatus: true, serviceRadiusKm: true }).shape,
     ),
     distanceKm: z.number(),
-    hasIgnoredWords: z.boolean().meta({ description: 'No item matches every word of `q`, and this one matches some.' }),
   })
   .meta({ id: 'NearbyItem' });
 
+export const itemPageSchema = z.object({
+  data: z.array(nearbyItemSchema),
+  nextCursor: z.string().nullable(),
+  interpretation: interpretationSchema,
+});
+
+export type ItemPage = z.infer<typeof itemPageSchema>;
 export type ItemSort = (typeof ITEM_SORTS)[number];
 export type PriceGroup = z.infer<typeof priceGroupSchema>;
 export type SortKey = z.infer<typeof sortKeySchema>;

@@ -7,24 +7,28 @@ import type { SummaryContext } from './storeSummaries.ts';
 /** The number of the nearest matches whose prices are compared. */
 const COMPARED_STORE_COUNT = 100;
 
-export function asksForCheapest({ textResult }: RankedPage): boolean {
-  return textResult?.conditions.some(({ name }) => name === 'cheapest') ?? false;
-}
-
-/** Ranks each tier by the price of its stores' matched items. The stores without one follow, nearest first. */
+/**
+ * Ranks each tier by the price of its stores' matched items, each currency apart and starting with the first store's.
+ * The stores without a price follow, nearest first.
+ */
 export async function rankStoresByPrice({ database, now }: SummaryContext, search: StoreSearch): Promise<RankedPage> {
   const page = await rankStores(database, { ...search, limit: COMPARED_STORE_COUNT, cursor: undefined }, now);
   const storeIds = page.data.map(store => store.id);
   const items = page.tsquery ? await findMatchedItems(database, storeIds, page.tsquery, true) : undefined;
-  const getPrice = (storeId: string): number => {
-    const item = items?.get(storeId);
-    return item && item.priceKind !== 'on_request' ? item.price : Number.MAX_VALUE;
-  };
+  const entries = page.data.map(store => {
+    const item = items?.get(store.id);
+    return { store, item: item?.priceKind === 'on_request' ? undefined : item };
+  });
+  const currencyOrder = [...new Set(entries.flatMap(({ item }) => item?.currency ?? [])), undefined];
 
-  const stores = page.data.toSorted(
-    (first, second) =>
-      TIERS.indexOf(first.tier) - TIERS.indexOf(second.tier) || getPrice(first.id) - getPrice(second.id),
-  );
+  const stores = entries
+    .toSorted(
+      (first, second) =>
+        TIERS.indexOf(first.store.tier) - TIERS.indexOf(second.store.tier) ||
+        currencyOrder.indexOf(first.item?.currency) - currencyOrder.indexOf(second.item?.currency) ||
+        (first.item?.price ?? 0) - (second.item?.price ?? 0),
+    )
+    .map(({ store }) => store);
   const remainingStores = stores.slice(stores.findIndex(store => store.id === search.cursor?.id) + 1);
   return {
     ...page,

@@ -1,8 +1,9 @@
 import type { Page } from '../../../http/pagination.ts';
 import { describeTextResult } from '../../platform/textSearch/interpretation.ts';
 import { findMatchedItems } from '../../platform/textSearch/matchedItems.ts';
+import { asksForCheapest } from '../../platform/textSearch/queryConditions.ts';
 import { convertChordToKm } from './distance.ts';
-import { asksForCheapest, rankStoresByPrice } from './priceRanking.ts';
+import { rankStoresByPrice } from './priceRanking.ts';
 import type { NearbyStore, StorePage, StoreSearch } from './schemas.ts';
 import { rankServiceAreaStores } from './serviceAreaRanking.ts';
 import { type RankedPage, rankStores } from './storeRanking.ts';
@@ -13,8 +14,10 @@ async function toNearbyStores(context: SummaryContext, page: RankedPage, openAt:
   const storeIds = rankedStores.map(store => store.id);
   const [summaries, matchedItems, interpretation] = await Promise.all([
     getStoreSummaries(context, storeIds, openAt),
-    tsquery ? findMatchedItems(context.database, storeIds, tsquery, asksForCheapest(page)) : undefined,
-    textResult && describeTextResult(context.database, textResult, storeIds),
+    tsquery
+      ? findMatchedItems(context.database, storeIds, tsquery, asksForCheapest(textResult?.conditions))
+      : undefined,
+    textResult && describeTextResult(context.database, textResult, { table: 'stores', ids: storeIds }),
   ]);
   const hasIgnoredWords = Boolean(interpretation?.ignoredWords.length);
 
@@ -39,7 +42,7 @@ export async function searchStores(context: SummaryContext, search: StoreSearch)
   const page = await rankStores(context.database, search, context.now);
   return toNearbyStores(
     context,
-    asksForCheapest(page) ? await rankStoresByPrice(context, search) : page,
+    asksForCheapest(page.textResult?.conditions) ? await rankStoresByPrice(context, search) : page,
     search.openAt,
   );
 }

@@ -24,8 +24,8 @@ async function findMatchingTsquery(database: Database, storeId: string, text: st
   for (const level of listItemMatchLevels(database, analyzeQuery(text)).filter(
     ({ hasIgnoredWords }) => !hasIgnoredWords,
   )) {
-    const tsquery = await level.resolveTsquery();
-    if (tsquery !== null && !triedTsqueries.has(tsquery)) {
+    const tsquery = (await level.resolveMatch())?.tsquery;
+    if (tsquery && !triedTsqueries.has(tsquery)) {
       if (await storeItems.where(buildTermCondition(tsquery)).executeTakeFirst()) {
         return tsquery;
       }

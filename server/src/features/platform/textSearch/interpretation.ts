@@ -10,6 +10,7 @@ import type { TextMatch } from './matchLevels.ts';
 import type { QueryCondition } from './queryConditions.ts';
 
 const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}\p{N}](?:[\p{L}\p{M}\p{N}'’]|[.,/](?=\p{N}))*/gu;
+const TERMS_BY_TABLE = { stores: sql`text_terms`, items: sql`(text_terms || product_terms)` };
 
 export const interpretationSchema = z
   .object({
@@ -33,18 +34,23 @@ export const interpretationSchema = z
       .meta({ description: 'The filters that the words of `q` set.' }),
     ignoredWords: z
       .array(z.string())
-      .meta({ description: 'The words of `q`, as written, that a store of this page is not known to match.' }),
+      .meta({ description: 'The words of `q`, as written, that an entry of this page is not known to match.' }),
   })
   .meta({ id: 'SearchInterpretation' });
 
 export type Interpretation = z.infer<typeof interpretationSchema>;
 
-/** How a page's stores match the text of its search. */
+/** How a page's stores or items match the text of its search. */
 export interface TextResult {
   query: QueryAnalysis;
   conditions: QueryCondition[];
   unmetConditions: QueryCondition[];
   match?: TextMatch;
+}
+
+interface PageRows {
+  table: keyof typeof TERMS_BY_TABLE;
+  ids: string[];
 }
 
 interface WrittenWord {
@@ -79,30 +85,30 @@ function removeWords(writtenWords: WrittenWord[], removedWords: Word[], query: Q
   return texts.join(' ');
 }
 
-/** Finds the optional words of `match` that one of `storeIds` lacks. */
-async function findMissingWords(database: Database, storeIds: string[], match?: TextMatch): Promise<Word[]> {
+/** Finds the optional words of `match` that one of the page's rows lacks. */
+async function findMissingWords(database: Database, { table, ids }: PageRows, match?: TextMatch): Promise<Word[]> {
   const { optionalWords = [] } = match ?? {};
   if (optionalWords.length === 0) {
     return [];
   }
   const { rows } = await sql<{ tsquery: string }>`
-    SELECT tsquery FROM unnest(${optionalWords.map(({ tsquery }) => tsquery)}::text[]) AS tsquery, stores
-    WHERE id = ANY(${storeIds})
-    GROUP BY tsquery HAVING bool_and(text_terms @@ tsquery::tsquery)`.execute(database);
+    SELECT tsquery FROM unnest(${optionalWords.map(({ tsquery }) => tsquery)}::text[]) AS tsquery, ${sql.table(table)}
+    WHERE id = ANY(${ids})
+    GROUP BY tsquery HAVING bool_and(${TERMS_BY_TABLE[table]} @@ tsquery::tsquery)`.execute(database);
   return optionalWords.filter(({ tsquery }) => !rows.some(row => row.tsquery === tsquery)).map(({ word }) => word);
 }
 
-/** Says which words of a query acted as filters, and which ones the stores of `storeIds` were found without. */
+/** Says which words of a query acted as filters, and which ones `pageRows` were found without. */
 export async function describeTextResult(
   database: Database,
   { query, conditions, unmetConditions, match }: TextResult,
-  storeIds: string[],
+  pageRows: PageRows,
 ): Promise<Interpretation> {
   const ignoredWords = [
     ...(match?.ignoredWords ?? []),
-    ...(await findMissingWords(database, storeIds, match)),
+    ...(await findMissingWords(database, pageRows, match)),
     ...unmetConditions.flatMap(condition => condition.words),
-    ...(storeIds.length > 0 ? query.excessWords : []),
+    ...(pageRows.ids.length > 0 ? query.excessWords : []),
   ];
   const writtenWords = listWrittenWords(query);
   const isSoleContent = query.segments.length === 0 && conditions.length === 1;

@@ -66,6 +66,10 @@ export function isHalalCondition({ name }: QueryCondition): boolean {
   return name === 'halal';
 }
 
+export function asksForCheapest(conditions: QueryCondition[] = []): boolean {
+  return conditions.some(({ name }) => name === 'cheapest');
+}
+
 export function toUnknownHalalCondition({ name, words }: QueryCondition): QueryCondition {
   return { name, words, requirement: { tsquery: matchAll(excludeTerms([HALAL_TERM, toNegatedTerm(HALAL_TERM)])) } };
 }
@@ -140,7 +144,12 @@ export function listStoreConditions(query: QueryAnalysis): QueryCondition[] {
   ];
 }
 
+export function listAbsenceConditions(query: QueryAnalysis): QueryCondition[] {
+  return query.conditionSegments
+    .filter(segment => segment.negatedBy)
+    .map(segment => createAbsenceCondition(segment, query));
+}
+
 export function listQueryConditions(query: QueryAnalysis): QueryCondition[] {
-  const negatedSegments = query.conditionSegments.filter(segment => segment.negatedBy);
-  return [...negatedSegments.map(segment => createAbsenceCondition(segment, query)), ...listStoreConditions(query)];
+  return [...listAbsenceConditions(query), ...listStoreConditions(query)];
 }

@@ -27,7 +27,7 @@ describe('ContactBar', () => {
   it('names the item in the WhatsApp message', async () => {
     await renderBar({ itemTitle: 'Freekeh' });
 
-    await pressControl('WhatsApp');
+    await pressControl('Ask on WhatsApp');
 
     expect(Linking.openURL).toHaveBeenLastCalledWith(expect.stringContaining('Freekeh'));
   });

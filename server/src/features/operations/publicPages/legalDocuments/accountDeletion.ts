@@ -49,6 +49,7 @@ export const accountDeletion: LegalDocument = {
         entries: [
           'The copy of a text of yours that someone reported stays until we decide that report, and is then erased.',
           'If your account is suspended when you delete it, we keep a hash of its e-mail address, so that the address cannot sign up again.',
+          'If we have hidden a store of yours, we keep its position and a hash of its name, so that it is not published again.',
         ],
       },
       {
@@ -106,6 +107,7 @@ export const accountDeletion: LegalDocument = {
         entries: [
           'تبقى نسخة نصّك المُبلَّغ عنه إلى أن نبتّ في البلاغ، ثم تُمحى.',
           'إن حذفت حسابك وهو موقوف احتفظنا ببصمة رقمية لبريده، كي لا يُسجَّل به من جديد.',
+          'إن كنا قد أخفينا متجرًا لك احتفظنا بموقعه وببصمة رقمية لاسمه، كي لا يُنشر من جديد.',
         ],
       },
       {

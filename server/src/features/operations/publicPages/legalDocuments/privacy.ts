@@ -30,7 +30,7 @@ export const privacy: LegalDocument = {
           'Your stores, items, offers and photos. Location and camera details are removed from photos.',
           'Your stores’ contact details and opening hours, and the catalogue files that you import, with their names and rows.',
           'Your requests to own a store, with their photos, or to publish one that resembles another. Only administrators see the phone number and the note, which are deleted after the decision.',
-          'Your reviews, suggested places and edits, vouchers, favourites, notifications and blocked users.',
+          'Your reviews, suggested places and edits, vouchers, favourites, notifications, and the people and stores that you block.',
           'Your coin transactions and promotions, and our corrections to your balance with their reasons. Apple or Google takes the payment, and we never see your card.',
         ],
       },
@@ -40,6 +40,7 @@ export const privacy: LegalDocument = {
         entries: [
           'A copy of a reported text as it was, even if its author edits or deletes it, and a log of our decisions with their reasons.',
           'The reports that our automatic check raises for a link, a listed offensive word or a sudden run of ratings. A person decides each one.',
+          'The name and position of a store that we hid, even if you delete it, so that it is not published again.',
           'Your appeals and our answers.',
           'If we suspend your account: the time, the reason, and a hash of your e-mail address that keeps it from signing up again.',
           'For an administrator: the key of their authenticator app, and a log of their actions.',
@@ -116,7 +117,7 @@ export const privacy: LegalDocument = {
           'متاجرك ومنتجاتك وعروضك وصورك. ونزيل من الصور بيانات الموقع والكاميرا.',
           'وسائل التواصل مع متاجرك وساعات عملها، وملفات المنتجات التي تستوردها بأسمائها وصفوفها.',
           'طلباتك لملكية المتاجر مع صورها، أو لنشر متجر يشبه غيره. لا ترى رقم الهاتف والملاحظة إلا الإدارة، ويُحذفان بعد البتّ في الطلب.',
-          'تقييماتك وما اقترحته من أماكن وتعديلات، وقسائمك ومفضلتك وإشعاراتك ومن حظرتهم.',
+          'تقييماتك وما اقترحته من أماكن وتعديلات، وقسائمك ومفضلتك وإشعاراتك وما حظرته من أشخاص ومتاجر.',
           'عمليات العملات والترويج، وتصحيحاتنا لرصيدك مع أسبابها. تتولّى Apple أو Google الدفع، ولا نطّلع على بطاقتك أبدًا.',
         ],
       },
@@ -126,6 +127,7 @@ export const privacy: LegalDocument = {
         entries: [
           'نسخة من النص المُبلَّغ عنه كما كان، ولو عدّله كاتبه أو حذفه، وسجلّ بقراراتنا وأسبابها.',
           'البلاغات التي يرفعها الفحص التلقائي عند وجود رابط أو كلمة مسيئة أو توالي التقييمات فجأة. ويبتّ في كل منها إنسان.',
+          'اسم المتجر الذي أخفيناه وموقعه، ولو حذفته، كي لا يُنشر من جديد.',
           'اعتراضاتك وردودنا عليها.',
           'إن أوقفنا حسابك: وقت الإيقاف وسببه، وبصمة رقمية لبريدك تمنع التسجيل به من جديد.',
           'للمشرف: مفتاح تطبيق المصادقة، وسجلّ إجراءاته.',

@@ -1,12 +1,11 @@
 import type { DatabaseTransaction } from '../../../database/connection.ts';
-import { ApiError } from '../../../http/apiError.ts';
 import { enqueueStoreNotice } from '../../../jobs/notificationEvents.ts';
 import { cancelOpenClaims } from '../../marketplace/claims/openClaims.ts';
 import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
 import { listMissingFields } from '../../marketplace/stores/publishRequirements.ts';
 import { MAX_STORE_PHOTO_COUNT } from '../../marketplace/stores/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
-import { isSuspended } from '../../platform/users/suspension.ts';
+import { assertMemberNotSuspended } from '../../platform/users/suspension.ts';
 import { withdrawDuplicateReview } from './duplicateGuard.ts';
 import { endPromotions, refundPromotions } from './promotionEnding.ts';
 import { saveUnclaimedListing } from './savedListing.ts';
@@ -67,9 +66,7 @@ export async function changeStoreOwner(
   }
 
   if (ownerId !== null) {
-    if (await isSuspended(transaction, ownerId)) {
-      throw new ApiError('member_suspended', `User ${ownerId} is suspended and cannot receive a store`);
-    }
+    await assertMemberNotSuspended(transaction, ownerId);
     await assertBelowStoreLimit(transaction, ownerId);
     await deleteOwnerRatings(transaction, storeId, ownerId);
     await enqueueStoreNotice(transaction, { kind: 'ownership_granted', storeId, userId: ownerId });

@@ -13,6 +13,13 @@ export async function isSuspended(transaction: DatabaseTransaction, userId: stri
   return Boolean(user?.suspendedAt);
 }
 
+/** Call it before an administrator publishes content under `userId`, which is null for an unclaimed store. */
+export async function assertMemberNotSuspended(transaction: DatabaseTransaction, userId: string | null): Promise<void> {
+  if (userId !== null && (await isSuspended(transaction, userId))) {
+    throw new ApiError('member_suspended', `User ${userId} is suspended; restore the account first`);
+  }
+}
+
 /** Call it wherever an account gets an address. */
 export async function assertEmailNotSuspended(database: Database, email: string): Promise<void> {
   const suspendedEmail = await database

@@ -95,6 +95,37 @@ describe('suspending a member', () => {
     expect(body.code).toBe('member_suspended');
   });
 
+  it('keeps their store from being restored alone', async () => {
+    const { owner, store } = await createRatingTarget();
+    const admin = await suspendMember(owner);
+
+    const { body } = await postAdminAction(admin, 'stores', store.id, 'restore');
+
+    expect(body.code).toBe('member_suspended');
+  });
+
+  it('keeps an appeal from restoring their rating alone', async () => {
+    const { target } = await createRatingTarget();
+    const { author, id: subjectId } = await createRating(target);
+    const admin = await suspendMember(author);
+    await author.api.post('/me/appeals').send({ subjectType: 'rating', subjectId, message: 'It is honest' });
+    const [appeal] = await listAdminEntries(admin, 'appeals');
+
+    const { body } = await admin.api.post(`/admin/api/appeals/${appeal.id}/approve`).send({ answer: 'Agreed' });
+
+    expect(body.code).toBe('member_suspended');
+  });
+
+  it('stops hiding a once-unclaimed store when they delete the account', async () => {
+    const [admin, owner, store] = await Promise.all([createAdmin(), createUser(), createUnclaimedStore()]);
+    await admin.api.post(`/admin/api/stores/${store.id}/transfer`).send({ email: owner.email }).expect(204);
+    await suspendMember(owner);
+
+    await owner.api.delete('/me').expect(204);
+
+    expect(await getStore(visitorApi, store)).toMatchObject({ status: 'published' });
+  });
+
   it('stops hiding a store that goes to another owner', async () => {
     const { owner, store } = await createRatingTarget();
     const { email } = await createUser();

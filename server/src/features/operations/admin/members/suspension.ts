@@ -29,7 +29,7 @@ function lockOwnedStores(transaction: DatabaseTransaction, userId: string): Prom
 /** Writes `columns` to the ratings that match `filter`, corrects their targets' averages, and returns their ids. */
 async function updateRatings(
   transaction: DatabaseTransaction,
-  filter: { userId: string; status?: 'visible' | 'pending'; isHiddenBySuspension?: true },
+  filter: { userId: string; status?: 'visible'; isHiddenBySuspension?: true },
   columns: { status: 'visible' | 'hidden'; hiddenReason: string | null; isHiddenBySuspension: boolean },
 ): Promise<string[]> {
   const ratings = await transaction
@@ -100,12 +100,6 @@ export function suspendMember(context: MemberContext, userId: string, reason: st
       await hideStore(transaction, context, store, cause);
     }
     const ratingIds = await updateRatings(transaction, { userId, status: 'visible' }, { status: 'hidden', ...cause });
-    // Nobody has approved a pending rating, so restoring the member must not publish it.
-    await updateRatings(
-      transaction,
-      { userId, status: 'pending' },
-      { status: 'hidden', hiddenReason: reason, isHiddenBySuspension: false },
-    );
 
     await resolveReports(transaction, context, [userId, ...stores.map(store => store.id), ...ratingIds]);
     await recordAction(transaction, context, { action: 'suspend', targetType: 'member', targetId: userId, reason });

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { visitorApi } from '../../../../../test/apiClient.ts';
-import { createAdmin, listAdminEntries, postAdminAction } from '../../../../../test/factories/admins.ts';
+import {
+  createAdmin,
+  listAdminEntries,
+  postAdminAction,
+  restoreMember,
+  suspendMember,
+} from '../../../../../test/factories/admins.ts';
 import { receiveNotifications } from '../../../../../test/factories/notifications.ts';
 import { createRating, createRatingTarget } from '../../../../../test/factories/ratings.ts';
 
@@ -72,14 +78,30 @@ describe('a review with a link', () => {
     expect((await getSummary(rating.author.api, target)).ownRating.status).toBe('hidden');
   });
 
-  it('stays hidden after its author is suspended and restored', async () => {
-    const { target, rating } = await createPendingRating();
-    const admin = await createAdmin();
+  it('leaves the queue while its author is suspended', async () => {
+    const { rating } = await createPendingRating();
 
-    await postAdminAction(admin, 'users', rating.userId, 'suspend');
-    await postAdminAction(admin, 'users', rating.userId, 'restore');
+    const admin = await suspendMember(rating.author);
 
-    expect((await getSummary(rating.author.api, target)).ownRating.status).toBe('hidden');
+    expect(await listAdminEntries(admin, 'ratings', { status: 'pending' })).toEqual([]);
+  });
+
+  it('cannot be approved while its author is suspended', async () => {
+    const { rating } = await createPendingRating();
+    await suspendMember(rating.author);
+
+    const { body } = await postApproval('ratings', rating);
+
+    expect(body.code).toBe('member_suspended');
+  });
+
+  it('returns to the queue when its author is restored', async () => {
+    const { rating } = await createPendingRating();
+    const admin = await suspendMember(rating.author);
+
+    await restoreMember(rating.author);
+
+    expect(await listAdminEntries(admin, 'ratings', { status: 'pending' })).toMatchObject([{ id: rating.id }]);
   });
 
   it('becomes visible when its author removes the link', async () => {

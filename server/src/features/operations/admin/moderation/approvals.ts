@@ -5,6 +5,7 @@ import type { MemberContext } from '../../../../http/context.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
 import { changeRatings } from '../../../marketplace/ratings/ratingTotals.ts';
 import { getTargetContent } from '../../../platform/moderation/targets.ts';
+import { assertMemberNotSuspended } from '../../../platform/users/suspension.ts';
 import { recordAction } from '../auditLog.ts';
 
 const APPROVALS = {
@@ -12,7 +13,11 @@ const APPROVALS = {
   reply: { statusColumn: 'replyStatus', eventType: 'replyPosted' },
 } as const;
 
-export const HAS_PENDING_TEXT = sql<SqlBool>`(ratings.status = 'pending' OR ratings.reply_status = 'pending')`;
+/** A suspended member's review stays pending, and returns to the queue when they are restored. */
+export const HAS_PENDING_TEXT = sql<SqlBool>`(
+  (ratings.status = 'pending' AND ratings.user_id NOT IN (SELECT id FROM users WHERE suspended_at IS NOT NULL))
+  OR ratings.reply_status = 'pending'
+)`;
 
 /** Publishes a pending review or reply, provided that it still has the text that the administrator read. */
 export function approveText(
@@ -29,6 +34,8 @@ export function approveText(
       .select(['storeId', 'targetId'])
       .where('id', '=', ratingId)
       .executeTakeFirstOrThrow(() => createNotFoundError('Rating', ratingId));
+    const { authorId } = await getTargetContent(transaction, target);
+    await assertMemberNotSuspended(transaction, authorId);
     const { numUpdatedRows } = await changeRatings(
       transaction,
       { targetType: storeId ? 'store' : 'item', targetId },
@@ -45,7 +52,7 @@ export function approveText(
     }
 
     // Read under the row lock of the update, which the error rolls back.
-    const { text, authorId } = await getTargetContent(transaction, target);
+    const { text } = await getTargetContent(transaction, target);
     if (text !== expectedText) {
       throw new ApiError('version_outdated', `The text of ${targetType} ${ratingId} has changed since it was read`);
     }

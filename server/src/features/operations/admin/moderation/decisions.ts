@@ -2,6 +2,7 @@ import { runInTransaction } from '../../../../database/transactions.ts';
 import type { MemberContext } from '../../../../http/context.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
 import { getTargetContent } from '../../../platform/moderation/targets.ts';
+import { assertMemberNotSuspended } from '../../../platform/users/suspension.ts';
 import { recordAction } from '../auditLog.ts';
 import { resolveTargetReports } from './reportQueue.ts';
 import type { ModerationDecision } from './schemas.ts';
@@ -17,6 +18,9 @@ export function moderateContent(
 
   return runInTransaction(context.database, async transaction => {
     const content = await getTargetContent(transaction, target);
+    if (decision.action === 'restore') {
+      await assertMemberNotSuspended(transaction, content.authorId);
+    }
     const hasChanged = await VISIBILITY_WRITERS[targetType]({ ...decision, transaction, context, targetId });
     if (!hasChanged) {
       return;

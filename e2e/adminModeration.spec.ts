@@ -55,6 +55,28 @@ test("the menu's report count is reloaded on navigation", async ({ page }) => {
   await expect(page.getByRole('navigation').getByRole('link', { name: 'Reports' })).toContainText('42');
 });
 
+test("the menu's rating count leads to the waiting reviews", async ({ page }) => {
+  const store = await createPublishedStore(await createMember());
+  await rateStore(await createMember(), store, 5, 'The menu is at example.com');
+  await signInToConsole(page);
+  await page.getByRole('link', { name: /^\d+ Ratings$/ }).waitFor();
+
+  await openSection(page, 'Ratings');
+
+  await expect(page.getByRole('button', { name: 'Waiting', pressed: true })).toBeVisible();
+});
+
+test('approving a waiting review confirms that it is published', async ({ page }) => {
+  const store = await createPublishedStore(await createMember());
+  const rating = await rateStore(await createMember(), store, 5, createUniqueName('The menu is at example.com'));
+  await signInToConsole(page);
+  await page.getByRole('link', { name: /^\d+ Ratings$/ }).click();
+
+  await getButton(getRow(page, rating.text), 'Approve rating').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Approved and published');
+});
+
 test('a store named with a script tag is plain text in the console', async ({ page }) => {
   const store = await createPublishedStore(await createMember(), { name: createUniqueName(SCRIPT_NAME) });
 

@@ -37,3 +37,9 @@ export function getWaitingCounts(overview: Schemas['AdminOverview']): Partial<Re
     'unplaced-stores': overview.unplacedStoreCount,
   };
 }
+
+/** The path of the list that shows the entries counted for `resource`. */
+export function getQueuePath(resource: ResourceName): string {
+  const pendingQuery = new URLSearchParams({ filter: JSON.stringify({ status: 'pending' }) });
+  return resource === 'ratings' ? `/ratings?${pendingQuery}` : `/${resource}`;
+}

@@ -33,7 +33,7 @@ function NewsRow({ entry: post }: { entry: Schemas['AdminNewsPost'] }): ReactEle
       }
       title={post.title}
       badges={<StatusBadge status={post.status} />}
-      facts={[translate(`news.kinds.${post.kind}`), formatDateTime(post.publishedAt)]}
+      facts={[post.advertiser, translate(`news.kinds.${post.kind}`), formatDateTime(post.publishedAt)]}
       actions={<EditLink path={`/news/${post.id}`} />}
     >
       <TargetAreaNote entry={post} />

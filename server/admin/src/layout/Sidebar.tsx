@@ -7,7 +7,7 @@ import { useLogout, useTranslate } from 'react-admin';
 import { NavLink, useMatch } from 'react-router-dom';
 
 import { readSession } from '../api/session.ts';
-import { getWaitingCounts, useOverview } from '../api/useOverview.ts';
+import { getQueuePath, getWaitingCounts, useOverview } from '../api/useOverview.ts';
 import { getToneStyle } from '../appearance/palettes.ts';
 import { Brand } from './Brand.tsx';
 import { LanguageButton } from './LanguageButton.tsx';
@@ -76,7 +76,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
             {resources.map(resource => (
               <MenuLink
                 key={resource}
-                path={`/${resource}`}
+                path={openCounts[resource] ? getQueuePath(resource) : `/${resource}`}
                 icon={RESOURCE_ICONS[resource]}
                 label={translate(`${resource}.title`)}
                 count={openCounts[resource]}

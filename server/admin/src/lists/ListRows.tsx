@@ -2,6 +2,7 @@ import SearchOffOutlined from '@mui/icons-material/SearchOffOutlined';
 import { Box, Button, Skeleton, Stack } from '@mui/material';
 import type { ComponentType, ReactElement } from 'react';
 import { type RaRecord, useListContext, useTranslate } from 'react-admin';
+import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined';
 
 import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
 import { EmptyState, ErrorState } from '../ui/EmptyState.tsx';
@@ -58,6 +59,15 @@ export function ListRows<Entry extends RaRecord>({
   }
   if (emptyState) {
     return emptyState;
+  }
+  if (filterValues.status === 'pending' && !filterValues.q) {
+    return (
+      <EmptyState
+        icon={TaskAltOutlined}
+        title={translate('list.emptyQueueTitle')}
+        message={translate('list.emptyQueueMessage')}
+      />
+    );
   }
   if (Object.keys(filterValues).length > 0) {
     return (

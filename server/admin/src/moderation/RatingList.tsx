@@ -36,7 +36,7 @@ export function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
       facts={[rating.storeName, rating.itemTitle, rating.authorEmail, formatDateTime(rating.createdAt)]}
       actions={
         <>
-          <MemberLink memberId={rating.authorId} labelKey="users.author" />
+          <MemberLink memberId={rating.authorId} labelKey="ratings.reviewer" />
           {rating.status === 'pending' && (
             <ModerationButton
               resource="ratings"

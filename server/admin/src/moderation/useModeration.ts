@@ -44,12 +44,14 @@ export function useModeration({
   const queryClient = useQueryClient();
   const notify = useNotify();
   const idempotencyKey = useIdempotencyKey();
+  // Unlike the other approvals, that of a review or a reply does not notify its author.
+  const isTextApproval = action === 'approve' && (resource === 'ratings' || resource === 'replies');
 
   return useMutation({
     mutationFn: body => sendRequest('POST', `/admin/api/${resource}/${id}/${action}`, { body, idempotencyKey }),
     async onSuccess() {
       await queryClient.invalidateQueries();
-      notify(`moderation.done.${action}`);
+      notify(`moderation.done.${isTextApproval ? 'publish' : action}`);
     },
     onError: useErrorNotification(),
   });

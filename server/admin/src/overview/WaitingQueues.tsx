@@ -4,13 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslate } from 'react-admin';
 import { Link } from 'react-router-dom';
 
-import { getWaitingCounts, useOverview } from '../api/useOverview.ts';
+import { getQueuePath, getWaitingCounts, useOverview } from '../api/useOverview.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
 import { ErrorState } from '../ui/EmptyState.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
-
-const PENDING_RATINGS_PATH = `/ratings?${new URLSearchParams({ filter: JSON.stringify({ status: 'pending' }) })}`;
 
 export function WaitingQueues(): ReactElement {
   const translate = useTranslate();
@@ -43,7 +41,7 @@ export function WaitingQueues(): ReactElement {
         <Card key={resource}>
           <CardActionArea
             component={Link}
-            to={resource === 'ratings' ? PENDING_RATINGS_PATH : `/${resource}`}
+            to={getQueuePath(resource)}
             sx={{ display: 'flex', justifyContent: 'flex-start', gap: 2, p: 2, height: 1 }}
           >
             <IconTile icon={RESOURCE_ICONS[resource]} />

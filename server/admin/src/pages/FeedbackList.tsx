@@ -8,6 +8,7 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowText } from '../lists/ListRow.tsx';
+import { MemberLink } from '../members/MemberLink.tsx';
 import { Badge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 
@@ -27,9 +28,12 @@ function FeedbackRow({ entry: feedback }: { entry: Feedback }): ReactElement {
       facts={[feedback.senderEmail, formatDateTime(feedback.createdAt)]}
       actions={
         feedback.senderEmail && (
-          <Button variant="outlined" href={`mailto:${feedback.senderEmail}`}>
-            {translate('feedback.reply')}
-          </Button>
+          <>
+            <MemberLink memberId={feedback.senderId} labelKey="users.member" />
+            <Button variant="outlined" href={`mailto:${feedback.senderEmail}`}>
+              {translate('feedback.reply')}
+            </Button>
+          </>
         )
       }
     >

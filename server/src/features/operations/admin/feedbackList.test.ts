@@ -20,3 +20,12 @@ it("lists a visitor's feedback with the address given for a reply", async () => 
 
   expect(entries).toMatchObject([{ senderName: null, senderEmail: 'samer@example.com' }]);
 });
+
+it("identifies the sender's account when the reply address differs from it", async () => {
+  const member = await createUser();
+  await member.api.post('/feedback').send({ message: 'I paid and got no coins', contactEmail: 'other@example.com' });
+
+  const entries = await listAdminEntries(await createAdmin(), 'feedback');
+
+  expect(entries).toMatchObject([{ senderId: member.id }]);
+});

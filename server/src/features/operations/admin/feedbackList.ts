@@ -7,6 +7,7 @@ export function listFeedback(database: Database, pageQuery: NewestFirstQuery): P
     .selectFrom('feedback')
     .leftJoin('users', 'users.id', 'feedback.userId')
     .select(['feedback.id', 'topic', 'message', 'feedback.createdAt', 'users.displayName as senderName'])
+    .select('feedback.userId as senderId')
     .select(eb => eb.fn.coalesce('feedback.contactEmail', 'users.email').as('senderEmail'));
   return fetchNewestFirstPage(query, 'feedback', pageQuery);
 }

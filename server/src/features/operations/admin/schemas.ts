@@ -86,6 +86,7 @@ export const adminFeedbackSchema = z
     id: z.uuid(),
     topic: feedbackTopicSchema,
     message: z.string(),
+    senderId: z.uuid().nullable(),
     senderName: z.string().nullable().meta({ description: 'Null for a visitor.' }),
     senderEmail: z.string().nullable(),
     createdAt: timestampSchema,

@@ -1,9 +1,10 @@
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createAdmin, postAdminAction } from '../../../../test/factories/admins.ts';
 import { createDraftStore, createPublishedStore, createUnclaimedStore } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
-import { setCurrentTime } from '../../../../test/testServer.ts';
+import { database, setCurrentTime } from '../../../../test/testServer.ts';
 
 const LISTING = { name: 'Cedar Phones' };
 
@@ -62,6 +63,32 @@ describe('a copy of a hidden store', () => {
 
   it('does not include another business at the same position', async () => {
     expect(await publishCopy(await createUser(), { name: 'Olive Grove' })).toBeUndefined();
+  });
+});
+
+describe('a hidden store that becomes a service area', () => {
+  const EXACT_POSITION = { lat: 52.486512, lng: 13.439487 };
+  let olderDraft;
+
+  beforeEach(async () => {
+    olderDraft = await createDraftStore(owner, { ...LISTING, ...EXACT_POSITION });
+    const store = await createPublishedStore(owner, { ...LISTING, ...EXACT_POSITION });
+    await hideStore(store);
+    await owner.api.patch(`/stores/${store.id}`).send({ serviceRadiusKm: 10 }).expect(200);
+  });
+
+  it('keeps only its rounded position', async () => {
+    const query = sql`SELECT name FROM hidden_listings WHERE position = compute_position(52.49, 13.44)`;
+
+    expect((await query.execute(database)).rows).toEqual([LISTING]);
+  });
+
+  it('cannot be republished by its owner as a new store', async () => {
+    expect(await publishCopy(owner, EXACT_POSITION)).toBe('store_copy_hidden');
+  });
+
+  it('cannot be republished by its owner from an older draft', async () => {
+    expect(await publishDraft(owner, olderDraft)).toBe('store_copy_hidden');
   });
 });
 

@@ -6,6 +6,7 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { isSameName, parseName } from './duplicateNames.ts';
 import { findDuplicate } from './duplicates.ts';
+import { roundPosition } from './serviceArea.ts';
 
 /** Call it after the write that changed `previousStore` to `store`. */
 export async function updateHiddenListing(
@@ -33,11 +34,20 @@ export async function deleteHiddenListing(transaction: DatabaseTransaction, stor
 /** Another owner's older store is exempt, or a hidden imitation would block the business that it imitated. */
 async function hasHiddenDuplicate(transaction: DatabaseTransaction, store: StoreRow): Promise<boolean> {
   const { ownerId, name, lat, lng, createdAt } = store;
+  if (lat === null || lng === null) {
+    return false;
+  }
   const listings = sql`
     SELECT id, coalesce(name, ${name}) AS name, position FROM hidden_listings
     WHERE (owner_id = ${ownerId} OR created_at <= ${createdAt})
       AND (name IS NOT NULL OR name_hash = hash_store_name(${name}))`;
-  return lat !== null && lng !== null && Boolean(await findDuplicate(transaction, { name, lat, lng }, listings));
+  // A service-area listing has only a rounded position, so it is compared with the store's rounded position.
+  const gridPoint = roundPosition(lat, lng);
+  const roundedListings = sql`${listings} AND position = compute_position(${gridPoint.lat}, ${gridPoint.lng})`;
+  return Boolean(
+    (await findDuplicate(transaction, { name, lat, lng }, listings)) ??
+    (await findDuplicate(transaction, { name, ...gridPoint }, roundedListings)),
+  );
 }
 
 /** It ignores the position, because the owner could otherwise move the pin. Older branches are exempt. */

@@ -53,6 +53,11 @@ export async function eraseLocationHistory(database: Database, store: StoreRow):
     .set({ fields: {} })
     .where(eb => eb.and({ storeId: store.id, kind: 'position' }))
     .execute();
+  await database
+    .updateTable('hiddenListings')
+    .set({ position: sql`compute_position(${store.lat}, ${store.lng})` })
+    .where('id', '=', store.id)
+    .execute();
   // source_key is indexed, and target_id is not.
   await eraseImportRowLocations(
     database,

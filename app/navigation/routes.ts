@@ -3,6 +3,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ApiInput, Schemas } from '../services/api/apiTypes';
 
+export type MapMode = 'map' | 'radar';
+
 export type TabRoutes = {
   Offers: undefined;
   Map: undefined;
@@ -16,9 +18,9 @@ export type StackRoutes = {
   Tutorial: undefined;
   /** 'browse' moves the search origin; 'profile' sets the profile city. */
   CityPicker: { purpose: 'browse' | 'profile' };
+  /** With `mapMode`, Search shares the Map tab's filters and shows a submitted text's results in that mode. */
   Search:
-    | { category?: Schemas['Category']; startsWith?: 'keyboard' | 'voice' | 'results'; sharesMapFilters?: boolean }
-    | undefined;
+    { category?: Schemas['Category']; startsWith?: 'keyboard' | 'voice' | 'results'; mapMode?: MapMode } | undefined;
   PromotedStores: undefined;
   PromotedItems: { searchQuery: ApiInput<'get', '/promotions/items'>['query'] };
   StoreDetail: { storeId: string; tab?: 'about' | 'items' | 'offers' | 'reviews' };

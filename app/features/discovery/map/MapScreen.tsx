@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '../../../services/services';
+import type { MapMode } from '../../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { Screen } from '../../../ui/Screen';
 import { createThemedStyles, shadows } from '../../../ui/theme';
@@ -16,9 +16,8 @@ import { StoreMap } from './StoreMap';
 
 export function MapScreen(): ReactElement {
   const styles = useStyles();
-  const { MapView } = useServices();
   const searchQuery = useStoreSearchQuery();
-  const [mode, setMode] = useState<'map' | 'radar'>('map');
+  const [mode, setMode] = useState<MapMode>('map');
   const isDeviceLocated = useAppSelector(state => state.location.device.status === 'located');
   const dispatch = useAppDispatch();
   const isLocationBannerDismissed = useAppSelector(state => state.location.isBannerDismissed);
@@ -35,17 +34,14 @@ export function MapScreen(): ReactElement {
   if (mode === 'radar') {
     return (
       <View style={styles.radarScreen}>
-        <MapControls nextMode={MapView ? 'map' : 'list'} onSwitchMode={() => setMode('map')} />
+        <MapControls mode={mode} onModeChange={setMode} />
         {searchQuery ? <Radar searchQuery={searchQuery} /> : <NoOriginView />}
       </View>
     );
   }
   return (
     <Screen isTabRoot>
-      <StoreMap
-        header={<MapControls nextMode="radar" onSwitchMode={() => setMode('radar')} />}
-        banner={renderBanner()}
-      />
+      <StoreMap header={<MapControls mode={mode} onModeChange={setMode} />} banner={renderBanner()} />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
-import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
+import type { MapMode } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Notice } from '../../../ui/Notice';
@@ -12,11 +13,11 @@ import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { StoreList } from '../../marketplace/stores/StoreList';
 import { SearchBanner } from '../banners/SearchBanner';
 import { NoOriginView } from '../map/NoOriginView';
-import { StoreMap } from '../map/StoreMap';
 import { LandmarkResults, useMatchingLandmarks } from './LandmarkResults';
 import { MapToggleButton } from './MapToggleButton';
 import { OtherCityOffer } from './OtherCityOffer';
 import { PromotedItemsSection } from './PromotedItemsSection';
+import { ResultsMap } from './ResultsMap';
 import { ResultsSummary } from './ResultsSummary';
 import { SearchResultCard } from './SearchResultCard';
 import { TextFilterChips } from './TextFilterChips';
@@ -26,8 +27,12 @@ import { useInterpretation } from './useInterpretation';
 const MAX_QUOTED_LENGTH = 40;
 const MAX_RESULT_COUNT_ABOVE_BANNER = 3;
 
+export type ResultsView = 'list' | MapMode;
+
 interface SearchResultsProps {
   searchText: string;
+  view: ResultsView;
+  onViewChange: (view: ResultsView) => void;
   onChangeText: (text: string) => void;
 }
 
@@ -37,10 +42,11 @@ function truncateText(text: string): string {
 }
 
 /** Memoized, so that a keystroke in the search field renders none of it. */
-export const SearchResults = memo(({ searchText, onChangeText }: SearchResultsProps): ReactElement => {
+export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
+  const { searchText, view, onViewChange, onChangeText } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isMapVisible, setIsMapVisible] = useState(false);
+  const isMapVisible = view !== 'list';
   const query = useStoreSearchQuery(searchText);
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
   const { filters, ignoredWords, halalFilter, cheapestFilter } = useInterpretation('/stores', query && { query });
@@ -73,7 +79,7 @@ export const SearchResults = memo(({ searchText, onChangeText }: SearchResultsPr
           title={hasOnlyLandmarks ? t('search.onlyLandmarks') : undefined}
           isOrderedByPrice={cheapestFilter !== undefined}
         />
-        <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
+        <MapToggleButton isMapVisible={isMapVisible} onChange={isVisible => onViewChange(isVisible ? 'map' : 'list')} />
       </View>
       <OtherCityOffer
         searchText={searchText}
@@ -91,7 +97,7 @@ export const SearchResults = memo(({ searchText, onChangeText }: SearchResultsPr
         <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
       )}
       {isMapVisible ? (
-        <StoreMap searchText={searchText} />
+        <ResultsMap searchQuery={query} mode={view} onModeChange={onViewChange} />
       ) : (
         <StoreList
           ref={listRef}

@@ -19,7 +19,7 @@ import { CategoryShortcuts } from './CategoryShortcuts';
 import { ProductResults } from './ProductResults';
 import { RecentSearches } from './RecentSearches';
 import { type ResultSegment, ResultSegments } from './ResultSegments';
-import { SearchResults } from './SearchResults';
+import { type ResultsView, SearchResults } from './SearchResults';
 import type { ProductSort } from './useProductSearch';
 import { useScopedFilters } from './useScopedFilters';
 import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from './useSearchText';
@@ -31,6 +31,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
   const [inputMode, setInputMode] = useState(startsWith);
   const [segment, setSegment] = useState<ResultSegment>('stores');
   const [productSort, setProductSort] = useState<ProductSort>('distance');
+  const [view, setView] = useState<ResultsView>();
   const areFiltersReady = useScopedFilters(route.params);
   const hasFilters = useAppSelector(state => countActiveFilters(state.searchFilters) > 0);
   const showsResults = searchText !== '' || hasFilters || startsWith === 'results';
@@ -43,7 +44,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
         onChangeText={replaceText}
       />
     ) : (
-      <SearchResults searchText={searchText} onChangeText={replaceText} />
+      <SearchResults searchText={searchText} view={view ?? 'list'} onViewChange={setView} onChangeText={replaceText} />
     );
 
   function startVoiceSearch(): void {
@@ -51,9 +52,15 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
     setInputMode('voice');
   }
 
+  function submitSearch(text: string): void {
+    submitText(text);
+    // mapMode applies only now, because the keyboard would cover the map during typing.
+    setView(selectedView => selectedView ?? route.params?.mapMode);
+  }
+
   function submitSpokenText(text: string): void {
     setInputMode('results');
-    submitText(text);
+    submitSearch(text);
   }
 
   return (
@@ -68,7 +75,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
           value={inputText}
           maxLength={MAX_SEARCH_TEXT_LENGTH}
           onChangeText={setInputText}
-          onSubmitEditing={() => submitText(inputText)}
+          onSubmitEditing={() => submitSearch(inputText)}
           trailing={<MicrophoneButton onActivate={startVoiceSearch} />}
           style={styles.flexible}
         />
@@ -86,7 +93,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.suggestions}
           >
-            <RecentSearches onSelect={submitText} />
+            <RecentSearches onSelect={submitSearch} />
             <SearchBanner style={styles.banner} />
             <CategoryShortcuts />
           </ScrollView>

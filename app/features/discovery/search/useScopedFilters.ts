@@ -8,9 +8,10 @@ import { clearSearchFilters, updateSearchFilters } from '../../common/filters/se
  * Unless Search was opened from the Map, starts with the route's filters alone, and on unmount gives the Map its own
  * back, except for the radius. Returns `false` until they are applied, so that no request is sent without them.
  */
-export function useScopedFilters({ category, sharesMapFilters = false }: StackRoutes['Search'] = {}): boolean {
+export function useScopedFilters({ category, mapMode }: StackRoutes['Search'] = {}): boolean {
   const store = useAppStore();
   const [isApplied, setIsApplied] = useState(false);
+  const sharesMapFilters = mapMode !== undefined;
 
   useLayoutEffect(() => {
     if (sharesMapFilters) {

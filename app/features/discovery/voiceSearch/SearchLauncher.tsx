@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { MapMode } from '../../../navigation/routes';
 import { createFloatingSurface } from '../../../ui/floatingSurface';
 import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
@@ -11,20 +12,21 @@ import { MicrophoneButton } from './MicrophoneButton';
 
 interface SearchLauncherProps {
   placeholder: string;
-  /** The bar floats, and Search shares the Map's filters. */
-  isOnMap?: boolean;
+  /** Set on the Map tab, where the bar floats. */
+  mapMode?: MapMode;
 }
 
 /** Looks like a search field, and opens the Search screen with its keyboard or its microphone. */
-export function SearchLauncher({ placeholder, isOnMap }: SearchLauncherProps): ReactElement {
+export function SearchLauncher({ placeholder, mapMode }: SearchLauncherProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isOnMap = mapMode !== undefined;
 
   return (
     <View style={[styles.bar, isOnMap && styles.floatingBar]}>
       <PressableScale
         aria-label={placeholder}
-        onPress={() => navigation.navigate('Search', { startsWith: 'keyboard', sharesMapFilters: isOnMap })}
+        onPress={() => navigation.navigate('Search', { startsWith: 'keyboard', mapMode })}
         style={styles.field}
       >
         <Icon name="magnify" size={24} />
@@ -34,7 +36,7 @@ export function SearchLauncher({ placeholder, isOnMap }: SearchLauncherProps): R
       </PressableScale>
       <MicrophoneButton
         isTinted={isOnMap}
-        onActivate={() => navigation.navigate('Search', { startsWith: 'voice', sharesMapFilters: isOnMap })}
+        onActivate={() => navigation.navigate('Search', { startsWith: 'voice', mapMode })}
       />
     </View>
   );

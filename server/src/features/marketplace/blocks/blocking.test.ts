@@ -82,7 +82,12 @@ describe('GET /me/blocks', () => {
   it('reveals only the name of a blocked user', async () => {
     const { block, rating } = await createBlockedRating();
 
-    expect(block).toEqual({ id: expect.any(String), displayName: rating.authorName, createdAt: expect.any(String) });
+    expect(block).toEqual({
+      id: expect.any(String),
+      displayName: rating.authorName,
+      storeId: null,
+      createdAt: expect.any(String),
+    });
   });
 
   it('does not show the block to the blocked user', async () => {

@@ -18,7 +18,7 @@ describe('GET /items/:id', () => {
       id: store.id,
       name: store.name,
       ownerId: owner.id,
-      allowedActions: ['rate', 'claim', 'recordVisit', 'requestOwnership'],
+      allowedActions: ['rate', 'block', 'suggestEdit', 'claim', 'recordVisit', 'requestOwnership'],
       status: 'published',
       lat: store.lat,
       phone: store.phone,

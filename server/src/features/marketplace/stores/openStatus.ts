@@ -32,12 +32,9 @@ export const openStatusSchema = z
       .object({ at: timestampSchema, weekday: weekdaySchema, time: z.string().meta({ example: '18:00' }) })
       .nullable()
       .meta({ description: 'When `isOpen` changes. Null if the store never closes, or its next opening is unknown.' }),
-    reopeningDate: z.iso
-      .date()
-      .nullable()
-      .meta({
-        description: 'Set when the store is closed and special hours close it for a whole day before it opens.',
-      }),
+    reopeningDate: z.iso.date().nullable().meta({
+      description: 'Set when the store is closed and special hours close it for a whole day before it opens.',
+    }),
   })
   .meta({ id: 'OpenStatus', description: "Weekdays, dates and `time` are in the store's time zone." });
 

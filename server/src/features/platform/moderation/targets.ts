@@ -52,9 +52,11 @@ export function selectTargetContent(
   targetType: Expression<ReportTargetType> | ReportTargetType,
   targetId: Expression<string> | string,
 ): RawBuilder<TargetContent> {
+  // Without LIMIT, the planner flattens a lateral join with this into a hash join over all targets.
   return sql`(
     SELECT author_id, store_id, title, text, stars, image_id, hidden_reason FROM ${TARGET_CONTENTS}
     WHERE contents.target_type = ${targetType}::text AND contents.id = ${targetId}
+    LIMIT 1
   )`;
 }
 

@@ -21,6 +21,9 @@ export interface SearchCriteria extends Omit<StoreFilters, 'q'>, BlockedStoreFil
   queryTime: Date;
 }
 
+/** Covers the 300 km of the search for the nearest match, with the largest cells. */
+const MAX_WIDE_AREA_CELL_COUNT = 100;
+
 const eb = expressionBuilder<DB, 'stores'>();
 
 export function combineConditions(conditions: (Expression<SqlBool> | false | '' | undefined)[]): Expression<SqlBool> {
@@ -73,7 +76,7 @@ export function hasAnyFilter(criteria: SearchCriteria): boolean {
 
 /** The GIN indexes intersect this with the text condition. */
 function buildCoveringCellsCondition(area: SearchArea): Expression<SqlBool> {
-  const cells = listCoveringCells(area);
+  const cells = listCoveringCells(area) ?? listCoveringCells(area, MAX_WIDE_AREA_CELL_COUNT);
   return cells ? sql`stores.geohash_cells && ${cells}` : buildRadiusCondition('stores.position', area);
 }
 

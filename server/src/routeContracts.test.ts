@@ -44,15 +44,7 @@ async function checkOperation(operation, entities) {
 }
 
 describe('valid and invalid input gets a declared response and no server error', () => {
-  it('from every read operation', async () => {
-    const entities = await createEntities();
-
-    for (const operation of operations.filter(({ method }) => method === 'get')) {
-      await checkOperation(operation, entities);
-    }
-  });
-
-  it.each(operations.filter(({ method }) => method !== 'get'))('from $operationId', async operation => {
+  it.each(operations)('from $operationId', async operation => {
     await checkOperation(operation, await createEntities());
   });
 });

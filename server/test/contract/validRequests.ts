@@ -111,6 +111,7 @@ const OVERRIDES = {
     await postAdminAction(owner, 'items', item.id, 'hide').expect(204);
     return { subjectType: 'item', subjectId: item.id };
   },
+  approveReply: createReply,
   hideReply: createReply,
   restoreReply: createReply,
   blockStore: ({ other }) => ({ id: other.store.id }),

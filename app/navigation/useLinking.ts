@@ -2,10 +2,10 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 
+import { useServices } from '../services/services';
 import type { StackRoutes } from './routes';
 
-const LINK_ROUTING: LinkingOptions<StackRoutes> = {
-  prefixes: ['qareeb://'],
+const LINK_ROUTING: Omit<LinkingOptions<StackRoutes>, 'prefixes'> = {
   config: {
     // A link that starts the app opens above the tabs, so that Back has a destination.
     initialRouteName: 'Tabs',
@@ -22,6 +22,7 @@ const LINK_ROUTING: LinkingOptions<StackRoutes> = {
 
 /** A link that arrives before the navigation container mounts, as during the tutorial, becomes its initial URL. */
 export function useLinking(): LinkingOptions<StackRoutes> {
+  const { apiUrl } = useServices();
   const latestUrl = useRef<string>(null);
 
   useEffect(() => {
@@ -31,6 +32,11 @@ export function useLinking(): LinkingOptions<StackRoutes> {
     return () => subscription.remove();
   }, []);
 
-  // The default getInitialURL drops the link unless the platform answers within 150 ms, which a cold start can exceed.
-  return { ...LINK_ROUTING, getInitialURL: () => latestUrl.current ?? Linking.getInitialURL() };
+  return {
+    ...LINK_ROUTING,
+    // The first matching prefix is removed, so the longer one comes first.
+    prefixes: ['qareeb://', `${apiUrl}/share`, apiUrl],
+    // The default getInitialURL drops the link unless the platform answers within 150 ms, which a cold start can exceed.
+    getInitialURL: () => latestUrl.current ?? Linking.getInitialURL(),
+  };
 }

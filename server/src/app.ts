@@ -4,8 +4,7 @@ import helmet from 'helmet';
 
 import type { Dependencies } from './dependencies.ts';
 import { createConsoleRouter } from './features/operations/admin/consoleRouter.ts';
-import { createLegalPageRouter } from './features/operations/publicPages/legalPageRouter.ts';
-import { createSharePageRouter } from './features/operations/publicPages/sharePageRouter.ts';
+import { createPublicPageRouter } from './features/operations/publicPages/publicPageRouter.ts';
 import { createMediaFileRouter } from './features/platform/media/mediaFileRouter.ts';
 import { createRequestContext } from './http/context.ts';
 import { handleError, rejectUnknownRoute } from './http/errorHandler.ts';
@@ -34,8 +33,7 @@ export function createApp(dependencies: Dependencies): Express {
     });
   }
   app.use(createMediaFileRouter(dependencies));
-  app.use(createSharePageRouter(dependencies));
-  app.use(createLegalPageRouter(dependencies));
+  app.use(createPublicPageRouter(dependencies));
   app.use(createConsoleRouter());
 
   app.use(rejectUnknownRoute);

@@ -1,12 +1,11 @@
 import { Router } from 'express';
 
 import type { Dependencies } from '../../../dependencies.ts';
-import { renderTemplate } from '../../../templates.ts';
 import type { Language } from '../../platform/users/schemas.ts';
 import { accountDeletion } from './legalDocuments/accountDeletion.ts';
 import { privacy } from './legalDocuments/privacy.ts';
 import { terms } from './legalDocuments/terms.ts';
-import { getPageLocale } from './pageLocale.ts';
+import { createPageHandler } from './pageHandler.ts';
 
 const LEGAL_PAGES = [
   { path: '/terms', document: terms },
@@ -22,21 +21,18 @@ function formatDate(isoDate: string, language: Language): string {
   });
 }
 
-export function createLegalPageRouter({ settings }: Dependencies): Router {
+export function createLegalPageRouter(dependencies: Dependencies): Router {
   const router = Router();
 
   for (const { path, document } of LEGAL_PAGES) {
-    router.get(path, (request, response) => {
-      const locale = getPageLocale(request);
-      const html = renderTemplate('legalPage', {
-        ...locale,
-        text: document[locale.language],
-        revisionDate: formatDate(document.revisionDate, locale.language),
+    router.get(
+      path,
+      createPageHandler(dependencies, 'legalPage', ({ language, settings }) => ({
+        text: document[language],
+        revisionDate: formatDate(document.revisionDate, language),
         operator: settings.operator,
-        otherPages: LEGAL_PAGES.filter(page => page.path !== path),
-      });
-      response.vary('Accept-Language').send(html);
-    });
+      })),
+    );
   }
   return router;
 }

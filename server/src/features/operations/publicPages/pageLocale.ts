@@ -6,6 +6,12 @@ const ENGLISH_STRINGS = {
   appName: 'Qareeb',
   tagline: 'Arabic stores, offers and news near you',
   openInApp: 'Open in Qareeb',
+  haveApp: 'Have the app?',
+  otherLanguageName: 'العربية',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  accountDeletion: 'Account deletion',
+  goToStartPage: 'Discover Qareeb',
   directions: 'Directions',
   call: 'Call',
   watchOnYouTube: 'Watch on YouTube',
@@ -24,6 +30,12 @@ const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
   appName: 'قريب',
   tagline: 'متاجر وعروض وأخبار عربية قريبة منك',
   openInApp: 'افتح في تطبيق قريب',
+  haveApp: 'لديك التطبيق؟',
+  otherLanguageName: 'English',
+  terms: 'شروط الاستخدام',
+  privacy: 'سياسة الخصوصية',
+  accountDeletion: 'حذف الحساب',
+  goToStartPage: 'اكتشف قريب',
   directions: 'الاتجاهات',
   call: 'اتصل',
   watchOnYouTube: 'شاهد على يوتيوب',
@@ -40,8 +52,9 @@ const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
 
 export type PageStrings = typeof ENGLISH_STRINGS;
 
-interface PageLocale {
+export interface PageLocale {
   language: Language;
+  otherLanguage: Language;
   direction: 'rtl' | 'ltr';
   strings: PageStrings;
 }
@@ -50,6 +63,6 @@ interface PageLocale {
 export function getPageLocale(request: Request): PageLocale {
   const language = languageSchema.safeParse(request.query.lang).data ?? request.acceptsLanguages('ar', 'en');
   return language === 'en'
-    ? { language: 'en', direction: 'ltr', strings: ENGLISH_STRINGS }
-    : { language: 'ar', direction: 'rtl', strings: ARABIC_STRINGS };
+    ? { language: 'en', otherLanguage: 'ar', direction: 'ltr', strings: ENGLISH_STRINGS }
+    : { language: 'ar', otherLanguage: 'en', direction: 'rtl', strings: ARABIC_STRINGS };
 }

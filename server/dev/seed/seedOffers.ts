@@ -10,20 +10,21 @@ const CLAIM_MINUTE_OF_DAY = 10 * 60;
 const REDEMPTION_MINUTE_OF_DAY = 13 * 60 + 25;
 
 async function seedOffer(
-  { database, now }: SeedContext,
+  { database, now, savePicture }: SeedContext,
   users: SeededUsers,
   store: SeededStore,
-  { title, itemIndex, discount, days, maxClaims, claims = [] }: DemoOffer,
+  { title, conditions, picture, itemIndex, discount, days, maxClaims, claims = [] }: DemoOffer,
 ): Promise<void> {
   const today = formatLocalDate(now, store.timeZone);
   const period = { startsAt: addDays(today, days[0]), endsAt: addDays(today, days[1]) };
   const startMs = getStartOfDay(period.startsAt, store.timeZone).getTime();
   const itemId = itemIndex === undefined ? null : store.itemIds[itemIndex];
-  const columns = computeOfferColumns({ title, itemId, maxClaims, ...discount, ...period }, store.timeZone);
+  const columns = computeOfferColumns({ title, conditions, itemId, maxClaims, ...discount, ...period }, store.timeZone);
+  const imageId = picture && (await savePicture(store.ownerId, picture));
 
   const offer = await database
     .insertInto('offers')
-    .values({ ...columns, storeId: store.id, claimCount: claims.length })
+    .values({ ...columns, storeId: store.id, imageId, claimCount: claims.length })
     .returning('id')
     .executeTakeFirstOrThrow();
 

@@ -1,4 +1,6 @@
 import type { OfferInput } from '../../../src/features/marketplace/offers/schemas.ts';
+import type { DemoPicture } from '../pictures/renderDemoPicture.ts';
+import { pictures } from './demoPictures.ts';
 
 interface DemoClaim {
   holder: 'owner' | 'member' | 'admin' | 'merchant';
@@ -8,6 +10,8 @@ interface DemoClaim {
 export interface DemoOffer {
   storeName: string;
   title: string;
+  conditions?: string;
+  picture?: DemoPicture;
   /** An index into the store's items. Without it, the offer is for the whole store. */
   itemIndex?: number;
   discount: Pick<OfferInput, 'discountType' | 'value' | 'currency'>;
@@ -31,6 +35,7 @@ export const demoOffers: DemoOffer[] = [
   {
     storeName: 'مطعم بيت الياسمين',
     title: 'الفطور الشامي لشخصين',
+    conditions: 'داخل المطعم فقط، حتى الساعة 12 ظهرًا.\nلا يُجمع مع عروض أخرى.',
     itemIndex: 3,
     discount: createPercentDiscount(20),
     days: [-4, 3],
@@ -40,6 +45,8 @@ export const demoOffers: DemoOffer[] = [
   {
     storeName: 'مطعم بيت الياسمين',
     title: 'أسبوع المشاوي',
+    conditions: 'للطلبات التي تزيد على 20 يورو.',
+    picture: pictures.charcoalChicken,
     itemIndex: 4,
     discount: createFixedDiscount(3),
     days: [7, 13],
@@ -64,6 +71,7 @@ export const demoOffers: DemoOffer[] = [
   {
     storeName: 'أسواق الزيتونة',
     title: 'زيت زيتون بكر ممتاز',
+    conditions: 'عبوتان على الأكثر لكل زبون.',
     itemIndex: 0,
     discount: createPercentDiscount(25),
     days: [-2, 12],
@@ -80,6 +88,8 @@ export const demoOffers: DemoOffer[] = [
   {
     storeName: 'فلافل أبو نديم',
     title: 'الشطيرة الثانية علينا',
+    conditions: 'عند شراء شطيرة بالسعر الكامل.',
+    picture: pictures.falafelPlate,
     itemIndex: 0,
     discount: FREE,
     days: [-8, 6],

@@ -51,7 +51,9 @@ export function selectVisibleNotifications(database: Database, now: Date): Notif
       eb.fn
         .coalesce('items.title', 'stores.name', 'claims.storeName', sql<string | null>`suggestions.fields ->> 'name'`)
         .as('listingName'),
-      sql<string | null>`coalesce(news_posts.image_id, items.photo_ids[1], stores.photo_ids[1])`.as('imageId'),
+      sql<string | null>`coalesce(news_posts.image_id, offers.image_id, items.photo_ids[1], stores.photo_ids[1])`.as(
+        'imageId',
+      ),
       'ratings.stars',
       'ratings.text as reviewText',
       'ratings.replyText',

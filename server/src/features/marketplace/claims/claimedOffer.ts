@@ -30,6 +30,7 @@ const DELETED_STORE_FIELDS = {
 const DELETED_OFFER_FIELDS = {
   itemId: null,
   item: null,
+  photoUrl: null,
   coverUrl: null,
   state: 'ended',
   isHidden: false,
@@ -40,7 +41,7 @@ const DELETED_OFFER_FIELDS = {
 
 /** The offer as it was claimed: the claim's own terms, completed with what remains of its offer and its store. */
 export function toClaimedOffer(context: RequestContext, claim: ClaimRow, currentOffer: Offer | undefined): Offer {
-  const { offerId, storeId, title, discountType, value, currency, startsAt, endsAt } = claim;
+  const { offerId, storeId, title, conditions, discountType, value, currency, startsAt, endsAt } = claim;
   const store = claim.store
     ? toOfferStore(context, claim.store)
     : { ...DELETED_STORE_FIELDS, id: storeId, timeZone: claim.timeZone };
@@ -60,6 +61,7 @@ export function toClaimedOffer(context: RequestContext, claim: ClaimRow, current
   return {
     ...offer,
     title,
+    conditions,
     discountType,
     value,
     currency,

@@ -38,7 +38,8 @@ export async function insertClaim(
     .selectFrom('offers')
     .innerJoin('stores', 'stores.id', 'offers.storeId')
     .leftJoin('items', 'items.id', 'offers.itemId')
-    .select(['offers.storeId', 'offers.title', 'discountType', 'value', 'offers.currency', 'startsAt', 'endsAt'])
+    .select(['offers.storeId', 'offers.title', 'conditions', 'startsAt', 'endsAt'])
+    .select(['discountType', 'value', 'offers.currency'])
     .select(['items.title as itemTitle', 'stores.name as storeName', 'timeZone', 'ownerId as issuerId'])
     .where('offers.id', '=', columns.offerId)
     .executeTakeFirstOrThrow();

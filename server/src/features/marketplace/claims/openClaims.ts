@@ -69,7 +69,7 @@ export async function cancelOpenClaims(transaction: DatabaseTransaction, scope: 
   }
 }
 
-/** For an account deletion: cancels the open claims of the user's stores, and erases the names that claims copied. */
+/** For an account deletion: cancels the open claims of the user's stores, and erases the texts that claims copied. */
 export async function withdrawIssuedClaims(transaction: DatabaseTransaction, userId: string, now: Date): Promise<void> {
   const stores = await transaction
     .selectFrom('stores')
@@ -84,7 +84,7 @@ export async function withdrawIssuedClaims(transaction: DatabaseTransaction, use
   // issuerId also finds the claims of stores that the user deleted earlier.
   await transaction
     .updateTable('claims')
-    .set({ storeName: '', itemTitle: null, issuerId: null })
+    .set({ storeName: '', itemTitle: null, conditions: '', issuerId: null })
     .where('issuerId', '=', userId)
     .execute();
 }

@@ -46,7 +46,7 @@ export const claimSchema = z
   .meta({
     id: 'Claim',
     description:
-      "`offer` has the claim's own title, discount, period and store name, also after the offer or the store is deleted. The store name is empty once its owner's account is deleted.",
+      "`offer` has the claim's own title, conditions, discount, period and store name, also after the offer or the store is deleted. The store name is empty once its owner's account is deleted.",
   });
 
 export type OwnClaimsQuery = z.infer<typeof ownClaimsQuerySchema>;

@@ -2,7 +2,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
-import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
+import { buildCoverUrls, buildPhotoUrl } from '../../platform/media/mediaUrls.ts';
 import { buildClaimStatus } from './claimStatus.ts';
 import { computeDiscountedPrice } from './discounts.ts';
 import { computeLocalDay } from './localDay.ts';
@@ -36,10 +36,11 @@ export async function getOfferResponses(context: RequestContext, offerIds: strin
     .where(eb => eb('offers.id', '=', eb.fn.any(eb.val(offerIds))))
     .execute();
 
-  const offers = rows.map(({ store, item, ...offer }) => ({
+  const offers = rows.map(({ store, item, imageId, ...offer }) => ({
     ...offer,
     ...formatLocalPeriod(offer, store.timeZone),
-    ...buildCoverUrls(baseUrl, [...(item?.photoIds ?? []), ...store.photoIds]),
+    photoUrl: imageId && buildPhotoUrl(baseUrl, imageId),
+    ...buildCoverUrls(baseUrl, imageId ? [imageId] : [...(item?.photoIds ?? []), ...store.photoIds]),
     localDay: computeLocalDay(now, store.timeZone),
     isClaimRedeemed: offer.claimStatus === 'redeemed',
     isClaimOpen: offer.claimStatus === 'active',

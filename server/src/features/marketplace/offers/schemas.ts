@@ -18,6 +18,8 @@ const offerStateSchema = z
 
 export const offerInputSchema = z.object({
   title: createTextSchema({ minLength: 2, maxLength: 80 }),
+  conditions: createTextSchema({ maxLength: 300, isMultiline: true }).optional(),
+  photoUrl: z.string().nullish().meta({ description: 'A URL that `POST /media` returned. Null removes the photo.' }),
   discountType: discountTypeSchema,
   value: amountInputSchema.optional(),
   currency: currencySchema.nullish(),
@@ -63,9 +65,14 @@ export const offerSchema = z
       })
       .nullable(),
     title: z.string(),
+    conditions: z.string().meta({ description: 'Empty if there are none.' }),
     discountType: discountTypeSchema,
     value: z.number(),
     currency: z.string().nullable(),
+    photoUrl: z
+      .string()
+      .nullable()
+      .meta({ description: "The offer's own photo. Without one, the cover is its item's or its store's." }),
     ...coverUrlsShape,
     state: offerStateSchema,
     isHidden: z.boolean().meta({ description: 'The offer or its item is hidden, so only its owner gets it.' }),

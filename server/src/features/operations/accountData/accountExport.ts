@@ -55,7 +55,7 @@ function exportActivity({ database, user }: MemberContext): ExportedRecords {
     claims: streamRows(
       database
         .selectFrom('claims')
-        .select(['offerId', 'title as offerTitle', 'storeName', 'code'])
+        .select(['offerId', 'title as offerTitle', 'conditions', 'storeName', 'code'])
         .select(['endsAt', 'redeemedAt', 'cancelledAt', 'createdAt'])
         .where('userId', '=', user.id),
       'claims',

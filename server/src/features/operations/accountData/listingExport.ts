@@ -29,13 +29,15 @@ async function* streamPhotos({ database, user, baseUrl }: MemberContext): Record
   }
 }
 
-function streamOffers({ database }: MemberContext, storeId: string): RecordStream {
+async function* streamOffers({ database, baseUrl }: MemberContext, storeId: string): RecordStream {
   const offers = database
     .selectFrom('offers')
-    .select(['id', 'storeId', 'itemId', 'title', 'discountType', 'value', 'currency'])
+    .select(['id', 'storeId', 'itemId', 'title', 'conditions', 'imageId', 'discountType', 'value', 'currency'])
     .select(['startsAt', 'endsAt', 'maxClaims', 'claimCount', 'createdAt'])
     .where('storeId', '=', storeId);
-  return streamRows(offers, 'offers');
+  for await (const { imageId, ...offer } of streamRows(offers, 'offers')) {
+    yield { ...offer, photoUrl: imageId && buildPhotoUrl(baseUrl, imageId) };
+  }
 }
 
 async function* streamReplies({ database }: MemberContext, storeId: string): RecordStream {

@@ -9,6 +9,8 @@ import { getOfferResponse } from '../../marketplace/offers/offerResponses.ts';
 import { getStoreIdOfOffer, lockOffer, type OfferRow } from '../../marketplace/offers/offerRows.ts';
 import type { Offer, OfferChanges, OfferInput } from '../../marketplace/offers/schemas.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
+import { resolvePhotoId } from '../../platform/media/photoIds.ts';
+import { screenOffer } from '../../platform/moderation/listingScreening.ts';
 import {
   assertBelowOfferLimit,
   assertDiscountFitsItem,
@@ -31,6 +33,22 @@ async function lockOfferAndStore(
   return { store, offer: await lockOffer(transaction, offerId) };
 }
 
+/** An undefined `photoUrl` keeps `currentId`, and a null one removes it. */
+async function resolveImageId(
+  transaction: DatabaseTransaction,
+  actor: Actor,
+  photoUrl: OfferInput['photoUrl'],
+  currentId: string | null,
+): Promise<string | null> {
+  if (photoUrl === undefined) {
+    return currentId;
+  }
+  if (photoUrl === null) {
+    return null;
+  }
+  return resolvePhotoId(transaction, 'photoUrl', photoUrl, { uploaderId: actor.userId, currentIds: [currentId] });
+}
+
 export function createOffer(
   context: MemberContext,
   storeId: string,
@@ -43,12 +61,14 @@ export function createOffer(
     assertEndsInFuture(columns, now);
     await assertDiscountFitsItem(transaction, columns, store.id);
     await assertBelowOfferLimit(transaction, store.id, now);
+    const imageId = await resolveImageId(transaction, actor, input.photoUrl, null);
 
     const offer = await transaction
       .insertInto('offers')
-      .values({ ...columns, id, storeId, createdAt: now })
+      .values({ ...columns, id, storeId, imageId, createdAt: now })
       .returning('id')
       .executeTakeFirstOrThrow();
+    await screenOffer(transaction, store, { ...columns, id }, now);
     await enqueueNotification(transaction, { type: 'offerScheduled', offerId: offer.id, startsAt: columns.startsAt });
     return getOfferResponse({ ...context, database: transaction }, offer.id);
   });
@@ -71,8 +91,14 @@ export function updateOffer(context: MemberContext, offerId: string, changes: Of
     if (offer.endsAt <= now && now < columns.endsAt) {
       await assertBelowOfferLimit(transaction, store.id, now);
     }
+    const imageId = await resolveImageId(transaction, actor, changes.photoUrl, offer.imageId);
 
-    await transaction.updateTable('offers').set(columns).where('id', '=', offerId).execute();
+    await transaction
+      .updateTable('offers')
+      .set({ ...columns, imageId })
+      .where('id', '=', offerId)
+      .execute();
+    await screenOffer(transaction, store, { ...columns, id: offerId }, now);
     await extendOpenClaims(transaction, { ...offer, ...columns }, now);
     if (columns.startsAt.getTime() !== offer.startsAt.getTime()) {
       await enqueueNotification(transaction, { type: 'offerScheduled', offerId, startsAt: columns.startsAt });

@@ -11,12 +11,13 @@ const MAX_UNEXPIRED_OFFERS_PER_STORE = 50;
 /** What the holder of a claim was promised. */
 const DISCOUNT_COLUMNS = ['discountType', 'value', 'currency', 'itemId'] as const;
 
-type OfferColumns = Pick<OfferRow, keyof OfferInput>;
+type OfferColumns = Pick<OfferRow, Exclude<keyof OfferInput, 'photoUrl'>>;
 
 export function computeOfferColumns(input: OfferInput & { claimCount?: number }, timeZone: string): OfferColumns {
-  const { title, itemId = null, maxClaims = null, claimCount = 0 } = input;
+  const { title, conditions = '', itemId = null, maxClaims = null, claimCount = 0 } = input;
   const columns = {
     title,
+    conditions,
     itemId,
     ...parseDiscount(input),
     startsAt: resolveStart(input.startsAt, timeZone),

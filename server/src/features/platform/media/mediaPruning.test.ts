@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createAdmin, postContent } from '../../../../test/factories/admins.ts';
 import { createItem } from '../../../../test/factories/items.ts';
 import { createPhotoUrl } from '../../../../test/factories/media.ts';
+import { createOffer } from '../../../../test/factories/offers.ts';
 import { postOwnershipRequest } from '../../../../test/factories/storeRequests.ts';
 import { createDraftStore, createUnclaimedStore } from '../../../../test/factories/stores.ts';
 import { fetchStatuses, pruneAfterDays, uploadPhoto } from '../../../../test/factories/uploads.ts';
@@ -20,6 +21,7 @@ const MEDIA_COLUMNS = {
   'store_requests.photo_ids': async (user, url) =>
     postOwnershipRequest(user, await createUnclaimedStore(), { photos: [url] }),
   'landmarks.photo_ids': (user, url) => postContent(user, 'landmarks', { photos: [url] }),
+  'offers.image_id': async (user, photoUrl) => createOffer(user, await createDraftStore(user), { photoUrl }),
   'news_posts.image_id': (user, imageUrl) => postContent(user, 'news', { imageUrl }),
   'banners.image_id': (user, imageUrl) => postContent(user, 'banners', { imageUrl }),
 };

@@ -11,6 +11,7 @@ export function buildReferencedCondition(eb: ExpressionBuilder<DB, 'media'>): Ex
     eb.exists(eb.selectFrom('items').where('items.photoIds', '@>', mediaIds)),
     eb.exists(eb.selectFrom('storeRequests').where('storeRequests.photoIds', '@>', mediaIds)),
     eb.exists(eb.selectFrom('landmarks').where('landmarks.photoIds', '@>', mediaIds)),
+    eb.exists(eb.selectFrom('offers').whereRef('offers.imageId', '=', 'media.id')),
     eb.exists(eb.selectFrom('newsPosts').whereRef('newsPosts.imageId', '=', 'media.id')),
     eb.exists(eb.selectFrom('banners').whereRef('banners.imageId', '=', 'media.id')),
   ]);

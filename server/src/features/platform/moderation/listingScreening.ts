@@ -6,7 +6,7 @@ import { screenText } from './textScreening.ts';
 const MAX_OPEN_REPORT_COUNT = 5;
 
 interface ReportScope {
-  targetType: 'store' | 'item';
+  targetType: 'store' | 'item' | 'offer';
   /** Null for the listings of unclaimed stores. */
   authorId: string | null;
 }
@@ -89,4 +89,15 @@ export function screenItems(
     texts: [title, section, description],
   }));
   return screenListings(transaction, { targetType: 'item', authorId: store.ownerId }, listings, now);
+}
+
+/** Like screenStores, for an `offer` of `store`. */
+export function screenOffer(
+  transaction: Database,
+  store: { id: string; ownerId: string | null },
+  { id, title, conditions }: { id: string; title: string; conditions: string },
+  now: Date,
+): Promise<void> {
+  const listing = { id, storeId: store.id, texts: [title, conditions] };
+  return screenListings(transaction, { targetType: 'offer', authorId: store.ownerId }, [listing], now);
 }

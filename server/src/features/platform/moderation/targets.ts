@@ -32,7 +32,8 @@ const TARGET_CONTENTS = sql`(
     coalesce(items.photo_ids[1], stores.photo_ids[1]), items.hidden_reason
   FROM items JOIN stores ON stores.id = items.store_id
   UNION ALL
-  SELECT 'offer', offers.id, owner_id, stores.id, title, NULL::text, NULL::smallint, photo_ids[1], offers.hidden_reason
+  SELECT 'offer', offers.id, owner_id, stores.id, title, nullif(conditions, ''), NULL::smallint,
+    coalesce(image_id, photo_ids[1]), offers.hidden_reason
   FROM offers JOIN stores ON stores.id = offers.store_id
   UNION ALL
   SELECT 'rating', ratings.id, user_id, stores.id, display_name, ratings.text, stars,

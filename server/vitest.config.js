@@ -3,7 +3,9 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     globalSetup: 'test/globalSetup.ts',
-    setupFiles: 'test/childProcesses.ts',
+    setupFiles: 'test/setup.ts',
+    // A new process for each file would load the server's packages again, which takes longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

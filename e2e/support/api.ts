@@ -1,5 +1,5 @@
 // Builds a test's own data through the public API.
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -49,11 +49,17 @@ export async function receiveMailedCode(email, digitCount = 6) {
   return findCode();
 }
 
+/** Returns an address in a random /64 of the IPv6 documentation range. Rate limits count each /64 as one client. */
+function createUniqueIpAddress() {
+  return `2001:db8:${randomBytes(2).toString('hex')}:${randomBytes(2).toString('hex')}::1`;
+}
+
 /** Returns the session of a new, verified member. */
 export async function createMember(displayName = 'Reem') {
   const email = createUniqueEmail();
   const session = await callApi('POST', '/auth/signup', {
     body: { email, password: PASSWORD, displayName, language: 'en' },
+    headers: { 'X-Forwarded-For': createUniqueIpAddress() },
   });
   const user = await callApi('POST', '/auth/verify', { session, body: { code: await receiveMailedCode(email) } });
   return { token: session.token, user };

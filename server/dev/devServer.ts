@@ -24,7 +24,8 @@ function createDevApp(dependencies: Dependencies, smtpSink: SmtpSink): Express {
     response.json({ data: smtpSink.listMail(request.query.to?.toString()) });
   });
   app.get('/admin', createConsoleBuilder());
-  app.use(createApp(dependencies));
+  // End-to-end tests send X-Forwarded-For, so that the members that they create do not share one address's limits.
+  app.use(createApp({ ...dependencies, settings: { ...dependencies.settings, trustedProxies: ['loopback'] } }));
   return app;
 }
 

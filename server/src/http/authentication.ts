@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { selectStaffRoles, type StaffRoles } from '../actor.ts';
 import type { Database } from '../database/connection.ts';
 import type { UserRole } from '../database/tables.js';
 import type { Dependencies } from '../dependencies.ts';
@@ -15,6 +16,7 @@ export interface AuthenticatedUser {
   /** The `auth_tokens` row that authenticated the request. */
   tokenId: string;
   secondFactorPassedAt: Date | null;
+  staffRoles: StaffRoles;
 }
 
 const TOKEN_BYTE_COUNT = 32;
@@ -53,7 +55,7 @@ export async function authenticateUser(
     .selectFrom('authTokens')
     .innerJoin('users', 'users.id', 'authTokens.userId')
     .select(['users.id', 'email', 'emailVerified', 'role', 'authTokens.id as tokenId', 'lastUsedAt'])
-    .select(['suspendedAt', 'secondFactorPassedAt'])
+    .select(eb => ['suspendedAt', 'secondFactorPassedAt', selectStaffRoles(eb.ref('users.id')).as('staffRoles')])
     .where('tokenHash', '=', computeSha256(token))
     .where('lastUsedAt', '>', computeTokenCutoff(now))
     .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The bearer token is unknown, revoked or expired'));

@@ -26,7 +26,8 @@ function identifyActor(user: AuthenticatedUser | null, access: Access): Actor {
   if (!user) {
     return VISITOR;
   }
-  return { kind: access === 'admin' && user.role === 'admin' ? 'administrator' : 'member', userId: user.id };
+  const kind = access === 'admin' && user.role === 'admin' ? 'administrator' : 'member';
+  return { kind, userId: user.id, staffRoles: user.staffRoles };
 }
 
 export async function createRequestContext(

@@ -5,6 +5,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { Notifications, RatingStatus } from '../../../database/tables.js';
 import type { ModerationEvent, NotificationEvent } from '../../../jobs/notificationEvents.ts';
 import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
+import { selectAllowedUserIds } from '../../marketplace/stores/storeAccess.ts';
 import { findTargetContent } from '../../platform/moderation/targets.ts';
 import { findAppealDelivery, findReportDelivery } from './moderationDeliveries.ts';
 import type { NotificationKind } from './notificationKinds.ts';
@@ -54,10 +55,11 @@ async function findRatingDelivery(
   }
 
   const { authorId, ownerId, storeId, itemId } = rating;
-  const [actorId, recipientId] = kind === 'reply' ? [ownerId, authorId] : [authorId, ownerId];
+  const actorId = kind === 'reply' ? ownerId : authorId;
+  const addressee = kind === 'reply' ? authorId : selectAllowedUserIds(storeId, 'reply');
   return {
     columns: { kind, actorId, storeId, itemId, ratingId },
-    recipients: selectActivityRecipient(database, recipientId, actorId),
+    recipients: selectActivityRecipient(database, addressee, actorId),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { Database } from '../../../database/connection.ts';
+import { selectAllowedUserIds } from '../../marketplace/stores/storeAccess.ts';
 import type { Delivery } from './deliveries.ts';
 import { selectModerationRecipient } from './recipients.ts';
 
@@ -13,14 +14,17 @@ export async function findSuggestedEditDelivery(
   const suggestion = await database
     .selectFrom('suggestions')
     .innerJoin('stores', 'stores.id', 'suggestions.storeId')
-    .select(['userId', 'storeId', 'ownerId'])
+    .select(['userId', 'stores.id as storeId', 'kind'])
     .where('suggestions.id', '=', suggestionId)
     .where('suggestions.status', '=', 'open')
     .executeTakeFirst();
   return (
     suggestion && {
       columns: { kind: 'edit_suggested', actorId: suggestion.userId, storeId: suggestion.storeId },
-      recipients: selectModerationRecipient(database, suggestion.ownerId),
+      recipients: selectModerationRecipient(
+        database,
+        selectAllowedUserIds(suggestion.storeId, suggestion.kind === 'closed' ? 'publish' : 'edit'),
+      ),
     }
   );
 }

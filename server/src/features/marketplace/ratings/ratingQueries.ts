@@ -6,7 +6,7 @@ import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { buildNotBlockedCondition } from '../../platform/users/blockCondition.ts';
-import { buildOwnerCondition } from '../stores/storeAccess.ts';
+import { buildActionCondition } from '../stores/storeAccess.ts';
 import { getVisibleListing } from './ratedListings.ts';
 import type { Rating, RatingListQuery, RatingSummary, RatingTarget } from './schemas.ts';
 
@@ -47,7 +47,7 @@ function selectRatings(
   const isReplyVisible = sql<boolean>`reply_status = 'visible' OR EXISTS (
     SELECT FROM stores
     WHERE stores.id = coalesce(ratings.store_id, (SELECT store_id FROM items WHERE items.id = ratings.item_id))
-      AND ${buildOwnerCondition(sql`${viewerId ?? null}`)}
+      AND ${buildActionCondition(viewerId ?? null, 'reply')}
   )`;
   return database
     .selectFrom('ratings')

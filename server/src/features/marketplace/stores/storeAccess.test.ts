@@ -4,6 +4,7 @@ import { visitorApi } from '../../../../test/apiClient.ts';
 import { createAdmin } from '../../../../test/factories/admins.ts';
 import { createClaim, createStoreWithOffer } from '../../../../test/factories/offers.ts';
 import { createRating } from '../../../../test/factories/ratings.ts';
+import { createStaffMember } from '../../../../test/factories/staff.ts';
 import { postOwnershipRequest } from '../../../../test/factories/storeRequests.ts';
 import { setStoreColumns } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
@@ -23,6 +24,7 @@ const OWNER_ACTIONS = [
   'readAnalytics',
   'promote',
 ];
+const MANAGER_ACTIONS = ['viewUnpublished', 'edit', 'manageItems', 'manageOffers', 'redeem', 'reply', 'readAnalytics'];
 
 function buildTarget(store) {
   return { targetType: 'store', targetId: store.id };
@@ -67,6 +69,17 @@ const ACTORS = [
   { name: 'a visitor', createCaller: () => ({ id: null, api: visitorApi }), expectedActions: ['recordVisit'] },
   { name: 'a member', createCaller: () => createUser(), expectedActions: CUSTOMER_ACTIONS },
   { name: 'the owner', createCaller: ({ owner }) => owner, expectedActions: OWNER_ACTIONS },
+  {
+    name: 'a manager',
+    createCaller: ({ store }) => createStaffMember(store, 'manager'),
+    expectedActions: MANAGER_ACTIONS,
+  },
+  { name: 'a cashier', createCaller: ({ store }) => createStaffMember(store, 'cashier'), expectedActions: ['redeem'] },
+  {
+    name: "another store's manager",
+    createCaller: async () => createStaffMember((await createStoreWithOffer()).store, 'manager'),
+    expectedActions: CUSTOMER_ACTIONS,
+  },
   { name: 'an administrator', createCaller: () => createAdmin(), expectedActions: ['moderate', ...CUSTOMER_ACTIONS] },
   {
     name: 'the former owner of an unclaimed store',

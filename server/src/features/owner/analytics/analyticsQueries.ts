@@ -3,7 +3,7 @@ import type { Database } from '../../../database/connection.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { addDays, formatLocalDate } from '../../../localTime.ts';
 import { formatLocalPeriod } from '../../marketplace/offers/storeLocalTime.ts';
-import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
+import { buildActionCondition } from '../../marketplace/stores/storeAccess.ts';
 import { getStoreForAction } from '../../marketplace/stores/storeRows.ts';
 import { getLocalDay, listConsecutiveDates } from './localDays.ts';
 import { type Analytics, COUNT_NAMES, type Counts, type TodayCounts } from './schemas.ts';
@@ -68,7 +68,7 @@ export async function listTodayCounts({ database, user, now }: MemberContext): P
     .innerJoin('dailyCounts', 'dailyCounts.storeId', 'stores.id')
     .selectAll('dailyCounts')
     .select('timeZone')
-    .where(buildOwnerCondition(user.id))
+    .where(buildActionCondition(user.id, 'readAnalytics'))
     .where('date', '>=', addDays(utcDate, -1))
     .execute();
   return rows.filter(row => row.date === formatLocalDate(now, row.timeZone));

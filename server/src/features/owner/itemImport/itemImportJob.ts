@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { deserialize } from 'node:v8';
 
+import { selectStaffRoles } from '../../../actor.ts';
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { type BatchContext, defineImportJob } from '../../platform/imports/importJob.ts';
@@ -17,9 +18,15 @@ import { toSourceRow } from './rows/sourceRows.ts';
 
 type ItemWrite = ItemColumns & { id: string };
 
-/** The user who confirmed can have lost the store since. */
-function lockImportedStore(transaction: DatabaseTransaction, { storeId, userId }: ItemImportRecord): Promise<StoreRow> {
-  return lockStoreForAction(transaction, storeId, { kind: 'member', userId }, 'manageItems');
+/** The user who confirmed can have lost the store or their role since. */
+async function lockImportedStore(
+  transaction: DatabaseTransaction,
+  { storeId, userId }: ItemImportRecord,
+): Promise<StoreRow> {
+  const { staffRoles } = await transaction
+    .selectNoFrom(selectStaffRoles(userId).as('staffRoles'))
+    .executeTakeFirstOrThrow();
+  return lockStoreForAction(transaction, storeId, { kind: 'member', userId, staffRoles }, 'manageItems');
 }
 
 /** An existing item keeps the columns that `items` lack: its photos, ratings and promotion. */

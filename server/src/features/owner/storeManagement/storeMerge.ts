@@ -3,12 +3,13 @@ import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
 import type { RatingTarget } from '../../marketplace/ratings/schemas.ts';
+import { selectAllowedUserIds } from '../../marketplace/stores/storeAccess.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { saveUnclaimedListing } from './savedListing.ts';
 import { closeStore } from './storeClosure.ts';
 import { eraseExactLocation, type WriteContext, writeStoreColumns } from './storeWrites.ts';
 
-/** A member who rated both stores keeps the rating that they wrote or edited last. */
+/** A member who rated both stores keeps the rating that they wrote or edited last. The target's owner and staff keep none. */
 function moveRatings(transaction: DatabaseTransaction, store: StoreRow, target: StoreRow): Promise<void> {
   const ratingTargets = [store, target].map<RatingTarget>(({ id }) => ({ targetType: 'store', targetId: id }));
 
@@ -16,7 +17,7 @@ function moveRatings(transaction: DatabaseTransaction, store: StoreRow, target: 
     await transaction
       .deleteFrom('ratings')
       .where('storeId', '=', store.id)
-      .where('userId', '=', target.ownerId)
+      .where('userId', 'in', selectAllowedUserIds(target.id, 'redeem'))
       .execute();
     await sql`
       DELETE FROM ratings AS older USING ratings AS newer

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
-import { assertActionAllowed } from '../../marketplace/stores/storeAccess.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { refuseNewDuplicate } from '../storeManagement/duplicateGuard.ts';
 import { findListedStores } from '../storeManagement/listedStores.ts';
@@ -28,10 +27,10 @@ function getSuggestion(transaction: DatabaseTransaction, suggestionId: string): 
 async function lockSubject(
   transaction: DatabaseTransaction,
   { actor }: WriteContext,
-  { id, storeId }: SuggestionRow,
+  { id, storeId, kind }: SuggestionRow,
 ): Promise<StoreRow | undefined> {
   if (storeId !== null) {
-    return lockStoreForAction(transaction, storeId, actor, 'edit');
+    return lockStoreForAction(transaction, storeId, actor, kind === 'closed' ? 'publish' : 'edit');
   }
   if (actor.kind !== 'administrator') {
     throw createNotFoundError('Suggestion', id);
@@ -74,7 +73,6 @@ async function acceptEdit(
   store: StoreRow,
 ): Promise<void> {
   if (kind === 'closed') {
-    assertActionAllowed(context.actor, 'publish', store);
     await closeStore(transaction, context, store);
   } else {
     const updatedStore = await applyStoreChanges(transaction, context, store, fields);

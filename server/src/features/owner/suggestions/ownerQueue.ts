@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
-import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
+import { buildActionCondition } from '../../marketplace/stores/storeAccess.ts';
 import type { Suggestion } from './schemas.ts';
 import { selectSuggestions, toSuggestion } from './suggestionRows.ts';
 
@@ -8,8 +8,12 @@ export async function listReceivedSuggestions(
   { database, user }: MemberContext,
   pageQuery: NewestFirstQuery,
 ): Promise<Page<Suggestion>> {
+  const storeIds = database.selectFrom('stores').select('id');
   const query = selectSuggestions(database)
-    .where('storeId', 'in', database.selectFrom('stores').select('id').where(buildOwnerCondition(user.id)))
+    .where('storeId', 'in', storeIds.where(buildActionCondition(user.id, 'edit')))
+    .where(eb =>
+      eb('kind', '<>', 'closed').or('storeId', 'in', storeIds.where(buildActionCondition(user.id, 'publish'))),
+    )
     .where('status', '=', 'open')
     .where('isRepetition', '=', false);
   return mapPage(await fetchNewestFirstPage(query, 'entries', pageQuery), toSuggestion);

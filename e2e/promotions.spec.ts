@@ -65,6 +65,23 @@ test('acceptance check 5: day7 from 60 coins leaves 10, and the store ranks firs
   await expect(results.first()).toContainText('Promoted');
 });
 
+test('a top-up from Promote buys the smallest sufficient pack, and returns to the chosen plan', async ({
+  page,
+  owner,
+}) => {
+  await buyCoins(owner);
+  await createPublishedStore(owner);
+  await launchApp(page, { session: owner });
+  await openStoreShortcut(page, 'Promote');
+  await page.getByRole('radio', { name: '30 days' }).click();
+
+  await getButton(page, 'Get coins in the Wallet').click();
+  await page.getByRole('button', { name: /^Buy 100 coins/ }).click();
+  await getButton(page, 'Pay').click();
+
+  await expect(getButton(page, 'Promote now for 150 coins')).toBeVisible();
+});
+
 test('a retry after a lost response charges once', async ({ page, owner }) => {
   await buyCoins(owner);
   await createPublishedStore(owner);

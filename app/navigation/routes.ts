@@ -57,7 +57,8 @@ export type StackRoutes = {
   SuggestStore: undefined;
   SuggestEdit: { storeId: string };
   ReceivedSuggestions: undefined;
-  Wallet: undefined;
+  /** With `requiredBalance`, the Wallet preselects a pack that reaches it, and closes once it is reached. */
+  Wallet: { requiredBalance?: number } | undefined;
   Promote: { storeId: string; itemId?: string };
   Analytics: { storeId: string };
   Inbox: undefined;

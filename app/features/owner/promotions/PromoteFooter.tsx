@@ -39,7 +39,7 @@ export function PromoteFooter({ planQuote, isOutdated, purchase }: PromoteFooter
         <Button
           label={t('promotions.openWallet')}
           icon="wallet-outline"
-          onPress={() => navigation.navigate('Wallet')}
+          onPress={() => navigation.navigate('Wallet', { requiredBalance: planQuote.coins })}
         />
       </>
     );

@@ -77,7 +77,7 @@ describe('PromoteScreen', () => {
     await pressControl('Get coins in the Wallet');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Insufficient coins for this promotion.');
-    expect(onNavigate).toHaveBeenCalledWith('Wallet', undefined);
+    expect(onNavigate).toHaveBeenCalledWith('Wallet', { requiredBalance: 50 });
   });
 
   it('leads to the form of an unpublished store', async () => {

@@ -55,7 +55,11 @@ export function PromoteScreen({ route }: StackScreenProps<'Promote'>): ReactElem
   );
 
   return (
-    <Screen title={t('promotions.title')} headerActions={<BalanceChip />} footer={footer}>
+    <Screen
+      title={t('promotions.title')}
+      headerActions={<BalanceChip walletParams={{ requiredBalance: planQuote?.coins }} />}
+      footer={footer}
+    >
       <ScrollView contentContainerStyle={[styles.content, purchase.isPending && styles.locked]}>
         <SegmentedControl
           options={TARGET_TYPES.map(value => ({ value, label: t(`promotions.targetTypes.${value}`) }))}

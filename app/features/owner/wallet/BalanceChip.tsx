@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { StackRoutes } from '../../../navigation/routes';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
@@ -9,7 +10,7 @@ import { Coin } from './Coin';
 import { formatCoinBalance } from './coinAmounts';
 import { useCoinBalance } from './useCoinBalance';
 
-export function BalanceChip(): ReactElement {
+export function BalanceChip({ walletParams }: { walletParams?: StackRoutes['Wallet'] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -19,7 +20,7 @@ export function BalanceChip(): ReactElement {
     <PressableScale
       aria-label={t('wallet.openWallet', { coins: t('wallet.coinCount', { count: balance }) })}
       hitSlop={spacing.xs}
-      onPress={() => navigation.navigate('Wallet')}
+      onPress={() => navigation.navigate('Wallet', walletParams)}
       style={styles.chip}
     >
       <Coin size={22} />

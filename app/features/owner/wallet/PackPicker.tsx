@@ -6,27 +6,30 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../i18n/formatters';
 import type { Billing, PackId } from '../../../services/device/billing/billing';
 import { Button } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { radii, spacing } from '../../../ui/theme';
 import type { User } from '../../common/session/sessionSlices';
 import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotice';
 import { PackCard } from './PackCard';
 import { useBuyPack } from './useBuyPack';
-import { isBestValue, type PricedPack } from './useCoinPacks';
+import { getDefaultPack, isBestValue, type PricedPack } from './useCoinPacks';
 
 interface PackPickerProps {
   billing: Billing;
   buyer: User;
   packs: PricedPack[];
+  /** What the balance lacks for a promotion, or 0. */
+  missingCoins: number;
 }
 
-export function PackPicker({ billing, buyer, packs }: PackPickerProps): ReactElement {
+export function PackPicker({ billing, buyer, packs, missingCoins }: PackPickerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
   const purchase = useBuyPack(billing, buyer.id);
-  const [selectedPackId, setSelectedPackId] = useState<PackId>('coins_500');
-  const selectedPack = packs.find(pack => pack.packId === selectedPackId) ?? packs[0];
+  const [selectedPackId, setSelectedPackId] = useState<PackId>();
+  const selectedPack = packs.find(pack => pack.packId === selectedPackId) ?? getDefaultPack(packs, missingCoins);
 
   return (
     <View style={styles.picker}>
@@ -43,6 +46,13 @@ export function PackPicker({ billing, buyer, packs }: PackPickerProps): ReactEle
           />
         ))}
       </View>
+      {missingCoins > 0 && (
+        <Notice
+          tone="primary"
+          icon="lightning-bolt"
+          message={t('wallet.missingCoins', { coins: t('wallet.coinCount', { count: missingCoins }) })}
+        />
+      )}
       <UnverifiedEmailNotice message={t('wallet.verifyNotice')} />
       {selectedPack && (
         <Button

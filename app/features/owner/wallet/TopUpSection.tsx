@@ -50,12 +50,24 @@ function PurchasesUnavailable(): ReactElement {
   );
 }
 
-function StorePacks({ billing, buyer }: { billing: Billing; buyer: User }): ReactElement {
+function StorePacks({
+  billing,
+  buyer,
+  missingCoins,
+}: {
+  billing: Billing;
+  buyer: User;
+  missingCoins: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { data: packs, error, refetch } = useCoinPacks(billing);
 
   if (packs) {
-    return packs.length > 0 ? <PackPicker billing={billing} buyer={buyer} packs={packs} /> : <PurchasesUnavailable />;
+    return packs.length > 0 ? (
+      <PackPicker billing={billing} buyer={buyer} packs={packs} missingCoins={missingCoins} />
+    ) : (
+      <PurchasesUnavailable />
+    );
   }
   if (error) {
     const message = error instanceof ApiError ? getErrorMessage(error) : t('wallet.packsErrorMessage');
@@ -68,7 +80,7 @@ function StorePacks({ billing, buyer }: { billing: Billing; buyer: User }): Reac
   return <PackPickerSkeleton />;
 }
 
-export function TopUpSection(): ReactElement {
+export function TopUpSection({ missingCoins }: { missingCoins: number }): ReactElement {
   const { t } = useTranslation();
   const { billing } = useServices();
   const buyer = useCurrentUser();
@@ -78,7 +90,11 @@ export function TopUpSection(): ReactElement {
       <Text role="heading" variant="title">
         {t('wallet.topUp')}
       </Text>
-      {billing && buyer ? <StorePacks billing={billing} buyer={buyer} /> : <PurchasesUnavailable />}
+      {billing && buyer ? (
+        <StorePacks billing={billing} buyer={buyer} missingCoins={missingCoins} />
+      ) : (
+        <PurchasesUnavailable />
+      )}
     </View>
   );
 }

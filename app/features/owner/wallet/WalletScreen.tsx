@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { StackScreenProps } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useRefreshScreen } from '../../../services/api/invalidation';
 import { usePagedApiQuery } from '../../../services/api/queries';
@@ -15,18 +16,20 @@ import { BalanceCard } from './BalanceCard';
 import { TopUpSection } from './TopUpSection';
 import { TransactionListSkeleton, TransactionRow } from './TransactionRow';
 import { useFlushReceiptQueue, useHasQueuedReceipts } from './useReceiptQueue';
+import { useRequiredBalance } from './useRequiredBalance';
 
 type HistoryFilter = Schemas['WalletHistoryFilter'];
 
 const HISTORY_FILTERS: HistoryFilter[] = ['all', 'purchases', 'promotions'];
 
-export function WalletScreen(): ReactElement {
+export function WalletScreen({ route }: StackScreenProps<'Wallet'>): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const historyQuery = usePagedApiQuery('/wallet/transactions', { query: { filter } });
   const hasQueuedReceipts = useHasQueuedReceipts();
   const flushQueue = useFlushReceiptQueue();
   const refreshScreen = useRefreshScreen();
+  const missingCoins = useRequiredBalance(route.params?.requiredBalance);
 
   return (
     <Screen title={t('wallet.title')}>
@@ -38,7 +41,7 @@ export function WalletScreen(): ReactElement {
             <View style={styles.summary}>
               <BalanceCard />
               {hasQueuedReceipts && <Notice icon="clock-outline" isAnnounced message={t('wallet.waitingNotice')} />}
-              <TopUpSection />
+              <TopUpSection missingCoins={missingCoins} />
             </View>
             <TabStrip
               options={HISTORY_FILTERS.map(value => ({ value, label: t(`wallet.filters.${value}`) }))}

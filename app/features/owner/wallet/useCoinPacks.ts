@@ -36,3 +36,11 @@ export function isBestValue(pack: PricedPack, packs: PricedPack[]): boolean {
   const otherPacks = packs.filter(otherPack => otherPack !== pack);
   return otherPacks.length > 0 && otherPacks.every(({ amount, coins }) => pack.amount / pack.coins < amount / coins);
 }
+
+/** For `missingCoins` above 0, the smallest pack that covers them, or else the largest. `packs` ascend in size. */
+export function getDefaultPack(packs: PricedPack[], missingCoins: number): PricedPack | undefined {
+  if (missingCoins === 0) {
+    return packs.find(pack => pack.packId === 'coins_500') ?? packs[0];
+  }
+  return packs.find(pack => pack.coins >= missingCoins) ?? packs.at(-1);
+}

@@ -11,6 +11,7 @@ const testFiles = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** A feature imports only from those that follow it. */
 const featuresByArea = {
+  feeds: ['home'],
   operations: ['storeImport', 'admin', 'accountData', 'publicPages', 'appeals', 'feedback', 'reports', 'maintenance'],
   owner: [
     'analytics',

@@ -7,6 +7,7 @@ import { itemSearchRoutes } from './features/discovery/itemSearch/routes.ts';
 import { mapRoutes } from './features/discovery/map/routes.ts';
 import { offerSearchRoutes } from './features/discovery/offerSearch/routes.ts';
 import { storeSearchRoutes } from './features/discovery/storeSearch/routes.ts';
+import { homeRoutes } from './features/feeds/home/routes.ts';
 import { blockRoutes } from './features/marketplace/blocks/routes.ts';
 import { claimRoutes } from './features/marketplace/claims/routes.ts';
 import { itemRoutes } from './features/marketplace/items/routes.ts';
@@ -39,6 +40,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...mediaRoutes,
+  ...homeRoutes,
   ...storeSearchRoutes,
   ...mapRoutes,
   ...storeRoutes,

@@ -29,6 +29,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/banners': [],
   '/health': [],
   '/holidays': [],
+  '/home': ['store', 'item', 'offer', 'claim', 'rating', 'promotion', 'block', 'favorite', 'news'],
   '/items': ['item', 'store', 'offer', 'promotion', 'block'],
   '/item-imports/{id}': ['itemImport'],
   '/item-imports/{id}/rows': ['itemImport'],

@@ -14,7 +14,13 @@ import { useMeasureDistance } from '../../marketplace/stores/useMeasureDistance'
 
 const MAX_STORE_COUNT = 5;
 
-function CachedStoreCard({ store, loadedAt }: { store: Schemas['Store']; loadedAt: string }): ReactElement | null {
+function CachedStoreCard({
+  store,
+  loadedAt,
+}: {
+  store: Schemas['StoreDetail'];
+  loadedAt: string;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormatters();
   const measureDistance = useMeasureDistance();

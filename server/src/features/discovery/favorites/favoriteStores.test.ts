@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { createDraftStore, createPublishedStore } from '../../../../test/factories/stores.ts';
+import { visitorApi } from '../../../../test/apiClient.ts';
+import { BERLIN, createDraftStore, createPublishedStore } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
 
@@ -47,6 +48,32 @@ describe('DELETE /stores/:id/favorite', () => {
 
     expect(await fetchFavoriteIds(member)).toEqual([]);
     expect(await fetchFavoriteIds(otherMember)).toEqual([store.id]);
+  });
+});
+
+describe.each(['/home', '/stores', '/stores/:id'])('isFavorite in GET %s', path => {
+  async function fetchIsFavorite(api, store) {
+    const { body } = await api.get(path.replace(':id', store.id)).query(BERLIN).expect(200);
+    return (body.data?.[0] ?? body).isFavorite;
+  }
+
+  it('is true for the member who saved the store', async () => {
+    const member = await createUser();
+    const { store } = await createFavorite(member);
+
+    expect(await fetchIsFavorite(member.api, store)).toBe(true);
+  });
+
+  it('is false for another member', async () => {
+    const { owner, store } = await createFavorite(await createUser());
+
+    expect(await fetchIsFavorite(owner.api, store)).toBe(false);
+  });
+
+  it('is false for a visitor', async () => {
+    const { store } = await createFavorite(await createUser());
+
+    expect(await fetchIsFavorite(visitorApi, store)).toBe(false);
   });
 });
 

@@ -6,6 +6,7 @@ import { createQueryListSchema, createQueryNumberSchema, queryBooleanSchema } fr
 import { createTextSchema } from '../../../input/text.ts';
 import { timestampInputSchema } from '../../../input/timestamps.ts';
 import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
+import { isFavoriteSchema } from '../../marketplace/stores/favoriteFlag.ts';
 import { categorySchema, storeColumnsSchema, storeSchema } from '../../marketplace/stores/schemas.ts';
 import { storeAttributeSchema } from '../../marketplace/stores/storeFacts.ts';
 import { interpretationSchema } from '../../platform/textSearch/interpretation.ts';
@@ -77,6 +78,7 @@ export const storeSummarySchema = summaryColumnsSchema
   .extend({
     ...storeSchema.pick({ thumbnailUrl: true, openStatus: true, isPromoted: true }).shape,
     hasOffer: z.boolean(),
+    isFavorite: isFavoriteSchema,
   })
   .meta({ id: 'StoreSummary' });
 

@@ -2,16 +2,17 @@ import type { NotNull } from 'kysely';
 
 import type { RequestContext } from '../../../http/context.ts';
 import { buildHasOfferCondition } from '../../marketplace/offers/offerActivity.ts';
+import { buildIsFavorite } from '../../marketplace/stores/favoriteFlag.ts';
 import { computeOpenStatus } from '../../marketplace/stores/openStatus.ts';
 import { isPromoted } from '../../marketplace/stores/storeResponse.ts';
 import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
 import { summaryColumnsSchema, type StoreSummary } from './schemas.ts';
 
-export type SummaryContext = Pick<RequestContext, 'database' | 'baseUrl' | 'now'>;
+export type SummaryContext = Pick<RequestContext, 'database' | 'baseUrl' | 'now' | 'user'>;
 
 /** Returns the summaries of the published stores among `storeIds`, by id, from one query. */
 export async function getStoreSummaries(
-  { database, baseUrl, now }: SummaryContext,
+  { database, baseUrl, now, user }: SummaryContext,
   storeIds: string[],
   statusTime: Date = now,
 ): Promise<Map<string, StoreSummary>> {
@@ -20,6 +21,7 @@ export async function getStoreSummaries(
     .select(summaryColumnsSchema.keyof().options)
     .select(['photoIds', 'hours', 'specialHours', 'timeZone', 'promotedUntil'])
     .select(eb => eb.parens(buildHasOfferCondition(now)).as('hasOffer'))
+    .select(eb => buildIsFavorite(user, eb.ref('stores.id')).as('isFavorite'))
     .where(eb => eb('id', '=', eb.fn.any(eb.val(storeIds))))
     .where('status', '=', 'published')
     .$narrowType<{ category: NotNull; lat: NotNull; lng: NotNull }>()

@@ -5,7 +5,7 @@ import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
 import { formatLocalDate } from '../../../localTime.ts';
 import { holidaySchema, listNextHolidays } from './holidays.ts';
-import { storeSchema } from './schemas.ts';
+import { storeDetailSchema, storeSchema } from './schemas.ts';
 import { getStore, listOwnStores } from './storeQueries.ts';
 
 export const storeRoutes = [
@@ -16,7 +16,7 @@ export const storeRoutes = [
     path: '/stores/:id',
     access: 'public',
     params: idParamsSchema,
-    response: { status: 200, schema: storeSchema },
+    response: { status: 200, schema: storeDetailSchema },
     handleRequest: (context, { params }) => getStore(context, params.id),
   }),
   defineRoute({

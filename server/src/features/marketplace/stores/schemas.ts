@@ -4,6 +4,7 @@ import { latitudeSchema, longitudeSchema } from '../../../input/coordinates.ts';
 import { createTextSchema } from '../../../input/text.ts';
 import { timestampSchema } from '../../../input/timestamps.ts';
 import { createPhotoUrlsSchema, photoUrlsShape } from '../../platform/media/schemas.ts';
+import { isFavoriteSchema } from './favoriteFlag.ts';
 import { openingHoursSchema } from './openingHours.ts';
 import { openStatusSchema } from './openStatus.ts';
 import { specialHoursListSchema, specialHoursSchema } from './specialHours.ts';
@@ -133,7 +134,10 @@ export const storeSchema = storeColumnsSchema
   })
   .meta({ id: 'Store' });
 
+export const storeDetailSchema = storeSchema.extend({ isFavorite: isFavoriteSchema }).meta({ id: 'StoreDetail' });
+
 export type Category = z.infer<typeof categorySchema>;
 export type StoreInput = z.infer<typeof storeInputSchema>;
 export type StoreChanges = z.infer<typeof storeChangesSchema>;
 export type Store = z.infer<typeof storeSchema>;
+export type StoreDetail = z.infer<typeof storeDetailSchema>;

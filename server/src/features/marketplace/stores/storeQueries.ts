@@ -1,15 +1,24 @@
 import type { MemberContext, RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
-import type { Store } from './schemas.ts';
+import { buildIsFavorite } from './favoriteFlag.ts';
+import type { Store, StoreDetail } from './schemas.ts';
 import { buildOwnerCondition } from './storeAccess.ts';
 import { toStoreResponse } from './storeResponse.ts';
 import { getVisibleStore, STORE_COLUMNS } from './storeRows.ts';
 
 /** The id of a merged store gives the store that replaced it. */
-export async function getStore(context: RequestContext, storeId: string): Promise<Store> {
-  const { database, actor } = context;
-  const store = await database.selectFrom('stores').select('mergedIntoId').where('id', '=', storeId).executeTakeFirst();
-  return toStoreResponse(context, await getVisibleStore(database, store?.mergedIntoId ?? storeId, actor));
+export async function getStore(context: RequestContext, storeId: string): Promise<StoreDetail> {
+  const { database, actor, user } = context;
+  const store = await database
+    .selectFrom('stores')
+    .select(eb => [
+      'mergedIntoId',
+      buildIsFavorite(user, eb.fn.coalesce('stores.mergedIntoId', 'stores.id')).as('isFavorite'),
+    ])
+    .where('id', '=', storeId)
+    .executeTakeFirst();
+  const visibleStore = await getVisibleStore(database, store?.mergedIntoId ?? storeId, actor);
+  return { ...toStoreResponse(context, visibleStore), isFavorite: store?.isFavorite ?? false };
 }
 
 export async function listOwnStores(context: MemberContext, pageQuery: NewestFirstQuery): Promise<Page<Store>> {

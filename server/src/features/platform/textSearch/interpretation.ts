@@ -2,14 +2,12 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../../database/connection.ts';
-import { findPlainForm } from './analyzer/gender.ts';
 import type { QueryAnalysis } from './analyzer/queries.ts';
 import type { Word } from './analyzer/segmentation.ts';
-import { tokenizeText } from './analyzer/tokenization.ts';
 import type { TextMatch } from './matchLevels.ts';
 import type { QueryCondition } from './queryConditions.ts';
+import { formatWords, listWrittenWords, removeWords } from './writtenWords.ts';
 
-const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}\p{N}](?:[\p{L}\p{M}\p{N}'’]|[.,/](?=\p{N}))*/gu;
 const TERMS_BY_TABLE = { stores: sql`text_terms`, items: sql`(text_terms || product_terms)` };
 
 export const interpretationSchema = z
@@ -51,38 +49,6 @@ export interface TextResult {
 interface PageRows {
   table: keyof typeof TERMS_BY_TABLE;
   ids: string[];
-}
-
-interface WrittenWord {
-  text: string;
-  words: Word[];
-}
-
-function listWrittenWords({ text, typedWords }: QueryAnalysis): WrittenWord[] {
-  return (text.match(WRITTEN_WORD_PATTERN) ?? []).map(writtenText => {
-    const tokens = tokenizeText(writtenText);
-    return { text: writtenText, words: typedWords.filter(word => tokens.includes(word.token)) };
-  });
-}
-
-/** A phone number has no written word of its own, since its parts were joined. */
-function formatWords(writtenWords: WrittenWord[], words: Word[]): string[] {
-  const texts = writtenWords.filter(written => written.words.some(word => words.includes(word)));
-  const joinedWords = words.filter(word => !texts.some(written => written.words.includes(word)));
-  return [...new Set([...texts, ...joinedWords].map(({ text }) => text))];
-}
-
-/** A feminine form gives way to the plain one, and a compound keeps its other part. */
-function removeWords(writtenWords: WrittenWord[], removedWords: Word[], query: QueryAnalysis): string {
-  const texts = writtenWords.flatMap(({ text, words }) => {
-    if (!words.some(word => removedWords.includes(word))) {
-      return text;
-    }
-    const keptWords = words.filter(word => !removedWords.includes(word) || query.words.includes(word));
-    const keptTexts = keptWords.length === words.length ? text : keptWords.map(word => word.text);
-    return findPlainForm(words[0]?.token ?? '') ?? keptTexts;
-  });
-  return texts.join(' ');
 }
 
 /** Finds the optional words of `match` that one of the page's rows lacks. */

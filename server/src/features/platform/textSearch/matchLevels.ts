@@ -2,7 +2,7 @@ import type { Database } from '../../../database/connection.ts';
 import { listPlaceTerms } from './analyzer/addresses.ts';
 import { listWords, type QueryAnalysis } from './analyzer/queries.ts';
 import { buildRelaxedQueries, isAttribute, isSubject } from './analyzer/relaxation.ts';
-import { hasSenseIn, namesTrade, type Segment, type Word } from './analyzer/segmentation.ts';
+import { hasSenseIn, namesSpecialty, namesTrade, type Segment, type Word } from './analyzer/segmentation.ts';
 import { listPartialNameLevels, matchJoinedWords, matchName } from './nameLevels.ts';
 import { canBeListOfDishes, listProductQueries, type ProductQuery } from './productQueries.ts';
 import { matchAll, matchAny, matchAnyTerm, type MatchLevel, type Tsquery } from './tsquery.ts';
@@ -41,7 +41,8 @@ async function matchSegment(
   segment: Segment,
   tolerances: Tolerance[],
 ): Promise<Tsquery> {
-  const termLists = await Promise.all(segment.words.map(word => resolveWord(word, tolerances)));
+  const words = segment.words.length > 1 && namesSpecialty(segment) ? [] : segment.words;
+  const termLists = await Promise.all(words.map(word => resolveWord(word, tolerances)));
   const phraseTerms =
     segment.words.length > 1
       ? [...segment.senses.map(({ group }) => group.conceptTerm), ...listPlaceTerms(segment)]

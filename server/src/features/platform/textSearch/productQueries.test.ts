@@ -17,6 +17,10 @@ describe("a product's words", () => {
     ['رز محمود', ['رز بسمتي', 'شاي محمود']],
     ['Reis 5kg', ['Reis 1kg', 'Bulgur 5kg']],
     ['كيك بدون سكر', ['كيك', 'معمول بدون سكر']],
+    ['صابون ورد', ['صابون غار', 'مربى ورد']],
+    ['عطر ليمون', ['عطر ورد', 'صابون ليمون']],
+    ['شامبو أطفال', ['شامبو', 'بسكويت أطفال']],
+    ['سائل جلي ليمون', ['سائل جلي تفاح', 'ليمون']],
   ])('do not match %s across %j', async (q, itemTitles) => {
     await insertGrocery(itemTitles);
 
@@ -27,6 +31,7 @@ describe("a product's words", () => {
     ['in one item', 'زيت سمسم', ['زيت ذرة', 'زيت السمسم'], ''],
     ['in the description', 'زيت سمسم', ['زيت ذرة'], 'زيت سمسم'],
     ["beside the store's name and trade", 'بقالة البركة زيت ذرة', ['زيت ذرة'], ''],
+    ['in another language', 'صابون ورد', ['Rosenseife'], ''],
     ['as a list', 'رز وعدس', ['رز', 'عدس'], ''],
     ['as a list of dishes', 'فلافل شاورما', ['فلافل', 'شاورما'], ''],
   ])('match %s', async (_, q, itemTitles, description) => {

@@ -72,6 +72,13 @@ function listTermsUpToCost(spellings: VerifiedSpelling[], maxCost: number): stri
   return spellings.filter(({ cost }) => cost <= maxCost).map(({ term }) => term);
 }
 
+/** كنافع is a typo of كنافة that also spells Kunafa. It must find every store of the concept, not only that spelling. */
+function listMisspelledConcepts(forms: string[], spelledTerms: string[]): string[] {
+  const spelledConcepts = spelledTerms.flatMap(listConceptsOfWord);
+  const corrections = spelledConcepts.length > 0 ? forms.flatMap(listTypoCorrections) : [];
+  return corrections.flatMap(listConceptsOfWord).filter(conceptTerm => spelledConcepts.includes(conceptTerm));
+}
+
 export async function findSpellingMatches(database: Database, word: Word): Promise<SpellingMatches> {
   if (UNTRANSLITERATED_CONCEPTS.some(conceptTerm => hasConcept(word, conceptTerm)) && word.kind === 'vocabulary') {
     return { closeTerms: [], allTerms: [] };
@@ -95,9 +102,12 @@ export async function findSpellingMatches(database: Database, word: Word): Promi
   const listConcepts = (maxCost: number): string[] =>
     listTermsUpToCost(vocabularySpellings, maxCost).flatMap(listConceptsOfWord);
 
+  const allSpellings = spellings.map(({ term }) => term);
+  const misspelledConcepts = isUnknown && indexedStems.length === 0 ? listMisspelledConcepts(forms, allSpellings) : [];
+
   return {
-    closeTerms: [...indexedStems, ...closeSpellings, ...listConcepts(USUAL_COST)],
-    allTerms: isUnknown ? [...spellings.map(({ term }) => term), ...listConcepts(RARE_COST)] : closeSpellings,
+    closeTerms: [...indexedStems, ...closeSpellings, ...listConcepts(USUAL_COST), ...misspelledConcepts],
+    allTerms: isUnknown ? [...allSpellings, ...listConcepts(RARE_COST)] : closeSpellings,
   };
 }
 

@@ -37,7 +37,10 @@ function memoizeByWord<Result>(findResult: (word: Word) => Result): (word: Word)
  * Creates the function that gives the index terms for a word of one query. Each lookup runs once, when a match level
  * first needs it. Only the last word can be unfinished.
  */
-export function createWordResolver(database: Database, { words, addressSegments }: QueryAnalysis): WordResolver {
+export function createWordResolver(
+  database: Database,
+  { words, addressSegments, houseNumbers }: QueryAnalysis,
+): WordResolver {
   const lastWord = words.at(-1);
   const addressWords = listWords(addressSegments);
   const findSpellings = memoizeByWord(word => findSpellingMatches(database, word));
@@ -85,6 +88,9 @@ export function createWordResolver(database: Database, { words, addressSegments 
   };
 
   return async (word, tolerances) => {
+    if (houseNumbers.includes(word)) {
+      return listAddressWordTerms(word);
+    }
     const termLists = await Promise.all(tolerances.map(async tolerance => findersByTolerance[tolerance](word)));
     return termLists.flat();
   };

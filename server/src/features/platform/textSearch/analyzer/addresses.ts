@@ -1,4 +1,4 @@
-import { leadingStreetWords, trailingStreetWords } from '../vocabulary/data/places.ts';
+import { leadingStreetWords, streetKinds, trailingStreetWords } from '../vocabulary/data/places.ts';
 import { parseWordSet } from '../vocabulary/wordLists.ts';
 import { isArabicWord } from './normalization.ts';
 import {
@@ -22,6 +22,7 @@ const MAX_STREET_NAME_LENGTH = 4;
 
 const LEADING_STREET_WORDS = parseWordSet(leadingStreetWords);
 const TRAILING_STREET_WORDS = parseWordSet(trailingStreetWords);
+const STREET_KINDS = parseWordSet(streetKinds);
 const PLACE_PREPOSITIONS = parseWordSet('in, im, à, near, nähe, في');
 /** The kind of street that ends a German, Dutch or Swedish compound. */
 const STREET_SUFFIX_PATTERN =
@@ -31,7 +32,7 @@ const HOUSE_NUMBER_PATTERN = /^\d{1,4}(?:[a-z]|eme)?$/;
 
 /** The terms of an address have a marker, so that ordinary words of a query do not match them. */
 function toAddressTerm(marker: string, word: string): string {
-  return marker + word.replace(/(?<=...)str$/, 'strasse').replace(/(?<=[aou])e/g, '');
+  return marker + word.replace(/(?<=^|...)str$/, 'strasse').replace(/(?<=[aou])e/g, '');
 }
 
 export function isStreetWord(segment: Segment): boolean {
@@ -62,16 +63,21 @@ function listTokenTerms(marker: string, token: string): string[] {
   return [toAddressTerm(marker, token), ...listSoundTerms(marker, token)];
 }
 
+function listStreetKindTerms({ token }: Word): string[] {
+  const kind = STREET_SUFFIX_PATTERN.exec(token)?.[0] ?? token;
+  return STREET_KINDS.has(kind) ? [toAddressTerm(ADDRESS_MARKER, kind)] : [];
+}
+
 export function listAddressTerms(address: string): string[] {
-  const segments = segmentClauses(address)
-    .flat()
-    .filter(segment => isContent(segment) && !isStreetWord(segment));
+  const allSegments = segmentClauses(address).flat();
+  const segments = allSegments.filter(segment => isContent(segment) && !isStreetWord(segment));
   const tokens = segments.flatMap(segment => segment.words.map(word => word.token));
   const streetNames = tokens.filter(token => STREET_SUFFIX_PATTERN.test(token)).map(removeStreetSuffix);
   return [
     ...segments.flatMap(listPlaceTerms),
     ...tokens.flatMap(token => listTokenTerms(ADDRESS_MARKER, token)),
     ...streetNames.flatMap(name => listTokenTerms(STREET_NAME_MARKER, name)),
+    ...allSegments.flatMap(segment => segment.words).flatMap(listStreetKindTerms),
   ];
 }
 
@@ -97,8 +103,20 @@ export function listSimilarAddressTerms({ token }: Word, isSoleWord: boolean): s
   ];
 }
 
+function hasStreetSuffix({ words }: Segment): boolean {
+  return words.some(({ token }) => STREET_SUFFIX_PATTERN.test(token));
+}
+
+function isPostcode({ words }: Segment): boolean {
+  return words.some(({ token }) => POSTCODE_PATTERN.test(token));
+}
+
+function isShortNumber({ words }: Segment): boolean {
+  return words.every(word => HOUSE_NUMBER_PATTERN.test(word.text));
+}
+
 function namesLocation(segment: Segment, index: number, segments: Segment[]): boolean {
-  if (segment.words.some(({ token }) => POSTCODE_PATTERN.test(token) || STREET_SUFFIX_PATTERN.test(token))) {
+  if (isPostcode(segment) || hasStreetSuffix(segment)) {
     return true;
   }
   if (hasSenseIn(segment, 'places')) {
@@ -125,12 +143,30 @@ function introducesPlace(segment: Segment): boolean {
   return hasSenseIn(segment, 'places') || isWordIn(segment, PLACE_PREPOSITIONS);
 }
 
-/** Lists the segments of a query that say where: places, streets, postcodes, and the numbers beside them. */
+/** Lists the segments of a query that say where: places, streets and their kind, postcodes, and the numbers beside them. */
 export function listAddressSegments(segments: Segment[]): Segment[] {
-  const locations = segments.filter(namesLocation).filter(isContent);
-  return segments.filter(isContent).filter((segment, index, contentSegments) => {
-    const isNumber = segment.words.every(word => HOUSE_NUMBER_PATTERN.test(word.text));
-    const neighbors = isNumber ? contentSegments.slice(Math.max(0, index - 1), index + 2) : [segment];
-    return neighbors.some(neighbor => locations.includes(neighbor));
+  const contentSegments = segments.filter(segment => isContent(segment) && !isStreetWord(segment));
+  const locations = segments.filter(namesLocation).filter(segment => contentSegments.includes(segment));
+  const numbers = contentSegments.filter(
+    (segment, index) =>
+      isShortNumber(segment) &&
+      contentSegments.slice(Math.max(0, index - 1), index + 2).some(neighbor => locations.includes(neighbor)),
+  );
+  const kinds = segments.filter(
+    (segment, index) => isWordIn(segment, STREET_KINDS) && locations.some(name => name === segments[index - 1]),
+  );
+  return segments.filter(segment => [locations, numbers, kinds].some(list => list.includes(segment)));
+}
+
+/** Lists the numbers after a street, and the first of "60 rue Timbaud". Another one can be a model: "iPhone 15 Sonnenallee". */
+export function listHouseNumbers(segments: Segment[], addressSegments: Segment[]): Segment[] {
+  const endsStreet = (segment: Segment): boolean =>
+    hasStreetSuffix(segment) ||
+    isWordIn(segment, TRAILING_STREET_WORDS) ||
+    (addressSegments.includes(segment) && !hasSenseIn(segment, 'places') && !isPostcode(segment));
+  return addressSegments.filter(isShortNumber).filter(segment => {
+    const index = segments.indexOf(segment);
+    const [previous, next] = [segments[index - 1], segments[index + 1]];
+    return (previous && endsStreet(previous)) || (index === 0 && next && isWordIn(next, LEADING_STREET_WORDS));
   });
 }

@@ -2,8 +2,9 @@ import type { StoreCategory } from '../../../../database/tables.js';
 import type { Sense } from '../vocabulary/entries.ts';
 import { isSharedSection, PREPARED_FOOD_SECTIONS, type Group, type Section } from '../vocabulary/groups.ts';
 import { getWordEntry, listArabicCandidates } from '../vocabulary/lookup.ts';
+import { splitList } from './negation.ts';
 import { isArabicWord } from './normalization.ts';
-import { bindToCategory, type Segment, type Word } from './segmentation.ts';
+import { bindToCategory, hasConcept, hasSenseIn, type Segment, type Word } from './segmentation.ts';
 import { removeArticle } from './stemming.ts';
 import { createSpellingVerifier } from './transliteration.ts';
 
@@ -25,6 +26,9 @@ const UNGUESSED_SECTIONS: SectionSet = new Set([
   'filters',
   'places',
 ] as const);
+/** Beside a product of SCENTED_SECTIONS, these name its scent, flavour or pattern. */
+const SCENT_CONCEPTS = ['+roses', '+flower'];
+const SCENTED_SECTIONS: Section[] = ['beauty', 'grocery', 'clothing', 'bakery_sweets', 'cafe'];
 
 function isShared({ group }: Sense): boolean {
   return isSharedSection(group.section);
@@ -51,6 +55,15 @@ function listSenses(segment: Segment): Sense[] {
       ? segment.words.flatMap(word => word.senses).filter(isShared)
       : segment.words.flatMap(findTransliteratedSenses);
   return [...segment.senses, ...wordSenses];
+}
+
+/** عطر الورد does not make a gift shop a florist, whereas ورد وعطور does. */
+function isScent(segment: Segment, clause: Segment[]): boolean {
+  if (!SCENT_CONCEPTS.some(conceptTerm => hasConcept(segment, conceptTerm))) {
+    return false;
+  }
+  const entry = splitList(clause).find(segments => segments.includes(segment)) ?? [];
+  return entry.some(other => SCENTED_SECTIONS.some(section => hasSenseIn(other, section)));
 }
 
 function isRelatedTrade(section: Section, category: StoreCategory | null): boolean {
@@ -89,9 +102,9 @@ function listInheritedGroups(group: Group, category: StoreCategory | null): Grou
 }
 
 /** Finds the vocabulary groups that a segment of a store's text stands for, with their broader groups. */
-export function findGroups(segment: Segment, context: TextContext): Group[] {
-  return selectGroups(listSenses(segment), context).flatMap(group => [
-    group,
-    ...listInheritedGroups(group, context.category),
-  ]);
+export function findGroups(segment: Segment, clause: Segment[], context: TextContext): Group[] {
+  const senses = isScent(segment, clause)
+    ? segment.senses.filter(sense => !sense.isCategoryBound)
+    : listSenses(segment);
+  return selectGroups(senses, context).flatMap(group => [group, ...listInheritedGroups(group, context.category)]);
 }

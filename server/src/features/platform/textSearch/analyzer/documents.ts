@@ -77,7 +77,7 @@ function analyzeClause(clause: Segment[], context: TextContext): SegmentAnalysis
         : {
             words: segment.words,
             wordTerms: segment.words.flatMap(word => listWordTerms(word, context)),
-            groups: findGroups(segment, context).filter(isAffirmed),
+            groups: findGroups(segment, clause, context).filter(isAffirmed),
             factTerms: listStatedFactTerms(segment, clause, context),
           },
     );

@@ -16,15 +16,15 @@ const plainFormByFeminineForm = new Map(
 
 /** The feminine endings of German professions, each with the plain one. */
 const GERMAN_ENDINGS: [RegExp, string][] = [
-  [/ae?(rzt|lt)(?<=rzt|anwae?lt)in(?:nen)?$/, 'a$1'],
-  [/(olog|opae?d)in(?:nen)?$/, '$1e'],
+  [/(?:ae?|ä)(rzt|lt)(?<=rzt|anw(?:ae?|ä)lt)in(?:nen)?$/, 'a$1'],
+  [/(olog|op(?:ae?|ä)d)in(?:nen)?$/, '$1e'],
   [
-    /((?:lehr|setz|tsch|berat|thek|ik|iat|train|schneid|meist|pfleg)er|eur|frisoe?r|peut|[gln]ist|graf|urg|notar)in(?:nen)?$/,
+    /((?:lehr|setz|tsch|berat|thek|ik|iat|train|schneid|meist|pfleg|medizin)er|eur|fris(?:oe?|ö)r|peut|[gln]ist|graf|urg|notar)in(?:nen)?$/,
     '$1',
   ],
 ];
 
-/** For the feminine form of a profession, returns the form that asks for anyone: Zahnärztin gives zahnarzt. */
+/** For the feminine form of a profession in lower case, returns the form that asks for anyone: zahnärztin gives zahnarzt. */
 export function findPlainForm(word: string): string | undefined {
   const germanEnding = GERMAN_ENDINGS.find(([pattern]) => pattern.test(word));
   if (germanEnding) {

@@ -63,8 +63,20 @@ function hasAttachedConjunction({ words: [word] }: Segment): boolean {
 }
 
 /** Whether `segment` is "and" or "or", or starts with the Arabic "and". */
-export function startsListEntry(segment: Segment): boolean {
+function startsListEntry(segment: Segment): boolean {
   return isWordIn(segment, CONJUNCTIONS) || isWordIn(segment, DISJUNCTIONS) || hasAttachedConjunction(segment);
+}
+
+/** Divides a clause at its conjunctions. */
+export function splitList(clause: Segment[]): Segment[][] {
+  const entries: Segment[][] = [[]];
+  for (const segment of clause) {
+    if (startsListEntry(segment) && !segment.negatedBy) {
+      entries.push([]);
+    }
+    entries.at(-1)?.push(segment);
+  }
+  return entries;
 }
 
 function isOfferingWord(segment: Segment): boolean {

@@ -1,8 +1,8 @@
-import { units } from '../vocabulary/data/fillerWords.ts';
+import { pieceUnits, units } from '../vocabulary/data/fillerWords.ts';
 import { parseWordSet } from '../vocabulary/wordLists.ts';
-import { isStreetWord, listAddressSegments } from './addresses.ts';
+import { isStreetWord, listAddressSegments, listHouseNumbers } from './addresses.ts';
 import { isFemaleQualifier } from './gender.ts';
-import { segmentWithNegations, startsListEntry } from './negation.ts';
+import { segmentWithNegations, splitList } from './negation.ts';
 import { joinPhoneDigits } from './phoneNumbers.ts';
 import { hasSenseIn, isContent, isWordIn, namesTrade, type Segment, type Word } from './segmentation.ts';
 import { splitQuerySizes } from './sizeSegments.ts';
@@ -11,7 +11,8 @@ import { splitQuerySizes } from './sizeSegments.ts';
 const MAX_SEGMENT_COUNT = 8;
 const MAX_UNKNOWN_SEGMENT_COUNT = 5;
 
-const UNITS = parseWordSet(units);
+const PIECE_UNITS = parseWordSet(pieceUnits);
+const UNITS = parseWordSet(`${units}, ${pieceUnits}`);
 
 export interface QueryAnalysis {
   text: string;
@@ -23,6 +24,10 @@ export interface QueryAnalysis {
   conditionSegments: Segment[];
   /** Those of `segments` that say where. */
   addressSegments: Segment[];
+  /** The words of `addressSegments` that only an address can match. */
+  houseNumbers: Word[];
+  /** Those of `segments` that are a number of pieces. */
+  countSegments: Segment[];
   /** Every segment of the text, with its filler and particles, divided at punctuation and conjunctions. */
   listEntries: Segment[][];
   typedWords: Word[];
@@ -46,20 +51,20 @@ function isCondition(segment: Segment, clause: Segment[]): boolean {
   return (hasSenseIn(segment, 'facts') || isFilter) && !isSubject;
 }
 
-function isUnit(segment: Segment, index: number, segments: Segment[]): boolean {
-  const neighbors = segments.slice(Math.max(0, index - 1), index + 2);
-  return isWordIn(segment, UNITS) && listWords(neighbors).some(word => /^\d+$/.test(word.text));
+function listNeighbors(index: number, segments: Segment[]): Segment[] {
+  return segments.slice(Math.max(0, index - 1), index + 2);
 }
 
-function splitList(clause: Segment[]): Segment[][] {
-  const entries: Segment[][] = [[]];
-  for (const segment of clause) {
-    if (startsListEntry(segment) && !segment.negatedBy) {
-      entries.push([]);
-    }
-    entries.at(-1)?.push(segment);
-  }
-  return entries;
+function hasNumber({ words }: Segment): boolean {
+  return words.some(word => /^\d+$/.test(word.text));
+}
+
+function isUnit(segment: Segment, index: number, segments: Segment[]): boolean {
+  return isWordIn(segment, UNITS) && listNeighbors(index, segments).some(hasNumber);
+}
+
+function isCount(segment: Segment, index: number, segments: Segment[]): boolean {
+  return hasNumber(segment) && listNeighbors(index, segments).some(neighbor => isWordIn(neighbor, PIECE_UNITS));
 }
 
 /** A request can end in its subject, so the unknown words are cut first. */
@@ -75,11 +80,13 @@ export function analyzeQuery(text: string): QueryAnalysis {
   clauses.at(-1)?.push(...sizeSegments);
   const allSegments = clauses.flat();
   const conditionSegments = clauses.flatMap(clause => clause.filter(segment => isCondition(segment, clause)));
-  const addressSegments = listAddressSegments(allSegments).filter(segment => !isStreetWord(segment));
+  const addressSegments = listAddressSegments(allSegments);
+  const streetWords = addressSegments.length > 0 ? allSegments.filter(isStreetWord) : [];
   const unitSegments = allSegments.filter(isUnit);
   const contentSegments = allSegments
     .filter(segment => isContent(segment) && !unitSegments.includes(segment))
-    .filter(segment => !conditionSegments.includes(segment) && !(isStreetWord(segment) && addressSegments.length > 0));
+    .filter(segment => !conditionSegments.includes(segment))
+    .filter(segment => !streetWords.includes(segment) || addressSegments.includes(segment));
   const soughtSegments = contentSegments.length + conditionSegments.length > 0 ? contentSegments : allSegments;
   const segments = limitSegments(soughtSegments);
   return {
@@ -88,6 +95,8 @@ export function analyzeQuery(text: string): QueryAnalysis {
     words: listWords(segments),
     conditionSegments,
     addressSegments: addressSegments.filter(segment => segments.includes(segment)),
+    houseNumbers: listWords(listHouseNumbers(allSegments, addressSegments)),
+    countSegments: allSegments.filter(isCount),
     listEntries: clauses.flatMap(splitList),
     typedWords: listWords(allSegments),
     excessWords: listWords(soughtSegments.filter(segment => !segments.includes(segment))),

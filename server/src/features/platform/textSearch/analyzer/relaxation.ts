@@ -49,11 +49,13 @@ function listRequestedSubjects({ listEntries }: QueryAnalysis, subjects: Segment
 
 /** The shorter queries to try, by name and in order, when no store matches all of `query`. An empty one matches nothing. */
 export function buildRelaxedQueries(query: QueryAnalysis): Record<string, Segment[]> {
-  const { segments, addressSegments, hasFillerWords } = query;
+  const { segments, addressSegments, countSegments, hasFillerWords } = query;
   const isLocation = (segment: Segment): boolean => addressSegments.includes(segment);
   const withoutLocation = segments.filter(segment => !isLocation(segment));
   if (!hasFillerWords) {
     return {
+      // Most titles omit the number of pieces.
+      withoutCount: countSegments.length > 0 ? dropSegments(segments, segment => countSegments.includes(segment)) : [],
       withoutImplied: dropImpliedSegments(segments),
       withoutLocation,
       withoutLocationAndImplied: dropImpliedSegments(withoutLocation),

@@ -53,6 +53,11 @@ export function namesTrade({ senses }: Segment | Word): boolean {
   return senses.some(({ group }) => !isSharedSection(group.section));
 }
 
+/** A dentist who treats children has both words of طبيب أطفال, so a specialty is sought by its concept alone. */
+export function namesSpecialty({ senses }: Segment): boolean {
+  return senses.some(({ group }) => group.broaderGroups.at(-1)?.conceptTerm === '+doctor');
+}
+
 /** A guessed sense is trusted only in a store of its own category. */
 export function bindToCategory(sense: Sense): Sense {
   return { group: sense.group, isCategoryBound: true };

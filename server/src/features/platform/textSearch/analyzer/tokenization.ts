@@ -18,7 +18,7 @@ const NAME_SPLITS: [RegExp, string][] = [
 
 /** A number and its unit are written joined or apart: 24h, 128GB, 55R16, 5W30. Joined, 5l would be Arabizi for خل. */
 const NUMBER_SPLITS: [RegExp, string][] = [
-  [/\b(\d+)(?=(?:[gt]b|[cm]m|[cm]?l|k?g|h|er|r\d+)\b)/g, '$1 '],
+  [/\b(\d+)(?=(?:[gt]b|[cm]m|[cm]?l|k?g|h|er|stk|pcs|r\d+)\b)/g, '$1 '],
   [/\b(\d+w)(?=\d+\b)/g, '$1 '],
 ];
 

@@ -40,17 +40,22 @@ export function findEntriesByStem(stem: string): Entry[] {
 }
 
 function matchesPhraseWord(phraseWord: string, word: string | undefined): boolean {
-  const phraseStems = [stemWord(phraseWord), stemWord(removeArticle(phraseWord))];
+  // Stemming leaves the feminine ending on a word of three letters: طبيبة عامة.
+  const phraseStems = [stemWord(phraseWord), stemWord(removeArticle(phraseWord)), `${phraseWord}ه`];
   return word !== undefined && listWordForms(word).some(form => phraseStems.includes(stemWord(form)));
 }
 
 /** Finds the longest entry of several words that starts at `startIndex` of `words`, in any inflection. */
 export function findPhraseEntry(words: string[], startIndex: number): Entry | undefined {
-  return listWordForms(words[startIndex] ?? '')
+  const entries = listWordForms(words[startIndex] ?? '')
     .flatMap(form => phrasesByFirstStem.get(stemWord(form)) ?? [])
-    .find(entry =>
+    .filter(entry =>
       entry.words.every((phraseWord, index) => index === 0 || matchesPhraseWord(phraseWord, words[startIndex + index])),
     );
+  // An ending can tell two phrases apart: دكتور ولاد is a pediatrician, and دكتور ولادة an obstetrician.
+  const phraseLength = entries[0]?.words.length ?? 0;
+  const lastWord = removeArticle(words[startIndex + phraseLength - 1] ?? '');
+  return entries.find(entry => entry.words[phraseLength - 1] === lastWord) ?? entries[0];
 }
 
 /** Lists the Arabic vocabulary words that have the consonants of `latinWord`. */

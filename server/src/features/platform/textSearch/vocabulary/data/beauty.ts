@@ -40,5 +40,10 @@ export const beautyGroups = `
   أحمر شفاه, (حمرة), (روج) | lipstick, lippenstift, rouge à lèvres
   شامبو, (بلسم) | shampoo, shampoing
   غاسول, طين مغربي | ghassoul, rhassoul
-صابون, صابون غار, صابون حلبي, صابون بلدي | soap, seife, savon, sabun
+  صابون | soap, seife, savon, sabun
+    صابون غار, صابون حلبي, صابون حلب | aleppo soap, laurel soap, alepposeife, aleppo seife, lorbeerseife, savon d'alep
+    صابون بلدي, صابون مغربي, صابون أسود | black soap, schwarze seife, savon noir, savon beldi
+  كريم وجه, كريم بشرة | face cream, gesichtscreme, tagescreme, nachtcreme, crème visage, crème pour le visage
+  زيت شعر | hair oil, haaröl, huile capillaire, huile pour cheveux
+  زيت لحية, زيت ذقن, زيت دقن | beard oil, bartöl, huile à barbe
 `;

@@ -45,6 +45,10 @@ export const feminineForms = `
   conseillère conseiller, enseignante enseignant, professeure professeur, monitrice moniteur, formatrice formateur,
   masseuse masseur, coiffeuse coiffeur, friseuse friseur`;
 
+/** These agree with the feminine profession before them, and lose their ة with it. نسائية names a specialty, and does not. */
+export const agreeingAdjectives = `
+  عامة, نفسية, محلفة, معتمدة, قانونية, خصوصية, مختصة, متخصصة, عربية, مسلمة, جيدة, ممتازة, شاطرة, كويسة, منيحة, قريبة`;
+
 /** Beside a profession, each of these says that a woman practises it. */
 export const femaleQualifiers = `
   امرأة, إمرأة, سيدة, ست, أنثى, حرمة, مرا, female, lady, woman, weiblich, weibliche, weiblicher, weiblichen, frau, femme, madame, mme`;

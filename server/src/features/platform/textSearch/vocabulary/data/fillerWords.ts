@@ -114,6 +114,10 @@ export const particles = `
 export const units = `
   جيجا, غيغا, جيغا, انش, بوصة, مقاس, قياس, نمرة, حجم, gb, tb, cm, mm, zoll, inch, pouces, size, größe, taille`;
 
+/** Beside a number, these make it a count of pieces, and are dropped like `units`. */
+export const pieceUnits = `
+  حبة, حبات, حبايه, قطعة, قطع, عدد, كعبة, pcs, piece, pieces, count, stück, stueck, stk, pièce, pièces, unités`;
+
 /** The filler that introduces what a sentence asks for. */
 export const requestWords = `
   أريد, نريد, أحتاج, نحتاج, أبحث, أين, بدي, بدنا, وين, فين, لازمني, عايز, عاوز, عايزة, عاوزة, عايزين, محتاج, محتاجة, أكو, أدور,

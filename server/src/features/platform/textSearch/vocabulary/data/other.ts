@@ -34,7 +34,10 @@ export const otherGroups = `
 هدايا, (هدية), كادو, تحف, تذكارات, أنتيكات, (شرقيات), توزيعات, تذكار, هدايه | (gift), souvenir, geschenk, cadeau, cadeaux, hediye, geschenkartikel
   فوانيس, فانوس, زينة رمضان | lantern, laterne
   مسابح, سبحة, (سبح) | prayer beads, tasbih
-ورد, ورود, زهور, أزهار, بوكيه, باقة ورد, مشتل, ورود طبيعية, باقات ورد, (باقة), (باقات), فلاورز, نباتات, شتلات, (نوار) | florist, flower, bouquet, blume, blumenladen, fleuriste, fleur, çiçekçi, bloemen, blommor, roses, blumenstrauß, plants, pflanzen
+محل ورد, محل ورود, محل زهور, بائع ورد, (ورد), (ورود), (زهور), (أزهار), بوكيه, باقة ورد, مشتل, ورود طبيعية, باقات ورد, (باقة), (باقات), فلاورز, (نباتات), شتلات, (نوار) | florist, flower shop, (flower), (flowers), (bouquet), (blume), (blumen), blumenladen, blumengeschäft, fleuriste, (fleur), (fleurs), çiçekçi, (bloemen), (blommor), (roses), (rosen), blumenstrauß, (plants), (pflanzen)
+زهور, أزهار | flower, flowers, blume, blumen, fleur, fleurs, bloemen, blommor
+ورد, ورود | roses, rosen
+نباتات | plants, pflanzen, plantes
 ألعاب, (لعب), (لعبة), ألعاب أطفال, لعب أطفال | toy, spielzeug, spielwaren, jouet, oyuncak
 عقارات, عقار, عقاري, سمسار, سماسرة, مكتب عقاري, دلالية, مكتب عقارات, وسيط عقاري, (دلال), شقق للإيجار, شقة للإيجار | real estate, estate agent, realtor, (property), immobilien, makler, immobilier, emlak, makelaar, letting agent, immobilienmakler, agence immobilière
 صالة أفراح, قاعة أفراح, صالة أعراس, قاعة أعراس, قاعة حفلات, صالة حفلات, (قاعة), قاعات, (صالات), صالات أفراح, قاعات أفراح, قصر أفراح, صالة مناسبات, قاعة مناسبات | wedding hall, venue, banquet hall, hochzeitssaal, festsaal, eventhalle, salle des fêtes, düğün salonu, eventlocation, salle de mariage

@@ -107,6 +107,9 @@ export const placeGroups = `
 export const leadingStreetWords = `
   شارع, بشارع, جادة, ساحة, بساحة, بحي, منطقة, بمنطقة, بولفار, rue, boulevard, bd, blvd, avenue, av, quai, bezirk, stadtteil, plz`;
 
+/** The kinds that tell apart German streets of one name: Karl-Marx-Straße and Karl-Marx-Allee. */
+export const streetKinds = 'straße, str, platz, allee, damm, weg';
+
 /** Kinds of street and area that follow a name. */
 export const trailingStreetWords = `
-  شتراسه, شتراسي, شتراسا, ستراسه, بلاتز, بلاتس, straße, str, platz, allee, damm, weg, street, square, road, rd, ave, arrondissement`;
+  شتراسه, شتراسي, شتراسا, ستراسه, بلاتز, بلاتس, ${streetKinds}, street, square, road, rd, ave, arrondissement`;

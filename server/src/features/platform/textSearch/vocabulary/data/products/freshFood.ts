@@ -88,7 +88,7 @@ export const freshFoodGroups = `
   زبدة, (زبد) | butter, zebda
     لورباك, لوربك | lurpak
   مارجرين, مرجرين, مارغرين, مرغرين | margarine
-بيض, بيضة, بيضات | egg, eggs, oeufs
+بيض, بيضة, بيضات, طبق بيض, طبقة بيض, سفط بيض | egg, eggs, oeufs
 خبز | bread, khobez, 5obz, 5ebez
   تورتيلا, تورتيا, ترتيلا | tortilla
   بيغل, بايجل | bagel

@@ -79,11 +79,12 @@ export const householdGroups = `
   شاور جل, جل استحمام, سائل استحمام, غسول جسم, شامبو جسم, جل دوش | shower gel, body wash, duschgel, gel douche
   (بلسم), بلسم شعر, كونديشنر | hair conditioner, (conditioner), haarspülung, spülung, après shampooing
   جل شعر, واكس شعر | hair gel, haargel, gel coiffant
-  لوشن, مرطب, كريم مرطب, كريم جسم, كريم يدين | lotion, moisturizer, body cream, hand cream, bodylotion, handcreme, hautcreme, crème hydratante
+  لوشن, مرطب, كريم مرطب, كريم جسم, كريم يدين | lotion, moisturizer, body cream, hand cream, bodylotion, handcreme, hautcreme, körpercreme, feuchtigkeitscreme, crème hydratante, crème pour les mains
   واقي شمس, صن بلوك | sunscreen, sun cream, sonnencreme, crème solaire
   فازلين, فزلين | vaseline
   شفرات, شفرة, شفرات حلاقة, أمواس, موس حلاقة, ماكنة حلاقة, ماكينة حلاقة | razor, razor blades, blades, rasierer, rasierklingen, rasoir, lames de rasoir
-  معجون حلاقة, رغوة حلاقة, جل حلاقة, كريم حلاقة | shaving cream, shaving foam, shaving gel, rasierschaum, rasiergel, mousse à raser
+  معجون حلاقة, رغوة حلاقة, جل حلاقة, كريم حلاقة, صابون حلاقة | shaving cream, shaving foam, shaving gel, shaving soap, rasierschaum, rasiergel, rasiercreme, rasier creme, rasierseife, mousse à raser, crème à raser, crème de rasage, gel de rasage, savon à barbe
+  أفتر شيف, عطر بعد الحلاقة, كولونيا حلاقة | aftershave, after shave, rasierwasser, après rasage
   جيليت, جليت, جيلت | gillette
   نيفيا, نيفية, نيڤيا | nivea
   دوف | (dove)

@@ -2,13 +2,18 @@
 import { createElement } from 'react';
 import { AppRegistry, DevSettings } from 'react-native';
 
+import { buildConfig } from '../app/services/config/buildConfig';
 import { createNativeServices } from '../app/services/createNativeServices';
 import { name as appName } from '../app.json';
+import { fakeBilling } from './billing/fakeBilling';
 import { DevApp } from './DevApp';
 import { getDevApiUrl } from './getDevApiUrl';
 import { emitTestNotification } from './push/fakePush';
 
-const services = createNativeServices(getDevApiUrl());
+const nativeServices = createNativeServices(getDevApiUrl());
+// The development server accepts only the fake's receipts, and the deployed server that API_URL names only the store's.
+const usesFakeBilling = nativeServices.billing !== null && !buildConfig.apiUrl;
+const services = usesFakeBilling ? { ...nativeServices, billing: fakeBilling } : nativeServices;
 
 DevSettings.addMenuItem('Send a test notification', emitTestNotification);
 AppRegistry.registerComponent(appName, () => () => createElement(DevApp, { services }));

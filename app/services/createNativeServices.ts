@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 
 import { buildConfig } from './config/buildConfig';
 import { nativeAppearance } from './device/appearance/nativeAppearance';
+import { storeKitModule } from './device/billing/specs/NativeStoreKitIOS';
+import { createStoreKitBilling } from './device/billing/storeKitBilling';
 import { NativeCachedImage } from './device/cachedImage/NativeCachedImage';
 import { nativeClipboard } from './device/clipboard/nativeClipboard';
 import { NativeDatePicker } from './device/datePicker/NativeDatePicker';
@@ -28,7 +30,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     appearance: nativeAppearance,
-    billing: null,
+    billing: storeKitModule ? createStoreKitBilling(storeKitModule) : null,
     clipboard: nativeClipboard,
     deviceId: nativeDeviceId,
     filePicker: nativeFilePicker,

@@ -25,7 +25,7 @@ import { useRequiredContext } from './useRequiredContext';
 export interface Services {
   apiUrl: string;
   appearance: Appearance;
-  /** `null` in a build without a store billing adapter. */
+  /** `null` on Android, which sells no coins. */
   billing: Billing | null;
   clipboard: Clipboard;
   deviceId: DeviceId;

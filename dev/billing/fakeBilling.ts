@@ -1,7 +1,6 @@
 // Like a real store, it keeps each purchase across launches until the app finishes it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { nanoid } from '@reduxjs/toolkit';
-import { Platform } from 'react-native';
 
 import type {
   Billing,
@@ -13,7 +12,10 @@ import type {
 import { requestPayment } from './paymentRequests';
 
 const STORAGE_KEY = 'fakeBilling.unfinishedPurchases';
+const APPROVAL_DELAY_MS = 10_000;
 const EURO_PRICES: Record<PackId, number> = { coins_100: 4.99, coins_500: 19.99, coins_1200: 39.99 };
+
+const updateListeners = new Set<() => void>();
 
 function getPackPrice(packId: PackId): PackPrice {
   return { packId, amount: EURO_PRICES[packId], currency: 'EUR' };
@@ -36,7 +38,11 @@ async function purchase(packId: PackId, buyerId: string): Promise<PurchaseResult
   const transactionId = nanoid();
   const storePurchase = { transactionId, buyerId, receipt: `dev:${packId}:${buyerId}:${transactionId}` };
   await saveUnfinishedPurchases([...(await listUnfinishedPurchases()), storePurchase]);
-  return status === 'paid' ? { status, ...storePurchase } : { status };
+  if (status === 'pending') {
+    setTimeout(() => updateListeners.forEach(listener => listener()), APPROVAL_DELAY_MS);
+    return { status };
+  }
+  return { status, ...storePurchase };
 }
 
 async function finishPurchase(finishedId: string): Promise<void> {
@@ -45,9 +51,14 @@ async function finishPurchase(finishedId: string): Promise<void> {
 }
 
 export const fakeBilling: Billing = {
-  platform: Platform.OS === 'android' ? 'android' : 'ios',
+  platform: 'ios',
+  canMakePayments: () => Promise.resolve(true),
   listPacks: packIds => Promise.resolve(packIds.map(getPackPrice)),
   purchase,
   finishPurchase,
   listUnfinishedPurchases,
+  onPurchaseUpdate(listener) {
+    updateListeners.add(listener);
+    return () => updateListeners.delete(listener);
+  },
 };

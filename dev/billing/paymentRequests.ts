@@ -1,6 +1,6 @@
 import type { PackPrice, PurchaseResult } from '../../app/services/device/billing/billing';
 
-export type PaymentStatus = PurchaseResult['status'];
+export type PaymentStatus = Exclude<PurchaseResult['status'], 'unavailable'>;
 
 export interface PaymentRequest {
   price: PackPrice;

@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 
 import { createWebSocketPush } from '../../app/services/device/push/webSocketPush';
 import type { Services } from '../../app/services/services';
+import { fakeBilling } from '../billing/fakeBilling';
 import { DevApp } from '../DevApp';
 import { emitTestNotification } from '../push/fakePush';
 import { suppressClickAfterDrag } from './mouseDrag';
@@ -27,7 +28,7 @@ declare const previewApiUrl: string;
 const services: Services = {
   apiUrl: previewApiUrl,
   appearance: { setColorScheme: () => undefined },
-  billing: null,
+  billing: fakeBilling,
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   deviceId: previewDeviceId,
   filePicker: previewFilePicker,

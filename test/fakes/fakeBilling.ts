@@ -4,6 +4,7 @@ const DOLLAR_PRICES = { coins_100: 5.49, coins_500: 21.99, coins_1200: 43.99 };
 export function createFakeBilling(overrides = {}) {
   return {
     platform: 'ios',
+    canMakePayments: async () => true,
     listPacks: async packIds => packIds.map(packId => ({ packId, amount: DOLLAR_PRICES[packId], currency: 'USD' })),
     purchase: jest.fn(async (_packId, buyerId) => ({
       status: 'paid',
@@ -13,6 +14,7 @@ export function createFakeBilling(overrides = {}) {
     })),
     finishPurchase: jest.fn(async () => {}),
     listUnfinishedPurchases: async () => [],
+    onPurchaseUpdate: () => () => {},
     ...overrides,
   };
 }

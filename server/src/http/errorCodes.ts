@@ -49,6 +49,7 @@ export const ERROR_STATUSES = {
   version_outdated: 409,
   import_status_conflict: 409,
   purchases_unavailable: 409,
+  receipt_buyer_deleted: 409,
   receipt_buyer_mismatch: 409,
 
   payload_too_large: 413,

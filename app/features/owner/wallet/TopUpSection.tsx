@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ import { spacing } from '../../../ui/theme';
 import type { User } from '../../common/session/sessionSlices';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
 import { PackPicker, PackPickerSkeleton } from './PackPicker';
+import { useCanMakePayments } from './useCanMakePayments';
 import { useCoinPacks } from './useCoinPacks';
 
 interface MessageCardProps {
@@ -50,6 +52,23 @@ function PurchasesUnavailable(): ReactElement {
   );
 }
 
+/** Names no other way to pay, which Google Play's payments policy forbids. */
+function CoinsNotSold(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <MessageCard illustration="purse" title={t('wallet.notSoldTitle')} message={t('wallet.notSoldMessage')}>
+      <Button
+        label={t('wallet.openMyStores')}
+        variant="tonal"
+        icon="storefront-outline"
+        onPress={() => navigation.navigate('MyStores')}
+      />
+    </MessageCard>
+  );
+}
+
 function StorePacks({
   billing,
   buyer,
@@ -61,7 +80,13 @@ function StorePacks({
 }): ReactElement {
   const { t } = useTranslation();
   const { data: packs, error, refetch } = useCoinPacks(billing);
+  const canMakePayments = useCanMakePayments(billing);
 
+  if (!canMakePayments) {
+    return (
+      <MessageCard illustration="lock" title={t('wallet.restrictedTitle')} message={t('wallet.restrictedMessage')} />
+    );
+  }
   if (packs) {
     return packs.length > 0 ? (
       <PackPicker billing={billing} buyer={buyer} packs={packs} missingCoins={missingCoins} />
@@ -84,17 +109,16 @@ export function TopUpSection({ missingCoins }: { missingCoins: number }): ReactE
   const { t } = useTranslation();
   const { billing } = useServices();
   const buyer = useCurrentUser();
+  if (!billing) {
+    return <CoinsNotSold />;
+  }
 
   return (
     <View style={styles.section}>
       <Text role="heading" variant="title">
         {t('wallet.topUp')}
       </Text>
-      {billing && buyer ? (
-        <StorePacks billing={billing} buyer={buyer} missingCoins={missingCoins} />
-      ) : (
-        <PurchasesUnavailable />
-      )}
+      {buyer && <StorePacks billing={billing} buyer={buyer} missingCoins={missingCoins} />}
     </View>
   );
 }

@@ -10,6 +10,8 @@ import { queueCancellation, useFlushCancellations } from './useCancellationQueue
 import type { PricedPack } from './useCoinPacks';
 import { useFlushReceiptQueue } from './useReceiptQueue';
 
+type UnpaidOutcome = 'cancelled' | 'declined' | 'unavailable' | 'otherBuyer';
+
 export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult<void, Error, PricedPack> {
   const { t } = useTranslation();
   const api = useApi();
@@ -17,23 +19,26 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
   const flushCancellations = useFlushCancellations();
   const invalidateQueries = useInvalidateQueries('wallet');
 
+  async function cancelOrder(orderId: string, outcome: UnpaidOutcome): Promise<void> {
+    showToast(t(`wallet.outcomes.${outcome}`), 'error');
+    await queueCancellation(buyerId, { orderId, reason: outcome === 'cancelled' ? 'cancelled' : 'declined' });
+    await flushCancellations(buyerId);
+  }
+
   async function payForOrder(orderId: string, { packId }: PricedPack): Promise<void> {
     const result = await billing.purchase(packId, buyerId);
 
-    if (result.status === 'paid') {
-      await saveReceipt({
-        transactionId: result.transactionId,
-        receipt: result.receipt,
-        buyerId: result.buyerId,
-        orderId,
-      });
-      await flushQueue();
-    } else if (result.status === 'pending') {
+    if (result.status === 'pending') {
       showToast(t('wallet.outcomes.pending'), 'pending');
+    } else if (result.status !== 'paid') {
+      await cancelOrder(orderId, result.status);
+    } else if (result.buyerId !== buyerId) {
+      await cancelOrder(orderId, 'otherBuyer');
+      await flushQueue();
     } else {
-      showToast(t(`wallet.outcomes.${result.status}`), 'error');
-      await queueCancellation(buyerId, { orderId, reason: result.status });
-      await flushCancellations(buyerId);
+      const { transactionId, receipt, isRefunded } = result;
+      await saveReceipt({ transactionId, receipt, isRefunded, buyerId, orderId });
+      await flushQueue();
     }
   }
 

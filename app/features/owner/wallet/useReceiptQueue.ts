@@ -17,9 +17,20 @@ const QUEUE_QUERY_KEY = ['hasQueuedReceipts'];
 /** Each flush waits for the previous one, so that two triggers never send the same receipt together. */
 let latestFlush = Promise.resolve();
 
-/** Resolves to whether the receipt has left the queue, which only `completed` and `receipt_invalid` cause. */
+/**
+ * Finishing a purchase cannot be undone. `receipt_invalid` alone is not final, because a misconfigured server gives it
+ * for a genuine payment.
+ */
+function isFinalRefusal(error: unknown, { isRefunded = false }: QueuedReceipt): boolean {
+  return hasErrorCode(error, 'receipt_buyer_deleted') || (isRefunded && hasErrorCode(error, 'receipt_invalid'));
+}
+
+/** Resolves to whether the receipt has left the queue, which only a credit, a final refusal and `receipt_invalid` cause. */
 async function sendReceipt(api: ApiClient, billing: Billing, queuedReceipt: QueuedReceipt): Promise<boolean> {
   const { receipt, orderId, transactionId } = queuedReceipt;
+  // The store reports a purchase again if finishing it fails.
+  const finishPurchase = (): Promise<void> => billing.finishPurchase(transactionId).catch(noop);
+
   try {
     const { status, coins } = await api.post('/wallet/purchases', {
       body: { platform: billing.platform, receipt, orderId },
@@ -27,14 +38,15 @@ async function sendReceipt(api: ApiClient, billing: Billing, queuedReceipt: Queu
     if (status !== 'completed') {
       return false;
     }
-    // The store reports a purchase again if finishing it fails.
-    await billing.finishPurchase(transactionId).catch(noop);
+    await finishPurchase();
     showToast(i18n.t('wallet.credited', { coins: i18n.t('wallet.coinCount', { count: coins }) }));
   } catch (error) {
-    if (!hasErrorCode(error, 'receipt_invalid')) {
+    if (isFinalRefusal(error, queuedReceipt)) {
+      await finishPurchase();
+    } else if (!hasErrorCode(error, 'receipt_invalid')) {
       return false;
     }
-    // The store reports a refused purchase at every launch, without an order, and the user is told only once.
+    // The store reports an unfinished purchase at every launch, without an order, and the user is told only once.
     if (orderId) {
       showErrorToast(error);
     }
@@ -44,7 +56,7 @@ async function sendReceipt(api: ApiClient, billing: Billing, queuedReceipt: Queu
 }
 
 /**
- * Returns the function that queues the store's unfinished purchases and sends the signed-in user's receipts.
+ * Returns the function that queues the store's unfinished purchases and sends the receipts.
  * It never rejects: whatever fails stays in the queue or in the store for the next flush.
  */
 export function useFlushReceiptQueue(): () => Promise<void> {
@@ -63,7 +75,10 @@ export function useFlushReceiptQueue(): () => Promise<void> {
       const unfinishedPurchases = await billing.listUnfinishedPurchases().catch(() => []);
       await Promise.allSettled(unfinishedPurchases.map(saveReceipt));
 
-      for (const queuedReceipt of await listReceipts(buyer.id)) {
+      // The server credits none of these. It is asked because only it knows whether their buyers still exist.
+      const otherBuyersPurchases = unfinishedPurchases.filter(({ buyerId }) => buyerId !== buyer.id);
+
+      for (const queuedReceipt of [...(await listReceipts(buyer.id)), ...otherBuyersPurchases]) {
         const isBuyerSignedIn = store.getState().currentUser?.id === buyer.id;
         if (isBuyerSignedIn && (await sendReceipt(api, billing, queuedReceipt))) {
           invalidateEntity(queryClient, 'wallet');

@@ -1,13 +1,18 @@
 import { useEffect } from 'react';
 
 import { subscribeToFlushTriggers } from '../../../services/api/connectivity';
+import { useServices } from '../../../services/services';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
 import { useFlushReceiptQueue, useHasQueuedReceipts } from './useReceiptQueue';
 
 const RETRY_INTERVAL_MS = 30_000;
 
-/** Flushes the receipt queue at launch, on sign-in, in the foreground, on reconnection, and periodically until empty. */
+/**
+ * Flushes the receipt queue at launch, on sign-in, in the foreground, on reconnection, when the store reports a change,
+ * and periodically until empty.
+ */
 export function useReceiptQueueSync(): void {
+  const { billing } = useServices();
   const flushQueue = useFlushReceiptQueue();
   const hasQueuedReceipts = useHasQueuedReceipts();
   const user = useCurrentUser();
@@ -19,6 +24,8 @@ export function useReceiptQueueSync(): void {
     }
     return subscribeToFlushTriggers(flushQueue);
   }, [flushQueue, verifiedUserId]);
+
+  useEffect(() => billing?.onPurchaseUpdate(flushQueue), [billing, flushQueue]);
 
   useEffect(() => {
     if (!hasQueuedReceipts) {

@@ -15,19 +15,29 @@ export interface StorePurchase {
   transactionId: string;
   buyerId: string;
   receipt: string;
+  /** The store has refunded it, so it will never be credited. */
+  isRefunded?: boolean;
 }
 
-/** `pending` awaits approval or a cash payment; the purchase arrives later through `listUnfinishedPurchases`. */
-export type PurchaseResult = ({ status: 'paid' } & StorePurchase) | { status: 'pending' | 'cancelled' | 'declined' };
+/**
+ * `paid` can be an earlier unfinished purchase of the same pack, even another buyer's. `pending` awaits approval or a
+ * cash payment, and arrives later through `listUnfinishedPurchases`. `unavailable` was refused before any payment.
+ */
+export type PurchaseResult =
+  ({ status: 'paid' } & StorePurchase) | { status: 'pending' | 'cancelled' | 'declined' | 'unavailable' };
 
 /** The app store's billing. docs/billing.md states what an adapter must do. */
 export interface Billing {
   platform: Schemas['BillingPlatform'];
+  /** `false` where parental controls or device management forbid purchases. */
+  canMakePayments: () => Promise<boolean>;
   /** Omits a pack that the store does not sell. */
   listPacks: (packIds: PackId[]) => Promise<PackPrice[]>;
   /** Shows the payment sheet. A rejection means that the outcome is unknown. */
   purchase: (packId: PackId, buyerId: string) => Promise<PurchaseResult>;
-  /** Called only after the server has credited the purchase, and possibly more than once. */
+  /** Called only after the server has credited or finally refused the purchase, and possibly more than once. */
   finishPurchase: (transactionId: string) => Promise<void>;
   listUnfinishedPurchases: () => Promise<StorePurchase[]>;
+  /** Calls `listener` when `listUnfinishedPurchases` may have changed. Returns the function that unsubscribes. */
+  onPurchaseUpdate: (listener: () => void) => () => void;
 }

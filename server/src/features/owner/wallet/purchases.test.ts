@@ -60,6 +60,32 @@ describe('POST /wallet/purchases', () => {
     expect([await getCoinBalance(buyer), await getCoinBalance(sender)]).toEqual([0, 0]);
   });
 
+  it("tells the sender that a receipt's buyer has deleted their account", async () => {
+    const [buyer, sender] = [await createUser(), await createUser()];
+    await buyer.api.delete('/me').expect(204);
+
+    const response = await postReceipt(sender, createDevReceipt(buyer));
+
+    expect(response.body.code).toBe('receipt_buyer_deleted');
+    expect(await getCoinBalance(sender)).toBe(0);
+  });
+
+  it('credits the buyer after another user has sent their receipt', async () => {
+    const [buyer, sender] = [await createUser(), await createUser()];
+    const receipt = createDevReceipt(buyer);
+    await postReceipt(sender, receipt).expect(409);
+
+    await postReceipt(buyer, receipt).expect(200);
+
+    expect(await getCoinBalance(buyer)).toBe(100);
+  });
+
+  it('refuses a receipt whose buyer id is not a UUID', async () => {
+    const response = await postReceipt(await createUser(), createDevReceipt({ id: 'not-a-uuid' }));
+
+    expect(response.body.code).toBe('receipt_buyer_mismatch');
+  });
+
   it('refuses an unverified user', async () => {
     const buyer = await createUser({ emailVerified: false });
 

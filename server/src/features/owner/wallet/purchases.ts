@@ -1,4 +1,6 @@
-import type { DatabaseTransaction } from '../../../database/connection.ts';
+import { z } from 'zod';
+
+import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { COIN_PACKS } from './coinPacks.ts';
@@ -19,6 +21,14 @@ interface PaymentColumns {
   isUnpaid: boolean;
 }
 
+/** Google accepts any text as a buyer id, and one that is not a UUID was never a user's. */
+async function isDeletedUser(database: Database, userId: string): Promise<boolean> {
+  if (!z.guid().safeParse(userId).success) {
+    return false;
+  }
+  return !(await database.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst());
+}
+
 async function verifyPurchase(
   { database, receiptVerifiers, user }: MemberContext,
   { platform, receipt }: PurchaseInput,
@@ -33,12 +43,14 @@ async function verifyPurchase(
   if (buyerId === null) {
     throw new ApiError('receipt_invalid', 'The receipt names no buyer');
   }
-  if (buyerId !== user.id) {
-    throw new ApiError('receipt_buyer_mismatch', "The receipt's buyer is not the caller");
-  }
   if (state === 'revoked') {
     await failOrderOfPayment(database, paymentRef);
     throw new ApiError('receipt_invalid', 'The store has cancelled or refunded the payment');
+  }
+  if (buyerId !== user.id) {
+    throw (await isDeletedUser(database, buyerId))
+      ? new ApiError('receipt_buyer_deleted', "The receipt's buyer has no account")
+      : new ApiError('receipt_buyer_mismatch', "The receipt's buyer is not the caller");
   }
 
   const coins = pack.coins * quantity;

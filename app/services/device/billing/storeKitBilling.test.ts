@@ -1,0 +1,75 @@
+import { buildStoreKitTransaction, createFakeStoreKit, createStoreKitError } from '../../../../test/fakes/fakeStoreKit';
+import { createStoreKitBilling } from './storeKitBilling';
+
+function purchaseWith(purchaseProduct) {
+  return createStoreKitBilling({ ...createFakeStoreKit(), purchaseProduct }).purchase('coins_100', 'user-1');
+}
+
+describe('listPacks', () => {
+  it('omits a pack that the App Store does not return', async () => {
+    const storeKit = createFakeStoreKit();
+    storeKit.listProducts.mockResolvedValue([{ id: 'coins_500', price: '19.99', currencyCode: 'EUR' }]);
+
+    const prices = await createStoreKitBilling(storeKit).listPacks(['coins_100', 'coins_500']);
+
+    expect(prices).toEqual([{ packId: 'coins_500', amount: 19.99, currency: 'EUR' }]);
+  });
+});
+
+describe('purchase', () => {
+  it('returns the signed transaction, with its buyer id in lower case', async () => {
+    const result = await createStoreKitBilling(createFakeStoreKit()).purchase('coins_100', 'user-1');
+
+    expect(result).toEqual({
+      status: 'paid',
+      transactionId: '2000000001',
+      buyerId: 'user-1',
+      receipt: 'signed-transaction',
+      isRefunded: false,
+    });
+  });
+
+  it.each([
+    ['userCancelled', 'cancelled'],
+    ['purchaseNotAllowed', 'unavailable'],
+    ['productUnavailable', 'unavailable'],
+  ])('reports the error %s as %s', async (code, expectedStatus) => {
+    expect(await purchaseWith(() => Promise.reject(createStoreKitError(code)))).toEqual({ status: expectedStatus });
+  });
+
+  it('rejects for an unknown error', async () => {
+    await expect(purchaseWith(() => Promise.reject(createStoreKitError('unknown')))).rejects.toThrow('unknown');
+  });
+
+  it('rejects for an unknown status', async () => {
+    await expect(purchaseWith(async () => ({ status: 'unknown' }))).rejects.toThrow('status "unknown"');
+  });
+
+  it('is unavailable when StoreKit returns an earlier transaction that has no buyer', async () => {
+    const transaction = buildStoreKitTransaction({ appAccountToken: undefined });
+
+    expect(await purchaseWith(async () => ({ status: 'success', transaction }))).toEqual({ status: 'unavailable' });
+  });
+});
+
+describe('listUnfinishedPurchases', () => {
+  it('omits a transaction that has no buyer', async () => {
+    const storeKit = createFakeStoreKit([buildStoreKitTransaction({ appAccountToken: undefined })]);
+
+    expect(await createStoreKitBilling(storeKit).listUnfinishedPurchases()).toEqual([]);
+  });
+});
+
+describe('onPurchaseUpdate', () => {
+  it('calls the listener until it unsubscribes', () => {
+    const storeKit = createFakeStoreKit();
+    const listener = jest.fn();
+    const unsubscribe = createStoreKitBilling(storeKit).onPurchaseUpdate(listener);
+
+    storeKit.deliverTransaction(buildStoreKitTransaction({ id: '1' }));
+    unsubscribe();
+    storeKit.deliverTransaction(buildStoreKitTransaction({ id: '2' }));
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+});

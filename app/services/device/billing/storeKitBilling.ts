@@ -1,0 +1,68 @@
+import type { Billing, PackId, PackPrice, PurchaseResult, StorePurchase } from './billing';
+import type { Spec, StoreKitPurchaseResult, StoreKitTransaction } from './specs/NativeStoreKitIOS';
+
+/** A transaction without `appAccountToken` was not made in the app, so it has no buyer to credit. */
+function toStorePurchase({ id, appAccountToken, isRevoked, jws }: StoreKitTransaction): StorePurchase | undefined {
+  return appAccountToken
+    ? { transactionId: id, buyerId: appAccountToken.toLowerCase(), receipt: jws, isRefunded: isRevoked }
+    : undefined;
+}
+
+function toPurchaseResult({ status, transaction }: StoreKitPurchaseResult): PurchaseResult {
+  if (transaction) {
+    const storePurchase = toStorePurchase(transaction);
+    return storePurchase ? { status: 'paid', ...storePurchase } : { status: 'unavailable' };
+  }
+  switch (status) {
+    case 'pending':
+      return { status: 'pending' };
+    case 'userCancelled':
+      return { status: 'cancelled' };
+    default:
+      throw new Error(`StoreKit returned the purchase status "${status}"`);
+  }
+}
+
+/** Rethrows an error after which the user may have been charged. */
+function toUnpaidResult(error: { code?: string }): PurchaseResult {
+  switch (error.code) {
+    case 'userCancelled':
+      return { status: 'cancelled' };
+    case 'purchaseNotAllowed':
+    case 'productUnavailable':
+      return { status: 'unavailable' };
+    default:
+      throw error;
+  }
+}
+
+export function createStoreKitBilling(storeKit: Spec): Billing {
+  async function listPacks(packIds: PackId[]): Promise<PackPrice[]> {
+    const products = await storeKit.listProducts(packIds);
+    return packIds.flatMap(packId => {
+      const product = products.find(({ id }) => id === packId);
+      return product ? { packId, amount: Number(product.price), currency: product.currencyCode } : [];
+    });
+  }
+
+  async function listUnfinishedPurchases(): Promise<StorePurchase[]> {
+    const transactions = await storeKit.listUnfinishedTransactions();
+    return transactions.flatMap(transaction => toStorePurchase(transaction) ?? []);
+  }
+
+  // Apple requires an app to observe transactions from its launch.
+  storeKit.observeTransactions();
+
+  return {
+    platform: 'ios',
+    canMakePayments: () => storeKit.canMakePayments(),
+    listPacks,
+    purchase: (packId, buyerId) => storeKit.purchaseProduct(packId, buyerId).then(toPurchaseResult, toUnpaidResult),
+    finishPurchase: transactionId => storeKit.finishTransaction(transactionId),
+    listUnfinishedPurchases,
+    onPurchaseUpdate(listener) {
+      const subscription = storeKit.onTransactionUpdate(listener);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../services/api/apiTypes';
+import { useServices } from '../../../services/services';
 import { Button } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
 import type { PromotionPurchase } from './usePromotionPurchase';
@@ -17,6 +18,7 @@ interface PromoteFooterProps {
 export function PromoteFooter({ planQuote, isOutdated, purchase }: PromoteFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { billing } = useServices();
 
   // This precedes the balance check, because the unconfirmed request itself may have lowered the balance.
   if (purchase.retryAttempt) {
@@ -37,7 +39,7 @@ export function PromoteFooter({ planQuote, isOutdated, purchase }: PromoteFooter
       <>
         <Notice isAnnounced message={t('errors.insufficient_coins')} />
         <Button
-          label={t('promotions.openWallet')}
+          label={t(billing ? 'promotions.openWallet' : 'promotions.viewWallet')}
           icon="wallet-outline"
           onPress={() => navigation.navigate('Wallet', { requiredBalance: planQuote.coins })}
         />

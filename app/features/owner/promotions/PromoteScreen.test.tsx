@@ -80,6 +80,16 @@ describe('PromoteScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith('Wallet', { requiredBalance: 50 });
   });
 
+  it('links to the Wallet without offering coins on a phone that sells none', async () => {
+    mockQuote({ coinBalance: 40 });
+    const options = { params: { storeId: 'store-1' }, user: buildUser(), services: { billing: null } };
+    const { onNavigate } = await renderScreen(PromoteScreen, options);
+
+    await pressControl('Open the Wallet');
+
+    expect(onNavigate).toHaveBeenCalledWith('Wallet', { requiredBalance: 50 });
+  });
+
   it('leads to the form of an unpublished store', async () => {
     mockApi.onGet(QUOTE_URL).reply(...createProblemReply(409, 'listing_not_published'));
     const { onNavigate } = await renderPromote();

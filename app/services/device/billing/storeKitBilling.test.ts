@@ -14,6 +14,13 @@ describe('listPacks', () => {
 
     expect(prices).toEqual([{ packId: 'coins_500', amount: 19.99, currency: 'EUR' }]);
   });
+
+  it('rejects when a product has no currency', async () => {
+    const storeKit = createFakeStoreKit();
+    storeKit.listProducts.mockResolvedValue([{ id: 'coins_500', price: '19.99', currencyCode: '' }]);
+
+    await expect(createStoreKitBilling(storeKit).listPacks(['coins_500'])).rejects.toThrow('currencyCode');
+  });
 });
 
 describe('purchase', () => {

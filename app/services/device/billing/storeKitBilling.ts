@@ -39,6 +39,10 @@ function toUnpaidResult(error: { code?: string }): PurchaseResult {
 export function createStoreKitBilling(storeKit: Spec): Billing {
   async function listPacks(packIds: PackId[]): Promise<PackPrice[]> {
     const products = await storeKit.listProducts(packIds);
+    // On iOS 15, StoreKit can return a placeholder for the price format, and an invalid currency cannot be formatted.
+    if (products.some(({ currencyCode }) => !/^[A-Z]{3}$/.test(currencyCode))) {
+      throw new Error('StoreKit returned a product whose currencyCode is not an ISO 4217 code');
+    }
     return packIds.flatMap(packId => {
       const product = products.find(({ id }) => id === packId);
       return product ? { packId, amount: Number(product.price), currency: product.currencyCode } : [];

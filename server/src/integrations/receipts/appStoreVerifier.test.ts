@@ -57,6 +57,15 @@ describe('an App Store receipt', () => {
     expect(rows).toEqual([{ status: 'completed', isUnpaid }]);
   });
 
+  it('is refused as invalid if it is refunded and another user sends it', async () => {
+    const [buyer, sender] = [await createUser(), await createUser()];
+    const transaction = buildAppStoreTransaction(buyer, { revocationDate: Date.parse('2027-01-02') });
+
+    const response = await postAppStoreReceipt(sender, transaction);
+
+    expect(response.body.code).toBe('receipt_invalid');
+  });
+
   it.each([
     ['is for another app', { bundleId: 'com.example.other' }],
     ['is refunded', { revocationDate: Date.parse('2027-01-02') }],

@@ -13,9 +13,9 @@ import { WalletScreen } from './WalletScreen';
 
 const CANCEL_URL = '/wallet/orders/order-1/cancel';
 
-function SyncedWallet() {
+function SyncedWallet(props) {
   useCancellationQueueSync();
-  return <WalletScreen />;
+  return <WalletScreen {...props} />;
 }
 
 function launchWallet(user = buildUser()) {

@@ -15,14 +15,14 @@ import { listReceipts } from './receiptStorage';
 import { useReceiptQueueSync } from './useReceiptQueueSync';
 import { WalletScreen } from './WalletScreen';
 
-function SyncedWallet() {
+function SyncedWallet(props) {
   const dispatch = useAppDispatch();
   const signIn = id => dispatch(startSession({ token: id, user: buildUser({ id }) }));
   useReceiptQueueSync();
 
   return (
     <>
-      <WalletScreen />
+      <WalletScreen {...props} />
       <Button label="Sign out" onPress={() => dispatch(endSession())} />
       <Button label="Sign in as buyer" onPress={() => signIn('user-1')} />
       <Button label="Sign in as other user" onPress={() => signIn('user-2')} />

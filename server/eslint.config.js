@@ -68,6 +68,12 @@ export default defineConfig(
     },
   },
   {
+    files: ['public/**/*.js'],
+    languageOptions: {
+      globals: { document: 'readonly', location: 'readonly', navigator: 'readonly', window: 'readonly' },
+    },
+  },
+  {
     files: ['dev/**'],
     rules: {
       'no-restricted-imports': [

@@ -27,6 +27,11 @@ export function createDevDependencies({
     settings: {
       trustedProxies: [],
       operator: { name: 'Qareeb Development', address: 'Musterstraße 1, 12045 Berlin', email: 'support@example.com' },
+      apps: {
+        appStoreUrl: 'https://example.com/app-store',
+        googlePlayUrl: 'https://example.com/google-play',
+        androidPackageName: 'com.qareeb.app',
+      },
     },
     mailer: createSmtpMailer({
       host: '127.0.0.1',

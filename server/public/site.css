@@ -218,3 +218,75 @@ main.narrow {
   background: var(--primary-container);
   color: var(--text);
 }
+
+.picture {
+  display: block;
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  border-radius: 12px;
+  background: var(--muted);
+  object-fit: cover;
+}
+/* Like a photo, a tile does not follow the colour scheme. */
+.tile {
+  position: relative;
+  background:
+    url('star.svg') center / auto 72% no-repeat,
+    url('pattern.svg') center / auto 33.4%,
+    color-mix(in srgb, var(--tint) 26%, #fff);
+  color: var(--tint);
+}
+.tile .icon {
+  position: absolute;
+  inset: 32% 0;
+  width: 100%;
+  height: 36%;
+}
+
+.app-banner {
+  position: sticky;
+  bottom: 0;
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  width: 100%;
+  max-width: 560px;
+  margin-inline: auto;
+  padding: 12px var(--gutter);
+  border: solid #ffffff1f;
+  border-width: 1px 1px 0;
+  border-radius: 24px 24px 0 0;
+  background: #222;
+  color: #fff;
+  /* As in the app, text in a bar does not grow without limit. */
+  font-size: min(1rem, 4.6vw);
+  line-height: 1.4;
+}
+.app-banner img {
+  width: 44px;
+  padding: 6px;
+  border-radius: 12px;
+  background: #fff;
+}
+.app-banner p {
+  display: grid;
+  flex: 1;
+}
+.app-banner span {
+  color: #ccc;
+  font-size: 0.75em;
+}
+.app-banner .button {
+  flex: none;
+  min-height: 44px;
+  padding-inline: 14px;
+  background: #fda085;
+  color: #222;
+  font-size: 0.9375em;
+}
+/* The banner would cover too much of a short window, and a desktop installs no app. */
+@media (max-height: 36em), (min-width: 760px) {
+  .app-banner {
+    position: static;
+  }
+}

@@ -33,8 +33,8 @@ export function createApp(dependencies: Dependencies): Express {
     });
   }
   app.use(createMediaFileRouter(dependencies));
-  app.use(createPublicPageRouter(dependencies));
   app.use(createConsoleRouter());
+  app.use(createPublicPageRouter(dependencies));
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

@@ -36,6 +36,22 @@ describe('readConfig', () => {
     );
   });
 
+  it('reads several ANDROID_FINGERPRINTS in either letter case', () => {
+    const [first, second] = ['ab', '0C'].map(byte => Array(32).fill(byte).join(':'));
+
+    const config = readConfig({ ...requiredEnvironment, ANDROID_FINGERPRINTS: `${first}, ${second}` });
+
+    expect(config.ANDROID_FINGERPRINTS).toEqual([first.toUpperCase(), second]);
+  });
+
+  it.each([
+    ['ANDROID_FINGERPRINTS', Array(20).fill('AB').join(':')],
+    ['IOS_APP_ID', 'com.qareeb.app'],
+    ['APP_STORE_URL', 'apps.apple.com/app/id1'],
+  ])('rejects %s=%s', (settingName, value) => {
+    expect(() => readConfig({ ...requiredEnvironment, [settingName]: value })).toThrow(settingName);
+  });
+
   it('requires credentials with S3_BUCKET', () => {
     expect(() => readConfig({ ...requiredEnvironment, S3_BUCKET: 'media' })).toThrow('S3_ACCESS_KEY_ID: Not set');
   });

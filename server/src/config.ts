@@ -27,6 +27,18 @@ const commonConfigSchema = databaseConfigSchema.extend({
   SMTP_USER: z.string().optional(),
   SMTP_PASSWORD: z.string().optional(),
   MAIL_FROM: z.string(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  GOOGLE_PLAY_URL: z.url({ protocol: /^https$/ }).optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'Expected <team id>.<bundle id>')
+    .optional(),
+  ANDROID_PACKAGE_NAME: z.string().default('com.qareeb.app'),
+  ANDROID_FINGERPRINTS: z
+    .string()
+    .transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
+    .pipe(z.array(z.string().regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/, 'Expected a SHA-256 fingerprint with colons')))
+    .optional(),
   ...identityConfigShape,
   ...receiptConfigShape,
 });

@@ -6,6 +6,17 @@ import type { IdentityVerifiers } from './integrations/identity/identityVerifier
 import type { Mailer } from './integrations/mailer.ts';
 import type { ReceiptVerifiers } from './integrations/receipts/receiptVerifiers.ts';
 
+/** The published phone apps. An absent value turns its feature off. */
+interface AppSettings {
+  appStoreUrl?: string;
+  googlePlayUrl?: string;
+  /** `<team id>.<bundle id>`, for universal links. */
+  iosAppId?: string;
+  androidPackageName: string;
+  /** The SHA-256 fingerprints of the signing certificates, for App Links. */
+  androidFingerprints?: string[];
+}
+
 interface Settings {
   /** The origin of media and share URLs. When it is absent, each request's own origin is used. */
   publicUrl?: string;
@@ -13,6 +24,7 @@ interface Settings {
   trustedProxies: string[];
   /** The legal entity that the terms and privacy pages name. */
   operator: { name: string; address?: string; email: string };
+  apps: AppSettings;
 }
 
 /** Everything that an entry point hands to the routes and jobs. */

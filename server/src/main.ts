@@ -40,6 +40,13 @@ async function createDependencies(config: Config): Promise<Dependencies> {
       publicUrl: config.PUBLIC_URL,
       trustedProxies: config.TRUSTED_PROXIES,
       operator: { name: config.OPERATOR_NAME, address: config.OPERATOR_ADDRESS, email: config.OPERATOR_EMAIL },
+      apps: {
+        appStoreUrl: config.APP_STORE_URL,
+        googlePlayUrl: config.GOOGLE_PLAY_URL,
+        iosAppId: config.IOS_APP_ID,
+        androidPackageName: config.ANDROID_PACKAGE_NAME,
+        androidFingerprints: config.ANDROID_FINGERPRINTS,
+      },
     },
     mailer: createSmtpMailer({
       host: config.SMTP_HOST,

@@ -30,6 +30,10 @@ function identifyActor(user: AuthenticatedUser | null, access: Access): Actor {
   return { kind, userId: user.id, staffRoles: user.staffRoles };
 }
 
+export function getBaseUrl({ settings }: Dependencies, request: Request): string {
+  return settings.publicUrl ?? `${request.protocol}://${request.host}`;
+}
+
 export async function createRequestContext(
   dependencies: Dependencies,
   request: Request,
@@ -42,7 +46,7 @@ export async function createRequestContext(
     user,
     actor: identifyActor(user, access),
     now: dependencies.getCurrentTime(),
-    baseUrl: dependencies.settings.publicUrl ?? `${request.protocol}://${request.host}`,
+    baseUrl: getBaseUrl(dependencies, request),
     clientIp: getClientIp(request),
   };
 }

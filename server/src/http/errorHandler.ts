@@ -40,21 +40,29 @@ export function rejectUnknownRoute(request: Request): never {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
 }
 
+/** Logs a server error, and sets the status and headers of `response`. The caller sends the body. */
+export function startErrorResponse(error: unknown, request: Request, response: Response): ApiError {
+  const apiError = toApiError(error);
+  const status = ERROR_STATUSES[apiError.code];
+  if (status >= 500) {
+    request.log.error({ err: apiError.cause ?? error }, apiError.message);
+  }
+  if (apiError.retryAfterSeconds !== undefined) {
+    response.set('Retry-After', String(apiError.retryAfterSeconds));
+  }
+  response.status(status);
+  return apiError;
+}
+
 export function handleError(error: unknown, request: Request, response: Response, next: NextFunction): void {
   if (response.headersSent) {
     next(error);
     return;
   }
 
-  const { code, message, fieldErrors, rowNumber, retryAfterSeconds, duplicateStoreId, cause } = toApiError(error);
-  const status = ERROR_STATUSES[code];
-  if (status >= 500) {
-    request.log.error({ err: cause ?? error }, message);
-  }
-  if (retryAfterSeconds !== undefined) {
-    response.set('Retry-After', String(retryAfterSeconds));
-  }
-
+  const apiError = startErrorResponse(error, request, response);
+  const { code, message, fieldErrors, rowNumber, retryAfterSeconds, duplicateStoreId } = apiError;
+  const status = response.statusCode;
   const problem: Problem = {
     status,
     title: STATUS_CODES[status] ?? code,
@@ -65,5 +73,5 @@ export function handleError(error: unknown, request: Request, response: Response
     retryAfterSeconds,
     duplicateStoreId,
   };
-  response.status(status).type('application/problem+json').json(problem);
+  response.type('application/problem+json').json(problem);
 }

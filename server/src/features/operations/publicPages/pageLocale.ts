@@ -1,8 +1,12 @@
 import type { Request } from 'express';
 
 import { type Language, languageSchema } from '../../platform/users/schemas.ts';
+import { ARABIC_LISTING_STRINGS, ENGLISH_LISTING_STRINGS } from './strings/listingStrings.ts';
+import { ARABIC_SITE_STRINGS, ENGLISH_SITE_STRINGS } from './strings/siteStrings.ts';
 
 const ENGLISH_STRINGS = {
+  ...ENGLISH_LISTING_STRINGS,
+  ...ENGLISH_SITE_STRINGS,
   appName: 'Qareeb',
   tagline: 'Arabic stores, offers and news near you',
   openInApp: 'Open in Qareeb',
@@ -12,21 +16,14 @@ const ENGLISH_STRINGS = {
   privacy: 'Privacy policy',
   accountDeletion: 'Account deletion',
   goToStartPage: 'Discover Qareeb',
-  directions: 'Directions',
-  call: 'Call',
-  watchOnYouTube: 'Watch on YouTube',
-  sponsoredBy: 'Sponsored by',
-  offerEnded: 'This offer has ended.',
-  priceOnRequest: 'Price on request',
-  priceFrom: 'From',
-  priceUnits: { kg: '/ kg', hour: '/ hour', person: '/ person' },
-  itemUnavailable: 'Currently unavailable',
   lastUpdated: 'Last updated',
-  notFoundTitle: 'This page is no longer available',
-  notFoundMessage: 'It may have been removed. Find more places in the app.',
+  notFoundTitle: 'This page is not available',
+  notFoundMessage: 'The link may be wrong, or the page was removed. Find more places in the app.',
 };
 
 const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
+  ...ARABIC_LISTING_STRINGS,
+  ...ARABIC_SITE_STRINGS,
   appName: 'قريب',
   tagline: 'متاجر وعروض وأخبار عربية قريبة منك',
   openInApp: 'افتح في تطبيق قريب',
@@ -36,18 +33,9 @@ const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
   privacy: 'سياسة الخصوصية',
   accountDeletion: 'حذف الحساب',
   goToStartPage: 'اكتشف قريب',
-  directions: 'الاتجاهات',
-  call: 'اتصل',
-  watchOnYouTube: 'شاهد على يوتيوب',
-  sponsoredBy: 'برعاية',
-  offerEnded: 'انتهى هذا العرض.',
-  priceOnRequest: 'السعر عند الطلب',
-  priceFrom: 'من',
-  priceUnits: { kg: 'للكيلو', hour: 'للساعة', person: 'للشخص' },
-  itemUnavailable: 'غير متوفر حاليًا',
   lastUpdated: 'آخر تحديث',
-  notFoundTitle: 'هذه الصفحة لم تعد متاحة',
-  notFoundMessage: 'ربما حُذفت. اكتشف أماكن أخرى في التطبيق.',
+  notFoundTitle: 'هذه الصفحة غير متاحة',
+  notFoundMessage: 'ربما كان الرابط خاطئًا أو حُذفت الصفحة. اكتشف أماكن أخرى في التطبيق.',
 };
 
 export type PageStrings = typeof ENGLISH_STRINGS;

@@ -1,27 +1,32 @@
 import { Router } from 'express';
 
 import type { Dependencies } from '../../../dependencies.ts';
-import { createPageHandler, getIdParameter } from './pageHandler.ts';
-import { CONTENT_LOADERS, type SharedContent } from './sharedContent.ts';
+import { createRequestRateLimiter } from '../../../http/requestLimits.ts';
+import { createPageHandler } from './pageHandler.ts';
+import {
+  loadCataloguePage,
+  loadItemPage,
+  loadLandmarkPage,
+  loadNewsPage,
+  loadOfferPage,
+  loadStorePage,
+} from './pageLoaders.ts';
+import { loadPosterPage } from './poster.ts';
 
-/** The text of a link preview: the first paragraph, or else the subtitle. */
-function summarizeContent({ description, subtitle }: SharedContent): string | undefined {
-  return description ? description.split('\n')[0] : subtitle;
-}
+const PAGE_RATE_LIMIT = { name: 'pages', maxCount: 600, windowSeconds: 60 };
 
-/** Serves `/share/<deep link path>`, for link previews and for people without the app. */
+/**
+ * Serves the pages that read the database. A path below `/share` is a deep link's, and opens the installed app. The
+ * catalogue and the poster are outside it, so that they always open in the browser.
+ */
 export function createSharePageRouter(dependencies: Dependencies): Router {
-  const router = Router();
-
-  for (const [pathSegment, loadContent] of Object.entries(CONTENT_LOADERS)) {
-    router.get(
-      `/share/${pathSegment}/:id`,
-      createPageHandler(dependencies, 'sharePage', async (context, request) => {
-        const id = getIdParameter(request);
-        const content = await loadContent(context, id, context.strings);
-        return { content, summary: summarizeContent(content), path: `${pathSegment}/${id}` };
-      }),
-    );
-  }
-  return router;
+  return Router()
+    .use(['/share', '/catalogue', '/poster'], createRequestRateLimiter(PAGE_RATE_LIMIT))
+    .get('/share/stores/:id', createPageHandler(dependencies, 'storePage', loadStorePage))
+    .get('/share/items/:id', createPageHandler(dependencies, 'itemPage', loadItemPage))
+    .get('/share/offers/:id', createPageHandler(dependencies, 'offerPage', loadOfferPage))
+    .get('/share/landmarks/:id', createPageHandler(dependencies, 'landmarkPage', loadLandmarkPage))
+    .get('/share/news/:id', createPageHandler(dependencies, 'newsPage', loadNewsPage))
+    .get('/catalogue/:id', createPageHandler(dependencies, 'cataloguePage', loadCataloguePage))
+    .get('/poster/:id', createPageHandler(dependencies, 'posterPage', loadPosterPage));
 }

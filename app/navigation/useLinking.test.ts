@@ -7,6 +7,7 @@ import { getCurrentRouteName, renderApp } from '../../test/renderApp';
 import { navigationRef } from './navigationRef';
 
 const STORE_URL = 'qareeb://stores/store-1';
+const SHARED_STORE_URL = 'https://api.example.com/share/stores/store-1';
 
 describe('a link that starts the app', () => {
   it.each([
@@ -15,6 +16,8 @@ describe('a link that starts the app', () => {
     ['qareeb://offers/offer-1', 'OfferDetail', { offerId: 'offer-1' }],
     ['qareeb://landmarks/landmark-1', 'LandmarkDetail', { landmarkId: 'landmark-1' }],
     ['qareeb://news/post-1', 'NewsPost', { postId: 'post-1' }],
+    [SHARED_STORE_URL, 'StoreDetail', { storeId: 'store-1' }],
+    ['https://api.example.com/share/offers/offer-1?lang=en', 'OfferDetail', { offerId: 'offer-1' }],
   ])('%s opens %s above the tabs', async (url, name, params) => {
     Linking.getInitialURL.mockResolvedValueOnce(url);
 
@@ -32,8 +35,8 @@ describe('a link that starts the app', () => {
     expect(getCurrentRouteName()).toBe('StoreDetail');
   });
 
-  it('opens after the tutorial', async () => {
-    Linking.getInitialURL.mockResolvedValueOnce(STORE_URL);
+  it.each([STORE_URL, SHARED_STORE_URL])('%s opens after the tutorial', async url => {
+    Linking.getInitialURL.mockResolvedValueOnce(url);
     await renderApp({ preferences: { tutorialSeen: false } });
 
     await pressControl('Skip');
@@ -64,9 +67,9 @@ describe('a link that reaches the running app', () => {
     expect(getCurrentRouteName()).toBe('StoreDetail');
   });
 
-  it('opens after the tutorial that it interrupted', async () => {
+  it.each([STORE_URL, SHARED_STORE_URL])('%s opens after the tutorial that it interrupted', async url => {
     await renderApp({ preferences: { tutorialSeen: false } });
-    await receiveLink(STORE_URL);
+    await receiveLink(url);
 
     await pressControl('Skip');
 

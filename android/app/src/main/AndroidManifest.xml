@@ -55,6 +55,16 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="qareeb" />
             </intent-filter>
+            <!-- The paths equal APP_LINK_PATHS in the server's appLinkRouter.ts. -->
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" />
+                <data android:host="${appLinkHost}" />
+                <data android:pathPrefix="/share/" />
+                <data android:path="/redeem" />
+            </intent-filter>
         </activity>
     </application>
 </manifest>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { Linking, RefreshControl } from 'react-native';
 
 import { buildCounts } from '../../../../test/fixtures/analytics';
 import { buildItem } from '../../../../test/fixtures/items';
@@ -132,6 +132,14 @@ describe('a published store', () => {
     await renderMyStores([buildStore(PROMOTION)]);
 
     expect(screen.getByText('Promoted until 15 February')).toBeOnTheScreen();
+  });
+
+  it("opens its poster in the app's language", async () => {
+    const { services } = await renderMyStores([buildStore()]);
+
+    await pressControl('Print a QR poster');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(`${services.apiUrl}/poster/store-1?lang=en`);
   });
 
   it('shares its link', async () => {

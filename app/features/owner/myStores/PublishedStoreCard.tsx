@@ -18,6 +18,7 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { RatingLabel } from '../../marketplace/stores/RatingLabel';
 import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
+import { PosterButton } from './PosterButton';
 import { StoreMenu } from './StoreMenu';
 import { TodayCounts } from './TodayCounts';
 import { useStoreShortcuts } from './useStoreShortcuts';
@@ -46,6 +47,7 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
           )}
         </View>
         <View style={styles.coverButtons}>
+          <PosterButton storeId={store.id} />
           <ShareButton title={store.name} path={`stores/${store.id}`} variant="floating" />
           <StoreMenu store={store} variant="floating" />
         </View>

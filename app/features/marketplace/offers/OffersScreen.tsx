@@ -57,7 +57,7 @@ export function OffersScreen(): ReactElement {
           header={<SourceCredit stores={offersQuery.data?.map(offer => offer.store)} />}
           isCompact={false}
           renderItem={(offer, index) =>
-            index === 0 ? <OfferHeroCard offer={offer} /> : <OfferRowCard offer={offer} />
+            index === 0 && !offer.isClaimRedeemed ? <OfferHeroCard offer={offer} /> : <OfferRowCard offer={offer} />
           }
           emptyState={<NoOffersState filters={filters} onChange={setFilters} />}
         />

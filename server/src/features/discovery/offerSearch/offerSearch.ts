@@ -1,4 +1,4 @@
-import { expressionBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { DB, DiscountType } from '../../../database/tables.js';
 import type { RequestContext } from '../../../http/context.ts';
@@ -9,14 +9,19 @@ import { buildChord, convertChordToKm, convertKmToChord } from '../storeSearch/d
 import { combineConditions } from '../storeSearch/storeConditions.ts';
 import type { NearbyOffer, OfferSearch } from './schemas.ts';
 
-type SortKey = NonNullable<OfferSearch['cursor']>;
+type Cursor = NonNullable<OfferSearch['cursor']>;
+type SortKey = Pick<Cursor, 'chord' | 'endsAt' | 'id'>;
 
 const REDUCED_TYPES: DiscountType[] = ['percent', 'fixed'];
 
 const eb = expressionBuilder<DB, 'offers'>();
 
 /** Reads offers_position_index outwards, and returns the matches that follow the cursor: a page and one more. */
-function findNearestOffers({ database, now }: RequestContext, search: OfferSearch): Promise<SortKey[]> {
+function findNearestOffers(
+  { database, now }: RequestContext,
+  search: OfferSearch,
+  idCondition?: Expression<SqlBool>,
+): Promise<SortKey[]> {
   const { category, discountType, cursor, limit } = search;
   const chord = buildChord('offers.storePosition', search);
   const maxChord = convertKmToChord(search.radius);
@@ -24,6 +29,7 @@ function findNearestOffers({ database, now }: RequestContext, search: OfferSearc
   const matchesIndexedColumns = combineConditions([
     eb('storePosition', 'is not', null),
     eb('endsAt', '>', now),
+    idCondition,
     category && eb('storeCategory', '=', category),
     discountType && discountType !== 'reduced' && eb('discountType', '=', discountType),
   ]);
@@ -50,8 +56,43 @@ function findNearestOffers({ database, now }: RequestContext, search: OfferSearc
     .execute();
 }
 
+async function listRedeemedOfferIds({ database, user }: RequestContext, rankedAt: Date): Promise<string[]> {
+  if (!user) {
+    return [];
+  }
+  const claims = await database
+    .selectFrom('claims')
+    .innerJoin('offers', 'offers.id', 'claims.offerId')
+    .select('offerId')
+    .where('userId', '=', user.id)
+    .where('redeemedAt', '<=', rankedAt)
+    .where('offers.endsAt', '>', rankedAt)
+    .execute();
+  return claims.map(claim => claim.offerId);
+}
+
+/** The offers that the caller had redeemed at `rankedAt` follow all others. A later redemption moves none between pages. */
+async function rankOffers(context: RequestContext, search: OfferSearch): Promise<Cursor[]> {
+  const rankedAt = search.cursor?.rankedAt ?? context.now;
+  const redeemedIds = await listRedeemedOfferIds(context, rankedAt);
+  const isAmongRedeemed = search.cursor?.isRedeemed;
+
+  const unredeemedCondition = redeemedIds.length > 0 ? sql<SqlBool>`id <> ALL (${redeemedIds})` : undefined;
+  const unredeemedKeys = isAmongRedeemed ? [] : await findNearestOffers(context, search, unredeemedCondition);
+  const redeemedSearch = isAmongRedeemed ? search : { ...search, cursor: undefined };
+  const redeemedKeys =
+    redeemedIds.length > 0 && unredeemedKeys.length <= search.limit
+      ? await findNearestOffers(context, redeemedSearch, sql`id = ANY (${redeemedIds})`)
+      : [];
+
+  return [
+    ...unredeemedKeys.map(sortKey => ({ ...sortKey, isRedeemed: false, rankedAt })),
+    ...redeemedKeys.map(sortKey => ({ ...sortKey, isRedeemed: true, rankedAt })),
+  ];
+}
+
 export async function searchOffers(context: RequestContext, search: OfferSearch): Promise<Page<NearbyOffer>> {
-  const sortKeys = await findNearestOffers(context, search);
+  const sortKeys = await rankOffers(context, search);
   const page = createPage(sortKeys, search.limit, sortKey => sortKey);
   const offerIds = page.data.map(sortKey => sortKey.id);
   const offers = await getOfferResponses(context, offerIds);

@@ -7,7 +7,8 @@ import { offerSearchSchema, nearbyOfferSchema } from './schemas.ts';
 export const offerSearchRoutes = [
   defineRoute({
     operationId: 'searchOffers',
-    summary: 'List the active offers within a radius: nearest first, then the first to end',
+    summary:
+      'List the active offers within a radius: nearest first, then the first to end; those that the caller has redeemed come last',
     method: 'get',
     path: '/offers',
     access: 'public',

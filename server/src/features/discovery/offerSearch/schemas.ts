@@ -14,7 +14,16 @@ export const offerSearchSchema = searchAreaSchema.extend({
     .optional()
     .meta({ description: '`reduced` matches both `percent` and `fixed`.' }),
   limit: pageLimitSchema,
-  cursor: createCursorSchema(z.object({ chord: z.number().min(0).max(2), endsAt: timestampInputSchema, id: z.uuid() })),
+  cursor: createCursorSchema(
+    z.object({
+      chord: z.number().min(0).max(2),
+      endsAt: timestampInputSchema,
+      id: z.uuid(),
+      isRedeemed: z.boolean().default(false),
+      /** When the first page was read. */
+      rankedAt: timestampInputSchema.optional(),
+    }),
+  ),
 });
 
 export const nearbyOfferSchema = offerSchema.extend({ distanceKm: z.number() }).meta({ id: 'NearbyOffer' });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '../services/services';
 import { IconButton, type IconButtonVariant } from './IconButton';
-import { showErrorToast } from './toast';
+import { useShareLink } from './useShareLink';
 
 interface ShareButtonProps {
   title: string;
@@ -14,14 +13,14 @@ interface ShareButtonProps {
 
 export function ShareButton({ title, path, variant }: ShareButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { apiUrl, sharing } = useServices();
+  const shareLink = useShareLink();
 
   return (
     <IconButton
       icon="share-variant-outline"
       label={t('common.share')}
       variant={variant}
-      onPress={() => sharing.shareLink({ title, url: `${apiUrl}/share/${path}` }).catch(showErrorToast)}
+      onPress={() => shareLink(title, path)}
     />
   );
 }

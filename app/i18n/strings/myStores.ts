@@ -29,6 +29,30 @@ export const en = {
   },
   readyToPublish: 'Ready to publish',
   continueSetup: 'Continue',
+  guidance: {
+    heading: 'Next step',
+    skip: 'Skip',
+    hours: {
+      title: 'Say when you are open',
+      message: 'People who search for “Open now” find only stores with hours.',
+      action: 'Add hours',
+    },
+    items: {
+      title: 'List what you sell',
+      message: 'Each product or service is another way to find you in Search.',
+      action: 'Add items',
+    },
+    offer: {
+      title: 'Post an offer',
+      message: 'It is free, and people nearby see it on Home and in Offers.',
+      action: 'Create an offer',
+    },
+    sharing: {
+      title: 'Tell your customers',
+      message: 'Send your page to your groups and contacts. It opens without the app too.',
+      action: 'Share your page',
+    },
+  },
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -64,4 +88,20 @@ export const ar: ArabicStrings<typeof en> = {
   },
   readyToPublish: 'جاهز للنشر',
   continueSetup: 'أكمل الإعداد',
+  guidance: {
+    heading: 'الخطوة التالية',
+    skip: 'تخطَّ',
+    hours: {
+      title: 'أخبر زبائنك متى تفتح',
+      message: 'من يبحث عن «مفتوح الآن» لا يجد إلا المتاجر التي حدّدت ساعاتها.',
+      action: 'أضف ساعات العمل',
+    },
+    items: { title: 'اعرض ما تبيعه', message: 'كل منتج أو خدمة طريق جديد إلى متجرك في البحث.', action: 'أضف منتجات' },
+    offer: { title: 'انشر عرضًا', message: 'نشره مجاني، ويراه القريبون منك في الرئيسية والعروض.', action: 'أنشئ عرضًا' },
+    sharing: {
+      title: 'عرّف زبائنك بصفحتك',
+      message: 'أرسلها إلى مجموعاتك ومعارفك، فهي تُفتح من دون التطبيق أيضًا.',
+      action: 'شارك صفحتك',
+    },
+  },
 };

@@ -16,6 +16,7 @@ interface OptionalSectionProps {
   hasValues: boolean;
   /** Holds the section open, as for a field with an error. */
   needsAttention: boolean;
+  startsExpanded?: boolean;
   children: ReactNode;
 }
 
@@ -26,9 +27,12 @@ export function OptionalSection({
   summary,
   hasValues,
   needsAttention,
+  startsExpanded,
   children,
 }: OptionalSectionProps): ReactElement {
-  const [expansion, setExpansion] = useState<'initial' | 'expanded' | 'collapsed'>('initial');
+  const [expansion, setExpansion] = useState<'initial' | 'expanded' | 'collapsed'>(
+    startsExpanded ? 'expanded' : 'initial',
+  );
   const isExpanded = expansion === 'expanded';
   if (!isExpanded && (needsAttention || (hasValues && expansion === 'initial'))) {
     setExpansion('expanded');

@@ -8,6 +8,7 @@ import { useRefreshScreen } from '../../../services/api/invalidation';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
@@ -47,12 +48,22 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
   const storesQuery = usePagedApiQuery('/me/stores', {});
   const refreshScreen = useRefreshScreen();
   const openRequests = useOpenStoreRequests();
+  // Once a store is published, its next step is the screen's main action.
+  const isAddingPrimary = storesQuery.data?.every(store => store.status !== 'published');
+  const addStore = (): void => navigation.navigate('StoreForm');
+
+  const headerActions = (
+    <>
+      {!isAddingPrimary && <IconButton icon="plus" label={t('myStores.add')} onPress={addStore} />}
+      <BalanceChip />
+    </>
+  );
 
   return (
     <Screen
       title={t('myStores.title')}
-      headerActions={<BalanceChip />}
-      footer={<Button label={t('myStores.add')} icon="plus" onPress={() => navigation.navigate('StoreForm')} />}
+      headerActions={headerActions}
+      footer={isAddingPrimary && <Button label={t('myStores.add')} icon="plus" onPress={addStore} />}
     >
       <PaginatedList
         query={storesQuery}

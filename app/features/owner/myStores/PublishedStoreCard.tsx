@@ -18,6 +18,7 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { RatingLabel } from '../../marketplace/stores/RatingLabel';
 import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
+import { NextStepPanel } from './NextStepPanel';
 import { PosterButton } from './PosterButton';
 import { StoreMenu } from './StoreMenu';
 import { TodayCounts } from './TodayCounts';
@@ -74,6 +75,7 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
             onPress={() => navigation.navigate('Promote', { storeId: store.id })}
           />
         </View>
+        <NextStepPanel store={store} />
         <TodayCounts storeId={store.id} />
         <View style={styles.tiles}>
           {shortcuts.map(({ icon, label, onPress }) => (

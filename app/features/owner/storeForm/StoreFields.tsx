@@ -16,7 +16,12 @@ import type { SectionProps } from './sections/sectionState';
 
 const limits = fieldLimits.createStore;
 
-export function StoreFields({ form, getFieldRef }: SectionProps): ReactElement {
+interface StoreFieldsProps extends SectionProps {
+  /** Opens the hours, and receives their offset from the first field. */
+  onHoursLayout?: (y: number) => void;
+}
+
+export function StoreFields({ form, getFieldRef, onHoursLayout }: StoreFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
 
@@ -33,7 +38,9 @@ export function StoreFields({ form, getFieldRef }: SectionProps): ReactElement {
       <ContactSection form={form} getFieldRef={getFieldRef} />
       <DescriptionSection form={form} getFieldRef={getFieldRef} />
       <FactsSection form={form} />
-      <HoursSection form={form} getFieldRef={getFieldRef} />
+      <View onLayout={event => onHoursLayout?.(event.nativeEvent.layout.y)}>
+        <HoursSection form={form} getFieldRef={getFieldRef} startsExpanded={onHoursLayout !== undefined} />
+      </View>
       <SpecialHoursSection form={form} getFieldRef={getFieldRef} />
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,7 +19,13 @@ import { useScrollToFirstError } from './useScrollToFirstError';
 import { useStoreSubmit } from './useStoreSubmit';
 
 /** Edits `store`, or creates a store if there is none. */
-export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement {
+export function StoreForm({
+  store,
+  startsAtHours,
+}: {
+  store?: Schemas['Store'];
+  startsAtHours?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   // Focusing an invalid text field would scroll past an invalid field of another kind above it.
   const form = useForm({ defaultValues: toStoreFormValues(store), shouldFocusError: false });
@@ -27,6 +33,14 @@ export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement
   const { scrollRef, contentRef, getFieldRef } = useScrollToFirstError(form);
   const { savedStore, pendingAction, submitStore, duplicateStoreId, dismissDuplicate } = storeSubmit;
   useFormDraft(form, `store.${savedStore?.id ?? 'new'}`);
+
+  const hasScrolledToHoursRef = useRef(false);
+  function scrollToHoursOnce(y: number): void {
+    if (!hasScrolledToHoursRef.current) {
+      hasScrolledToHoursRef.current = true;
+      scrollRef.current?.scrollTo({ y });
+    }
+  }
 
   const footer = (
     <>
@@ -46,7 +60,11 @@ export function StoreForm({ store }: { store?: Schemas['Store'] }): ReactElement
         {savedStore?.status === 'hidden' && (
           <HiddenNotice subjectType="store" subject={savedStore} title={savedStore.name} />
         )}
-        <StoreFields form={form} getFieldRef={getFieldRef} />
+        <StoreFields
+          form={form}
+          getFieldRef={getFieldRef}
+          onHoursLayout={startsAtHours ? scrollToHoursOnce : undefined}
+        />
       </View>
       {duplicateStoreId && (
         <DuplicateSheet

@@ -16,7 +16,7 @@ export function StoreFormScreen({ route }: StackScreenProps<'StoreForm'>): React
   }
   return (
     <FormLoader title={t('storeForm.title')} query={storeQuery}>
-      {store => <StoreForm store={store} />}
+      {store => <StoreForm store={store} startsAtHours={route.params?.startsAtHours} />}
     </FormLoader>
   );
 }

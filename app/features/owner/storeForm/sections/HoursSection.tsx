@@ -5,8 +5,13 @@ import { OptionalSection } from '../../../../ui/forms/OptionalSection';
 import { HoursField } from '../hours/HoursField';
 import { type SectionProps, useSectionState } from './sectionState';
 
-/** The default `title` addresses the owner. */
-export function HoursSection({ form, getFieldRef, title }: SectionProps & { title?: string }): ReactElement {
+interface HoursSectionProps extends SectionProps {
+  /** The default addresses the owner. */
+  title?: string;
+  startsExpanded?: boolean;
+}
+
+export function HoursSection({ form, getFieldRef, title, startsExpanded }: HoursSectionProps): ReactElement {
   const { t } = useTranslation();
   const sectionState = useSectionState(form, ['hours']);
 
@@ -15,6 +20,7 @@ export function HoursSection({ form, getFieldRef, title }: SectionProps & { titl
       icon="clock-outline"
       title={title ?? t('storeForm.schedule.title')}
       summary={t('storeForm.schedule.summary')}
+      startsExpanded={startsExpanded}
       {...sectionState}
     >
       <HoursField form={form} getFieldRef={getFieldRef} />

@@ -23,9 +23,8 @@ async function createStoreWithOffer({ storeFields, maxClaims } = {}) {
   return { owner, offer };
 }
 
-async function redeemCode(page, code) {
+async function typeCode(page, code) {
   await page.getByRole('textbox', { name: 'Voucher code' }).fill(code);
-  await getButton(page, 'Redeem voucher').click();
 }
 
 async function fillNewItem(page, typedPrice) {
@@ -68,12 +67,13 @@ test('an owner redeems a claimed code, and a second redemption is refused', asyn
   await launchApp(page, { session: owner });
   await openStoreShortcut(page, 'Redeem');
 
-  await redeemCode(page, code);
+  await typeCode(page, code);
+  await getButton(page, 'Redeem voucher').click();
   await expect(page.getByRole('heading', { name: 'Voucher accepted' })).toBeVisible();
   await expect(page.getByText(offer.title)).toBeVisible();
 
   await getButton(page, 'Enter another code').click();
-  await redeemCode(page, code);
+  await typeCode(page, code);
   await expect(page.getByRole('heading', { name: 'Already redeemed' })).toBeVisible();
 });
 

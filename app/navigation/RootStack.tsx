@@ -84,6 +84,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="NewsPost" component={NewsPostScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Redeem" component={RedeemScreen} />
       {isSignedIn && (
         <Stack.Group>
           <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
@@ -100,7 +101,6 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="CopyItems" component={CopyItemsScreen} />
           <Stack.Screen name="ManageOffers" component={ManageOffersScreen} />
           <Stack.Screen name="OfferForm" component={OfferFormScreen} />
-          <Stack.Screen name="Redeem" component={RedeemScreen} />
           <Stack.Screen name="RatingForm" component={RatingFormScreen} />
           <Stack.Screen name="ReplyForm" component={ReplyFormScreen} />
           <Stack.Screen name="SuggestStore" component={SuggestStoreScreen} />

@@ -35,6 +35,8 @@ export type StackRoutes = {
   NewsPost: { postId: string };
   Report: { targetType: 'store' | 'item' | 'offer' | 'rating' | 'reply' | 'member' | 'banner'; targetId: string };
   Feedback: undefined;
+  /** A claim's QR code supplies `code`, and `scanId` differs for each scan. A visitor is asked to sign in. */
+  Redeem: { storeId: string; code?: string; scanId?: string };
 
   // The routes below exist for members only.
   VerifyEmail: undefined;
@@ -43,7 +45,7 @@ export type StackRoutes = {
   MyClaims: undefined;
   Claim: { claimId: string };
   MyStores: undefined;
-  StoreForm: { storeId?: string } | undefined;
+  StoreForm: { storeId?: string; startsAtHours?: boolean } | undefined;
   OwnershipRequest: { storeId: string };
   ManageItems: { storeId: string };
   ItemImport: { storeId: string };
@@ -51,7 +53,6 @@ export type StackRoutes = {
   CopyItems: { storeId: string };
   ManageOffers: { storeId: string };
   OfferForm: { storeId: string; offerId?: string };
-  Redeem: { storeId: string };
   RatingForm: { targetType: 'store' | 'item'; targetId: string; targetName: string; initialStars?: number };
   ReplyForm: { ratingId: string };
   SuggestStore: undefined;

@@ -1,7 +1,9 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 
+import { parseRedeemPath } from '../features/marketplace/claims/redeemLink';
 import { useServices } from '../services/services';
 import type { StackRoutes } from './routes';
 
@@ -17,6 +19,13 @@ const LINK_ROUTING: Omit<LinkingOptions<StackRoutes>, 'prefixes'> = {
       LandmarkDetail: 'landmarks/:landmarkId',
       NewsPost: 'news/:postId',
     },
+  },
+  // React Navigation passes a link's fragment on as part of the path, but reads no params from it.
+  getStateFromPath(path, options) {
+    const redeemLink = parseRedeemPath(path);
+    return redeemLink
+      ? { routes: [{ name: 'Tabs' }, { name: 'Redeem', params: { ...redeemLink, scanId: nanoid() } }] }
+      : getStateFromPath(path, options);
   },
 };
 

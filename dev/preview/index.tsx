@@ -48,6 +48,11 @@ const services: Services = {
   VideoPlayer: PreviewVideoPlayer,
 };
 
+// In a browser, React Navigation reads a link's path and query only. A phone also hands it the fragment.
+if (location.hash) {
+  history.replaceState(null, '', `${location.pathname}?${location.hash.slice(1)}`);
+}
+
 suppressClickAfterDrag();
 window.addEventListener('keydown', event => {
   if (event.altKey && event.code === 'KeyN') {

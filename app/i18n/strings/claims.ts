@@ -23,6 +23,7 @@ export const en = {
   },
   code: 'Voucher code',
   codeLabel: 'Voucher code: {{digits}}',
+  qrCode: 'QR code for the cashier to scan',
   copyCode: 'Copy code',
   codeCopied: 'Code copied',
   dateLabels: {
@@ -88,6 +89,7 @@ export const ar: ArabicStrings<typeof en> = {
   },
   code: 'رمز القسيمة',
   codeLabel: 'رمز القسيمة: {{digits}}',
+  qrCode: 'رمز QR ليمسحه موظف الصندوق',
   copyCode: 'نسخ الرمز',
   codeCopied: 'تم نسخ الرمز',
   dateLabels: {

@@ -20,6 +20,7 @@ interface PhotoFieldProps<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPathByValue<Values, FormPhoto[]>;
   maxCount: number;
+  label?: string;
 }
 
 function describeFailure(t: TFunction, photos: FormPhoto[]): string | undefined {
@@ -32,6 +33,7 @@ export function PhotoField<Values extends FieldValues>({
   control,
   name,
   maxCount,
+  label,
 }: PhotoFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -53,7 +55,7 @@ export function PhotoField<Values extends FieldValues>({
 
   return (
     <Field
-      label={t('photos.label')}
+      label={label ?? t('photos.label')}
       hint={t('common.countOfTotal', { current: photos.length, total: maxCount })}
       errorMessage={isMissing ? t('photos.required') : (describeFailure(t, photos) ?? fieldState.error?.message)}
     >

@@ -13,9 +13,11 @@ import { KeyValueRow } from '../../../ui/KeyValueRow';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
+import { OfferConditions } from '../offers/OfferConditions';
 import { SourceCredit } from '../stores/SourceCredit';
 import { ClaimCardDivider } from './ClaimCardDivider';
 import { ClaimFacts } from './ClaimFacts';
+import { ClaimQrCode } from './ClaimQrCode';
 import { ClaimSummary } from './ClaimSummary';
 import { useClaimStatus } from './useClaimStatus';
 
@@ -57,6 +59,7 @@ export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement 
       </View>
       <ClaimCardDivider />
       <View style={styles.lowerHalf}>
+        {status === 'active' && <ClaimQrCode claim={claim} />}
         <View accessible aria-label={t('claims.codeLabel', { digits: [...code].join(' ') })} style={styles.code}>
           <Text color="textSecondary" isCentered>
             {t('claims.code')}
@@ -79,6 +82,7 @@ export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement 
             style={styles.copyButton}
           />
         )}
+        <OfferConditions offer={offer} style={styles.conditions} />
         <ClaimFacts claim={claim} />
         {claim.isStoreAvailable && offer.store.address !== '' && (
           <>
@@ -109,5 +113,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   code: { gap: spacing.sm, marginTop: spacing.xs, marginBottom: spacing.md },
   invalidCode: { textDecorationLine: 'line-through' },
+  conditions: { marginVertical: spacing.xs },
   copyButton: { alignSelf: 'center', marginBottom: spacing.sm },
 }));

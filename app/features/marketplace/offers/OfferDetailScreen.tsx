@@ -19,6 +19,7 @@ import { HiddenNotice } from '../moderation/HiddenNotice';
 import { ReportLink } from '../moderation/ReportLink';
 import { SourceCredit } from '../stores/SourceCredit';
 import { BrowseOffersButton } from './BrowseOffersButton';
+import { OfferConditions } from './OfferConditions';
 import { OfferCover } from './OfferCover';
 import { OfferLinks } from './OfferLinks';
 import { OfferTerms } from './OfferTerms';
@@ -76,6 +77,7 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
               {offer.isHidden && !offer.hiddenReason && (
                 <Notice icon="eye-off-outline" message={t('moderation.hiddenWithItem')} />
               )}
+              <OfferConditions offer={offer} />
               <OfferLinks offer={offer} />
               <OfferTerms offer={offer} />
               <SourceCredit stores={[offer.store]} hasGutter={false} />

@@ -8,6 +8,7 @@ import { Card, CardSummary } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { StoreByline } from '../stores/StoreByline';
+import { OfferConditionsPreview } from './OfferConditions';
 import { OfferCover } from './OfferCover';
 import { useOfferAction } from './useOfferAction';
 
@@ -23,6 +24,7 @@ export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
           <Text variant="subtitle" numberOfLines={2}>
             {offer.title}
           </Text>
+          <OfferConditionsPreview offer={offer} />
           <StoreByline
             storeName={offer.store.name}
             distanceKm={offer.distanceKm}

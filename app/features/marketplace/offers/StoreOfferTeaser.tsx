@@ -10,6 +10,7 @@ import { MetaRow } from '../../../ui/MetaRow';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { OfferConditionsPreview } from './OfferConditions';
 import { useOfferAction } from './useOfferAction';
 import { useOfferText } from './useOfferText';
 import { useStoreOffers } from './useStoreOffers';
@@ -35,6 +36,7 @@ function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
             </Text>
             {describeAvailability(offer).label}
           </MetaRow>
+          <OfferConditionsPreview offer={offer} />
         </View>
         {isTextLarge && <Icon name="chevron-right" size={26} color="primary" />}
       </PressableScale>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/formatters';
 import { useApi } from '../../../services/api/apiClient';
@@ -13,7 +14,11 @@ import { FormScreen } from '../../../ui/forms/FormScreen';
 import { FormTextField } from '../../../ui/forms/FormTextField';
 import { SubmitButton } from '../../../ui/forms/SubmitButton';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
+import { retryFailedUploads } from '../../common/photoUpload/pendingUploads';
+import { PhotoField } from '../../common/photoUpload/PhotoField';
 import { useFormDraft } from '../../common/session/useFormDraft';
 import { DiscountFields } from './DiscountFields';
 import { LockedDiscount } from './LockedDiscount';
@@ -39,22 +44,31 @@ export function OfferForm({ title, store, localDay, offer }: OfferFormProps): Re
   const { control } = form;
   useFormDraft(form, `offer.${store.id}.${offer?.id ?? 'new'}`);
 
-  const submitForm = useFormSubmit(form, async values => {
-    const { state, startDate } = offer
-      ? await api.patch('/offers/{id}', { path: { id: offer.id }, body: toOfferChanges(values, offer) })
-      : await api.post('/stores/{id}/offers', { path: { id: store.id }, header, body: toOfferInput(values) });
-    invalidateQueries();
-    showToast(
-      state === 'scheduled'
-        ? t('offerManagement.scheduled', { date: formatDate(startDate) })
-        : t('offerManagement.saved'),
-    );
-  });
+  const submitForm = useFormSubmit(
+    form,
+    async values => {
+      const { state, startDate } = offer
+        ? await api.patch('/offers/{id}', { path: { id: offer.id }, body: toOfferChanges(values, offer) })
+        : await api.post('/stores/{id}/offers', { path: { id: store.id }, header, body: toOfferInput(values) });
+      invalidateQueries();
+      showToast(
+        state === 'scheduled'
+          ? t('offerManagement.scheduled', { date: formatDate(startDate) })
+          : t('offerManagement.saved'),
+      );
+    },
+    { fieldAliases: { photoUrl: 'photos' } },
+  );
+
+  function saveOffer(): Promise<void> {
+    retryFailedUploads(form, 'photos');
+    return submitForm();
+  }
 
   return (
     <FormScreen
       title={title}
-      footer={<SubmitButton control={control} label={t('offerManagement.save')} onPress={submitForm} />}
+      footer={<SubmitButton control={control} label={t('offerManagement.save')} onPress={saveOffer} />}
     >
       <FormTextField
         control={control}
@@ -85,7 +99,25 @@ export function OfferForm({ title, store, localDay, offer }: OfferFormProps): Re
         inputMode="numeric"
         returnKeyType="done"
       />
+      <FormTextField
+        control={control}
+        name="conditions"
+        label={t('offerManagement.conditions')}
+        placeholder={t('offerManagement.conditionsPlaceholder')}
+        limits={fieldLimits.createOffer.conditions}
+        multiline
+      />
+      <View style={styles.photo}>
+        <PhotoField control={control} name="photos" label={t('offerManagement.photo')} maxCount={1} />
+        <Text variant="caption" color="textSecondary">
+          {t('offerManagement.photoHint')}
+        </Text>
+      </View>
       <FormExitGuard control={control} />
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  photo: { gap: spacing.sm },
+});

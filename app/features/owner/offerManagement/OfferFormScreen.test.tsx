@@ -46,6 +46,36 @@ async function pickDate(label, date) {
   await fillFields({ 'Date picker': date });
 }
 
+describe('conditions and photo', () => {
+  const PHOTO_URL = 'https://api.example.com/media/2.jpg';
+
+  it('saves typed conditions', async () => {
+    await renderFilledForm();
+
+    await fillFields({ 'Conditions (optional)': 'Dine-in only' });
+
+    expect(await saveNewOffer()).toMatchObject({ conditions: 'Dine-in only' });
+  });
+
+  it('keeps both in an edit of another field', async () => {
+    await renderOfferForm(buildOffer({ conditions: 'Dine-in only', photoUrl: PHOTO_URL }));
+    await fillFields({ 'Offer title': 'Mint tea' });
+
+    await pressControl('Save offer');
+
+    expect(listRequestBodies('patch', OFFER_URL)).toMatchObject([{ conditions: 'Dine-in only', photoUrl: PHOTO_URL }]);
+  });
+
+  it('removes the photo', async () => {
+    await renderOfferForm(buildOffer({ photoUrl: PHOTO_URL }));
+    await pressControl('Remove photo 1');
+
+    await pressControl('Save offer');
+
+    expect(listRequestBodies('patch', OFFER_URL)).toMatchObject([{ photoUrl: null }]);
+  });
+});
+
 describe('OfferFormScreen', () => {
   it('defaults to one week for the whole store without a limit', async () => {
     await renderFilledForm();

@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useApi } from '../../../services/api/apiClient';
 import fieldLimits from '../../../services/api/fieldLimits.json';
-import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
 import { Button } from '../../../ui/Button';
 import { CodeField } from '../../../ui/forms/CodeField';
 import { FormScreen } from '../../../ui/forms/FormScreen';
@@ -13,33 +12,51 @@ import { Illustration } from '../../../ui/states/Illustration';
 import { Text } from '../../../ui/Text';
 import { useIsShortWindow } from '../../../ui/useIsShortWindow';
 import { useStoreName } from '../../marketplace/stores/useStoreName';
-import { redeemCode, type Redemption } from './redeemCode';
+import { checkCode, isAccessDenied, type Redemption } from './redemption';
 
 const CODE_DIGIT_COUNT = fieldLimits.redeemClaim.code.maxLength;
 
 interface RedeemFormProps {
+  userId: string;
   storeId: string;
+  initialCode?: string;
   onResult: (redemption: Redemption) => void;
+  onAccessDenied: () => void;
 }
 
-/** After an unknown code or a failed request, the form keeps the code and shows the reason. */
-export function RedeemForm({ storeId, onResult }: RedeemFormProps): ReactElement {
+/** Checks a code once it is complete. After an unknown code or a failed request, it keeps the code and says why. */
+export function RedeemForm({ userId, storeId, initialCode, onResult, onAccessDenied }: RedeemFormProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
-  const header = useIdempotencyHeader();
   const storeName = useStoreName(storeId);
   const isShortWindow = useIsShortWindow();
-  const form = useForm({ defaultValues: { code: '' } });
+  const form = useForm({ defaultValues: { code: initialCode ?? '' } });
   const { field } = useController({ control: form.control, name: 'code' });
-  const submitForm = useFormSubmit(form, async body => {
-    onResult(await redeemCode(api, { path: { id: storeId }, body, header }));
-  });
   const { errors, isSubmitting } = form.formState;
+  const isComplete = field.value.length === CODE_DIGIT_COUNT;
+
+  const submitForm = useFormSubmit(form, async ({ code }) => {
+    try {
+      onResult(await checkCode(api, userId, storeId, code));
+    } catch (error) {
+      if (!isAccessDenied(error)) {
+        throw error;
+      }
+      onAccessDenied();
+    }
+  });
+
+  const submitCompleteCode = useEffectEvent(submitForm);
+  useEffect(() => {
+    if (isComplete) {
+      submitCompleteCode();
+    }
+  }, [isComplete]);
 
   const submitButton = (
     <Button
-      label={t('offerManagement.redeem')}
-      isDisabled={field.value.length < CODE_DIGIT_COUNT}
+      label={t('offerManagement.checkCode')}
+      isDisabled={!isComplete}
       isLoading={isSubmitting}
       onPress={submitForm}
     />
@@ -56,7 +73,7 @@ export function RedeemForm({ storeId, onResult }: RedeemFormProps): ReactElement
         digitCount={CODE_DIGIT_COUNT}
         value={field.value}
         errorMessage={errors.root?.message}
-        autoFocus
+        autoFocus={initialCode === undefined}
         onChange={field.onChange}
       />
     </FormScreen>

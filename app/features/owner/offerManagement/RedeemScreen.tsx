@@ -1,26 +1,17 @@
-import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import type { StackScreenProps } from '../../../navigation/routes';
-import { useInvalidateQueries } from '../../../services/api/invalidation';
-import type { Redemption } from './redeemCode';
-import { RedeemForm } from './RedeemForm';
-import { RedemptionResult } from './RedemptionResult';
+import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { SignInRequired } from './RedeemAccessStates';
+import { RedeemFlow } from './RedeemFlow';
 
 export function RedeemScreen({ route }: StackScreenProps<'Redeem'>): ReactElement {
-  const { t } = useTranslation();
-  const invalidateQueries = useInvalidateQueries('claim');
-  const [redemption, setRedemption] = useState<Redemption>();
+  const user = useCurrentUser();
+  const { storeId, code, scanId } = route.params;
 
-  function showResult(result: Redemption): void {
-    invalidateQueries();
-    setRedemption(result);
-    AccessibilityInfo.announceForAccessibility(t(`offerManagement.outcomeTitles.${result.outcome}`));
+  if (!user) {
+    return <SignInRequired />;
   }
-
-  if (redemption) {
-    return <RedemptionResult redemption={redemption} onContinue={() => setRedemption(undefined)} />;
-  }
-  return <RedeemForm storeId={route.params.storeId} onResult={showResult} />;
+  // Each scan starts again, so that the result of an earlier one is never read as its own.
+  return <RedeemFlow key={scanId} userId={user.id} storeId={storeId} scannedCode={code} />;
 }

@@ -1,52 +1,32 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
 import { FormScreen } from '../../../ui/forms/FormScreen';
-import { spacing } from '../../../ui/theme';
-import { ClaimFacts } from '../../marketplace/claims/ClaimFacts';
-import { ClaimSummary } from '../../marketplace/claims/ClaimSummary';
-import type { Redemption } from './redeemCode';
-
-const OUTCOME_ICONS = {
-  accepted: { icon: 'check-bold', tone: 'successFilled' },
-  redeemed: { icon: 'close-thick', tone: 'error' },
-  expired: { icon: 'clock-alert-outline', tone: 'error' },
-  cancelled: { icon: 'cancel', tone: 'error' },
-} as const;
+import type { Redemption } from './redemption';
+import { closeAttempt } from './redemptionAttempt';
+import { RedemptionCard } from './RedemptionCard';
 
 interface RedemptionResultProps {
+  userId: string;
   redemption: Redemption;
   onContinue: () => void;
 }
 
-export function RedemptionResult({ redemption: { outcome, claim }, onContinue }: RedemptionResultProps): ReactElement {
+export function RedemptionResult({ userId, redemption, onContinue }: RedemptionResultProps): ReactElement {
   const { t } = useTranslation();
+  const claimId = redemption.claim.id;
+
+  useEffect(() => {
+    closeAttempt(userId, claimId);
+  }, [userId, claimId]);
 
   return (
     <FormScreen
       title={t('offerManagement.redeemTitle')}
-      footer={<Button label={t('offerManagement.redeemAnother')} onPress={onContinue} />}
+      footer={<Button label={t('offerManagement.redeemAnother')} variant="tonal" onPress={onContinue} />}
     >
-      <Card style={styles.card}>
-        <ClaimSummary
-          offer={claim.offer}
-          isValid={outcome === 'accepted'}
-          {...OUTCOME_ICONS[outcome]}
-          title={t(`offerManagement.outcomeTitles.${outcome}`)}
-          message={t(`offerManagement.outcomeMessages.${outcome}`)}
-        />
-        <View style={styles.facts}>
-          <ClaimFacts claim={claim} />
-        </View>
-      </Card>
+      <RedemptionCard {...redemption} />
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
-  facts: { paddingVertical: spacing.sm },
-});

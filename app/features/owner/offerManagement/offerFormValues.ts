@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { RequestBody, Schemas } from '../../../services/api/apiTypes';
 import { toCalendarDate } from '../../../services/device/datePicker/datePicker';
+import { type FormPhoto, toFormPhotos, toPhotoUrls } from '../../common/photoUpload/formPhotos';
 import { getStoreDate } from '../../marketplace/offers/storeDate';
 import { getCountryCurrency } from '../itemManagement/currencyLookup';
 
@@ -12,6 +13,9 @@ const DEFAULT_DURATION_DAYS = 7;
 /** Numbers are as typed, and the server parses them. Dates are YYYY-MM-DD in the store's time zone. */
 export interface OfferFormValues {
   title: string;
+  conditions: string;
+  /** At most one. */
+  photos: FormPhoto[];
   discountType: Schemas['DiscountType'];
   value: string;
   currency: string;
@@ -30,6 +34,8 @@ export function createOfferFormValues(
   const today = getStoreDate(localDay);
   return {
     title: offer?.title ?? '',
+    conditions: offer?.conditions ?? '',
+    photos: toFormPhotos({ photos: offer?.photoUrl ? [offer.photoUrl] : [] }),
     discountType: offer?.discountType ?? 'percent',
     value: offer?.value ? String(offer.value) : '',
     currency: offer?.currency ?? getCountryCurrency(store.countryCode),
@@ -49,8 +55,8 @@ export function computeLastDay({ startsAt, endsAt }: OfferFormValues, newFirstDa
   return toCalendarDate(addDays(parseISO(endsAt), offsetDays));
 }
 
-export function toOfferInput(values: OfferFormValues): RequestBody<'createOffer'> {
-  return { ...values, maxClaims: values.maxClaims.trim() || null };
+export function toOfferInput({ photos, ...values }: OfferFormValues): RequestBody<'createOffer'> {
+  return { ...values, photoUrl: toPhotoUrls(photos)[0] ?? null, maxClaims: values.maxClaims.trim() || null };
 }
 
 /** Omits an unchanged date, which would otherwise reopen an offer that was ended earlier that day. */

@@ -86,3 +86,42 @@ describe('POST /stores/:id/claims/lookup', () => {
     expect(response.body.localRedeemedAt).toBe('2027-03-01T18:30');
   });
 });
+
+describe('the limit on unknown codes', () => {
+  function postLookup(user, store, code) {
+    return user.api.post(`/stores/${store.id}/claims/lookup`).send({ code });
+  }
+
+  async function repeatRequest(count, sendRequest) {
+    for (let index = 0; index < count; index++) {
+      await sendRequest();
+    }
+  }
+
+  it.each([
+    ['redemptions', postRedemption, postLookup],
+    ['lookups', postLookup, postRedemption],
+  ])('refuses the other request after 20 %s, even with a valid code', async (_name, sendGuess, sendOther) => {
+    const { owner, store, code } = await createClaimedOffer();
+    const unknownCode = code === '000000' ? '000001' : '000000';
+    await repeatRequest(20, () => sendGuess(owner, store, unknownCode).expect(404));
+
+    expect((await sendOther(owner, store, code)).body.code).toBe('rate_limited');
+  });
+
+  it('does not count a known code', async () => {
+    const { owner, store, code } = await createClaimedOffer();
+    await repeatRequest(21, () => postLookup(owner, store, code).expect(200));
+
+    expect((await postRedemption(owner, store, code)).status).toBe(201);
+  });
+
+  it('tells a member without the redeem action nothing about a code', async () => {
+    const { member, store, code } = await createClaimedOffer();
+
+    const [known, unknown] = await Promise.all([postLookup(member, store, code), postLookup(member, store, '000000')]);
+
+    expect(known.status).toBe(403);
+    expect(known.body.detail).toBe(unknown.body.detail);
+  });
+});

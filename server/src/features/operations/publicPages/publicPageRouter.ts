@@ -9,6 +9,7 @@ import { createAppLinkRouter } from './appLinkRouter.ts';
 import { CATEGORIES } from './categories.ts';
 import { createLegalPageRouter } from './legalPageRouter.ts';
 import { createPageErrorHandler, createPageHandler } from './pageHandler.ts';
+import { createRedeemPageRouter } from './redeemPageRouter.ts';
 import { createSharePageRouter } from './sharePageRouter.ts';
 import { createSitemapRouter } from './sitemapRouter.ts';
 
@@ -33,6 +34,7 @@ export function createPublicPageRouter(dependencies: Dependencies): Router {
       createPageHandler(dependencies, 'startPage', () => ({ categories: CATEGORIES })),
     )
     .use(createSharePageRouter(dependencies))
+    .use(createRedeemPageRouter(dependencies))
     .use(createLegalPageRouter(dependencies))
     .use(createSitemapRouter(dependencies))
     .use(createAppLinkRouter(dependencies))

@@ -135,6 +135,7 @@ describe('a published store', () => {
   });
 
   it("opens its poster in the app's language", async () => {
+    Linking.openURL.mockResolvedValue();
     const { services } = await renderMyStores([buildStore()]);
 
     await pressControl('Print a QR poster');

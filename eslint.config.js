@@ -15,6 +15,7 @@ const featuresByArea = {
     'analytics',
     'promotions',
     'myStores',
+    'staff',
     'offerManagement',
     'itemImport',
     'itemManagement',

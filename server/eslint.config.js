@@ -26,7 +26,7 @@ const featuresByArea = {
   ],
   content: ['notifications', 'landmarks', 'news', 'banners', 'targeting'],
   discovery: ['favorites', 'map', 'itemSearch', 'offerSearch', 'storeSearch'],
-  marketplace: ['claims', 'offers', 'items', 'blocks', 'ratings', 'stores'],
+  marketplace: ['claims', 'offers', 'items', 'staff', 'blocks', 'ratings', 'stores'],
   platform: ['auth', 'users', 'moderation', 'imports', 'textSearch', 'media'],
 };
 const featureZones = createFeatureZones(path.join(import.meta.dirname, 'src/features'), featuresByArea);

@@ -1,5 +1,5 @@
 import { StoreFormScreen } from '../app/features/owner/storeForm/StoreFormScreen';
-import { buildStore } from './fixtures/stores';
+import { buildStore, OWNER_ACTIONS } from './fixtures/stores';
 import { buildUser } from './fixtures/users';
 import { pressControl } from './interactions';
 import { listRequestBodies, mockApi } from './mockApi';
@@ -9,7 +9,7 @@ const STORE_PATH = '/stores/store-1';
 
 /** Opens the form of a published store that has `storeFields`. `options` are those of renderScreen. */
 export function renderStoreForm(storeFields, options) {
-  const store = buildStore(storeFields);
+  const store = buildStore({ allowedActions: OWNER_ACTIONS, ...storeFields });
   mockApi.onGet(STORE_PATH).reply(200, store);
   mockApi.onPatch(STORE_PATH).reply(200, store);
   return renderScreen(StoreFormScreen, { user: buildUser(), params: { storeId: store.id }, ...options });

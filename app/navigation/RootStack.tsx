@@ -42,6 +42,9 @@ import { OfferFormScreen } from '../features/owner/offerManagement/OfferFormScre
 import { RedeemScreen } from '../features/owner/offerManagement/RedeemScreen';
 import { OwnershipRequestScreen } from '../features/owner/ownership/OwnershipRequestScreen';
 import { PromoteScreen } from '../features/owner/promotions/PromoteScreen';
+import { StaffInvitationScreen } from '../features/owner/staff/StaffInvitationScreen';
+import { StaffInviteScreen } from '../features/owner/staff/StaffInviteScreen';
+import { StaffScreen } from '../features/owner/staff/StaffScreen';
 import { StoreFormScreen } from '../features/owner/storeForm/StoreFormScreen';
 import { ReceivedSuggestionsScreen } from '../features/owner/suggestions/ReceivedSuggestionsScreen';
 import { SuggestEditScreen } from '../features/owner/suggestions/SuggestEditScreen';
@@ -85,6 +88,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Feedback" component={FeedbackScreen} />
       <Stack.Screen name="Redeem" component={RedeemScreen} />
+      <Stack.Screen name="StaffInvitation" component={StaffInvitationScreen} />
       {isSignedIn && (
         <Stack.Group>
           <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
@@ -102,6 +106,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="ManageOffers" component={ManageOffersScreen} />
           <Stack.Screen name="OfferForm" component={OfferFormScreen} />
           <Stack.Screen name="RatingForm" component={RatingFormScreen} />
+          <Stack.Screen name="Staff" component={StaffScreen} />
+          <Stack.Screen name="StaffInvite" component={StaffInviteScreen} />
           <Stack.Screen name="ReplyForm" component={ReplyFormScreen} />
           <Stack.Screen name="SuggestStore" component={SuggestStoreScreen} />
           <Stack.Screen name="SuggestEdit" component={SuggestEditScreen} />

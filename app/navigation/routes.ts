@@ -37,6 +37,7 @@ export type StackRoutes = {
   Feedback: undefined;
   /** A claim's QR code supplies `code`, and `scanId` differs for each scan. A visitor is asked to sign in. */
   Redeem: { storeId: string; code?: string; scanId?: string };
+  StaffInvitation: { invitationId: string };
 
   // The routes below exist for members only.
   VerifyEmail: undefined;
@@ -54,6 +55,8 @@ export type StackRoutes = {
   ManageOffers: { storeId: string };
   OfferForm: { storeId: string; offerId?: string };
   RatingForm: { targetType: 'store' | 'item'; targetId: string; targetName: string; initialStars?: number };
+  Staff: { storeId: string };
+  StaffInvite: { storeId: string };
   ReplyForm: { ratingId: string };
   SuggestStore: undefined;
   SuggestEdit: { storeId: string };

@@ -14,6 +14,7 @@ const LINK_ROUTING: Omit<LinkingOptions<StackRoutes>, 'prefixes'> = {
     screens: {
       Tabs: { screens: { Home: '', Offers: 'offers', Map: 'map', Explore: 'explore', Account: 'account' } },
       StoreDetail: 'stores/:storeId',
+      StaffInvitation: 'staff-invitations/:invitationId',
       ItemDetail: 'items/:itemId',
       OfferDetail: 'offers/:offerId',
       LandmarkDetail: 'landmarks/:landmarkId',

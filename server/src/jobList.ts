@@ -1,4 +1,5 @@
 import { notificationJobs } from './features/content/notifications/jobs.ts';
+import { invitationMailJob } from './features/marketplace/staff/invitationMailJob.ts';
 import { expiredRowPruningJob } from './features/operations/maintenance/expiredRowPruning.ts';
 import { noticeMailJob } from './features/operations/reports/noticeMailJob.ts';
 import { storeImportJob } from './features/operations/storeImport/storeImportJob.ts';
@@ -31,6 +32,7 @@ export const jobs: Job[] = [
   storeImportJob,
   importUndoJob,
   noticeMailJob,
+  invitationMailJob,
   importPruningJob,
   ...walletJobs,
   ...analyticsJobs,

@@ -13,6 +13,7 @@ import { claimRoutes } from './features/marketplace/claims/routes.ts';
 import { itemRoutes } from './features/marketplace/items/routes.ts';
 import { offerRoutes } from './features/marketplace/offers/routes.ts';
 import { ratingRoutes } from './features/marketplace/ratings/routes.ts';
+import { staffRoutes } from './features/marketplace/staff/routes.ts';
 import { storeRoutes } from './features/marketplace/stores/routes.ts';
 import { accountDataRoutes } from './features/operations/accountData/routes.ts';
 import { adminRoutes } from './features/operations/admin/routes.ts';
@@ -46,6 +47,7 @@ export const routes: Route[] = [
   ...storeRoutes,
   ...storeManagementRoutes,
   ...storeRequestRoutes,
+  ...staffRoutes,
   ...itemSearchRoutes,
   ...itemRoutes,
   ...itemManagementRoutes,

@@ -31,7 +31,7 @@ export const en = {
   promotionComparison: 'Average views a day: {{promoted}} with a promotion, {{regular}} without.',
   noViews: 'No views in this period. Reach more people nearby.',
   countingRule:
-    'Each person counts once a day, and your own views do not count. Arrows compare with the previous period.',
+    'Each person counts once a day, and views by you and the staff do not count. Arrows compare with the previous period.',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -68,5 +68,5 @@ export const ar: ArabicStrings<typeof en> = {
   decrease: 'انخفاض بمقدار {{amount}} عن الفترة السابقة',
   promotionComparison: 'متوسط الزيارات في اليوم: {{promoted}} مع الترويج، و{{regular}} من دونه.',
   noViews: 'لا زيارات في هذه الفترة. الترويج يوصلك إلى زبائن أكثر.',
-  countingRule: 'تُحتسب زيارة واحدة لكل شخص يوميًا، ولا تُحتسب زياراتك. الأسهم تقارن بالفترة السابقة.',
+  countingRule: 'تُحتسب زيارة واحدة لكل شخص يوميًا، ولا تُحتسب زياراتك وزيارات الفريق. الأسهم تقارن بالفترة السابقة.',
 };

@@ -39,6 +39,7 @@ export * as ratings from './ratings';
 export * as search from './search';
 export * as session from './session';
 export * as specialHours from './specialHours';
+export * as staff from './staff';
 export * as storeDetail from './storeDetail';
 export * as storeForm from './storeForm';
 export * as stores from './stores';

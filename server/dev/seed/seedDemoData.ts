@@ -6,6 +6,7 @@ import { seedOffers } from './seedOffers.ts';
 import { seedPromotions } from './seedPromotions.ts';
 import { seedRatings } from './seedRatings.ts';
 import { seedReports } from './seedReports.ts';
+import { seedStaff } from './seedStaff.ts';
 import { seedStores } from './seedStores.ts';
 import { seedSuggestions } from './seedSuggestions.ts';
 import { seedUnclaimedStores } from './seedUnclaimedStores.ts';
@@ -24,6 +25,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     const context = createSeedContext(dependencies, transaction);
     const users = await seedUsers(context);
     const stores = await seedStores(context, users);
+    await seedStaff(context, users, stores);
     await seedOffers(context, users, stores);
     await seedRatings(context, users, stores);
     await seedSuggestions(context, users);

@@ -9,6 +9,8 @@ const PROFILE_CITY = { city: 'Berlin', lat: 52.5244, lng: 13.4105 };
 
 export interface SeededUsers {
   ownerId: string;
+  managerId: string;
+  cashierId: string;
   memberId: string;
   adminId: string;
   /** The owners of the demo stores that the test owner does not own. */
@@ -29,6 +31,8 @@ export async function seedUsers({ database }: SeedContext): Promise<SeededUsers>
 
   return {
     ownerId: await insertUser(TEST_LOGINS.owner),
+    managerId: await insertUser(TEST_LOGINS.manager),
+    cashierId: await insertUser(TEST_LOGINS.cashier),
     memberId: await insertUser(TEST_LOGINS.member),
     adminId: await insertUser({ ...TEST_LOGINS.admin, role: 'admin' }),
     merchantIds: [

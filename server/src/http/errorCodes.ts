@@ -26,6 +26,10 @@ export const ERROR_STATUSES = {
   store_has_owner: 409,
   store_merged: 409,
   request_decided: 409,
+  store_not_published: 409,
+  staff_limit_reached: 409,
+  membership_limit_reached: 409,
+  invitation_closed: 409,
   item_limit_reached: 409,
   offer_limit_reached: 409,
   offer_inactive: 409,
@@ -38,6 +42,7 @@ export const ERROR_STATUSES = {
   offer_has_open_claims: 409,
   own_offer: 409,
   own_listing: 409,
+  own_claim: 409,
   claim_already_redeemed: 409,
   claim_expired: 409,
   claim_cancelled: 409,
@@ -70,6 +75,7 @@ export const ERROR_STATUSES = {
   receipt_invalid: 422,
 
   rate_limited: 429,
+  invitation_limit_reached: 429,
 
   internal_error: 500,
 
@@ -89,6 +95,7 @@ export const FIELD_ERROR_CODES = [
   'too_many',
   'email_invalid',
   'member_unknown',
+  'already_staff',
   'password_incorrect',
   'phone_invalid',
   'phone_country_unknown',

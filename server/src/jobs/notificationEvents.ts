@@ -9,7 +9,7 @@ import { enqueueJob } from './job.ts';
 /** A job's payload is JSON, in which a Date is a string. */
 const dateSchema = z.coerce.date();
 
-/** A message to one member about a store's ownership or listing. */
+/** A message to one member about a store's ownership, listing or staff. */
 const storeNoticeSchema = z.object({
   type: z.literal('storeNoticeIssued'),
   kind: z.enum([
@@ -20,9 +20,15 @@ const storeNoticeSchema = z.object({
     'duplicate_review_approved',
     'duplicate_review_rejected',
     'store_closed',
+    'staff_joined',
+    'staff_left',
+    'staff_made_manager',
+    'staff_made_cashier',
+    'staff_removed',
   ]),
   storeId: z.uuid(),
   userId: z.uuid(),
+  actorId: z.uuid().optional(),
   requestId: z.uuid().optional(),
   reason: z.string().optional(),
 });
@@ -31,6 +37,7 @@ const notificationEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['reviewPosted', 'reviewStarsChanged', 'replyPosted']), ratingId: z.uuid() }),
   z.object({ type: z.literal('offerScheduled'), offerId: z.uuid(), startsAt: dateSchema }),
   storeNoticeSchema,
+  z.object({ type: z.literal('staffInvited'), invitationId: z.uuid() }),
   z.object({ type: z.enum(['editSuggested', 'suggestionDecided']), suggestionId: z.uuid() }),
   z.object({ type: z.literal('reportDecided'), reportId: z.uuid() }),
   z.object({ type: z.literal('appealAnswered'), appealId: z.uuid() }),
@@ -83,6 +90,8 @@ function computeSchedule(event: NotificationEvent): { eventId: string; runAt?: D
       return { eventId: event.offerId, runAt: event.startsAt };
     case 'storeNoticeIssued':
       return { eventId: event.requestId ?? randomUUID() };
+    case 'staffInvited':
+      return { eventId: event.invitationId };
     case 'reportDecided':
       return { eventId: event.reportId };
     case 'appealAnswered':
@@ -124,7 +133,7 @@ export async function enqueueStoreNotice(
 /** Deletes the delivered notifications of an event, so that its next occurrence notifies their recipients again. */
 export async function deleteNotifications(
   transaction: Database,
-  kind: 'reply' | 'review_changed',
+  kind: 'reply' | 'review_changed' | 'staff_invited',
   eventId: string,
 ): Promise<void> {
   await transaction.deleteFrom('notifications').where('eventId', '=', eventId).where('kind', '=', kind).execute();

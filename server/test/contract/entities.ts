@@ -6,6 +6,7 @@ import { createItem } from '../factories/items.ts';
 import { createNotification } from '../factories/notifications.ts';
 import { createClaim, createOffer } from '../factories/offers.ts';
 import { createOwnerWithStore, createPromotion } from '../factories/promotions.ts';
+import { createInvitation, createStaffMember } from '../factories/staff.ts';
 import { insertImport, insertUnplacedStore } from '../factories/storeImports.ts';
 import { createPublishedStore, createUnclaimedStore } from '../factories/stores.ts';
 import { createUser } from '../factories/users.ts';
@@ -38,6 +39,7 @@ async function insertEntities() {
   const other = await createOwnerWithStore();
   const unclaimedStore = await createUnclaimedStore();
   const blockedUser = await createUser();
+  const invitee = await createUser();
   await grantCoins(owner, 100_000);
   await createPromotion(owner, item);
   await createVisit(store);
@@ -67,6 +69,9 @@ async function insertEntities() {
       subjectTitle: store.name,
       message: 'The photos are ours',
     }),
+    cashier: await createStaffMember(store, 'cashier'),
+    invitee,
+    staffInvitation: await createInvitation(owner, store, { email: invitee.email }),
     unclaimedStore,
     ownershipRequest: await insertRow('storeRequests', {
       kind: 'ownership',

@@ -11,3 +11,13 @@ export async function createStaffMember(store, role, user?) {
     .executeTakeFirstOrThrow();
   return { ...member, staffId };
 }
+
+export function postInvitation(owner, store, fields = {}) {
+  const input = { email: 'huda@example.com', role: 'cashier', ...fields };
+  return owner.api.post(`/stores/${store.id}/staff-invitations`).send(input);
+}
+
+export async function createInvitation(owner, store, fields = {}) {
+  const { body } = await postInvitation(owner, store, fields).expect(201);
+  return body;
+}

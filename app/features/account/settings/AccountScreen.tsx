@@ -8,6 +8,8 @@ import { Screen } from '../../../ui/Screen';
 import { spacing } from '../../../ui/theme';
 import { NotificationToggles } from '../../common/notifications/NotificationToggles';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { ReceivedInvitations } from '../../owner/staff/ReceivedInvitations';
+import { RedeemShortcuts } from '../../owner/staff/RedeemShortcuts';
 import { AboutSection } from './AboutSection';
 import { AccessSection } from './AccessSection';
 import { PreferencesSection } from './PreferencesSection';
@@ -37,6 +39,8 @@ export function AccountScreen(): ReactElement {
       >
         {user ? <ProfileHeader user={user} /> : <VisitorInvitation />}
         {user?.suspensionReason && <SuspensionNotice user={user} reason={user.suspensionReason} />}
+        <ReceivedInvitations />
+        <RedeemShortcuts />
         {user && <ShortcutTiles />}
         <PreferencesSection />
         {user && <NotificationToggles title={t('notifications.title')} />}

@@ -9,6 +9,7 @@ import type { IconName } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { Text } from '../../../ui/Text';
 import { spacing, type Tone, typography } from '../../../ui/theme';
+import { useMemberships } from '../../owner/staff/useMemberships';
 import { useCoinBalance } from '../../owner/wallet/useCoinBalance';
 
 /** In a narrower window, or with larger text, the four tiles form two rows. */
@@ -46,6 +47,7 @@ export function ShortcutTiles(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: counts } = useApiQuery('/me/counts', {});
+  const membershipCount = useMemberships().data?.data.length ?? 0;
   const coinBalance = useCoinBalance();
 
   return (
@@ -54,7 +56,7 @@ export function ShortcutTiles(): ReactElement {
         icon="storefront-outline"
         tone="primary"
         label={t('myStores.title')}
-        caption={counts && t('stores.storeCount', { count: counts.storeCount })}
+        caption={counts && t('stores.storeCount', { count: counts.storeCount + membershipCount })}
         onPress={() => navigation.navigate('MyStores')}
       />
       <ShortcutTile

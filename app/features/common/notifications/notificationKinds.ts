@@ -52,6 +52,10 @@ function getMyStoresRoute(): StackRoute {
   return { name: 'MyStores', params: undefined };
 }
 
+function getStaffRoute({ storeId }: Notification): StackRoute | null {
+  return storeId ? { name: 'Staff', params: { storeId } } : null;
+}
+
 function getMyAppealsRoute(): StackRoute {
   return { name: 'MyAppeals', params: undefined };
 }
@@ -121,6 +125,12 @@ export const NOTIFICATION_KINDS: Record<Schemas['NotificationKind'] | 'unknown',
   ownership_removed: { icon: 'shield-off', tone: 'error', changedEntity: 'promotion', getRoute: getFeedbackRoute },
   duplicate_review_approved: { icon: 'check-bold', tone: 'success', changedEntity: 'store', getRoute: getSubjectRoute },
   duplicate_review_rejected: { icon: 'close', tone: 'error', changedEntity: 'store', getRoute: getStoreFormRoute },
+  staff_invited: { icon: 'email-outline', tone: 'primaryFilled', changedEntity: 'staff', getRoute: getMyStoresRoute },
+  staff_joined: { icon: 'account-plus', tone: 'success', changedEntity: 'staff', getRoute: getStaffRoute },
+  staff_left: { icon: 'account-minus', tone: 'neutral', changedEntity: 'staff', getRoute: getStaffRoute },
+  staff_made_manager: { icon: 'account-tie', tone: 'landmark', changedEntity: 'staff', getRoute: getMyStoresRoute },
+  staff_made_cashier: { icon: 'cash-register', tone: 'landmark', changedEntity: 'staff', getRoute: getMyStoresRoute },
+  staff_removed: { icon: 'account-minus', tone: 'neutral', changedEntity: 'staff', getRoute: () => null },
   item_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'item', getRoute: getSubjectRoute },
   item_restored: { icon: 'check-bold', tone: 'success', changedEntity: 'item', getRoute: getSubjectRoute },
   offer_hidden: { icon: 'eye-off', tone: 'error', changedEntity: 'offer', getRoute: getSubjectRoute },

@@ -61,7 +61,7 @@ function ItemDetail({ item }: { item: Schemas['ItemDetail'] }): ReactElement {
       footer={canEdit ? editButton : hasContact && <ContactBar store={item.store} itemTitle={item.title} />}
     >
       <View style={styles.details}>
-        <HiddenNotice subjectType="item" subject={item} title={item.title} />
+        <HiddenNotice subjectType="item" subject={item} title={item.title} store={item.store} />
         <ListingDescription description={item.description} />
         <StoreOfferTeaser storeId={item.storeId} itemId={item.id} />
         <ItemStoreCard store={item.store} />

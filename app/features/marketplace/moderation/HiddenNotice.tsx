@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isolateText } from '../../../i18n/bidi';
 import type { StackRoutes } from '../../../navigation/routes';
+import type { Schemas } from '../../../services/api/apiTypes';
 import { Notice } from '../../../ui/Notice';
 import { TextLink } from '../../../ui/TextLink';
 
@@ -11,10 +12,12 @@ interface HiddenNoticeProps {
   subjectType: Exclude<StackRoutes['Appeal']['subjectType'], 'account'>;
   subject: { id: string; hiddenReason: string | null };
   title: string;
+  /** The store whose content `subject` is. Its managers see the reason, and only its owner can appeal. */
+  store?: Pick<Schemas['Store'], 'allowedActions'>;
 }
 
 /** Tells an author why a moderator hid `subject`, and offers an appeal. It renders nothing for a visible subject. */
-export function HiddenNotice({ subjectType, subject, title }: HiddenNoticeProps): ReactElement | null {
+export function HiddenNotice({ subjectType, subject, title, store }: HiddenNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: subjectId, hiddenReason } = subject;
@@ -22,6 +25,7 @@ export function HiddenNotice({ subjectType, subject, title }: HiddenNoticeProps)
     return null;
   }
 
+  const canAppeal = store?.allowedActions.includes('publish') ?? true;
   const appealParams = { subjectType, subjectId, subjectTitle: title, decisionReason: hiddenReason };
   return (
     <Notice
@@ -30,11 +34,13 @@ export function HiddenNotice({ subjectType, subject, title }: HiddenNoticeProps)
       message={t(`appeals.hiddenNotices.${subjectType}`, { reason: isolateText(hiddenReason) })}
       isAnnounced={false}
       action={
-        <TextLink
-          label={t('appeals.appeal')}
-          color="text"
-          onPress={() => navigation.navigate('Appeal', appealParams)}
-        />
+        canAppeal && (
+          <TextLink
+            label={t('appeals.appeal')}
+            color="text"
+            onPress={() => navigation.navigate('Appeal', appealParams)}
+          />
+        )
       }
     />
   );

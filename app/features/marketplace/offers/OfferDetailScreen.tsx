@@ -73,7 +73,7 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
               <Text role="heading" variant="headline">
                 {offer.title}
               </Text>
-              <HiddenNotice subjectType="offer" subject={offer} title={offer.title} />
+              <HiddenNotice subjectType="offer" subject={offer} title={offer.title} store={offer.store} />
               {offer.isHidden && !offer.hiddenReason && (
                 <Notice icon="eye-off-outline" message={t('moderation.hiddenWithItem')} />
               )}

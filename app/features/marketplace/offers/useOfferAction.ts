@@ -31,7 +31,7 @@ function getClaimButton(offer: Schemas['Offer']): {
     : { labelKey: 'claimInvalid', icon: 'clock-alert-outline' };
 }
 
-/** What the viewer can do with `offer`: edit their own, show their claim or claim it. `null` once it is unavailable. */
+/** What the viewer can do with `offer`: edit their own, show their claim or claim it. Otherwise `null`. */
 export function useOfferAction(offer: Schemas['Offer']): OfferAction | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -68,7 +68,7 @@ export function useOfferAction(offer: Schemas['Offer']): OfferAction | null {
       onPress: () => navigation.navigate('Claim', { claimId }),
     };
   }
-  if (offer.state !== 'active' || hasEnded) {
+  if (offer.state !== 'active' || hasEnded || !offer.store.allowedActions.includes('claim')) {
     return null;
   }
   return {

@@ -15,7 +15,7 @@ interface NoReviewsStateProps {
 
 export function NoReviewsState({ summary, listing }: NoReviewsStateProps): ReactElement | null {
   const { t } = useTranslation();
-  const canReply = listing.store.allowedActions.includes('reply');
+  const canRate = listing.store.allowedActions.includes('rate');
 
   // The summary counts the ratings of blocked users, and the list omits them.
   if (summary.ratingCount > 0) {
@@ -32,7 +32,7 @@ export function NoReviewsState({ summary, listing }: NoReviewsStateProps): React
     <EmptyState
       illustration="star"
       title={t('ratings.emptyTitle')}
-      message={t(canReply ? 'ratings.emptyOwnerMessage' : 'ratings.emptyMessage')}
+      message={t(canRate ? 'ratings.emptyMessage' : 'ratings.emptyOwnerMessage')}
       isCompact
     />
   );

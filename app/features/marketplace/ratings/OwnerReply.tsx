@@ -53,7 +53,12 @@ export function OwnerReply({ rating: { id, reply }, store }: OwnerReplyProps): R
       </View>
       <AuthoredText>{reply.text}</AuthoredText>
       {reply.status === 'pending' && <Notice icon="clock-outline" message={t('ratings.reply.pendingNotice')} />}
-      <HiddenNotice subjectType="reply" subject={{ id, hiddenReason: reply.hiddenReason }} title={reply.text} />
+      <HiddenNotice
+        subjectType="reply"
+        subject={{ id, hiddenReason: reply.hiddenReason }}
+        title={reply.text}
+        store={store}
+      />
     </View>
   );
 }

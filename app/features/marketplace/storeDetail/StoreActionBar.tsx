@@ -23,6 +23,15 @@ export function StoreActionBar({ store, listing }: { store: Schemas['Store']; li
       />
     );
   }
+  if (store.allowedActions.includes('redeem')) {
+    return (
+      <Button
+        label={t('offerManagement.redeemTitle')}
+        icon="ticket-confirmation-outline"
+        onPress={() => navigation.navigate('Redeem', { storeId: store.id })}
+      />
+    );
+  }
   return (
     <ContactBar
       store={store}

@@ -53,7 +53,9 @@ export function StoreHeading({ store }: { store: Schemas['Store'] }): ReactEleme
       {store.status === 'draft' && (
         <Notice icon="eye-off-outline" message={t('storeDetail.draftNotice')} style={styles.notice} />
       )}
-      {store.status === 'hidden' && <HiddenNotice subjectType="store" subject={store} title={store.name} />}
+      {store.status === 'hidden' && (
+        <HiddenNotice subjectType="store" subject={store} title={store.name} store={store} />
+      )}
     </>
   );
 }

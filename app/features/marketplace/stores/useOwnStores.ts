@@ -3,9 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ApiResult } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
 
-const MAX_STORES_PER_OWNER = 50;
+const MAX_PAGE_SIZE = 50;
 
-/** All of the signed-in owner's stores, in one page. */
+/** The stores that the member owns or manages, newest first, as far as one page holds them. */
 export function useOwnStores(): UseQueryResult<ApiResult<'get', '/me/stores'>> {
-  return useApiQuery('/me/stores', { query: { limit: MAX_STORES_PER_OWNER } });
+  return useApiQuery('/me/stores', { query: { limit: MAX_PAGE_SIZE, includeManaged: true } });
 }

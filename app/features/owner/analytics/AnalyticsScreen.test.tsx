@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildAnalytics, buildDays } from '../../../../test/fixtures/analytics';
-import { buildStore } from '../../../../test/fixtures/stores';
+import { buildStore, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
@@ -13,7 +13,7 @@ const OPTIONS = { params: { storeId: 'store-1' }, user: buildUser() };
 const THIRTY_DAYS = buildDays(Array.from({ length: 30 }, (_, index) => index + 101));
 
 function renderAnalytics(overrides) {
-  mockApi.onGet('/stores/store-1').reply(200, buildStore());
+  mockApi.onGet('/stores/store-1').reply(200, buildStore({ allowedActions: OWNER_ACTIONS }));
   mockApi
     .onGet(ANALYTICS_URL)
     .reply(({ params }) => [200, buildAnalytics(params.days === 30 ? { days: THIRTY_DAYS } : overrides)]);
@@ -106,7 +106,8 @@ describe('AnalyticsScreen', () => {
   });
 
   it("switches to another of the owner's stores", async () => {
-    mockApi.onGet('/me/stores').reply(200, createPage([buildStore(), buildStore({ id: 'store-2', name: 'Bakery' })]));
+    const store = buildStore({ allowedActions: OWNER_ACTIONS });
+    mockApi.onGet('/me/stores').reply(200, createPage([store, { ...store, id: 'store-2', name: 'Bakery' }]));
     mockApi.onGet('/stores/store-2/analytics').reply(200, buildAnalytics({ totals: { mapTaps: 1234 } }));
     await renderAnalytics();
 

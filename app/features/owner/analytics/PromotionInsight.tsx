@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApiQuery } from '../../../services/api/queries';
 import { Notice } from '../../../ui/Notice';
 import { TextLink } from '../../../ui/TextLink';
 import { type AnalyticsDay, comparePromotedDays } from './statistics';
@@ -10,8 +11,9 @@ import { type AnalyticsDay, comparePromotedDays } from './statistics';
 export function PromotionInsight({ storeId, days }: { storeId: string; days: AnalyticsDay[] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canPromote = useApiQuery('/stores/{id}', { path: { id: storeId } }).data?.allowedActions.includes('promote');
 
-  if (days.every(day => day.views === 0 && !day.isPromoted)) {
+  if (canPromote && days.every(day => day.views === 0 && !day.isPromoted)) {
     return (
       <Notice
         tone="neutral"

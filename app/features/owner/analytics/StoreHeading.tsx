@@ -26,7 +26,7 @@ export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeading
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { data: store, isLoadingError } = useApiQuery('/stores/{id}', { path: { id: storeId } });
-  const stores = usePublishedStores();
+  const stores = usePublishedStores('readAnalytics');
   const firstDay = days.at(0);
   const lastDay = days.at(-1);
 

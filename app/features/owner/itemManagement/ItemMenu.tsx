@@ -26,17 +26,18 @@ export function ItemMenu({ item }: { item: Schemas['Item'] }): ReactElement {
     showToast(t('itemManagement.deleted'));
   }
 
+  const promoteAction: SheetAction = {
+    icon: 'lightning-bolt-outline',
+    label: t('promotions.promoteItem'),
+    onPress: () => navigation.navigate('Promote', { storeId, itemId }),
+  };
   const actions: SheetAction[] = [
     {
       icon: 'pencil-outline',
       label: t('common.edit'),
       onPress: () => navigation.navigate('ItemForm', { storeId, itemId }),
     },
-    {
-      icon: 'lightning-bolt-outline',
-      label: t('promotions.promoteItem'),
-      onPress: () => navigation.navigate('Promote', { storeId, itemId }),
-    },
+    ...(item.store.allowedActions.includes('promote') ? [promoteAction] : []),
     {
       icon: 'eye-outline',
       label: t('itemManagement.view'),

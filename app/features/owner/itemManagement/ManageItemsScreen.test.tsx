@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../../test/fixtures/items';
+import { MANAGER_ACTIONS, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { fillFields, pressControl } from '../../../../test/interactions';
 import {
@@ -42,12 +43,20 @@ describe('ManageItemsScreen', () => {
   });
 
   it("opens Promote from an item's menu", async () => {
-    const { onNavigate } = await renderItems([buildItem()]);
+    const { onNavigate } = await renderItems([buildItem({ allowedActions: OWNER_ACTIONS })]);
 
     await pressControl('More actions');
     await pressControl('Promote this item');
 
     expect(onNavigate).toHaveBeenCalledWith('Promote', { storeId: 'store-1', itemId: 'item-1' });
+  });
+
+  it("omits Promote from a manager's menu", async () => {
+    await renderItems([buildItem({ allowedActions: MANAGER_ACTIONS })]);
+
+    await pressControl('More actions');
+
+    expect(screen.queryByRole('button', { name: /Promote/ })).toBeNull();
   });
 
   it('loads on a retry after an error', async () => {

@@ -18,9 +18,12 @@ import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotic
 import { HiddenNotice } from '../../marketplace/moderation/HiddenNotice';
 import { OpenRequestNotice } from '../../marketplace/stores/OpenRequestNotice';
 import { useOpenStoreRequests } from '../../marketplace/stores/useOpenStoreRequests';
+import { ReceivedInvitations } from '../staff/ReceivedInvitations';
+import { useMemberships } from '../staff/useMemberships';
 import { ReceivedSuggestionsNotice } from '../suggestions/ReceivedSuggestionsNotice';
 import { BalanceChip } from '../wallet/BalanceChip';
 import { DraftStoreCard } from './DraftStoreCard';
+import { MembershipSection } from './MembershipSection';
 import { PublishedStoreCard } from './PublishedStoreCard';
 import { UnpublishedStoreCard } from './UnpublishedStoreCard';
 
@@ -48,8 +51,9 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
   const storesQuery = usePagedApiQuery('/me/stores', {});
   const refreshScreen = useRefreshScreen();
   const openRequests = useOpenStoreRequests();
+  const isStaff = Boolean(useMemberships().data?.data.length);
   // Once a store is published, its next step is the screen's main action.
-  const isAddingPrimary = storesQuery.data?.every(store => store.status !== 'published');
+  const isAddingPrimary = !isStaff && storesQuery.data?.every(store => store.status !== 'published');
   const addStore = (): void => navigation.navigate('StoreForm');
 
   const headerActions = (
@@ -71,17 +75,21 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
         header={
           <>
             <UnverifiedEmailNotice message={t('myStores.unverifiedNotice')} style={styles.notice} />
+            <ReceivedInvitations style={styles.notice} />
             <ReceivedSuggestionsNotice style={styles.notice} />
             {openRequests.map(request => (
               <OpenRequestNotice key={request.id} request={request} style={styles.notice} />
             ))}
+            <MembershipSection hasOwnStores={Boolean(storesQuery.data?.length)} />
           </>
         }
         isCompact={false}
         onRefresh={refreshScreen}
         skeleton={<MyStoresSkeleton />}
         emptyState={
-          <EmptyState illustration="store" title={t('myStores.emptyTitle')} message={t('myStores.emptyMessage')} />
+          !isStaff && (
+            <EmptyState illustration="store" title={t('myStores.emptyTitle')} message={t('myStores.emptyMessage')} />
+          )
         }
       />
     </Screen>

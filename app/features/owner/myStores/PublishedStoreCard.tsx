@@ -9,7 +9,6 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { IconTile } from '../../../ui/IconTile';
 import { MetaRow } from '../../../ui/MetaRow';
 import { Photo } from '../../../ui/Photo';
 import { PressableScale } from '../../../ui/PressableScale';
@@ -21,18 +20,16 @@ import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
 import { NextStepPanel } from './NextStepPanel';
 import { PosterButton } from './PosterButton';
 import { StoreMenu } from './StoreMenu';
+import { StoreShortcutTiles } from './StoreShortcutTiles';
 import { TodayCounts } from './TodayCounts';
-import { useStoreShortcuts } from './useStoreShortcuts';
 
 const MIN_SUMMARY_WIDTH = 140;
-const MIN_TILE_WIDTH = 54;
 
 export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { fontScale } = useWindowDimensions();
-  const shortcuts = useStoreShortcuts(store.id);
 
   return (
     <Card>
@@ -77,21 +74,7 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
         </View>
         <NextStepPanel store={store} />
         <TodayCounts storeId={store.id} />
-        <View style={styles.tiles}>
-          {shortcuts.map(({ icon, label, onPress }) => (
-            <PressableScale
-              key={label}
-              aria-label={label}
-              onPress={onPress}
-              style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-            >
-              <IconTile icon={icon} />
-              <Text variant="caption" weight="semiBold" isCentered>
-                {label}
-              </Text>
-            </PressableScale>
-          ))}
-        </View>
+        <StoreShortcutTiles storeId={store.id} />
       </View>
     </Card>
   );
@@ -113,6 +96,4 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.md },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   summary: { flexGrow: 1, flexShrink: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginHorizontal: -spacing.sm },
-  tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
 });

@@ -56,6 +56,11 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
     label: t('myStores.view'),
     onPress: () => navigation.navigate('StoreDetail', { storeId: store.id }),
   };
+  const staffAction: SheetAction = {
+    icon: 'account-multiple-outline',
+    label: t('staff.title'),
+    onPress: () => navigation.navigate('Staff', { storeId: store.id }),
+  };
   const unpublishAction: SheetAction = {
     icon: 'eye-off-outline',
     label: t('myStores.unpublish'),
@@ -81,7 +86,12 @@ export function StoreMenu({ store, variant }: StoreMenuProps): ReactElement {
     },
   };
   // The card of a published store shows the shortcuts as tiles.
-  const actions = [viewAction, ...(store.status === 'published' ? [unpublishAction] : shortcuts), deleteAction];
+  const actions = [
+    viewAction,
+    staffAction,
+    ...(store.status === 'published' ? [unpublishAction] : shortcuts),
+    deleteAction,
+  ];
 
   return (
     <>

@@ -17,7 +17,7 @@ interface StoreShortcut {
   onPress: () => void;
 }
 
-/** The screens on which an owner manages one store. */
+/** The screens on which an owner or a manager manages one store. */
 export function useStoreShortcuts(storeId: string): StoreShortcut[] {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildItem } from '../../../../test/fixtures/items';
 import { buildPromotion, buildQuote } from '../../../../test/fixtures/promotions';
-import { buildStore } from '../../../../test/fixtures/stores';
+import { buildStore, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -133,7 +133,8 @@ describe('buying a promotion', () => {
 
   it('promotes the store selected in the picker', async () => {
     mockQuote();
-    mockApi.onGet('/me/stores').reply(200, createPage([buildStore(), buildStore({ id: 'store-2', name: 'Bakery' })]));
+    const store = buildStore({ allowedActions: OWNER_ACTIONS });
+    mockApi.onGet('/me/stores').reply(200, createPage([store, { ...store, id: 'store-2', name: 'Bakery' }]));
     await renderPromote();
 
     await pressControl(/Jasmine House/);

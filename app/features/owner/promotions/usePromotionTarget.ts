@@ -23,7 +23,7 @@ export function usePromotionTarget(initialIds: StackRoutes['Promote']): TargetSe
   const [ids, setIds] = useState(initialIds);
   const [targetType, setTargetType] = useState<Target['targetType']>(initialIds.itemId ? 'item' : 'store');
   const { storeId } = ids;
-  const stores = usePublishedStores();
+  const stores = usePublishedStores('promote');
   const itemsQuery = usePagedApiQuery('/stores/{id}/items', targetType === 'item' ? { path: { id: storeId } } : null);
   const targetId = targetType === 'store' ? storeId : (ids.itemId ?? itemsQuery.data?.[0]?.id);
 

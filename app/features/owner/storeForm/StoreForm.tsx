@@ -58,7 +58,7 @@ export function StoreForm({
     >
       <View ref={contentRef} style={[styles.fields, pendingAction && styles.lockedFields]}>
         {savedStore?.status === 'hidden' && (
-          <HiddenNotice subjectType="store" subject={savedStore} title={savedStore.name} />
+          <HiddenNotice subjectType="store" subject={savedStore} title={savedStore.name} store={savedStore} />
         )}
         <StoreFields
           form={form}
@@ -66,7 +66,7 @@ export function StoreForm({
           onHoursLayout={startsAtHours ? scrollToHoursOnce : undefined}
         />
       </View>
-      {duplicateStoreId && (
+      {duplicateStoreId && savedStore?.allowedActions.includes('publish') && (
         <DuplicateSheet
           duplicateStoreId={duplicateStoreId}
           onRequestReview={() => submitStore('review')}

@@ -11,7 +11,7 @@ export function StoreFormButtons({ savedStore, pendingAction, submitStore }: Sto
   const isSaving = pendingAction === 'save';
   const isPublishing = pendingAction === 'publish' || pendingAction === 'review';
 
-  if (savedStore && savedStore.status !== 'draft') {
+  if (savedStore && (savedStore.status !== 'draft' || !savedStore.allowedActions.includes('publish'))) {
     return (
       <Button
         label={t('storeForm.saveChanges')}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPickedImages } from '../../../../test/fixtures/photos';
-import { buildStore } from '../../../../test/fixtures/stores';
+import { buildStore, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { fillFields, pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -15,7 +15,7 @@ const PUBLISH_PATH = '/stores/store-1/publish';
 const MISSING_PHOTO_REPLY = createProblemReply(422, 'store_incomplete', [{ path: 'photos', code: 'required' }]);
 
 async function startNewStore(options) {
-  const draft = buildStore({ status: 'draft' });
+  const draft = buildStore({ status: 'draft', allowedActions: OWNER_ACTIONS });
   mockApi.onPost('/stores').reply(201, draft);
   mockApi.onPatch('/stores/store-1').reply(200, draft);
   await renderApp({ user: buildUser(), ...options });

@@ -18,6 +18,7 @@ import {
   selectOfferRecipients,
   selectOwnersWithoutSpecialHours,
 } from './recipients.ts';
+import { findInvitationDelivery } from './staffDeliveries.ts';
 import { findSuggestedEditDelivery, findSuggestionOutcomeDelivery } from './suggestionDeliveries.ts';
 
 export interface Delivery {
@@ -154,10 +155,15 @@ async function findDecisionDelivery(database: Database, event: ModerationEvent):
 
 async function findStoreNoticeDelivery(
   database: Database,
-  { kind, storeId, userId, reason }: Extract<NotificationEvent, { type: 'storeNoticeIssued' }>,
+  { kind, storeId, userId, actorId, reason }: Extract<NotificationEvent, { type: 'storeNoticeIssued' }>,
 ): Promise<Delivery | undefined> {
   const store = await database.selectFrom('stores').select('id').where('id', '=', storeId).executeTakeFirst();
-  return store && { columns: { kind, storeId, reason }, recipients: selectModerationRecipient(database, userId) };
+  const isActorDeleted =
+    actorId && !(await database.selectFrom('users').select('id').where('id', '=', actorId).executeTakeFirst());
+  if (!store || isActorDeleted) {
+    return undefined;
+  }
+  return { columns: { kind, storeId, actorId, reason }, recipients: selectModerationRecipient(database, userId) };
 }
 
 /** The queue starts a job by the database's clock, which can be ahead of this process's. */
@@ -185,6 +191,8 @@ export async function findDelivery(
       return findOfferDelivery(database, event.offerId, correctClockSkew(now, event.startsAt));
     case 'storeNoticeIssued':
       return findStoreNoticeDelivery(database, event);
+    case 'staffInvited':
+      return findInvitationDelivery(database, event.invitationId);
     case 'reportDecided':
       return findReportDelivery(database, event.reportId);
     case 'appealAnswered':

@@ -3,6 +3,7 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 import { IS_OFFER_HIDDEN } from '../../marketplace/offers/offerActivity.ts';
 import type { Language } from '../../platform/users/schemas.ts';
 import { MODERATION_KIND_DEFINITIONS } from './moderationKinds.ts';
+import { STAFF_KIND_DEFINITIONS } from './staffKinds.ts';
 import { SUGGESTION_KIND_DEFINITIONS } from './suggestionKinds.ts';
 import { composeReason, isolateText } from './textParts.ts';
 
@@ -93,6 +94,7 @@ const KIND_DEFINITIONS = {
   },
   ...SUGGESTION_KIND_DEFINITIONS,
   ...MODERATION_KIND_DEFINITIONS,
+  ...STAFF_KIND_DEFINITIONS,
   article: {
     composeTitle: () => ({ en: 'New article', ar: 'مقال جديد' }),
     composeBody: composePostBody,

@@ -16,11 +16,16 @@ const ERROR_CODES_BY_STATUS = {
   cancelled: 'claim_cancelled',
 } as const;
 
-function getClaimRow(context: MemberContext, storeId: string, code: string): Promise<ClaimRow> {
-  return selectClaims(context)
+/** Staff can hold a claim from before they joined, which only a colleague may redeem. */
+async function getClaimRow(context: MemberContext, storeId: string, code: string): Promise<ClaimRow> {
+  const claim = await selectClaims(context)
     .where('claims.storeId', '=', storeId)
     .where('claims.code', '=', code)
     .executeTakeFirstOrThrow(() => new ApiError('claim_unknown', `Store ${storeId} has no claim with this code`));
+  if (claim.userId === context.user.id) {
+    throw new ApiError('own_claim', `Claim ${claim.id} belongs to the caller`);
+  }
+  return claim;
 }
 
 /** Lookups and redemptions share one limit on unknown codes, so neither is a cheaper way to guess one. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createPageSchema, newestFirstQuerySchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
-import { idParamsSchema } from '../../../input/queryParameters.ts';
+import { idParamsSchema, queryBooleanSchema } from '../../../input/queryParameters.ts';
 import { formatLocalDate } from '../../../localTime.ts';
 import { holidaySchema, listNextHolidays } from './holidays.ts';
 import { storeDetailSchema, storeSchema } from './schemas.ts';
@@ -21,11 +21,15 @@ export const storeRoutes = [
   }),
   defineRoute({
     operationId: 'listOwnStores',
-    summary: "List the caller's stores, newest first",
+    summary: 'List the stores that the caller owns, newest first',
     method: 'get',
     path: '/me/stores',
     access: 'member',
-    query: newestFirstQuerySchema,
+    query: newestFirstQuerySchema.extend({
+      includeManaged: queryBooleanSchema
+        .optional()
+        .meta({ description: 'Adds the stores of which the caller is a manager.' }),
+    }),
     response: { status: 200, schema: createPageSchema(storeSchema) },
     handleRequest: (context, { query }) => listOwnStores(context, query),
   }),

@@ -23,6 +23,7 @@ const OWNER_ACTIONS = [
   'reply',
   'readAnalytics',
   'promote',
+  'manageStaff',
 ];
 const MANAGER_ACTIONS = ['viewUnpublished', 'edit', 'manageItems', 'manageOffers', 'redeem', 'reply', 'readAnalytics'];
 
@@ -53,6 +54,8 @@ const ACTION_REQUESTS = {
   },
   readAnalytics: (api, { store }) => api.get(`/stores/${store.id}/analytics`).query({ days: 7 }),
   promote: (api, { store }) => api.get('/promotions/quote').query(buildTarget(store)),
+  manageStaff: (api, { store }) =>
+    api.post(`/stores/${store.id}/staff-invitations`).send({ email: 'huda@example.com', role: 'manager' }),
   rate: (api, { store }) => api.post('/ratings').send({ ...buildTarget(store), stars: 5 }),
   block: (api, { store }) => api.put(`/stores/${store.id}/block`),
   suggestEdit: (api, { store }) => api.post(`/stores/${store.id}/suggestions`).send({ kind: 'closed' }),

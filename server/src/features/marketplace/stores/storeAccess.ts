@@ -21,6 +21,7 @@ const ROLES_BY_ACTION = {
   reply: ['owner', 'manager'],
   readAnalytics: ['owner', 'manager'],
   promote: ['owner'],
+  manageStaff: ['owner'],
   rate: ['customer'],
   block: ['customer'],
   suggestEdit: ['customer'],

@@ -2,7 +2,7 @@ import type { MemberContext, RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
 import { buildIsFavorite } from './favoriteFlag.ts';
 import type { Store, StoreDetail } from './schemas.ts';
-import { buildOwnerCondition } from './storeAccess.ts';
+import { buildActionCondition, buildOwnerCondition } from './storeAccess.ts';
 import { toStoreResponse } from './storeResponse.ts';
 import { getVisibleStore, STORE_COLUMNS } from './storeRows.ts';
 
@@ -21,7 +21,12 @@ export async function getStore(context: RequestContext, storeId: string): Promis
   return { ...toStoreResponse(context, visibleStore), isFavorite: store?.isFavorite ?? false };
 }
 
-export async function listOwnStores(context: MemberContext, pageQuery: NewestFirstQuery): Promise<Page<Store>> {
-  const query = context.database.selectFrom('stores').select(STORE_COLUMNS).where(buildOwnerCondition(context.user.id));
+export async function listOwnStores(
+  context: MemberContext,
+  { includeManaged, ...pageQuery }: NewestFirstQuery & { includeManaged?: boolean },
+): Promise<Page<Store>> {
+  const userId = context.user.id;
+  const condition = includeManaged ? buildActionCondition(userId, 'edit') : buildOwnerCondition(userId);
+  const query = context.database.selectFrom('stores').select(STORE_COLUMNS).where(condition);
   return mapPage(await fetchNewestFirstPage(query, 'stores', pageQuery), store => toStoreResponse(context, store));
 }

@@ -91,6 +91,7 @@ async function deleteAccount(
     // An unverified address may be someone else's, and signing up again must not reset the limits that protect it.
     if (emailVerified) {
       await deleteRateLimitCounters(transaction, email);
+      await transaction.deleteFrom('staffInvitations').where('email', '=', email).execute();
       await transaction.deleteFrom('feedback').where('contactEmail', '=', email).execute();
       await transaction.updateTable('reports').set(ERASED_REPORTER).where('notifierEmail', '=', email).execute();
     }

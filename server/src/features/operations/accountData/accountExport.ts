@@ -6,6 +6,7 @@ import { getNotificationSettings } from '../../content/notifications/settings.ts
 import { getUser } from '../../platform/users/profile.ts';
 import { exportListings } from './listingExport.ts';
 import type { AccountExport, ExportedRecords } from './schemas.ts';
+import { exportStaffRecords } from './staffExport.ts';
 
 const EXPORT_LIMIT: RateLimit = { name: 'accountExports', maxCount: 20, windowSeconds: 60 * 60 };
 
@@ -168,6 +169,7 @@ export async function exportAccount(context: MemberContext): Promise<JsonStream<
     records: {
       ...(await exportAccess(context)),
       ...(await exportListings(context)),
+      ...(await exportStaffRecords(context)),
       ...exportActivity(context),
       ...exportWallet(context),
       ...exportMessages(context),

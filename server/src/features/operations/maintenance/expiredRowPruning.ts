@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { computeTokenCutoff } from '../../../http/authentication.ts';
 import { defineJob } from '../../../jobs/job.ts';
 
+/** The owner sees an expired or declined invitation for this long after its expiry. */
+const INVITATION_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
 export const expiredRowPruningJob = defineJob({
   name: 'pruneExpiredRows',
   payloadSchema: z.unknown(),
@@ -11,6 +14,10 @@ export const expiredRowPruningJob = defineJob({
     const now = getCurrentTime();
     await database.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();
     await database.deleteFrom('authTokens').where('lastUsedAt', '<=', computeTokenCutoff(now)).execute();
+    await database
+      .deleteFrom('staffInvitations')
+      .where('expiresAt', '<=', new Date(now.getTime() - INVITATION_RETENTION_MS))
+      .execute();
     await database.deleteFrom('rateLimits').where('expire', '<=', now.getTime()).execute();
   },
 });

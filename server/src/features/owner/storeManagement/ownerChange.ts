@@ -1,7 +1,8 @@
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { enqueueStoreNotice } from '../../../jobs/notificationEvents.ts';
 import { cancelOpenClaims } from '../../marketplace/claims/openClaims.ts';
-import { changeRatings } from '../../marketplace/ratings/ratingTotals.ts';
+import { deleteInsiderRatings } from '../../marketplace/ratings/insiderRatings.ts';
+import { removeAllStaff } from '../../marketplace/staff/staffMembers.ts';
 import { listMissingFields } from '../../marketplace/stores/publishRequirements.ts';
 import { MAX_STORE_PHOTO_COUNT } from '../../marketplace/stores/schemas.ts';
 import type { StoreRow } from '../../marketplace/stores/storeRows.ts';
@@ -20,22 +21,6 @@ interface OwnerChange {
   ownerId: string | null;
   /** They precede the store's present photos. */
   addedPhotoIds?: string[];
-}
-
-/** An owner may not rate their own store or its items. */
-async function deleteOwnerRatings(transaction: DatabaseTransaction, storeId: string, ownerId: string): Promise<void> {
-  const ratings = await transaction
-    .selectFrom('ratings')
-    .leftJoin('items', 'items.id', 'ratings.itemId')
-    .select(['ratings.id', 'itemId', 'targetId'])
-    .where('userId', '=', ownerId)
-    .where(eb => eb(eb.fn.coalesce('ratings.storeId', 'items.storeId'), '=', storeId))
-    .execute();
-  for (const { id, itemId, targetId } of ratings) {
-    await changeRatings(transaction, { targetType: itemId ? 'item' : 'store', targetId }, () =>
-      transaction.deleteFrom('ratings').where('id', '=', id).execute(),
-    );
-  }
 }
 
 /** The one function that changes the owner of a locked store. A store that then lacks a photo becomes a draft. */
@@ -58,6 +43,7 @@ export async function changeStoreOwner(
     await endPromotions(transaction, storeId, now);
     await cancelOpenClaims(transaction, { storeId }, now);
     await withdrawDuplicateReview(transaction, storeId);
+    await removeAllStaff(transaction, storeId, ownerId);
     // These open screens that the former owner can no longer use.
     await transaction
       .deleteFrom('notifications')
@@ -68,7 +54,7 @@ export async function changeStoreOwner(
   if (ownerId !== null) {
     await assertMemberNotSuspended(transaction, ownerId);
     await assertBelowStoreLimit(transaction, ownerId);
-    await deleteOwnerRatings(transaction, storeId, ownerId);
+    await deleteInsiderRatings(transaction, storeId, ownerId);
     await enqueueStoreNotice(transaction, { kind: 'ownership_granted', storeId, userId: ownerId });
   }
 

@@ -25,6 +25,8 @@ const ALLOWED_WRITE_IDS = [
   'sendFeedback',
   'submitAppeal',
   'recordVisit',
+  'declineStaffInvitation',
+  'leaveStaff',
   'markInboxRead',
   'markNotificationRead',
   'updateNotificationSettings',

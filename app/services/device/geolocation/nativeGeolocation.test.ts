@@ -7,26 +7,53 @@ jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
 }));
 
-const reportPosition = onSuccess => onSuccess({ coords: { latitude: 52.5, longitude: 13.4 } });
-const reportFailure = (_onSuccess, onError) => onError({ code: 2 });
+const MINUTE_MS = 60_000;
+const NETWORK_POSITION = { lat: 52.5, lng: 13.4 };
+const GPS_POSITION = { lat: 52.4839, lng: 13.4353 };
+
+/** Answers as Android does, from the provider that the accuracy selects. A provider without an age has no position. */
+function mockProviders({ networkAgeMs = Infinity, gpsAgeMs = Infinity }) {
+  NativeGeolocation.getCurrentPosition.mockImplementation((onSuccess, onError, { enableHighAccuracy, maximumAge }) => {
+    const [{ lat, lng }, ageMs] = enableHighAccuracy ? [GPS_POSITION, gpsAgeMs] : [NETWORK_POSITION, networkAgeMs];
+    return ageMs < maximumAge ? onSuccess({ coords: { latitude: lat, longitude: lng } }) : onError({ code: 3 });
+  });
+}
 
 describe('nativeGeolocation', () => {
   it("disables the library's own permission prompt", async () => {
-    NativeGeolocation.getCurrentPosition.mockImplementation(reportPosition);
+    mockProviders({ networkAgeMs: 0 });
 
     await nativeGeolocation.getCurrentPosition();
 
     expect(NativeGeolocation.setRNConfiguration).toHaveBeenCalledWith({ skipPermissionRequests: true });
   });
 
-  it('uses high accuracy when low accuracy gives no position', async () => {
-    NativeGeolocation.getCurrentPosition.mockImplementationOnce(reportFailure).mockImplementationOnce(reportPosition);
+  it('prefers low accuracy', async () => {
+    mockProviders({ networkAgeMs: 0, gpsAgeMs: 0 });
 
-    expect(await nativeGeolocation.getCurrentPosition()).toEqual({ lat: 52.5, lng: 13.4 });
+    expect(await nativeGeolocation.getCurrentPosition()).toEqual(NETWORK_POSITION);
+  });
+
+  it('uses high accuracy when low accuracy gives no recent position', async () => {
+    mockProviders({ networkAgeMs: 9 * MINUTE_MS, gpsAgeMs: 0 });
+
+    expect(await nativeGeolocation.getCurrentPosition()).toEqual(GPS_POSITION);
+  });
+
+  it('accepts an older position when approximate permission gives no recent one', async () => {
+    mockProviders({ networkAgeMs: 9 * MINUTE_MS });
+
+    expect(await nativeGeolocation.getCurrentPosition()).toEqual(NETWORK_POSITION);
+  });
+
+  it("refuses yesterday's position", async () => {
+    mockProviders({ networkAgeMs: 24 * 60 * MINUTE_MS });
+
+    expect(await nativeGeolocation.getCurrentPosition()).toBeNull();
   });
 
   it('resolves to null when no provider gives a position', async () => {
-    NativeGeolocation.getCurrentPosition.mockImplementation(reportFailure);
+    mockProviders({});
 
     expect(await nativeGeolocation.getCurrentPosition()).toBeNull();
   });

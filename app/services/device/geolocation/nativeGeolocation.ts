@@ -2,15 +2,23 @@ import NativeGeolocation, { type GeolocationOptions } from '@react-native-commun
 
 import type { Coordinates, Geolocation } from './geolocation';
 
-const POSITION_TIMEOUT_MS = 6_000;
-const MAX_POSITION_AGE_MS = 60_000;
+const FRESH_POSITION = { timeout: 6_000, maximumAge: 60_000 };
+
+const ATTEMPTS: GeolocationOptions[] = [
+  // Low accuracy is fast, and works with approximate permission.
+  { ...FRESH_POSITION, enableHighAccuracy: false },
+  // An Android phone without a network provider has only GPS.
+  { ...FRESH_POSITION, enableHighAccuracy: true },
+  // With approximate permission, Android refuses GPS and delivers a new position only about every 10 minutes.
+  { timeout: 1_000, maximumAge: 3_600_000, enableHighAccuracy: false },
+];
 
 function requestPosition(options: GeolocationOptions): Promise<Coordinates | null> {
   return new Promise(resolve => {
     NativeGeolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
       () => resolve(null),
-      { timeout: POSITION_TIMEOUT_MS, maximumAge: MAX_POSITION_AGE_MS, ...options },
+      options,
     );
   });
 }
@@ -18,7 +26,12 @@ function requestPosition(options: GeolocationOptions): Promise<Coordinates | nul
 export const nativeGeolocation: Geolocation = {
   async getCurrentPosition() {
     NativeGeolocation.setRNConfiguration({ skipPermissionRequests: true });
-    // Low accuracy is fast, and works with approximate permission. An Android phone without a network provider has only GPS.
-    return (await requestPosition({ enableHighAccuracy: false })) ?? requestPosition({ enableHighAccuracy: true });
+    for (const options of ATTEMPTS) {
+      const position = await requestPosition(options);
+      if (position) {
+        return position;
+      }
+    }
+    return null;
   },
 };

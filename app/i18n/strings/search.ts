@@ -34,6 +34,10 @@ export const en = {
         title: 'Voice search is not available',
         message: 'This phone has no speech recognition for English. Type what you are looking for.',
       },
+      dictation: {
+        title: 'Voice search could not start',
+        message: 'Check your connection, and that Dictation is on in Settings, under General and then Keyboard.',
+      },
       silence: { title: 'We did not hear anything', message: 'Hold the phone closer and try again.' },
       network: { title: 'Voice search needs the internet', message: 'Check your connection and try again.' },
       error: { title: 'Voice search stopped', message: 'Speech recognition had a problem. Try again, or type.' },
@@ -74,6 +78,10 @@ export const ar: ArabicStrings<typeof en> = {
       unavailable: {
         title: 'البحث بالصوت غير متاح',
         message: 'لا يتوفر على هذا الهاتف التعرّف على الكلام بالعربية. اكتب ما تبحث عنه.',
+      },
+      dictation: {
+        title: 'تعذّر بدء البحث بالصوت',
+        message: 'تحقق من اتصالك، ومن تفعيل «الإملاء» في الإعدادات، ضمن «عام» ثم «لوحة المفاتيح».',
       },
       silence: { title: 'لم نسمع شيئًا', message: 'قرّب الهاتف منك وحاول مرة أخرى.' },
       network: { title: 'البحث بالصوت يحتاج إلى الإنترنت', message: 'تحقق من اتصالك وحاول مرة أخرى.' },

@@ -54,6 +54,7 @@ describe('the listening sheet', () => {
 
   it.each([
     ['unavailable', 'Voice search is not available'],
+    ['dictation', 'Voice search could not start'],
     ['silence', 'We did not hear anything'],
     ['network', 'Voice search needs the internet'],
     ['error', 'Voice search stopped'],

@@ -1,5 +1,5 @@
 import { start, stop } from '@dbkable/react-native-speech-to-text';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { nativeSpeech } from './nativeSpeech';
 
@@ -106,6 +106,20 @@ describe('nativeSpeech', () => {
     const { onFailure } = startRecognition();
 
     DeviceEventEmitter.emit('onSpeechError', { code });
+
+    expect(onFailure).toHaveBeenCalledWith(expectedFailure);
+  });
+
+  it.each([
+    ['ios', 200, 'dictation'],
+    ['ios', 3_000, 'silence'],
+    ['android', 200, 'error'],
+  ])('reports UNKNOWN_ERROR on %s after %i ms of listening as %s', async (platform, durationMs, expectedFailure) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const { onFailure } = startRecognition();
+    await jest.advanceTimersByTimeAsync(durationMs);
+
+    DeviceEventEmitter.emit('onSpeechError', { code: 'UNKNOWN_ERROR' });
 
     expect(onFailure).toHaveBeenCalledWith(expectedFailure);
   });

@@ -7,6 +7,7 @@ import {
   start,
   stop,
 } from '@dbkable/react-native-speech-to-text';
+import { Platform } from 'react-native';
 
 import type { RecognitionOptions, Speech, SpeechFailure } from './speech';
 
@@ -14,6 +15,7 @@ import type { RecognitionOptions, Speech, SpeechFailure } from './speech';
 const INITIAL_SILENCE_TIMEOUT_MS = 7_000;
 const TRAILING_SILENCE_TIMEOUT_MS = 1_800;
 const OVERALL_TIMEOUT_MS = 15_000;
+const RECOGNIZER_STARTUP_MS = 1_000;
 
 const LOCALES: Record<RecognitionOptions['language'], string> = { ar: 'ar-SA', en: 'en-US' };
 
@@ -23,9 +25,22 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<string, SpeechFailure>> = {
   NETWORK_TIMEOUT: 'network',
 };
 
+/**
+ * On iOS, the library reports each of Apple's errors as UNKNOWN_ERROR without its code, so only the timing separates
+ * them. Missing assets (102), disabled Dictation (201) and a failed initialization (300) end the task as it starts,
+ * whereas no speech (1110) follows a period of listening.
+ */
+function classifyError(code: string, listeningDurationMs: number): SpeechFailure {
+  if (Platform.OS === 'ios' && code === 'UNKNOWN_ERROR') {
+    return listeningDurationMs < RECOGNIZER_STARTUP_MS ? 'dictation' : 'silence';
+  }
+  return FAILURES_BY_ERROR_CODE[code] ?? 'error';
+}
+
 function startRecognition(options: RecognitionOptions): () => void {
   let recognizedText = '';
   let isActive = true;
+  let listeningStartTime: number | undefined;
   let silenceTimeoutId = setTimeout(() => finishRecognition('silence'), INITIAL_SILENCE_TIMEOUT_MS);
   const overallTimeoutId = setTimeout(() => finishRecognition('silence'), OVERALL_TIMEOUT_MS);
   const subscriptions = [
@@ -74,10 +89,12 @@ function startRecognition(options: RecognitionOptions): () => void {
   }
 
   function handleError({ code }: SpeechError): void {
-    finishRecognition(FAILURES_BY_ERROR_CODE[code] ?? 'error');
+    finishRecognition(classifyError(code, listeningStartTime ? Date.now() - listeningStartTime : 0));
   }
 
-  start({ language: LOCALES[options.language] }).catch(handleError);
+  start({ language: LOCALES[options.language] }).then(() => {
+    listeningStartTime = Date.now();
+  }, handleError);
   return stopRecognition;
 }
 

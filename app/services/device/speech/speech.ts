@@ -1,7 +1,10 @@
 import type { Schemas } from '../../api/apiTypes';
 
-/** 'unavailable' means that the device has no recognizer for the language. */
-export type SpeechFailure = 'unavailable' | 'silence' | 'network' | 'error';
+/**
+ * 'unavailable' means that the device has no recognizer for the language, and 'dictation' that iOS's recognizer did not
+ * start, as when Dictation is off.
+ */
+export type SpeechFailure = 'unavailable' | 'dictation' | 'silence' | 'network' | 'error';
 
 export interface RecognitionOptions {
   language: Schemas['Language'];

@@ -2,6 +2,7 @@
 import { createElement } from 'react';
 import { AppRegistry, DevSettings } from 'react-native';
 
+import { registerInboxCheck } from '../app/features/common/notifications/inboxCheck';
 import { buildConfig } from '../app/services/config/buildConfig';
 import { createNativeServices } from '../app/services/createNativeServices';
 import { name as appName } from '../app.json';
@@ -16,4 +17,5 @@ const usesFakeBilling = nativeServices.billing !== null && !buildConfig.apiUrl;
 const services = usesFakeBilling ? { ...nativeServices, billing: fakeBilling } : nativeServices;
 
 DevSettings.addMenuItem('Send a test notification', emitTestNotification);
+registerInboxCheck(services);
 AppRegistry.registerComponent(appName, () => () => createElement(DevApp, { services }));

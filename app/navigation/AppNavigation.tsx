@@ -7,6 +7,7 @@ import { SignInPromptProvider } from '../features/common/session/SignInPromptPro
 import { FirstFavoritePrompt } from '../features/marketplace/stores/FirstFavoritePrompt';
 import { useLayoutDirection } from '../i18n/language';
 import { useTheme } from '../ui/theme';
+import { ForegroundGate } from './ForegroundGate';
 import { navigationRef } from './navigationRef';
 import { OfflineFrame } from './OfflineFrame';
 import { RootEffects } from './RootEffects';
@@ -24,17 +25,19 @@ export function AppNavigation(): ReactElement {
   };
 
   return (
-    <OnboardingGate>
-      <NavigationContainer ref={navigationRef} direction={direction} theme={navigationTheme} linking={linking}>
-        <SignInPromptProvider>
-          <OfflineFrame>
-            <RootStack />
-          </OfflineFrame>
-        </SignInPromptProvider>
-        <NotificationHost />
-        <FirstFavoritePrompt />
-        <RootEffects />
-      </NavigationContainer>
-    </OnboardingGate>
+    <ForegroundGate>
+      <OnboardingGate>
+        <NavigationContainer ref={navigationRef} direction={direction} theme={navigationTheme} linking={linking}>
+          <SignInPromptProvider>
+            <OfflineFrame>
+              <RootStack />
+            </OfflineFrame>
+          </SignInPromptProvider>
+          <NotificationHost />
+          <FirstFavoritePrompt />
+          <RootEffects />
+        </NavigationContainer>
+      </OnboardingGate>
+    </ForegroundGate>
   );
 }

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { syncInboxCheckSchedule } from '../features/common/notifications/inboxCheckSchedule';
 import { restoreSession } from '../features/common/session/sessionPersistence';
 import { endSession } from '../features/common/session/sessionSlices';
 import { i18n } from '../i18n/i18n';
@@ -45,10 +46,12 @@ async function loadQueryClient(store: AppStore): Promise<QueryClient> {
   return queryClient;
 }
 
-export async function loadAppRuntime({ apiUrl, appearance, tokenStorage }: Services): Promise<AppRuntime> {
+export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
+  const { apiUrl, appearance, tokenStorage } = services;
   const store = await loadStore();
   const queryClient = await loadQueryClient(store);
   await restoreSession(store, tokenStorage);
+  syncInboxCheckSchedule(store, services);
 
   await i18n.changeLanguage(store.getState().preferences.language);
   subscribeToValue(

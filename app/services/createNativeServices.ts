@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { buildConfig } from './config/buildConfig';
 import { nativeAppearance } from './device/appearance/nativeAppearance';
+import { createNativeBackgroundScheduler } from './device/backgroundScheduler/nativeBackgroundScheduler';
 import { storeKitModule } from './device/billing/specs/NativeStoreKitIOS';
 import { createStoreKitBilling } from './device/billing/storeKitBilling';
 import { NativeCachedImage } from './device/cachedImage/NativeCachedImage';
@@ -22,6 +23,7 @@ import { createWebSocketPush } from './device/push/webSocketPush';
 import { nativeSharing } from './device/sharing/nativeSharing';
 import { nativeSpeech } from './device/speech/nativeSpeech';
 import { nativeSplash } from './device/splash/nativeSplash';
+import { createNativeSystemNotifications } from './device/systemNotifications/nativeSystemNotifications';
 import { nativeTokenStorage } from './device/tokenStorage/nativeTokenStorage';
 import { NativeVideoPlayer } from './device/video/NativeVideoPlayer';
 import type { Services } from './services';
@@ -30,6 +32,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
     appearance: nativeAppearance,
+    backgroundScheduler: createNativeBackgroundScheduler(),
     billing: storeKitModule ? createStoreKitBilling(storeKitModule) : null,
     clipboard: nativeClipboard,
     deviceId: nativeDeviceId,
@@ -42,6 +45,7 @@ export function createNativeServices(apiUrl: string): Services {
     sharing: nativeSharing,
     speech: nativeSpeech,
     splash: nativeSplash,
+    systemNotifications: createNativeSystemNotifications(),
     tokenStorage: nativeTokenStorage,
     CachedImage: NativeCachedImage,
     DatePicker: NativeDatePicker,

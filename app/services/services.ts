@@ -1,6 +1,7 @@
 import { type ComponentType, createContext } from 'react';
 
 import type { Appearance } from './device/appearance/appearance';
+import type { BackgroundScheduler } from './device/backgroundScheduler/backgroundScheduler';
 import type { Billing } from './device/billing/billing';
 import type { CachedImageProps } from './device/cachedImage/cachedImage';
 import type { Clipboard } from './device/clipboard/clipboard';
@@ -17,6 +18,7 @@ import type { Push } from './device/push/push';
 import type { Sharing } from './device/sharing/sharing';
 import type { Speech } from './device/speech/speech';
 import type { Splash } from './device/splash/splash';
+import type { SystemNotifications } from './device/systemNotifications/systemNotifications';
 import type { TokenStorage } from './device/tokenStorage/tokenStorage';
 import type { VideoPlayerProps } from './device/video/video';
 import { useRequiredContext } from './useRequiredContext';
@@ -25,6 +27,7 @@ import { useRequiredContext } from './useRequiredContext';
 export interface Services {
   apiUrl: string;
   appearance: Appearance;
+  backgroundScheduler: BackgroundScheduler;
   /** `null` on Android, which sells no coins. */
   billing: Billing | null;
   clipboard: Clipboard;
@@ -38,6 +41,7 @@ export interface Services {
   sharing: Sharing;
   speech: Speech;
   splash: Splash;
+  systemNotifications: SystemNotifications;
   tokenStorage: TokenStorage;
   CachedImage: ComponentType<CachedImageProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -23,6 +23,8 @@ const rootReducer = combineSlices(
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;
 
+const STORAGE_KEY_PREFIX = 'state.';
+
 /** Each is stored as JSON under `state.<slice name>`. */
 const PERSISTED_SLICE_NAMES: (keyof RootState)[] = [
   'currentUser',
@@ -41,6 +43,12 @@ function parseStoredSlice(json: string): unknown {
   } catch {
     return undefined;
   }
+}
+
+/** Reads a persisted slice without creating a store, which would write to the storage of a running app. */
+export async function readStoredSlice<Name extends keyof RootState>(name: Name): Promise<RootState[Name] | undefined> {
+  const json = await AsyncStorage.getItem(STORAGE_KEY_PREFIX + name);
+  return json === null ? undefined : (parseStoredSlice(json) as RootState[Name] | undefined);
 }
 
 /** Of `location` and `searchFilters`, only the picked origin and the radius outlive a launch. */
@@ -68,7 +76,7 @@ export function loadStore(): Promise<AppStore> {
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(
         rememberEnhancer(AsyncStorage, PERSISTED_SLICE_NAMES, {
-          prefix: 'state.',
+          prefix: STORAGE_KEY_PREFIX,
           persistThrottle: 0,
           unserialize: parseStoredSlice,
           migrate: createLaunchState,

@@ -85,6 +85,8 @@
       dialog p {
         margin: 18px 16px;
         overflow-wrap: anywhere;
+        white-space: pre-line;
+        unicode-bidi: plaintext;
       }
       dialog input {
         width: 220px;

@@ -1,6 +1,7 @@
 // The entry point of the browser preview.
 import { createRoot } from 'react-dom/client';
 
+import { registerInboxCheck } from '../../app/features/common/notifications/inboxCheck';
 import { createWebSocketPush } from '../../app/services/device/push/webSocketPush';
 import type { Services } from '../../app/services/services';
 import { fakeBilling } from '../billing/fakeBilling';
@@ -8,6 +9,7 @@ import { DevApp } from '../DevApp';
 import { emitTestNotification } from '../push/fakePush';
 import { suppressClickAfterDrag } from './mouseDrag';
 import { PreviewMapView } from './standIns/map/PreviewMapView';
+import { previewBackgroundScheduler } from './standIns/previewBackgroundScheduler';
 import { PreviewCachedImage } from './standIns/PreviewCachedImage';
 import { PreviewDatePicker } from './standIns/PreviewDatePicker';
 import { previewDeviceId } from './standIns/previewDeviceId';
@@ -19,6 +21,7 @@ import { previewImagePicker } from './standIns/previewImagePicker';
 import { previewPermissions } from './standIns/previewPermissions';
 import { previewSharing } from './standIns/previewSharing';
 import { previewSpeech } from './standIns/previewSpeech';
+import { previewSystemNotifications } from './standIns/previewSystemNotifications';
 import { previewTokenStorage } from './standIns/previewTokenStorage';
 import { PreviewVideoPlayer } from './standIns/PreviewVideoPlayer';
 
@@ -28,6 +31,7 @@ declare const previewApiUrl: string;
 const services: Services = {
   apiUrl: previewApiUrl,
   appearance: { setColorScheme: () => undefined },
+  backgroundScheduler: previewBackgroundScheduler,
   billing: fakeBilling,
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   deviceId: previewDeviceId,
@@ -40,6 +44,7 @@ const services: Services = {
   sharing: previewSharing,
   speech: previewSpeech,
   splash: { hideSplash: () => Promise.resolve() },
+  systemNotifications: previewSystemNotifications,
   tokenStorage: previewTokenStorage,
   CachedImage: PreviewCachedImage,
   DatePicker: PreviewDatePicker,
@@ -60,4 +65,5 @@ window.addEventListener('keydown', event => {
   }
 });
 
+registerInboxCheck(services);
 createRoot(document.getElementById('root') as HTMLElement).render(<DevApp services={services} />);

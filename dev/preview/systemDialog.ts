@@ -18,3 +18,7 @@ export function showSystemDialog(message: string, buttonLabels: string[], input?
     });
   });
 }
+
+export function closeSystemDialogs(): void {
+  document.querySelectorAll('dialog').forEach(dialog => dialog.close());
+}

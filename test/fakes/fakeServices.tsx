@@ -7,6 +7,7 @@ import { createFakeIdentityProviders } from './fakeIdentityProviders';
 import { FakeMapView } from './FakeMapView';
 import { createFakePush } from './fakePush';
 import { createFakeSpeech } from './fakeSpeech';
+import { createFakeSystemNotifications } from './fakeSystemNotifications';
 import { FakeVideoPlayer } from './FakeVideoPlayer';
 
 export const DEVICE_POSITION = { lat: 52.4839, lng: 13.4353 };
@@ -47,6 +48,11 @@ export function createFakeServices(overrides = {}) {
   return {
     apiUrl: 'https://api.example.com',
     appearance: { setColorScheme: jest.fn() },
+    backgroundScheduler: {
+      registerTask: jest.fn(),
+      startSchedule: jest.fn(async () => {}),
+      stopSchedule: jest.fn(async () => {}),
+    },
     billing: createFakeBilling(),
     clipboard: { copyText: jest.fn() },
     deviceId: { getDeviceId: async () => 'device-1' },
@@ -63,6 +69,7 @@ export function createFakeServices(overrides = {}) {
     },
     speech: createFakeSpeech(),
     splash: { hideSplash: jest.fn(async () => {}) },
+    systemNotifications: createFakeSystemNotifications(),
     tokenStorage: createFakeTokenStorage(),
     CachedImage: FakeCachedImage,
     DatePicker: FakeDatePicker,

@@ -19,6 +19,13 @@ export const en = {
   },
   settingsLoadFailed: 'Your notification settings could not be loaded.',
   permissionRefused: 'Notifications for Qareeb are turned off on this phone.',
+  permissionRequest: { message: 'Get alerts when Qareeb is closed.', accept: 'Turn on' },
+  system: {
+    channelName: 'Offers, news and activity',
+    summary_one: '{{count}} new notification',
+    summary_other: '{{count}} new notifications',
+    fullSummary: 'Many new notifications',
+  },
   inboxOnly: {
     offers: 'Offers still appear under the bell, without an alert.',
     news: 'News and videos still appear under the bell, without an alert.',
@@ -57,6 +64,17 @@ export const ar: ArabicStrings<typeof en> = {
   },
   settingsLoadFailed: 'تعذّر تحميل إعدادات الإشعارات.',
   permissionRefused: 'إشعارات قريب متوقفة على هذا الهاتف.',
+  permissionRequest: { message: 'لتصلك الإشعارات حتى عند إغلاق التطبيق.', accept: 'فعّلها' },
+  system: {
+    channelName: 'العروض والأخبار والنشاط',
+    summary_zero: 'لا إشعارات جديدة',
+    summary_one: 'إشعار جديد',
+    summary_two: 'إشعاران جديدان',
+    summary_few: '{{count}} إشعارات جديدة',
+    summary_many: '{{count}} إشعارًا جديدًا',
+    summary_other: '{{count}} إشعار جديد',
+    fullSummary: 'إشعارات جديدة كثيرة',
+  },
   inboxOnly: {
     offers: 'ما زالت العروض تظهر في قائمة الإشعارات دون تنبيه.',
     news: 'ما زالت الأخبار والفيديوهات تظهر في قائمة الإشعارات دون تنبيه.',

@@ -1,7 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { useApi } from '../../../services/api/apiClient';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries, useRefreshScreen } from '../../../services/api/invalidation';
 import { useApiQuery } from '../../../services/api/queries';
+import { useServices } from '../../../services/services';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
@@ -21,8 +22,10 @@ import { MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
 import { InboxSkeleton } from './InboxSkeleton';
 import { NotificationRow } from './NotificationRow';
 import { NotificationToggles } from './NotificationToggles';
+import { PermissionRequestNotice } from './PermissionRequestNotice';
 import { useInbox } from './useInbox';
 import { useOpenNotification } from './useOpenNotification';
+import { usePushPermission } from './usePushPermission';
 
 function getPeriod({ createdAt }: Schemas['Notification']): 'today' | 'week' | 'earlier' {
   const elapsedDays = differenceInCalendarDays(Date.now(), createdAt);
@@ -46,13 +49,25 @@ function MarkAllReadLink({ until }: { until: string }): ReactElement | null {
   return unreadCount && !isPending ? <TextLink label={t('notifications.markAllRead')} onPress={markAllRead} /> : null;
 }
 
+function InboxPermissionRequest(): ReactElement | null {
+  const { isUnanswered, requestPermission } = usePushPermission();
+
+  return isUnanswered ? <PermissionRequestNotice onRequest={requestPermission} style={styles.notice} /> : null;
+}
+
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
+  const { systemNotifications } = useServices();
   const inboxQuery = useInbox();
   const refreshScreen = useRefreshScreen();
   const openNotification = useOpenNotification(CommonActions.navigate);
   const [areSettingsOpen, setAreSettingsOpen] = useState(false);
   const openSettings = (): void => setAreSettingsOpen(true);
+
+  // The list shows everything that the system notifications announce.
+  useEffect(() => {
+    systemNotifications.clearNotifications();
+  }, [systemNotifications]);
 
   function renderRow(notification: Schemas['Notification'], index: number): ReactElement {
     const period = getPeriod(notification);
@@ -81,6 +96,9 @@ export function InboxScreen(): ReactElement {
       <PaginatedList
         query={inboxQuery}
         renderItem={renderRow}
+        // The sheet has its own request, and this one reads the answer when it mounts again.
+        header={areSettingsOpen ? undefined : <InboxPermissionRequest />}
+        isCompact={false}
         rowGap={spacing.sm}
         onRefresh={refreshScreen}
         skeleton={<InboxSkeleton />}
@@ -106,6 +124,7 @@ export function InboxScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   periodHeading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,10 +7,12 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { invalidateEntity } from '../../../services/api/invalidation';
 import { useServices } from '../../../services/services';
 import { useCurrentUser } from '../session/useCurrentUser';
+import { markAsAnnounced } from './announcedTime';
 import { NotificationBanner } from './NotificationBanner';
 import { NOTIFICATION_KINDS } from './notificationKinds';
 import { useOpenNotification } from './useOpenNotification';
 import { usePushMessages } from './usePushMessages';
+import { useAnnouncedTimeSync, useSystemNotificationTaps } from './useSystemNotifications';
 
 const BANNER_DURATION_MS = 8000;
 
@@ -21,6 +23,8 @@ function MemberNotificationHost(): ReactElement | null {
   const openNotification = useOpenNotification(StackActions.push);
   const [notification, setNotification] = useState<Schemas['Notification'] | null>(null);
 
+  useSystemNotificationTaps();
+  useAnnouncedTimeSync();
   usePushMessages(async message => {
     invalidateEntity(queryClient, 'notification');
     if (message.type !== 'notification') {
@@ -30,6 +34,7 @@ function MemberNotificationHost(): ReactElement | null {
     invalidateEntity(queryClient, NOTIFICATION_KINDS[message.notification.kind].changedEntity);
     if (!(await push.isPermissionRefused())) {
       setNotification(message.notification);
+      await markAsAnnounced([message.notification]);
     }
   });
 
@@ -57,7 +62,7 @@ function MemberNotificationHost(): ReactElement | null {
   );
 }
 
-/** Receives the signed-in member's push messages, and shows the latest one over the current screen. */
+/** Receives the signed-in member's push messages and taps, and shows the latest message over the current screen. */
 export function NotificationHost(): ReactElement | null {
   const user = useCurrentUser();
 

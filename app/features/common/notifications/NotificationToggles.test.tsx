@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createFakePush } from '../../../../test/fakes/fakePush';
+import { createFakePermissions } from '../../../../test/fakes/fakeServices';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -13,11 +14,11 @@ const SETTINGS_PATH = '/me/notification-settings';
 const NEWS_LABEL = 'News and videos';
 const ACTIVITY_LABEL = 'Reviews, replies and promotions';
 
-async function renderSettings(pushOptions) {
+async function renderSettings(pushOptions, permissions = createFakePermissions()) {
   mockApi.onGet(SETTINGS_PATH).reply(200, { offers: false, news: false, activity: true });
   mockApi.onPatch(SETTINGS_PATH).reply(createPendingReply);
   const push = createFakePush(pushOptions);
-  const { services } = await renderScreen(NotificationToggles, { user: buildUser(), services: { push } });
+  const { services } = await renderScreen(NotificationToggles, { user: buildUser(), services: { push, permissions } });
   return services;
 }
 
@@ -28,6 +29,20 @@ describe('NotificationToggles', () => {
     await pressControl(ACTIVITY_LABEL, 'switch');
 
     expect(push.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('offers to request a permission that is unanswered', async () => {
+    const { push } = await renderSettings({}, createFakePermissions({ status: 'requestable' }));
+
+    await pressControl('Turn on');
+
+    expect(push.requestPermission).toHaveBeenCalled();
+  });
+
+  it('does not offer the request again after Android reports a refusal as requestable', async () => {
+    await renderSettings({ isRefused: true }, createFakePermissions({ status: 'requestable' }));
+
+    expect(screen.queryByText('Turn on')).not.toBeOnTheScreen();
   });
 
   it('saves only the toggle that changed', async () => {

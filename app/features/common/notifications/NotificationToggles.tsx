@@ -12,6 +12,7 @@ import { SkeletonBlock } from '../../../ui/states/Skeleton';
 import { Switch } from '../../../ui/Switch';
 import { TextLink } from '../../../ui/TextLink';
 import { radii, spacing } from '../../../ui/theme';
+import { PermissionRequestNotice } from './PermissionRequestNotice';
 import { usePushPermission } from './usePushPermission';
 import { type ToggleChange, useSaveToggle } from './useSaveToggle';
 
@@ -24,7 +25,7 @@ const TOGGLES = [
 export function NotificationToggles({ title }: { title?: string }): ReactElement {
   const { t } = useTranslation();
   const { permissions } = useServices();
-  const { isRefused, requestPermission } = usePushPermission();
+  const { isRefused, isUnanswered, requestPermission } = usePushPermission();
   const { data: settings, isLoadingError, refetch } = useApiQuery('/me/notification-settings', {});
   const { mutate: saveToggle, error: saveError } = useSaveToggle();
   // The settings belong to the account and the permission to this phone, so a refusal does not stop the inbox.
@@ -56,6 +57,7 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
           <ListRow key={name} icon={icon} label={t(`notifications.toggles.${name}`)} trailing={renderSwitch(name)} />
         ))}
       </ListGroup>
+      {isUnanswered && <PermissionRequestNotice onRequest={requestPermission} />}
       {isRefused && (
         <Notice
           icon="bell-off-outline"

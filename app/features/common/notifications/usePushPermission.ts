@@ -6,29 +6,36 @@ import { useServices } from '../../../services/services';
 
 interface PushPermission {
   isRefused: boolean;
+  /** The system prompt has not been shown yet. */
+  isUnanswered: boolean;
   /** Resolves to whether the permission is granted. */
   requestPermission: () => Promise<boolean>;
 }
 
 export function usePushPermission(): PushPermission {
-  const { push } = useServices();
+  const { permissions, push } = useServices();
   const [isRefused, setIsRefused] = useState(false);
+  const [isRequestable, setIsRequestable] = useState(false);
 
   useFocusEffect(
     useCallback(() => {
-      const refreshRefusal = (): Promise<void> => push.isPermissionRefused().then(setIsRefused);
+      async function refreshPermission(): Promise<void> {
+        setIsRefused(await push.isPermissionRefused());
+        setIsRequestable((await permissions.checkPermission('notifications')) === 'requestable');
+      }
 
-      refreshRefusal();
-      const subscription = AppState.addEventListener('change', refreshRefusal);
+      refreshPermission();
+      const subscription = AppState.addEventListener('change', refreshPermission);
       return () => subscription.remove();
-    }, [push]),
+    }, [permissions, push]),
   );
 
   async function requestPermission(): Promise<boolean> {
     const isGranted = await push.requestPermission();
     setIsRefused(!isGranted);
+    setIsRequestable(false);
     return isGranted;
   }
 
-  return { isRefused, requestPermission };
+  return { isRefused, isUnanswered: isRequestable && !isRefused, requestPermission };
 }

@@ -19,11 +19,28 @@ describe('the interpretation of a search', () => {
     ['طبيبة نسائية', 'female_staff', 'طبيبة', 'طبيب نسائية'],
     ['Halalbäckerei', 'halal', 'Halalbäckerei', 'Bäckerei'],
     ['Restaurant mit Lieferung', 'delivery', 'Lieferung', 'Restaurant'],
+    ['Apotheke die jetzt auf hat', 'open', 'jetzt auf hat', 'Apotheke'],
+    ['صيدلية مش مسكرة', 'open', 'مش مسكرة', 'صيدلية'],
+    ['Karl-Marx-Str. 66 günstig', 'cheapest', 'günstig', 'Karl-Marx-Str. 66'],
     ['female doctor', 'female_staff', 'female', 'doctor'],
     ['Reis 4,5kg günstig', 'cheapest', 'günstig', 'Reis 4,5kg'],
     ['وين في عروض', 'offers', 'عروض', ''],
   ])('names the filter of %s', async (q, name, text, remainingText) => {
     expect(await fetchInterpretation(q)).toMatchObject({ filters: [{ name, text, remainingText }] });
+  });
+
+  it.each([
+    ['Kuchen ohne Gluten und Zucker', ['Kuchen ohne Zucker', 'Kuchen ohne Gluten']],
+    [
+      'cake without sugar, gluten and lactose',
+      ['cake without gluten and lactose', 'cake without sugar, lactose', 'cake without sugar, gluten'],
+    ],
+    ['كيك بدون سكر بدون حليب', ['كيك بدون حليب', 'كيك بدون سكر']],
+    ['كيك بدون سكر أو حليب', ['كيك بدون حليب', 'كيك بدون سكر']],
+  ])('keeps the other absences of %s negated', async (q, remainingTexts) => {
+    const { filters } = await fetchInterpretation(q);
+
+    expect(filters.map(filter => filter.remainingText)).toEqual(remainingTexts);
   });
 
   it.each([

@@ -31,14 +31,10 @@ function createWordMatcher(word: Word, isLastWord: boolean): NameMatcher {
     return name => knownTerms.some(term => name.terms.has(term));
   }
   const forms = listQueryForms(word.text);
-  const terms = [
-    ...knownTerms,
-    ...forms.map(stemWord),
-    ...listSimilarNameTerms(word),
-    ...listTypoCorrections(word.text),
-  ];
+  const stems = forms.map(stemWord);
+  const terms = [...knownTerms, ...stems, ...listSimilarNameTerms(word), ...listTypoCorrections(word.text)];
   const termSet = new Set(terms);
-  const verifiers = forms.map(createSpellingVerifier);
+  const verifiers = [...new Set([...forms, ...stems])].map(createSpellingVerifier);
   const isPrefix = isLastWord && word.text.length >= MIN_PREFIX_LENGTH;
   const matchesWord = (nameWord: string): boolean =>
     (isPrefix && nameWord.startsWith(word.text)) || verifiers.some(getCost => getCost(nameWord) <= MAX_SPELLING_COST);

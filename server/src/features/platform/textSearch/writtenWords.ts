@@ -1,25 +1,37 @@
 import { findPlainForm } from './analyzer/gender.ts';
+import { isConjunction } from './analyzer/negation.ts';
 import { normalizeText } from './analyzer/normalization.ts';
 import { listWords, type QueryAnalysis } from './analyzer/queries.ts';
-import type { Word } from './analyzer/segmentation.ts';
+import type { Segment, Word } from './analyzer/segmentation.ts';
 import { tokenizeText } from './analyzer/tokenization.ts';
 import { agreeingAdjectives } from './vocabulary/data/facts.ts';
 import { parseWordSet } from './vocabulary/wordLists.ts';
 
-const WRITTEN_WORD_PATTERN = /[\p{L}\p{M}\p{N}](?:[\p{L}\p{M}\p{N}'’]|[.,/](?=\p{N}))*/gu;
+const WRITTEN_WORD_PATTERN = /([\p{L}\p{M}\p{N}](?:[\p{L}\p{M}\p{N}'’]|[.,/](?=\p{N}))*) ?([-.,،] ?)?/gu;
 const AGREEING_ADJECTIVES = parseWordSet(agreeingAdjectives);
 
 /** A word of a query as the user typed it, with the analyzed words that it consists of. */
 interface WrittenWord {
   text: string;
+  /** The punctuation after it, or else a space. */
+  separator: string;
   words: Word[];
 }
 
 export function listWrittenWords({ text, typedWords }: QueryAnalysis): WrittenWord[] {
-  return (text.match(WRITTEN_WORD_PATTERN) ?? []).map(writtenText => {
-    const tokens = tokenizeText(writtenText);
-    return { text: writtenText, words: typedWords.filter(word => tokens.includes(word.token)) };
-  });
+  const unassignedWords = [...typedWords];
+  /** Takes the first occurrence of `token`, since a text can repeat it: "gluten free and sugar free". */
+  function takeWords(token: string): Word[] {
+    const startIndex = unassignedWords.findIndex(word => word.token === token);
+    const endIndex = unassignedWords.findIndex((word, index) => index > startIndex && word.token !== token);
+    const wordCount = (endIndex === -1 ? unassignedWords.length : endIndex) - startIndex;
+    return startIndex === -1 ? [] : unassignedWords.splice(startIndex, wordCount);
+  }
+  return [...text.matchAll(WRITTEN_WORD_PATTERN)].map(([, writtenText = '', separator = ' ']) => ({
+    text: writtenText,
+    separator,
+    words: tokenizeText(writtenText).flatMap(takeWords),
+  }));
 }
 
 /** A phone number has no written word of its own, since its parts were joined. */
@@ -63,24 +75,42 @@ function isFiller({ words }: WrittenWord, query: QueryAnalysis): boolean {
   );
 }
 
-/** Returns the text of a query without `removedWords`, in the user's spelling. */
-export function removeWords(writtenWords: WrittenWord[], removedWords: Word[], query: QueryAnalysis): string {
+/** In "ohne Gluten und Zucker", the negator stays for the other entry, and the conjunction goes. */
+function listRemovedWords(conditionWords: Word[], { listEntries }: QueryAnalysis): Word[] {
+  const segments = listEntries.flat();
+  const isRemoved = ({ words }: Segment): boolean => words.some(word => conditionWords.includes(word));
+  const keptNegators = segments.filter(segment => !isRemoved(segment)).flatMap(segment => segment.negatedBy ?? []);
+  if (!keptNegators.some(isRemoved)) {
+    return conditionWords;
+  }
+  const index = segments.findIndex(segment => segment.negatedBy && isRemoved(segment));
+  const conjunction = [segments[index - 1], segments[index + 1]].find(segment => segment && isConjunction(segment));
+  return [...conditionWords.filter(word => !listWords(keptNegators).includes(word)), ...(conjunction?.words ?? [])];
+}
+
+/** Returns the text of a query without the words of one of its conditions, in the user's spelling. */
+export function removeWords(writtenWords: WrittenWord[], conditionWords: Word[], query: QueryAnalysis): string {
+  const removedWords = listRemovedWords(conditionWords, query);
   const isRemoved = ({ words }: WrittenWord): boolean => words.some(word => removedWords.includes(word));
   const isFeminine = (written: WrittenWord): boolean =>
     isRemoved(written) && written.words.some(word => findPlainForm(word.token));
-  const textLists = writtenWords.map((written, index) => {
+
+  function rewriteWord(written: WrittenWord, index: number): string {
     if (isRemoved(written)) {
-      return removeFromWord(written, removedWords, query);
+      return removeFromWord(written, removedWords, query).join(' ');
     }
     const isAgreeing =
       written.words.some(word => AGREEING_ADJECTIVES.has(word.text)) && writtenWords.slice(0, index).some(isFeminine);
-    return [isAgreeing ? written.text.replace(/[ةه]$/, '') : written.text];
-  });
+    return isAgreeing ? written.text.replace(/[ةه]$/, '') : written.text;
+  }
 
+  const rewrittenWords = writtenWords.map((written, index) => ({ ...written, text: rewriteWord(written, index) }));
+  const keptWords = rewrittenWords.filter(written => written.text !== '');
   // Filler at the end led to the removed words: "Restaurant mit".
-  const lastIndex = writtenWords.findLastIndex(
-    (written, index) => textLists[index]?.length && !isFiller(written, query),
-  );
-  const endsInRemovedWords = textLists.at(-1)?.length === 0;
-  return (endsInRemovedWords ? textLists.slice(0, lastIndex + 1) : textLists).flat().join(' ');
+  const endIndex =
+    rewrittenWords.at(-1)?.text === ''
+      ? keptWords.findLastIndex(written => !isFiller(written, query)) + 1
+      : keptWords.length;
+  const texts = keptWords.slice(0, endIndex).map(({ text, separator }) => text + separator);
+  return texts.join('').replace(/[-.,، ]+$/, '');
 }

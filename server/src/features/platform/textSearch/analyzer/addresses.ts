@@ -39,6 +39,10 @@ export function isStreetWord(segment: Segment): boolean {
   return isWordIn(segment, LEADING_STREET_WORDS) || isWordIn(segment, TRAILING_STREET_WORDS);
 }
 
+function isAddressContent(segment: Segment): boolean {
+  return isContent(segment) && !isStreetWord(segment);
+}
+
 function removeStreetSuffix(token: string): string {
   return token.replace(STREET_SUFFIX_PATTERN, '');
 }
@@ -70,7 +74,7 @@ function listStreetKindTerms({ token }: Word): string[] {
 
 export function listAddressTerms(address: string): string[] {
   const allSegments = segmentClauses(address).flat();
-  const segments = allSegments.filter(segment => isContent(segment) && !isStreetWord(segment));
+  const segments = allSegments.filter(isAddressContent);
   const tokens = segments.flatMap(segment => segment.words.map(word => word.token));
   const streetNames = tokens.filter(token => STREET_SUFFIX_PATTERN.test(token)).map(removeStreetSuffix);
   return [
@@ -145,8 +149,11 @@ function introducesPlace(segment: Segment): boolean {
 
 /** Lists the segments of a query that say where: places, streets and their kind, postcodes, and the numbers beside them. */
 export function listAddressSegments(segments: Segment[]): Segment[] {
-  const contentSegments = segments.filter(segment => isContent(segment) && !isStreetWord(segment));
-  const locations = segments.filter(namesLocation).filter(segment => contentSegments.includes(segment));
+  const locations = segments.filter(namesLocation).filter(isAddressContent);
+  if (locations.length === 0) {
+    return [];
+  }
+  const contentSegments = segments.filter(isAddressContent);
   const numbers = contentSegments.filter(
     (segment, index) =>
       isShortNumber(segment) &&

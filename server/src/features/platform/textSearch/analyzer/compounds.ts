@@ -5,21 +5,24 @@ const MIN_SOLE_KNOWN_PART_LENGTH = 6;
 const NUMBERED_WORD_PATTERN = /^([a-z]+)(\d{2,})$/;
 /** The German last parts that are shorter than MIN_PART_LENGTH: Walnussöl, Ingwertee, Vanilleeis. */
 const SHORT_LAST_PART_PATTERN = /^(.{4,})(oe?l|tee|eis)$/;
+/** A tower's name is seldom a known word: Eiffelturm. */
+const TOWER_PATTERN = /^([a-z]{4,})(turm)$/;
+/** Brandenburger and Regensburger name no burger. */
+const DEMONYM_PATTERN = /ens?burger$/;
 
 /**
  * Splits a German, Dutch or Swedish compound in two: Handyreparatur, Hochzeitstorte. A split into two known words is
  * preferred to a split with one. A final number is split off too: iphone15. Any other word is returned whole.
  */
 export function splitCompound(word: string, isKnownWord: (part: string) => boolean): string[] {
-  const numberedParts = NUMBERED_WORD_PATTERN.exec(word);
-  if (numberedParts) {
-    return numberedParts.slice(1);
+  const fixedSplit = NUMBERED_WORD_PATTERN.exec(word) ?? TOWER_PATTERN.exec(word);
+  if (fixedSplit) {
+    return fixedSplit.slice(1);
   }
-  if (!/^[a-z]{8,}$/.test(word) || isKnownWord(word)) {
+  const shortSplit = SHORT_LAST_PART_PATTERN.exec(word)?.slice(1);
+  if (!(shortSplit || /^[a-z]{8,}$/.test(word)) || isKnownWord(word)) {
     return [word];
   }
-
-  const shortSplit = SHORT_LAST_PART_PATTERN.exec(word)?.slice(1);
   if (shortSplit?.every(isKnownWord)) {
     return shortSplit;
   }
@@ -35,5 +38,5 @@ export function splitCompound(word: string, isKnownWord: (part: string) => boole
       partlyKnownSplit ??= parts;
     }
   }
-  return partlyKnownSplit ?? [word];
+  return partlyKnownSplit && !DEMONYM_PATTERN.test(word) ? partlyKnownSplit : [word];
 }

@@ -26,8 +26,9 @@ const UNGUESSED_SECTIONS: SectionSet = new Set([
   'filters',
   'places',
 ] as const);
+const ROSE_CONCEPT = '+roses';
 /** Beside a product of SCENTED_SECTIONS, these name its scent, flavour or pattern. */
-const SCENT_CONCEPTS = ['+roses', '+flower'];
+const SCENT_CONCEPTS = [ROSE_CONCEPT, '+flower'];
 const SCENTED_SECTIONS: Section[] = ['beauty', 'grocery', 'clothing', 'bakery_sweets', 'cafe'];
 
 function isShared({ group }: Sense): boolean {
@@ -104,7 +105,7 @@ function listInheritedGroups(group: Group, category: StoreCategory | null): Grou
 /** Finds the vocabulary groups that a segment of a store's text stands for, with their broader groups. */
 export function findGroups(segment: Segment, clause: Segment[], context: TextContext): Group[] {
   const senses = isScent(segment, clause)
-    ? segment.senses.filter(sense => !sense.isCategoryBound)
+    ? segment.senses.filter(({ group }) => group.conceptTerm === ROSE_CONCEPT)
     : listSenses(segment);
   return selectGroups(senses, context).flatMap(group => [group, ...listInheritedGroups(group, context.category)]);
 }

@@ -62,9 +62,13 @@ function hasAttachedConjunction({ words: [word] }: Segment): boolean {
   );
 }
 
+export function isConjunction(segment: Segment): boolean {
+  return isWordIn(segment, CONJUNCTIONS) || isWordIn(segment, DISJUNCTIONS);
+}
+
 /** Whether `segment` is "and" or "or", or starts with the Arabic "and". */
 function startsListEntry(segment: Segment): boolean {
-  return isWordIn(segment, CONJUNCTIONS) || isWordIn(segment, DISJUNCTIONS) || hasAttachedConjunction(segment);
+  return isConjunction(segment) || hasAttachedConjunction(segment);
 }
 
 /** Divides a clause at its conjunctions. */

@@ -52,6 +52,9 @@ export function findPhraseEntry(words: string[], startIndex: number): Entry | un
     .filter(entry =>
       entry.words.every((phraseWord, index) => index === 0 || matchesPhraseWord(phraseWord, words[startIndex + index])),
     );
+  if (entries.length < 2) {
+    return entries[0];
+  }
   // An ending can tell two phrases apart: دكتور ولاد is a pediatrician, and دكتور ولادة an obstetrician.
   const phraseLength = entries[0]?.words.length ?? 0;
   const lastWord = removeArticle(words[startIndex + phraseLength - 1] ?? '');

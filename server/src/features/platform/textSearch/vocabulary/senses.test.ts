@@ -8,6 +8,7 @@ describe('a medical specialty', () => {
     ['طبيبة أطفال', 'Kinderärztin', 'طبيبة أسنان للكبار والأطفال'],
     ['Arzt für Kinder', 'Kinder- und Jugendmedizin', 'Zahnarzt für Kinder'],
     ['طبيب نساء', 'Gynécologue', 'طبيب عيون للرجال والنساء'],
+    ['Arzt für Frauen', 'طبيب نسائية', 'Zahnarzt für Frauen'],
     ['دكتور ولادة', 'Frauenarzt', 'دكتور ولاد'],
     ['طبيبة عامة', 'Hausärztin', 'طبيبة عيون منذ عام 2010'],
     ['Hausarzt', 'طبيبة عامة', 'جراحة عامة'],
@@ -40,6 +41,12 @@ describe('a florist', () => {
     expect(await searchStoreNames('fleuriste')).toEqual([]);
   });
 
+  it('does not share "Blumen" with a floral perfume', async () => {
+    await insertStores([{ category: 'beauty', description: 'Parfum aux fleurs' }]);
+
+    expect(await searchStoreNames('Blumen')).toEqual([]);
+  });
+
   it('can sell perfume too', async () => {
     await insertStores([{ name: 'Amira', category: 'other', description: 'ورد وعطور' }]);
 
@@ -47,11 +54,12 @@ describe('a florist', () => {
   });
 });
 
-describe('a toiletry', () => {
+describe('a product name', () => {
   it.each([
     ['Rasiercreme', 'كريم حلاقة', 'Rasierer, Schoko Creme'],
     ['crème à raser', 'Rasiercreme', 'Rasage, crème fraîche'],
     ['Gesichtscreme', 'كريم وجه', 'Creme'],
+    ['Minztee', 'شاي بالنعناع', 'شاي أسود'],
     ['Alepposeife', 'صابون غار', 'صابون بلدي'],
   ])('%s finds %j, and not %j', async (q, description, otherDescription) => {
     await insertStores([

@@ -34,7 +34,7 @@ export const clothingGroups = `
   إحرام, ملابس إحرام | ihram
 أحذية, حذاء, جزمة, جزم, كندرة, قندرة, قنادر, كنادر, صباط, سباط, صبابط, جوتي, (بوط), شوز, كوتشي, سبرديلة, خفافة, مداس, صرماية, أحذيه رياضية, جزمات, بوات, أبواط, جواتي, سبابط | shoe, footwear, sneaker, schuh, chaussure, ayakkabı, schoenen, skor, boots, stiefel, baskets
   صندل, صنادل, شحاطة, شبشب, نعال, بلغة, شربيل | sandal, slipper, babouche
-حقائب, حقيبة, شنطة, شنط, شناتي, جنطة, (جنط), صاك, جزدان, شنطات, جزادين, جناطي, محفظة | bag, handbag, tasche, handtasche, sac, çanta, wallet, purse, maroquinerie
+حقائب, حقيبة, شنطة, شنط, شناتي, جنطة, (جنط), صاك, جزدان, شنطات, جزادين, جناطي, محفظة | bag, bags, handbag, tasche, handtasche, sac, çanta, wallet, purse, maroquinerie
 خياط, خياطة, ترزي, (تفصيل), مخيطة, يخيط, أخيط, تخيط, أفصل, خياطين, ترزية, مشغل خياطة, يفصل, نخيط | tailor, tailoring, seamstress, dressmaker, sewing, schneider, schneiderei, couturier, couturière, couture, tailleur, terzi, kleermaker, skräddare, maßschneider, sur mesure
   تعديل ملابس, تصليح ملابس, تقصير, تضييق, روتوش, (رفا), يقصر, أقصر, تقييف, تبديل سحاب, سحاب, سوستة | alteration, änderungsschneiderei, kürzen, retouche, ourlet, änderung, reißverschluss, zipper, retoucherie
 تطريز, مطرز, مطرزات | embroidery, stickerei, broderie, tatreez

@@ -10,7 +10,7 @@ export const groceryGroups = `
     بامية, باميا, قناوية | okra, gombo, bamya
     بصل | onion, zwiebel, oignon
     ثوم, (توم) | garlic, knoblauch
-    نعناع, نعنع | mint, minze, menthe
+    نعناع, نعنع | mint, minze, minz, menthe
     بقدونس, معدنوس | parsley, petersilie, persil
     كزبرة, قزبر | coriander, koriander, coriandre
     جرجير | arugula, rucola, roquette

@@ -36,7 +36,7 @@ export const nameNouns = `
 مذاق, طعم, نكهة | taste, flavour, flavor, geschmack, saveur, goût
 وادي | valley, tal, vallée
 نهر | river, fluss
-حديقة, حدائق, بستان, جنينة, جاردن, غاردن | garden, garten, jardin
+حديقة, حدائق, بستان, جنينة, جاردن, غاردن | garden, garten, jardin, park, parc
 برج, أبراج | tower, turm, tour
 متحف, متاحف | museum, musée
 كاتدرائية | cathedral, dom, kathedrale, cathédrale

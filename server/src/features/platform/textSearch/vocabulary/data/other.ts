@@ -26,7 +26,7 @@ export const otherGroups = `
   غرف نوم, غرفة نوم, سرير, (تخت), (مراتب), فرشات, دوشك | bedroom, bed, mattress, schlafzimmer, bett, matratze, matelas
   طاولات, ترابيزة, كراسي, كرسي | (table), chair, tisch, stühle, chaise
   خزانة, خزائن, كبت, كنتور, (دولاب) | wardrobe, schrank, armoire
-سجاد, سجادة, سجاجيد, زرابي, زربية, زولية, زوالي, موكيت, (بساط) | carpet, rug, teppich, tapis, halı, tapijt, mattor
+سجاد, سجادة, سجاجيد, زرابي, زربية, زولية, زوالي, موكيت, (بساط) | carpet, rug, rugs, teppich, tapis, halı, tapijt, mattor
 ستائر, ستارة, ستاير, برادي, بردات, خوامي | curtain, gardine, vorhang, vorhänge, rideau, rideaux, perde
 بطانية, بطانيات, حرامات, لحاف, شراشف, ملايات, مخدات, وسائد | bedding, blanket, pillow, bettwäsche, couverture
 سجادة صلاة, مصلية, صلاية | prayer mat, gebetsteppich, tapis de prière
@@ -38,7 +38,7 @@ export const otherGroups = `
 زهور, أزهار | flower, flowers, blume, blumen, fleur, fleurs, bloemen, blommor
 ورد, ورود | roses, rosen
 نباتات | plants, pflanzen, plantes
-ألعاب, (لعب), (لعبة), ألعاب أطفال, لعب أطفال | toy, spielzeug, spielwaren, jouet, oyuncak
+ألعاب, (لعب), (لعبة), ألعاب أطفال, لعب أطفال | toy, toys, spielzeug, spielwaren, jouet, oyuncak
 عقارات, عقار, عقاري, سمسار, سماسرة, مكتب عقاري, دلالية, مكتب عقارات, وسيط عقاري, (دلال), شقق للإيجار, شقة للإيجار | real estate, estate agent, realtor, (property), immobilien, makler, immobilier, emlak, makelaar, letting agent, immobilienmakler, agence immobilière
 صالة أفراح, قاعة أفراح, صالة أعراس, قاعة أعراس, قاعة حفلات, صالة حفلات, (قاعة), قاعات, (صالات), صالات أفراح, قاعات أفراح, قصر أفراح, صالة مناسبات, قاعة مناسبات | wedding hall, venue, banquet hall, hochzeitssaal, festsaal, eventhalle, salle des fêtes, düğün salonu, eventlocation, salle de mariage
 زفة, عراضة, دبكة, دي جي, (فرقة), مطرب, دقايقية | zaffa, zaffe, dabke, dj
@@ -63,7 +63,7 @@ export const otherGroups = `
 (دخان), سجائر, سجاير, تبغ, تتن, فيب | tobacco, cigarette, vape, tabak, tabac
 (تصميم), مصمم, جرافيك, تصميم مواقع, تسويق | graphic design, web design, marketing, webdesign, werbeagentur
 بيطري, طبيب بيطري, دكتور بيطري | vet, veterinarian, tierarzt, vétérinaire
-حيوانات, حيوانات أليفة | pet, haustier, animalerie
+حيوانات, حيوانات أليفة | pet, pets, haustier, animalerie
   قطط, قطة, بسس | cat, katze
   كلاب, كلب | dog, hund, chien
   طيور, عصافير, ببغاء | birds, parrot, vögel, oiseaux

@@ -108,7 +108,7 @@ export const leadingStreetWords = `
   شارع, بشارع, جادة, ساحة, بساحة, بحي, منطقة, بمنطقة, بولفار, rue, boulevard, bd, blvd, avenue, av, quai, bezirk, stadtteil, plz`;
 
 /** The kinds that tell apart German streets of one name: Karl-Marx-Straße and Karl-Marx-Allee. */
-export const streetKinds = 'straße, str, platz, allee, damm, weg';
+export const streetKinds = 'straße, str, platz, allee, damm, weg, chaussee, gasse, promenade';
 
 /** Kinds of street and area that follow a name. */
 export const trailingStreetWords = `

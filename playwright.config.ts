@@ -14,6 +14,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   use: {

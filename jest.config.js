@@ -18,6 +18,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
+  maxWorkers: '100%',
   // The first render in a file transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

@@ -14,7 +14,7 @@ describe('the HTTP server', () => {
     const onRequest = vi.fn();
     const { url, stopServer } = await startHttpServer(onRequest, { host: '127.0.0.1', port: 0 });
     await sendRawRequest(url, INCOMPLETE_REQUEST);
-    await vi.waitUntil(() => onRequest.mock.calls.length > 0);
+    await expect.poll(() => onRequest).toHaveBeenCalled();
     vi.useFakeTimers();
     onTestFinished(() => void vi.useRealTimers());
 

@@ -50,7 +50,7 @@ describe('a slow query', () => {
 
     await expect(selectValue(limitedDatabase, 'pg_sleep(1.5)')).rejects.toThrow();
 
-    await expect.poll(() => selectValue(limitedDatabase, 'pg_backend_pid()'), { timeout: 10_000 }).not.toBe(backendPid);
+    await expect.poll(() => selectValue(limitedDatabase, 'pg_backend_pid()')).not.toBe(backendPid);
   });
 });
 

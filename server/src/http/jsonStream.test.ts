@@ -54,6 +54,6 @@ describe('sendJsonStream', () => {
 
     await response.body.cancel();
 
-    await expect.poll(() => onClose.mock.calls, { timeout: 10_000 }).toHaveLength(1);
+    await expect.poll(() => onClose.mock.calls).toHaveLength(1);
   });
 });

@@ -4,15 +4,13 @@ import { describe, expect, it, vi } from 'vitest';
 import { INCOMPLETE_REQUEST, sendRawRequest, startMiddlewareServer } from '../../test/middlewareServer.ts';
 import { createStallTimeout } from './stallTimeout.ts';
 
-const WAIT_OPTIONS = { timeout: 10_000 };
-
 describe('the stall timeout', () => {
   it('disconnects a client that stops sending its body', async () => {
     const url = await startMiddlewareServer(createStallTimeout(50), express.json());
 
     const socket = (await sendRawRequest(url, INCOMPLETE_REQUEST)).resume();
 
-    await expect.poll(() => socket.closed, WAIT_OPTIONS).toBe(true);
+    await expect.poll(() => socket.closed).toBe(true);
   });
 
   it('disconnects a client that stops reading the response', async () => {
@@ -23,7 +21,7 @@ describe('the stall timeout', () => {
 
     await sendRawRequest(url, 'GET / HTTP/1.1\r\nHost: localhost\r\n\r\n');
 
-    await expect.poll(() => onClose, WAIT_OPTIONS).toHaveBeenCalled();
+    await expect.poll(() => onClose).toHaveBeenCalled();
   });
 
   it('waits for a slow handler', async () => {

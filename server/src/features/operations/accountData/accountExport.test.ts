@@ -48,7 +48,7 @@ describe('GET /me/export', () => {
       headers: { authorization: `Bearer ${owner.token}`, 'accept-encoding': 'identity' },
     });
 
-    await expect.poll(() => dependencies.pool.totalCount - dependencies.pool.idleCount, { timeout: 10_000 }).toBe(0);
+    await expect.poll(() => dependencies.pool.totalCount - dependencies.pool.idleCount).toBe(0);
     expect((await response.json()).records.items).toHaveLength(3000);
   });
 

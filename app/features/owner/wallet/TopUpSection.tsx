@@ -58,7 +58,7 @@ function CoinsNotSold(): ReactElement {
   const navigation = useNavigation();
 
   return (
-    <MessageCard illustration="purse" title={t('wallet.notSoldTitle')} message={t('wallet.notSoldMessage')}>
+    <MessageCard illustration="megaphone" title={t('wallet.notSoldTitle')} message={t('wallet.notSoldMessage')}>
       <Button
         label={t('wallet.openMyStores')}
         variant="tonal"

@@ -39,6 +39,21 @@ describe('ClaimScreen', () => {
     expect(screen.getByLabelText('Voucher code: 4 8 2 9 1 3')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['shows a', 'active', 1],
+    ['shows no', 'expired', 0],
+  ])('%s QR code for a claim that is %s', async (_verb, status, expectedCount) => {
+    await renderClaim(buildClaim({ status }));
+
+    expect(screen.queryAllByLabelText('QR code for the cashier to scan')).toHaveLength(expectedCount);
+  });
+
+  it('shows the conditions', async () => {
+    await renderClaim(buildClaim({ offer: buildOffer({ conditions: 'Dine-in only' }) }));
+
+    expect(screen.getByText('Dine-in only')).toBeOnTheScreen();
+  });
+
   it('copies the code', async () => {
     const { services } = await renderClaim(buildClaim());
 

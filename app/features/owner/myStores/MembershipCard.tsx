@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
+import { useApiQuery } from '../../../services/api/queries';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useIsTextLarge } from '../../../ui/fontScale';
@@ -15,8 +16,15 @@ import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { MembershipMenu } from '../staff/MembershipMenu';
 import { RoleBadge } from '../staff/RoleBadge';
 import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
+import { NextStepPanel } from './NextStepPanel';
 import { StoreShortcutTiles } from './StoreShortcutTiles';
 import { TodayCounts } from './TodayCounts';
+
+function ManagedStoreNextStep({ storeId }: { storeId: string }): ReactElement | null {
+  const { data: store } = useApiQuery('/stores/{id}', { path: { id: storeId } });
+
+  return store?.status === 'published' ? <NextStepPanel store={store} /> : null;
+}
 
 function MembershipActions({ store }: Pick<Schemas['StaffMembership'], 'store'>): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +33,7 @@ function MembershipActions({ store }: Pick<Schemas['StaffMembership'], 'store'>)
   if (store.allowedActions.includes('edit')) {
     return (
       <>
+        <ManagedStoreNextStep storeId={store.id} />
         <TodayCounts storeId={store.id} />
         <StoreShortcutTiles storeId={store.id} />
       </>

@@ -3,7 +3,7 @@ import { Linking, RefreshControl } from 'react-native';
 
 import { buildCounts } from '../../../../test/fixtures/analytics';
 import { buildItem } from '../../../../test/fixtures/items';
-import { buildStore } from '../../../../test/fixtures/stores';
+import { buildStore, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -29,6 +29,13 @@ describe('MyStoresScreen', () => {
     await renderScreen(MyStoresScreen, { user: buildUser() });
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('suggests the next step of a published store, not another store', async () => {
+    await renderMyStores([buildStore({ hours: {}, allowedActions: OWNER_ACTIONS })]);
+
+    expect(await screen.findByText('Say when you are open')).toBeOnTheScreen();
+    expect(screen.queryByText('Add a store for free')).toBeNull();
   });
 
   it('loads on a retry after an error', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCancelledClaim, buildClaim, buildOffer, buildRedeemedClaim } from '../../../../test/fixtures/offers';
 import { buildUser } from '../../../../test/fixtures/users';
@@ -125,6 +125,16 @@ describe('the confirmation', () => {
 
     const [firstKey] = listRedemptionKeys();
     expect(listRedemptionKeys()).toEqual([expect.any(String), firstKey]);
+  });
+
+  it('uses one idempotency key for a double tap', async () => {
+    mockApi.onPost(REDEMPTIONS_URL).reply(201, buildRedeemedClaim());
+    await typeCodeOf(buildClaim());
+
+    fireEvent.press(screen.getByRole('button', { name: 'Redeem voucher' }));
+    await pressControl('Redeem voucher');
+
+    expect(new Set(listRedemptionKeys()).size).toBe(1);
   });
 
   it('is not repeated for a code that is entered a second time', async () => {

@@ -7,10 +7,12 @@ import { useApi } from '../../../services/api/apiClient';
 import { isOutcomeUnknown } from '../../../services/api/apiError';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useInvalidateQueries } from '../../../services/api/invalidation';
+import { useIdempotencyHeader } from '../../../services/api/useIdempotencyHeader';
 import { Button } from '../../../ui/Button';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { Notice } from '../../../ui/Notice';
 import { isAccessDenied, redeemClaim, type Redemption } from './redemption';
+import { openAttempt } from './redemptionAttempt';
 import { RedemptionCard } from './RedemptionCard';
 
 interface RedemptionPreviewProps {
@@ -30,9 +32,10 @@ export function RedemptionPreview({
 }: RedemptionPreviewProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
+  const newKey = useIdempotencyHeader()['idempotency-key'];
   const invalidateQueries = useInvalidateQueries('claim');
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => redeemClaim(api, userId, claim),
+    mutationFn: async () => redeemClaim(api, claim, await openAttempt(userId, claim.id, newKey)),
     onSuccess: onResult,
     onError(failure) {
       if (isAccessDenied(failure)) {

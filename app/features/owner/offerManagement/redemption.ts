@@ -1,7 +1,7 @@
 import type { ApiClient } from '../../../services/api/apiClient';
 import { type ApiErrorCode, hasErrorCode } from '../../../services/api/apiError';
 import type { Schemas } from '../../../services/api/apiTypes';
-import { hasRecentAttempt, openAttempt } from './redemptionAttempt';
+import { findRecentAttemptKey } from './redemptionAttempt';
 
 export interface Redemption {
   /** 'valid' awaits the confirmation, 'accepted' follows it, and 'redeemed' means that another request came first. */
@@ -24,9 +24,13 @@ async function lookUpClaim(api: ApiClient, storeId: string, code: string): Promi
 }
 
 /** Also resolves for a claim that was used, has expired or was cancelled since it was checked. */
-export async function redeemClaim(api: ApiClient, userId: string, claim: Schemas['Claim']): Promise<Redemption> {
+export async function redeemClaim(
+  api: ApiClient,
+  claim: Schemas['Claim'],
+  idempotencyKey: string,
+): Promise<Redemption> {
   const { code, offer } = claim;
-  const header = { 'idempotency-key': await openAttempt(userId, claim.id) };
+  const header = { 'idempotency-key': idempotencyKey };
   try {
     const path = { id: offer.storeId };
     return { state: 'accepted', claim: await api.post('/stores/{id}/redemptions', { path, header, body: { code } }) };
@@ -41,10 +45,8 @@ export async function redeemClaim(api: ApiClient, userId: string, claim: Schemas
 /** Redeems nothing: it repeats a confirmation only for a claim that is already redeemed, to learn by whom. */
 export async function checkCode(api: ApiClient, userId: string, storeId: string, code: string): Promise<Redemption> {
   const redemption = await lookUpClaim(api, storeId, code);
-  if (redemption.state === 'redeemed' && (await hasRecentAttempt(userId, redemption.claim.id))) {
-    return redeemClaim(api, userId, redemption.claim);
-  }
-  return redemption;
+  const attemptKey = redemption.state === 'redeemed' && (await findRecentAttemptKey(userId, redemption.claim.id));
+  return attemptKey ? redeemClaim(api, redemption.claim, attemptKey) : redemption;
 }
 
 /** An unpublished store does not exist for a member who has no role in it. */

@@ -1,6 +1,5 @@
 // A confirmation is stored until its outcome has been shown, so that a retry, also from a new scan or launch, can tell
 // this cashier's redemption from someone else's.
-import { nanoid } from '@reduxjs/toolkit';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { readMemberValue, removeMemberValue, writeMemberValue } from '../../common/session/memberStorage';
@@ -17,20 +16,17 @@ function getStorageName(claimId: string): string {
   return `redemption.${claimId}`;
 }
 
-/** Returns the idempotency key for redeeming the claim, which is that of an open attempt if there is one. */
-export async function openAttempt(userId: string, claimId: string): Promise<string> {
+/** Returns the idempotency key for redeeming the claim: that of an open attempt, or else `newKey`. */
+export async function openAttempt(userId: string, claimId: string, newKey: string): Promise<string> {
   const earlierAttempt = await readMemberValue<RedemptionAttempt>(userId, getStorageName(claimId));
-  const attempt: RedemptionAttempt = {
-    idempotencyKey: earlierAttempt?.idempotencyKey ?? nanoid(),
-    sentAtMs: Date.now(),
-  };
-  await writeMemberValue(userId, getStorageName(claimId), attempt);
-  return attempt.idempotencyKey;
+  const idempotencyKey = earlierAttempt?.idempotencyKey ?? newKey;
+  await writeMemberValue(userId, getStorageName(claimId), { idempotencyKey, sentAtMs: Date.now() });
+  return idempotencyKey;
 }
 
-export async function hasRecentAttempt(userId: string, claimId: string): Promise<boolean> {
+export async function findRecentAttemptKey(userId: string, claimId: string): Promise<string | null> {
   const attempt = await readMemberValue<RedemptionAttempt>(userId, getStorageName(claimId));
-  return attempt !== null && Date.now() - attempt.sentAtMs < RECOVERY_PERIOD_MS;
+  return attempt && Date.now() - attempt.sentAtMs < RECOVERY_PERIOD_MS ? attempt.idempotencyKey : null;
 }
 
 export function closeAttempt(userId: string, claimId: string): Promise<void> {

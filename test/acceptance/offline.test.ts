@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { DEVICE_POSITION } from '../fakes/fakeServices';
+import { buildHomePage } from '../fixtures/home';
 import { buildClaim } from '../fixtures/offers';
 import { mockRatings } from '../fixtures/ratings';
 import { buildNearbyStore, buildStore } from '../fixtures/stores';
@@ -15,7 +16,7 @@ import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 const RETRY_MESSAGE = 'Qareeb cannot be reached. Check your connection and try again.';
 
 async function viewHomeOnline(stores = [buildNearbyStore()]) {
-  mockApi.onGet('/stores').reply(({ params }) => [200, createPage(params.promoted ? [] : stores)]);
+  mockApi.onGet('/home').reply(200, buildHomePage(stores));
   const { services } = await renderApp();
   await screen.findByText('Jasmine House');
   return services;
@@ -86,12 +87,12 @@ describe('cached Home', () => {
   it('stays on screen while the stores of a new position load', async () => {
     const services = await viewHomeOnline();
     services.geolocation.getCurrentPosition.mockResolvedValue({ lat: 52.49, lng: 13.44 });
-    mockApi.onGet('/stores').reply(createPendingReply);
+    mockApi.onGet('/home').reply(createPendingReply);
 
     await relaunchApp(services);
     await advanceTime();
 
-    expect(getLastQueryParams('/stores')).toMatchObject({ lat: 52.49, lng: 13.44 });
+    expect(getLastQueryParams('/home')).toMatchObject({ lat: 52.49, lng: 13.44 });
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
   });
 
@@ -105,7 +106,7 @@ describe('cached Home', () => {
     await relaunchApp(services);
     await advanceTime();
 
-    expect(getLastQueryParams('/stores')).toMatchObject(DEVICE_POSITION);
+    expect(getLastQueryParams('/home')).toMatchObject(DEVICE_POSITION);
   });
 
   it('is shown offline after the device has moved', async () => {
@@ -125,7 +126,7 @@ describe('cached Home', () => {
     await relaunchApp(services);
 
     mockApi.reset();
-    mockApi.onGet('/stores').reply(200, createPage([buildNearbyStore({ name: 'Qamar Sweets' })]));
+    mockApi.onGet('/home').reply(200, buildHomePage([buildNearbyStore({ name: 'Qamar Sweets' })]));
     await advanceTime(10_000);
 
     expect(screen.getAllByText('Qamar Sweets')).not.toHaveLength(0);

@@ -81,15 +81,13 @@ describe('the city', () => {
 
     await relaunchApp(services);
 
-    expect(getLastQueryParams('/stores')).toMatchObject(DEVICE_POSITION);
+    expect(getLastQueryParams('/home')).toMatchObject(DEVICE_POSITION);
   });
 });
 
 describe('an offline launch', () => {
   function mockStoresWhere(isMatch) {
-    mockApi
-      .onGet('/stores')
-      .reply(({ params }) => [200, createPage(isMatch(params) && !params.promoted ? [buildNearbyStore()] : [])]);
+    mockApi.onGet('/home').reply(({ params }) => [200, createPage(isMatch(params) ? [buildNearbyStore()] : [])]);
   }
 
   async function relaunchWithUnopenedFavorite() {

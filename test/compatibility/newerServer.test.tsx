@@ -15,10 +15,10 @@ import { renderScreen } from '../renderScreen';
 
 describe('a store with an unknown category', () => {
   it.each([
-    ['Home', HomeScreen],
-    ['the Radar', () => <Radar searchQuery={{ ...DEVICE_POSITION, radius: 5 }} />],
-  ])('is listed as Other on %s', async (_screenName, component) => {
-    mockApi.onGet('/stores').reply(200, createPage([buildNearbyStore({ category: 'florist' })]));
+    ['Home', '/home', HomeScreen],
+    ['the Radar', '/stores', () => <Radar searchQuery={{ ...DEVICE_POSITION, radius: 5 }} />],
+  ])('is listed as Other on %s', async (_screenName, path, component) => {
+    mockApi.onGet(path).reply(200, createPage([buildNearbyStore({ category: 'florist' })]));
 
     await renderScreen(component);
     await advanceTime();

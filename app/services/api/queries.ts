@@ -32,7 +32,18 @@ export type PagedQuery<Entry> = UseInfiniteQueryResult<Entry[]>;
 interface QueryOptions {
   /** Shows the result of the previous input until that of the new one arrives. */
   keepsPreviousData?: boolean;
+  /** Shows the cached result, and sends no request. */
+  isPaused?: boolean;
 }
+
+interface PagingOptions<Path extends QueryPath> extends QueryOptions {
+  /** Called with each page from the server, and not with a cached one. */
+  onPageLoad?: (page: ApiResult<'get', Path>) => void;
+}
+
+type PagedInput<Path extends QueryPath> = (ApiInput<'get', Path> & { query?: object }) | null;
+
+type PageResult<Path extends QueryPath> = ApiResult<'get', Path> & Page<PageEntry<Path>>;
 
 interface PollOptions<Path extends QueryPath> {
   shouldPoll?: (result: ApiResult<'get', Path>) => boolean;
@@ -47,13 +58,14 @@ function flattenPages<Entry>({ pages }: InfiniteData<Page<Entry>>): Entry[] {
 export function useApiQuery<Path extends QueryPath>(
   pathTemplate: Path,
   input: ApiInput<'get', Path> | null,
-  { keepsPreviousData, shouldPoll, pollIntervalMs = POLL_INTERVAL_MS }: QueryOptions & PollOptions<Path> = {},
+  { keepsPreviousData, isPaused, shouldPoll, pollIntervalMs = POLL_INTERVAL_MS }: QueryOptions & PollOptions<Path> = {},
 ): UseQueryResult<ApiResult<'get', Path>> {
   const api = useApi();
 
   return useQuery({
     queryKey: [pathTemplate, input],
     queryFn: input ? ({ signal }) => api.get(pathTemplate, input, signal) : skipToken,
+    enabled: !isPaused,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     refetchInterval: ({ state }) =>
       state.data !== undefined && shouldPoll?.(state.data)
@@ -63,29 +75,49 @@ export function useApiQuery<Path extends QueryPath>(
   });
 }
 
-/** Like useApiQuery, for a list that pages by cursor. `data` holds the entries of every loaded page. */
-export function usePagedApiQuery<Path extends QueryPath>(
+function usePages<Path extends QueryPath, Data>(
   pathTemplate: Path,
-  input: (ApiInput<'get', Path> & { query?: object }) | null,
-  { keepsPreviousData }: QueryOptions = {},
-): PagedQuery<PageEntry<Path>> {
+  input: PagedInput<Path>,
+  { keepsPreviousData, isPaused, onPageLoad }: PagingOptions<Path>,
+  selectData: (pages: InfiniteData<PageResult<Path>>) => Data,
+): UseInfiniteQueryResult<Data> {
   const api = useApi();
 
   return useInfiniteQuery({
     queryKey: [pathTemplate, input, 'pages'],
     queryFn: input
-      ? ({ pageParam: cursor, signal }) =>
-          api.get(pathTemplate, { ...input, query: { ...input.query, cursor } }, signal) as Promise<
-            Page<PageEntry<Path>>
-          >
+      ? async ({ pageParam: cursor, signal }) => {
+          const page = await api.get(pathTemplate, { ...input, query: { ...input.query, cursor } }, signal);
+          onPageLoad?.(page);
+          return page as PageResult<Path>;
+        }
       : skipToken,
+    enabled: !isPaused,
     initialPageParam: null as string | null,
     getNextPageParam: lastPage => lastPage.nextCursor,
-    select: flattenPages,
+    select: selectData,
     refetchInterval: ({ state }) => computeStatusRefetchInterval(input, state),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
   });
+}
+
+/** Like useApiQuery, for a list that pages by cursor. `data` holds the entries of every loaded page. */
+export function usePagedApiQuery<Path extends QueryPath>(
+  pathTemplate: Path,
+  input: PagedInput<Path>,
+  options: PagingOptions<Path> = {},
+): PagedQuery<PageEntry<Path>> {
+  return usePages(pathTemplate, input, options, flattenPages<PageEntry<Path>>);
+}
+
+/** The whole first response of usePagedApiQuery with the same arguments, whose request it shares. */
+export function useFirstApiPage<Path extends QueryPath>(
+  pathTemplate: Path,
+  input: PagedInput<Path>,
+  options: PagingOptions<Path>,
+): ApiResult<'get', Path> | undefined {
+  return usePages(pathTemplate, input, options, ({ pages }) => pages[0]).data;
 }
 
 type PrimeQuery = <Path extends QueryPath>(

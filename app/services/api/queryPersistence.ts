@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { hashKey, type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -23,13 +23,13 @@ const ESSENTIAL_PATHS: unknown[] = [
   '/me/claims',
   '/me/claims/{id}',
   '/me/favorites',
-  '/me/favorite-ids',
   '/me/notifications',
   '/me/notifications/unread-count',
   '/me/notification-settings',
 ] satisfies ApiPath<'get'>[];
 
 const BROWSING_PATHS: ApiPath<'get'>[] = [
+  '/home',
   '/stores',
   '/stores/{id}',
   '/stores/{id}/items',
@@ -79,19 +79,16 @@ function toRestorableQuery(query: StoredQuery): StoredQuery {
   };
 }
 
-/** Essential queries come first, then the pages of favourite stores, then the rest. Each group is newest first. */
-function sortByPriority(queries: StoredQuery[]): StoredQuery[] {
-  const favoriteIdsQuery = queries.find(({ queryKey }) => queryKey[0] === '/me/favorite-ids');
-  const favoriteIds = favoriteIdsQuery?.state.data as Schemas['FavoriteIds'] | undefined;
-  const favoriteHashes = new Set(favoriteIds?.storeIds.map(id => hashKey(['/stores/{id}', { path: { id } }])));
-
-  function getRank({ queryKey, queryHash }: StoredQuery): number {
-    if (ESSENTIAL_PATHS.includes(queryKey[0])) {
-      return 0;
-    }
-    return favoriteHashes.has(queryHash) ? 1 : 2;
+/** Essential queries come first, then the pages of favourite stores, then the rest. */
+function getRank({ queryKey, state }: StoredQuery): number {
+  if (ESSENTIAL_PATHS.includes(queryKey[0])) {
+    return 0;
   }
+  return queryKey[0] === '/stores/{id}' && (state.data as Schemas['StoreDetail']).isFavorite ? 1 : 2;
+}
 
+/** Queries of one rank are newest first. */
+function sortByPriority(queries: StoredQuery[]): StoredQuery[] {
   return [...queries].sort(
     (first, second) => getRank(first) - getRank(second) || second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );

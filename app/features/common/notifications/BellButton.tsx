@@ -4,22 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateLtr } from '../../../i18n/bidi';
-import { useApiQuery } from '../../../services/api/queries';
 import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
-import { useCurrentUser } from '../session/useCurrentUser';
 import { useRequireMember } from '../session/useRequireMember';
+import { useUnreadCount } from './unreadCount';
 
 const MAX_BADGE_COUNT = 99;
 
-export function BellButton(): ReactElement {
+/** With `isAwaitingCount`, another response is about to supply the unread count, so it is not requested. */
+export function BellButton({ isAwaitingCount = false }: { isAwaitingCount?: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const requireMember = useRequireMember();
-  const user = useCurrentUser();
-  const unreadCount = useApiQuery('/me/notifications/unread-count', user && {}).data?.unreadCount ?? 0;
+  const unreadCount = useUnreadCount(isAwaitingCount);
 
   return (
     <View>

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { Schemas } from '../../../services/api/apiTypes';
 import { PageDots } from '../../../ui/PageDots';
 import { Pager } from '../../../ui/Pager';
 import { SkeletonBlock } from '../../../ui/states/Skeleton';
@@ -15,9 +16,15 @@ const ADVANCE_INTERVAL_MS = 5000;
 /** Few users wait for more banners than this, so a longer carousel starts at a random one. Its dots repeat. */
 const MAX_DOT_COUNT = 5;
 
+interface BannerCarouselProps {
+  /** Absent while they load. */
+  banners: Schemas['Banner'][] | undefined;
+  isInViewport: boolean;
+}
+
 /** Home's banners. Renders nothing unless one is active. */
-export function BannerCarousel({ isInViewport }: { isInViewport: boolean }): ReactElement | null {
-  const loadedBanners = useActiveBanners('home');
+export function BannerCarousel({ banners: listedBanners, isInViewport }: BannerCarouselProps): ReactElement | null {
+  const loadedBanners = useActiveBanners(listedBanners);
   const banners = loadedBanners ?? [];
   const size = { width: useWindowDimensions().width, height: useBannerHeight() };
   const isFocused = useIsFocused();

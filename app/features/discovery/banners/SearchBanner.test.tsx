@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBanner } from '../../../../test/fixtures/content';
+import { advanceTime } from '../../../../test/launch';
 import { createPage, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchBanner } from './SearchBanner';
@@ -13,6 +14,16 @@ describe('SearchBanner', () => {
     await renderScreen(SearchBanner);
 
     expect(screen.getAllByRole('link')).toHaveLength(1);
+  });
+
+  it('selects among the banners past the first page', async () => {
+    mockApi.onGet('/banners').replyOnce(200, createPage([], 'cursor-2'));
+    mockApi.onGet('/banners').replyOnce(200, createPage([buildBanner()]));
+
+    await renderScreen(SearchBanner);
+    await advanceTime();
+
+    expect(screen.getByText('Send parcels')).toBeOnTheScreen();
   });
 
   it('shows nothing when the request fails', async () => {

@@ -9,20 +9,12 @@ import { useApproximateOrigin } from '../../common/location/useApproximateOrigin
 
 const PAGE_SIZE = 50;
 
-/** Absent while they load. A cached response can outlive a banner, so its period is checked on the device too. */
-export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas['Banner'][] | undefined {
+/** A cached response can outlive a banner, so its period is checked on the device too. `banners` is absent while loading. */
+export function useActiveBanners(banners: Schemas['Banner'][] | undefined): Schemas['Banner'][] | undefined {
   const isOnline = useIsOnline();
-  const origin = useApproximateOrigin();
-  const bannersQuery = usePagedApiQuery(
-    '/banners',
-    { query: { placement, limit: PAGE_SIZE, ...origin } },
-    { keepsPreviousData: true },
-  );
-  const { data: banners = [], isPending } = bannersQuery;
-  useRemainingPages(bannersQuery);
   // ISO 8601 timestamps in UTC sort as text.
   const now = new Date().toISOString();
-  const [nextChangeTime] = banners
+  const [nextChangeTime] = (banners ?? [])
     .flatMap(banner => [banner.startsAt, banner.endsAt])
     .filter(timestamp => timestamp > now)
     .sort();
@@ -32,12 +24,19 @@ export function useActiveBanners(placement: Schemas['BannerPlacement']): Schemas
   if (!isOnline) {
     return [];
   }
-  return isPending ? undefined : banners.filter(banner => banner.startsAt <= now && now < banner.endsAt);
+  return banners?.filter(banner => banner.startsAt <= now && now < banner.endsAt);
 }
 
 /** For a placement that shows one banner: each mount selects one at random, so that all of them are seen. */
 export function useRandomBanner(placement: Schemas['BannerPlacement']): Schemas['Banner'] | undefined {
-  const banners = useActiveBanners(placement) ?? [];
+  const origin = useApproximateOrigin();
+  const bannersQuery = usePagedApiQuery(
+    '/banners',
+    { query: { placement, limit: PAGE_SIZE, ...origin } },
+    { keepsPreviousData: true },
+  );
+  useRemainingPages(bannersQuery);
+  const banners = useActiveBanners(bannersQuery.data) ?? [];
   const [randomFraction] = useState(Math.random);
 
   return banners[Math.floor(randomFraction * banners.length)];

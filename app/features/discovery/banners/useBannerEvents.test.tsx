@@ -3,16 +3,15 @@ import { Keyboard, Linking, View } from 'react-native';
 import { buildBanner } from '../../../../test/fixtures/content';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { createPage, mockApi } from '../../../../test/mockApi';
+import { mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { BannerCarousel } from './BannerCarousel';
 
 function renderCarousel({ windowY = 100, isInViewport = true } = {}) {
   const banners = [buildBanner({ advertiser: 'Sununu' }), buildBanner({ id: 'banner-2' })];
   View.prototype.measureInWindow.mockImplementation(callback => callback(0, windowY, 358, 124));
-  mockApi.onGet('/banners').reply(200, createPage(banners));
   mockApi.onPost(/events$/).reply(204);
-  return renderScreen(() => <BannerCarousel isInViewport={isInViewport} />);
+  return renderScreen(() => <BannerCarousel banners={banners} isInViewport={isInViewport} />);
 }
 
 function listEvents() {

@@ -5,7 +5,6 @@ import { type FlatList, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useRefreshScreen } from '../../../services/api/invalidation';
-import { usePagedApiQuery } from '../../../services/api/queries';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
@@ -19,19 +18,19 @@ import { StoreRowCard } from '../../marketplace/stores/StoreRowCard';
 import { useBannerHeight } from '../banners/BannerCard';
 import { BannerCarousel } from '../banners/BannerCarousel';
 import { LatestNewsSection } from '../news/LatestNewsSection';
-import { PromotedItemsSection } from '../search/PromotedItemsSection';
+import { PromotedItemsRow } from '../search/PromotedItemsRow';
 import { CategoriesSection } from './CategoriesSection';
 import { PromotedStoresSection } from './PromotedStoresSection';
 import { RecentlyViewedSection } from './RecentlyViewedSection';
+import { useHomeFeed } from './useHomeFeed';
 
 /** A long list has no reachable end, so the news interrupts it after this many stores. */
 const STORE_COUNT_ABOVE_NEWS = 6;
 
-/** Its lists keep their content while those of a new position or radius load. */
 export function HomeFeed(): ReactElement {
   const { t } = useTranslation();
   const area = useSearchArea();
-  const storesQuery = usePagedApiQuery('/stores', area && { query: area }, { keepsPreviousData: true });
+  const { storesQuery, sections, posts } = useHomeFeed();
   const refreshScreen = useRefreshScreen();
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
   const carouselHeight = useBannerHeight();
@@ -39,15 +38,20 @@ export function HomeFeed(): ReactElement {
   const isListLong = (storesQuery.data?.length ?? 0) > STORE_COUNT_ABOVE_NEWS;
   useScrollToTop(listRef);
 
-  const sections = (
+  const header = (
     <View style={styles.sections}>
-      {area && <BannerCarousel isInViewport={isCarouselInViewport} />}
+      {area && (
+        <BannerCarousel
+          banners={storesQuery.isPending ? undefined : (sections?.banners ?? [])}
+          isInViewport={isCarouselInViewport}
+        />
+      )}
       <LocationBanner style={styles.banner} />
       {area && <CategoriesSection />}
       <RecentlyViewedSection />
-      <PromotedStoresSection />
-      <NearbyOffersSection />
-      <PromotedItemsSection searchQuery={area} />
+      <PromotedStoresSection nearbyStores={storesQuery.data ?? []} />
+      <NearbyOffersSection offers={sections?.offers ?? []} />
+      {area && <PromotedItemsRow items={sections?.promotedItems ?? []} searchQuery={area} />}
       {area && (
         <SectionHeader
           title={t('home.nearbyStores')}
@@ -61,7 +65,7 @@ export function HomeFeed(): ReactElement {
     <StoreList
       ref={listRef}
       query={storesQuery}
-      header={sections}
+      header={header}
       searchQuery={area}
       skeleton={area ? undefined : <NoOriginState isCompact />}
       emptyState={area && <NoStoresState searchQuery={area} isCompact ignoresFilters />}
@@ -69,6 +73,7 @@ export function HomeFeed(): ReactElement {
         <>
           {rowIndex === STORE_COUNT_ABOVE_NEWS && (
             <LatestNewsSection
+              posts={posts}
               footer={<SectionHeader title={t('home.moreStores')} style={styles.moreStores} />}
               style={styles.inlineNews}
             />
@@ -76,7 +81,7 @@ export function HomeFeed(): ReactElement {
           <StoreRowCard store={store} />
         </>
       )}
-      footer={!isListLong && <LatestNewsSection />}
+      footer={!isListLong && <LatestNewsSection posts={posts} />}
       onRefresh={refreshScreen}
       onScroll={({ nativeEvent }) => setIsCarouselInViewport(nativeEvent.contentOffset.y < carouselHeight / 2)}
     />

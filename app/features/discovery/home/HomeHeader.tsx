@@ -9,18 +9,20 @@ import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { OriginChip } from '../../common/location/OriginChip';
 import { BellButton } from '../../common/notifications/BellButton';
 import { SearchLauncher } from '../voiceSearch/SearchLauncher';
+import { useHomeFeed } from './useHomeFeed';
 import { Wordmark } from './Wordmark';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
+  const { isLoadingSections } = useHomeFeed();
 
   return (
     <LimitedFontScale>
       <ScreenHeader>
         <Wordmark />
         <OriginChip />
-        <BellButton />
+        <BellButton isAwaitingCount={isLoadingSections} />
       </ScreenHeader>
       <View style={styles.launcher}>
         <SearchLauncher placeholder={t(isNarrow ? 'search.shortPlaceholder' : 'search.placeholder')} />

@@ -1,8 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { createFakePermissions } from '../../../../test/fakes/fakeServices';
-import { buildArticle } from '../../../../test/fixtures/content';
+import { buildArticle, buildBanner } from '../../../../test/fixtures/content';
+import { buildHomePage } from '../../../../test/fixtures/home';
+import { buildItem } from '../../../../test/fixtures/items';
+import { buildOffer } from '../../../../test/fixtures/offers';
 import { buildNearbyStore } from '../../../../test/fixtures/stores';
+import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
 import { getLastQueryParams } from '../../../../test/mapScreen';
@@ -11,10 +16,8 @@ import { renderApp } from '../../../../test/renderApp';
 import { renderScreen } from '../../../../test/renderScreen';
 import { HomeScreen } from './HomeScreen';
 
-function mockStores(stores) {
-  mockApi
-    .onGet('/stores')
-    .reply(({ params }) => [200, createPage(stores.filter(store => store.isPromoted || !params.promoted))]);
+function mockHome(stores, sections) {
+  mockApi.onGet('/home').reply(200, buildHomePage(stores, sections));
 }
 
 async function renderHome(services) {
@@ -25,7 +28,7 @@ async function renderHome(services) {
 
 describe('HomeScreen', () => {
   it('lists the nearby stores', async () => {
-    mockStores([buildNearbyStore()]);
+    mockHome([buildNearbyStore()]);
 
     await renderHome();
 
@@ -36,16 +39,66 @@ describe('HomeScreen', () => {
     [2, ['Store 0', 'Store 1', 'Book fair']],
     [7, ['Store 0', 'Store 1', 'Store 2', 'Store 3', 'Store 4', 'Store 5', 'Book fair', 'Store 6']],
   ])('shows the nearest of %i stores above the news', async (storeCount, expectedTitles) => {
-    mockStores(
+    mockHome(
       Array.from({ length: storeCount }, (_, index) =>
         buildNearbyStore({ id: `store-${index}`, name: `Store ${index}` }),
       ),
+      { news: [buildArticle({ title: 'Book fair' })] },
     );
-    mockApi.onGet('/news').reply(200, createPage([buildArticle({ title: 'Book fair' })]));
 
     await renderHome();
 
     expect(screen.getAllByText(/^(Store \d|Book fair)$/).map(({ props }) => props.children)).toEqual(expectedTitles);
+  });
+
+  it("sends one request for a member's whole screen", async () => {
+    const stores = ['store-1', 'store-2'].map(id => buildNearbyStore({ id, isPromoted: true }));
+    mockApi.onGet('/home').reply(200, buildHomePage(stores, {}, 'cursor-2'));
+
+    await renderScreen(HomeScreen, { user: buildUser() });
+    await advanceTime();
+
+    expect(mockApi.history.get.map(({ url }) => url)).toEqual(['/home']);
+  });
+
+  it.each([
+    ['Send parcels', { banners: [buildBanner()] }],
+    [/Breakfast for two/, { offers: [buildOffer({ distanceKm: 0.4 })] }],
+    ['Falafel plate', { promotedItems: [buildItem({ storeName: 'Jasmine House', distanceKm: 0.4 })] }],
+  ])('shows %s in its section', async (expectedText, sections) => {
+    mockHome([], sections);
+
+    await renderHome();
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the unread count on the bell', async () => {
+    mockHome([], { unreadCount: 3 });
+
+    await renderScreen(HomeScreen, { user: buildUser() });
+    await advanceTime();
+
+    expect(screen.getByRole('button', { name: 'Notifications, 3 unread' })).toBeOnTheScreen();
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    mockApi.onGet('/home').replyOnce(200, buildHomePage([buildNearbyStore()], {}, 'cursor-2'));
+    mockApi.onGet('/home').replyOnce(200, createPage([buildNearbyStore({ id: 'store-2', name: 'Qamar Sweets' })]));
+    await renderHome();
+
+    fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached');
+    await advanceTime();
+
+    expect(screen.getByText('Qamar Sweets')).toBeOnTheScreen();
+  });
+
+  it('shows the news without an origin', async () => {
+    mockApi.onGet('/news').reply(200, createPage([buildArticle({ title: 'Book fair' })]));
+
+    await renderHome({ permissions: createFakePermissions({ status: 'blocked' }) });
+
+    expect(screen.getByText('Book fair')).toBeOnTheScreen();
   });
 
   it('names the origin', async () => {
@@ -57,14 +110,14 @@ describe('HomeScreen', () => {
   it('rounds the device position to four decimals in requests', async () => {
     await renderHome({ geolocation: { getCurrentPosition: async () => ({ lat: 52.483912, lng: 13.435287 }) } });
 
-    expect(mockApi.history.get.find(({ url }) => url === '/stores').params).toMatchObject({
+    expect(mockApi.history.get.find(({ url }) => url === '/home').params).toMatchObject({
       lat: 52.4839,
       lng: 13.4353,
     });
   });
 
   it('has a row for promoted stores', async () => {
-    mockStores([buildNearbyStore({ isPromoted: true })]);
+    mockHome([buildNearbyStore({ isPromoted: true })]);
 
     await renderHome();
 
@@ -72,7 +125,7 @@ describe('HomeScreen', () => {
   });
 
   it('hides the promoted row when no store is promoted', async () => {
-    mockStores([buildNearbyStore()]);
+    mockHome([buildNearbyStore()]);
 
     await renderHome();
 
@@ -88,7 +141,7 @@ describe('HomeScreen', () => {
   });
 
   it('shows a skeleton while the stores load', async () => {
-    mockApi.onGet('/stores').reply(createPendingReply);
+    mockApi.onGet('/home').reply(createPendingReply);
 
     await renderHome();
 
@@ -96,10 +149,10 @@ describe('HomeScreen', () => {
   });
 
   it("drops the previous city's stores while those of a picked city load", async () => {
-    mockStores([buildNearbyStore()]);
+    mockHome([buildNearbyStore()]);
     await renderApp();
     await screen.findByText('Jasmine House');
-    mockApi.onGet('/stores').reply(createPendingReply);
+    mockApi.onGet('/home').reply(createPendingReply);
 
     await pressControl('Berlin');
     await pressControl('Paris');
@@ -108,26 +161,26 @@ describe('HomeScreen', () => {
   });
 
   it('offers a wider radius when no store is nearby', async () => {
-    mockStores([]);
+    mockHome([]);
 
     await renderHome();
 
     expect(screen.getByRole('button', { name: 'Widen to 10 km' })).toBeOnTheScreen();
   });
 
-  it('widens the radius of the nearby offers with that of the stores', async () => {
-    mockStores([]);
+  it('requests the wider radius', async () => {
+    mockHome([]);
     await renderHome();
 
     await pressControl('Widen to 10 km');
 
-    expect(getLastQueryParams('/offers')).toMatchObject({ radius: 10 });
+    expect(getLastQueryParams('/home')).toMatchObject({ radius: 10 });
   });
 
   it('loads the stores on a retry after a failure', async () => {
-    mockApi.onGet('/stores').networkError();
+    mockApi.onGet('/home').networkError();
     await renderHome();
-    mockStores([buildNearbyStore()]);
+    mockHome([buildNearbyStore()]);
 
     await pressControl('Try again');
 

@@ -3,29 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiQuery } from '../../../services/api/queries';
+import type { Schemas } from '../../../services/api/apiTypes';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/theme';
-import { useSearchArea } from '../../common/filters/useSearchArea';
 import { StoreCardRow } from '../../marketplace/stores/StoreCardRow';
 
 const MAX_STORE_COUNT = 10;
 
-/** Renders nothing until there are promoted stores nearby. */
-export function PromotedStoresSection(): ReactElement | null {
+/** Promoted stores rank first, so the first page of `nearbyStores` has them. Renders nothing without any. */
+export function PromotedStoresSection({
+  nearbyStores,
+}: {
+  nearbyStores: Schemas['NearbyStore'][];
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const area = useSearchArea();
-  const input = area && { query: { ...area, promoted: true, limit: MAX_STORE_COUNT } };
-  const { data: page } = useApiQuery('/stores', input, { keepsPreviousData: true });
+  const stores = nearbyStores.filter(store => store.isPromoted).slice(0, MAX_STORE_COUNT);
 
-  if (!page?.data.length) {
+  if (stores.length === 0) {
     return null;
   }
   return (
     <View style={styles.section}>
       <SectionHeader title={t('home.promotedStores')} onSeeAll={() => navigation.navigate('PromotedStores')} />
-      <StoreCardRow stores={page.data} />
+      <StoreCardRow stores={stores} />
     </View>
   );
 }

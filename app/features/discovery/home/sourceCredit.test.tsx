@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { DEVICE_POSITION } from '../../../../test/fakes/fakeServices';
+import { buildHomePage } from '../../../../test/fixtures/home';
 import { buildItem } from '../../../../test/fixtures/items';
 import { buildStoreMarker } from '../../../../test/fixtures/mapMarkers';
 import { buildClaim, buildOffer } from '../../../../test/fixtures/offers';
@@ -12,7 +13,6 @@ import { renderScreen } from '../../../../test/renderScreen';
 import { ClaimScreen } from '../../marketplace/claims/ClaimScreen';
 import { MyClaimsScreen } from '../../marketplace/claims/MyClaimsScreen';
 import { ItemDetailScreen } from '../../marketplace/itemDetail/ItemDetailScreen';
-import { NearbyOffersSection } from '../../marketplace/offers/NearbyOffersSection';
 import { OfferDetailScreen } from '../../marketplace/offers/OfferDetailScreen';
 import { OffersScreen } from '../../marketplace/offers/OffersScreen';
 import { StoreDetailScreen } from '../../marketplace/storeDetail/StoreDetailScreen';
@@ -39,6 +39,7 @@ function mockStoreContent(source) {
   const offer = buildOffer({ store, distanceKm: 1 });
   const item = buildItem({ store, storeSource: source, distanceKm: 1 });
   const claim = buildClaim({ offer });
+  mockApi.onGet('/home').reply(200, buildHomePage([], { offers: [offer] }));
   mockApi.onGet('/offers').reply(200, createPage([offer]));
   mockApi.onGet('/offers/offer-1').reply(200, offer);
   mockApi.onGet('/items').reply(200, createPage([item]));
@@ -50,6 +51,7 @@ function mockStoreContent(source) {
 
 function mockStores(source) {
   const page = createPage([buildNearbyStore({ source })]);
+  mockApi.onGet('/home').reply(200, page);
   mockApi.onGet('/stores').reply(200, page);
   mockApi.onGet('/me/favorites').reply(200, page);
   mockApi.onGet('/stores/store-1').reply(200, buildStore({ source }));
@@ -73,7 +75,7 @@ describe.each([
   { name: "a store's page", component: StoreDetailScreen, params: { storeId: 'store-1' } },
   ...[
     { name: 'Offers', component: OffersScreen },
-    { name: 'the nearby offers', component: NearbyOffersSection },
+    { name: 'the nearby offers', component: HomeScreen },
     { name: "an offer's page", component: OfferDetailScreen, params: { offerId: 'offer-1' } },
     { name: 'the product results', component: FalafelResults },
     { name: 'the promoted items', component: PromotedItemsScreen, params: { searchQuery: DEVICE_POSITION } },

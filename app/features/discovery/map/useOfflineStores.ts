@@ -5,7 +5,10 @@ import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery'
 
 /** While offline, the list that Home or Search cached for `searchQuery`. It has no data while online. */
 export function useOfflineStores(searchQuery: StoreSearchQuery): PagedQuery<Schemas['NearbyStore']> {
-  const isOnline = useIsOnline();
+  const input = useIsOnline() ? null : { query: searchQuery };
+  // Home applies no filter, so it has no list for a searchQuery with one.
+  const homeQuery = usePagedApiQuery('/home', input, { isPaused: true });
+  const resultsQuery = usePagedApiQuery('/stores', input);
 
-  return usePagedApiQuery('/stores', isOnline ? null : { query: searchQuery });
+  return homeQuery.dataUpdatedAt > resultsQuery.dataUpdatedAt ? homeQuery : resultsQuery;
 }

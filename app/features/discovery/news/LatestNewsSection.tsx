@@ -3,26 +3,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useApiQuery } from '../../../services/api/queries';
+import type { Schemas } from '../../../services/api/apiTypes';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { spacing } from '../../../ui/theme';
-import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
 import { NewsRowCard } from './NewsRowCard';
 
-const POST_COUNT = 2;
-
 interface LatestNewsSectionProps {
+  posts: Schemas['NewsPostSummary'][];
   footer?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Renders nothing until there is a published post. */
-export function LatestNewsSection({ footer, style }: LatestNewsSectionProps): ReactElement | null {
+/** Renders nothing without a post. */
+export function LatestNewsSection({ posts, footer, style }: LatestNewsSectionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const origin = useApproximateOrigin();
-  const postsQuery = useApiQuery('/news', { query: { limit: POST_COUNT, ...origin } }, { keepsPreviousData: true });
-  const posts = postsQuery.data?.data ?? [];
 
   if (posts.length === 0) {
     return null;

@@ -2,14 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildOffer } from '../../../../test/fixtures/offers';
 import { pressControl } from '../../../../test/interactions';
-import { createPage, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { NearbyOffersSection } from './NearbyOffersSection';
 
 describe('NearbyOffersSection', () => {
   it('opens a nearby offer', async () => {
-    mockApi.onGet('/offers').reply(200, createPage([buildOffer({ distanceKm: 0.4 })]));
-    const { onNavigate } = await renderScreen(NearbyOffersSection);
+    const { onNavigate } = await renderScreen(() => <NearbyOffersSection offers={[buildOffer({ distanceKm: 0.4 })]} />);
 
     await pressControl(/Breakfast for two/);
 
@@ -17,9 +15,7 @@ describe('NearbyOffersSection', () => {
   });
 
   it('is absent when there is no offer', async () => {
-    mockApi.onGet('/offers').reply(200, createPage([]));
-
-    await renderScreen(NearbyOffersSection);
+    await renderScreen(() => <NearbyOffersSection offers={[]} />);
 
     expect(screen.queryByText('Offers near you')).not.toBeOnTheScreen();
   });

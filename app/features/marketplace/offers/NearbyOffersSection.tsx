@@ -3,32 +3,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useApiQuery } from '../../../services/api/queries';
+import type { Schemas } from '../../../services/api/apiTypes';
 import { Card, CardSummary } from '../../../ui/Card';
 import { HorizontalRow, useCardWidth } from '../../../ui/HorizontalRow';
 import { Photo } from '../../../ui/Photo';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
-import { useSearchArea } from '../../common/filters/useSearchArea';
 import { SourceCredit } from '../stores/SourceCredit';
 import { StoreByline } from '../stores/StoreByline';
 import { DiscountBadge } from './DiscountBadge';
 
 const BASE_CARD_WIDTH = 280;
-const OFFER_COUNT = 8;
 
 /** Renders nothing unless there is an offer nearby. */
-export function NearbyOffersSection(): ReactElement | null {
+export function NearbyOffersSection({ offers }: { offers: Schemas['NearbyOffer'][] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const width = useCardWidth(BASE_CARD_WIDTH);
-  const area = useSearchArea();
-  const { data: page } = useApiQuery('/offers', area && { query: { ...area, limit: OFFER_COUNT } }, {
-    keepsPreviousData: true,
-  });
 
-  if (!page || page.data.length === 0) {
+  if (offers.length === 0) {
     return null;
   }
   return (
@@ -38,7 +32,7 @@ export function NearbyOffersSection(): ReactElement | null {
         onSeeAll={() => navigation.navigate('Tabs', { screen: 'Offers' })}
       />
       <HorizontalRow>
-        {page.data.map(offer => (
+        {offers.map(offer => (
           <Card
             key={offer.id}
             onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
@@ -59,7 +53,7 @@ export function NearbyOffersSection(): ReactElement | null {
           </Card>
         ))}
       </HorizontalRow>
-      <SourceCredit stores={page.data.map(offer => offer.store)} />
+      <SourceCredit stores={offers.map(offer => offer.store)} />
     </View>
   );
 }

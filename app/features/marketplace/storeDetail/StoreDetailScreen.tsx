@@ -27,7 +27,7 @@ const STORE_TABS: StoreTab[] = ['about', 'items', 'offers', 'reviews'];
 const UNCLAIMED_STORE_TABS: StoreTab[] = ['about', 'reviews'];
 
 interface StoreDetailProps {
-  store: Schemas['Store'];
+  store: Schemas['StoreDetail'];
   tab: StoreTab;
   onTabChange: (tab: StoreTab) => void;
 }
@@ -45,7 +45,7 @@ function StoreDetail({ store, tab: requestedTab, onTabChange }: StoreDetailProps
     return (
       <>
         <ShareButton title={store.name} path={`stores/${store.id}`} variant={variant} />
-        <FavoriteButton storeId={store.id} variant={variant} />
+        <FavoriteButton store={store} variant={variant} />
       </>
     );
   }

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildStore } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
 import { createPendingReply, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
+import { useApiQuery } from '../../../services/api/queries';
 import { FavoriteButton } from './FavoriteButton';
 
 const FAVORITE_URL = '/stores/store-1/favorite';
@@ -14,7 +16,7 @@ const REMOVE_LABEL = 'Remove from favourites';
 /** Returns the saved ids, which the mocked routes change. */
 function mockFavorites(storeIds, { addDelayMs = 0 } = {}) {
   const savedIds = new Set(storeIds);
-  mockApi.onGet('/me/favorite-ids').reply(() => [200, { storeIds: [...savedIds] }]);
+  mockApi.onGet('/stores/store-1').reply(() => [200, buildStore({ isFavorite: savedIds.has('store-1') })]);
   mockApi.onPut(FAVORITE_URL).reply(async () => {
     await new Promise(resolve => setTimeout(resolve, addDelayMs));
     savedIds.add('store-1');
@@ -27,8 +29,13 @@ function mockFavorites(storeIds, { addDelayMs = 0 } = {}) {
   return savedIds;
 }
 
+function LoadedButton() {
+  const { data: store } = useApiQuery('/stores/{id}', { path: { id: 'store-1' } });
+  return store && <FavoriteButton store={store} />;
+}
+
 function renderButton(user = buildUser()) {
-  return renderScreen(() => <FavoriteButton storeId="store-1" />, { user });
+  return renderScreen(LoadedButton, { user });
 }
 
 describe('FavoriteButton', () => {
@@ -76,6 +83,7 @@ describe('FavoriteButton', () => {
   });
 
   it('asks a visitor to sign in and sends nothing', async () => {
+    mockFavorites([]);
     await renderButton(null);
 
     await pressControl(ADD_LABEL);

@@ -4,19 +4,19 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { IconButton, type IconButtonVariant } from '../../../ui/IconButton';
 import { useRequireMember } from '../../common/session/useRequireMember';
-import { useFavorite } from './useFavorite';
+import { type FavoriteStore, useFavorite } from './useFavorite';
 
 interface FavoriteButtonProps {
-  storeId: string;
+  store: FavoriteStore;
   variant?: IconButtonVariant;
   size?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function FavoriteButton({ storeId, ...buttonProps }: FavoriteButtonProps): ReactElement {
+export function FavoriteButton({ store, ...buttonProps }: FavoriteButtonProps): ReactElement {
   const { t } = useTranslation();
   const requireMember = useRequireMember();
-  const { isFavorite, setIsFavorite } = useFavorite(storeId);
+  const { isFavorite, setIsFavorite } = useFavorite(store);
 
   // The new value is fixed at the tap, so a visitor's tap adds the store even if their account already has it.
   function toggleFavorite(): void {

@@ -8,8 +8,7 @@ import { renderScreen } from '../../../../test/renderScreen';
 import { FavoritesScreen } from './FavoritesScreen';
 
 function mockFavorites(stores) {
-  mockApi.onGet('/me/favorites').reply(200, createPage(stores));
-  mockApi.onGet('/me/favorite-ids').reply(200, { storeIds: stores.map(store => store.id) });
+  mockApi.onGet('/me/favorites').reply(200, createPage(stores.map(store => ({ ...store, isFavorite: true }))));
 }
 
 function renderFavorites() {

@@ -30,7 +30,7 @@ export function FavoritesScreen({ navigation }: StackScreenProps<'Favorites'>): 
               <StoreDistance
                 store={store}
                 distanceKm={measureDistance(store)}
-                button={<FavoriteButton storeId={store.id} size={ROW_BUTTON_SIZE} />}
+                button={<FavoriteButton store={store} size={ROW_BUTTON_SIZE} />}
               />
             }
           />

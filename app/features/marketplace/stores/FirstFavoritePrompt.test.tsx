@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakePush } from '../../../../test/fakes/fakePush';
+import { buildNearbyStore } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { createPage, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { FavoriteButton } from './FavoriteButton';
 import { FirstFavoritePrompt } from './FirstFavoritePrompt';
@@ -15,14 +16,14 @@ const TITLE = 'Hear about new offers?';
 function FavoriteScreen() {
   return (
     <>
-      <FavoriteButton storeId="store-1" />
+      <FavoriteButton store={buildNearbyStore()} />
       <FirstFavoritePrompt />
     </>
   );
 }
 
 async function addFavorite({ storeIds = [], offers = false, pushOptions } = {}) {
-  mockApi.onGet('/me/favorite-ids').reply(() => [200, { storeIds }]);
+  mockApi.onGet('/me/favorites').reply(() => [200, createPage(storeIds.map(id => buildNearbyStore({ id })))]);
   mockApi.onPut('/stores/store-1/favorite').reply(() => {
     storeIds.push('store-1');
     return [204];

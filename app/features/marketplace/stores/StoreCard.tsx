@@ -35,7 +35,7 @@ export function StoreCard({ store }: { store: Schemas['NearbyStore'] }): ReactEl
           <HalalBadge store={store} isCompact />
           {!store.halal && firstAttribute && <AttributeBadge attribute={firstAttribute} isCompact />}
         </View>
-        <FavoriteButton storeId={store.id} variant="floating" size={30} style={styles.favoriteButton} />
+        <FavoriteButton store={store} variant="floating" size={30} style={styles.favoriteButton} />
       </ListingPhoto>
       <CardSummary style={styles.summary}>
         <Text variant="subtitle" numberOfLines={1}>

@@ -2,13 +2,12 @@ import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-q
 
 import { useApi } from '../../../services/api/apiClient';
 import type { Schemas } from '../../../services/api/apiTypes';
-import { createEntityFilter } from '../../../services/api/invalidation';
-import { useApiQuery } from '../../../services/api/queries';
-import { useCurrentUser } from '../../common/session/useCurrentUser';
+import { cacheIsFavorite } from './favoriteCache';
+import { useFavoriteStores } from './useFavoriteStores';
 
-const FAVORITE_IDS_PATH = '/me/favorite-ids';
-const FAVORITE_IDS_FILTER = { queryKey: [FAVORITE_IDS_PATH] };
 const FAVORITE_MUTATION_KEY = ['favorite'];
+
+export type FavoriteStore = Pick<Schemas['StoreSummary'], 'id' | 'isFavorite'>;
 
 interface Favorite {
   isFavorite: boolean;
@@ -16,26 +15,13 @@ interface Favorite {
 }
 
 /** `isFavorite` follows a change while its request is pending, and returns to the saved value if that fails. */
-export function useFavorite(storeId: string): Favorite {
+export function useFavorite(store: FavoriteStore): Favorite {
   const api = useApi();
   const queryClient = useQueryClient();
-  const user = useCurrentUser();
-  const { data: savedIds } = useApiQuery(FAVORITE_IDS_PATH, user && {});
-  const mutationKey = [...FAVORITE_MUTATION_KEY, storeId];
-
-  function cacheSavedValue(isFavorite: boolean): void {
-    queryClient.setQueriesData<Schemas['FavoriteIds']>(FAVORITE_IDS_FILTER, cachedIds => {
-      const otherIds = cachedIds?.storeIds.filter(id => id !== storeId);
-      return otherIds && { storeIds: isFavorite ? [...otherIds, storeId] : otherIds };
-    });
-  }
+  const mutationKey = [...FAVORITE_MUTATION_KEY, store.id];
 
   async function updateQueries(isFavorite: boolean): Promise<void> {
-    // A request that started before the change, such as the first after sign-in, would overwrite it.
-    await queryClient.cancelQueries(FAVORITE_IDS_FILTER);
-    cacheSavedValue(isFavorite);
-    queryClient.invalidateQueries({ ...createEntityFilter('favorite'), refetchType: 'none' });
-    queryClient.invalidateQueries(FAVORITE_IDS_FILTER);
+    await cacheIsFavorite(queryClient, store.id, isFavorite);
     // After a removal the list does not refetch: an open Favourites screen keeps the row, so a second tap undoes it.
     if (isFavorite) {
       queryClient.invalidateQueries({ queryKey: ['/me/favorites'] });
@@ -47,7 +33,7 @@ export function useFavorite(storeId: string): Favorite {
     // Mutations of one scope run in order, so the last tap decides the saved value.
     scope: { id: mutationKey.join() },
     mutationFn: (isFavorite: boolean) => {
-      const input = { path: { id: storeId } };
+      const input = { path: { id: store.id } };
       return isFavorite ? api.put('/stores/{id}/favorite', input) : api.delete('/stores/{id}/favorite', input);
     },
     onSuccess: (_response, isFavorite) => updateQueries(isFavorite),
@@ -57,19 +43,17 @@ export function useFavorite(storeId: string): Favorite {
     select: mutation => mutation.state.variables === true,
   });
 
-  return {
-    isFavorite: pendingValues.at(-1) ?? savedIds?.storeIds.includes(storeId) ?? false,
-    setIsFavorite: mutate,
-  };
+  return { isFavorite: pendingValues.at(-1) ?? store.isFavorite, setIsFavorite: mutate };
 }
 
 /** True if the latest change on this device added the member's only favourite. */
 export function useHasAddedFirstFavorite(): boolean {
-  const isAddition = useMutationState({
+  const addedStoreId = useMutationState({
     filters: { mutationKey: FAVORITE_MUTATION_KEY },
-    select: ({ state }) => state.status === 'success' && state.variables === true,
+    select: ({ state, options }) =>
+      state.status === 'success' && state.variables === true ? options.mutationKey?.at(-1) : undefined,
   }).at(-1);
-  const { data: savedIds } = useApiQuery(FAVORITE_IDS_PATH, isAddition ? {} : null);
+  const { data: stores } = useFavoriteStores();
 
-  return savedIds?.storeIds.length === 1;
+  return stores?.length === 1 && stores[0]?.id === addedStoreId;
 }

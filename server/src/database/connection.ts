@@ -1,7 +1,8 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { Kysely, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { createCamelCaseConfig } from './camelCase.ts';
 import type { DB } from './tables.js';
 
 export type Database = Kysely<DB>;
@@ -90,7 +91,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger, limits = RE
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  const database = new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const database = new Kysely<DB>(createCamelCaseConfig(pool));
   return { database, pool, databaseUrl };
 }
 

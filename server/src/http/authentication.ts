@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 import { selectStaffRoles, type StaffRoles } from '../actor.ts';
+import { compileOnce } from '../database/compiledQueries.ts';
 import type { Database } from '../database/connection.ts';
 import type { UserRole } from '../database/tables.js';
 import type { Dependencies } from '../dependencies.ts';
@@ -40,6 +41,16 @@ export async function issueBearerToken(database: Database, userId: string, now: 
   return token;
 }
 
+const findTokenUsers = compileOnce((database, { tokenHash, cutoff }: { tokenHash: string; cutoff: Date }) =>
+  database
+    .selectFrom('authTokens')
+    .innerJoin('users', 'users.id', 'authTokens.userId')
+    .select(['users.id', 'email', 'emailVerified', 'role', 'authTokens.id as tokenId', 'lastUsedAt'])
+    .select(eb => ['suspendedAt', 'secondFactorPassedAt', selectStaffRoles(eb.ref('users.id')).as('staffRoles')])
+    .where('tokenHash', '=', tokenHash)
+    .where('lastUsedAt', '>', cutoff),
+);
+
 /** Returns `null` when `authorizationHeader` is absent, and throws `unauthenticated` when it is invalid. */
 export async function authenticateUser(
   { database, getCurrentTime }: Dependencies,
@@ -51,15 +62,12 @@ export async function authenticateUser(
 
   const now = getCurrentTime();
   const token = authorizationHeader.replace(/^Bearer /i, '');
-  const { lastUsedAt, ...user } = await database
-    .selectFrom('authTokens')
-    .innerJoin('users', 'users.id', 'authTokens.userId')
-    .select(['users.id', 'email', 'emailVerified', 'role', 'authTokens.id as tokenId', 'lastUsedAt'])
-    .select(eb => ['suspendedAt', 'secondFactorPassedAt', selectStaffRoles(eb.ref('users.id')).as('staffRoles')])
-    .where('tokenHash', '=', computeSha256(token))
-    .where('lastUsedAt', '>', computeTokenCutoff(now))
-    .executeTakeFirstOrThrow(() => new ApiError('unauthenticated', 'The bearer token is unknown, revoked or expired'));
+  const [row] = await findTokenUsers(database, { tokenHash: computeSha256(token), cutoff: computeTokenCutoff(now) });
+  if (!row) {
+    throw new ApiError('unauthenticated', 'The bearer token is unknown, revoked or expired');
+  }
 
+  const { lastUsedAt, ...user } = row;
   if (now.getTime() - lastUsedAt.getTime() > LAST_USED_RESOLUTION_MS) {
     await database.updateTable('authTokens').set({ lastUsedAt: now }).where('id', '=', user.tokenId).execute();
   }

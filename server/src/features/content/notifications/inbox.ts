@@ -1,3 +1,4 @@
+import { compileOnce } from '../../../database/compiledQueries.ts';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
@@ -13,13 +14,16 @@ export async function listNotifications(
   return mapPage(await fetchNewestFirstPage(query, 'inbox', pageQuery), row => toNotification(baseUrl, row, language));
 }
 
-export async function countUnreadNotifications({ database, user, now }: MemberContext): Promise<number> {
-  const rows = await selectVisibleNotifications(database, now)
+const findUnreadNotifications = compileOnce((database, { userId, now }: { userId: string; now: Date }) =>
+  selectVisibleNotifications(database, now)
     .select('id')
-    .where('userId', '=', user.id)
+    .where('userId', '=', userId)
     .where('isRead', '=', false)
-    .limit(MAX_UNREAD_COUNT)
-    .execute();
+    .limit(MAX_UNREAD_COUNT),
+);
+
+export async function countUnreadNotifications({ database, user, now }: MemberContext): Promise<number> {
+  const rows = await findUnreadNotifications(database, { userId: user.id, now });
   return rows.length;
 }
 

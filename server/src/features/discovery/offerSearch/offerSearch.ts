@@ -1,5 +1,6 @@
 import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
+import { compileOnce } from '../../../database/compiledQueries.ts';
 import type { DB, DiscountType } from '../../../database/tables.js';
 import type { RequestContext } from '../../../http/context.ts';
 import { createPage, type Page } from '../../../http/pagination.ts';
@@ -56,18 +57,21 @@ function findNearestOffers(
     .execute();
 }
 
+const findRedeemedClaims = compileOnce((database, { userId, rankedAt }: { userId: string; rankedAt: Date }) =>
+  database
+    .selectFrom('claims')
+    .innerJoin('offers', 'offers.id', 'claims.offerId')
+    .select('offerId')
+    .where('userId', '=', userId)
+    .where('redeemedAt', '<=', rankedAt)
+    .where('offers.endsAt', '>', rankedAt),
+);
+
 async function listRedeemedOfferIds({ database, user }: RequestContext, rankedAt: Date): Promise<string[]> {
   if (!user) {
     return [];
   }
-  const claims = await database
-    .selectFrom('claims')
-    .innerJoin('offers', 'offers.id', 'claims.offerId')
-    .select('offerId')
-    .where('userId', '=', user.id)
-    .where('redeemedAt', '<=', rankedAt)
-    .where('offers.endsAt', '>', rankedAt)
-    .execute();
+  const claims = await findRedeemedClaims(database, { userId: user.id, rankedAt });
   return claims.map(claim => claim.offerId);
 }
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { compileOnce } from '../../../database/compiledQueries.ts';
 import type { MemberContext, RequestContext } from '../../../http/context.ts';
 import { fetchNewestFirstPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
 import type { Block, BlockedStoreFilter } from './schemas.ts';
@@ -14,6 +15,14 @@ export function listBlocks({ database, user }: MemberContext, pageQuery: NewestF
   return fetchNewestFirstPage(query, 'blocks', pageQuery);
 }
 
+const findBlockedStoreIds = compileOnce((database, { userId }: { userId: string }) =>
+  database
+    .selectFrom('blocks')
+    .select(sql<string[] | null>`array_agg(blocked_store_id)`.as('storeIds'))
+    .where('blockerId', '=', userId)
+    .where('blockedStoreId', 'is not', null),
+);
+
 /** Adds the stores that the caller has blocked to the filters of `search`. */
 export async function excludeBlockedStores<Search extends object>(
   { database, user }: RequestContext,
@@ -23,11 +32,6 @@ export async function excludeBlockedStores<Search extends object>(
     return search;
   }
 
-  const { storeIds } = await database
-    .selectFrom('blocks')
-    .select(sql<string[] | null>`array_agg(blocked_store_id)`.as('storeIds'))
-    .where('blockerId', '=', user.id)
-    .where('blockedStoreId', 'is not', null)
-    .executeTakeFirstOrThrow();
-  return { ...search, blockedStoreIds: storeIds ?? undefined };
+  const [blocks] = await findBlockedStoreIds(database, { userId: user.id });
+  return { ...search, blockedStoreIds: blocks?.storeIds ?? undefined };
 }

@@ -1,5 +1,6 @@
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
+import { compileOnce } from '../../../database/compiledQueries.ts';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { buildCoverUrls, buildPhotoUrl } from '../../platform/media/mediaUrls.ts';
@@ -11,14 +12,16 @@ import { selectOfferStore, toOfferStore } from './offerStore.ts';
 import type { Offer } from './schemas.ts';
 import { formatLocalPeriod } from './storeLocalTime.ts';
 
-/** Returns the existing offers among `offerIds`, by id, from one query. The caller checks that they are visible. */
-export async function getOfferResponses(context: RequestContext, offerIds: string[]): Promise<Map<string, Offer>> {
-  const { database, user, baseUrl, now } = context;
-  const rows = await database
+interface OfferRowQuery {
+  offerIds: string[];
+  userId: string | null;
+  now: Date;
+}
+
+const findOfferRows = compileOnce((database, { offerIds, userId, now }: OfferRowQuery) =>
+  database
     .selectFrom('offers')
-    .leftJoin('claims', join =>
-      join.onRef('claims.offerId', '=', 'offers.id').on('claims.userId', '=', user?.id ?? null),
-    )
+    .leftJoin('claims', join => join.onRef('claims.offerId', '=', 'offers.id').on('claims.userId', '=', userId))
     .selectAll('offers')
     .select(eb => [
       buildOfferState(now).as('state'),
@@ -33,8 +36,13 @@ export async function getOfferResponses(context: RequestContext, offerIds: strin
           .whereRef('items.id', '=', 'offers.itemId'),
       ).as('item'),
     ])
-    .where(eb => eb('offers.id', '=', eb.fn.any(eb.val(offerIds))))
-    .execute();
+    .where(eb => eb('offers.id', '=', eb.fn.any(eb.val(offerIds)))),
+);
+
+/** Returns the existing offers among `offerIds`, by id, from one query. The caller checks that they are visible. */
+export async function getOfferResponses(context: RequestContext, offerIds: string[]): Promise<Map<string, Offer>> {
+  const { database, user, baseUrl, now } = context;
+  const rows = await findOfferRows(database, { offerIds, userId: user?.id ?? null, now });
 
   const offers = rows.map(({ store, item, imageId, ...offer }) => ({
     ...offer,

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Schemas } from '../../../services/api/apiTypes';
 import { Badge } from '../../../ui/Badge';
-import { useOfferText } from './useOfferText';
+import { type Discount, useOfferText } from './useOfferText';
 
-export function DiscountBadge({ offer }: { offer: Schemas['Offer'] }): ReactElement {
+export function DiscountBadge({ offer }: { offer: Discount }): ReactElement {
   const { formatDiscount } = useOfferText();
   const tone = offer.discountType === 'free' ? 'successFilled' : 'primaryFilled';
 

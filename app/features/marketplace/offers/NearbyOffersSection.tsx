@@ -17,7 +17,7 @@ import { DiscountBadge } from './DiscountBadge';
 const BASE_CARD_WIDTH = 280;
 
 /** Renders nothing unless there is an offer nearby. */
-export function NearbyOffersSection({ offers }: { offers: Schemas['NearbyOffer'][] }): ReactElement | null {
+export function NearbyOffersSection({ offers }: { offers: Schemas['OfferPreview'][] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const width = useCardWidth(BASE_CARD_WIDTH);

@@ -17,6 +17,8 @@ const ZERO_DECIMALS_PATTERN = /\.0+(?!\d)/;
 
 type Offer = Schemas['Offer'];
 
+export type Discount = Pick<Offer, 'discountType' | 'value' | 'currency'>;
+
 interface Availability {
   label: string;
   icon: IconName;
@@ -24,7 +26,7 @@ interface Availability {
 }
 
 interface OfferText {
-  formatDiscount: (offer: Offer) => string;
+  formatDiscount: (discount: Discount) => string;
   /** The day and the abbreviated month, with the year unless it is the current one. */
   formatShortDate: (isoDate: string) => string;
   /** The last day in the store's time zone, with the time if the offer ends before that day does. */
@@ -37,7 +39,7 @@ export function useOfferText(): OfferText {
   const { t } = useTranslation();
   const { formatDate, formatPrice } = useFormatters();
 
-  function formatDiscount({ discountType, value, currency }: Offer): string {
+  function formatDiscount({ discountType, value, currency }: Discount): string {
     if (discountType === 'free') {
       return t('offers.free');
     }

@@ -16,10 +16,23 @@ export const homeQuerySchema = storeSearchSchema.pick({
   cursor: true,
 });
 
+const offerPreviewSchema = nearbyOfferSchema
+  .pick({
+    id: true,
+    title: true,
+    discountType: true,
+    value: true,
+    currency: true,
+    thumbnailUrl: true,
+    distanceKm: true,
+  })
+  .extend({ store: nearbyOfferSchema.shape.store.pick({ name: true, source: true, serviceRadiusKm: true }) })
+  .meta({ id: 'OfferPreview' });
+
 const homeSectionsSchema = unreadCountSchema
   .extend({
     banners: z.array(bannerSchema),
-    offers: z.array(nearbyOfferSchema),
+    offers: z.array(offerPreviewSchema),
     promotedItems: z.array(promotedItemSchema),
     news: z.array(newsPostSummarySchema),
   })

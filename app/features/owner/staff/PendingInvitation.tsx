@@ -92,12 +92,12 @@ export function PendingInvitation({ invitation }: { invitation: Schemas['Receive
             </Text>
           )}
         </Card>
+        <Text color="textSecondary">{t('staff.conditions')}</Text>
         <ListGroup title={t('staff.rightsTitle')}>
           {RIGHTS_BY_ROLE[role].map(right => (
             <ListRow key={right} icon={RIGHT_ICONS[right]} label={t(`staff.rights.${right}`)} />
           ))}
         </ListGroup>
-        <Text color="textSecondary">{t('staff.conditions')}</Text>
       </ScrollView>
     </Screen>
   );

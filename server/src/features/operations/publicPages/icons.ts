@@ -9,6 +9,7 @@ export function renderIcon(pathData: string): string {
 export const ICONS = {
   address: renderIcon(mdi.mdiMapMarkerOutline),
   appStore: renderIcon(mdi.mdiApple),
+  invitation: renderIcon(mdi.mdiAccountPlusOutline),
   call: renderIcon(mdi.mdiPhoneOutline),
   check: renderIcon(mdi.mdiCheck),
   directions: renderIcon(mdi.mdiDirections),

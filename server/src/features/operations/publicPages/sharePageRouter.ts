@@ -2,6 +2,7 @@ import { Router } from 'express';
 
 import type { Dependencies } from '../../../dependencies.ts';
 import { createRequestRateLimiter } from '../../../http/requestLimits.ts';
+import { loadInvitationPage } from './invitationPage.ts';
 import { createPageHandler } from './pageHandler.ts';
 import {
   loadCataloguePage,
@@ -16,7 +17,7 @@ import { loadPosterPage } from './poster.ts';
 const PAGE_RATE_LIMIT = { name: 'pages', maxCount: 600, windowSeconds: 60 };
 
 /**
- * Serves the pages that read the database. A path below `/share` is a deep link's, and opens the installed app. The
+ * Serves the pages of single entities. A path below `/share` is a deep link's, and opens the installed app. The
  * catalogue and the poster are outside it, so that they always open in the browser.
  */
 export function createSharePageRouter(dependencies: Dependencies): Router {
@@ -27,6 +28,7 @@ export function createSharePageRouter(dependencies: Dependencies): Router {
     .get('/share/offers/:id', createPageHandler(dependencies, 'offerPage', loadOfferPage))
     .get('/share/landmarks/:id', createPageHandler(dependencies, 'landmarkPage', loadLandmarkPage))
     .get('/share/news/:id', createPageHandler(dependencies, 'newsPage', loadNewsPage))
+    .get('/share/staff-invitations/:id', createPageHandler(dependencies, 'invitationPage', loadInvitationPage))
     .get('/catalogue/:id', createPageHandler(dependencies, 'cataloguePage', loadCataloguePage))
     .get('/poster/:id', createPageHandler(dependencies, 'posterPage', loadPosterPage));
 }

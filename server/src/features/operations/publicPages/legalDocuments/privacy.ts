@@ -49,10 +49,11 @@ export const privacy: LegalDocument = {
       {
         heading: 'What others see',
         entries: [
-          'Your published stores are public, and so are your reviews, with your name. A store’s owner sees your name when checking your voucher.',
+          'Your published stores are public, and so are your reviews, with your name. A store’s owner and staff see your name when checking your voucher.',
           'Your review shows whether you have used a voucher at that store. A store with a service area shows only an approximate position, and no address.',
-          'A store’s owner sees the edit that you suggest, but not who sent it. An accepted suggestion becomes part of the directory, without your name.',
-          'Only our administrators see your e-mail address, purchases, reports, appeals and feedback.',
+          'A store’s owner and managers see the edit that you suggest, but not who sent it. An accepted suggestion becomes part of the directory, without your name.',
+          'If you join a store’s staff, its owner sees your name and e-mail address, and we record your edits of the store. An address that an owner invites is kept until the invitation is accepted or withdrawn, or 30 days after it expires.',
+          'Otherwise, only our administrators see your e-mail address, purchases, reports, appeals and feedback.',
         ],
       },
       {
@@ -136,10 +137,11 @@ export const privacy: LegalDocument = {
       {
         heading: 'ما يراه الآخرون',
         entries: [
-          'متاجرك المنشورة ظاهرة للجميع، وكذلك تقييماتك مع اسمك. ويرى صاحب المتجر اسمك عندما يتحقّق من قسيمتك.',
+          'متاجرك المنشورة ظاهرة للجميع، وكذلك تقييماتك مع اسمك. ويرى صاحب المتجر وفريقه اسمك عند التحقّق من قسيمتك.',
           'يظهر على تقييمك إن كنت قد استخدمت قسيمة في المتجر. والمتجر الذي له نطاق خدمة يظهر موقعه التقريبي فقط، دون عنوان.',
-          'يرى صاحب المتجر التعديل الذي تقترحه ولا يعرف من أرسله. ويصبح الاقتراح المقبول جزءًا من الدليل من دون اسمك.',
-          'لا يطّلع على بريدك ومشترياتك وبلاغاتك واعتراضاتك وملاحظاتك إلا المشرفون لدينا.',
+          'يرى صاحب المتجر ومديروه التعديل الذي تقترحه ولا يعرفون من أرسله. ويصبح الاقتراح المقبول جزءًا من الدليل من دون اسمك.',
+          'إن انضممت إلى فريق متجر رأى صاحبه اسمك وبريدك، وسجّلنا تعديلاتك على المتجر. ونحتفظ بالبريد الذي يدعوه صاحب متجر حتى تُقبل الدعوة أو تُسحب، أو 30 يومًا بعد انتهاء صلاحيتها.',
+          'وفي ما عدا ذلك لا يطّلع على بريدك ومشترياتك وبلاغاتك واعتراضاتك وملاحظاتك إلا المشرفون لدينا.',
         ],
       },
       {

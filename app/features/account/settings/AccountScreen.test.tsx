@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildMembership } from '../../../../test/fixtures/staff';
 import { buildUser } from '../../../../test/fixtures/users';
 import { fillFields, pressControl } from '../../../../test/interactions';
 import { createPendingReply, mockApi } from '../../../../test/mockApi';
@@ -160,5 +161,16 @@ describe('AccountScreen for a suspended member', () => {
     await pressControl('Appeal this decision');
 
     expect(onNavigate).toHaveBeenCalledWith('Appeal', expect.objectContaining({ subjectType: 'account' }));
+  });
+});
+
+describe('AccountScreen for a cashier', () => {
+  it("opens their store's Redeem screen", async () => {
+    mockApi.onGet('/me/staff-memberships').reply(200, { data: [buildMembership('cashier')] });
+    const { onNavigate } = await renderForMember();
+
+    await pressControl(/Redeem a voucher/);
+
+    expect(onNavigate).toHaveBeenCalledWith('Redeem', { storeId: 'store-1' });
   });
 });

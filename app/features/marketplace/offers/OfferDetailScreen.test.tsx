@@ -77,6 +77,12 @@ describe('OfferDetailScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith('OfferForm', { storeId: 'store-1', offerId: 'offer-1' });
   });
 
+  it("does not offer Claim to the store's cashier", async () => {
+    await renderOffer(buildOffer({ allowedActions: ['redeem'] }), buildUser());
+
+    expect(screen.queryByRole('button', { name: 'Claim' })).toBeNull();
+  });
+
   it('removes Claim when the offer ends while it is shown', async () => {
     await renderOffer(buildOffer({ endsAt: '2027-02-12T12:00:05Z' }));
     expect(screen.getByText('Claim')).toBeOnTheScreen();

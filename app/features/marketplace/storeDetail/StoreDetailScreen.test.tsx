@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { buildItem } from '../../../../test/fixtures/items';
 import { buildOffer } from '../../../../test/fixtures/offers';
 import { buildRating, mockRatings } from '../../../../test/fixtures/ratings';
-import { buildStore, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
+import { buildStore, MANAGER_ACTIONS, OWNER_ACTIONS } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import {
@@ -189,6 +189,26 @@ describe('StoreDetailScreen for the owner', () => {
     await renderStore({ user: OWNER });
 
     expect(screen.getByText(/Wrong address/)).toBeOnTheScreen();
+  });
+});
+
+describe('StoreDetailScreen for staff', () => {
+  it('gives a cashier Redeem in place of Rate', async () => {
+    mockStore({ allowedActions: ['redeem'] });
+    const { onNavigate } = await renderStore({ user: buildUser() });
+
+    await pressControl('Redeem a voucher');
+
+    expect(onNavigate).toHaveBeenCalledWith('Redeem', { storeId: 'store-1' });
+  });
+
+  it('gives a manager the reason for hiding, and no appeal', async () => {
+    mockStore({ allowedActions: MANAGER_ACTIONS, status: 'hidden', hiddenReason: 'Wrong address' });
+
+    await renderStore({ user: buildUser() });
+
+    expect(screen.getByText(/Wrong address/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Appeal/)).toBeNull();
   });
 });
 

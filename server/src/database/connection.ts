@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 import { createCamelCaseConfig } from './camelCase.ts';
+import { createPreparingPool } from './preparedStatements.ts';
 import type { DB } from './tables.js';
 
 export type Database = Kysely<DB>;
@@ -91,7 +92,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger, limits = RE
   pool.on('error', logConnectionError);
   pool.on('connect', client => client.on('error', logConnectionError));
 
-  const database = new Kysely<DB>(createCamelCaseConfig(pool));
+  const database = new Kysely<DB>(createCamelCaseConfig(createPreparingPool(pool)));
   return { database, pool, databaseUrl };
 }
 

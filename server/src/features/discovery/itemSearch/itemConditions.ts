@@ -1,7 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import { mapQueryTerms, matchAny } from '../../platform/textSearch/tsquery.ts';
-import { listCoveringCells } from '../storeSearch/bounds.ts';
+import { listCoveringCells, listRegions } from '../storeSearch/bounds.ts';
 import { buildChord, buildRadiusCondition, convertKmToChord } from '../storeSearch/distance.ts';
 import {
   buildCandidateCondition,
@@ -11,8 +11,6 @@ import {
 } from '../storeSearch/storeConditions.ts';
 import type { ItemSort, PriceGroup } from './schemas.ts';
 
-/** As in `compute_regional_terms`. */
-const REGION_GEOHASH_LENGTH = 3;
 /** More than for stores: a region's entries are few, so that tighter cells save more rows than they cost. */
 const MAX_CELL_COUNT = 128;
 
@@ -58,7 +56,7 @@ function buildIndexCondition(criteria: ItemCriteria, priceLimits?: PriceLimits):
     ))`;
   }
 
-  const regions = [...new Set(cells.map(cell => cell.slice(0, REGION_GEOHASH_LENGTH)))];
+  const regions = listRegions(cells);
   const regionalTsquery = matchAny(regions.map(region => mapQueryTerms(criteria.tsquery, term => region + term)));
   return combineConditions([
     sql`compute_regional_terms(store_geohash, text_terms || product_terms) @@ ${regionalTsquery}::tsquery`,

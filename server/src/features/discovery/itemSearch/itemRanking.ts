@@ -11,7 +11,7 @@ import {
   listStoreConditions,
 } from '../../platform/textSearch/queryConditions.ts';
 import { type Tier, TIERS } from '../storeSearch/schemas.ts';
-import { applyLevel } from '../storeSearch/searchLevels.ts';
+import { applyLevel } from '../storeSearch/storeConditions.ts';
 import type { ItemCriteria } from './itemConditions.ts';
 import { findFirstGroup, findTierItems } from './itemSampling.ts';
 import type { ItemCursor, ItemSearch, PriceGroup, SortKey } from './schemas.ts';

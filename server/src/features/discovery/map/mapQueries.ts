@@ -56,20 +56,16 @@ function buildIndexedAreaCondition({ criteria, viewport }: MapQuery): Expression
   if (usesFilterIndex(criteria)) {
     return buildFilterIndexCondition(criteria, scanArea);
   }
-  if (criteria.promoted) {
-    return buildBoundingCubeCondition('stores.position', scanArea);
-  }
-  return eb.or(intersectBounds(computeEnclosingBounds(criteria), viewport).map(buildBoxCondition));
+  const isInArea = criteria.promoted
+    ? buildBoundingCubeCondition('stores.position', scanArea)
+    : eb.or(intersectBounds(computeEnclosingBounds(criteria), viewport).map(buildBoxCondition));
+  return eb.and([buildCandidateCondition(criteria), isInArea]);
 }
 
 /** Holds for every match and some other stores. One index serves it. */
 function buildViewCandidateCondition(query: MapQuery): Expression<SqlBool> {
   const { promoted, queryTime } = query.criteria;
-  return combineConditions([
-    buildCandidateCondition(query.criteria),
-    buildIndexedAreaCondition(query),
-    promoted && buildTierCondition('promoted', queryTime),
-  ]);
+  return combineConditions([buildIndexedAreaCondition(query), promoted && buildTierCondition('promoted', queryTime)]);
 }
 
 function buildMatchCondition({ criteria, viewport, excludedIds = [] }: MapQuery): Expression<SqlBool> {

@@ -5,6 +5,8 @@ import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type SearchArea } from './distance.t
 /** The prefix lengths in `stores.geohash_cells`, smallest cell first. */
 const CELL_GEOHASH_LENGTHS = [6, 5, 4, 3];
 const MAX_COVERING_CELL_COUNT = 32;
+/** As in `compute_search_keys` and `compute_regional_terms`. */
+const REGION_GEOHASH_LENGTH = 3;
 
 /** `west` exceeds `east` when the bounds cross the antimeridian. */
 export interface Bounds {
@@ -88,4 +90,8 @@ export function listCoveringCells(area: SearchArea, maxCellCount = MAX_COVERING_
   return splitAtAntimeridian(bounds).flatMap(({ south, west, north, east }) =>
     ngeohash.bboxes(south, west, north, east, geohashLength),
   );
+}
+
+export function listRegions(cells: string[]): string[] {
+  return [...new Set(cells.map(cell => cell.slice(0, REGION_GEOHASH_LENGTH)))];
 }

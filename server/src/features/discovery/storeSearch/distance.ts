@@ -22,8 +22,9 @@ export function convertChordToKm(chord: number): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(chord / 2, 1));
 }
 
+/** As a subquery, it is computed once in a prepared statement, and not for each row. */
 function buildPosition({ lat, lng }: Coordinates): RawBuilder<string> {
-  return sql`compute_position(${lat}, ${lng})`;
+  return sql`(SELECT compute_position(${lat}, ${lng}))`;
 }
 
 /**

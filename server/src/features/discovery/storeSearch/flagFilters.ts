@@ -5,17 +5,12 @@ import { queryBooleanSchema } from '../../../input/queryParameters.ts';
 import { buildHasOfferCondition } from '../../marketplace/offers/offerActivity.ts';
 import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
 
-/** Written as stores_facts_index needs it. */
-export function buildHalalCondition(): Expression<SqlBool> {
-  return sql`ARRAY[stores.halal] && '{all,partial}'`;
-}
-
 /** The boolean query parameters of the store search and the map, each with its condition on a row of `stores`. */
 const FLAG_FILTERS = {
   // The scalar subquery stops the planner from hashing all active offers in order to test a few stores.
   hasOffer: now => sql`(SELECT ${buildHasOfferCondition(now)})`,
   openNow: buildOpenCondition,
-  halal: buildHalalCondition,
+  halal: () => sql`stores.halal IN ('all', 'partial')`,
 } satisfies Record<string, (now: Date) => Expression<SqlBool>>;
 
 type FlagName = keyof typeof FLAG_FILTERS;

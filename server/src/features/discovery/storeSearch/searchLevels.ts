@@ -5,12 +5,11 @@ import type { QueryAnalysis } from '../../platform/textSearch/analyzer/queries.t
 import { type ConditionLevel, listConditionLevels } from '../../platform/textSearch/conditionLevels.ts';
 import { listMatchLevels, type TextLevel, type TextMatch } from '../../platform/textSearch/matchLevels.ts';
 import type { QueryCondition } from '../../platform/textSearch/queryConditions.ts';
-import { matchAll } from '../../platform/textSearch/tsquery.ts';
-import { findFirstMatchingLevel } from './levelProbe.ts';
-import type { SearchCriteria } from './storeConditions.ts';
+import { findStrictestLevelIndex } from './levelProbe.ts';
+import { applyLevel, type SearchCriteria } from './storeConditions.ts';
 
-/** A query of more words seldom has a match at its strictest level, so that level is probed like the others. */
-const MAX_UNPROBED_WORD_COUNT = 3;
+/** A query of more words seldom matches as it is written, so that text is probed together with the others. */
+const MAX_SHORT_QUERY_WORD_COUNT = 3;
 
 /** One match level of a text, combined with one level of its conditions. */
 export interface SearchLevel {
@@ -28,33 +27,37 @@ interface TextSearch {
   criteria: SearchCriteria;
   query: QueryAnalysis;
   conditions: QueryCondition[];
-  areaCondition: Expression<SqlBool>;
+  /** Replaces the radius. */
+  areaCondition?: Expression<SqlBool>;
   /** The level of the previous page. */
   levelName?: string;
 }
 
-export function applyLevel(
-  criteria: SearchCriteria,
-  { requirements }: ConditionLevel,
-  match?: TextMatch,
-): SearchCriteria {
-  return {
-    ...criteria,
-    tsquery: matchAll([match, ...requirements].flatMap(part => part?.tsquery ?? [])) ?? undefined,
-    products: match?.products,
-    hasOffer: criteria.hasOffer || requirements.some(requirement => requirement.hasOffer),
-    openingTimes: requirements.flatMap(requirement => requirement.openingTime ?? []),
-  };
+interface ResolvedText {
+  name: string;
+  index: number;
+  match: TextMatch;
 }
 
-function serializeText({ criteria }: SearchLevel): string {
-  return JSON.stringify([criteria.tsquery, criteria.products ?? [], criteria.hasOffer, criteria.openingTimes]);
+/** Combines `text` with each of `conditionLevels`. */
+function listLevels(criteria: SearchCriteria, text: ResolvedText, conditionLevels: ConditionLevel[]): SearchLevel[] {
+  return conditionLevels.map((conditionLevel, conditionIndex) => ({
+    name: conditionIndex === 0 ? text.name : `${text.name}/${conditionIndex}`,
+    index: text.index * conditionLevels.length + conditionIndex,
+    criteria: applyLevel(criteria, conditionLevel, text.match),
+    match: text.match,
+    unmetConditions: conditionLevel.unmetConditions,
+  }));
 }
 
-/** A level that repeats a stricter one, or one of `emptyLevels`, would repeat its empty search. */
-function removeRepeatedLevels(levels: SearchLevel[], emptyLevels: SearchLevel[]): SearchLevel[] {
-  const texts = [...emptyLevels, ...levels].map(serializeText);
-  return levels.filter((level, index) => texts.indexOf(serializeText(level)) === emptyLevels.length + index);
+function serializeText({ match }: ResolvedText): string {
+  return JSON.stringify([match.tsquery, match.products ?? []]);
+}
+
+/** A text that repeats a stricter one, or one of `emptyTexts`, would repeat its empty search. */
+function removeRepeatedTexts(texts: ResolvedText[], emptyTexts: ResolvedText[]): ResolvedText[] {
+  const keys = [...emptyTexts, ...texts].map(serializeText);
+  return texts.filter((text, index) => keys.indexOf(serializeText(text)) === emptyTexts.length + index);
 }
 
 /** Yields the levels that are worth ranking, strictest first. The caller stops at the first one with a result. */
@@ -68,47 +71,37 @@ export async function* generateSearchLevels(database: Database, search: TextSear
   }
 
   const textLevels = listMatchLevels(database, query);
-  /** Combines `textLevel` with each of `conditionLevels`. */
-  async function resolveLevels(textLevel: TextLevel): Promise<SearchLevel[]> {
-    const match = await textLevel.resolveMatch();
-    if (!match) {
-      return [];
+  async function resolveTexts(levels: TextLevel[]): Promise<ResolvedText[]> {
+    const matches = await Promise.all(levels.map(level => level.resolveMatch()));
+    return levels.flatMap((level, index) =>
+      matches[index] ? { name: level.name, index: textLevels.indexOf(level), match: matches[index] } : [],
+    );
+  }
+  /** A single level is ranked without a probe. */
+  async function pickLevel(texts: ResolvedText[]): Promise<SearchLevel[]> {
+    const levels = texts.flatMap(text => listLevels(criteria, text, conditionLevels));
+    if (levels.length <= 1) {
+      return levels;
     }
-    return conditionLevels.map((conditionLevel, conditionIndex) => ({
-      name: conditionIndex === 0 ? textLevel.name : `${textLevel.name}/${conditionIndex}`,
-      index: textLevels.indexOf(textLevel) * conditionLevels.length + conditionIndex,
-      criteria: applyLevel(criteria, conditionLevel, match),
-      match,
-      unmetConditions: conditionLevel.unmetConditions,
-    }));
+    const matches = texts.map(text => text.match);
+    const levelIndex = await findStrictestLevelIndex(database, { criteria, matches, conditionLevels, areaCondition });
+    return levels.filter((_, index) => index === levelIndex);
   }
 
   if (levelName) {
-    const textLevel = textLevels.find(({ name }) => name === levelName.split('/')[0]);
-    yield* textLevel ? (await resolveLevels(textLevel)).filter(({ name }) => name === levelName) : [];
+    const texts = await resolveTexts(textLevels.filter(({ name }) => name === levelName.split('/')[0]));
+    yield* texts.flatMap(text => listLevels(criteria, text, conditionLevels)).filter(({ name }) => name === levelName);
     return;
   }
 
-  // Most searches end at the first level that can match, and never run the lookups of the others.
+  // Most searches end at the first text that can match, and never run the lookups of the others.
   const unresolvedLevels = [...textLevels];
-  let firstLevels: SearchLevel[] = [];
-  for (const textLevel of textLevels) {
-    unresolvedLevels.shift();
-    firstLevels = await resolveLevels(textLevel);
-    if (firstLevels.length > 0) {
-      break;
+  let firstTexts: ResolvedText[] = [];
+  if (query.words.length <= MAX_SHORT_QUERY_WORD_COUNT) {
+    while (firstTexts.length === 0 && unresolvedLevels.length > 0) {
+      firstTexts = await resolveTexts(unresolvedLevels.splice(0, 1));
     }
+    yield* await pickLevel(firstTexts);
   }
-  const emptyLevels = query.words.length + conditions.length > MAX_UNPROBED_WORD_COUNT ? [] : firstLevels.slice(0, 1);
-  yield* emptyLevels;
-
-  const probeLevels = (levels: SearchLevel[]): Promise<SearchLevel | undefined> =>
-    findFirstMatchingLevel(database, removeRepeatedLevels(levels, emptyLevels), areaCondition);
-  const levelGroups = [firstLevels, ...(await Promise.all(unresolvedLevels.map(resolveLevels)))];
-  const loosestLevel = await probeLevels(levelGroups.flatMap(levels => levels.slice(-1)));
-  for (const level of levelGroups.find(levels => loosestLevel && levels.includes(loosestLevel)) ?? []) {
-    if (level === loosestLevel || (await probeLevels([level]))) {
-      yield level;
-    }
-  }
+  yield* await pickLevel(removeRepeatedTexts(await resolveTexts(unresolvedLevels), firstTexts));
 }

@@ -5,7 +5,9 @@ import { BERLIN } from '../../../../test/factories/stores.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
-import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
+import { computeCandidateLimit } from './tierQueries.ts';
+
+const MAX_CANDIDATE_COUNT = computeCandidateLimit(20);
 
 async function listStoreNames(query) {
   const body = await fetchNearby('/stores', query);

@@ -4,10 +4,14 @@ import type { DB } from '../../../database/tables.js';
 import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
 import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
 import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
+import type { ConditionLevel } from '../../platform/textSearch/conditionLevels.ts';
+import type { TextMatch } from '../../platform/textSearch/matchLevels.ts';
 import type { ProductQuery } from '../../platform/textSearch/productQueries.ts';
-import { listCoveringCells } from './bounds.ts';
-import { buildChord, buildRadiusCondition, convertKmToChord, type SearchArea } from './distance.ts';
-import { buildFlagConditions, buildHalalCondition } from './flagFilters.ts';
+import { buildKeyCondition, matchFact } from '../../platform/textSearch/searchKeys.ts';
+import { matchAll } from '../../platform/textSearch/tsquery.ts';
+import { listCoveringCells, listRegions } from './bounds.ts';
+import { buildRadiusCondition, type SearchArea } from './distance.ts';
+import { buildFlagConditions } from './flagFilters.ts';
 import { buildOpeningTimeCondition, type OpeningTime } from './openingTimes.ts';
 import type { StoreFilters, Tier } from './schemas.ts';
 
@@ -26,6 +30,23 @@ const MAX_WIDE_AREA_CELL_COUNT = 100;
 
 const eb = expressionBuilder<DB, 'stores'>();
 
+/** A literal, so that the plan of a prepared statement can use the partial indexes. */
+const IS_PUBLISHED = sql<SqlBool>`stores.status = 'published'`;
+
+export function applyLevel(
+  criteria: SearchCriteria,
+  { requirements }: ConditionLevel,
+  match?: TextMatch,
+): SearchCriteria {
+  return {
+    ...criteria,
+    tsquery: matchAll([match, ...requirements].flatMap(part => part?.tsquery ?? [])) ?? undefined,
+    products: match?.products,
+    hasOffer: criteria.hasOffer || requirements.some(requirement => requirement.hasOffer),
+    openingTimes: requirements.flatMap(requirement => requirement.openingTime ?? []),
+  };
+}
+
 export function combineConditions(conditions: (Expression<SqlBool> | false | '' | undefined)[]): Expression<SqlBool> {
   return eb.and(conditions.filter(condition => typeof condition === 'object'));
 }
@@ -37,7 +58,7 @@ export function buildTierCondition(tier: Tier, queryTime: Date): Expression<SqlB
 
 /** The part of `criteria` that the position indexes decide without reading a row. */
 export function buildCandidateCondition({ category }: SearchCriteria): Expression<SqlBool> {
-  return combineConditions([eb('status', '=', 'published'), category && eb('category', '=', category)]);
+  return combineConditions([IS_PUBLISHED, category && eb('category', '=', category)]);
 }
 
 function buildTextCondition(tsquery: string): Expression<SqlBool> {
@@ -74,16 +95,13 @@ export function hasAnyFilter(criteria: SearchCriteria): boolean {
   );
 }
 
-/** The GIN indexes intersect this with the text condition. */
-function buildCoveringCellsCondition(area: SearchArea): Expression<SqlBool> {
-  const cells = listCoveringCells(area) ?? listCoveringCells(area, MAX_WIDE_AREA_CELL_COUNT);
-  return cells ? sql`stores.geohash_cells && ${cells}` : buildRadiusCondition('stores.position', area);
-}
-
-/** Holds for exactly the stores in `area`, in a form that the GIN indexes serve. */
-export function buildIndexedRadiusCondition(area: SearchArea): Expression<SqlBool> {
-  const isInRadius = eb(buildChord('stores.position', area), '<=', convertKmToChord(area.radius));
-  return eb.and([buildCoveringCellsCondition(area), isInRadius]);
+/** The text, category and facts of `criteria` in `cells`, written as stores_search_index needs them. */
+function buildSearchIndexCondition(criteria: SearchCriteria, cells: string[]): Expression<SqlBool> {
+  const { tsquery, category, attribute = [], halal } = criteria;
+  const factNames = [category, halal && 'halal', ...attribute].filter(name => typeof name === 'string');
+  const operands = [tsquery, ...factNames.map(matchFact)].filter(operand => operand !== undefined);
+  const hasKeys = buildKeyCondition(matchAll(operands), listRegions(cells));
+  return sql`${IS_PUBLISHED} AND stores.geohash_cells && ${cells} AND ${hasKeys}`;
 }
 
 function buildOfferInAreaCondition({ category, now }: SearchCriteria, area: SearchArea): Expression<SqlBool> {
@@ -95,33 +113,32 @@ function buildOfferInAreaCondition({ category, now }: SearchCriteria, area: Sear
   return sql`stores.id = ANY (ARRAY(SELECT store_id FROM offers WHERE ${offerCondition}))`;
 }
 
-/** Whether the GIN indexes serve `criteria`. Fewer stores have an offer than are halal. */
-function usesGinIndexes({ tsquery, attribute, halal, hasOffer }: SearchCriteria): boolean {
+/** Whether stores_search_index serves `criteria`. Fewer stores have an offer than are halal. */
+export function usesSearchIndex({ tsquery, attribute, halal, hasOffer }: SearchCriteria): boolean {
   return Boolean(tsquery || attribute || (halal && !hasOffer));
 }
 
-/** Whether the index of terms, facts or offers finds the matches of `tier` in fewer rows than its position index does. */
+/** Whether the index of keys or offers finds the matches of `tier` in fewer rows than its position index does. */
 export function hasFilterIndex(criteria: SearchCriteria, tier: Tier): boolean {
-  return usesGinIndexes(criteria) || Boolean(criteria.hasOffer && tier === 'regular');
+  return usesSearchIndex(criteria) || Boolean(criteria.hasOffer && tier === 'regular');
 }
 
 /** Holds for every match in `area` and some other stores. It needs `criteria` for which `hasFilterIndex` holds. */
 export function buildFilterIndexCondition(criteria: SearchCriteria, area: SearchArea): Expression<SqlBool> {
-  if (!usesGinIndexes(criteria)) {
-    return buildOfferInAreaCondition(criteria, area);
+  if (!usesSearchIndex(criteria)) {
+    return eb.and([IS_PUBLISHED, buildOfferInAreaCondition(criteria, area)]);
   }
-  const { tsquery, attribute, halal } = criteria;
-  return combineConditions([
-    buildCoveringCellsCondition(area),
-    tsquery && buildTextCondition(tsquery),
-    attribute && buildAttributeCondition(attribute),
-    halal && buildHalalCondition(),
-  ]);
+  const cells = listCoveringCells(area) ?? listCoveringCells(area, MAX_WIDE_AREA_CELL_COUNT);
+  if (!cells) {
+    const isInRadius = buildRadiusCondition('stores.position', area);
+    return eb.and([buildCandidateCondition(criteria), isInRadius, buildRowFilterCondition(criteria)]);
+  }
+  return buildSearchIndexCondition(criteria, cells);
 }
 
 /** Omits the filters that `buildFilterIndexCondition` decides. A second copy would be tested again, and mislead the planner. */
 export function omitIndexedFilter(criteria: SearchCriteria): SearchCriteria {
-  return usesGinIndexes(criteria)
+  return usesSearchIndex(criteria)
     ? { ...criteria, tsquery: undefined, attribute: undefined, halal: false }
     : { ...criteria, hasOffer: false };
 }

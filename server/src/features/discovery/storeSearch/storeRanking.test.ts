@@ -5,7 +5,9 @@ import { visitorApi } from '../../../../test/apiClient.ts';
 import { ALWAYS_OPEN, insertOffers, insertStores } from '../../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../../test/factories/stores.ts';
 import { computeDestination, computeHaversineKm } from '../../../../test/geodesy.ts';
-import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
+import { computeCandidateLimit } from './tierQueries.ts';
+
+const MAX_CANDIDATE_COUNT = computeCandidateLimit(20);
 
 const SEED = 20270201;
 const RUNNING_PROMOTION = '2100-01-01';

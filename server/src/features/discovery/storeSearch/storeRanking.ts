@@ -12,7 +12,7 @@ import {
 import type { SearchArea } from './distance.ts';
 import { type SearchCursor, type StoreSearch, type Tier, TIERS } from './schemas.ts';
 import { generateSearchLevels } from './searchLevels.ts';
-import { buildIndexedRadiusCondition, type SearchCriteria } from './storeConditions.ts';
+import type { SearchCriteria } from './storeConditions.ts';
 import { findTierMatches, type SortKey } from './tierQueries.ts';
 
 interface RankedStore extends SortKey {
@@ -32,7 +32,7 @@ export interface RankedPage extends Page<RankedStore> {
 
 type FindMatches = typeof findTierMatches;
 
-/** Where a search looks: `findMatches` ranks the stores for which `buildAreaCondition` holds. */
+/** Where a search looks: `findMatches` ranks the stores in the radius, or for which `buildAreaCondition` holds. */
 interface StoreFinder {
   findMatches: FindMatches;
   buildAreaCondition: (area: SearchArea) => Expression<SqlBool>;
@@ -72,7 +72,7 @@ export async function rankStores(
   database: Database,
   search: StoreSearch,
   now: Date,
-  { findMatches = findTierMatches, buildAreaCondition = buildIndexedRadiusCondition }: Partial<StoreFinder> = {},
+  { findMatches = findTierMatches, buildAreaCondition }: Partial<StoreFinder> = {},
 ): Promise<RankedPage> {
   const { q, cursor } = search;
   const criteria = { ...search, now, queryTime: cursor?.queryTime ?? now };
@@ -84,7 +84,7 @@ export async function rankStores(
   const conditions = listQueryConditions(query).map(condition =>
     search.halalUnknown && isHalalCondition(condition) ? toUnknownHalalCondition(condition) : condition,
   );
-  const areaCondition = buildAreaCondition(criteria);
+  const areaCondition = buildAreaCondition?.(criteria);
   const textSearch = { criteria, query, conditions, areaCondition, levelName: cursor?.levelName };
   for await (const level of generateSearchLevels(database, textSearch)) {
     const page = await rankStoresAtLevel(database, { ...search, ...level.criteria }, findMatches, level.name);

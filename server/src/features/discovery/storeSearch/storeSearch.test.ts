@@ -7,7 +7,9 @@ import { computeDestination } from '../../../../test/geodesy.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
 import { database, setCurrentTime } from '../../../../test/testServer.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
-import { MAX_CANDIDATE_COUNT } from './tierQueries.ts';
+import { computeCandidateLimit } from './tierQueries.ts';
+
+const MAX_CANDIDATE_COUNT = computeCandidateLimit(20);
 
 const SYDNEY = { lat: -33.87, lng: 151.21 };
 

@@ -1,5 +1,6 @@
 import type { NotNull } from 'kysely';
 
+import { PREPARED } from '../../../database/preparedStatements.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { buildHasOfferCondition } from '../../marketplace/offers/offerActivity.ts';
 import { buildIsFavorite } from '../../marketplace/stores/favoriteFlag.ts';
@@ -16,6 +17,9 @@ export async function getStoreSummaries(
   storeIds: string[],
   statusTime: Date = now,
 ): Promise<Map<string, StoreSummary>> {
+  if (storeIds.length === 0) {
+    return new Map();
+  }
   const stores = await database
     .selectFrom('stores')
     .select(summaryColumnsSchema.keyof().options)
@@ -24,6 +28,7 @@ export async function getStoreSummaries(
     .select(eb => buildIsFavorite(user, eb.ref('stores.id')).as('isFavorite'))
     .where(eb => eb('id', '=', eb.fn.any(eb.val(storeIds))))
     .where('status', '=', 'published')
+    .modifyEnd(PREPARED)
     .$narrowType<{ category: NotNull; lat: NotNull; lng: NotNull }>()
     .execute();
 

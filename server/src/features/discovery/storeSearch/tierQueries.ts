@@ -1,6 +1,7 @@
 import { type AliasableExpression, type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
+import { PREPARED } from '../../../database/preparedStatements.ts';
 import { buildChord, convertChordToKm, convertKmToChord } from './distance.ts';
 import type { Tier } from './schemas.ts';
 import {
@@ -11,14 +12,18 @@ import {
   buildRowFilterCondition,
   omitIndexedFilter,
   type SearchCriteria,
+  usesSearchIndex,
 } from './storeConditions.ts';
 
-/** How many of the nearest stores are tested before the index of terms, facts or offers takes over. */
-export const MAX_CANDIDATE_COUNT = 150;
+/** With a filter index, the scan of the nearest stores tests this many, and more for each match that it finds. */
+const BASE_CANDIDATE_COUNT = 24;
+const CANDIDATES_PER_MATCH = 8;
 /** Lets the radius grow when every candidate is at the origin. */
 const MIN_INITIAL_RADIUS_KM = 0.1;
-const RADIUS_GROWTH_AFTER_MATCH = 2.5;
-const RADIUS_GROWTH_WITHOUT_MATCH = 8;
+/** The number of matches that a wider radius should add, for each one that the page needs. */
+const MATCH_MARGIN = 1.5;
+const MIN_RADIUS_GROWTH = 1.5;
+const MAX_RADIUS_GROWTH = 12;
 
 export const SORT_KEY_ORDER = sql`chord, rating_avg DESC, id`;
 
@@ -54,7 +59,12 @@ function buildLimitWithTies(rowCount: number): Expression<unknown> {
   return sql`FETCH FIRST ${sql.lit(rowCount)} ROWS WITH TIES`;
 }
 
-/** Selects the stores of one tier. With a filter index, those after the nearest MAX_CANDIDATE_COUNT are past the limit. */
+/** The most stores that the scan tests for `count` matches, before a filter index takes over. */
+export function computeCandidateLimit(count: number): number {
+  return BASE_CANDIDATE_COUNT + CANDIDATES_PER_MATCH * count;
+}
+
+/** Selects the stores of one tier. With a filter index, those that follow too few matches are past the limit. */
 function selectCandidates(database: Database, query: TierQuery): AliasableExpression<Candidate> {
   const { criteria, tier, count } = query;
   const chord = buildChord('stores.position', criteria);
@@ -68,11 +78,12 @@ function selectCandidates(database: Database, query: TierQuery): AliasableExpres
     return stores.select(sql.lit(false).as('isPastLimit'));
   }
 
-  // A subquery with a window function is planned alone, so it needs its own row limit to use the position index.
-  return stores
-    .select(sql<SqlBool>`row_number() OVER (ORDER BY ${chord}) > ${MAX_CANDIDATE_COUNT}`.as('isPastLimit'))
-    .orderBy('chord')
-    .modifyEnd(buildLimitWithTies(MAX_CANDIDATE_COUNT + count));
+  // A subquery under a window function is planned alone, so it needs its own row limit to use the position index.
+  const nearestStores = stores.orderBy('chord').modifyEnd(buildLimitWithTies(computeCandidateLimit(count) + count));
+  const usedCandidateCount = sql`sum(CASE WHEN is_match THEN ${sql.lit(1 - CANDIDATES_PER_MATCH)} ELSE 1 END)`;
+  const isPastLimit = sql<SqlBool>`
+    ${usedCandidateCount} OVER (ORDER BY chord ROWS UNBOUNDED PRECEDING) > ${sql.lit(BASE_CANDIDATE_COUNT)}`;
+  return database.selectFrom(nearestStores.as('stores')).selectAll().select(isPastLimit.as('isPastLimit'));
 }
 
 /** Reads the position index outwards, and returns the first `count` stores that match or are past the limit or radius. */
@@ -84,17 +95,22 @@ function scanNearestStores(database: Database, query: TierQuery): Promise<Candid
     .where(sql<SqlBool>`is_past_limit OR chord > ${convertKmToChord(query.criteria.radius)} OR is_match`)
     .orderBy('chord')
     .modifyEnd(buildLimitWithTies(query.count));
-  return database.selectFrom(nearestStores.as('nearestStores')).selectAll().orderBy(SORT_KEY_ORDER).execute();
+  return database
+    .selectFrom(nearestStores.as('nearestStores'))
+    .select(['id', 'ratingAvg', 'chord', 'isMatch'])
+    .orderBy(SORT_KEY_ORDER)
+    .modifyEnd(PREPARED)
+    .$castTo<Candidate>()
+    .execute();
 }
 
-/** Reads every match within `radius` through the index of terms, facts or offers, and returns the first `count`. */
+/** Reads every match within `radius` through the index of keys or offers, and returns the first `count`. */
 function searchFilterIndex(database: Database, query: TierQuery, radius: number): Promise<SortKey[]> {
   const { criteria, tier, count } = query;
   const chord = buildChord('stores.position', criteria);
   return database
     .selectFrom('stores')
     .select(['id', 'ratingAvg', chord.as('chord')])
-    .where(buildCandidateCondition(criteria))
     .where(buildTierCondition(tier, criteria.queryTime))
     .where(buildFilterIndexCondition(criteria, { ...criteria, radius }))
     .where(chord, '<=', convertKmToChord(radius))
@@ -102,7 +118,16 @@ function searchFilterIndex(database: Database, query: TierQuery, radius: number)
     .where(buildRowFilterCondition(omitIndexedFilter(criteria)))
     .orderBy(SORT_KEY_ORDER)
     .limit(count)
+    .$if(usesSearchIndex(criteria), statement => statement.modifyEnd(PREPARED))
     .execute();
+}
+
+/** Estimates the radius that fills the page, given that `radius` held `matchCount` matches. */
+function estimateNextRadius({ criteria, after, count }: TierQuery, radius: number, matchCount: number): number {
+  // Earlier pages hold an unknown number of matches, which the index would read again.
+  const growth = after ? MIN_RADIUS_GROWTH : Math.sqrt((MATCH_MARGIN * count) / matchCount);
+  const nextRadius = radius * Math.min(Math.max(growth, MIN_RADIUS_GROWTH), MAX_RADIUS_GROWTH);
+  return nextRadius * MIN_RADIUS_GROWTH > criteria.radius ? criteria.radius : nextRadius;
 }
 
 /** Returns the first `count` matches of one tier that follow `after`. */
@@ -121,8 +146,7 @@ export async function findTierMatches(database: Database, query: TierQuery): Pro
   // The radius grows in steps, so that the rows read depend on the page size and not on the size of the city.
   let radius = Math.max(convertChordToKm(Math.max(scannedChord, after?.chord ?? 0)), MIN_INITIAL_RADIUS_KM);
   do {
-    const growth = matches.length > 0 || after ? RADIUS_GROWTH_AFTER_MATCH : RADIUS_GROWTH_WITHOUT_MATCH;
-    radius = Math.min(radius * growth, criteria.radius);
+    radius = estimateNextRadius(query, radius, matches.length);
     matches = await searchFilterIndex(database, query, radius);
   } while (matches.length < count && radius < criteria.radius);
   return matches;

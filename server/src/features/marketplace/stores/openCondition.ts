@@ -66,6 +66,7 @@ export function buildOpenCondition(time: Date): Expression<SqlBool> {
   if (cachedOffsets?.utcMinute !== utcMinute) {
     cachedOffsets = { utcMinute, json: JSON.stringify(getOffsetMinutesByZone(time)) };
   }
-  const localMinute = sql`${utcMinute}::integer + (${cachedOffsets.json}::jsonb -> stores.time_zone)::integer`;
+  // As a literal, the offsets are parsed once for a prepared statement.
+  const localMinute = sql`${utcMinute}::integer + (${sql.lit(cachedOffsets.json)}::jsonb -> stores.time_zone)::integer`;
   return sql`is_open_at(stores.open_minutes, stores.special_days, stores.special_open_boxes, ${localMinute})`;
 }

@@ -2,9 +2,11 @@ import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../../database/connection.ts';
+import { PREPARED } from '../../../database/preparedStatements.ts';
 import type { StoreCategory } from '../../../database/tables.js';
 import { priceKindSchema, priceUnitSchema } from '../../../input/amounts.ts';
-import { analyzeText, listTerms } from './analyzer/documents.ts';
+import { memoizeByText } from '../../../memoization.ts';
+import { analyzeWords, listTerms } from './analyzer/documents.ts';
 import { tokenizeText } from './analyzer/tokenization.ts';
 import { buildTitleRank } from './titleRank.ts';
 import { listQueryTerms, matchAnyTerm, matchesQueryTerm } from './tsquery.ts';
@@ -28,12 +30,14 @@ export const matchedItemSchema = z
 
 type MatchedItem = z.infer<typeof matchedItemSchema>;
 
+const tokenizeWord = memoizeByText(tokenizeText);
+
 function listMatchedWords(title: string, category: StoreCategory | null, queryTerms: string[]): string[] {
   const isQueried = (term: string): boolean => queryTerms.some(queryTerm => matchesQueryTerm(queryTerm, term));
-  const matchedTokens = analyzeText(title, { category, isStoreName: false })
+  const matchedTokens = analyzeWords(title, { category, isStoreName: false })
     .filter(segment => listTerms(segment).some(isQueried))
     .flatMap(segment => segment.words.map(word => word.token));
-  return title.split(' ').filter(writtenWord => tokenizeText(writtenWord).some(token => matchedTokens.includes(token)));
+  return title.split(' ').filter(writtenWord => tokenizeWord(writtenWord).some(token => matchedTokens.includes(token)));
 }
 
 /** Returns the available item that matches `tsquery` best for each of `storeIds` that has one, by store id. */
@@ -68,6 +72,7 @@ export async function findMatchedItems(
     .orderBy(sql`store_id, word_share DESC`)
     .$if(prefersLowPrice, query => query.orderBy(sql`price_kind = 'on_request', price`))
     .orderBy(sql`title_rank, matches.id`)
+    .modifyEnd(PREPARED)
     .execute();
 
   return new Map(

@@ -11,6 +11,8 @@ import { insertTerms } from './termTable.ts';
 
 /** A tsvector holds less than 1 MiB of lexemes, and the store's own text needs a share of that. */
 const MAX_ITEM_TERM_BYTES = 750_000;
+/** What `compute_search_keys` adds to each term. */
+const REGION_SUFFIX_BYTES = 4;
 
 interface AnalyzedStore {
   id: string;
@@ -60,7 +62,8 @@ async function readItemTerms(transaction: DatabaseTransaction, storeIds: string[
   const { rows } = await sql<{ storeId: string; terms: string[] }>`
     SELECT store_id, json_agg(term) AS terms FROM (
       SELECT store_id, term,
-        sum(octet_length(term)) OVER (PARTITION BY store_id ORDER BY count(*) DESC, term) AS byte_count
+        sum(octet_length(term) + ${REGION_SUFFIX_BYTES}) OVER (PARTITION BY store_id ORDER BY count(*) DESC, term)
+          AS byte_count
       FROM items, unnest(tsvector_to_array(text_terms) || trade_terms COLLATE "C") AS term
       WHERE store_id = ANY(${storeIds}) AND hidden_reason IS NULL
       GROUP BY store_id, term

@@ -4,12 +4,13 @@ import { z } from 'zod';
 import { splitIntoBatches } from '../../../batches.ts';
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { defineJob } from '../../../jobs/job.ts';
+import { buildGlobalTermCondition } from './searchKeys.ts';
 
 const TERM_BATCH_SIZE = 100;
 
 /** Published stores have one index of their terms, and the other stores another. */
 const IS_UNUSED = sql`
-  NOT EXISTS (SELECT FROM stores WHERE status = 'published' AND text_terms @@ quote_literal(term)::tsquery)
+  NOT EXISTS (SELECT FROM stores WHERE status = 'published' AND ${buildGlobalTermCondition(sql.ref('term'))})
   AND NOT EXISTS (SELECT FROM stores WHERE status <> 'published' AND text_terms @@ quote_literal(term)::tsquery)`;
 
 async function deleteUnusedTerms(transaction: DatabaseTransaction, terms: string[]): Promise<void> {

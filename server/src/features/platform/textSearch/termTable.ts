@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { splitIntoBatches } from '../../../batches.ts';
 import type { Database } from '../../../database/connection.ts';
+import { PREPARED } from '../../../database/preparedStatements.ts';
 import { getConsonantKey } from './analyzer/consonantKeys.ts';
 
 const LAST_CODE_POINT = '\u{10FFFF}';
@@ -22,19 +23,29 @@ export async function insertTerms(database: Database, terms: string[]): Promise<
   }
 }
 
-/** Finds the indexed terms that are among `terms` or have one of `consonantKeys`. */
-export async function findTerms(database: Database, terms: string[], consonantKeys: string[] = []): Promise<string[]> {
-  if (terms.length === 0 && consonantKeys.length === 0) {
+/** Finds the indexed terms that are among `terms`. */
+export async function findTerms(database: Database, terms: string[]): Promise<string[]> {
+  if (terms.length === 0) {
     return [];
   }
+  const { rows } = await sql<{ term: string }>`
+    SELECT term FROM search_terms WHERE term = ANY(${terms}) ${PREPARED}`.execute(database);
+  return rows.map(row => row.term);
+}
+
+/** Finds the indexed terms that have each of `consonantKeys`, and under the key `null` those that are among `terms`. */
+export async function findTermsByKey(
+  database: Database,
+  terms: string[],
+  consonantKeys: string[],
+): Promise<Map<string | null, string[]>> {
   // A short key has hundreds of terms, and one JSON value is decoded faster than a row for each.
-  const { rows } = await sql<{ terms: string[] | null }>`
-    SELECT json_agg(term) AS terms FROM (
-      SELECT term FROM search_terms WHERE term = ANY(${terms})
-      UNION ALL
-      SELECT term FROM search_terms WHERE consonant_key = ANY(${consonantKeys})
-    ) AS matches`.execute(database);
-  return rows[0]?.terms ?? [];
+  const { rows } = await sql<{ key: string | null; terms: string[] | null }>`
+    SELECT NULL AS key, json_agg(term) AS terms FROM search_terms WHERE term = ANY(${terms})
+    UNION ALL
+    SELECT consonant_key, json_agg(term) FROM search_terms WHERE consonant_key = ANY(${consonantKeys})
+    GROUP BY consonant_key ${PREPARED}`.execute(database);
+  return new Map(rows.map(row => [row.key, row.terms ?? []]));
 }
 
 export async function findTermsByPrefix(database: Database, prefix: string, limit: number): Promise<string[]> {
@@ -44,7 +55,8 @@ export async function findTermsByPrefix(database: Database, prefix: string, limi
     .where('term', '>=', prefix)
     .where('term', '<', prefix + LAST_CODE_POINT)
     .orderBy('term')
-    .limit(limit)
+    .limit(sql.lit(limit))
+    .modifyEnd(PREPARED)
     .execute();
   return rows.map(row => row.term);
 }

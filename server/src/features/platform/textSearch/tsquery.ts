@@ -53,6 +53,14 @@ export function mapQueryTerms(tsquery: string, mapTerm: (term: string) => string
   return tsquery.replaceAll(/'([^']+)'/g, (_, term: string) => `'${mapTerm(term)}'`);
 }
 
+/** Replaces each term of a tsquery that this module built with one or more alternatives. */
+export function replaceQueryTerms(tsquery: string, listAlternatives: (term: string) => string[]): string {
+  return tsquery.replaceAll(/'([^']+)'(:\*)?/g, (_, term: string, flag?: string) => {
+    const alternatives = listAlternatives(flag ? term + PREFIX_WILDCARD : term);
+    return `(${alternatives.map(formatTerm).join(' | ')})`;
+  });
+}
+
 export function matchesQueryTerm(queryTerm: string, term: string): boolean {
   return queryTerm.endsWith(PREFIX_WILDCARD) ? term.startsWith(queryTerm.slice(0, -1)) : term === queryTerm;
 }

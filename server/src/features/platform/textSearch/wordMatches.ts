@@ -8,7 +8,7 @@ import { hasConcept, type Word } from './analyzer/segmentation.ts';
 import { listQueryForms, removeArticle, stemWord } from './analyzer/stemming.ts';
 import { createSpellingVerifier } from './analyzer/transliteration.ts';
 import { listTypoCorrections } from './analyzer/typos.ts';
-import { findTerms, findTermsByPrefix } from './termTable.ts';
+import { findTerms, findTermsByKey, findTermsByPrefix } from './termTable.ts';
 import { PREFIX_WILDCARD } from './tsquery.ts';
 import type { Sense } from './vocabulary/entries.ts';
 import {
@@ -55,15 +55,20 @@ export function listVocabularyTerms(word: Word): string[] {
   return word.kind === 'unknown' ? conceptTerms : [word.headword, ...conceptTerms];
 }
 
-function verifySpellings(forms: string[], candidates: string[]): VerifiedSpelling[] {
-  return forms
-    .map(createSpellingVerifier)
-    .flatMap(getCost => candidates.map(term => ({ term, cost: getCost(term) })).filter(({ cost }) => cost < Infinity));
+type CandidateLister = (form: string) => string[];
+
+function verifySpellings(forms: string[], listCandidates: CandidateLister): VerifiedSpelling[] {
+  return forms.flatMap(form => {
+    const getCost = createSpellingVerifier(form);
+    return listCandidates(form)
+      .filter(term => getCost(term) < Infinity)
+      .map(term => ({ term, cost: getCost(term) }));
+  });
 }
 
 /** A pronunciation is a guess, so it counts as a rare spelling and matches in store names only. */
-function verifyPronunciations(pronunciations: string[], candidates: string[]): VerifiedSpelling[] {
-  return verifySpellings(pronunciations, candidates.filter(isArabicWord))
+function verifyPronunciations(pronunciations: string[], listCandidates: CandidateLister): VerifiedSpelling[] {
+  return verifySpellings(pronunciations, pronunciation => listCandidates(pronunciation).filter(isArabicWord))
     .filter(({ cost }) => cost <= RARE_COST)
     .map(({ term, cost }) => ({ term: toNameTerm(term), cost: cost + RARE_COST }));
 }
@@ -88,9 +93,15 @@ export async function findSpellingMatches(database: Database, word: Word): Promi
   const forms = listQueryForms(word.text);
   const stems = isUnknown ? forms.map(stemWord) : [];
   const pronunciations = listPronunciations(word.text);
-  const candidates = await findTerms(database, stems, [...forms, ...pronunciations].flatMap(listConsonantKeys));
-  const indexedStems = stems.filter(stem => candidates.includes(stem));
-  const spellings = [...verifySpellings(forms, candidates), ...verifyPronunciations(pronunciations, candidates)];
+  const keysByForm = new Map([...forms, ...pronunciations].map(form => [form, [...new Set(listConsonantKeys(form))]]));
+  const termsByKey = await findTermsByKey(database, stems, [...keysByForm.values()].flat());
+  const indexedStems = termsByKey.get(null) ?? [];
+  const listCandidates: CandidateLister = form =>
+    (keysByForm.get(form) ?? []).flatMap(key => termsByKey.get(key) ?? []);
+  const spellings = [
+    ...verifySpellings(forms, listCandidates),
+    ...verifyPronunciations(pronunciations, listCandidates),
+  ];
 
   const hasUsualSpelling =
     indexedStems.length > 0 ||
@@ -98,7 +109,7 @@ export async function findSpellingMatches(database: Database, word: Word): Promi
   const closeSpellings = listTermsUpToCost(spellings, hasUsualSpelling ? USUAL_COST : RARE_COST);
 
   // A concept finds many stores, so it takes a better spelling than a single term does.
-  const vocabularySpellings = verifySpellings(forms, isUnknown ? forms.flatMap(listArabicCandidates) : []);
+  const vocabularySpellings = verifySpellings(isUnknown ? forms : [], listArabicCandidates);
   const listConcepts = (maxCost: number): string[] =>
     listTermsUpToCost(vocabularySpellings, maxCost).flatMap(listConceptsOfWord);
 

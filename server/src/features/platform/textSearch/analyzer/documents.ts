@@ -83,9 +83,14 @@ function analyzeClause(clause: Segment[], context: TextContext): SegmentAnalysis
     );
 }
 
-export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
+/** Analyzes the words of `text` as they are written, without the segments that stand for its sizes. */
+export function analyzeWords(text: string, context: TextContext): SegmentAnalysis[] {
   const clauses = segmentWithNegations(text, context.isStoreName ? 'name' : 'description');
-  return [...clauses, listSizeSegments(text)].flatMap(clause => analyzeClause(clause, context));
+  return clauses.flatMap(clause => analyzeClause(clause, context));
+}
+
+export function analyzeText(text: string, context: TextContext): SegmentAnalysis[] {
+  return [...analyzeWords(text, context), ...analyzeClause(listSizeSegments(text), context)];
 }
 
 export function listTerms({ wordTerms, groups, factTerms }: SegmentAnalysis): string[] {

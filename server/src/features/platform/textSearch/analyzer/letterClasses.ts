@@ -16,8 +16,11 @@ export function collapseRepeats(key: string): string {
 export function combineClasses(letterClasses: string[][]): string[] {
   let keys = [''];
   for (const classes of letterClasses) {
-    const extendedKeys = classes.flatMap(letterClass => keys.map(key => key + letterClass));
-    keys = extendedKeys.slice(0, MAX_KEY_COUNT);
+    const extendedKeys: string[] = [];
+    for (const letterClass of classes) {
+      extendedKeys.push(...keys.slice(0, MAX_KEY_COUNT - extendedKeys.length).map(key => key + letterClass));
+    }
+    keys = extendedKeys;
   }
   return keys;
 }

@@ -13,14 +13,17 @@ function recordCost(costs: CostsByOffset, offset: number, cost: number): void {
   }
 }
 
+const VOWELS = 'aeiou';
+
 /** Arabic script omits short vowels. After the first syllable, i, o and u are more often long: Amira is not عمرة. */
 function skipShortVowel(costs: CostsByOffset, latinWord: string): CostsByOffset {
-  const nextCosts = new Map(costs);
+  let nextCosts = costs;
   for (const [offset, cost] of costs) {
-    const vowel = /^(?:ou|[aeiou])/.exec(latinWord.slice(offset))?.[0];
-    if (vowel !== undefined) {
-      const isUsuallyShort = vowel === 'a' || vowel === 'e' || offset <= latinWord.search(/[aeiou]/);
-      recordCost(nextCosts, offset + vowel.length, isUsuallyShort ? cost : cost + 1);
+    const letter = latinWord[offset];
+    if (letter !== undefined && VOWELS.includes(letter)) {
+      const isUsuallyShort = letter === 'a' || letter === 'e' || offset <= latinWord.search(/[aeiou]/);
+      nextCosts = nextCosts === costs ? new Map(costs) : nextCosts;
+      recordCost(nextCosts, offset + (latinWord.startsWith('ou', offset) ? 2 : 1), isUsuallyShort ? cost : cost + 1);
     }
   }
   return nextCosts;
@@ -31,8 +34,9 @@ function alignLetters(arabicWord: string, latinWord: string): number {
   for (let index = 0; index < arabicWord.length && costs.size > 0; index += 1) {
     const startCosts = index === 0 ? costs : skipShortVowel(costs, latinWord);
     costs = new Map();
-    for (const { letters, cost } of listSpellings(arabicWord, index)) {
-      for (const [offset, startCost] of startCosts) {
+    const spellings = listSpellings(arabicWord, index);
+    for (const [offset, startCost] of startCosts) {
+      for (const { letters, cost } of spellings) {
         if (latinWord.startsWith(letters, offset)) {
           recordCost(costs, offset + letters.length, startCost + cost);
           // Arabic script writes a doubled consonant once.

@@ -1,0 +1,30 @@
+import { describe, expect, it } from 'vitest';
+
+import { excludeTerms, matchAll, matchAnyTerm } from './tsquery.ts';
+import { matchUnion } from './tsqueryUnion.ts';
+
+const [chicken, halal, delivery] = [['+chicken', 'دجاج'], ['+halal'], ['+delivery']].map(matchAnyTerm);
+
+describe('matchUnion', () => {
+  it('omits a tsquery that is stricter than another', () => {
+    expect(matchUnion([matchAll([matchAll([chicken, halal]), delivery]), matchAll([chicken, halal])])).toBe(
+      "('+halal' & ('+chicken' | 'دجاج'))",
+    );
+  });
+
+  it('names the terms that all tsqueries share once', () => {
+    expect(matchUnion([matchAll([chicken, halal]), matchAll([chicken, delivery])])).toBe(
+      "(('+chicken' | 'دجاج') & ('+delivery' | '+halal'))",
+    );
+  });
+
+  it('ignores exclusions', () => {
+    expect(matchUnion([matchAll([halal, ...excludeTerms(['+alcohol'])])])).toBe("'+halal'");
+  });
+
+  it('keeps an alternative that holds a conjunction whole', () => {
+    const tsquery = "('+halal' | ('+chicken' & '+delivery'))";
+
+    expect(matchUnion([tsquery])).toBe(tsquery);
+  });
+});

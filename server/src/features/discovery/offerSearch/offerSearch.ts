@@ -5,10 +5,9 @@ import type { DB, DiscountType } from '../../../database/tables.js';
 import type { RequestContext } from '../../../http/context.ts';
 import { createPage, type Page } from '../../../http/pagination.ts';
 import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
-import { getOfferResponses } from '../../marketplace/offers/offerResponses.ts';
 import { buildChord, convertChordToKm, convertKmToChord } from '../storeSearch/distance.ts';
 import { combineConditions } from '../storeSearch/storeConditions.ts';
-import type { NearbyOffer, OfferSearch } from './schemas.ts';
+import type { OfferSearch } from './schemas.ts';
 
 type Cursor = NonNullable<OfferSearch['cursor']>;
 type SortKey = Pick<Cursor, 'chord' | 'endsAt' | 'id'>;
@@ -95,11 +94,15 @@ async function rankOffers(context: RequestContext, search: OfferSearch): Promise
   ];
 }
 
-export async function searchOffers(context: RequestContext, search: OfferSearch): Promise<Page<NearbyOffer>> {
+export async function searchOffers<Entry extends object>(
+  context: RequestContext,
+  search: OfferSearch,
+  getOffers: (context: RequestContext, offerIds: string[]) => Promise<Map<string, Entry>>,
+): Promise<Page<Entry & { distanceKm: number }>> {
   const sortKeys = await rankOffers(context, search);
   const page = createPage(sortKeys, search.limit, sortKey => sortKey);
   const offerIds = page.data.map(sortKey => sortKey.id);
-  const offers = await getOfferResponses(context, offerIds);
+  const offers = await getOffers(context, offerIds);
 
   const data = page.data.flatMap(({ id, chord }) => {
     const offer = offers.get(id);

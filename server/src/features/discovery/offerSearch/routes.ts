@@ -1,6 +1,7 @@
 import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
+import { getOfferResponses } from '../../marketplace/offers/offerResponses.ts';
 import { searchOffers } from './offerSearch.ts';
 import { offerSearchSchema, nearbyOfferSchema } from './schemas.ts';
 
@@ -14,6 +15,7 @@ export const offerSearchRoutes = [
     access: 'public',
     query: offerSearchSchema,
     response: { status: 200, schema: createPageSchema(nearbyOfferSchema) },
-    handleRequest: async (context, { query }) => searchOffers(context, await excludeBlockedStores(context, query)),
+    handleRequest: async (context, { query }) =>
+      searchOffers(context, await excludeBlockedStores(context, query), getOfferResponses),
   }),
 ];

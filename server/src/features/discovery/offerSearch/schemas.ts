@@ -29,4 +29,3 @@ export const offerSearchSchema = searchAreaSchema.extend({
 export const nearbyOfferSchema = offerSchema.extend({ distanceKm: z.number() }).meta({ id: 'NearbyOffer' });
 
 export type OfferSearch = z.infer<typeof offerSearchSchema> & BlockedStoreFilter;
-export type NearbyOffer = z.infer<typeof nearbyOfferSchema>;

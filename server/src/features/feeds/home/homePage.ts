@@ -4,6 +4,7 @@ import { listPublishedPosts } from '../../content/news/newsQueries.ts';
 import { countUnreadNotifications } from '../../content/notifications/inbox.ts';
 import { searchOffers } from '../../discovery/offerSearch/offerSearch.ts';
 import { searchStores } from '../../discovery/storeSearch/storeSearch.ts';
+import { getOfferPreviews } from '../../marketplace/offers/offerPreviews.ts';
 import { searchPromotedItems } from '../../owner/promotions/promotedItems.ts';
 import type { HomePage, HomeQuery, HomeSections } from './schemas.ts';
 
@@ -20,7 +21,7 @@ async function getSections(context: RequestContext, query: HomeQuery): Promise<H
 
   return {
     banners: (await listActiveBanners(context, { lat, lng, placement: 'home', ...BANNER_LIMITS })).data,
-    offers: (await searchOffers(context, { ...search, ...OFFER_LIMITS })).data,
+    offers: (await searchOffers(context, { ...search, ...OFFER_LIMITS }, getOfferPreviews)).data,
     promotedItems: (await searchPromotedItems(context, { ...search, ...PROMOTED_ITEM_LIMITS })).data,
     news: (await listPublishedPosts(context, { lat, lng, ...NEWS_LIMITS })).data,
     unreadCount: user ? await countUnreadNotifications({ ...context, user }) : 0,

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { bannerSchema } from '../../content/banners/schemas.ts';
 import { newsPostSummarySchema } from '../../content/news/schemas.ts';
 import { unreadCountSchema } from '../../content/notifications/schemas.ts';
-import { nearbyOfferSchema } from '../../discovery/offerSearch/schemas.ts';
 import { storePageSchema, storeSearchSchema } from '../../discovery/storeSearch/schemas.ts';
 import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
+import { offerPreviewSchema } from '../../marketplace/offers/schemas.ts';
 import { promotedItemSchema } from '../../owner/promotions/schemas.ts';
 
 export const homeQuerySchema = storeSearchSchema.pick({
@@ -16,23 +16,10 @@ export const homeQuerySchema = storeSearchSchema.pick({
   cursor: true,
 });
 
-const offerPreviewSchema = nearbyOfferSchema
-  .pick({
-    id: true,
-    title: true,
-    discountType: true,
-    value: true,
-    currency: true,
-    thumbnailUrl: true,
-    distanceKm: true,
-  })
-  .extend({ store: nearbyOfferSchema.shape.store.pick({ name: true, source: true, serviceRadiusKm: true }) })
-  .meta({ id: 'OfferPreview' });
-
 const homeSectionsSchema = unreadCountSchema
   .extend({
     banners: z.array(bannerSchema),
-    offers: z.array(offerPreviewSchema),
+    offers: z.array(offerPreviewSchema.extend({ distanceKm: z.number() }).meta({ id: 'OfferPreview' })),
     promotedItems: z.array(promotedItemSchema),
     news: z.array(newsPostSummarySchema),
   })

@@ -39,6 +39,16 @@ const findOfferRows = compileOnce((database, { offerIds, userId, now }: OfferRow
     .where(eb => eb('offers.id', '=', eb.fn.any(eb.val(offerIds)))),
 );
 
+/** An offer without an image of its own shows its item's, or else its store's. */
+export function buildOfferCoverUrls(
+  baseUrl: string,
+  imageId: string | null,
+  itemPhotoIds: string[] | null | undefined,
+  storePhotoIds: string[],
+): ReturnType<typeof buildCoverUrls> {
+  return buildCoverUrls(baseUrl, imageId ? [imageId] : [...(itemPhotoIds ?? []), ...storePhotoIds]);
+}
+
 /** Returns the existing offers among `offerIds`, by id, from one query. The caller checks that they are visible. */
 export async function getOfferResponses(context: RequestContext, offerIds: string[]): Promise<Map<string, Offer>> {
   const { database, user, baseUrl, now } = context;
@@ -48,7 +58,7 @@ export async function getOfferResponses(context: RequestContext, offerIds: strin
     ...offer,
     ...formatLocalPeriod(offer, store.timeZone),
     photoUrl: imageId && buildPhotoUrl(baseUrl, imageId),
-    ...buildCoverUrls(baseUrl, imageId ? [imageId] : [...(item?.photoIds ?? []), ...store.photoIds]),
+    ...buildOfferCoverUrls(baseUrl, imageId, item?.photoIds, store.photoIds),
     localDay: computeLocalDay(now, store.timeZone),
     isClaimRedeemed: offer.claimStatus === 'redeemed',
     isClaimOpen: offer.claimStatus === 'active',

@@ -92,6 +92,11 @@ export const offerSchema = z
   })
   .meta({ id: 'Offer' });
 
+export const offerPreviewSchema = offerSchema
+  .pick({ id: true, title: true, discountType: true, value: true, currency: true, thumbnailUrl: true })
+  .extend({ store: storeSchema.pick({ name: true, source: true, serviceRadiusKm: true }) });
+
+export type OfferPreview = z.infer<typeof offerPreviewSchema>;
 export type OfferInput = z.infer<typeof offerInputSchema>;
 export type OfferChanges = z.infer<typeof offerChangesSchema>;
 export type StoreOffersQuery = z.infer<typeof storeOffersQuerySchema>;

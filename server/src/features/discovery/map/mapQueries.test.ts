@@ -17,11 +17,12 @@ async function listMarkers(query = {}) {
 }
 
 /** Inserts more stores than a sample holds, within 100 m of `center`. */
-function insertDenseStores(center = BERLIN) {
+function insertDenseStores(center = BERLIN, columns = {}) {
   return insertUnindexedStores(
-    Array.from({ length: DENSE_STORE_COUNT }, (_, index) =>
-      computeDestination(center, (0.1 * index) / DENSE_STORE_COUNT, index),
-    ),
+    Array.from({ length: DENSE_STORE_COUNT }, (_, index) => ({
+      ...columns,
+      ...computeDestination(center, (0.1 * index) / DENSE_STORE_COUNT, index),
+    })),
   );
 }
 
@@ -75,6 +76,18 @@ describe('GET /map/markers in a view with more stores than a sample holds', () =
     await insertUnindexedStores([{ name: 'Open', hours: ALWAYS_OPEN }]);
 
     expect(await listMarkers({ openNow: true })).toEqual({ clusters: [], storeNames: ['Open'] });
+  });
+
+  it('finds the distant match of a filter that most stores pass', async () => {
+    await insertDenseStores(BERLIN, { halal: 'all' });
+    await insertUnindexedStores([
+      { name: 'Halal', halal: 'all', ...computeDestination(BERLIN, 4, 0) },
+      { name: 'Not halal', halal: 'no', ...computeDestination(BERLIN, 4, 180) },
+    ]);
+
+    const { storeNames } = await listMarkers({ halal: true });
+
+    expect(storeNames).toEqual(['Halal']);
   });
 
   it('applies hasOffer outside the sample', async () => {

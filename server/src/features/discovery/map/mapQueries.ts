@@ -1,88 +1,34 @@
-import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
-import type { DB } from '../../../database/tables.js';
 import {
-  type Bounds,
-  computeEnclosingArea,
-  computeEnclosingBounds,
-  intersectBounds,
-  splitAtAntimeridian,
-} from '../storeSearch/bounds.ts';
-import { buildChord, convertKmToChord, buildBoundingCubeCondition } from '../storeSearch/distance.ts';
-import {
-  combineConditions,
-  hasFilterIndex,
   buildCandidateCondition,
-  buildFilterIndexCondition,
-  buildTierCondition,
   buildRowFilterCondition,
-  omitIndexedFilter,
-  type SearchCriteria,
+  combineConditions,
   hasAnyFilter,
+  omitIndexedFilter,
 } from '../storeSearch/storeConditions.ts';
 import type { StoreGroup } from './clustering.ts';
 import { type CellIndex, type CellSize, type GridCell, listGridCells } from './mapGrid.ts';
+import {
+  buildBoxCondition,
+  buildMatchCondition,
+  buildViewCandidateCondition,
+  buildViewCondition,
+  hideFromPlanner,
+  type MapQuery,
+  usesFilterIndex,
+} from './viewConditions.ts';
 
 const MAX_PROMOTED_PIN_COUNT = 20;
 /** A view with fewer candidates than this is counted exactly. */
 export const SAMPLE_SIZE = 2000;
 /** The number of matches after which the probe of one cell stops. A filter makes each match cost many rows. */
 const CELL_LIMITS = { filtered: 5, unfiltered: 50 };
-
-interface MapQuery {
-  criteria: SearchCriteria;
-  viewport: Bounds;
-  cellSize: CellSize;
-  /** The stores that have their own pin. */
-  excludedIds?: string[];
-}
+/** A filter is common when this many of the first stores in view match. Probing the cells is then the fastest. */
+const COMMON_FILTER = { testedCount: 80, minMatchCount: 11 };
 
 type CellGroup = StoreGroup & CellIndex & { isMatch: boolean };
-
-const eb = expressionBuilder<DB, 'stores'>();
-
-function buildBoxCondition(edges: Record<keyof Bounds, number | Expression<unknown>>): Expression<SqlBool> {
-  return sql`point(lng, lat) <@ box(point(${edges.west}, ${edges.south}), point(${edges.east}, ${edges.north}))`;
-}
-
-function usesFilterIndex(criteria: SearchCriteria): boolean {
-  return hasFilterIndex(criteria, criteria.promoted ? 'promoted' : 'regular');
-}
-
-function buildIndexedAreaCondition({ criteria, viewport }: MapQuery): Expression<SqlBool> {
-  const viewportArea = computeEnclosingArea(viewport);
-  const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
-  if (usesFilterIndex(criteria)) {
-    return buildFilterIndexCondition(criteria, scanArea);
-  }
-  const isInArea = criteria.promoted
-    ? buildBoundingCubeCondition('stores.position', scanArea)
-    : eb.or(intersectBounds(computeEnclosingBounds(criteria), viewport).map(buildBoxCondition));
-  return eb.and([buildCandidateCondition(criteria), isInArea]);
-}
-
-/** Holds for every match and some other stores. One index serves it. */
-function buildViewCandidateCondition(query: MapQuery): Expression<SqlBool> {
-  const { promoted, queryTime } = query.criteria;
-  return combineConditions([buildIndexedAreaCondition(query), promoted && buildTierCondition('promoted', queryTime)]);
-}
-
-function buildMatchCondition({ criteria, viewport, excludedIds = [] }: MapQuery): Expression<SqlBool> {
-  return combineConditions([
-    eb.between('lat', viewport.south, viewport.north),
-    eb.or(splitAtAntimeridian(viewport).map(({ west, east }) => eb.between('lng', west, east))),
-    eb(buildChord('stores.position', criteria), '<=', convertKmToChord(criteria.radius)),
-    criteria.promoted && buildTierCondition('promoted', criteria.queryTime),
-    buildRowFilterCondition(criteria),
-    sql`stores.id <> ALL (${excludedIds})`,
-  ]);
-}
-
-/** The planner would take the parts of `condition` as independent, expect no rows, and choose the wrong index. */
-function hideFromPlanner(condition: Expression<SqlBool>): Expression<SqlBool> {
-  return eb.fn.coalesce(condition, eb.lit(false));
-}
 
 function buildCellIndex({ height, width }: CellSize): Expression<unknown> {
   return sql`floor(lat / ${height}), floor(lng / ${width})`;
@@ -123,7 +69,7 @@ function probeCells(database: Database, query: MapQuery, cells: GridCell[], cell
     LATERAL (
       SELECT id, lat, lng FROM stores
       WHERE ${buildBoxCondition(cellEdges)} AND ${buildCandidateCondition(query.criteria)}
-        AND ${hideFromPlanner(eb.and([isInCell, buildMatchCondition(query)]))}
+        AND ${hideFromPlanner(combineConditions([isInCell, buildMatchCondition(query)]))}
       LIMIT ${cellLimit}
     ) AS matches`;
   return groupByCell(database, storeRows, query.cellSize);
@@ -156,7 +102,22 @@ async function findLimitedGroups(
   });
 }
 
+async function isCommonFilterInDenseView(database: Database, query: MapQuery): Promise<boolean> {
+  const storesInView = sql`FROM stores WHERE ${buildViewCondition(query)}`;
+  const { rows } = await sql`
+    SELECT FROM (
+      SELECT ${buildRowFilterCondition(query.criteria)} AS is_match ${storesInView} LIMIT ${COMMON_FILTER.testedCount}
+    ) AS tested_stores
+    HAVING CASE WHEN count(*) FILTER (WHERE is_match) >= ${COMMON_FILTER.minMatchCount}
+      THEN EXISTS (SELECT ${storesInView} OFFSET ${SAMPLE_SIZE}) END`.execute(database);
+  return rows.length > 0;
+}
+
 async function findCellGroups(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+  const { criteria } = query;
+  if (usesFilterIndex(criteria) && !criteria.promoted && (await isCommonFilterInDenseView(database, query))) {
+    return findLimitedGroups(database, query, []);
+  }
   const sampledGroups = await sampleCandidates(database, query);
   const candidateCount = sampledGroups.reduce((sum, group) => sum + group.count, 0);
   const sampledMatches = sampledGroups.filter(group => group.isMatch);

@@ -18,7 +18,7 @@ import {
 } from './storeConditions.ts';
 
 /** The number of stores after which one statement stops. */
-const SAMPLE_SIZE = 32;
+export const SAMPLE_SIZE = 32;
 /** Relaxed conditions match many stores, and GIN lists them all before it returns one, so this area is sampled first. */
 const INNER_RADIUS_KM = 0.5;
 

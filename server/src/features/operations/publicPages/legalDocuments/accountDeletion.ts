@@ -1,7 +1,7 @@
 import type { LegalDocument } from './legalDocument.ts';
 
 export const accountDeletion: LegalDocument = {
-  revisionDate: '2027-01-09',
+  revisionDate: '2027-01-11',
   en: {
     title: 'Account deletion',
     summary: 'You can delete your Qareeb account at any time. It takes effect at once and cannot be undone.',
@@ -40,6 +40,7 @@ export const accountDeletion: LegalDocument = {
           'The fact that a voucher was used, for the store’s totals.',
           'A store that was listed before you took it over, with its reviews and without anything that you added.',
           'Places and edits that you suggested and that were accepted.',
+          'What you added to someone else’s store as its manager, including photos and replies.',
           'The title, discount and dates on your customers’ vouchers, without your store’s name. Unused ones are cancelled.',
           'What you reported and the reason that you chose, without your note.',
         ],
@@ -98,6 +99,7 @@ export const accountDeletion: LegalDocument = {
           'سجلّ استخدام القسائم، لتبقى أعداد المتجر صحيحة.',
           'المتجر الذي كان مُدرجًا قبل أن تملكه، مع تقييماته ودون أي شيء أضفته.',
           'ما قُبل من الأماكن والتعديلات التي اقترحتها.',
+          'ما أضفته إلى متجر غيرك بصفتك مديرًا له، ومنه الصور والردود.',
           'عنوان العرض وخصمه ومدته في قسائم زبائنك، دون اسم متجرك. وتُلغى القسائم غير المستخدمة.',
           'ما أبلغت عنه والسبب الذي اخترته، دون التفاصيل التي كتبتها.',
         ],

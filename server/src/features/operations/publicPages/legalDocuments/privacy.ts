@@ -1,7 +1,7 @@
 import type { LegalDocument } from './legalDocument.ts';
 
 export const privacy: LegalDocument = {
-  revisionDate: '2027-01-09',
+  revisionDate: '2027-01-11',
   en: {
     title: 'Privacy policy',
     summary:
@@ -50,6 +50,7 @@ export const privacy: LegalDocument = {
         heading: 'What others see',
         entries: [
           'Your published stores are public, and so are your reviews, with your name. A store’s owner and staff see your name when checking your voucher.',
+          'Published stores, with their items, offers and replies, also have public web pages. A store’s page shows recent reviews, each with its author’s name and date. Anyone can read these pages without the app, and search engines can list them.',
           'Your review shows whether you have used a voucher at that store. A store with a service area shows only an approximate position, and no address.',
           'A store’s owner and managers see the edit that you suggest, but not who sent it. An accepted suggestion becomes part of the directory, without your name.',
           'If you join a store’s staff, its owner sees your name and e-mail address, and we record your edits of the store. An address that an owner invites is kept until the invitation is accepted or withdrawn, or 30 days after it expires.',
@@ -138,6 +139,7 @@ export const privacy: LegalDocument = {
         heading: 'ما يراه الآخرون',
         entries: [
           'متاجرك المنشورة ظاهرة للجميع، وكذلك تقييماتك مع اسمك. ويرى صاحب المتجر وفريقه اسمك عند التحقّق من قسيمتك.',
+          'للمتاجر المنشورة، بمنتجاتها وعروضها وردودها، صفحات عامة على الويب أيضًا. وتعرض صفحة المتجر أحدث التقييمات مع اسم كاتب كل منها وتاريخه. يستطيع أي شخص قراءة هذه الصفحات من دون التطبيق، وقد تظهر في محركات البحث.',
           'يظهر على تقييمك إن كنت قد استخدمت قسيمة في المتجر. والمتجر الذي له نطاق خدمة يظهر موقعه التقريبي فقط، دون عنوان.',
           'يرى صاحب المتجر ومديروه التعديل الذي تقترحه ولا يعرفون من أرسله. ويصبح الاقتراح المقبول جزءًا من الدليل من دون اسمك.',
           'إن انضممت إلى فريق متجر رأى صاحبه اسمك وبريدك، وسجّلنا تعديلاتك على المتجر. ونحتفظ بالبريد الذي يدعوه صاحب متجر حتى تُقبل الدعوة أو تُسحب، أو 30 يومًا بعد انتهاء صلاحيتها.',

@@ -1,5 +1,6 @@
+import { Alert } from '@mui/material';
 import type { ReactElement } from 'react';
-import { required, TextInput } from 'react-admin';
+import { required, TextInput, useTranslate } from 'react-admin';
 
 import { cleanText, convertToWesternDigits } from '../../../src/input/text.ts';
 import { DecisionButton, ReasonInput } from '../moderation/DecisionDialog.tsx';
@@ -17,7 +18,9 @@ function validateCoins(typedCoins: string): string | undefined {
   return parseCoins(typedCoins) ? undefined : 'users.coinsInvalid';
 }
 
-function SuspensionButton({ member: { id, displayName, suspendedAt } }: MemberProps): ReactElement {
+function SuspensionButton({ member: { id, displayName, suspendedAt, staffCount } }: MemberProps): ReactElement {
+  const translate = useTranslate();
+
   if (suspendedAt) {
     return (
       <DecisionButton
@@ -37,6 +40,11 @@ function SuspensionButton({ member: { id, displayName, suspendedAt } }: MemberPr
       description={displayName}
       color="error"
     >
+      {staffCount > 0 && (
+        <Alert severity="warning" sx={{ mb: 2 }}>
+          {translate('users.staffWarning', { staffCount })}
+        </Alert>
+      )}
       <ReasonInput helperText="users.reasonHint" />
     </DecisionButton>
   );

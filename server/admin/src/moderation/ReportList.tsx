@@ -26,6 +26,12 @@ const HIDEABLE_RESOURCES = {
   reply: 'replies',
 } as const;
 
+/** Any other target is a store's content, which a manager may have written in the owner's name. */
+const MEMBER_LABEL_KEYS: Partial<Record<Report['targetType'], string>> = {
+  member: 'users.member',
+  rating: 'users.author',
+};
+
 function TargetAction({ report: { targetType, targetId, target } }: { report: Report }): ReactElement | null {
   if (targetType === 'member') {
     return null;
@@ -50,10 +56,7 @@ function ReportActions({ report }: { report: Report }): ReactElement {
   const closingActions = report.resolution ? [] : (['dismiss', 'resolve'] as const);
   return (
     <>
-      <MemberLink
-        memberId={report.target.authorId}
-        labelKey={report.targetType === 'member' ? 'users.member' : 'users.author'}
-      />
+      <MemberLink memberId={report.target.authorId} labelKey={MEMBER_LABEL_KEYS[report.targetType] ?? 'users.owner'} />
       {closingActions.map(action => (
         <ModerationButton key={action} resource="reports" id={report.id} action={action} color="secondary">
           {translate(`reports.${action}`)}

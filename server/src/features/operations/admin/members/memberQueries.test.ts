@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { createAdmin, listAdminEntries, suspendMember } from '../../../../../test/factories/admins.ts';
 import { createOwnerWithStore, createPromotion } from '../../../../../test/factories/promotions.ts';
+import { createStaffMember } from '../../../../../test/factories/staff.ts';
 import { createUser } from '../../../../../test/factories/users.ts';
 import { createOrder } from '../../../../../test/factories/wallet.ts';
 
@@ -16,6 +17,16 @@ it('filters the suspended members', async () => {
   const admin = await suspendMember(member);
 
   expect(await listAdminEntries(admin, 'users', { status: 'suspended' })).toMatchObject([{ id: member.id }]);
+});
+
+it("counts the staff of an owner's stores, and of no other store", async () => {
+  const [{ owner, store }, { store: otherStore }] = [await createOwnerWithStore(), await createOwnerWithStore()];
+  await createStaffMember(store, 'manager');
+  await createStaffMember(otherStore, 'manager');
+
+  const response = await (await createAdmin()).api.get(`/admin/api/users/${owner.id}`);
+
+  expect(response.body.staffCount).toBe(1);
 });
 
 it("lists a member's pending purchase", async () => {

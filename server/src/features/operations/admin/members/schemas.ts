@@ -24,7 +24,10 @@ export const adminMemberSchema = userSchema
     suspensionReason: true,
     createdAt: true,
   })
-  .extend({ suspendedAt: timestampSchema.nullable() })
+  .extend({
+    suspendedAt: timestampSchema.nullable(),
+    staffCount: z.int().meta({ description: 'The managers and cashiers of the stores that the member owns.' }),
+  })
   .meta({ id: 'AdminMember' });
 
 export const adminTransactionSchema = coinTransactionSchema

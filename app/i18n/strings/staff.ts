@@ -42,7 +42,11 @@ export const en = {
   },
   rightsTitle: 'What you can do',
   conditions:
-    'The owner will see your name and e-mail. Staff cannot rate this store or claim its offers, so any rating of yours here is deleted. You can leave at any time.',
+    'The owner will see your name and e-mail. Staff cannot rate this store or claim its offers. You can leave at any time.',
+  ratingsTitle: 'Joining deletes your ratings here',
+  ratingsMessage:
+    'Your ratings and reviews of “{{name}}” and its items will be deleted. They will not return if you leave the staff.',
+  acceptAndDelete: 'Delete them and join',
   accept: 'Accept',
   decline: 'Decline',
   declined: 'Invitation declined',
@@ -52,7 +56,7 @@ export const en = {
   verifyMessage: 'An invitation opens only for an account that has verified its address.',
   unavailableTitle: 'No invitation for this account',
   unavailableMessage:
-    'It was withdrawn or sent to another address. You are signed in as {{email}}; the owner can invite that address.',
+    'It was withdrawn or sent to another address, or the store is not published now. You are signed in as {{email}}.',
   switchAccount: 'Sign out and switch account',
   closedTitles: { expired: 'This invitation has expired', declined: 'You declined this invitation' },
   closedMessage: 'To join “{{name}}”, ask its owner to send it again.',
@@ -109,8 +113,10 @@ export const ar: ArabicStrings<typeof en> = {
     readAnalytics: 'الاطّلاع على الإحصاءات',
   },
   rightsTitle: 'صلاحياتك',
-  conditions:
-    'سيرى صاحب المتجر اسمك وبريدك. لا يقيّم أعضاء الفريق المتجر ولا يحصلون على عروضه، لذا يُحذف أي تقييم لك فيه. يمكنك المغادرة متى شئت.',
+  conditions: 'سيرى صاحب المتجر اسمك وبريدك. لا يقيّم أعضاء الفريق المتجر ولا يحصلون على عروضه. يمكنك المغادرة متى شئت.',
+  ratingsTitle: 'الانضمام يحذف تقييماتك هنا',
+  ratingsMessage: 'ستُحذف تقييماتك لـ«{{name}}» ومنتجاته مع ما كتبته فيها، ولن تعود إن غادرت الفريق.',
+  acceptAndDelete: 'احذفها وانضمّ',
   accept: 'اقبل الدعوة',
   decline: 'ارفض',
   declined: 'تم رفض الدعوة',
@@ -119,7 +125,7 @@ export const ar: ArabicStrings<typeof en> = {
   verifyTitle: 'أكّد بريدك أولًا',
   verifyMessage: 'لا تُفتح الدعوة إلا لحساب أكّد بريده الإلكتروني.',
   unavailableTitle: 'لا دعوة لهذا الحساب',
-  unavailableMessage: 'سُحبت الدعوة أو أُرسلت إلى بريد آخر. بريد حسابك الحالي {{email}}، ويمكن لصاحب المتجر أن يدعوه.',
+  unavailableMessage: 'سُحبت الدعوة أو أُرسلت إلى بريد آخر، أو أن المتجر غير منشور حاليًا. بريد حسابك الحالي {{email}}.',
   switchAccount: 'اخرج وبدّل الحساب',
   closedTitles: { expired: 'انتهت صلاحية الدعوة', declined: 'رفضت هذه الدعوة' },
   closedMessage: 'للانضمام إلى «{{name}}» اطلب من صاحبه إعادة إرسالها.',

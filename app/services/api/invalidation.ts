@@ -69,7 +69,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/ratings/summary': ['rating', 'profile', 'suspension', 'staff'],
   '/ratings/{id}': ['rating', 'profile'],
   '/service-area-stores': ['store', 'item', 'offer', 'claim', 'rating', 'promotion', 'block', 'favorite'],
-  '/staff-invitations/{id}': ['staff', 'block'],
+  '/staff-invitations/{id}': ['staff', 'block', 'rating'],
   '/stores': ['store', 'item', 'offer', 'claim', 'rating', 'promotion', 'block', 'favorite'],
   '/stores/{id}': ['store', 'rating', 'promotion', 'suspension', 'staff', 'block', 'favorite'],
   '/stores/{id}/analytics': ['store', 'claim', 'rating', 'promotion'],

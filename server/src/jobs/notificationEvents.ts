@@ -21,6 +21,7 @@ const storeNoticeSchema = z.object({
     'duplicate_review_rejected',
     'store_closed',
     'staff_joined',
+    'staff_declined',
     'staff_left',
     'staff_made_manager',
     'staff_made_cashier',

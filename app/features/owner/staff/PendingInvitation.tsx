@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { ListGroup } from '../../../ui/ListGroup';
 import { ListRow } from '../../../ui/ListRow';
 import { PatternBackground } from '../../../ui/PatternBackground';
 import { Screen } from '../../../ui/Screen';
+import { ConfirmSheet } from '../../../ui/sheets/ConfirmSheet';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
@@ -28,12 +29,13 @@ const RIGHT_ICONS = {
 
 const RIGHTS_BY_ROLE = { cashier: ['redeem'], manager: ['redeem', 'edit', 'reply', 'readAnalytics'] } as const;
 
-export function PendingInvitation({ invitation }: { invitation: Schemas['ReceivedStaffInvitation'] }): ReactElement {
+export function PendingInvitation({ invitation }: { invitation: Schemas['StaffInvitationDetails'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const api = useApi();
   const invalidateQueries = useInvalidateQueries('staff');
-  const { id, role, store } = invitation;
+  const [isWarningVisible, setIsWarningVisible] = useState(false);
+  const { id, role, store, hasRatings } = invitation;
 
   const acceptMutation = useMutation({
     mutationFn: () => api.post('/staff-invitations/{id}/accept', { path: { id } }),
@@ -55,7 +57,7 @@ export function PendingInvitation({ invitation }: { invitation: Schemas['Receive
         label={t('staff.accept')}
         isLoading={acceptMutation.isPending}
         isDisabled={declineMutation.isPending}
-        onPress={acceptMutation.mutate}
+        onPress={() => (hasRatings ? setIsWarningVisible(true) : acceptMutation.mutate())}
         style={styles.acceptButton}
       />
       <Button
@@ -99,6 +101,15 @@ export function PendingInvitation({ invitation }: { invitation: Schemas['Receive
           ))}
         </ListGroup>
       </ScrollView>
+      <ConfirmSheet
+        isVisible={isWarningVisible}
+        title={t('staff.ratingsTitle')}
+        message={t('staff.ratingsMessage', { name: isolateText(store.name) })}
+        confirmLabel={t('staff.acceptAndDelete')}
+        isDestructive
+        onConfirm={() => acceptMutation.mutate()}
+        onClose={() => setIsWarningVisible(false)}
+      />
     </Screen>
   );
 }

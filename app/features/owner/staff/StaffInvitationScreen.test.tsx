@@ -46,6 +46,21 @@ describe('StaffInvitationScreen', () => {
     },
   );
 
+  it('accepts only after the member confirms that their ratings will be deleted', async () => {
+    mockInvitation(buildInvitation({ hasRatings: true }));
+    mockApi.onPost(`${INVITATION_PATH}/accept`).reply(() => {
+      mockInvitation(null, [buildMembership('cashier')]);
+      return [204];
+    });
+    await renderInvitation(buildUser());
+    await pressControl('Accept');
+    expect(mockApi.history.post).toEqual([]);
+
+    await pressControl('Delete them and join');
+
+    expect(await screen.findByText('You are on the staff')).toBeOnTheScreen();
+  });
+
   it('closes after the member declines', async () => {
     mockInvitation(buildInvitation());
     mockApi.onPost(`${INVITATION_PATH}/decline`).reply(204);

@@ -23,6 +23,13 @@ export const STAFF_KIND_DEFINITIONS = {
     }),
     composeBody: () => null,
   },
+  staff_declined: {
+    composeTitle: listing => ({
+      en: `An invitation to the staff of ${listing} was declined`,
+      ar: `رُفضت دعوة إلى فريق «${listing}»`,
+    }),
+    composeBody: () => null,
+  },
   staff_left: {
     composeTitle: (listing, actor) => ({
       en: `No longer on the staff of ${listing}: ${actor}`,

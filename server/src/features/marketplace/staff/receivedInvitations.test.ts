@@ -124,6 +124,16 @@ describe('POST /staff-invitations/:id/accept', () => {
     expect(await receiveNotifications(member)).toEqual([]);
   });
 
+  it('is announced as deleting ratings only to a member who has one', async () => {
+    const { member, store, invitation } = await createInvitedMember();
+    const getInvitation = async () => (await member.api.get(`/staff-invitations/${invitation.id}`)).body;
+    expect(await getInvitation()).toMatchObject({ hasRatings: false });
+
+    await member.api.post('/ratings').send({ targetType: 'store', targetId: store.id, stars: 5 }).expect(200);
+
+    expect(await getInvitation()).toMatchObject({ hasRatings: true });
+  });
+
   it("deletes the member's earlier rating of the store", async () => {
     const { member, store, invitation } = await createInvitedMember();
     await member.api.post('/ratings').send({ targetType: 'store', targetId: store.id, stars: 5 }).expect(200);
@@ -162,6 +172,23 @@ describe('POST /staff-invitations/:id/decline', () => {
     await member.api.post(`/staff-invitations/${invitation.id}/decline`).expect(204);
 
     expect((await owner.api.get(`/stores/${store.id}/staff`)).body.invitations).toMatchObject([{ status: 'declined' }]);
+  });
+
+  it('notifies the owner once, also when the request is repeated', async () => {
+    const { owner, member, invitation } = await createInvitedMember();
+
+    await member.api.post(`/staff-invitations/${invitation.id}/decline`).expect(204);
+    await member.api.post(`/staff-invitations/${invitation.id}/decline`).expect(204);
+
+    expect(await receiveNotifications(owner)).toMatchObject([{ kind: 'staff_declined' }]);
+  });
+
+  it("does not tell the owner the member's name", async () => {
+    const { owner, member, invitation } = await createInvitedMember({ displayName: 'Huda Saleh' });
+
+    await member.api.post(`/staff-invitations/${invitation.id}/decline`).expect(204);
+
+    expect(JSON.stringify(await receiveNotifications(owner))).not.toContain('Huda Saleh');
   });
 
   it("removes the invitation from the member's list", async () => {

@@ -4,7 +4,7 @@ import type { Database, DatabaseTransaction } from '../../../database/connection
 import type { DB } from '../../../database/tables.js';
 import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
-import { deleteInsiderRatings } from '../ratings/insiderRatings.ts';
+import { deleteInsiderRatings, listRatingsAtStore } from '../ratings/insiderRatings.ts';
 import {
   buildPendingCondition,
   buildRecipientCondition,
@@ -12,7 +12,7 @@ import {
   type InvitationRow,
   toInvitation,
 } from './invitationRows.ts';
-import type { ReceivedInvitation } from './schemas.ts';
+import type { InvitationDetails, ReceivedInvitation } from './schemas.ts';
 import { notifyOwner } from './staffMembers.ts';
 import { attachStores } from './staffStores.ts';
 
@@ -36,7 +36,7 @@ export async function listReceivedInvitations(context: MemberContext): Promise<R
   );
 }
 
-export async function getReceivedInvitation(context: MemberContext, invitationId: string): Promise<ReceivedInvitation> {
+export async function getReceivedInvitation(context: MemberContext, invitationId: string): Promise<InvitationDetails> {
   const { database, user, now } = context;
   const rows = await selectReceived(database, user.id).where('id', '=', invitationId).execute();
   const [invitation] = await attachStores(
@@ -46,7 +46,8 @@ export async function getReceivedInvitation(context: MemberContext, invitationId
   if (!invitation) {
     throw createNotFoundError('Invitation', invitationId);
   }
-  return invitation;
+  const ratings = await listRatingsAtStore(database, invitation.storeId, user.id);
+  return { ...invitation, hasRatings: ratings.length > 0 };
 }
 
 /** The owner's writes and a change of owner lock the store too. */
@@ -97,11 +98,12 @@ export function acceptInvitation({ database, user, now }: MemberContext, invitat
 
 export function declineInvitation({ database, user, now }: MemberContext, invitationId: string): Promise<void> {
   return database.transaction().execute(async transaction => {
-    const { declinedAt } = await lockReceivedInvitation(transaction, user.id, invitationId);
-    await transaction
-      .updateTable('staffInvitations')
-      .set({ declinedAt: declinedAt ?? now })
-      .where('id', '=', invitationId)
-      .execute();
+    const { storeId, declinedAt } = await lockReceivedInvitation(transaction, user.id, invitationId);
+    if (declinedAt !== null) {
+      return;
+    }
+    await transaction.updateTable('staffInvitations').set({ declinedAt: now }).where('id', '=', invitationId).execute();
+    // The notice has no actorId, because the owner learns a member's name only when they join.
+    await notifyOwner(transaction, { kind: 'staff_declined', storeId });
   });
 }

@@ -10,6 +10,7 @@ import {
   listReceivedInvitations,
 } from './receivedInvitations.ts';
 import {
+  invitationDetailsSchema,
   invitationInputSchema,
   membershipSchema,
   receivedInvitationSchema,
@@ -98,7 +99,7 @@ export const staffRoutes = [
     path: '/staff-invitations/:id',
     access: 'verified',
     params: idParamsSchema,
-    response: { status: 200, schema: receivedInvitationSchema },
+    response: { status: 200, schema: invitationDetailsSchema },
     handleRequest: (context, { params }) => getReceivedInvitation(context, params.id),
   }),
   defineRoute({

@@ -52,6 +52,13 @@ export const receivedInvitationSchema = z
   .object({ ...staffInvitationSchema.shape, store: staffStoreSchema })
   .meta({ id: 'ReceivedStaffInvitation' });
 
+export const invitationDetailsSchema = z
+  .object({
+    ...receivedInvitationSchema.shape,
+    hasRatings: z.boolean().meta({ description: 'Accepting would delete ratings of the store or of its items.' }),
+  })
+  .meta({ id: 'StaffInvitationDetails' });
+
 export const membershipSchema = z
   .object({
     id: z.uuid().meta({ description: 'The id of the staff member, and of the invitation that they accepted.' }),
@@ -65,4 +72,5 @@ export type StaffInvitation = z.infer<typeof staffInvitationSchema>;
 export type Staff = z.infer<typeof staffSchema>;
 export type StaffStore = z.infer<typeof staffStoreSchema>;
 export type ReceivedInvitation = z.infer<typeof receivedInvitationSchema>;
+export type InvitationDetails = z.infer<typeof invitationDetailsSchema>;
 export type Membership = z.infer<typeof membershipSchema>;

@@ -50,7 +50,7 @@ export async function listMemberships(context: MemberContext): Promise<Membershi
 
 export async function notifyOwner(
   transaction: DatabaseTransaction,
-  notice: { kind: 'staff_joined' | 'staff_left'; storeId: string; actorId: string },
+  notice: { kind: 'staff_joined' | 'staff_declined' | 'staff_left'; storeId: string; actorId?: string },
 ): Promise<void> {
   const { ownerId } = await transaction
     .selectFrom('stores')

@@ -1,7 +1,7 @@
 // The contract of ios/Qareeb/Billing. Codegen reads this file, and omits a module named *IOS from Android's build.
 import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native';
 
-export interface StoreKitProduct {
+interface StoreKitProduct {
   id: string;
   /** A decimal number, as text so that no conversion rounds it. */
   price: string;

@@ -29,7 +29,7 @@ function saveUnfinishedPurchases(purchases: StorePurchase[]): Promise<void> {
   return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(purchases));
 }
 
-async function purchase(packId: PackId, buyerId: string): Promise<PurchaseResult> {
+async function purchasePack(packId: PackId, buyerId: string): Promise<PurchaseResult> {
   const status = await requestPayment(getPackPrice(packId));
   if (status === 'cancelled' || status === 'declined') {
     return { status };
@@ -54,7 +54,7 @@ export const fakeBilling: Billing = {
   platform: 'ios',
   canMakePayments: () => Promise.resolve(true),
   listPacks: packIds => Promise.resolve(packIds.map(getPackPrice)),
-  purchase,
+  purchasePack,
   finishPurchase,
   listUnfinishedPurchases,
   onPurchaseUpdate(listener) {

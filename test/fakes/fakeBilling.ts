@@ -6,7 +6,7 @@ export function createFakeBilling(overrides = {}) {
     platform: 'ios',
     canMakePayments: async () => true,
     listPacks: async packIds => packIds.map(packId => ({ packId, amount: DOLLAR_PRICES[packId], currency: 'USD' })),
-    purchase: jest.fn(async (_packId, buyerId) => ({
+    purchasePack: jest.fn(async (_packId, buyerId) => ({
       status: 'paid',
       transactionId: 'transaction-1',
       receipt: 'receipt-1',

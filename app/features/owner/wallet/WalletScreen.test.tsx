@@ -116,7 +116,7 @@ describe('buying', () => {
     await pressControl(BUY_LABEL);
 
     expect(onNavigate).toHaveBeenCalledWith('VerifyEmail', undefined);
-    expect(services.billing.purchase).not.toHaveBeenCalled();
+    expect(services.billing.purchasePack).not.toHaveBeenCalled();
   });
 
   it('starts no payment while the server is unreachable', async () => {
@@ -126,20 +126,22 @@ describe('buying', () => {
     await pressControl(BUY_LABEL);
 
     expect(screen.getByText(/Check your connection and try again/)).toBeOnTheScreen();
-    expect(services.billing.purchase).not.toHaveBeenCalled();
+    expect(services.billing.purchasePack).not.toHaveBeenCalled();
   });
 
   it('ignores a second press while the payment sheet is open', async () => {
-    const { services } = await renderWallet({ billing: createFakeBilling({ purchase: jest.fn(createPendingReply) }) });
+    const { services } = await renderWallet({
+      billing: createFakeBilling({ purchasePack: jest.fn(createPendingReply) }),
+    });
 
     await pressControl(BUY_LABEL);
     await pressControl(BUY_LABEL);
 
-    expect(services.billing.purchase).toHaveBeenCalledTimes(1);
+    expect(services.billing.purchasePack).toHaveBeenCalledTimes(1);
   });
 
   it.each(['cancelled', 'declined'])('reports a %s payment to the server', async status => {
-    await renderWallet({ billing: createFakeBilling({ purchase: async () => ({ status }) }) });
+    await renderWallet({ billing: createFakeBilling({ purchasePack: async () => ({ status }) }) });
 
     await pressControl(BUY_LABEL);
 
@@ -149,8 +151,8 @@ describe('buying', () => {
   it.each([
     ['awaits approval', async () => ({ status: 'pending' }), /once the payment is approved/],
     ['has an unknown outcome', () => Promise.reject(new Error('Store disconnected')), /was interrupted/],
-  ])('leaves the order pending when the payment %s', async (_description, purchase, expectedMessage) => {
-    await renderWallet({ billing: createFakeBilling({ purchase }) });
+  ])('leaves the order pending when the payment %s', async (_description, purchasePack, expectedMessage) => {
+    await renderWallet({ billing: createFakeBilling({ purchasePack }) });
 
     await pressControl(BUY_LABEL);
 

@@ -26,7 +26,7 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
   }
 
   async function payForOrder(orderId: string, { packId }: PricedPack): Promise<void> {
-    const result = await billing.purchase(packId, buyerId);
+    const result = await billing.purchasePack(packId, buyerId);
 
     if (result.status === 'pending') {
       showToast(t('wallet.outcomes.pending'), 'pending');

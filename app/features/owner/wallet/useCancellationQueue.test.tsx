@@ -19,7 +19,7 @@ function SyncedWallet(props) {
 }
 
 function launchWallet(user = buildUser()) {
-  const billing = createFakeBilling({ purchase: async () => ({ status: 'cancelled' }) });
+  const billing = createFakeBilling({ purchasePack: async () => ({ status: 'cancelled' }) });
   return renderScreen(SyncedWallet, { user, services: { billing } });
 }
 

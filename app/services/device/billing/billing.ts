@@ -34,7 +34,7 @@ export interface Billing {
   /** Omits a pack that the store does not sell. */
   listPacks: (packIds: PackId[]) => Promise<PackPrice[]>;
   /** Shows the payment sheet. A rejection means that the outcome is unknown. */
-  purchase: (packId: PackId, buyerId: string) => Promise<PurchaseResult>;
+  purchasePack: (packId: PackId, buyerId: string) => Promise<PurchaseResult>;
   /** Called only after the server has credited or finally refused the purchase, and possibly more than once. */
   finishPurchase: (transactionId: string) => Promise<void>;
   listUnfinishedPurchases: () => Promise<StorePurchase[]>;

@@ -2,7 +2,7 @@ import { buildStoreKitTransaction, createFakeStoreKit, createStoreKitError } fro
 import { createStoreKitBilling } from './storeKitBilling';
 
 function purchaseWith(purchaseProduct) {
-  return createStoreKitBilling({ ...createFakeStoreKit(), purchaseProduct }).purchase('coins_100', 'user-1');
+  return createStoreKitBilling({ ...createFakeStoreKit(), purchaseProduct }).purchasePack('coins_100', 'user-1');
 }
 
 describe('listPacks', () => {
@@ -23,9 +23,9 @@ describe('listPacks', () => {
   });
 });
 
-describe('purchase', () => {
+describe('purchasePack', () => {
   it('returns the signed transaction, with its buyer id in lower case', async () => {
-    const result = await createStoreKitBilling(createFakeStoreKit()).purchase('coins_100', 'user-1');
+    const result = await createStoreKitBilling(createFakeStoreKit()).purchasePack('coins_100', 'user-1');
 
     expect(result).toEqual({
       status: 'paid',

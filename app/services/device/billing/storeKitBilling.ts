@@ -61,7 +61,7 @@ export function createStoreKitBilling(storeKit: Spec): Billing {
     platform: 'ios',
     canMakePayments: () => storeKit.canMakePayments(),
     listPacks,
-    purchase: (packId, buyerId) => storeKit.purchaseProduct(packId, buyerId).then(toPurchaseResult, toUnpaidResult),
+    purchasePack: (packId, buyerId) => storeKit.purchaseProduct(packId, buyerId).then(toPurchaseResult, toUnpaidResult),
     finishPurchase: transactionId => storeKit.finishTransaction(transactionId),
     listUnfinishedPurchases,
     onPurchaseUpdate(listener) {

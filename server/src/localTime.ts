@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 24 * 60;
+export const SECONDS_PER_DAY = MINUTES_PER_DAY * 60;
 export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 const TIME_ZONES = moment.tz.names();

@@ -6,6 +6,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { ApiPath, Schemas } from './apiTypes';
 import { schemaHashes } from './responseContracts.json';
@@ -16,7 +17,7 @@ export const CACHE_STORAGE_KEY = 'cache.queries';
 /** Android cannot read an entry over 2 MB, and UTF-8 takes at most 3 bytes for each UTF-16 code unit. */
 const MAX_CACHE_LENGTH = 600_000;
 const MAX_PAGE_COUNT = 3;
-const MAX_AGE_MS = 21 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 21 * millisecondsInDay;
 
 /** Stored before anything else, however long ago they were loaded. */
 const ESSENTIAL_PATHS: unknown[] = [

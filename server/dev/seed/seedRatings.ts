@@ -1,13 +1,13 @@
 import { getTargetColumn } from '../../src/features/marketplace/ratings/ratedListings.ts';
 import { changeRatings } from '../../src/features/marketplace/ratings/ratingTotals.ts';
 import { MAX_STARS, type RatingTarget } from '../../src/features/marketplace/ratings/schemas.ts';
+import { MS_PER_DAY } from '../../src/localTime.ts';
 import { REVIEWER_NAMES } from './data/reviews/reviewerNames.ts';
 import { type DemoReview, ITEM_REVIEWS, STORE_REVIEWS } from './data/reviews/reviewTexts.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededStore } from './seedStores.ts';
 import type { SeededUsers } from './seedUsers.ts';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const UNRATED_STORE_INTERVAL = 17;
 
 /** The number of ratings with 5, 4, 3, 2 and 1 stars. */
@@ -60,7 +60,7 @@ function rotateList<Entry>(entries: Entry[], offset: number): Entry[] {
 }
 
 async function insertReviewers({ database, now }: SeedContext): Promise<string[]> {
-  const createdAt = new Date(now.getTime() - 730 * DAY_MS);
+  const createdAt = new Date(now.getTime() - 730 * MS_PER_DAY);
   const rows = REVIEWER_NAMES.map((displayName, index) => ({
     email: `reviewer${index + 1}@example.com`,
     displayName,
@@ -78,14 +78,14 @@ async function insertRatings(
   authorIds: string[],
 ): Promise<void> {
   const rows = reviews.map(([stars, text, replyText], index) => {
-    const createdAtMs = now.getTime() - (2 + 3 * index) * DAY_MS;
+    const createdAtMs = now.getTime() - (2 + 3 * index) * MS_PER_DAY;
     return {
       ...getTargetColumn(target),
       userId: authorIds[index] as string,
       stars,
       text,
       replyText,
-      repliedAt: replyText ? new Date(createdAtMs + DAY_MS) : null,
+      repliedAt: replyText ? new Date(createdAtMs + MS_PER_DAY) : null,
       createdAt: new Date(createdAtMs),
     };
   });

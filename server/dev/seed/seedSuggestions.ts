@@ -1,8 +1,7 @@
 import type { StoreRow } from '../../src/features/marketplace/stores/storeRows.ts';
+import { MS_PER_DAY } from '../../src/localTime.ts';
 import type { SeedContext } from './seedContext.ts';
 import type { SeededUsers } from './seedUsers.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function getFirstStore({ database }: SeedContext, ownerId: string): Promise<Pick<StoreRow, 'id' | 'hours'>> {
   return database
@@ -29,7 +28,7 @@ export async function seedSuggestions(context: SeedContext, users: SeededUsers):
         storeId: merchantStore.id,
         kind: 'closed',
         fields: {},
-        createdAt: new Date(context.now.getTime() - 9 * DAY_MS),
+        createdAt: new Date(context.now.getTime() - 9 * MS_PER_DAY),
       },
       {
         userId,

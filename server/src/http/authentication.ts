@@ -6,6 +6,7 @@ import type { Database } from '../database/connection.ts';
 import type { UserRole } from '../database/tables.js';
 import type { Dependencies } from '../dependencies.ts';
 import { computeSha256 } from '../hashing.ts';
+import { MS_PER_DAY } from '../localTime.ts';
 import { ApiError } from './apiError.ts';
 
 export interface AuthenticatedUser {
@@ -23,9 +24,9 @@ export interface AuthenticatedUser {
 const TOKEN_BYTE_COUNT = 32;
 
 /** `lastUsedAt` is refreshed at most this often, so that reads rarely write. */
-const LAST_USED_RESOLUTION_MS = 24 * 60 * 60 * 1000;
+const LAST_USED_RESOLUTION_MS = MS_PER_DAY;
 
-const MAX_TOKEN_IDLE_MS = 180 * 24 * 60 * 60 * 1000;
+const MAX_TOKEN_IDLE_MS = 180 * MS_PER_DAY;
 
 /** A token has expired unless its `lastUsedAt` is after the returned time. */
 export function computeTokenCutoff(now: Date): Date {

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
 import { mediaPruningJob } from '../../src/features/platform/media/mediaPruning.ts';
+import { MS_PER_DAY } from '../../src/localTime.ts';
 import { dependencies, runQueuedJobs, setCurrentTime } from '../testServer.ts';
 
 export function createJpeg() {
@@ -21,7 +22,7 @@ export function fetchStatuses({ url, thumbnailUrl }) {
 }
 
 export async function pruneAfterDays(dayCount) {
-  setCurrentTime(Date.now() + dayCount * 24 * 60 * 60 * 1000);
+  setCurrentTime(Date.now() + dayCount * MS_PER_DAY);
   await mediaPruningJob.runJob(dependencies);
   await runQueuedJobs();
 }

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import type { Database } from '../../../database/connection.ts';
 import { defineJob } from '../../../jobs/job.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 
-const RETENTION_MS = 180 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 180 * MS_PER_DAY;
 const DELETION_BATCH_SIZE = 10_000;
 
 async function deleteBatch(database: Database, createdBefore: Date): Promise<number> {

@@ -2,15 +2,14 @@ import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { incrementCounterInTransaction, type RateLimit } from '../../../http/rateLimits.ts';
+import { SECONDS_PER_DAY } from '../../../localTime.ts';
 import { buildPendingCondition, type InvitationRow } from './invitationRows.ts';
 
 /** Staff members and pending invitations together. */
 export const MAX_STAFF_PER_STORE = 20;
 
-const DAY_SECONDS = 24 * 60 * 60;
-
-export const OWNER_MAIL_LIMIT: RateLimit = { name: 'staffMailsByOwner', maxCount: 40, windowSeconds: DAY_SECONDS };
-export const RECIPIENT_MAIL_LIMIT: RateLimit = { name: 'staffMailsTo', maxCount: 10, windowSeconds: DAY_SECONDS };
+export const OWNER_MAIL_LIMIT: RateLimit = { name: 'staffMailsByOwner', maxCount: 40, windowSeconds: SECONDS_PER_DAY };
+export const RECIPIENT_MAIL_LIMIT: RateLimit = { name: 'staffMailsTo', maxCount: 10, windowSeconds: SECONDS_PER_DAY };
 
 /** Lower than RECIPIENT_MAIL_LIMIT, so that one store cannot use up what other stores may send to an address. */
 export const STORE_MAILS_PER_RECIPIENT = 3;
@@ -45,7 +44,7 @@ export async function consumeMailLimits(
   const storeLimit = {
     name: `staffMailsFrom.${storeId}`,
     maxCount: STORE_MAILS_PER_RECIPIENT,
-    windowSeconds: DAY_SECONDS,
+    windowSeconds: SECONDS_PER_DAY,
   };
   const counters = [
     { rateLimit: OWNER_MAIL_LIMIT, key: user.id },

@@ -6,6 +6,7 @@ import { createInvitation, createStaffMember, postInvitation } from '../../../..
 import { createDraftStore, createPublishedStore } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import { dependencies, runQueuedJobs, server, setCurrentTime, smtpSink } from '../../../../test/testServer.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 import { expiredRowPruningJob } from '../../operations/maintenance/expiredRowPruning.ts';
 import {
   MAX_STAFF_PER_STORE,
@@ -14,8 +15,6 @@ import {
   STORE_MAILS_PER_RECIPIENT,
 } from './invitationLimits.ts';
 import { composeInvitationMail } from './invitationMail.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The sink keeps the mails of earlier tests, so an invitation's mails are found by its link. */
 async function receiveMails({ id, email }) {
@@ -215,7 +214,7 @@ describe('POST /staff-invitations/:id/resend', () => {
     const { owner, store } = await createOwnerWithStore();
     const invitation = await createInvitation(owner, store);
     await runQueuedJobs();
-    setCurrentTime(Date.now() + 8 * DAY_MS);
+    setCurrentTime(Date.now() + 8 * MS_PER_DAY);
 
     const response = await owner.api.post(`/staff-invitations/${invitation.id}/resend`);
 
@@ -243,7 +242,7 @@ describe('an unanswered invitation', () => {
     const { owner, store } = await createOwnerWithStore();
     await createInvitation(owner, store);
 
-    setCurrentTime(Date.now() + dayCount * DAY_MS);
+    setCurrentTime(Date.now() + dayCount * MS_PER_DAY);
     await expiredRowPruningJob.runJob(dependencies);
 
     expect((await listInvitations(owner, store)).map(({ status }) => status)).toEqual(expectedStatuses);

@@ -4,6 +4,7 @@ import { ApiError, createFieldError, createNotFoundError } from '../../../http/a
 import type { MemberContext } from '../../../http/context.ts';
 import { enqueueJob } from '../../../jobs/job.ts';
 import { deleteNotifications, enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 import { lockStoreForAction, type StoreRow } from '../stores/storeRows.ts';
 import { assertWithinStaffLimit, consumeMailLimits } from './invitationLimits.ts';
 import { invitationMailJob } from './invitationMailJob.ts';
@@ -16,7 +17,7 @@ import {
 } from './invitationRows.ts';
 import type { InvitationInput, StaffInvitation } from './schemas.ts';
 
-const INVITATION_LIFETIME_MS = INVITATION_LIFETIME_DAYS * 24 * 60 * 60 * 1000;
+const INVITATION_LIFETIME_MS = INVITATION_LIFETIME_DAYS * MS_PER_DAY;
 
 /** Within this time, a resend is taken for the retry of a request whose response was lost. */
 const RESEND_INTERVAL_MS = 60 * 1000;

@@ -134,11 +134,8 @@ export async function removeAllStaff(
   newOwnerId: string | null,
 ): Promise<void> {
   await transaction.deleteFrom('staffInvitations').where('storeId', '=', storeId).execute();
-  for (const member of await transaction
-    .selectFrom('staffMembers')
-    .selectAll()
-    .where('storeId', '=', storeId)
-    .execute()) {
+  const members = await transaction.selectFrom('staffMembers').selectAll().where('storeId', '=', storeId).execute();
+  for (const member of members) {
     await deleteMember(transaction, member);
     if (member.userId !== newOwnerId) {
       await enqueueStoreNotice(transaction, { kind: 'staff_removed', storeId, userId: member.userId });

@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 
 import type { RequestContext } from '../../../http/context.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 import type { DailyStatistics } from './schemas.ts';
 
 const DAY_COUNT = 30;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A refund reduces the day of its purchase, so that no day is negative. */
 const COIN_SALES = sql`
@@ -27,7 +27,7 @@ const COIN_SPENDS = sql`
 /** Returns the last DAY_COUNT days in UTC, oldest first and including today. */
 export async function getDailyStatistics({ database, now }: RequestContext): Promise<DailyStatistics> {
   const dates = Array.from({ length: DAY_COUNT }, (_, index) =>
-    new Date(now.getTime() - (DAY_COUNT - 1 - index) * DAY_MS).toISOString().slice(0, 10),
+    new Date(now.getTime() - (DAY_COUNT - 1 - index) * MS_PER_DAY).toISOString().slice(0, 10),
   );
 
   /** `events` selects the columns created_at and amount. */

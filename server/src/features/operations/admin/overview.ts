@@ -1,11 +1,12 @@
 import { type Expression, type RawBuilder, sql } from 'kysely';
 
 import type { RequestContext } from '../../../http/context.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 import { HAS_PENDING_TEXT } from './moderation/approvals.ts';
 import type { Overview } from './schemas.ts';
 import { selectSuggestionQueue } from './suggestions/suggestionQueue.ts';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * MS_PER_DAY;
 
 /** Bounds the work of each count, which a bulk import or a flood of reports would otherwise make a full scan. */
 const COUNT_LIMIT = 10_000;

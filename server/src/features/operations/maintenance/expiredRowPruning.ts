@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { computeTokenCutoff } from '../../../http/authentication.ts';
 import { defineJob } from '../../../jobs/job.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 
 /** The owner sees an expired or declined invitation for this long after its expiry. */
-const INVITATION_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const INVITATION_RETENTION_MS = 30 * MS_PER_DAY;
 
 export const expiredRowPruningJob = defineJob({
   name: 'pruneExpiredRows',

@@ -5,7 +5,7 @@ import { visitorApi } from '../../../../test/apiClient.ts';
 it.each([
   ['en', 'Redeem this voucher in the app'],
   ['ar', 'اصرف هذه القسيمة من التطبيق'],
-])('sends a phone without the app to it, in the language %s', async (lang, expectedHeading) => {
+])('says in the language %s that vouchers are redeemed in the app', async (lang, expectedHeading) => {
   const response = await visitorApi.get('/redeem').query({ lang }).expect(200);
 
   expect(response.text).toContain(`<h1>${expectedHeading}</h1>`);

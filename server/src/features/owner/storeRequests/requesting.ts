@@ -6,6 +6,7 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
 import { enqueueStoreNotice } from '../../../jobs/notificationEvents.ts';
+import { SECONDS_PER_DAY } from '../../../localTime.ts';
 import { normalizePhone } from '../../marketplace/stores/phone.ts';
 import { assertPublishable } from '../../marketplace/stores/publishRequirements.ts';
 import { getStoreForAction, lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
@@ -14,9 +15,8 @@ import { findDuplicateId } from '../storeManagement/duplicateGuard.ts';
 import { computeStoreColumns } from '../storeManagement/storeColumns.ts';
 import type { DuplicateReviewInput, OwnershipRequestInput, StoreRequest } from './schemas.ts';
 
-const DAY_SECONDS = 24 * 60 * 60;
-const MEMBER_LIMIT: RateLimit = { name: 'storeRequests', maxCount: 5, windowSeconds: DAY_SECONDS };
-const IP_ADDRESS_LIMIT: RateLimit = { name: 'storeRequestsByIp', maxCount: 20, windowSeconds: DAY_SECONDS };
+const MEMBER_LIMIT: RateLimit = { name: 'storeRequests', maxCount: 5, windowSeconds: SECONDS_PER_DAY };
+const IP_ADDRESS_LIMIT: RateLimit = { name: 'storeRequestsByIp', maxCount: 20, windowSeconds: SECONDS_PER_DAY };
 
 async function consumeRequestLimits(context: MemberContext): Promise<void> {
   await consumeRateLimit(context, MEMBER_LIMIT, context.user.id);

@@ -5,16 +5,16 @@ import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { consumeRateLimit, type RateLimit } from '../../../http/rateLimits.ts';
 import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { MS_PER_DAY, SECONDS_PER_DAY } from '../../../localTime.ts';
 import { lockStoreForAction } from '../../marketplace/stores/storeRows.ts';
 import { findListedStores } from '../storeManagement/listedStores.ts';
 import type { EditInput, NewStoreInput, SubmittedSuggestion } from './schemas.ts';
 import { normalizeFields, pickFields } from './suggestedFields.ts';
 import { buildSameContentCondition, type SuggestionContent } from './suggestionRows.ts';
 
-const DAY_SECONDS = 24 * 60 * 60;
-const MEMBER_LIMIT: RateLimit = { name: 'suggestionsByMember', maxCount: 40, windowSeconds: DAY_SECONDS };
-const ADDRESS_LIMIT: RateLimit = { name: 'suggestionsByAddress', maxCount: 120, windowSeconds: DAY_SECONDS };
-const REJECTION_COOLDOWN_MS = 30 * DAY_SECONDS * 1000;
+const MEMBER_LIMIT: RateLimit = { name: 'suggestionsByMember', maxCount: 40, windowSeconds: SECONDS_PER_DAY };
+const ADDRESS_LIMIT: RateLimit = { name: 'suggestionsByAddress', maxCount: 120, windowSeconds: SECONDS_PER_DAY };
+const REJECTION_COOLDOWN_MS = 30 * MS_PER_DAY;
 export const MAX_OPEN_SUGGESTIONS = 20;
 
 async function runSubmission(

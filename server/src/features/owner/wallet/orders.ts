@@ -4,12 +4,13 @@ import type { UpdateQueryBuilder, UpdateResult } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import type { DB, PurchaseFailureReason } from '../../../database/tables.js';
 import type { MemberContext } from '../../../http/context.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 import { COIN_PACKS } from './coinPacks.ts';
 import { getOwnTransaction } from './history.ts';
 import { assertPurchasesAvailable } from './platforms.ts';
 import type { CoinTransaction, OrderInput } from './schemas.ts';
 
-const ORDER_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const ORDER_LIFETIME_MS = MS_PER_DAY;
 
 /** For an order whose payment the store reports as pending, such as cash that is paid at a shop days later. */
 export const PENDING_PAYMENT_LIFETIME_MS = 30 * ORDER_LIFETIME_MS;

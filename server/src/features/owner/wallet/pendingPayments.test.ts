@@ -4,9 +4,9 @@ import { createUser } from '../../../../test/factories/users.ts';
 import { getCoinBalance, listTransactions } from '../../../../test/factories/wallet.ts';
 import { createPlayPurchase, failureStatuses, postPlayReceipt } from '../../../../test/googlePlayServer.ts';
 import { dependencies, runDelayedJobs, runQueuedJobs, setCurrentTime } from '../../../../test/testServer.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 
 const [PAID_STATE, CANCELLED_STATE, PENDING_STATE] = [0, 1, 2];
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function submitPendingPurchase() {
   const buyer = await createUser();
@@ -76,7 +76,7 @@ describe('the recheck of a pending Google Play payment', () => {
 
   it('ends after 30 days', async () => {
     await submitPendingPurchase();
-    setCurrentTime(Date.now() + 30 * DAY_MS);
+    setCurrentTime(Date.now() + 30 * MS_PER_DAY);
 
     await runDelayedJobs();
 

@@ -7,17 +7,17 @@ import {
   type RateLimit,
   restartCounter,
 } from '../../../http/rateLimits.ts';
+import { SECONDS_PER_DAY } from '../../../localTime.ts';
 
 export const MAX_ATTEMPT_COUNT = 5;
 
-const DAY_SECONDS = 24 * 60 * 60;
 const RESET_ATTEMPT_LIMIT: RateLimit = {
   name: 'resetAttempts',
   maxCount: MAX_ATTEMPT_COUNT,
-  windowSeconds: DAY_SECONDS,
+  windowSeconds: SECONDS_PER_DAY,
 };
-const WRONG_VERIFICATION_LIMIT: RateLimit = { name: 'accountWrongCodes', maxCount: 10, windowSeconds: DAY_SECONDS };
-const IP_WRONG_CODE_LIMIT: RateLimit = { name: 'ipWrongCodes', maxCount: 50, windowSeconds: DAY_SECONDS };
+const WRONG_VERIFICATION_LIMIT: RateLimit = { name: 'accountWrongCodes', maxCount: 10, windowSeconds: SECONDS_PER_DAY };
+const IP_WRONG_CODE_LIMIT: RateLimit = { name: 'ipWrongCodes', maxCount: 50, windowSeconds: SECONDS_PER_DAY };
 
 type RedeemCode = () => Promise<void>;
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { defineJob } from '../../../jobs/job.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-const UNCONFIRMED_RETENTION_MS = 2 * DAY_MS;
-const CONFIRMED_RETENTION_MS = 90 * DAY_MS;
+const UNCONFIRMED_RETENTION_MS = 2 * MS_PER_DAY;
+const CONFIRMED_RETENTION_MS = 90 * MS_PER_DAY;
 
 export const importPruningJob = defineJob({
   name: 'pruneImports',

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { defineJob, enqueueJob } from '../../../jobs/job.ts';
+import { MS_PER_DAY } from '../../../localTime.ts';
 import { mediaDeletionJob } from './mediaDeletion.ts';
 import { buildReferencedCondition } from './mediaReferences.ts';
 
 /** How long a form can hold an upload before it is saved. */
-const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 7 * MS_PER_DAY;
 export const PRUNING_BATCH_SIZE = 500;
 
 /** Removes the uploader of each unreferenced upload in one batch, and returns the size of the batch. */

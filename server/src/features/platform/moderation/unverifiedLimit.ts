@@ -2,8 +2,9 @@ import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { incrementCounterInTransaction, type RateLimit } from '../../../http/rateLimits.ts';
+import { SECONDS_PER_DAY } from '../../../localTime.ts';
 
-const UNVERIFIED_LIMIT: RateLimit = { name: 'unverifiedWrites', maxCount: 5, windowSeconds: 24 * 60 * 60 };
+const UNVERIFIED_LIMIT: RateLimit = { name: 'unverifiedWrites', maxCount: 5, windowSeconds: SECONDS_PER_DAY };
 
 /** Counts an unverified member's new rating or claim. `subjectId` is the id of the listing or the offer. */
 export async function consumeUnverifiedLimit(

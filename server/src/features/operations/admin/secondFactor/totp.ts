@@ -7,11 +7,12 @@ import { ApiError } from '../../../../http/apiError.ts';
 import type { MemberContext } from '../../../../http/context.ts';
 import { clearRateLimit, limitFailedAttempts, type RateLimit } from '../../../../http/rateLimits.ts';
 import { normalizeEmail } from '../../../../input/emails.ts';
+import { SECONDS_PER_DAY } from '../../../../localTime.ts';
 import type { SecondFactorChallenge } from './schemas.ts';
 
 const SESSION_VALIDITY_MS = 12 * 60 * 60 * 1000;
 const WRONG_CODE_LIMIT: RateLimit = { name: 'wrongTotpCodes', maxCount: 5, windowSeconds: 15 * 60 };
-const DAILY_WRONG_CODE_LIMIT: RateLimit = { name: 'dailyWrongTotpCodes', maxCount: 20, windowSeconds: 24 * 60 * 60 };
+const DAILY_WRONG_CODE_LIMIT: RateLimit = { name: 'dailyWrongTotpCodes', maxCount: 20, windowSeconds: SECONDS_PER_DAY };
 
 /** The rule that the production entry point hands in. */
 export function isSecondFactorSatisfied(passedAt: Date | null, now: Date): boolean {

@@ -12,8 +12,9 @@ import {
 } from '../../../../../test/factories/suggestions.ts';
 import { fetchNearby } from '../../../../../test/nearbyRequests.ts';
 import { setCurrentTime } from '../../../../../test/testServer.ts';
+import { MS_PER_DAY } from '../../../../localTime.ts';
 
-const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+const EIGHT_DAYS_MS = 8 * MS_PER_DAY;
 
 async function postDecision({ id }, action) {
   return postAdminAction(await createAdmin(), 'suggestions', id, action);

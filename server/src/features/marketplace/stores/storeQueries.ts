@@ -13,7 +13,7 @@ export async function getStore(context: RequestContext, storeId: string): Promis
     .selectFrom('stores')
     .select(eb => [
       'mergedIntoId',
-      buildIsFavorite(user, eb.fn.coalesce('stores.mergedIntoId', 'stores.id')).as('isFavorite'),
+      buildIsFavorite(user?.id ?? null, eb.fn.coalesce('stores.mergedIntoId', 'stores.id')).as('isFavorite'),
     ])
     .where('id', '=', storeId)
     .executeTakeFirst();

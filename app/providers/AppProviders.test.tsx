@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setAppState } from '../../test/appState';
 import { createFakeServices } from '../../test/fakes/fakeServices';
 import { buildUser } from '../../test/fixtures/users';
 import { pressControl } from '../../test/interactions';
@@ -56,6 +57,16 @@ describe('native views', () => {
     const { services } = await renderScreen(PreferencesSection, { preferences: { theme: 'dark' } });
 
     expect(services.appearance.setColorScheme).toHaveBeenLastCalledWith('dark');
+  });
+
+  it('take the stored theme when the app is opened after a launch in the background', async () => {
+    await setAppState('background');
+    const { services } = await renderScreen(PreferencesSection, { preferences: { theme: 'dark' } });
+    services.appearance.setColorScheme.mockClear();
+
+    await setAppState('active');
+
+    expect(services.appearance.setColorScheme).toHaveBeenCalledWith('dark');
   });
 
   it('follow a change of theme', async () => {

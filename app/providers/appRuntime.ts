@@ -47,7 +47,7 @@ async function loadQueryClient(store: AppStore): Promise<QueryClient> {
 }
 
 export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
-  const { apiUrl, appearance, tokenStorage } = services;
+  const { apiUrl, tokenStorage } = services;
   const store = await loadStore();
   const queryClient = await loadQueryClient(store);
   await restoreSession(store, tokenStorage);
@@ -59,9 +59,6 @@ export async function loadAppRuntime(services: Services): Promise<AppRuntime> {
     state => state.preferences.language,
     language => i18n.changeLanguage(language),
   );
-
-  appearance.setColorScheme(store.getState().preferences.theme);
-  subscribeToValue(store, state => state.preferences.theme, appearance.setColorScheme);
 
   const api = createApiClient({
     baseUrl: apiUrl,

@@ -65,6 +65,22 @@ describe('listUnfinishedPurchases', () => {
 
     expect(await createStoreKitBilling(storeKit).listUnfinishedPurchases()).toEqual([]);
   });
+
+  it('finishes a refunded transaction that has no buyer', async () => {
+    const storeKit = createFakeStoreKit([buildStoreKitTransaction({ appAccountToken: undefined, isRevoked: true })]);
+
+    await createStoreKitBilling(storeKit).listUnfinishedPurchases();
+
+    expect(await storeKit.listUnfinishedTransactions()).toEqual([]);
+  });
+
+  it('leaves a paid transaction that has no buyer unfinished', async () => {
+    const storeKit = createFakeStoreKit([buildStoreKitTransaction({ appAccountToken: undefined })]);
+
+    await createStoreKitBilling(storeKit).listUnfinishedPurchases();
+
+    expect(await storeKit.listUnfinishedTransactions()).toHaveLength(1);
+  });
 });
 
 describe('onPurchaseUpdate', () => {

@@ -51,6 +51,9 @@ export function createStoreKitBilling(storeKit: Spec): Billing {
 
   async function listUnfinishedPurchases(): Promise<StorePurchase[]> {
     const transactions = await storeKit.listUnfinishedTransactions();
+    // A transaction without a buyer never reaches the server, so only its refund allows it to stop blocking its pack.
+    const refundsWithoutBuyer = transactions.filter(({ appAccountToken, isRevoked }) => !appAccountToken && isRevoked);
+    await Promise.allSettled(refundsWithoutBuyer.map(({ id }) => storeKit.finishTransaction(id)));
     return transactions.flatMap(transaction => toStorePurchase(transaction) ?? []);
   }
 

@@ -13,8 +13,7 @@ import { emitTestNotification } from './push/fakePush';
 
 const nativeServices = createNativeServices(getDevApiUrl());
 // The development server accepts only the fake's receipts, and the deployed server that API_URL names only the store's.
-const usesFakeBilling = nativeServices.billing !== null && !buildConfig.apiUrl;
-const services = usesFakeBilling ? { ...nativeServices, billing: fakeBilling } : nativeServices;
+const services = buildConfig.apiUrl ? nativeServices : { ...nativeServices, billing: fakeBilling };
 
 DevSettings.addMenuItem('Send a test notification', emitTestNotification);
 registerInboxCheck(services);

@@ -15,7 +15,7 @@ export const en = {
     'Your review is waiting for a moderator, because it has a link or a word that we check. Only you can see it for now.',
   checks: {
     title: 'How reviews are checked',
-    purchase: 'Any member can rate, except the owner. We do not check that they bought anything.',
+    purchase: 'Any member can rate, except the store’s owner and staff. We do not check that they bought anything.',
     claim: '“Used a voucher here” means that this store redeemed the author’s Qareeb voucher.',
     screening:
       'A review with a link or an offensive word waits for a moderator, who also looks into reports and sudden runs of ratings.',
@@ -79,7 +79,7 @@ export const ar: ArabicStrings<typeof en> = {
   pendingNotice: 'تقييمك بانتظار مراجعة المشرف لأن فيه رابطًا أو كلمة نتحقّق منها. لا يراه غيرك حاليًا.',
   checks: {
     title: 'كيف نتحقّق من التقييمات؟',
-    purchase: 'يستطيع كل عضو أن يقيّم، عدا صاحب المتجر. ولا نتحقّق من أنه اشترى شيئًا.',
+    purchase: 'يستطيع كل عضو أن يقيّم، عدا صاحب المتجر وفريقه. ولا نتحقّق من أنه اشترى شيئًا.',
     claim: '«استخدم قسيمة هنا» تعني أن المتجر قبِل من كاتب التقييم قسيمة من قريب.',
     screening: 'يراجع مشرف كل تقييم فيه رابط أو كلمة مسيئة قبل نشره، وينظر في البلاغات وفي التقييمات التي تتوالى فجأة.',
   },

@@ -25,7 +25,7 @@ export async function startInstance() {
 /** `closeCode` is a promise. */
 export async function openSocket(instance, options) {
   const socket = new WebSocket(`${instance.url}/push`, options);
-  const closeCode = once(socket, 'close').then(([code]) => code);
+  const closeCode = new Promise(resolve => socket.once('close', resolve));
   await once(socket, 'open');
   return { socket, closeCode };
 }

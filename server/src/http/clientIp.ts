@@ -5,7 +5,7 @@ import ipaddr from 'ipaddr.js';
 const IPV6_PREFIX_GROUP_COUNT = 4;
 
 /** Returns what the rate limits count as one client: an IPv4 address or an IPv6 /64. */
-export function getClientIp({ ip = '' }: Request): string {
+export function getClientIp({ ip = '' }: Pick<Request, 'ip'>): string {
   // Anything else in a trusted proxy's X-Forwarded-For, such as an address with a port, shares one counter.
   if (!ipaddr.isValid(ip)) {
     return 'unknown';

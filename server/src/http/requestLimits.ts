@@ -37,15 +37,24 @@ function createOverloadError(detail: string): ApiError {
   return new ApiError('service_unavailable', detail, { retryAfterSeconds: 1 });
 }
 
-export function createRequestRateLimiter(rateLimit = REQUEST_RATE_LIMIT): RequestHandler {
+/** Returns a function that counts one request of `clientIp`, and throws `rate_limited` past `rateLimit.maxCount`. */
+export function createAddressLimiter(rateLimit: RateLimit): (clientIp: string) => Promise<void> {
   const limiter = new RateLimiterMemory({ points: rateLimit.maxCount, duration: rateLimit.windowSeconds });
 
-  return async (request, _response, next) => {
-    const { consumedPoints, msBeforeNext } = await limiter.penalty(getClientIp(request));
+  return async clientIp => {
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(clientIp);
     if (consumedPoints > rateLimit.maxCount) {
       await sleep(REFUSAL_DELAY_MS);
       throw createRateLimitError(rateLimit, msBeforeNext);
     }
+  };
+}
+
+export function createRequestRateLimiter(rateLimit = REQUEST_RATE_LIMIT): RequestHandler {
+  const countRequest = createAddressLimiter(rateLimit);
+
+  return async (request, _response, next) => {
+    await countRequest(getClientIp(request));
     next();
   };
 }

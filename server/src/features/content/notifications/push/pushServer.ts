@@ -2,9 +2,13 @@ import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 
 import pLimit from 'p-limit';
+import resolveProxiedAddress from 'proxy-addr';
 import { type WebSocket, WebSocketServer } from 'ws';
 
 import type { Dependencies } from '../../../../dependencies.ts';
+import { getClientIp } from '../../../../http/clientIp.ts';
+import type { RateLimit } from '../../../../http/rateLimits.ts';
+import { createAddressLimiter } from '../../../../http/requestLimits.ts';
 import { startBroadcastListener } from './broadcastListener.ts';
 import { authenticateSocket, type Connections, handleBroadcast } from './connections.ts';
 import { startHeartbeat } from './heartbeat.ts';
@@ -12,7 +16,11 @@ import { CLOSE_CODES, PUSH_PATH } from './protocol.ts';
 
 export const AUTHENTICATION_TIMEOUT_MS = 10_000;
 
-/** Sockets bypass the limits on requests, and many that connect at once must not occupy the database pool. */
+/** An upgrade does not pass through Express, and therefore not through its limits. */
+const UPGRADE_RATE_LIMIT: RateLimit = { name: 'upgrades', maxCount: 600, windowSeconds: 60 };
+const RATE_LIMITED_RESPONSE = 'HTTP/1.1 429 Too Many Requests\r\nConnection: close\r\n\r\n';
+
+/** Many sockets that connect at once must not occupy the database pool. */
 const TOKEN_LOOKUP_CONCURRENCY = 2;
 
 /** closeTimeout bounds how long an unreachable client delays a shutdown. */
@@ -25,11 +33,12 @@ interface PushServer {
   stopServer: () => Promise<void>;
 }
 
-export async function startPushServer(dependencies: Dependencies): Promise<PushServer> {
+export async function startPushServer(dependencies: Dependencies, rateLimit = UPGRADE_RATE_LIMIT): Promise<PushServer> {
   const { database, logger, settings } = dependencies;
   const webSocketServer = new WebSocketServer(SOCKET_OPTIONS);
   const connections: Connections = new Map();
   const limitTokenLookups = pLimit(TOKEN_LOOKUP_CONCURRENCY);
+  const countUpgrade = createAddressLimiter(rateLimit);
 
   function acceptSocket(socket: WebSocket, request: IncomingMessage): void {
     const baseUrl = settings.publicUrl ?? `http://${request.headers.host}`;
@@ -48,6 +57,15 @@ export async function startPushServer(dependencies: Dependencies): Promise<PushS
     startHeartbeat(socket);
   }
 
+  const handleUpgrade: UpgradeListener = (request, stream, head) => {
+    // Node has removed its own listener, and an unhandled connection reset would end the process.
+    stream.on('error', error => logger.debug({ err: error }, 'Push upgrade failed'));
+    countUpgrade(getClientIp({ ip: resolveProxiedAddress(request, settings.trustedProxies) })).then(
+      () => webSocketServer.handleUpgrade(request, stream, head, acceptSocket),
+      () => stream.end(RATE_LIMITED_RESPONSE, () => stream.destroy()),
+    );
+  };
+
   function closeAllSockets(closeCode: number): void {
     webSocketServer.clients.forEach(socket => socket.close(closeCode));
   }
@@ -59,7 +77,7 @@ export async function startPushServer(dependencies: Dependencies): Promise<PushS
   });
 
   return {
-    handleUpgrade: (request, stream, head) => webSocketServer.handleUpgrade(request, stream, head, acceptSocket),
+    handleUpgrade,
     async stopServer() {
       webSocketServer.close();
       closeAllSockets(CLOSE_CODES.shutdown);

@@ -30,16 +30,17 @@ export function createRateLimitError({ name, maxCount, windowSeconds }: RateLimi
 }
 
 /**
- * Counts one event for `key`, which is stored hashed, and throws `rate_limited` past `rateLimit.maxCount`.
- * It takes its own connection, so a call inside a transaction can exhaust the pool.
+ * Counts one event for `key`, which is stored hashed, and returns the new count. Past `rateLimit.maxCount` it throws
+ * `rate_limited`. It takes its own connection, so a call inside a transaction can exhaust the pool.
  */
 export async function consumeRateLimit(
   connection: DatabaseConnection,
   rateLimit: RateLimit,
   key: string,
-): Promise<void> {
+): Promise<number> {
   try {
-    await createLimiter(connection, rateLimit).consume(computeSha256(key));
+    const { consumedPoints } = await createLimiter(connection, rateLimit).consume(computeSha256(key));
+    return consumedPoints;
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) {
       throw error;

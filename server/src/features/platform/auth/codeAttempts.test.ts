@@ -50,8 +50,8 @@ describe("the owner's password reset", () => {
     expect(response.status).toBe(204);
   });
 
-  it('succeeds after another client has requested all the mails that it may', async () => {
-    await repeatRequest(12, () => postForgot(OTHER_IP));
+  it('succeeds after nine other clients have requested all the mails that they may', async () => {
+    await repeatRequest(9 * 6, index => postForgot(`192.0.2.${index % 9}`));
 
     const response = await postReset(OWNER_IP, await requestCode(OWNER_IP));
 
@@ -75,10 +75,18 @@ describe('guessing a reset code', () => {
     expect(response.body.code).toBe('code_exhausted');
   });
 
-  it('gets ten codes an hour in total from any number of addresses', async () => {
+  it('gets a first code for ten addresses an hour', async () => {
     await repeatRequest(10, index => postForgot(`192.0.2.${index}`).expect(204));
 
     const response = await postForgot(OTHER_IP);
+
+    expect(response.status).toBe(429);
+  });
+
+  it('gets five further codes an hour in total', async () => {
+    await repeatRequest(10, index => postForgot(`192.0.2.${index % 5}`).expect(204));
+
+    const response = await postForgot('192.0.2.0');
 
     expect(response.status).toBe(429);
   });

@@ -10,13 +10,15 @@ import type { ChangePasswordInput, ResetPasswordInput } from './schemas.ts';
 import { clearFailedSignIns } from './sessions.ts';
 import { transferUnverifiedAccount } from './unverifiedAccounts.ts';
 
-/** Twice what one client may request, so that one client cannot use up a recipient's mails. */
-const RESET_MAIL_LIMIT: RateLimit = { ...CODE_MAIL_LIMIT, name: 'resetMails', maxCount: 2 * CODE_MAIL_LIMIT.maxCount };
+// A recipient has a limit for each IP address's first request and another for the rest, so that repeated requests from
+// elsewhere cannot use up the owner's first mail. Both are needed, because each mail allows more guesses.
+const FIRST_RESET_MAIL_LIMIT: RateLimit = { ...CODE_MAIL_LIMIT, name: 'firstResetMails', maxCount: 10 };
+const REPEATED_RESET_MAIL_LIMIT: RateLimit = { ...CODE_MAIL_LIMIT, name: 'repeatedResetMails' };
 
 /** Responds, and counts towards the limits, in the same way whether or not `email` has an account. */
 export async function requestPasswordReset(context: RequestContext, email: string): Promise<void> {
-  await consumeRateLimit(context, CODE_MAIL_LIMIT, buildClientEmailKey(context, email));
-  await consumeRateLimit(context, RESET_MAIL_LIMIT, email);
+  const requestCount = await consumeRateLimit(context, CODE_MAIL_LIMIT, buildClientEmailKey(context, email));
+  await consumeRateLimit(context, requestCount === 1 ? FIRST_RESET_MAIL_LIMIT : REPEATED_RESET_MAIL_LIMIT, email);
   await restartResetAttempts(context, email);
 
   const user = await context.database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();

@@ -1,5 +1,6 @@
 import { notificationJobs } from './features/content/notifications/jobs.ts';
 import { invitationMailJob } from './features/marketplace/staff/invitationMailJob.ts';
+import { accountDeletionJob } from './features/operations/accountData/accountDeletion.ts';
 import { expiredRowPruningJob } from './features/operations/maintenance/expiredRowPruning.ts';
 import { noticeMailJob } from './features/operations/reports/noticeMailJob.ts';
 import { storeImportJob } from './features/operations/storeImport/storeImportJob.ts';
@@ -21,6 +22,7 @@ import type { Job } from './jobs/job.ts';
 export const jobs: Job[] = [
   codeMailJob,
   appleRevocationJob,
+  accountDeletionJob,
   mediaDeletionJob,
   mediaPruningJob,
   expiredRowPruningJob,

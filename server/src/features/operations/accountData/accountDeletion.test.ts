@@ -8,7 +8,7 @@ import { createUser, signUpUser } from '../../../../test/factories/users.ts';
 import { createDevReceipt, getCoinBalance, postReceipt } from '../../../../test/factories/wallet.ts';
 import { appleRequests, postAppleSignIn } from '../../../../test/identityServer.ts';
 import { startTransaction, waitForBlockedQuery } from '../../../../test/locks.ts';
-import { database, runQueuedJobs } from '../../../../test/testServer.ts';
+import { database, runDelayedJobs, runQueuedJobs } from '../../../../test/testServer.ts';
 import { deleteAccountByEmail } from './accountDeletion.ts';
 
 function deleteAccount(member) {
@@ -19,6 +19,42 @@ async function getClaimCount(offer) {
   const { body } = await visitorApi.get(`/offers/${offer.id}`).expect(200);
   return body.claimCount;
 }
+
+async function createMemberWithRatings(ratingCount) {
+  const member = await createUser();
+  const stores = await insertUnindexedStores(Array(ratingCount).fill({ ratingAvg: 5, ratingCount: 1 }));
+  const ratings = stores.map(store => ({ storeId: store.id, userId: member.id, stars: 5 }));
+  await database.insertInto('ratings').values(ratings).execute();
+  return member;
+}
+
+/** The deletion's last transaction times out on the lock of the member's row. */
+async function failDeletion(member) {
+  const lockHolder = await startTransaction();
+  await lockHolder.selectFrom('users').select('id').where('id', '=', member.id).forKeyShare().execute();
+  await member.api.delete('/me').expect(503);
+  await lockHolder.commit().execute();
+}
+
+describe('a failed DELETE /me', () => {
+  it('is finished by a job if it has removed a batch of ratings', async () => {
+    const member = await createMemberWithRatings(501);
+    await failDeletion(member);
+
+    await runDelayedJobs();
+
+    await member.api.get('/me').expect(401);
+  });
+
+  it('leaves an account with one batch whole', async () => {
+    const member = await createMemberWithRatings(2);
+    await failDeletion(member);
+
+    await runDelayedJobs();
+
+    expect(await database.selectFrom('ratings').select('id').execute()).toHaveLength(2);
+  });
+});
 
 describe('DELETE /me', () => {
   it.each(['store', 'item'])('recomputes the average of a rated %s', async targetType => {
@@ -33,10 +69,7 @@ describe('DELETE /me', () => {
   });
 
   it('recomputes the totals of more rated stores than one batch holds', async () => {
-    const member = await createUser();
-    const stores = await insertUnindexedStores(Array(1100).fill({ ratingAvg: 5, ratingCount: 1 }));
-    const ratings = stores.map(store => ({ storeId: store.id, userId: member.id, stars: 5 }));
-    await database.insertInto('ratings').values(ratings).execute();
+    const member = await createMemberWithRatings(1100);
 
     await deleteAccount(member);
 

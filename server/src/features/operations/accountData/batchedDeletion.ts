@@ -9,6 +9,17 @@ import { removeOwnedStore } from '../../owner/storeManagement/ownerChange.ts';
 
 export const RATING_BATCH_SIZE = 500;
 
+export async function hasSeveralRatingBatches(database: Database, userId: string): Promise<boolean> {
+  const excessRating = await database
+    .selectFrom('ratings')
+    .select('id')
+    .where('userId', '=', userId)
+    .offset(RATING_BATCH_SIZE)
+    .limit(1)
+    .executeTakeFirst();
+  return excessRating !== undefined;
+}
+
 /** Deletes all but `retainedCount` of a user's ratings. Unless `database` is a transaction, each batch has its own. */
 export async function deleteRatings(database: Database, userId: string, { retainedCount = 0 } = {}): Promise<void> {
   const ratings = await database

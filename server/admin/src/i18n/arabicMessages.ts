@@ -152,6 +152,8 @@ export const arabicMessages: typeof englishMessages = {
     dismiss: 'ارفض البلاغ',
     reporter: 'أبلغ عنه',
     note: 'ملاحظة المبلِّغ',
+    finding: 'ما وجده الفحص',
+    earlierReason: 'سبب إخفاء المحتوى السابق',
     automatic: 'الفحص الآلي',
     deleted: 'حُذف لاحقًا',
     erased: 'مُحي مع حساب صاحبه',
@@ -178,6 +180,7 @@ export const arabicMessages: typeof englishMessages = {
       link: 'يحوي رابطًا',
       listed_word: 'كلمة محظورة',
       rating_burst: 'تقييمات متلاحقة',
+      hidden_copy: 'بعنوان محتوى مخفيّ',
     },
   },
   stores: {

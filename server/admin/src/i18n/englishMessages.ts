@@ -153,6 +153,8 @@ export const englishMessages = {
     dismiss: 'Dismiss',
     reporter: 'Reported by',
     note: 'Reporter’s note',
+    finding: 'Found',
+    earlierReason: 'The earlier one was hidden because',
     automatic: 'Automatic check',
     deleted: 'Deleted since',
     erased: 'Erased with its author’s account',
@@ -179,6 +181,7 @@ export const englishMessages = {
       link: 'Contains a link',
       listed_word: 'Listed word',
       rating_burst: 'Burst of ratings',
+      hidden_copy: 'Same title as a hidden one',
     },
   },
   stores: {

@@ -32,6 +32,13 @@ const MEMBER_LABEL_KEYS: Partial<Record<Report['targetType'], string>> = {
   rating: 'users.author',
 };
 
+function getNoteLabelKey({ reason, isAutomatic }: Report): string {
+  if (reason === 'hidden_copy') {
+    return 'reports.earlierReason';
+  }
+  return isAutomatic ? 'reports.finding' : 'reports.note';
+}
+
 function TargetAction({ report: { targetType, targetId, target } }: { report: Report }): ReactElement | null {
   if (targetType === 'member') {
     return null;
@@ -110,7 +117,7 @@ export function ReportRow({ entry: report }: { entry: Report }): ReactElement {
       <RowNote labelKey="reports.currentText" text={changedTexts.filter(Boolean).join('\n')} />
       <RowNote labelKey="reports.answeredReview" text={target.reviewText} />
       <RowNote labelKey="moderation.ownerReply" text={target.replyText} />
-      <RowNote labelKey="reports.note" text={report.note} />
+      <RowNote labelKey={getNoteLabelKey(report)} text={report.note} />
     </ListRow>
   );
 }

@@ -2,7 +2,7 @@ import type { Database } from '../../../database/connection.ts';
 import { readEvidence } from './reportEvidence.ts';
 import type { ModerationTarget } from './targets.ts';
 
-export const AUTOMATIC_REASONS = ['link', 'listed_word', 'rating_burst'] as const;
+export const AUTOMATIC_REASONS = ['link', 'listed_word', 'rating_burst', 'hidden_copy'] as const;
 
 interface AutomaticReport extends ModerationTarget {
   reason: (typeof AUTOMATIC_REASONS)[number];

@@ -1,8 +1,9 @@
-import { expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createAdmin, listAdminEntries, postAdminAction } from '../../../../test/factories/admins.ts';
 import { confirmItemImport, uploadItemFile } from '../../../../test/factories/itemImports.ts';
 import { createItem } from '../../../../test/factories/items.ts';
+import { createOffer } from '../../../../test/factories/offers.ts';
 import { createRatingTarget } from '../../../../test/factories/ratings.ts';
 
 async function listOpenReports() {
@@ -44,4 +45,46 @@ it('raises five reports for an import of 30 items with links', async () => {
   await confirmItemImport(owner, await uploadItemFile(owner, store, ['Name,Price,Description', ...lines].join('\n')));
 
   expect(await listOpenReports()).toHaveLength(5);
+});
+
+describe.each([
+  ['items', createItem],
+  ['offers', createOffer],
+])('after one of its %s was hidden, a store', (resource, createListing) => {
+  let admin, owner, store, hiddenListing;
+
+  beforeEach(async () => {
+    admin = await createAdmin();
+    ({ owner, store } = await createRatingTarget());
+    hiddenListing = await createListing(owner, store, { title: 'Miracle honey' });
+    await postAdminAction(admin, resource, hiddenListing.id, 'hide', 'Health claim').expect(204);
+  });
+
+  it('is reported with the earlier reason when it deletes and recreates it', async () => {
+    await owner.api.delete(`/${resource}/${hiddenListing.id}`).expect(204);
+
+    const copy = await createListing(owner, store, { title: 'MIRACLE Honey!' });
+
+    expect(await listOpenReports()).toMatchObject([{ targetId: copy.id, reason: 'hidden_copy', note: 'Health claim' }]);
+  });
+
+  it('is not reported for another title', async () => {
+    await createListing(owner, store, { title: 'Sidr honey' });
+
+    expect(await listOpenReports()).toEqual([]);
+  });
+
+  it('is not reported for an edit of the hidden one', async () => {
+    await owner.api.patch(`/${resource}/${hiddenListing.id}`).send({ title: 'Miracle Honey' }).expect(200);
+
+    expect(await listOpenReports()).toEqual([]);
+  });
+
+  it('is not reported for a copy once the original is restored', async () => {
+    await postAdminAction(admin, resource, hiddenListing.id, 'restore').expect(204);
+
+    await createListing(owner, store, { title: 'Miracle honey' });
+
+    expect(await listOpenReports()).toEqual([]);
+  });
 });

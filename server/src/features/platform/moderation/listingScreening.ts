@@ -1,9 +1,12 @@
 import type { Database } from '../../../database/connection.ts';
 import { raiseReport } from './automaticReports.ts';
+import { findHiddenOriginal, type HiddenTitle, listHiddenTitles } from './hiddenTitles.ts';
 import { screenText } from './textScreening.ts';
 
 /** For one author and target type, so that an import of thousands of rows cannot fill the queue. */
 const MAX_OPEN_REPORT_COUNT = 5;
+
+const LISTING_REASONS = ['link', 'listed_word', 'hidden_copy'] as const;
 
 interface ReportScope {
   targetType: 'store' | 'item' | 'offer';
@@ -16,7 +19,22 @@ type OptionalText = string | null | undefined;
 interface ListingText {
   id: string;
   storeId: string;
-  texts: OptionalText[];
+  title: string;
+  otherTexts: OptionalText[];
+}
+
+interface ListingReport {
+  targetId: string;
+  reason: (typeof LISTING_REASONS)[number];
+  note: string;
+}
+
+function listReports(listing: ListingText, hiddenTitles: HiddenTitle[]): ListingReport[] {
+  const { id: targetId, title, otherTexts } = listing;
+  const findings = screenText([title, ...otherTexts].join('\n'));
+  const reports = findings.map(({ reason, matches }) => ({ targetId, reason, note: matches.join(', ') }));
+  const original = findHiddenOriginal(hiddenTitles, listing);
+  return original ? [{ targetId, reason: 'hidden_copy', note: original.reason }, ...reports] : reports;
 }
 
 async function countOpenReports(transaction: Database, { targetType, authorId }: ReportScope): Promise<number> {
@@ -24,7 +42,7 @@ async function countOpenReports(transaction: Database, { targetType, authorId }:
     .selectFrom('reports')
     .select('id')
     .where('resolvedAt', 'is', null)
-    .where('reason', 'in', ['link', 'listed_word'])
+    .where('reason', 'in', LISTING_REASONS)
     .where('targetType', '=', targetType)
     .where('authorId', authorId === null ? 'is' : '=', authorId)
     .limit(MAX_OPEN_REPORT_COUNT)
@@ -39,9 +57,10 @@ async function screenListings(
   listings: ListingText[],
   now: Date,
 ): Promise<void> {
-  const reports = listings.flatMap(({ id: targetId, texts }) =>
-    screenText(texts.join('\n')).map(({ reason, matches }) => ({ targetId, reason, note: matches.join(', ') })),
-  );
+  // A copy of a hidden store is refused when it is published.
+  const hiddenTitles =
+    scope.targetType === 'store' ? [] : await listHiddenTitles(transaction, scope.targetType, scope.authorId);
+  const reports = listings.flatMap(listing => listReports(listing, hiddenTitles));
   if (reports.length === 0) {
     return;
   }
@@ -71,12 +90,13 @@ export function screenStores(
   const listings = stores.map(({ id, name, specialty, description, address }) => ({
     id,
     storeId: id,
-    texts: [name, specialty, description, address],
+    title: name,
+    otherTexts: [specialty, description, address],
   }));
   return screenListings(transaction, { targetType: 'store', authorId }, listings, now);
 }
 
-/** Like screenStores, for the `items` of `store`. */
+/** Like screenStores, for the `items` of `store`. It also reports one that has the title of a hidden item. */
 export function screenItems(
   transaction: Database,
   store: { id: string; ownerId: string | null },
@@ -86,18 +106,19 @@ export function screenItems(
   const listings = items.map(({ id, title, section, description }) => ({
     id,
     storeId: store.id,
-    texts: [title, section, description],
+    title,
+    otherTexts: [section, description],
   }));
   return screenListings(transaction, { targetType: 'item', authorId: store.ownerId }, listings, now);
 }
 
-/** Like screenStores, for an `offer` of `store`. */
+/** Like screenItems, for an `offer` of `store`. */
 export function screenOffer(
   transaction: Database,
   store: { id: string; ownerId: string | null },
   { id, title, conditions }: { id: string; title: string; conditions: string },
   now: Date,
 ): Promise<void> {
-  const listing = { id, storeId: store.id, texts: [title, conditions] };
+  const listing = { id, storeId: store.id, title, otherTexts: [conditions] };
   return screenListings(transaction, { targetType: 'offer', authorId: store.ownerId }, [listing], now);
 }

@@ -132,6 +132,31 @@ describe('the address of a deleted, suspended account', () => {
     expect(body).toMatchObject({ status: 403, code: 'account_suspended' });
   });
 
+  it.each([
+    ['spammer@example.com', 'spammer+again@example.com', 403],
+    ['spammer+first@example.com', 'spammer@example.com', 403],
+    ['spammer@gmail.com', 'spam.mer+again@googlemail.com', 403],
+    ['spammer@example.com', 'spam.mer@example.com', 201],
+  ])('%s answers a sign-up as %s with %i', async (suspendedEmail, email, expectedStatus) => {
+    const member = await createUser({ email: suspendedEmail });
+    await suspendMember(member);
+    await member.api.delete('/me').expect(204);
+
+    const { status } = await postSignUp(email);
+
+    expect(status).toBe(expectedStatus);
+  });
+
+  it('leaves its aliases free if it was never verified', async () => {
+    const member = await createUser({ email: 'reem+spam@example.com', emailVerified: false });
+    await suspendMember(member);
+    await member.api.delete('/me').expect(204);
+
+    const { status } = await postSignUp('reem@example.com');
+
+    expect(status).toBe(201);
+  });
+
   it('is free if the account was restored first', async () => {
     const member = await createSuspendedMember();
     await restoreMember(member);

@@ -1,0 +1,1 @@
+ALTER TYPE report_reason ADD VALUE 'hidden_copy';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Button } from '../../../ui/Button';
+import { RedeemButton } from '../claims/RedeemButton';
 import type { RatedListing } from '../ratings/ratedListing';
 import { useOpenRatingForm } from '../ratings/useOpenRatingForm';
 import { ContactBar } from '../stores/ContactBar';
@@ -24,13 +25,7 @@ export function StoreActionBar({ store, listing }: { store: Schemas['Store']; li
     );
   }
   if (store.allowedActions.includes('redeem')) {
-    return (
-      <Button
-        label={t('offerManagement.redeemTitle')}
-        icon="ticket-confirmation-outline"
-        onPress={() => navigation.navigate('Redeem', { storeId: store.id })}
-      />
-    );
+    return <RedeemButton storeId={store.id} />;
   }
   return (
     <ContactBar

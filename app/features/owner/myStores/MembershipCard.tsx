@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useIsTextLarge } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
+import { RedeemButton } from '../../marketplace/claims/RedeemButton';
 import { MembershipMenu } from '../staff/MembershipMenu';
 import { RoleBadge } from '../staff/RoleBadge';
 import { StoreStatusBadge } from '../storeForm/StoreStatusBadge';
@@ -28,7 +27,6 @@ function ManagedStoreNextStep({ storeId }: { storeId: string }): ReactElement | 
 
 function MembershipActions({ store }: Pick<Schemas['StaffMembership'], 'store'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   if (store.allowedActions.includes('edit')) {
     return (
@@ -40,13 +38,7 @@ function MembershipActions({ store }: Pick<Schemas['StaffMembership'], 'store'>)
     );
   }
   if (store.allowedActions.includes('redeem')) {
-    return (
-      <Button
-        label={t('offerManagement.redeemTitle')}
-        icon="ticket-confirmation-outline"
-        onPress={() => navigation.navigate('Redeem', { storeId: store.id })}
-      />
-    );
+    return <RedeemButton storeId={store.id} />;
   }
   return <Notice message={t('staff.storeUnavailable')} />;
 }

@@ -26,6 +26,11 @@ interface Formatters {
   formatRelativeTime: (timestamp: string) => string;
 }
 
+/** The English locale gives Western digits. */
+export function formatCount(count: number): string {
+  return count.toLocaleString('en');
+}
+
 export function createFormatters(language: Language): Formatters {
   const locale = language === 'ar' ? ar : enGB;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { formatCount } from '../i18n/formatters';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -49,7 +50,7 @@ export function Chip({
       </Text>
       {count !== undefined && (
         <Text variant="caption" color={isSelected ? 'primary' : 'textSecondary'}>
-          {count.toLocaleString('en')}
+          {formatCount(count)}
         </Text>
       )}
       {hasMenu && <Icon name="chevron-down" size={17} color={color} />}

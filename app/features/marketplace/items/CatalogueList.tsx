@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
+import { formatCount } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/states/EmptyState';
@@ -41,7 +42,7 @@ function SectionHeading({ section }: { section: ItemSection }): ReactElement {
         {section.name}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {t('items.count', { count: section.itemCount, countText: section.itemCount.toLocaleString('en') })}
+        {t('items.count', { count: section.itemCount, countText: formatCount(section.itemCount) })}
       </Text>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { formatCount } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Card } from '../../../ui/Card';
 import { Divider } from '../../../ui/Divider';
@@ -10,7 +11,6 @@ import { IconTile } from '../../../ui/IconTile';
 import { Text } from '../../../ui/Text';
 import { spacing, type Tone } from '../../../ui/theme';
 import { ChangeLabel } from './ChangeLabel';
-import { formatCount } from './statistics';
 
 const ICON_SIZE = 36;
 const MIN_ROW_SUMMARY_WIDTH = 180;

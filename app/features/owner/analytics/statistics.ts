@@ -1,3 +1,4 @@
+import { formatCount } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 
 export type AnalyticsDay = Schemas['AnalyticsDay'];
@@ -37,8 +38,4 @@ export function formatChange(count: number, previousCount: number): string {
   const difference = Math.abs(count - previousCount);
   const percentage = Math.round((100 * difference) / previousCount);
   return previousCount === 0 || percentage === 0 ? formatCount(difference) : `${formatCount(percentage)}%`;
-}
-
-export function formatCount(count: number): string {
-  return count.toLocaleString('en');
 }

@@ -3,10 +3,11 @@ import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 
+import { formatCount } from '../../../i18n/formatters';
 import { Button } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states/EmptyState';
-import { countRows, formatCount, type ItemImport } from './itemImport';
+import { countRows, type ItemImport } from './itemImport';
 import { UploadErrorNotice } from './UploadErrorNotice';
 import type { ImportUpload } from './useImportUpload';
 

@@ -1,3 +1,4 @@
+import { formatCount } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 
 export type ItemImport = Schemas['ItemImport'];
@@ -25,11 +26,6 @@ export type RowFilter = 'new' | 'changed' | 'unchanged' | 'problems' | 'skipped'
 
 export function countRows({ counts }: ItemImport, filter: RowFilter): number {
   return filter === 'problems' ? counts.invalid + counts.duplicate : counts[filter];
-}
-
-/** The English locale gives Western digits. */
-export function formatCount(count: number): string {
-  return count.toLocaleString('en');
 }
 
 /** The options of a string that selects its plural form by `count` and shows `number`. */

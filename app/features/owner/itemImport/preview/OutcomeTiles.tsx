@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '../../../../i18n/formatters';
 import { useIsTextLarge } from '../../../../ui/fontScale';
 import { PressableScale } from '../../../../ui/PressableScale';
 import { Text } from '../../../../ui/Text';
 import { TextLink } from '../../../../ui/TextLink';
 import { radii, spacing, tones, useTheme } from '../../../../ui/theme';
-import { countRows, formatCount, type ItemImport, type RowFilter } from '../itemImport';
+import { countRows, type ItemImport, type RowFilter } from '../itemImport';
 
 const TILES = [
   { filter: 'new', tone: tones.success },

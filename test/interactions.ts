@@ -22,3 +22,8 @@ export async function fillFields(textsByLabel) {
     await advanceTime();
   }
 }
+
+export async function pickDate(label, date) {
+  await pressControl(label);
+  await fillFields({ 'Date picker': date });
+}

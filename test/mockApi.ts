@@ -35,3 +35,7 @@ export function listRequestBodies(method, url) {
 export function listIdempotencyKeys() {
   return mockApi.history.post.map(request => request.headers['idempotency-key']);
 }
+
+export function countGetRequests(url) {
+  return mockApi.history.get.filter(request => request.url === url).length;
+}

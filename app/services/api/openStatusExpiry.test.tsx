@@ -1,6 +1,6 @@
 import { buildStore } from '../../../test/fixtures/stores';
 import { advanceTime } from '../../../test/launch';
-import { createPage, mockApi } from '../../../test/mockApi';
+import { countGetRequests, createPage, mockApi } from '../../../test/mockApi';
 import { renderScreen } from '../../../test/renderScreen';
 import { useApiQuery, usePagedApiQuery } from './queries';
 
@@ -19,10 +19,6 @@ function renderQuery(useQueryUnderTest) {
   });
 }
 
-function countRequests(url) {
-  return mockApi.history.get.filter(request => request.url === url).length;
-}
-
 describe('a query with an open status', () => {
   it.each([
     ['closing time', CLOSING_STATUS],
@@ -34,10 +30,10 @@ describe('a query with an open status', () => {
     });
 
     await advanceTime(58_000);
-    expect(countRequests('/stores/store-1')).toBe(1);
+    expect(countGetRequests('/stores/store-1')).toBe(1);
 
     await advanceTime(5000);
-    expect(countRequests('/stores/store-1')).toBe(2);
+    expect(countGetRequests('/stores/store-1')).toBe(2);
   });
 
   it('is refetched when a store of a list closes', async () => {
@@ -48,7 +44,7 @@ describe('a query with an open status', () => {
 
     await advanceTime(63_000);
 
-    expect(countRequests('/me/stores')).toBe(2);
+    expect(countGetRequests('/me/stores')).toBe(2);
   });
 });
 
@@ -64,6 +60,6 @@ describe('a query without an open status', () => {
 
     await advanceTime(303_000);
 
-    expect(countRequests('/map/markers')).toBe(expectedCount);
+    expect(countGetRequests('/map/markers')).toBe(expectedCount);
   });
 });

@@ -1,6 +1,6 @@
 import { hash as hashPassword } from '@node-rs/argon2';
 
-import { createBanner, createLandmark, createNewsPost } from '../factories/content.ts';
+import { createBanner, createLandmark, createNewsPost, insertRow } from '../factories/content.ts';
 import { uploadItemFile } from '../factories/itemImports.ts';
 import { createItem } from '../factories/items.ts';
 import { createNotification } from '../factories/notifications.ts';
@@ -12,16 +12,11 @@ import { createPublishedStore, createUnclaimedStore } from '../factories/stores.
 import { createUser } from '../factories/users.ts';
 import { createVisit } from '../factories/visits.ts';
 import { createOrder, grantCoins } from '../factories/wallet.ts';
-import { database } from '../testServer.ts';
 import { restoreSnapshot, saveSnapshot } from './snapshot.ts';
 
 export const PRICE_LIST = 'Name,Price\nFreekeh,4.49';
 export const PASSWORD = 'correct horse';
 const passwordHash = await hashPassword(PASSWORD);
-
-function insertRow(tableName, columns) {
-  return database.insertInto(tableName).values(columns).returningAll().executeTakeFirstOrThrow();
-}
 
 /** Adds an offer to `store`, which `customer` claims and rates. */
 async function createStoreActivity(owner, store, customer) {

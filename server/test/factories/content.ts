@@ -1,6 +1,6 @@
 import { database } from '../testServer.ts';
 
-function insertRow(tableName, columns) {
+export function insertRow(tableName, columns) {
   return database.insertInto(tableName).values(columns).returningAll().executeTakeFirstOrThrow();
 }
 

@@ -5,7 +5,7 @@ import { buildCancelledClaim, buildClaim, buildOffer, buildRedeemedClaim } from 
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { createPage, createPendingReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { countGetRequests, createPage, createPendingReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { ClaimScreen } from './ClaimScreen';
 
@@ -15,10 +15,6 @@ const OPTIONS = { params: { claimId: 'claim-1' }, user: buildUser() };
 function renderClaim(claim) {
   mockApi.onGet(CLAIM_URL).reply(200, claim);
   return renderScreen(ClaimScreen, OPTIONS);
-}
-
-function countRequests(url) {
-  return mockApi.history.get.filter(request => request.url === url).length;
 }
 
 describe('ClaimScreen', () => {
@@ -95,7 +91,7 @@ describe('ClaimScreen', () => {
 
     await advanceTime(6000);
 
-    expect(countRequests(CLAIM_URL)).toBe(1);
+    expect(countGetRequests(CLAIM_URL)).toBe(1);
   });
 
   it('reloads the active claims once the store redeems the code', async () => {
@@ -106,7 +102,7 @@ describe('ClaimScreen', () => {
     await advanceTime(6000);
     await advanceTime();
 
-    expect(countRequests('/me/claims')).toBe(2);
+    expect(countGetRequests('/me/claims')).toBe(2);
   });
 
   it('falls back to the list of active claims when the claim request fails', async () => {

@@ -4,7 +4,7 @@ import { buildItem } from '../../../../test/fixtures/items';
 import { buildOffer, LOCAL_DAY } from '../../../../test/fixtures/offers';
 import { buildStore } from '../../../../test/fixtures/stores';
 import { buildUser } from '../../../../test/fixtures/users';
-import { fillFields, pressControl } from '../../../../test/interactions';
+import { fillFields, pickDate, pressControl } from '../../../../test/interactions';
 import { createPage, createProblemReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { OfferFormScreen } from './OfferFormScreen';
@@ -39,11 +39,6 @@ async function saveNewOffer() {
 
 function mockFieldError(path, code) {
   mockApi.onPost(OFFERS_URL).reply(...createProblemReply(422, 'validation_failed', [{ path, code }]));
-}
-
-async function pickDate(label, date) {
-  await pressControl(label);
-  await fillFields({ 'Date picker': date });
 }
 
 describe('conditions and photo', () => {

@@ -1,7 +1,7 @@
 import { buildStoreKitTransaction, createFakeStoreKit, createStoreKitError } from '../../../../test/fakes/fakeStoreKit';
 import { createStoreKitBilling } from './storeKitBilling';
 
-function purchaseWith(purchaseProduct) {
+function purchaseWithStub(purchaseProduct) {
   return createStoreKitBilling({ ...createFakeStoreKit(), purchaseProduct }).purchasePack('coins_100', 'user-1');
 }
 
@@ -41,21 +41,21 @@ describe('purchasePack', () => {
     ['purchaseNotAllowed', 'unavailable'],
     ['productUnavailable', 'unavailable'],
   ])('reports the error %s as %s', async (code, expectedStatus) => {
-    expect(await purchaseWith(() => Promise.reject(createStoreKitError(code)))).toEqual({ status: expectedStatus });
+    expect(await purchaseWithStub(() => Promise.reject(createStoreKitError(code)))).toEqual({ status: expectedStatus });
   });
 
   it('rejects for an unknown error', async () => {
-    await expect(purchaseWith(() => Promise.reject(createStoreKitError('unknown')))).rejects.toThrow('unknown');
+    await expect(purchaseWithStub(() => Promise.reject(createStoreKitError('unknown')))).rejects.toThrow('unknown');
   });
 
   it('rejects for an unknown status', async () => {
-    await expect(purchaseWith(async () => ({ status: 'unknown' }))).rejects.toThrow('status "unknown"');
+    await expect(purchaseWithStub(async () => ({ status: 'unknown' }))).rejects.toThrow('status "unknown"');
   });
 
   it('is unavailable when StoreKit returns an earlier transaction that has no buyer', async () => {
     const transaction = buildStoreKitTransaction({ appAccountToken: undefined });
 
-    expect(await purchaseWith(async () => ({ status: 'success', transaction }))).toEqual({ status: 'unavailable' });
+    expect(await purchaseWithStub(async () => ({ status: 'success', transaction }))).toEqual({ status: 'unavailable' });
   });
 });
 

@@ -45,7 +45,7 @@ async function collectTaps({ systemNotifications }, emitEvents) {
   return payloads;
 }
 
-async function postOn(platform, fields) {
+async function postOnPlatform(platform, fields) {
   const { systemNotifications, nativeModule } = startProcess(platform);
   await systemNotifications.postNotification({ ...NOTIFICATION, ...fields });
   return nativeModule.displayNotification.mock.lastCall[0];
@@ -57,35 +57,35 @@ describe('on Android', () => {
     await systemNotifications.saveChannel('Offers');
     const [channel] = nativeModule.createChannel.mock.lastCall;
 
-    expect((await postOn('android')).android.channelId).toBe(channel.id);
+    expect((await postOnPlatform('android')).android.channelId).toBe(channel.id);
   });
 
   it("escapes the markup in a member's text", async () => {
-    const { title } = await postOn('android', { title: '<b>Sami</b> & sons' });
+    const { title } = await postOnPlatform('android', { title: '<b>Sami</b> & sons' });
 
     expect(title).toBe('&#60;b&#62;Sami&#60;/b&#62; &#38; sons');
   });
 
   it('retains the line breaks of a body', async () => {
-    const { android } = await postOn('android', { body: 'First\nSecond' });
+    const { android } = await postOnPlatform('android', { body: 'First\nSecond' });
 
     expect(android.style.text).toBe('First<br>Second');
   });
 
   it('posts a notification whose body is empty', async () => {
-    expect(await postOn('android', { body: '' })).toMatchObject({ title: 'New review' });
+    expect(await postOnPlatform('android', { body: '' })).toMatchObject({ title: 'New review' });
   });
 });
 
 describe('on iOS', () => {
   it('posts the text unchanged', async () => {
-    expect(await postOn('ios', { title: 'Sami & sons' })).toMatchObject({ title: 'Sami & sons' });
+    expect(await postOnPlatform('ios', { title: 'Sami & sons' })).toMatchObject({ title: 'Sami & sons' });
   });
 });
 
 describe.each(['android', 'ios'])('a tap on %s', platform => {
   it('reports the payload that was posted', async () => {
-    const notification = await postOn(platform);
+    const notification = await postOnPlatform(platform);
     const app = startProcess(platform);
 
     const payloads = await collectTaps(app, () => app.emitForegroundEvent({ type: 1, detail: { notification } }));

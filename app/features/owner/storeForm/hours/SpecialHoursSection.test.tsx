@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressControl } from '../../../../../test/interactions';
+import { fillFields, pickDate, pressControl } from '../../../../../test/interactions';
 import { advanceTime } from '../../../../../test/launch';
 import { createProblemReply, mockApi } from '../../../../../test/mockApi';
 import { renderStoreForm, saveStoreForm } from '../../../../../test/storeForm';
@@ -27,11 +27,6 @@ async function addPreset(name, storeFields) {
   await renderStoreForm(storeFields);
   await pressControl('Special hours');
   await pressControl(name);
-}
-
-async function pickDate(label, date) {
-  await pressControl(label);
-  await fillFields({ 'Date picker': date });
 }
 
 describe('special hours in the store form', () => {

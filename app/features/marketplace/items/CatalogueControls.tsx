@@ -1,4 +1,4 @@
-import { type ReactElement, useContext, useState } from 'react';
+import { memo, type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,6 +10,28 @@ import { OptionSheet } from '../../../ui/sheets/OptionSheet';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { CollapseHeaderContext } from '../../common/gallery/useCollapsingHeader';
 import { type Catalogue, CATALOGUE_SORTS, MAX_ITEM_SEARCH_LENGTH } from './useCatalogue';
+
+type SectionChipsProps = Pick<Catalogue, 'sections' | 'selectedSection' | 'selectSection'>;
+
+/** Memoized, because a store has up to 100 sections, which a keystroke must not render. */
+const SectionChips = memo(({ sections, selectedSection, selectSection }: SectionChipsProps): ReactElement => {
+  const { t } = useTranslation();
+
+  return (
+    <HorizontalRow gap={spacing.sm}>
+      <Chip label={t('items.allSections')} isSelected={!selectedSection} onPress={() => selectSection(undefined)} />
+      {sections.map(section => (
+        <Chip
+          key={section.name}
+          label={section.name}
+          count={section.itemCount}
+          isSelected={section === selectedSection}
+          onPress={() => selectSection(section.name)}
+        />
+      ))}
+    </HorizontalRow>
+  );
+});
 
 /** The search field, the sort button and the section chips. */
 export function CatalogueControls({ catalogue }: { catalogue: Catalogue }): ReactElement {
@@ -45,18 +67,7 @@ export function CatalogueControls({ catalogue }: { catalogue: Catalogue }): Reac
         />
       </View>
       {sections.length > 0 && (
-        <HorizontalRow gap={spacing.sm}>
-          <Chip label={t('items.allSections')} isSelected={!selectedSection} onPress={() => selectSection(undefined)} />
-          {sections.map(section => (
-            <Chip
-              key={section.name}
-              label={section.name}
-              count={section.itemCount}
-              isSelected={section === selectedSection}
-              onPress={() => selectSection(section.name)}
-            />
-          ))}
-        </HorizontalRow>
+        <SectionChips sections={sections} selectedSection={selectedSection} selectSection={selectSection} />
       )}
       <OptionSheet
         isVisible={isSortSheetVisible}

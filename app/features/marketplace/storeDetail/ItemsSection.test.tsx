@@ -7,6 +7,8 @@ import { fillFields, pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
 import { createPage, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
+import * as chipModule from '../../../ui/Chip';
+import * as rowModule from '../items/CatalogueRow';
 import { ItemsSection } from './ItemsSection';
 
 const ITEMS_URL = '/stores/store-1/items';
@@ -63,6 +65,20 @@ describe('ItemsSection', () => {
     await pressControl('Show all items');
 
     expect(screen.getByText('Falafel plate')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['row', rowModule, 'CatalogueRow'],
+    ['section chip', chipModule, 'Chip'],
+  ])('renders no %s on a keystroke', async (_description, componentModule, componentName) => {
+    const componentSpy = jest.spyOn(componentModule, componentName);
+    await renderItems();
+    const renderCount = componentSpy.mock.calls.length;
+
+    await fillFields({ 'Search 40 items': 'f' });
+
+    expect(renderCount).toBeGreaterThan(0);
+    expect(componentSpy).toHaveBeenCalledTimes(renderCount);
   });
 
   it.each([

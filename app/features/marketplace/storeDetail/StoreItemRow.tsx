@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +22,8 @@ interface StoreItemRowProps {
   offer: Schemas['Offer'] | undefined;
 }
 
-export function StoreItemRow({ item, offer }: StoreItemRowProps): ReactElement {
+/** Memoized, so that a keystroke or a further page does not render it. */
+export const StoreItemRow = memo(({ item, offer }: StoreItemRowProps): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatPrice } = useFormatters();
@@ -66,7 +67,7 @@ export function StoreItemRow({ item, offer }: StoreItemRowProps): ReactElement {
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   photo: { width: 44, height: 44, borderRadius: radii.control },

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../services/api/apiTypes';
@@ -56,7 +56,8 @@ function AvailabilitySwitch({ item }: { item: Schemas['Item'] }): ReactElement {
   );
 }
 
-export function OwnItemRow({ item }: { item: Schemas['Item'] }): ReactElement {
+/** Memoized, so that a keystroke, a further page or an edit of another item does not render it. */
+export const OwnItemRow = memo(({ item }: { item: Schemas['Item'] }): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatUnitPrice } = usePriceText();
@@ -80,7 +81,7 @@ export function OwnItemRow({ item }: { item: Schemas['Item'] }): ReactElement {
       onPress={() => navigation.navigate('ItemForm', { storeId: item.storeId, itemId: item.id })}
     />
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   priceButton: {

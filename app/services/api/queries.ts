@@ -4,6 +4,7 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
+  type QueryFilters,
   skipToken,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -17,6 +18,7 @@ import type { ApiInput, ApiPath, ApiResult } from './apiTypes';
 import { computeStatusRefetchInterval } from './openStatusExpiry';
 
 const POLL_INTERVAL_MS = 5000;
+const PAGED_KEY_SUFFIX = 'pages';
 
 type QueryPath = ApiPath<'get'>;
 
@@ -84,7 +86,7 @@ function usePages<Path extends QueryPath, Data>(
   const api = useApi();
 
   return useInfiniteQuery({
-    queryKey: [pathTemplate, input, 'pages'],
+    queryKey: [pathTemplate, input, PAGED_KEY_SUFFIX],
     queryFn: input
       ? async ({ pageParam: cursor, signal }) => {
           const page = await api.get(pathTemplate, { ...input, query: { ...input.query, cursor } }, signal);
@@ -118,6 +120,11 @@ export function useFirstApiPage<Path extends QueryPath>(
   options: PagingOptions<Path>,
 ): ApiResult<'get', Path> | undefined {
   return usePages(pathTemplate, input, options, ({ pages }) => pages[0]).data;
+}
+
+/** Matches the queries of usePagedApiQuery, and not those of useApiQuery for the same path, whose data has no `pages`. */
+export function createPagedQueryFilter(pathTemplate: QueryPath): QueryFilters {
+  return { queryKey: [pathTemplate], predicate: ({ queryKey }) => queryKey.at(-1) === PAGED_KEY_SUFFIX };
 }
 
 type PrimeQuery = <Path extends QueryPath>(

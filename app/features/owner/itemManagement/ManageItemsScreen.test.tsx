@@ -12,6 +12,8 @@ import {
   mockApi,
 } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
+import { useApiQuery } from '../../../services/api/queries';
+import * as rowModule from '../../marketplace/items/CatalogueRow';
 import { ManageItemsScreen } from './ManageItemsScreen';
 
 const ITEMS_URL = '/stores/store-1/items';
@@ -83,6 +85,33 @@ describe('ManageItemsScreen', () => {
     await changePrice('8,25');
 
     expect(screen.getByText('€8.25')).toBeOnTheScreen();
+  });
+
+  it('saves a price while a single page of the items is cached, as it is after My Stores', async () => {
+    function ScreenWithSinglePage(props) {
+      useApiQuery('/stores/{id}/items', { path: { id: 'store-1' }, query: { limit: 1 } });
+      return <ManageItemsScreen {...props} />;
+    }
+    mockApi.onGet(ITEMS_URL).reply(200, createPage([buildItem()]));
+    mockApi.onPatch('/items/item-1').reply(200, buildItem({ price: 8.25 }));
+    await renderScreen(ScreenWithSinglePage, OPTIONS);
+
+    await changePrice('8,25');
+
+    expect(screen.queryByRole('button', { name: 'Save price' })).toBeNull();
+  });
+
+  it('renders only the row whose price changed', async () => {
+    const rowSpy = jest.spyOn(rowModule, 'CatalogueRow');
+    mockApi.onPatch('/items/item-1').reply(200, buildItem({ price: 8.25 }));
+    await renderItems([buildItem(), buildItem({ id: 'item-2', price: 3 })]);
+    await pressControl(/Change the price, now €7.50/);
+    await fillFields({ Price: '8,25' });
+    rowSpy.mockClear();
+
+    await pressControl('Save price');
+
+    expect(rowSpy.mock.calls.map(([{ item }]) => item.id)).toEqual(['item-1']);
   });
 
   it('gives an item on request a fixed price', async () => {

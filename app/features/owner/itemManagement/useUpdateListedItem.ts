@@ -3,10 +3,11 @@ import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 import { useApi } from '../../../services/api/apiClient';
 import type { ApiResult, RequestBody } from '../../../services/api/apiTypes';
 import { createEntityFilter } from '../../../services/api/invalidation';
+import { createPagedQueryFilter } from '../../../services/api/queries';
 
 type ItemPages = InfiniteData<ApiResult<'get', '/stores/{id}/items'>>;
 
-const ITEM_LIST_FILTER = { queryKey: ['/stores/{id}/items'] };
+const ITEM_LIST_FILTER = createPagedQueryFilter('/stores/{id}/items');
 
 /** Returns the function that saves `changes` and replaces the item's row, without refetching every loaded page. */
 export function useUpdateListedItem(itemId: string): (changes: RequestBody<'updateItem'>) => Promise<void> {

@@ -48,6 +48,19 @@ describe('landmarks', () => {
     expect(screen.getByTestId('marker-cluster')).toHaveAccessibleName('2 landmarks');
   });
 
+  it.each([
+    ['pin', [buildLandmark()], 'marker-landmark'],
+    ['cluster', ADJACENT_LANDMARKS, 'marker-cluster'],
+  ])("move their %s from under a store's pin", async (_description, landmarks, testId) => {
+    const { lat, lng } = buildLandmark();
+    mockMarkers([buildStoreMarker({ lat, lng })]);
+    mockApi.onGet('/landmarks').reply(200, createPage(landmarks));
+
+    await renderMapScreen();
+
+    expect(screen.getByTestId(testId).props.lat).toBeLessThan(lat);
+  });
+
   it("close a store's preview when their cluster is pressed", async () => {
     mockApi.onGet('/landmarks').reply(200, createPage(ADJACENT_LANDMARKS));
     await renderMapScreen();

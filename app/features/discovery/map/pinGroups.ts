@@ -2,7 +2,7 @@ import type { MapPin, MapRegion } from '../../../services/device/map/map';
 import { MARKER_LAYOUTS } from '../../../services/device/map/mapAppearance';
 import { MIN_TOUCH_TARGET } from '../../../ui/theme';
 import { computeDistanceKm, computeRegionAround } from '../../common/location/geometry';
-import { computeLatPerDp } from './clusterLayout';
+import { computeLatPerDp } from './markerLayout';
 
 /** A narrower map shows every pin, since no zoom separates two pins at one address. */
 const STREET_LEVEL_WIDTH_KM = 0.5;

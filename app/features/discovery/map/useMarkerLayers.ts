@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import type { Schemas } from '../../../services/api/apiTypes';
 import type { MapCluster, MapPin, MapRegion } from '../../../services/device/map/map';
 import { useAppSelector } from '../../../state/hooks';
-import { layOutClusters } from './clusterLayout';
+import { layOutMarkers } from './markerLayout';
 import { createLandmarkPin } from './landmarkPin';
 import { getStoreLabel } from './storeLabel';
 import { type MarkerLayer, useClusterPins } from './useClusterPins';
@@ -79,8 +79,11 @@ export function useMarkerLayers({
   const storeLayer = markers.isClustered
     ? { pins: storePins, clusters: markers.clusters.map(createCluster) }
     : clusterPins(storePins);
-  const pins = [...landmarkLayer.pins, ...storeLayer.pins];
-  const fixedMarkers = [...pins, ...landmarkLayer.clusters, ...(devicePosition ? [devicePosition] : [])];
-  const storeClusters = layOutClusters(storeLayer.clusters, fixedMarkers, region.lngDelta / mapWidth);
-  return { pins, clusters: [...landmarkLayer.clusters, ...storeClusters] };
+
+  // Each group gives way to those before it. A store's pin never moves, and a cluster's position is approximate.
+  const lngPerDp = region.lngDelta / mapWidth;
+  const pins = [...layOutMarkers(landmarkLayer.pins, storeLayer.pins, lngPerDp), ...storeLayer.pins];
+  const landmarkClusters = layOutMarkers(landmarkLayer.clusters, pins, lngPerDp);
+  const fixedMarkers = [...pins, ...landmarkClusters, ...(devicePosition ? [devicePosition] : [])];
+  return { pins, clusters: [...landmarkClusters, ...layOutMarkers(storeLayer.clusters, fixedMarkers, lngPerDp)] };
 }

@@ -30,39 +30,44 @@ function computeMarkerCenter({ lat, lng, kind }: FixedMarker, lngPerDp: number):
   return { lat: lat + northward * computeLatPerDp(lat, lngPerDp), lng };
 }
 
-function isClearOf({ lat, lng }: Coordinates, others: Coordinates[], lngPerDp: number): boolean {
+/** The distance in dp to the nearest of `others`, up to MIN_SEPARATION_DP. */
+function computeClearance({ lat, lng }: Coordinates, others: Coordinates[], lngPerDp: number): number {
   const latPerDp = computeLatPerDp(lat, lngPerDp);
-  return others.every(
-    other => Math.hypot((other.lat - lat) / latPerDp, (other.lng - lng) / lngPerDp) >= MIN_SEPARATION_DP,
-  );
+  const distances = others.map(other => Math.hypot((other.lat - lat) / latPerDp, (other.lng - lng) / lngPerDp));
+  return Math.min(MIN_SEPARATION_DP, ...distances);
 }
 
-function findFreePosition({ lat, lng }: Coordinates, others: Coordinates[], lngPerDp: number): Coordinates | undefined {
+/** The nearest free point, or without one the least covered. */
+function findClearestPosition({ lat, lng }: Coordinates, others: Coordinates[], lngPerDp: number): Coordinates {
   const latPerDp = computeLatPerDp(lat, lngPerDp);
-  const candidates = SHIFTS.map(shift => ({
-    lat: lat + shift.northward * latPerDp,
-    lng: lng + shift.eastward * lngPerDp,
-  }));
-  return candidates.find(candidate => isClearOf(candidate, others, lngPerDp));
+  let position = { lat, lng };
+  let maxClearance = computeClearance(position, others, lngPerDp);
+
+  for (const { northward, eastward } of SHIFTS) {
+    const candidate = { lat: lat + northward * latPerDp, lng: lng + eastward * lngPerDp };
+    const clearance = computeClearance(candidate, others, lngPerDp);
+    if (clearance > maxClearance) {
+      position = candidate;
+      maxClearance = clearance;
+    }
+  }
+  return position;
 }
 
-/**
- * Moves each cluster that overlaps one of `fixedMarkers` to the nearest free point, if it has one. A cluster's
- * position is approximate, unlike that of a pin. `lngPerDp` is the map's scale.
- */
-export function layOutClusters<Cluster extends Coordinates>(
-  clusters: Cluster[],
+/** Moves aside each of `markers`, which are centred, that overlaps one of `fixedMarkers`. `lngPerDp` is the map's scale. */
+export function layOutMarkers<Marker extends Coordinates>(
+  markers: Marker[],
   fixedMarkers: FixedMarker[],
   lngPerDp: number,
-): Cluster[] {
+): Marker[] {
   const fixedCenters = fixedMarkers.map(marker => computeMarkerCenter(marker, lngPerDp));
-  const positionedClusters = [...clusters];
+  const positionedMarkers = [...markers];
 
-  clusters.forEach((cluster, clusterIndex) => {
-    if (!isClearOf(cluster, fixedCenters, lngPerDp)) {
-      const others = [...fixedCenters, ...positionedClusters.filter(other => other !== cluster)];
-      positionedClusters[clusterIndex] = { ...cluster, ...findFreePosition(cluster, others, lngPerDp) };
+  markers.forEach((marker, markerIndex) => {
+    if (computeClearance(marker, fixedCenters, lngPerDp) < MIN_SEPARATION_DP) {
+      const others = [...fixedCenters, ...positionedMarkers.filter(other => other !== marker)];
+      positionedMarkers[markerIndex] = { ...marker, ...findClearestPosition(marker, others, lngPerDp) };
     }
   });
-  return positionedClusters;
+  return positionedMarkers;
 }

@@ -1,4 +1,4 @@
-import { layOutClusters } from './clusterLayout';
+import { layOutMarkers } from './markerLayout';
 
 const LNG_PER_DP = 0.001;
 
@@ -11,17 +11,17 @@ function measureDistanceDp(first, second) {
   return Math.hypot(first.lat - second.lat, first.lng - second.lng) / LNG_PER_DP;
 }
 
-describe('layOutClusters', () => {
+describe('layOutMarkers', () => {
   it('does not move a cluster that covers nothing', () => {
     const clusters = [createPosition(0, 0)];
 
-    expect(layOutClusters(clusters, [createPosition(50, 0)], LNG_PER_DP)).toEqual(clusters);
+    expect(layOutMarkers(clusters, [createPosition(50, 0)], LNG_PER_DP)).toEqual(clusters);
   });
 
   it('moves a cluster off a pin', () => {
     const pin = createPosition(5, 5);
 
-    const [cluster] = layOutClusters([createPosition(0, 0)], [pin], LNG_PER_DP);
+    const [cluster] = layOutMarkers([createPosition(0, 0)], [pin], LNG_PER_DP);
 
     expect(measureDistanceDp(cluster, pin)).toBeGreaterThanOrEqual(38);
   });
@@ -29,7 +29,7 @@ describe('layOutClusters', () => {
   it('moves a cluster off the body of a pin whose tip is clear of it', () => {
     const pin = { ...createPosition(0, -40), kind: 'store' };
 
-    const [cluster] = layOutClusters([createPosition(0, 0)], [pin], LNG_PER_DP);
+    const [cluster] = layOutMarkers([createPosition(0, 0)], [pin], LNG_PER_DP);
 
     expect(cluster.lat).toBeGreaterThan(0);
   });
@@ -37,15 +37,16 @@ describe('layOutClusters', () => {
   it('does not move a cluster onto another', () => {
     const clusters = [createPosition(0, 0), createPosition(60, 0)];
 
-    const [first, second] = layOutClusters(clusters, [createPosition(-5, 0)], LNG_PER_DP);
+    const [first, second] = layOutMarkers(clusters, [createPosition(-5, 0)], LNG_PER_DP);
 
     expect(measureDistanceDp(first, second)).toBeGreaterThanOrEqual(38);
   });
 
-  it('does not move a cluster that has no free point nearby', () => {
-    const clusters = [createPosition(0, 0)];
+  it('moves a cluster that has no free point nearby to the least covered one', () => {
     const pins = [-40, 0, 40].flatMap(x => [-40, 0, 40].map(y => createPosition(x, y)));
 
-    expect(layOutClusters(clusters, pins, LNG_PER_DP)).toEqual(clusters);
+    const [cluster] = layOutMarkers([createPosition(0, 0)], pins, LNG_PER_DP);
+
+    expect(Math.min(...pins.map(pin => measureDistanceDp(cluster, pin)))).toBeGreaterThan(20);
   });
 });

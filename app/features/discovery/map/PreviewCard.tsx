@@ -15,6 +15,8 @@ interface PreviewCardProps {
   photoUrl: string | null | undefined;
   photoFallback?: ReactNode;
   isPromoted?: boolean;
+  /** What the search found here, shown above the buttons. */
+  match?: ReactNode;
   openLabel: string;
   onOpen: () => void;
   /** Absent for a place whose position is approximate. */
@@ -30,6 +32,7 @@ export function PreviewCard({
   photoUrl,
   photoFallback,
   isPromoted = false,
+  match,
   openLabel,
   onOpen,
   onOpenDirections,
@@ -52,6 +55,7 @@ export function PreviewCard({
   );
   const actions = (
     <View style={styles.actions}>
+      {match && <View style={styles.match}>{match}</View>}
       <Button label={openLabel} size="small" onPress={onOpen} style={styles.action} />
       {onOpenDirections && (
         <Button
@@ -86,5 +90,6 @@ const styles = StyleSheet.create({
   card: { borderRadius: radii.card, boxShadow: shadows.floating },
   closeButton: { position: 'absolute', start: spacing.sm, top: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  match: { width: '100%' },
   action: { flexGrow: 1, paddingHorizontal: 6 },
 });

@@ -7,10 +7,12 @@ import { spacing } from '../../../ui/theme';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { NoOriginView } from './NoOriginView';
 import { StoreListFallback } from './StoreListFallback';
-import { StoreMapContent } from './StoreMapContent';
+import { type StoreListing, StoreMapContent } from './StoreMapContent';
 
 interface StoreMapProps {
   searchText?: string;
+  /** Replaces the matching stores on the map. */
+  listing?: StoreListing;
   /** Floats above the top of the map. */
   header?: ReactNode;
   /** Floats above the bottom of the map, until a preview card replaces it. */
@@ -18,12 +20,14 @@ interface StoreMapProps {
 }
 
 /** The stores that match the current origin and filters: on a map, or in a list where there is no map. */
-export function StoreMap({ searchText, header, banner }: StoreMapProps): ReactElement {
+export function StoreMap({ searchText, listing, header, banner }: StoreMapProps): ReactElement {
   const { MapView } = useServices();
   const searchQuery = useStoreSearchQuery(searchText);
 
   if (searchQuery && MapView) {
-    return <StoreMapContent MapView={MapView} searchQuery={searchQuery} header={header} banner={banner} />;
+    return (
+      <StoreMapContent MapView={MapView} searchQuery={searchQuery} listing={listing} header={header} banner={banner} />
+    );
   }
   return (
     <>

@@ -20,23 +20,31 @@ import { computeClusterRegion, hasLeftArea, type SearchArea } from './regions';
 import { StorePreviewCard } from './StorePreviewCard';
 import { useAreaLandmarks } from './useAreaLandmarks';
 import { useMapCamera } from './useMapCamera';
-import { useMapMarkers } from './useMapMarkers';
+import { type MapMarkers, useMapMarkers } from './useMapMarkers';
 import { type MapSelection, useMarkerLayers } from './useMarkerLayers';
 import { useSelection } from './useSelection';
+
+/** The stores of a list that the caller has loaded. */
+export interface StoreListing {
+  markers: MapMarkers;
+  /** Renders, in a store's preview, why it is listed. */
+  renderMatch: (storeId: string) => ReactNode;
+}
 
 interface StoreMapContentProps {
   MapView: ComponentType<MapViewProps>;
   searchQuery: StoreSearchQuery;
+  listing: StoreListing | undefined;
   header: ReactNode;
   banner: ReactNode;
 }
 
-export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreMapContentProps): ReactElement {
+export function StoreMapContent({ MapView, searchQuery, listing, header, banner }: StoreMapContentProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
   const devicePosition = useAppSelector(state => state.location.device.position);
   const { mapRef, region, setRegion, showSearchArea, revealPosition, searchVisibleArea, centerOnDevice } =
     useMapCamera(searchQuery);
-  const markers = useMapMarkers(searchQuery, region);
+  const markers = useMapMarkers(searchQuery, region, listing?.markers);
   const landmarks = useAreaLandmarks(searchQuery);
   const recordVisit = useRecordVisit();
   const [selection, setSelection] = useSelection<MapSelection>(searchQuery);
@@ -113,6 +121,7 @@ export function StoreMapContent({ MapView, searchQuery, header, banner }: StoreM
                 marker={selection.store}
                 origin={searchQuery}
                 openAt={searchQuery.openAt}
+                match={listing?.renderMatch(selection.store.id)}
                 onClose={clearSelection}
               />
             )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,11 +27,12 @@ interface StorePreviewCardProps {
   origin: Coordinates;
   /** The `openAt` filter that `marker` matches. It replaces the current status. */
   openAt: string | undefined;
+  match?: ReactNode;
   onClose: () => void;
 }
 
 /** The name and both actions come from `marker`, so they work before the store's details have loaded. */
-export function StorePreviewCard({ marker, origin, openAt, onClose }: StorePreviewCardProps): ReactElement {
+export function StorePreviewCard({ marker, origin, openAt, match, onClose }: StorePreviewCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
@@ -52,6 +53,7 @@ export function StorePreviewCard({ marker, origin, openAt, onClose }: StorePrevi
         store?.category && <PatternTile category={store.category} size={thumbnailSize} style={FILL_PHOTO_STYLE} />
       }
       isPromoted={marker.isPromoted}
+      match={match}
       openLabel={t('map.viewStore')}
       onOpen={() => navigation.navigate('StoreDetail', { storeId: marker.id })}
       onOpenDirections={marker.serviceRadiusKm ? undefined : openStoreDirections}

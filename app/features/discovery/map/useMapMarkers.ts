@@ -9,7 +9,7 @@ import { useOfflineStores } from './useOfflineStores';
 export interface MapMarkers {
   stores: Schemas['StoreMarker'][];
   clusters: Schemas['ClusterMarker'][];
-  /** False for a cached list of `stores`, whose pins can overlap. */
+  /** False for a list of `stores`, whose pins can overlap. */
   isClustered: boolean;
   hasOpenStreetMapData: boolean;
   isLoading: boolean;
@@ -21,10 +21,15 @@ export interface MapMarkers {
   refetch: () => void;
 }
 
-export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapRegion): MapMarkers {
+/** Returns `listedMarkers`, if given, without a request. */
+export function useMapMarkers(
+  searchQuery: StoreSearchQuery,
+  visibleRegion: MapRegion,
+  listedMarkers?: MapMarkers,
+): MapMarkers {
   const markersQuery = useApiQuery(
     '/map/markers',
-    { query: { ...searchQuery, ...computeBounds(visibleRegion) } },
+    listedMarkers ? null : { query: { ...searchQuery, ...computeBounds(visibleRegion) } },
     { keepsPreviousData: true },
   );
   const markers = markersQuery.data?.data ?? [];
@@ -34,6 +39,9 @@ export function useMapMarkers(searchQuery: StoreSearchQuery, visibleRegion: MapR
   const firstResultCount = firstResultQuery.data?.data.length;
   const offlineStores = useOfflineStores(searchQuery).data;
 
+  if (listedMarkers) {
+    return listedMarkers;
+  }
   // Only the server can expand a cluster or answer for a new region, so a cached list replaces the markers.
   if (offlineStores) {
     return {

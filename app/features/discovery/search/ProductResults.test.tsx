@@ -1,9 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { buildStoreMarker } from '../../../../test/fixtures/mapMarkers';
 import { buildNearbyItems } from '../../../../test/fixtures/nearbyItems';
-import { buildNearbyStore } from '../../../../test/fixtures/stores';
+import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
+import { mockMarkers } from '../../../../test/mapScreen';
 import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
@@ -128,6 +130,44 @@ describe('the Products segment of SearchScreen', () => {
     await pressControl('Search in Hamburg');
 
     expect(getLastSearch()).toMatchObject({ q: 'freekeh', lat: expect.closeTo(53.55, 1) });
+  });
+});
+
+describe('the map of the products', () => {
+  async function showProductMap(itemPage) {
+    const result = await showProducts(itemPage);
+    await pressControl('Map');
+    return result;
+  }
+
+  it("has one pin for the listed products' store, and none for a store that only matches the text", async () => {
+    mockMarkers([buildStoreMarker({ id: 'store-2', name: 'Freekeh House' })]);
+
+    await showProductMap();
+
+    expect(screen.getByTestId('marker-store')).toHaveAccessibleName('Jasmine House');
+  });
+
+  it('includes the stores of later pages', async () => {
+    const [laterItem] = buildNearbyItems({
+      id: 'item-3',
+      store: buildStore({ id: 'store-2', name: 'Cedar', lat: 53 }),
+    });
+    await showProducts(createPage(ITEMS, 'cursor-1'));
+    mockApi.onGet('/items').reply(200, createPage([laterItem]));
+
+    await pressControl('Map');
+
+    expect(await screen.findByRole('button', { name: 'Cedar' })).toBeOnTheScreen();
+  });
+
+  it("opens a store's first product from its preview", async () => {
+    const { onNavigate } = await showProductMap();
+    await pressControl('Jasmine House');
+
+    await pressControl(/Freekeh 2 kg/);
+
+    expect(onNavigate).toHaveBeenCalledWith('ItemDetail', { itemId: 'item-1' });
   });
 });
 

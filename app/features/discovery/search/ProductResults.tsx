@@ -11,10 +11,10 @@ import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
 import { NoOriginView } from '../map/NoOriginView';
-import { StoreMap } from '../map/StoreMap';
 import { findCheapestItem } from './cheapestItem';
 import { MapToggleButton } from './MapToggleButton';
 import { OtherCityOffer } from './OtherCityOffer';
+import { ProductMap } from './ProductMap';
 import { ProductResultRow } from './ProductResultRow';
 import { ProductSortButton } from './ProductSortButton';
 import { TextFilterChips } from './TextFilterChips';
@@ -81,7 +81,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
         <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
       )}
       {isMapVisible ? (
-        <StoreMap searchText={searchText} />
+        <ProductMap searchText={searchText} itemsQuery={itemsQuery} />
       ) : (
         <PaginatedList
           // Another search starts at the top.

@@ -41,6 +41,14 @@ describe('GET /items', () => {
     ]);
   });
 
+  it("gives each item its store's position", async () => {
+    const position = { lat: 52.521, lng: 13.406 };
+    const owner = await createUser();
+    await createItem(owner, await createPublishedStore(owner, position), { title: 'فريكة' });
+
+    expect(await listValues('store')).toMatchObject([position]);
+  });
+
   it('lists the closest title of a store first', async () => {
     const items = [
       { title: 'قمح', description: 'فريكة خضراء' },

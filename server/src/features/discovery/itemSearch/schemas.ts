@@ -55,7 +55,7 @@ export const sameProductSearchSchema = searchAreaSchema.extend(pageShape);
 export const nearbyItemSchema = itemSchema
   .extend({
     store: itemSchema.shape.store.extend(
-      storeSchema.pick({ category: true, openStatus: true, serviceRadiusKm: true }).shape,
+      storeSchema.pick({ category: true, lat: true, lng: true, openStatus: true, serviceRadiusKm: true }).shape,
     ),
     distanceKm: z.number(),
   })

@@ -47,7 +47,8 @@ export type StackRoutes = {
   Claim: { claimId: string };
   MyStores: undefined;
   StoreForm: { storeId?: string; startsAtHours?: boolean } | undefined;
-  OwnershipRequest: { storeId: string };
+  /** `draftStoreId` is the member's draft that was refused as a duplicate of the store. */
+  OwnershipRequest: { storeId: string; draftStoreId?: string };
   ManageItems: { storeId: string };
   ItemImport: { storeId: string };
   ItemForm: { storeId: string; itemId?: string };

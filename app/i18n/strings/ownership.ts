@@ -27,6 +27,13 @@ export const en = {
     hint: 'Either way, an administrator checks it and notifies you.',
     pending: 'We are checking that “{{name}}” differs from the store beside it, and will notify you.',
   },
+  draft: {
+    title: 'Delete your draft?',
+    message:
+      'Once your request is approved, you manage the listed store and no longer need the draft “{{name}}”. Keep it if you want to copy its details or items then.',
+    delete: 'Delete the draft',
+    keep: 'Keep the draft',
+  },
   deleteMessage:
     'Everything you added to “{{name}}” is deleted for good: details, photos, items, offers and replies. Its earlier listing returns without an owner, and keeps its reviews.',
   deleted: 'The store is listed without an owner again',
@@ -60,6 +67,13 @@ export const ar: ArabicStrings<typeof en> = {
     different: 'إنه متجر مختلف',
     hint: 'في الحالتين تراجع الإدارة طلبك وتبلغك بالنتيجة.',
     pending: 'نتأكد أن «{{name}}» غير المتجر المجاور، وسنبلغك بالنتيجة.',
+  },
+  draft: {
+    title: 'هل تحذف مسودتك؟',
+    message:
+      'بعد قبول طلبك ستدير المتجر المُدرج، ولن تحتاج إلى مسودة «{{name}}». احتفظ بها إن أردت نقل بياناتها أو منتجاتها إليه.',
+    delete: 'احذف المسودة',
+    keep: 'احتفظ بالمسودة',
   },
   deleteMessage:
     'سيُحذف نهائيًا كل ما أضفته إلى «{{name}}» من بيانات وصور ومنتجات وعروض وردود، ويعود مُدرجًا كما كان، بلا مالك ومع تقييماته.',

@@ -82,6 +82,7 @@ export function DraftStoreCard({ store }: { store: Schemas['Store'] }): ReactEle
       {publishMutation.error instanceof DuplicateStoreError && (
         <DuplicateSheet
           duplicateStoreId={publishMutation.error.duplicateStoreId}
+          refusedStore={store}
           onRequestReview={reviewMutation.mutate}
           onClose={publishMutation.reset}
         />

@@ -55,3 +55,43 @@ describe('OwnershipRequestScreen', () => {
     expect(screen.getByRole('button', { name: 'Send request' })).toBeDisabled();
   });
 });
+
+describe('a request that follows a refused draft', () => {
+  const DRAFT = buildStore({ id: 'draft-1', status: 'draft', formattedPhone: '+49 30 23125999' });
+
+  async function sendRequestFromDraft() {
+    mockApi.onGet('/stores/store-1').reply(200, buildStore({ ownerId: null, photos: [] }));
+    mockApi.onGet('/stores/draft-1').reply(200, DRAFT);
+    mockApi.onPost(REQUESTS_PATH).reply(201, {});
+    mockApi.onDelete('/stores/draft-1').reply(204);
+    const params = { storeId: 'store-1', draftStoreId: 'draft-1' };
+    const view = await renderScreen(OwnershipRequestScreen, { user: buildUser(), params });
+    await pressControl('Send request');
+    return view;
+  }
+
+  it("sends the draft's photos and phone number", async () => {
+    await sendRequestFromDraft();
+
+    expect(listRequestBodies('post', REQUESTS_PATH)).toMatchObject([
+      { photos: DRAFT.photos, phone: '+49 30 23125999' },
+    ]);
+  });
+
+  it('deletes the draft after a confirmation', async () => {
+    await sendRequestFromDraft();
+
+    await pressControl('Delete the draft');
+
+    expect(mockApi.history.delete).toMatchObject([{ url: '/stores/draft-1' }]);
+  });
+
+  it('closes without a deletion when the member keeps the draft', async () => {
+    const { onNavigate } = await sendRequestFromDraft();
+
+    await pressControl('Keep the draft');
+
+    expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
+    expect(mockApi.history.delete).toEqual([]);
+  });
+});

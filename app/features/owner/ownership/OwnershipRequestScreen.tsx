@@ -20,14 +20,17 @@ import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
-import { type FormPhoto, toPhotoUrls } from '../../common/photoUpload/formPhotos';
+import { type FormPhoto, toFormPhotos, toPhotoUrls } from '../../common/photoUpload/formPhotos';
 import { retryFailedUploads, waitForUploads } from '../../common/photoUpload/pendingUploads';
 import { PhotoField } from '../../common/photoUpload/PhotoField';
 import { UnverifiedEmailNotice } from '../../common/session/UnverifiedEmailNotice';
 import { useCurrentUser } from '../../common/session/useCurrentUser';
 import { ListedStoreCard } from '../storeForm/ListedStoreCard';
 import { PhoneField } from '../storeForm/PhoneField';
+import { DraftDeletionSheet } from './DraftDeletionSheet';
 import { RequestSteps } from './RequestSteps';
+
+const MAX_PHOTO_COUNT = fieldLimits.requestOwnership.photos.maxItems;
 
 interface RequestValues {
   photos: FormPhoto[];
@@ -35,14 +38,27 @@ interface RequestValues {
   note: string;
 }
 
-function RequestForm({ store }: { store: Schemas['Store'] }): ReactElement {
+interface RequestFormProps {
+  store: Schemas['Store'];
+  /** The member's own copy of `store`, whose photos and phone number fill the form. */
+  draft?: Schemas['Store'];
+}
+
+function RequestForm({ store, draft }: RequestFormProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const invalidateQueries = useInvalidateQueries('store');
   const isEmailVerified = useCurrentUser()?.emailVerified;
   const [isSending, setIsSending] = useState(false);
+  const [isSent, setIsSent] = useState(false);
 
-  const form = useForm<RequestValues>({ defaultValues: { photos: [], phone: '', note: '' } });
+  const form = useForm<RequestValues>({
+    defaultValues: {
+      photos: toFormPhotos(draft).slice(0, MAX_PHOTO_COUNT),
+      phone: draft?.formattedPhone ?? '',
+      note: '',
+    },
+  });
   const submitForm = useFormSubmit(form, async values => {
     const body = { ...values, photos: toPhotoUrls(values.photos) };
     await api.post('/stores/{id}/ownership-requests', { path: { id: store.id }, body });
@@ -71,7 +87,7 @@ function RequestForm({ store }: { store: Schemas['Store'] }): ReactElement {
       <ListedStoreCard store={store} />
       {store.ownerId !== null && <Notice message={t('ownership.ownedNotice')} />}
       <RequestSteps />
-      <PhotoField control={form.control} name="photos" maxCount={fieldLimits.requestOwnership.photos.maxItems} />
+      <PhotoField control={form.control} name="photos" maxCount={MAX_PHOTO_COUNT} />
       <View style={styles.phone}>
         <PhoneField control={form.control} name="phone" label={t('ownership.phone')} icon="phone-outline" />
         <Text variant="caption" color="textSecondary">
@@ -86,18 +102,30 @@ function RequestForm({ store }: { store: Schemas['Store'] }): ReactElement {
         limits={fieldLimits.requestOwnership.note}
         multiline
       />
-      <FormExitGuard control={form.control} />
+      <FormExitGuard control={form.control} onSaved={draft && (() => setIsSent(true))} />
+      {draft && isSent && <DraftDeletionSheet draft={draft} />}
     </FormScreen>
   );
 }
 
 export function OwnershipRequestScreen({ route }: StackScreenProps<'OwnershipRequest'>): ReactElement {
   const { t } = useTranslation();
-  const storeQuery = useApiQuery('/stores/{id}', { path: { id: route.params.storeId } });
+  const { storeId, draftStoreId } = route.params;
+  const storeQuery = useApiQuery('/stores/{id}', { path: { id: storeId } });
+  const draftQuery = useApiQuery('/stores/{id}', draftStoreId ? { path: { id: draftStoreId } } : null);
+  const title = t('ownership.formTitle');
 
   return (
-    <FormLoader title={t('ownership.formTitle')} query={storeQuery}>
-      {store => <RequestForm store={store} />}
+    <FormLoader title={title} query={storeQuery}>
+      {store =>
+        draftStoreId ? (
+          <FormLoader title={title} query={draftQuery}>
+            {draft => <RequestForm store={store} draft={draft} />}
+          </FormLoader>
+        ) : (
+          <RequestForm store={store} />
+        )
+      }
     </FormLoader>
   );
 }

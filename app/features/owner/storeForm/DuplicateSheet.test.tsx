@@ -27,12 +27,12 @@ describe('a store that is refused as a duplicate', () => {
     expect(await screen.findByText('Cedar House')).toBeOnTheScreen();
   });
 
-  it('leads to the ownership request for the listed store', async () => {
+  it('passes the draft to the ownership request for the listed store', async () => {
     const { onNavigate } = await publishDuplicate();
 
     await pressControl('This is my business');
 
-    expect(onNavigate).toHaveBeenCalledWith('OwnershipRequest', { storeId: 'store-2' });
+    expect(onNavigate).toHaveBeenCalledWith('OwnershipRequest', { storeId: 'store-2', draftStoreId: 'store-1' });
   });
 
   it('requests a review and closes the form', async () => {

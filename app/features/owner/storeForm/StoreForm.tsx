@@ -69,6 +69,8 @@ export function StoreForm({
       {duplicateStoreId && savedStore?.allowedActions.includes('publish') && (
         <DuplicateSheet
           duplicateStoreId={duplicateStoreId}
+          refusedStore={savedStore}
+          isInForm
           onRequestReview={() => submitStore('review')}
           onClose={dismissDuplicate}
         />

@@ -1,9 +1,10 @@
+import NetInfo from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakePermissions } from '../fakes/fakeServices';
 import { MUNICH } from '../fixtures/cities';
 import { advanceTime } from '../launch';
-import { mockApi } from '../mockApi';
+import { disconnectServer } from '../mockApi';
 import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 
 /** Android goes on reporting a denied permission as 'requestable', so only `locationAsked` prevents a second prompt. */
@@ -40,12 +41,12 @@ describe('acceptance check 2: location denied', () => {
   });
 
   it('prompts once if the connection is lost before the answer', async () => {
-    mockApi.reset();
-    mockApi.onAny().networkError();
     const permissions = createDenyingPermissions();
     permissions.requestPermission.mockReturnValue(new Promise(() => {}));
-
     await renderApp({ preferences: { locationAsked: false }, services: { permissions } });
+
+    disconnectServer();
+    NetInfo.addEventListener.mock.calls.forEach(([handleNetworkChange]) => handleNetworkChange());
     await screen.findByText('You are offline');
 
     expect(permissions.requestPermission).toHaveBeenCalledTimes(1);

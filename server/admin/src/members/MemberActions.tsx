@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { required, TextInput, useTranslate } from 'react-admin';
 
 import { cleanText, convertToWesternDigits } from '../../../src/input/text.ts';
+import { getToneStyle } from '../appearance/palettes.ts';
 import { DecisionButton, ReasonInput } from '../moderation/DecisionDialog.tsx';
 import type { MemberProps } from './MemberBadges.tsx';
 
@@ -41,7 +42,7 @@ function SuspensionButton({ member: { id, displayName, suspendedAt, staffCount }
       color="error"
     >
       {staffCount > 0 && (
-        <Alert severity="warning" sx={{ mb: 2 }}>
+        <Alert severity="warning" sx={{ ...getToneStyle('warning'), mb: 2 }}>
           {translate('users.staffWarning', { staffCount })}
         </Alert>
       )}

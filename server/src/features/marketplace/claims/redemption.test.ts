@@ -2,7 +2,11 @@ import { describe, expect, it } from 'vitest';
 
 import { createClaimedOffer, postRedemption } from '../../../../test/factories/offers.ts';
 import { createPublishedStore } from '../../../../test/factories/stores.ts';
-import { setCurrentTime } from '../../../../test/testServer.ts';
+import { logLines, setCurrentTime } from '../../../../test/testServer.ts';
+
+function postLookup(user, store, code) {
+  return user.api.post(`/stores/${store.id}/claims/lookup`).send({ code });
+}
 
 describe('POST /stores/:id/redemptions', () => {
   it('redeems a code and says what it is for', async () => {
@@ -23,6 +27,17 @@ describe('POST /stores/:id/redemptions', () => {
     const typedCode = code.replaceAll(/\d/g, digit => '٠١٢٣٤٥٦٧٨٩'[digit]);
 
     expect((await postRedemption(owner, store, typedCode)).status).toBe(201);
+  });
+
+  it('writes no code to the log, whether it accepts or refuses it', async () => {
+    const { owner, store, code } = await createClaimedOffer();
+
+    await postLookup(owner, store, code).expect(200);
+    await postRedemption(owner, store, code).expect(201);
+    await postRedemption(owner, store, code).expect(409);
+
+    await expect.poll(() => logLines.filter(line => line.includes('/redemptions'))).toHaveLength(2);
+    expect(logLines.join('')).not.toMatch(new RegExp(`\\b${code}\\b`));
   });
 
   it('accepts a claim of a fully claimed offer', async () => {
@@ -88,10 +103,6 @@ describe('POST /stores/:id/claims/lookup', () => {
 });
 
 describe('the limit on unknown codes', () => {
-  function postLookup(user, store, code) {
-    return user.api.post(`/stores/${store.id}/claims/lookup`).send({ code });
-  }
-
   async function repeatRequest(count, sendRequest) {
     for (let index = 0; index < count; index++) {
       await sendRequest();

@@ -50,6 +50,16 @@ test("a cashier opens the link in a dark ticket's QR code, and redeems it with o
   await expect(page.getByRole('heading', { name: 'Voucher redeemed' })).toBeVisible();
 });
 
+test('the ticket shows its code and Directions without scrolling', async ({ page }) => {
+  const { customer, claim } = await createClaimAndCashier();
+  await launchApp(page, { session: customer, path: `/offers/${claim.offerId}` });
+
+  await getButton(page, 'Show code').click();
+
+  await expect(page.getByLabel('Voucher code:')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Directions to the store')).toBeInViewport({ ratio: 1 });
+});
+
 test('the link continues after a sign-in, and no request to the server has the code in its URL', async ({ page }) => {
   const { cashier, claim, path } = await createClaimAndCashier();
   const requestUrls = [];

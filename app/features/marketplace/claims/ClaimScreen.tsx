@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -16,15 +16,20 @@ import { ClaimCard } from './ClaimCard';
 import { ClaimCardPlaceholder } from './ClaimCardPlaceholder';
 import { useLiveClaim } from './useLiveClaim';
 
+/** With less height between the insets, a pinned action would cover the code, so it follows the card instead. */
+const MIN_PINNING_HEIGHT = 720;
+
 export function ClaimScreen({ route, navigation }: StackScreenProps<'Claim'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { claim, error, refetch } = useLiveClaim(route.params.claimId);
+  const { height, fontScale } = useWindowDimensions();
+  const isActionPinned = (height - insets.top - insets.bottom) / fontScale >= MIN_PINNING_HEIGHT;
   useStatusBarOverride('dark');
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <PatternBackground />
       <ScreenHeader>
         <IconButton icon="close" label={t('common.close')} variant="floating" onPress={navigation.goBack} />
@@ -32,10 +37,10 @@ export function ClaimScreen({ route, navigation }: StackScreenProps<'Claim'>): R
           {t('claims.claimTitle')}
         </Text>
       </ScreenHeader>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+      <ScrollView contentContainerStyle={styles.content}>
         {claim ? <ClaimCard claim={claim} /> : <ClaimCardPlaceholder error={error} onRetry={refetch} />}
         <View style={styles.actions}>
-          {claim && <ClaimAction claim={claim} />}
+          {claim && !isActionPinned && <ClaimAction claim={claim} />}
           <TextLink
             label={t('claims.seeAll')}
             color="onAccent"
@@ -44,6 +49,11 @@ export function ClaimScreen({ route, navigation }: StackScreenProps<'Claim'>): R
           />
         </View>
       </ScrollView>
+      {claim && isActionPinned && (
+        <View style={styles.footer}>
+          <ClaimAction claim={claim} />
+        </View>
+      )}
     </View>
   );
 }
@@ -57,7 +67,9 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.xl,
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
   },
+  footer: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.md },
   actions: { gap: spacing.lg },
   link: { alignSelf: 'center' },
 }));

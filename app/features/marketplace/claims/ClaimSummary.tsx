@@ -30,15 +30,15 @@ export function ClaimSummary({ offer, isValid, icon, tone, title, message }: Cla
 
   return (
     <>
-      <View style={styles.status}>
+      <View style={[styles.status, isShortWindow && styles.compactStatus]}>
         <IconTile icon={icon} tone={tone} size={isShortWindow ? 36 : 56} isRound />
-        <Text role="heading" variant="headline" isCentered style={styles.title}>
+        <Text role="heading" variant={isShortWindow ? 'title' : 'headline'} isCentered style={styles.title}>
           {title}
         </Text>
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
       </View>
+      <Text color="textSecondary" isCentered>
+        {message}
+      </Text>
       <View accessible style={styles.offer}>
         <Photo url={offer.thumbnailUrl} placeholderIcon="tag-outline" style={styles.photo} />
         <View style={styles.offerText}>
@@ -56,8 +56,9 @@ export function ClaimSummary({ offer, isValid, icon, tone, title, message }: Cla
 }
 
 const useStyles = createThemedStyles(colors => ({
-  status: { alignItems: 'center' },
-  title: { marginTop: spacing.sm },
+  status: { alignItems: 'center', gap: spacing.sm },
+  compactStatus: { flexDirection: 'row', justifyContent: 'center', marginBottom: spacing.xs },
+  title: { flexShrink: 1 },
   offer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -44,5 +44,5 @@ export function EmptyState({ illustration, title, message, isCompact, children }
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xxxl, paddingVertical: spacing.lg },
   title: { marginTop: spacing.md, marginBottom: spacing.xs },
-  actions: { gap: spacing.xs, marginTop: spacing.xl },
+  actions: { gap: spacing.sm, marginTop: spacing.xl },
 });

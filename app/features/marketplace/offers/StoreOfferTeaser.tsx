@@ -24,7 +24,10 @@ function OfferTeaser({ offer }: { offer: Schemas['Offer'] }): ReactElement {
 
   return (
     <View style={styles.teaser}>
-      <PressableScale onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })} style={styles.link}>
+      <PressableScale
+        onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}
+        style={[styles.link, !action && styles.fullWidthLink]}
+      >
         <Icon name="ticket-percent" size={26} color="primary" />
         <View style={styles.summary}>
           <Text variant="label" numberOfLines={2}>
@@ -75,5 +78,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingStart: spacing.md,
     paddingVertical: spacing.sm,
   },
+  fullWidthLink: { paddingEnd: spacing.md },
   summary: { flex: 1 },
 }));

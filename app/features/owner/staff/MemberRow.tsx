@@ -35,7 +35,7 @@ export function MemberRow({ member }: { member: Schemas['StaffMember'] }): React
       icon: ROLE_APPEARANCES[otherRole].icon,
       label: t(`staff.makeRole.${otherRole}`),
       confirmation: {
-        title: t(`staff.roles.${otherRole}`),
+        title: t(`staff.makeRoleTitles.${otherRole}`, { name: isolateText(displayName) }),
         message: t(`staff.roleDescriptions.${otherRole}`),
         confirmLabel: t(`staff.makeRole.${otherRole}`),
         onConfirm: changeRole,

@@ -35,9 +35,7 @@ export function StaffRow({ leading, title, role, caption, isCaptionWarning, acti
       >
         {!isTextLarge && leading}
         <View style={styles.details}>
-          <Text variant="label" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text variant="label">{title}</Text>
           <View style={styles.facts}>
             <RoleBadge role={role} />
             <Text variant="caption" color={isCaptionWarning ? 'warning' : 'textSecondary'} style={styles.caption}>

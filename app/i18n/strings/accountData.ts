@@ -16,6 +16,8 @@ export const en = {
   coinWarning_other: 'You will lose {{count}} coins',
   noRefund: 'Coins are not refunded or moved to another account.',
   retention: 'We keep a record of coin transactions, with no link to you.',
+  suspendedRetention:
+    'Your account is suspended, so we also keep a hash of its e-mail address, which cannot sign up again.',
   confirmTitle: 'Delete your account for good?',
   confirmMessage: 'Your profile, stores and reviews cannot be restored.',
   confirmMessageWithCoins: '{{coinWarning}}, and your profile, stores and reviews cannot be restored.',
@@ -45,6 +47,7 @@ export const ar: ArabicStrings<typeof en> = {
   coinWarning_other: 'ستخسر {{count}} عملة',
   noRefund: 'لا يُردّ ثمن العملات ولا تُنقل إلى حساب آخر.',
   retention: 'نحتفظ بسجل عمليات العملات دون أي صلة بك.',
+  suspendedRetention: 'ولأن حسابك موقوف، نحتفظ أيضًا ببصمة رقمية لبريده، فلا يمكن التسجيل به من جديد.',
   confirmTitle: 'هل تحذف حسابك نهائيًا؟',
   confirmMessage: 'لا يمكن استعادة ملفك الشخصي ومتاجرك وتقييماتك.',
   confirmMessageWithCoins: '{{coinWarning}}، ولا يمكن استعادة ملفك الشخصي ومتاجرك وتقييماتك.',

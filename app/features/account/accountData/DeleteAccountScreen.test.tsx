@@ -39,6 +39,12 @@ describe('DeleteAccountScreen', () => {
     expect(screen.queryByText(/You will lose/)).toBeNull();
   });
 
+  it('tells a suspended member that the address cannot sign up again', async () => {
+    await renderScreen(DeleteAccountScreen, { user: buildUser({ suspensionReason: 'Fake reviews' }) });
+
+    expect(screen.getByText(/cannot sign up again/)).toBeOnTheScreen();
+  });
+
   it("warns about customers' open claims", async () => {
     mockApi.onGet('/me/counts').reply(200, { customerClaimCount: 3 });
 

@@ -61,6 +61,11 @@ export function DeleteAccountScreen(): ReactElement {
         <Text variant="caption" color="textSecondary">
           {t('accountData.retention')}
         </Text>
+        {user?.suspensionReason && (
+          <Text variant="caption" color="textSecondary">
+            {t('accountData.suspendedRetention')}
+          </Text>
+        )}
       </ScrollView>
       <ConfirmSheet
         isVisible={isConfirming}

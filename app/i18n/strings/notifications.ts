@@ -64,7 +64,7 @@ export const ar: ArabicStrings<typeof en> = {
   },
   settingsLoadFailed: 'تعذّر تحميل إعدادات الإشعارات.',
   permissionRefused: 'إشعارات قريب متوقفة على هذا الهاتف.',
-  permissionRequest: { message: 'لتصلك الإشعارات حتى عند إغلاق التطبيق.', accept: 'فعّلها' },
+  permissionRequest: { message: 'استلم الإشعارات حتى عند إغلاق التطبيق.', accept: 'فعّلها' },
   system: {
     channelName: 'العروض والأخبار والنشاط',
     summary_zero: 'لا إشعارات جديدة',

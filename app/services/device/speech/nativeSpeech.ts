@@ -26,9 +26,9 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<string, SpeechFailure>> = {
 };
 
 /**
- * On iOS, the library reports each of Apple's errors as UNKNOWN_ERROR without its code, so only the timing separates
- * them. Missing assets (102), disabled Dictation (201) and a failed initialization (300) end the task as it starts,
- * whereas no speech (1110) follows a period of listening.
+ * On iOS, the library reports each of Apple's errors as UNKNOWN_ERROR without its code, so the cause is a guess from
+ * the timing. Missing assets (102), disabled Dictation (201) and a failed initialization (300) should end the task as
+ * it starts, whereas no speech (1110) follows a period of listening.
  */
 function classifyError(code: string, listeningDurationMs: number): SpeechFailure {
   if (Platform.OS === 'ios' && code === 'UNKNOWN_ERROR') {

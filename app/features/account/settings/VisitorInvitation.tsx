@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { Card, CardSummary } from '../../../ui/Card';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { Logo } from '../../../ui/Logo';
 import { PatternBackground } from '../../../ui/PatternBackground';
@@ -17,6 +18,7 @@ export function VisitorInvitation(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireMember = useRequireMember();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <>
@@ -41,7 +43,7 @@ export function VisitorInvitation(): ReactElement {
       </Card>
       <Card onPress={() => requireMember(t('account.listStoreReason'), () => navigation.navigate('MyStores'))}>
         <CardSummary style={styles.listStore}>
-          <Illustration name="store" size={64} />
+          {!isTextLarge && <Illustration name="store" size={64} />}
           <View style={styles.listStoreText}>
             <Text variant="subtitle">{t('account.listStoreTitle')}</Text>
             <Text color="textSecondary">{t('account.listStoreMessage')}</Text>

@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Card, CardSummary } from '../../../ui/Card';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { IconButton } from '../../../ui/IconButton';
 import { createThemedStyles, shadows, spacing } from '../../../ui/theme';
 import { NotificationContent } from './NotificationContent';
@@ -47,7 +48,9 @@ export function NotificationBanner({ notification, onPress, onDismiss }: Notific
         <Animated.View style={dragStyle}>
           <Card onPress={onPress} style={styles.card}>
             <CardSummary style={styles.summary}>
-              <NotificationContent notification={notification} maxTitleLines={2} maxBodyLines={2} />
+              <LimitedFontScale>
+                <NotificationContent notification={notification} maxTitleLines={2} maxBodyLines={2} />
+              </LimitedFontScale>
             </CardSummary>
             <IconButton icon="close" size={28} color="textSecondary" label={t('common.close')} onPress={onDismiss} />
           </Card>

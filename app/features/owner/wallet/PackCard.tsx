@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/formatters';
 import { Badge } from '../../../ui/Badge';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
@@ -46,7 +47,11 @@ export function PackCard({
       onPress={() => onSelect()}
       style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }, isSelected && styles.selected]}
     >
-      {isBestValue && <Badge label={t('wallet.bestValue')} tone="successFilled" style={styles.badge} />}
+      {isBestValue && (
+        <LimitedFontScale>
+          <Badge label={t('wallet.bestValue')} tone="successFilled" style={styles.badge} />
+        </LimitedFontScale>
+      )}
       {isSelected && <Icon name="check-circle" size={18} color="primary" style={styles.checkMark} />}
       <View style={styles.stack}>
         {Array.from({ length: stackSize }, (_value, index) => (

@@ -33,7 +33,7 @@ describe('PATCH /stores/:id', () => {
     await owner.api.patch(`/stores/${store.id}`).send({ name: 'Qamar Sweets' }).expect(200);
 
     const response = await owner.api.get(`/stores/${store.id}`);
-    expect(response.body).toEqual({ ...store, name: 'Qamar Sweets' });
+    expect(response.body).toEqual({ ...store, name: 'Qamar Sweets', isFavorite: false });
   });
 
   it('refuses to remove the last photo of a published store', async () => {

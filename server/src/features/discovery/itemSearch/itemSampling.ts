@@ -11,7 +11,9 @@ import { buildSortKeyRow, getPriceLimits, selectSortKey, SORT_KEY_COLUMNS } from
 export const FIRST_SAMPLE_SIZE = 400;
 const SAMPLE_GROWTH = 4;
 /** GIN collects every index entry of an area before it returns a row, so a sample of this area is tried first. */
-const INNER_RADIUS_KM = 3;
+const INNER_RADIUS_KM = 1;
+/** The whole radius usually has a page of items that cost no more than the inner area's match at this index. */
+const LIKELY_LAST_PRICE_INDEX = 3;
 const MIN_INNER_GROUP_SIZE = 20;
 /** Keeps an item inside a radius that is computed from its own chord, despite rounding. */
 const RADIUS_MARGIN_KM = 0.001;
@@ -70,29 +72,43 @@ async function readSample(
   return rows[0] as Sample;
 }
 
-/** Returns the key that ends a page of the matches within INNER_RADIUS_KM. Promoted items are too few to need it. */
-async function findInnerLastKey(database: Database, query: TierQuery): Promise<SortKey | undefined> {
+/** Returns the keys at which the page may end, lowest first. The last one is certain, and `undefined` is no bound. */
+async function listLastKeys(database: Database, query: TierQuery): Promise<(SortKey | undefined)[]> {
+  // Promoted items are too few to need a bound.
   if (query.tier === 'promoted' || query.criteria.radius <= INNER_RADIUS_KM) {
-    return undefined;
+    return [undefined];
   }
   const criteria = { ...query.criteria, radius: INNER_RADIUS_KM };
   const { matches } = await readSample(database, { ...query, criteria }, FIRST_SAMPLE_SIZE);
-  return matches[query.count - 1];
+  const certainKey = matches[query.count - 1];
+  const likelyKey = criteria.sort === 'distance' ? undefined : matches[LIKELY_LAST_PRICE_INDEX];
+  return likelyKey ? [likelyKey, certainKey] : [certainKey];
 }
 
 /**
- * Returns the first `count` matches of one tier that follow `after`. GIN returns rows in no order, but the last of the
- * best `count` rows in any sample bounds the result. So each sample narrows the next, until one holds all that remain.
+ * GIN returns rows in no order, but the last of the best `count` rows in any sample bounds the result. So each sample
+ * narrows the next, until one holds all that remain.
  */
-export async function findTierItems(database: Database, query: TierQuery): Promise<SortKey[]> {
-  const innerKey = await findInnerLastKey(database, query);
-  let sampleSize = innerKey ? FIRST_SAMPLE_SIZE * SAMPLE_GROWTH : FIRST_SAMPLE_SIZE;
-  let sample = await readSample(database, query, sampleSize, innerKey);
+async function findItemsUpTo(database: Database, query: TierQuery, lastKey?: SortKey): Promise<SortKey[]> {
+  let sampleSize = lastKey ? FIRST_SAMPLE_SIZE * SAMPLE_GROWTH : FIRST_SAMPLE_SIZE;
+  let sample = await readSample(database, query, sampleSize, lastKey);
   while (sample.rowCount === sampleSize) {
     sampleSize *= SAMPLE_GROWTH;
-    sample = await readSample(database, query, sampleSize, sample.matches[query.count - 1]);
+    sample = await readSample(database, query, sampleSize, sample.matches[query.count - 1] ?? lastKey);
   }
   return sample.matches;
+}
+
+/** Returns the first `count` matches of one tier that follow `after`. */
+export async function findTierItems(database: Database, query: TierQuery): Promise<SortKey[]> {
+  let matches: SortKey[] = [];
+  for (const lastKey of await listLastKeys(database, query)) {
+    matches = await findItemsUpTo(database, query, lastKey);
+    if (matches.length === query.count) {
+      break;
+    }
+  }
+  return matches;
 }
 
 async function findMostFrequentGroup(

@@ -179,6 +179,16 @@ describe.each(ITEM_SORTS)('every sort: %s', sort => {
     expect(pagedItems).toEqual(await searchItems({ sort }));
   });
 
+  it('fills the page when the nearest store has the lowest prices', async () => {
+    await insertGrocery(
+      [1, 2, 3, 4, 5, 7].map(price => ({ price })),
+      { distanceKm: 0 },
+    );
+    await insertGrocery([{ price: 6 }], { distanceKm: 4 });
+
+    expect((await listValues('price', { sort, limit: 7 })).toSorted()).toEqual([1, 2, 3, 4, 5, 6, 7]);
+  });
+
   it.each(['فريكة', 'فريكة 1 كغ'])('finds the first of more items titled %s than a sample holds', async title => {
     const prices = Array.from({ length: FIRST_SAMPLE_SIZE + 50 }, (_, index) => 10 + index);
     await insertGrocery(

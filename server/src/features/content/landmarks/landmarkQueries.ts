@@ -6,6 +6,7 @@ import type { RequestContext } from '../../../http/context.ts';
 import { createPage, mapPage, type Page } from '../../../http/pagination.ts';
 import { detectTextDirection } from '../../../textDirection.ts';
 import { buildChord, convertChordToKm, buildRadiusCondition } from '../../discovery/storeSearch/distance.ts';
+import { buildLimitWithTies } from '../../discovery/storeSearch/tierQueries.ts';
 import { buildCoverUrls, buildPhotoUrls } from '../../platform/media/mediaUrls.ts';
 import { findLandmarkIdsByName } from './landmarkNames.ts';
 import type { Landmark, LandmarkSearch, NearbyLandmark } from './schemas.ts';
@@ -43,8 +44,7 @@ export async function listNearestLandmarks(
     .selectFrom('landmarks')
     .select([...SUMMARY_COLUMNS, chord.as('chord'), sql<string>`left(guide, ${GUIDE_SAMPLE_LENGTH})`.as('guideSample')])
     .orderBy('chord')
-    .orderBy('id')
-    .limit(limit + 1);
+    .modifyEnd(buildLimitWithTies(limit + 1));
   if (radius !== undefined) {
     query = query.where(buildRadiusCondition('landmarks.position', { ...origin, radius }));
   }
@@ -56,7 +56,8 @@ export async function listNearestLandmarks(
     query = query.where(sql<SqlBool>`(${chord}, id) > (${cursor.chord}, ${cursor.id})`);
   }
 
-  const page = createPage(await query.execute(), limit, landmark => ({ chord: landmark.chord, id: landmark.id }));
+  const rows = await database.selectFrom(query.as('nearest')).selectAll().orderBy('chord').orderBy('id').execute();
+  const page = createPage(rows, limit, landmark => ({ chord: landmark.chord, id: landmark.id }));
   return mapPage(page, landmark => ({
     ...landmark,
     ...buildCoverUrls(baseUrl, landmark.photoIds),

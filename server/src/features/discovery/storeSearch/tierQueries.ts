@@ -2,7 +2,7 @@ import { type AliasableExpression, type Expression, sql, type SqlBool } from 'ky
 
 import type { Database } from '../../../database/connection.ts';
 import { PREPARED } from '../../../database/preparedStatements.ts';
-import { buildChord, convertChordToKm, convertKmToChord } from './distance.ts';
+import { buildBoundingCubeCondition, buildChord, convertChordToKm, convertKmToChord } from './distance.ts';
 import type { Tier } from './schemas.ts';
 import {
   hasFilterIndex,
@@ -55,7 +55,7 @@ export function buildAfterCursorCondition({ criteria, after }: TierQuery): Expre
 }
 
 /** The ties are sorted afterwards, because tie-breakers in `ORDER BY chord` would prevent the ordered index scan. */
-function buildLimitWithTies(rowCount: number): Expression<unknown> {
+export function buildLimitWithTies(rowCount: number): Expression<unknown> {
   return sql`FETCH FIRST ${sql.lit(rowCount)} ROWS WITH TIES`;
 }
 
@@ -75,7 +75,11 @@ function selectCandidates(database: Database, query: TierQuery): AliasableExpres
     .where(buildCandidateCondition(criteria))
     .where(buildTierCondition(tier, criteria.queryTime));
   if (!hasFilterIndex(criteria, tier)) {
-    return stores.select(sql.lit(false).as('isPastLimit'));
+    // The index skips other categories itself, so without the bounds it would search the world for a rare one.
+    const boundedStores = criteria.category
+      ? stores.where(buildBoundingCubeCondition('stores.position', criteria))
+      : stores;
+    return boundedStores.select(sql.lit(false).as('isPastLimit'));
   }
 
   // A subquery under a window function is planned alone, so it needs its own row limit to use the position index.

@@ -1,12 +1,13 @@
 // The keys of stores_search_index: each term and fact of a store, followed by the store's region.
 import { type Expression, sql, type SqlBool } from 'kysely';
 
+import { splitIntoBatches } from '../../../batches.ts';
 import { matchAnyTerm, PREFIX_WILDCARD, replaceQueryTerms, type Tsquery } from './tsquery.ts';
 
 const FACT_MARKER = '=';
 const REGION_SEPARATOR = ' ';
 /** The time in which GIN starts a scan grows with the square of the number of keys. */
-const MAX_REGION_COUNT = 6;
+const MAX_REGIONS_PER_SCAN = 6;
 
 const SEARCH_KEYS = sql`compute_search_keys(stores.geohash, stores.text_terms, stores.category, stores.halal, stores.attributes)`;
 
@@ -15,18 +16,17 @@ export function matchFact(factName: string): Tsquery {
   return matchAnyTerm([FACT_MARKER + factName]);
 }
 
-/** A prefix matches in every region, and so does each term of an area that has too many regions to list. */
+/** A prefix matches in every region. */
 function listKeys(term: string, regions: string[]): string[] {
-  if (term.endsWith(PREFIX_WILDCARD)) {
-    return [term];
-  }
-  const suffixes = regions.length > MAX_REGION_COUNT ? [PREFIX_WILDCARD] : regions;
-  return suffixes.map(suffix => term + REGION_SEPARATOR + suffix);
+  return term.endsWith(PREFIX_WILDCARD) ? [term] : regions.map(region => term + REGION_SEPARATOR + region);
 }
 
 /** Holds for the stores of `regions` whose terms and facts match `tsquery`, and for some stores elsewhere. */
 export function buildKeyCondition(tsquery: Tsquery, regions: string[]): Expression<SqlBool> {
-  return sql`${SEARCH_KEYS} @@ ${tsquery && replaceQueryTerms(tsquery, term => listKeys(term, regions))}::tsquery`;
+  const conditions = splitIntoBatches(regions, MAX_REGIONS_PER_SCAN).map(
+    batch => sql`${SEARCH_KEYS} @@ ${tsquery && replaceQueryTerms(tsquery, term => listKeys(term, batch))}::tsquery`,
+  );
+  return sql`(${sql.join(conditions, sql` OR `)})`;
 }
 
 /** Holds for the stores that have `term`, in any region. */

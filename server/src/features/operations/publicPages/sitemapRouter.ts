@@ -7,7 +7,7 @@ import { createNotFoundError } from '../../../http/apiError.ts';
 import { getBaseUrl } from '../../../http/context.ts';
 import { createRequestRateLimiter } from '../../../http/requestLimits.ts';
 import { renderTemplate } from '../../../templates.ts';
-import { isIdPrefix, listContentPaths, listStoreIdPrefixes, listStorePaths } from './sitemapQueries.ts';
+import { isIdPrefix, listIdPrefixes, listPagePaths } from './sitemapQueries.ts';
 
 /** Enough for a crawler to read every file once. */
 const SITEMAP_RATE_LIMIT = { name: 'sitemaps', maxCount: 300, windowSeconds: 600 };
@@ -26,20 +26,19 @@ export function createSitemapRouter(dependencies: Dependencies): Router {
   router.get('/robots.txt', (request, response) => sendFile(request, response, 'robots'));
 
   router.get('/sitemap.xml', limitRate, async (request, response) => {
-    const storeFilePaths = (await listStoreIdPrefixes(database)).map(prefix => `/sitemap-stores-${prefix}.xml`);
-    sendFile(request, response, 'sitemapIndex', ['/sitemap-content.xml', ...storeFilePaths]);
+    const idPrefixes = await listIdPrefixes(database, getCurrentTime());
+    const filePaths = ['start', ...idPrefixes].map(name => `/sitemap-${name}.xml`);
+    sendFile(request, response, 'sitemapIndex', filePaths);
   });
 
-  router.get('/sitemap-content.xml', limitRate, async (request, response) => {
-    sendFile(request, response, 'sitemap', ['/', ...(await listContentPaths(database, getCurrentTime()))]);
-  });
+  router.get('/sitemap-start.xml', (request, response) => sendFile(request, response, 'sitemap', ['/']));
 
-  router.get('/sitemap-stores-:idPrefix.xml', limitRate, async (request, response) => {
+  router.get('/sitemap-:idPrefix.xml', limitRate, async (request, response) => {
     const idPrefix = String(request.params.idPrefix);
     if (!isIdPrefix(idPrefix)) {
       throw createNotFoundError('Sitemap', idPrefix);
     }
-    sendFile(request, response, 'sitemap', await listStorePaths(database, idPrefix));
+    sendFile(request, response, 'sitemap', await listPagePaths(database, idPrefix, getCurrentTime()));
   });
 
   return router;

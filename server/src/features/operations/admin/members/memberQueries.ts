@@ -5,7 +5,7 @@ import type { DB } from '../../../../database/tables.js';
 import { createNotFoundError } from '../../../../http/apiError.ts';
 import { fetchNewestFirstPage, type NewestFirstQuery, type Page } from '../../../../http/pagination.ts';
 import { emailSchema } from '../../../../input/emails.ts';
-import { buildSearchCondition } from '../listSearch.ts';
+import { resolveSearchCondition, type SearchColumns } from '../listSearch.ts';
 import {
   type AdminMember,
   type AdminMemberQuery,
@@ -15,7 +15,12 @@ import {
 } from './schemas.ts';
 
 const MEMBER_COLUMNS = adminMemberSchema.omit({ staffCount: true }).keyof().options;
-const SEARCH_COLUMNS = { prefixColumn: 'users.searchPrefixes', userIdColumn: 'users.id', idColumns: ['users.id'] };
+const SEARCH_COLUMNS: SearchColumns = {
+  tableName: 'users',
+  prefixColumn: 'users.searchPrefixes',
+  userIdColumn: 'users.id',
+  idColumns: ['users.id'],
+};
 
 const STAFF_COUNT = sql<number>`(
   SELECT count(DISTINCT staff_members.user_id)::int FROM stores JOIN staff_members ON staff_members.store_id = stores.id
@@ -26,7 +31,7 @@ function selectMembers(database: Database): SelectQueryBuilder<DB, 'users', Admi
   return database.selectFrom('users').select([...MEMBER_COLUMNS, STAFF_COUNT.as('staffCount')]);
 }
 
-export function listMembers(
+export async function listMembers(
   database: Database,
   { q, status, ...pageQuery }: AdminMemberQuery,
 ): Promise<Page<AdminMember>> {
@@ -35,7 +40,7 @@ export function listMembers(
     query = query.where('suspendedAt', 'is not', null);
   }
   if (q) {
-    query = query.where(buildSearchCondition(SEARCH_COLUMNS, emailSchema.safeParse(q).data ?? q));
+    query = query.where(await resolveSearchCondition(database, SEARCH_COLUMNS, emailSchema.safeParse(q).data ?? q));
   }
   return fetchNewestFirstPage(query, 'users', pageQuery);
 }

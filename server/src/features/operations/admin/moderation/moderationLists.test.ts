@@ -2,8 +2,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createAdmin, listAdminEntries } from '../../../../../test/factories/admins.ts';
 import { createRating, createRatingTarget, hideRating } from '../../../../../test/factories/ratings.ts';
+import { insertUnindexedStores } from '../../../../../test/factories/storeRows.ts';
 import { createDraftStore, createPublishedStore } from '../../../../../test/factories/stores.ts';
 import { createUser } from '../../../../../test/factories/users.ts';
+import { MAX_LISTED_MATCH_COUNT } from '../listSearch.ts';
 
 let admin;
 
@@ -27,6 +29,20 @@ describe('stores', () => {
     await createDraftStore(admin, { name: 'مطعم الشام' });
 
     expect(await listIds('stores', { q })).toEqual([store.id]);
+  });
+
+  it('finds no store by two words of different names', async () => {
+    await insertUnindexedStores([{ name: 'مطعم الشام' }, { name: 'صالون حلب' }]);
+
+    expect(await listIds('stores', { q: 'مطعم صالون' })).toEqual([]);
+  });
+
+  it('finds the newest store by two words that very many names have', async () => {
+    const olderStore = { name: 'مطعم الشام', createdAt: '2020-01-01' };
+    await insertUnindexedStores(Array(MAX_LISTED_MATCH_COUNT + 1).fill(olderStore));
+    const newestStore = await createDraftStore(admin, { name: 'مطعم الشام' });
+
+    expect(await listIds('stores', { q: 'مطعم شام', limit: 1 })).toEqual([newestStore.id]);
   });
 
   it("finds a store by its owner's address", async () => {

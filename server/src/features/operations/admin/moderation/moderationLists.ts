@@ -4,16 +4,18 @@ import type { Database } from '../../../../database/connection.ts';
 import type { RequestContext } from '../../../../http/context.ts';
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
 import { buildCoverUrls } from '../../../platform/media/mediaUrls.ts';
-import { buildSearchCondition, findId } from '../listSearch.ts';
+import { findId, resolveSearchCondition, type SearchColumns } from '../listSearch.ts';
 import { HAS_PENDING_TEXT } from './approvals.ts';
 import type { AdminRating, AdminRatingQuery, AdminStore, AdminStoreQuery } from './schemas.ts';
 
-const STORE_SEARCH_COLUMNS = {
+const STORE_SEARCH_COLUMNS: SearchColumns = {
+  tableName: 'stores',
   prefixColumn: 'stores.namePrefixes',
   userIdColumn: 'stores.ownerId',
   idColumns: ['stores.id', 'stores.ownerId'],
 };
-const RATING_SEARCH_COLUMNS = {
+const RATING_SEARCH_COLUMNS: SearchColumns = {
+  tableName: 'ratings',
   prefixColumn: 'ratings.textPrefixes',
   userIdColumn: 'ratings.userId',
   idColumns: ['ratings.id', 'ratings.storeId', 'ratings.itemId', 'ratings.userId'],
@@ -33,7 +35,7 @@ export async function listStores(
     query = query.where('status', '=', status);
   }
   if (q) {
-    query = query.where(buildSearchCondition(STORE_SEARCH_COLUMNS, q));
+    query = query.where(await resolveSearchCondition(database, STORE_SEARCH_COLUMNS, q));
   }
 
   const page = await fetchNewestFirstPage(query, 'stores', pageQuery);
@@ -41,8 +43,8 @@ export async function listStores(
 }
 
 /** A store's id also finds the ratings of its items. */
-function buildRatingCondition(searchText: string): Expression<SqlBool> {
-  const condition = buildSearchCondition(RATING_SEARCH_COLUMNS, searchText);
+async function resolveRatingCondition(database: Database, searchText: string): Promise<Expression<SqlBool>> {
+  const condition = await resolveSearchCondition(database, RATING_SEARCH_COLUMNS, searchText);
   const id = findId(searchText);
   // Inside an OR, an array can use ratings_item_index, whereas IN (SELECT ...) scans the table.
   return id
@@ -50,7 +52,7 @@ function buildRatingCondition(searchText: string): Expression<SqlBool> {
     : condition;
 }
 
-export function listRatings(
+export async function listRatings(
   database: Database,
   { q, status, ...pageQuery }: AdminRatingQuery,
 ): Promise<Page<AdminRating>> {
@@ -77,7 +79,7 @@ export function listRatings(
     query = query.where('ratings.status', '=', status);
   }
   if (q) {
-    query = query.where(buildRatingCondition(q));
+    query = query.where(await resolveRatingCondition(database, q));
   }
   return fetchNewestFirstPage(query, 'ratings', pageQuery);
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { compileOnce } from '../../../database/compiledQueries.ts';
 import { createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
@@ -18,7 +20,7 @@ const findUnreadNotifications = compileOnce((database, { userId, now }: { userId
   selectVisibleNotifications(database, now)
     .select('id')
     .where('userId', '=', userId)
-    .where('isRead', '=', false)
+    .where('isRead', '=', sql.lit(false))
     .limit(MAX_UNREAD_COUNT),
 );
 

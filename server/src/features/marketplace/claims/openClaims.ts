@@ -4,7 +4,7 @@ import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
 import type { DB } from '../../../database/tables.js';
 import { enqueueNotification } from '../../../jobs/notificationEvents.ts';
-import { buildClaimStatus } from '../offers/claimStatus.ts';
+import { buildActiveClaimCondition } from '../offers/claimStatus.ts';
 import type { OfferRow } from '../offers/offerRows.ts';
 import { buildOwnerCondition } from '../stores/storeAccess.ts';
 import type { OpenClaimFilters } from './schemas.ts';
@@ -20,7 +20,7 @@ function buildOpenClaimCondition(scope: ClaimScope, now: Date): Expression<SqlBo
     .where(offer =>
       offer.and({ 'offers.storeId': scope.storeId, 'offers.itemId': scope.itemId, 'offers.id': scope.offerId }),
     );
-  return eb('claims.offerId', 'in', offerIds).and(buildClaimStatus(now), '=', 'active');
+  return eb('claims.offerId', 'in', offerIds).and(buildActiveClaimCondition(now));
 }
 
 export async function countOpenClaims(database: Database, scope: ClaimScope, now: Date): Promise<number> {

@@ -11,6 +11,7 @@ import { ITEM_COLUMNS } from './itemRows.ts';
 import type { Item, ItemPageQuery, ItemSections } from './schemas.ts';
 
 const MAX_SECTION_COUNT = 100;
+const SORT_ORDER = sql`sort_group, sort_value, title, id`;
 
 /** Rows ascend by `group`, then by `value`, and then by title. */
 interface SortKey {
@@ -46,10 +47,10 @@ export async function listStoreItems(
 
   let query = database
     .selectFrom('items')
-    .select([...ITEM_COLUMNS, sortGroup.as('sortGroup'), sortValue.as('sortValue')])
+    .select(['id as itemId', sortGroup.as('sortGroup'), sortValue.as('sortValue')])
     .where('storeId', '=', storeId)
     .where(buildVisibleCondition(context.actor, store))
-    .orderBy(sql`sort_group, sort_value, title, id`)
+    .orderBy(SORT_ORDER)
     .limit(limit + 1);
   if (section) {
     query = query.where('section', '=', section);
@@ -61,7 +62,14 @@ export async function listStoreItems(
     query = query.where(sql<SqlBool>`(${sortGroup}, ${sortValue}, title, id) > (${sql.join(cursor.sortKey)})`);
   }
 
-  const page = createPage(await query.execute(), limit, item => ({
+  // Every item of the store is sorted, so the other columns are read for the page alone.
+  const rows = await database
+    .selectFrom(query.as('sortKeys'))
+    .innerJoin('items', 'items.id', 'sortKeys.itemId')
+    .select([...ITEM_COLUMNS, 'sortGroup', 'sortValue'])
+    .orderBy(SORT_ORDER)
+    .execute();
+  const page = createPage(rows, limit, item => ({
     queryTime,
     sortKey: [item.sortGroup, item.sortValue, item.title, item.id],
   }));

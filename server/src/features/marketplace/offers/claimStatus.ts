@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 export const CLAIM_STATUSES = ['active', 'redeemed', 'expired', 'cancelled'] as const;
 
@@ -12,4 +12,9 @@ export function buildClaimStatus(now: Date): RawBuilder<ClaimStatus> {
     WHEN ${now} < claims.ends_at THEN 'active'
     ELSE 'expired'
   END`;
+}
+
+/** Holds for the rows of `claims` whose status is active, written as claims_open_index needs it. */
+export function buildActiveClaimCondition(now: Date): RawBuilder<SqlBool> {
+  return sql`(claims.redeemed_at IS NULL AND claims.cancelled_at IS NULL AND claims.ends_at > ${now})`;
 }

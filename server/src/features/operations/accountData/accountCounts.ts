@@ -1,14 +1,15 @@
 import type { MemberContext } from '../../../http/context.ts';
-import { buildClaimStatus } from '../../marketplace/offers/claimStatus.ts';
+import { buildActiveClaimCondition } from '../../marketplace/offers/claimStatus.ts';
 import { buildOwnerCondition } from '../../marketplace/stores/storeAccess.ts';
 import type { AccountCounts } from './schemas.ts';
 
 export function getAccountCounts({ database, user, now }: MemberContext): Promise<AccountCounts> {
   const rowCount = database.fn.countAll<number>().as('rowCount');
   const stores = database.selectFrom('stores').where(buildOwnerCondition(user.id));
-  const openClaims = database.selectFrom('claims').where(buildClaimStatus(now), '=', 'active');
+  const openClaims = database.selectFrom('claims').where(buildActiveClaimCondition(now));
   const ownClaims = openClaims.where('userId', '=', user.id);
-  const customerClaims = openClaims.where('storeId', 'in', stores.select('id'));
+  const offerIds = database.selectFrom('offers').select('id').where('storeId', 'in', stores.select('id'));
+  const customerClaims = openClaims.where('offerId', 'in', offerIds);
   const favorites = database
     .selectFrom('favorites')
     .innerJoin('stores', 'stores.id', 'favorites.storeId')

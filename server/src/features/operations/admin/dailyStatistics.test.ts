@@ -48,6 +48,20 @@ it('counts paid purchases less their refunds as sold', async () => {
   expect(await getTotal('coinsSold')).toBe(300);
 });
 
+it('deducts a refund from the day of its purchase', async () => {
+  setCurrentTime('2030-05-30T12:00:00Z');
+  const { id: userId } = await createUser();
+  const purchase = await database
+    .insertInto('coinTransactions')
+    .values({ userId, type: 'purchase', status: 'completed', coins: 500, createdAt: '2030-05-01T12:00:00Z' })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const refund = { userId, type: 'refund', coins: -200, refundedPurchaseId: purchase.id };
+  await recordEntry({ ...refund, createdAt: new Date('2030-05-29T12:00:00Z') });
+
+  expect((await getStatistics()).coinsSold).toEqual([300, ...Array(29).fill(0)]);
+});
+
 it('counts no sandbox purchase, pending order or adjustment as sold', async () => {
   const buyer = await createUser();
   await recordEntry({ userId: buyer.id, type: 'purchase', coins: 500, isUnpaid: true });

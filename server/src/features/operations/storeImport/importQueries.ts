@@ -1,7 +1,7 @@
 import type { Database } from '../../../database/connection.ts';
-import { fetchNewestFirstPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
+import { fetchNewestFirstPage, mapPage, type NewestFirstQuery, type Page } from '../../../http/pagination.ts';
 import { getImport } from '../../platform/imports/importRecords.ts';
-import { countRows, listRows } from '../../platform/imports/importRows.ts';
+import { countRows, listRows, loadRowCounts } from '../../platform/imports/importRows.ts';
 import { importRowsQuerySchema } from '../../platform/imports/schemas.ts';
 import { optionsSchema, type StoreImport, type StoreImportRow, type StoreImportSummary } from './schemas.ts';
 
@@ -45,10 +45,8 @@ export async function listStoreImports(
   pageQuery: NewestFirstQuery,
 ): Promise<Page<StoreImportSummary>> {
   const query = database.selectFrom('imports').selectAll().where('kind', '=', 'stores');
-  const { data: records, nextCursor } = await fetchNewestFirstPage(query, 'imports', pageQuery);
-  const data = [];
-  for (const record of records) {
-    data.push({ ...record, ...(await countRows(database, record.id)) });
-  }
-  return { data, nextCursor };
+  const page = await fetchNewestFirstPage(query, 'imports', pageQuery);
+  const importIds = page.data.map(record => record.id);
+  const getRowCounts = await loadRowCounts(database, importIds);
+  return mapPage(page, record => ({ ...record, ...getRowCounts(record.id) }));
 }

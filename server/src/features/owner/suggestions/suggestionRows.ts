@@ -14,6 +14,7 @@ import type { SuggestedFields, Suggestion } from './schemas.ts';
 import { pickFields } from './suggestedFields.ts';
 
 const OWNER_RESPONSE_HOURS = 7 * 24;
+const HOUR_MS = 60 * 60 * 1000;
 
 export type SuggestionContent = Pick<Selectable<Suggestions>, 'storeId' | 'kind' | 'fields'>;
 
@@ -22,15 +23,22 @@ export interface SuggestionRow extends Selectable<Suggestions> {
   storeFields: SuggestedFields;
   ownerDeadline: Date | null;
   memberCount: number;
-  /** An earlier open suggestion has the same content, and represents this one in a list. */
-  isRepetition: SqlBool;
 }
 
 export type SuggestionQuery = SelectQueryBuilder<DB & { entries: SuggestionRow }, 'entries', SuggestionRow>;
 
-const EQUAL_OPEN_EDITS = sql`
-  suggestions AS others WHERE others.store_id = suggestions.store_id AND others.status = 'open'
-    AND suggestions.status = 'open' AND others.kind = suggestions.kind AND others.fields = suggestions.fields`;
+function selectEqualOpenEdits(tableName: string): Expression<unknown> {
+  return sql`
+    SELECT FROM suggestions AS others
+    WHERE others.store_id = ${sql.ref(`${tableName}.storeId`)} AND others.status = 'open'
+      AND others.kind = ${sql.ref(`${tableName}.kind`)} AND others.fields = ${sql.ref(`${tableName}.fields`)}`;
+}
+
+/** Holds for an entry that its store's owner alone may decide at `now`. Only a recent one needs its store's row. */
+export function buildAwaitingOwnerCondition(now: Date): Expression<SqlBool> {
+  const minCreationTime = new Date(now.getTime() - OWNER_RESPONSE_HOURS * HOUR_MS);
+  return sql`(entries.created_at > ${minCreationTime} AND entries.owner_deadline IS NOT NULL)`;
+}
 
 export function buildSameContentCondition({ storeId, kind, fields }: SuggestionContent): Expression<SqlBool> {
   const isSameStore = storeId === null ? sql`store_id IS NULL` : sql`store_id = ${storeId}`;
@@ -48,15 +56,23 @@ export function selectSuggestions(database: Database): SuggestionQuery {
       sql<SuggestedFields>`json_build_object(
         'address', stores.address, 'lat', stores.lat, 'lng', stores.lng, 'phone', stores.phone, 'hours', stores.hours
       )`.as('storeFields'),
-      sql<Date | null>`CASE WHEN stores.owner_id IS NOT NULL AND suggestions.kind <> 'new_store'
+      sql<Date | null>`CASE
+        WHEN suggestions.kind <> 'new_store' AND (SELECT owner_id FROM stores WHERE id = suggestions.store_id) IS NOT NULL
         THEN suggestions.created_at + make_interval(hours => ${OWNER_RESPONSE_HOURS})
       END`.as('ownerDeadline'),
-      sql<number>`greatest((SELECT count(*) FROM ${EQUAL_OPEN_EDITS}), 1)`.as('memberCount'),
-      sql<SqlBool>`EXISTS (
-        SELECT FROM ${EQUAL_OPEN_EDITS} AND (others.created_at, others.id) < (suggestions.created_at, suggestions.id)
-      )`.as('isRepetition'),
+      sql<number>`CASE
+        WHEN suggestions.status <> 'open' THEN 1
+        ELSE greatest((SELECT count(*) FROM (${selectEqualOpenEdits('suggestions')}) AS edits), 1)
+      END`.as('memberCount'),
     ]);
   return database.selectFrom(rows.as('entries')).selectAll('entries');
+}
+
+/** The earliest of the open suggestions with the same content represents them all. */
+export function selectOpenSuggestions(database: Database): SuggestionQuery {
+  return selectSuggestions(database).where('entries.status', '=', 'open').where(sql<SqlBool>`NOT EXISTS (
+    ${selectEqualOpenEdits('entries')} AND (others.created_at, others.id) < (entries.created_at, entries.id)
+  )`);
 }
 
 function formatFields(fields: SuggestedFields): SuggestedFields {

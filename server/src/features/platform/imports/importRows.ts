@@ -4,7 +4,7 @@ import type { Database, DatabaseTransaction } from '../../../database/connection
 import type { ImportOutcome } from '../../../database/tables.js';
 import { createPage, type Page } from '../../../http/pagination.ts';
 import { ROW_BATCH_SIZE } from './files/fileContent.ts';
-import { type Import, importOutcomeSchema, type ImportRowsQuery, type ReviewSelection } from './schemas.ts';
+import { type Import, type ImportRowsQuery, type ReviewSelection } from './schemas.ts';
 
 const ROW_COLUMNS = ['rowNumber', 'outcome', 'sourceKey', 'targetId', 'fields', 'problems', 'isSelected'] as const;
 
@@ -18,6 +18,15 @@ export interface AnalyzedRow<Fields = unknown, Problem = unknown> {
   problems: Problem[];
   /** Whether a confirmation writes the row. */
   isSelected: boolean;
+}
+
+type RowCounts = Pick<Import, 'counts' | 'selectedCount'>;
+
+interface OutcomeGroup {
+  importId: string;
+  outcome: ImportOutcome;
+  rowCount: number;
+  selectedCount: number;
 }
 
 /** Replaces the stored row of the same number, which keeps `isApplied`. */
@@ -65,28 +74,29 @@ export async function takePendingRows<Row extends AnalyzedRow>(
   return rows as Row[];
 }
 
-export async function countRows(
-  database: Database,
-  importId: string,
-): Promise<Pick<Import, 'counts' | 'selectedCount'>> {
-  const groups = await database
-    .selectFrom('importRows')
-    .select(eb => [
-      'outcome',
-      eb.fn.countAll<number>().as('rowCount'),
-      eb.fn.countAll<number>().filterWhere('isSelected', '=', true).as('selectedCount'),
-    ])
-    .where('importId', '=', importId)
-    .groupBy('outcome')
-    .execute();
-  const entries = importOutcomeSchema.options.map(outcome => [
-    outcome,
-    groups.find(group => group.outcome === outcome)?.rowCount ?? 0,
-  ]);
-  return {
-    counts: Object.fromEntries(entries),
-    selectedCount: groups.reduce((sum, group) => sum + group.selectedCount, 0),
+/** Counts the rows of all `importIds` in one query, and returns a function that gives the counts of one of them. */
+export async function loadRowCounts(database: Database, importIds: string[]): Promise<(importId: string) => RowCounts> {
+  // Each group is one range of import_rows_outcome_index, which is counted faster than its rows are hashed.
+  const { rows: groups } = await sql<OutcomeGroup>`
+    SELECT * FROM unnest(${importIds}::uuid[]) AS imports (import_id),
+      unnest(enum_range(NULL::import_outcome)) AS outcomes (outcome),
+      LATERAL (
+        SELECT count(*) AS row_count, count(*) FILTER (WHERE is_selected) AS selected_count
+        FROM import_rows WHERE import_id = imports.import_id AND outcome = outcomes.outcome
+      ) AS counts`.execute(database);
+
+  return importId => {
+    const importGroups = groups.filter(group => group.importId === importId.toLowerCase());
+    return {
+      counts: Object.fromEntries(importGroups.map(group => [group.outcome, group.rowCount])) as RowCounts['counts'],
+      selectedCount: importGroups.reduce((sum, group) => sum + group.selectedCount, 0),
+    };
   };
+}
+
+export async function countRows(database: Database, importId: string): Promise<RowCounts> {
+  const getRowCounts = await loadRowCounts(database, [importId]);
+  return getRowCounts(importId);
 }
 
 export async function listRows<Row extends AnalyzedRow>(

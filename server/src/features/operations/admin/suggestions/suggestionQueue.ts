@@ -8,6 +8,8 @@ import type { SuggestionOutcome } from '../../../owner/storeManagement/suggestio
 import { decideSuggestion } from '../../../owner/suggestions/decisions.ts';
 import { newStoreInputSchema } from '../../../owner/suggestions/schemas.ts';
 import {
+  buildAwaitingOwnerCondition,
+  selectOpenSuggestions,
   selectSuggestions,
   type SuggestionQuery,
   type SuggestionRow,
@@ -21,15 +23,13 @@ export function selectSuggestionQueue(
   queue: AdminSuggestionQuery['queue'],
   now: Date,
 ): SuggestionQuery {
-  const suggestions = selectSuggestions(database);
-  const openSuggestions = suggestions.where('entries.status', '=', 'open').where('isRepetition', '=', false);
   switch (queue) {
     case 'administrator':
-      return openSuggestions.where(eb => eb('ownerDeadline', 'is', null).or('ownerDeadline', '<=', now));
+      return selectOpenSuggestions(database).where(eb => eb.not(buildAwaitingOwnerCondition(now)));
     case 'owner':
-      return openSuggestions.where('ownerDeadline', '>', now);
+      return selectOpenSuggestions(database).where(buildAwaitingOwnerCondition(now));
     case 'decided':
-      return suggestions.where('entries.status', '<>', 'open');
+      return selectSuggestions(database).where('entries.status', '<>', 'open');
   }
 }
 

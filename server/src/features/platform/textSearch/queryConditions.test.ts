@@ -159,6 +159,16 @@ describe('filters in words', () => {
     expect(await searchStoreNames(q)).toEqual(expectedNames);
   });
 
+  it.each(['Notapotheke', 'Nachtapotheke'])('lists only the open pharmacies for %s', async q => {
+    await insertStores([
+      { name: 'Mond Apotheke', category: 'health', hours: ALWAYS_OPEN },
+      { name: 'Sonnen Apotheke', category: 'health', hours: { mon: '09:00-17:00' } },
+    ]);
+    setCurrentTime('2027-02-01T22:00Z');
+
+    expect(await searchStoreNames(q)).toEqual(['Mond Apotheke']);
+  });
+
   it('falls back to unknown hours, but not to a closed store', async () => {
     await insertRestaurants([{ hours: { sun: '18:00-23:00' } }, { name: 'Unknown' }]);
     setCurrentTime('2027-02-01T10:00Z');

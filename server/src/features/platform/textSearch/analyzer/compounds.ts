@@ -7,6 +7,8 @@ const NUMBERED_WORD_PATTERN = /^([a-z]+)(\d{2,})$/;
 const SHORT_LAST_PART_PATTERN = /^(.{4,})(oe?l|tee|eis)$/;
 /** A tower's name is seldom a known word: Eiffelturm. */
 const TOWER_PATTERN = /^([a-z]{4,})(turm)$/;
+/** Only of a pharmacy do these first parts mean "open now". A plumber's Notdienst works outside the opening hours. */
+const DUTY_PHARMACY_PATTERN = /^(?:not|notfall|notdienst|nacht|bereitschafts)(?=apotheken?$)/;
 /** Brandenburger and Regensburger name no burger. */
 const DEMONYM_PATTERN = /ens?burger$/;
 
@@ -15,6 +17,9 @@ const DEMONYM_PATTERN = /ens?burger$/;
  * preferred to a split with one. A final number is split off too: iphone15. Any other word is returned whole.
  */
 export function splitCompound(word: string, isKnownWord: (part: string) => boolean): string[] {
+  if (DUTY_PHARMACY_PATTERN.test(word)) {
+    return ['offene', word.replace(DUTY_PHARMACY_PATTERN, '')];
+  }
   const fixedSplit = NUMBERED_WORD_PATTERN.exec(word) ?? TOWER_PATTERN.exec(word);
   if (fixedSplit) {
     return fixedSplit.slice(1);

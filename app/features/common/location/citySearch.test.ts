@@ -54,13 +54,16 @@ describe('findCityInText', () => {
   it.each([
     ['حلاق في هامبورغ', 'Hamburg', 'حلاق'],
     ['دكتور ببرلين', 'Berlin', 'دكتور'],
+    ['حانوت فميونخ', 'Munich', 'حانوت'],
+    ['حانوت ف باريس', 'Paris', 'حانوت'],
+    ['مطعم فيينا', 'Vienna', 'مطعم'],
     ['New York bakery', 'New York', 'bakery'],
     ['Friseur in Essen', 'Essen', 'Friseur'],
   ])('splits %j into %s and the rest', (text, cityName, remainingText) => {
     expect(findCityInText(text)).toMatchObject({ city: { en: expect.stringContaining(cityName) }, remainingText });
   });
 
-  it.each(['syrisches Essen', 'فتة حمص', ''])('finds no city in %j', text => {
+  it.each(['syrisches Essen', 'فتة حمص', 'مطعم باب الحارة', ''])('finds no city in %j', text => {
     expect(findCityInText(text)).toBeUndefined();
   });
 });

@@ -9,7 +9,7 @@ interface IndexedCity {
   countryNames: string[];
 }
 
-interface CityMention {
+export interface CityMention {
   city: City;
   hasPreposition: boolean;
   /** The text without the city and its preposition. */
@@ -46,7 +46,9 @@ const MATCH_RULES: ((entry: IndexedCity, query: string) => boolean)[] = [
 
 const MIN_TYPO_QUERY_LENGTH = 4;
 const MAX_NAME_WORD_COUNT = 3;
-const PREPOSITIONS = ['in', 'near', 'bei', 'a', 'في', 'ب', 'بمدينه'];
+const PREPOSITIONS = ['in', 'near', 'bei', 'a', 'في', 'ف', 'ب', 'بمدينه', 'فمدينه'];
+/** Before a shorter name, the letter belongs to another word: باب is not ب and إب. */
+const ATTACHED_PREPOSITION_PATTERN = /^[بف](?=.{3})/;
 /** In a search, these are ordinary words unless a preposition precedes them. */
 const AMBIGUOUS_NAMES =
   'essen nice salt van sale tours tyre reading halle cork batman bath mobile حمص صور سلا العين الخبر المدينه'.split(
@@ -109,9 +111,10 @@ function findCityAt(words: string[], startIndex: number, endIndex: number): City
   const typedName = normalizeName(words.slice(startIndex, endIndex).join(''));
   const findByName = (name: string): City | undefined => getCityIndex().find(({ names }) => names.includes(name))?.city;
   const namedCity = findByName(typedName);
-  const city = namedCity ?? (typedName.startsWith('ب') ? findByName(typedName.slice(1)) : undefined);
+  const bareName = typedName.replace(ATTACHED_PREPOSITION_PATTERN, '');
+  const city = namedCity ?? findByName(bareName);
   const followsPreposition = PREPOSITIONS.includes(normalizeName(words[startIndex - 1] ?? ''));
-  if (!city || (AMBIGUOUS_NAMES.includes(typedName.replace(/^ب/, '')) && !followsPreposition)) {
+  if (!city || (AMBIGUOUS_NAMES.includes(bareName) && !followsPreposition)) {
     return undefined;
   }
   const remainingWords = [

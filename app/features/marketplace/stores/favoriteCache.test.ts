@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { createPage, createPendingReply } from '../../../../test/mockApi';
-import { cacheIsFavorite } from './favoriteCache';
+import { cacheIsFavorite, syncCachedPage } from './favoriteCache';
 
 const STORE_KEY = ['/stores/{id}', { path: { id: 'store-1' } }];
 
@@ -41,5 +41,23 @@ describe('cacheIsFavorite', () => {
     await cacheIsFavorite(queryClient, 'store-1', true);
 
     expect(queryFn).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('syncCachedPage', () => {
+  it('flags a page that is older than the list', () => {
+    const queryClient = createCache(STORE_KEY, buildStore({ isFavorite: false }));
+
+    syncCachedPage(queryClient, { id: 'store-1', isFavorite: true }, 2);
+
+    expect(queryClient.getQueryData(STORE_KEY).isFavorite).toBe(true);
+  });
+
+  it('keeps the flag of a page that is newer than the list', () => {
+    const queryClient = createCache(STORE_KEY, buildStore({ isFavorite: false }));
+
+    syncCachedPage(queryClient, { id: 'store-1', isFavorite: true }, 0);
+
+    expect(queryClient.getQueryData(STORE_KEY).isFavorite).toBe(false);
   });
 });

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import type { Schemas } from '../../../services/api/apiTypes';
 import { createEntityFilter } from '../../../services/api/invalidation';
 
 /** A store, a page of stores, or the pages of a list. */
@@ -38,4 +39,21 @@ export async function cacheIsFavorite(queryClient: QueryClient, storeId: string,
   }
   queryClient.invalidateQueries({ ...filter, refetchType: 'none' });
   queryClient.refetchQueries({ predicate: query => outdatedQueries.includes(query) });
+}
+
+/**
+ * Copies the flag of a store in the list of favourites into its page, if that was cached before `listUpdatedAt`: by a
+ * visitor, or before another device added the store. While offline, nothing else corrects it.
+ */
+export function syncCachedPage(
+  queryClient: QueryClient,
+  { id, isFavorite }: Pick<Schemas['StoreSummary'], 'id' | 'isFavorite'>,
+  listUpdatedAt: number,
+): void {
+  const queryKey = ['/stores/{id}', { path: { id } }];
+  const state = queryClient.getQueryState<StoreContainer>(queryKey);
+  if (state?.data && state.data.isFavorite !== isFavorite && state.dataUpdatedAt < listUpdatedAt) {
+    queryClient.setQueryData(queryKey, { ...state.data, isFavorite }, { updatedAt: state.dataUpdatedAt });
+    queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  }
 }

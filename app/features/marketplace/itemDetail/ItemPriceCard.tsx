@@ -13,7 +13,7 @@ import { shadows, spacing } from '../../../ui/theme';
 import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { PatternTile } from '../../common/categories/PatternTile';
 import { ItemPrice } from '../items/ItemPrice';
-import { isPlainAmount, usePriceText } from '../items/usePriceText';
+import { hasLongAmount, isPlainAmount, usePriceText } from '../items/usePriceText';
 import { ListingTitle } from '../stores/ListingTitle';
 import { RatingLabel } from '../stores/RatingLabel';
 
@@ -58,7 +58,7 @@ export function ItemPriceCard({ item }: { item: Schemas['ItemDetail'] }): ReactE
       <View style={styles.priceRow}>
         <ItemPrice
           item={item}
-          variant={isPlainAmount(item) ? 'display' : 'headline'}
+          variant={isPlainAmount(item) && !hasLongAmount(item) ? 'display' : 'headline'}
           color={item.isAvailable ? 'primary' : 'textSecondary'}
         />
         {unitPriceText !== null && <Text weight="medium">{unitPriceText}</Text>}

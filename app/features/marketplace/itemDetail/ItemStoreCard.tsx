@@ -7,6 +7,7 @@ import type { StackRoutes } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
@@ -31,6 +32,7 @@ export function ItemStoreCard({ store }: { store: Schemas['Store'] }): ReactElem
   const navigation = useNavigation();
   const measureDistance = useMeasureDistance();
   const { location } = useStoreContact(store);
+  const isTextLarge = useIsTextLarge();
   const isOpenedFromStore = useIsOpenedFromStore(store.id);
 
   function openStore(): void {
@@ -57,7 +59,7 @@ export function ItemStoreCard({ store }: { store: Schemas['Store'] }): ReactElem
       {location && (
         <View style={styles.addressRow}>
           <Icon name="map-marker-outline" size={20} color="textSecondary" />
-          <View style={styles.address}>
+          <View style={[styles.address, isTextLarge && styles.wideAddress]}>
             <Text>{store.address || t('items.storePosition')}</Text>
           </View>
           <Button
@@ -79,6 +81,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   summary: { flex: 1 },
   // The padding leaves room for the button's hitSlop.
-  addressRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  addressRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   address: { flex: 1, alignItems: 'flex-start' },
+  // Wraps the button onto its own line.
+  wideAddress: { minWidth: '80%' },
 });

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { MetaRow } from '../../../ui/MetaRow';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
@@ -13,7 +14,7 @@ import { OpenStatusLabel } from '../stores/OpenStatusLabel';
 import { PromotedBadge } from '../stores/PromotedBadge';
 import { useFormatStoreDistance } from '../stores/useFormatStoreDistance';
 import { ItemPrice } from './ItemPrice';
-import { usePriceText } from './usePriceText';
+import { hasLongAmount, usePriceText } from './usePriceText';
 
 interface NearbyItemRowProps {
   item: Schemas['NearbyItem'];
@@ -31,7 +32,18 @@ export function NearbyItemRow({ item, isTitledByStore, priceBadge, onOpen, style
   const formatStoreDistance = useFormatStoreDistance();
   const unitPrice = usePriceText().formatUnitPrice(item);
   const isStatusCompact = useIsNarrowLayout() || !isTitledByStore;
+  const isPriceBelow = useIsTextLarge() || hasLongAmount(item);
   const { store } = item;
+  const prices = (
+    <View style={isPriceBelow ? styles.priceLine : styles.priceColumn}>
+      <ItemPrice item={item} variant={item.priceKind === 'on_request' ? 'caption' : 'subtitle'} color="text" />
+      {unitPrice && (
+        <Text variant="caption" color={priceBadge ? 'success' : 'textSecondary'}>
+          {unitPrice}
+        </Text>
+      )}
+    </View>
+  );
 
   function openItem(): void {
     onOpen?.();
@@ -54,15 +66,9 @@ export function NearbyItemRow({ item, isTitledByStore, priceBadge, onOpen, style
           {formatStoreDistance(item.distanceKm, store.serviceRadiusKm)}
           {store.openStatus && <OpenStatusLabel openStatus={store.openStatus} isCompact={isStatusCompact} />}
         </MetaRow>
+        {isPriceBelow && prices}
       </View>
-      <View style={styles.prices}>
-        <ItemPrice item={item} variant={item.priceKind === 'on_request' ? 'caption' : 'subtitle'} color="text" />
-        {unitPrice && (
-          <Text variant="caption" color={priceBadge ? 'success' : 'textSecondary'}>
-            {unitPrice}
-          </Text>
-        )}
-      </View>
+      {!isPriceBelow && prices}
     </PressableScale>
   );
 }
@@ -72,5 +78,6 @@ const styles = StyleSheet.create({
   summary: { flex: 1, marginStart: spacing.xs },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   title: { flexShrink: 1 },
-  prices: { alignItems: 'flex-end', maxWidth: '36%' },
+  priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  priceColumn: { alignItems: 'flex-end', maxWidth: '36%' },
 });

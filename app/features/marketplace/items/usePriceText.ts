@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 
+const MIN_LONG_AMOUNT = 100_000;
+
 export type PricedItem = Pick<Schemas['Item'], 'price' | 'currency' | 'priceKind' | 'priceUnit'>;
 
 interface PriceText {
@@ -18,6 +20,11 @@ export function isItemFree({ price, priceKind }: PricedItem): boolean {
 /** The price's text is one amount, without words. */
 export function isPlainAmount({ priceKind, priceUnit }: PricedItem): boolean {
   return priceKind === 'fixed' && priceUnit === null;
+}
+
+/** On a small phone, such an amount would wrap between two digits in the usual space of a price. */
+export function hasLongAmount({ price }: PricedItem): boolean {
+  return price >= MIN_LONG_AMOUNT;
 }
 
 export function usePriceText(): PriceText {

@@ -23,6 +23,12 @@ describe('OwnershipCard', () => {
     expect(onNavigate).toHaveBeenCalledWith('OwnershipRequest', { storeId: 'store-1' });
   });
 
+  it('does not call a place of worship a business', async () => {
+    await renderScreen(() => <OwnershipCard store={buildStore({ ownerId: null, category: 'community' })} />);
+
+    expect(screen.getByText('Do you run this place?')).toBeOnTheScreen();
+  });
+
   it('asks a visitor to sign in', async () => {
     await renderCard();
 

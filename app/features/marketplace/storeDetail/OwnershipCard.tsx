@@ -21,6 +21,8 @@ export function OwnershipCard({ store }: { store: Schemas['Store'] }): ReactElem
   const requireMember = useRequireMember();
   const isNarrowLayout = useIsNarrowLayout();
   const openRequest = useOpenStoreRequests().find(request => request.storeId === store.id);
+  const isCommunity = store.category === 'community';
+  const question = t(isCommunity ? 'ownership.communityQuestion' : 'ownership.question');
 
   function openRequestForm(): void {
     requireMember(t('ownership.signInReason'), () => navigation.navigate('OwnershipRequest', { storeId: store.id }));
@@ -32,7 +34,7 @@ export function OwnershipCard({ store }: { store: Schemas['Store'] }): ReactElem
   if (store.ownerId !== null) {
     return (
       <Button
-        label={t('ownership.question')}
+        label={question}
         icon="shield-check-outline"
         variant="text"
         size="small"
@@ -45,13 +47,13 @@ export function OwnershipCard({ store }: { store: Schemas['Store'] }): ReactElem
     <View style={styles.card}>
       <View style={styles.content}>
         <Text role="heading" variant="subtitle">
-          {t('ownership.question')}
+          {question}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {t('ownership.invitation')}
+          {t(isCommunity ? 'ownership.communityInvitation' : 'ownership.invitation')}
         </Text>
         <Button
-          label={t('ownership.request')}
+          label={t(isCommunity ? 'ownership.communityRequest' : 'ownership.request')}
           icon="shield-check-outline"
           variant="text"
           size="small"

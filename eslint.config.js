@@ -25,7 +25,7 @@ const featuresByArea = {
     'wallet',
   ],
   explore: ['feed', 'landmarks'],
-  discovery: ['home', 'search', 'map', 'news', 'banners', 'voiceSearch'],
+  discovery: ['home', 'search', 'map', 'landmarkCards', 'news', 'banners', 'voiceSearch'],
   marketplace: ['storeDetail', 'itemDetail', 'claims', 'offers', 'items', 'ratings', 'moderation', 'stores'],
   common: ['notifications', 'filters', 'location', 'gallery', 'photoUpload', 'categories', 'session'],
 };

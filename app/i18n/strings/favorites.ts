@@ -7,7 +7,6 @@ export const en = {
   signInReason: 'Save the stores you love and find them again in one tap.',
   emptyTitle: 'No favourites yet',
   emptyMessage: 'Tap the heart on any store to keep it here.',
-  findStores: 'Find stores nearby',
 };
 
 export const ar: ArabicStrings<typeof en> = {
@@ -17,5 +16,4 @@ export const ar: ArabicStrings<typeof en> = {
   signInReason: 'احفظ المتاجر التي تحبها وعُد إليها بلمسة واحدة.',
   emptyTitle: 'لا توجد متاجر مفضلة بعد',
   emptyMessage: 'اضغط على القلب في أي متجر لتجده هنا.',
-  findStores: 'اكتشف المتاجر القريبة',
 };

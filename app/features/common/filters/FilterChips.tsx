@@ -13,13 +13,20 @@ import { OpenTimeChip } from './OpenTimeChip';
 import { updateSearchFilters } from './searchFiltersSlice';
 import { useFilterToggles } from './useFilterToggles';
 
+interface FilterChipsProps {
+  /** The filters that the search text sets. They have chips of their own, so the row does not offer them. */
+  textFilterNames: string[];
+}
+
 /** Only the start of the scrolling row is in view, so any later filter moves below the row while it is active. */
-export function FilterChips(): ReactElement {
+export function FilterChips({ textFilterNames }: FilterChipsProps): ReactElement {
   const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowLayout();
   const filters = useAppSelector(state => state.searchFilters);
   const { flags, attributes } = useFilterToggles();
-  const [firstToggle, ...laterToggles] = [...flags, ...attributes];
+  const [firstToggle, ...laterToggles] = [...flags, ...attributes].filter(
+    toggle => toggle.isSelected || !textFilterNames.includes(toggle.name),
+  );
   // A chosen time makes the first chip longer.
   const isFirstToggleInView = !isNarrow && filters.openAt === null;
 

@@ -16,7 +16,7 @@ function EmptyResults(props) {
   const searchQuery = useStoreSearchQuery();
   return (
     <>
-      <FilterChips />
+      <FilterChips textFilterNames={[]} />
       {searchQuery && <NoStoresState searchQuery={searchQuery} {...props} />}
     </>
   );

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
 
-import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useApiQuery } from '../../../services/api/queries';
-import { RowCard } from '../../../ui/RowCard';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
+import { LandmarkRowCard } from '../landmarkCards/LandmarkRowCard';
 
 const MAX_LANDMARK_COUNT = 3;
 
@@ -24,8 +22,6 @@ export function useMatchingLandmarks(query: StoreSearchQuery | null, hasNoStores
 
 export function LandmarkResults({ landmarks }: { landmarks: Landmarks }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatDistance } = useFormatters();
 
   if (landmarks.length === 0) {
     return null;
@@ -36,17 +32,7 @@ export function LandmarkResults({ landmarks }: { landmarks: Landmarks }): ReactE
         {t('landmarks.title')}
       </Text>
       {landmarks.map(landmark => (
-        <RowCard
-          key={landmark.id}
-          photoUrl={landmark.thumbnailUrl}
-          placeholderIcon="bank-outline"
-          onPress={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })}
-        >
-          <Text variant="subtitle" numberOfLines={2}>
-            {landmark.name}
-          </Text>
-          <Text color="textSecondary">{formatDistance(landmark.distanceKm)}</Text>
-        </RowCard>
+        <LandmarkRowCard key={landmark.id} landmark={landmark} />
       ))}
     </View>
   );

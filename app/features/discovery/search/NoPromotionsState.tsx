@@ -16,7 +16,7 @@ export function NoPromotionsState(): ReactElement {
       message={t('discovery.noPromotionsMessage')}
     >
       <Button
-        label={t('favorites.findStores')}
+        label={t('discovery.findStores')}
         icon="magnify"
         onPress={() => navigation.navigate('Search', { startsWith: 'results' })}
       />

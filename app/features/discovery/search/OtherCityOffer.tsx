@@ -5,9 +5,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useLanguage } from '../../../i18n/language';
 import { useAppDispatch } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
-import { findCityInText } from '../../common/location/citySearch';
 import { setPickedOrigin } from '../../common/location/locationSlice';
-import { useSearchOrigin } from '../../common/location/useSearchOrigin';
+import { useOtherCity } from './useOtherCity';
 
 interface OtherCityOfferProps {
   searchText: string;
@@ -27,9 +26,8 @@ export function OtherCityOffer({
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
-  const origin = useSearchOrigin();
-  const mention = findCityInText(searchText);
-  if (!mention || mention.city === origin?.city || (hasCompleteMatch && !mention.hasPreposition)) {
+  const mention = useOtherCity(searchText);
+  if (!mention || (hasCompleteMatch && !mention.hasPreposition)) {
     return null;
   }
   const { city, remainingText } = mention;

@@ -92,6 +92,15 @@ describe('the Products segment of SearchScreen', () => {
     expect(screen.getByRole('button', { name: /Widen to/ })).toBeOnTheScreen();
   });
 
+  it('leads to the matching stores when no product matches', async () => {
+    mockApi.onGet('/stores').reply(200, createPage([buildNearbyStore()]));
+    await showProducts(createPage([]));
+
+    await pressControl('Show matching stores');
+
+    expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
+  });
+
   it('names the words that were ignored', async () => {
     await showProducts(createItemPage({ ignoredWords: ['Syrian'] }), 'Syrian freekeh');
 

@@ -3,20 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { createThemedStyles, spacing } from '../../../ui/theme';
-import { NoStoresState } from '../../common/filters/NoStoresState';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
 import { NoOriginView } from '../map/NoOriginView';
 import { findCheapestItem } from './cheapestItem';
 import { MapToggleButton } from './MapToggleButton';
+import { NoProductsState } from './NoProductsState';
 import { OtherCityOffer } from './OtherCityOffer';
 import { ProductMap } from './ProductMap';
 import { ProductResultRow } from './ProductResultRow';
 import { ProductSortButton } from './ProductSortButton';
+import type { ResultSegment } from './ResultSegments';
 import { TextFilterChips } from './TextFilterChips';
 import { UnknownHalalHeading } from './UnknownHalalSection';
 import { type ProductSort, useProductSearch } from './useProductSearch';
@@ -26,11 +28,12 @@ interface ProductResultsProps {
   sort: ProductSort;
   onSortChange: (sort: ProductSort) => void;
   onChangeText: (text: string) => void;
+  onSegmentChange: (segment: ResultSegment) => void;
 }
 
 /** Memoized, so that a keystroke in the search field renders none of it. */
 export const ProductResults = memo((props: ProductResultsProps): ReactElement => {
-  const { searchText, sort, onSortChange, onChangeText } = props;
+  const { searchText, sort, onSortChange, onChangeText, onSegmentChange } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMapVisible, setIsMapVisible] = useState(false);
@@ -40,11 +43,10 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
   const currentItems = itemsQuery.isPlaceholderData ? [] : (itemsQuery.data ?? []);
   const cheapestItem = findCheapestItem(currentItems, appliedSort);
   const emptyState = searchQuery && (
-    <NoStoresState
+    <NoProductsState
       searchQuery={searchQuery}
-      title={t('productSearch.noResultsTitle')}
-      hint={t(filters.length > 0 ? 'search.filterHint' : 'search.spellingHint')}
-      isCompact
+      hasTextFilters={filters.length > 0}
+      onShowStores={() => onSegmentChange('stores')}
     />
   );
 
@@ -58,13 +60,8 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
   if (!searchQuery) {
     return <NoOriginView />;
   }
-  return (
+  const notices = (
     <>
-      <TextFilterChips filters={filters} onChangeText={onChangeText} />
-      <View style={styles.header}>
-        <ProductSortButton sort={appliedSort} onChange={selectSort} />
-        <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
-      </View>
       <OtherCityOffer
         searchText={searchText}
         hasCompleteMatch={itemsQuery.data?.length !== 0 && ignoredWords.length === 0}
@@ -77,6 +74,19 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
           style={styles.notice}
         />
       )}
+    </>
+  );
+
+  return (
+    <>
+      <TextFilterChips filters={filters} onChangeText={onChangeText} />
+      <LimitedFontScale>
+        <View style={styles.header}>
+          <ProductSortButton sort={appliedSort} onChange={selectSort} />
+          <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
+        </View>
+      </LimitedFontScale>
+      {isMapVisible && notices}
       {isMapVisible && halalFilter?.isMet === false && (
         <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
       )}
@@ -89,6 +99,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
           query={itemsQuery}
           header={
             <>
+              {notices}
               {halalFilter?.isMet === false && <UnknownHalalHeading />}
               <SourceCredit stores={itemsQuery.data?.map(item => item.store)} />
             </>
@@ -122,5 +133,5 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  notice: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 }));

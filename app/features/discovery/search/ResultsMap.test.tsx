@@ -36,6 +36,14 @@ describe("a search's results", () => {
 
     expect(screen.getByText(RADAR_DIRECTION)).toBeOnTheScreen();
   });
+
+  it('are counted once on the Radar', async () => {
+    await typeQuery({ mapMode: 'radar' });
+
+    await submitQuery();
+
+    expect(screen.getAllByText('1 result')).toHaveLength(1);
+  });
 });
 
 describe('a search from the Map tab', () => {

@@ -29,7 +29,7 @@ export function ResultsMap({ searchQuery, mode, onModeChange }: ResultsMapProps)
   return (
     <View style={styles.radar}>
       {header}
-      <Radar searchQuery={searchQuery} />
+      <Radar searchQuery={searchQuery} showsHeading={false} />
     </View>
   );
 }

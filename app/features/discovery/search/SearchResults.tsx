@@ -6,6 +6,7 @@ import { isolateText } from '../../../i18n/bidi';
 import type { MapMode } from '../../../navigation/routes';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
 import { createThemedStyles, spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
@@ -15,6 +16,7 @@ import { SearchBanner } from '../banners/SearchBanner';
 import { NoOriginView } from '../map/NoOriginView';
 import { LandmarkResults, useMatchingLandmarks } from './LandmarkResults';
 import { MapToggleButton } from './MapToggleButton';
+import { NoResultsState } from './NoResultsState';
 import { OtherCityOffer } from './OtherCityOffer';
 import { PromotedItemsSection } from './PromotedItemsSection';
 import { ResultsMap } from './ResultsMap';
@@ -56,12 +58,6 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
   const bannerRowIndex = Math.min(MAX_RESULT_COUNT_ABOVE_BANNER, storesQuery.data?.length ?? 0) - 1;
   const serializedQuery = JSON.stringify(query);
-  const emptyText = searchText
-    ? {
-        title: t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) }),
-        hint: t(filters.length > 0 ? 'search.filterHint' : 'search.spellingHint'),
-      }
-    : {};
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -70,17 +66,17 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
   if (!query) {
     return <NoOriginView />;
   }
-  return (
+  const emptyState = searchText ? (
+    <NoResultsState
+      searchQuery={query}
+      title={t('search.noResultsTitle', { searchText: isolateText(truncateText(searchText)) })}
+      hasTextFilters={filters.length > 0}
+    />
+  ) : (
+    <NoStoresState searchQuery={query} isCompact />
+  );
+  const notices = (
     <>
-      <TextFilterChips filters={filters} onChangeText={onChangeText} />
-      <View style={styles.header}>
-        <ResultsSummary
-          query={storesQuery}
-          title={hasOnlyLandmarks ? t('search.onlyLandmarks') : undefined}
-          isOrderedByPrice={cheapestFilter !== undefined}
-        />
-        <MapToggleButton isMapVisible={isMapVisible} onChange={isVisible => onViewChange(isVisible ? 'map' : 'list')} />
-      </View>
       <OtherCityOffer
         searchText={searchText}
         hasCompleteMatch={landmarks.length > 0 || (!hasNoStores && ignoredWords.length === 0)}
@@ -93,6 +89,26 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
           style={styles.notice}
         />
       )}
+    </>
+  );
+
+  return (
+    <>
+      <TextFilterChips filters={filters} onChangeText={onChangeText} />
+      <LimitedFontScale>
+        <View style={styles.header}>
+          <ResultsSummary
+            query={storesQuery}
+            title={hasOnlyLandmarks ? t('search.onlyLandmarks') : undefined}
+            isOrderedByPrice={cheapestFilter !== undefined}
+          />
+          <MapToggleButton
+            isMapVisible={isMapVisible}
+            onChange={isVisible => onViewChange(isVisible ? 'map' : 'list')}
+          />
+        </View>
+      </LimitedFontScale>
+      {isMapVisible && notices}
       {isMapVisible && halalFilter?.isMet === false && (
         <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
       )}
@@ -105,6 +121,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
           isCompact
           header={
             <>
+              {notices}
               <LandmarkResults landmarks={landmarks} />
               {halalFilter?.isMet === false && <UnknownHalalHeading />}
               <PromotedItemsSection searchQuery={query} style={styles.promotedItems} />
@@ -123,7 +140,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
               {rowIndex === bannerRowIndex && <SearchBanner style={styles.banner} />}
             </>
           )}
-          emptyState={!hasOnlyLandmarks && <NoStoresState searchQuery={query} {...emptyText} isCompact />}
+          emptyState={!hasOnlyLandmarks && emptyState}
         />
       )}
     </>
@@ -139,7 +156,7 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  notice: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
+  notice: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
   promotedItems: {
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,

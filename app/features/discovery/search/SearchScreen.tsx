@@ -20,6 +20,7 @@ import { ProductResults } from './ProductResults';
 import { RecentSearches } from './RecentSearches';
 import { type ResultSegment, ResultSegments } from './ResultSegments';
 import { type ResultsView, SearchResults } from './SearchResults';
+import { useTextFilterNames } from './useInterpretation';
 import type { ProductSort } from './useProductSearch';
 import { useScopedFilters } from './useScopedFilters';
 import { MAX_SEARCH_TEXT_LENGTH, useSearchText } from './useSearchText';
@@ -33,6 +34,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
   const [productSort, setProductSort] = useState<ProductSort>('distance');
   const [view, setView] = useState<ResultsView>();
   const areFiltersReady = useScopedFilters(route.params);
+  const textFilterNames = useTextFilterNames(searchText);
   const hasFilters = useAppSelector(state => countActiveFilters(state.searchFilters) > 0);
   const showsResults = searchText !== '' || hasFilters || startsWith === 'results';
   const results =
@@ -42,6 +44,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
         sort={productSort}
         onSortChange={setProductSort}
         onChangeText={replaceText}
+        onSegmentChange={setSegment}
       />
     ) : (
       <SearchResults searchText={searchText} view={view ?? 'list'} onViewChange={setView} onChangeText={replaceText} />
@@ -83,7 +86,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactElemen
       {searchText !== '' && (
         <ResultSegments searchText={searchText} productSort={productSort} value={segment} onChange={setSegment} />
       )}
-      <FilterChips />
+      <FilterChips textFilterNames={textFilterNames} />
       <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.flexible}>
         {showsResults ? (
           areFiltersReady && results

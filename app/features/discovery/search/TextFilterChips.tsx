@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Chip } from '../../../ui/Chip';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { spacing } from '../../../ui/theme';
 import { useFilterToggles } from '../../common/filters/useFilterToggles';
 
@@ -29,15 +30,17 @@ export function TextFilterChips({ filters, onChangeText }: TextFilterChipsProps)
   }
   return (
     <View testID="text-filters" style={styles.row}>
-      {filters.map(({ name, text, remainingText }) => (
-        <Chip
-          key={name + text}
-          label={labelByName[name] ?? text}
-          isSelected
-          isRemovable
-          onPress={() => onChangeText(remainingText)}
-        />
-      ))}
+      <LimitedFontScale>
+        {filters.map(({ name, text, remainingText }) => (
+          <Chip
+            key={name + text}
+            label={labelByName[name] ?? text}
+            isSelected
+            isRemovable
+            onPress={() => onChangeText(remainingText)}
+          />
+        ))}
+      </LimitedFontScale>
     </View>
   );
 }

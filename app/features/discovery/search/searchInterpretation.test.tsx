@@ -37,6 +37,14 @@ describe('the words of a search', () => {
     expect(getLastSearch().q).toBe('falafel');
   });
 
+  it('replace the toggle of a filter that they set', async () => {
+    mockApi.onGet('/stores').reply(200, createStorePage({ filters: [HALAL_FILTER] }));
+
+    await renderResults('falafel halal');
+
+    expect(screen.getAllByText('Halal')).toEqual([within(screen.getByTestId('text-filters')).getByText('Halal')]);
+  });
+
   it('are named when they were ignored', async () => {
     mockApi.onGet('/stores').reply(200, createStorePage({ ignoredWords: ['Syrian'] }));
 
@@ -52,6 +60,15 @@ describe('the words of a search', () => {
     await pressControl('Search in Hamburg');
 
     expect(getLastSearch()).toMatchObject({ q: 'barber', lat: expect.closeTo(53.55, 1) });
+  });
+
+  it('get no spelling hint when they name another city', async () => {
+    mockApi.onGet('/stores').reply(200, createStorePage({}, []));
+
+    await renderResults('barber in Hamburg');
+
+    expect(screen.getByText(/look in Hamburg/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Check the spelling/)).toBeNull();
   });
 
   it('find a landmark instead of the spelling hint', async () => {

@@ -1,6 +1,8 @@
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 
 import type { ApiInput, ApiResult, Schemas } from '../../../services/api/apiTypes';
+import { useFirstApiPage } from '../../../services/api/queries';
+import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 
 type SearchPath = '/stores' | '/items';
 
@@ -27,4 +29,13 @@ export function useInterpretation<Path extends SearchPath>(
     halalFilter,
     cheapestFilter: filters.find(({ name }) => name === 'cheapest'),
   };
+}
+
+/** The names of the filters that `searchText` sets. It shares the request of the store results. */
+export function useTextFilterNames(searchText: string): string[] {
+  const query = useStoreSearchQuery(searchText);
+  const input = query?.q ? { query } : null;
+  const page = useFirstApiPage('/stores', input, { keepsPreviousData: input !== null });
+
+  return page?.interpretation?.filters.map(filter => filter.name) ?? [];
 }

@@ -83,6 +83,16 @@ describe('ExploreScreen', () => {
     expect(screen.getByText('Nothing to explore yet')).toBeOnTheScreen();
   });
 
+  it('leads from the empty state to the nearby stores', async () => {
+    mockContent({ landmarks: [], posts: [] });
+    const { onNavigate } = await renderScreen(ExploreScreen);
+    await advanceTime();
+
+    await pressControl('Find stores nearby');
+
+    expect(onNavigate).toHaveBeenCalledWith('Search', { startsWith: 'results' });
+  });
+
   it('shows a skeleton for each section while loading', async () => {
     mockApi.onGet().reply(createPendingReply);
 

@@ -9,8 +9,8 @@ import { Photo } from '../../../ui/Photo';
 import { SkeletonBlock } from '../../../ui/states/Skeleton';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
-import { GuideBadge } from './GuideBadge';
-import { LandmarkFacts } from './LandmarkFacts';
+import { GuideBadge } from '../../discovery/landmarkCards/GuideBadge';
+import { LandmarkFacts } from '../../discovery/landmarkCards/LandmarkFacts';
 
 const BASE_CARD_WIDTH = 224;
 const PHOTO_HEIGHT = 164;

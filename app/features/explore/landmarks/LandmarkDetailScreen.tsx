@@ -14,7 +14,7 @@ import { spacing } from '../../../ui/theme';
 import { GalleryQueryView } from '../../common/gallery/GalleryQueryView';
 import { GalleryScreen } from '../../common/gallery/GalleryScreen';
 import { openDirections } from '../../common/location/openDirections';
-import { LandmarkFacts } from './LandmarkFacts';
+import { LandmarkFacts } from '../../discovery/landmarkCards/LandmarkFacts';
 import { LocationSection } from './LocationSection';
 import { NearbyStoresSection } from './NearbyStoresSection';
 

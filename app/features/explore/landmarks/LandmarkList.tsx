@@ -5,7 +5,7 @@ import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { useSearchOrigin } from '../../common/location/useSearchOrigin';
 import { NoOriginView } from '../../discovery/map/NoOriginView';
-import { LandmarkRowCard } from './LandmarkRowCard';
+import { LandmarkRowCard } from '../../discovery/landmarkCards/LandmarkRowCard';
 import { useNearestLandmarks } from './useNearestLandmarks';
 
 export function LandmarkList(): ReactElement {

@@ -42,7 +42,7 @@ export function FavoritesScreen({ navigation }: StackScreenProps<'Favorites'>): 
         emptyState={
           <EmptyState illustration="heart" title={t('favorites.emptyTitle')} message={t('favorites.emptyMessage')}>
             <Button
-              label={t('favorites.findStores')}
+              label={t('discovery.findStores')}
               icon="magnify"
               onPress={() => navigation.navigate('Search', { startsWith: 'results' })}
             />

@@ -28,8 +28,14 @@ import { useDialLayout } from './useDialLayout';
 /** The API's largest page, so that the dial shows more than its innermost stores. */
 const PAGE_SIZE = 50;
 
+interface RadarProps {
+  searchQuery: StoreSearchQuery;
+  /** False on a screen that already names the origin and the number of results. */
+  showsHeading?: boolean;
+}
+
 /** The dial is the header of the list, so that the list can take the whole screen when it scrolls. */
-export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
+export function Radar({ searchQuery, showsHeading = true }: RadarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
@@ -77,7 +83,7 @@ export function Radar({ searchQuery }: { searchQuery: StoreSearchQuery }): React
       )}
       <View style={styles.panelHeader}>
         <SheetHandle />
-        <ResultsHeading query={storesQuery} />
+        {showsHeading && <ResultsHeading query={storesQuery} />}
       </View>
     </View>
   );

@@ -104,3 +104,14 @@ test('a list longer than one page shows the rest on request', async ({ page }) =
 
   await expect(page.getByRole('listitem')).toHaveCount(21);
 });
+
+test("a store's report leads to that store's actions", async ({ page }) => {
+  const store = await createPublishedStore(await createMember());
+  await callApi('POST', '/reports', { body: { targetType: 'store', targetId: store.id, reason: 'incorrect' } });
+  await signInToConsole(page);
+  await openSection(page, 'Reports');
+
+  await getRow(page, store.name).getByRole('link', { name: 'Open store' }).click();
+
+  await expect(getRow(page, store.name).getByRole('link', { name: 'Public page' })).toBeVisible();
+});

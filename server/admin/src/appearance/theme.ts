@@ -55,10 +55,12 @@ export function createConsoleTheme(mode: PaletteMode, direction: 'ltr' | 'rtl'):
       MuiPaper: { styleOverrides: { root: { backgroundImage: 'none' } } },
       MuiCard: { defaultProps: { variant: 'outlined' }, styleOverrides: { root: { borderRadius: 16 } } },
       MuiDialog: { styleOverrides: { paper: { borderRadius: 24, padding: 8 } } },
-      // At the bottom, a notification would cover a form's buttons on a narrow screen.
+      // At the bottom, a notification would cover a form's buttons on a narrow screen. At the top, it covers the title.
       RaNotification: {
         defaultProps: { anchorOrigin: { vertical: 'top', horizontal: 'center' } },
-        styleOverrides: { root: { pointerEvents: 'none' } },
+        styleOverrides: {
+          root: ({ theme }) => ({ pointerEvents: 'none', [theme.breakpoints.up('md')]: { top: 'auto', bottom: 24 } }),
+        },
       },
       MuiRating: { styleOverrides: { iconFilled: { color: STAR_COLORS[mode] } } },
     },

@@ -33,6 +33,8 @@ interface ContentFormProps extends PropsWithChildren {
   /** Converts the form's values to the request's body. */
   transform?: TransformData;
   isDeletable?: boolean;
+  /** The default is the description of the resource's list. */
+  descriptionKey?: string;
 }
 
 function FormFields({ sideInputs, children }: ContentFormProps): ReactElement {
@@ -66,7 +68,13 @@ function EntryLoadError(): ReactNode {
 }
 
 /** The create page of the enclosing resource, or its edit page if the route has an id. */
-export function ContentForm({ sideInputs, transform, isDeletable = true, children }: ContentFormProps): ReactElement {
+export function ContentForm({
+  sideInputs,
+  transform,
+  isDeletable = true,
+  descriptionKey,
+  children,
+}: ContentFormProps): ReactElement {
   const translate = useTranslate();
   const resource = useResourceContext();
   const notify = useNotify();
@@ -107,7 +115,7 @@ export function ContentForm({ sideInputs, transform, isDeletable = true, childre
     <>
       <PageHeader
         title={translate(`${resource}.${id ? 'edit' : 'create'}`)}
-        description={translate(`${resource}.description`)}
+        description={translate(descriptionKey ?? `${resource}.description`)}
       />
       {id ? (
         <EditBase

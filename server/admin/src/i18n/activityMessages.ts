@@ -70,7 +70,7 @@ export const arabicActivityMessages: typeof englishActivityMessages = {
       update: 'تعديل',
       delete: 'حذف',
       hide: 'إخفاء',
-      restore: 'إعادة إظهار',
+      restore: 'استعادة',
       resolve: 'معالجة',
       dismiss: 'رفض',
       approve: 'قبول',

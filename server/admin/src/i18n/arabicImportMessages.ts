@@ -10,7 +10,7 @@ export const arabicImportMessages: typeof englishImportMessages = {
     open: 'افتح',
     sheet: 'الورقة: %{name}',
     defaultCategory: 'تصنيف الصفوف التي لا تصنيف لها',
-    noCategory: 'بلا: التصنيفات في الملف',
+    noCategory: 'بلا تصنيف افتراضي',
     progress: '%{processed} من %{total}',
     confirm: 'استورد (%{count})',
     discard: 'احذف المعاينة',
@@ -37,6 +37,7 @@ export const arabicImportMessages: typeof englishImportMessages = {
     phaseHints: {
       analyzing: 'نقارن كل صف بالمتاجر المدرجة.',
       ready: 'لا يُنشر شيء قبل أن تؤكّد.',
+      categoryMissing: 'لا عمود للتصنيف. حدّد عموده أدناه، أو اختر تصنيفًا واحدًا لكل الصفوف.',
       outdated: 'غيّرت الإعدادات. حدّث المعاينة أولًا.',
       importing: 'يمكنك مغادرة الصفحة، وسيستمر الاستيراد.',
       completed: 'المتاجر التي لها موقع ظاهرة الآن في التطبيق.',

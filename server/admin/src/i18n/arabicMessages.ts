@@ -48,6 +48,7 @@ export const arabicMessages: typeof englishMessages = {
     clearFilters: 'امسح البحث والتصفية',
     errorTitle: 'تعذّر التحميل',
     retry: 'حاول مجددًا',
+    openPhoto: 'افتح الصورة',
     visitor: 'زائر',
   },
   notFound: { title: 'الصفحة غير موجودة', message: 'تحقّق من العنوان، أو اختر قسمًا من القائمة.' },

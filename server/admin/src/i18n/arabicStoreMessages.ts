@@ -2,6 +2,7 @@ import type { englishStoreMessages } from './englishStoreMessages.ts';
 
 export const arabicStoreMessages: typeof englishStoreMessages = {
   storeForm: {
+    introduction: 'ما يراه الناس في صفحة المتجر.',
     name: 'الاسم',
     category: 'الفئة',
     specialty: 'التخصص',
@@ -96,7 +97,6 @@ export const arabicStoreMessages: typeof englishStoreMessages = {
     joined: 'انضمّ في',
     owner: 'المالك',
     note: 'ملاحظة العضو',
-    openPhoto: 'افتح الصورة',
     rejectedCount: 'طلبات مرفوضة لهذا العضو',
     hasOwner: 'له مالك حاليًا',
     hasOtherRequests: 'طلبه آخرون أيضًا',

@@ -8,7 +8,7 @@ export const englishImportMessages = {
     open: 'Open',
     sheet: 'Sheet: %{name}',
     defaultCategory: 'Category for rows that name none',
-    noCategory: 'None: the file has categories',
+    noCategory: 'No default category',
     progress: '%{processed} of %{total}',
     confirm: 'Import (%{count})',
     discard: 'Discard',
@@ -35,6 +35,7 @@ export const englishImportMessages = {
     phaseHints: {
       analyzing: 'Each row is compared with the stores already listed.',
       ready: 'Nothing is published until you confirm.',
+      categoryMissing: 'No column holds a category. Choose that column below, or one category for all rows.',
       outdated: 'You changed the settings. Update the preview first.',
       importing: 'You can leave this page. The import continues.',
       completed: 'The stores that have a position are now in the app.',

@@ -47,6 +47,7 @@ export const englishMessages = {
     clearFilters: 'Clear search and filter',
     errorTitle: 'This did not load',
     retry: 'Try again',
+    openPhoto: 'Open the photo',
     visitor: 'A visitor',
   },
   notFound: { title: 'Page not found', message: 'Check the address, or choose a section from the menu.' },

@@ -3,6 +3,7 @@ import type { Schemas } from '../api/types.ts';
 /** The store form, the decisions about a store, and members' requests for one. */
 export const englishStoreMessages = {
   storeForm: {
+    introduction: 'What people see on the store’s page.',
     name: 'Name',
     category: 'Category',
     specialty: 'Specialty',
@@ -100,7 +101,6 @@ export const englishStoreMessages = {
     joined: 'Joined',
     owner: 'Owner',
     note: 'Member’s note',
-    openPhoto: 'Open the photo',
     rejectedCount: 'This member’s rejected requests',
     hasOwner: 'Already has an owner',
     hasOtherRequests: 'Requested by others too',

@@ -2,6 +2,7 @@ export const englishOverviewMessages = {
   overview: {
     description: 'What needs your attention, and how Qareeb is growing.',
     waiting: 'Waiting for you',
+    firstImport: 'No stores are listed yet',
     nothingWaiting: 'Nothing needs a decision right now.',
     reports: 'Latest open reports',
     stores: 'Newest stores',
@@ -22,6 +23,7 @@ export const arabicOverviewMessages: typeof englishOverviewMessages = {
   overview: {
     description: 'ما يحتاج إلى انتباهك، وكيف ينمو قريب.',
     waiting: 'بانتظار قرارك',
+    firstImport: 'لا متاجر في الدليل بعد',
     nothingWaiting: 'لا شيء ينتظر قرارك الآن.',
     reports: 'أحدث البلاغات المفتوحة',
     stores: 'أحدث المتاجر',

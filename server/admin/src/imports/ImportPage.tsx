@@ -17,6 +17,13 @@ import { PreviewRows } from './PreviewRows.tsx';
 import { Section } from './Section.tsx';
 import { PHASE_TONES } from './tones.ts';
 
+function getHintName(storeImport: StoreImport): string {
+  const { format, mapping, category } = storeImport;
+  const phase = getPhase(storeImport);
+  const hasCategories = format === 'openstreetmap' || 'category' in mapping || Boolean(category);
+  return phase === 'ready' && !hasCategories ? 'categoryMissing' : phase;
+}
+
 function StatusSection({ storeImport, isOutdated }: { storeImport: StoreImport; isOutdated: boolean }): ReactElement {
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
@@ -32,7 +39,7 @@ function StatusSection({ storeImport, isOutdated }: { storeImport: StoreImport; 
     <Section
       tile={<IconTile icon={RESOURCE_ICONS['store-imports']} tone={PHASE_TONES[phase]} />}
       title={translate(`store-imports.phases.${phase}`)}
-      description={translate(`store-imports.phaseHints.${isOutdated ? 'outdated' : phase}`, {
+      description={translate(`store-imports.phaseHints.${isOutdated ? 'outdated' : getHintName(storeImport)}`, {
         count: formatNumber(retainedCount ?? 0),
       })}
       actions={!isRunning(storeImport) && phase !== 'undone' && actions}

@@ -35,6 +35,9 @@ function MenuLink({ path, icon: Icon, label, count = 0 }: MenuLinkProps): ReactE
         flex: 'none',
         gap: 1.5,
         minHeight: 44,
+        py: 0,
+        // Every link then fits a laptop's screen.
+        '@media (pointer: fine)': { minHeight: 36 },
         borderRadius: 1,
         '&.active': { ...getToneStyle('primary'), fontWeight: 600 },
       }}
@@ -70,7 +73,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
         <MenuLink path="/" icon={SpaceDashboardOutlined} label={translate('navigation.overview')} />
         {Object.entries(MENU_GROUPS).map(([groupName, resources]) => (
           <Fragment key={groupName}>
-            <Typography variant="body2" color="textSecondary" sx={{ px: 2, pt: 1.5, pb: 0.5 }}>
+            <Typography variant="body2" color="textSecondary" sx={{ px: 2, pt: 1, pb: 0.5 }}>
               {translate(`navigation.${groupName}`)}
             </Typography>
             {resources.map(resource => (

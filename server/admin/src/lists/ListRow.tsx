@@ -33,7 +33,7 @@ export function ListRow({ tile, title, badges, facts, actions, details, children
       {tile}
       <Stack
         sx={{
-          flex: '1 1 200px',
+          flex: { xs: '1 1 200px', md: '1 1 320px' },
           minWidth: 0,
           gap: 0.5,
           alignItems: 'flex-start',
@@ -64,7 +64,8 @@ export function ListRow({ tile, title, badges, facts, actions, details, children
             flexWrap: 'wrap',
             justifyContent: 'flex-end',
             '& > .MuiButton-text': { paddingInline: { xs: 1, sm: 2 } },
-            gap: 0.5,
+            '& > .MuiButton-outlined': { paddingInline: { xs: 1.25, sm: 2 } },
+            gap: { xs: 0.5, sm: 1 },
             marginInlineStart: 'auto',
             alignSelf: 'center',
           }}
@@ -100,7 +101,10 @@ export function RowNote({ labelKey, text, tone = 'secondary' }: RowNoteProps): R
   return (
     text && (
       <Box sx={{ ...getToneStyle(tone), typography: 'body2', px: 1.5, py: 0.75, borderRadius: '8px' }}>
-        <b>{translate(labelKey)}:</b> <bdi>{markTextDirection(text)}</bdi>
+        <b>{translate(labelKey)}:</b>{' '}
+        <Box component="bdi" sx={{ display: 'inline-block' }}>
+          {markTextDirection(text)}
+        </Box>
       </Box>
     )
   );

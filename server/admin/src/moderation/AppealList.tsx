@@ -9,6 +9,7 @@ import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
 import { MemberLink } from '../members/MemberLink.tsx';
 import { Badge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
+import { PhotoLinks } from '../ui/PhotoLinks.tsx';
 import { DecisionButton } from './DecisionDialog.tsx';
 
 const STATUS_TABS = { source: 'status', values: ['closed'], labelPrefix: 'statuses', defaultLabelKey: 'statuses.open' };
@@ -56,6 +57,7 @@ function AppealRow({ entry: appeal }: { entry: Schemas['AdminAppeal'] }): ReactE
       }
     >
       <RowText text={appeal.subjectText} />
+      <PhotoLinks urls={appeal.subjectPhotos} />
       <RowNote labelKey="appeals.decisionReason" text={appeal.decisionReason} tone="error" />
       <RowNote labelKey="appeals.message" text={appeal.message} />
       <RowNote labelKey="appeals.answer" text={appeal.answer} />

@@ -1,5 +1,7 @@
+import { Button } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useTranslate } from 'react-admin';
+import { Link } from 'react-router-dom';
 
 import type { Schemas } from '../api/types.ts';
 import { EditLink } from '../content/EditLink.tsx';
@@ -7,9 +9,11 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { buildSearchPath } from '../lists/searchPath.ts';
 import { MemberLink } from '../members/MemberLink.tsx';
 import { Badge, StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
+import { PhotoLinks } from '../ui/PhotoLinks.tsx';
 import { ModerationButton } from './ModerationButton.tsx';
 import { Stars } from './Stars.tsx';
 import { VisibilityButton } from './VisibilityButton.tsx';
@@ -64,6 +68,11 @@ function ReportActions({ report }: { report: Report }): ReactElement {
   return (
     <>
       <MemberLink memberId={report.target.authorId} labelKey={MEMBER_LABEL_KEYS[report.targetType] ?? 'users.owner'} />
+      {report.targetType === 'store' && !report.target.isDeleted && (
+        <Button color="secondary" component={Link} to={buildSearchPath('stores', report.targetId)}>
+          {translate('reports.openStore')}
+        </Button>
+      )}
       {closingActions.map(action => (
         <ModerationButton key={action} resource="reports" id={report.id} action={action} color="secondary">
           {translate(`reports.${action}`)}
@@ -87,7 +96,9 @@ export function ReportRow({ entry: report }: { entry: Report }): ReactElement {
 
   return (
     <ListRow
-      tile={<IconTile icon={RESOURCE_ICONS.reports} imageUrl={target.thumbnailUrl} />}
+      tile={
+        <IconTile icon={RESOURCE_ICONS.reports} imageUrl={target.photos.length === 0 ? target.thumbnailUrl : null} />
+      }
       title={target.title ?? translate(report.targetType === 'banner' ? 'banners.untitled' : 'reports.erased')}
       badges={
         <>
@@ -114,6 +125,7 @@ export function ReportRow({ entry: report }: { entry: Report }): ReactElement {
       actions={<ReportActions report={report} />}
     >
       <RowText text={target.text} />
+      <PhotoLinks urls={target.photos} />
       <RowNote labelKey="reports.currentText" text={changedTexts.filter(Boolean).join('\n')} />
       <RowNote labelKey="reports.answeredReview" text={target.reviewText} />
       <RowNote labelKey="moderation.ownerReply" text={target.replyText} />

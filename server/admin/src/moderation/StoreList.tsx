@@ -8,6 +8,7 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
+import { buildSearchPath } from '../lists/searchPath.ts';
 import { MemberLink } from '../members/MemberLink.tsx';
 import { StoreMenu } from '../stores/StoreMenu.tsx';
 import { Badge, StatusBadge } from '../ui/Badge.tsx';
@@ -20,7 +21,6 @@ const STATUSES: Store['status'][] = ['published', 'draft', 'hidden'];
 
 function StoreActions({ store }: { store: Store }): ReactElement {
   const translate = useTranslate();
-  const ratingsPath = `/ratings?${new URLSearchParams({ filter: JSON.stringify({ q: store.id }) })}`;
   if (store.mergedIntoId) {
     return (
       <Button color="secondary" href={`/share/stores/${store.mergedIntoId}`} target="_blank">
@@ -36,7 +36,7 @@ function StoreActions({ store }: { store: Store }): ReactElement {
         </Button>
       )}
       <MemberLink memberId={store.ownerId} labelKey="users.owner" />
-      <Button color="secondary" component={Link} to={ratingsPath}>
+      <Button color="secondary" component={Link} to={buildSearchPath('ratings', store.id)}>
         {translate('stores.showRatings')}
       </Button>
       <VisibilityButton resource="stores" id={store.id} description={store.name} isHidden={store.status === 'hidden'} />

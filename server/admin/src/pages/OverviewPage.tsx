@@ -7,6 +7,7 @@ import { ListRows, type ListRowsProps } from '../lists/ListRows.tsx';
 import { ReportRow } from '../moderation/ReportList.tsx';
 import { StoreRow } from '../moderation/StoreList.tsx';
 import { DailyCharts } from '../overview/DailyCharts.tsx';
+import { FirstImportPrompt } from '../overview/FirstImportPrompt.tsx';
 import { WaitingQueues } from '../overview/WaitingQueues.tsx';
 import { PageHeader } from '../ui/PageHeader.tsx';
 
@@ -34,6 +35,7 @@ export function OverviewPage(): ReactElement {
   return (
     <>
       <PageHeader title={translate('navigation.overview')} description={translate('overview.description')} />
+      <FirstImportPrompt />
       <Typography variant="h2" sx={{ mb: 1.5 }}>
         {translate('overview.waiting')}
       </Typography>

@@ -5,6 +5,7 @@ import { useTranslate } from 'react-admin';
 import { markTextDirection } from '../../../src/textDirection.ts';
 import type { Schemas } from '../api/types.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
+import { PhotoLinks } from '../ui/PhotoLinks.tsx';
 
 const LINK_FIELDS = ['website', 'instagram', 'facebook'] as const;
 
@@ -58,21 +59,6 @@ function Detail({
   );
 }
 
-function PhotoLink({ url }: { url: string }): ReactElement {
-  const translate = useTranslate();
-  return (
-    <Link href={url} target="_blank" sx={{ display: 'inline-flex', marginInlineEnd: 1, mt: 0.5 }}>
-      <Box
-        component="img"
-        src={url}
-        alt={translate('storeRequests.openPhoto')}
-        loading="lazy"
-        sx={{ width: 128, height: 96, objectFit: 'cover', borderRadius: 1 }}
-      />
-    </Link>
-  );
-}
-
 export function RequesterPanel({ request }: { request: Schemas['AdminStoreRequest'] }): ReactElement {
   const { formatDateTime } = useFormatters();
   return (
@@ -83,9 +69,7 @@ export function RequesterPanel({ request }: { request: Schemas['AdminStoreReques
       </Detail>
       <Detail labelKey="storeRequests.joined">{formatDateTime(request.requesterJoinedAt)}</Detail>
       <Detail labelKey="storeForm.photos">
-        {request.photos.map(url => (
-          <PhotoLink key={url} url={url} />
-        ))}
+        <PhotoLinks urls={request.photos} />
       </Detail>
     </Panel>
   );
@@ -120,7 +104,7 @@ export function StorePanel({
         {store.address || translate('landmarks.showOnMap')}
       </Detail>
       <Detail labelKey="storeRequests.owner">{store.ownerEmail ?? translate('stores.unclaimed')}</Detail>
-      <Detail labelKey="storeForm.photos">{store.coverUrl && <PhotoLink url={store.coverUrl} />}</Detail>
+      <Detail labelKey="storeForm.photos">{store.coverUrl && <PhotoLinks urls={[store.coverUrl]} />}</Detail>
     </Panel>
   );
 }

@@ -62,6 +62,7 @@ export function StoreForm(): ReactElement {
     <ContentForm
       transform={toRequestBody}
       isDeletable={false}
+      descriptionKey="storeForm.introduction"
       sideInputs={
         <>
           <ImageUploadInput
@@ -77,6 +78,7 @@ export function StoreForm(): ReactElement {
             helperText="storeForm.factsHint"
             choices={listChoices('halalStatuses')}
             emptyText="storeForm.unknown"
+            slotProps={{ select: { displayEmpty: true } }}
           />
           <CheckboxGroupInput
             source="attributes"

@@ -17,7 +17,10 @@ export interface TargetContent {
   title: string | null;
   text: string | null;
   stars: number | null;
+  /** The target's cover, or else its store's. */
   imageId: string | null;
+  /** The target's own photos. */
+  photoIds: string[];
   /** Null unless an administrator has hidden the target itself or, for a member, suspended them. */
   hiddenReason: string | null;
 }
@@ -26,27 +29,32 @@ const RATED_STORE = sql`
   LEFT JOIN items ON items.id = ratings.item_id JOIN stores ON stores.id = coalesce(ratings.store_id, items.store_id)`;
 
 const TARGET_CONTENTS = sql`(
-  SELECT 'store'::text, id, owner_id, id, name, description, NULL::smallint, photo_ids[1], hidden_reason FROM stores
+  SELECT 'store'::text, id, owner_id, id, name, description, NULL::smallint, photo_ids[1], photo_ids, hidden_reason
+  FROM stores
   UNION ALL
   SELECT 'item', items.id, owner_id, stores.id, title, items.description, NULL::smallint,
-    coalesce(items.photo_ids[1], stores.photo_ids[1]), items.hidden_reason
+    coalesce(items.photo_ids[1], stores.photo_ids[1]), items.photo_ids, items.hidden_reason
   FROM items JOIN stores ON stores.id = items.store_id
   UNION ALL
   SELECT 'offer', offers.id, owner_id, stores.id, title, nullif(conditions, ''), NULL::smallint,
-    coalesce(image_id, photo_ids[1]), offers.hidden_reason
+    coalesce(image_id, photo_ids[1]), array_remove(ARRAY[image_id], NULL), offers.hidden_reason
   FROM offers JOIN stores ON stores.id = offers.store_id
   UNION ALL
   SELECT 'rating', ratings.id, user_id, stores.id, display_name, ratings.text, stars,
-    coalesce(items.photo_ids[1], stores.photo_ids[1]), ratings.hidden_reason
+    coalesce(items.photo_ids[1], stores.photo_ids[1]), '{}'::uuid[], ratings.hidden_reason
   FROM ratings JOIN users ON users.id = ratings.user_id ${RATED_STORE}
   UNION ALL
-  SELECT 'reply', ratings.id, owner_id, stores.id, name, reply_text, NULL::smallint, stores.photo_ids[1], reply_hidden_reason
+  SELECT 'reply', ratings.id, owner_id, stores.id, name, reply_text, NULL::smallint, stores.photo_ids[1],
+    '{}'::uuid[], reply_hidden_reason
   FROM ratings ${RATED_STORE} WHERE reply_text IS NOT NULL
   UNION ALL
-  SELECT 'member', id, id, NULL::uuid, display_name, NULL::text, NULL::smallint, NULL::uuid, suspension_reason FROM users
+  SELECT 'member', id, id, NULL::uuid, display_name, NULL::text, NULL::smallint, NULL::uuid, '{}'::uuid[],
+    suspension_reason
+  FROM users
   UNION ALL
-  SELECT 'banner', id, NULL::uuid, NULL::uuid, title, target_url, NULL::smallint, image_id, NULL::text FROM banners
-) AS contents (target_type, id, author_id, store_id, title, text, stars, image_id, hidden_reason)`;
+  SELECT 'banner', id, NULL::uuid, NULL::uuid, title, target_url, NULL::smallint, image_id, ARRAY[image_id], NULL::text
+  FROM banners
+) AS contents (target_type, id, author_id, store_id, title, text, stars, image_id, photo_ids, hidden_reason)`;
 
 /** Selects the present content of a target, or no row if it is deleted. */
 export function selectTargetContent(
@@ -55,7 +63,7 @@ export function selectTargetContent(
 ): RawBuilder<TargetContent> {
   // Without LIMIT, the planner flattens a lateral join with this into a hash join over all targets.
   return sql`(
-    SELECT author_id, store_id, title, text, stars, image_id, hidden_reason FROM ${TARGET_CONTENTS}
+    SELECT author_id, store_id, title, text, stars, image_id, photo_ids, hidden_reason FROM ${TARGET_CONTENTS}
     WHERE contents.target_type = ${targetType}::text AND contents.id = ${targetId}
     LIMIT 1
   )`;

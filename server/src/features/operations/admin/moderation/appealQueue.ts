@@ -1,10 +1,13 @@
-import type { Database } from '../../../../database/connection.ts';
+import { sql } from 'kysely';
+
+import type { ReportTargetType } from '../../../../database/tables.js';
 import { createNotFoundError } from '../../../../http/apiError.ts';
-import type { MemberContext } from '../../../../http/context.ts';
-import { fetchNewestFirstPage, type Page } from '../../../../http/pagination.ts';
+import type { MemberContext, RequestContext } from '../../../../http/context.ts';
+import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
 import { deleteHiddenListing } from '../../../owner/storeManagement/hiddenListings.ts';
-import { findTargetContent } from '../../../platform/moderation/targets.ts';
+import { buildPhotoUrls } from '../../../platform/media/mediaUrls.ts';
+import { findTargetContent, selectTargetContent } from '../../../platform/moderation/targets.ts';
 import { getAppealTarget } from '../../appeals/appealing.ts';
 import type { Appeal } from '../../appeals/schemas.ts';
 import { recordAction } from '../auditLog.ts';
@@ -14,17 +17,26 @@ import type { AdminAppeal, AdminReportQuery } from './schemas.ts';
 
 const STATUSES = { approve: 'approved', reject: 'rejected' } as const;
 
-export function listAppeals(
-  database: Database,
+export async function listAppeals(
+  { database, baseUrl }: RequestContext,
   { status, ...pageQuery }: AdminReportQuery,
 ): Promise<Page<AdminAppeal>> {
+  // 'account' is no target type, and selects no content.
+  const subjectType = sql.ref<ReportTargetType>('appeals.subjectType');
   const query = database
     .selectFrom('appeals')
     .innerJoin('users', 'users.id', 'appeals.userId')
+    .leftJoinLateral(
+      eb => selectTargetContent(subjectType, eb.ref('appeals.subjectId')).as('content'),
+      join => join.onTrue(),
+    )
     .selectAll('appeals')
-    .select(['displayName as senderName', 'email as senderEmail'])
+    .select(['displayName as senderName', 'email as senderEmail', 'content.photoIds'])
     .where('appeals.status', status === 'open' ? '=' : '<>', 'open');
-  return fetchNewestFirstPage(query, 'appeals', pageQuery);
+  return mapPage(await fetchNewestFirstPage(query, 'appeals', pageQuery), row => ({
+    ...row,
+    subjectPhotos: buildPhotoUrls(baseUrl, row.photoIds ?? []).photos,
+  }));
 }
 
 /** A subject that was deleted since the appeal has nothing to restore. */

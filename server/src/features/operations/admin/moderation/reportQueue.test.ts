@@ -3,6 +3,8 @@ import { beforeEach, expect, it } from 'vitest';
 import { visitorApi } from '../../../../../test/apiClient.ts';
 import { createAdmin, listAdminEntries, postAdminAction } from '../../../../../test/factories/admins.ts';
 import { createBanner } from '../../../../../test/factories/content.ts';
+import { createPhotoUrl } from '../../../../../test/factories/media.ts';
+import { createOffer, createStoreWithOffer } from '../../../../../test/factories/offers.ts';
 import { createRating, createRatingTarget } from '../../../../../test/factories/ratings.ts';
 
 let admin;
@@ -31,6 +33,23 @@ it('shows the text, author and store of a reported item rating', async () => {
   const report = await createReport({ targetType: 'rating', targetId: rating.id });
 
   expect(report.target).toMatchObject({ title: 'Reem', text: 'Buy from me', stars: 1, storeName: store.name });
+});
+
+it('shows the conditions and photo of a reported offer', async () => {
+  const { owner, store } = await createRatingTarget();
+  const offer = await createOffer(owner, store, { conditions: 'Mondays only', photoUrl: await createPhotoUrl(owner) });
+
+  const report = await createReport({ targetType: 'offer', targetId: offer.id });
+
+  expect(report.target).toMatchObject({ text: 'Mondays only', photos: [offer.photoUrl] });
+});
+
+it("does not show a store's photo as its offer's", async () => {
+  const { offer } = await createStoreWithOffer();
+
+  const report = await createReport({ targetType: 'offer', targetId: offer.id });
+
+  expect(report.target.photos).toEqual([]);
 });
 
 it('shows the link of a reported banner', async () => {

@@ -7,7 +7,7 @@ import type { MemberContext, RequestContext } from '../../../../http/context.ts'
 import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagination.ts';
 import { enqueueJob } from '../../../../jobs/job.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
-import { buildThumbnailUrl } from '../../../platform/media/mediaUrls.ts';
+import { buildPhotoUrls, buildThumbnailUrl } from '../../../platform/media/mediaUrls.ts';
 import { eraseDecidedEvidence } from '../../../platform/moderation/reportEvidence.ts';
 import { type ModerationTarget, selectTargetContent } from '../../../platform/moderation/targets.ts';
 import { noticeMailJob } from '../../reports/noticeMailJob.ts';
@@ -33,7 +33,7 @@ export async function listReports(
     .selectAll('reports')
     .select(['reporters.displayName as reporterName', 'authors.email as authorEmail', 'stores.name as storeName'])
     .select(['ratings.replyText', 'ratings.text as reviewText', 'content.imageId', 'content.hiddenReason'])
-    .select(['content.title as currentTitle', 'content.text as currentText']);
+    .select(['content.title as currentTitle', 'content.text as currentText', 'content.photoIds']);
   if (status !== 'all') {
     query = query.where('reports.resolvedAt', status === 'open' ? 'is' : 'is not', null);
   }
@@ -54,6 +54,7 @@ export async function listReports(
       replyText: row.targetType === 'rating' ? row.replyText : null,
       reviewText: row.targetType === 'reply' ? row.reviewText : null,
       thumbnailUrl: row.imageId && buildThumbnailUrl(baseUrl, row.imageId),
+      photos: buildPhotoUrls(baseUrl, row.photoIds ?? []).photos,
       isHidden: row.hiddenReason !== null,
       isDeleted: row.currentTitle === null && row.currentText === null,
     },

@@ -129,7 +129,7 @@ export const moderationRoutes = [
     access: 'admin',
     query: adminReportQuerySchema,
     response: { status: 200, schema: createPageSchema(adminAppealSchema) },
-    handleRequest: ({ database }, { query }) => listAppeals(database, query),
+    handleRequest: (context, { query }) => listAppeals(context, query),
   }),
   defineRoute({
     operationId: 'approveAppeal',

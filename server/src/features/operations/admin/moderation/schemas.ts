@@ -76,6 +76,7 @@ const reportTargetSchema = z.object({
   authorId: z.uuid().nullable(),
   authorEmail: z.string().nullable(),
   thumbnailUrl: z.string().nullable(),
+  photos: z.array(z.string()).meta({ description: "The target's present photos." }),
   storeId: z.uuid().nullable().meta({ description: 'The store that the target is or belongs to.' }),
   storeName: z.string().nullable(),
   isHidden: z.boolean(),
@@ -99,7 +100,7 @@ export const adminReportSchema = reportInputSchema
   .meta({ id: 'AdminReport' });
 
 export const adminAppealSchema = appealSchema
-  .extend({ userId: z.uuid(), senderName: z.string(), senderEmail: z.string() })
+  .extend({ userId: z.uuid(), senderName: z.string(), senderEmail: z.string(), subjectPhotos: z.array(z.string()) })
   .meta({ id: 'AdminAppeal' });
 
 export const appealAnswerSchema = z.object({

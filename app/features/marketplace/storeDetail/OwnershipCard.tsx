@@ -61,7 +61,7 @@ export function OwnershipCard({ store }: { store: Schemas['Store'] }): ReactElem
           style={styles.button}
         />
       </View>
-      {!isNarrowLayout && <Illustration name="store" size={104} starColor="surface" />}
+      {!isNarrowLayout && <Illustration name={isCommunity ? 'map' : 'store'} size={104} starColor="surface" />}
     </View>
   );
 }

@@ -79,7 +79,13 @@ export function AboutSection({ store, onSeeAllItems }: AboutSectionProps): React
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  moderationLinks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl },
+  moderationLinks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+  },
   details: { gap: spacing.md, paddingHorizontal: spacing.lg },
   items: { gap: spacing.xs },
 });

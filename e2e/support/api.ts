@@ -42,7 +42,7 @@ export function createUniqueEmail() {
 export async function receiveMailedCode(email, digitCount = 6) {
   async function findCode() {
     const { data: mails } = await callApi('GET', `/dev/mail?to=${encodeURIComponent(email)}`);
-    return mails.map(mail => /\d{6,}/.exec(mail.text)?.[0]).find(code => code?.length === digitCount);
+    return mails.map(mail => /^\d{6,}$/m.exec(mail.text)?.[0]).find(code => code?.length === digitCount);
   }
 
   await expect.poll(findCode).toBeDefined();

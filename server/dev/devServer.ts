@@ -32,7 +32,7 @@ function createDevApp(dependencies: Dependencies, smtpSink: SmtpSink): Express {
 export async function startDevServer(config: DevConfig): Promise<RunningServer> {
   await ensureDatabase(config.DATABASE_URL);
   const smtpSink = await startSmtpSink(({ to, text }) =>
-    console.log(`Mail to ${to}: ${/\d{6,}/.exec(text)?.[0] ?? text}`),
+    console.log(`Mail to ${to}: ${/^\d{6,}$/m.exec(text)?.[0] ?? text}`),
   );
   const dependencies = createDevDependencies({
     databaseUrl: config.DATABASE_URL,

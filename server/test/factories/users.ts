@@ -27,5 +27,5 @@ export async function signUpUser(fields = {}) {
 
 export async function receiveMailedCode(email) {
   await runQueuedJobs();
-  return /\d{6,}/.exec(smtpSink.listMail(email)[0].text)[0];
+  return /^\d{6,}$/m.exec(smtpSink.listMail(email)[0].text)[0];
 }

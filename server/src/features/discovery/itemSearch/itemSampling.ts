@@ -12,8 +12,8 @@ export const FIRST_SAMPLE_SIZE = 400;
 const SAMPLE_GROWTH = 4;
 /** GIN collects every index entry of an area before it returns a row, so a sample of this area is tried first. */
 const INNER_RADIUS_KM = 1;
-/** The whole radius usually has a page of items that cost no more than the inner area's match at this index. */
-const LIKELY_LAST_PRICE_INDEX = 3;
+/** For each match in the inner area, the whole radius usually has at least this many that cost no more. */
+const LIKELY_MATCH_RATIO = 7;
 const MIN_INNER_GROUP_SIZE = 20;
 /** Keeps an item inside a radius that is computed from its own chord, despite rounding. */
 const RADIUS_MARGIN_KM = 0.001;
@@ -81,7 +81,7 @@ async function listLastKeys(database: Database, query: TierQuery): Promise<(Sort
   const criteria = { ...query.criteria, radius: INNER_RADIUS_KM };
   const { matches } = await readSample(database, { ...query, criteria }, FIRST_SAMPLE_SIZE);
   const certainKey = matches[query.count - 1];
-  const likelyKey = criteria.sort === 'distance' ? undefined : matches[LIKELY_LAST_PRICE_INDEX];
+  const likelyKey = criteria.sort === 'distance' ? undefined : matches[Math.ceil(query.count / LIKELY_MATCH_RATIO)];
   return likelyKey ? [likelyKey, certainKey] : [certainKey];
 }
 

@@ -33,7 +33,7 @@ export const en = {
   draft: {
     title: 'Delete your draft?',
     message:
-      'Once your request is approved, you manage the listed store and no longer need the draft “{{name}}”. Keep it if you want to copy its details or items then.',
+      'Your request is sent. Once it is approved, you no longer need the draft “{{name}}”, unless you want to copy its details or items.',
     delete: 'Delete the draft',
     keep: 'Keep the draft',
   },
@@ -76,8 +76,7 @@ export const ar: ArabicStrings<typeof en> = {
   },
   draft: {
     title: 'هل تحذف مسودتك؟',
-    message:
-      'بعد قبول طلبك ستدير المتجر المُدرج، ولن تحتاج إلى مسودة «{{name}}». احتفظ بها إن أردت نقل بياناتها أو منتجاتها إليه.',
+    message: 'وصل طلبك. بعد قبوله لن تحتاج إلى مسودة «{{name}}»، إلا إن أردت نقل بياناتها أو منتجاتها.',
     delete: 'احذف المسودة',
     keep: 'احتفظ بالمسودة',
   },

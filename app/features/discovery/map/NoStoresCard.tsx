@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Illustration } from '../../../ui/states/Illustration';
 import { Text } from '../../../ui/Text';
 import { shadows, spacing } from '../../../ui/theme';
@@ -19,12 +20,13 @@ interface NoStoresCardProps {
 /** The empty state as a low card, which leaves a map or a dial visible. */
 export function NoStoresCard({ searchQuery, style }: NoStoresCardProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const suggestStore = useSuggestStore();
   const { title, message, mainAction } = useNoStoresContent(searchQuery);
 
   return (
     <Card style={[styles.card, style]}>
-      <Illustration name="map" size={84} />
+      {!isTextLarge && <Illustration name="map" size={84} />}
       <View aria-live="polite" style={styles.body}>
         <Text role="heading" variant="subtitle">
           {title}
@@ -32,13 +34,7 @@ export function NoStoresCard({ searchQuery, style }: NoStoresCardProps): ReactEl
         <Text variant="caption" color="textSecondary">
           {message}
         </Text>
-        <Button
-          label={mainAction.label}
-          size="small"
-
-          onPress={mainAction.onPress}
-          style={styles.button}
-        />
+        <Button label={mainAction.label} size="small" onPress={mainAction.onPress} style={styles.button} />
         <Button
           label={t('suggestions.addStore')}
           variant="tonal"

@@ -83,7 +83,8 @@ export function useMarkerLayers({
   // Each group gives way to those before it. A store's pin never moves, and a cluster's position is approximate.
   const lngPerDp = region.lngDelta / mapWidth;
   const pins = [...layOutMarkers(landmarkLayer.pins, storeLayer.pins, lngPerDp), ...storeLayer.pins];
-  const landmarkClusters = layOutMarkers(landmarkLayer.clusters, pins, lngPerDp);
-  const fixedMarkers = [...pins, ...landmarkClusters, ...(devicePosition ? [devicePosition] : [])];
-  return { pins, clusters: [...landmarkClusters, ...layOutMarkers(storeLayer.clusters, fixedMarkers, lngPerDp)] };
+  const fixedMarkers = devicePosition ? [...pins, devicePosition] : pins;
+  const landmarkClusters = layOutMarkers(landmarkLayer.clusters, fixedMarkers, lngPerDp);
+  const storeClusters = layOutMarkers(storeLayer.clusters, [...fixedMarkers, ...landmarkClusters], lngPerDp);
+  return { pins, clusters: [...landmarkClusters, ...storeClusters] };
 }

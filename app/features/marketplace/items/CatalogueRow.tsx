@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Badge } from '../../../ui/Badge';
-import { useIsTextLarge } from '../../../ui/fontScale';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, spacing } from '../../../ui/theme';
+import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { PromotedBadge } from '../stores/PromotedBadge';
 
 export const CATALOGUE_ROW_HEIGHT = 58;
@@ -19,7 +19,7 @@ interface CatalogueRowProps {
   facts: ReactNode;
   /** At the end of the pressable part. */
   trailing?: ReactNode;
-  /** Outside the pressable part, so that screen readers reach them. Large text gives them a line of their own. */
+  /** Outside the pressable part, so that screen readers reach them. A narrow layout gives them a line of their own. */
   controls?: ReactNode;
   onPress: () => void;
 }
@@ -28,11 +28,14 @@ interface CatalogueRowProps {
 export function CatalogueRow({ item, badge, facts, trailing, controls, onPress }: CatalogueRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isTextLarge = useIsTextLarge();
+  const isStacked = useIsNarrowLayout() && controls !== undefined;
 
   return (
-    <View style={[styles.frame, !isTextLarge && styles.rowFrame]}>
-      <PressableScale onPress={() => onPress()} style={[styles.summary, !isTextLarge && styles.flexible]}>
+    <View style={[styles.frame, !isStacked && styles.rowFrame]}>
+      <PressableScale
+        onPress={() => onPress()}
+        style={[styles.summary, isStacked ? styles.stackedSummary : styles.flexible]}
+      >
         <View style={styles.flexible}>
           <View style={styles.titleRow}>
             <Text variant="label" color={item.isAvailable ? 'text' : 'textSecondary'} numberOfLines={2}>
@@ -61,6 +64,7 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: CATALOGUE_ROW_HEIGHT,
     paddingVertical: 6,
   },
+  stackedSummary: { minHeight: MIN_TOUCH_TARGET, paddingBottom: 0 },
   flexible: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },

@@ -9,6 +9,7 @@ import { PressableScale } from '../../../ui/PressableScale';
 import { Switch } from '../../../ui/Switch';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { CatalogueRow } from '../../marketplace/items/CatalogueRow';
 import { isPlainAmount, usePriceText } from '../../marketplace/items/usePriceText';
 import { RatingLabel } from '../../marketplace/stores/RatingLabel';
@@ -19,6 +20,7 @@ import { useUpdateListedItem } from './useUpdateListedItem';
 function PriceButton({ item }: { item: Schemas['Item'] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const priceText = usePriceText().formatItemPrice(item);
 
@@ -28,7 +30,7 @@ function PriceButton({ item }: { item: Schemas['Item'] }): ReactElement {
         aria-label={t('itemManagement.changePrice', { price: priceText })}
         hitSlop={spacing.xs}
         onPress={() => setIsSheetVisible(true)}
-        style={styles.priceButton}
+        style={[styles.priceButton, !isNarrow && styles.priceBesideTitle]}
       >
         <Text variant={isPlainAmount(item) ? 'body' : 'caption'} weight="bold" isCentered>
           {priceText}
@@ -85,13 +87,14 @@ export const OwnItemRow = memo(({ item }: { item: Schemas['Item'] }): ReactEleme
 
 const useStyles = createThemedStyles(colors => ({
   priceButton: {
+    flexShrink: 1,
     justifyContent: 'center',
     minWidth: 68,
-    maxWidth: 112,
     minHeight: 36,
     marginEnd: 'auto',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.badge,
     backgroundColor: colors.inputBackground,
   },
+  priceBesideTitle: { maxWidth: 112 },
 }));

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Card } from '../../../ui/Card';
-import { MetaRow } from '../../../ui/MetaRow';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
@@ -17,7 +16,11 @@ export function ListedStoreCard({ store }: { store: Schemas['Store'] }): ReactEl
       <ListingPhoto url={store.thumbnailUrl} category={store.category} size={56} />
       <View accessible style={styles.summary}>
         <Text variant="subtitle">{store.name}</Text>
-        <MetaRow>{store.address && isolateText(store.address)}</MetaRow>
+        {store.address !== '' && (
+          <Text variant="caption" color="textSecondary">
+            {isolateText(store.address)}
+          </Text>
+        )}
         <SourceCredit stores={[store]} hasGutter={false} />
       </View>
     </Card>

@@ -7,6 +7,7 @@ import { isolateLtr } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { computeDistanceKm, computeRegionAround } from '../../common/location/geometry';
@@ -45,6 +46,7 @@ function getPosition({ lat = null, lng = null }: Fields): Coordinates | null {
 export function SuggestedChanges({ suggestion }: { suggestion: Schemas['Suggestion'] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const valueStyle = [styles.value, useIsTextLarge() && styles.stackedValue];
   const { formatDistance } = useFormatters();
   const { id, storeName, currentFields, proposedFields } = suggestion;
   const changedFields = listFieldTexts(t).filter(
@@ -60,13 +62,13 @@ export function SuggestedChanges({ suggestion }: { suggestion: Schemas['Suggesti
         <View key={label} accessible style={styles.change}>
           <Text variant="label">{label}</Text>
           <View style={styles.values}>
-            <View style={[styles.value, styles.currentValue]}>
+            <View style={[valueStyle, styles.currentValue]}>
               <Text variant="caption" color="textSecondary">
                 {t('suggestions.received.current')}
               </Text>
               <Text color="textSecondary">{describeValue(currentFields)}</Text>
             </View>
-            <View style={[styles.value, styles.proposedValue]}>
+            <View style={[valueStyle, styles.proposedValue]}>
               <Text variant="caption" color="success">
                 {t('suggestions.received.proposed')}
               </Text>
@@ -99,6 +101,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  stackedValue: { flexBasis: '100%' },
   currentValue: { backgroundColor: colors.inputBackground },
   proposedValue: { backgroundColor: colors.successContainer },
   map: { height: 140, borderRadius: radii.control },

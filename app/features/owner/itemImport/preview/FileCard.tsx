@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { isolateLtr } from '../../../../i18n/bidi';
 import { Card } from '../../../../ui/Card';
+import { useIsTextLarge } from '../../../../ui/fontScale';
 import { IconTile } from '../../../../ui/IconTile';
 import { MetaRow } from '../../../../ui/MetaRow';
 import { Text } from '../../../../ui/Text';
@@ -19,6 +20,8 @@ export function FileCard({
   onChangeFile: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  const changeLink = <TextLink label={t('itemImport.changeFile')} onPress={onChangeFile} />;
 
   return (
     <Card style={styles.card}>
@@ -31,8 +34,9 @@ export function FileCard({
           {t('itemImport.rowCount', buildCountOptions(itemImport.totalCount))}
           {itemImport.sheetName}
         </MetaRow>
+        {isTextLarge && changeLink}
       </View>
-      <TextLink label={t('itemImport.changeFile')} onPress={onChangeFile} />
+      {!isTextLarge && changeLink}
     </Card>
   );
 }

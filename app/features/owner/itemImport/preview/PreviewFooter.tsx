@@ -8,12 +8,14 @@ import { Button } from '../../../../ui/Button';
 import { Switch } from '../../../../ui/Switch';
 import { Text } from '../../../../ui/Text';
 import { spacing } from '../../../../ui/theme';
+import { useIsNarrowLayout } from '../../../../ui/useIsNarrowLayout';
 import { buildCountOptions, type ItemImport } from '../itemImport';
 import { useImportWrites } from './useImportWrites';
 
 export function PreviewFooter({ itemImport }: { itemImport: ItemImport }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
   const { id, selectedCount, missingCount } = itemImport;
   const [markMissingUnavailable, setMarkMissingUnavailable] = useState(false);
   const { mutate: confirmImport, isPending } = useMutation({ mutationFn: useImportWrites(id).confirmImport });
@@ -39,7 +41,7 @@ export function PreviewFooter({ itemImport }: { itemImport: ItemImport }): React
       <View style={styles.row}>
         <Button
           label={selectedCount > 0 ? t('itemImport.confirm', buildCountOptions(selectedCount)) : labelWithoutRows}
-          icon="check"
+          icon={isNarrow ? undefined : 'check'}
           isLoading={isPending}
           isDisabled={selectedCount === 0 && !markMissingUnavailable}
           onPress={() => confirmImport({ markMissingUnavailable })}

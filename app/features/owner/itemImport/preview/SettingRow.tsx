@@ -9,6 +9,7 @@ import type { SelectionProps, SelectOption } from '../../../../ui/selection';
 import { OptionSheet } from '../../../../ui/sheets/OptionSheet';
 import { Text } from '../../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../../ui/theme';
+import { useIsNarrowLayout } from '../../../../ui/useIsNarrowLayout';
 
 interface SettingRowProps<Value> extends SelectionProps<Value> {
   label: string;
@@ -45,6 +46,7 @@ export function SettingRow<Value>({
   ...selection
 }: SettingRowProps<Value>): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const option = selection.options.find(({ value }) => value === selection.value);
   const valueLabel = option?.label ?? placeholder;
@@ -68,7 +70,7 @@ export function SettingRow<Value>({
         </Text>
         <View style={styles.sample}>
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.value}>
-            {option?.description}
+            {!isNarrow && option?.description}
           </Text>
         </View>
         <Icon name="chevron-down" />

@@ -4,7 +4,7 @@ import { createCursorSchema, pageLimitSchema } from '../../../http/pagination.ts
 import { timestampSchema } from '../../../input/timestamps.ts';
 import { MAX_ROW_COUNT } from './files/fileContent.ts';
 
-export const importOutcomeSchema = z
+const importOutcomeSchema = z
   .enum(['new', 'changed', 'unchanged', 'duplicate', 'review', 'invalid', 'skipped'])
   .meta({ id: 'ImportOutcome' });
 

@@ -18,6 +18,9 @@ const HTTP_TIMEOUTS = {
   connectionsCheckingInterval: 5000,
 };
 
+/** A burst that overflows Node's default of 511 has its other connections delayed or reset. */
+const CONNECTION_BACKLOG = 4096;
+
 /** How long a shutdown waits for the requests in flight. */
 const DRAIN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
@@ -39,7 +42,7 @@ export async function startHttpServer(
   address: ListenAddress,
   handleUpgrade?: UpgradeListener,
 ): Promise<RunningServer> {
-  const httpServer = createServer(HTTP_TIMEOUTS, app).listen(address);
+  const httpServer = createServer(HTTP_TIMEOUTS, app).listen({ ...address, backlog: CONNECTION_BACKLOG });
   if (handleUpgrade) {
     httpServer.on('upgrade', handleUpgrade);
   }

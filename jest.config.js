@@ -22,7 +22,8 @@ module.exports = {
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
   maxWorkers: '100%',
-  // A worker's heap grows with each file, and Jest kills a worker that takes over 500 ms to exit.
+  // V8 frees a finished file's modules only many files later. Jest allows a worker 500 ms to exit, and then warns of a
+  // leak, so the heap that it must release is bounded.
   workerIdleMemoryLimit: '512MB',
   // The first render in a file transforms React Native's lazily loaded modules.
   testTimeout: 120_000,

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatCount } from '../../../i18n/formatters';
 import { Chip } from '../../../ui/Chip';
 import { SearchField } from '../../../ui/forms/SearchField';
 import { HorizontalRow } from '../../../ui/HorizontalRow';
@@ -48,7 +49,7 @@ export function CatalogueControls({ catalogue }: { catalogue: Catalogue }): Reac
         <SearchField
           placeholder={
             itemCount
-              ? t('items.searchAmong', { count: itemCount, countText: itemCount.toLocaleString('en') })
+              ? t('items.searchAmong', { count: itemCount, countText: formatCount(itemCount) })
               : t('items.search')
           }
           value={catalogue.inputText}

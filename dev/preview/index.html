@@ -35,6 +35,10 @@
         margin: 0;
         overflow: hidden;
       }
+      /* A phone has no scroll anchoring, which would keep a list at its end while pages are appended. */
+      * {
+        overflow-anchor: none;
+      }
       #root {
         display: flex;
         flex-direction: column;

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { FlatList, RefreshControl } from 'react-native';
+import { FlatList, RefreshControl, ScrollView } from 'react-native';
 
 import { advanceTime } from '../../../test/launch';
 import { createPage, createPendingReply, mockApi } from '../../../test/mockApi';
@@ -41,6 +41,27 @@ describe('PaginatedList', () => {
     fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
     expect(await screen.findByText('first')).toBeOnTheScreen();
+  });
+
+  it('requests the next page before the user has scrolled to the end', async () => {
+    mockApi.onGet().replyOnce(200, createPage([{ id: 'first' }], 'cursor-1'));
+    mockApi.onGet().reply(createPendingReply);
+    await renderScreen(ListScreen);
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+    fireEvent(scrollView, 'contentSizeChange', 390, 2000);
+    await advanceTime(100);
+
+    fireEvent.scroll(scrollView, {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 1000 },
+        contentSize: { width: 390, height: 2000 },
+        layoutMeasurement: { width: 390, height: 700 },
+      },
+    });
+    await advanceTime();
+
+    expect(mockApi.history.get.at(-1).params).toEqual({ cursor: 'cursor-1' });
   });
 
   it('requests the next page with the cursor of the last one', async () => {

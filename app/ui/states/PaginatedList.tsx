@@ -9,6 +9,9 @@ import { RowCardSkeleton } from './RowCardSkeleton';
 import { useNextPageRequest } from './useNextPageRequest';
 import { useRefreshControl } from './useRefreshControl';
 
+/** In screen heights. By default, a list requests its next page only within 2 points of its end. */
+const NEXT_PAGE_THRESHOLD = 0.5;
+
 export interface PaginatedListProps<Entry> extends Pick<FlatListProps<Entry>, 'onScroll' | 'contentContainerStyle'> {
   query: PagedQuery<Entry>;
   /** Rows get the screen's horizontal gutter; `header` does not. */
@@ -67,6 +70,7 @@ export function PaginatedList<Entry extends { id: string }>({
         </>
       }
       onEndReached={requestNextPage}
+      onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -61,7 +61,7 @@ export const terms: LegalDocument = {
         heading: 'Coins',
         listTag: 'ul',
         entries: [
-          'Coins are bought through the App Store or Google Play, and pay only for promoting your own stores and items. They cannot be transferred or exchanged for money.',
+          'Coins are bought through your phone’s app store, where the app offers them, and pay only for promoting your own stores and items. They cannot be transferred or exchanged for money.',
           'Refunds are handled by the app store. The coins of a refunded purchase are taken off your balance, even if it falls below zero.',
           'Promotion days are not refunded when a listing is unpublished, hidden or deleted.',
           'We may correct your balance, for example after a complaint. Your Wallet shows each correction and its reason.',
@@ -148,7 +148,7 @@ export const terms: LegalDocument = {
         heading: 'العملات',
         listTag: 'ul',
         entries: [
-          'تُشترى العملات عبر App Store أو Google Play، وتُستخدم لترويج متاجرك ومنتجاتك فقط. لا يمكن نقلها ولا تحويلها إلى نقود.',
+          'تُشترى العملات عبر متجر تطبيقات هاتفك حيث يتيحها التطبيق، وتُستخدم لترويج متاجرك ومنتجاتك فقط. لا يمكن نقلها ولا تحويلها إلى نقود.',
           'يتولّى متجر التطبيقات ردّ المبالغ. وتُخصم عملات العملية المستردّة من رصيدك ولو صار دون الصفر.',
           'لا تُعوَّض أيام الترويج عند إلغاء نشر المتجر أو المنتج أو إخفائه أو حذفه.',
           'قد نصحّح رصيدك، بعد شكوى مثلًا. ويظهر كل تصحيح مع سببه في محفظتك.',

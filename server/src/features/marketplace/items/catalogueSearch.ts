@@ -17,6 +17,12 @@ function buildTermCondition(tsquery: string): RawBuilder<SqlBool> {
   return sql`(text_terms || product_terms) @@ ${tsquery}::tsquery`;
 }
 
+/** Lowering the titles takes longer than reading them, and Arabic text has no case. */
+function buildTitlePartCondition(text: string): RawBuilder<SqlBool> {
+  const hasCase = text.toLowerCase() !== text.toUpperCase();
+  return hasCase ? sql`strpos(lower(title), lower(${text})) > 0` : sql`strpos(title, ${text}) > 0`;
+}
+
 /** Returns the tsquery of the strictest level at which an item of the store matches every word of `text`. */
 async function findMatchingTsquery(database: Database, storeId: string, text: string): Promise<string | null> {
   const storeItems = database.selectFrom('items').select('id').where('storeId', '=', storeId).limit(1);
@@ -42,7 +48,7 @@ export async function buildCatalogueSearch(
 ): Promise<CatalogueSearch> {
   const tsquery = await findMatchingTsquery(database, storeId, text);
   // A part of a title also finds the items whose words a pending job has yet to index.
-  const isTextMatch = tsquery ? buildTermCondition(tsquery) : sql`strpos(lower(title), lower(${text})) > 0`;
+  const isTextMatch = tsquery ? buildTermCondition(tsquery) : buildTitlePartCondition(text);
   const code = convertToWesternDigits(text);
   return {
     isMatch: sql`(${isTextMatch} OR barcode = ${code.replaceAll(' ', '')} OR lower(sku) = lower(${code}))`,

@@ -38,6 +38,16 @@ describe('MyStoresScreen', () => {
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
   });
 
+  it('does not suggest a first store to a member who waits to take one over', async () => {
+    const request = { id: 'request-1', kind: 'ownership', storeId: 'store-1', storeName: 'Jasmine House' };
+    mockApi.onGet('/me/store-requests').reply(200, { data: [request] });
+
+    await renderMyStores([]);
+
+    expect(await screen.findByText(/Jasmine House/)).toBeOnTheScreen();
+    expect(screen.queryByText('Create your first store')).toBeNull();
+  });
+
   it('shows the empty state to a member without stores', async () => {
     await renderMyStores([]);
 

@@ -87,7 +87,8 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
         onRefresh={refreshScreen}
         skeleton={<MyStoresSkeleton />}
         emptyState={
-          !isStaff && (
+          !isStaff &&
+          openRequests.length === 0 && (
             <EmptyState illustration="store" title={t('myStores.emptyTitle')} message={t('myStores.emptyMessage')} />
           )
         }

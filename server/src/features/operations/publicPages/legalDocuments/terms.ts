@@ -1,7 +1,7 @@
 import type { LegalDocument } from './legalDocument.ts';
 
 export const terms: LegalDocument = {
-  revisionDate: '2027-01-09',
+  revisionDate: '2027-01-11',
   en: {
     title: 'Terms of use',
     summary:

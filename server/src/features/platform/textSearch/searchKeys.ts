@@ -23,9 +23,12 @@ function listKeys(term: string, regions: string[]): string[] {
 
 /** Holds for the stores of `regions` whose terms and facts match `tsquery`, and for some stores elsewhere. */
 export function buildKeyCondition(tsquery: Tsquery, regions: string[]): Expression<SqlBool> {
-  const conditions = splitIntoBatches(regions, MAX_REGIONS_PER_SCAN).map(
-    batch => sql`${SEARCH_KEYS} @@ ${tsquery && replaceQueryTerms(tsquery, term => listKeys(term, batch))}::tsquery`,
-  );
+  const conditions = splitIntoBatches(regions, MAX_REGIONS_PER_SCAN).map(batch => {
+    // A store lacks the keys of every other region, so an exclusion must name them all.
+    const keyQuery =
+      tsquery && replaceQueryTerms(tsquery, (term, isExcluded) => listKeys(term, isExcluded ? regions : batch));
+    return sql`${SEARCH_KEYS} @@ ${keyQuery}::tsquery`;
+  });
   return sql`(${sql.join(conditions, sql` OR `)})`;
 }
 

@@ -54,10 +54,13 @@ export function mapQueryTerms(tsquery: string, mapTerm: (term: string) => string
 }
 
 /** Replaces each term of a tsquery that this module built with one or more alternatives. */
-export function replaceQueryTerms(tsquery: string, listAlternatives: (term: string) => string[]): string {
-  return tsquery.replaceAll(/'([^']+)'(:\*)?/g, (_, term: string, flag?: string) => {
-    const alternatives = listAlternatives(flag ? term + PREFIX_WILDCARD : term);
-    return `(${alternatives.map(formatTerm).join(' | ')})`;
+export function replaceQueryTerms(
+  tsquery: string,
+  listAlternatives: (term: string, isExcluded: boolean) => string[],
+): string {
+  return tsquery.replaceAll(/(!?)'([^']+)'(:\*)?/g, (_, operator: string, term: string, flag?: string) => {
+    const alternatives = listAlternatives(flag ? term + PREFIX_WILDCARD : term, operator === '!');
+    return `${operator}(${alternatives.map(formatTerm).join(' | ')})`;
   });
 }
 

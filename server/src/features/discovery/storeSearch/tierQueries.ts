@@ -22,7 +22,7 @@ const CANDIDATES_PER_MATCH = 8;
 const MIN_INITIAL_RADIUS_KM = 0.1;
 /** The number of matches that a wider radius should add, for each one that the page needs. */
 const MATCH_MARGIN = 1.5;
-const MIN_RADIUS_GROWTH = 1.5;
+const MIN_RADIUS_GROWTH = 2;
 const MAX_RADIUS_GROWTH = 12;
 
 export const SORT_KEY_ORDER = sql`chord, rating_avg DESC, id`;

@@ -33,17 +33,24 @@ export async function findTerms(database: Database, terms: string[]): Promise<st
   return rows.map(row => row.term);
 }
 
-/** Finds the indexed terms that have each of `consonantKeys`, and under the key `null` those that are among `terms`. */
+/**
+ * Finds the indexed terms that have each of `consonantKeys`, up to the `maxCount` shortest in all. Under the key `null`
+ * are those among `terms`.
+ */
 export async function findTermsByKey(
   database: Database,
   terms: string[],
   consonantKeys: string[],
+  maxCount: number,
 ): Promise<Map<string | null, string[]>> {
   // A short key has hundreds of terms, and one JSON value is decoded faster than a row for each.
   const { rows } = await sql<{ key: string | null; terms: string[] | null }>`
     SELECT NULL AS key, json_agg(term) AS terms FROM search_terms WHERE term = ANY(${terms})
     UNION ALL
-    SELECT consonant_key, json_agg(term) FROM search_terms WHERE consonant_key = ANY(${consonantKeys})
+    SELECT consonant_key, json_agg(term) FROM (
+      SELECT * FROM search_terms WHERE consonant_key = ANY(${consonantKeys})
+      ORDER BY char_length(term), term LIMIT ${maxCount}
+    ) AS shortest_terms
     GROUP BY consonant_key ${PREPARED}`.execute(database);
   return new Map(rows.map(row => [row.key, row.terms ?? []]));
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { excludeTerms, matchAll, matchAnyTerm } from './tsquery.ts';
+import { excludeTerms, matchAll, matchAny, matchAnyTerm } from './tsquery.ts';
 import { matchUnion } from './tsqueryUnion.ts';
 
 const [chicken, halal, delivery] = [['+chicken', 'دجاج'], ['+halal'], ['+delivery']].map(matchAnyTerm);
@@ -8,6 +8,12 @@ const [chicken, halal, delivery] = [['+chicken', 'دجاج'], ['+halal'], ['+del
 describe('matchUnion', () => {
   it('omits a tsquery that is stricter than another', () => {
     expect(matchUnion([matchAll([matchAll([chicken, halal]), delivery]), matchAll([chicken, halal])])).toBe(
+      "('+halal' & ('+chicken' | 'دجاج'))",
+    );
+  });
+
+  it('omits a tsquery that allows fewer spellings than another', () => {
+    expect(matchUnion([matchAll([matchAnyTerm(['دجاج']), halal]), matchAll([chicken, halal])])).toBe(
       "('+halal' & ('+chicken' | 'دجاج'))",
     );
   });
@@ -22,9 +28,9 @@ describe('matchUnion', () => {
     expect(matchUnion([matchAll([halal, ...excludeTerms(['+alcohol'])])])).toBe("'+halal'");
   });
 
-  it('keeps an alternative that holds a conjunction whole', () => {
-    const tsquery = "('+halal' | ('+chicken' & '+delivery'))";
+  it('omits only those alternatives of a tsquery that are stricter than another', () => {
+    const pairs = matchAny([matchAll([chicken, halal]), matchAll([halal, delivery])]);
 
-    expect(matchUnion([tsquery])).toBe(tsquery);
+    expect(matchUnion([pairs, chicken])).toBe("(('+chicken' | 'دجاج') | ('+delivery' & '+halal'))");
   });
 });

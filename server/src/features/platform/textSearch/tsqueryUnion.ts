@@ -1,24 +1,43 @@
 import { matchAll, matchAny, type Tsquery } from './tsquery.ts';
 
-const AND_OPERATOR = ' & ';
-
-/** Lists the operands that `tsquery` requires together. `matchAll` and `matchAny` enclose their operands in parentheses. */
-function listConjuncts(tsquery: string): string[] {
+/** Splits `tsquery` at its outermost operator, if that is `operator`. `matchAll` and `matchAny` add the parentheses. */
+function splitOperands(tsquery: string, operator: ' & ' | ' | '): string[] {
   const operands: string[] = [];
   let operandStart = 1;
   let depth = 0;
-  for (const { 0: token, index } of tsquery.matchAll(/[()]| & /g)) {
+  for (const { 0: token, index } of tsquery.matchAll(/[()]| [&|] /g)) {
     depth += Number(token === '(') - Number(token === ')');
-    if (token === AND_OPERATOR && depth === 1) {
+    if (token === operator && depth === 1) {
       operands.push(tsquery.slice(operandStart, index));
-      operandStart = index + AND_OPERATOR.length;
+      operandStart = index + operator.length;
     }
   }
-  return operands.length === 0 ? [tsquery] : [...operands, tsquery.slice(operandStart, -1)].flatMap(listConjuncts);
+  return operands.length === 0 ? [tsquery] : [...operands, tsquery.slice(operandStart, -1)];
 }
 
-function isProperSubset(first: string[], second: string[]): boolean {
-  return first.length < second.length && first.every(conjunct => second.includes(conjunct));
+function listConjuncts(tsquery: string): string[] {
+  const operands = splitOperands(tsquery, ' & ');
+  return operands.length === 1 ? operands : operands.flatMap(listConjuncts);
+}
+
+/** The terms of one word stay together, as they are in the tsqueries that require further words. */
+function listAlternatives(tsquery: string): string[] {
+  return tsquery.lastIndexOf('(') > 0 ? splitOperands(tsquery, ' | ') : [tsquery];
+}
+
+/** The conjuncts of a tsquery, each with its alternatives. */
+type Conjunction = Map<string, Set<string>>;
+
+function parseConjunction(tsquery: string): Conjunction {
+  const conjuncts = listConjuncts(tsquery).filter(conjunct => !conjunct.startsWith('!'));
+  return new Map(conjuncts.map(conjunct => [conjunct, new Set(splitOperands(conjunct, ' | '))]));
+}
+
+/** Whether every match of `first` is one of `second`. */
+function isImplying(first: Conjunction, second: Conjunction): boolean {
+  return [...second.values()].every(allowed =>
+    [...first.values()].some(required => [...required].every(alternative => allowed.has(alternative))),
+  );
 }
 
 /**
@@ -26,8 +45,13 @@ function isProperSubset(first: string[], second: string[]): boolean {
  * advances through the entries of each term for each candidate.
  */
 export function matchUnion(tsqueries: string[]): Tsquery {
-  const conjunctLists = tsqueries.map(tsquery => listConjuncts(tsquery).filter(conjunct => !conjunct.startsWith('!')));
-  const loosestLists = conjunctLists.filter(list => !conjunctLists.some(other => isProperSubset(other, list)));
+  let loosest: Conjunction[] = [];
+  for (const conjunction of tsqueries.flatMap(listAlternatives).map(parseConjunction).toReversed()) {
+    if (!loosest.some(other => isImplying(conjunction, other))) {
+      loosest = [...loosest.filter(other => !isImplying(other, conjunction)), conjunction];
+    }
+  }
+  const loosestLists = loosest.map(conjunction => [...conjunction.keys()]);
   const sharedConjuncts = loosestLists.flat().filter(conjunct => loosestLists.every(list => list.includes(conjunct)));
   const alternatives = matchAny(
     loosestLists.map(list => matchAll(list.filter(conjunct => !sharedConjuncts.includes(conjunct)))),

@@ -84,7 +84,11 @@ function listMisspelledConcepts(forms: string[], spelledTerms: string[]): string
   return corrections.flatMap(listConceptsOfWord).filter(conceptTerm => spelledConcepts.includes(conceptTerm));
 }
 
-export async function findSpellingMatches(database: Database, word: Word): Promise<SpellingMatches> {
+export async function findSpellingMatches(
+  database: Database,
+  word: Word,
+  maxCandidateCount: number,
+): Promise<SpellingMatches> {
   if (UNTRANSLITERATED_CONCEPTS.some(conceptTerm => hasConcept(word, conceptTerm)) && word.kind === 'vocabulary') {
     return { closeTerms: [], allTerms: [] };
   }
@@ -94,7 +98,7 @@ export async function findSpellingMatches(database: Database, word: Word): Promi
   const stems = isUnknown ? forms.map(stemWord) : [];
   const pronunciations = listPronunciations(word.text);
   const keysByForm = new Map([...forms, ...pronunciations].map(form => [form, [...new Set(listConsonantKeys(form))]]));
-  const termsByKey = await findTermsByKey(database, stems, [...keysByForm.values()].flat());
+  const termsByKey = await findTermsByKey(database, stems, [...keysByForm.values()].flat(), maxCandidateCount);
   const indexedStems = termsByKey.get(null) ?? [];
   const listCandidates: CandidateLister = form =>
     (keysByForm.get(form) ?? []).flatMap(key => termsByKey.get(key) ?? []);

@@ -20,6 +20,8 @@ export const TOLERANCES = ['exact', 'prefix', 'spelling', 'translation', 'typo',
 const MAX_TYPO_COUNT = 2;
 /** The lookups grow with a word's length, so a longer word is corrected only if it is the likeliest. */
 const MAX_SECOND_TYPO_WORD_LENGTH = 12;
+/** The indexed terms whose spelling is verified, shared among a query's words. Only a word with few consonants has more. */
+const MAX_SPELLING_CANDIDATE_COUNT = 1000;
 
 export type Tolerance = (typeof TOLERANCES)[number];
 export type WordResolver = (word: Word, tolerances: Tolerance[]) => Promise<string[]>;
@@ -43,7 +45,8 @@ export function createWordResolver(
 ): WordResolver {
   const lastWord = words.at(-1);
   const addressWords = listWords(addressSegments);
-  const findSpellings = memoizeByWord(word => findSpellingMatches(database, word));
+  const maxCandidateCount = Math.ceil(MAX_SPELLING_CANDIDATE_COUNT / words.length);
+  const findSpellings = memoizeByWord(word => findSpellingMatches(database, word, maxCandidateCount));
   const findExactTerms = memoizeByWord(async word => [
     ...listVocabularyTerms(word),
     ...(word.kind === 'unknown' ? (await findSpellings(word)).closeTerms : []),

@@ -3,9 +3,12 @@ import { isArabicWord } from './normalization.ts';
 import { respellSoftC } from './pronunciations.ts';
 
 const MAX_COST = 2;
+const PREFIX_LENGTH = 3;
 
 /** The lowest cost of reaching each offset of the Latin word. */
 type CostsByOffset = Map<number, number>;
+
+const START_COSTS: CostsByOffset = new Map([[0, 0]]);
 
 function recordCost(costs: CostsByOffset, offset: number, cost: number): void {
   if (cost <= MAX_COST && cost < (costs.get(offset) ?? Infinity)) {
@@ -29,22 +32,39 @@ function skipShortVowel(costs: CostsByOffset, latinWord: string): CostsByOffset 
   return nextCosts;
 }
 
-function alignLetters(arabicWord: string, latinWord: string): number {
-  let costs: CostsByOffset = new Map([[0, 0]]);
-  for (let index = 0; index < arabicWord.length && costs.size > 0; index += 1) {
-    const startCosts = index === 0 ? costs : skipShortVowel(costs, latinWord);
-    costs = new Map();
-    const spellings = listSpellings(arabicWord, index);
-    for (const [offset, startCost] of startCosts) {
-      for (const { letters, cost } of spellings) {
-        if (latinWord.startsWith(letters, offset)) {
-          recordCost(costs, offset + letters.length, startCost + cost);
-          // Arabic script writes a doubled consonant once.
-          if (latinWord.startsWith(letters, offset + letters.length)) {
-            recordCost(costs, offset + 2 * letters.length, startCost + cost);
-          }
+/** Extends an alignment by the letter at `index` of `arabicWord`. */
+function alignLetter(startCosts: CostsByOffset, arabicWord: string, index: number, latinWord: string): CostsByOffset {
+  const costs: CostsByOffset = new Map();
+  const spellings = listSpellings(arabicWord, index);
+  for (const [offset, startCost] of index === 0 ? startCosts : skipShortVowel(startCosts, latinWord)) {
+    for (const { letters, cost } of spellings) {
+      if (latinWord.startsWith(letters, offset)) {
+        recordCost(costs, offset + letters.length, startCost + cost);
+        // Arabic script writes a doubled consonant once.
+        if (latinWord.startsWith(letters, offset + letters.length)) {
+          recordCost(costs, offset + 2 * letters.length, startCost + cost);
         }
       }
+    }
+  }
+  return costs;
+}
+
+/** `failedPrefixes` collects the starts of Arabic words that cannot spell `latinWord`. Many candidates share one. */
+function alignLetters(arabicWord: string, latinWord: string, failedPrefixes = new Set<string>()): number {
+  const prefix = arabicWord.slice(0, PREFIX_LENGTH);
+  if (failedPrefixes.has(prefix)) {
+    return Infinity;
+  }
+  let costs = START_COSTS;
+  for (let index = 0; index < arabicWord.length; index += 1) {
+    costs = alignLetter(costs, arabicWord, index, latinWord);
+    if (costs.size === 0) {
+      // A letter's spellings also depend on the next letter.
+      if (index + 1 < PREFIX_LENGTH) {
+        failedPrefixes.add(prefix);
+      }
+      return Infinity;
     }
   }
 
@@ -82,9 +102,10 @@ export function createSpellingVerifier(word: string): (candidate: string) => num
 
   const respelledWord = respellLatinLetters(word);
   const foldedWord = foldLatinSpelling(word);
+  const failedPrefixes = new Set<string>();
   return candidate => {
     if (isArabicWord(candidate)) {
-      return alignLetters(candidate, respelledWord);
+      return alignLetters(candidate, respelledWord, failedPrefixes);
     }
     return foldLatinSpelling(candidate) === foldedWord ? 0 : Infinity;
   };

@@ -11,7 +11,9 @@ function indexEntries(entries: Entry[], getKey: (entry: Entry) => string): Map<s
   const entriesByKey = new Map<string, Entry[]>();
   for (const entry of entries) {
     const key = getKey(entry);
-    entriesByKey.set(key, [...(entriesByKey.get(key) ?? []), entry]);
+    const keyEntries = entriesByKey.get(key) ?? [];
+    keyEntries.push(entry);
+    entriesByKey.set(key, keyEntries);
   }
   return entriesByKey;
 }
@@ -27,6 +29,7 @@ const arabicEntries = wordEntries.filter(entry => entry.kind === 'vocabulary' &&
 
 const entryByWord = new Map(wordEntries.map(entry => [getFirstWord(entry), entry]));
 const entriesByStem = indexByFirstWord(wordEntries, stemWord);
+const entriesByFirstLetter = indexByFirstWord(wordEntries, word => word.charAt(0));
 const phrasesByFirstStem = indexByFirstWord(phraseEntries, stemWord);
 const arabicEntriesByConsonantKey = indexByFirstWord(arabicEntries, getConsonantKey);
 const phrasesByJoinedKey = indexEntries(phraseEntries, entry => getConsonantKey(entry.words.join('')));
@@ -69,7 +72,7 @@ export function listArabicCandidates(latinWord: string): string[] {
 }
 
 export function findEntriesByPrefix(prefix: string): Entry[] {
-  return wordEntries.filter(entry => getFirstWord(entry).startsWith(prefix));
+  return (entriesByFirstLetter.get(prefix.charAt(0)) ?? []).filter(entry => getFirstWord(entry).startsWith(prefix));
 }
 
 /** Lists the phrases that have the consonants of `word` when they are typed without spaces. */

@@ -6,7 +6,7 @@ import type { Schemas } from '../../../services/api/apiTypes';
 
 const STORAGE_KEY = 'notifications.announcedTime';
 
-/** Resolves to milliseconds since the epoch, or to `null` until this session's inbox has been loaded. */
+/** Resolves to milliseconds since the epoch, or to `null` until the signed-in member's inbox has been loaded. */
 export async function readAnnouncedTime(): Promise<number | null> {
   return JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? 'null');
 }

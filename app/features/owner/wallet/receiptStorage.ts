@@ -11,7 +11,7 @@ export interface QueuedReceipt extends StorePurchase {
   orderId?: string;
 }
 
-function getKeyPrefix(buyerId: string): string {
+function getKeyPrefix(buyerId: StorePurchase['buyerId']): string {
   return `${KEY_PREFIX}${buyerId}.`;
 }
 

@@ -138,6 +138,7 @@ describe('an unfinished transaction', () => {
   it.each([
     ['was refunded', { isRevoked: true }, 422, 'receipt_invalid'],
     ['is a refunded one of another account', { isRevoked: true, appAccountToken: 'USER-2' }, 422, 'receipt_invalid'],
+    ['is a refunded one without a buyer', { isRevoked: true, appAccountToken: undefined }, 422, 'receipt_invalid'],
     ['belongs to a deleted account', { appAccountToken: 'USER-2' }, 409, 'receipt_buyer_deleted'],
   ])('is finished when it %s', async (_description, fields, status, code) => {
     const storeKit = createFakeStoreKit([buildStoreKitTransaction(fields)]);
@@ -151,6 +152,7 @@ describe('an unfinished transaction', () => {
   it.each([
     ['the server cannot verify it', {}, 422, 'receipt_invalid'],
     ['it was refunded and the server is down', { isRevoked: true }, 503, 'service_unavailable'],
+    ['it has no buyer and follows no order', { appAccountToken: undefined }, 409, 'receipt_buyer_mismatch'],
     ['it belongs to another account', { appAccountToken: 'USER-2' }, 409, 'receipt_buyer_mismatch'],
   ])('stays unfinished when %s', async (_description, fields, status, code) => {
     const storeKit = createFakeStoreKit([buildStoreKitTransaction(fields)]);
@@ -187,5 +189,41 @@ describe("another account's transaction", () => {
 
     expect(screen.getByText(/Another account on this phone/)).toBeOnTheScreen();
     expect(listCancellations()).toEqual([{ reason: 'declined' }]);
+  });
+});
+
+describe('a transaction without appAccountToken', () => {
+  const transaction = buildStoreKitTransaction({ appAccountToken: undefined });
+
+  async function buyPack() {
+    const storeKit = createFakeStoreKit();
+    storeKit.purchaseProduct.mockResolvedValue({ status: 'success', transaction });
+    await launchWallet(storeKit);
+    jest.spyOn(storeKit, 'listUnfinishedTransactions').mockResolvedValue([transaction]);
+    await pressControl(BUY_LABEL);
+  }
+
+  it('is finished once the server has credited it', async () => {
+    const storeKit = createFakeStoreKit([transaction]);
+
+    await launchWallet(storeKit);
+
+    expect(await storeKit.listUnfinishedTransactions()).toEqual([]);
+  });
+
+  it('is sent when the payment sheet returns it', async () => {
+    await buyPack();
+
+    expect(listRequestBodies('post', '/wallet/purchases')).toEqual([
+      { platform: 'ios', receipt: 'signed-transaction' },
+    ]);
+  });
+
+  it('tells the buyer that the coins will follow when the server is down', async () => {
+    refuseReceipts(503, 'service_unavailable');
+
+    await buyPack();
+
+    expect(screen.getByText(/If you were charged/)).toBeOnTheScreen();
   });
 });

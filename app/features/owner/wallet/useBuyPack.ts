@@ -25,6 +25,15 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
     await flushCancellations(buyerId);
   }
 
+  /** The server credits such a purchase only if it follows the order, and the store may have returned an earlier one. */
+  async function sendPurchaseWithoutBuyer(transactionId: string): Promise<void> {
+    await flushQueue();
+    const unfinishedPurchases = await billing.listUnfinishedPurchases();
+    if (unfinishedPurchases.some(purchase => purchase.transactionId === transactionId)) {
+      showToast(t('wallet.outcomes.interrupted'), 'error');
+    }
+  }
+
   async function payForOrder(orderId: string, { packId }: PricedPack): Promise<void> {
     const result = await billing.purchasePack(packId, buyerId);
 
@@ -32,6 +41,8 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
       showToast(t('wallet.outcomes.pending'), 'pending');
     } else if (result.status !== 'paid') {
       await cancelOrder(orderId, result.status);
+    } else if (result.buyerId === null) {
+      await sendPurchaseWithoutBuyer(result.transactionId);
     } else if (result.buyerId !== buyerId) {
       await cancelOrder(orderId, 'otherBuyer');
       await flushQueue();

@@ -73,12 +73,12 @@ export function useFlushReceiptQueue(): () => Promise<void> {
       }
 
       const unfinishedPurchases = await billing.listUnfinishedPurchases().catch(() => []);
-      await Promise.allSettled(unfinishedPurchases.map(saveReceipt));
+      await Promise.allSettled(unfinishedPurchases.filter(({ buyerId }) => buyerId !== null).map(saveReceipt));
 
-      // The server credits none of these. It is asked because only it knows whether their buyers still exist.
-      const otherBuyersPurchases = unfinishedPurchases.filter(({ buyerId }) => buyerId !== buyer.id);
+      // Only the server knows whether another buyer still exists, and whose purchase is one without `buyerId`.
+      const otherPurchases = unfinishedPurchases.filter(({ buyerId }) => buyerId !== buyer.id);
 
-      for (const queuedReceipt of [...(await listReceipts(buyer.id)), ...otherBuyersPurchases]) {
+      for (const queuedReceipt of [...(await listReceipts(buyer.id)), ...otherPurchases]) {
         const isBuyerSignedIn = store.getState().currentUser?.id === buyer.id;
         if (isBuyerSignedIn && (await sendReceipt(api, billing, queuedReceipt))) {
           invalidateEntity(queryClient, 'wallet');

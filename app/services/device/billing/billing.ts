@@ -13,7 +13,8 @@ export interface PackPrice {
 export interface StorePurchase {
   /** The same each time the store reports the purchase, which `receipt` need not be. */
   transactionId: string;
-  buyerId: string;
+  /** `null` if the store reports none. The server then infers the buyer from their order. */
+  buyerId: string | null;
   receipt: string;
   /** The store has refunded it, so it will never be credited. */
   isRefunded?: boolean;

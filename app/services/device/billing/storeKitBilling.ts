@@ -1,17 +1,13 @@
 import type { Billing, PackId, PackPrice, PurchaseResult, StorePurchase } from './billing';
 import type { Spec, StoreKitPurchaseResult, StoreKitTransaction } from './specs/NativeStoreKitIOS';
 
-/** A transaction without `appAccountToken` was not made in the app, so it has no buyer to credit. */
-function toStorePurchase({ id, appAccountToken, isRevoked, jws }: StoreKitTransaction): StorePurchase | undefined {
-  return appAccountToken
-    ? { transactionId: id, buyerId: appAccountToken.toLowerCase(), receipt: jws, isRefunded: isRevoked }
-    : undefined;
+function toStorePurchase({ id, appAccountToken, isRevoked, jws }: StoreKitTransaction): StorePurchase {
+  return { transactionId: id, buyerId: appAccountToken?.toLowerCase() ?? null, receipt: jws, isRefunded: isRevoked };
 }
 
 function toPurchaseResult({ status, transaction }: StoreKitPurchaseResult): PurchaseResult {
   if (transaction) {
-    const storePurchase = toStorePurchase(transaction);
-    return storePurchase ? { status: 'paid', ...storePurchase } : { status: 'unavailable' };
+    return { status: 'paid', ...toStorePurchase(transaction) };
   }
   switch (status) {
     case 'pending':
@@ -49,14 +45,6 @@ export function createStoreKitBilling(storeKit: Spec): Billing {
     });
   }
 
-  async function listUnfinishedPurchases(): Promise<StorePurchase[]> {
-    const transactions = await storeKit.listUnfinishedTransactions();
-    // A transaction without a buyer never reaches the server, so only its refund allows it to stop blocking its pack.
-    const refundsWithoutBuyer = transactions.filter(({ appAccountToken, isRevoked }) => !appAccountToken && isRevoked);
-    await Promise.allSettled(refundsWithoutBuyer.map(({ id }) => storeKit.finishTransaction(id)));
-    return transactions.flatMap(transaction => toStorePurchase(transaction) ?? []);
-  }
-
   // Apple requires an app to observe transactions from its launch.
   storeKit.observeTransactions();
 
@@ -66,7 +54,7 @@ export function createStoreKitBilling(storeKit: Spec): Billing {
     listPacks,
     purchasePack: (packId, buyerId) => storeKit.purchaseProduct(packId, buyerId).then(toPurchaseResult, toUnpaidResult),
     finishPurchase: transactionId => storeKit.finishTransaction(transactionId),
-    listUnfinishedPurchases,
+    listUnfinishedPurchases: async () => (await storeKit.listUnfinishedTransactions()).map(toStorePurchase),
     onPurchaseUpdate(listener) {
       const subscription = storeKit.onTransactionUpdate(listener);
       return () => subscription.remove();

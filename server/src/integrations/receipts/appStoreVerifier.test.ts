@@ -73,7 +73,7 @@ describe('an App Store receipt', () => {
     ['is from local testing', { environment: 'LocalTesting' }],
     ['is not for a consumable', { type: 'Non-Consumable' }],
     ['is for an unknown product', { productId: 'coins_9000' }],
-    ['names no buyer', { appAccountToken: undefined }],
+    ['has neither a buyer nor a date', { appAccountToken: undefined, purchaseDate: undefined }],
   ])('is refused if it %s', async (_description, fields) => {
     const buyer = await createUser();
 

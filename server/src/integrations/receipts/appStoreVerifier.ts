@@ -72,6 +72,7 @@ export function createAppStoreVerifier(options: AppStoreOptions): AppStoreVerifi
       productId: transaction.productId,
       quantity: transaction.quantity ?? 1,
       buyerId: transaction.appAccountToken?.toLowerCase() ?? null,
+      purchasedAt: transaction.purchaseDate === undefined ? undefined : new Date(transaction.purchaseDate),
       isUnpaid: transaction.environment === Environment.SANDBOX,
       isSandbox: transaction.environment === Environment.SANDBOX,
     };

@@ -7,6 +7,8 @@ export interface Payment {
   quantity: number;
   /** The user id that the app attached to the purchase. */
   buyerId: string | null;
+  /** Set by the App Store only, where a purchase that was made in the app can still lack `buyerId`. */
+  purchasedAt?: Date;
   /** True for a test or promotional purchase. */
   isUnpaid: boolean;
   /** True for a test purchase, which a tester can repeat without limit. */

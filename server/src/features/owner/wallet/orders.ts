@@ -10,7 +10,7 @@ import { getOwnTransaction } from './history.ts';
 import { assertPurchasesAvailable } from './platforms.ts';
 import type { CoinTransaction, OrderInput } from './schemas.ts';
 
-const ORDER_LIFETIME_MS = MS_PER_DAY;
+export const ORDER_LIFETIME_MS = MS_PER_DAY;
 
 /** For an order whose payment the store reports as pending, such as cash that is paid at a shop days later. */
 export const PENDING_PAYMENT_LIFETIME_MS = 30 * ORDER_LIFETIME_MS;

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-
-import type { Database, DatabaseTransaction } from '../../../database/connection.ts';
+import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
+import { assertCallerIsBuyer } from './buyers.ts';
 import { COIN_PACKS } from './coinPacks.ts';
 import { creditOrder } from './crediting.ts';
 import { getOwnTransaction } from './history.ts';
@@ -21,40 +20,26 @@ interface PaymentColumns {
   isUnpaid: boolean;
 }
 
-/** Google accepts any text as a buyer id, and one that is not a UUID was never a user's. */
-async function isDeletedUser(database: Database, userId: string): Promise<boolean> {
-  if (!z.guid().safeParse(userId).success) {
-    return false;
-  }
-  return !(await database.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst());
-}
-
 async function verifyPurchase(
-  { database, receiptVerifiers, user }: MemberContext,
+  context: MemberContext,
   { platform, receipt }: PurchaseInput,
 ): Promise<PaymentColumns & { isPending: boolean; isSandbox: boolean }> {
+  const { database, receiptVerifiers, user } = context;
   const payment = await getVerifier(receiptVerifiers, platform).verifyReceipt(receipt);
-  const { paymentRef, state, productId, quantity, buyerId, isUnpaid, isSandbox } = payment;
+  const { paymentRef, state, productId, quantity, isUnpaid, isSandbox } = payment;
   const pack = Object.values(COIN_PACKS).find(({ id }) => id === productId);
 
   if (!pack) {
     throw new ApiError('receipt_invalid', `productId ${productId} is not a coin pack`);
   }
-  if (buyerId === null) {
-    throw new ApiError('receipt_invalid', 'The receipt names no buyer');
-  }
   if (state === 'revoked') {
     await failOrderOfPayment(database, paymentRef);
     throw new ApiError('receipt_invalid', 'The store has cancelled or refunded the payment');
   }
-  if (buyerId !== user.id) {
-    throw (await isDeletedUser(database, buyerId))
-      ? new ApiError('receipt_buyer_deleted', "The receipt's buyer has no account")
-      : new ApiError('receipt_buyer_mismatch', "The receipt's buyer is not the caller");
-  }
+  await assertCallerIsBuyer(context, payment);
 
   const coins = pack.coins * quantity;
-  return { userId: buyerId, packId: pack.id, coins, paymentRef, isUnpaid, isSandbox, isPending: state === 'pending' };
+  return { userId: user.id, packId: pack.id, coins, paymentRef, isUnpaid, isSandbox, isPending: state === 'pending' };
 }
 
 /** Locks the order that `orderId` names. Without one, the app has lost it, and the newest pending order is taken. */

@@ -47,9 +47,16 @@ describe('readConfig', () => {
   it.each([
     ['ANDROID_FINGERPRINTS', Array(20).fill('AB').join(':')],
     ['IOS_APP_ID', 'com.qareeb.app'],
+    ['TOTP_ENCRYPTION_KEY', 'passphrase'],
     ['APP_STORE_URL', 'apps.apple.com/app/id1'],
   ])('rejects %s=%s', (settingName, value) => {
     expect(() => readConfig({ ...requiredEnvironment, [settingName]: value })).toThrow(settingName);
+  });
+
+  it('reads TOTP_ENCRYPTION_KEY as 32 bytes', () => {
+    const config = readConfig({ ...requiredEnvironment, TOTP_ENCRYPTION_KEY: 'ab'.repeat(32) });
+
+    expect(config.TOTP_ENCRYPTION_KEY).toEqual(Buffer.alloc(32, 0xab));
   });
 
   it('requires credentials with S3_BUCKET', () => {

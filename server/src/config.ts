@@ -27,6 +27,11 @@ const commonConfigSchema = databaseConfigSchema.extend({
   SMTP_USER: z.string().optional(),
   SMTP_PASSWORD: z.string().optional(),
   MAIL_FROM: z.string(),
+  TOTP_ENCRYPTION_KEY: z
+    .string()
+    .regex(/^[\da-f]{64}$/i, 'Expected 64 hexadecimal digits')
+    .transform(digits => Buffer.from(digits, 'hex'))
+    .optional(),
   APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   GOOGLE_PLAY_URL: z.url({ protocol: /^https$/ }).optional(),
   IOS_APP_ID: z

@@ -25,6 +25,8 @@ interface Settings {
   /** The legal entity that the terms and privacy pages name. */
   operator: { name: string; address?: string; email: string };
   apps: AppSettings;
+  /** 32 bytes. Without it, the administrators' TOTP secrets are stored unencrypted. */
+  totpEncryptionKey?: Uint8Array;
 }
 
 /** Everything that an entry point hands to the routes and jobs. */

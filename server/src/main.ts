@@ -47,6 +47,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
         androidPackageName: config.ANDROID_PACKAGE_NAME,
         androidFingerprints: config.ANDROID_FINGERPRINTS,
       },
+      totpEncryptionKey: config.TOTP_ENCRYPTION_KEY,
     },
     mailer: createSmtpMailer({
       host: config.SMTP_HOST,

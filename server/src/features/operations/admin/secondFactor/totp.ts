@@ -9,6 +9,7 @@ import { clearRateLimit, limitFailedAttempts, type RateLimit } from '../../../..
 import { normalizeEmail } from '../../../../input/emails.ts';
 import { SECONDS_PER_DAY } from '../../../../localTime.ts';
 import type { SecondFactorChallenge } from './schemas.ts';
+import { decryptSecret, encryptSecret } from './secretEncryption.ts';
 
 const SESSION_VALIDITY_MS = 12 * 60 * 60 * 1000;
 const WRONG_CODE_LIMIT: RateLimit = { name: 'wrongTotpCodes', maxCount: 5, windowSeconds: 15 * 60 };
@@ -20,7 +21,7 @@ export function isSecondFactorSatisfied(passedAt: Date | null, now: Date): boole
 }
 
 export async function createChallenge(context: MemberContext): Promise<SecondFactorChallenge> {
-  const { database, user, now } = context;
+  const { database, settings, user, now } = context;
   assertAccess('admin', user);
   if (context.isSecondFactorSatisfied(user.secondFactorPassedAt, now)) {
     return { isCodeRequired: false, enrollment: null };
@@ -28,12 +29,13 @@ export async function createChallenge(context: MemberContext): Promise<SecondFac
 
   const totp = new TOTP({ issuer: 'Qareeb', label: user.email });
   const secret = totp.secret.base32;
+  const storedSecret = await encryptSecret(secret, settings.totpEncryptionKey);
   // An unconfirmed key is replaced, so that no earlier session knows the key that is finally enrolled.
   const pendingFactor = await database
     .insertInto('secondFactors')
-    .values({ userId: user.id, secret })
+    .values({ userId: user.id, secret: storedSecret })
     .onConflict(conflict =>
-      conflict.column('userId').doUpdateSet({ secret }).where('secondFactors.lastUsedStep', 'is', null),
+      conflict.column('userId').doUpdateSet({ secret: storedSecret }).where('secondFactors.lastUsedStep', 'is', null),
     )
     .returning('userId')
     .executeTakeFirst();
@@ -44,15 +46,16 @@ function createCodeError(): ApiError {
   return new ApiError('code_invalid', 'code is wrong, expired or already used');
 }
 
-function redeemCode({ database, user, now }: MemberContext, code: string): Promise<void> {
+function redeemCode({ database, settings, user, now }: MemberContext, code: string): Promise<void> {
   return database.transaction().execute(async transaction => {
-    const { secret, lastUsedStep } = await transaction
+    const { storedSecret, lastUsedStep } = await transaction
       .selectFrom('secondFactors')
-      .select(['secret', 'lastUsedStep'])
+      .select(['secret as storedSecret', 'lastUsedStep'])
       .where('userId', '=', user.id)
       .forUpdate()
       .executeTakeFirstOrThrow(() => createCodeError());
 
+    const secret = await decryptSecret(storedSecret, settings.totpEncryptionKey);
     const totp = new TOTP({ secret });
     const timestamp = now.getTime();
     const stepOffset = totp.validate({ token: code, timestamp, window: 1 });
@@ -64,7 +67,12 @@ function redeemCode({ database, user, now }: MemberContext, code: string): Promi
       throw createCodeError();
     }
 
-    await transaction.updateTable('secondFactors').set({ lastUsedStep: step }).where('userId', '=', user.id).execute();
+    // The secret is written again, which encrypts one that was stored before totpEncryptionKey was set.
+    await transaction
+      .updateTable('secondFactors')
+      .set({ lastUsedStep: step, secret: await encryptSecret(secret, settings.totpEncryptionKey) })
+      .where('userId', '=', user.id)
+      .execute();
     await transaction
       .updateTable('authTokens')
       .set({ secondFactorPassedAt: now })

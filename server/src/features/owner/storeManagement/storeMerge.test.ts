@@ -21,6 +21,12 @@ function rateStore(member, store, stars) {
   return member.api.post('/ratings').send({ targetType: 'store', targetId: store.id, stars }).expect(200);
 }
 
+async function createFavoriteHolder(store) {
+  const member = await createUser();
+  await member.api.put(`/stores/${store.id}/favorite`).expect(204);
+  return member;
+}
+
 async function fetchStore({ id }) {
   return (await visitorApi.get(`/stores/${id}`)).body;
 }
@@ -65,10 +71,10 @@ describe('POST /admin/api/stores/:id/merge', () => {
   });
 
   it.each([
-    ['store', 'target'],
-    ['target', 'store'],
-    ['store', 'target', 'store'],
-  ])("keeps a member's newest rating: case %#", async (...ratedNames) => {
+    { ratedNames: ['store', 'target'] },
+    { ratedNames: ['target', 'store'] },
+    { ratedNames: ['store', 'target', 'store'] },
+  ])("keeps the newest of a member's ratings of $ratedNames", async ({ ratedNames }) => {
     const pair = await createStorePair();
     const member = await createUser();
     for (const [index, name] of ratedNames.entries()) {
@@ -89,6 +95,31 @@ describe('POST /admin/api/stores/:id/merge', () => {
     await postMerge(store, target);
 
     expect(await fetchStore(target)).toMatchObject({ ratingCount: 1, ratingAvg: 2 });
+  });
+
+  it.each([
+    ['moves the block of a member', () => createUser(), 1],
+    ["drops the block of the remaining store's owner", ({ owner }) => owner, 0],
+    ['drops the block of a member who has saved the remaining store', ({ target }) => createFavoriteHolder(target), 0],
+  ])('%s', async (_description, getBlocker, expectedCount) => {
+    const pair = await createStorePair();
+    const blocker = await getBlocker(pair);
+    await blocker.api.put(`/stores/${pair.store.id}/block`).expect(204);
+
+    await postMerge(pair.store, pair.target);
+
+    const { body: blocks } = await blocker.api.get('/me/blocks').expect(200);
+    expect(blocks.data).toMatchObject(Array(expectedCount).fill({ storeId: pair.target.id }));
+  });
+
+  it('drops the favourite of a member who has blocked the remaining store', async () => {
+    const { store, target } = await createStorePair();
+    const member = await createFavoriteHolder(store);
+    await member.api.put(`/stores/${target.id}/block`).expect(204);
+
+    await postMerge(store, target);
+
+    expect((await member.api.get('/me/favorites')).body.data).toEqual([]);
   });
 
   it('moves an open ownership request', async () => {

@@ -29,18 +29,23 @@ function moveRatings(transaction: DatabaseTransaction, store: StoreRow, target: 
   });
 }
 
+/** A member who has blocked the target does not get it as a favourite. */
 async function moveFavorites(transaction: DatabaseTransaction, storeId: string, targetId: string): Promise<void> {
   await sql`
     WITH moved_favorites AS (DELETE FROM favorites WHERE store_id = ${storeId} RETURNING user_id, created_at)
     INSERT INTO favorites (store_id, user_id, created_at) SELECT ${targetId}, user_id, created_at FROM moved_favorites
+    WHERE user_id NOT IN (SELECT blocker_id FROM blocks WHERE blocked_store_id = ${targetId})
     ON CONFLICT DO NOTHING`.execute(transaction);
 }
 
+/** The target's owner and staff, and the members who have saved it, blocked only its duplicate. */
 async function moveBlocks(transaction: DatabaseTransaction, storeId: string, targetId: string): Promise<void> {
   await sql`
     WITH moved_blocks AS (DELETE FROM blocks WHERE blocked_store_id = ${storeId} RETURNING *)
     INSERT INTO blocks (blocked_store_id, blocker_id, store_name, created_at)
     SELECT ${targetId}, blocker_id, store_name, created_at FROM moved_blocks
+    WHERE blocker_id NOT IN ${selectAllowedUserIds(targetId, 'redeem')}
+      AND blocker_id NOT IN (SELECT user_id FROM favorites WHERE store_id = ${targetId})
     ON CONFLICT DO NOTHING`.execute(transaction);
 }
 

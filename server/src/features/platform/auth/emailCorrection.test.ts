@@ -33,13 +33,25 @@ describe('PUT /me/email', () => {
   });
 
   it("does not count another account's address towards its code mail limit", async () => {
-    const { email } = await createUser();
+    const { email, api: holderApi } = await createUser({ emailVerified: false });
     const member = await createUser({ emailVerified: false });
     await Promise.all(Array.from({ length: 5 }, () => member.api.put('/me/email').send({ email }).expect(409)));
 
-    const response = await visitorApi.post('/auth/forgot').send({ email });
+    const response = await holderApi.post('/auth/verify/resend');
 
     expect(response.status).toBe(204);
+  });
+
+  it("does not count a verified member's request towards the code mail limit of the address", async () => {
+    const email = 'reem@example.com';
+    const member = await createUser();
+    await Promise.all(Array.from({ length: 5 }, () => member.api.put('/me/email').send({ email }).expect(409)));
+
+    const response = await visitorApi
+      .post('/auth/signup')
+      .send({ email, password: 'correct horse', displayName: 'Reem' });
+
+    expect(response.status).toBe(201);
   });
 
   it("accepts the caller's current address", async () => {

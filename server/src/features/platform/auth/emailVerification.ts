@@ -54,6 +54,10 @@ export async function resendVerificationCode(
 }
 
 export async function correctEmail(context: MemberContext, email: string): Promise<User> {
+  // Checked before CODE_MAIL_LIMIT is consumed, which would otherwise block a sign-up with `email`.
+  if (context.user.emailVerified) {
+    throw createAlreadyVerifiedError();
+  }
   if (email !== context.user.email) {
     await assertEmailAvailable(context.database, email);
   }

@@ -33,11 +33,11 @@ describe('POST /auth/signup', () => {
   });
 
   it('does not count a taken address towards its code mail limit', async () => {
-    const { email } = await createUser();
+    const { email, api: holderApi } = await createUser({ emailVerified: false });
     const input = { email, password: 'correct horse', displayName: 'Reem' };
     await Promise.all(Array.from({ length: 5 }, () => visitorApi.post('/auth/signup').send(input).expect(409)));
 
-    const response = await visitorApi.post('/auth/forgot').send({ email });
+    const response = await holderApi.post('/auth/verify/resend');
 
     expect(response.status).toBe(204);
   });

@@ -50,8 +50,6 @@ export async function seedVisits(
       ...computeCounts(date, computeViewFactor(dayIndex, isPromoted)),
     }));
 
-    // The seeded claims have already created some of the rows.
-    await database.deleteFrom('dailyCounts').where('storeId', '=', store.id).execute();
     await database.insertInto('dailyCounts').values(rows).execute();
   }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { memoizeByText } from '../memoization.ts';
 import { cleanText } from './text.ts';
 
 const CURRENCY_CODES = new Set(Intl.supportedValuesOf('currency'));
@@ -11,22 +12,13 @@ export const currencySchema = z
   .refine(code => CURRENCY_CODES.has(code), 'currency_unknown')
   .meta({ description: 'An ISO 4217 code.', example: 'EUR' });
 
-/** Intl's constructors are too slow to run for each row of an import. */
-function cacheByCurrency<Result>(computeResult: (currency: string) => Result): (currency: string) => Result {
-  const results = new Map<string, Result>();
-  return currency => {
-    const result = results.get(currency) ?? computeResult(currency);
-    results.set(currency, result);
-    return result;
-  };
-}
-
-export const getMinorDigitCount = cacheByCurrency(currency => {
+// Intl's constructors are too slow to run for each row of an import, so both results are memoized.
+export const getMinorDigitCount = memoizeByText(currency => {
   return new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 0;
 });
 
 /** The code, symbols and names that a person may write beside an amount in `currency`. */
-export const listCurrencyLabels = cacheByCurrency(currency =>
+export const listCurrencyLabels = memoizeByText(currency =>
   ['en', 'ar'].flatMap(locale => {
     const parts = CURRENCY_DISPLAYS.flatMap(currencyDisplay =>
       new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay }).formatToParts(1),

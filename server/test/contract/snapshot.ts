@@ -13,10 +13,9 @@ export async function saveSnapshot() {
 }
 
 export async function restoreSnapshot() {
-  // The trigger on claims writes daily_counts before that table is restored.
   const statements = tables.map(
     ({ name, columns }) =>
-      `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM snapshot.${name} ON CONFLICT DO NOTHING`,
+      `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM snapshot.${name}`,
   );
   await dependencies.pool.query(statements.join(';'));
 }

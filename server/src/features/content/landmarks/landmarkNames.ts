@@ -1,19 +1,13 @@
 import type { Database } from '../../../database/connection.ts';
 import type { Coordinates } from '../../../input/coordinates.ts';
+import { memoizeByText } from '../../../memoization.ts';
 import { buildChord } from '../../discovery/storeSearch/distance.ts';
-import { type AnalyzedName, analyzeName, createNameMatcher } from '../../platform/textSearch/nameMatching.ts';
+import { analyzeName, createNameMatcher } from '../../platform/textSearch/nameMatching.ts';
 
 /** The number of the nearest landmarks that a text searches. */
 const MAX_CANDIDATE_COUNT = 300;
 
-/** Only administrators name landmarks, which bounds this cache. */
-const analysisByName = new Map<string, AnalyzedName>();
-
-function getAnalysis(name: string): AnalyzedName {
-  const analysis = analysisByName.get(name) ?? analyzeName(name);
-  analysisByName.set(name, analysis);
-  return analysis;
-}
+const getAnalysis = memoizeByText(analyzeName);
 
 export async function findLandmarkIdsByName(database: Database, origin: Coordinates, text: string): Promise<string[]> {
   const landmarks = await database

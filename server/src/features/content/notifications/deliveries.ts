@@ -11,9 +11,9 @@ import { findAppealDelivery, findReportDelivery } from './moderationDeliveries.t
 import type { NotificationKind } from './notificationKinds.ts';
 import {
   type RecipientQuery,
-  selectActivityRecipient,
+  selectActivityRecipients,
   selectCancelledClaimHolders,
-  selectModerationRecipient,
+  selectMandatoryRecipients,
   selectNewsRecipients,
   selectOfferRecipients,
   selectOwnersWithoutSpecialHours,
@@ -60,7 +60,7 @@ async function findRatingDelivery(
   const addressee = kind === 'reply' ? authorId : selectAllowedUserIds(storeId, 'reply');
   return {
     columns: { kind, actorId, storeId, itemId, ratingId },
-    recipients: selectActivityRecipient(database, addressee, actorId),
+    recipients: selectActivityRecipients(database, addressee, actorId),
   };
 }
 
@@ -113,7 +113,7 @@ async function findPromotionDelivery(
   return (
     promotion && {
       columns: { kind: 'promotion_ending', storeId: promotion.storeId, itemId: promotion.itemId },
-      recipients: selectActivityRecipient(database, promotion.ownerId),
+      recipients: selectActivityRecipients(database, promotion.ownerId),
     }
   );
 }
@@ -130,7 +130,7 @@ async function findStoreDecisionDelivery(
   const restoredKind = store?.status === 'draft' ? 'store_restored_as_draft' : 'store_restored';
   const kind = action === 'hide' ? 'store_hidden' : restoredKind;
   return (
-    store && { columns: { kind, storeId, reason }, recipients: selectModerationRecipient(database, store.ownerId) }
+    store && { columns: { kind, storeId, reason }, recipients: selectMandatoryRecipients(database, store.ownerId) }
   );
 }
 
@@ -148,7 +148,7 @@ async function findDecisionDelivery(database: Database, event: ModerationEvent):
   return (
     content && {
       columns: { ...subjectColumns, kind, storeId: content.storeId, reason },
-      recipients: selectModerationRecipient(database, content.authorId),
+      recipients: selectMandatoryRecipients(database, content.authorId),
     }
   );
 }
@@ -163,7 +163,7 @@ async function findStoreNoticeDelivery(
   if (!store || isActorDeleted) {
     return undefined;
   }
-  return { columns: { kind, storeId, actorId, reason }, recipients: selectModerationRecipient(database, userId) };
+  return { columns: { kind, storeId, actorId, reason }, recipients: selectMandatoryRecipients(database, userId) };
 }
 
 /** The queue starts a job by the database's clock, which can be ahead of this process's. */
@@ -202,15 +202,12 @@ export async function findDelivery(
     case 'accountNoticeIssued':
       return {
         columns: { kind: event.kind, reason: event.reason },
-        recipients: selectModerationRecipient(database, event.userId),
+        recipients: selectMandatoryRecipients(database, event.userId),
       };
     case 'newsScheduled':
       return findNewsDelivery(database, event.postId, correctClockSkew(now, event.publishedAt));
     case 'ramadanApproaching':
-      return Promise.resolve({
-        columns: { kind: 'ramadan_hours' },
-        recipients: selectOwnersWithoutSpecialHours(database, event),
-      });
+      return { columns: { kind: 'ramadan_hours' }, recipients: selectOwnersWithoutSpecialHours(database, event) };
     case 'promotionBought':
       return findPromotionDelivery(database, event.promotionId, now);
     case 'moderationDecided':

@@ -1,6 +1,6 @@
 import type { Database } from '../../../database/connection.ts';
 import type { Delivery } from './deliveries.ts';
-import { selectModerationRecipient } from './recipients.ts';
+import { selectMandatoryRecipients } from './recipients.ts';
 
 export async function findReportDelivery(database: Database, reportId: string): Promise<Delivery | undefined> {
   const report = await database
@@ -13,7 +13,7 @@ export async function findReportDelivery(database: Database, reportId: string): 
   }
   return {
     columns: { kind: `report_${report.resolution}` },
-    recipients: selectModerationRecipient(database, report.reporterId),
+    recipients: selectMandatoryRecipients(database, report.reporterId),
   };
 }
 
@@ -28,6 +28,6 @@ export async function findAppealDelivery(database: Database, appealId: string): 
   }
   return {
     columns: { kind: `appeal_${appeal.status}`, reason: appeal.answer },
-    recipients: selectModerationRecipient(database, appeal.userId),
+    recipients: selectMandatoryRecipients(database, appeal.userId),
   };
 }

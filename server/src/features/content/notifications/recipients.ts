@@ -78,7 +78,7 @@ function selectUsers(database: Database, addressee: Addressee): SelectQueryBuild
 }
 
 /** Omits those who have switched activity off or have blocked `actorId`. */
-export function selectActivityRecipient(
+export function selectActivityRecipients(
   database: Database,
   addressee: Addressee,
   actorId?: string | null,
@@ -87,7 +87,7 @@ export function selectActivityRecipient(
   return actorId ? query.where(eb => buildNotBlockedCondition(eb.ref('users.id'), actorId)) : query;
 }
 
-/** No setting disables moderation decisions. */
-export function selectModerationRecipient(database: Database, addressee: Addressee): RecipientQuery {
+/** For a kind that no notification setting disables. */
+export function selectMandatoryRecipients(database: Database, addressee: Addressee): RecipientQuery {
   return selectUsers(database, addressee);
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../database/connection.ts';
 import { buildRecipientCondition } from '../../marketplace/staff/invitationRows.ts';
 import type { Delivery } from './deliveries.ts';
-import { selectModerationRecipient } from './recipients.ts';
+import { selectMandatoryRecipients } from './recipients.ts';
 
 export async function findInvitationDelivery(database: Database, invitationId: string): Promise<Delivery | undefined> {
   const invitation = await database
@@ -16,7 +16,7 @@ export async function findInvitationDelivery(database: Database, invitationId: s
   return (
     invitation && {
       columns: { kind: 'staff_invited', storeId: invitation.storeId },
-      recipients: selectModerationRecipient(database, invitation.userId),
+      recipients: selectMandatoryRecipients(database, invitation.userId),
     }
   );
 }

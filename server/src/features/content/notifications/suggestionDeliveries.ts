@@ -1,7 +1,7 @@
 import type { Database } from '../../../database/connection.ts';
 import { selectAllowedUserIds } from '../../marketplace/stores/storeAccess.ts';
 import type { Delivery } from './deliveries.ts';
-import { selectModerationRecipient } from './recipients.ts';
+import { selectMandatoryRecipients } from './recipients.ts';
 
 const EDIT_KINDS = { accepted: 'edit_accepted', rejected: 'edit_rejected' } as const;
 const NEW_STORE_KINDS = { accepted: 'new_store_accepted', rejected: 'new_store_rejected' } as const;
@@ -21,7 +21,7 @@ export async function findSuggestedEditDelivery(
   return (
     suggestion && {
       columns: { kind: 'edit_suggested', actorId: suggestion.userId, storeId: suggestion.storeId },
-      recipients: selectModerationRecipient(
+      recipients: selectMandatoryRecipients(
         database,
         selectAllowedUserIds(suggestion.storeId, suggestion.kind === 'closed' ? 'publish' : 'edit'),
       ),
@@ -47,6 +47,6 @@ export async function findSuggestionOutcomeDelivery(
   const kinds = suggestion.kind === 'new_store' ? NEW_STORE_KINDS : EDIT_KINDS;
   return {
     columns: { kind: isClosure ? 'closure_accepted' : kinds[status], storeId },
-    recipients: selectModerationRecipient(database, userId),
+    recipients: selectMandatoryRecipients(database, userId),
   };
 }

@@ -2,11 +2,11 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import type { DB } from '../../../database/tables.js';
 import type { RequestContext } from '../../../http/context.ts';
+import { formatLocalDateTime } from '../../../localTime.ts';
 import { buildClaimStatus } from '../offers/claimStatus.ts';
 import { getOfferResponses } from '../offers/offerResponses.ts';
 import { selectOfferStore } from '../offers/offerStore.ts';
 import type { Offer } from '../offers/schemas.ts';
-import { formatLocalTime } from '../offers/storeLocalTime.ts';
 import { type ClaimRow, toClaimedOffer } from './claimedOffer.ts';
 import type { Claim } from './schemas.ts';
 
@@ -24,7 +24,7 @@ export function selectClaims({ database, now }: RequestContext): SelectQueryBuil
 export function toClaimResponse(context: RequestContext, claim: ClaimRow, offersById: Map<string, Offer>): Claim {
   const { redeemedAt } = claim;
   const offer = toClaimedOffer(context, claim, offersById.get(claim.offerId));
-  const localRedeemedAt = redeemedAt && formatLocalTime(redeemedAt, offer.store.timeZone, "yyyy-MM-dd'T'HH:mm");
+  const localRedeemedAt = redeemedAt && formatLocalDateTime(redeemedAt, offer.store.timeZone);
   return { ...claim, offer, isStoreAvailable: claim.store?.status === 'published', localRedeemedAt };
 }
 

@@ -96,9 +96,18 @@ describe('POST /stores/:id/claims/lookup', () => {
     await postRedemption(owner, store, code).expect(201);
     setCurrentTime('2027-03-02');
 
-    const response = await owner.api.post(`/stores/${store.id}/claims/lookup`).send({ code });
+    const response = await postLookup(owner, store, code);
 
     expect(response.body.localRedeemedAt).toBe('2027-03-01T18:30');
+  });
+
+  it('tells a member without the redeem action nothing about a code', async () => {
+    const { member, store, code } = await createClaimedOffer();
+
+    const [known, unknown] = await Promise.all([postLookup(member, store, code), postLookup(member, store, '000000')]);
+
+    expect(known.status).toBe(403);
+    expect(known.body.detail).toBe(unknown.body.detail);
   });
 });
 
@@ -125,14 +134,5 @@ describe('the limit on unknown codes', () => {
     await repeatRequest(21, () => postLookup(owner, store, code).expect(200));
 
     expect((await postRedemption(owner, store, code)).status).toBe(201);
-  });
-
-  it('tells a member without the redeem action nothing about a code', async () => {
-    const { member, store, code } = await createClaimedOffer();
-
-    const [known, unknown] = await Promise.all([postLookup(member, store, code), postLookup(member, store, '000000')]);
-
-    expect(known.status).toBe(403);
-    expect(known.body.detail).toBe(unknown.body.detail);
   });
 });

@@ -101,7 +101,7 @@ export const itemSchema = z
     ratingCount: z.int(),
     promotedUntil: timestampSchema.nullable(),
     isPromoted: z.boolean(),
-    hiddenReason: z.string().nullable().meta({ description: 'Set for a hidden item, which only its owner gets.' }),
+    hiddenReason: z.string().nullable().meta({ description: 'Set for a hidden item, which requires viewUnpublished.' }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Item' });

@@ -1,7 +1,8 @@
+import { formatLocalDate } from '../../../localTime.ts';
 import type { LocalDay } from './schemas.ts';
-import { formatLocalTime, resolveEnd } from './storeLocalTime.ts';
+import { resolveEnd } from './storeLocalTime.ts';
 
 export function computeLocalDay(now: Date, timeZone: string): LocalDay {
-  const date = formatLocalTime(now, timeZone, 'yyyy-MM-dd');
+  const date = formatLocalDate(now, timeZone);
   return { date, endsAt: resolveEnd(date, timeZone) };
 }

@@ -7,7 +7,7 @@ import { localDaySchema, offerSchema, storeOffersQuerySchema } from './schemas.t
 export const offerRoutes = [
   defineRoute({
     operationId: 'listStoreOffers',
-    summary: "List a store's offers, newest first; only its owner can list those that are not active",
+    summary: "List a store's offers, newest first; listing those that are not active requires manageOffers",
     method: 'get',
     path: '/stores/:id/offers',
     access: 'public',
@@ -18,7 +18,7 @@ export const offerRoutes = [
   }),
   defineRoute({
     operationId: 'getOffer',
-    summary: "Get an offer; only the store's owner can get a scheduled one",
+    summary: 'Get an offer; a scheduled one requires manageOffers',
     method: 'get',
     path: '/offers/:id',
     access: 'public',

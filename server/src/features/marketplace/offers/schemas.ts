@@ -75,7 +75,7 @@ export const offerSchema = z
       .meta({ description: "The offer's own photo. Without one, the cover is its item's or its store's." }),
     ...coverUrlsShape,
     state: offerStateSchema,
-    isHidden: z.boolean().meta({ description: 'The offer or its item is hidden, so only its owner gets it.' }),
+    isHidden: z.boolean().meta({ description: 'The offer or its item is hidden, so it requires viewUnpublished.' }),
     hiddenReason: z.string().nullable().meta({ description: 'Set when the offer itself is hidden.' }),
     startsAt: timestampSchema,
     endsAt: timestampSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { timestampInputSchema } from '../../../input/timestamps.ts';
-import { addDays, formatLocalDate, formatLocalDateTime, formatTimeOfDay, getStartOfDay } from '../../../localTime.ts';
+import { addDays, formatLocalDate, formatTimeOfDay, getStartOfDay } from '../../../localTime.ts';
 
 const localDateSchema = z.iso
   .date()
@@ -21,26 +21,16 @@ export function resolveEnd(bound: PeriodBound, timeZone: string): Date {
   return bound instanceof Date ? bound : getStartOfDay(addDays(bound, 1), timeZone);
 }
 
-const FORMATTERS = {
-  'yyyy-MM-dd': formatLocalDate,
-  'HH:mm': formatTimeOfDay,
-  "yyyy-MM-dd'T'HH:mm": formatLocalDateTime,
-};
-
-export function formatLocalTime(instant: Date, timeZone: string, pattern: keyof typeof FORMATTERS): string {
-  return FORMATTERS[pattern](instant, timeZone);
-}
-
 export function formatLocalPeriod(
   { startsAt, endsAt }: { startsAt: Date; endsAt: Date },
   timeZone: string,
 ): { startDate: string; endDate: string; endTime: string | null } {
   const lastInstant = new Date(endsAt.getTime() - 1);
-  const endDate = formatLocalTime(lastInstant, timeZone, 'yyyy-MM-dd');
-  const includesWholeDay = formatLocalTime(endsAt, timeZone, 'yyyy-MM-dd') !== endDate;
+  const endDate = formatLocalDate(lastInstant, timeZone);
+  const includesWholeDay = formatLocalDate(endsAt, timeZone) !== endDate;
   return {
-    startDate: formatLocalTime(startsAt, timeZone, 'yyyy-MM-dd'),
+    startDate: formatLocalDate(startsAt, timeZone),
     endDate,
-    endTime: includesWholeDay ? null : formatLocalTime(endsAt, timeZone, 'HH:mm'),
+    endTime: includesWholeDay ? null : formatTimeOfDay(endsAt, timeZone),
   };
 }

@@ -41,7 +41,7 @@ export function submitRating(context: MemberContext, input: RatingInput): Promis
 
       const listing = await getVisibleListing(transaction, input, context.actor);
       if (!isActionAllowed(context.actor, 'rate', listing)) {
-        throw new ApiError('own_listing', `The caller owns ${input.targetType} ${input.targetId}`);
+        throw new ApiError('own_listing', `The caller is the owner or staff of ${input.targetType} ${input.targetId}`);
       }
 
       const previousRating = await findOwnRating(transaction, input.targetId, userId);

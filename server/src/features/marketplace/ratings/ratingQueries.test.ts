@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { visitorApi } from '../../../../test/apiClient.ts';
+import { createClaimedOffer, postRedemption } from '../../../../test/factories/offers.ts';
 import { createRating, createRatingTarget, hideRating } from '../../../../test/factories/ratings.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
 
@@ -111,5 +112,28 @@ describe.each(['store', 'item'])('the %s ratings of an unpublished store', targe
     const { owner, rating } = await createUnpublishedRating();
 
     expect(await fetchReadStatuses(owner.api, rating)).toEqual([200, 200, 200]);
+  });
+});
+
+describe('hasRedeemedClaim', () => {
+  async function rateStore(member, store) {
+    const { body } = await member.api.post('/ratings').send({ targetType: 'store', targetId: store.id, stars: 5 });
+    return body;
+  }
+
+  it('is false for an open claim', async () => {
+    const { member, store } = await createClaimedOffer();
+
+    expect((await rateStore(member, store)).hasRedeemedClaim).toBe(false);
+  });
+
+  it('is true only at the store that redeemed the claim', async () => {
+    const { owner, member, store, code } = await createClaimedOffer();
+    const { store: otherStore } = await createRatingTarget();
+
+    await postRedemption(owner, store, code);
+
+    expect((await rateStore(member, store)).hasRedeemedClaim).toBe(true);
+    expect((await rateStore(member, otherStore)).hasRedeemedClaim).toBe(false);
   });
 });

@@ -47,7 +47,7 @@ export const ratingSchema = z
         hiddenReason: z.string().nullable(),
       })
       .nullable()
-      .meta({ description: "Only the store's owner gets a reply that is not visible." }),
+      .meta({ description: "Only the store's owner and managers get a reply that is not visible." }),
     editedAt: timestampSchema.nullable(),
     createdAt: timestampSchema,
   })

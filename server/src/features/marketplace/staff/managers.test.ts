@@ -143,6 +143,7 @@ describe('a notification', () => {
 
   it('of an offer does not reach staff who saved the store', async () => {
     const { owner, store, cashier } = await createManagedStore();
+    await cashier.api.patch('/me/notification-settings').send({ offers: true }).expect(200);
     await cashier.api.put(`/stores/${store.id}/favorite`).expect(204);
 
     await createOffer(owner, store);

@@ -17,7 +17,7 @@ const COUNT_NAMES_BY_KIND: Record<Visit['kind'], keyof Counts> = {
   directions: 'directions',
 };
 
-/** Counts the visit if its device and its user are both new for this store, kind and day. The owner is not counted. */
+/** Counts the visit if its device and its user are both new for this store, kind and day. Only customers count. */
 export async function recordVisit(context: RequestContext, storeId: string, { deviceId, kind }: Visit): Promise<void> {
   const { database, user, actor, now } = context;
   if (!user) {

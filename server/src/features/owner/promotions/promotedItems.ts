@@ -11,6 +11,7 @@ import {
   type SearchCriteria,
 } from '../../discovery/storeSearch/storeConditions.ts';
 import { rankStores } from '../../discovery/storeSearch/storeRanking.ts';
+import { buildLimitWithTies } from '../../discovery/storeSearch/tierQueries.ts';
 import { buildCoverUrls } from '../../platform/media/mediaUrls.ts';
 import { listQueryTerms, matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
 import type { PromotedItem, PromotedItemSearch } from './schemas.ts';
@@ -62,7 +63,7 @@ function findNearestItems(database: Database, search: PromotedItemSearch & Searc
     .where('stores.itemsPromotedUntil', '>', now)
     .where(eb => eb.or([isPastRadius, isMatch]))
     .orderBy('chord')
-    .modifyEnd(sql`FETCH FIRST ${sql.lit(limit + 1)} ROWS WITH TIES`);
+    .modifyEnd(buildLimitWithTies(limit + 1));
   return database
     .selectFrom(nearestItems.as('nearestItems'))
     .selectAll()

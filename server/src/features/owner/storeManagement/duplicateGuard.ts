@@ -9,6 +9,11 @@ import { refuseHiddenCopy } from './hiddenListings.ts';
 
 const COMPARED_COLUMNS = ['name', 'lat', 'lng', 'status'] as const;
 
+/** Without this lock, two copies that are published concurrently would not see each other. */
+export async function lockDuplicateChecks(transaction: DatabaseTransaction): Promise<void> {
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended('storeDuplicates', 0))`.execute(transaction);
+}
+
 /** Applies the duplicate rule to `store`, ignoring its owner's other stores and those recorded as distinct from it. */
 export async function findDuplicateId(
   transaction: DatabaseTransaction,
@@ -60,8 +65,7 @@ export async function refuseNewDuplicate(
   }
 
   await refuseHiddenCopy(transaction, store);
-  // Without the lock, two copies that are published concurrently would not see each other.
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended('storeDuplicates', 0))`.execute(transaction);
+  await lockDuplicateChecks(transaction);
   const duplicateStoreId = await findDuplicateId(transaction, store);
   if (duplicateStoreId) {
     throw new ApiError('store_duplicate', `Store ${store.id} would duplicate store ${duplicateStoreId}`, {

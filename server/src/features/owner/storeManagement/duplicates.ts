@@ -3,8 +3,9 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import type { Coordinates } from '../../../input/coordinates.ts';
+import { memoizeByText } from '../../../memoization.ts';
 import { convertKmToChord, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../discovery/storeSearch/distance.ts';
-import { isSameName, type ParsedName, parseName } from './duplicateNames.ts';
+import { isSameName, parseName } from './duplicateNames.ts';
 
 const RADIUS_KM = 0.05;
 const MAX_CHORD = convertKmToChord(RADIUS_KM);
@@ -60,13 +61,7 @@ export async function findDuplicates(
       compute_position(candidate.lat, candidate.lng) AS origin
     ORDER BY candidate.index`.execute(database);
 
-  const parsedNames = new Map<string, ParsedName>();
-  function getParsedName(name: string): ParsedName {
-    const parsedName = parsedNames.get(name) ?? parseName(name);
-    parsedNames.set(name, parsedName);
-    return parsedName;
-  }
-
+  const getParsedName = memoizeByText(parseName);
   return candidates.map(({ name }, index) =>
     rows[index]?.neighbors?.find(neighbor => isSameName(getParsedName(name), getParsedName(neighbor.name))),
   );

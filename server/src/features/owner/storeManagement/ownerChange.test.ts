@@ -9,15 +9,12 @@ import { createRating, createRatingTarget } from '../../../../test/factories/rat
 import { postAsAdmin } from '../../../../test/factories/storeRequests.ts';
 import { createUnclaimedStore } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
+import { getCoinBalance } from '../../../../test/factories/wallet.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
 
 async function transferStore(store, newOwner?) {
   const { email } = newOwner ?? (await createUser());
   return postAsAdmin(`stores/${store.id}/transfer`, { email });
-}
-
-async function getCoinBalance(user) {
-  return (await user.api.get('/me')).body.coinBalance;
 }
 
 describe("an administrator's transfer", () => {

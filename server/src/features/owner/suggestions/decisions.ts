@@ -1,9 +1,7 @@
-import { sql } from 'kysely';
-
 import type { DatabaseTransaction } from '../../../database/connection.ts';
 import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
-import { refuseNewDuplicate } from '../storeManagement/duplicateGuard.ts';
+import { lockDuplicateChecks, refuseNewDuplicate } from '../storeManagement/duplicateGuard.ts';
 import { findListedStores } from '../storeManagement/listedStores.ts';
 import { correctSavedListing } from '../storeManagement/savedListing.ts';
 import { closeStore } from '../storeManagement/storeClosure.ts';
@@ -35,7 +33,7 @@ async function lockSubject(
   if (actor.kind !== 'administrator') {
     throw createNotFoundError('Suggestion', id);
   }
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended('storeDuplicates', 0))`.execute(transaction);
+  await lockDuplicateChecks(transaction);
   return undefined;
 }
 

@@ -94,6 +94,28 @@
   overflow: hidden;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
+  text-align: left;
+}
+/* A title has its own direction, which places its ellipsis, but is aligned with its price. */
+html[dir='rtl'] .item-title {
+  text-align: right;
+}
+
+.price-list a {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  column-gap: 16px;
+  padding-block: 12px;
+  color: inherit;
+  font-size: 0.9375rem;
+  line-height: 1.5;
+}
+.price-list a + a {
+  border-top: 1px solid var(--divider);
+}
+.price-list span {
+  flex: 1 1 9rem;
 }
 
 .review header {

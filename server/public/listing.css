@@ -5,17 +5,17 @@
   max-height: 340px;
   border-radius: 0;
 }
+/* At this height the star stays clear of the header that a phone draws over it. */
 .cover.tile {
-  aspect-ratio: 2;
-  max-height: 220px;
+  height: 216px;
   background:
-    url('star.svg') center / auto 56% no-repeat,
+    url('star.svg') center / auto 48% no-repeat,
     url('pattern.svg') center / 48px,
     var(--tint);
 }
 .cover.tile .icon {
-  inset: 38% 0;
-  height: 24%;
+  inset: 39% 0;
+  height: 22%;
 }
 .sheet {
   position: relative;
@@ -55,6 +55,10 @@
   gap: 20px;
   padding: 8px var(--gutter) 0;
 }
+.catalogue:has(.price-list) {
+  max-width: 680px;
+  margin-inline: auto;
+}
 .authored {
   white-space: pre-line;
   unicode-bidi: plaintext;
@@ -81,12 +85,15 @@
   color: var(--text);
 }
 .credit {
+  padding-block: 12px;
   color: var(--secondary);
   font-size: 0.75rem;
-  line-height: 44px;
   text-align: center;
 }
 
+.details:not(:has(*)) {
+  display: none;
+}
 .row {
   display: flex;
   align-items: center;
@@ -98,6 +105,7 @@
 }
 .row .icon {
   color: var(--secondary);
+  font-size: 16px;
 }
 summary {
   cursor: pointer;
@@ -115,18 +123,18 @@ dl {
 }
 dl div {
   display: flex;
+  flex-wrap: wrap;
   justify-content: space-between;
-  gap: 16px;
+  column-gap: 16px;
   padding-block: 2px;
 }
 dl div:first-child {
   color: var(--text);
   font-weight: 600;
 }
-dt {
-  flex: none;
-}
 dd {
+  display: grid;
+  margin-inline-start: auto;
   text-align: end;
 }
 
@@ -153,7 +161,7 @@ dd {
     max-width: none;
   }
   .listing:has(.sections) .sheet {
-    grid-template-columns: 380px 1fr;
+    grid-template-columns: min(23.75rem, 50%) 1fr;
     gap: 48px;
   }
   .sections {

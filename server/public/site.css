@@ -55,12 +55,13 @@ body {
     sans-serif;
   overflow-wrap: anywhere;
 }
+/* As in the app, a heading grows by as many pixels as body text. */
 h1 {
-  font-size: 1.625rem;
+  font-size: calc(1rem + 10px);
   line-height: 1.4;
 }
 h2 {
-  font-size: 1.125rem;
+  font-size: calc(1rem + 2px);
 }
 a {
   color: var(--primary);
@@ -105,11 +106,11 @@ main {
   border-radius: 99px;
   background: var(--surface);
   color: var(--text);
-  font-size: 0.875rem;
+  font-size: min(0.875rem, 18px);
 }
 .brand {
   padding-inline-start: 8px;
-  font-size: 1.125rem;
+  font-size: min(1.125rem, 23px);
   font-weight: 600;
 }
 .brand img {
@@ -163,6 +164,7 @@ main.narrow {
   font: inherit;
   font-size: 0.9375rem;
   font-weight: 600;
+  text-align: center;
   cursor: pointer;
 }
 .button.filled {
@@ -180,6 +182,9 @@ main.narrow {
   max-width: 420px;
   margin: 8vh auto 0;
   text-align: center;
+}
+.message h1 {
+  text-wrap: balance;
 }
 .message p {
   color: var(--secondary);
@@ -207,7 +212,7 @@ main.narrow {
   color: var(--secondary);
 }
 .document :is(ul, ol) {
-  padding-inline-start: 24px;
+  padding-inline-start: 1.5em;
 }
 .document ::marker {
   color: var(--primary);

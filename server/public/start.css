@@ -17,14 +17,14 @@ main {
   text-align: center;
 }
 .hero h1 {
-  font-size: clamp(1.625rem, 5vw, 2.75rem);
+  font-size: clamp(1rem + 10px, 5vw, 1rem + 28px);
 }
 .hero p {
   margin-block: 12px 20px;
   font-size: clamp(1rem, 2vw, 1.1875rem);
 }
 .hero .button {
-  max-width: 200px;
+  max-width: 12.5rem;
   background: #fff;
   color: #222;
 }

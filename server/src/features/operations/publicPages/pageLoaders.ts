@@ -91,3 +91,8 @@ export async function loadNewsPage(context: PageContext, request: Request): Prom
   const post = await getPublishedPost(context, getIdParameter(request));
   return { post, dateText: formatDate(formatLocalDate(post.publishedAt, 'UTC'), context, 'numeric') };
 }
+
+/** It reads nothing from the database, so the page tells a stranger neither the store nor whether the link is valid. */
+export function loadInvitationPage(_context: PageContext, request: Request): object {
+  return { invitationId: getIdParameter(request) };
+}

@@ -4,39 +4,9 @@ import { type Language, languageSchema } from '../../platform/users/schemas.ts';
 import { ARABIC_LISTING_STRINGS, ENGLISH_LISTING_STRINGS } from './strings/listingStrings.ts';
 import { ARABIC_SITE_STRINGS, ENGLISH_SITE_STRINGS } from './strings/siteStrings.ts';
 
-const ENGLISH_STRINGS = {
-  ...ENGLISH_LISTING_STRINGS,
-  ...ENGLISH_SITE_STRINGS,
-  appName: 'Qareeb',
-  tagline: 'Arabic stores, offers and news near you',
-  openInApp: 'Open in Qareeb',
-  haveApp: 'Have the app?',
-  otherLanguageName: 'العربية',
-  terms: 'Terms of use',
-  privacy: 'Privacy policy',
-  accountDeletion: 'Account deletion',
-  goToStartPage: 'Discover Qareeb',
-  lastUpdated: 'Last updated',
-  notFoundTitle: 'This page is not available',
-  notFoundMessage: 'The link may be wrong, or the page was removed. Find more places in the app.',
-};
+const ENGLISH_STRINGS = { ...ENGLISH_LISTING_STRINGS, ...ENGLISH_SITE_STRINGS };
 
-const ARABIC_STRINGS: typeof ENGLISH_STRINGS = {
-  ...ARABIC_LISTING_STRINGS,
-  ...ARABIC_SITE_STRINGS,
-  appName: 'قريب',
-  tagline: 'متاجر وعروض وأخبار عربية قريبة منك',
-  openInApp: 'افتح في تطبيق قريب',
-  haveApp: 'لديك التطبيق؟',
-  otherLanguageName: 'English',
-  terms: 'شروط الاستخدام',
-  privacy: 'سياسة الخصوصية',
-  accountDeletion: 'حذف الحساب',
-  goToStartPage: 'اكتشف قريب',
-  lastUpdated: 'آخر تحديث',
-  notFoundTitle: 'هذه الصفحة غير متاحة',
-  notFoundMessage: 'ربما كان الرابط خاطئًا أو حُذفت الصفحة. اكتشف أماكن أخرى في التطبيق.',
-};
+const ARABIC_STRINGS: typeof ENGLISH_STRINGS = { ...ARABIC_LISTING_STRINGS, ...ARABIC_SITE_STRINGS };
 
 export type PageStrings = typeof ENGLISH_STRINGS;
 

@@ -9,7 +9,6 @@ import { createAppLinkRouter } from './appLinkRouter.ts';
 import { CATEGORIES } from './categories.ts';
 import { createLegalPageRouter } from './legalPageRouter.ts';
 import { createPageErrorHandler, createPageHandler } from './pageHandler.ts';
-import { createRedeemPageRouter } from './redeemPageRouter.ts';
 import { createSharePageRouter } from './sharePageRouter.ts';
 import { createSitemapRouter } from './sitemapRouter.ts';
 
@@ -33,8 +32,8 @@ export function createPublicPageRouter(dependencies: Dependencies): Router {
       '/',
       createPageHandler(dependencies, 'startPage', () => ({ categories: CATEGORIES })),
     )
+    .get('/redeem', createPageHandler(dependencies, 'redeemPage'))
     .use(createSharePageRouter(dependencies))
-    .use(createRedeemPageRouter(dependencies))
     .use(createLegalPageRouter(dependencies))
     .use(createSitemapRouter(dependencies))
     .use(createAppLinkRouter(dependencies))

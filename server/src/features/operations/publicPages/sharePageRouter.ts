@@ -2,10 +2,10 @@ import { Router } from 'express';
 
 import type { Dependencies } from '../../../dependencies.ts';
 import { createRequestRateLimiter } from '../../../http/requestLimits.ts';
-import { loadInvitationPage } from './invitationPage.ts';
 import { createPageHandler } from './pageHandler.ts';
 import {
   loadCataloguePage,
+  loadInvitationPage,
   loadItemPage,
   loadLandmarkPage,
   loadNewsPage,

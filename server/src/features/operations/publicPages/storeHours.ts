@@ -14,19 +14,18 @@ interface HoursText {
   nextChange: string | undefined;
   today: string;
   /** Today and the six following days. Empty for a store that has only special hours. */
-  week: { weekday: string; periods: string }[];
+  week: { weekday: string; periods: string[] }[];
 }
 
 /** `dayHours` is null or undefined on a closed day. */
-function describePeriods(dayHours: string | null | undefined, strings: PageStrings): string {
+function listPeriodTexts(dayHours: string | null | undefined, strings: PageStrings): string[] {
   if (!dayHours) {
-    return strings.closed;
+    return [strings.closed];
   }
   if (dayHours === '00:00-24:00') {
-    return strings.allDay;
+    return [strings.allDay];
   }
-  const periods = dayHours.split(',').map(period => strings.range(period.slice(0, 5), period.slice(6)));
-  return periods.join(strings.listSeparator);
+  return dayHours.split(',').map(period => strings.range(period.slice(0, 5), period.slice(6)));
 }
 
 function getHoursOfDate({ hours, specialHours }: Store, date: string): string | null | undefined {
@@ -57,7 +56,7 @@ function describeToday(
   strings: PageStrings,
 ): string {
   const dayHours = getHoursOfDate(store, date);
-  const periods = dayHours ? [describePeriods(dayHours, strings)] : [];
+  const periods = dayHours ? listPeriodTexts(dayHours, strings) : [];
   // A store that closes before any of today's periods starts is open from last night.
   const startTimes = dayHours?.split(',').map(period => period.slice(0, 5)) ?? [];
   if (isOpen && nextChange && nextChange.at < dayEndsAt && startTimes.every(time => time > nextChange.time)) {
@@ -82,7 +81,7 @@ export function describeHours(store: Store, context: PageContext): HoursText | n
     today: describeToday(store, openStatus, strings),
     week: dates.map(date => ({
       weekday: strings.weekdays[getWeekday(parseEpochDay(date))],
-      periods: describePeriods(getHoursOfDate(store, date), strings),
+      periods: listPeriodTexts(getHoursOfDate(store, date), strings),
     })),
   };
 }
@@ -96,6 +95,6 @@ export function describeSpecialHours(
   return {
     label: label || strings.specialHours,
     dates: startDate === endDate ? startText : strings.range(startText, formatDate(endDate, locale)),
-    periods: describePeriods(hours, strings),
+    periods: listPeriodTexts(hours, strings).join(strings.listSeparator),
   };
 }

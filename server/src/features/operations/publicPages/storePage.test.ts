@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { visitorApi } from '../../../../test/apiClient.ts';
 import { createItem, insertUnindexedItems, setItemColumns } from '../../../../test/factories/items.ts';
+import { createPhotoUrl } from '../../../../test/factories/media.ts';
 import { createOffer } from '../../../../test/factories/offers.ts';
 import { createRating, hideRating } from '../../../../test/factories/ratings.ts';
 import { createPublishedStore, createUnclaimedStore } from '../../../../test/factories/stores.ts';
@@ -97,6 +98,19 @@ describe("a store's catalogue", () => {
     const { text: secondPage } = await visitorApi.get(`/catalogue/${store.id}`).query({ cursor });
 
     expect(listItemIds(firstPage + secondPage).toSorted()).toEqual(items.map(item => item.id).toSorted());
+  });
+
+  it('is a price list while no item has a photo', async () => {
+    await insertItems(2);
+
+    expect((await visitorApi.get(`/catalogue/${store.id}`)).text).toContain('class="price-list"');
+  });
+
+  it('is a grid once an item has a photo', async () => {
+    await insertItems(2);
+    await createItem(owner, store, { photos: [await createPhotoUrl(owner)] });
+
+    expect((await visitorApi.get(`/catalogue/${store.id}`)).text).toContain('class="item-grid"');
   });
 
   it('answers a truncated cursor with the not-found page', async () => {

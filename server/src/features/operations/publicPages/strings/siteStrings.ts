@@ -1,7 +1,19 @@
 export const ENGLISH_SITE_STRINGS = {
+  appName: 'Qareeb',
+  tagline: 'Arabic stores, offers and news near you',
+  openInApp: 'Open in Qareeb',
+  haveApp: 'Have the app?',
+  otherLanguageName: 'العربية',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  accountDeletion: 'Account deletion',
+  goToStartPage: 'Discover Qareeb',
+  lastUpdated: 'Last updated',
+  notFoundTitle: 'This page is not available',
+  notFoundMessage: 'The link may be wrong, or the page was removed. Find more places in the app.',
   getApp: 'Get the app',
   bannerTitle: 'The Qareeb app',
-  bannerMessage: 'Stores and offers near you',
+  bannerMessage: 'Stores and offers nearby',
   errorTitle: 'This page did not load',
   errorMessage: 'Please wait a moment, then try again.',
   retry: 'Try again',
@@ -17,6 +29,16 @@ export const ENGLISH_SITE_STRINGS = {
     ownerText:
       'Add it in the app for free, with your hours, products and offers. It gets its own page and a QR poster.',
   },
+  invitation: {
+    title: 'You are invited to a store’s staff',
+    message:
+      'Get Qareeb, then sign in or create an account with the e-mail address that received this link. The invitation is on your Account tab.',
+  },
+  redeem: {
+    title: 'Redeem this voucher in the app',
+    staffMessage: 'If you work at the store, open Qareeb to see the offer and confirm it.',
+    customerMessage: 'If the voucher is yours, show its code when you pay.',
+  },
   poster: {
     title: 'Poster',
     hint: 'Print it on A4, and put it in your window or beside the till.',
@@ -26,6 +48,18 @@ export const ENGLISH_SITE_STRINGS = {
 };
 
 export const ARABIC_SITE_STRINGS: typeof ENGLISH_SITE_STRINGS = {
+  appName: 'قريب',
+  tagline: 'متاجر وعروض وأخبار عربية قريبة منك',
+  openInApp: 'افتح في تطبيق قريب',
+  haveApp: 'لديك التطبيق؟',
+  otherLanguageName: 'English',
+  terms: 'شروط الاستخدام',
+  privacy: 'سياسة الخصوصية',
+  accountDeletion: 'حذف الحساب',
+  goToStartPage: 'اكتشف قريب',
+  lastUpdated: 'آخر تحديث',
+  notFoundTitle: 'هذه الصفحة غير متاحة',
+  notFoundMessage: 'ربما كان الرابط خاطئًا أو حُذفت الصفحة. اكتشف أماكن أخرى في التطبيق.',
   getApp: 'حمّل التطبيق',
   bannerTitle: 'تطبيق قريب',
   bannerMessage: 'متاجر وعروض عربية حولك',
@@ -42,6 +76,15 @@ export const ARABIC_SITE_STRINGS: typeof ENGLISH_SITE_STRINGS = {
     },
     ownerTitle: 'هل لديك متجر؟',
     ownerText: 'أضفه في التطبيق مجانًا مع ساعات عملك ومنتجاتك وعروضك، واحصل على صفحة خاصة به وملصق برمز QR.',
+  },
+  invitation: {
+    title: 'لديك دعوة إلى فريق متجر',
+    message: 'حمّل تطبيق قريب، ثم سجّل الدخول أو أنشئ حسابًا بالبريد الذي وصله هذا الرابط. تجد الدعوة في صفحة حسابك.',
+  },
+  redeem: {
+    title: 'اصرف هذه القسيمة من التطبيق',
+    staffMessage: 'إن كنت تعمل في المتجر فافتح تطبيق قريب لترى العرض وتؤكد صرفه.',
+    customerMessage: 'وإن كانت القسيمة لك فأظهر رمزها عند الدفع.',
   },
   poster: {
     title: 'ملصق',

@@ -16,7 +16,7 @@ export const englishMemberMessages = {
   suspendMessage:
     'Their stores and ratings leave the app, and they can no longer post or sign up again with this address. They can still appeal, export their data and delete the account.',
   staffWarning:
-    'This member’s stores have staff (%{staffCount}). A manager may have written the store’s text, items, offers or replies, which are all listed under the owner. If you are not sure who wrote it, hide the content instead. A suspension also locks the staff out.',
+    'This member’s stores have staff (%{staffCount}). Check whether the report names a manager. If you are not sure who wrote the text, hide it instead. A suspension also locks the staff out.',
   restore: 'Restore account',
   restoreMessage: 'They can post again, and what the suspension hid returns. Anything you hid separately stays hidden.',
   reasonHint: 'The member reads this exactly as you write it.',
@@ -81,7 +81,7 @@ export const arabicMemberMessages: typeof englishMemberMessages = {
   suspendMessage:
     'تختفي متاجره وتقييماته من التطبيق، ولن يستطيع النشر أو التسجيل مجددًا بهذا البريد. يبقى له أن يعترض ويصدّر بياناته ويحذف حسابه.',
   staffWarning:
-    'لمتاجر هذا العضو فريق عمل (%{staffCount}). قد يكون أحد المديرين هو من كتب نص المتجر أو منتجاته أو عروضه أو ردوده، وكلها تُنسب إلى المالك. إن لم تتأكد من الكاتب فأخفِ المحتوى بدل الإيقاف. والإيقاف يمنع الفريق من العمل أيضًا.',
+    'لمتاجر هذا العضو فريق عمل (%{staffCount}). تحقّق إن كان البلاغ يذكر مديرًا. إن لم تتأكد من الكاتب فأخفِ المحتوى بدل الإيقاف. والإيقاف يمنع الفريق من العمل أيضًا.',
   restore: 'ارفع الإيقاف',
   restoreMessage: 'سيتمكن من النشر مجددًا، ويعود ما أخفاه الإيقاف. ما أخفيته بقرار مستقل يبقى مخفيًا.',
   reasonHint: 'يقرأ العضو هذا النص كما تكتبه.',

@@ -16,6 +16,8 @@ export const englishReportMessages = {
     erased: 'Erased with its author’s account',
     currentText: 'Edited since, and now reads',
     answeredReview: 'In reply to',
+    editingManagers: 'Written or edited by a manager',
+    deletedManager: 'Deleted account',
     targetTypes: {
       store: 'Store',
       item: 'Item',
@@ -37,7 +39,7 @@ export const englishReportMessages = {
       link: 'Contains a link',
       listed_word: 'Listed word',
       rating_burst: 'Burst of ratings',
-      hidden_copy: 'Same title as a hidden one',
+      hidden_copy: 'Resembles a hidden one',
     },
   },
 };
@@ -60,6 +62,8 @@ export const arabicReportMessages: typeof englishReportMessages = {
     erased: 'مُحي مع حساب صاحبه',
     currentText: 'عُدّل لاحقًا، ونصّه الآن',
     answeredReview: 'ردًّا على',
+    editingManagers: 'كتبه أو عدّله مدير',
+    deletedManager: 'حساب محذوف',
     targetTypes: {
       store: 'متجر',
       item: 'منتج',
@@ -81,7 +85,7 @@ export const arabicReportMessages: typeof englishReportMessages = {
       link: 'يحوي رابطًا',
       listed_word: 'كلمة محظورة',
       rating_burst: 'تقييمات متلاحقة',
-      hidden_copy: 'بعنوان محتوى مخفيّ',
+      hidden_copy: 'يشبه محتوى مخفيًا',
     },
   },
 };

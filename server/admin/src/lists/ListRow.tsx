@@ -89,23 +89,30 @@ export function RowText({ text }: { text: string | null }): ReactNode {
   );
 }
 
-interface RowNoteProps {
+interface NoteProps {
   labelKey: string;
-  text: string | null;
   tone?: Tone;
 }
 
-/** A labelled remark on the row's subject. It renders nothing for empty `text`. */
-export function RowNote({ labelKey, text, tone = 'secondary' }: RowNoteProps): ReactNode {
+/** A labelled remark on the row's subject. */
+export function Note({ labelKey, tone = 'secondary', children }: PropsWithChildren<NoteProps>): ReactElement {
   const translate = useTranslate();
   return (
+    <Box sx={{ ...getToneStyle(tone), typography: 'body2', px: 1.5, py: 0.75, borderRadius: '8px' }}>
+      <b>{translate(labelKey)}:</b> {children}
+    </Box>
+  );
+}
+
+/** A note that quotes `text` in its own direction. It renders nothing for empty `text`. */
+export function RowNote({ text, ...noteProps }: NoteProps & { text: string | null }): ReactNode {
+  return (
     text && (
-      <Box sx={{ ...getToneStyle(tone), typography: 'body2', px: 1.5, py: 0.75, borderRadius: '8px' }}>
-        <b>{translate(labelKey)}:</b>{' '}
+      <Note {...noteProps}>
         <Box component="bdi" sx={{ display: 'inline-block' }}>
           {markTextDirection(text)}
         </Box>
-      </Box>
+      </Note>
     )
   );
 }

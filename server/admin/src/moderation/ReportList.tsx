@@ -14,6 +14,7 @@ import { MemberLink } from '../members/MemberLink.tsx';
 import { Badge, StatusBadge } from '../ui/Badge.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { PhotoLinks } from '../ui/PhotoLinks.tsx';
+import { EditingManagers } from './EditingManagers.tsx';
 import { ModerationButton } from './ModerationButton.tsx';
 import { Stars } from './Stars.tsx';
 import { VisibilityButton } from './VisibilityButton.tsx';
@@ -30,7 +31,7 @@ const HIDEABLE_RESOURCES = {
   reply: 'replies',
 } as const;
 
-/** Any other target is a store's content, which a manager may have written in the owner's name. */
+/** Any other target is a store's content, which counts as its owner's. */
 const MEMBER_LABEL_KEYS: Partial<Record<Report['targetType'], string>> = {
   member: 'users.member',
   rating: 'users.author',
@@ -130,6 +131,7 @@ export function ReportRow({ entry: report }: { entry: Report }): ReactElement {
       <RowNote labelKey="reports.answeredReview" text={target.reviewText} />
       <RowNote labelKey="moderation.ownerReply" text={target.replyText} />
       <RowNote labelKey={getNoteLabelKey(report)} text={report.note} />
+      <EditingManagers report={report} />
     </ListRow>
   );
 }

@@ -3,6 +3,7 @@ import { createSuspendedError } from '../../../http/access.ts';
 import { ApiError, createNotFoundError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { deleteNotifications, enqueueNotification } from '../../../jobs/notificationEvents.ts';
+import { recordManagerEdit } from '../../platform/moderation/managerEdits.ts';
 import { consumeUnverifiedLimit } from '../../platform/moderation/unverifiedLimit.ts';
 import { isSuspended } from '../../platform/users/suspension.ts';
 import { isActionAllowed, assertActionAllowed } from '../stores/storeAccess.ts';
@@ -92,7 +93,8 @@ export async function saveReply(
   replyText: string,
 ): Promise<Rating> {
   const rating = await getVisibleRating(database, ratingId, user.id);
-  assertActionAllowed(actor, 'reply', await getVisibleListing(database, rating, actor));
+  const listing = await getVisibleListing(database, rating, actor);
+  assertActionAllowed(actor, 'reply', listing);
   if (rating.reply?.text === replyText) {
     return rating;
   }
@@ -110,6 +112,11 @@ export async function saveReply(
       .set({ replyText, replyStatus, repliedAt: now })
       .where('id', '=', ratingId)
       .execute();
+    await recordManagerEdit(
+      transaction,
+      { userId: user.id, storeId: listing.id, targetType: 'reply', targetIds: [ratingId] },
+      now,
+    );
     if (replyStatus === 'visible' && rating.reply?.status !== 'visible') {
       await enqueueNotification(transaction, { type: 'replyPosted', ratingId });
     }

@@ -1,3 +1,4 @@
+import { streamRows } from '../../../database/rowStreams.ts';
 import type { MemberContext } from '../../../http/context.ts';
 import { buildRecipientCondition } from '../../marketplace/staff/invitationRows.ts';
 import type { ExportedRecords } from './schemas.ts';
@@ -11,6 +12,13 @@ export async function exportStaffRecords({ database, user }: MemberContext): Pro
       .select(['storeId', 'stores.name as storeName', 'role', 'staffMembers.createdAt'])
       .where('userId', '=', user.id)
       .execute(),
+    managerEdits: streamRows(
+      database
+        .selectFrom('managerEdits')
+        .select(['storeId', 'targetType', 'targetId', 'createdAt'])
+        .where('userId', '=', user.id),
+      'managerEdits',
+    ),
     staffInvitations: await database
       .selectFrom('staffInvitations')
       .select(['storeId', 'role', 'sentAt', 'expiresAt', 'declinedAt'])

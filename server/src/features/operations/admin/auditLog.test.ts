@@ -2,8 +2,9 @@ import { expect, it } from 'vitest';
 
 import { createAdmin, listAdminEntries, postAdminAction, postContent } from '../../../../test/factories/admins.ts';
 import { createLandmark } from '../../../../test/factories/content.ts';
+import { createItem } from '../../../../test/factories/items.ts';
 import { createRating, createRatingTarget } from '../../../../test/factories/ratings.ts';
-import { setCurrentTime } from '../../../../test/testServer.ts';
+import { database, setCurrentTime } from '../../../../test/testServer.ts';
 
 it('records who hid a store, when and why', async () => {
   const admin = await createAdmin();
@@ -52,4 +53,16 @@ it("keeps no text of a hidden rating after its author's account is deleted", asy
   await rating.author.api.delete('/me').expect(204);
 
   expect(await listAdminEntries(admin, 'actions')).toMatchObject([{ action: 'hide', targetTitle: null }]);
+});
+
+it("keeps no description of a hidden item after its owner's account is deleted", async () => {
+  const { owner, store } = await createRatingTarget();
+  const item = await createItem(owner, store, { description: 'Call me' });
+  await postAdminAction(await createAdmin(), 'items', item.id, 'hide').expect(204);
+
+  await owner.api.delete('/me').expect(204);
+
+  expect(await database.selectFrom('adminActions').select('targetDescription').execute()).toEqual([
+    { targetDescription: null },
+  ]);
 });

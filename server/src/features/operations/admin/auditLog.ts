@@ -7,7 +7,9 @@ import type { AdminAction } from './schemas.ts';
 
 interface ActionRecord extends Pick<AdminAction, 'action' | 'targetType' | 'targetId'> {
   targetTitle?: string | null;
-  /** The member who wrote `targetTitle`, with whose account it is erased. */
+  /** An item's, by which a copy of it is recognized. */
+  targetDescription?: string | null;
+  /** The member who wrote `targetTitle` and `targetDescription`, with whose account they are erased. */
   authorId?: string | null;
   reason?: string | null;
   coins?: number;

@@ -20,6 +20,7 @@ export async function getOverview({ database, now }: RequestContext): Promise<Ov
   const openReports = database.selectFrom('reports').select('id').where('resolvedAt', 'is', null);
   const openAppeals = database.selectFrom('appeals').select('id').where('status', '=', 'open');
   const openRequests = database.selectFrom('storeRequests').select('id').where('status', '=', 'open');
+  const unplacedStores = database.selectFrom('unplacedStores').select('id').where('isDismissed', '=', false);
   const newStores = database.selectFrom('stores').select('createdAt').where('createdAt', '>', weekStart);
   const newMembers = database.selectFrom('users').select('createdAt').where('createdAt', '>', weekStart);
 
@@ -32,7 +33,7 @@ export async function getOverview({ database, now }: RequestContext): Promise<Ov
       buildRowCount(openRequests.where('kind', '=', 'duplicate_review')).as('openDuplicateReviewCount'),
       buildRowCount(newStores).as('newStoreCount'),
       buildRowCount(newMembers).as('newMemberCount'),
-      buildRowCount(database.selectFrom('unplacedStores').select('id')).as('unplacedStoreCount'),
+      buildRowCount(unplacedStores).as('unplacedStoreCount'),
       buildRowCount(selectSuggestionQueue(database, 'administrator', now)).as('openSuggestionCount'),
     ])
     .executeTakeFirstOrThrow();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
+
 import openApiDocument from '../../../../openapi.json' with { type: 'json' };
 import { visitorApi } from '../../../../test/apiClient.ts';
 import { createAdmin } from '../../../../test/factories/admins.ts';

@@ -58,6 +58,14 @@ describe('a row without coordinates', () => {
     expect(await listQueue()).toEqual([]);
   });
 
+  it('is not counted in the overview once it is dismissed', async () => {
+    await admin.api.post(`/admin/api/unplaced-stores/${entry.id}/dismiss`).expect(204);
+
+    const { body } = await admin.api.get('/admin/api/overview');
+
+    expect(body.unplacedStoreCount).toBe(0);
+  });
+
   it('leaves the queue when a later file has its coordinates', async () => {
     await runImport(admin, 'name,category,address,lat,lng\nCedar House,cafe,Sonnenallee 1,52.5,13.4');
 

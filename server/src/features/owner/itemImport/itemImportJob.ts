@@ -7,6 +7,7 @@ import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/stor
 import { type BatchContext, defineImportJob } from '../../platform/imports/importJob.ts';
 import { upsertRows } from '../../platform/imports/importRows.ts';
 import { screenItems } from '../../platform/moderation/listingScreening.ts';
+import { recordManagerEdit } from '../../platform/moderation/managerEdits.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import type { ItemColumns } from '../itemManagement/itemColumns.ts';
 import { assertWithinItemLimit } from '../itemManagement/itemLimit.ts';
@@ -66,6 +67,11 @@ async function applyRows(context: BatchContext, previewRows: ItemImportRow[]): P
 
   await assertWithinItemLimit(transaction, record.storeId, rows.filter(row => row.outcome === 'new').length);
   await upsertItems(context, record.storeId, items);
+  await recordManagerEdit(
+    transaction,
+    { userId: record.userId, storeId: store.id, targetType: 'item', targetIds: items.map(item => item.id) },
+    context.now,
+  );
   await screenItems(transaction, store, items, context.now);
   await upsertRows(transaction, record.id, rows);
   await indexStoreText(transaction, record.storeId);

@@ -4,6 +4,7 @@ import type { MemberContext } from '../../../http/context.ts';
 import type { ItemRow } from '../../marketplace/items/itemRows.ts';
 import type { ItemCopyResult } from '../../marketplace/items/schemas.ts';
 import { getStoreForAction, lockStoreForAction } from '../../marketplace/stores/storeRows.ts';
+import { recordManagerEdit } from '../../platform/moderation/managerEdits.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import { assertWithinItemLimit } from './itemLimit.ts';
 
@@ -54,7 +55,7 @@ function listMissingItems(sourceItems: ItemIdentity[], targetItems: ItemIdentity
 
 /** Adds the items that the target lacks and changes none that it has, so a retry adds nothing twice. */
 export function copyItems(
-  { database, actor }: MemberContext,
+  { database, actor, now }: MemberContext,
   sourceStoreId: string,
   targetStoreId: string,
 ): Promise<ItemCopyResult> {
@@ -70,11 +71,18 @@ export function copyItems(
       .selectFrom('items')
       .select(eb => [eb.val(targetStoreId).as('storeId'), ...COPIED_COLUMNS])
       .where(eb => eb('id', '=', eb.fn.any(eb.val(missingIds))));
-    await transaction
+    const copiedItems = await transaction
       .insertInto('items')
       .columns(['storeId', ...COPIED_COLUMNS])
       .expression(copies)
+      .returning('id')
       .execute();
+    const targetIds = copiedItems.map(item => item.id);
+    await recordManagerEdit(
+      transaction,
+      { userId: actor.userId, storeId: targetStoreId, targetType: 'item', targetIds },
+      now,
+    );
     await indexStoreText(transaction, targetStoreId);
     return { copiedCount: missingIds.length, existingCount: sourceItems.length - missingIds.length };
   });

@@ -10,6 +10,7 @@ import type { Item, ItemChanges, ItemInput } from '../../marketplace/items/schem
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
 import { screenItems } from '../../platform/moderation/listingScreening.ts';
+import { recordManagerEdit } from '../../platform/moderation/managerEdits.ts';
 import { indexItemText, indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import { computeItemColumns, type ItemColumns } from './itemColumns.ts';
 import { assertWithinItemLimit } from './itemLimit.ts';
@@ -57,6 +58,11 @@ export function createItem(
       .returning(ITEM_COLUMNS)
       .executeTakeFirstOrThrow();
     await indexItemText(transaction, item);
+    await recordManagerEdit(
+      transaction,
+      { userId: context.user.id, storeId, targetType: 'item', targetIds: [id] },
+      context.now,
+    );
     await screenItems(transaction, store, [item], context.now);
     return toItemResponse(context, item, store);
   });
@@ -75,6 +81,11 @@ export function updateItem(context: MemberContext, itemId: string, changes: Item
       .returning(ITEM_COLUMNS)
       .executeTakeFirstOrThrow();
     await indexItemText(transaction, updatedItem);
+    await recordManagerEdit(
+      transaction,
+      { userId: context.user.id, storeId: store.id, targetType: 'item', targetIds: [itemId] },
+      context.now,
+    );
     await screenItems(transaction, store, [updatedItem], context.now);
     return toItemResponse(context, updatedItem, store);
   });

@@ -11,6 +11,7 @@ import type { Offer, OfferChanges, OfferInput } from '../../marketplace/offers/s
 import { lockStoreForAction, type StoreRow } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoId } from '../../platform/media/photoIds.ts';
 import { screenOffer } from '../../platform/moderation/listingScreening.ts';
+import { recordManagerEdit } from '../../platform/moderation/managerEdits.ts';
 import {
   assertBelowOfferLimit,
   assertDiscountFitsItem,
@@ -68,6 +69,7 @@ export function createOffer(
       .values({ ...columns, id, storeId, imageId, createdAt: now })
       .returning('id')
       .executeTakeFirstOrThrow();
+    await recordManagerEdit(transaction, { userId: actor.userId, storeId, targetType: 'offer', targetIds: [id] }, now);
     await screenOffer(transaction, store, { ...columns, id }, now);
     await enqueueNotification(transaction, { type: 'offerScheduled', offerId: offer.id, startsAt: columns.startsAt });
     return getOfferResponse({ ...context, database: transaction }, offer.id);
@@ -98,6 +100,11 @@ export function updateOffer(context: MemberContext, offerId: string, changes: Of
       .set({ ...columns, imageId })
       .where('id', '=', offerId)
       .execute();
+    await recordManagerEdit(
+      transaction,
+      { userId: actor.userId, storeId: store.id, targetType: 'offer', targetIds: [offerId] },
+      now,
+    );
     await screenOffer(transaction, store, { ...columns, id: offerId }, now);
     await extendOpenClaims(transaction, { ...offer, ...columns }, now);
     if (columns.startsAt.getTime() !== offer.startsAt.getTime()) {

@@ -9,6 +9,7 @@ import type { StoreChanges, StoreInput } from '../../marketplace/stores/schemas.
 import { type StoreRow, STORE_COLUMNS } from '../../marketplace/stores/storeRows.ts';
 import { resolvePhotoIds } from '../../platform/media/photoIds.ts';
 import { screenStores } from '../../platform/moderation/listingScreening.ts';
+import { recordManagerEdit } from '../../platform/moderation/managerEdits.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
 import { announceRunningOffers } from '../offerManagement/offerAnnouncements.ts';
 import { moveOffersToTimeZone } from '../offerManagement/offerTimeZone.ts';
@@ -122,6 +123,11 @@ export async function applyStoreChanges(
   }
   await moveOffersToTimeZone(transaction, store, updatedStore.timeZone, context.now);
   await indexStoreText(transaction, store.id);
+  await recordManagerEdit(
+    transaction,
+    { userId: context.actor.userId, storeId: store.id, targetType: 'store', targetIds: [store.id] },
+    context.now,
+  );
   await screenStores(transaction, store.ownerId, [updatedStore], context.now);
   return updatedStore;
 }

@@ -68,6 +68,12 @@ describe.each([
     expect(await listOpenReports()).toMatchObject([{ targetId: copy.id, reason: 'hidden_copy', note: 'Health claim' }]);
   });
 
+  it.each(['Miracle honey 500 g', 'Honey, a miracle'])('is reported for the title "%s"', async title => {
+    await createListing(owner, store, { title });
+
+    expect(await listOpenReports()).toMatchObject([{ reason: 'hidden_copy' }]);
+  });
+
   it('is not reported for another title', async () => {
     await createListing(owner, store, { title: 'Sidr honey' });
 
@@ -86,5 +92,44 @@ describe.each([
     await createListing(owner, store, { title: 'Miracle honey' });
 
     expect(await listOpenReports()).toEqual([]);
+  });
+});
+
+describe('an item that follows a hidden one', () => {
+  const DESCRIPTION = 'Cures diabetes within two weeks';
+
+  async function createStoreWithHiddenItem(fields) {
+    const { owner, store } = await createRatingTarget();
+    const item = await createItem(owner, store, fields);
+    await postAdminAction(await createAdmin(), 'items', item.id, 'hide').expect(204);
+    await owner.api.delete(`/items/${item.id}`).expect(204);
+    return { owner, store };
+  }
+
+  it('is reported for its description under another title', async () => {
+    const { owner, store } = await createStoreWithHiddenItem({ title: 'Miracle honey', description: DESCRIPTION });
+
+    await createItem(owner, store, { title: 'Golden syrup', description: `New! ${DESCRIPTION}.` });
+
+    expect(await listOpenReports()).toMatchObject([{ reason: 'hidden_copy' }]);
+  });
+
+  it('is not reported for sharing a short description', async () => {
+    const { owner, store } = await createStoreWithHiddenItem({ title: 'Miracle honey', description: 'From Yemen' });
+
+    await createItem(owner, store, { title: 'Coffee', description: 'From Yemen' });
+
+    expect(await listOpenReports()).toEqual([]);
+  });
+
+  it.each([
+    ['honey', 1],
+    ['Honey cake', 0],
+  ])('with the title "%s" gets %i reports after "Honey"', async (title, expectedCount) => {
+    const { owner, store } = await createStoreWithHiddenItem({ title: 'Honey' });
+
+    await createItem(owner, store, { title });
+
+    expect(await listOpenReports()).toHaveLength(expectedCount);
   });
 });

@@ -1,6 +1,6 @@
 import type { Database } from '../../../database/connection.ts';
 import { raiseReport } from './automaticReports.ts';
-import { findHiddenOriginal, type HiddenTitle, listHiddenTitles } from './hiddenTitles.ts';
+import { findHiddenOriginal, type HiddenOriginal, listHiddenOriginals } from './hiddenOriginals.ts';
 import { screenText } from './textScreening.ts';
 
 /** For one author and target type, so that an import of thousands of rows cannot fill the queue. */
@@ -20,6 +20,8 @@ interface ListingText {
   id: string;
   storeId: string;
   title: string;
+  /** Only an item's. Offers share their conditions too often for those to identify a copy. */
+  description?: OptionalText;
   otherTexts: OptionalText[];
 }
 
@@ -29,11 +31,11 @@ interface ListingReport {
   note: string;
 }
 
-function listReports(listing: ListingText, hiddenTitles: HiddenTitle[]): ListingReport[] {
-  const { id: targetId, title, otherTexts } = listing;
-  const findings = screenText([title, ...otherTexts].join('\n'));
+function listReports(listing: ListingText, hiddenOriginals: HiddenOriginal[]): ListingReport[] {
+  const { id: targetId, title, description, otherTexts } = listing;
+  const findings = screenText([title, description, ...otherTexts].join('\n'));
   const reports = findings.map(({ reason, matches }) => ({ targetId, reason, note: matches.join(', ') }));
-  const original = findHiddenOriginal(hiddenTitles, listing);
+  const original = findHiddenOriginal(hiddenOriginals, listing);
   return original ? [{ targetId, reason: 'hidden_copy', note: original.reason }, ...reports] : reports;
 }
 
@@ -58,9 +60,9 @@ async function screenListings(
   now: Date,
 ): Promise<void> {
   // A copy of a hidden store is refused when it is published.
-  const hiddenTitles =
-    scope.targetType === 'store' ? [] : await listHiddenTitles(transaction, scope.targetType, scope.authorId);
-  const reports = listings.flatMap(listing => listReports(listing, hiddenTitles));
+  const hiddenOriginals =
+    scope.targetType === 'store' ? [] : await listHiddenOriginals(transaction, scope.targetType, scope.authorId);
+  const reports = listings.flatMap(listing => listReports(listing, hiddenOriginals));
   if (reports.length === 0) {
     return;
   }
@@ -96,7 +98,7 @@ export function screenStores(
   return screenListings(transaction, { targetType: 'store', authorId }, listings, now);
 }
 
-/** Like screenStores, for the `items` of `store`. It also reports one that has the title of a hidden item. */
+/** Like screenStores, for the `items` of `store`. It also reports one that repeats a hidden item. */
 export function screenItems(
   transaction: Database,
   store: { id: string; ownerId: string | null },
@@ -107,7 +109,8 @@ export function screenItems(
     id,
     storeId: store.id,
     title,
-    otherTexts: [section, description],
+    description,
+    otherTexts: [section],
   }));
   return screenListings(transaction, { targetType: 'item', authorId: store.ownerId }, listings, now);
 }

@@ -26,7 +26,11 @@ export async function eraseAuthorEvidence(transaction: Database, authorId: strin
   const reports = transaction.updateTable('reports').where('authorId', '=', authorId);
   await reports.set({ isAuthorDeleted: true }).execute();
   await reports.set(ERASED_EVIDENCE).where('resolvedAt', 'is not', null).execute();
-  await transaction.updateTable('adminActions').set({ targetTitle: null }).where('authorId', '=', authorId).execute();
+  await transaction
+    .updateTable('adminActions')
+    .set({ targetTitle: null, targetDescription: null })
+    .where('authorId', '=', authorId)
+    .execute();
   await transaction.updateTable('hiddenListings').set({ name: null }).where('ownerId', '=', authorId).execute();
 }
 

@@ -35,11 +35,12 @@ export function moderateContent(
       .executeTakeFirst();
     const { title, text, authorId } = firstReport ?? content;
     const targetTitle = targetType === 'rating' || targetType === 'reply' ? text : title;
+    const targetDescription = targetType === 'item' ? text : null;
 
     if (decision.action === 'hide') {
       await resolveTargetReports(transaction, context, target);
     }
-    await recordAction(transaction, context, { ...target, ...decision, targetTitle, authorId });
+    await recordAction(transaction, context, { ...target, ...decision, targetTitle, targetDescription, authorId });
     await enqueueNotification(transaction, { type: 'moderationDecided', ...target, ...decision });
   });
 }

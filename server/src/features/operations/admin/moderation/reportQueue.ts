@@ -8,6 +8,7 @@ import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagin
 import { enqueueJob } from '../../../../jobs/job.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
 import { buildPhotoUrls, buildThumbnailUrl } from '../../../platform/media/mediaUrls.ts';
+import { EDITING_MANAGERS } from '../../../platform/moderation/managerEdits.ts';
 import { eraseDecidedEvidence } from '../../../platform/moderation/reportEvidence.ts';
 import { type ModerationTarget, selectTargetContent } from '../../../platform/moderation/targets.ts';
 import { noticeMailJob } from '../../reports/noticeMailJob.ts';
@@ -33,7 +34,8 @@ export async function listReports(
     .selectAll('reports')
     .select(['reporters.displayName as reporterName', 'authors.email as authorEmail', 'stores.name as storeName'])
     .select(['ratings.replyText', 'ratings.text as reviewText', 'content.imageId', 'content.hiddenReason'])
-    .select(['content.title as currentTitle', 'content.text as currentText', 'content.photoIds']);
+    .select(['content.title as currentTitle', 'content.text as currentText', 'content.photoIds'])
+    .select(EDITING_MANAGERS.as('editingManagers'));
   if (status !== 'all') {
     query = query.where('reports.resolvedAt', status === 'open' ? 'is' : 'is not', null);
   }

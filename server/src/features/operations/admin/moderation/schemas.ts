@@ -75,6 +75,10 @@ const reportTargetSchema = z.object({
   currentText: z.string().nullable(),
   authorId: z.uuid().nullable(),
   authorEmail: z.string().nullable(),
+  editingManagers: z.array(z.object({ id: z.uuid().nullable(), displayName: z.string().nullable() })).meta({
+    description:
+      "The store's managers who had saved the target when it was reported. A deleted account has null values.",
+  }),
   thumbnailUrl: z.string().nullable(),
   photos: z.array(z.string()).meta({ description: "The target's present photos." }),
   storeId: z.uuid().nullable().meta({ description: 'The store that the target is or belongs to.' }),

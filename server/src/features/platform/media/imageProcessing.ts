@@ -1,11 +1,14 @@
-import pLimit from 'p-limit';
-import sharp, { type ResizeOptions } from 'sharp';
+import path from 'node:path';
 
+import pLimit from 'p-limit';
+import sharp from 'sharp';
+
+import { runChildProcess } from '../../../childProcess.ts';
 import { ApiError } from '../../../http/apiError.ts';
+import { encodePhoto, getResizeOptions, type ImageSource } from './photoEncoding.ts';
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXEL_COUNT = 64_000_000;
-const PHOTO_MAX_EDGE = 1600;
 const THUMBNAIL_MAX_EDGE = 480;
 const MAX_THUMBNAIL_BYTES = 30_000;
 const THUMBNAIL_SHRINK_RATIO = 0.85;
@@ -14,9 +17,6 @@ const LARGE_PIXEL_COUNT = 2048 * 2048;
 
 /** A decoder holds a progressive JPEG or an interlaced PNG whole, which takes up to 512 MB at MAX_PIXEL_COUNT. */
 const largeImageQueue = pLimit(1);
-
-/** The bytes of an image, or the path of its file. */
-export type ImageSource = Buffer | string;
 
 export interface ImageVariants {
   photo: Buffer;
@@ -30,19 +30,14 @@ function rejectUndecodableImage(cause: unknown): never {
   throw new ApiError('image_invalid', 'file is not a complete JPEG, PNG or WebP image', { cause });
 }
 
-function getResizeOptions(maxEdge: number): ResizeOptions {
-  return { width: maxEdge, height: maxEdge, fit: 'inside', withoutEnlargement: true };
+function createPhoto(upload: ImageSource): Promise<Buffer> {
+  return encodePhoto(upload).catch(rejectUndecodableImage);
 }
 
-function createPhoto(upload: ImageSource): Promise<Buffer> {
-  // Phone cameras write JPEGs that decode whole but raise warnings, which sharp rejects by default.
-  return sharp(upload, { failOn: 'error' })
-    .autoOrient()
-    .resize(getResizeOptions(PHOTO_MAX_EDGE))
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
-    .toBuffer()
-    .catch(rejectUndecodableImage);
+/** The allocator retains hundreds of MB after several large images, which only the end of a process releases. */
+async function createPhotoInChildProcess(upload: ImageSource): Promise<Buffer> {
+  const reply = await runChildProcess(path.join(import.meta.dirname, 'photoProcess'), { upload }, 'image_too_large');
+  return Buffer.isBuffer(reply) ? reply : rejectUndecodableImage(reply);
 }
 
 /** Shrinks the thumbnail of a detailed or noisy photo until it has at most MAX_THUMBNAIL_BYTES. */
@@ -65,6 +60,7 @@ export async function createImageVariants(upload: ImageSource): Promise<ImageVar
     throw new ApiError('image_too_large', `file is ${width}x${height}; the limit is ${MAX_PIXEL_COUNT} pixels`);
   }
 
-  const photo = await (width * height > LARGE_PIXEL_COUNT ? largeImageQueue(createPhoto, upload) : createPhoto(upload));
+  const isLarge = width * height > LARGE_PIXEL_COUNT;
+  const photo = await (isLarge ? largeImageQueue(createPhotoInChildProcess, upload) : createPhoto(upload));
   return { photo, thumbnail: await createThumbnail(photo, THUMBNAIL_MAX_EDGE) };
 }

@@ -1,8 +1,9 @@
 import type { Dependencies } from '../../../dependencies.ts';
 import { ApiError } from '../../../http/apiError.ts';
 import type { MemberContext } from '../../../http/context.ts';
-import { createImageVariants, type ImageSource } from './imageProcessing.ts';
+import { createImageVariants } from './imageProcessing.ts';
 import { buildPhotoUrl, buildThumbnailUrl, getMediaFileNames } from './mediaUrls.ts';
+import type { ImageSource } from './photoEncoding.ts';
 import type { Media } from './schemas.ts';
 
 /** Stores both sizes of `image` and returns the id of its `media` row. */

@@ -1,5 +1,5 @@
+import { runChildProcess } from '../../../../childProcess.ts';
 import { ApiError } from '../../../../http/apiError.ts';
-import { runChildProcess } from './childProcess.ts';
 import type { HeaderAliases } from './columnMapping.ts';
 import type { FileContent } from './fileContent.ts';
 

@@ -1,8 +1,7 @@
 import path from 'node:path';
 
 import Papa from 'papaparse';
-
-import { runChildProcess } from './childProcess.ts';
+import { runChildProcess } from '../../../../childProcess.ts';
 
 export const CSV_MEDIA_TYPE = 'text/csv';
 export const XLSX_MEDIA_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

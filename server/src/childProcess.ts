@@ -1,10 +1,11 @@
-// A file is parsed or built in a child process, which blocks no request and can exhaust only its own memory.
+// A file is parsed, decoded or built in a child process, which blocks no request and can exhaust only its own memory.
 import { fork } from 'node:child_process';
 import path from 'node:path';
 
 import pLimit from 'p-limit';
 
-import { ApiError } from '../../../../http/apiError.ts';
+import { ApiError } from './http/apiError.ts';
+import type { ErrorCode } from './http/errorCodes.ts';
 
 const MAX_HEAP_MB = 384;
 const TIMEOUT_MS = 60_000;
@@ -13,7 +14,7 @@ const MODULE_EXTENSION = path.extname(import.meta.filename);
 
 const runInSlot = pLimit(2);
 
-function requestReply(entryPath: string, request: object): Promise<unknown> {
+function requestReply(entryPath: string, request: object, tooLargeCode: ErrorCode): Promise<unknown> {
   return new Promise((resolve, reject) => {
     const child = fork(entryPath + MODULE_EXTENSION, {
       execArgv: [...process.execArgv, `--max-old-space-size=${MAX_HEAP_MB}`],
@@ -26,7 +27,7 @@ function requestReply(entryPath: string, request: object): Promise<unknown> {
     child.once('close', (exitCode, signal) =>
       reject(
         signal
-          ? new ApiError('file_too_large', `Processing file took over ${MAX_HEAP_MB} MB or ${TIMEOUT_MS} ms`)
+          ? new ApiError(tooLargeCode, `Processing file took over ${MAX_HEAP_MB} MB or ${TIMEOUT_MS} ms`)
           : new Error(`The child process ${entryPath} exited with code ${exitCode}`),
       ),
     );
@@ -35,6 +36,10 @@ function requestReply(entryPath: string, request: object): Promise<unknown> {
 }
 
 /** `entryPath` is the path, without its extension, of a module that replies to one message. */
-export function runChildProcess(entryPath: string, request: object): Promise<unknown> {
-  return runInSlot(() => requestReply(entryPath, request));
+export function runChildProcess(
+  entryPath: string,
+  request: object,
+  tooLargeCode: ErrorCode = 'file_too_large',
+): Promise<unknown> {
+  return runInSlot(() => requestReply(entryPath, request, tooLargeCode));
 }

@@ -29,6 +29,9 @@ interface Page<Entry> {
 
 type PageEntry<Path extends QueryPath> = ApiResult<'get', Path> extends Page<infer Entry> ? Entry : never;
 
+/** The largest `limit` that the API accepts. */
+export const MAX_PAGE_SIZE = 50;
+
 export type PagedQuery<Entry> = UseInfiniteQueryResult<Entry[]>;
 
 interface QueryOptions {

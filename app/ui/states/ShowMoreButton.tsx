@@ -11,7 +11,7 @@ export function ShowMoreButton({ query }: { query: PagedQuery<unknown> }): React
   const canShowMore = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
 
   return canShowMore ? (
-    <Button label={t('map.showMore')} variant="neutral" onPress={query.fetchNextPage} />
+    <Button label={t('common.showMore')} variant="neutral" onPress={query.fetchNextPage} />
   ) : (
     <NextPageStatus query={query} />
   );

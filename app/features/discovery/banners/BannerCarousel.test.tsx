@@ -125,7 +125,7 @@ describe('many banners', () => {
     return pages[activeIndex].id;
   }
 
-  it('each get a turn', async () => {
+  it('are each shown within one cycle', async () => {
     await renderCarousel(SIX_BANNERS);
     const shownIds = [];
 

@@ -2,12 +2,10 @@ import { useState } from 'react';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useIsOnline } from '../../../services/api/connectivity';
-import { usePagedApiQuery } from '../../../services/api/queries';
+import { usePagedApiQuery, MAX_PAGE_SIZE } from '../../../services/api/queries';
 import { useRemainingPages } from '../../../services/api/useRemainingPages';
 import { useHasElapsed } from '../../../ui/useHasElapsed';
 import { useApproximateOrigin } from '../../common/location/useApproximateOrigin';
-
-const PAGE_SIZE = 50;
 
 /** A cached response can outlive a banner, so its period is checked on the device too. `banners` is absent while loading. */
 export function useActiveBanners(banners: Schemas['Banner'][] | undefined): Schemas['Banner'][] | undefined {
@@ -32,7 +30,7 @@ export function useRandomBanner(placement: Schemas['BannerPlacement']): Schemas[
   const origin = useApproximateOrigin();
   const bannersQuery = usePagedApiQuery(
     '/banners',
-    { query: { placement, limit: PAGE_SIZE, ...origin } },
+    { query: { placement, limit: MAX_PAGE_SIZE, ...origin } },
     { keepsPreviousData: true },
   );
   useRemainingPages(bannersQuery);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Screen } from '../../../ui/Screen';
 import { useSearchArea } from '../../common/filters/useSearchArea';
-import { NoOriginState } from '../../common/location/NoOriginState';
+import { NoOriginView } from '../../common/location/NoOriginView';
 import { StoreList } from '../../marketplace/stores/StoreList';
 import { NoPromotionsState } from '../search/NoPromotionsState';
 
@@ -15,7 +15,7 @@ export function PromotedStoresScreen(): ReactElement {
 
   return (
     <Screen title={t('home.promotedStores')}>
-      {area ? <StoreList query={storesQuery} emptyState={<NoPromotionsState />} /> : <NoOriginState />}
+      {area ? <StoreList query={storesQuery} emptyState={<NoPromotionsState />} /> : <NoOriginView />}
     </Screen>
   );
 }

@@ -10,9 +10,9 @@ import { LocationBanner } from '../../common/location/LocationBanner';
 import { setIsBannerDismissed } from '../../common/location/locationSlice';
 import { MapBanner } from '../banners/MapBanner';
 import { MapControls } from './MapControls';
-import { NoOriginView } from './NoOriginView';
 import { Radar } from './radar/Radar';
 import { StoreMap } from './StoreMap';
+import { NoOriginView } from '../../common/location/NoOriginView';
 
 export function MapScreen(): ReactElement {
   const styles = useStyles();

@@ -5,9 +5,9 @@ import { useServices } from '../../../services/services';
 import { LimitedFontScale } from '../../../ui/fontScale';
 import { spacing } from '../../../ui/theme';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
-import { NoOriginView } from './NoOriginView';
 import { StoreListFallback } from './StoreListFallback';
 import { type StoreListing, StoreMapContent } from './StoreMapContent';
+import { NoOriginView } from '../../common/location/NoOriginView';
 
 interface StoreMapProps {
   searchText?: string;

@@ -3,14 +3,16 @@ import { shallowEqual } from 'react-redux';
 
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 
-/** The selected place and its setter. A change of `searchQuery` clears it, because the place may no longer match. */
-export function useSelection<Place>(searchQuery: StoreSearchQuery): [Place | null, (place: Place | null) => void] {
-  const [selectedPlace, setSelectedPlace] = useState<Place | null>(null);
+/** The selection and its setter. A change of `searchQuery` clears it, because it may no longer match. */
+export function useSelection<Selection>(
+  searchQuery: StoreSearchQuery,
+): [Selection | null, (selection: Selection | null) => void] {
+  const [selection, setSelection] = useState<Selection | null>(null);
   const [previousQuery, setPreviousQuery] = useState(searchQuery);
 
   if (!shallowEqual(previousQuery, searchQuery)) {
     setPreviousQuery(searchQuery);
-    setSelectedPlace(null);
+    setSelection(null);
   }
-  return [selectedPlace, setSelectedPlace];
+  return [selection, setSelection];
 }

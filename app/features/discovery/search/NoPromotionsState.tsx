@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/states/EmptyState';
+import { FindStoresButton } from '../../marketplace/stores/FindStoresButton';
 
 export function NoPromotionsState(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <EmptyState
@@ -15,11 +13,7 @@ export function NoPromotionsState(): ReactElement {
       title={t('discovery.noPromotionsTitle')}
       message={t('discovery.noPromotionsMessage')}
     >
-      <Button
-        label={t('discovery.findStores')}
-        icon="magnify"
-        onPress={() => navigation.navigate('Search', { startsWith: 'results' })}
-      />
+      <FindStoresButton />
     </EmptyState>
   );
 }

@@ -5,7 +5,7 @@ import { buildNearbyItems } from '../../../../test/fixtures/nearbyItems';
 import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { mockMarkers } from '../../../../test/mapScreen';
+import { mockMarkers, getLastQueryParams } from '../../../../test/mapScreen';
 import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
@@ -19,10 +19,6 @@ const CHEAPEST_FILTER = { name: 'cheapest', text: 'cheapest', isMet: true, remai
 
 function createItemPage(interpretation) {
   return { ...createPage(ITEMS), interpretation: { filters: [], ignoredWords: [], ...interpretation } };
-}
-
-function getLastSearch() {
-  return mockApi.history.get.findLast(request => request.url === '/items').params;
 }
 
 async function searchFreekeh(itemPage = createItemPage(), text = 'freekeh') {
@@ -57,7 +53,7 @@ describe('the Products segment of SearchScreen', () => {
 
     await sortByUnitPrice();
 
-    expect(getLastSearch()).toMatchObject({ q: 'freekeh', sort: 'unitPrice' });
+    expect(getLastQueryParams('/items')).toMatchObject({ q: 'freekeh', sort: 'unitPrice' });
   });
 
   it('marks the cheapest product of a price sort', async () => {
@@ -113,7 +109,7 @@ describe('the Products segment of SearchScreen', () => {
     fireEvent.press(screen.getByText('Cheapest first'));
     await advanceTime();
 
-    expect(getLastSearch().q).toBe('freekeh');
+    expect(getLastQueryParams('/items').q).toBe('freekeh');
   });
 
   it('drops the words that ask for the cheapest when the user sorts by distance', async () => {
@@ -122,7 +118,7 @@ describe('the Products segment of SearchScreen', () => {
     await pressControl(/Lowest price/);
     await pressControl('Nearest', 'radio');
 
-    expect(getLastSearch()).toMatchObject({ q: 'freekeh', sort: 'distance' });
+    expect(getLastQueryParams('/items')).toMatchObject({ q: 'freekeh', sort: 'distance' });
   });
 
   it('says when the stores are not known to be halal', async () => {
@@ -138,7 +134,7 @@ describe('the Products segment of SearchScreen', () => {
 
     await pressControl('Search in Hamburg');
 
-    expect(getLastSearch()).toMatchObject({ q: 'freekeh', lat: expect.closeTo(53.55, 1) });
+    expect(getLastQueryParams('/items')).toMatchObject({ q: 'freekeh', lat: expect.closeTo(53.55, 1) });
   });
 });
 

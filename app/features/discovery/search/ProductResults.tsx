@@ -10,7 +10,6 @@ import { createThemedStyles, spacing } from '../../../ui/theme';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
-import { NoOriginView } from '../map/NoOriginView';
 import { findCheapestItem } from './cheapestItem';
 import { MapToggleButton } from './MapToggleButton';
 import { NoProductsState } from './NoProductsState';
@@ -22,6 +21,7 @@ import type { ResultSegment } from './ResultSegments';
 import { TextFilterChips } from './TextFilterChips';
 import { UnknownHalalHeading } from './UnknownHalalSection';
 import { type ProductSort, useProductSearch } from './useProductSearch';
+import { NoOriginView } from '../../common/location/NoOriginView';
 
 interface ProductResultsProps {
   searchText: string;

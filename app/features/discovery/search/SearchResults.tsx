@@ -13,7 +13,6 @@ import { NoStoresState } from '../../common/filters/NoStoresState';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { StoreList } from '../../marketplace/stores/StoreList';
 import { SearchBanner } from '../banners/SearchBanner';
-import { NoOriginView } from '../map/NoOriginView';
 import { LandmarkResults, useMatchingLandmarks } from './LandmarkResults';
 import { MapToggleButton } from './MapToggleButton';
 import { NoResultsState } from './NoResultsState';
@@ -25,6 +24,7 @@ import { SearchResultCard } from './SearchResultCard';
 import { TextFilterChips } from './TextFilterChips';
 import { UnknownHalalHeading, UnknownHalalSection } from './UnknownHalalSection';
 import { useInterpretation } from './useInterpretation';
+import { NoOriginView } from '../../common/location/NoOriginView';
 
 const MAX_QUOTED_LENGTH = 40;
 const MAX_RESULT_COUNT_ABOVE_BANNER = 3;

@@ -6,15 +6,12 @@ import { advanceTime } from '../../../../test/launch';
 import { createPage, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
+import { getLastQueryParams } from '../../../../test/mapScreen';
 
 const HALAL_FILTER = { name: 'halal', text: 'halal', isMet: true, remainingText: 'falafel' };
 
 function createStorePage(interpretation, stores = [buildNearbyStore()]) {
   return { ...createPage(stores), interpretation: { filters: [], ignoredWords: [], ...interpretation } };
-}
-
-function getLastSearch() {
-  return mockApi.history.get.findLast(request => request.url === '/stores').params;
 }
 
 async function renderResults(text) {
@@ -34,7 +31,7 @@ describe('the words of a search', () => {
     fireEvent.press(within(screen.getByTestId('text-filters')).getByText('Open 24 hours'));
     await advanceTime();
 
-    expect(getLastSearch().q).toBe('falafel');
+    expect(getLastQueryParams('/stores').q).toBe('falafel');
   });
 
   it('replace the toggle of a filter that they set', async () => {
@@ -59,7 +56,7 @@ describe('the words of a search', () => {
 
     await pressControl('Search in Hamburg');
 
-    expect(getLastSearch()).toMatchObject({ q: 'barber', lat: expect.closeTo(53.55, 1) });
+    expect(getLastQueryParams('/stores')).toMatchObject({ q: 'barber', lat: expect.closeTo(53.55, 1) });
   });
 
   it('get no spelling hint when they name another city', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, StyleSheet, View } from 'react-native';
@@ -6,7 +6,6 @@ import { type FlatList, StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { useRefreshScreen } from '../../../services/api/invalidation';
 import { usePagedApiQuery } from '../../../services/api/queries';
-import { Button } from '../../../ui/Button';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
@@ -17,11 +16,11 @@ import { NearestLandmarksSection } from '../landmarks/NearestLandmarksSection';
 import { SavedGuidesSection } from '../landmarks/SavedGuidesSection';
 import { useNearestLandmarks } from '../landmarks/useNearestLandmarks';
 import { useOfflineLandmarks } from '../landmarks/useOfflineLandmarks';
+import { FindStoresButton } from '../../marketplace/stores/FindStoresButton';
 
 /** The nearest landmarks, or the saved guides while offline, above every article and video. */
 export function ExploreFeed(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const landmarksQuery = useNearestLandmarks();
   const offlineLandmarks = useOfflineLandmarks();
   const origin = useApproximateOrigin();
@@ -49,11 +48,7 @@ export function ExploreFeed(): ReactElement {
       emptyState={
         landmarksQuery.data?.length === 0 && (
           <EmptyState illustration="compass" title={t('explore.emptyTitle')} message={t('explore.emptyMessage')}>
-            <Button
-              label={t('discovery.findStores')}
-              icon="magnify"
-              onPress={() => navigation.navigate('Search', { startsWith: 'results' })}
-            />
+            <FindStoresButton />
           </EmptyState>
         )
       }

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../ui/states/EmptyState';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { useSearchOrigin } from '../../common/location/useSearchOrigin';
-import { NoOriginView } from '../../discovery/map/NoOriginView';
 import { LandmarkRowCard } from '../../discovery/landmarkCards/LandmarkRowCard';
 import { useNearestLandmarks } from './useNearestLandmarks';
+import { NoOriginView } from '../../common/location/NoOriginView';
 
 export function LandmarkList(): ReactElement {
   const { t } = useTranslation();

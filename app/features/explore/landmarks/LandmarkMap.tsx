@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
-import { useApiQuery } from '../../../services/api/queries';
+import { useApiQuery, MAX_PAGE_SIZE } from '../../../services/api/queries';
 import type { Coordinates } from '../../../services/device/geolocation/geolocation';
 import type { MapHandle, MapRegion, MapViewProps } from '../../../services/device/map/map';
 import { useAppSelector } from '../../../state/hooks';
@@ -13,7 +13,6 @@ import { ATTRIBUTION_HEIGHT } from '../../discovery/map/attribution';
 import { createLandmarkPin } from '../../discovery/map/landmarkPin';
 import { LandmarkPreviewCard } from '../../discovery/map/LandmarkPreviewCard';
 import { computeCityRegion } from '../../discovery/map/regions';
-import { MAX_LANDMARK_PIN_COUNT } from '../../discovery/map/useAreaLandmarks';
 import { useClusterPins } from '../../discovery/map/useClusterPins';
 
 interface LandmarkMapProps {
@@ -37,7 +36,7 @@ export function LandmarkMap({ MapView, origin, nearestLandmarks }: LandmarkMapPr
   });
   const centerQuery = useApiQuery(
     '/landmarks',
-    visibleRegion && { query: { lat: visibleRegion.lat, lng: visibleRegion.lng, limit: MAX_LANDMARK_PIN_COUNT } },
+    visibleRegion && { query: { lat: visibleRegion.lat, lng: visibleRegion.lng, limit: MAX_PAGE_SIZE } },
     { keepsPreviousData: true },
   );
   const landmarks = centerQuery.data?.data ?? nearestLandmarks;

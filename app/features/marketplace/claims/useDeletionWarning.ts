@@ -8,11 +8,11 @@ import { type ClaimScope, useOpenClaimCount } from './useOpenClaimCount';
 export function useDeletionWarning(listing: (ClaimScope & { promotedUntil: string | null }) | null): string[] {
   const { t } = useTranslation();
   const openClaimCount = useOpenClaimCount(listing);
-  const promotionMsLeft = listing?.promotedUntil ? Date.parse(listing.promotedUntil) - Date.now() : 0;
+  const remainingPromotionMs = listing?.promotedUntil ? Date.parse(listing.promotedUntil) - Date.now() : 0;
 
   const sentences = listOpenClaimWarnings(t, 'invalidation', openClaimCount);
-  if (promotionMsLeft > 0) {
-    sentences.push(t('claims.promotionWarning', { count: Math.ceil(promotionMsLeft / millisecondsInDay) }));
+  if (remainingPromotionMs > 0) {
+    sentences.push(t('claims.promotionWarning', { count: Math.ceil(remainingPromotionMs / millisecondsInDay) }));
   }
   return sentences;
 }

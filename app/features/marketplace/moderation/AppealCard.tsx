@@ -17,7 +17,7 @@ const STATUS_TONES: Record<Schemas['Appeal']['status'], Tone> = {
   rejected: 'neutral',
 };
 
-function Passage({ label, text }: { label: string; text?: string | null }): ReactElement | null {
+function LabeledText({ label, text }: { label: string; text?: string | null }): ReactElement | null {
   if (!text) {
     return null;
   }
@@ -56,9 +56,9 @@ export function AppealCard({ subject, appeal }: AppealCardProps): ReactElement {
           {subject.subjectTitle}
         </Text>
       </View>
-      <Passage label={t('appeals.decisionReason')} text={subject.decisionReason} />
-      <Passage label={t('appeals.message')} text={appeal?.message} />
-      <Passage label={t('appeals.answer')} text={appeal?.answer} />
+      <LabeledText label={t('appeals.decisionReason')} text={subject.decisionReason} />
+      <LabeledText label={t('appeals.message')} text={appeal?.message} />
+      <LabeledText label={t('appeals.answer')} text={appeal?.answer} />
     </Card>
   );
 }

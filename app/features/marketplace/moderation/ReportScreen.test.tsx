@@ -25,15 +25,23 @@ async function fillNotice() {
 }
 
 describe('ReportScreen', () => {
-  it("sends a visitor's report and closes", async () => {
+  it("sends a visitor's report", async () => {
     mockApi.onPost('/reports').reply(204);
-    const { onNavigate } = await renderReport();
+    await renderReport();
 
     await submitReport();
 
     expect(listRequestBodies('post', '/reports')).toEqual([
       { targetType: 'store', targetId: 'target-1', reason: 'closed', note: 'Empty since May' },
     ]);
+  });
+
+  it('closes once the report is sent', async () => {
+    mockApi.onPost('/reports').reply(204);
+    const { onNavigate } = await renderReport();
+
+    await submitReport();
+
     expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
   });
 

@@ -7,14 +7,11 @@ import { pressControl } from '../../../../test/interactions';
 import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { OffersScreen } from './OffersScreen';
+import { getLastQueryParams } from '../../../../test/mapScreen';
 
 function renderOffers(offers, options) {
   mockApi.onGet('/offers').reply(200, createPage(offers.map(offer => ({ ...offer, distanceKm: 0.4 }))));
   return renderScreen(OffersScreen, options);
-}
-
-function getLastQuery() {
-  return mockApi.history.get.findLast(request => request.url === '/offers').params;
 }
 
 describe('OffersScreen', () => {
@@ -46,7 +43,7 @@ describe('OffersScreen', () => {
 
     await pressControl('Widen to 10 km');
 
-    expect(getLastQuery().radius).toBe(10);
+    expect(getLastQueryParams('/offers').radius).toBe(10);
   });
 
   it.each([
@@ -57,7 +54,7 @@ describe('OffersScreen', () => {
 
     await pressControl(label);
 
-    expect(getLastQuery().discountType).toBe(expectedType);
+    expect(getLastQueryParams('/offers').discountType).toBe(expectedType);
   });
 
   it('filters by category', async () => {
@@ -66,7 +63,7 @@ describe('OffersScreen', () => {
     await pressControl(/categor/i);
     await pressControl('Bakeries', 'radio');
 
-    expect(getLastQuery().category).toBe('bakery_sweets');
+    expect(getLastQueryParams('/offers').category).toBe('bakery_sweets');
   });
 
   it.each([

@@ -7,7 +7,7 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Screen } from '../../../ui/Screen';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
-import { NoOriginState } from '../../common/location/NoOriginState';
+import { NoOriginView } from '../../common/location/NoOriginView';
 import { OriginChip } from '../../common/location/OriginChip';
 import { useSearchOrigin } from '../../common/location/useSearchOrigin';
 import { SourceCredit } from '../stores/SourceCredit';
@@ -62,7 +62,7 @@ export function OffersScreen(): ReactElement {
           emptyState={<NoOffersState filters={filters} onChange={setFilters} />}
         />
       ) : (
-        <NoOriginState />
+        <NoOriginView />
       )}
     </Screen>
   );

@@ -10,8 +10,8 @@ import type { IconName } from '../../../ui/Icon';
 import { getStoreDate } from './storeDate';
 
 /** An offer that ends later shows its last day in place of a countdown. */
-const MAX_COUNTDOWN_DAYS = 7;
-const LOW_CLAIMS_LEFT = 10;
+const MAX_COUNTDOWN_DAY_COUNT = 7;
+const LOW_CLAIM_COUNT_THRESHOLD = 10;
 /** The decimals of a whole amount, as in €5.00. */
 const ZERO_DECIMALS_PATTERN = /\.0+(?!\d)/;
 
@@ -31,7 +31,7 @@ interface OfferText {
   formatShortDate: (isoDate: string) => string;
   /** The last day in the store's time zone, with the time if the offer ends before that day does. */
   formatEnd: (offer: Offer) => string;
-  /** The most pressing fact about when the offer can be claimed. */
+  /** The highest-priority fact about when the offer can be claimed. */
   describeAvailability: (offer: Offer) => Availability;
 }
 
@@ -57,9 +57,9 @@ export function useOfferText(): OfferText {
   }
 
   function describeAvailability(offer: Offer): Availability {
-    const claimsLeft = (offer.maxClaims ?? Infinity) - offer.claimCount;
+    const remainingClaimCount = (offer.maxClaims ?? Infinity) - offer.claimCount;
     const endDate = formatShortDate(offer.endDate);
-    const daysLeft = differenceInCalendarDays(parseISO(offer.endDate), getStoreDate(offer.localDay));
+    const remainingDayCount = differenceInCalendarDays(parseISO(offer.endDate), getStoreDate(offer.localDay));
 
     if (offer.isHidden) {
       return { label: t('moderation.hidden'), icon: 'eye-off-outline', isUrgent: true };
@@ -70,20 +70,20 @@ export function useOfferText(): OfferText {
     if (offer.state === 'scheduled') {
       return { label: t('offers.startsOn', { date: formatShortDate(offer.startDate) }), icon: 'calendar-outline' };
     }
-    if (claimsLeft === 0) {
+    if (remainingClaimCount === 0) {
       return { label: t('offers.fullyClaimed'), icon: 'ticket-confirmation-outline' };
     }
-    if (claimsLeft <= LOW_CLAIMS_LEFT && offer.claimId === null) {
+    if (remainingClaimCount <= LOW_CLAIM_COUNT_THRESHOLD && offer.claimId === null) {
       return {
-        label: t('offers.claimsLeft', { count: claimsLeft }),
+        label: t('offers.claimsLeft', { count: remainingClaimCount }),
         icon: 'ticket-confirmation-outline',
         isUrgent: true,
       };
     }
-    if (daysLeft > MAX_COUNTDOWN_DAYS) {
+    if (remainingDayCount > MAX_COUNTDOWN_DAY_COUNT) {
       return { label: t('offers.endsOn', { date: endDate }), icon: 'calendar-outline' };
     }
-    const label = daysLeft > 0 ? t('offers.endsInDays', { count: daysLeft }) : t('offers.endsToday');
+    const label = remainingDayCount > 0 ? t('offers.endsInDays', { count: remainingDayCount }) : t('offers.endsToday');
     return { label, icon: 'clock-outline', isUrgent: true };
   }
 

@@ -24,13 +24,21 @@ async function submitRating(text) {
 beforeEach(() => mockRatings([]));
 
 describe('RatingFormScreen', () => {
-  it('posts the stars and the text, and closes', async () => {
+  it('posts the stars and the text', async () => {
+    mockApi.onPost('/ratings').reply(200, buildRating());
+    await renderForm();
+
+    await submitRating('Crisp');
+
+    expect(listRequestBodies('post', '/ratings')).toEqual([{ ...TARGET, stars: 5, text: 'Crisp' }]);
+  });
+
+  it('closes once the rating is saved', async () => {
     mockApi.onPost('/ratings').reply(200, buildRating());
     const { onNavigate } = await renderForm();
 
     await submitRating('Crisp');
 
-    expect(listRequestBodies('post', '/ratings')).toEqual([{ ...TARGET, stars: 5, text: 'Crisp' }]);
     expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
   });
 

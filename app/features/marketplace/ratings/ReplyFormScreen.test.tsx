@@ -13,17 +13,26 @@ function renderForm() {
   return renderScreen(ReplyFormScreen, { params: { ratingId: 'rating-1' }, user: buildUser({ id: 'owner-1' }) });
 }
 
-describe('ReplyFormScreen', () => {
-  it('posts the reply and closes', async () => {
-    mockApi.onGet('/ratings/rating-1').reply(200, buildRating());
-    const { onNavigate } = await renderForm();
-    mockApi.onPut('/ratings/rating-1/reply').reply(200, buildRating({ reply: REPLY }));
-    mockApi.onGet('/ratings/rating-1').reply(200, buildRating({ reply: REPLY }));
+async function postReply() {
+  mockApi.onGet('/ratings/rating-1').reply(200, buildRating());
+  const result = await renderForm();
+  mockApi.onPut('/ratings/rating-1/reply').reply(200, buildRating({ reply: REPLY }));
+  mockApi.onGet('/ratings/rating-1').reply(200, buildRating({ reply: REPLY }));
+  await fillFields({ 'Your reply': 'Thank you' });
+  await pressControl('Post reply');
+  return result;
+}
 
-    await fillFields({ 'Your reply': 'Thank you' });
-    await pressControl('Post reply');
+describe('ReplyFormScreen', () => {
+  it('posts the reply', async () => {
+    await postReply();
 
     expect(listRequestBodies('put', '/ratings/rating-1/reply')).toEqual([{ text: 'Thank you' }]);
+  });
+
+  it('closes once the reply is saved', async () => {
+    const { onNavigate } = await postReply();
+
     expect(onNavigate).toHaveBeenCalledWith('GO_BACK', undefined);
   });
 

@@ -10,6 +10,7 @@ import { renderScreen } from '../../../../test/renderScreen';
 import * as chipModule from '../../../ui/Chip';
 import * as rowModule from '../items/CatalogueRow';
 import { ItemsSection } from './ItemsSection';
+import { getLastQueryParams } from '../../../../test/mapScreen';
 
 const ITEMS_URL = '/stores/store-1/items';
 
@@ -19,10 +20,6 @@ function renderItems(items = [buildItem()]) {
     .onGet('/stores/store-1/item-sections')
     .reply(200, { itemCount: 40, sections: [{ name: 'Pantry', itemCount: 12 }] });
   return renderScreen(() => <ItemsSection store={buildStore()} />);
-}
-
-function getLastParameters() {
-  return mockApi.history.get.findLast(request => request.url === ITEMS_URL).params;
 }
 
 async function searchItems(text) {
@@ -37,7 +34,7 @@ describe('ItemsSection', () => {
 
     await pressControl('Pantry');
 
-    expect(getLastParameters()).toEqual({ section: 'Pantry', cursor: null });
+    expect(getLastQueryParams(ITEMS_URL)).toEqual({ section: 'Pantry', cursor: null });
   });
 
   it('searches every section, although one was selected', async () => {
@@ -46,7 +43,7 @@ describe('ItemsSection', () => {
 
     await searchItems('labneh ');
 
-    expect(getLastParameters()).toEqual({ q: 'labneh', cursor: null });
+    expect(getLastQueryParams(ITEMS_URL)).toEqual({ q: 'labneh', cursor: null });
   });
 
   it('requests a selected order', async () => {
@@ -55,7 +52,7 @@ describe('ItemsSection', () => {
     await pressControl('Sort items');
     await pressControl(/per kg or litre/, 'radio');
 
-    expect(getLastParameters()).toEqual({ sort: 'unitPrice', cursor: null });
+    expect(getLastQueryParams(ITEMS_URL)).toEqual({ sort: 'unitPrice', cursor: null });
   });
 
   it('returns to all items from a search without a match', async () => {

@@ -8,13 +8,20 @@ import { mockStore, renderStore } from '../../../../test/storeDetailScreen';
 const OWNER = buildUser({ id: 'owner-1' });
 
 describe('StoreDetailScreen for the owner', () => {
-  it('has Edit instead of Rate', async () => {
+  it('opens the store form from Edit', async () => {
     mockStore({ allowedActions: OWNER_ACTIONS });
     const { onNavigate } = await renderStore({ user: OWNER });
 
     await pressControl('Edit');
 
     expect(onNavigate).toHaveBeenCalledWith('StoreForm', { storeId: 'store-1' });
+  });
+
+  it('has no Rate button', async () => {
+    mockStore({ allowedActions: OWNER_ACTIONS });
+
+    await renderStore({ user: OWNER });
+
     expect(screen.queryByRole('button', { name: 'Rate' })).not.toBeOnTheScreen();
   });
 
@@ -45,7 +52,7 @@ describe('StoreDetailScreen for the owner', () => {
 });
 
 describe('StoreDetailScreen for staff', () => {
-  it('gives a cashier Redeem in place of Rate', async () => {
+  it('opens Redeem for a cashier', async () => {
     mockStore({ allowedActions: ['redeem'] });
     const { onNavigate } = await renderStore({ user: buildUser() });
 

@@ -41,13 +41,13 @@ export function ContactBar({ store, itemTitle, lastAction }: ContactBarProps): R
   ];
   const actions = possibleActions.filter(action => action !== null);
   const [mainAction, ...otherActions] = actions;
-  const isCrowded = isNarrow || actions.length > MAX_LABELLED_ACTION_COUNT;
+  const usesIconButtons = isNarrow || actions.length > MAX_LABELLED_ACTION_COUNT;
 
   return (
     <View style={styles.row}>
       {mainAction && <Button {...mainAction} style={[styles.button, styles.mainButton]} />}
       {otherActions.map(action =>
-        isCrowded ? (
+        usesIconButtons ? (
           <IconButton
             key={action.icon}
             {...action}

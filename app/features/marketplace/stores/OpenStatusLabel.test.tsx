@@ -51,7 +51,7 @@ describe('OpenStatusLabel', () => {
     expect(screen.queryByText('24 hours')).not.toBeOnTheScreen();
   });
 
-  it('hides a status once it has changed', async () => {
+  it('hides a status once its nextChange has passed', async () => {
     await renderStatus(true, { at: '2027-02-12T12:01:00Z', weekday: 'fri', time: '13:01' });
 
     await advanceTime(61_000);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePagedApiQuery } from '../../../../services/api/queries';
+import { usePagedApiQuery, MAX_PAGE_SIZE } from '../../../../services/api/queries';
 import { useRemainingPages } from '../../../../services/api/useRemainingPages';
 import { LimitedFontScale } from '../../../../ui/fontScale';
 import { SheetHandle } from '../../../../ui/sheets/SheetHandle';
@@ -25,9 +25,6 @@ import { useSelection } from '../useSelection';
 import { RadarDial } from './RadarDial';
 import { useDialLayout } from './useDialLayout';
 
-/** The API's largest page, so that the dial shows more than its innermost stores. */
-const PAGE_SIZE = 50;
-
 interface RadarProps {
   searchQuery: StoreSearchQuery;
   /** False on a screen that already names the origin and the number of results. */
@@ -39,7 +36,8 @@ export function Radar({ searchQuery, showsHeading = true }: RadarProps): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const isShortWindow = useIsShortWindow();
-  const radarQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: PAGE_SIZE } });
+  // A full page, so that the dial shows more than its innermost stores.
+  const radarQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, limit: MAX_PAGE_SIZE } });
   const offlineQuery = useOfflineStores(searchQuery);
   const storesQuery = !radarQuery.data && offlineQuery.data ? offlineQuery : radarQuery;
   const [selectedId, setSelectedId] = useSelection<string>(searchQuery);

@@ -11,23 +11,23 @@ const blipsArbitrary = fc.array(
 const layouts = fc.sample(blipsArbitrary, { seed: 1, numRuns: 50 }).map(blips => layOutBlips(blips, DIAL_RADIUS));
 
 describe('layOutBlips', () => {
-  it('draws a place a quarter of the radius to the east halfway to the right edge', () => {
+  it('draws a blip a quarter of the radius to the east halfway to the right edge', () => {
     const [blip] = layOutBlips([{ distanceRatio: 0.25, bearingDegrees: 90 }], DIAL_RADIUS);
 
     expect(blip).toMatchObject({ x: 78, y: expect.closeTo(0) });
   });
 
-  it('finds room beside the north label on the smallest dial', () => {
+  it('positions a blip beside the north label on the smallest dial', () => {
     expect(layOutBlips([{ distanceRatio: 1, bearingDegrees: 0 }], 119)).toHaveLength(1);
   });
 
-  it('separates places at the same coordinates', () => {
+  it('separates blips at the same coordinates', () => {
     const blips = Array(3).fill({ distanceRatio: 0.4, bearingDegrees: 45 });
 
     expect(layOutBlips(blips, DIAL_RADIUS)).toHaveLength(3);
   });
 
-  it('omits the later places when there is no room', () => {
+  it('omits the later blips when no point is free', () => {
     const blips = Array.from({ length: 20 }, (_, index) => ({ index, distanceRatio: 0.4, bearingDegrees: 45 }));
 
     expect(layOutBlips(blips, DIAL_RADIUS).map(blip => blip.index)).toEqual([0, 1, 2]);

@@ -7,16 +7,22 @@ import { createThemedStyles, radii } from './theme';
 const DOT_SIZE = 3;
 const DOT_MARGIN = 6;
 
+interface MetaRowProps {
+  /** Centres each line. It omits the dots, since the first of a centred line would not be clipped. */
+  isCentered?: boolean;
+  children: ReactNode;
+}
+
 /** Short facts separated by dots. A string child becomes a caption, and an absent child takes no dot. */
-export function MetaRow({ children }: { children: ReactNode }): ReactElement {
+export function MetaRow({ isCentered, children }: MetaRowProps): ReactElement {
   const styles = useStyles();
   const entries = Children.toArray(children).filter(entry => entry !== '');
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCentered && styles.centeredRow]}>
       {entries.map((entry, index) => (
         <View key={index} style={styles.entry}>
-          <View style={styles.dot} />
+          {!isCentered && <View style={styles.dot} />}
           {typeof entry === 'string' ? (
             <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {entry}
@@ -39,6 +45,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: DOT_SIZE + 2 * DOT_MARGIN,
     overflow: 'hidden',
   },
+  centeredRow: { justifyContent: 'center' },
   entry: { flexShrink: 1, justifyContent: 'center' },
   dot: {
     position: 'absolute',

@@ -13,7 +13,7 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
   const isNarrowLayout = useIsNarrowLayout();
 
   return (
-    <View role="radiogroup" style={styles.track}>
+    <View role="radiogroup" style={[styles.track, isNarrowLayout && styles.wrappingTrack]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -46,6 +46,8 @@ export function SegmentedControl<Value>({ options, value, onChange }: SelectionP
 
 const useStyles = createThemedStyles(colors => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.inputBackground },
+  // Segments that do not fit move to a second row, since shrinking them would break their words.
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: { justifyContent: 'center', minHeight: 36, paddingHorizontal: spacing.xs, borderRadius: 10 },
   equalWidth: { flex: 1 },
   labelWidth: { flexGrow: 1, flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Screen } from '../Screen';
 import { ErrorState } from '../states/ErrorState';
@@ -27,7 +27,13 @@ export function FormLoader<Data>({ title, query, children: renderForm }: FormLoa
   }
   return (
     <Screen title={title}>
-      {error && !isFetching ? <ErrorState error={error} onRetry={refetch} /> : <FormSkeleton />}
+      {error && !isFetching ? (
+        <ScrollView contentContainerStyle={styles.error}>
+          <ErrorState error={error} onRetry={refetch} />
+        </ScrollView>
+      ) : (
+        <FormSkeleton />
+      )}
     </Screen>
   );
 }
@@ -46,6 +52,7 @@ function FormSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  error: { flexGrow: 1 },
   skeleton: { flex: 1, gap: spacing.xl, overflow: 'hidden', padding: spacing.lg },
   skeletonField: { gap: spacing.sm },
 });

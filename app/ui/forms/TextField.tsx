@@ -6,6 +6,7 @@ import { Field, type FieldProps } from './Field';
 import { useIsFormLocked } from './formLock';
 import { InputFrame } from './InputFrame';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useIsTextLarge } from '../fontScale';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   icon?: IconName;
@@ -14,6 +15,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({ label, hint, errorMessage, icon, trailing, ...inputProps }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const isLocked = useIsFormLocked();
 
   return (
@@ -25,7 +27,7 @@ export function TextField({ label, hint, errorMessage, icon, trailing, ...inputP
           editable={!isLocked}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={inputProps.multiline && styles.multiline}
+          style={inputProps.multiline && [styles.multiline, isTextLarge && styles.tallMultiline]}
           {...inputProps}
         />
         {trailing}
@@ -36,4 +38,5 @@ export function TextField({ label, hint, errorMessage, icon, trailing, ...inputP
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 92, maxHeight: 200, paddingVertical: 10, verticalAlign: 'top' },
+  tallMultiline: { minHeight: 156 },
 });

@@ -7,11 +7,13 @@ import { spacing } from '../../../ui/theme';
 import { CATEGORIES } from '../../common/categories/categories';
 import { CategoryTile, useMinCategoryTileWidth } from '../../common/categories/CategoryTile';
 
+const MIN_VISIBLE_TILE_COUNT = 3;
+
 export function CategoriesSection(): ReactElement {
   const navigation = useNavigation();
   const rowWidth = useWindowDimensions().width - spacing.sm;
   // Half a tile at the screen's edge shows that the row scrolls.
-  const visibleTileCount = Math.round(rowWidth / useMinCategoryTileWidth()) - 0.5;
+  const visibleTileCount = Math.max(MIN_VISIBLE_TILE_COUNT, Math.round(rowWidth / useMinCategoryTileWidth())) - 0.5;
   // A long label widens its tile, because a second line would add height to the whole row.
   const tileStyle = { minWidth: rowWidth / visibleTileCount, paddingHorizontal: 3 };
 

@@ -26,6 +26,7 @@ export function LandmarkPreviewCard({ landmark, origin, onClose }: LandmarkPrevi
     <PreviewCard
       name={landmark.name}
       photoUrl={landmark.thumbnailUrl}
+      placeholderIcon="bank-outline"
       openLabel={t('landmarks.readGuide')}
       onOpen={() => navigation.navigate('LandmarkDetail', { landmarkId: landmark.id })}
       onOpenDirections={() => openDirections(landmark)}

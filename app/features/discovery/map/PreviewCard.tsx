@@ -9,10 +9,12 @@ import { radii, shadows, spacing } from '../../../ui/theme';
 import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { ListingTitle } from '../../marketplace/stores/ListingTitle';
 import { useHardwareBackPress } from './useHardwareBackPress';
+import type { IconName } from '../../../ui/Icon';
 
 interface PreviewCardProps {
   name: string;
   photoUrl: string | null | undefined;
+  placeholderIcon: IconName;
   photoFallback?: ReactNode;
   isPromoted?: boolean;
   /** What the search found here, shown above the buttons. */
@@ -30,6 +32,7 @@ interface PreviewCardProps {
 export function PreviewCard({
   name,
   photoUrl,
+  placeholderIcon,
   photoFallback,
   isPromoted = false,
   match,
@@ -74,6 +77,7 @@ export function PreviewCard({
     <View style={styles.card}>
       <RowCard
         photoUrl={photoUrl}
+        placeholderIcon={placeholderIcon}
         photoFallback={photoFallback}
         photoOverlay={closeButton}
         footer={actions}

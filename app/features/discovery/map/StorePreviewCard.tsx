@@ -49,6 +49,7 @@ export function StorePreviewCard({ marker, origin, openAt, match, onClose }: Sto
     <PreviewCard
       name={marker.name}
       photoUrl={store?.thumbnailUrl}
+      placeholderIcon="storefront-outline"
       photoFallback={
         store?.category && <PatternTile category={store.category} size={thumbnailSize} style={FILL_PHOTO_STYLE} />
       }

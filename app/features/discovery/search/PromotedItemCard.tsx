@@ -10,13 +10,18 @@ import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { ItemPrice } from '../../marketplace/items/ItemPrice';
 import { PromotedBadge } from '../../marketplace/stores/PromotedBadge';
 import { StoreByline } from '../../marketplace/stores/StoreByline';
+import { useIsTextLarge } from '../../../ui/fontScale';
+import { hasLongAmount } from '../../marketplace/items/usePriceText';
 
 export function PromotedItemCard({ item, width }: { item: Schemas['PromotedItem']; width?: number }): ReactElement {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
+  const isPriceLong = hasLongAmount(item);
+  const needsFullWidth = isTextLarge && isPriceLong;
 
   return (
     <Card onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} style={[styles.card, { width }]}>
-      <ListingPhoto url={item.thumbnailUrl} category={item.storeCategory} size={80} />
+      {!needsFullWidth && <ListingPhoto url={item.thumbnailUrl} category={item.storeCategory} size={80} />}
       <CardSummary style={styles.summary}>
         <Text variant="label" numberOfLines={1}>
           {item.title}
@@ -27,7 +32,7 @@ export function PromotedItemCard({ item, width }: { item: Schemas['PromotedItem'
           serviceRadiusKm={item.storeServiceRadiusKm}
         />
         <View style={styles.footer}>
-          <ItemPrice item={item} variant="subtitle" />
+          <ItemPrice item={item} variant={isPriceLong ? 'body' : 'subtitle'} />
           <PromotedBadge />
         </View>
       </CardSummary>

@@ -24,28 +24,26 @@ export function VoiceSearchSheet({ onFinalText, onTypeInstead, onClose }: VoiceS
     AccessibilityInfo.announceForAccessibility(t(`search.voice.failures.${newFailure}.title`));
   }
 
+  const recoveryButtons = (
+    <>
+      {failure !== 'unavailable' && (
+        <Button label={t('common.retry')} icon="microphone" onPress={() => setFailure(null)} />
+      )}
+      <Button label={t('search.voice.typeInstead')} icon="keyboard-outline" variant="tonal" onPress={onTypeInstead} />
+    </>
+  );
+
   return (
-    <Sheet isVisible title={t('search.voice.title')} onClose={onClose}>
+    <Sheet isVisible title={t('search.voice.title')} footer={failure && recoveryButtons} onClose={onClose}>
       {failure === null ? (
         <ListeningView onFinalText={onFinalText} onFailure={showFailure} />
       ) : (
-        <>
-          <EmptyState
-            illustration="microphone"
-            title={t(`search.voice.failures.${failure}.title`)}
-            message={t(`search.voice.failures.${failure}.message`)}
-            isCompact
-          />
-          {failure !== 'unavailable' && (
-            <Button label={t('common.retry')} icon="microphone" onPress={() => setFailure(null)} />
-          )}
-          <Button
-            label={t('search.voice.typeInstead')}
-            icon="keyboard-outline"
-            variant="tonal"
-            onPress={onTypeInstead}
-          />
-        </>
+        <EmptyState
+          illustration="microphone"
+          title={t(`search.voice.failures.${failure}.title`)}
+          message={t(`search.voice.failures.${failure}.message`)}
+          isCompact
+        />
       )}
     </Sheet>
   );

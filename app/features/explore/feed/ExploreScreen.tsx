@@ -11,6 +11,7 @@ import { NewsList } from '../../discovery/news/NewsList';
 import { LandmarkList } from '../landmarks/LandmarkList';
 import { ExploreFeed } from './ExploreFeed';
 import { ExploreHeader } from './ExploreHeader';
+import { LimitedFontScale } from '../../../ui/fontScale';
 
 const SECTION_CHIPS = [
   { section: 'all', icon: undefined },
@@ -26,17 +27,19 @@ export function ExploreScreen({ navigation, route }: BottomTabScreenProps<TabRou
   return (
     <Screen isTabRoot>
       <ExploreHeader />
-      <HorizontalRow gap={spacing.sm}>
-        {SECTION_CHIPS.map(({ section, icon }) => (
-          <Chip
-            key={section}
-            label={t(`explore.sections.${section}`)}
-            icon={icon}
-            isSelected={section === selectedSection}
-            onPress={() => navigation.setParams({ section })}
-          />
-        ))}
-      </HorizontalRow>
+      <LimitedFontScale>
+        <HorizontalRow gap={spacing.sm}>
+          {SECTION_CHIPS.map(({ section, icon }) => (
+            <Chip
+              key={section}
+              label={t(`explore.sections.${section}`)}
+              icon={icon}
+              isSelected={section === selectedSection}
+              onPress={() => navigation.setParams({ section })}
+            />
+          ))}
+        </HorizontalRow>
+      </LimitedFontScale>
       {selectedSection === 'all' && <ExploreFeed />}
       {selectedSection === 'landmarks' && <LandmarkList />}
       {selectedSection === 'articles' && <NewsList kind="article" />}

@@ -14,6 +14,7 @@ import { useSearchOrigin } from '../../common/location/useSearchOrigin';
 import { LandmarkList } from './LandmarkList';
 import { LandmarkMap } from './LandmarkMap';
 import { areLandmarksDistant, useNearestLandmarks } from './useNearestLandmarks';
+import { LimitedFontScale } from '../../../ui/fontScale';
 
 export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmarks'>): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +42,9 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
     <Screen title={t('landmarks.title')} headerActions={headerActions}>
       {isNarrowLayout && (
         <View style={styles.originRow}>
-          <OriginChip />
+          <LimitedFontScale>
+            <OriginChip />
+          </LimitedFontScale>
         </View>
       )}
       {areLandmarksDistant(landmarks) && (

@@ -7,7 +7,7 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { useServices } from '../../../services/services';
 import { Button } from '../../../ui/Button';
 import { Divider } from '../../../ui/Divider';
-import { LimitedFontScale } from '../../../ui/fontScale';
+import { LimitedFontScale, LIMITED_FONT_SCALE } from '../../../ui/fontScale';
 import { CodeCells } from '../../../ui/forms/CodeCells';
 import { KeyValueRow } from '../../../ui/KeyValueRow';
 import { Text } from '../../../ui/Text';
@@ -61,7 +61,7 @@ export function ClaimCard({ claim }: { claim: Schemas['Claim'] }): ReactElement 
       <View style={styles.lowerHalf}>
         {status === 'active' && <ClaimQrCode claim={claim} />}
         <View accessible aria-label={t('claims.codeLabel', { digits: [...code].join(' ') })} style={styles.code}>
-          <Text color="textSecondary" isCentered>
+          <Text color="textSecondary" isCentered maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {t('claims.code')}
           </Text>
           {status === 'active' ? (

@@ -15,9 +15,10 @@ import { ClaimAction } from './ClaimAction';
 import { ClaimCard } from './ClaimCard';
 import { ClaimCardPlaceholder } from './ClaimCardPlaceholder';
 import { useLiveClaim } from './useLiveClaim';
+import { useIsShortWindow } from '../../../ui/useIsShortWindow';
 
 /** With less height between the insets, a pinned action would cover the code, so it follows the card instead. */
-const MIN_PINNING_HEIGHT = 720;
+const MIN_PINNING_HEIGHTS = { tallWindow: 720, shortWindow: 630 };
 
 export function ClaimScreen({ route, navigation }: StackScreenProps<'Claim'>): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +26,8 @@ export function ClaimScreen({ route, navigation }: StackScreenProps<'Claim'>): R
   const insets = useSafeAreaInsets();
   const { claim, error, refetch } = useLiveClaim(route.params.claimId);
   const { height, fontScale } = useWindowDimensions();
-  const isActionPinned = (height - insets.top - insets.bottom) / fontScale >= MIN_PINNING_HEIGHT;
+  const minPinningHeight = MIN_PINNING_HEIGHTS[useIsShortWindow() ? 'shortWindow' : 'tallWindow'];
+  const isActionPinned = (height - insets.top - insets.bottom) / fontScale >= minPinningHeight;
   useStatusBarOverride('dark');
 
   return (

@@ -9,6 +9,7 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
 import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { PromotedBadge } from '../stores/PromotedBadge';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 export const CATALOGUE_ROW_HEIGHT = 58;
 
@@ -28,6 +29,7 @@ interface CatalogueRowProps {
 export function CatalogueRow({ item, badge, facts, trailing, controls, onPress }: CatalogueRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isStacked = useIsNarrowLayout() && controls !== undefined;
 
   return (
@@ -38,7 +40,11 @@ export function CatalogueRow({ item, badge, facts, trailing, controls, onPress }
       >
         <View style={styles.flexible}>
           <View style={styles.titleRow}>
-            <Text variant="label" color={item.isAvailable ? 'text' : 'textSecondary'} numberOfLines={2}>
+            <Text
+              variant="label"
+              color={item.isAvailable ? 'text' : 'textSecondary'}
+              numberOfLines={isTextLarge ? 4 : 2}
+            >
               {item.title}
             </Text>
             {item.isPromoted && <PromotedBadge />}

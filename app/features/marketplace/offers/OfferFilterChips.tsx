@@ -7,22 +7,25 @@ import { spacing } from '../../../ui/theme';
 import { CategoryChip } from '../../common/categories/CategoryChip';
 import { RadiusChip } from '../../common/location/RadiusChip';
 import { OFFER_TYPE_FILTERS, type OfferFiltersProps } from './offerFilters';
+import { LimitedFontScale } from '../../../ui/fontScale';
 
 export function OfferFilterChips({ filters, onChange }: OfferFiltersProps): ReactElement {
   const { t } = useTranslation();
 
   return (
-    <HorizontalRow gap={spacing.sm}>
-      {OFFER_TYPE_FILTERS.map(type => (
-        <Chip
-          key={type}
-          label={t(`offers.filters.${type}`)}
-          isSelected={type === filters.type}
-          onPress={() => onChange({ ...filters, type })}
-        />
-      ))}
-      <RadiusChip isCompact radiusKm={filters.radiusKm} onChange={radiusKm => onChange({ ...filters, radiusKm })} />
-      <CategoryChip isCompact category={filters.category} onChange={category => onChange({ ...filters, category })} />
-    </HorizontalRow>
+    <LimitedFontScale>
+      <HorizontalRow gap={spacing.sm}>
+        {OFFER_TYPE_FILTERS.map(type => (
+          <Chip
+            key={type}
+            label={t(`offers.filters.${type}`)}
+            isSelected={type === filters.type}
+            onPress={() => onChange({ ...filters, type })}
+          />
+        ))}
+        <RadiusChip isCompact radiusKm={filters.radiusKm} onChange={radiusKm => onChange({ ...filters, radiusKm })} />
+        <CategoryChip isCompact category={filters.category} onChange={category => onChange({ ...filters, category })} />
+      </HorizontalRow>
+    </LimitedFontScale>
   );
 }

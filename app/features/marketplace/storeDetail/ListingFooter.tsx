@@ -11,6 +11,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
 import { showErrorToast } from '../../../ui/toast';
 import { useRequireMember } from '../../common/session/useRequireMember';
 import { OPENSTREETMAP_CREDIT } from '../stores/SourceCredit';
+import { LIMITED_FONT_SCALE } from '../../../ui/fontScale';
 
 const LICENSE_URL = 'https://www.openstreetmap.org/copyright';
 
@@ -40,7 +41,7 @@ export function ListingFooter({ store }: { store: Schemas['Store'] }): ReactElem
           onPress={() => Linking.openURL(LICENSE_URL).catch(showErrorToast)}
           style={styles.link}
         >
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {OPENSTREETMAP_CREDIT}
           </Text>
         </PressableScale>

@@ -13,6 +13,7 @@ import { OpenStatusLabel } from '../stores/OpenStatusLabel';
 import { PromotedBadge } from '../stores/PromotedBadge';
 import { StoreFacts } from '../stores/StoreFacts';
 import { useMeasureDistance } from '../stores/useMeasureDistance';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 const TILE_SIZE = 68;
 
@@ -37,7 +38,10 @@ export function StoreHeading({ store }: { store: Schemas['Store'] }): ReactEleme
   const { t } = useTranslation();
   const measureDistance = useMeasureDistance();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const hasPhotos = store.photos.length > 0;
+  // With smaller text, the facts and the status each fit on one line, which their parent centres.
+  const centersLines = !hasPhotos && isTextLarge;
 
   return (
     <>
@@ -47,8 +51,8 @@ export function StoreHeading({ store }: { store: Schemas['Store'] }): ReactEleme
         <CenteredTitle store={store} />
       )}
       <View style={[styles.facts, !hasPhotos && styles.centeredFacts]}>
-        <StoreFacts store={store} distanceKm={measureDistance(store)} />
-        <OpenStatusLabel openStatus={store.openStatus} />
+        <StoreFacts store={store} distanceKm={measureDistance(store)} isCentered={centersLines} />
+        <OpenStatusLabel openStatus={store.openStatus} isCentered={centersLines} />
       </View>
       {store.status === 'draft' && (
         <Notice icon="eye-off-outline" message={t('storeDetail.draftNotice')} style={styles.notice} />

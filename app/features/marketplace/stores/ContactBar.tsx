@@ -6,7 +6,7 @@ import { Button } from '../../../ui/Button';
 import type { IconName } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { MIN_TOUCH_TARGET, radii, spacing } from '../../../ui/theme';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout, useIsExtraNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { type ContactableStore, useStoreContact } from './useStoreContact';
 
 const MAX_LABELLED_ACTION_COUNT = 3;
@@ -31,6 +31,7 @@ export function ContactBar({ store, itemTitle, lastAction }: ContactBarProps): R
   const { location: storeLocation, whatsapp, phone } = useStoreContact(store, itemTitle);
   const location = itemTitle === undefined ? storeLocation : null;
   const isNarrow = useIsNarrowLayout();
+  const isExtraNarrow = useIsExtraNarrowLayout();
   const whatsappLabel = t(location ? 'stores.whatsapp' : 'storeDetail.askOnWhatsapp');
 
   const possibleActions: (BarAction | null)[] = [
@@ -45,7 +46,13 @@ export function ContactBar({ store, itemTitle, lastAction }: ContactBarProps): R
 
   return (
     <View style={styles.row}>
-      {mainAction && <Button {...mainAction} style={[styles.button, styles.mainButton]} />}
+      {mainAction && (
+        <Button
+          {...mainAction}
+          icon={isExtraNarrow ? undefined : mainAction.icon}
+          style={[styles.button, styles.mainButton]}
+        />
+      )}
       {otherActions.map(action =>
         usesIconButtons ? (
           <IconButton

@@ -15,6 +15,7 @@ interface OpenStatusLabelProps {
   openStatus: Schemas['OpenStatus'] | null;
   /** Omits the time of the next change, but not a reopening date. */
   isCompact?: boolean;
+  isCentered?: boolean;
 }
 
 function describeNextChange(t: TFunction, { isOpen, nextChange, dayEndsAt }: Schemas['OpenStatus']): string | null {
@@ -35,7 +36,7 @@ function describeNextChange(t: TFunction, { isOpen, nextChange, dayEndsAt }: Sch
 }
 
 /** Renders nothing when the hours are unknown, or when a cached status has passed its next change. */
-export function OpenStatusLabel({ openStatus, isCompact }: OpenStatusLabelProps): ReactElement | null {
+export function OpenStatusLabel({ openStatus, isCompact, isCentered }: OpenStatusLabelProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const isOutdated = useHasElapsed(openStatus ? getStatusExpiry(openStatus) : undefined);
@@ -49,7 +50,7 @@ export function OpenStatusLabel({ openStatus, isCompact }: OpenStatusLabelProps)
     t('specialHours.reopensOn', { date: formatDate(reopeningDate, getDatePattern(reopeningDate, date)) });
 
   return (
-    <MetaRow>
+    <MetaRow isCentered={isCentered}>
       <Text variant="caption" weight="semiBold" color={openStatus.isOpen ? 'success' : 'error'}>
         {t(openStatus.isOpen ? 'stores.open' : 'stores.closed')}
       </Text>

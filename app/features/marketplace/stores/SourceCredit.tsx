@@ -5,6 +5,7 @@ import { isolateLtr } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
+import { LIMITED_FONT_SCALE } from '../../../ui/fontScale';
 
 /** The ODbL requires it wherever a listing from OpenStreetMap is shown. It is the same in every language. */
 export const OPENSTREETMAP_CREDIT = isolateLtr('© OpenStreetMap contributors');
@@ -29,6 +30,7 @@ export function SourceCredit({ stores, hasGutter = true }: SourceCreditProps): R
       variant="labelSmall"
       weight="regular"
       color="textSecondary"
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       style={[styles.credit, hasGutter && styles.gutter]}
     >
       {OPENSTREETMAP_CREDIT}

@@ -11,17 +11,18 @@ interface StoreFactsProps {
   store: Pick<Schemas['Store'], 'ratingAvg' | 'ratingCount' | 'category'> &
     Partial<Pick<Schemas['Store'], 'ownerId' | 'specialty' | 'serviceRadiusKm'>>;
   distanceKm?: number;
+  isCentered?: boolean;
 }
 
 /** The line under a store's name: rating, specialty or category, and distance. */
-export function StoreFacts({ store, distanceKm }: StoreFactsProps): ReactElement {
+export function StoreFacts({ store, distanceKm, isCentered }: StoreFactsProps): ReactElement {
   const { t } = useTranslation();
   const formatStoreDistance = useFormatStoreDistance();
   // Without ratings the label says "New", whereas an unclaimed store can have traded for years.
   const hasRatingLabel = store.ratingCount > 0 || store.ownerId !== null;
 
   return (
-    <MetaRow>
+    <MetaRow isCentered={isCentered}>
       {hasRatingLabel && <RatingLabel listing={store} />}
       {describeStoreKind(t, store)}
       {distanceKm !== undefined && formatStoreDistance(distanceKm, store.serviceRadiusKm)}

@@ -10,7 +10,7 @@ import { MetaRow } from '../../../ui/MetaRow';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, spacing } from '../../../ui/theme';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout, useIsExtraNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { OpenStatusLabel } from './OpenStatusLabel';
 import { RatingLabel } from './RatingLabel';
@@ -37,6 +37,7 @@ export function StoreRowCard({ store, trailing, footer, onOpen }: StoreRowCardPr
   const styles = useStyles();
   const navigation = useNavigation();
   const photoSize = useStorePhotoSize();
+  const hasPhoto = !useIsExtraNarrowLayout();
 
   function openStore(): void {
     onOpen?.();
@@ -47,7 +48,9 @@ export function StoreRowCard({ store, trailing, footer, onOpen }: StoreRowCardPr
   return (
     <PressableScale accessible={false} role="none" onPress={openStore} style={styles.container}>
       <View style={styles.row}>
-        <ListingPhoto url={store.thumbnailUrl} category={store.category} size={photoSize} />
+        {hasPhoto && (
+          <ListingPhoto url={store.thumbnailUrl} category={store.category} size={photoSize} style={styles.photo} />
+        )}
         <CardSummary style={styles.summary}>
           <View style={styles.titleRow}>
             <Text variant="subtitle" numberOfLines={2} style={styles.name}>
@@ -63,7 +66,7 @@ export function StoreRowCard({ store, trailing, footer, onOpen }: StoreRowCardPr
         </CardSummary>
         <LimitedFontScale>{trailing ?? <StoreDistance store={store} distanceKm={store.distanceKm} />}</LimitedFontScale>
       </View>
-      {footer && <View style={{ marginStart: photoSize + spacing.md }}>{footer}</View>}
+      {footer && <View style={hasPhoto && { marginStart: photoSize + spacing.md }}>{footer}</View>}
     </PressableScale>
   );
 }
@@ -71,7 +74,8 @@ export function StoreRowCard({ store, trailing, footer, onOpen }: StoreRowCardPr
 const useStyles = createThemedStyles(colors => ({
   container: { gap: 6, paddingVertical: 10, borderBottomWidth: 1, borderBottomColor: colors.divider },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  summary: { flex: 1, marginStart: spacing.sm },
+  photo: { marginEnd: spacing.sm },
+  summary: { flex: 1 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
 }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { usePagedApiQuery, MAX_PAGE_SIZE } from '../../../../services/api/queries';
 import { useRemainingPages } from '../../../../services/api/useRemainingPages';
-import { LimitedFontScale } from '../../../../ui/fontScale';
+import { LimitedFontScale, LIMITED_FONT_SCALE } from '../../../../ui/fontScale';
 import { SheetHandle } from '../../../../ui/sheets/SheetHandle';
 import { Text } from '../../../../ui/Text';
 import { createThemedStyles, radii, shadows, spacing } from '../../../../ui/theme';
@@ -73,7 +73,13 @@ export function Radar({ searchQuery, showsHeading = true }: RadarProps): ReactEl
         <RadarDial area={searchQuery} layout={dialLayout} selectedId={selectedId} onSelect={selectBlip} />
       )}
       {dialLayout.omittedStoreCount > 0 && (
-        <Text variant="caption" color="textSecondary" isCentered style={styles.omission}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          style={styles.omission}
+        >
           {t(storesQuery.hasNextPage ? 'map.minimumOmittedStores' : 'map.omittedStores', {
             storeCount: dialLayout.omittedStoreCount,
           })}

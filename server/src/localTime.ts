@@ -1,6 +1,8 @@
 // The only source of time zone rules. Node and PostgreSQL each carry their own copy, which is as old as their release.
 import moment from 'moment-timezone';
 
+import { memoizeByText } from './memoization.ts';
+
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 24 * 60;
 export const SECONDS_PER_DAY = MINUTES_PER_DAY * 60;
@@ -8,13 +10,13 @@ export const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
 
 const TIME_ZONES = moment.tz.names();
 
-function getZoneRules(timeZone: string): moment.MomentZone {
+const getZoneRules = memoizeByText((timeZone): moment.MomentZone => {
   const rules = moment.tz.zone(timeZone);
   if (!rules) {
     throw new Error(`moment-timezone has no rules for timeZone ${timeZone}`);
   }
   return rules;
-}
+});
 
 /** Positive east of Greenwich. */
 export function getOffsetMinutes(instant: Date, timeZone: string): number {

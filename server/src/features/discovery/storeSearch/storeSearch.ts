@@ -28,11 +28,11 @@ async function toNearbyStores(context: SummaryContext, page: RankedPage, openAt:
       return [];
     }
     return {
-      ...summary,
-      isPromoted: tier === 'promoted',
       distanceKm: convertChordToKm(chord),
       matchedItem: matchedItems?.get(id) ?? null,
       hasIgnoredWords,
+      ...summary,
+      isPromoted: tier === 'promoted',
     };
   });
   return { data, nextCursor, interpretation };

@@ -1,5 +1,6 @@
 // Days and minutes here are wall-clock values since 1970-01-01 00:00, so this module needs no time zone.
 import { MINUTES_PER_DAY, parseEpochDay } from '../../../localTime.ts';
+import { memoizeByText } from '../../../memoization.ts';
 import {
   mergeRanges,
   type MinuteRange,
@@ -11,6 +12,8 @@ import {
 import { sortByStartDate, type SpecialHours } from './specialHours.ts';
 
 const EPOCH_WEEKDAY_INDEX = WEEKDAYS.indexOf('thu');
+
+const parsePeriods = memoizeByText(parseDayHours);
 
 export interface Schedule {
   weeklyHours: OpeningHours;
@@ -38,7 +41,7 @@ export function getWeekday(day: number): Weekday {
 function listPeriodsOfDay({ weeklyHours, specialRanges }: Schedule, day: number): MinuteRange[] {
   const specialRange = specialRanges.find(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
   const dayHours = specialRange ? specialRange.hours : weeklyHours[getWeekday(day)];
-  return dayHours ? parseDayHours(dayHours) : [];
+  return dayHours ? parsePeriods(dayHours) : [];
 }
 
 /** Returns the open minutes between the two midnights of `day`. A period belongs to the day on which it starts. */

@@ -30,14 +30,28 @@ export const matchedItemSchema = z
 
 type MatchedItem = z.infer<typeof matchedItemSchema>;
 
+interface TitleWord {
+  writtenWord: string;
+  terms: string[];
+}
+
+function analyzeTitleWords(title: string, category: StoreCategory | null): TitleWord[] {
+  const segments = analyzeWords(title, { category, isStoreName: false });
+  return title.split(' ').map(writtenWord => {
+    const tokens = tokenizeWord(writtenWord);
+    const wordSegments = segments.filter(segment => segment.words.some(word => tokens.includes(word.token)));
+    return { writtenWord, terms: wordSegments.flatMap(listTerms) };
+  });
+}
+
 const tokenizeWord = memoizeByText(tokenizeText);
+/** Searches in one area match the same items again and again, and analysis takes longer than their query. */
+const getTitleWords = memoizeByText(key => analyzeTitleWords(...(JSON.parse(key) as [string, StoreCategory | null])));
 
 function listMatchedWords(title: string, category: StoreCategory | null, queryTerms: string[]): string[] {
-  const isQueried = (term: string): boolean => queryTerms.some(queryTerm => matchesQueryTerm(queryTerm, term));
-  const matchedTokens = analyzeWords(title, { category, isStoreName: false })
-    .filter(segment => listTerms(segment).some(isQueried))
-    .flatMap(segment => segment.words.map(word => word.token));
-  return title.split(' ').filter(writtenWord => tokenizeWord(writtenWord).some(token => matchedTokens.includes(token)));
+  return getTitleWords(JSON.stringify([title, category]))
+    .filter(({ terms }) => terms.some(term => queryTerms.some(queryTerm => matchesQueryTerm(queryTerm, term))))
+    .map(({ writtenWord }) => writtenWord);
 }
 
 /** Returns the available item that matches `tsquery` best for each of `storeIds` that has one, by store id. */

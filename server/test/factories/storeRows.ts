@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { splitIntoBatches } from '../../src/batches.ts';
 import { computeHoursColumns } from '../../src/features/marketplace/stores/openCondition.ts';
 import { WEEKDAYS } from '../../src/features/marketplace/stores/openingHours.ts';
 import { computeLocationColumns } from '../../src/features/owner/storeManagement/storeColumns.ts';
@@ -26,7 +27,10 @@ export async function insertUnindexedStores(storeColumns) {
       ...columns,
     }),
   );
-  await database.insertInto('stores').values(rows).execute();
+  // A statement has at most 65,535 parameters.
+  for (const batch of splitIntoBatches(rows, 2000)) {
+    await database.insertInto('stores').values(batch).execute();
+  }
   return rows;
 }
 

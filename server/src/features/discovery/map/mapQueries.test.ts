@@ -4,9 +4,9 @@ import { ALWAYS_OPEN, insertOffers, insertUnindexedStores } from '../../../../te
 import { BERLIN } from '../../../../test/factories/stores.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
-import { SAMPLE_SIZE } from './mapQueries.ts';
+import { COMMON_FILTER, SAMPLE_SIZES } from './mapQueries.ts';
 
-const DENSE_STORE_COUNT = SAMPLE_SIZE + 100;
+const DENSE_STORE_COUNT = SAMPLE_SIZES.mapIndex + 100;
 
 async function listMarkers(query = {}) {
   const body = await fetchNearby('/map/markers', query);
@@ -16,12 +16,12 @@ async function listMarkers(query = {}) {
   };
 }
 
-/** Inserts more stores than a sample holds, within 100 m of `center`. */
-function insertDenseStores(center = BERLIN, columns = {}) {
+/** Inserts stores within 100 m of `center`, by default more than a sample holds. */
+function insertDenseStores(center = BERLIN, columns = {}, storeCount = DENSE_STORE_COUNT) {
   return insertUnindexedStores(
-    Array.from({ length: DENSE_STORE_COUNT }, (_, index) => ({
+    Array.from({ length: storeCount }, (_, index) => ({
       ...columns,
-      ...computeDestination(center, (0.1 * index) / DENSE_STORE_COUNT, index),
+      ...computeDestination(center, (0.1 * index) / storeCount, index),
     })),
   );
 }
@@ -78,8 +78,28 @@ describe('GET /map/markers in a view with more stores than a sample holds', () =
     expect(await listMarkers({ openNow: true })).toEqual({ clusters: [], storeNames: ['Open'] });
   });
 
-  it('finds the distant match of a filter that most stores pass', async () => {
+  it('counts the matches of a filter exactly when they are fewer than a sample', async () => {
+    await insertDenseStores(BERLIN, { halal: 'all' }, SAMPLE_SIZES.filterIndex - 1);
+    await insertDenseStores(BERLIN, { halal: 'no' });
+
+    const { clusters } = await listMarkers({ halal: true });
+
+    expect(clusters).toMatchObject([{ count: SAMPLE_SIZES.filterIndex - 1, isCountExact: true }]);
+  });
+
+  it("gives the sampled matches of a filter as a cluster's minimum", async () => {
     await insertDenseStores(BERLIN, { halal: 'all' });
+
+    const { clusters } = await listMarkers({ halal: true });
+
+    expect(clusters).toMatchObject([{ count: SAMPLE_SIZES.filterIndex, isCountExact: false }]);
+  });
+
+  it.each([
+    ['after a sample', DENSE_STORE_COUNT],
+    ['without a sample', COMMON_FILTER.minStoreCount + 1],
+  ])('finds the distant match of a filter that most stores pass, %s', async (_description, storeCount) => {
+    await insertDenseStores(BERLIN, { halal: 'all' }, storeCount);
     await insertUnindexedStores([
       { name: 'Halal', halal: 'all', ...computeDestination(BERLIN, 4, 0) },
       { name: 'Not halal', halal: 'no', ...computeDestination(BERLIN, 4, 180) },
@@ -88,6 +108,18 @@ describe('GET /map/markers in a view with more stores than a sample holds', () =
     const { storeNames } = await listMarkers({ halal: true });
 
     expect(storeNames).toEqual(['Halal']);
+  });
+
+  it('applies text outside the sample', async () => {
+    await insertDenseStores(BERLIN, { textTerms: '+falafel' });
+    await insertUnindexedStores([
+      { name: 'Falafel', textTerms: '+falafel', ...computeDestination(BERLIN, 4, 0) },
+      { name: 'Bakery', textTerms: '+bakery', ...computeDestination(BERLIN, 4, 180) },
+    ]);
+
+    const { storeNames } = await listMarkers({ q: 'فلافل' });
+
+    expect(storeNames).toEqual(['Falafel']);
   });
 
   it('applies hasOffer outside the sample', async () => {

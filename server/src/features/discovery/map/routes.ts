@@ -13,9 +13,12 @@ export const mapRoutes = [
     access: 'public',
     query: mapSearchSchema,
     response: { status: 200, schema: mapMarkersSchema },
-    handleRequest: async (context, { query }) => ({
-      ...(await listMapMarkers(context, await excludeBlockedStores(context, query))),
-      hasOpenStreetMapData: await hasOpenStreetMapStore(context.database, query),
-    }),
+    async handleRequest(context, { query }) {
+      const [{ data }, hasOpenStreetMapData] = await Promise.all([
+        listMapMarkers(context, await excludeBlockedStores(context, query)),
+        hasOpenStreetMapStore(context.database, query),
+      ]);
+      return { data, hasOpenStreetMapData };
+    },
   }),
 ];

@@ -10,12 +10,17 @@ import {
 } from '../storeSearch/bounds.ts';
 import { buildBoundingCubeCondition, buildChord, convertKmToChord } from '../storeSearch/distance.ts';
 import {
-  buildCandidateCondition,
   buildFilterIndexCondition,
+  buildTermCondition,
+  hasFilterIndex,
+  omitIndexedFilter,
+  omitTermFilters,
+} from '../storeSearch/indexConditions.ts';
+import {
+  buildCandidateCondition,
   buildRowFilterCondition,
   buildTierCondition,
   combineConditions,
-  hasFilterIndex,
   type SearchCriteria,
 } from '../storeSearch/storeConditions.ts';
 import type { CellSize } from './mapGrid.ts';
@@ -44,22 +49,34 @@ export function buildViewCondition({ criteria, viewport }: MapQuery): Expression
   return eb.and([buildCandidateCondition(criteria), eb.or(boxes.map(buildBoxCondition))]);
 }
 
-function buildIndexedAreaCondition(query: MapQuery): Expression<SqlBool> {
+/** The stores that one index finds, and the filters that they must still pass. */
+interface ViewCandidates {
+  isCandidate: Expression<SqlBool>;
+  isMatch: Expression<SqlBool>;
+}
+
+export function buildViewCandidates(query: MapQuery): ViewCandidates {
   const { criteria, viewport } = query;
   const viewportArea = computeEnclosingArea(viewport);
   const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
-  if (usesFilterIndex(criteria)) {
-    return buildFilterIndexCondition(criteria, scanArea);
+  if (criteria.promoted) {
+    return {
+      isCandidate: combineConditions([
+        buildCandidateCondition(criteria),
+        buildTierCondition('promoted', criteria.queryTime),
+        buildBoundingCubeCondition('stores.position', scanArea),
+        buildTermCondition(criteria),
+      ]),
+      isMatch: buildMatchCondition({ ...query, criteria: omitTermFilters(criteria) }),
+    };
   }
-  return criteria.promoted
-    ? eb.and([buildCandidateCondition(criteria), buildBoundingCubeCondition('stores.position', scanArea)])
-    : buildViewCondition(query);
-}
-
-/** Holds for every match and some other stores. One index serves it. */
-export function buildViewCandidateCondition(query: MapQuery): Expression<SqlBool> {
-  const { promoted, queryTime } = query.criteria;
-  return combineConditions([buildIndexedAreaCondition(query), promoted && buildTierCondition('promoted', queryTime)]);
+  if (usesFilterIndex(criteria)) {
+    return {
+      isCandidate: buildFilterIndexCondition(criteria, scanArea),
+      isMatch: buildMatchCondition({ ...query, criteria: omitIndexedFilter(criteria) }),
+    };
+  }
+  return { isCandidate: buildViewCondition(query), isMatch: buildMatchCondition(query) };
 }
 
 export function buildMatchCondition({ criteria, viewport, excludedIds = [] }: MapQuery): Expression<SqlBool> {

@@ -5,15 +5,19 @@ import { PREPARED } from '../../../database/preparedStatements.ts';
 import type { ConditionLevel } from '../../platform/textSearch/conditionLevels.ts';
 import type { TextMatch } from '../../platform/textSearch/matchLevels.ts';
 import { matchUnion } from '../../platform/textSearch/tsqueryUnion.ts';
-import { buildChord, convertKmToChord } from './distance.ts';
+import { buildChord, buildRadiusCondition, convertKmToChord } from './distance.ts';
+import {
+  buildFilterIndexCondition,
+  buildTermCondition,
+  omitIndexedFilter,
+  omitTermFilters,
+} from './indexConditions.ts';
 import {
   applyLevel,
   buildCandidateCondition,
-  buildFilterIndexCondition,
   buildRowFilterCondition,
   buildTierCondition,
   combineConditions,
-  omitIndexedFilter,
   type SearchCriteria,
 } from './storeConditions.ts';
 
@@ -50,11 +54,21 @@ function buildAreaCondition(probe: LevelProbe, endIndex: number): Expression<Sql
     const isMatch = buildRowFilterCondition(criteria);
     return combineConditions([buildCandidateCondition(criteria), probe.areaCondition, isMatch, isInTier]);
   }
+  if (isInTier) {
+    const isInRadius = buildRadiusCondition('stores.position', criteria);
+    const isMatch = buildRowFilterCondition(omitTermFilters(criteria));
+    return combineConditions([
+      buildCandidateCondition(criteria),
+      isInRadius,
+      buildTermCondition(criteria),
+      isMatch,
+      isInTier,
+    ]);
+  }
   return combineConditions([
     buildFilterIndexCondition(criteria, criteria),
     sql`${buildChord('stores.position', criteria)} <= ${convertKmToChord(criteria.radius)}`,
     buildRowFilterCondition(omitIndexedFilter(criteria)),
-    isInTier,
   ]);
 }
 

@@ -5,7 +5,7 @@ import { BERLIN } from '../../../../test/factories/stores.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
-import { computeCandidateLimit } from './tierQueries.ts';
+import { computeCandidateLimit, SPARSE_CANDIDATE_LIMIT } from './tierQueries.ts';
 
 const MAX_CANDIDATE_COUNT = computeCandidateLimit(20);
 
@@ -91,6 +91,23 @@ describe('GET /stores?hasOffer=true', () => {
 
     expect(await listStoreNames({ hasOffer: true })).toEqual([]);
   });
+});
+
+describe('GET /stores?halal=true without a promoted match', () => {
+  it.each([SPARSE_CANDIDATE_LIMIT - 1, SPARSE_CANDIDATE_LIMIT + 1])(
+    'lists the nearest of %i stores first',
+    async storeCount => {
+      await insertStores(
+        Array.from({ length: storeCount }, (_, index) => ({
+          name: `Store ${storeCount - index}`,
+          halal: 'all',
+          ...computeDestination(BERLIN, (storeCount - index) / 100),
+        })),
+      );
+
+      expect(await listStoreNames({ halal: true, limit: 2 })).toEqual(['Store 1', 'Store 2']);
+    },
+  );
 });
 
 describe('GET /stores?promoted=true', () => {

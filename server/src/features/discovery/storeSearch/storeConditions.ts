@@ -2,15 +2,11 @@ import { type Expression, expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import type { DB } from '../../../database/tables.js';
 import type { BlockedStoreFilter } from '../../marketplace/blocks/schemas.ts';
-import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivity.ts';
 import { buildOpenCondition } from '../../marketplace/stores/openCondition.ts';
 import type { ConditionLevel } from '../../platform/textSearch/conditionLevels.ts';
 import type { TextMatch } from '../../platform/textSearch/matchLevels.ts';
 import type { ProductQuery } from '../../platform/textSearch/productQueries.ts';
-import { buildKeyCondition, matchFact } from '../../platform/textSearch/searchKeys.ts';
 import { matchAll } from '../../platform/textSearch/tsquery.ts';
-import { listCoveringCells, listRegions } from './bounds.ts';
-import { buildRadiusCondition, type SearchArea } from './distance.ts';
 import { buildFlagConditions } from './flagFilters.ts';
 import { buildOpeningTimeCondition, type OpeningTime } from './openingTimes.ts';
 import type { StoreFilters, Tier } from './schemas.ts';
@@ -25,13 +21,10 @@ export interface SearchCriteria extends Omit<StoreFilters, 'q'>, BlockedStoreFil
   queryTime: Date;
 }
 
-/** Covers the 300 km of the search for the nearest match, with the largest cells. */
-const MAX_WIDE_AREA_CELL_COUNT = 100;
-
 const eb = expressionBuilder<DB, 'stores'>();
 
 /** A literal, so that the plan of a prepared statement can use the partial indexes. */
-const IS_PUBLISHED = sql<SqlBool>`stores.status = 'published'`;
+export const IS_PUBLISHED = sql<SqlBool>`stores.status = 'published'`;
 
 export function applyLevel(
   criteria: SearchCriteria,
@@ -93,52 +86,4 @@ export function hasAnyFilter(criteria: SearchCriteria): boolean {
     Boolean(tsquery || category || attribute || promoted || openAt || openingTimes?.length) ||
     buildFlagConditions(criteria, now).length > 0
   );
-}
-
-/** The text, category and facts of `criteria` in `cells`, written as stores_search_index needs them. */
-function buildSearchIndexCondition(criteria: SearchCriteria, cells: string[]): Expression<SqlBool> {
-  const { tsquery, category, attribute = [], halal } = criteria;
-  const factNames = [category, halal && 'halal', ...attribute].filter(name => typeof name === 'string');
-  const operands = [tsquery, ...factNames.map(matchFact)].filter(operand => operand !== undefined);
-  const hasKeys = buildKeyCondition(matchAll(operands), listRegions(cells));
-  return sql`${IS_PUBLISHED} AND stores.geohash_cells && ${cells} AND ${hasKeys}`;
-}
-
-function buildOfferInAreaCondition({ category, now }: SearchCriteria, area: SearchArea): Expression<SqlBool> {
-  const offerCondition = combineConditions([
-    buildRadiusCondition('offers.storePosition', area),
-    buildActiveOfferCondition(now),
-    category && sql`offers.store_category = ${category}`,
-  ]);
-  return sql`stores.id = ANY (ARRAY(SELECT store_id FROM offers WHERE ${offerCondition}))`;
-}
-
-/** Whether stores_search_index serves `criteria`. Fewer stores have an offer than are halal. */
-export function usesSearchIndex({ tsquery, attribute, halal, hasOffer }: SearchCriteria): boolean {
-  return Boolean(tsquery || attribute || (halal && !hasOffer));
-}
-
-/** Whether the index of keys or offers finds the matches of `tier` in fewer rows than its position index does. */
-export function hasFilterIndex(criteria: SearchCriteria, tier: Tier): boolean {
-  return usesSearchIndex(criteria) || Boolean(criteria.hasOffer && tier === 'regular');
-}
-
-/** Holds for every match in `area` and some other stores. It needs `criteria` for which `hasFilterIndex` holds. */
-export function buildFilterIndexCondition(criteria: SearchCriteria, area: SearchArea): Expression<SqlBool> {
-  if (!usesSearchIndex(criteria)) {
-    return eb.and([IS_PUBLISHED, buildOfferInAreaCondition(criteria, area)]);
-  }
-  const cells = listCoveringCells(area) ?? listCoveringCells(area, MAX_WIDE_AREA_CELL_COUNT);
-  if (!cells) {
-    const isInRadius = buildRadiusCondition('stores.position', area);
-    return eb.and([buildCandidateCondition(criteria), isInRadius, buildRowFilterCondition(criteria)]);
-  }
-  return buildSearchIndexCondition(criteria, cells);
-}
-
-/** Omits the filters that `buildFilterIndexCondition` decides. A second copy would be tested again, and mislead the planner. */
-export function omitIndexedFilter(criteria: SearchCriteria): SearchCriteria {
-  return usesSearchIndex(criteria)
-    ? { ...criteria, tsquery: undefined, attribute: undefined, halal: false }
-    : { ...criteria, hasOffer: false };
 }

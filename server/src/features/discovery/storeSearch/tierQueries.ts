@@ -1,18 +1,23 @@
-import { type AliasableExpression, type Expression, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import { PREPARED } from '../../../database/preparedStatements.ts';
 import { buildBoundingCubeCondition, buildChord, convertChordToKm, convertKmToChord } from './distance.ts';
+import {
+  buildFilterIndexCondition,
+  buildTermCondition,
+  hasFilterIndex,
+  omitIndexedFilter,
+  omitTermFilters,
+  usesSearchIndex,
+} from './indexConditions.ts';
 import type { Tier } from './schemas.ts';
 import {
-  hasFilterIndex,
   buildCandidateCondition,
-  buildFilterIndexCondition,
-  buildTierCondition,
   buildRowFilterCondition,
-  omitIndexedFilter,
+  buildTierCondition,
+  combineConditions,
   type SearchCriteria,
-  usesSearchIndex,
 } from './storeConditions.ts';
 
 /** With a filter index, the scan of the nearest stores tests this many, and more for each match that it finds. */
@@ -25,6 +30,13 @@ const MATCH_MARGIN = 1.5;
 const MIN_RADIUS_GROWTH = 2;
 const MAX_RADIUS_GROWTH = 12;
 
+/** A search that expects few matches reads at most this many stores in its whole radius. */
+export const SPARSE_CANDIDATE_LIMIT = 200;
+
+const IS_PAST_LIMIT = sql.raw(`
+  sum(CASE WHEN is_match THEN ${1 - CANDIDATES_PER_MATCH} ELSE 1 END)
+    OVER (ORDER BY chord ROWS UNBOUNDED PRECEDING) > ${BASE_CANDIDATE_COUNT}`);
+
 export const SORT_KEY_ORDER = sql`chord, rating_avg DESC, id`;
 
 /** Orders the stores of one tier. */
@@ -36,7 +48,6 @@ export interface SortKey {
 
 interface Candidate extends SortKey {
   isMatch: SqlBool;
-  isPastLimit: SqlBool;
 }
 
 export interface TierQuery {
@@ -44,6 +55,10 @@ export interface TierQuery {
   tier: Tier;
   after?: SortKey;
   count: number;
+  /** The highest `count` for this page size. It is a literal in statements, which each `count` can then share. */
+  maxCount: number;
+  /** The promoted tier has no match, which suggests that this one has few. */
+  isSparse?: boolean;
 }
 
 export function buildAfterCursorCondition({ criteria, after }: TierQuery): Expression<SqlBool> {
@@ -64,66 +79,74 @@ export function computeCandidateLimit(count: number): number {
   return BASE_CANDIDATE_COUNT + CANDIDATES_PER_MATCH * count;
 }
 
+function selectTierStores(query: TierQuery): Expression<unknown> {
+  const { criteria, tier } = query;
+  return sql`
+    SELECT id, rating_avg, ${buildChord('stores.position', criteria)} AS chord,
+      ${buildAfterCursorCondition(query)} AND ${buildRowFilterCondition(criteria)} AS is_match
+    FROM stores WHERE ${buildCandidateCondition(criteria)} AND ${buildTierCondition(tier, criteria.queryTime)}`;
+}
+
 /** Selects the stores of one tier. With a filter index, those that follow too few matches are past the limit. */
-function selectCandidates(database: Database, query: TierQuery): AliasableExpression<Candidate> {
-  const { criteria, tier, count } = query;
-  const chord = buildChord('stores.position', criteria);
-  const isMatch = sql<SqlBool>`(${buildAfterCursorCondition(query)} AND ${buildRowFilterCondition(criteria)})`;
-  const stores = database
-    .selectFrom('stores')
-    .select(['id', 'ratingAvg', chord.as('chord'), isMatch.as('isMatch')])
-    .where(buildCandidateCondition(criteria))
-    .where(buildTierCondition(tier, criteria.queryTime));
-  if (!hasFilterIndex(criteria, tier)) {
-    // The index skips other categories itself, so without the bounds it would search the world for a rare one.
-    const boundedStores = criteria.category
-      ? stores.where(buildBoundingCubeCondition('stores.position', criteria))
-      : stores;
-    return boundedStores.select(sql.lit(false).as('isPastLimit'));
+function selectCandidates(query: TierQuery): Expression<unknown> {
+  const { criteria, tier, maxCount } = query;
+  if (hasFilterIndex(criteria, tier)) {
+    // A subquery under a window function is planned alone, so it needs its own row limit to use the position index.
+    const rowLimit = buildLimitWithTies(computeCandidateLimit(maxCount) + maxCount);
+    return sql`SELECT *, ${IS_PAST_LIMIT} AS is_past_limit FROM (${selectTierStores(query)} ORDER BY chord ${rowLimit}) AS stores`;
   }
 
-  // A subquery under a window function is planned alone, so it needs its own row limit to use the position index.
-  const nearestStores = stores.orderBy('chord').modifyEnd(buildLimitWithTies(computeCandidateLimit(count) + count));
-  const usedCandidateCount = sql`sum(CASE WHEN is_match THEN ${sql.lit(1 - CANDIDATES_PER_MATCH)} ELSE 1 END)`;
-  const isPastLimit = sql<SqlBool>`
-    ${usedCandidateCount} OVER (ORDER BY chord ROWS UNBOUNDED PRECEDING) > ${sql.lit(BASE_CANDIDATE_COUNT)}`;
-  return database.selectFrom(nearestStores.as('stores')).selectAll().select(isPastLimit.as('isPastLimit'));
+  // The index skips other categories and terms itself, so without the bounds it would search the world for a rare one.
+  const hasTerms = buildTermCondition(criteria);
+  const isInBounds = Boolean(criteria.category || hasTerms) && buildBoundingCubeCondition('stores.position', criteria);
+  const stores = selectTierStores({ ...query, criteria: omitTermFilters(criteria) });
+  return sql`SELECT *, false AS is_past_limit FROM (${stores} AND ${combineConditions([hasTerms, isInBounds])}) AS stores`;
 }
 
 /** Reads the position index outwards, and returns the first `count` stores that match or are past the limit or radius. */
-function scanNearestStores(database: Database, query: TierQuery): Promise<Candidate[]> {
-  const nearestStores = database
-    .selectFrom(selectCandidates(database, query).as('candidates'))
-    .selectAll()
-    // Only the row limit ends an ordered index scan, so the stores at which it should stop must count towards it.
-    .where(sql<SqlBool>`is_past_limit OR chord > ${convertKmToChord(query.criteria.radius)} OR is_match`)
-    .orderBy('chord')
-    .modifyEnd(buildLimitWithTies(query.count));
-  return database
-    .selectFrom(nearestStores.as('nearestStores'))
-    .select(['id', 'ratingAvg', 'chord', 'isMatch'])
-    .orderBy(SORT_KEY_ORDER)
-    .modifyEnd(PREPARED)
-    .$castTo<Candidate>()
-    .execute();
+async function scanNearestStores(database: Database, query: TierQuery): Promise<Candidate[]> {
+  // Only the row limit ends an ordered index scan, so the stores at which it should stop must count towards it.
+  const nearestStores = sql`
+    SELECT * FROM (${selectCandidates(query)}) AS candidates
+    WHERE is_past_limit OR chord > ${convertKmToChord(query.criteria.radius)} OR is_match
+    ORDER BY chord ${buildLimitWithTies(query.maxCount)}`;
+  const { rows } = await sql<Candidate>`
+    SELECT id, rating_avg, chord, is_match FROM (
+      SELECT * FROM (${nearestStores}) AS nearest_stores ORDER BY chord FETCH FIRST (${query.count}) ROWS WITH TIES
+    ) AS first_stores
+    ORDER BY ${SORT_KEY_ORDER} ${PREPARED}`.execute(database);
+  return rows;
 }
 
-/** Reads every match within `radius` through the index of keys or offers, and returns the first `count`. */
-function searchFilterIndex(database: Database, query: TierQuery, radius: number): Promise<SortKey[]> {
-  const { criteria, tier, count } = query;
+/** Selects the stores within `radius`, and some around it, through the index of keys or offers. */
+function selectIndexedCandidates(query: TierQuery, radius: number): Expression<unknown> {
+  const { criteria, tier } = query;
   const chord = buildChord('stores.position', criteria);
-  return database
-    .selectFrom('stores')
-    .select(['id', 'ratingAvg', chord.as('chord')])
-    .where(buildTierCondition(tier, criteria.queryTime))
-    .where(buildFilterIndexCondition(criteria, { ...criteria, radius }))
-    .where(chord, '<=', convertKmToChord(radius))
-    .where(buildAfterCursorCondition(query))
-    .where(buildRowFilterCondition(omitIndexedFilter(criteria)))
-    .orderBy(SORT_KEY_ORDER)
-    .limit(count)
-    .$if(usesSearchIndex(criteria), statement => statement.modifyEnd(PREPARED))
-    .execute();
+  return sql`
+    SELECT id, rating_avg, ${chord} AS chord,
+      ${chord} <= ${convertKmToChord(radius)} AND ${buildAfterCursorCondition(query)}
+        AND ${buildRowFilterCondition(omitIndexedFilter(criteria))} AS is_match
+    FROM stores
+    WHERE ${buildTierCondition(tier, criteria.queryTime)} AND ${buildFilterIndexCondition(criteria, { ...criteria, radius })}`;
+}
+
+/** Reads every match within `radius`, and returns the first `count`. */
+async function searchFilterIndex(database: Database, query: TierQuery, radius: number): Promise<SortKey[]> {
+  const { rows } = await sql<SortKey>`
+    SELECT id, rating_avg, chord FROM (${selectIndexedCandidates(query, radius)}) AS candidates
+    WHERE is_match ORDER BY ${SORT_KEY_ORDER} LIMIT ${query.count} ${PREPARED}`.execute(database);
+  return rows;
+}
+
+/** Returns the first `count` matches in the whole radius, or `undefined` when that takes too many candidates. */
+async function searchSparseMatches(database: Database, query: TierQuery): Promise<SortKey[] | undefined> {
+  // Without MATERIALIZED, the planner expects an early match, and reads the table instead of an index.
+  const { rows } = await sql<Candidate & { candidateCount: number }>`
+    WITH candidates AS MATERIALIZED (${selectIndexedCandidates(query, query.criteria.radius)})
+    SELECT *, count(*) OVER () AS candidate_count
+    FROM (SELECT * FROM candidates LIMIT ${sql.lit(SPARSE_CANDIDATE_LIMIT)}) AS sample
+    ORDER BY is_match IS TRUE DESC, ${SORT_KEY_ORDER} LIMIT ${query.count} ${PREPARED}`.execute(database);
+  return rows[0]?.candidateCount === SPARSE_CANDIDATE_LIMIT ? undefined : rows.filter(row => row.isMatch);
 }
 
 /** Estimates the radius that fills the page, given that `radius` held `matchCount` matches. */
@@ -137,6 +160,11 @@ function estimateNextRadius({ criteria, after, count }: TierQuery, radius: numbe
 /** Returns the first `count` matches of one tier that follow `after`. */
 export async function findTierMatches(database: Database, query: TierQuery): Promise<SortKey[]> {
   const { criteria, after, count } = query;
+  const sparseMatches = query.isSparse && usesSearchIndex(criteria) && (await searchSparseMatches(database, query));
+  if (sparseMatches) {
+    return sparseMatches;
+  }
+
   const maxChord = convertKmToChord(criteria.radius);
   const scannedStores = await scanNearestStores(database, query);
   let matches: SortKey[] = scannedStores.filter(store => store.isMatch && store.chord <= maxChord).slice(0, count);

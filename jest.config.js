@@ -22,8 +22,9 @@ module.exports = {
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
   maxWorkers: '100%',
-  // V8 frees a finished file's modules only many files later. Jest allows a worker 500 ms to exit, and then warns of a
-  // leak, so the heap that it must release is bounded.
+  // V8 retains a finished file's modules for two more major collections (--retain-maps-for-n-gc), so a worker grows to
+  // about 1 GB. Its exit time grows with its size, and on a busy machine passes the 500 ms after which Jest reports a
+  // leak. A restart at this limit makes that less likely.
   workerIdleMemoryLimit: '512MB',
   // The first render in a file transforms React Native's lazily loaded modules.
   testTimeout: 120_000,

@@ -1,10 +1,12 @@
 import { getRow, openSection, signInAdmin, signInToConsole, submitSignInForm } from './support/adminConsole';
 import { callApi, createUniqueName, PHOTO_PATH } from './support/api';
 import { getButton, getField, launchApp } from './support/app';
+import { findCity } from './support/cities';
+import { dropNextResponse } from './support/network';
 import { expect, test } from './support/test';
 
 /** Far from the preview's position, so that the landmark is on no other test's map. */
-const OSLO = { cityId: '3143244', coordinates: `59°54'26"N 10°44'10"E` };
+const OSLO = { cityId: findCity('Oslo').id, coordinates: `59°54'26"N 10°44'10"E` };
 
 let title;
 
@@ -114,7 +116,7 @@ test('a banner link that is not https is refused beside its field until it is co
 
 test('Publish after a lost response creates one article', async ({ page }) => {
   await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
-  await page.route('**/admin/api/news', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '**/admin/api/news');
   await getButton(page, 'Publish').click();
   await page.getByText('The server cannot be reached').waitFor();
 

@@ -1,6 +1,7 @@
-import { callApi, createMember, createPublishedStore, createUniqueName } from './support/api';
+import { callApi, createMember, createOffer, createPublishedStore, createUniqueName } from './support/api';
 import { getButton, launchApp, openStoreShortcut, openTab, relaunchApp } from './support/app';
 import { findCity } from './support/cities';
+import { dropNextResponse } from './support/network';
 import { signInFromPrompt } from './support/signIn';
 import { expect, test } from './support/test';
 
@@ -10,16 +11,7 @@ const RIGA = findCity('Riga');
 async function createStoreWithOffer({ storeFields, maxClaims } = {}) {
   const owner = await createMember();
   const store = await createPublishedStore(owner, storeFields);
-  const offer = await callApi('POST', `/stores/${store.id}/offers`, {
-    session: owner,
-    body: {
-      title: createUniqueName('Tea'),
-      discountType: 'free',
-      startsAt: '2020-01-01',
-      endsAt: '2100-01-01',
-      maxClaims,
-    },
-  });
+  const offer = await createOffer(owner, store, { title: createUniqueName('Tea'), maxClaims });
   return { owner, offer };
 }
 
@@ -119,7 +111,7 @@ test('saving an item again after a lost response creates it once', async ({ page
   await launchApp(page, { session: owner });
   await openStoreShortcut(page, 'Items');
   await fillNewItem(page, '3.50');
-  await page.route(`**${itemsPath}`, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, `**${itemsPath}`);
   await getButton(page, 'Save item').click();
   await page.getByRole('alert').waitFor();
 

@@ -4,7 +4,7 @@ import { getButton, getField, launchApp, openTab, relaunchApp } from './support/
 import { expect, test } from './support/test';
 
 /** Returns the store's deep link path. */
-async function listUnclaimedStore(consolePage, name) {
+async function createUnclaimedStore(consolePage, name) {
   await openSection(consolePage, 'Stores');
   await consolePage.getByRole('link', { name: 'New store' }).click();
   await consolePage.getByRole('textbox', { name: 'Name' }).fill(name);
@@ -35,7 +35,7 @@ async function approveRequest(consolePage, name) {
 test('a member takes over a store that the operator listed', async ({ page, secondDevicePage: consolePage }) => {
   const name = createUniqueName('Bakery');
   await signInToConsole(consolePage);
-  await launchApp(page, { session: await createMember(), path: await listUnclaimedStore(consolePage, name) });
+  await launchApp(page, { session: await createMember(), path: await createUnclaimedStore(consolePage, name) });
 
   await requestOwnership(page);
   await approveRequest(consolePage, name);

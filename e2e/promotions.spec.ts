@@ -1,6 +1,7 @@
 import { callApi, createMember, createPublishedStore } from './support/api';
 import { getButton, launchApp, openStoreShortcut, relaunchApp } from './support/app';
 import { findCity } from './support/cities';
+import { dropNextResponse } from './support/network';
 import { test as baseTest, expect } from './support/test';
 import { buyCoins } from './support/wallet';
 
@@ -87,7 +88,7 @@ test('a retry after a lost response charges once', async ({ page, owner }) => {
   await createPublishedStore(owner);
   await launchApp(page, { session: owner });
   await selectSevenDayPlan(page);
-  await page.route('**/promotions', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '**/promotions');
 
   await getButton(page, 'Promote now for 50 coins').click();
   await getButton(page, 'Try again').click();
@@ -101,7 +102,7 @@ test('a promotion whose response was lost is reported after a restart', async ({
   await createPublishedStore(owner);
   await launchApp(page, { session: owner });
   await selectSevenDayPlan(page);
-  await page.route('**/promotions', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, '**/promotions');
   await getButton(page, 'Promote now for 50 coins').click();
   await getButton(page, 'Try again').waitFor();
 

@@ -1,4 +1,4 @@
-import { callApi, createMember, createPublishedStore } from './support/api';
+import { createMember, createOffer, createPublishedStore } from './support/api';
 import { getButton, launchApp, openTab } from './support/app';
 import { scanQrCode } from './support/qrCode';
 import { API_URL } from './support/servers';
@@ -15,10 +15,7 @@ test.describe('without the app or JavaScript', () => {
       phone: '+49 30 23125084',
       hours: Object.fromEntries(WEEKDAYS.map(weekday => [weekday, '08:00-23:00'])),
     });
-    await callApi('POST', `/stores/${store.id}/offers`, {
-      session: owner,
-      body: { title: 'Tea on the house', discountType: 'free', startsAt: '2020-01-01', endsAt: '2100-01-01' },
-    });
+    await createOffer(owner, store, { title: 'Tea on the house' });
     await page.goto(`${API_URL}/poster/${store.id}`);
 
     await page.goto(await scanQrCode(page));

@@ -1,15 +1,16 @@
 import { createMember, createPublishedStore } from './support/api';
 import { getButton, launchApp } from './support/app';
+import { findCity } from './support/cities';
 import { expect, test } from './support/test';
 
 /** A city that has no demo stores and that no other test uses. */
-const STAVANGER = { id: '3137115', lat: 58.9701, lng: 5.7333 };
+const STAVANGER = findCity('Stavanger');
 
 test('acceptance check 11: a spoken category word fills the search field and lists results', async ({ page }) => {
   const owner = await createMember();
-  const { id: cityId, ...position } = STAVANGER;
-  const grocery = await createPublishedStore(owner, { category: 'grocery', ...position });
-  const restaurant = await createPublishedStore(owner, { category: 'restaurant', ...position });
+  const { id: cityId, lat, lng } = STAVANGER;
+  const grocery = await createPublishedStore(owner, { category: 'grocery', lat, lng });
+  const restaurant = await createPublishedStore(owner, { category: 'restaurant', lat, lng });
   await launchApp(page, { preferences: { language: 'ar', cityId }, locationPermission: 'blocked' });
 
   await getButton(page, 'البحث بالصوت').click();

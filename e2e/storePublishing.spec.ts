@@ -1,12 +1,13 @@
 import { callApi, createUniqueEmail, createUniqueName, PASSWORD, PHOTO_PATH, receiveMailedCode } from './support/api';
 import { getButton, getField, launchApp, openTab } from './support/app';
+import { findCity } from './support/cities';
 import { signUp } from './support/signIn';
 import { test as baseTest, expect } from './support/test';
 
 // Each test has a city without other stores, whose pins would merge with its own into a cluster.
-const BILBAO_CITY_ID = '3128026';
-const TALLINN_CITY_ID = '588409';
-const PORTO_CITY_ID = '2735943';
+const BILBAO = findCity('Bilbao');
+const TALLINN = findCity('Tallinn');
+const PORTO = findCity('Porto');
 
 const test = baseTest.extend({
   /** The address to sign up with. Its stores are deleted afterwards, which empties the city for the next run. */
@@ -56,7 +57,7 @@ test('acceptance check 3: a store needs a photo to be published, and then has a 
   ownerEmail,
 }) => {
   const storeName = createUniqueName('Jasmine');
-  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: BILBAO_CITY_ID } });
+  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: BILBAO.id } });
   await signUp(page, ownerEmail);
   await verifyEmail(page, ownerEmail);
   await fillStoreForm(page, storeName);
@@ -72,7 +73,7 @@ test('acceptance check 3: a store needs a photo to be published, and then has a 
 
 test('an unverified owner verifies the address and then publishes the same store', async ({ page, ownerEmail }) => {
   const storeName = createUniqueName('Jasmine');
-  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: TALLINN_CITY_ID } });
+  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: TALLINN.id } });
   await signUp(page, ownerEmail);
   await getButton(page, 'Later').click();
   await fillStoreForm(page, storeName);
@@ -91,7 +92,7 @@ test('a new owner publishes a store, and a visitor finds it on Home, Map, Radar 
 }) => {
   const storeName = createUniqueName('Jasmine');
   const storeRow = page.getByRole('button', { name: storeName }).filter({ hasText: storeName });
-  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: PORTO_CITY_ID } });
+  await launchApp(page, { locationPermission: 'blocked', preferences: { cityId: PORTO.id } });
 
   await test.step('the owner publishes and signs out', async () => {
     await signUp(page, ownerEmail);

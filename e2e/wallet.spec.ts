@@ -1,5 +1,6 @@
 import { callApi, createMember } from './support/api';
 import { getButton, launchApp, openTab, relaunchApp } from './support/app';
+import { dropNextResponse } from './support/network';
 import { API_URL } from './support/servers';
 import { expect, test } from './support/test';
 import { buyCoins } from './support/wallet';
@@ -61,7 +62,7 @@ test('a payment made while the server is unreachable survives a relaunch and is 
 test('a receipt whose response is lost is sent again and credited once', async ({ page }) => {
   const session = await createMember();
   await openPaymentSheet(page, session);
-  await page.route(`${API_URL}/wallet/purchases`, route => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, `${API_URL}/wallet/purchases`);
   await getButton(page, 'Pay').click();
   await expect(page.getByText('waiting for confirmation')).toBeVisible();
 

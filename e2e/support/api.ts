@@ -87,3 +87,17 @@ export async function createPublishedStore(session, fields = {}) {
 export function rateStore(session, store, stars, text) {
   return callApi('POST', '/ratings', { session, body: { targetType: 'store', targetId: store.id, stars, text } });
 }
+
+/** The offer is free, and active unless `fields` changes its dates. */
+export function createOffer(session, store, fields) {
+  const body = { discountType: 'free', startsAt: '2020-01-01', endsAt: '2100-01-01', ...fields };
+  return callApi('POST', `/stores/${store.id}/offers`, { session, body });
+}
+
+export async function addStaffMember(ownerSession, store, memberSession, role) {
+  const invitation = await callApi('POST', `/stores/${store.id}/staff-invitations`, {
+    session: ownerSession,
+    body: { email: memberSession.user.email, role },
+  });
+  await callApi('POST', `/staff-invitations/${invitation.id}/accept`, { session: memberSession });
+}

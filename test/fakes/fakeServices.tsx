@@ -40,8 +40,8 @@ function createFakeTokenStorage() {
   };
 }
 
-function FakeCachedImage({ url }) {
-  return <Image testID={url} source={{ uri: url }} />;
+function FakeCachedImage({ url, onLoad, onError }) {
+  return <Image testID={url} source={{ uri: url }} onLoad={onLoad} onError={onError} />;
 }
 
 export function createFakeServices(overrides = {}) {

@@ -9,7 +9,7 @@ import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { ErrorState } from '../../../ui/states/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { useStatusBarOverride } from '../../../ui/statusBar';
-import { spacing } from '../../../ui/theme';
+import { radii, spacing } from '../../../ui/theme';
 import { GALLERY_OVERLAP, useGallerySize } from './PhotoGallery';
 
 interface GalleryQueryViewProps<Data> {
@@ -28,6 +28,7 @@ function GalleryScreenSkeleton(): ReactElement {
         <SkeletonBlock height={12} />
         <SkeletonBlock height={12} />
         <SkeletonBlock width="75%" height={12} />
+        <SkeletonBlock height={200} borderRadius={radii.card} />
       </View>
     </Skeleton>
   );

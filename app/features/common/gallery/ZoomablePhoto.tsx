@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -11,6 +12,9 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useServices } from '../../../services/services';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/states/EmptyState';
+import { useTheme } from '../../../ui/theme';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -34,13 +38,17 @@ function clampOffset(offset: number, length: number, scale: number): number {
 }
 
 export function ZoomablePhoto({ url, label, size, isZoomed, onZoomChange }: ZoomablePhotoProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
   const { CachedImage } = useServices();
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const { width, height } = size;
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
   const pinchGesture = usePinchGesture({
+    enabled: status === 'loaded',
     onUpdate: ({ scaleChange }) => {
       scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
     },
@@ -56,6 +64,7 @@ export function ZoomablePhoto({ url, label, size, isZoomed, onZoomChange }: Zoom
     },
   });
   const doubleTapGesture = useTapGesture({
+    enabled: status === 'loaded',
     numberOfTaps: 2,
     maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({ x, y }) => {
@@ -77,11 +86,29 @@ export function ZoomablePhoto({ url, label, size, isZoomed, onZoomChange }: Zoom
     ],
   }));
 
+  if (status === 'failed') {
+    return (
+      <View style={size}>
+        <EmptyState illustration="antenna" title={t('common.errorTitle')} message={t('gallery.loadFailed')} isCompact>
+          <Button label={t('common.retry')} variant="tonal" onPress={() => setStatus('loading')} />
+        </EmptyState>
+      </View>
+    );
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" aria-label={label} collapsable={false} style={[styles.viewport, size]}>
+        {status === 'loading' && (
+          <ActivityIndicator size="large" color={colors.primary} style={StyleSheet.absoluteFill} />
+        )}
         <Animated.View style={[size, animatedStyle]}>
-          <CachedImage url={url} resizeMode="contain" />
+          <CachedImage
+            url={url}
+            resizeMode="contain"
+            onLoad={() => setStatus('loaded')}
+            onError={() => setStatus('failed')}
+          />
         </Animated.View>
       </View>
     </GestureDetector>

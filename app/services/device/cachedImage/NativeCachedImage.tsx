@@ -4,6 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import type { CachedImageProps } from './cachedImage';
 
-export function NativeCachedImage({ url, resizeMode, onError }: CachedImageProps): ReactElement {
-  return <FastImage source={{ uri: url }} resizeMode={resizeMode} onError={onError} style={StyleSheet.absoluteFill} />;
+export function NativeCachedImage({ url, resizeMode, onLoad, onError }: CachedImageProps): ReactElement {
+  return (
+    <FastImage
+      source={{ uri: url }}
+      resizeMode={resizeMode}
+      onLoad={onLoad}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -2,5 +2,6 @@
 export interface CachedImageProps {
   url: string;
   resizeMode: 'cover' | 'contain';
+  onLoad?: () => void;
   onError?: () => void;
 }

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { OnboardingGate } from '../features/account/onboarding/OnboardingGate';
@@ -12,11 +17,10 @@ import { navigationRef } from './navigationRef';
 import { OfflineFrame } from './OfflineFrame';
 import { RootEffects } from './RootEffects';
 import { RootStack } from './RootStack';
-import { useLinking } from './useLinking';
+import type { StackRoutes } from './routes';
 
-export function AppNavigation(): ReactElement {
+export function AppNavigation({ linking }: { linking: LinkingOptions<StackRoutes> }): ReactElement {
   const direction = useLayoutDirection();
-  const linking = useLinking();
   const { colors, colorScheme } = useTheme();
   const navigationTheme: NavigationTheme = {
     ...DefaultTheme,

@@ -1,8 +1,11 @@
-import { act } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildStore } from '../../test/fixtures/stores';
 import { pressControl } from '../../test/interactions';
 import { advanceTime } from '../../test/launch';
+import { receiveLink } from '../../test/links';
+import { mockApi } from '../../test/mockApi';
 import { getCurrentRouteName, renderApp } from '../../test/renderApp';
 import { navigationRef } from './navigationRef';
 
@@ -44,6 +47,20 @@ describe('a link that starts the app', () => {
     expect(getCurrentRouteName()).toBe('StoreDetail');
   });
 
+  it('is not opened again by the retry after its screen has crashed', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce(STORE_URL);
+    mockApi.onGet('/stores/store-1').reply(200, buildStore({ photos: null }));
+    // React logs each error that a boundary catches.
+    console.error.mockImplementationOnce(() => console.error.mockClear());
+    await renderApp();
+    await screen.findByText('This did not load');
+
+    await pressControl('Try again');
+
+    expect(Linking.getInitialURL).toHaveBeenCalledTimes(1);
+    expect(getCurrentRouteName()).toBe('Home');
+  });
+
   it('opens Home when its path is unknown', async () => {
     Linking.getInitialURL.mockResolvedValueOnce('qareeb://unknown/path');
 
@@ -54,11 +71,6 @@ describe('a link that starts the app', () => {
 });
 
 describe('a link that reaches the running app', () => {
-  async function receiveLink(url) {
-    act(() => Linking.addEventListener.mock.calls.forEach(([, handleUrl]) => handleUrl({ url })));
-    await advanceTime();
-  }
-
   it('opens its subject', async () => {
     await renderApp();
 

@@ -4,7 +4,6 @@ import { useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 
 import { parseRedeemPath } from '../features/marketplace/claims/redeemLink';
-import { useServices } from '../services/services';
 import type { StackRoutes } from './routes';
 
 const LINK_ROUTING: Omit<LinkingOptions<StackRoutes>, 'prefixes'> = {
@@ -30,10 +29,14 @@ const LINK_ROUTING: Omit<LinkingOptions<StackRoutes>, 'prefixes'> = {
   },
 };
 
-/** A link that arrives before the navigation container mounts, as during the tutorial, becomes its initial URL. */
-export function useLinking(): LinkingOptions<StackRoutes> {
-  const { apiUrl } = useServices();
+/**
+ * A link that arrives before the navigation container mounts, as during the tutorial, becomes its initial URL.
+ * Call it above the error boundary: a container that mounts again after a crash then starts at Home, and not at the
+ * link that may have caused the crash.
+ */
+export function useLinking(apiUrl: string): LinkingOptions<StackRoutes> {
   const latestUrl = useRef<string>(null);
+  const hasContainerMounted = useRef(false);
 
   useEffect(() => {
     const subscription = Linking.addEventListener('url', ({ url }) => {
@@ -47,6 +50,12 @@ export function useLinking(): LinkingOptions<StackRoutes> {
     // The first matching prefix is removed, so the longer one comes first.
     prefixes: ['qareeb://', `${apiUrl}/share`, apiUrl],
     // The default getInitialURL drops the link unless the platform answers within 150 ms, which a cold start can exceed.
-    getInitialURL: () => latestUrl.current ?? Linking.getInitialURL(),
+    getInitialURL() {
+      if (hasContainerMounted.current) {
+        return null;
+      }
+      hasContainerMounted.current = true;
+      return latestUrl.current ?? Linking.getInitialURL();
+    },
   };
 }

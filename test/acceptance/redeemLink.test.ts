@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildRedeemUrl } from '../../app/features/marketplace/claims/redeemLink';
@@ -6,6 +6,7 @@ import { buildClaim, buildOffer, buildRedeemedClaim } from '../fixtures/offers';
 import { buildUser } from '../fixtures/users';
 import { fillFields, pressControl } from '../interactions';
 import { advanceTime } from '../launch';
+import { receiveLink } from '../links';
 import { createProblemReply, listRequestBodies, mockApi } from '../mockApi';
 import { getCurrentRouteName, renderApp } from '../renderApp';
 
@@ -16,11 +17,6 @@ const REDEEM_URL = buildRedeemUrl('https://api.example.com', { storeId: 'store-1
 async function startFromLink(url = REDEEM_URL, user = buildUser()) {
   Linking.getInitialURL.mockResolvedValueOnce(url);
   await renderApp({ user });
-  await advanceTime();
-}
-
-async function scanLink(url) {
-  act(() => Linking.addEventListener.mock.calls.forEach(([, handleUrl]) => handleUrl({ url })));
   await advanceTime();
 }
 
@@ -74,7 +70,7 @@ describe('a second scan while Redeem is open', () => {
     await startFromLink();
     mockApi.onPost(LOOKUP_URL).reply(200, buildClaim({ id: 'claim-2', offer: buildOffer({ title: 'Mint tea' }) }));
 
-    await scanLink(REDEEM_URL.replace('482913', '111111'));
+    await receiveLink(REDEEM_URL.replace('482913', '111111'));
 
     expect(screen.getByText('Mint tea')).toBeOnTheScreen();
   });
@@ -85,7 +81,7 @@ describe('a second scan while Redeem is open', () => {
     await pressControl('Redeem voucher');
     mockApi.onPost(LOOKUP_URL).reply(200, buildRedeemedClaim());
 
-    await scanLink(REDEEM_URL);
+    await receiveLink(REDEEM_URL);
 
     expect(screen.getByText('Already redeemed')).toBeOnTheScreen();
   });
@@ -101,7 +97,7 @@ describe('a second scan while Redeem is open', () => {
     mockApi.onPost(REDEMPTIONS_URL).reply(201, buildRedeemedClaim());
     jest.setSystemTime(Date.now() + minuteCount * 60_000);
 
-    await scanLink(REDEEM_URL);
+    await receiveLink(REDEEM_URL);
 
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });

@@ -8,8 +8,13 @@ import { useUpdateCurrentUser } from '../../common/session/useUpdateCurrentUser'
 import { EmailForm } from './EmailForm';
 import { QuestionLink } from './QuestionLink';
 
+interface EmailCorrectionProps {
+  currentEmail: string;
+  onCorrected: () => void;
+}
+
 /** Lets a member replace a mistyped address that is not verified yet. */
-export function EmailCorrection({ currentEmail }: { currentEmail: string }): ReactElement {
+export function EmailCorrection({ currentEmail, onCorrected }: EmailCorrectionProps): ReactElement {
   const { t } = useTranslation();
   const api = useApi();
   const storeUser = useUpdateCurrentUser();
@@ -18,6 +23,7 @@ export function EmailCorrection({ currentEmail }: { currentEmail: string }): Rea
   async function correctEmail(email: string): Promise<void> {
     storeUser(await api.put('/me/email', { body: { email } }));
     setIsEditing(false);
+    onCorrected();
     showToast(t('auth.resent'));
   }
 

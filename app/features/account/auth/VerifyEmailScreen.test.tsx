@@ -18,6 +18,13 @@ function renderVerifyEmail(component = VerifyEmailScreen) {
   return renderScreen(component, { user: buildUser({ emailVerified: false }) });
 }
 
+async function correctEmail(email) {
+  mockApi.onPut('/me/email', { email }).reply(200, buildUser({ email, emailVerified: false }));
+  await pressControl('Change e-mail');
+  await fillFields({ 'E-mail': email });
+  await pressControl('Send code');
+}
+
 describe('VerifyEmailScreen', () => {
   it('submits the code at its sixth digit, in Western digits', async () => {
     await renderVerifyEmail();
@@ -94,15 +101,20 @@ describe('VerifyEmailScreen', () => {
   });
 
   it('names the new address after a correction', async () => {
-    mockApi
-      .onPut('/me/email', { email: 'rim@example.com' })
-      .reply(200, buildUser({ email: 'rim@example.com', emailVerified: false }));
     await renderVerifyEmail();
 
-    await pressControl('Change e-mail');
-    await fillFields({ 'E-mail': 'rim@example.com' });
-    await pressControl('Send code');
+    await correctEmail('rim@example.com');
 
     expect(screen.getByText(/rim@example.com/)).toBeOnTheScreen();
+  });
+
+  it("removes the error of the previous address's code after a correction", async () => {
+    mockApi.onPost('/auth/verify').reply(...createProblemReply(422, 'code_invalid'));
+    await renderVerifyEmail();
+    await fillFields({ 'Verification code': '000000' });
+
+    await correctEmail('rim@example.com');
+
+    expect(screen.queryByText('The code is wrong or has expired.')).not.toBeOnTheScreen();
   });
 });

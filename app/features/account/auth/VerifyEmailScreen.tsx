@@ -72,7 +72,7 @@ export function VerifyEmailScreen({ navigation }: StackScreenProps<'VerifyEmail'
       <SubmitButton control={form.control} label={t('auth.verify')} onPress={verifyEmail} />
       <ResendCode key={email} sendCode={() => api.post('/auth/verify/resend', { body: {} })} />
       <View style={styles.footer}>
-        <EmailCorrection currentEmail={email} />
+        <EmailCorrection currentEmail={email} onCorrected={() => form.reset()} />
         <Button label={t('auth.verifyLater')} variant="neutral" onPress={navigation.goBack} />
       </View>
     </AuthLayout>

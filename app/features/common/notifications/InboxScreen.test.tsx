@@ -66,6 +66,19 @@ describe('InboxScreen', () => {
     expect(onNavigate).toHaveBeenCalledWith(routeName, params);
   });
 
+  it.each([
+    ['review', 2],
+    ['review_changed', 2],
+    ['store_hidden', undefined],
+  ])('gives the body of %s numberOfLines %s', async (kind, expectedLineCount) => {
+    const notification = buildNotification({ kind });
+    mockInbox([notification]);
+
+    await renderInbox();
+
+    expect(screen.getByText(notification.body).props.numberOfLines).toBe(expectedLineCount);
+  });
+
   it('marks an opened row as read', async () => {
     mockInbox([buildNotification()]);
     await renderInbox();

@@ -97,7 +97,7 @@ export function InboxScreen(): ReactElement {
         query={inboxQuery}
         renderItem={renderRow}
         // The sheet has its own request, and this one reads the answer when it mounts again.
-        header={areSettingsOpen ? undefined : <InboxPermissionRequest />}
+        header={areSettingsOpen || inboxQuery.isLoadingError ? undefined : <InboxPermissionRequest />}
         isCompact={false}
         rowGap={spacing.sm}
         onRefresh={refreshScreen}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { MetaRow } from '../../../ui/MetaRow';
 import { Stars } from '../../../ui/Stars';
 import { Text } from '../../../ui/Text';
@@ -21,11 +22,12 @@ export function NotificationContent({
   maxBodyLines,
 }: NotificationContentProps): ReactElement {
   const { formatRelativeTime } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const { title, body, stars, createdAt } = notification;
 
   return (
     <View style={styles.content}>
-      <NotificationThumbnail notification={notification} />
+      {!isTextLarge && <NotificationThumbnail notification={notification} />}
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={maxTitleLines}>
           {title}

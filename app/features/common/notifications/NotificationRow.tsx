@@ -7,6 +7,9 @@ import { PressableScale } from '../../../ui/PressableScale';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { NotificationContent } from './NotificationContent';
 
+/** Their body is a review or a reply, whose full text is on the screen that the row opens. */
+const EXCERPT_KINDS: Schemas['NotificationKind'][] = ['review', 'review_changed', 'reply'];
+
 interface NotificationRowProps {
   notification: Schemas['Notification'];
   onPress: () => void;
@@ -16,11 +19,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { t } = useTranslation();
   const styles = useStyles();
   const { kind, isRead } = notification;
-  const isExcerpt = kind === 'review' || kind === 'reply';
+  const isExcerpt = EXCERPT_KINDS.includes(kind);
 
   return (
     <PressableScale onPress={() => onPress()} style={[styles.row, !isRead && styles.unreadRow]}>
-      <NotificationContent notification={notification} maxTitleLines={3} maxBodyLines={isExcerpt ? 2 : undefined} />
+      <NotificationContent notification={notification} maxBodyLines={isExcerpt ? 2 : undefined} />
       {!isRead && <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />}
     </PressableScale>
   );

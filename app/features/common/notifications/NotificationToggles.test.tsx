@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
+import { setAppState } from '../../../../test/appState';
 import { createFakePush } from '../../../../test/fakes/fakePush';
 import { createFakePermissions } from '../../../../test/fakes/fakeServices';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
-import { advanceTime } from '../../../../test/launch';
 import { createPendingReply, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { NotificationToggles } from './NotificationToggles';
@@ -106,8 +105,7 @@ describe('NotificationToggles', () => {
     const { push } = await renderSettings({ isRefused: true });
 
     push.isPermissionRefused.mockResolvedValue(false);
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
-    await advanceTime();
+    await setAppState('active');
 
     expect(screen.getByRole('switch', { name: ACTIVITY_LABEL })).toBeChecked();
   });

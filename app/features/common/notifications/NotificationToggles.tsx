@@ -57,6 +57,14 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
           <ListRow key={name} icon={icon} label={t(`notifications.toggles.${name}`)} trailing={renderSwitch(name)} />
         ))}
       </ListGroup>
+      {isLoadingError && (
+        <Notice
+          tone="neutral"
+          message={t('notifications.settingsLoadFailed')}
+          action={<TextLink label={t('common.retry')} onPress={refetch} />}
+        />
+      )}
+      {saveError && <Notice tone="error" message={getErrorMessage(saveError)} />}
       {isUnanswered && <PermissionRequestNotice onRequest={requestPermission} />}
       {isRefused && (
         <Notice
@@ -74,14 +82,6 @@ export function NotificationToggles({ title }: { title?: string }): ReactElement
           action={<TextLink label={t('notifications.turnOff')} onPress={() => saveToggle({ name, isOn: false })} />}
         />
       ))}
-      {isLoadingError && (
-        <Notice
-          tone="neutral"
-          message={t('notifications.settingsLoadFailed')}
-          action={<TextLink label={t('common.retry')} onPress={refetch} />}
-        />
-      )}
-      {saveError && <Notice tone="error" message={getErrorMessage(saveError)} />}
     </View>
   );
 }

@@ -17,7 +17,7 @@ export const en = {
   yourCity: 'Your city',
   searchCities: 'Search for a city or country',
   useMyLocation: 'Use my location',
-  useMyLocationHint: 'See what is closest to you',
+  useMyLocationHint: 'See what is closest',
   noCityNearby: 'No listed city is near you. Choose the closest one.',
   nearbyCities: 'Nearby cities',
   majorCities: 'Major cities',

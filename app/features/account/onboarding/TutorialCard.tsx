@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../ui/Text';
 import { spacing, typography } from '../../../ui/theme';
@@ -8,6 +8,9 @@ import { NearbyIllustration } from './illustrations/NearbyIllustration';
 import { OffersIllustration } from './illustrations/OffersIllustration';
 import { OwnersIllustration } from './illustrations/OwnersIllustration';
 import { SearchIllustration } from './illustrations/SearchIllustration';
+
+/** At normal text size. In a lower window, the caption needs the whole card. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 360;
 
 /** In display order. */
 const ILLUSTRATIONS = {
@@ -23,11 +26,12 @@ export const TUTORIAL_TOPICS = Object.keys(ILLUSTRATIONS) as TutorialTopic[];
 
 export function TutorialCard({ topic }: { topic: TutorialTopic }): ReactElement {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const Illustration = ILLUSTRATIONS[topic];
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.card}>
-      <Illustration />
+      {height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration />}
       <View style={styles.caption}>
         <Text role="heading" variant="headline" isCentered>
           {t(`onboarding.${topic}.title`)}
@@ -41,7 +45,13 @@ export function TutorialCard({ topic }: { topic: TutorialTopic }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: spacing.xl, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
   // Room for three lines gives every card's illustration the same height.
   caption: {
     alignSelf: 'center',

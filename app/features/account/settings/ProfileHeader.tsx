@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '../../../ui/Avatar';
 import { Badge } from '../../../ui/Badge';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { IconButton } from '../../../ui/IconButton';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { Text } from '../../../ui/Text';
@@ -14,12 +15,13 @@ import { NameForm } from './NameForm';
 
 export function ProfileHeader({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <>
       <View style={styles.header}>
-        <Avatar name={user.displayName} size={64} />
+        {!isTextLarge && <Avatar name={user.displayName} size={64} />}
         <View style={styles.identity}>
           <View style={styles.nameRow}>
             <Text role="heading" variant="headline" numberOfLines={2} style={styles.name}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type DimensionValue, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useApiQuery } from '../../../services/api/queries';
 import { Card, CardSummary } from '../../../ui/Card';
@@ -12,8 +12,17 @@ import { spacing, type Tone, typography } from '../../../ui/theme';
 import { useMemberships } from '../../owner/staff/useMemberships';
 import { useCoinBalance } from '../../owner/wallet/useCoinBalance';
 
-/** In a narrower window, or with larger text, the four tiles form two rows. */
-const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
+/** The window widths, at normal text size, that fit four and two tiles in a row. */
+const MIN_FOUR_COLUMN_WIDTH = 360;
+const MIN_TWO_COLUMN_WIDTH = 175;
+
+function useTileFlexBasis(): DimensionValue {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_FOUR_COLUMN_WIDTH) {
+    return '20%';
+  }
+  return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? '40%' : '100%';
+}
 
 interface ShortcutTileProps {
   icon: IconName;
@@ -25,8 +34,7 @@ interface ShortcutTileProps {
 }
 
 function ShortcutTile({ icon, tone, label, caption, onPress }: ShortcutTileProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const flexBasis = width / fontScale < MIN_SINGLE_ROW_WINDOW_WIDTH ? '40%' : '20%';
+  const flexBasis = useTileFlexBasis();
 
   return (
     <Card onPress={onPress} style={[styles.tile, { flexBasis }]}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
+import { LimitedFontScale, useIsTextLarge } from '../../../ui/fontScale';
 import { Sheet, type SheetProps } from '../../../ui/sheets/Sheet';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
@@ -34,19 +35,22 @@ export function FilterSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
   const dispatch = useAppDispatch();
   const filters = useAppSelector(state => state.searchFilters);
   const { flags, attributes, categories } = useFilterToggles();
+  const isTextLarge = useIsTextLarge();
   const [isChoosingTime, setIsChoosingTime] = useState(false);
 
   const footer = (
-    <View style={styles.wrappingRow}>
-      <Button label={t('discovery.showResults')} onPress={onClose} style={styles.button} />
-      <Button
-        label={t('discovery.clearFilters')}
-        variant="neutral"
-        isDisabled={countActiveFilters(filters) === 0}
-        onPress={() => dispatch(clearSearchFilters())}
-        style={styles.button}
-      />
-    </View>
+    <LimitedFontScale>
+      <View style={styles.wrappingRow}>
+        <Button label={t('discovery.showResults')} onPress={onClose} style={styles.button} />
+        <Button
+          label={t('discovery.clearFilters')}
+          variant="neutral"
+          isDisabled={countActiveFilters(filters) === 0}
+          onPress={() => dispatch(clearSearchFilters())}
+          style={styles.button}
+        />
+      </View>
+    </LimitedFontScale>
   );
 
   if (isChoosingTime) {
@@ -60,7 +64,7 @@ export function FilterSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
   return (
     <Sheet isVisible={isVisible} title={t('discovery.filters')} footer={footer} onClose={onClose}>
       <View style={styles.wrappingRow}>
-        <OpenTimeChip onChooseTime={() => setIsChoosingTime(true)} />
+        <OpenTimeChip isCompact={isTextLarge} onChooseTime={() => setIsChoosingTime(true)} />
         {flags.map(renderToggle)}
       </View>
       <ToggleGroup title={t('stores.category')} toggles={categories} />

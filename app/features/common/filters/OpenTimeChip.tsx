@@ -14,10 +14,12 @@ import { updateSearchFilters } from './searchFiltersSlice';
 interface OpenTimeChipProps {
   /** Replaces the chip's own sheet, for a chip that is inside one. */
   onChooseTime?: () => void;
+  /** Shows a chosen time with a short weekday, and no other word. */
+  isCompact?: boolean;
 }
 
 /** Its label switches "Open now", and its arrow offers another time. */
-export function OpenTimeChip({ onChooseTime }: OpenTimeChipProps): ReactElement {
+export function OpenTimeChip({ onChooseTime, isCompact }: OpenTimeChipProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
@@ -26,6 +28,12 @@ export function OpenTimeChip({ onChooseTime }: OpenTimeChipProps): ReactElement 
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isSelected = openNow || openAt !== null;
 
+  function formatOpenAt(timestamp: string): string {
+    return isCompact
+      ? formatDate(timestamp, 'EEE HH:mm')
+      : t('discovery.openAt', { time: formatDate(timestamp, 'EEEE HH:mm') });
+  }
+
   function closeSheet(): void {
     setIsSheetVisible(false);
   }
@@ -33,7 +41,7 @@ export function OpenTimeChip({ onChooseTime }: OpenTimeChipProps): ReactElement 
   return (
     <View style={styles.row}>
       <Chip
-        label={openAt ? t('discovery.openAt', { time: formatDate(openAt, 'EEEE HH:mm') }) : t('discovery.openNow')}
+        label={openAt ? formatOpenAt(openAt) : t('discovery.openNow')}
         icon="clock-outline"
         isSelected={isSelected}
         onPress={() => dispatch(updateSearchFilters({ openNow: !isSelected, openAt: null }))}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateLtr } from '../../../i18n/bidi';
+import { LIMITED_FONT_SCALE } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { Photo } from '../../../ui/Photo';
@@ -90,7 +91,14 @@ export function PhotoTile({ photo, index, onChange, onRemove, onMakeCover }: Pho
 
 function OverlayText({ children }: { children: string }): ReactElement {
   return (
-    <Text variant="labelSmall" weight="semiBold" color="onInverseSurface" isCentered numberOfLines={1}>
+    <Text
+      variant="labelSmall"
+      weight="semiBold"
+      color="onInverseSurface"
+      isCentered
+      numberOfLines={1}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+    >
       {children}
     </Text>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Logo } from '../../../ui/Logo';
 import { Sheet } from '../../../ui/sheets/Sheet';
 import { Text } from '../../../ui/Text';
@@ -20,6 +21,7 @@ export const SignInPromptContext = createContext<((prompt: SignInPrompt) => void
 
 export function SignInPromptProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const [prompt, setPrompt] = useState<SignInPrompt>();
 
   function acceptPrompt(routeName: AuthRouteName): void {
@@ -32,7 +34,7 @@ export function SignInPromptProvider({ children }: { children: ReactNode }): Rea
       {children}
       <Sheet isVisible={prompt !== undefined} onClose={() => setPrompt(undefined)}>
         <View style={styles.introduction}>
-          <Logo size={72} />
+          {!isTextLarge && <Logo size={72} />}
           <Text role="heading" variant="headline" isCentered>
             {t('session.promptTitle')}
           </Text>

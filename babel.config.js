@@ -16,7 +16,7 @@ module.exports = {
         quiet: true,
       },
     ],
-    // zod uses `export * as`, which the React Native preset does not transform.
+    // app/i18n/strings/index.ts uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
     // The worklets plugin must be the last entry.
     'react-native-worklets/plugin',

@@ -1,5 +1,5 @@
 import { ApiError } from '../services/api/apiError';
-import { getErrorMessage } from './errorMessages';
+import { getErrorMessage, getFieldErrorMessage } from './errorMessages';
 import { i18n } from './i18n';
 
 describe('the message of a rate limit', () => {
@@ -15,5 +15,17 @@ describe('the message of a rate limit', () => {
     await i18n.changeLanguage(language);
 
     expect(getErrorMessage(new ApiError('rate_limited', '', [], retryAfterSeconds))).toBe(expectedMessage);
+  });
+});
+
+describe('error messages', () => {
+  beforeEach(() => i18n.changeLanguage('ar'));
+
+  it('names the violated limit of a field', () => {
+    expect(getFieldErrorMessage({ code: 'too_short', limit: 8 })).toBe('أدخل 8 أحرف على الأقل.');
+  });
+
+  it('uses the general message for an unknown code', () => {
+    expect(getErrorMessage(new ApiError('future_code', 'detail'))).toBe(i18n.t('errors.internal_error'));
   });
 });

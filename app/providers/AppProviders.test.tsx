@@ -43,7 +43,7 @@ describe('session', () => {
     expect(await tokenStorage.readToken()).toBeNull();
   });
 
-  it('opens the verify notice when the server requires a verified address', async () => {
+  it('opens VerifyEmail when the server requires a verified address', async () => {
     mockApi.onGet('/me/stores').reply(...createProblemReply(403, 'email_unverified'));
 
     const { onNavigate } = await renderScreen(SessionScreen, { user: buildUser({ emailVerified: false }) });

@@ -33,7 +33,7 @@
       #root {
         height: 100%;
         margin: 0;
-        overflow: hidden;
+        overflow: clip;
       }
       /* A phone has no scroll anchoring, which would keep a list at its end while pages are appended. */
       * {

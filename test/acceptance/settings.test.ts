@@ -75,7 +75,7 @@ describe('the city', () => {
     expect(screen.getByText('Showing results around central London.')).toBeOnTheScreen();
   });
 
-  it("that was browsed gives way to the device's position at an online launch", async () => {
+  it("that was browsed is replaced by the device's position at an online launch", async () => {
     const { services } = await renderApp();
     await pickCity('Paris');
 

@@ -1,6 +1,6 @@
 const DOLLAR_PRICES = { coins_100: 5.49, coins_500: 21.99, coins_1200: 43.99 };
 
-/** Every payment succeeds unless `overrides` replaces `purchase`. */
+/** Every payment succeeds unless `overrides` replaces `purchasePack`. */
 export function createFakeBilling(overrides = {}) {
   return {
     platform: 'ios',

@@ -134,11 +134,38 @@ test('a date without a time is refused beside its field', async ({ page }) => {
   await expect(page.getByLabel('Publish at')).toHaveAccessibleDescription('Enter both the date and the time');
 });
 
-async function fillArticleAndExpireSession(page) {
-  await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
+async function expireSession(page) {
   const session = await page.evaluate(() => JSON.parse(localStorage.getItem('admin.session')));
   await callApi('POST', '/auth/logout', { session });
 }
+
+async function fillArticleAndExpireSession(page) {
+  await fillForm(page, 'News and videos', 'New post', { Title: title, Text: 'Forty publishers attend.' });
+  await expireSession(page);
+}
+
+test("a banner's figures open after an expired sign-in", async ({ page }) => {
+  await fillBannerForm(page, 'https://example.com/cargo');
+  await page.getByLabel('Starts at').fill('2099-01-01T09:00');
+  await getButton(page, 'Schedule').click();
+  await getRow(page, title).waitFor();
+  await expireSession(page);
+
+  await getRow(page, title).getByRole('link', { name: 'Figures' }).click();
+  await submitSignInForm(page);
+
+  await expect(page.getByText('No figures yet')).toBeVisible();
+});
+
+test('the overview opens after an expired sign-in', async ({ page }) => {
+  await page.getByText('Waiting for you').waitFor();
+  await expireSession(page);
+
+  await page.reload();
+  await submitSignInForm(page);
+
+  await expect(page.getByText('Waiting for you')).toBeVisible();
+});
 
 test('no error is queued between the notices of an expired sign-in and of the restored article', async ({ page }) => {
   await fillArticleAndExpireSession(page);
@@ -205,14 +232,14 @@ test.describe('a scheduled article', () => {
     await getButton(page, 'Delete').click();
     await callApi('DELETE', `/admin/api/news/${post.id}`, { session: await signInAdmin() });
 
-    await getButton(page, 'Confirm').click();
+    await getButton(page.getByRole('dialog'), 'Delete').click();
 
     await expect(page.getByText('Deleted', { exact: true })).toBeVisible();
   });
 
   test('is deleted after a confirmation', async ({ page }) => {
     await getButton(page, 'Delete').click();
-    await getButton(page, 'Confirm').click();
+    await getButton(page.getByRole('dialog'), 'Delete').click();
 
     await page.getByRole('listitem').first().waitFor();
     await expect(getRow(page, title)).toBeHidden();

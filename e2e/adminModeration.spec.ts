@@ -1,4 +1,4 @@
-import { getRow, openSection, signInToConsole } from './support/adminConsole';
+import { getRow, openSection, signInAdmin, signInToConsole } from './support/adminConsole';
 import { callApi, createMember, createPublishedStore, createUniqueName, PASSWORD, rateStore } from './support/api';
 import { getButton, launchApp } from './support/app';
 import { expect, test } from './support/test';
@@ -114,4 +114,35 @@ test("a store's report leads to that store's actions", async ({ page }) => {
   await getRow(page, store.name).getByRole('link', { name: 'Open store' }).click();
 
   await expect(getRow(page, store.name).getByRole('link', { name: 'Public page' })).toBeVisible();
+});
+
+test.describe('the merge dialog', () => {
+  let duplicate, remainingStore;
+
+  test.beforeEach(async ({ page }) => {
+    remainingStore = await createPublishedStore(await createMember());
+    const body = { name: createUniqueName('Copy'), category: 'cafe', coordinates: '54.08, 12.13', isDistinct: true };
+    duplicate = await callApi('POST', '/admin/api/stores', { session: await signInAdmin(), body });
+    await searchStores(page, duplicate.id);
+    await getButton(getRow(page, duplicate.name), 'More actions').click();
+    await page.getByRole('menuitem', { name: 'Merge into another' }).click();
+    await page.getByRole('searchbox', { name: 'The store that remains' }).fill(remainingStore.id);
+  });
+
+  test('asks for a choice', async ({ page }) => {
+    await getButton(page, 'Merge into another').click();
+
+    await expect(page.getByRole('dialog').getByRole('searchbox')).toHaveAccessibleDescription(
+      'Choose the store that remains',
+    );
+  });
+
+  test('merges into the chosen store', async ({ page }) => {
+    await page.getByRole('radio', { name: remainingStore.name }).check();
+
+    await getButton(page, 'Merge into another').click();
+
+    await page.getByText('Stores merged').waitFor();
+    expect(await callApi('GET', `/stores/${duplicate.id}`)).toMatchObject({ id: remainingStore.id });
+  });
 });

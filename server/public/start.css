@@ -18,6 +18,7 @@ main {
 }
 .hero h1 {
   font-size: clamp(1rem + 10px, 5vw, 1rem + 28px);
+  text-wrap: balance;
 }
 .hero p {
   margin-block: 12px 20px;
@@ -72,7 +73,7 @@ main {
 }
 .categories {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(4.75rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(4.75rem, 45%), 1fr));
   gap: 12px;
   margin-top: 12px;
   padding: 0;

@@ -3,7 +3,6 @@ const STORAGE_KEY = 'admin.session';
 export interface Session {
   token: string;
   email: string;
-  displayName: string;
 }
 
 export function readSession(): Session | null {

@@ -1,6 +1,9 @@
 import type { PaletteMode, PaletteOptions } from '@mui/material';
 
-/** The colours of LOOK.md. Each `light` shade is the container on which its `main` shade is legible. */
+/**
+ * The colours of LOOK.md. Each `light` shade is the container on which its `main` shade is legible. A hovered button
+ * has the `dark` shade, which must be lighter than `main` where the button's text is dark.
+ */
 export const PALETTES: Record<PaletteMode, PaletteOptions> = {
   light: {
     primary: { main: '#C63D1E', light: '#FFF1EA' },
@@ -14,12 +17,12 @@ export const PALETTES: Record<PaletteMode, PaletteOptions> = {
     divider: '#EBEBEB',
   },
   dark: {
-    primary: { main: '#FF8F66', light: '#3A2219', contrastText: '#222222' },
-    secondary: { main: '#B3AAA4', light: '#2B2725' },
+    primary: { main: '#FF8F66', light: '#3A2219', dark: '#FFA888', contrastText: '#222222' },
+    secondary: { main: '#B3AAA4', light: '#2B2725', dark: '#C9C2BD' },
     info: { main: '#5FCFCF', light: '#14302F' },
-    success: { main: '#62D394', light: '#16301F' },
+    success: { main: '#62D394', light: '#16301F', dark: '#8ADFAF' },
     warning: { main: '#FFD27A', light: '#3A2D10' },
-    error: { main: '#FF8D98', light: '#3B1C20', contrastText: '#222222' },
+    error: { main: '#FF8D98', light: '#3B1C20', dark: '#FFA9B1', contrastText: '#222222' },
     background: { default: '#141211', paper: '#201D1B' },
     text: { primary: '#F6F2EF', secondary: '#B3AAA4' },
     divider: '#35302D',

@@ -14,10 +14,11 @@ import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow } from '../lists/ListRow.tsx';
 import { StatusBadge } from '../ui/Badge.tsx';
+import { EditLink } from '../ui/EditLink.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
-import { EditLink } from './EditLink.tsx';
 import { TargetAreaInputs, TargetAreaNote } from './TargetArea.tsx';
 
+const IMAGE_ASPECT_RATIO = 1200 / 420;
 const PLACEMENTS: Schemas['BannerPlacement'][] = ['home', 'search', 'map'];
 const PLACEMENT_CHOICES = { source: 'placement', values: PLACEMENTS, labelPrefix: 'banners.placements' };
 
@@ -30,7 +31,7 @@ function BannerRow({ entry: banner }: { entry: Schemas['AdminBanner'] }): ReactE
   });
   return (
     <ListRow
-      tile={<IconTile icon={RESOURCE_ICONS.banners} imageUrl={banner.imageUrl} width={172} />}
+      tile={<IconTile icon={RESOURCE_ICONS.banners} imageUrl={banner.imageUrl} aspectRatio={IMAGE_ASPECT_RATIO} />}
       title={banner.title ?? translate('banners.untitled')}
       badges={<StatusBadge status={banner.status} />}
       facts={[banner.advertiser, translate(`banners.placements.${banner.placement}`), period]}
@@ -78,7 +79,7 @@ export function BannerForm(): ReactElement {
         label="banners.fields.imageUrl"
         helperText="banners.imageHint"
         validate={required()}
-        aspectRatio="1200 / 420"
+        aspectRatio={IMAGE_ASPECT_RATIO}
       />
       <TextInput
         source="targetUrl"

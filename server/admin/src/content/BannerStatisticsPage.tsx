@@ -7,13 +7,14 @@ import { useParams } from 'react-router-dom';
 
 import { sendRequest } from '../api/httpClient.ts';
 import type { Schemas } from '../api/types.ts';
+import { useSignOutOnError } from '../api/useSignOutOnError.ts';
 import { LanguageContext } from '../i18n/languages.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
-import { DownloadButton } from '../imports/DownloadButton.tsx';
-import { Section } from '../imports/Section.tsx';
-import { SelectField } from '../imports/SelectField.tsx';
+import { DownloadButton } from '../ui/DownloadButton.tsx';
 import { EmptyState, ErrorState } from '../ui/EmptyState.tsx';
 import { PageHeader } from '../ui/PageHeader.tsx';
+import { Section } from '../ui/Section.tsx';
+import { SelectField } from '../ui/SelectField.tsx';
 import { BannerDaysTable } from './BannerDaysTable.tsx';
 
 function TotalCards({ totals: { views, taps } }: { totals: Schemas['BannerCounts'] }): ReactElement {
@@ -51,6 +52,7 @@ export function BannerStatisticsPage(): ReactElement {
     queryFn: () => sendRequest<Schemas['BannerStatistics']>('GET', `${bannerPath}/statistics${queryString}`),
     placeholderData: keepPreviousData,
   });
+  useSignOutOnError(error);
 
   if (error) {
     return (

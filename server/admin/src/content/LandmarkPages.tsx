@@ -9,13 +9,13 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow } from '../lists/ListRow.tsx';
+import { EditLink } from '../ui/EditLink.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
-import { EditLink } from './EditLink.tsx';
+import { buildMapUrl } from '../ui/mapUrl.ts';
 
 function LandmarkRow({ entry: landmark }: { entry: Schemas['AdminLandmark'] }): ReactElement {
   const translate = useTranslate();
   const { formatCountry } = useFormatters();
-  const mapUrl = `https://www.openstreetmap.org/?mlat=${landmark.lat}&mlon=${landmark.lng}&zoom=17`;
   return (
     <ListRow
       tile={<IconTile icon={RESOURCE_ICONS.landmarks} tone="info" imageUrl={landmark.thumbnailUrl} />}
@@ -23,7 +23,7 @@ function LandmarkRow({ entry: landmark }: { entry: Schemas['AdminLandmark'] }): 
       facts={[formatCountry(landmark.country), landmark.coordinates]}
       actions={
         <>
-          <Button color="secondary" href={mapUrl} target="_blank" rel="noreferrer">
+          <Button color="secondary" href={buildMapUrl(landmark)} target="_blank" rel="noreferrer">
             {translate('landmarks.showOnMap')}
           </Button>
           <EditLink path={`/landmarks/${landmark.id}`} />
@@ -46,7 +46,7 @@ export function LandmarkForm(): ReactElement {
             source="photos"
             label="landmarks.fields.photos"
             helperText="landmarks.photosHint"
-            aspectRatio="4 / 3"
+            aspectRatio={4 / 3}
             maxCount={10}
           />
           <TextInput

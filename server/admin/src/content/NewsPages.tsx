@@ -13,8 +13,8 @@ import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow } from '../lists/ListRow.tsx';
 import { StatusBadge } from '../ui/Badge.tsx';
+import { EditLink } from '../ui/EditLink.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
-import { EditLink } from './EditLink.tsx';
 import { TargetAreaInputs, TargetAreaNote } from './TargetArea.tsx';
 
 const KINDS: Schemas['NewsKind'][] = ['article', 'video'];
@@ -79,7 +79,7 @@ export function NewsForm(): ReactElement {
             source="imageUrl"
             label="news.fields.imageUrl"
             helperText="news.imageHint"
-            aspectRatio="16 / 9"
+            aspectRatio={16 / 9}
           />
           <TimestampInput source="publishedAt" label="news.fields.publishedAt" helperText="form.startHint" />
           <TextInput source="advertiser" label="advertising.advertiser" helperText="advertising.postAdvertiserHint" />

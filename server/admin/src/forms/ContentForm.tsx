@@ -46,10 +46,10 @@ function FormFields({ sideInputs, children }: ContentFormProps): ReactElement {
       inert={isSaving}
       sx={{ display: 'grid', gridTemplateColumns: { xs: '100%', lg: '1fr 360px' }, alignItems: 'start', gap: 2 }}
     >
-      <Stack component={Card} sx={{ gap: 2, p: 3 }}>
+      <Stack component={Card} sx={{ gap: 2, p: { xs: 2, sm: 3 } }}>
         {children}
       </Stack>
-      <Stack component={Card} sx={{ gap: 2, p: 3 }}>
+      <Stack component={Card} sx={{ gap: 2, p: { xs: 2, sm: 3 } }}>
         {sideInputs}
       </Stack>
     </Box>

@@ -1,11 +1,28 @@
 import { Button, Stack } from '@mui/material';
 import { useIsMutating } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { DeleteWithConfirmButton, useRecordContext, useResourceContext, useTranslate } from 'react-admin';
+import { useDeleteController, useRecordContext, useResourceContext, useTranslate } from 'react-admin';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Link } from 'react-router-dom';
 
+import { ConfirmButton } from '../ui/ConfirmButton.tsx';
 import { UPLOAD_MUTATION_KEY } from './useImageUpload.ts';
+
+function DeleteButton(): ReactElement {
+  const { handleDelete, isPending } = useDeleteController({
+    mutationMode: 'pessimistic',
+    successMessage: 'form.deleted',
+  });
+  return (
+    <ConfirmButton
+      labelKey="ra.action.delete"
+      titleKey="form.deleteTitle"
+      messageKey="form.deleteMessage"
+      isPending={isPending}
+      onConfirm={handleDelete}
+    />
+  );
+}
 
 export function FormActions({ isDeletable }: { isDeletable: boolean }): ReactElement {
   const translate = useTranslate();
@@ -24,15 +41,7 @@ export function FormActions({ isDeletable }: { isDeletable: boolean }): ReactEle
       <Button component={Link} to={`/${resource}`} color="secondary" sx={{ marginInlineEnd: 'auto' }}>
         {translate('ra.action.cancel')}
       </Button>
-      {isEditing && isDeletable && (
-        <DeleteWithConfirmButton
-          size="medium"
-          confirmColor="warning"
-          confirmTitle="form.deleteTitle"
-          confirmContent="form.deleteMessage"
-          successMessage="form.deleted"
-        />
-      )}
+      {isEditing && isDeletable && <DeleteButton />}
     </Stack>
   );
 }

@@ -6,7 +6,7 @@ import { CoverButton, FilePicker, UploadedImage } from './ImageTiles.tsx';
 import { useImageUpload } from './useImageUpload.ts';
 
 interface ImageUploadInputProps extends Pick<InputProps, 'source' | 'label' | 'helperText' | 'validate'> {
-  aspectRatio: string;
+  aspectRatio: number;
   /** The field's value is one URL or null if this is 1, and otherwise an array of URLs with the cover first. */
   maxCount?: number;
 }

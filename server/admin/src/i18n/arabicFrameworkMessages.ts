@@ -6,7 +6,6 @@ export const arabicFrameworkMessages = {
       cancel: 'إلغاء',
       clear_input_value: 'امسح النص',
       close: 'إغلاق',
-      confirm: 'تأكيد',
       delete: 'حذف',
       edit: 'تعديل',
       open_menu: 'افتح القائمة',

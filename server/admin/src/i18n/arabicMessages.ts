@@ -51,7 +51,11 @@ export const arabicMessages: typeof englishMessages = {
     openPhoto: 'افتح الصورة',
     visitor: 'زائر',
   },
-  notFound: { title: 'الصفحة غير موجودة', message: 'تحقّق من العنوان، أو اختر قسمًا من القائمة.' },
+  notFound: {
+    title: 'الصفحة غير موجودة',
+    message: 'ربما حُذفت، أو أن الرابط غير صحيح.',
+    openOverview: 'انتقل إلى النظرة العامة',
+  },
   form: {
     publish: 'انشر',
     schedule: 'جدوِل النشر',

@@ -13,7 +13,7 @@ export const arabicStoreMessages: typeof englishStoreMessages = {
     contacts: 'التواصل',
     phone: 'الهاتف',
     whatsapp: 'واتساب',
-    website: 'الموقع',
+    website: 'الموقع الإلكتروني',
     instagram: 'إنستغرام',
     facebook: 'فيسبوك',
     hours: 'ساعات العمل',

@@ -50,7 +50,11 @@ export const englishMessages = {
     openPhoto: 'Open the photo',
     visitor: 'A visitor',
   },
-  notFound: { title: 'Page not found', message: 'Check the address, or choose a section from the menu.' },
+  notFound: {
+    title: 'Page not found',
+    message: 'It may have been deleted, or the address is wrong.',
+    openOverview: 'Go to the overview',
+  },
   form: {
     publish: 'Publish',
     schedule: 'Schedule',

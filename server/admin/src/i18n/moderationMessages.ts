@@ -34,7 +34,7 @@ export const englishModerationMessages = {
       'coin-adjustments': 'Balance adjusted',
     },
     stars: '%{stars} out of 5 stars',
-    ownerReply: 'Owner’s reply',
+    storeReply: 'Store’s reply',
   },
   statuses: {
     published: 'Published',
@@ -110,7 +110,7 @@ export const arabicModerationMessages: typeof englishModerationMessages = {
       'coin-adjustments': 'عُدّل الرصيد',
     },
     stars: '%{stars} من 5 نجوم',
-    ownerReply: 'ردّ صاحب المتجر',
+    storeReply: 'ردّ المتجر',
   },
   statuses: {
     published: 'منشور',

@@ -4,9 +4,10 @@ import { useTranslate } from 'react-admin';
 
 import type { Schemas } from '../api/types.ts';
 import { englishImportMessages } from '../i18n/englishImportMessages.ts';
+import { Section } from '../ui/Section.tsx';
+import { SelectField } from '../ui/SelectField.tsx';
+import { DefaultCategoryField } from './DefaultCategoryField.tsx';
 import { type StoreImport, useImportAction } from './importApi.ts';
-import { Section } from './Section.tsx';
-import { DefaultCategoryField, SelectField } from './SelectField.tsx';
 
 const FIELDS = Object.keys(englishImportMessages['store-imports'].fields);
 const ENCODINGS: Schemas['ImportEncoding'][] = ['UTF-8', 'windows-1256', 'windows-1252', 'ISO-8859-6', 'UTF-16LE'];
@@ -83,7 +84,11 @@ export function ColumnSettings({ storeImport, draft, onDraftChange }: ColumnSett
         {columns.map((column, index) => {
           const title = column.title || translate('store-imports.columns.untitled', { number: index + 1 });
           return (
-            <Stack key={index} direction="row" sx={{ alignItems: 'center', gap: 2 }}>
+            <Stack
+              key={index}
+              direction={{ xs: 'column', sm: 'row' }}
+              sx={{ alignItems: { sm: 'center' }, gap: { xs: 0.5, sm: 2 } }}
+            >
               <Box sx={{ flex: 1, minWidth: 0, bdi: { display: 'block', width: 'fit-content', maxWidth: '100%' } }}>
                 <Typography component="bdi" variant="h3" noWrap>
                   {title}

@@ -1,10 +1,11 @@
-import { Button, Dialog, DialogActions, DialogContent, DialogTitle } from '@mui/material';
-import { type ReactElement, useState } from 'react';
+import { Button } from '@mui/material';
+import type { ReactElement } from 'react';
 import { useDelete, useTranslate } from 'react-admin';
 import { Link, useNavigate } from 'react-router-dom';
 
 import { useErrorNotification } from '../api/useErrorNotification.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
+import { ConfirmButton } from '../ui/ConfirmButton.tsx';
 import { type StoreImport, useImportAction } from './importApi.ts';
 
 export function PreviewActions({
@@ -47,34 +48,22 @@ export function PreviewActions({
 export function ResultActions({ storeImport: { id, unplacedCount } }: { storeImport: StoreImport }): ReactElement {
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const undo = useImportAction(id, 'undo');
-  const closeDialog = (): void => setIsDialogOpen(false);
 
   return (
     <>
-      <Button color="error" onClick={() => setIsDialogOpen(true)}>
-        {translate('store-imports.undo')}
-      </Button>
+      <ConfirmButton
+        labelKey="store-imports.undo"
+        titleKey="store-imports.undoTitle"
+        messageKey="store-imports.undoMessage"
+        isPending={undo.isPending}
+        onConfirm={() => undo.mutate({})}
+      />
       <Button variant="contained" component={Link} to={unplacedCount > 0 ? '/unplaced-stores' : '/stores'}>
         {translate(`store-imports.${unplacedCount > 0 ? 'showUnplaced' : 'showStores'}`, {
           count: formatNumber(unplacedCount),
         })}
       </Button>
-      <Dialog open={isDialogOpen} onClose={closeDialog} fullWidth maxWidth="xs">
-        <DialogTitle>{translate('store-imports.undoTitle')}</DialogTitle>
-        <DialogContent sx={{ typography: 'body1', color: 'text.secondary' }}>
-          {translate('store-imports.undoMessage')}
-        </DialogContent>
-        <DialogActions sx={{ px: 3, pb: 2 }}>
-          <Button color="secondary" onClick={closeDialog}>
-            {translate('ra.action.cancel')}
-          </Button>
-          <Button variant="contained" color="error" loading={undo.isPending} onClick={() => undo.mutate({})}>
-            {translate('store-imports.undo')}
-          </Button>
-        </DialogActions>
-      </Dialog>
     </>
   );
 }

@@ -9,10 +9,10 @@ import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
 import { ListRow, RowText } from '../lists/ListRow.tsx';
 import { Badge } from '../ui/Badge.tsx';
+import { DownloadButton } from '../ui/DownloadButton.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
-import { DownloadButton } from './DownloadButton.tsx';
+import { Section } from '../ui/Section.tsx';
 import { getPhase } from './importApi.ts';
-import { Section } from './Section.tsx';
 import { OUTCOMES, PHASE_TONES } from './tones.ts';
 
 function ImportRow({ entry }: { entry: Schemas['StoreImportSummary'] }): ReactElement {

@@ -10,11 +10,11 @@ import { ErrorState } from '../ui/EmptyState.tsx';
 import { ErrorNotice } from '../ui/ErrorNotice.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { PageHeader } from '../ui/PageHeader.tsx';
+import { Section } from '../ui/Section.tsx';
 import { ColumnSettings, type Settings } from './ColumnSettings.tsx';
 import { PreviewActions, ResultActions } from './ImportActions.tsx';
 import { getPhase, isRunning, type StoreImport, useStoreImport } from './importApi.ts';
 import { PreviewRows } from './PreviewRows.tsx';
-import { Section } from './Section.tsx';
 import { PHASE_TONES } from './tones.ts';
 
 function getHintName(storeImport: StoreImport): string {

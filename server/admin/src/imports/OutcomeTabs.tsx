@@ -15,7 +15,7 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps): Reac
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
   return (
-    <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fit, minmax(82px, 1fr))', gap: 1 }}>
+    <Box sx={{ display: 'flex', flexWrap: 'wrap', gap: 1 }}>
       {OUTCOMES.map(outcome => {
         const tone = counts[outcome] > 0 ? OUTCOME_TONES[outcome] : 'secondary';
         const isSelected = outcome === value;
@@ -25,7 +25,10 @@ export function OutcomeTabs({ counts, value, onChange }: OutcomeTabsProps): Reac
             aria-pressed={isSelected}
             onClick={() => onChange(outcome)}
             sx={{
+              flex: { xs: '1 1 20%', sm: '1 1 0' },
               flexDirection: 'column',
+              minWidth: 'max-content',
+              px: 0.5,
               py: 1.5,
               border: 1,
               borderRadius: '16px',

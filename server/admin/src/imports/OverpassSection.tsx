@@ -6,7 +6,7 @@ import { useTranslate } from 'react-admin';
 
 import { buildOverpassQuery } from '../../../src/features/operations/storeImport/osm/overpassQuery.ts';
 import { IconTile } from '../ui/IconTile.tsx';
-import { Section } from './Section.tsx';
+import { Section } from '../ui/Section.tsx';
 
 const EXAMPLE_CITY = 'Berlin';
 

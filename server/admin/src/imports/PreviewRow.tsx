@@ -4,6 +4,7 @@ import { useTranslate } from 'react-admin';
 
 import type { Schemas } from '../api/types.ts';
 import { getToneStyle } from '../appearance/palettes.ts';
+import { buildMapUrl } from '../ui/mapUrl.ts';
 import { type StoreImport, useImportAction } from './importApi.ts';
 import { StoreFieldsRow } from './StoreFieldsRow.tsx';
 import { OUTCOME_TONES } from './tones.ts';
@@ -23,12 +24,7 @@ export function PreviewRow({
   const actions = (
     <>
       {fields.lat !== undefined && (
-        <Button
-          color="secondary"
-          href={`https://www.openstreetmap.org/?mlat=${fields.lat}&mlon=${fields.lng}&zoom=18`}
-          target="_blank"
-          rel="noreferrer"
-        >
+        <Button color="secondary" href={buildMapUrl(fields)} target="_blank" rel="noreferrer">
           {translate('landmarks.showOnMap')}
         </Button>
       )}

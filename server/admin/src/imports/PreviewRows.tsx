@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslate } from 'react-admin';
 
 import { sendRequest } from '../api/httpClient.ts';
+import { useSignOutOnError } from '../api/useSignOutOnError.ts';
 import { ListSkeleton } from '../lists/ListRows.tsx';
 import { EmptyState, ErrorState } from '../ui/EmptyState.tsx';
 import { IMPORTS_PATH, type StoreImport, useImportAction } from './importApi.ts';
@@ -29,6 +30,7 @@ function RowList({ storeImport, outcome, hasProblems }: RowListProps): ReactElem
     // A new analysis or the import itself replaces the rows.
     gcTime: 0,
   });
+  useSignOutOnError(error);
   const rows = data?.pages.flatMap(page => page.rows.data);
 
   if (error) {

@@ -52,9 +52,10 @@ function UnplacedRow({ entry: { id, fields, mapLink } }: { entry: Schemas['Unpla
           gap: 1,
           mt: 1,
           '.MuiButton-root': { minHeight: 48 },
+          '.MuiButton-text': { paddingInline: { xs: 1, sm: 2 } },
         }}
       >
-        <Box sx={{ flex: '1 1 240px' }}>
+        <Box sx={{ flex: '1 1 320px' }}>
           <TextField
             placeholder={label}
             value={coordinates}

@@ -7,15 +7,15 @@ import { useNavigate } from 'react-router-dom';
 
 import { sendRequest } from '../api/httpClient.ts';
 import { LanguageContext } from '../i18n/languages.ts';
+import { DownloadButton } from '../ui/DownloadButton.tsx';
 import { ErrorNotice } from '../ui/ErrorNotice.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { PageHeader } from '../ui/PageHeader.tsx';
-import { DownloadButton } from './DownloadButton.tsx';
+import { Section } from '../ui/Section.tsx';
+import { DefaultCategoryField } from './DefaultCategoryField.tsx';
 import { FileDropZone } from './FileDropZone.tsx';
 import { IMPORTS_PATH, type StoreImport } from './importApi.ts';
 import { OverpassSection } from './OverpassSection.tsx';
-import { Section } from './Section.tsx';
-import { DefaultCategoryField } from './SelectField.tsx';
 
 const TEMPLATE_HINTS = ['required', 'position', 'hours', 'id', 'titles'];
 

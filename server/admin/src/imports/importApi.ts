@@ -5,12 +5,11 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useLogoutIfAccessDenied } from 'react-admin';
 
 import { sendRequest, TRANSFER_TIMEOUT_MS } from '../api/httpClient.ts';
 import type { Schemas } from '../api/types.ts';
 import { useErrorNotification } from '../api/useErrorNotification.ts';
+import { useSignOutOnError } from '../api/useSignOutOnError.ts';
 
 export const IMPORTS_PATH = '/admin/api/store-imports';
 
@@ -28,19 +27,12 @@ export function isRunning(storeImport: StoreImport): boolean {
 }
 
 export function useStoreImport(importId: string): UseQueryResult<StoreImport> {
-  const logoutIfAccessDenied = useLogoutIfAccessDenied();
   const query = useQuery({
     queryKey: ['storeImport', importId],
     queryFn: () => sendRequest<StoreImport>('GET', `${IMPORTS_PATH}/${encodeURIComponent(importId)}?limit=1`),
     refetchInterval: ({ state }) => (state.data && isRunning(state.data) ? POLL_INTERVAL_MS : false),
   });
-
-  useEffect(() => {
-    if (query.error) {
-      logoutIfAccessDenied(query.error);
-    }
-  }, [query.error, logoutIfAccessDenied]);
-
+  useSignOutOnError(query.error);
   return query;
 }
 

@@ -31,13 +31,14 @@ function MenuLink({ path, icon: Icon, label, count = 0 }: MenuLinkProps): ReactE
     <ListItemButton
       component={NavLink}
       to={path}
+      state={{ _scrollToTop: true }}
       sx={{
         flex: 'none',
         gap: 1.5,
         minHeight: 44,
         py: 0,
-        // Every link then fits a laptop's screen.
-        '@media (pointer: fine)': { minHeight: 36 },
+        // The whole sidebar then fits a laptop's screen.
+        '@media (pointer: fine)': { minHeight: 32 },
         borderRadius: 1,
         '&.active': { ...getToneStyle('primary'), fontWeight: 600 },
       }}
@@ -65,7 +66,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
   }
 
   return (
-    <Stack sx={{ flexGrow: 1, gap: 2, p: 2 }}>
+    <Stack sx={{ flexGrow: 1, gap: 1, px: 2, py: 1 }}>
       <Box sx={{ p: 1 }}>
         <Brand />
       </Box>
@@ -88,10 +89,7 @@ export function Sidebar({ onNavigate }: { onNavigate: () => void }): ReactElemen
           </Fragment>
         ))}
       </Stack>
-      <Box sx={{ pt: 2, borderTop: 1, borderColor: 'divider' }}>
-        <Typography noWrap sx={{ px: 2, fontWeight: 600 }}>
-          {session?.displayName}
-        </Typography>
+      <Box sx={{ pt: 1, borderTop: 1, borderColor: 'divider' }}>
         <Typography noWrap variant="body2" color="textSecondary" sx={{ px: 2 }}>
           {session?.email}
         </Typography>

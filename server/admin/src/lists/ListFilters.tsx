@@ -27,7 +27,11 @@ export function FilterTabs({
       color="primary"
       value={filterValues[source] ?? ''}
       onChange={(_event, value) => setFilters({ ...filterValues, [source]: value ?? filterValues[source] })}
-      sx={{ bgcolor: 'background.paper', button: { height: 48, px: { xs: 1.5, sm: 2 } } }}
+      sx={{
+        width: { xs: 1, sm: 'auto' },
+        bgcolor: 'background.paper',
+        button: { flexGrow: 1, height: 48, px: { xs: 1, sm: 2 }, lineHeight: 1.2 },
+      }}
     >
       <ToggleButton value="">{translate(defaultLabelKey)}</ToggleButton>
       {values.map(value => (

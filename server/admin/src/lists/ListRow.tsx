@@ -5,6 +5,17 @@ import { useTranslate } from 'react-admin';
 import { markTextDirection } from '../../../src/textDirection.ts';
 import { getToneStyle, type Tone } from '../appearance/palettes.ts';
 
+/** On a phone, the body also takes the width below the tile. */
+const CONTENT_GRID = {
+  display: 'grid',
+  gridTemplateAreas: { xs: '"tile title" "body body"', sm: '"tile title" "tile body"' },
+  gridTemplateColumns: 'auto minmax(0, 1fr)',
+  columnGap: { xs: 1.5, sm: 2 },
+  rowGap: { xs: 1, sm: 0.5 },
+  flex: { xs: '1 1 220px', sm: '1 1 360px' },
+  overflowWrap: 'anywhere',
+};
+
 interface ListRowProps extends PropsWithChildren {
   tile: ReactNode;
   title: string;
@@ -30,33 +41,36 @@ export function ListRow({ tile, title, badges, facts, actions, details, children
         '&:not(:last-child)': { borderBottom: 1, borderColor: 'divider' },
       }}
     >
-      {tile}
-      <Stack
-        sx={{
-          flex: { xs: '1 1 200px', md: '1 1 320px' },
-          minWidth: 0,
-          gap: 0.5,
-          alignItems: 'flex-start',
-          alignSelf: 'center',
-          overflowWrap: 'anywhere',
-        }}
-      >
-        <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', columnGap: 1 }}>
+      <Box sx={CONTENT_GRID}>
+        <Box sx={{ gridArea: 'tile' }}>{tile}</Box>
+        <Stack
+          direction="row"
+          sx={{
+            gridArea: 'title',
+            alignItems: 'center',
+            flexWrap: 'wrap',
+            columnGap: 1,
+            rowGap: 0.25,
+            alignSelf: { xs: 'center', sm: 'end' },
+          }}
+        >
           <Typography variant="h3">
             <bdi>{markTextDirection(title)}</bdi>
           </Typography>
           {badges}
         </Stack>
-        {children}
-        <Typography variant="body2" color="textSecondary" sx={{ bdi: { display: 'inline-block' } }}>
-          {facts.filter(Boolean).map((fact, index) => (
-            <Fragment key={index}>
-              {index > 0 && ' • '}
-              <bdi>{fact && markTextDirection(fact)}</bdi>
-            </Fragment>
-          ))}
-        </Typography>
-      </Stack>
+        <Stack sx={{ gridArea: 'body', alignItems: 'flex-start', gap: 0.5 }}>
+          {children}
+          <Typography variant="body2" color="textSecondary" sx={{ bdi: { display: 'inline-block' } }}>
+            {facts.filter(Boolean).map((fact, index) => (
+              <Fragment key={index}>
+                {index > 0 && ' • '}
+                <bdi>{fact && markTextDirection(fact)}</bdi>
+              </Fragment>
+            ))}
+          </Typography>
+        </Stack>
+      </Box>
       {actions && (
         <Stack
           direction="row"

@@ -32,7 +32,7 @@ export function DecisionDialog({
   const { mutateAsync, isPending } = useModeration(request);
 
   return (
-    <Dialog open onClose={(_event, cause) => cause === 'escapeKeyDown' && onClose()} fullWidth maxWidth="xs">
+    <Dialog open onClose={(_event, cause) => cause === 'escapeKeyDown' && onClose()}>
       <Form
         noValidate
         disableInvalidFormNotification
@@ -48,7 +48,7 @@ export function DecisionDialog({
           </Typography>
           {children}
         </DialogContent>
-        <DialogActions sx={{ px: 3, pb: 2 }}>
+        <DialogActions>
           <Button color="secondary" onClick={onClose}>
             {translate('ra.action.cancel')}
           </Button>

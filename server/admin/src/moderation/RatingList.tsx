@@ -79,7 +79,7 @@ export function RatingRow({ entry: rating }: { entry: Rating }): ReactElement {
       }
     >
       <RowText text={rating.text} />
-      <RowNote labelKey="moderation.ownerReply" text={rating.replyText} />
+      <RowNote labelKey="moderation.storeReply" text={rating.replyText} />
       <RowNote labelKey="moderation.replyHiddenReason" text={rating.replyHiddenReason} tone="error" />
       <RowNote labelKey="moderation.hiddenReason" text={rating.hiddenReason} tone="error" />
     </ListRow>

@@ -4,7 +4,6 @@ import { useTranslate } from 'react-admin';
 import { Link } from 'react-router-dom';
 
 import type { Schemas } from '../api/types.ts';
-import { EditLink } from '../content/EditLink.tsx';
 import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { ListPage } from '../lists/ListPage.tsx';
@@ -12,6 +11,7 @@ import { ListRow, RowNote, RowText } from '../lists/ListRow.tsx';
 import { buildSearchPath } from '../lists/searchPath.ts';
 import { MemberLink } from '../members/MemberLink.tsx';
 import { Badge, StatusBadge } from '../ui/Badge.tsx';
+import { EditLink } from '../ui/EditLink.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 import { PhotoLinks } from '../ui/PhotoLinks.tsx';
 import { EditingManagers } from './EditingManagers.tsx';
@@ -129,7 +129,7 @@ export function ReportRow({ entry: report }: { entry: Report }): ReactElement {
       <PhotoLinks urls={target.photos} />
       <RowNote labelKey="reports.currentText" text={changedTexts.filter(Boolean).join('\n')} />
       <RowNote labelKey="reports.answeredReview" text={target.reviewText} />
-      <RowNote labelKey="moderation.ownerReply" text={target.replyText} />
+      <RowNote labelKey="moderation.storeReply" text={target.replyText} />
       <RowNote labelKey={getNoteLabelKey(report)} text={report.note} />
       <EditingManagers report={report} />
     </ListRow>

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useGetList, useTranslate } from 'react-admin';
 import { Link } from 'react-router-dom';
 
-import { Section } from '../imports/Section.tsx';
 import { RESOURCE_ICONS } from '../layout/resourceIcons.ts';
 import { IconTile } from '../ui/IconTile.tsx';
+import { Section } from '../ui/Section.tsx';
 
 /** It renders nothing once the directory has a store. */
 export function FirstImportPrompt(): ReactNode {

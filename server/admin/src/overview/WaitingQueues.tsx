@@ -1,30 +1,18 @@
 import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined';
-import { Box, Card, CardActionArea, Skeleton, Stack, Typography } from '@mui/material';
+import { Box, Card, CardActionArea, Stack, Typography } from '@mui/material';
 import type { ReactElement } from 'react';
 import { useTranslate } from 'react-admin';
 import { Link } from 'react-router-dom';
 
-import { getQueuePath, getWaitingCounts, useOverview } from '../api/useOverview.ts';
+import type { Schemas } from '../api/types.ts';
+import { getQueuePath, getWaitingCounts } from '../api/useOverview.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
 import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
-import { ErrorState } from '../ui/EmptyState.tsx';
 import { IconTile } from '../ui/IconTile.tsx';
 
-export function WaitingQueues(): ReactElement {
+export function WaitingQueues({ overview }: { overview: Schemas['AdminOverview'] }): ReactElement {
   const translate = useTranslate();
   const { formatNumber } = useFormatters();
-  const { data: overview, error, refetch } = useOverview();
-
-  if (!overview) {
-    return error ? (
-      <Card>
-        <ErrorState error={error} onRetry={refetch} />
-      </Card>
-    ) : (
-      <Skeleton variant="rounded" height={94} />
-    );
-  }
-
   const counts = Object.entries(getWaitingCounts(overview)) as [ResourceName, number][];
   const queues = counts.filter(([, count]) => count > 0);
   if (queues.length === 0) {
@@ -36,13 +24,19 @@ export function WaitingQueues(): ReactElement {
     );
   }
   return (
-    <Box sx={{ display: 'grid', gridTemplateColumns: 'repeat(auto-fit, minmax(200px, 1fr))', gap: 1.5 }}>
+    <Box
+      sx={{
+        display: 'grid',
+        gridTemplateColumns: { xs: 'repeat(auto-fit, minmax(160px, 1fr))', sm: 'repeat(auto-fit, minmax(200px, 1fr))' },
+        gap: 1.5,
+      }}
+    >
       {queues.map(([resource, count]) => (
         <Card key={resource}>
           <CardActionArea
             component={Link}
             to={getQueuePath(resource)}
-            sx={{ display: 'flex', justifyContent: 'flex-start', gap: 2, p: 2, height: 1 }}
+            sx={{ display: 'flex', justifyContent: 'flex-start', gap: 1.5, p: { xs: 1.5, sm: 2 }, height: 1 }}
           >
             <IconTile icon={RESOURCE_ICONS[resource]} />
             <div>

@@ -74,6 +74,7 @@ function SignInForm(): ReactElement {
         autoComplete="username"
         validate={required()}
         autoFocus
+        sx={{ mb: 1 }}
       />
       <PasswordInput source="password" label="signIn.password" autoComplete="current-password" validate={required()} />
       <Button type="submit" variant="contained" fullWidth loading={isPending} sx={{ minHeight: 48, my: 1 }}>

@@ -17,7 +17,7 @@ export async function startSignIn(credentials: object): Promise<PendingSignIn> {
       throw new Error('signIn.notAdmin');
     }
     const challenge = await sendRequest<Challenge>('POST', '/auth/second-factor/challenge', { token });
-    return { ...challenge, session: { token, email: user.email, displayName: user.displayName } };
+    return { ...challenge, session: { token, email: user.email } };
   } catch (error) {
     await revokeToken(token);
     throw error;

@@ -5,6 +5,7 @@ import { useTranslate } from 'react-admin';
 import { markTextDirection } from '../../../src/textDirection.ts';
 import type { Schemas } from '../api/types.ts';
 import { useFormatters } from '../i18n/useFormatters.ts';
+import { buildMapUrl } from '../ui/mapUrl.ts';
 import { PhotoLinks } from '../ui/PhotoLinks.tsx';
 
 const LINK_FIELDS = ['website', 'instagram', 'facebook'] as const;
@@ -18,7 +19,7 @@ function Panel({ titleKey, children }: PropsWithChildren<{ titleKey: string }>):
         component="dl"
         sx={{
           display: 'grid',
-          gridTemplateColumns: 'max-content 1fr',
+          gridTemplateColumns: 'fit-content(72px) 1fr',
           columnGap: 2,
           rowGap: 0.5,
           m: 0,
@@ -38,7 +39,7 @@ function Detail({
   children,
 }: PropsWithChildren<{ labelKey: string; href?: string | null }>): ReactNode {
   const translate = useTranslate();
-  const value = <bdi>{typeof children === 'string' ? markTextDirection(children) : children}</bdi>;
+  const value = typeof children === 'string' ? <bdi>{markTextDirection(children)}</bdi> : children;
   return (
     children && (
       <>
@@ -83,7 +84,6 @@ export function StorePanel({
   store: Schemas['AdminRequestedStore'];
 }): ReactElement {
   const translate = useTranslate();
-  const mapUrl = `https://www.openstreetmap.org/?mlat=${store.lat}&mlon=${store.lng}&zoom=19`;
   return (
     <Panel titleKey={titleKey}>
       <Detail labelKey="storeForm.name" href={store.status === 'published' ? `/share/stores/${store.id}` : null}>
@@ -100,7 +100,7 @@ export function StorePanel({
           {store[field]}
         </Detail>
       ))}
-      <Detail labelKey="storeForm.address" href={mapUrl}>
+      <Detail labelKey="storeForm.address" href={buildMapUrl(store)}>
         {store.address || translate('landmarks.showOnMap')}
       </Detail>
       <Detail labelKey="storeRequests.owner">{store.ownerEmail ?? translate('stores.unclaimed')}</Detail>

@@ -17,7 +17,7 @@ import { englishStoreMessages } from '../i18n/englishStoreMessages.ts';
 
 type ChoiceGroup = 'categories' | 'halalStatuses' | 'attributes' | 'weekdays';
 
-const CONTACT_FIELDS = ['phone', 'whatsapp', 'website', 'instagram', 'facebook'];
+const CONTACT_INPUT_TYPES = { phone: 'tel', whatsapp: 'tel', website: 'url', instagram: 'url', facebook: 'url' };
 
 /** The compiler checks that each group of messages has every value of its API type. */
 function listChoices(group: ChoiceGroup): { id: string; name: string }[] {
@@ -69,7 +69,7 @@ export function StoreForm(): ReactElement {
             source="photos"
             label="storeForm.photos"
             helperText="storeForm.photosHint"
-            aspectRatio="4 / 3"
+            aspectRatio={4 / 3}
             maxCount={10}
           />
           <SelectInput
@@ -114,8 +114,8 @@ export function StoreForm(): ReactElement {
       <TextInput source="description" label="storeForm.description" helperText={false} multiline minRows={3} />
       <Typography variant="h2">{translate('storeForm.contacts')}</Typography>
       <InputGrid>
-        {CONTACT_FIELDS.map(source => (
-          <TextInput key={source} source={source} label={`storeForm.${source}`} helperText={false} />
+        {Object.entries(CONTACT_INPUT_TYPES).map(([source, type]) => (
+          <TextInput key={source} source={source} type={type} label={`storeForm.${source}`} helperText={false} />
         ))}
       </InputGrid>
       <HoursInputs />

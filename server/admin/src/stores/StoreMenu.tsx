@@ -64,6 +64,7 @@ export function StoreMenu({ store }: { store: Store }): ReactElement {
           {openAction === 'transfer' && (
             <TextInput
               source="email"
+              type="email"
               label="storeActions.newOwnerEmail"
               helperText={store.thumbnailUrl === null && 'storeActions.missingPhotoHint'}
               validate={required()}

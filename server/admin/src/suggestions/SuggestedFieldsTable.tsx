@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslate } from 'react-admin';
 
 import type { Schemas } from '../api/types.ts';
+import { buildMapUrl } from '../ui/mapUrl.ts';
 
 type Fields = Schemas['SuggestedFields'];
 
@@ -26,7 +27,7 @@ function useFieldDefinitions(): FieldDefinition[] {
     {
       labelKey: 'suggestions.kinds.position',
       getText: ({ lat, lng }) => [lat, lng].flatMap(degrees => degrees?.toFixed(5) ?? []).join(', '),
-      getUrl: ({ lat, lng }) => `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lng}&zoom=19`,
+      getUrl: buildMapUrl,
     },
     { labelKey: 'storeForm.phone', getText: ({ phone }) => phone ?? '' },
     ...WEEKDAYS.map(weekday => ({
@@ -69,7 +70,8 @@ export function SuggestedFieldsTable({ suggestion }: { suggestion: Schemas['Admi
         size="small"
         sx={{
           width: 'auto',
-          'th, td': { border: 0, py: 0.25, paddingInline: '0 24px', textAlign: 'start' },
+          'th, td': { border: 0, py: 0.25, paddingInline: { xs: '0 12px', sm: '0 24px' }, textAlign: 'start' },
+          'td:last-child': { paddingInlineEnd: 0 },
           th: { color: 'text.secondary', whiteSpace: 'nowrap' },
         }}
       >

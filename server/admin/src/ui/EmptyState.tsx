@@ -1,9 +1,12 @@
 import type { SvgIconComponent } from '@mui/icons-material';
 import CloudOffOutlined from '@mui/icons-material/CloudOffOutlined';
+import ExploreOffOutlined from '@mui/icons-material/ExploreOffOutlined';
 import { Box, Button, Stack, Typography } from '@mui/material';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslate } from 'react-admin';
+import { Link } from 'react-router-dom';
 
+import { hasErrorCode } from '../api/httpClient.ts';
 import { StarOrnament } from './StarOrnament.tsx';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -28,8 +31,22 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
   );
 }
 
+export function NotFoundState(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <EmptyState icon={ExploreOffOutlined} title={translate('notFound.title')} message={translate('notFound.message')}>
+      <Button variant="outlined" component={Link} to="/">
+        {translate('notFound.openOverview')}
+      </Button>
+    </EmptyState>
+  );
+}
+
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
   const translate = useTranslate();
+  if (hasErrorCode(error, 'not_found')) {
+    return <NotFoundState />;
+  }
   return (
     <EmptyState icon={CloudOffOutlined} title={translate('list.errorTitle')} message={error.message}>
       <Button variant="contained" onClick={() => onRetry()}>

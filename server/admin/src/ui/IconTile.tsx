@@ -9,12 +9,17 @@ interface IconTileProps {
   tone?: Tone;
   /** Replaces the icon once it has loaded. */
   imageUrl?: string | null;
-  width?: number;
+  aspectRatio?: number;
 }
 
-export function IconTile({ icon: Icon, tone = 'primary', imageUrl, width = 60 }: IconTileProps): ReactElement {
+export function IconTile({ icon: Icon, tone = 'primary', imageUrl, aspectRatio = 1 }: IconTileProps): ReactElement {
   return (
-    <Avatar variant="rounded" src={imageUrl ?? undefined} alt="" sx={{ ...getToneStyle(tone), width, height: 60 }}>
+    <Avatar
+      variant="rounded"
+      src={imageUrl ?? undefined}
+      alt=""
+      sx={{ ...getToneStyle(tone), width: { xs: 44 * aspectRatio, sm: 60 * aspectRatio }, height: { xs: 44, sm: 60 } }}
+    >
       <Icon />
     </Avatar>
   );

@@ -13,13 +13,13 @@ import type { Appeal } from '../../appeals/schemas.ts';
 import { recordAction } from '../auditLog.ts';
 import { restoreMember } from '../members/suspension.ts';
 import { moderateContent } from './decisions.ts';
-import type { AdminAppeal, AdminReportQuery } from './schemas.ts';
+import type { AdminAppeal, AdminAppealQuery } from './schemas.ts';
 
 const STATUSES = { approve: 'approved', reject: 'rejected' } as const;
 
 export async function listAppeals(
   { database, baseUrl }: RequestContext,
-  { status, ...pageQuery }: AdminReportQuery,
+  { status, ...pageQuery }: AdminAppealQuery,
 ): Promise<Page<AdminAppeal>> {
   // 'account' is no target type, and selects no content.
   const subjectType = sql.ref<ReportTargetType>('appeals.subjectType');

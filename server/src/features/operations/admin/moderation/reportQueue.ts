@@ -13,13 +13,13 @@ import { eraseDecidedEvidence } from '../../../platform/moderation/reportEvidenc
 import { type ModerationTarget, selectTargetContent } from '../../../platform/moderation/targets.ts';
 import { noticeMailJob } from '../../reports/noticeMailJob.ts';
 import { recordAction } from '../auditLog.ts';
-import type { AdminReport, AdminReportSearch } from './schemas.ts';
+import type { AdminReport, AdminReportQuery } from './schemas.ts';
 
 const RESOLUTIONS = { resolve: 'actioned', dismiss: 'dismissed' } as const;
 
 export async function listReports(
   { database, baseUrl }: RequestContext,
-  { status, authorId, reporterId, ...pageQuery }: AdminReportSearch,
+  { status, authorId, reporterId, ...pageQuery }: AdminReportQuery,
 ): Promise<Page<AdminReport>> {
   let query = database
     .selectFrom('reports')

@@ -7,12 +7,12 @@ import { moderateContent } from './decisions.ts';
 import { listRatings, listStores } from './moderationLists.ts';
 import { closeReport, listReports } from './reportQueue.ts';
 import {
+  adminAppealQuerySchema,
   adminAppealSchema,
   adminRatingQuerySchema,
   adminRatingSchema,
   adminReportQuerySchema,
   adminReportSchema,
-  adminReportSearchSchema,
   adminStoreQuerySchema,
   adminStoreSchema,
   appealAnswerSchema,
@@ -70,7 +70,7 @@ export const moderationRoutes = [
     method: 'get',
     path: '/admin/api/reports',
     access: 'admin',
-    query: adminReportSearchSchema,
+    query: adminReportQuerySchema,
     response: { status: 200, schema: createPageSchema(adminReportSchema) },
     handleRequest: (context, { query }) => listReports(context, query),
   }),
@@ -127,7 +127,7 @@ export const moderationRoutes = [
     method: 'get',
     path: '/admin/api/appeals',
     access: 'admin',
-    query: adminReportQuerySchema,
+    query: adminAppealQuerySchema,
     response: { status: 200, schema: createPageSchema(adminAppealSchema) },
     handleRequest: (context, { query }) => listAppeals(context, query),
   }),

@@ -20,10 +20,10 @@ export const approvalInputSchema = z.object({
 
 export const adminStoreQuerySchema = searchQuerySchema.extend({ status: storeSchema.shape.status.optional() });
 export const adminRatingQuerySchema = searchQuerySchema.extend({ status: ratingSchema.shape.status.optional() });
-export const adminReportQuerySchema = newestFirstQuerySchema.extend({
+export const adminAppealQuerySchema = newestFirstQuerySchema.extend({
   status: z.enum(['open', 'closed']).default('open'),
 });
-export const adminReportSearchSchema = newestFirstQuerySchema.extend({
+export const adminReportQuerySchema = newestFirstQuerySchema.extend({
   status: z.enum(['open', 'closed', 'all']).default('open'),
   authorId: z.uuid().optional(),
   reporterId: z.uuid().optional(),
@@ -115,8 +115,8 @@ export type AdminAppeal = z.infer<typeof adminAppealSchema>;
 export type ModerationDecision = { action: 'hide'; reason: string } | { action: 'restore'; reason: null };
 export type AdminStoreQuery = z.infer<typeof adminStoreQuerySchema>;
 export type AdminRatingQuery = z.infer<typeof adminRatingQuerySchema>;
+export type AdminAppealQuery = z.infer<typeof adminAppealQuerySchema>;
 export type AdminReportQuery = z.infer<typeof adminReportQuerySchema>;
-export type AdminReportSearch = z.infer<typeof adminReportSearchSchema>;
 export type AdminStore = z.infer<typeof adminStoreSchema>;
 export type AdminRating = z.infer<typeof adminRatingSchema>;
 export type AdminReport = z.infer<typeof adminReportSchema>;

@@ -3,7 +3,7 @@ import type { DatabaseTransaction } from '../../../../database/connection.ts';
 import { createNotFoundError } from '../../../../http/apiError.ts';
 import type { MemberContext } from '../../../../http/context.ts';
 import { getItemRow } from '../../../marketplace/items/itemRows.ts';
-import { changeRatings } from '../../../marketplace/ratings/ratingTotals.ts';
+import { changeRatings, toRatingTarget } from '../../../marketplace/ratings/ratingTotals.ts';
 import { lockStoreForAction } from '../../../marketplace/stores/storeRows.ts';
 import { getHidingState, hideStore, restoreStore } from '../../../owner/storeManagement/storeHiding.ts';
 import { indexStoreText } from '../../../platform/textSearch/textIndex.ts';
@@ -54,27 +54,22 @@ async function writeOfferVisibility({ transaction, targetId, reason }: Visibilit
 }
 
 async function writeRatingVisibility({ transaction, targetId: ratingId, reason }: VisibilityWrite): Promise<boolean> {
-  const { storeId, targetId } = await transaction
+  const rating = await transaction
     .selectFrom('ratings')
-    .select(['storeId', 'targetId'])
+    .select(['itemId', 'targetId'])
     .where('id', '=', ratingId)
     .executeTakeFirstOrThrow(() => createNotFoundError('Rating', ratingId));
 
   const status = reason === null ? 'visible' : 'hidden';
-  const { numUpdatedRows } = await changeRatings(
-    transaction,
-    { targetType: storeId ? 'store' : 'item', targetId },
-    () =>
-      transaction
-        .updateTable('ratings')
-        .set({ status, hiddenReason: reason, isHiddenBySuspension: false })
-        .where('id', '=', ratingId)
-        .where(eb =>
-          eb('status', '<>', status)
-            .or('hiddenReason', 'is distinct from', reason)
-            .or('isHiddenBySuspension', '=', true),
-        )
-        .executeTakeFirstOrThrow(),
+  const { numUpdatedRows } = await changeRatings(transaction, toRatingTarget(rating), () =>
+    transaction
+      .updateTable('ratings')
+      .set({ status, hiddenReason: reason, isHiddenBySuspension: false })
+      .where('id', '=', ratingId)
+      .where(eb =>
+        eb('status', '<>', status).or('hiddenReason', 'is distinct from', reason).or('isHiddenBySuspension', '=', true),
+      )
+      .executeTakeFirstOrThrow(),
   );
   return numUpdatedRows > 0;
 }

@@ -39,7 +39,7 @@ export const privacy: LegalDocument = {
         listTag: 'ul',
         entries: [
           'A copy of a reported text as it was, even if its author edits or deletes it, and a log of our decisions with their reasons.',
-          'The reports that our automatic check raises for a link, a listed offensive word or a sudden run of ratings. A person decides each one.',
+          'The reports that our automatic check raises for a link, a listed offensive word, a copy of hidden content or a sudden run of ratings. A person decides each one.',
           'The name and position of a store that we hid, even if you delete it, so that it is not published again.',
           'Your appeals and our answers.',
           'If we suspend your account: the time, the reason, and a hash of your e-mail address that keeps it from signing up again.',
@@ -128,7 +128,7 @@ export const privacy: LegalDocument = {
         listTag: 'ul',
         entries: [
           'نسخة من النص المُبلَّغ عنه كما كان، ولو عدّله كاتبه أو حذفه، وسجلّ بقراراتنا وأسبابها.',
-          'البلاغات التي يرفعها الفحص التلقائي عند وجود رابط أو كلمة مسيئة أو توالي التقييمات فجأة. ويبتّ في كل منها إنسان.',
+          'البلاغات التي يرفعها الفحص التلقائي عند وجود رابط أو كلمة مسيئة أو نسخة من محتوى مخفي، أو عند توالي التقييمات فجأة. ويبتّ في كل منها إنسان.',
           'اسم المتجر الذي أخفيناه وموقعه، ولو حذفته، كي لا يُنشر من جديد.',
           'اعتراضاتك وردودنا عليها.',
           'إن أوقفنا حسابك: وقت الإيقاف وسببه، وبصمة رقمية لبريدك تمنع التسجيل به من جديد.',

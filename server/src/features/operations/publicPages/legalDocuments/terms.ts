@@ -52,7 +52,7 @@ export const terms: LegalDocument = {
         entries: [
           'Anyone can report a store, an item, an offer, a review, a reply, a member or an ad in the app. Members can block a member or a store.',
           'A report that something is illegal needs your name, your e-mail address and a statement that you make it in good faith. We tell you our decision.',
-          'A review or a reply with a link or a listed offensive word waits for an administrator. The same in a store or an item, and a sudden run of ratings, is reported to us automatically. A person takes every decision.',
+          'A review or a reply with a link or a listed offensive word waits for an administrator. The same in a store, an item or an offer, a copy of hidden content and a sudden run of ratings are reported to us automatically. A person takes every decision.',
           'We may hide content that breaks these terms, and suspend an account for serious or repeated breaches. A suspension hides the account’s stores and reviews, stops it from publishing, and keeps its e-mail address from signing up again. It can still export its data and be deleted.',
           'You see the reason for such a decision in the app, and can appeal there. We answer every appeal. You remain free to go to court.',
         ],
@@ -139,7 +139,7 @@ export const terms: LegalDocument = {
         entries: [
           'يستطيع أي شخص الإبلاغ من التطبيق عن متجر أو منتج أو عرض أو تقييم أو ردّ أو عضو أو إعلان. ويستطيع الأعضاء حظر عضو أو متجر.',
           'يتطلّب الإبلاغ عن محتوى غير قانوني اسمك وبريدك وإقرارًا بحسن النية. ونبلغك بقرارنا.',
-          'ينتظر التقييم أو الرد مراجعة مشرف إذا احتوى على رابط أو كلمة من قائمة الكلمات المسيئة. ويصلنا بلاغ تلقائي إن ورد ذلك في متجر أو منتج، أو توالت التقييمات فجأة. وكل قرار يتخذه إنسان.',
+          'ينتظر التقييم أو الرد مراجعة مشرف إذا احتوى على رابط أو كلمة من قائمة الكلمات المسيئة. ويصلنا بلاغ تلقائي إن ورد ذلك في متجر أو منتج أو عرض، أو أُعيد نشر محتوى مخفي، أو توالت التقييمات فجأة. وكل قرار يتخذه إنسان.',
           'قد نُخفي ما يخالف هذه الشروط، ونوقف الحساب عند المخالفة الجسيمة أو المتكررة. يُخفي الإيقاف متاجر الحساب وتقييماته، ويمنعه من النشر، ويمنع التسجيل ببريده من جديد. ويبقى لصاحبه تصدير بياناته وحذف حسابه.',
           'ترى سبب القرار في التطبيق ويمكنك الاعتراض عليه من هناك، ونردّ على كل اعتراض. ويبقى لك حق اللجوء إلى القضاء.',
         ],

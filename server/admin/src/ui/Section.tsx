@@ -13,7 +13,7 @@ export function Section({ title, description, tile, actions, children }: Section
     <Card component="section" sx={{ display: 'flex', flexDirection: 'column', gap: 2, p: { xs: 2, sm: 3 } }}>
       <Stack direction="row" sx={{ alignItems: 'center', flexWrap: 'wrap', gap: 2 }}>
         {tile}
-        <Box sx={{ flex: '1 1 200px' }}>
+        <Box sx={{ flex: { xs: '1 1 180px', sm: '1 1 240px' } }}>
           <Typography variant="h2">{title}</Typography>
           <Typography color="textSecondary">{description}</Typography>
         </Box>

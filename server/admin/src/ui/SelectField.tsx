@@ -1,10 +1,7 @@
 import { MenuItem, TextField } from '@mui/material';
 import type { ReactElement } from 'react';
-import { useTranslate } from 'react-admin';
 
-import { englishStoreMessages } from '../i18n/englishStoreMessages.ts';
-
-interface SelectFieldProps {
+export interface SelectFieldProps {
   label?: string;
   /** For a field whose label is elsewhere on the page. */
   accessibleName?: string;
@@ -32,14 +29,4 @@ export function SelectField({ label, accessibleName, value, options, onChange }:
       ))}
     </TextField>
   );
-}
-
-export function DefaultCategoryField(props: Pick<SelectFieldProps, 'value' | 'onChange'>): ReactElement {
-  const translate = useTranslate();
-  const categories = Object.keys(englishStoreMessages.storeForm.categories).map(value => ({
-    value,
-    label: translate(`storeForm.categories.${value}`),
-  }));
-  const options = [{ value: '', label: translate('store-imports.noCategory') }, ...categories];
-  return <SelectField label={translate('store-imports.defaultCategory')} options={options} {...props} />;
 }

@@ -38,6 +38,24 @@ describe('AnalyticsScreen', () => {
     expect(screen.getByText('Daily views')).toBeOnTheScreen();
   });
 
+  it('names the store on a retry after both requests have failed', async () => {
+    mockApi.onGet('/stores/store-1').networkErrorOnce();
+    mockApi.onGet(ANALYTICS_URL).networkErrorOnce();
+    await renderAnalytics();
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it('states both years of a period that spans them', async () => {
+    const days = ['2026-12-31', '2027-01-01'].map(date => ({ ...THIRTY_DAYS[0], date }));
+
+    await renderAnalytics({ days });
+
+    expect(screen.getByText('31 December 2026 to 1 January 2027')).toBeOnTheScreen();
+  });
+
   it('summarizes the chart for screen readers', async () => {
     await renderAnalytics({ days: buildDays([1, 0, 0, 0, 5, 0, 2]) });
 

@@ -24,15 +24,16 @@ export function AnalyticsScreen({ route, navigation }: StackScreenProps<'Analyti
   const { t } = useTranslation();
   const { storeId } = route.params;
   const [dayCount, setDayCount] = useState<(typeof DAY_COUNTS)[number]>(7);
-  const analyticsQuery = useApiQuery('/stores/{id}/analytics', { path: { id: storeId }, query: { days: dayCount } });
-  const refreshControl = useRefreshControl(useRefreshScreen());
+  const { data, error } = useApiQuery('/stores/{id}/analytics', { path: { id: storeId }, query: { days: dayCount } });
+  const refreshScreen = useRefreshScreen();
+  const refreshControl = useRefreshControl(refreshScreen);
 
   return (
     <Screen title={t('analytics.title')}>
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <StoreHeading
           storeId={storeId}
-          days={analyticsQuery.data?.days}
+          days={data?.days}
           onStoreChange={selectedStoreId => navigation.setParams({ storeId: selectedStoreId })}
         />
         <SegmentedControl
@@ -40,7 +41,8 @@ export function AnalyticsScreen({ route, navigation }: StackScreenProps<'Analyti
           value={dayCount}
           onChange={setDayCount}
         />
-        <QueryView query={analyticsQuery} skeleton={<AnalyticsSkeleton />}>
+        {/* A retry also reloads the store of the heading. */}
+        <QueryView query={{ data, error, refetch: refreshScreen }} skeleton={<AnalyticsSkeleton />}>
           {analytics => (
             <>
               <DailyViewsCard key={storeId} analytics={analytics} />

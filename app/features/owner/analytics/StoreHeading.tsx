@@ -1,4 +1,5 @@
 import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,14 @@ interface StoreHeadingProps {
   onStoreChange: (storeId: string) => void;
 }
 
+/** Omits the month and the year that `lastDate` states. */
+function getFirstDatePattern(firstDate: Date, lastDate: Date): string {
+  if (isSameMonth(firstDate, lastDate)) {
+    return 'd';
+  }
+  return isSameYear(firstDate, lastDate) ? 'd MMMM' : 'd MMMM yyyy';
+}
+
 /** Names the store and the dates that the screen reports on. */
 export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeadingProps): ReactElement | null {
   const { t } = useTranslation();
@@ -31,9 +40,8 @@ export function StoreHeading({ storeId, days = [], onStoreChange }: StoreHeading
   const lastDay = days.at(-1);
 
   function formatDateRange(firstDate: string, lastDate: string): string {
-    const firstDatePattern = isSameMonth(parseISO(firstDate), parseISO(lastDate)) ? 'd' : 'd MMMM';
     return t('analytics.dateRange', {
-      firstDate: formatDate(firstDate, firstDatePattern),
+      firstDate: formatDate(firstDate, getFirstDatePattern(parseISO(firstDate), parseISO(lastDate))),
       lastDate: formatDate(lastDate),
     });
   }

@@ -13,6 +13,7 @@ import { spacing, type Tone } from '../../../ui/theme';
 import { ChangeLabel } from './ChangeLabel';
 
 const ICON_SIZE = 36;
+const MIN_TILE_WIDTH = 80;
 const MIN_ROW_SUMMARY_WIDTH = 180;
 
 interface Metric {
@@ -67,8 +68,10 @@ export function Totals({ analytics: { totals, previousTotals } }: { analytics: S
 }
 
 function MetricTile({ icon, tone, metric }: { icon: IconName; tone: Tone; metric: Metric }): ReactElement {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, { flexBasis }]}>
       <View accessible aria-label={`${metric.label}: ${metric.value}`}>
         <View style={styles.tileHeader}>
           <Text variant="headline">{metric.value}</Text>
@@ -97,8 +100,8 @@ function MetricRow({ icon, metric }: { icon: IconName; metric: Metric }): ReactE
 }
 
 const styles = StyleSheet.create({
-  tileRow: { flexDirection: 'row', gap: spacing.md },
-  tile: { flex: 1, padding: spacing.md },
+  tileRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tile: { flexGrow: 1, padding: spacing.md },
   tileHeader: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', justifyContent: 'space-between' },
   list: { paddingHorizontal: spacing.md },
   row: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { isolateLtr } from '../../../i18n/bidi';
 import { Screen } from '../../../ui/Screen';
@@ -23,27 +23,30 @@ export function ImportProgress({ step, fraction }: ImportProgressProps): ReactEl
 
   return (
     <Screen title={t('itemImport.title')}>
-      <EmptyState illustration="package" title={title} message={message}>
-        <View
-          accessible
-          role="progressbar"
-          aria-label={title}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.bar, { width: `${percent}%` }]} />
-        </View>
-        <Text variant="label" color="textSecondary" isCentered>
-          {isolateLtr(`${percent}%`)}
-        </Text>
-      </EmptyState>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState illustration="package" title={title} message={message}>
+          <View
+            accessible
+            role="progressbar"
+            aria-label={title}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            style={styles.track}
+          >
+            <View style={[styles.bar, { width: `${percent}%` }]} />
+          </View>
+          <Text variant="label" color="textSecondary" isCentered>
+            {isolateLtr(`${percent}%`)}
+          </Text>
+        </EmptyState>
+      </ScrollView>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  content: { flexGrow: 1 },
   track: { flexDirection: 'row', height: 8, borderRadius: radii.pill, backgroundColor: colors.divider },
   bar: { minWidth: 8, borderRadius: radii.pill, backgroundColor: colors.primary },
 }));

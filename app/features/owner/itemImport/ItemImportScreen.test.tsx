@@ -143,6 +143,13 @@ describe('ItemImportScreen', () => {
     expect(screen.getByText('Your items are imported')).toBeOnTheScreen();
   });
 
+  it('asks for the file again after the import has failed', async () => {
+    await chooseFile({ status: 'failed' });
+
+    expect(screen.getByText('The import stopped')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
+
   it('shares the export as a file', async () => {
     const shareFile = jest.fn();
     mockApi.onGet('/stores/store-1/item-export').reply(200, Uint8Array.of(80, 75).buffer);

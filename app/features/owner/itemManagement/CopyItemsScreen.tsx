@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useApi } from '../../../services/api/apiClient';
@@ -72,24 +72,27 @@ export function CopyItemsScreen({ route, navigation }: StackScreenProps<'CopyIte
     </EmptyState>
   );
   const branchPicker = (
-    <ScrollView contentContainerStyle={styles.content}>
+    <View style={styles.picker}>
       <Text role="heading" variant="subtitle">
         {t('itemManagement.copy.chooseBranch')}
       </Text>
       <RadioGroup<string | undefined> options={options} value={selectedStoreId} onChange={setSelectedStoreId} />
-      <Notice icon="information-outline" message={t('itemManagement.copy.explanation')} />
-    </ScrollView>
+      <Notice tone="neutral" message={t('itemManagement.copy.explanation')} />
+    </View>
   );
 
   return (
     <Screen title={t('itemManagement.copy.title')} subtitle={storeName} footer={options.length > 0 && copyButton}>
-      <QueryView query={storesQuery} skeleton={<StoreRowSkeleton />}>
-        {() => (options.length > 0 ? branchPicker : noBranchState)}
-      </QueryView>
+      <ScrollView contentContainerStyle={styles.content}>
+        <QueryView query={storesQuery} skeleton={<StoreRowSkeleton />}>
+          {() => (options.length > 0 ? branchPicker : noBranchState)}
+        </QueryView>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.lg },
+  content: { flexGrow: 1 },
+  picker: { gap: spacing.sm, padding: spacing.lg },
 });

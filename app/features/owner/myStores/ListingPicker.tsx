@@ -1,15 +1,16 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Schemas } from '../../../services/api/apiTypes';
 import { Icon } from '../../../ui/Icon';
-import { Photo } from '../../../ui/Photo';
 import { PressableScale } from '../../../ui/PressableScale';
 import { OptionSheet } from '../../../ui/sheets/OptionSheet';
-import { MIN_TOUCH_TARGET, radii, spacing } from '../../../ui/theme';
+import { MIN_TOUCH_TARGET, spacing } from '../../../ui/theme';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
 
 interface ListingPickerProps {
   title: string;
-  listings: { id: string; name: string; thumbnailUrl: string | null }[];
+  listings: Pick<Schemas['Store'], 'id' | 'name' | 'thumbnailUrl' | 'category'>[];
   selectedId: string;
   onChange: (listingId: string) => void;
   /** Loads other listings. */
@@ -33,10 +34,10 @@ export function ListingPicker({
     return <View style={styles.row}>{children}</View>;
   }
 
-  const options = listings.map(({ id, name, thumbnailUrl }) => ({
+  const options = listings.map(({ id, name, thumbnailUrl, category }) => ({
     value: id,
     label: name,
-    leading: <Photo url={thumbnailUrl} style={styles.optionPhoto} />,
+    leading: <ListingPhoto url={thumbnailUrl} category={category} size={40} />,
   }));
   return (
     <>
@@ -59,5 +60,4 @@ export function ListingPicker({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: MIN_TOUCH_TARGET },
-  optionPhoto: { width: 40, height: 40, borderRadius: radii.badge },
 });

@@ -48,6 +48,14 @@ describe('MyStoresScreen', () => {
     expect(screen.queryByText('Create your first store')).toBeNull();
   });
 
+  it('does not suggest a first store while the memberships load', async () => {
+    mockApi.onGet('/me/staff-memberships').replyOnce(createPendingReply);
+
+    await renderMyStores([]);
+
+    expect(screen.queryByText('Create your first store')).toBeNull();
+  });
+
   it('shows the empty state to a member without stores', async () => {
     await renderMyStores([]);
 

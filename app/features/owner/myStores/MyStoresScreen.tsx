@@ -51,7 +51,9 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
   const storesQuery = usePagedApiQuery('/me/stores', {});
   const refreshScreen = useRefreshScreen();
   const openRequests = useOpenStoreRequests();
-  const isStaff = Boolean(useMemberships().data?.data.length);
+  const membershipsQuery = useMemberships();
+  const isStaff = Boolean(membershipsQuery.data?.data.length);
+  const isNewOwner = !membershipsQuery.isLoading && !isStaff && openRequests.length === 0;
   // Once a store is published, its next step is the screen's main action.
   const isAddingPrimary = !isStaff && storesQuery.data?.every(store => store.status !== 'published');
   const addStore = (): void => navigation.navigate('StoreForm');
@@ -87,8 +89,7 @@ export function MyStoresScreen({ navigation }: StackScreenProps<'MyStores'>): Re
         onRefresh={refreshScreen}
         skeleton={<MyStoresSkeleton />}
         emptyState={
-          !isStaff &&
-          openRequests.length === 0 && (
+          isNewOwner && (
             <EmptyState illustration="store" title={t('myStores.emptyTitle')} message={t('myStores.emptyMessage')} />
           )
         }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Card } from '../../../ui/Card';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { MetaRow } from '../../../ui/MetaRow';
 import { Photo } from '../../../ui/Photo';
 import { PressableScale } from '../../../ui/PressableScale';
@@ -25,16 +26,19 @@ interface UnpublishedStoreCardProps {
 export function UnpublishedStoreCard({ store, progress, children }: UnpublishedStoreCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const photoSize = useRowThumbnailSize();
 
   return (
     <Card style={styles.card}>
       <PressableScale onPress={() => navigation.navigate('StoreForm', { storeId: store.id })} style={styles.summary}>
-        <Photo
-          url={store.thumbnailUrl}
-          placeholderIcon="image-plus"
-          style={{ width: photoSize, height: photoSize, borderRadius: radii.control }}
-        />
+        {!isTextLarge && (
+          <Photo
+            url={store.thumbnailUrl}
+            placeholderIcon="image-plus"
+            style={{ width: photoSize, height: photoSize, borderRadius: radii.control }}
+          />
+        )}
         <View style={styles.details}>
           <Text variant="subtitle" numberOfLines={2} style={styles.name}>
             {store.name}

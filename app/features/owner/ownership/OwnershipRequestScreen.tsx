@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { StackScreenProps } from '../../../navigation/routes';
 import { useApi } from '../../../services/api/apiClient';
@@ -52,6 +53,8 @@ function RequestForm({ store, draft }: RequestFormProps): ReactElement {
   const [isSending, setIsSending] = useState(false);
   const [isSent, setIsSent] = useState(false);
 
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const firstFieldOffsetRef = useRef(0);
   const form = useForm<RequestValues>({
     defaultValues: {
       photos: toFormPhotos(draft).slice(0, MAX_PHOTO_COUNT),
@@ -72,6 +75,10 @@ function RequestForm({ store, draft }: RequestFormProps): ReactElement {
     await waitForUploads(form, 'photos');
     await submitForm();
     setIsSending(false);
+    // On a small screen, the store and the steps above the fields would hide their errors.
+    if (form.getFieldState('photos').invalid || form.getFieldState('phone').invalid) {
+      scrollRef.current?.scrollTo({ y: firstFieldOffsetRef.current });
+    }
   }
 
   const footer = (
@@ -83,11 +90,17 @@ function RequestForm({ store, draft }: RequestFormProps): ReactElement {
   );
 
   return (
-    <FormScreen title={t('ownership.formTitle')} footer={footer}>
+    <FormScreen title={t('ownership.formTitle')} footer={footer} scrollRef={scrollRef}>
       <ListedStoreCard store={store} />
       {store.ownerId !== null && <Notice message={t('ownership.ownedNotice')} />}
       <RequestSteps />
-      <PhotoField control={form.control} name="photos" maxCount={MAX_PHOTO_COUNT} />
+      <View
+        onLayout={event => {
+          firstFieldOffsetRef.current = event.nativeEvent.layout.y;
+        }}
+      >
+        <PhotoField control={form.control} name="photos" maxCount={MAX_PHOTO_COUNT} />
+      </View>
       <View style={styles.phone}>
         <PhoneField control={form.control} name="phone" label={t('ownership.phone')} icon="phone-outline" />
         <Text variant="caption" color="textSecondary">

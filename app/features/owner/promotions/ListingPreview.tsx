@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
 import type { Schemas } from '../../../services/api/apiTypes';
+import { LIMITED_FONT_SCALE, LimitedFontScale } from '../../../ui/fontScale';
 import { MetaRow } from '../../../ui/MetaRow';
 import { PatternBackground } from '../../../ui/PatternBackground';
-import { Photo } from '../../../ui/Photo';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { ListingPhoto } from '../../common/categories/ListingPhoto';
 import { ItemPrice } from '../../marketplace/items/ItemPrice';
 import { PromotedBadge } from '../../marketplace/stores/PromotedBadge';
 import { StoreFacts } from '../../marketplace/stores/StoreFacts';
@@ -29,20 +30,20 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
   return (
     <View style={styles.frame}>
       <PatternBackground bottomColor="accentSoft" patternOpacity={0.35} />
-      <Text variant="subtitle" color="onAccent" style={styles.title}>
+      <Text variant="subtitle" color="onAccent" maxFontSizeMultiplier={LIMITED_FONT_SCALE} style={styles.title}>
         {t(item ? 'promotions.previewTitles.item' : 'promotions.previewTitles.store')}
       </Text>
       <View style={styles.listing}>
         {item ? (
-          <ItemPicker storeId={store.id} selectedId={item.id} onChange={selection.selectItem}>
-            <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />
-            <View style={styles.facts}>
+          <ItemPicker store={store} selectedId={item.id} onChange={selection.selectItem}>
+            <ListingPhoto url={item.thumbnailUrl} category={store.category} size={56} />
+            <PreviewFacts>
               <PromotedName name={item.title} />
               <MetaRow>
                 <ItemPrice item={item} variant="caption" />
                 {isolateText(store.name)}
               </MetaRow>
-            </View>
+            </PreviewFacts>
           </ItemPicker>
         ) : (
           <ListingPicker
@@ -51,11 +52,11 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
             selectedId={store.id}
             onChange={selection.selectStore}
           >
-            <Photo url={store.thumbnailUrl} style={styles.photo} />
-            <View style={styles.facts}>
+            <ListingPhoto url={store.thumbnailUrl} category={store.category} size={56} />
+            <PreviewFacts>
               <PromotedName name={store.name} />
               <StoreFacts store={store} />
-            </View>
+            </PreviewFacts>
           </ListingPicker>
         )}
       </View>
@@ -64,23 +65,39 @@ export function ListingPreview({ quote: { store, item }, selection }: ListingPre
 }
 
 interface ItemPickerProps {
-  storeId: string;
+  store: Schemas['PromotionQuote']['store'];
   selectedId: string;
   onChange: (itemId: string) => void;
   children: ReactNode;
 }
 
-function ItemPicker({ storeId, ...pickerProps }: ItemPickerProps): ReactElement {
+function ItemPicker({ store, ...pickerProps }: ItemPickerProps): ReactElement {
   const { t } = useTranslation();
-  const { items, sheetFooter } = useItemOptions(storeId);
+  const { items, sheetFooter } = useItemOptions(store.id);
 
   return (
     <ListingPicker
       {...pickerProps}
       title={t('promotions.chooseItem')}
-      listings={items.map(({ id, title, thumbnailUrl }) => ({ id, name: title, thumbnailUrl }))}
+      listings={items.map(({ id, title, thumbnailUrl }) => ({
+        id,
+        name: title,
+        thumbnailUrl,
+        category: store.category,
+      }))}
       sheetFooter={sheetFooter}
     />
+  );
+}
+
+/** At full scale, the preview would push the plans off the screen. */
+function PreviewFacts({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.facts}>
+      <LimitedFontScale>{children}</LimitedFontScale>
+    </View>
   );
 }
 
@@ -102,7 +119,6 @@ const useStyles = createThemedStyles(colors => ({
   frame: { gap: spacing.sm, overflow: 'hidden', padding: spacing.md, borderRadius: radii.card },
   title: { paddingHorizontal: spacing.xs },
   listing: { padding: spacing.sm, borderRadius: radii.control, backgroundColor: colors.surface },
-  photo: { width: 56, height: 56, borderRadius: radii.badge },
   facts: { flex: 1 },
   nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '../../../services/api/apiTypes';
 import { Badge } from '../../../ui/Badge';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
@@ -19,6 +20,7 @@ interface PlanOptionProps {
 export function PlanOption({ planQuote, isSelected, onSelect }: PlanOptionProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { dayCount, coins, savedCoins } = planQuote;
 
   const formatCoins = (count: number): string => t('wallet.coinCount', { count });
@@ -27,6 +29,12 @@ export function PlanOption({ planQuote, isSelected, onSelect }: PlanOptionProps)
   const dailyPrice = t(coins % dayCount === 0 ? 'promotions.dailyPrice' : 'promotions.approximateDailyPrice', {
     coins: formatCoins(Math.round(coins / dayCount)),
   });
+  const price = (
+    <View style={styles.price}>
+      <Text variant="headline">{coins}</Text>
+      <Coin size={24} />
+    </View>
+  );
 
   return (
     <PressableScale
@@ -44,16 +52,14 @@ export function PlanOption({ planQuote, isSelected, onSelect }: PlanOptionProps)
       <View style={styles.terms}>
         <View style={styles.heading}>
           <Text variant="subtitle">{duration}</Text>
+          {isTextLarge && price}
           {saving && <Badge label={saving} tone="success" />}
         </View>
         <Text variant="caption" color="textSecondary">
           {dailyPrice}
         </Text>
       </View>
-      <View style={styles.price}>
-        <Text variant="headline">{coins}</Text>
-        <Coin size={24} />
-      </View>
+      {!isTextLarge && price}
     </PressableScale>
   );
 }
@@ -74,5 +80,5 @@ const useStyles = createThemedStyles(colors => ({
   selected: { padding: 13, borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   terms: { flex: 1 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  price: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  price: { flexDirection: 'row', alignItems: 'center', gap: 6, marginStart: 'auto' },
 }));

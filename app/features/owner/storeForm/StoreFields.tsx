@@ -17,11 +17,12 @@ import type { SectionProps } from './sections/sectionState';
 const limits = fieldLimits.createStore;
 
 interface StoreFieldsProps extends SectionProps {
+  isDraft: boolean;
   /** Opens the hours, and receives their offset from the first field. */
   onHoursLayout?: (y: number) => void;
 }
 
-export function StoreFields({ form, getFieldRef, onHoursLayout }: StoreFieldsProps): ReactElement {
+export function StoreFields({ form, getFieldRef, isDraft, onHoursLayout }: StoreFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
 
@@ -32,9 +33,11 @@ export function StoreFields({ form, getFieldRef, onHoursLayout }: StoreFieldsPro
       </View>
       <IdentityFields form={form} getFieldRef={getFieldRef} />
       <LocationFields form={form} getFieldRef={getFieldRef} />
-      <Text variant="caption" color="textSecondary">
-        {t('storeForm.optionalSections')}
-      </Text>
+      {isDraft && (
+        <Text variant="caption" color="textSecondary">
+          {t('storeForm.optionalSections')}
+        </Text>
+      )}
       <ContactSection form={form} getFieldRef={getFieldRef} />
       <DescriptionSection form={form} getFieldRef={getFieldRef} />
       <FactsSection form={form} />

@@ -63,6 +63,7 @@ export function StoreForm({
         <StoreFields
           form={form}
           getFieldRef={getFieldRef}
+          isDraft={!savedStore || savedStore.status === 'draft'}
           onHoursLayout={startsAtHours ? scrollToHoursOnce : undefined}
         />
       </View>

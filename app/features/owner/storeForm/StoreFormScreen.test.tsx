@@ -199,6 +199,12 @@ describe('an existing store', () => {
     expect(screen.getByText('This is not a valid phone number.')).toBeOnTheScreen();
   });
 
+  it('does not say what is enough to publish once it is published', async () => {
+    await renderStoreForm({ status: 'published' });
+
+    expect(screen.queryByText(/enough to publish/)).toBeNull();
+  });
+
   it('cannot be published while it is hidden', async () => {
     await renderStoreForm({ status: 'hidden', hiddenReason: 'Misleading photos' });
 

@@ -10,6 +10,7 @@ import { useInvalidateQueries } from '../../../services/api/invalidation';
 import { Badge } from '../../../ui/Badge';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import type { IconName } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { Notice } from '../../../ui/Notice';
@@ -32,7 +33,7 @@ function DecisionButtons({ suggestion: { id, kind } }: { suggestion: Schemas['Su
   const invalidateQueries = useInvalidateQueries('store');
   const isClosure = kind === 'closed';
   const {
-    mutate: decide,
+    mutate: sendDecision,
     isPending,
     variables: pendingAction,
   } = useMutation({
@@ -50,7 +51,7 @@ function DecisionButtons({ suggestion: { id, kind } }: { suggestion: Schemas['Su
         variant={isClosure ? 'destructive' : 'filled'}
         isLoading={isPending && pendingAction === 'accept'}
         isDisabled={isPending && pendingAction !== 'accept'}
-        onPress={() => decide('accept')}
+        onPress={() => sendDecision('accept')}
         style={styles.flexible}
       />
       <Button
@@ -58,7 +59,7 @@ function DecisionButtons({ suggestion: { id, kind } }: { suggestion: Schemas['Su
         variant="neutral"
         isLoading={isPending && pendingAction === 'reject'}
         isDisabled={isPending && pendingAction !== 'reject'}
-        onPress={() => decide('reject')}
+        onPress={() => sendDecision('reject')}
         style={styles.flexible}
       />
     </View>
@@ -68,12 +69,13 @@ function DecisionButtons({ suggestion: { id, kind } }: { suggestion: Schemas['Su
 export function SuggestionCard({ suggestion }: { suggestion: Schemas['Suggestion'] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const { kind, storeName, memberCount, ownerDeadline } = suggestion;
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile icon={KIND_ICONS[kind]} size={44} />
+        {!isTextLarge && <IconTile icon={KIND_ICONS[kind]} size={44} />}
         <View style={styles.flexible}>
           <Text role="heading" variant="subtitle">
             {t(`suggestions.kinds.${kind}`)}

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../../i18n/formatters';
 import { Badge } from '../../../ui/Badge';
-import { LimitedFontScale } from '../../../ui/fontScale';
+import { LimitedFontScale, useIsTextLarge } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, shadows, spacing } from '../../../ui/theme';
 import { Coin } from './Coin';
 import type { PricedPack } from './useCoinPacks';
-
-const MIN_CARD_WIDTH = 80;
 
 interface PackCardProps {
   pack: PricedPack;
@@ -34,7 +32,7 @@ export function PackCard({
 }: PackCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const price = useFormatters().formatPrice(pack.amount, pack.currency);
 
   return (
@@ -45,23 +43,31 @@ export function PackCard({
       accessibilityHint={isBestValue ? t('wallet.bestValue') : undefined}
       disabled={isDisabled}
       onPress={() => onSelect()}
-      style={[styles.card, { flexBasis: MIN_CARD_WIDTH * fontScale }, isSelected && styles.selected]}
+      style={[styles.card, isTextLarge ? styles.row : styles.column, isSelected && styles.selected]}
     >
       {isBestValue && (
         <LimitedFontScale>
-          <Badge label={t('wallet.bestValue')} tone="successFilled" style={styles.badge} />
+          <Badge
+            label={t('wallet.bestValue')}
+            tone="successFilled"
+            style={[styles.badge, isTextLarge && styles.rowBadge]}
+          />
         </LimitedFontScale>
       )}
       {isSelected && <Icon name="check-circle" size={18} color="primary" style={styles.checkMark} />}
-      <View style={styles.stack}>
-        {Array.from({ length: stackSize }, (_value, index) => (
-          <Coin key={index} size={32} style={index > 0 && styles.overlappingCoin} />
-        ))}
+      {!isTextLarge && (
+        <View style={styles.stack}>
+          {Array.from({ length: stackSize }, (_value, index) => (
+            <Coin key={index} size={32} style={index > 0 && styles.overlappingCoin} />
+          ))}
+        </View>
+      )}
+      <View style={!isTextLarge && styles.centeredAmount}>
+        <Text variant="headline">{pack.coins}</Text>
+        <Text variant="caption" color="textSecondary" style={styles.unit}>
+          {t('wallet.coinUnit', { count: pack.coins })}
+        </Text>
       </View>
-      <Text variant="headline">{pack.coins}</Text>
-      <Text variant="caption" color="textSecondary" style={styles.unit}>
-        {t('wallet.coinUnit', { count: pack.coins })}
-      </Text>
       <Text variant="label" color={isSelected ? 'primary' : 'text'} isCentered>
         {price}
       </Text>
@@ -71,18 +77,26 @@ export function PackCard({
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    flexGrow: 1,
     alignItems: 'center',
-    paddingTop: spacing.xxl,
-    paddingBottom: spacing.md,
     borderWidth: 2,
     borderColor: colors.divider,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  column: { flex: 1, paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  row: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.xxl,
+    paddingTop: spacing.sm,
+  },
+  centeredAmount: { alignItems: 'center' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   badge: { position: 'absolute', top: -14 },
+  rowBadge: { end: spacing.xxl },
   checkMark: { position: 'absolute', top: 6, start: spacing.xs },
   stack: { flexDirection: 'row', marginBottom: spacing.xs },
   overlappingCoin: { marginStart: -14 },

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { isolateText } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/formatters';
 import type { Schemas } from '../../../services/api/apiTypes';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import type { IconName } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { MetaRow } from '../../../ui/MetaRow';
@@ -46,13 +47,14 @@ function getTitle({ type, coins, promotionPlan }: Transaction, t: TFunction): st
 export function TransactionRow({ transaction }: { transaction: Transaction }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { formatDate, formatPrice } = useFormatters();
   const { type, status, coins, createdAt, failureReason, priceAmount, currency, promotionTargetName } = transaction;
   const price = priceAmount !== null && currency !== null ? formatPrice(priceAmount, currency) : null;
 
   return (
     <View accessible style={styles.row}>
-      <IconTile {...TILES[status === 'completed' ? type : status]} />
+      {!isTextLarge && <IconTile {...TILES[status === 'completed' ? type : status]} />}
       <View style={styles.description}>
         <Text variant="label">{getTitle(transaction, t)}</Text>
         {transaction.reason && <Text variant="caption">{transaction.reason}</Text>}

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../../../i18n/formatters';
 import { Icon } from '../../../../ui/Icon';
-import { MetaRow } from '../../../../ui/MetaRow';
 import { PressableScale } from '../../../../ui/PressableScale';
 import { Text } from '../../../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, radii, spacing } from '../../../../ui/theme';
@@ -15,6 +14,7 @@ export function DayStepper({ days, selectedDay, onSelect }: DaySelectionProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
+  const viewCountText = t('analytics.viewCount', { count: selectedDay.views });
 
   function renderStepButton(offset: -1 | 1): ReactElement {
     const adjacentDay = days[days.indexOf(selectedDay) + offset];
@@ -37,10 +37,9 @@ export function DayStepper({ days, selectedDay, onSelect }: DaySelectionProps): 
         <Text variant="label" isCentered>
           {formatDate(selectedDay.date, 'EEEE d MMMM')}
         </Text>
-        <MetaRow>
-          {t('analytics.viewCount', { count: selectedDay.views })}
-          {selectedDay.isPromoted && t('analytics.promotedDay')}
-        </MetaRow>
+        <Text variant="caption" color="textSecondary" isCentered>
+          {selectedDay.isPromoted ? `${viewCountText} · ${t('analytics.promotedDay')}` : viewCountText}
+        </Text>
       </View>
       {renderStepButton(1)}
     </View>

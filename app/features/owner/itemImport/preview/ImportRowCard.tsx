@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../../../services/api/apiTypes';
 import { Button } from '../../../../ui/Button';
 import { Card } from '../../../../ui/Card';
+import { useIsTextLarge } from '../../../../ui/fontScale';
 import { MetaRow } from '../../../../ui/MetaRow';
 import { Text } from '../../../../ui/Text';
 import { radii, spacing, tones, useTheme } from '../../../../ui/theme';
@@ -25,6 +26,7 @@ const NAMED_PROBLEM_CODES = [
 export function ImportRowCard({ row, onFix }: { row: ImportRow; onFix: () => void }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const [problem] = row.problems;
   const { background, foreground } = problem ? tones.error : tones.neutral;
 
@@ -38,8 +40,16 @@ export function ImportRowCard({ row, onFix }: { row: ImportRow; onFix: () => voi
           {String(row.rowNumber)}
         </Text>
       </View>
-      {problem ? <ProblemSummary row={row} problem={problem} /> : <ItemSummary row={row} />}
-      {problem && <Button label={t('itemImport.fix')} variant="tonal" size="small" onPress={onFix} />}
+      <View style={isTextLarge ? styles.stackedBody : styles.body}>
+        <View style={!isTextLarge && styles.texts}>
+          {problem ? <ProblemSummary row={row} problem={problem} /> : <ItemSummary row={row} />}
+        </View>
+        {problem ? (
+          <Button label={t('itemImport.fix')} variant="tonal" size="small" onPress={onFix} />
+        ) : (
+          <RowPrices row={row} />
+        )}
+      </View>
     </Card>
   );
 }
@@ -51,7 +61,7 @@ function ProblemSummary({ row, problem }: { row: ImportRow; problem: Schemas['Fi
   const code = NAMED_PROBLEM_CODES.find(name => name === problem.code) ?? 'invalid';
 
   return (
-    <View accessible style={styles.texts}>
+    <View accessible>
       <Text variant="label">{t(`itemImport.problems.${code}`, { field: t(`itemImport.fields.${field}`) })}</Text>
       <MetaRow>
         {values.title}
@@ -63,30 +73,36 @@ function ProblemSummary({ row, problem }: { row: ImportRow; problem: Schemas['Fi
 
 function ItemSummary({ row }: { row: ImportRow }): ReactElement {
   const { t } = useTranslation();
-  const { formatItemPrice } = usePriceText();
-  const { values, price, previousPrice } = row.fields;
+  const { values, previousPrice } = row.fields;
 
   return (
-    <>
-      <View accessible style={styles.texts}>
-        <Text weight="medium" numberOfLines={2}>
-          {values.title || '–'}
+    <View accessible>
+      <Text weight="medium" numberOfLines={2}>
+        {values.title || '–'}
+      </Text>
+      <MetaRow>
+        {row.outcome === 'changed' && !previousPrice && t('itemImport.detailsChange')}
+        {values.size}
+        {values.section}
+      </MetaRow>
+    </View>
+  );
+}
+
+function RowPrices({ row }: { row: ImportRow }): ReactElement {
+  const { formatItemPrice } = usePriceText();
+  const isTextLarge = useIsTextLarge();
+  const { price, previousPrice } = row.fields;
+
+  return (
+    <View style={!isTextLarge && styles.pricesBesideTexts}>
+      {price && <Text variant="label">{formatItemPrice(price)}</Text>}
+      {previousPrice && (
+        <Text variant="caption" color="textSecondary" style={styles.previousPrice}>
+          {formatItemPrice(previousPrice)}
         </Text>
-        <MetaRow>
-          {row.outcome === 'changed' && !previousPrice && t('itemImport.detailsChange')}
-          {values.size}
-          {values.section}
-        </MetaRow>
-      </View>
-      <View style={styles.prices}>
-        {price && <Text variant="label">{formatItemPrice(price)}</Text>}
-        {previousPrice && (
-          <Text variant="caption" color="textSecondary" style={styles.previousPrice}>
-            {formatItemPrice(previousPrice)}
-          </Text>
-        )}
-      </View>
-    </>
+      )}
+    </View>
   );
 }
 
@@ -100,7 +116,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   rowNumber: { alignItems: 'center', minWidth: 44, paddingHorizontal: spacing.xs, borderRadius: radii.badge },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedBody: { flex: 1, gap: spacing.xs },
   texts: { flex: 1 },
-  prices: { alignItems: 'flex-end', maxWidth: '40%' },
+  pricesBesideTexts: { alignItems: 'flex-end', maxWidth: '40%' },
   previousPrice: { textDecorationLine: 'line-through' },
 });

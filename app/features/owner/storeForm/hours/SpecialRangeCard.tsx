@@ -44,7 +44,7 @@ export function SpecialRangeCard({ control, index, onRemove }: SpecialRangeCardP
     <Card style={styles.card}>
       <View style={styles.header}>
         <Icon name={icon} size={22} color="landmark" />
-        <Text variant="subtitle" numberOfLines={1} style={styles.title}>
+        <Text variant="subtitle" numberOfLines={2} style={styles.title}>
           {isolateText(title)}
         </Text>
         <IconButton

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Coordinates } from '../../../../services/device/geolocation/geolocation';
 import type { MapHandle, MapViewProps } from '../../../../services/device/map/map';
 import { Button } from '../../../../ui/Button';
-import { LimitedFontScale } from '../../../../ui/fontScale';
+import { LimitedFontScale, useIsTextLarge } from '../../../../ui/fontScale';
 import { Sheet } from '../../../../ui/sheets/Sheet';
 import { Text } from '../../../../ui/Text';
 import { radii, shadows, spacing } from '../../../../ui/theme';
@@ -13,7 +13,7 @@ import { LocateButton } from './LocateButton';
 import { MapLinkField } from './MapLinkField';
 import { computeStreetRegion, usePinMapProps } from './usePinMapProps';
 
-const MAP_HEIGHT_RATIO = 0.48;
+const MAP_HEIGHT_RATIOS = { regularText: 0.48, largeText: 0.4 };
 
 interface MapPickerSheetProps {
   MapView: ComponentType<MapViewProps>;
@@ -35,7 +35,7 @@ export function MapPickerSheet({
   const [position, setPosition] = useState(initialPosition);
   const [isPasting, setIsPasting] = useState(false);
   const mapProps = usePinMapProps(position, setPosition);
-  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
+  const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIOS[useIsTextLarge() ? 'largeText' : 'regularText'];
 
   function moveToDevice(devicePosition: Coordinates): void {
     setPosition(devicePosition);
@@ -78,16 +78,19 @@ export function MapPickerSheet({
 
   return (
     <Sheet isVisible title={t('storeForm.position.label')} footer={footer} onClose={onClose}>
-      <Text color="textSecondary">
-        {t(isApproximate ? 'storeForm.position.areaInstructions' : 'storeForm.position.instructions')}
-      </Text>
-      <Button
-        label={t('storeForm.position.pasteLink')}
-        icon="link-variant"
-        variant="neutral"
-        size="small"
-        onPress={() => setIsPasting(true)}
-      />
+      {/* At full scale, the instructions would push the button behind the map. */}
+      <LimitedFontScale>
+        <Text color="textSecondary">
+          {t(isApproximate ? 'storeForm.position.areaInstructions' : 'storeForm.position.instructions')}
+        </Text>
+        <Button
+          label={t('storeForm.position.pasteLink')}
+          icon="link-variant"
+          variant="neutral"
+          size="small"
+          onPress={() => setIsPasting(true)}
+        />
+      </LimitedFontScale>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { Coordinates } from '../../../../services/device/geolocation/geolocation';
 import type { MapViewProps } from '../../../../services/device/map/map';
 import { createFloatingSurface } from '../../../../ui/floatingSurface';
+import { LIMITED_FONT_SCALE } from '../../../../ui/fontScale';
 import { Icon } from '../../../../ui/Icon';
 import { PressableScale } from '../../../../ui/PressableScale';
 import { Text } from '../../../../ui/Text';
@@ -37,7 +38,7 @@ export function MapPreview({ MapView, position, hasError, onPress }: MapPreviewP
       {!position && (
         <View style={styles.prompt}>
           <Icon name="map-marker-plus" color="primary" />
-          <Text variant="label" color="primary">
+          <Text variant="label" color="primary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {t('storeForm.position.set')}
           </Text>
         </View>

@@ -23,6 +23,7 @@ export function ManageOffersScreen({ route, navigation }: StackScreenProps<'Mana
   const [state, setState] = useState<Schemas['OfferState']>('active');
   const { data: store } = useApiQuery('/stores/{id}', { path: { id: storeId } });
   const offersQuery = usePagedApiQuery('/stores/{id}/offers', { path: { id: storeId }, query: { state } });
+  const isUnpublished = store !== undefined && store.status !== 'published';
   const stateOptions = STATES.map(value => ({ value, label: t(`offerManagement.states.${value}`) }));
 
   return (
@@ -46,11 +47,13 @@ export function ManageOffersScreen({ route, navigation }: StackScreenProps<'Mana
     >
       <View style={styles.header}>
         <SegmentedControl options={stateOptions} value={state} onChange={setState} />
-        {store && store.status !== 'published' && <Notice message={t('offerManagement.unpublishedNotice')} />}
       </View>
       <PaginatedList
         key={state}
         query={offersQuery}
+        header={
+          isUnpublished ? <Notice message={t('offerManagement.unpublishedNotice')} style={styles.notice} /> : undefined
+        }
         renderItem={offer => <OwnOfferCard offer={offer} />}
         emptyState={
           <EmptyState
@@ -65,5 +68,6 @@ export function ManageOffersScreen({ route, navigation }: StackScreenProps<'Mana
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -29,6 +29,7 @@ export function PlanOption({ planQuote, isSelected, onSelect }: PlanOptionProps)
   const dailyPrice = t(coins % dayCount === 0 ? 'promotions.dailyPrice' : 'promotions.approximateDailyPrice', {
     coins: formatCoins(Math.round(coins / dayCount)),
   });
+  const savingBadge = saving && <Badge label={saving} tone="success" />;
   const price = (
     <View style={styles.price}>
       <Text variant="headline">{coins}</Text>
@@ -52,9 +53,9 @@ export function PlanOption({ planQuote, isSelected, onSelect }: PlanOptionProps)
       <View style={styles.terms}>
         <View style={styles.heading}>
           <Text variant="subtitle">{duration}</Text>
-          {isTextLarge && price}
-          {saving && <Badge label={saving} tone="success" />}
+          {isTextLarge ? price : savingBadge}
         </View>
+        {isTextLarge && <View style={styles.heading}>{savingBadge}</View>}
         <Text variant="caption" color="textSecondary">
           {dailyPrice}
         </Text>

@@ -57,6 +57,8 @@ export function Pager<Page>({
     <View style={size}>
       <DirectionContainer direction="ltr">
         <Carousel
+          // A resize during an animation would leave the carousel between two pages.
+          key={size.width}
           ref={carouselRef}
           data={isRtl ? [...pages].reverse() : pages}
           renderItem={({ item, index }) => renderPage(item, mirrorIndex(index))}

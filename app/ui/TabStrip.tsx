@@ -6,12 +6,14 @@ import { PressableScale } from './PressableScale';
 import type { SelectionProps } from './selection';
 import { Text } from './Text';
 import { createThemedStyles, MIN_TOUCH_TARGET, spacing } from './theme';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Value>): ReactElement {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
 
   return (
-    <View role="tablist" style={styles.strip}>
+    <View role="tablist" style={[styles.strip, isNarrowLayout && styles.narrowStrip]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -20,7 +22,7 @@ export function TabStrip<Value>({ options, value, onChange }: SelectionProps<Val
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.tab}
+            style={[styles.tab, isNarrowLayout ? styles.labelWidth : styles.equalWidth]}
           >
             <Text
               weight={isSelected ? 'bold' : 'medium'}
@@ -46,7 +48,10 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomColor: colors.divider,
     backgroundColor: colors.background,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
+  narrowStrip: { paddingHorizontal: spacing.xs },
+  tab: { alignItems: 'center', justifyContent: 'center', minHeight: MIN_TOUCH_TARGET },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   indicator: {
     position: 'absolute',
     start: spacing.md,

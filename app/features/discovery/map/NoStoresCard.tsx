@@ -4,13 +4,13 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { useIsTextLarge } from '../../../ui/fontScale';
 import { Illustration } from '../../../ui/states/Illustration';
 import { Text } from '../../../ui/Text';
 import { shadows, spacing } from '../../../ui/theme';
 import { useNoStoresContent } from '../../common/filters/useNoStoresContent';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { useSuggestStore } from '../../common/filters/useSuggestStore';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 
 interface NoStoresCardProps {
   searchQuery: StoreSearchQuery;
@@ -20,13 +20,13 @@ interface NoStoresCardProps {
 /** The empty state as a low card, which leaves a map or a dial visible. */
 export function NoStoresCard({ searchQuery, style }: NoStoresCardProps): ReactElement {
   const { t } = useTranslation();
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsNarrowLayout();
   const suggestStore = useSuggestStore();
   const { title, message, mainAction } = useNoStoresContent(searchQuery);
 
   return (
     <Card style={[styles.card, style]}>
-      {!isTextLarge && <Illustration name="map" size={84} />}
+      {!isNarrow && <Illustration name="map" size={84} />}
       <View aria-live="polite" style={styles.body}>
         <Text role="heading" variant="subtitle">
           {title}

@@ -6,7 +6,7 @@ import type { MapRegion, MapViewProps } from '../../../services/device/map/map';
 import { useAppSelector } from '../../../state/hooks';
 import { LimitedFontScale } from '../../../ui/fontScale';
 import { spacing } from '../../../ui/theme';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsNarrowLayout, useIsExtraNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import type { StoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { useRecordVisit } from '../../marketplace/stores/useRecordVisit';
 import { ATTRIBUTION_HEIGHT } from './attribution';
@@ -41,6 +41,7 @@ interface StoreMapContentProps {
 
 export function StoreMapContent({ MapView, searchQuery, listing, header, banner }: StoreMapContentProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
+  const isExtraNarrow = useIsExtraNarrowLayout();
   const devicePosition = useAppSelector(state => state.location.device.position);
   const { mapRef, region, setRegion, showSearchArea, revealPosition, searchVisibleArea, centerOnDevice } =
     useMapCamera(searchQuery);
@@ -49,6 +50,10 @@ export function StoreMapContent({ MapView, searchQuery, listing, header, banner 
   const recordVisit = useRecordVisit();
   const [selection, setSelection] = useSelection<MapSelection>(searchQuery);
   const [clusterArea, setClusterArea] = useState<SearchArea | null>(null);
+
+  // Above a preview, or above both the location banner and the empty state, the toolbar would reach the header.
+  const hasTwoCards = devicePosition === null && markers.hasNoResults;
+  const isToolbarHidden = (isNarrow && selection !== null) || (isExtraNarrow && hasTwoCards);
 
   function selectStore(store: Schemas['StoreMarker']): void {
     setSelection({ store });
@@ -113,7 +118,7 @@ export function StoreMapContent({ MapView, searchQuery, listing, header, banner 
             onShowAll={showSearchArea}
           />
           <View style={styles.footer}>
-            {!(isNarrow && selection) && <MapToolbar onLocate={centerOnDevice} />}
+            {!isToolbarHidden && <MapToolbar onLocate={centerOnDevice} />}
             {!selection && banner}
             {!selection && <MarkersNotice markers={markers} searchQuery={searchQuery} />}
             {selection?.store && (

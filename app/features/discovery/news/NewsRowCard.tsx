@@ -10,10 +10,12 @@ import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { NewsKindBadge } from './NewsKindBadge';
 import { SponsorLabel } from './SponsorLabel';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 export function NewsRowCard({ post }: { post: Schemas['NewsPostSummary'] }): ReactElement {
   const navigation = useNavigation();
   const { formatRelativeTime } = useFormatters();
+  const isTextLarge = useIsTextLarge();
   const isVideo = post.kind === 'video';
   const playSymbol = (
     <View style={styles.playSymbol}>
@@ -29,7 +31,7 @@ export function NewsRowCard({ post }: { post: Schemas['NewsPostSummary'] }): Rea
       onPress={() => navigation.navigate('NewsPost', { postId: post.id })}
     >
       <NewsKindBadge kind={post.kind} />
-      <Text variant="subtitle" numberOfLines={3}>
+      <Text variant="subtitle" numberOfLines={isTextLarge ? 5 : 3}>
         {post.title}
       </Text>
       <SponsorLabel advertiser={post.advertiser} />

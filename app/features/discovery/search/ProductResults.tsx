@@ -85,11 +85,11 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
           <ProductSortButton sort={appliedSort} onChange={selectSort} />
           <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
         </View>
+        {isMapVisible && notices}
+        {isMapVisible && halalFilter?.isMet === false && (
+          <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
+        )}
       </LimitedFontScale>
-      {isMapVisible && notices}
-      {isMapVisible && halalFilter?.isMet === false && (
-        <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
-      )}
       {isMapVisible ? (
         <ProductMap searchText={searchText} itemsQuery={itemsQuery} />
       ) : (

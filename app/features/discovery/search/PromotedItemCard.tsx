@@ -23,7 +23,7 @@ export function PromotedItemCard({ item, width }: { item: Schemas['PromotedItem'
     <Card onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })} style={[styles.card, { width }]}>
       {!needsFullWidth && <ListingPhoto url={item.thumbnailUrl} category={item.storeCategory} size={80} />}
       <CardSummary style={styles.summary}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={isTextLarge ? 2 : 1}>
           {item.title}
         </Text>
         <StoreByline

@@ -107,11 +107,11 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
             onChange={isVisible => onViewChange(isVisible ? 'map' : 'list')}
           />
         </View>
+        {isMapVisible && notices}
+        {isMapVisible && halalFilter?.isMet === false && (
+          <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
+        )}
       </LimitedFontScale>
-      {isMapVisible && notices}
-      {isMapVisible && halalFilter?.isMet === false && (
-        <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
-      )}
       {isMapVisible ? (
         <ResultsMap searchQuery={query} mode={view} onModeChange={onViewChange} />
       ) : (

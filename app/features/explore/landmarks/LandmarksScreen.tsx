@@ -48,7 +48,9 @@ export function LandmarksScreen({ navigation, route }: StackScreenProps<'Landmar
         </View>
       )}
       {areLandmarksDistant(landmarks) && (
-        <Notice tone="landmark" message={t('landmarks.distantNotice')} style={styles.notice} />
+        <LimitedFontScale>
+          <Notice tone="landmark" message={t('landmarks.distantNotice')} style={styles.notice} />
+        </LimitedFontScale>
       )}
       {isMapSelected && MapView && origin && landmarks.length > 0 ? (
         <LandmarkMap key={origin.city?.id} MapView={MapView} origin={origin} nearestLandmarks={landmarks} />

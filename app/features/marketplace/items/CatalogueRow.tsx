@@ -72,6 +72,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   stackedSummary: { minHeight: MIN_TOUCH_TARGET, paddingBottom: 0 },
   flexible: { flex: 1 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: 2 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
 }));

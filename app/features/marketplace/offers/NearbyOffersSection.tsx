@@ -13,6 +13,7 @@ import { radii, spacing } from '../../../ui/theme';
 import { SourceCredit } from '../stores/SourceCredit';
 import { StoreByline } from '../stores/StoreByline';
 import { DiscountBadge } from './DiscountBadge';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 const BASE_CARD_WIDTH = 280;
 
@@ -20,6 +21,7 @@ const BASE_CARD_WIDTH = 280;
 export function NearbyOffersSection({ offers }: { offers: Schemas['OfferPreview'][] }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const width = useCardWidth(BASE_CARD_WIDTH);
 
   if (offers.length === 0) {
@@ -41,7 +43,7 @@ export function NearbyOffersSection({ offers }: { offers: Schemas['OfferPreview'
             <Photo url={offer.thumbnailUrl} placeholderIcon="tag-outline" style={styles.photo} />
             <CardSummary style={styles.summary}>
               <DiscountBadge offer={offer} />
-              <Text variant="label" numberOfLines={1}>
+              <Text variant="label" numberOfLines={isTextLarge ? 2 : 1}>
                 {offer.title}
               </Text>
               <StoreByline

@@ -11,16 +11,18 @@ import { StoreByline } from '../stores/StoreByline';
 import { OfferConditionsPreview } from './OfferConditions';
 import { OfferCover } from './OfferCover';
 import { useOfferAction } from './useOfferAction';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): ReactElement {
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const action = useOfferAction(offer);
 
   return (
     <Card onPress={() => navigation.navigate('OfferDetail', { offerId: offer.id })}>
       <OfferCover offer={offer} />
-      <View style={styles.body}>
-        <CardSummary style={styles.summary}>
+      <View style={[styles.body, !isTextLarge && styles.row]}>
+        <CardSummary style={!isTextLarge && styles.summaryInRow}>
           <Text variant="subtitle" numberOfLines={2}>
             {offer.title}
           </Text>
@@ -38,7 +40,8 @@ export function OfferHeroCard({ offer }: { offer: Schemas['NearbyOffer'] }): Rea
 }
 
 const styles = StyleSheet.create({
-  body: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  summary: { flexGrow: 1, flexBasis: '60%' },
+  body: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  summaryInRow: { flexGrow: 1, flexBasis: '60%' },
   button: { minWidth: 84 },
 });

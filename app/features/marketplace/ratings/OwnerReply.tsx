@@ -33,12 +33,14 @@ export function OwnerReply({ rating: { id, reply }, store }: OwnerReplyProps): R
       <View style={styles.topRow}>
         <View accessible style={styles.header}>
           <Photo url={store.thumbnailUrl} placeholderIcon="account-circle" style={styles.thumbnail} />
-          <Text variant="label" style={styles.title}>
-            {t('ratings.reply.title')}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {formatRelativeTime(reply.repliedAt)}
-          </Text>
+          <View style={styles.texts}>
+            <Text variant="label" style={styles.title}>
+              {t('ratings.reply.title')}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {formatRelativeTime(reply.repliedAt)}
+            </Text>
+          </View>
         </View>
         {!store.allowedActions.includes('reply') && (
           <IconButton
@@ -73,7 +75,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   topRow: { flexDirection: 'row', alignItems: 'center' },
   reportButton: { marginVertical: -spacing.md, marginEnd: -spacing.md },
-  header: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  header: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   thumbnail: { width: 24, height: 24, borderRadius: radii.pill },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -21,12 +21,14 @@ export function ListingFooter({ store }: { store: Schemas['Store'] }): ReactElem
   const navigation = useNavigation();
   const requireMember = useRequireMember();
 
+  const hasCredit = store.source === 'openstreetmap';
+
   function suggestEdit(): void {
     requireMember(t('suggestions.suggestEditReason'), () => navigation.navigate('SuggestEdit', { storeId: store.id }));
   }
 
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, !hasCredit && styles.centered]}>
       {store.allowedActions.includes('suggestEdit') && (
         <PressableScale aria-label={t('suggestions.suggestEdit')} onPress={suggestEdit} style={styles.link}>
           <Icon name="pencil-outline" size={18} color="primary" />
@@ -35,7 +37,7 @@ export function ListingFooter({ store }: { store: Schemas['Store'] }): ReactElem
           </Text>
         </PressableScale>
       )}
-      {store.source === 'openstreetmap' && (
+      {hasCredit && (
         <PressableScale
           role="link"
           onPress={() => Linking.openURL(LICENSE_URL).catch(showErrorToast)}
@@ -58,5 +60,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  centered: { justifyContent: 'center' },
   link: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TOUCH_TARGET },
 });

@@ -8,6 +8,7 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { computeRegionAround } from '../../common/location/geometry';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 const MAP_MARGIN_FACTOR = 1.1;
 
@@ -21,10 +22,11 @@ export function ServiceAreaSummary({ center, radiusKm }: ServiceAreaSummaryProps
   const { t } = useTranslation();
   const styles = useStyles();
   const { MapView } = useServices();
+  const isTextLarge = useIsTextLarge();
   const region = computeRegionAround(center, radiusKm * MAP_MARGIN_FACTOR);
 
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !isTextLarge && styles.row]}>
       <View aria-hidden style={styles.frame}>
         {MapView ? (
           <View style={styles.map}>
@@ -40,7 +42,7 @@ export function ServiceAreaSummary({ center, radiusKm }: ServiceAreaSummaryProps
           <Icon name="map-marker-radius-outline" size={36} color="primary" />
         )}
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isTextLarge && styles.textsInRow]}>
         <Text variant="subtitle">{t('storeDetail.serviceRadius', { radiusKm })}</Text>
         <Text variant="caption" color="textSecondary">
           {t('storeDetail.serviceAreaHint')}
@@ -51,7 +53,8 @@ export function ServiceAreaSummary({ center, radiusKm }: ServiceAreaSummaryProps
 }
 
 const useStyles = createThemedStyles(colors => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  summary: { gap: spacing.md, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -62,5 +65,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primaryContainer,
   },
   map: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  texts: { flex: 1, gap: 2 },
+  texts: { gap: 2 },
+  textsInRow: { flex: 1 },
 }));

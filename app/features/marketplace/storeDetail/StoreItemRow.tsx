@@ -9,12 +9,13 @@ import { Badge } from '../../../ui/Badge';
 import { MetaRow } from '../../../ui/MetaRow';
 import { Photo } from '../../../ui/Photo';
 import { Text } from '../../../ui/Text';
-import { radii } from '../../../ui/theme';
+import { radii, spacing } from '../../../ui/theme';
 import { CatalogueRow } from '../items/CatalogueRow';
 import { ItemPrice } from '../items/ItemPrice';
-import { usePriceText } from '../items/usePriceText';
+import { usePriceText, hasLongAmount } from '../items/usePriceText';
 import { useOfferText } from '../offers/useOfferText';
 import { RatingLabel } from '../stores/RatingLabel';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 interface StoreItemRowProps {
   item: Schemas['Item'];
@@ -29,6 +30,7 @@ export const StoreItemRow = memo(({ item, offer }: StoreItemRowProps): ReactElem
   const { formatPrice } = useFormatters();
   const { formatUnitPrice } = usePriceText();
   const { formatDiscount } = useOfferText();
+  const isPriceBelow = useIsTextLarge() || hasLongAmount(item);
   const discountedPrice = item.isAvailable ? (offer?.item?.discountedPrice ?? null) : null;
   // It would contradict a discounted price.
   const unitPriceText = discountedPrice === null ? formatUnitPrice(item) : null;
@@ -51,17 +53,20 @@ export const StoreItemRow = memo(({ item, offer }: StoreItemRowProps): ReactElem
       item={item}
       badge={item.isAvailable ? offerBadge : <Badge label={t('items.unavailable')} icon="cancel" />}
       facts={
-        <MetaRow>
-          {item.ratingCount > 0 && <RatingLabel listing={item} />}
-          {unitPriceText ?? item.description}
-        </MetaRow>
+        <>
+          <MetaRow>
+            {item.ratingCount > 0 && <RatingLabel listing={item} />}
+            {unitPriceText ?? item.description}
+          </MetaRow>
+          {isPriceBelow && <View style={styles.priceLine}>{prices}</View>}
+        </>
       }
       trailing={
         <>
           {item.thumbnailUrl !== null && (
             <Photo url={item.thumbnailUrl} placeholderIcon="shopping-outline" style={styles.photo} />
           )}
-          <View style={styles.prices}>{prices}</View>
+          {!isPriceBelow && <View style={styles.priceColumn}>{prices}</View>}
         </>
       }
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
@@ -71,6 +76,7 @@ export const StoreItemRow = memo(({ item, offer }: StoreItemRowProps): ReactElem
 
 const styles = StyleSheet.create({
   photo: { width: 44, height: 44, borderRadius: radii.control },
-  prices: { alignItems: 'flex-end', minWidth: 60, maxWidth: '36%' },
+  priceLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  priceColumn: { alignItems: 'flex-end', minWidth: 60, maxWidth: '36%' },
   regularPrice: { textDecorationLine: 'line-through' },
 });

@@ -83,6 +83,18 @@ describe('OfferDetailScreen', () => {
     expect(screen.queryByRole('button', { name: 'Claim' })).toBeNull();
   });
 
+  it("does not tell the store's cashier that an active offer is unavailable", async () => {
+    await renderOffer(buildOffer({ allowedActions: ['redeem'] }));
+
+    expect(screen.queryByText('This offer is no longer available.')).toBeNull();
+  });
+
+  it('says that an ended offer is unavailable', async () => {
+    await renderOffer(buildOffer({ state: 'ended' }));
+
+    expect(screen.getByText('This offer is no longer available.')).toBeOnTheScreen();
+  });
+
   it('removes Claim when the offer ends while it is shown', async () => {
     await renderOffer(buildOffer({ endsAt: '2027-02-12T12:00:05Z' }));
     expect(screen.getByText('Claim')).toBeOnTheScreen();

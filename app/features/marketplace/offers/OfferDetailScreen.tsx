@@ -25,6 +25,11 @@ import { OfferLinks } from './OfferLinks';
 import { OfferTerms } from './OfferTerms';
 import { useOfferAction } from './useOfferAction';
 
+/** False for the store's cashiers, who can neither claim nor edit its offers. */
+function hasFooter({ claimId, store: { allowedActions } }: Schemas['Offer']): boolean {
+  return claimId !== null || allowedActions.includes('claim') || allowedActions.includes('manageOffers');
+}
+
 function OfferFooter({ offer }: { offer: Schemas['Offer'] }): ReactElement {
   const { t } = useTranslation();
   const action = useOfferAction(offer);
@@ -63,7 +68,7 @@ export function OfferDetailScreen({ route }: StackScreenProps<'OfferDetail'>): R
     <Screen
       title={t('offers.detailTitle')}
       headerActions={isPublic && <ShareButton title={visibleOffer.title} path={`offers/${visibleOffer.id}`} />}
-      footer={visibleOffer && <OfferFooter offer={visibleOffer} />}
+      footer={visibleOffer && hasFooter(visibleOffer) && <OfferFooter offer={visibleOffer} />}
     >
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.scrollContent}>
         <QueryView query={offerQuery} skeleton={<OfferSkeleton />}>

@@ -55,6 +55,9 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
   const hasNoStores = storesQuery.data?.length === 0 && !storesQuery.isPlaceholderData;
   const landmarks = useMatchingLandmarks(query, hasNoStores);
   const hasOnlyLandmarks = hasNoStores && landmarks.length > 0;
+  const noStoresTitle = hasOnlyLandmarks
+    ? t('search.onlyLandmarks')
+    : t('search.noneWithinRadius', { radiusKm: query?.radius });
   const listRef = useRef<FlatList<Schemas['NearbyStore']>>(null);
   const bannerRowIndex = Math.min(MAX_RESULT_COUNT_ABOVE_BANNER, storesQuery.data?.length ?? 0) - 1;
   const serializedQuery = JSON.stringify(query);
@@ -99,7 +102,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
         <View style={styles.header}>
           <ResultsSummary
             query={storesQuery}
-            title={hasOnlyLandmarks ? t('search.onlyLandmarks') : undefined}
+            title={hasNoStores ? noStoresTitle : undefined}
             isOrderedByPrice={cheapestFilter !== undefined}
           />
           <MapToggleButton

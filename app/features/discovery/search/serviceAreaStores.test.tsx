@@ -31,6 +31,12 @@ describe('a store that serves the origin from outside the radius', () => {
     expect(screen.queryByText('Serving your area')).not.toBeOnTheScreen();
   });
 
+  it('is not contradicted by the count of the results', async () => {
+    await renderResults(createPage([]));
+
+    expect(screen.getByText('None within 5 km')).toBeOnTheScreen();
+  });
+
   it('replaces the empty state', async () => {
     await renderResults(createPage([]));
 

@@ -7,6 +7,7 @@ import { Text } from '../../../ui/Text';
 import { createThemedStyles, radii, spacing } from '../../../ui/theme';
 import { WEEKDAYS } from '../stores/openingHours';
 import { describePeriods } from './hoursText';
+import { useIsTextLarge } from '../../../ui/fontScale';
 
 interface WeekHoursProps {
   hours: Schemas['Store']['hours'];
@@ -16,13 +17,18 @@ interface WeekHoursProps {
 export function WeekHours({ hours, today }: WeekHoursProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View>
       {WEEKDAYS.map(weekday => {
         const variant = weekday === today ? 'label' : 'body';
         return (
-          <View key={weekday} accessible style={[styles.day, weekday === today && styles.today]}>
+          <View
+            key={weekday}
+            accessible
+            style={[styles.day, !isTextLarge && styles.row, weekday === today && styles.today]}
+          >
             <Text variant={variant}>{t(`stores.weekdays.${weekday}`)}</Text>
             <View>
               {describePeriods(t, hours[weekday]).map((period, periodIndex) => (
@@ -39,11 +45,8 @@ export function WeekHours({ hours, today }: WeekHoursProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
   day: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.lg,
     paddingHorizontal: spacing.sm,
     paddingVertical: 5,
     borderRadius: radii.badge,

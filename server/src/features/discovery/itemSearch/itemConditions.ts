@@ -13,6 +13,8 @@ import type { ItemSort, PriceGroup } from './schemas.ts';
 
 /** More than for stores: a region's entries are few, so that tighter cells save more rows than they cost. */
 const MAX_CELL_COUNT = 128;
+/** From this radius on, a city's cells have so many index entries that they cost more than a thousand rows. */
+const LARGE_RADIUS_KM = 10;
 
 /** The filters apply to an item's store, and `tsquery` to the item. */
 export interface ItemCriteria extends SearchCriteria {
@@ -23,6 +25,8 @@ export interface ItemCriteria extends SearchCriteria {
   /** The group that a price sort starts with. */
   firstGroup?: PriceGroup;
   excludedStoreId?: string;
+  /** Whether the whole region likely has few matches within the price limits. It changes no result. */
+  hasFewMatches?: boolean;
 }
 
 /** An item is within these limits when it meets one of them. */
@@ -58,9 +62,10 @@ function buildIndexCondition(criteria: ItemCriteria, priceLimits?: PriceLimits):
 
   const regions = listRegions(cells);
   const regionalTsquery = matchAny(regions.map(region => mapQueryTerms(criteria.tsquery, term => region + term)));
+  const omitsCells = priceLimits && criteria.hasFewMatches && criteria.radius >= LARGE_RADIUS_KM;
   return combineConditions([
     sql`compute_regional_terms(store_geohash, text_terms || product_terms) @@ ${regionalTsquery}::tsquery`,
-    sql`compute_geohash_cells(store_geohash) && ${cells}`,
+    omitsCells ? undefined : sql`compute_geohash_cells(store_geohash) && ${cells}`,
     priceLimits && buildPriceCondition(regions, priceLimits),
   ]);
 }

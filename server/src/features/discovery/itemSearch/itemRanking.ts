@@ -13,7 +13,7 @@ import {
 import { type Tier, TIERS } from '../storeSearch/schemas.ts';
 import { applyLevel } from '../storeSearch/storeConditions.ts';
 import type { ItemCriteria } from './itemConditions.ts';
-import { findFirstGroup, findTierItems } from './itemSampling.ts';
+import { findTierItems, sampleFirstGroup } from './itemSampling.ts';
 import type { ItemCursor, ItemSearch, PriceGroup, SortKey } from './schemas.ts';
 
 interface RankedItem {
@@ -44,17 +44,24 @@ export async function rankMatchingItems(
   const { limit, cursor, tsquery } = query;
   const queryTime = cursor?.queryTime ?? query.now;
   const criteria: ItemCriteria = { ...query, queryTime };
+  let innerAmounts: number[] | undefined;
   if (query.sort !== 'distance') {
-    criteria.firstGroup ??= cursor?.firstGroup ?? (await findFirstGroup(database, criteria));
+    criteria.firstGroup ??= cursor?.firstGroup;
     if (!criteria.firstGroup) {
-      return EMPTY_PAGE;
+      const sample = await sampleFirstGroup(database, criteria);
+      if (!sample) {
+        return EMPTY_PAGE;
+      }
+      criteria.firstGroup = sample.firstGroup;
+      innerAmounts = sample.innerAmounts;
     }
   }
 
   const items: RankedItem[] = [];
   for (const tier of TIERS.slice(cursor ? TIERS.indexOf(cursor.tier) : 0)) {
     const after = cursor?.tier === tier ? cursor.sortKey : undefined;
-    const sortKeys = await findTierItems(database, { criteria, tier, after, count: limit + 1 - items.length });
+    const count = limit + 1 - items.length;
+    const sortKeys = await findTierItems(database, { criteria, tier, after, count, innerAmounts });
     items.push(...sortKeys.map(sortKey => ({ tier, sortKey })));
     if (items.length > limit) {
       break;

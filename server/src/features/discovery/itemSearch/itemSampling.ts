@@ -1,20 +1,23 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
+import { PREPARED } from '../../../database/preparedStatements.ts';
 import { buildChord, convertChordToKm } from '../storeSearch/distance.ts';
 import type { Tier } from '../storeSearch/schemas.ts';
 import { buildTierCondition, combineConditions } from '../storeSearch/storeConditions.ts';
 import { buildItemCondition, buildStoreCondition, type ItemCriteria } from './itemConditions.ts';
 import type { PriceGroup, SortKey } from './schemas.ts';
-import { buildSortKeyRow, getPriceLimits, selectSortKey, SORT_KEY_COLUMNS } from './sortKeys.ts';
+import { buildSortKeyRow, createFirstGroupKey, getPriceLimits, selectSortKey, SORT_KEY_COLUMNS } from './sortKeys.ts';
 
 export const FIRST_SAMPLE_SIZE = 400;
 const SAMPLE_GROWTH = 4;
 /** GIN collects every index entry of an area before it returns a row, so a sample of this area is tried first. */
 const INNER_RADIUS_KM = 1;
-/** For each match in the inner area, the whole radius usually has at least this many that cost no more. */
-const LIKELY_MATCH_RATIO = 7;
+/** The whole radius usually has at least this share of the inner area's density of matches. */
+const LIKELY_DENSITY_RATIO = 0.3;
 const MIN_INNER_GROUP_SIZE = 20;
+/** A price limit that at most this share of the inner area's matches is within leaves few in the whole region. */
+const MAX_SELECTIVE_PRICE_SHARE = 0.02;
 /** Keeps an item inside a radius that is computed from its own chord, despite rounding. */
 const RADIUS_MARGIN_KM = 0.001;
 
@@ -23,6 +26,18 @@ interface TierQuery {
   tier: Tier;
   after?: SortKey;
   count: number;
+  /** `GroupSample.innerAmounts`, if this request sampled the first group. */
+  innerAmounts?: number[];
+}
+
+interface GroupSample {
+  firstGroup: PriceGroup;
+  /** The group's sampled prices or unit prices in the inner area, ascending, regardless of the stores' filters. */
+  innerAmounts?: number[];
+}
+
+interface SampledGroup extends PriceGroup {
+  amounts: number[];
 }
 
 interface Sample {
@@ -68,21 +83,8 @@ async function readSample(
     FROM (
       SELECT ${SORT_KEY_COLUMNS} FROM (SELECT * FROM sample ORDER BY ${SORT_KEY_COLUMNS} OFFSET 0) AS items
       WHERE ${buildStoreCondition(criteria)} ORDER BY ${SORT_KEY_COLUMNS} LIMIT ${count}
-    ) AS matches`.execute(database);
+    ) AS matches ${PREPARED}`.execute(database);
   return rows[0] as Sample;
-}
-
-/** Returns the keys at which the page may end, lowest first. The last one is certain, and `undefined` is no bound. */
-async function listLastKeys(database: Database, query: TierQuery): Promise<(SortKey | undefined)[]> {
-  // Promoted items are too few to need a bound.
-  if (query.tier === 'promoted' || query.criteria.radius <= INNER_RADIUS_KM) {
-    return [undefined];
-  }
-  const criteria = { ...query.criteria, radius: INNER_RADIUS_KM };
-  const { matches } = await readSample(database, { ...query, criteria }, FIRST_SAMPLE_SIZE);
-  const certainKey = matches[query.count - 1];
-  const likelyKey = criteria.sort === 'distance' ? undefined : matches[Math.ceil(query.count / LIKELY_MATCH_RATIO)];
-  return likelyKey ? [likelyKey, certainKey] : [certainKey];
 }
 
 /**
@@ -99,38 +101,82 @@ async function findItemsUpTo(database: Database, query: TierQuery, lastKey?: Sor
   return sample.matches;
 }
 
-/** Returns the first `count` matches of one tier that follow `after`. */
-export async function findTierItems(database: Database, query: TierQuery): Promise<SortKey[]> {
-  let matches: SortKey[] = [];
-  for (const lastKey of await listLastKeys(database, query)) {
-    matches = await findItemsUpTo(database, query, lastKey);
-    if (matches.length === query.count) {
-      break;
-    }
-  }
-  return matches;
+/** Returns the index, among the inner area's matches by price, up to which the whole radius usually has a page. */
+function computeLikelyIndex({ criteria, count }: TierQuery): number {
+  return Math.ceil(count / (LIKELY_DENSITY_RATIO * (criteria.radius / INNER_RADIUS_KM) ** 2));
 }
 
+/** Returns the page if it ends at the price of `likelyKey` or below. */
+async function findFullPage(database: Database, query: TierQuery, likelyKey: SortKey): Promise<SortKey[] | undefined> {
+  const matches = await findItemsUpTo(database, query, { ...likelyKey, chord: Infinity });
+  return matches.length === query.count ? matches : undefined;
+}
+
+/** Tries a bound from `innerAmounts`, which saves reading the inner area again. */
+async function findPageByInnerAmounts(database: Database, query: TierQuery): Promise<SortKey[] | undefined> {
+  const { criteria, innerAmounts = [] } = query;
+  const index = computeLikelyIndex(query);
+  const amount = innerAmounts[index];
+  if (amount === undefined || !criteria.firstGroup) {
+    return undefined;
+  }
+  const hasFewMatches = index / innerAmounts.length <= MAX_SELECTIVE_PRICE_SHARE;
+  const likelyKey = createFirstGroupKey(criteria.sort, criteria.firstGroup.currency, amount);
+  return findFullPage(database, { ...query, criteria: { ...criteria, hasFewMatches } }, likelyKey);
+}
+
+async function findPageByInnerSample(database: Database, query: TierQuery): Promise<SortKey[]> {
+  const criteria = { ...query.criteria, radius: INNER_RADIUS_KM };
+  const { matches } = await readSample(database, { ...query, criteria }, FIRST_SAMPLE_SIZE);
+  const likelyKey = criteria.sort === 'distance' ? undefined : matches[computeLikelyIndex(query)];
+  const likelyPage = likelyKey && (await findFullPage(database, query, likelyKey));
+  return likelyPage ?? findItemsUpTo(database, query, matches[query.count - 1]);
+}
+
+/** Returns the first `count` matches of one tier that follow `after`. */
+export async function findTierItems(database: Database, query: TierQuery): Promise<SortKey[]> {
+  // Promoted items are too few to need a bound.
+  if (query.tier === 'promoted' || query.criteria.radius <= INNER_RADIUS_KM) {
+    return findItemsUpTo(database, query);
+  }
+  return (await findPageByInnerAmounts(database, query)) ?? findPageByInnerSample(database, query);
+}
+
+/** Returns the most frequent price group in a sample of the matches. */
 async function findMostFrequentGroup(
   database: Database,
   criteria: ItemCriteria,
   minItemCount: number,
-): Promise<PriceGroup | undefined> {
-  const { rows } = await sql<PriceGroup>`
-    SELECT currency, mode() WITHIN GROUP (ORDER BY unit_price_unit) FILTER (WHERE unit_price IS NOT NULL) AS unit
-    FROM (SELECT * FROM items WHERE ${buildItemCondition(criteria)} LIMIT ${FIRST_SAMPLE_SIZE}) AS items
-    GROUP BY currency HAVING count(*) >= ${minItemCount}
-    ORDER BY count(*) FILTER (WHERE price_kind <> 'on_request') DESC,
-      min(${buildChord('items.storePosition', criteria)}), currency
-    LIMIT 1`.execute(database);
+): Promise<SampledGroup | undefined> {
+  const amount =
+    criteria.sort === 'unitPrice'
+      ? sql`CASE WHEN unit_price_unit = first_group.unit THEN unit_price END`
+      : sql`CASE WHEN price_kind <> 'on_request' THEN price END`;
+  const { rows } = await sql<SampledGroup>`
+    WITH sample AS MATERIALIZED (
+      SELECT currency, price, price_kind, unit_price, unit_price_unit, store_position
+      FROM items WHERE ${buildItemCondition(criteria)} LIMIT ${FIRST_SAMPLE_SIZE}
+    ), first_group AS (
+      SELECT currency, mode() WITHIN GROUP (ORDER BY unit_price_unit) FILTER (WHERE unit_price IS NOT NULL) AS unit
+      FROM sample GROUP BY currency HAVING count(*) >= ${minItemCount}
+      ORDER BY count(*) FILTER (WHERE price_kind <> 'on_request') DESC,
+        min(${buildChord('sample.storePosition', criteria)}), currency
+      LIMIT 1
+    )
+    SELECT currency, unit, ARRAY(
+      SELECT ${amount}::float FROM sample WHERE currency = first_group.currency AND ${amount} IS NOT NULL
+      ORDER BY 1
+    ) AS amounts
+    FROM first_group ${PREPARED}`.execute(database);
   return rows[0];
 }
 
-/** Returns the most frequent price group in a sample of the matches, or `undefined` when nothing matches. */
-export async function findFirstGroup(database: Database, criteria: ItemCriteria): Promise<PriceGroup | undefined> {
+/** Chooses the group that a price sort starts with. Returns `undefined` when nothing matches. */
+export async function sampleFirstGroup(database: Database, criteria: ItemCriteria): Promise<GroupSample | undefined> {
   const innerGroup =
     criteria.radius > INNER_RADIUS_KM
       ? await findMostFrequentGroup(database, { ...criteria, radius: INNER_RADIUS_KM }, MIN_INNER_GROUP_SIZE)
       : undefined;
-  return innerGroup ?? findMostFrequentGroup(database, criteria, 1);
+  const group = innerGroup ?? (await findMostFrequentGroup(database, criteria, 1));
+  return group && { firstGroup: { currency: group.currency, unit: group.unit }, innerAmounts: innerGroup?.amounts };
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { visitorApi } from '../../../../test/apiClient.ts';
 import { insertGrocery } from '../../../../test/factories/catalogues.ts';
@@ -145,6 +145,37 @@ describe('sort=unitPrice', () => {
     ]);
 
     expect(await listValues('price', { sort, q: 'لبن' })).toEqual([1, 3, 2]);
+  });
+});
+
+describe.each(['price', 'unitPrice'])('a sort by %s with many matches in the nearest kilometre', sort => {
+  const query = { sort, radius: 10, limit: 2 };
+  const title = 'فريكة 1 كغ';
+
+  beforeEach(async () => {
+    const items = Array.from({ length: 60 }, (_, index) => ({ title, price: 10 + index }));
+    await insertGrocery(items, { distanceKm: 0.5 });
+  });
+
+  it('lists the cheaper items of a distant store first', async () => {
+    const items = [1, 2, 3].map(price => ({ title, price }));
+    await insertGrocery(items, { distanceKm: 9.9 });
+
+    expect(await listValues('price', query)).toEqual([1, 2]);
+  });
+
+  it('omits the cheaper items outside the radius', async () => {
+    const items = [1, 2, 3].map(price => ({ title, price }));
+    await insertGrocery(items, { distanceKm: 10.1 });
+
+    expect(await listValues('price', query)).toEqual([10, 11]);
+  });
+
+  it('lists more expensive items when a filter excludes the nearest store', async () => {
+    const items = [80, 90].map(price => ({ title, price }));
+    await insertGrocery(items, { distanceKm: 4, category: 'restaurant' });
+
+    expect(await listValues('price', { ...query, category: 'restaurant' })).toEqual([80, 90]);
   });
 });
 

@@ -1,3 +1,8 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import { compileOnce } from '../../../database/compiledQueries.ts';
+import type { Database } from '../../../database/connection.ts';
+import type { DB } from '../../../database/tables.js';
 import type { RequestContext } from '../../../http/context.ts';
 import type { Page } from '../../../http/pagination.ts';
 import { toItemResponse } from '../../marketplace/items/itemResponse.ts';
@@ -11,15 +16,26 @@ import { convertChordToKm } from '../storeSearch/distance.ts';
 import { type RankedItemPage, rankItems, rankMatchingItems } from './itemRanking.ts';
 import type { ItemPage, ItemSearch, NearbyItem, SameProductSearch } from './schemas.ts';
 
+function selectItems(database: Database, itemIds: string[]): SelectQueryBuilder<DB, 'items', object> {
+  return database.selectFrom('items').where(eb => eb('items.id', '=', eb.fn.any(eb.val(itemIds))));
+}
+
+const listItems = compileOnce((database, { itemIds }: { itemIds: string[] }) =>
+  selectItems(database, itemIds).select(ITEM_COLUMNS),
+);
+
+const listItemStores = compileOnce((database, { itemIds }: { itemIds: string[] }) =>
+  database
+    .selectFrom('stores')
+    .select(STORE_COLUMNS)
+    .where('id', 'in', selectItems(database, itemIds).select('storeId')),
+);
+
 async function toNearbyItems(context: RequestContext, page: RankedItemPage): Promise<Page<NearbyItem>> {
   const { database, now } = context;
   const { data: rankedItems, nextCursor } = page;
   const itemIds = rankedItems.map(({ sortKey }) => sortKey.id);
-  const pageItems = database.selectFrom('items').where(eb => eb('items.id', '=', eb.fn.any(eb.val(itemIds))));
-  const [items, stores] = await Promise.all([
-    pageItems.select(ITEM_COLUMNS).execute(),
-    database.selectFrom('stores').select(STORE_COLUMNS).where('id', 'in', pageItems.select('storeId')).execute(),
-  ]);
+  const [items, stores] = await Promise.all([listItems(database, { itemIds }), listItemStores(database, { itemIds })]);
 
   const data = rankedItems.flatMap(({ tier, sortKey }) => {
     const item = items.find(({ id }) => id === sortKey.id);
@@ -30,10 +46,10 @@ async function toNearbyItems(context: RequestContext, page: RankedItemPage): Pro
     }
     const response = toItemResponse(context, item, store);
     return {
-      ...response,
-      store: { ...store, ...response.store, openStatus: computeOpenStatus(store, now) },
-      isPromoted: tier === 'promoted',
       distanceKm: convertChordToKm(sortKey.chord),
+      ...response,
+      store: { openStatus: computeOpenStatus(store, now), ...store, ...response.store },
+      isPromoted: tier === 'promoted',
     };
   });
   return { data, nextCursor };
@@ -63,6 +79,7 @@ export async function searchSameProduct(
     sort: 'price',
     firstGroup: { currency: item.currency, unit: null },
     excludedStoreId: store.id,
+    hasFewMatches: true,
     now,
   });
   return toNearbyItems(context, page);

@@ -3,7 +3,7 @@ import { type Expression, sql } from 'kysely';
 import { buildTitleRank } from '../../platform/textSearch/titleRank.ts';
 import { buildChord } from '../storeSearch/distance.ts';
 import type { ItemCriteria, PriceLimits } from './itemConditions.ts';
-import type { SortKey } from './schemas.ts';
+import type { ItemSort, SortKey } from './schemas.ts';
 
 /** The order of the groups in a price sort. Where a rank has several currencies, `SortKey.currency` separates them. */
 const GROUP_RANKS = {
@@ -16,10 +16,18 @@ const GROUP_RANKS = {
   onRequest: 6,
 };
 
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
 export const SORT_KEY_COLUMNS = sql`group_rank, currency, amount, chord, title_rank, id`;
 
 export function buildSortKeyRow({ groupRank, currency, amount, chord, titleRank, id }: SortKey): Expression<unknown> {
   return sql`(${groupRank}, ${currency}, ${amount}, ${chord}, ${titleRank}, ${id})`;
+}
+
+/** Returns the lowest key that an item of the first group with this `amount` can have. */
+export function createFirstGroupKey(sort: ItemSort, currency: string, amount: number): SortKey {
+  const groupRank = sort === 'unitPrice' ? GROUP_RANKS.unitPrice : GROUP_RANKS.price;
+  return { groupRank, currency, amount, chord: 0, titleRank: 0, id: NIL_UUID };
 }
 
 /** Selects `group_rank`, `currency` and `amount` from a row of `items`. They are constant in the distance sort. */

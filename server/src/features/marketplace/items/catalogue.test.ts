@@ -69,6 +69,12 @@ describe('GET /stores/:id/items with q', () => {
     expect(await listTitles(store, { q: 'Reis 5kg' })).toEqual(['رز 5 كيلو']);
   });
 
+  it('finds an item by its product and the sound of its brand', async () => {
+    const store = await createCatalogue([{ title: 'فريكة غضنفر' }, { title: 'فريكة خشنة' }, { title: 'برغل غضنفر' }]);
+
+    expect(await listTitles(store, { q: 'freekeh ghadanfar' })).toEqual(['فريكة غضنفر']);
+  });
+
   it('finds an item that is not indexed yet', async () => {
     const store = await createCatalogue([]);
     await insertUnindexedItems(store, [{ title: 'Zwetschgenmus' }]);

@@ -42,7 +42,8 @@ export async function listStoreItems(
   const queryTime = cursor?.queryTime ?? context.now;
   const search = q ? await buildCatalogueSearch(database, storeId, q) : null;
   const { group, value } = search && !sort ? { group: sql`''`, value: search.rank } : SORT_KEYS[sort ?? 'newest'];
-  const sortGroup = sql<string>`concat((promoted_until > ${queryTime}) IS NOT TRUE, ${group}) COLLATE "C"`;
+  // The prefix sorts the promoted items first.
+  const sortGroup = sql<string>`(CASE WHEN promoted_until > ${queryTime} THEN 'f' ELSE 't' END || ${group}) COLLATE "C"`;
   const sortValue = sql<number>`(${value})::float8`;
 
   let query = database

@@ -5,6 +5,10 @@ import { convertToWesternDigits } from '../../../input/text.ts';
 import { analyzeQuery } from '../../platform/textSearch/analyzer/queries.ts';
 import { listItemMatchLevels } from '../../platform/textSearch/itemLevels.ts';
 import { buildTitleRank } from '../../platform/textSearch/titleRank.ts';
+import { listQueryTerms, matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
+
+/** Only a store has these terms. */
+const ADDRESS_TERM_PATTERN = /^@/;
 
 interface CatalogueSearch {
   /** Holds for the items that match by their words, their barcode or their SKU. */
@@ -13,8 +17,12 @@ interface CatalogueSearch {
   rank: RawBuilder<number>;
 }
 
+/** Joining the two columns takes longer than searching them, so it is done only for an item that has a queried term. */
 function buildTermCondition(tsquery: string): RawBuilder<SqlBool> {
-  return sql`(text_terms || product_terms) @@ ${tsquery}::tsquery`;
+  const terms = listQueryTerms(tsquery).filter(term => !ADDRESS_TERM_PATTERN.test(term));
+  const anyTerm = sql`${matchAnyTerm(terms)}::tsquery`;
+  return sql`(text_terms @@ ${anyTerm} OR product_terms @@ ${anyTerm})
+    AND (text_terms || product_terms) @@ ${tsquery}::tsquery`;
 }
 
 /** Lowering the titles takes longer than reading them, and Arabic text has no case. */

@@ -23,11 +23,11 @@ function toUnitPrice(item: Pick<ItemRow, 'unitPrice' | 'unitPriceUnit' | 'curren
 
 export function toItemResponse({ actor, baseUrl, now }: RequestContext, item: ItemRow, store: StoreRow): Item {
   return {
-    ...item,
-    ...buildPhotoUrls(baseUrl, item.photoIds),
     size: item.sizeAmount && item.sizeUnit ? { amount: item.sizeAmount, unit: item.sizeUnit } : null,
-    unitPrice: toUnitPrice(item),
     isPromoted: isPromoted(item, now),
-    store: { ...store, ...buildCoverUrls(baseUrl, store.photoIds), allowedActions: listAllowedActions(actor, store) },
+    store: { allowedActions: listAllowedActions(actor, store), ...buildCoverUrls(baseUrl, store.photoIds), ...store },
+    ...buildPhotoUrls(baseUrl, item.photoIds),
+    ...item,
+    unitPrice: toUnitPrice(item),
   };
 }

@@ -40,7 +40,7 @@ export function toStoreView(store: Store, context: PageContext): object {
 }
 
 export function toItemView(item: Item, context: PageContext): Item & { priceText: string } {
-  return { ...item, priceText: formatItemPrice(item, context) };
+  return { priceText: formatItemPrice(item, context), ...item };
 }
 
 export function toOfferView(offer: Offer, context: PageContext): Offer & { discountText: string; endText: string } {

@@ -2,6 +2,8 @@ import type { Item } from '../../marketplace/items/schemas.ts';
 import type { Offer } from '../../marketplace/offers/schemas.ts';
 import type { PageLocale } from './pageLocale.ts';
 
+const formatsByCurrency = new Map<string, Intl.NumberFormat>();
+
 /** `isoDate` is YYYY-MM-DD. */
 export function formatDate(isoDate: string, { language }: PageLocale, year?: 'numeric'): string {
   const locale = language === 'en' ? 'en-GB' : language;
@@ -18,9 +20,16 @@ function isolateAmount(amountText: string, { direction }: PageLocale): string {
   return direction === 'rtl' ? `\u2066${amountText}\u2069` : amountText;
 }
 
+/** Creating a format takes far longer than using it. */
+function getCurrencyFormat(currency: string): Intl.NumberFormat {
+  const format = formatsByCurrency.get(currency) ?? new Intl.NumberFormat('en', { style: 'currency', currency });
+  formatsByCurrency.set(currency, format);
+  return format;
+}
+
 /** The English locale gives Western digits. Arabic differs only in writing the currency after the amount. */
 function formatAmount(amount: number, currency: string, locale: PageLocale): string {
-  const amountText = amount.toLocaleString('en', { style: 'currency', currency });
+  const amountText = getCurrencyFormat(currency).format(amount);
   return isolateAmount(
     locale.language === 'ar' ? amountText.replace(/^(\D+?)\s?(\d.*)$/, '$2\u00A0$1') : amountText,
     locale,

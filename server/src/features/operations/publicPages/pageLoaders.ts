@@ -35,15 +35,18 @@ async function listReviews(context: PageContext, store: Store): Promise<object[]
 
 export async function loadStorePage(context: PageContext, request: Request): Promise<object> {
   const store = await getStore(context, getIdParameter(request));
-  const offerPage = await listStoreOffers(context, store.id, { state: 'active', limit: STORE_PAGE_LIMITS.offerCount });
-  const itemPage = await listStoreItems(context, store.id, { limit: STORE_PAGE_LIMITS.itemCount });
+  const [itemPage, offerPage, reviews] = await Promise.all([
+    listStoreItems(context, store.id, { limit: STORE_PAGE_LIMITS.itemCount }),
+    listStoreOffers(context, store.id, { state: 'active', limit: STORE_PAGE_LIMITS.offerCount }),
+    listReviews(context, store),
+  ]);
 
   return {
     store: toStoreView(store, context),
     offers: offerPage.data.map(offer => toOfferView(offer, context)),
     items: itemPage.data.map(item => toItemView(item, context)),
     hasMoreItems: itemPage.nextCursor !== null,
-    reviews: await listReviews(context, store),
+    reviews,
     structuredDataJson: serializeStoreData(store),
     // The id of a merged store gives the remaining store, whose address is the canonical one.
     pageUrl: store.shareUrl,

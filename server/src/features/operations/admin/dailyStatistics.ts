@@ -49,12 +49,13 @@ export async function getDailyStatistics({ database, now }: RequestContext): Pro
     return rows.map(row => row.total);
   }
 
-  return {
-    dates: dayStarts.map(dayStart => dayStart.toISOString().slice(0, 10)),
-    members: await sumByDay(sql`SELECT created_at, 1 AS amount FROM users`),
-    stores: await sumByDay(sql`SELECT created_at, 1 AS amount FROM stores`),
-    claims: await sumByDay(sql`SELECT created_at, 1 AS amount FROM claims`),
-    coinsSold: await sumByDay(selectCoinSales(firstDayStart)),
-    coinsSpent: await sumByDay(COIN_SPENDS),
-  };
+  const [members, stores, claims, coinsSold, coinsSpent] = await Promise.all([
+    sumByDay(sql`SELECT created_at, 1 AS amount FROM users`),
+    sumByDay(sql`SELECT created_at, 1 AS amount FROM stores`),
+    sumByDay(sql`SELECT created_at, 1 AS amount FROM claims`),
+    sumByDay(selectCoinSales(firstDayStart)),
+    sumByDay(COIN_SPENDS),
+  ]);
+  const dates = dayStarts.map(dayStart => dayStart.toISOString().slice(0, 10));
+  return { dates, members, stores, claims, coinsSold, coinsSpent };
 }

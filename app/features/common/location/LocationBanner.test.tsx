@@ -34,6 +34,18 @@ describe('LocationBanner', () => {
     expect(services.permissions.openSettings).toHaveBeenCalled();
   });
 
+  it('is busy while a retry waits for the position', async () => {
+    const getCurrentPosition = jest
+      .fn()
+      .mockResolvedValueOnce(null)
+      .mockReturnValue(new Promise(() => {}));
+    await renderScreen(LocationBanner, { services: { geolocation: { getCurrentPosition } } });
+
+    await pressControl('Try again');
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeBusy();
+  });
+
   it('disappears when a retry finds the position', async () => {
     const getCurrentPosition = jest.fn().mockResolvedValueOnce(null).mockResolvedValue(DEVICE_POSITION);
     await renderScreen(LocationBanner, { services: { geolocation: { getCurrentPosition } } });

@@ -1,6 +1,7 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '../../../services/services';
 import { useAppSelector } from '../../../state/hooks';
@@ -8,7 +9,7 @@ import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Text } from '../../../ui/Text';
-import { createThemedStyles, radii, spacing } from '../../../ui/theme';
+import { createThemedStyles, radii, spacing, useTheme } from '../../../ui/theme';
 import { useOriginName } from './useOriginName';
 import { useRequestPosition } from './useRequestPosition';
 import { useSearchOrigin } from './useSearchOrigin';
@@ -23,8 +24,9 @@ interface LocationBannerProps {
 export function LocationBanner({ onDismiss, style }: LocationBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { colors } = useTheme();
   const { permissions } = useServices();
-  const requestPosition = useRequestPosition();
+  const { mutate: requestPosition, isPending: isLocating } = useMutation({ mutationFn: useRequestPosition() });
   const origin = useSearchOrigin();
   const cityName = useOriginName();
   const status = useAppSelector(state => state.location.device.status);
@@ -47,13 +49,19 @@ export function LocationBanner({ onDismiss, style }: LocationBannerProps): React
         )}
         <PressableScale
           hitSlop={spacing.md}
+          aria-busy={isLocating}
+          disabled={isLocating}
           onPress={() => (isDenied ? permissions.openSettings() : requestPosition())}
           style={styles.action}
         >
           <Text variant="label" color="warning">
             {t(isDenied ? 'common.openSettings' : 'common.retry')}
           </Text>
-          <Icon name="chevron-right" size={18} color="warning" />
+          {isLocating ? (
+            <ActivityIndicator color={colors.warning} style={styles.spinner} />
+          ) : (
+            <Icon name="chevron-right" size={18} color="warning" />
+          )}
         </PressableScale>
       </View>
       {onDismiss && (
@@ -82,5 +90,6 @@ const useStyles = createThemedStyles(colors => ({
   iconTile: { padding: 9, borderRadius: radii.control, backgroundColor: colors.surface },
   body: { flex: 1, alignItems: 'flex-start' },
   action: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: 6 },
+  spinner: { marginStart: spacing.xs },
   closeButton: { position: 'absolute', end: spacing.sm, bottom: spacing.sm },
 }));

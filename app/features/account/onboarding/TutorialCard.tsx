@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../../ui/Text';
 import { spacing, typography } from '../../../ui/theme';
+import { useIsExtraNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { NearbyIllustration } from './illustrations/NearbyIllustration';
 import { OffersIllustration } from './illustrations/OffersIllustration';
 import { OwnersIllustration } from './illustrations/OwnersIllustration';
 import { SearchIllustration } from './illustrations/SearchIllustration';
-
-/** At normal text size. In a lower window, the caption needs the whole card. */
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 360;
 
 /** In display order. */
 const ILLUSTRATIONS = {
@@ -26,12 +24,12 @@ export const TUTORIAL_TOPICS = Object.keys(ILLUSTRATIONS) as TutorialTopic[];
 
 export function TutorialCard({ topic }: { topic: TutorialTopic }): ReactElement {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const isExtraNarrow = useIsExtraNarrowLayout();
   const Illustration = ILLUSTRATIONS[topic];
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.card}>
-      {height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration />}
+      {!isExtraNarrow && <Illustration />}
       <View style={styles.caption}>
         <Text role="heading" variant="headline" isCentered>
           {t(`onboarding.${topic}.title`)}

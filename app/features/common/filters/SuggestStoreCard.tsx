@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, CardSummary } from '../../../ui/Card';
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Icon } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { Text } from '../../../ui/Text';
@@ -13,10 +14,11 @@ import { useSuggestStore } from './useSuggestStore';
 export function SuggestStoreCard(): ReactElement {
   const { t } = useTranslation();
   const suggestStore = useSuggestStore();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card onPress={suggestStore} style={styles.card}>
-      <IconTile icon="map-marker-plus-outline" size={48} />
+      {!isTextLarge && <IconTile icon="map-marker-plus-outline" size={48} />}
       <CardSummary style={styles.summary}>
         <Text variant="label">{t('suggestions.invitationTitle')}</Text>
         <Text variant="caption" color="textSecondary">

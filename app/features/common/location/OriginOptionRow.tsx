@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useIsTextLarge } from '../../../ui/fontScale';
 import { Icon, type IconName } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
 import { MetaRow } from '../../../ui/MetaRow';
@@ -28,6 +29,7 @@ export function OriginOptionRow({
   onPress,
 }: OriginOptionRowProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <PressableScale
@@ -37,7 +39,7 @@ export function OriginOptionRow({
       onPress={() => onPress()}
       style={styles.row}
     >
-      <IconTile icon={icon} tone={tone} />
+      {!isTextLarge && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
         <Text variant="subtitle" color={isSelected ? 'primary' : 'text'}>
           {label}

@@ -1,7 +1,12 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
-import { buildTermCondition, omitTermFilters, usesSearchIndex } from '../storeSearch/indexConditions.ts';
+import {
+  buildTermCondition,
+  hasFilterIndex,
+  omitTermFilters,
+  usesSearchIndex,
+} from '../storeSearch/indexConditions.ts';
 import {
   buildCandidateCondition,
   buildRowFilterCondition,
@@ -17,7 +22,6 @@ import {
   buildViewCondition,
   hideFromPlanner,
   type MapQuery,
-  usesFilterIndex,
 } from './viewConditions.ts';
 
 const MAX_PROMOTED_PIN_COUNT = 20;
@@ -51,7 +55,7 @@ async function groupByCell(
 }
 
 function getSampleSize({ criteria }: MapQuery): number {
-  return usesFilterIndex(criteria) ? SAMPLE_SIZES.filterIndex : SAMPLE_SIZES.mapIndex;
+  return hasFilterIndex(criteria) ? SAMPLE_SIZES.filterIndex : SAMPLE_SIZES.mapIndex;
 }
 
 function sampleCandidates(database: Database, query: MapQuery): Promise<CellGroup[]> {
@@ -99,7 +103,7 @@ async function findLimitedGroups(
   const remainingCells = cells.filter(cell => !findCellGroup(fullGroups, cell));
   const groups = [...fullGroups, ...(await probeCells(database, query, remainingCells, cellLimit))];
   // A filter index samples the whole view evenly. The map index starts in one corner, which would look the densest.
-  const maxCount = usesFilterIndex(query.criteria) ? Infinity : cellLimit;
+  const maxCount = hasFilterIndex(query.criteria) ? Infinity : cellLimit;
 
   return cells.flatMap(cell => {
     const group = findCellGroup(groups, cell);

@@ -8,10 +8,10 @@ import {
   intersectBounds,
   splitAtAntimeridian,
 } from '../storeSearch/bounds.ts';
-import { buildBoundingCubeCondition, buildChord, convertKmToChord } from '../storeSearch/distance.ts';
+import { buildChord, convertKmToChord } from '../storeSearch/distance.ts';
 import {
   buildFilterIndexCondition,
-  buildTermCondition,
+  buildPromotedIndexCondition,
   hasFilterIndex,
   omitIndexedFilter,
   omitTermFilters,
@@ -39,10 +39,6 @@ export function buildBoxCondition(edges: Record<keyof Bounds, number | Expressio
   return sql`point(lng, lat) <@ box(point(${edges.west}, ${edges.south}), point(${edges.east}, ${edges.north}))`;
 }
 
-export function usesFilterIndex(criteria: SearchCriteria): boolean {
-  return hasFilterIndex(criteria, criteria.promoted ? 'promoted' : 'regular');
-}
-
 /** Holds for the published stores of the category in view, and some around it. stores_map_index serves it. */
 export function buildViewCondition({ criteria, viewport }: MapQuery): Expression<SqlBool> {
   const boxes = intersectBounds(computeEnclosingBounds(criteria), viewport);
@@ -61,16 +57,11 @@ export function buildViewCandidates(query: MapQuery): ViewCandidates {
   const scanArea = viewportArea.radius < criteria.radius ? viewportArea : criteria;
   if (criteria.promoted) {
     return {
-      isCandidate: combineConditions([
-        buildCandidateCondition(criteria),
-        buildTierCondition('promoted', criteria.queryTime),
-        buildBoundingCubeCondition('stores.position', scanArea),
-        buildTermCondition(criteria),
-      ]),
+      isCandidate: buildPromotedIndexCondition(criteria, scanArea),
       isMatch: buildMatchCondition({ ...query, criteria: omitTermFilters(criteria) }),
     };
   }
-  if (usesFilterIndex(criteria)) {
+  if (hasFilterIndex(criteria)) {
     return {
       isCandidate: buildFilterIndexCondition(criteria, scanArea),
       isMatch: buildMatchCondition({ ...query, criteria: omitIndexedFilter(criteria) }),

@@ -5,11 +5,11 @@ import { buildActiveOfferCondition } from '../../marketplace/offers/offerActivit
 import { buildKeyCondition, matchFact } from '../../platform/textSearch/searchKeys.ts';
 import { matchAll, matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
 import { listCoveringCells, listRegions } from './bounds.ts';
-import { buildRadiusCondition, type SearchArea } from './distance.ts';
-import type { Tier } from './schemas.ts';
+import { buildBoundingCubeCondition, buildRadiusCondition, type SearchArea } from './distance.ts';
 import {
   buildCandidateCondition,
   buildRowFilterCondition,
+  buildTierCondition,
   combineConditions,
   IS_PUBLISHED,
   type SearchCriteria,
@@ -40,6 +40,16 @@ export function omitTermFilters(criteria: SearchCriteria): SearchCriteria {
   return { ...criteria, tsquery: undefined, attribute: undefined, halal: false };
 }
 
+/** The promoted stores in `area`, and some around it, that have the category, text and facts of `criteria`. */
+export function buildPromotedIndexCondition(criteria: SearchCriteria, area: SearchArea): Expression<SqlBool> {
+  return combineConditions([
+    buildCandidateCondition(criteria),
+    buildTierCondition('promoted', criteria.queryTime),
+    buildBoundingCubeCondition('stores.position', area),
+    buildTermCondition(criteria),
+  ]);
+}
+
 /** The text, category and facts of `criteria` in `cells`, for stores_search_index. */
 function buildSearchIndexCondition(criteria: SearchCriteria, cells: string[]): Expression<SqlBool> {
   const factNames = [criteria.category, ...listFactNames(criteria)].filter(name => name !== undefined);
@@ -62,9 +72,9 @@ export function usesSearchIndex({ tsquery, attribute, halal, hasOffer }: SearchC
   return Boolean(tsquery || attribute || (halal && !hasOffer));
 }
 
-/** Whether the index of keys or offers finds the matches of `tier` in fewer rows than a position index does. */
-export function hasFilterIndex(criteria: SearchCriteria, tier: Tier): boolean {
-  return tier === 'regular' && (usesSearchIndex(criteria) || Boolean(criteria.hasOffer));
+/** Whether the index of keys or offers finds the matches in fewer rows than a position index does. */
+export function hasFilterIndex(criteria: SearchCriteria): boolean {
+  return !criteria.promoted && (usesSearchIndex(criteria) || Boolean(criteria.hasOffer));
 }
 
 /** Holds for every match in `area` and some other stores. It needs `criteria` for which `hasFilterIndex` holds. */

@@ -5,13 +5,8 @@ import { PREPARED } from '../../../database/preparedStatements.ts';
 import type { ConditionLevel } from '../../platform/textSearch/conditionLevels.ts';
 import type { TextMatch } from '../../platform/textSearch/matchLevels.ts';
 import { matchUnion } from '../../platform/textSearch/tsqueryUnion.ts';
-import { buildChord, buildRadiusCondition, convertKmToChord } from './distance.ts';
-import {
-  buildFilterIndexCondition,
-  buildTermCondition,
-  omitIndexedFilter,
-  omitTermFilters,
-} from './indexConditions.ts';
+import { buildChord, convertKmToChord } from './distance.ts';
+import { buildFilterIndexCondition, buildPromotedIndexCondition, omitTermFilters } from './indexConditions.ts';
 import {
   applyLevel,
   buildCandidateCondition,
@@ -49,26 +44,16 @@ function matchLevelsBefore({ criteria, matches, conditionLevels }: LevelProbe, e
 
 function buildAreaCondition(probe: LevelProbe, endIndex: number): Expression<SqlBool> {
   const criteria = { ...probe.criteria, tsquery: matchLevelsBefore(probe, endIndex) };
-  const isInTier = criteria.promoted && buildTierCondition('promoted', criteria.queryTime);
   if (probe.areaCondition) {
+    const isInTier = criteria.promoted && buildTierCondition('promoted', criteria.queryTime);
     const isMatch = buildRowFilterCondition(criteria);
     return combineConditions([buildCandidateCondition(criteria), probe.areaCondition, isMatch, isInTier]);
   }
-  if (isInTier) {
-    const isInRadius = buildRadiusCondition('stores.position', criteria);
-    const isMatch = buildRowFilterCondition(omitTermFilters(criteria));
-    return combineConditions([
-      buildCandidateCondition(criteria),
-      isInRadius,
-      buildTermCondition(criteria),
-      isMatch,
-      isInTier,
-    ]);
-  }
+  const buildIndexCondition = criteria.promoted ? buildPromotedIndexCondition : buildFilterIndexCondition;
   return combineConditions([
-    buildFilterIndexCondition(criteria, criteria),
+    buildIndexCondition(criteria, criteria),
     sql`${buildChord('stores.position', criteria)} <= ${convertKmToChord(criteria.radius)}`,
-    buildRowFilterCondition(omitIndexedFilter(criteria)),
+    buildRowFilterCondition(omitTermFilters(criteria)),
   ]);
 }
 

@@ -1,7 +1,9 @@
 import type { Page } from '../../../http/pagination.ts';
 import { describeTextResult } from '../../platform/textSearch/interpretation.ts';
 import { findMatchedItems } from '../../platform/textSearch/matchedItems.ts';
+import { listMatchedWords } from '../../platform/textSearch/matchedWords.ts';
 import { asksForCheapest } from '../../platform/textSearch/queryConditions.ts';
+import { listQueryTerms } from '../../platform/textSearch/tsquery.ts';
 import { convertChordToKm } from './distance.ts';
 import { rankStoresByPrice } from './priceRanking.ts';
 import type { NearbyStore, StorePage, StoreSearch } from './schemas.ts';
@@ -12,14 +14,15 @@ import { getStoreSummaries, type SummaryContext } from './storeSummaries.ts';
 async function toNearbyStores(context: SummaryContext, page: RankedPage, openAt: Date | undefined): Promise<StorePage> {
   const { data: rankedStores, nextCursor, tsquery, textResult } = page;
   const storeIds = rankedStores.map(store => store.id);
-  const [summaries, matchedItems, interpretation] = await Promise.all([
-    getStoreSummaries(context, storeIds, openAt),
+  const [matchedItems, summaries, interpretation] = await Promise.all([
     tsquery
       ? findMatchedItems(context.database, storeIds, tsquery, asksForCheapest(textResult?.conditions))
       : undefined,
+    getStoreSummaries(context, storeIds, openAt),
     textResult && describeTextResult(context.database, textResult, { table: 'stores', ids: storeIds }),
   ]);
   const hasIgnoredWords = Boolean(interpretation?.ignoredWords.length);
+  const queryTerms = listQueryTerms(tsquery ?? '');
 
   const data = rankedStores.flatMap(({ id, chord, tier }) => {
     const summary = summaries.get(id);
@@ -27,13 +30,13 @@ async function toNearbyStores(context: SummaryContext, page: RankedPage, openAt:
     if (!summary) {
       return [];
     }
-    return {
-      distanceKm: convertChordToKm(chord),
-      matchedItem: matchedItems?.get(id) ?? null,
-      hasIgnoredWords,
-      ...summary,
+    const item = matchedItems?.get(id);
+    return Object.assign(summary, {
       isPromoted: tier === 'promoted',
-    };
+      distanceKm: convertChordToKm(chord),
+      matchedItem: item ? { matchedWords: listMatchedWords(item.title, summary.category, queryTerms), ...item } : null,
+      hasIgnoredWords,
+    });
   });
   return { data, nextCursor, interpretation };
 }

@@ -37,12 +37,12 @@ export async function getStoreSummaries(
 ): Promise<Map<string, StoreSummary>> {
   const stores =
     storeIds.length > 0 ? await findSummaryRows(database, { storeIds, userId: user?.id ?? null, now }) : [];
-  // V8 builds an object five times slower when new properties follow a leading spread.
-  const summaries = stores.map(store => ({
-    openStatus: computeOpenStatus(store, statusTime),
-    isPromoted: isPromoted(store, now),
-    ...buildCoverUrls(baseUrl, store.photoIds),
-    ...store,
-  }));
+  // Copying a row of this many columns takes as long as computing its open status.
+  const summaries = stores.map(store =>
+    Object.assign(store, buildCoverUrls(baseUrl, store.photoIds), {
+      openStatus: computeOpenStatus(store, statusTime),
+      isPromoted: isPromoted(store, now),
+    }),
+  );
   return new Map(summaries.map(summary => [summary.id, summary]));
 }

@@ -5,7 +5,7 @@ import { PREPARED } from '../../../database/preparedStatements.ts';
 import { buildBoundingCubeCondition, buildChord, convertChordToKm, convertKmToChord } from './distance.ts';
 import {
   buildFilterIndexCondition,
-  buildTermCondition,
+  buildPromotedIndexCondition,
   hasFilterIndex,
   omitIndexedFilter,
   omitTermFilters,
@@ -79,28 +79,36 @@ export function computeCandidateLimit(count: number): number {
   return BASE_CANDIDATE_COUNT + CANDIDATES_PER_MATCH * count;
 }
 
-function selectTierStores(query: TierQuery): Expression<unknown> {
-  const { criteria, tier } = query;
+function selectStores(query: TierQuery, isCandidate: Expression<SqlBool>): Expression<unknown> {
   return sql`
-    SELECT id, rating_avg, ${buildChord('stores.position', criteria)} AS chord,
-      ${buildAfterCursorCondition(query)} AND ${buildRowFilterCondition(criteria)} AS is_match
-    FROM stores WHERE ${buildCandidateCondition(criteria)} AND ${buildTierCondition(tier, criteria.queryTime)}`;
+    SELECT id, rating_avg, ${buildChord('stores.position', query.criteria)} AS chord,
+      ${buildAfterCursorCondition(query)} AND ${buildRowFilterCondition(query.criteria)} AS is_match
+    FROM stores WHERE ${isCandidate}`;
 }
 
 /** Selects the stores of one tier. With a filter index, those that follow too few matches are past the limit. */
 function selectCandidates(query: TierQuery): Expression<unknown> {
   const { criteria, tier, maxCount } = query;
-  if (hasFilterIndex(criteria, tier)) {
-    // A subquery under a window function is planned alone, so it needs its own row limit to use the position index.
-    const rowLimit = buildLimitWithTies(computeCandidateLimit(maxCount) + maxCount);
-    return sql`SELECT *, ${IS_PAST_LIMIT} AS is_past_limit FROM (${selectTierStores(query)} ORDER BY chord ${rowLimit}) AS stores`;
+  if (tier === 'promoted') {
+    const stores = selectStores(
+      { ...query, criteria: omitTermFilters(criteria) },
+      buildPromotedIndexCondition(criteria, criteria),
+    );
+    return sql`SELECT *, false AS is_past_limit FROM (${stores}) AS stores`;
   }
 
-  // The index skips other categories and terms itself, so without the bounds it would search the world for a rare one.
-  const hasTerms = buildTermCondition(criteria);
-  const isInBounds = Boolean(criteria.category || hasTerms) && buildBoundingCubeCondition('stores.position', criteria);
-  const stores = selectTierStores({ ...query, criteria: omitTermFilters(criteria) });
-  return sql`SELECT *, false AS is_past_limit FROM (${stores} AND ${combineConditions([hasTerms, isInBounds])}) AS stores`;
+  const isRegular = [buildCandidateCondition(criteria), buildTierCondition(tier, criteria.queryTime)];
+  if (!hasFilterIndex(criteria)) {
+    // The index skips other categories itself, so without the bounds it would search the world for a rare one.
+    const isInBounds = criteria.category && buildBoundingCubeCondition('stores.position', criteria);
+    return sql`SELECT *, false AS is_past_limit FROM (${selectStores(query, combineConditions([...isRegular, isInBounds]))}) AS stores`;
+  }
+
+  // A subquery under a window function is planned alone, so it needs its own row limit to use the position index.
+  const rowLimit = buildLimitWithTies(computeCandidateLimit(maxCount) + maxCount);
+  return sql`
+    SELECT *, ${IS_PAST_LIMIT} AS is_past_limit
+    FROM (${selectStores(query, combineConditions(isRegular))} ORDER BY chord ${rowLimit}) AS stores`;
 }
 
 /** Reads the position index outwards, and returns the first `count` stores that match or are past the limit or radius. */

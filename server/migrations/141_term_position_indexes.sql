@@ -2,11 +2,12 @@ CREATE FUNCTION compute_facts(halal halal_status, attributes text[]) RETURNS tsv
   IMMUTABLE PARALLEL SAFE
   RETURN array_to_tsvector(CASE WHEN halal IN ('all', 'partial') THEN array_append(attributes, 'halal') ELSE attributes END);
 
-DROP INDEX stores_position_index, stores_promoted_position_index, stores_promoted_search_index;
+DROP INDEX stores_position_index, stores_promoted_position_index;
 
 -- The first key of a GiST index decides which entries share a page. Points give compact pages, whereas cubes on a
 -- sphere give long ones that overlap.
-CREATE INDEX stores_position_index ON stores USING gist (point(lng, lat), position, category) WHERE status = 'published';
+CREATE INDEX stores_position_index ON stores USING gist (point(lng, lat), position, category) INCLUDE (id, lat, lng)
+  WHERE status = 'published';
 CREATE INDEX stores_promoted_position_index ON stores
   USING gist (point(lng, lat), position, category, promoted_until)
   INCLUDE (id, lat, lng, rating_avg, time_zone, open_minutes, special_days, special_open_boxes)

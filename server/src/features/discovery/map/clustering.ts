@@ -52,8 +52,8 @@ function getMinSpacingDp(first: StoreGroup, second: StoreGroup): number {
 }
 
 function areOverlapping(first: StoreGroup, second: StoreGroup, { latPerDp, lngPerDp }: MapScale): boolean {
-  const distanceDp = Math.hypot((first.lat - second.lat) / latPerDp, (first.lng - second.lng) / lngPerDp);
-  return distanceDp < getMinSpacingDp(first, second);
+  const squaredDistance = ((first.lat - second.lat) / latPerDp) ** 2 + ((first.lng - second.lng) / lngPerDp) ** 2;
+  return squaredDistance < getMinSpacingDp(first, second) ** 2;
 }
 
 function mergeGroups(first: StoreGroup, second: StoreGroup): StoreGroup {

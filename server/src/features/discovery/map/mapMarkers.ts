@@ -1,5 +1,6 @@
 import type { NotNull } from 'kysely';
 
+import { compileOnce } from '../../../database/compiledQueries.ts';
 import type { RequestContext } from '../../../http/context.ts';
 import { parseInput } from '../../../http/validation.ts';
 import { isPromoted } from '../../marketplace/stores/storeResponse.ts';
@@ -8,7 +9,7 @@ import type { SearchCriteria } from '../storeSearch/storeConditions.ts';
 import { rankStores } from '../storeSearch/storeRanking.ts';
 import { computeMapScale, mergeOverlappingGroups, type StoreGroup } from './clustering.ts';
 import { computeCellSize } from './mapGrid.ts';
-import { findStoreGroups } from './mapQueries.ts';
+import { findStoreGroups } from './storeGroups.ts';
 import { boundsSchema, type MapMarker, type MapSearch } from './schemas.ts';
 
 /** The smallest diameter at which zooming to a cluster's bounds separates its stores. */
@@ -40,15 +41,18 @@ function toClusterMarker(group: StoreGroup): MapMarker {
   return { kind: 'cluster', id, lat, lng, count, isCountExact: !isPartial, hasPromotedStore, bounds, listRadius };
 }
 
-async function getStoreMarkers({ database, now }: MapContext, storeIds: string[]): Promise<MapMarker[]> {
-  const stores = await database
+const findMarkerRows = compileOnce((database, { storeIds }: { storeIds: string[] }) =>
+  database
     .selectFrom('stores')
     .select(['id', 'name', 'lat', 'lng', 'promotedUntil', 'serviceRadiusKm'])
     .where(eb => eb('id', '=', eb.fn.any(eb.val(storeIds))))
     .where('status', '=', 'published')
-    .$narrowType<{ lat: NotNull; lng: NotNull }>()
-    .execute();
-  return stores.map(store => ({ ...store, kind: 'store', isPromoted: isPromoted(store, now) }));
+    .$narrowType<{ lat: NotNull; lng: NotNull }>(),
+);
+
+async function getStoreMarkers({ database, now }: MapContext, storeIds: string[]): Promise<MapMarker[]> {
+  const stores = await findMarkerRows(database, { storeIds });
+  return stores.map(store => ({ kind: 'store', isPromoted: isPromoted(store, now), ...store }));
 }
 
 export async function listMapMarkers(context: MapContext, search: MapSearch): Promise<{ data: MapMarker[] }> {

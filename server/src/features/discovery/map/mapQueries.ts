@@ -1,20 +1,10 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
-import {
-  buildTermCondition,
-  hasFilterIndex,
-  omitTermFilters,
-  usesSearchIndex,
-} from '../storeSearch/indexConditions.ts';
-import {
-  buildCandidateCondition,
-  buildRowFilterCondition,
-  combineConditions,
-  hasAnyFilter,
-} from '../storeSearch/storeConditions.ts';
+import { buildTermCondition, omitTermFilters } from '../storeSearch/indexConditions.ts';
+import { buildCandidateCondition, buildRowFilterCondition, combineConditions } from '../storeSearch/storeConditions.ts';
 import type { StoreGroup } from './clustering.ts';
-import { type CellIndex, type CellSize, type GridCell, listGridCells } from './mapGrid.ts';
+import type { CellIndex, CellSize, GridCell } from './mapGrid.ts';
 import {
   buildBoxCondition,
   buildMatchCondition,
@@ -25,14 +15,10 @@ import {
 } from './viewConditions.ts';
 
 const MAX_PROMOTED_PIN_COUNT = 20;
-/** A view with fewer candidates than this is counted exactly. Each candidate of a filter index costs a table page. */
-export const SAMPLE_SIZES = { mapIndex: 2000, filterIndex: 1000 };
-/** The number of matches after which the probe of one cell stops. A filter makes each match cost many rows. */
-const CELL_LIMITS = { filtered: 3, unfiltered: 50 };
-/** A filter is common when this many of the first stores in a dense view match. Probing the cells is then the fastest. */
-export const COMMON_FILTER = { testedCount: 100, minMatchCount: 5, minStoreCount: 5000 };
+const TESTED_STORE_COUNT = 100;
+export const DENSE_VIEW_STORE_COUNT = 5000;
 
-type CellGroup = StoreGroup & CellIndex & { isMatch: boolean };
+export type CellGroup = StoreGroup & CellIndex & { isMatch: boolean };
 
 function buildCellIndex({ height, width }: CellSize): Expression<unknown> {
   return sql`floor(lat / ${height}), floor(lng / ${width})`;
@@ -54,91 +40,55 @@ async function groupByCell(
   return rows;
 }
 
-function getSampleSize({ criteria }: MapQuery): number {
-  return hasFilterIndex(criteria) ? SAMPLE_SIZES.filterIndex : SAMPLE_SIZES.mapIndex;
-}
-
-function sampleCandidates(database: Database, query: MapQuery): Promise<CellGroup[]> {
+export function sampleCandidates(database: Database, query: MapQuery, sampleSize: number): Promise<CellGroup[]> {
   const { isCandidate, isMatch } = buildViewCandidates(query);
-  const storeRows = sql`SELECT id, lat, lng, ${isMatch} FROM stores WHERE ${isCandidate} LIMIT ${getSampleSize(query)}`;
+  const storeRows = sql`SELECT id, lat, lng, ${isMatch} FROM stores WHERE ${isCandidate} LIMIT ${sampleSize}`;
   return groupByCell(database, storeRows, query.cellSize);
 }
 
-/** Reads stores_map_index for each of `cells`, until it has found `cellLimit` matches there. */
-function probeCells(database: Database, query: MapQuery, cells: GridCell[], cellLimit: number): Promise<CellGroup[]> {
-  const cellEdges = { south: sql`south`, west: sql`west`, north: sql`north`, east: sql`east` };
-  const isInCell = sql<SqlBool>`(${buildCellIndex(query.cellSize)}) = ("rowIndex", "columnIndex")`;
-  const isMatch = buildMatchCondition({ ...query, criteria: omitTermFilters(query.criteria) });
-  const isCandidate = combineConditions([
-    buildBoxCondition(cellEdges),
-    buildCandidateCondition(query.criteria),
-    buildTermCondition(query.criteria),
-  ]);
+/** Reads stores_map_index or stores_map_terms_index for each of `cells`, until it has found `cellLimit` matches there. */
+export function probeCells(
+  database: Database,
+  query: MapQuery,
+  cells: GridCell[],
+  cellLimit: number,
+): Promise<CellGroup[]> {
+  const { criteria, cellSize } = query;
+  const isInBox = buildBoxCondition({ south: sql`south`, west: sql`west`, north: sql`north`, east: sql`east` });
+  const isCandidate = combineConditions([isInBox, buildCandidateCondition(criteria), buildTermCondition(criteria)]);
+  const isInCell = sql<SqlBool>`(${buildCellIndex(cellSize)}) = ("rowIndex", "columnIndex")`;
+  const isMatch = combineConditions([isInCell, buildMatchCondition({ ...query, criteria: omitTermFilters(criteria) })]);
   const storeRows = sql`
     SELECT matches.*, true
     FROM json_to_recordset(${JSON.stringify(cells)})
       AS cells ("rowIndex" float, "columnIndex" float, south float, west float, north float, east float),
     LATERAL (
-      SELECT id, lat, lng FROM stores
-      WHERE ${isCandidate} AND ${hideFromPlanner(combineConditions([isInCell, isMatch]))}
-      LIMIT ${cellLimit}
+      SELECT id, lat, lng FROM stores WHERE ${isCandidate} AND ${hideFromPlanner(isMatch)} LIMIT ${cellLimit}
     ) AS matches`;
-  return groupByCell(database, storeRows, query.cellSize);
+  return groupByCell(database, storeRows, cellSize);
 }
 
-function findCellGroup(groups: CellGroup[], { rowIndex, columnIndex }: CellIndex): CellGroup | undefined {
-  return groups.find(group => group.rowIndex === rowIndex && group.columnIndex === columnIndex);
-}
-
-/** Groups the matches of a view that is too dense to count. A cell that `sampledMatches` fills needs no probe. */
-async function findLimitedGroups(
+/** Returns the share of matches among the first stores in view, if it is at least `minShare` and the view is dense. */
+export async function estimateDenseMatchShare(
   database: Database,
   query: MapQuery,
-  sampledMatches: CellGroup[],
-): Promise<StoreGroup[]> {
-  const cellLimit = hasAnyFilter(query.criteria) ? CELL_LIMITS.filtered : CELL_LIMITS.unfiltered;
-  const cells = listGridCells(query.criteria, query.viewport, query.cellSize);
-
-  const fullGroups = sampledMatches.filter(group => group.count >= cellLimit);
-  const remainingCells = cells.filter(cell => !findCellGroup(fullGroups, cell));
-  const groups = [...fullGroups, ...(await probeCells(database, query, remainingCells, cellLimit))];
-  // A filter index samples the whole view evenly. The map index starts in one corner, which would look the densest.
-  const maxCount = hasFilterIndex(query.criteria) ? Infinity : cellLimit;
-
-  return cells.flatMap(cell => {
-    const group = findCellGroup(groups, cell);
-    if (!group) {
-      return [];
-    }
-    // The stores that were not read can be anywhere in the cell, so the group takes the cell's bounds.
-    return group.count < cellLimit
-      ? group
-      : { ...group, ...cell, count: Math.min(group.count, maxCount), isPartial: true };
-  });
-}
-
-async function isCommonFilterInDenseView(database: Database, query: MapQuery): Promise<boolean> {
+  minShare: number,
+): Promise<number | undefined> {
   const { criteria } = query;
-  if (criteria.promoted || !usesSearchIndex(criteria)) {
-    return false;
-  }
-  const storesInView = sql`FROM stores WHERE ${buildViewCondition({ ...query, criteria: { ...criteria, category: undefined } })}`;
+  const isInView = buildViewCondition({ ...query, criteria: { ...criteria, category: undefined } });
   const isMatch = combineConditions([buildCandidateCondition(criteria), buildRowFilterCondition(criteria)]);
-  const { rows } = await sql`
-    SELECT FROM (SELECT ${isMatch} AS is_match ${storesInView} LIMIT ${COMMON_FILTER.testedCount}) AS tested_stores
-    HAVING CASE WHEN count(*) FILTER (WHERE is_match) >= ${COMMON_FILTER.minMatchCount}
-      THEN EXISTS (SELECT ${storesInView} OFFSET ${COMMON_FILTER.minStoreCount}) END`.execute(database);
-  return rows.length > 0;
+  // CASE keeps the stores from being counted when the share is too low.
+  const { rows } = await sql<{ matchShare: number }>`
+    SELECT match_share FROM (
+      SELECT avg((is_match IS TRUE)::integer) AS match_share
+      FROM (SELECT ${isMatch} AS is_match FROM stores WHERE ${isInView} LIMIT ${TESTED_STORE_COUNT}) AS tested_stores
+    ) AS estimate
+    WHERE CASE WHEN match_share >= ${minShare}
+      THEN EXISTS (SELECT FROM stores WHERE ${isInView} OFFSET ${DENSE_VIEW_STORE_COUNT}) END`.execute(database);
+  return rows[0]?.matchShare;
 }
 
-async function findSampledGroups(database: Database, query: MapQuery): Promise<StoreGroup[]> {
-  const sampledGroups = await sampleCandidates(database, query);
-  const candidateCount = sampledGroups.reduce((sum, group) => sum + group.count, 0);
-  const sampledMatches = sampledGroups.filter(group => group.isMatch);
-  return candidateCount < getSampleSize(query) ? sampledMatches : findLimitedGroups(database, query, sampledMatches);
-}
-
-async function findPromotedPins(database: Database, query: MapQuery): Promise<StoreGroup[]> {
+export async function findPromotedPins(database: Database, query: MapQuery): Promise<StoreGroup[]> {
   const { isCandidate, isMatch } = buildViewCandidates({ ...query, criteria: { ...query.criteria, promoted: true } });
   // Ids are random, so this order spreads the pins over the map. The nearest ones would all overlap.
   // OFFSET keeps the filters above the sort, so that they are tested only until there are enough pins.
@@ -147,17 +97,4 @@ async function findPromotedPins(database: Database, query: MapQuery): Promise<St
     FROM (SELECT * FROM stores WHERE ${isCandidate} ORDER BY id OFFSET 0) AS stores
     WHERE ${hideFromPlanner(isMatch)} ORDER BY id LIMIT ${MAX_PROMOTED_PIN_COUNT}`.execute(database);
   return rows;
-}
-
-/** Puts every matching store in view in one group: its own for some promoted stores, else its grid cell's. */
-export async function findStoreGroups(database: Database, query: MapQuery): Promise<StoreGroup[]> {
-  const [pins, isCommonFilter] = await Promise.all([
-    findPromotedPins(database, query),
-    isCommonFilterInDenseView(database, query),
-  ]);
-  const cellQuery = { ...query, excludedIds: pins.map(pin => pin.id) };
-  const cellGroups = await (isCommonFilter
-    ? findLimitedGroups(database, cellQuery, [])
-    : findSampledGroups(database, cellQuery));
-  return [...cellGroups, ...pins];
 }

@@ -72,14 +72,18 @@ export function usesSearchIndex({ tsquery, attribute, halal, hasOffer }: SearchC
   return Boolean(tsquery || attribute || (halal && !hasOffer));
 }
 
-/** Whether the index of keys or offers finds the matches in fewer rows than a position index does. */
-export function hasFilterIndex(criteria: SearchCriteria): boolean {
-  return !criteria.promoted && (usesSearchIndex(criteria) || Boolean(criteria.hasOffer));
+function usesOfferIndex(criteria: SearchCriteria): boolean {
+  return Boolean(criteria.hasOffer) && !usesSearchIndex(criteria);
 }
 
-/** Holds for every match in `area` and some other stores. It needs `criteria` for which `hasFilterIndex` holds. */
+/** Whether the index of keys or offers finds the matches in fewer rows than a position index does. */
+export function hasFilterIndex(criteria: SearchCriteria): boolean {
+  return !criteria.promoted && (usesSearchIndex(criteria) || usesOfferIndex(criteria));
+}
+
+/** Holds for every match in `area` and some other stores. It needs `criteria` with a category or a filter index. */
 export function buildFilterIndexCondition(criteria: SearchCriteria, area: SearchArea): Expression<SqlBool> {
-  if (!usesSearchIndex(criteria)) {
+  if (usesOfferIndex(criteria)) {
     return combineConditions([IS_PUBLISHED, buildOfferInAreaCondition(criteria, area)]);
   }
   const cells = listCoveringCells(area) ?? listCoveringCells(area, MAX_WIDE_AREA_CELL_COUNT);
@@ -92,5 +96,5 @@ export function buildFilterIndexCondition(criteria: SearchCriteria, area: Search
 
 /** Omits the filters that `buildFilterIndexCondition` decides. */
 export function omitIndexedFilter(criteria: SearchCriteria): SearchCriteria {
-  return usesSearchIndex(criteria) ? omitTermFilters(criteria) : { ...criteria, hasOffer: false };
+  return usesOfferIndex(criteria) ? { ...criteria, hasOffer: false } : omitTermFilters(criteria);
 }

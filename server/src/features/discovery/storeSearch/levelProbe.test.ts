@@ -35,3 +35,14 @@ describe('GET /stores with more loose matches than a sample holds', () => {
     expect(await searchStoreNames({ q: 'بدي مطعم شاورما دجاج طازجة غضنفر' })).toEqual(['مطعم النور']);
   });
 });
+
+describe('GET /stores?promoted=true with a condition in its text', () => {
+  it('relaxes the condition when only a regular store meets it', async () => {
+    await insertStores([
+      { ...RESTAURANT, name: 'مطعم النور', attributes: ['delivery'] },
+      { ...RESTAURANT, promotedUntil: '2100-01-01' },
+    ]);
+
+    expect(await searchStoreNames({ q: 'مطعم توصيل', promoted: true })).toEqual([RESTAURANT.name]);
+  });
+});

@@ -5,7 +5,8 @@ import { type NearestMatch, type NearestMatchQuery, TIERS } from './schemas.ts';
 import { hasAnyFilter } from './storeConditions.ts';
 import { rankStores } from './storeRanking.ts';
 import { getStoreSummaries } from './storeSummaries.ts';
-import { findTierMatches, type SortKey, type TierQuery } from './tierQueries.ts';
+import { findTierMatches } from './tierMatches.ts';
+import type { SortKey, TierQuery } from './tierQueries.ts';
 
 /** A filter that matches nothing makes the search read every store in its radius. */
 const FILTERED_RADIUS_KM = 300;

@@ -5,7 +5,8 @@ import { BERLIN } from '../../../../test/factories/stores.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
-import { computeCandidateLimit, SPARSE_CANDIDATE_LIMIT } from './tierQueries.ts';
+import { SPARSE_CANDIDATE_LIMIT } from './filterIndexSearch.ts';
+import { computeCandidateLimit } from './positionScan.ts';
 
 const MAX_CANDIDATE_COUNT = computeCandidateLimit(20);
 

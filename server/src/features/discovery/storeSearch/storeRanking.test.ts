@@ -5,7 +5,7 @@ import { visitorApi } from '../../../../test/apiClient.ts';
 import { ALWAYS_OPEN, insertOffers, insertStores } from '../../../../test/factories/storeRows.ts';
 import { BERLIN } from '../../../../test/factories/stores.ts';
 import { computeDestination, computeHaversineKm } from '../../../../test/geodesy.ts';
-import { computeCandidateLimit } from './tierQueries.ts';
+import { computeCandidateLimit } from './positionScan.ts';
 
 const MAX_CANDIDATE_COUNT = computeCandidateLimit(20);
 

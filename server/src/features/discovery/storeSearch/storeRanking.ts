@@ -13,7 +13,8 @@ import type { SearchArea } from './distance.ts';
 import { type SearchCursor, type StoreSearch, type Tier, TIERS } from './schemas.ts';
 import { generateSearchLevels } from './searchLevels.ts';
 import type { SearchCriteria } from './storeConditions.ts';
-import { findTierMatches, type SortKey } from './tierQueries.ts';
+import { findTierMatches } from './tierMatches.ts';
+import type { SortKey } from './tierQueries.ts';
 
 interface RankedStore extends SortKey {
   tier: Tier;

@@ -7,7 +7,7 @@ import { computeDestination } from '../../../../test/geodesy.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
 import { database, setCurrentTime } from '../../../../test/testServer.ts';
 import { indexStoreText } from '../../platform/textSearch/textIndex.ts';
-import { computeCandidateLimit } from './tierQueries.ts';
+import { computeCandidateLimit } from './positionScan.ts';
 
 const MAX_CANDIDATE_COUNT = computeCandidateLimit(20);
 
@@ -39,6 +39,19 @@ describe('GET /stores ranking', () => {
     const { names } = await searchStores();
 
     expect(names).toEqual(['Best', 'Good', 'Unrated']);
+  });
+
+  it('lists a promoted store first for a prefix with many completions', async () => {
+    const description = [...'bcdfghjklmnpqr'].map(letter => `zorvand${letter}o`).join(' ');
+    await insertStores([
+      { name: 'Near', description },
+      { name: 'Far', description, ...computeDestination(BERLIN, 3), promotedUntil: '2100-01-01' },
+      { name: 'No match', promotedUntil: '2100-01-01' },
+    ]);
+
+    const { names } = await searchStores({ q: 'zorva' });
+
+    expect(names).toEqual(['Far', 'Near']);
   });
 
   it('does not repeat a store whose promotion ends between two pages', async () => {

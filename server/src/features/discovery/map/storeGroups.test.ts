@@ -4,9 +4,14 @@ import { ALWAYS_OPEN, insertOffers, insertUnindexedStores } from '../../../../te
 import { BERLIN } from '../../../../test/factories/stores.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
-import { COMMON_FILTER, SAMPLE_SIZES } from './mapQueries.ts';
+import { DENSE_VIEW_STORE_COUNT } from './mapQueries.ts';
+import { SAMPLE_SIZES } from './storeGroups.ts';
 
 const DENSE_STORE_COUNT = SAMPLE_SIZES.mapIndex + 100;
+const PROBE_CASES = [
+  ['after a sample', DENSE_STORE_COUNT],
+  ['without a sample', DENSE_VIEW_STORE_COUNT + 1],
+];
 
 async function listMarkers(query = {}) {
   const body = await fetchNearby('/map/markers', query);
@@ -71,8 +76,8 @@ describe('GET /map/markers in a view with more stores than a sample holds', () =
     expect(storeNames).toHaveLength(12);
   });
 
-  it('finds the one open store among the closed ones', async () => {
-    await insertDenseStores();
+  it.each(PROBE_CASES)('finds the one open store among the closed ones, %s', async (_description, storeCount) => {
+    await insertDenseStores(BERLIN, {}, storeCount);
     await insertUnindexedStores([{ name: 'Open', hours: ALWAYS_OPEN }]);
 
     expect(await listMarkers({ openNow: true })).toEqual({ clusters: [], storeNames: ['Open'] });
@@ -95,20 +100,20 @@ describe('GET /map/markers in a view with more stores than a sample holds', () =
     expect(clusters).toMatchObject([{ count: SAMPLE_SIZES.filterIndex, isCountExact: false }]);
   });
 
-  it.each([
-    ['after a sample', DENSE_STORE_COUNT],
-    ['without a sample', COMMON_FILTER.minStoreCount + 1],
-  ])('finds the distant match of a filter that most stores pass, %s', async (_description, storeCount) => {
-    await insertDenseStores(BERLIN, { halal: 'all' }, storeCount);
-    await insertUnindexedStores([
-      { name: 'Halal', halal: 'all', ...computeDestination(BERLIN, 4, 0) },
-      { name: 'Not halal', halal: 'no', ...computeDestination(BERLIN, 4, 180) },
-    ]);
+  it.each(PROBE_CASES)(
+    'finds the distant match of a filter that most stores pass, %s',
+    async (_description, storeCount) => {
+      await insertDenseStores(BERLIN, { halal: 'all' }, storeCount);
+      await insertUnindexedStores([
+        { name: 'Halal', halal: 'all', ...computeDestination(BERLIN, 4, 0) },
+        { name: 'Not halal', halal: 'no', ...computeDestination(BERLIN, 4, 180) },
+      ]);
 
-    const { storeNames } = await listMarkers({ halal: true });
+      const { storeNames } = await listMarkers({ halal: true });
 
-    expect(storeNames).toEqual(['Halal']);
-  });
+      expect(storeNames).toEqual(['Halal']);
+    },
+  );
 
   it('applies text outside the sample', async () => {
     await insertDenseStores(BERLIN, { textTerms: '+falafel' });

@@ -38,8 +38,13 @@ interface Sample {
 
 /** Holds for the terms of every store that matches a level before `endIndex`. */
 function matchLevelsBefore({ criteria, matches, conditionLevels }: LevelProbe, endIndex: number): string | undefined {
-  const tsqueries = matches.flatMap(match => conditionLevels.map(level => applyLevel(criteria, level, match).tsquery));
-  return matchUnion(tsqueries.slice(0, endIndex).filter(tsquery => tsquery !== undefined)) ?? undefined;
+  const tsqueries = matches.flatMap((match, matchIndex) => {
+    const levels = conditionLevels.slice(0, Math.max(endIndex - matchIndex * conditionLevels.length, 0));
+    // The last condition level holds for the matches of all the others.
+    const loosestLevels = levels.length === conditionLevels.length ? levels.slice(-1) : levels;
+    return loosestLevels.flatMap(level => applyLevel(criteria, level, match).tsquery ?? []);
+  });
+  return matchUnion(tsqueries) ?? undefined;
 }
 
 function buildAreaCondition(probe: LevelProbe, endIndex: number): Expression<SqlBool> {

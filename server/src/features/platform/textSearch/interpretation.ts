@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../../../database/connection.ts';
+import { PREPARED } from '../../../database/preparedStatements.ts';
 import type { QueryAnalysis } from './analyzer/queries.ts';
 import type { Word } from './analyzer/segmentation.ts';
 import type { TextMatch } from './matchLevels.ts';
@@ -60,7 +61,7 @@ async function findMissingWords(database: Database, { table, ids }: PageRows, ma
   const { rows } = await sql<{ tsquery: string }>`
     SELECT tsquery FROM unnest(${optionalWords.map(({ tsquery }) => tsquery)}::text[]) AS tsquery, ${sql.table(table)}
     WHERE id = ANY(${ids})
-    GROUP BY tsquery HAVING bool_and(${TERMS_BY_TABLE[table]} @@ tsquery::tsquery)`.execute(database);
+    GROUP BY tsquery HAVING bool_and(${TERMS_BY_TABLE[table]} @@ tsquery::tsquery) ${PREPARED}`.execute(database);
   return optionalWords.filter(({ tsquery }) => !rows.some(row => row.tsquery === tsquery)).map(({ word }) => word);
 }
 

@@ -1,11 +1,11 @@
 import polyglotI18nProvider from 'ra-i18n-polyglot';
-import englishFrameworkMessages from 'ra-language-english';
 import { createContext } from 'react';
 import type { I18nProvider, TranslationMessages } from 'react-admin';
 
 import type { Schemas } from '../api/types.ts';
 import { arabicFrameworkMessages } from './arabicFrameworkMessages.ts';
 import { arabicMessages } from './arabicMessages.ts';
+import { englishFrameworkMessages } from './englishFrameworkMessages.ts';
 import { englishMessages } from './englishMessages.ts';
 
 export type Language = Schemas['Language'];

@@ -12,7 +12,7 @@ import { Link } from 'react-router-dom';
 
 import { PageHeader } from '../ui/PageHeader.tsx';
 import { FilterTabs, type FilterTabsProps, SearchField } from './ListFilters.tsx';
-import { ListRows, type ListRowsProps } from './ListRows.tsx';
+import { LIST_QUERY_OPTIONS, ListRows, type ListRowsProps } from './ListRows.tsx';
 
 const PAGE_SIZE = 20;
 
@@ -43,7 +43,7 @@ export function ListPage<Entry extends RaRecord>({
   const { hasCreate } = useResourceDefinition();
 
   return (
-    <InfiniteListBase perPage={PAGE_SIZE} storeKey={false}>
+    <InfiniteListBase perPage={PAGE_SIZE} storeKey={false} queryOptions={LIST_QUERY_OPTIONS}>
       <PageHeader title={translate(`${resource}.title`)} description={translate(`${resource}.description`)}>
         {hasCreate && (
           <Button component={Link} to={`/${resource}/create`} variant="contained" startIcon={<AddOutlined />}>

@@ -1,13 +1,16 @@
 import SearchOffOutlined from '@mui/icons-material/SearchOffOutlined';
-import { Box, Button, Skeleton, Stack } from '@mui/material';
-import type { ComponentType, ReactElement } from 'react';
-import { type RaRecord, useListContext, useTranslate } from 'react-admin';
 import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined';
+import { Box, Button, Skeleton, Stack } from '@mui/material';
+import { type ComponentType, type ReactElement, useEffect } from 'react';
+import { type RaRecord, useListContext, useNotify, useTranslate } from 'react-admin';
 
 import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
 import { EmptyState, ErrorState } from '../ui/EmptyState.tsx';
 
 const SKELETON_ROW_COUNT = 4;
+
+/** For the list that encloses `ListRows`, which reports the errors. The default handler would add a notification. */
+export const LIST_QUERY_OPTIONS = { onError: () => undefined };
 
 export interface ListRowsProps<Entry> {
   resource: ResourceName;
@@ -41,14 +44,23 @@ export function ListRows<Entry extends RaRecord>({
 }: ListRowsProps<Entry>): ReactElement {
   const translate = useTranslate();
   const { data, error, refetch, filterValues, setFilters } = useListContext<Entry>();
+  const notify = useNotify();
+  const hasRows = Boolean(data?.length);
 
-  if (error && !data?.length) {
+  // Loaded rows stay on screen when a reload or the next page fails.
+  useEffect(() => {
+    if (error && hasRows) {
+      notify(error.message, { type: 'error', messageArgs: { _: error.message } });
+    }
+  }, [error, hasRows, notify]);
+
+  if (error && !hasRows) {
     return <ErrorState error={error} onRetry={refetch} />;
   }
   if (!data) {
     return <ListSkeleton />;
   }
-  if (data.length > 0) {
+  if (hasRows) {
     return (
       <Box component="ul" sx={{ m: 0, p: 0 }}>
         {data.map(entry => (

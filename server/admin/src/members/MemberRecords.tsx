@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { InfiniteListBase, type RaRecord, useTranslate } from 'react-admin';
 
 import { LoadMoreButton } from '../lists/ListPage.tsx';
-import { ListRows, type ListRowsProps } from '../lists/ListRows.tsx';
+import { LIST_QUERY_OPTIONS, ListRows, type ListRowsProps } from '../lists/ListRows.tsx';
 import { RatingRow } from '../moderation/RatingList.tsx';
 import { ReportRow } from '../moderation/ReportList.tsx';
 import { StoreRow } from '../moderation/StoreList.tsx';
@@ -31,7 +31,7 @@ function RecordList<Entry extends RaRecord>({ path, filter, row }: RecordListPro
     />
   );
   return (
-    <InfiniteListBase resource={path} filter={filter} storeKey={false} disableSyncWithLocation>
+    <InfiniteListBase resource={path} filter={filter} storeKey={false} queryOptions={LIST_QUERY_OPTIONS} disableSyncWithLocation>
       <Card>
         <ListRows resource="users" row={row} emptyState={emptyState} />
       </Card>

@@ -5,7 +5,7 @@ import { Link } from 'react-router-dom';
 
 import { useOverview } from '../api/useOverview.ts';
 import { useSignOutOnError } from '../api/useSignOutOnError.ts';
-import { ListRows, type ListRowsProps, ListSkeleton } from '../lists/ListRows.tsx';
+import { LIST_QUERY_OPTIONS, ListRows, type ListRowsProps, ListSkeleton } from '../lists/ListRows.tsx';
 import { ReportRow } from '../moderation/ReportList.tsx';
 import { StoreRow } from '../moderation/StoreList.tsx';
 import { DailyCharts } from '../overview/DailyCharts.tsx';
@@ -19,7 +19,7 @@ const PREVIEW_ROW_COUNT = 3;
 function ListPreview<Entry extends RaRecord>({ resource, row }: ListRowsProps<Entry>): ReactElement {
   const translate = useTranslate();
   return (
-    <ListBase resource={resource} perPage={PREVIEW_ROW_COUNT} storeKey={false} disableSyncWithLocation>
+    <ListBase resource={resource} perPage={PREVIEW_ROW_COUNT} storeKey={false} queryOptions={LIST_QUERY_OPTIONS} disableSyncWithLocation>
       <Stack direction="row" sx={{ alignItems: 'center', justifyContent: 'space-between', mt: 3, mb: 1 }}>
         <Typography variant="h2">{translate(`overview.${resource}`)}</Typography>
         <Button component={Link} to={`/${resource}`}>

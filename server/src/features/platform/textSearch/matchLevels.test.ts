@@ -73,35 +73,20 @@ describe('match levels', () => {
   });
 });
 
-describe('implied attributes', () => {
-  it('drops halal when no store states it', async () => {
-    await insertStores([{ name: 'ليلى', category: 'restaurant' }]);
-
-    expect(await searchStoreNames('مطعم حلال')).toEqual(['ليلى']);
-  });
-
-  it('keeps halal when a store states it', async () => {
-    await insertStores([
-      { name: 'ليلى', category: 'restaurant' },
-      { name: 'سلمى', category: 'restaurant', description: 'Halal' },
-    ]);
-
-    expect(await searchStoreNames('مطعم حلال')).toEqual(['سلمى']);
-  });
-
-  it('drops an Arab origin that no store states', async () => {
+describe('an origin in a query', () => {
+  it('is dropped if it is Arab and no store states it', async () => {
     await insertStores([{ name: 'مخبز ليلى', category: 'bakery_sweets' }]);
 
     expect(await searchStoreNames('syrian bakery')).toEqual(['مخبز ليلى']);
   });
 
-  it('keeps any other origin', async () => {
+  it('is required if it is not Arab', async () => {
     await insertStores([{ name: 'ليلى', category: 'grocery' }]);
 
     expect(await searchStoreNames('chinese supermarket')).toEqual([]);
   });
 
-  it("keeps a restaurant's origin", async () => {
+  it('is required of a restaurant', async () => {
     await insertStores([{ name: 'ليلى', category: 'restaurant' }]);
 
     expect(await searchStoreNames('مطعم يمني')).toEqual([]);

@@ -1,13 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { insertStores } from '../../../../test/factories/storeRows.ts';
-import { insertIndexedItem, searchStoreNames } from '../../../../test/textSearch.ts';
+import { insertGrocery } from '../../../../test/factories/catalogues.ts';
+import { searchStoreNames } from '../../../../test/textSearch.ts';
 
-async function insertGrocery(itemTitles, description = '') {
-  const [store] = await insertStores([{ name: 'البركة', category: 'grocery', description }]);
-  for (const title of itemTitles) {
-    await insertIndexedItem(store, title);
-  }
+function insertCatalogue(itemTitles, description = '') {
+  const items = itemTitles.map(title => ({ title }));
+  return insertGrocery(items, { name: 'البركة', description });
 }
 
 describe("a product's words", () => {
@@ -22,7 +20,7 @@ describe("a product's words", () => {
     ['شامبو أطفال', ['شامبو', 'بسكويت أطفال']],
     ['سائل جلي ليمون', ['سائل جلي تفاح', 'ليمون']],
   ])('do not match %s across %j', async (q, itemTitles) => {
-    await insertGrocery(itemTitles);
+    await insertCatalogue(itemTitles);
 
     expect(await searchStoreNames(q)).toEqual([]);
   });
@@ -35,7 +33,7 @@ describe("a product's words", () => {
     ['as a list', 'رز وعدس', ['رز', 'عدس'], ''],
     ['as a list of dishes', 'فلافل شاورما', ['فلافل', 'شاورما'], ''],
   ])('match %s', async (_, q, itemTitles, description) => {
-    await insertGrocery(itemTitles, description);
+    await insertCatalogue(itemTitles, description);
 
     expect(await searchStoreNames(q)).toEqual(['البركة']);
   });

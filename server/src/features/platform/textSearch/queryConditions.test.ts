@@ -78,6 +78,7 @@ describe('negation in a query', () => {
 describe('halal in a query', () => {
   it.each([
     ['the field', { halal: 'all' }],
+    ['the text', { description: 'Halal' }],
     ['the field despite the text', { halal: 'partial', description: 'Rind nicht halal' }],
   ])('matches %s', async (_, fields) => {
     await insertRestaurants([{ name: 'Stated', ...fields }, { name: 'Unknown' }]);
@@ -98,6 +99,12 @@ describe('halal in a query', () => {
     await insertRestaurants([{ name: 'Hilal' }]);
 
     expect(await searchStoreNames('حلال')).toEqual([]);
+  });
+
+  it('falls back to the stores of unknown status', async () => {
+    await insertRestaurants([{ name: 'Unknown' }]);
+
+    expect(await searchStoreNames('مطعم حلال')).toEqual(['Unknown']);
   });
 
   it('is reported as unmet for stores of unknown status', async () => {

@@ -34,7 +34,7 @@ function parseConjunction(tsquery: string): Conjunction {
 }
 
 /** Whether every match of `first` is one of `second`. */
-function isImplying(first: Conjunction, second: Conjunction): boolean {
+function isSubsetOf(first: Conjunction, second: Conjunction): boolean {
   return [...second.values()].every(allowed =>
     [...first.values()].some(required => [...required].every(alternative => allowed.has(alternative))),
   );
@@ -45,16 +45,16 @@ function isImplying(first: Conjunction, second: Conjunction): boolean {
  * advances through the entries of each term for each candidate.
  */
 export function matchUnion(tsqueries: string[]): Tsquery {
-  let loosest: Conjunction[] = [];
+  let broadestConjunctions: Conjunction[] = [];
   for (const conjunction of tsqueries.flatMap(listAlternatives).map(parseConjunction).toReversed()) {
-    if (!loosest.some(other => isImplying(conjunction, other))) {
-      loosest = [...loosest.filter(other => !isImplying(other, conjunction)), conjunction];
+    if (!broadestConjunctions.some(other => isSubsetOf(conjunction, other))) {
+      broadestConjunctions = [...broadestConjunctions.filter(other => !isSubsetOf(other, conjunction)), conjunction];
     }
   }
-  const loosestLists = loosest.map(conjunction => [...conjunction.keys()]);
-  const sharedConjuncts = loosestLists.flat().filter(conjunct => loosestLists.every(list => list.includes(conjunct)));
+  const conjunctLists = broadestConjunctions.map(conjunction => [...conjunction.keys()]);
+  const sharedConjuncts = conjunctLists.flat().filter(conjunct => conjunctLists.every(list => list.includes(conjunct)));
   const alternatives = matchAny(
-    loosestLists.map(list => matchAll(list.filter(conjunct => !sharedConjuncts.includes(conjunct)))),
+    conjunctLists.map(list => matchAll(list.filter(conjunct => !sharedConjuncts.includes(conjunct)))),
   );
   return matchAll(alternatives === null ? sharedConjuncts : [...sharedConjuncts, alternatives]);
 }

@@ -5,6 +5,7 @@ import { listPhoneSuffixTerms } from './analyzer/phoneNumbers.ts';
 import { listWords, type QueryAnalysis } from './analyzer/queries.ts';
 import type { Word } from './analyzer/segmentation.ts';
 import { removeArticle } from './analyzer/stemming.ts';
+import { replaceSpecialtyTerms } from './specialties.ts';
 import {
   findCompletions,
   findNumberVariants,
@@ -56,15 +57,17 @@ export function createWordResolver(
 
   /** The words with the fewest exact terms are the likeliest to be misspelled, and vocabulary words the least. */
   async function canHaveTypo(word: Word): Promise<boolean> {
-    const termCounts = await Promise.all(
-      words.map(async other => ({
-        other,
-        count: other.kind === 'unknown' ? (await findExactTerms(other)).length : Number.MAX_VALUE,
+    const candidates = await Promise.all(
+      words.map(async candidate => ({
+        candidate,
+        termCount: candidate.kind === 'unknown' ? (await findExactTerms(candidate)).length : Number.MAX_VALUE,
       })),
     );
-    const likeliestWords = termCounts.toSorted((first, second) => first.count - second.count).slice(0, MAX_TYPO_COUNT);
-    return likeliestWords.some(
-      ({ other }, index) => other === word && (index === 0 || word.text.length <= MAX_SECOND_TYPO_WORD_LENGTH),
+    const likeliestCandidates = candidates
+      .toSorted((first, second) => first.termCount - second.termCount)
+      .slice(0, MAX_TYPO_COUNT);
+    return likeliestCandidates.some(
+      ({ candidate }, index) => candidate === word && (index === 0 || word.text.length <= MAX_SECOND_TYPO_WORD_LENGTH),
     );
   }
 
@@ -95,6 +98,7 @@ export function createWordResolver(
       return listAddressWordTerms(word);
     }
     const termLists = await Promise.all(tolerances.map(async tolerance => findersByTolerance[tolerance](word)));
-    return termLists.flat();
+    const terms = termLists.flat();
+    return word.kind === 'unknown' ? replaceSpecialtyTerms(terms, words[words.indexOf(word) - 1]) : terms;
   };
 }

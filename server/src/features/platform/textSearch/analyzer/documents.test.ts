@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { analyzeStore } from './documents.ts';
 
-const analyze = fields => analyzeStore({ name: 'ليلى', description: '', itemTitles: [], ...fields });
-const listStoreTerms = fields => analyze(fields).storeTerms;
+const analyzeFields = fields => analyzeStore({ name: 'ليلى', description: '', itemTitles: [], ...fields });
+const listStoreTerms = fields => analyzeFields(fields).storeTerms;
 
 describe('analyzeStore', () => {
   it('adds the concept of the category', () => {
@@ -58,6 +58,6 @@ describe('analyzeStore', () => {
   });
 
   it("does not give an item its store's trade", () => {
-    expect(analyze({ category: 'restaurant', itemTitles: ['مندي'] }).itemTerms).toEqual([['مندي', '+mandi']]);
+    expect(analyzeFields({ category: 'restaurant', itemTitles: ['مندي'] }).itemTerms).toEqual([['مندي', '+mandi']]);
   });
 });

@@ -146,3 +146,26 @@ test.describe('the merge dialog', () => {
     expect(await callApi('GET', `/stores/${duplicate.id}`)).toMatchObject({ id: remainingStore.id });
   });
 });
+
+test('a list that fails to load shows its error once', async ({ page }) => {
+  await signInToConsole(page);
+  await page.route('**/admin/api/appeals?*', route => route.abort());
+
+  await openSection(page, 'Appeals');
+
+  await getButton(page, 'Try again').waitFor();
+  expect(await page.getByText('The server cannot be reached').count()).toBe(1);
+});
+
+test('a list keeps its rows and shows the error when a reload fails', async ({ page }) => {
+  const store = await createPublishedStore(await createMember());
+  await searchStores(page, store.id);
+  await getButton(getRow(page, store.name), 'Hide store').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Advertising');
+  await page.route('**/admin/api/stores?*', route => route.abort());
+
+  await getButton(page.getByRole('dialog'), 'Hide store').click();
+
+  await expect(page.getByText('The server cannot be reached')).toBeVisible({ timeout: 10_000 });
+  await expect(getRow(page, store.name)).toBeVisible();
+});

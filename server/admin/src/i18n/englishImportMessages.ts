@@ -57,6 +57,7 @@ export const englishImportMessages = {
       new: 'Listed as stores without an owner.',
       changed: 'Imported before, and updated from this file.',
       review: 'Imported only if selected. A row without a position then waits for one.',
+      reviewed: 'Only the selected rows were imported. To add others, upload the file again: no store is added twice.',
       invalid: 'Not imported. Correct the columns or the file.',
       duplicate: 'Not imported: these places are already listed, or repeated in the file.',
       unchanged: 'Imported before, with nothing to update.',

@@ -8,6 +8,27 @@ import { useFormatters } from '../i18n/useFormatters.ts';
 import { ConfirmButton } from '../ui/ConfirmButton.tsx';
 import { type StoreImport, useImportAction } from './importApi.ts';
 
+function NewImportLink(): ReactElement {
+  const translate = useTranslate();
+  return (
+    <Button variant="contained" component={Link} to="/store-imports/create">
+      {translate('store-imports.create')}
+    </Button>
+  );
+}
+
+function ImportedStoresLink({ unplacedCount }: Pick<StoreImport, 'unplacedCount'>): ReactElement {
+  const translate = useTranslate();
+  const { formatNumber } = useFormatters();
+  return (
+    <Button variant="contained" component={Link} to={unplacedCount > 0 ? '/unplaced-stores' : '/stores'}>
+      {translate(`store-imports.${unplacedCount > 0 ? 'showUnplaced' : 'showStores'}`, {
+        count: formatNumber(unplacedCount),
+      })}
+    </Button>
+  );
+}
+
 export function PreviewActions({
   storeImport,
   isOutdated,
@@ -31,6 +52,7 @@ export function PreviewActions({
       <Button color="secondary" loading={isPending} onClick={() => discardImport()}>
         {translate('store-imports.discard')}
       </Button>
+      {status === 'failed' && <NewImportLink />}
       {status === 'ready' && (
         <Button
           variant="contained"
@@ -45,9 +67,11 @@ export function PreviewActions({
   );
 }
 
-export function ResultActions({ storeImport: { id, unplacedCount } }: { storeImport: StoreImport }): ReactElement {
-  const translate = useTranslate();
-  const { formatNumber } = useFormatters();
+export function ResultActions({
+  storeImport: { id, status, unplacedCount },
+}: {
+  storeImport: StoreImport;
+}): ReactElement {
   const undo = useImportAction(id, 'undo');
 
   return (
@@ -59,11 +83,7 @@ export function ResultActions({ storeImport: { id, unplacedCount } }: { storeImp
         isPending={undo.isPending}
         onConfirm={() => undo.mutate({})}
       />
-      <Button variant="contained" component={Link} to={unplacedCount > 0 ? '/unplaced-stores' : '/stores'}>
-        {translate(`store-imports.${unplacedCount > 0 ? 'showUnplaced' : 'showStores'}`, {
-          count: formatNumber(unplacedCount),
-        })}
-      </Button>
+      {status === 'failed' ? <NewImportLink /> : <ImportedStoresLink unplacedCount={unplacedCount} />}
     </>
   );
 }

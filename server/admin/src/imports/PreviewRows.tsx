@@ -87,7 +87,9 @@ export function PreviewRows({ storeImport }: { storeImport: StoreImport }): Reac
           }}
         >
           <Typography color="textSecondary" sx={{ flex: '1 1 260px' }}>
-            {translate(`store-imports.outcomeHints.${outcome}`)}
+            {translate(
+              `store-imports.outcomeHints.${outcome === 'review' && storeImport.confirmedAt ? 'reviewed' : outcome}`,
+            )}
           </Typography>
           {outcome === 'review' && storeImport.status === 'ready' ? (
             [true, false].map(isSelected => (

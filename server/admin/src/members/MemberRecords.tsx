@@ -31,7 +31,13 @@ function RecordList<Entry extends RaRecord>({ path, filter, row }: RecordListPro
     />
   );
   return (
-    <InfiniteListBase resource={path} filter={filter} storeKey={false} queryOptions={LIST_QUERY_OPTIONS} disableSyncWithLocation>
+    <InfiniteListBase
+      resource={path}
+      filter={filter}
+      storeKey={false}
+      queryOptions={LIST_QUERY_OPTIONS}
+      disableSyncWithLocation
+    >
       <Card>
         <ListRows resource="users" row={row} emptyState={emptyState} />
       </Card>

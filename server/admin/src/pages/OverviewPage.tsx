@@ -19,7 +19,13 @@ const PREVIEW_ROW_COUNT = 3;
 function ListPreview<Entry extends RaRecord>({ resource, row }: ListRowsProps<Entry>): ReactElement {
   const translate = useTranslate();
   return (
-    <ListBase resource={resource} perPage={PREVIEW_ROW_COUNT} storeKey={false} queryOptions={LIST_QUERY_OPTIONS} disableSyncWithLocation>
+    <ListBase
+      resource={resource}
+      perPage={PREVIEW_ROW_COUNT}
+      storeKey={false}
+      queryOptions={LIST_QUERY_OPTIONS}
+      disableSyncWithLocation
+    >
       <Stack direction="row" sx={{ alignItems: 'center', justifyContent: 'space-between', mt: 3, mb: 1 }}>
         <Typography variant="h2">{translate(`overview.${resource}`)}</Typography>
         <Button component={Link} to={`/${resource}`}>

@@ -120,3 +120,28 @@ describe('a report', () => {
     expect(await listEditingManagers()).toEqual([{ id: null, displayName: null }]);
   });
 });
+
+describe('the reports about a manager', () => {
+  async function listReportedIds() {
+    const reports = await listAdminEntries(await createAdmin(), 'reports', { authorId: manager.id });
+    return reports.map(report => report.targetId);
+  }
+
+  it.each([
+    ['store', () => patchAsManager(`/stores/${store.id}`, { description: 'Since 1998' })],
+    ['item', () => createItem(manager, store)],
+    ['reply', replyToRating],
+  ])('include one of the %s that they saved', async (targetType, saveTarget) => {
+    const target = await saveTarget();
+    await postReport(targetType, target);
+
+    expect(await listReportedIds()).toEqual([target.id]);
+  });
+
+  it('omit one of what only the owner saved', async () => {
+    await createItem(manager, store);
+    await postReport('item', await createItem(owner, store));
+
+    expect(await listReportedIds()).toEqual([]);
+  });
+});

@@ -8,7 +8,7 @@ import { fetchNewestFirstPage, mapPage, type Page } from '../../../../http/pagin
 import { enqueueJob } from '../../../../jobs/job.ts';
 import { enqueueNotification } from '../../../../jobs/notificationEvents.ts';
 import { buildPhotoUrls, buildThumbnailUrl } from '../../../platform/media/mediaUrls.ts';
-import { EDITING_MANAGERS } from '../../../platform/moderation/managerEdits.ts';
+import { buildEditingManagerCondition, EDITING_MANAGERS } from '../../../platform/moderation/managerEdits.ts';
 import { eraseDecidedEvidence } from '../../../platform/moderation/reportEvidence.ts';
 import { type ModerationTarget, selectTargetContent } from '../../../platform/moderation/targets.ts';
 import { noticeMailJob } from '../../reports/noticeMailJob.ts';
@@ -40,7 +40,7 @@ export async function listReports(
     query = query.where('reports.resolvedAt', status === 'open' ? 'is' : 'is not', null);
   }
   if (authorId) {
-    query = query.where('reports.authorId', '=', authorId);
+    query = query.where(eb => eb('reports.authorId', '=', authorId).or(buildEditingManagerCondition(authorId)));
   }
   if (reporterId) {
     query = query.where('reports.reporterId', '=', reporterId);

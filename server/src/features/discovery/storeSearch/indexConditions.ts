@@ -55,7 +55,7 @@ function buildSearchIndexCondition(criteria: SearchCriteria, cells: string[]): E
   const factNames = [criteria.category, ...listFactNames(criteria)].filter(name => name !== undefined);
   const operands = [criteria.tsquery, ...factNames.map(matchFact)].filter(operand => operand !== undefined);
   const hasKeys = buildKeyCondition(matchAll(operands), listRegions(cells));
-  return sql`${IS_PUBLISHED} AND stores.geohash_cells && ${cells} AND ${hasKeys}`;
+  return sql`${IS_PUBLISHED} AND stores.geohash_cells && (SELECT ${cells}::text[]) AND ${hasKeys}`;
 }
 
 function buildOfferInAreaCondition({ category, now }: SearchCriteria, area: SearchArea): Expression<SqlBool> {

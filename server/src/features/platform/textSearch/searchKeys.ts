@@ -27,7 +27,8 @@ export function buildKeyCondition(tsquery: Tsquery, regions: string[]): Expressi
     // A store lacks the keys of every other region, so an exclusion must name them all.
     const keyQuery =
       tsquery && replaceQueryTerms(tsquery, (term, isExcluded) => listKeys(term, isExcluded ? regions : batch));
-    return sql`${SEARCH_KEYS} @@ ${keyQuery}::tsquery`;
+    // A subquery hides the value, whose estimate would make a prepared statement plan each execution again.
+    return sql`${SEARCH_KEYS} @@ (SELECT ${keyQuery}::tsquery)`;
   });
   return sql`(${sql.join(conditions, sql` OR `)})`;
 }

@@ -26,7 +26,7 @@ export const en = {
   endDate: 'Ended on',
   conditions: 'Conditions',
   appliesTo: 'Applies to',
-  wholeStore: 'The whole store',
+  wholeStore: 'Whole store',
   allowance: 'Limit',
   onePerPerson: 'One voucher per person',
   stepsTitle: 'How it works',

@@ -41,6 +41,7 @@ export function StockFields({ control }: { control: Control<ItemFormValues> }): 
           name="barcode"
           label={t('itemManagement.barcode')}
           limits={limits.barcode}
+          isLeftToRight
           inputMode="numeric"
           returnKeyType="done"
         />
@@ -49,6 +50,7 @@ export function StockFields({ control }: { control: Control<ItemFormValues> }): 
           name="sku"
           label={t('itemManagement.sku')}
           limits={limits.sku}
+          isLeftToRight
           autoCapitalize="none"
           autoCorrect={false}
         />

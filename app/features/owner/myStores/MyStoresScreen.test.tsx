@@ -29,6 +29,12 @@ describe('MyStoresScreen', () => {
     expect(screen.queryByText('Add a store for free')).toBeNull();
   });
 
+  it('shows the radius of a service-area store', async () => {
+    await renderMyStores([buildStore({ address: '', serviceRadiusKm: 10 })]);
+
+    expect(await screen.findByText('Serves up to 10 km')).toBeOnTheScreen();
+  });
+
   it('loads on a retry after an error', async () => {
     mockApi.onGet('/me/stores').networkErrorOnce();
     await renderMyStores([buildStore()]);

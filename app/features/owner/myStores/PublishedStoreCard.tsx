@@ -63,6 +63,7 @@ export function PublishedStoreCard({ store }: { store: Schemas['Store'] }): Reac
             <MetaRow>
               <RatingLabel listing={store} />
               {store.address && isolateText(store.address)}
+              {store.serviceRadiusKm !== null && t('storeDetail.serviceRadius', { radiusKm: store.serviceRadiusKm })}
             </MetaRow>
           </PressableScale>
           <Button

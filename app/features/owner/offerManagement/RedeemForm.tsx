@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useApi } from '../../../services/api/apiClient';
 import fieldLimits from '../../../services/api/fieldLimits.json';
 import { Button } from '../../../ui/Button';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { CodeField } from '../../../ui/forms/CodeField';
 import { FormScreen } from '../../../ui/forms/FormScreen';
 import { useFormSubmit } from '../../../ui/forms/useFormSubmit';
@@ -65,9 +66,12 @@ export function RedeemForm({ userId, storeId, initialCode, onResult, onAccessDen
   return (
     <FormScreen title={t('offerManagement.redeemTitle')} subtitle={storeName} footer={submitButton}>
       {!isShortWindow && <Illustration name="ticket" size={132} />}
-      <Text variant="bodyLarge" color="textSecondary" isCentered>
-        {t('offerManagement.redeemInstruction')}
-      </Text>
+      {/* At full scale, the instruction would push the code's error off the screen. */}
+      <LimitedFontScale>
+        <Text variant="bodyLarge" color="textSecondary" isCentered>
+          {t('offerManagement.redeemInstruction')}
+        </Text>
+      </LimitedFontScale>
       <CodeField
         label={t('claims.code')}
         digitCount={CODE_DIGIT_COUNT}

@@ -7,6 +7,7 @@ import { BottomBar } from './BottomBar';
 import { ScreenHeader } from './ScreenHeader';
 import { Text } from './Text';
 import { createThemedStyles, spacing } from './theme';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 export interface ScreenProps {
   /** Without it there is no header, and `children` draw their own. */
@@ -22,6 +23,7 @@ export interface ScreenProps {
 export function Screen({ title, subtitle, isTabRoot, headerActions, footer, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrowLayout = useIsNarrowLayout();
   const paddingBottom = isTabRoot || footer ? 0 : insets.bottom;
 
   return (
@@ -30,7 +32,7 @@ export function Screen({ title, subtitle, isTabRoot, headerActions, footer, chil
         <ScreenHeader>
           {!isTabRoot && <BackButton />}
           <View style={[styles.title, !isTabRoot && styles.titleAfterButton]}>
-            <Text role="heading" variant={isTabRoot ? 'headline' : 'title'} numberOfLines={1}>
+            <Text role="heading" variant={isTabRoot ? 'headline' : 'title'} numberOfLines={isNarrowLayout ? 2 : 1}>
               {title}
             </Text>
             {subtitle !== undefined && (

@@ -9,7 +9,11 @@ export function FormErrorNotice<Values extends FieldValues>({
 }: {
   control: Control<Values>;
 }): ReactElement | null {
-  const message = useFormState({ control }).errors.root?.message;
+  const { errors, defaultValues = {} } = useFormState({ control });
+  const message = errors.root?.message;
+  const fieldNames = Object.keys(defaultValues);
+  // The only field of a form is directly above the notice, which would repeat its error.
+  const isShownAtOnlyField = fieldNames.length === 1 && fieldNames.every(name => errors[name]?.message);
 
-  return message ? <Notice tone="error" message={message} /> : null;
+  return message && !isShownAtOnlyField ? <Notice tone="error" message={message} /> : null;
 }

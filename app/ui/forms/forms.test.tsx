@@ -11,8 +11,8 @@ import { FormExitGuard } from './FormExitGuard';
 import { FormTextField } from './FormTextField';
 import { useFormSubmit } from './useFormSubmit';
 
-function NameForm({ saveValues }) {
-  const form = useForm({ defaultValues: { name: '' } });
+function NameForm({ saveValues, defaultValues = { name: '' } }) {
+  const form = useForm({ defaultValues });
   const submitForm = useFormSubmit(form, saveValues);
   return (
     <>
@@ -24,8 +24,8 @@ function NameForm({ saveValues }) {
   );
 }
 
-function renderForm(saveValues) {
-  return renderScreen(() => <NameForm saveValues={saveValues} />);
+function renderForm(saveValues, defaultValues) {
+  return renderScreen(() => <NameForm saveValues={saveValues} defaultValues={defaultValues} />);
 }
 
 async function submitName(name) {
@@ -43,6 +43,22 @@ describe('form', () => {
 
     expect(screen.getByText('Enter at least 2 characters.')).toBeOnTheScreen();
     expect(saveValues).not.toHaveBeenCalled();
+  });
+
+  it('refers to the invalid field of a form with several fields', async () => {
+    await renderForm(jest.fn(), { name: '', phone: '' });
+
+    await submitName('a');
+
+    expect(screen.getByText('Check the marked fields.')).toBeOnTheScreen();
+  });
+
+  it('adds no notice to the error of its only field', async () => {
+    await renderForm(jest.fn());
+
+    await submitName('a');
+
+    expect(screen.queryByText('Check the marked fields.')).not.toBeOnTheScreen();
   });
 
   it("shows the server's error beside its field", async () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { FlatList, Text } from 'react-native';
 
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
@@ -10,7 +10,9 @@ import { GalleryScreen } from './GalleryScreen';
 const PHOTO_URLS = ['https://example.com/1.jpg', 'https://example.com/2.jpg'];
 
 function renderGallery(photoUrls = PHOTO_URLS) {
-  return renderScreen(() => <GalleryScreen photoUrls={photoUrls} title="Jasmine House" />);
+  return renderScreen(() => (
+    <GalleryScreen photoUrls={photoUrls} heading={<Text>Restaurant</Text>} title="Jasmine House" />
+  ));
 }
 
 async function scrollPastHeading() {
@@ -30,6 +32,15 @@ describe('GalleryScreen', () => {
     await scrollPastHeading();
 
     expect(screen.getByText('Jasmine House')).toBeOnTheScreen();
+  });
+
+  it('removes the title from the top bar when the heading grows back into view', async () => {
+    await renderGallery();
+    await scrollPastHeading();
+
+    fireEvent(screen.getByText('Restaurant'), 'layout', { nativeEvent: { layout: { height: 800 } } });
+
+    expect(screen.queryByText('Jasmine House')).not.toBeOnTheScreen();
   });
 
   it('has a light status bar only while a photo is under it', async () => {

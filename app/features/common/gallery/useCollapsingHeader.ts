@@ -30,6 +30,7 @@ export function useCollapsingHeader({
   sectionKey,
 }: CollapseOptions): CollapsingHeader {
   const listRef = useRef<FlatList>(null);
+  const scrollOffsetRef = useRef<number>(null);
   const [isPastGallery, setIsPastGallery] = useState(false);
   const [isPastHeading, setIsPastHeading] = useState(false);
 
@@ -44,10 +45,21 @@ export function useCollapsingHeader({
   });
   useLayoutEffect(() => scrollToSectionStart(), [sectionKey]);
 
+  function compareScrollOffset(): void {
+    if (scrollOffsetRef.current !== null) {
+      const offset = scrollOffsetRef.current + OFFSET_TOLERANCE;
+      setIsPastGallery(offset >= galleryEndOffset);
+      setIsPastHeading(offset >= headingEndOffset);
+    }
+  }
+
+  // A change of the text size or of the window resizes the header without a scroll event.
+  const handleHeaderResize = useEffectEvent(compareScrollOffset);
+  useLayoutEffect(() => handleHeaderResize(), [galleryEndOffset, headingEndOffset]);
+
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const offset = nativeEvent.contentOffset.y + OFFSET_TOLERANCE;
-    setIsPastGallery(offset >= galleryEndOffset);
-    setIsPastHeading(offset >= headingEndOffset);
+    scrollOffsetRef.current = nativeEvent.contentOffset.y;
+    compareScrollOffset();
   }
 
   return { listRef, handleScroll, collapseHeader, isPastGallery, isPastHeading };

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { RowCard } from '../../../ui/RowCard';
 import { radii, shadows, spacing } from '../../../ui/theme';
-import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
+import { useIsExtraNarrowLayout, useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { ListingTitle } from '../../marketplace/stores/ListingTitle';
 import { useHardwareBackPress } from './useHardwareBackPress';
 import type { IconName } from '../../../ui/Icon';
@@ -44,16 +45,17 @@ export function PreviewCard({
 }: PreviewCardProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
+  const isExtraNarrow = useIsExtraNarrowLayout();
   useHardwareBackPress(onClose);
 
   const closeButton = (
     <IconButton
       icon="close"
       label={t('map.closePreview')}
-      variant="floating"
+      variant={isExtraNarrow ? 'neutral' : 'floating'}
       size={28}
       onPress={onClose}
-      style={styles.closeButton}
+      style={!isExtraNarrow && styles.closeButton}
     />
   );
   const actions = (
@@ -73,6 +75,23 @@ export function PreviewCard({
     </View>
   );
 
+  // With the photo, or with both the facts and a match, the card would cover the whole map.
+  if (isExtraNarrow) {
+    return (
+      <View style={styles.card}>
+        <Card style={styles.textCard}>
+          <View style={styles.titleRow}>
+            <View style={styles.summary}>
+              <ListingTitle title={name} isPromoted={isPromoted} />
+              {!match && children}
+            </View>
+            {closeButton}
+          </View>
+          {actions}
+        </Card>
+      </View>
+    );
+  }
   return (
     <View style={styles.card}>
       <RowCard
@@ -92,6 +111,9 @@ export function PreviewCard({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, boxShadow: shadows.floating },
+  textCard: { gap: spacing.sm, padding: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  summary: { flex: 1, gap: 2, paddingStart: spacing.xs },
   closeButton: { position: 'absolute', start: spacing.sm, top: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   match: { width: '100%' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../ui/Chip';
@@ -9,12 +9,17 @@ import { RadiusChip } from '../../common/location/RadiusChip';
 import { OFFER_TYPE_FILTERS, type OfferFiltersProps } from './offerFilters';
 import { LimitedFontScale } from '../../../ui/fontScale';
 
-export function OfferFilterChips({ filters, onChange }: OfferFiltersProps): ReactElement {
+interface OfferFilterChipsProps extends OfferFiltersProps {
+  leadingChip: ReactNode;
+}
+
+export function OfferFilterChips({ filters, onChange, leadingChip }: OfferFilterChipsProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <LimitedFontScale>
       <HorizontalRow gap={spacing.sm}>
+        {leadingChip}
         {OFFER_TYPE_FILTERS.map(type => (
           <Chip
             key={type}

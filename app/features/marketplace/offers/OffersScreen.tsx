@@ -7,6 +7,7 @@ import type { Schemas } from '../../../services/api/apiTypes';
 import { usePagedApiQuery } from '../../../services/api/queries';
 import { Screen } from '../../../ui/Screen';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
+import { useIsNarrowLayout } from '../../../ui/useIsNarrowLayout';
 import { NoOriginView } from '../../common/location/NoOriginView';
 import { OriginChip } from '../../common/location/OriginChip';
 import { useSearchOrigin } from '../../common/location/useSearchOrigin';
@@ -24,6 +25,8 @@ export function OffersScreen(): ReactElement {
   const [filters, setFilters] = useOfferFilters();
   const listRef = useRef<FlatList<Schemas['NearbyOffer']>>(null);
   useScrollToTop(listRef);
+  // The header has room for the name of a city only, and only in a regular layout.
+  const isOriginInHeader = !useIsNarrowLayout() && Boolean(origin);
 
   const offersQuery = usePagedApiQuery(
     '/offers',
@@ -40,16 +43,18 @@ export function OffersScreen(): ReactElement {
 
   const headerActions = (
     <>
-      <View style={styles.originChip}>
-        <OriginChip />
-      </View>
+      {isOriginInHeader && (
+        <View style={styles.originChip}>
+          <OriginChip />
+        </View>
+      )}
       <MyClaimsButton />
     </>
   );
 
   return (
     <Screen title={t('common.tabs.Offers')} isTabRoot headerActions={headerActions}>
-      <OfferFilterChips filters={filters} onChange={setFilters} />
+      <OfferFilterChips filters={filters} onChange={setFilters} leadingChip={!isOriginInHeader && <OriginChip />} />
       {origin ? (
         <PaginatedList
           ref={listRef}

@@ -49,7 +49,7 @@ export function ClusterSheet({ clusterArea, searchQuery, onClose }: ClusterSheet
 
   return (
     <Sheet isVisible title={t(isApproximate ? 'map.areaClusterTitle' : 'map.clusterTitle')} onClose={onClose}>
-      <QueryView query={storesQuery} skeleton={<StoreRowSkeleton rowCount={2} />} isCompact>
+      <QueryView query={storesQuery} skeleton={<StoreRowSkeleton rowCount={2} hasGutter={false} />} isCompact>
         {renderStores}
       </QueryView>
       <ShowMoreButton query={storesQuery} />

@@ -29,7 +29,7 @@ export function NoStoresCard({ searchQuery, style }: NoStoresCardProps): ReactEl
       {!isNarrow && <Illustration name="map" size={84} />}
       <View aria-live="polite" style={styles.body}>
         <Text role="heading" variant="subtitle">
-          {title}
+          {searchQuery.q ? t('search.noResultsHereTitle') : title}
         </Text>
         <Text variant="caption" color="textSecondary">
           {message}

@@ -11,6 +11,7 @@ import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
 import { findCheapestItem } from './cheapestItem';
+import { MapNotices } from './MapNotices';
 import { MapToggleButton } from './MapToggleButton';
 import { NoProductsState } from './NoProductsState';
 import { OtherCityOffer } from './OtherCityOffer';
@@ -85,10 +86,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
           <ProductSortButton sort={appliedSort} onChange={selectSort} />
           <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
         </View>
-        {isMapVisible && notices}
-        {isMapVisible && halalFilter?.isMet === false && (
-          <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
-        )}
+        {isMapVisible && <MapNotices isHalalUnknown={halalFilter?.isMet === false}>{notices}</MapNotices>}
       </LimitedFontScale>
       {isMapVisible ? (
         <ProductMap searchText={searchText} itemsQuery={itemsQuery} />

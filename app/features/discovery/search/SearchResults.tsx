@@ -14,6 +14,7 @@ import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { StoreList } from '../../marketplace/stores/StoreList';
 import { SearchBanner } from '../banners/SearchBanner';
 import { LandmarkResults, useMatchingLandmarks } from './LandmarkResults';
+import { MapNotices } from './MapNotices';
 import { MapToggleButton } from './MapToggleButton';
 import { NoResultsState } from './NoResultsState';
 import { OtherCityOffer } from './OtherCityOffer';
@@ -110,10 +111,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
             onChange={isVisible => onViewChange(isVisible ? 'map' : 'list')}
           />
         </View>
-        {isMapVisible && notices}
-        {isMapVisible && halalFilter?.isMet === false && (
-          <Notice message={t('search.unknownHalalMessage')} style={styles.notice} />
-        )}
+        {isMapVisible && <MapNotices isHalalUnknown={halalFilter?.isMet === false}>{notices}</MapNotices>}
       </LimitedFontScale>
       {isMapVisible ? (
         <ResultsMap searchQuery={query} mode={view} onModeChange={onViewChange} />

@@ -98,6 +98,16 @@ describe('stores of unknown halal status', () => {
     expect(screen.getByText('Halal status unknown')).toBeOnTheScreen();
   });
 
+  it('have a notice on the map when no store is halal', async () => {
+    mockApi.onGet('/stores').reply(200, createStorePage({ filters: [{ ...HALAL_FILTER, isMet: false }] }));
+    await renderResults('falafel halal');
+
+    await pressControl('Map');
+
+    expect(screen.queryByText('Halal status unknown')).toBeNull();
+    expect(screen.getByText(/have not said whether they are halal/)).toBeOnTheScreen();
+  });
+
   it('follow the halal ones', async () => {
     const unknownStores = [buildNearbyStore({ id: 'store-2', name: 'Cedar Grill' })];
     mockApi

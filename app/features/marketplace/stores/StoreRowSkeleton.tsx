@@ -5,11 +5,17 @@ import { Skeleton, SkeletonBlock } from '../../../ui/states/Skeleton';
 import { spacing } from '../../../ui/theme';
 import { useStorePhotoSize } from './StoreRowCard';
 
-export function StoreRowSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactElement {
+interface StoreRowSkeletonProps {
+  rowCount?: number;
+  /** False inside a container that has its own padding. */
+  hasGutter?: boolean;
+}
+
+export function StoreRowSkeleton({ rowCount = 6, hasGutter = true }: StoreRowSkeletonProps): ReactElement {
   const photoSize = useStorePhotoSize();
 
   return (
-    <Skeleton style={styles.list}>
+    <Skeleton style={hasGutter && styles.gutter}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           <SkeletonBlock width={photoSize} height={photoSize} />
@@ -25,7 +31,7 @@ export function StoreRowSkeleton({ rowCount = 6 }: { rowCount?: number }): React
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg },
+  gutter: { paddingHorizontal: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: 10 },
   lines: { flex: 1, justifyContent: 'center', gap: spacing.sm },
 });

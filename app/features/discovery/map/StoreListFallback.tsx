@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePagedApiQuery } from '../../../services/api/queries';
+import { LimitedFontScale } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
 import { spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
@@ -20,8 +21,10 @@ export function StoreListFallback({ searchQuery }: { searchQuery: StoreSearchQue
       query={storesQuery}
       header={
         <View style={styles.header}>
-          <Notice tone="neutral" message={t('map.unavailable')} />
-          <ResultsHeading query={storesQuery} />
+          <LimitedFontScale>
+            <Notice tone="neutral" message={t('map.unavailable')} />
+            <ResultsHeading query={storesQuery} />
+          </LimitedFontScale>
         </View>
       }
       searchQuery={searchQuery}
@@ -31,5 +34,5 @@ export function StoreListFallback({ searchQuery }: { searchQuery: StoreSearchQue
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -42,6 +42,17 @@ async function sortByUnitPrice() {
 }
 
 describe('the Products segment of SearchScreen', () => {
+  it('offers no map in a build without a MapView', async () => {
+    await renderScreen(SearchScreen, { services: { MapView: null } });
+    fireEvent.changeText(screen.getByPlaceholderText('Store, item, service'), 'freekeh');
+    await advanceTime(300);
+
+    await pressControl(/Products/, 'radio');
+
+    expect(screen.getByRole('button', { name: /Sort:/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Map' })).not.toBeOnTheScreen();
+  });
+
   it('counts the products as a minimum while pages remain', async () => {
     await searchFreekeh(createPage(ITEMS, 'cursor-1'));
 

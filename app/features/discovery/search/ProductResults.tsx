@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
+import { useServices } from '../../../services/services';
 import { LimitedFontScale } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
@@ -37,6 +38,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
   const { searchText, sort, onSortChange, onChangeText, onSegmentChange } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { MapView } = useServices();
   const [isMapVisible, setIsMapVisible] = useState(false);
   const searchQuery = useStoreSearchQuery(searchText);
   const { itemsQuery, filters, ignoredWords, halalFilter, cheapestFilter } = useProductSearch(searchText, sort);
@@ -84,7 +86,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
       <LimitedFontScale>
         <View style={styles.header}>
           <ProductSortButton sort={appliedSort} onChange={selectSort} />
-          <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />
+          {MapView && <MapToggleButton isMapVisible={isMapVisible} onChange={setIsMapVisible} />}
         </View>
         {isMapVisible && <MapNotices isHalalUnknown={halalFilter?.isMet === false}>{notices}</MapNotices>}
       </LimitedFontScale>

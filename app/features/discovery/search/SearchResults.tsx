@@ -54,6 +54,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
   const storesQuery = usePagedApiQuery('/stores', query && { query }, { keepsPreviousData: true });
   const { filters, ignoredWords, halalFilter, cheapestFilter } = useInterpretation('/stores', query && { query });
   const hasNoStores = storesQuery.data?.length === 0 && !storesQuery.isPlaceholderData;
+  const hasMatchedItems = Boolean(storesQuery.data?.some(store => store.matchedItem));
   const landmarks = useMatchingLandmarks(query, hasNoStores);
   const hasOnlyLandmarks = hasNoStores && landmarks.length > 0;
   const noStoresTitle = hasOnlyLandmarks
@@ -104,7 +105,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
           <ResultsSummary
             query={storesQuery}
             title={hasNoStores ? noStoresTitle : undefined}
-            isOrderedByPrice={cheapestFilter !== undefined}
+            isOrderedByPrice={cheapestFilter !== undefined && hasMatchedItems}
           />
           <MapToggleButton
             isMapVisible={isMapVisible}

@@ -42,6 +42,15 @@ describe('the words of a search', () => {
     expect(screen.getAllByText('Halal')).toEqual([within(screen.getByTestId('text-filters')).getByText('Halal')]);
   });
 
+  it('announce no price order for stores without a matched item', async () => {
+    const filter = { name: 'cheapest', text: 'cheapest', isMet: true, remainingText: 'barber' };
+    mockApi.onGet('/stores').reply(200, createStorePage({ filters: [filter] }));
+
+    await renderResults('cheapest barber');
+
+    expect(screen.getByText('Promoted first, then nearest')).toBeOnTheScreen();
+  });
+
   it('are named when they were ignored', async () => {
     mockApi.onGet('/stores').reply(200, createStorePage({ ignoredWords: ['Syrian'] }));
 

@@ -46,6 +46,15 @@ describe('an App Store receipt without appAccountToken', () => {
     expect(response.body).toMatchObject({ id: order.id, status: 'completed' });
   });
 
+  it('is accepted from each concurrent request of its buyer', async () => {
+    const { buyer } = await createBuyerWithOrder();
+    const transaction = buildTransactionWithoutToken();
+
+    const responses = await Promise.all(Array.from({ length: 5 }, () => postAppStoreReceipt(buyer, transaction)));
+
+    expect(responses.map(response => response.status)).toEqual(Array(5).fill(200));
+  });
+
   it('is refused for a sender without an order', async () => {
     await createBuyerWithOrder();
 

@@ -45,6 +45,8 @@ async function inferBuyer(context: MemberContext, { paymentRef, productId, purch
   if (!purchasedAt) {
     throw new ApiError('receipt_invalid', 'The receipt names no buyer');
   }
+  // In this order, an order that a concurrent request credits is seen either as open or as credited.
+  const hasOrder = await hasOrderBefore(context, productId, purchasedAt);
   const creditedOrder = await context.database
     .selectFrom('coinTransactions')
     .select('userId')
@@ -53,7 +55,7 @@ async function inferBuyer(context: MemberContext, { paymentRef, productId, purch
   if (creditedOrder) {
     return creditedOrder.userId === null ? 'deletedUser' : classifyBuyerId(context, creditedOrder.userId);
   }
-  return (await hasOrderBefore(context, productId, purchasedAt)) ? 'caller' : 'otherUser';
+  return hasOrder ? 'caller' : 'otherUser';
 }
 
 export async function assertCallerIsBuyer(context: MemberContext, payment: Payment): Promise<void> {

@@ -87,7 +87,7 @@ export function Radar({ searchQuery, showsHeading = true }: RadarProps): ReactEl
       )}
       <View style={styles.panelHeader}>
         <SheetHandle />
-        {showsHeading && <ResultsHeading query={storesQuery} />}
+        <LimitedFontScale>{showsHeading && <ResultsHeading query={storesQuery} />}</LimitedFontScale>
       </View>
     </View>
   );

@@ -16,3 +16,23 @@ describe('a typo that also spells a word of the other script', () => {
     expect(await searchStoreNames(q)).toEqual(['Arabic', 'Latin']);
   });
 });
+
+describe('a vocabulary word in Latin letters', () => {
+  it.each([
+    ['falafel', 'فلفل'],
+    ['gazzar', 'جزر'],
+  ])('%s does not find %s, another word that it also spells', async (q, description) => {
+    await insertStores([{ name: 'البركة', category: 'grocery', description }]);
+
+    expect(await searchStoreNames(q)).toEqual([]);
+  });
+
+  it('finds the butcher for gazzar, and not the name الجسر', async () => {
+    await insertStores([
+      { name: 'ملحمة النور', category: 'butcher' },
+      { name: 'مكتب الجسر', category: 'legal_translation' },
+    ]);
+
+    expect(await searchStoreNames('gazzar')).toEqual(['ملحمة النور']);
+  });
+});

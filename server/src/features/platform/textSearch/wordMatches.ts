@@ -84,6 +84,12 @@ function listMisspelledConcepts(forms: string[], spelledTerms: string[]): string
   return corrections.flatMap(listConceptsOfWord).filter(conceptTerm => spelledConcepts.includes(conceptTerm));
 }
 
+/** Whether the vocabulary knows `term` only in senses that `word` lacks: falafel also spells فلفل, which is pepper. */
+function hasOtherMeaning(term: string, word: Word): boolean {
+  const conceptTerms = listConceptsOfWord(term);
+  return conceptTerms.length > 0 && !conceptTerms.some(conceptTerm => hasConcept(word, conceptTerm));
+}
+
 export async function findSpellingMatches(
   database: Database,
   word: Word,
@@ -105,7 +111,7 @@ export async function findSpellingMatches(
   const spellings = [
     ...verifySpellings(forms, listCandidates),
     ...verifyPronunciations(pronunciations, listCandidates),
-  ];
+  ].filter(({ term }) => word.kind !== 'vocabulary' || !hasOtherMeaning(term, word));
 
   const hasUsualSpelling =
     indexedStems.length > 0 ||

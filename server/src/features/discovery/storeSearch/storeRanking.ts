@@ -56,14 +56,14 @@ async function rankStoresAtLevel(
   for (const tier of listRemainingTiers(search)) {
     const after = cursor?.tier === tier ? cursor : undefined;
     const count = limit + 1 - stores.length;
-    const isSparse = tier === 'regular' && stores.length === 0 && !cursor;
+    const lacksPromotedMatch = stores.length === 0 && !cursor;
     const matches = await findMatches(database, {
       criteria: search,
       tier,
       after,
       count,
       maxCount: limit + 1,
-      isSparse,
+      lacksPromotedMatch,
     });
     stores.push(...matches.map(({ id, chord, ratingAvg }) => ({ id, chord, ratingAvg, tier })));
     if (stores.length > limit) {

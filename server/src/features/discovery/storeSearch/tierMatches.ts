@@ -1,5 +1,6 @@
 import type { Database } from '../../../database/connection.ts';
 import { listQueryTerms } from '../../platform/textSearch/tsquery.ts';
+import { isConceptTerm } from '../../platform/textSearch/vocabulary/groups.ts';
 import { convertChordToKm, convertKmToChord } from './distance.ts';
 import { searchFilterIndex, searchSparseMatches } from './filterIndexSearch.ts';
 import { usesSearchIndex } from './indexConditions.ts';
@@ -46,13 +47,18 @@ async function findMatchesOutwards(database: Database, query: TierQuery): Promis
   return matches;
 }
 
+/** Whether one search of the whole radius by keys is likely to be complete, and faster than a scan. */
+function expectsFewMatches({ criteria, tier, lacksPromotedMatch }: TierQuery): boolean {
+  if (tier === 'regular') {
+    return Boolean(lacksPromotedMatch && (criteria.category || usesSearchIndex(criteria)));
+  }
+  // A word outside the vocabulary is usually a name, which few stores have.
+  const terms = listQueryTerms(criteria.tsquery ?? '');
+  return terms.length > MAX_SCANNED_TERM_COUNT || (terms.length > 0 && !terms.some(isConceptTerm));
+}
+
 /** Returns the first `count` matches of one tier that follow `after`. */
 export async function findTierMatches(database: Database, query: TierQuery): Promise<SortKey[]> {
-  const { criteria, tier, isSparse } = query;
-  if (tier === 'promoted' && listQueryTerms(criteria.tsquery ?? '').length > MAX_SCANNED_TERM_COUNT) {
-    return searchFilterIndex(database, query, criteria.radius);
-  }
-  const hasKeys = Boolean(criteria.category) || usesSearchIndex(criteria);
-  const sparseMatches = isSparse && hasKeys ? await searchSparseMatches(database, query) : undefined;
+  const sparseMatches = expectsFewMatches(query) ? await searchSparseMatches(database, query) : undefined;
   return sparseMatches ?? findMatchesOutwards(database, query);
 }

@@ -24,8 +24,8 @@ export interface TierQuery {
   count: number;
   /** The highest `count` for this page size. It is a literal in statements, which each `count` can then share. */
   maxCount: number;
-  /** The promoted tier has no match, which suggests that this one has few. */
-  isSparse?: boolean;
+  /** The first page has no promoted store so far, which suggests that the regular tier has few matches. */
+  lacksPromotedMatch?: boolean;
 }
 
 export function buildAfterCursorCondition({ criteria, after }: TierQuery): Expression<SqlBool> {

@@ -77,6 +77,10 @@ export async function describeTextResult(
     ...unmetConditions.flatMap(condition => condition.words),
     ...(pageRows.ids.length > 0 ? query.excessWords : []),
   ];
+  if (ignoredWords.length === 0 && conditions.length === 0) {
+    return { filters: [], ignoredWords: [] };
+  }
+
   const writtenWords = listWrittenWords(query);
   const isSoleContent = query.segments.length === 0 && conditions.length === 1;
   const filters = conditions

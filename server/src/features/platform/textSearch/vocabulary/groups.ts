@@ -49,6 +49,10 @@ export const SERVICE_SECTIONS: ReadonlySet<Section | null> = new Set([
   'community',
 ] as const);
 
+export function isConceptTerm(term: string): boolean {
+  return term.startsWith(CONCEPT_MARKER);
+}
+
 export function isSharedSection(section: Section): boolean {
   return SHARED_SECTIONS.some(sharedSection => sharedSection === section);
 }

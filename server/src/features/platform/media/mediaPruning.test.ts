@@ -34,6 +34,7 @@ const OTHER_COLUMNS = [
   'claims.offer_id',
   'claims.store_id',
   'import_rows.target_id',
+  'manager_edits.target_id',
   'notifications.event_id',
   'promotions.target_id',
   'ratings.target_id',

@@ -1,8 +1,8 @@
 import SearchOffOutlined from '@mui/icons-material/SearchOffOutlined';
 import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined';
-import { Box, Button, Skeleton, Stack } from '@mui/material';
-import { type ComponentType, type ReactElement, useEffect } from 'react';
-import { type RaRecord, useListContext, useNotify, useTranslate } from 'react-admin';
+import { Alert, Box, Button, Skeleton, Snackbar, Stack } from '@mui/material';
+import type { ComponentType, ReactElement } from 'react';
+import { type RaRecord, useListContext, useTranslate } from 'react-admin';
 
 import { RESOURCE_ICONS, type ResourceName } from '../layout/resourceIcons.ts';
 import { EmptyState, ErrorState } from '../ui/EmptyState.tsx';
@@ -36,6 +36,23 @@ export function ListSkeleton(): ReactElement {
   );
 }
 
+/** Stays while the rows are outdated. react-admin can drop a notification that is queued together with another. */
+function ReloadError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactElement {
+  const translate = useTranslate();
+  const retryButton = (
+    <Button color="inherit" size="small" onClick={() => onRetry()}>
+      {translate('list.retry')}
+    </Button>
+  );
+  return (
+    <Snackbar open anchorOrigin={{ vertical: 'top', horizontal: 'center' }} sx={{ mt: 8 }}>
+      <Alert severity="error" variant="filled" action={retryButton}>
+        {error.message}
+      </Alert>
+    </Snackbar>
+  );
+}
+
 /** The rows of the enclosing list, or its loading, error or empty state. */
 export function ListRows<Entry extends RaRecord>({
   resource,
@@ -44,15 +61,7 @@ export function ListRows<Entry extends RaRecord>({
 }: ListRowsProps<Entry>): ReactElement {
   const translate = useTranslate();
   const { data, error, refetch, filterValues, setFilters } = useListContext<Entry>();
-  const notify = useNotify();
   const hasRows = Boolean(data?.length);
-
-  // Loaded rows stay on screen when a reload or the next page fails.
-  useEffect(() => {
-    if (error && hasRows) {
-      notify(error.message, { type: 'error', messageArgs: { _: error.message } });
-    }
-  }, [error, hasRows, notify]);
 
   if (error && !hasRows) {
     return <ErrorState error={error} onRetry={refetch} />;
@@ -62,11 +71,14 @@ export function ListRows<Entry extends RaRecord>({
   }
   if (hasRows) {
     return (
-      <Box component="ul" sx={{ m: 0, p: 0 }}>
-        {data.map(entry => (
-          <Row key={entry.id} entry={entry} />
-        ))}
-      </Box>
+      <>
+        {error && <ReloadError error={error} onRetry={refetch} />}
+        <Box component="ul" sx={{ m: 0, p: 0 }}>
+          {data.map(entry => (
+            <Row key={entry.id} entry={entry} />
+          ))}
+        </Box>
+      </>
     );
   }
   if (emptyState) {

@@ -10,6 +10,8 @@ import { tokenizeClauses } from './tokenization.ts';
 
 /** Such a word seldom has the stem of another one by chance, so its guessed senses hold in any store: Pistazien. */
 const LONG_LATIN_WORD_PATTERN = /^[a-z]{7,}$/;
+/** The singular is tried before the stem, which can be another word: cookies has the stem cook. */
+const PLURAL_PATTERN = /^([a-z]{4,})s$/;
 
 export interface Word {
   text: string;
@@ -64,7 +66,7 @@ export function bindToCategory(sense: Sense): Sense {
 }
 
 function findInflectedSenses(form: string): Sense[] {
-  const plainForm = findPlainForm(form);
+  const plainForm = findPlainForm(form) ?? PLURAL_PATTERN.exec(form)?.[1];
   const plainEntry = plainForm === undefined ? undefined : getWordEntry(normalizeText(plainForm));
   if (plainEntry) {
     return plainEntry.senses;

@@ -17,6 +17,17 @@ describe('a typo that also spells a word of the other script', () => {
   });
 });
 
+describe('a typo of a vocabulary word in Latin letters', () => {
+  it.each(['falafl', 'flafel'])('%s finds that word, and not another one that it also spells', async q => {
+    await insertStores([
+      { name: 'الأصيل', category: 'restaurant', description: 'فلافل' },
+      { name: 'البركة', category: 'grocery', description: 'فلفل' },
+    ]);
+
+    expect(await searchStoreNames(q)).toEqual(['الأصيل']);
+  });
+});
+
 describe('a vocabulary word in Latin letters', () => {
   it.each([
     ['falafel', 'فلفل'],

@@ -78,16 +78,16 @@ function listTermsUpToCost(spellings: VerifiedSpelling[], maxCost: number): stri
 }
 
 /** كنافع is a typo of كنافة that also spells Kunafa. It must find every store of the concept, not only that spelling. */
-function listMisspelledConcepts(forms: string[], spelledTerms: string[]): string[] {
-  const spelledConcepts = spelledTerms.flatMap(listConceptsOfWord);
+function listMisspelledConcepts(forms: string[], spellings: VerifiedSpelling[]): string[] {
+  const spelledConcepts = spellings.flatMap(({ term }) => listConceptsOfWord(term));
   const corrections = spelledConcepts.length > 0 ? forms.flatMap(listTypoCorrections) : [];
   return corrections.flatMap(listConceptsOfWord).filter(conceptTerm => spelledConcepts.includes(conceptTerm));
 }
 
-/** Whether the vocabulary knows `term` only in senses that `word` lacks: falafel also spells فلفل, which is pepper. */
-function hasOtherMeaning(term: string, word: Word): boolean {
-  const conceptTerms = listConceptsOfWord(term);
-  return conceptTerms.length > 0 && !conceptTerms.some(conceptTerm => hasConcept(word, conceptTerm));
+/** Whether the vocabulary knows `term` only outside `intendedConcepts`: falafel also spells فلفل, which is pepper. */
+function hasOtherMeaning(term: string, intendedConcepts: string[]): boolean {
+  const conceptTerms = intendedConcepts.length > 0 ? listConceptsOfWord(term) : [];
+  return conceptTerms.length > 0 && !conceptTerms.some(conceptTerm => intendedConcepts.includes(conceptTerm));
 }
 
 export async function findSpellingMatches(
@@ -108,10 +108,20 @@ export async function findSpellingMatches(
   const indexedStems = termsByKey.get(null) ?? [];
   const listCandidates: CandidateLister = form =>
     (keysByForm.get(form) ?? []).flatMap(key => termsByKey.get(key) ?? []);
-  const spellings = [
+  const indexedSpellings = [
     ...verifySpellings(forms, listCandidates),
     ...verifyPronunciations(pronunciations, listCandidates),
-  ].filter(({ term }) => word.kind !== 'vocabulary' || !hasOtherMeaning(term, word));
+  ];
+  const vocabularySpellings = verifySpellings(isUnknown ? forms : [], listArabicCandidates);
+
+  const canBeTypo = isUnknown && indexedStems.length === 0;
+  const misspelledConcepts = canBeTypo
+    ? listMisspelledConcepts(forms, [...indexedSpellings, ...vocabularySpellings])
+    : [];
+  const intendedConcepts =
+    word.kind === 'vocabulary' ? word.senses.map(({ group }) => group.conceptTerm) : misspelledConcepts;
+  const hasIntendedMeaning = ({ term }: VerifiedSpelling): boolean => !hasOtherMeaning(term, intendedConcepts);
+  const spellings = indexedSpellings.filter(hasIntendedMeaning);
 
   const hasUsualSpelling =
     indexedStems.length > 0 ||
@@ -119,16 +129,12 @@ export async function findSpellingMatches(
   const closeSpellings = listTermsUpToCost(spellings, hasUsualSpelling ? USUAL_COST : RARE_COST);
 
   // A concept finds many stores, so it takes a better spelling than a single term does.
-  const vocabularySpellings = verifySpellings(isUnknown ? forms : [], listArabicCandidates);
   const listConcepts = (maxCost: number): string[] =>
-    listTermsUpToCost(vocabularySpellings, maxCost).flatMap(listConceptsOfWord);
-
-  const allSpellings = spellings.map(({ term }) => term);
-  const misspelledConcepts = isUnknown && indexedStems.length === 0 ? listMisspelledConcepts(forms, allSpellings) : [];
+    listTermsUpToCost(vocabularySpellings.filter(hasIntendedMeaning), maxCost).flatMap(listConceptsOfWord);
 
   return {
     closeTerms: [...indexedStems, ...closeSpellings, ...listConcepts(USUAL_COST), ...misspelledConcepts],
-    allTerms: isUnknown ? [...allSpellings, ...listConcepts(RARE_COST)] : closeSpellings,
+    allTerms: isUnknown ? [...spellings.map(({ term }) => term), ...listConcepts(RARE_COST)] : closeSpellings,
   };
 }
 

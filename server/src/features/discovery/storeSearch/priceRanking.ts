@@ -9,12 +9,12 @@ const COMPARED_STORE_COUNT = 100;
 
 /**
  * Ranks each tier by the price of its stores' matched items, each currency apart and starting with the first store's.
- * The stores without a price follow, nearest first.
+ * The items that have the product only as an ingredient follow, and then the stores without a price, nearest first.
  */
 export async function rankStoresByPrice({ database, now }: SummaryContext, search: StoreSearch): Promise<RankedPage> {
   const page = await rankStores(database, { ...search, limit: COMPARED_STORE_COUNT, cursor: undefined }, now);
   const storeIds = page.data.map(store => store.id);
-  const items = page.tsquery ? await findMatchedItems(database, storeIds, page.tsquery, true) : undefined;
+  const items = page.tsquery ? await findMatchedItems(database, storeIds, page.tsquery, page.textResult) : undefined;
   const entries = page.data.map(store => {
     const item = items?.get(store.id);
     return { store, item: item?.priceKind === 'on_request' ? undefined : item };
@@ -25,6 +25,7 @@ export async function rankStoresByPrice({ database, now }: SummaryContext, searc
     .toSorted(
       (first, second) =>
         TIERS.indexOf(first.store.tier) - TIERS.indexOf(second.store.tier) ||
+        Number(second.item?.isProduct ?? false) - Number(first.item?.isProduct ?? false) ||
         currencyOrder.indexOf(first.item?.currency) - currencyOrder.indexOf(second.item?.currency) ||
         (first.item?.price ?? 0) - (second.item?.price ?? 0),
     )

@@ -15,9 +15,7 @@ async function toNearbyStores(context: SummaryContext, page: RankedPage, openAt:
   const { data: rankedStores, nextCursor, tsquery, textResult } = page;
   const storeIds = rankedStores.map(store => store.id);
   const [matchedItems, summaries, interpretation] = await Promise.all([
-    tsquery
-      ? findMatchedItems(context.database, storeIds, tsquery, asksForCheapest(textResult?.conditions))
-      : undefined,
+    tsquery ? findMatchedItems(context.database, storeIds, tsquery, textResult) : undefined,
     getStoreSummaries(context, storeIds, openAt),
     textResult && describeTextResult(context.database, textResult, { table: 'stores', ids: storeIds }),
   ]);

@@ -38,6 +38,12 @@ describe('the matched item of a result', () => {
     expect(await searchByText('فريكة')).toMatchObject([{ matchedItem: { title: 'قمح أخضر' } }]);
   });
 
+  it('is the product rather than one that contains it', async () => {
+    await insertGrocery([{ title: 'Honey cake' }, { title: 'Wild mountain honey' }]);
+
+    expect(await searchByText('honey')).toMatchObject([{ matchedItem: { title: 'Wild mountain honey' } }]);
+  });
+
   it('is an available item', async () => {
     await insertGrocery([{ title: 'فريكة', isAvailable: false }, { title: 'فريكة خشنة' }]);
 

@@ -2,14 +2,19 @@ import { toIngredientTerm } from './analyzer/ingredients.ts';
 import type { TextLevel, TextMatch } from './matchLevels.ts';
 import { mapQueryTerms } from './tsquery.ts';
 
-async function excludeIngredients(level: TextLevel): Promise<TextMatch | null> {
-  const match = await level.resolveMatch();
-  return match && { ...match, tsquery: `(${match.tsquery} & !(${mapQueryTerms(match.tsquery, toIngredientTerm)}))` };
+/** Omits the items whose ingredients alone match `tsquery`: the cheapest honey is no biscuit. It needs `product_terms`. */
+export function excludeIngredients(tsquery: string): string {
+  return `(${tsquery} & !(${mapQueryTerms(tsquery, toIngredientTerm)}))`;
 }
 
-/** Precedes `exact` with a level that omits the items whose ingredients alone match: the cheapest honey is no biscuit. */
+async function resolveProductMatch(level: TextLevel): Promise<TextMatch | null> {
+  const match = await level.resolveMatch();
+  return match && { ...match, tsquery: excludeIngredients(match.tsquery) };
+}
+
+/** Precedes `exact` with a level that excludes ingredients. */
 export function addProductLevel(levels: TextLevel[]): TextLevel[] {
   return levels.flatMap(level =>
-    level.name === 'exact' ? [{ name: 'product', resolveMatch: () => excludeIngredients(level) }, level] : level,
+    level.name === 'exact' ? [{ name: 'product', resolveMatch: () => resolveProductMatch(level) }, level] : level,
   );
 }

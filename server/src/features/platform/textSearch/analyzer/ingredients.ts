@@ -1,29 +1,36 @@
 import { type Group, isSharedSection } from '../vocabulary/groups.ts';
+import { parseConceptSet, parseWordSet } from '../vocabulary/wordLists.ts';
 import { listTerms, type SegmentAnalysis } from './documents.ts';
 import { isArabicWord } from './normalization.ts';
 
 const INGREDIENT_MARKER = '%';
 /** Foods that are sold alone, and also name the flavour or the filling of others. */
-const INGREDIENT_CONCEPTS =
-  `fruit vegetable nuts spice herb dates honey milk butter cheese ashta cooking_cream egg chicken
-  tuna chocolate hot_chocolate coffee tea caramel vanilla salt sugar vinegar oil olive oats rice wheat soy`
-    .split(/\s+/)
-    .map(name => `+${name}`);
+const INGREDIENT_CONCEPTS = parseConceptSet(`fruit, vegetable, nuts, spice, herb, dates, honey, milk, butter, cheese,
+  ashta, cooking_cream, egg, chicken, tuna, chocolate, hot_chocolate, coffee, tea, caramel, vanilla, salt, sugar,
+  vinegar, oil, olive, oats, rice, wheat, soy`);
 /** These say how a food is kept, and not what it is. */
 const PACKAGING_CONCEPTS = ['+canned_food', '+frozen'];
 /** "With the". */
 const INGREDIENT_PREFIX = 'بال';
+const INGREDIENT_PREPOSITIONS = parseWordSet('with, in, mit, avec, à, au, aux');
+/** These are made of a food that their title names, and never describe that food: honey cake, but not sushi rice. */
+const PROCESSED_CONCEPTS = parseConceptSet(`biscuit, cake, candy, cereal, crisps, custard, ice_cream, instant_noodles,
+  jam, juice, lotion, sauce, shampoo, soap, soup, stock_cubes, syrup, yogurt`);
 
 export function toIngredientTerm(term: string): string {
   return INGREDIENT_MARKER + term;
 }
 
 function isIngredient(group: Group): boolean {
-  return [group, ...group.broaderGroups].some(({ conceptTerm }) => INGREDIENT_CONCEPTS.includes(conceptTerm));
+  return [group, ...group.broaderGroups].some(({ conceptTerm }) => INGREDIENT_CONCEPTS.has(conceptTerm));
 }
 
 function isProduct({ section, conceptTerm }: Group): boolean {
   return !isSharedSection(section) && !PACKAGING_CONCEPTS.includes(conceptTerm);
+}
+
+function isProcessedProduct({ conceptTerm }: Group): boolean {
+  return PROCESSED_CONCEPTS.has(conceptTerm);
 }
 
 export function listNarrowestGroups({ groups }: SegmentAnalysis): Group[] {
@@ -39,13 +46,13 @@ function isIngredientOf(groups: Group[], products: Group[]): boolean {
   return groups.some(isIngredient) && !groups.some(isRelated);
 }
 
-/** Lists the terms of the ingredients in an Arabic title, which names its product first: فراولة in لبن فراولة. */
-export function listIngredientTerms(segments: SegmentAnalysis[]): string[] {
+/** An Arabic title names its product first: فراولة in لبن فراولة. */
+function listArabicIngredientTerms(segments: SegmentAnalysis[]): string[] {
   const terms: string[] = [];
   let products: Group[] = [];
   let productTerms: string[] = [];
 
-  for (const segment of segments.filter(({ words }) => words.every(word => isArabicWord(word.text)))) {
+  for (const segment of segments) {
     const groups = listNarrowestGroups(segment);
     if (products.length > 0 || segment.words[0]?.text.startsWith(INGREDIENT_PREFIX)) {
       terms.push(...(isIngredientOf(groups, products) ? listTerms(segment) : []));
@@ -62,5 +69,32 @@ export function listIngredientTerms(segments: SegmentAnalysis[]): string[] {
     );
     terms.push(...ingredientWords.map(word => word.headword));
   }
-  return terms.filter(term => !productTerms.includes(term)).map(toIngredientTerm);
+  return terms.filter(term => !productTerms.includes(term));
+}
+
+/** Word order differs among Latin-script languages, so an ingredient follows "with" or is beside a processed product. */
+function listLatinIngredientTerms(segments: SegmentAnalysis[]): string[] {
+  const firstProductIndex = segments.findIndex(segment => segment.groups.some(isProduct));
+  const prepositionIndex = segments.findIndex(
+    ({ words }, index) => index > firstProductIndex && words.every(word => INGREDIENT_PREPOSITIONS.has(word.text)),
+  );
+  const nameSegments = prepositionIndex === -1 ? segments : segments.slice(0, prepositionIndex);
+  const processedSegments = nameSegments.filter(segment => segment.groups.some(isProcessedProduct));
+  const productSegments = processedSegments.length > 0 ? processedSegments : nameSegments;
+
+  const products = productSegments.flatMap(listNarrowestGroups).filter(isProduct);
+  const productTerms = productSegments.flatMap(listTerms);
+  return segments
+    .filter(segment => !productSegments.includes(segment) && isIngredientOf(listNarrowestGroups(segment), products))
+    .flatMap(listTerms)
+    .filter(term => !productTerms.includes(term));
+}
+
+/** Lists the terms that a title has only as a flavour or an ingredient of its product. */
+export function listIngredientTerms(segments: SegmentAnalysis[]): string[] {
+  const arabicSegments = segments.filter(({ words }) => words.every(word => isArabicWord(word.text)));
+  const latinSegments = segments.filter(segment => !arabicSegments.includes(segment));
+  return [...listArabicIngredientTerms(arabicSegments), ...listLatinIngredientTerms(latinSegments)].map(
+    toIngredientTerm,
+  );
 }

@@ -7,6 +7,7 @@ import { ALWAYS_OPEN } from '../../../../test/factories/storeRows.ts';
 import { BERLIN, createPublishedStore } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
+import { setCurrentTime } from '../../../../test/testServer.ts';
 import { FIRST_SAMPLE_SIZE } from './itemSampling.ts';
 import { ITEM_SORTS } from './schemas.ts';
 
@@ -38,6 +39,15 @@ describe('GET /items', () => {
 
     expect(await listValues('store')).toMatchObject([
       { name: 'السنابل', category: 'grocery', openStatus: { isOpen: true } },
+    ]);
+  });
+
+  it("gives each item its store's open status at openAt", async () => {
+    setCurrentTime('2027-02-12T12:00+01:00');
+    await insertGrocery([{}], { hours: { sat: '09:00-18:00' } });
+
+    expect(await listValues('store', { openAt: '2027-02-13T10:00+01:00' })).toMatchObject([
+      { openStatus: { isOpen: true, date: '2027-02-13' } },
     ]);
   });
 

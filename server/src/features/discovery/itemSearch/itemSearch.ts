@@ -31,8 +31,12 @@ const listItemStores = compileOnce((database, { itemIds }: { itemIds: string[] }
     .where('id', 'in', selectItems(database, itemIds).select('storeId')),
 );
 
-async function toNearbyItems(context: RequestContext, page: RankedItemPage): Promise<Page<NearbyItem>> {
-  const { database, now } = context;
+async function toNearbyItems(
+  context: RequestContext,
+  page: RankedItemPage,
+  statusTime: Date = context.now,
+): Promise<Page<NearbyItem>> {
+  const { database } = context;
   const { data: rankedItems, nextCursor } = page;
   const itemIds = rankedItems.map(({ sortKey }) => sortKey.id);
   const [items, stores] = await Promise.all([listItems(database, { itemIds }), listItemStores(database, { itemIds })]);
@@ -48,7 +52,7 @@ async function toNearbyItems(context: RequestContext, page: RankedItemPage): Pro
     return {
       distanceKm: convertChordToKm(sortKey.chord),
       ...response,
-      store: { openStatus: computeOpenStatus(store, now), ...store, ...response.store },
+      store: { openStatus: computeOpenStatus(store, statusTime), ...store, ...response.store },
       isPromoted: tier === 'promoted',
     };
   });
@@ -59,7 +63,7 @@ export async function searchItems(context: RequestContext, search: ItemSearch): 
   const rankedPage = await rankItems(context.database, search, context.now);
   const ids = rankedPage.data.map(({ sortKey }) => sortKey.id);
   const [page, interpretation] = await Promise.all([
-    toNearbyItems(context, rankedPage),
+    toNearbyItems(context, rankedPage, search.openAt),
     describeTextResult(context.database, rankedPage.textResult, { table: 'items', ids }),
   ]);
   return { ...page, interpretation };

@@ -7,8 +7,8 @@ import { database, dependencies } from '../../test/testServer.ts';
 import { connectDatabase, MAINTENANCE_POOL_LIMITS, REQUEST_POOL_LIMITS } from './connection.ts';
 import { isTimeoutError } from './connectionErrors.ts';
 
-function connectWithLimits(limits) {
-  const connection = connectDatabase(dependencies.databaseUrl, dependencies.logger, {
+function connectWithLimits(limits, databaseUrl = dependencies.databaseUrl) {
+  const connection = connectDatabase(databaseUrl, dependencies.logger, {
     ...REQUEST_POOL_LIMITS,
     ...limits,
   });
@@ -59,5 +59,19 @@ describe('a maintenance connection', () => {
     expect(await selectValue(connectWithLimits(MAINTENANCE_POOL_LIMITS), `current_setting('${settingName}')`)).toBe(
       '0',
     );
+  });
+});
+
+describe('a connection whose URL has an options parameter', () => {
+  it.each([
+    ['work_mem', '5MB'],
+    ['statement_timeout', '10s'],
+  ])('has %s %s', async (settingName, expected) => {
+    const databaseUrl = new URL(dependencies.databaseUrl);
+    databaseUrl.searchParams.set('options', '-c work_mem=5MB');
+
+    const configuredDatabase = connectWithLimits({}, databaseUrl.href);
+
+    expect(await selectValue(configuredDatabase, `current_setting('${settingName}')`)).toBe(expected);
   });
 });

@@ -64,6 +64,19 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 // A date stays YYYY-MM-DD; pg would convert it to midnight in the time zone of the process.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
+/** pg lets an `options` parameter of the URL replace its own `options` setting, so such a URL must hold both. */
+function addSessionSettings(databaseUrl: string, settings: Record<string, string | number>): pg.ClientConfig {
+  const options = Object.entries(settings)
+    .map(([name, value]) => `-c ${name}=${value}`)
+    .join(' ');
+  const url = new URL(databaseUrl);
+  if (!url.searchParams.has('options')) {
+    return { connectionString: databaseUrl, options };
+  }
+  url.searchParams.set('options', `${url.searchParams.get('options')} ${options}`);
+  return { connectionString: url.href };
+}
+
 export function connectDatabase(databaseUrl: string, logger: Logger, limits = REQUEST_POOL_LIMITS): DatabaseConnection {
   const sessionSettings = {
     ...PLANNER_SETTINGS,
@@ -72,7 +85,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger, limits = RE
     idle_in_transaction_session_timeout: limits.idleTransactionTimeoutMs,
   };
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...addSessionSettings(databaseUrl, sessionSettings),
     max: limits.connectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // Without it, a query waits forever for a database host that has stopped without closing the connection.
@@ -82,9 +95,6 @@ export function connectDatabase(databaseUrl: string, logger: Logger, limits = RE
     // Only in pipeline mode does pg close the connection of a timed-out query. Otherwise it returns to the pool, and
     // after a timed-out BEGIN, later writes would join a transaction that is never committed.
     pipeline: true,
-    options: Object.entries(sessionSettings)
-      .map(([name, value]) => `-c ${name}=${value}`)
-      .join(' '),
   });
 
   // An 'error' event without a listener ends the process. The pool listens to its idle clients only.

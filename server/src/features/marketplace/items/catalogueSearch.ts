@@ -2,13 +2,11 @@ import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 import type { Database } from '../../../database/connection.ts';
 import { convertToWesternDigits } from '../../../input/text.ts';
+import { isAddressTerm } from '../../platform/textSearch/analyzer/addresses.ts';
 import { analyzeQuery } from '../../platform/textSearch/analyzer/queries.ts';
 import { listItemMatchLevels } from '../../platform/textSearch/itemLevels.ts';
 import { buildTitleRank } from '../../platform/textSearch/titleRank.ts';
 import { listQueryTerms, matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
-
-/** Only a store has these terms. */
-const ADDRESS_TERM_PATTERN = /^@/;
 
 interface CatalogueSearch {
   /** Holds for the items that match by their words, their barcode or their SKU. */
@@ -19,7 +17,8 @@ interface CatalogueSearch {
 
 /** Joining the two columns takes longer than searching them, so it is done only for an item that has a queried term. */
 function buildTermCondition(tsquery: string): RawBuilder<SqlBool> {
-  const terms = listQueryTerms(tsquery).filter(term => !ADDRESS_TERM_PATTERN.test(term));
+  // Only a store has address terms.
+  const terms = listQueryTerms(tsquery).filter(term => !isAddressTerm(term));
   const anyTerm = sql`${matchAnyTerm(terms)}::tsquery`;
   return sql`(text_terms @@ ${anyTerm} OR product_terms @@ ${anyTerm})
     AND (text_terms || product_terms) @@ ${tsquery}::tsquery`;

@@ -15,7 +15,7 @@ import { listWordForms } from './stemming.ts';
 
 const ADDRESS_MARKER = '@';
 /** Marks the name in a street's compound, such as the Kastanien of Kastanienallee, which a product must not find. */
-const STREET_NAME_MARKER = '@@';
+const STREET_NAME_MARKER = `${ADDRESS_MARKER}@`;
 const MIN_CONSONANT_COUNT = 3;
 const STRICT_MIN_CONSONANT_COUNT = 4;
 const MAX_STREET_NAME_LENGTH = 4;
@@ -33,6 +33,10 @@ const HOUSE_NUMBER_PATTERN = /^\d{1,4}(?:[a-z]|eme)?$/;
 /** The terms of an address have a marker, so that ordinary words of a query do not match them. */
 function toAddressTerm(marker: string, word: string): string {
   return marker + word.replace(/(?<=^|...)str$/, 'strasse').replace(/(?<=[aou])e/g, '');
+}
+
+export function isAddressTerm(term: string): boolean {
+  return term.startsWith(ADDRESS_MARKER);
 }
 
 export function isStreetWord(segment: Segment): boolean {

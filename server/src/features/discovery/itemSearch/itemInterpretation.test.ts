@@ -1,17 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { visitorApi } from '../../../../test/apiClient.ts';
 import { insertGrocery } from '../../../../test/factories/catalogues.ts';
-import { BERLIN } from '../../../../test/factories/stores.ts';
-
-async function searchNearby(path, query) {
-  return (
-    await visitorApi
-      .get(path)
-      .query({ ...BERLIN, ...query })
-      .expect(200)
-  ).body;
-}
+import { fetchNearby } from '../../../../test/nearbyRequests.ts';
 
 describe('the interpretation of GET /items', () => {
   it.each([
@@ -20,13 +10,13 @@ describe('the interpretation of GET /items', () => {
   ])('names the word of %s that no item has', async (q, ignoredWord) => {
     await insertGrocery([{ title: 'فريكة Balconi' }]);
 
-    expect((await searchNearby('/items', { q })).interpretation.ignoredWords).toEqual([ignoredWord]);
+    expect((await fetchNearby('/items', { q })).interpretation.ignoredWords).toEqual([ignoredWord]);
   });
 
   it('names the filter that left no item', async () => {
     await insertGrocery([{ title: 'حلاوة' }]);
 
-    expect(await searchNearby('/items', { q: 'حلاوة بدون سكر' })).toMatchObject({
+    expect(await fetchNearby('/items', { q: 'حلاوة بدون سكر' })).toMatchObject({
       data: [],
       interpretation: { filters: [{ name: 'no_sugar', remainingText: 'حلاوة' }] },
     });
@@ -35,7 +25,7 @@ describe('the interpretation of GET /items', () => {
   it('reports halal as unmet for the items of a store of unknown status', async () => {
     await insertGrocery([{ title: 'سجق' }]);
 
-    expect(await searchNearby('/items', { q: 'سجق حلال' })).toMatchObject({
+    expect(await fetchNearby('/items', { q: 'سجق حلال' })).toMatchObject({
       data: [{ title: 'سجق' }],
       interpretation: { filters: [{ name: 'halal', isMet: false }] },
     });
@@ -44,21 +34,21 @@ describe('the interpretation of GET /items', () => {
   it('keeps an unmet filter on the next page', async () => {
     await insertGrocery([{ title: 'سجق' }, { title: 'سجق حار' }]);
     const query = { q: 'سجق حلال', limit: 1 };
-    const { nextCursor } = await searchNearby('/items', query);
+    const { nextCursor } = await fetchNearby('/items', query);
 
-    expect((await searchNearby('/items', { ...query, cursor: nextCursor })).data).toMatchObject([{ title: 'سجق حار' }]);
+    expect((await fetchNearby('/items', { ...query, cursor: nextCursor })).data).toMatchObject([{ title: 'سجق حار' }]);
   });
 
   it('omits the items of a store that is not halal', async () => {
     await insertGrocery([{ title: 'سجق' }], { halal: 'no' });
 
-    expect((await searchNearby('/items', { q: 'سجق حلال' })).data).toEqual([]);
+    expect((await fetchNearby('/items', { q: 'سجق حلال' })).data).toEqual([]);
   });
 
   it('omits an item that says it is not halal', async () => {
     await insertGrocery([{ title: 'سجق حلال' }, { title: 'سجق غير حلال' }], { halal: 'all' });
 
-    expect((await searchNearby('/items', { q: 'سجق حلال' })).data).toMatchObject([{ title: 'سجق حلال' }]);
+    expect((await fetchNearby('/items', { q: 'سجق حلال' })).data).toMatchObject([{ title: 'سجق حلال' }]);
   });
 });
 
@@ -67,7 +57,7 @@ describe('a text that asks for the cheapest', () => {
     await insertGrocery([{ price: 5 }], { distanceKm: 1 });
     await insertGrocery([{ price: 3 }], { distanceKm: 2 });
 
-    expect((await searchNearby('/items', { q: 'أرخص فريكة' })).data.map(item => item.price)).toEqual([3, 5]);
+    expect((await fetchNearby('/items', { q: 'أرخص فريكة' })).data.map(item => item.price)).toEqual([3, 5]);
   });
 
   it('sorts the stores of each currency apart', async () => {
@@ -75,7 +65,7 @@ describe('a text that asks for the cheapest', () => {
     await insertGrocery([{ price: 4, currency: 'CHF' }], { distanceKm: 2 });
     await insertGrocery([{ price: 3 }], { distanceKm: 3 });
 
-    const { data } = await searchNearby('/stores', { q: 'أرخص فريكة' });
+    const { data } = await fetchNearby('/stores', { q: 'أرخص فريكة' });
 
     expect(data.map(store => store.matchedItem.price)).toEqual([3, 5, 4]);
   });

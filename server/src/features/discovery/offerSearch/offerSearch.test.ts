@@ -1,19 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
-import { visitorApi } from '../../../../test/apiClient.ts';
 import { createClaim, createOffer, createStoreWithOffer, postRedemption } from '../../../../test/factories/offers.ts';
 import { insertOffers, insertStores } from '../../../../test/factories/storeRows.ts';
 import { BERLIN, createDraftStore, createPublishedStore, setStoreColumns } from '../../../../test/factories/stores.ts';
 import { createUser } from '../../../../test/factories/users.ts';
 import { computeDestination } from '../../../../test/geodesy.ts';
+import { fetchNearby } from '../../../../test/nearbyRequests.ts';
 import { setCurrentTime } from '../../../../test/testServer.ts';
 
-async function searchOffers(query = {}) {
-  const response = await visitorApi
-    .get('/offers')
-    .query({ ...BERLIN, radius: 5, ...query })
-    .expect(200);
-  return response.body;
+function searchOffers(query) {
+  return fetchNearby('/offers', { radius: 5, ...query });
 }
 
 function insertStoresAt(distancesKm) {

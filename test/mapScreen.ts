@@ -29,7 +29,3 @@ export async function moveMap(region) {
 export function getMapRegion() {
   return screen.getByTestId('map').props.region;
 }
-
-export function getLastQueryParams(url = '/map/markers') {
-  return mockApi.history.get.findLast(request => request.url === url).params;
-}

@@ -39,3 +39,7 @@ export function listIdempotencyKeys() {
 export function countGetRequests(url) {
   return mockApi.history.get.filter(request => request.url === url).length;
 }
+
+export function getLastQueryParams(url) {
+  return mockApi.history.get.findLast(request => request.url === url).params;
+}

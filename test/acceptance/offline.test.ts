@@ -9,8 +9,14 @@ import { buildNearbyStore, buildStore } from '../fixtures/stores';
 import { buildUser } from '../fixtures/users';
 import { fillFields, pressControl } from '../interactions';
 import { advanceTime } from '../launch';
-import { getLastQueryParams } from '../mapScreen';
-import { createPage, createPendingReply, disconnectServer, listRequestBodies, mockApi } from '../mockApi';
+import {
+  createPage,
+  createPendingReply,
+  disconnectServer,
+  getLastQueryParams,
+  listRequestBodies,
+  mockApi,
+} from '../mockApi';
 import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 
 const RETRY_MESSAGE = 'Qareeb cannot be reached. Check your connection and try again.';

@@ -8,8 +8,7 @@ import { buildNearbyStore, buildStore } from '../fixtures/stores';
 import { buildUser } from '../fixtures/users';
 import { fillFields, pressControl } from '../interactions';
 import { advanceTime } from '../launch';
-import { getLastQueryParams } from '../mapScreen';
-import { createPage, disconnectServer, listRequestBodies, mockApi } from '../mockApi';
+import { createPage, disconnectServer, getLastQueryParams, listRequestBodies, mockApi } from '../mockApi';
 import { navigateTo, relaunchApp, renderApp } from '../renderApp';
 
 const PROFILE_CITY = { city: 'Munich', lat: MUNICH.lat, lng: MUNICH.lng };

@@ -5,8 +5,8 @@ import { MUNICH } from '../../../../test/fixtures/cities';
 import { buildStoreMarker } from '../../../../test/fixtures/mapMarkers';
 import { buildNearbyStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
-import { getLastQueryParams, getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../../test/mapScreen';
-import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
+import { getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../../test/mapScreen';
+import { createPage, createPendingReply, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 
 const DISTANT_REGION = { lat: 53, lng: 14, latDelta: 0.5, lngDelta: 1 };
 
@@ -18,7 +18,7 @@ describe('search area', () => {
 
     await moveMap(DISTANT_REGION);
 
-    expect(getLastQueryParams()).toEqual({
+    expect(getLastQueryParams('/map/markers')).toEqual({
       ...DEVICE_POSITION,
       radius: 5,
       south: 52.75,
@@ -43,7 +43,7 @@ describe('search area', () => {
 
     await pressControl('Search this area');
 
-    expect(getLastQueryParams()).toMatchObject({ lat: 53, lng: 14 });
+    expect(getLastQueryParams('/map/markers')).toMatchObject({ lat: 53, lng: 14 });
   });
 
   it('does not move the map for a searched area', async () => {
@@ -116,7 +116,7 @@ describe('filters', () => {
 
     await pressControl(name);
 
-    expect(getLastQueryParams()).toMatchObject(expected);
+    expect(getLastQueryParams('/map/markers')).toMatchObject(expected);
   });
 
   it('counts the active filters on the filter button', async () => {

@@ -5,8 +5,8 @@ import { DEVICE_POSITION } from '../../../../test/fakes/fakeServices';
 import { buildClusterMarker, buildStoreMarker } from '../../../../test/fixtures/mapMarkers';
 import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
-import { getLastQueryParams, getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../../test/mapScreen';
-import { createPage, listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { getMapRegion, mockMarkers, moveMap, renderMapScreen } from '../../../../test/mapScreen';
+import { createPage, getLastQueryParams, listRequestBodies, mockApi } from '../../../../test/mockApi';
 
 describe('pins', () => {
   beforeEach(() => {

@@ -7,8 +7,8 @@ import { buildStoreMarker } from '../../../../test/fixtures/mapMarkers';
 import { buildNearbyStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { getLastQueryParams, mockMarkers, moveMap, renderMapScreen } from '../../../../test/mapScreen';
-import { createPage, listRequestBodies, mockApi } from '../../../../test/mockApi';
+import { mockMarkers, moveMap, renderMapScreen } from '../../../../test/mapScreen';
+import { createPage, getLastQueryParams, listRequestBodies, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { StoreMap } from './StoreMap';
 

@@ -5,8 +5,8 @@ import { buildNearbyItems } from '../../../../test/fixtures/nearbyItems';
 import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { mockMarkers, getLastQueryParams } from '../../../../test/mapScreen';
-import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
+import { mockMarkers } from '../../../../test/mapScreen';
+import { createPage, createPendingReply, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
 

@@ -5,8 +5,8 @@ import { addDays } from 'date-fns/addDays';
 import { buildStoreMarker } from '../../../../test/fixtures/mapMarkers';
 import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
-import { getLastQueryParams, mockMarkers, renderMapScreen } from '../../../../test/mapScreen';
-import { createPage, mockApi } from '../../../../test/mockApi';
+import { mockMarkers, renderMapScreen } from '../../../../test/mapScreen';
+import { createPage, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
 
@@ -79,7 +79,7 @@ describe('the filters of the Map', () => {
     const openAt = await chooseTomorrowAt0330();
     await pressControl('Delivery');
 
-    expect(getLastQueryParams()).toMatchObject({ halal: true, attribute: ['delivery'], openAt });
+    expect(getLastQueryParams('/map/markers')).toMatchObject({ halal: true, attribute: ['delivery'], openAt });
   });
 
   it("put a chosen time in place of the current status in a pin's preview", async () => {

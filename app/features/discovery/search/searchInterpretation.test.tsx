@@ -3,10 +3,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { buildNearbyStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { createPage, mockApi } from '../../../../test/mockApi';
+import { createPage, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
-import { getLastQueryParams } from '../../../../test/mapScreen';
 
 const HALAL_FILTER = { name: 'halal', text: 'halal', isMet: true, remainingText: 'falafel' };
 

@@ -5,8 +5,7 @@ import { buildLandmark } from '../../../../test/fixtures/content';
 import { buildNearbyStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { getLastQueryParams } from '../../../../test/mapScreen';
-import { createPage, createProblemReply, mockApi } from '../../../../test/mockApi';
+import { createPage, createProblemReply, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { LandmarkDetailScreen } from './LandmarkDetailScreen';
 

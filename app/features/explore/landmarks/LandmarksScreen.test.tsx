@@ -4,8 +4,8 @@ import { Dimensions } from 'react-native';
 import { buildLandmark } from '../../../../test/fixtures/content';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { getLastQueryParams, getMapRegion, moveMap } from '../../../../test/mapScreen';
-import { createPage, mockApi } from '../../../../test/mockApi';
+import { getMapRegion, moveMap } from '../../../../test/mapScreen';
+import { createPage, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { LandmarksScreen } from './LandmarksScreen';
 

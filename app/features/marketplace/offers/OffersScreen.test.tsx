@@ -4,10 +4,9 @@ import { createFakePermissions } from '../../../../test/fakes/fakeServices';
 import { buildClaim, buildOffer } from '../../../../test/fixtures/offers';
 import { buildUser } from '../../../../test/fixtures/users';
 import { pressControl } from '../../../../test/interactions';
-import { createPage, createPendingReply, mockApi } from '../../../../test/mockApi';
+import { createPage, createPendingReply, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { OffersScreen } from './OffersScreen';
-import { getLastQueryParams } from '../../../../test/mapScreen';
 
 function renderOffers(offers, options) {
   mockApi.onGet('/offers').reply(200, createPage(offers.map(offer => ({ ...offer, distanceKm: 0.4 }))));

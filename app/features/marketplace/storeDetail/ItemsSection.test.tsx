@@ -5,12 +5,11 @@ import { buildOffer } from '../../../../test/fixtures/offers';
 import { buildStore } from '../../../../test/fixtures/stores';
 import { fillFields, pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
-import { createPage, mockApi } from '../../../../test/mockApi';
+import { createPage, getLastQueryParams, mockApi } from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import * as chipModule from '../../../ui/Chip';
 import * as rowModule from '../items/CatalogueRow';
 import { ItemsSection } from './ItemsSection';
-import { getLastQueryParams } from '../../../../test/mapScreen';
 
 const ITEMS_URL = '/stores/store-1/items';
 

@@ -24,6 +24,7 @@ describe('GET /items/:id/same-product', () => {
 
   it.each([
     ['another size', { title: 'طحينة 400 غ' }, { title: 'طحينة 800 غ' }],
+    ['other symbols as its whole title', { title: '🥙🥙' }, { title: '☕☕' }],
     ['a further word', { title: 'طحينة 400 غ' }, { title: 'طحينة سمراء 400 غ' }],
     ["the same shop's own number", { title: 'طحينة', barcode: '17' }, { title: 'برغل', barcode: '17' }],
     [

@@ -14,7 +14,9 @@ const IN_STORE_CODE_PATTERN = /^(?:0?2\d{11}|2\d{12}|[02]\d{7}|0{6}\d+)$/;
 function normalizeTitle(title: string): string {
   const { sizes, remainingText } = extractSizes(title);
   const stems = tokenizeText(remainingText).map(word => stemWord(removeArticle(word)));
-  return [...new Set([...stems, ...sizes.map(formatSize)])].sort().join(' ');
+  // A title of only symbols has no words.
+  const words = stems.length > 0 ? stems : [remainingText.trim()];
+  return [...new Set([...words, ...sizes.map(formatSize)])].sort().join(' ');
 }
 
 /** Two items that share one of these terms are the same product: by words and size, or by barcode. */

@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
 import { insertGrocery } from '../../../../test/factories/catalogues.ts';
+import { insertStores } from '../../../../test/factories/storeRows.ts';
+import { fetchNearby } from '../../../../test/nearbyRequests.ts';
+import { database } from '../../../../test/testServer.ts';
 import { searchByText } from '../../../../test/textSearch.ts';
+import { COMPARED_STORE_COUNT } from './priceRanking.ts';
 
 const OLIVE_OIL = { title: 'زيت زيتون بكر', price: 9 };
 const SARDINES = { title: 'سردين بزيت الزيتون', price: 1 };
@@ -25,5 +29,39 @@ describe('a store search for the cheapest', () => {
     await insertGrocery([OLIVE_OIL], { distanceKm: 2, halal: 'all' });
 
     expect(await searchMatchedTitles(q)).toEqual([OLIVE_OIL.title, SARDINES.title]);
+  });
+
+  it('continues after a store that was unpublished between two pages', async () => {
+    const groceries = await Promise.all([1, 2, 3, 4].map(price => insertGrocery([{ price }])));
+    const query = { q: 'أرخص فريكة', limit: 2 };
+    const { nextCursor } = await fetchNearby('/stores', query);
+    await database.updateTable('stores').set({ status: 'draft' }).where('id', '=', groceries[1].store.id).execute();
+
+    const { data } = await fetchNearby('/stores', { ...query, cursor: nextCursor });
+
+    expect(data.map(store => store.matchedItem.price)).toEqual([3, 4]);
+  });
+
+  it('lists the stores beyond the compared ones', async () => {
+    const stores = await insertStores(Array(COMPARED_STORE_COUNT + 3).fill({ description: 'فريكة' }));
+    const listedIds = [];
+
+    let cursor;
+    do {
+      const page = await fetchNearby('/stores', { q: 'أرخص فريكة', limit: 40, cursor });
+      listedIds.push(...page.data.map(store => store.id));
+      cursor = page.nextCursor;
+    } while (cursor);
+
+    expect(listedIds.toSorted()).toEqual(stores.map(store => store.id).toSorted());
+  });
+
+  it('orders service-area stores by price', async () => {
+    await insertGrocery([{ price: 5 }], { distanceKm: 11, serviceRadiusKm: 15 });
+    await insertGrocery([{ price: 3 }], { distanceKm: 12, serviceRadiusKm: 15 });
+
+    const { data } = await fetchNearby('/service-area-stores', { q: 'أرخص فريكة' });
+
+    expect(data.map(store => store.matchedItem.price)).toEqual([3, 5]);
   });
 });

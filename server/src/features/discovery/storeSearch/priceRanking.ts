@@ -1,38 +1,78 @@
+import type { Database } from '../../../database/connection.ts';
 import { createPage } from '../../../http/pagination.ts';
 import { findMatchedItems } from '../../platform/textSearch/matchedItems.ts';
+import { asksForCheapest } from '../../platform/textSearch/queryConditions.ts';
 import { type SearchCursor, type StoreSearch, TIERS } from './schemas.ts';
-import { type RankedPage, rankStores } from './storeRanking.ts';
-import type { SummaryContext } from './storeSummaries.ts';
+import type { RankedPage } from './storeRanking.ts';
 
 /** The number of the nearest matches whose prices are compared. */
-const COMPARED_STORE_COUNT = 100;
+export const COMPARED_STORE_COUNT = 100;
+
+type DistanceRanker = (database: Database, search: StoreSearch, now: Date) => Promise<RankedPage>;
+
+/** `currencyOrder` ends with `undefined`, for the stores without a price. */
+function compareByPrice(first: SearchCursor, second: SearchCursor, currencyOrder: (string | undefined)[]): number {
+  return (
+    TIERS.indexOf(first.tier) - TIERS.indexOf(second.tier) ||
+    Number(second.priceKey?.isProduct) - Number(first.priceKey?.isProduct) ||
+    currencyOrder.indexOf(first.priceKey?.currency) - currencyOrder.indexOf(second.priceKey?.currency) ||
+    (first.priceKey?.price ?? 0) - (second.priceKey?.price ?? 0) ||
+    first.chord - second.chord ||
+    second.ratingAvg - first.ratingAvg ||
+    first.id.localeCompare(second.id)
+  );
+}
 
 /**
- * Ranks each tier by the price of its stores' matched items, each currency apart and starting with the first store's.
- * The items that have the product only as an ingredient follow, and then the stores without a price, nearest first.
+ * Ranks each tier of the nearest matches by the price of their matched items, each currency apart and starting with the
+ * first store's. The items that have the product only as an ingredient follow, and then the stores without a price.
  */
-export async function rankStoresByPrice({ database, now }: SummaryContext, search: StoreSearch): Promise<RankedPage> {
-  const page = await rankStores(database, { ...search, limit: COMPARED_STORE_COUNT, cursor: undefined }, now);
-  const storeIds = page.data.map(store => store.id);
-  const items = page.tsquery ? await findMatchedItems(database, storeIds, page.tsquery, page.textResult) : undefined;
-  const entries = page.data.map(store => {
+async function rankByPrice(
+  database: Database,
+  search: StoreSearch,
+  now: Date,
+  rankByDistance: DistanceRanker,
+): Promise<RankedPage> {
+  const { cursor, limit } = search;
+  const queryTime = cursor?.queryTime ?? now;
+  const nearest = await rankByDistance(
+    database,
+    { ...search, limit: COMPARED_STORE_COUNT, cursor: undefined },
+    queryTime,
+  );
+  const storeIds = nearest.data.map(store => store.id);
+  const items = nearest.tsquery
+    ? await findMatchedItems(database, storeIds, nearest.tsquery, nearest.textResult)
+    : undefined;
+  const stores = nearest.data.map((store): SearchCursor => {
     const item = items?.get(store.id);
-    return { store, item: item?.priceKind === 'on_request' ? undefined : item };
+    const priceKey =
+      item && item.priceKind !== 'on_request'
+        ? { isProduct: item.isProduct, currency: item.currency, price: item.price }
+        : { isProduct: false };
+    return { ...store, priceKey, queryTime };
   });
-  const currencyOrder = [...new Set(entries.flatMap(({ item }) => item?.currency ?? [])), undefined];
+  const currencyOrder = [...new Set(stores.flatMap(store => store.priceKey?.currency ?? [])), undefined];
 
-  const stores = entries
-    .toSorted(
-      (first, second) =>
-        TIERS.indexOf(first.store.tier) - TIERS.indexOf(second.store.tier) ||
-        Number(second.item?.isProduct ?? false) - Number(first.item?.isProduct ?? false) ||
-        currencyOrder.indexOf(first.item?.currency) - currencyOrder.indexOf(second.item?.currency) ||
-        (first.item?.price ?? 0) - (second.item?.price ?? 0),
-    )
-    .map(({ store }) => store);
-  const remainingStores = stores.slice(stores.findIndex(store => store.id === search.cursor?.id) + 1);
-  return {
-    ...page,
-    ...createPage(remainingStores, search.limit, (store): SearchCursor => ({ ...store, queryTime: now })),
-  };
+  const remainingStores = stores
+    .filter(store => !cursor || compareByPrice(store, cursor, currencyOrder) > 0)
+    .toSorted((first, second) => compareByPrice(first, second, currencyOrder));
+  const { data, nextCursor } = createPage(remainingStores, limit, store => store);
+  // The matches beyond the compared ones follow by distance.
+  return { ...nearest, data, nextCursor: nextCursor ?? nearest.nextCursor };
+}
+
+/** Ranks one page with `rankByDistance`, or by price when the text asks for the cheapest. */
+export async function rankInRequestedOrder(
+  database: Database,
+  search: StoreSearch,
+  now: Date,
+  rankByDistance: DistanceRanker,
+): Promise<RankedPage> {
+  if (search.cursor?.priceKey) {
+    return rankByPrice(database, search, now, rankByDistance);
+  }
+  const page = await rankByDistance(database, search, now);
+  const startsPriceOrder = !search.cursor && asksForCheapest(page.textResult?.conditions);
+  return startsPriceOrder ? rankByPrice(database, search, now, rankByDistance) : page;
 }

@@ -43,6 +43,10 @@ const searchCursorSchema = z.object({
   /** Absent for a search without text. */
   levelName: z.string().optional(),
   queryTime: timestampInputSchema,
+  /** Present while the stores are ordered by the price of their matched items. */
+  priceKey: z
+    .object({ isProduct: z.boolean(), currency: z.string().optional(), price: z.number().optional() })
+    .optional(),
   chord: z.number().min(0).max(2),
   ratingAvg: z.number(),
   id: z.uuid(),

@@ -2,10 +2,9 @@ import type { Page } from '../../../http/pagination.ts';
 import { describeTextResult } from '../../platform/textSearch/interpretation.ts';
 import { findMatchedItems } from '../../platform/textSearch/matchedItems.ts';
 import { listMatchedWords } from '../../platform/textSearch/matchedWords.ts';
-import { asksForCheapest } from '../../platform/textSearch/queryConditions.ts';
 import { listQueryTerms } from '../../platform/textSearch/tsquery.ts';
 import { convertChordToKm } from './distance.ts';
-import { rankStoresByPrice } from './priceRanking.ts';
+import { rankInRequestedOrder } from './priceRanking.ts';
 import type { NearbyStore, StorePage, StoreSearch } from './schemas.ts';
 import { rankServiceAreaStores } from './serviceAreaRanking.ts';
 import { type RankedPage, rankStores } from './storeRanking.ts';
@@ -40,17 +39,14 @@ async function toNearbyStores(context: SummaryContext, page: RankedPage, openAt:
 }
 
 export async function searchStores(context: SummaryContext, search: StoreSearch): Promise<StorePage> {
-  const page = await rankStores(context.database, search, context.now);
-  return toNearbyStores(
-    context,
-    asksForCheapest(page.textResult?.conditions) ? await rankStoresByPrice(context, search) : page,
-    search.openAt,
-  );
+  const page = await rankInRequestedOrder(context.database, search, context.now, rankStores);
+  return toNearbyStores(context, page, search.openAt);
 }
 
 export async function searchServiceAreaStores(
   context: SummaryContext,
   search: StoreSearch,
 ): Promise<Page<NearbyStore>> {
-  return toNearbyStores(context, await rankServiceAreaStores(context.database, search, context.now), search.openAt);
+  const page = await rankInRequestedOrder(context.database, search, context.now, rankServiceAreaStores);
+  return toNearbyStores(context, page, search.openAt);
 }

@@ -1,12 +1,21 @@
 // The SQL form of a schedule: the columns that is_open_at reads, and the call of that function.
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-import { getLocalMinute, getOffsetMinutesByZone, MINUTES_PER_DAY, parseEpochDay } from '../../../localTime.ts';
+import {
+  getLocalMinute,
+  getOffsetMinutesByZone,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  parseEpochDay,
+} from '../../../localTime.ts';
+import { memoizeByText } from '../../../memoization.ts';
 import { type OpeningHours, WEEKDAYS } from './openingHours.ts';
 import { createSchedule, listOpenRanges, type Schedule } from './schedule.ts';
 import type { SpecialHours } from './specialHours.ts';
 
 const FIRST_MONDAY = parseEpochDay('1970-01-05');
+/** The offsets of one minute are about 15 KB. */
+const MAX_CACHED_MINUTE_COUNT = 50;
 
 /** Each string is a PostgreSQL literal. */
 export interface HoursColumns {
@@ -59,14 +68,15 @@ export function computeHoursColumns(hours: OpeningHours, specialHours: SpecialHo
 }
 
 /** Computing the offsets takes about 1 ms, and one request builds the condition several times. */
-let cachedOffsets: { utcMinute: number; json: string } | undefined;
+const serializeOffsets = memoizeByText(
+  utcMinute => JSON.stringify(getOffsetMinutesByZone(new Date(Number(utcMinute) * MS_PER_MINUTE))),
+  MAX_CACHED_MINUTE_COUNT,
+);
 
 export function buildOpenCondition(time: Date): Expression<SqlBool> {
   const utcMinute = getLocalMinute(time, 'UTC');
-  if (cachedOffsets?.utcMinute !== utcMinute) {
-    cachedOffsets = { utcMinute, json: JSON.stringify(getOffsetMinutesByZone(time)) };
-  }
   // As a literal, the offsets are parsed once for a prepared statement.
-  const localMinute = sql`${utcMinute}::integer + (${sql.lit(cachedOffsets.json)}::jsonb -> stores.time_zone)::integer`;
+  const offsets = sql.lit(serializeOffsets(String(utcMinute)));
+  const localMinute = sql`${utcMinute}::integer + (${offsets}::jsonb -> stores.time_zone)::integer`;
   return sql`is_open_at(stores.open_minutes, stores.special_days, stores.special_open_boxes, ${localMinute})`;
 }

@@ -23,6 +23,12 @@ function ViewerContent({ photoUrls, initialIndex, onClose }: PhotoViewerProps): 
   const bottom = useSafeAreaInsets().bottom + spacing.lg;
   const [activeIndex, setActiveIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [previousWidth, setPreviousWidth] = useState(width);
+  // The pager mounts its photos again, at their original scale, when `width` changes.
+  if (width !== previousWidth) {
+    setPreviousWidth(width);
+    setIsZoomed(false);
+  }
 
   return (
     <View style={styles.viewer}>

@@ -219,6 +219,16 @@ describe('a transaction without appAccountToken', () => {
     ]);
   });
 
+  it('fails the order when the payment sheet returns a refunded one', async () => {
+    const storeKit = createFakeStoreKit();
+    storeKit.purchaseProduct.mockResolvedValue({ status: 'success', transaction: { ...transaction, isRevoked: true } });
+    await launchWallet(storeKit);
+
+    await pressControl(BUY_LABEL);
+
+    expect(listCancellations()).toEqual([{ reason: 'declined' }]);
+  });
+
   it('tells the buyer that the coins will follow when the server is down', async () => {
     refuseReceipts(503, 'service_unavailable');
 

@@ -41,6 +41,9 @@ export function useBuyPack(billing: Billing, buyerId: string): UseMutationResult
       showToast(t('wallet.outcomes.pending'), 'pending');
     } else if (result.status !== 'paid') {
       await cancelOrder(orderId, result.status);
+    } else if (result.buyerId === null && result.isRefunded) {
+      await cancelOrder(orderId, 'unavailable');
+      await flushQueue();
     } else if (result.buyerId === null) {
       await sendPurchaseWithoutBuyer(result.transactionId);
     } else if (result.buyerId !== buyerId) {

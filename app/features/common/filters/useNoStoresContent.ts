@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../../state/hooks';
 import { findWiderRadius } from '../location/radius';
 import { clearSearchFilters, countActiveFilters } from './searchFiltersSlice';
+import { TextFilterActionContext } from './TextFilterActionProvider';
 import { type RecoveryAction, useAreaAction } from './useAreaAction';
 import type { StoreSearchQuery } from './useStoreSearchQuery';
 
@@ -23,6 +25,7 @@ export function useNoStoresContent(searchQuery: StoreSearchQuery, { ignoresFilte
   const dispatch = useAppDispatch();
   const filters = useAppSelector(state => state.searchFilters);
   const { action: areaAction, note } = useAreaAction(searchQuery);
+  const textFilterAction = useContext(TextFilterActionContext);
   const { radiusKm } = filters;
 
   const changeCityAction: RecoveryAction = {
@@ -37,7 +40,7 @@ export function useNoStoresContent(searchQuery: StoreSearchQuery, { ignoresFilte
   };
 
   const isFiltered = !ignoresFilters && countActiveFilters(filters) > 0;
-  const otherAction = isFiltered ? clearFiltersAction : changeCityAction;
+  const otherAction = isFiltered ? clearFiltersAction : (textFilterAction ?? changeCityAction);
   const unfilteredMessage = findWiderRadius(radiusKm)
     ? t('discovery.emptyMessage')
     : t('discovery.emptyWidestMessage', { radiusKm });

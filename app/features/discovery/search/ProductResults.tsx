@@ -8,6 +8,7 @@ import { LimitedFontScale } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
 import { PaginatedList } from '../../../ui/states/PaginatedList';
 import { createThemedStyles, spacing } from '../../../ui/theme';
+import { TextFilterActionProvider } from '../../common/filters/TextFilterActionProvider';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { SourceCredit } from '../../marketplace/stores/SourceCredit';
 import { StoreRowSkeleton } from '../../marketplace/stores/StoreRowSkeleton';
@@ -81,7 +82,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
   );
 
   return (
-    <>
+    <TextFilterActionProvider filters={filters} onChangeText={onChangeText}>
       <TextFilterChips filters={filters} onChangeText={onChangeText} />
       <LimitedFontScale>
         <View style={styles.header}>
@@ -118,7 +119,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
           emptyState={itemsQuery.isPlaceholderData ? <StoreRowSkeleton /> : emptyState}
         />
       )}
-    </>
+    </TextFilterActionProvider>
   );
 });
 

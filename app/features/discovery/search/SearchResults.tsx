@@ -10,6 +10,7 @@ import { LimitedFontScale } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
 import { createThemedStyles, spacing } from '../../../ui/theme';
 import { NoStoresState } from '../../common/filters/NoStoresState';
+import { TextFilterActionProvider } from '../../common/filters/TextFilterActionProvider';
 import { useStoreSearchQuery } from '../../common/filters/useStoreSearchQuery';
 import { StoreList } from '../../marketplace/stores/StoreList';
 import { SearchBanner } from '../banners/SearchBanner';
@@ -98,7 +99,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
   );
 
   return (
-    <>
+    <TextFilterActionProvider filters={filters} onChangeText={onChangeText}>
       <TextFilterChips filters={filters} onChangeText={onChangeText} />
       <LimitedFontScale>
         <View style={styles.header}>
@@ -145,7 +146,7 @@ export const SearchResults = memo((props: SearchResultsProps): ReactElement => {
           emptyState={!hasOnlyLandmarks && emptyState}
         />
       )}
-    </>
+    </TextFilterActionProvider>
   );
 });
 

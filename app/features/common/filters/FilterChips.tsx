@@ -13,6 +13,9 @@ import { OpenTimeChip } from './OpenTimeChip';
 import { updateSearchFilters } from './searchFiltersSlice';
 import { useFilterToggles } from './useFilterToggles';
 
+/** The toggles whose text filter has another name. */
+const TEXT_FILTER_NAME_BY_TOGGLE_NAME: Partial<Record<string, string>> = { hasOffer: 'offers' };
+
 interface FilterChipsProps {
   /** The filters that the search text sets. They have chips of their own, so the row does not offer them. */
   textFilterNames: string[];
@@ -25,15 +28,16 @@ export function FilterChips({ textFilterNames }: FilterChipsProps): ReactElement
   const filters = useAppSelector(state => state.searchFilters);
   const { flags, attributes } = useFilterToggles();
   const [firstToggle, ...laterToggles] = [...flags, ...attributes].filter(
-    toggle => toggle.isSelected || !textFilterNames.includes(toggle.name),
+    ({ name, isSelected }) => isSelected || !textFilterNames.includes(TEXT_FILTER_NAME_BY_TOGGLE_NAME[name] ?? name),
   );
+  const hasOpenTimeChip = filters.openNow || filters.openAt !== null || !textFilterNames.includes('open');
   // A chosen time makes the first chip longer.
   const isFirstToggleInView = !isNarrow && filters.openAt === null;
 
   return (
     <LimitedFontScale>
       <HorizontalRow gap={spacing.sm}>
-        <OpenTimeChip />
+        {hasOpenTimeChip && <OpenTimeChip />}
         {firstToggle && (isFirstToggleInView || !firstToggle.isSelected) && (
           <Chip {...firstToggle} icon={firstToggle.isSelected ? 'check' : undefined} />
         )}

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 
 import { renderScreen } from '../../test/renderScreen';
 import { Photo } from './Photo';
+import { StarTile } from './StarTile';
 
 const onImageRequest = jest.fn();
 
@@ -19,6 +20,12 @@ describe('Photo', () => {
     await renderScreen(() => <Photo url={null} style={{ height: 52 }} />);
 
     expect(screen.getByTestId('pattern-tile', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('sizes the pattern tile by minHeight when the style has no height', async () => {
+    await renderScreen(() => <Photo url={null} style={{ minHeight: 80 }} />);
+
+    expect(screen.UNSAFE_getByType(StarTile.type).props.size).toBe(80);
   });
 
   it('requests an image that failed offline again after a reconnection', async () => {

@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { FILL_PHOTO_STYLE, StarTile } from './StarTile';
 import { createThemedStyles } from './theme';
 
-/** Sizes the tile's icon when `style` has no fixed height. */
+/** Sizes the tile's icon when `style` has no numeric `height` or `minHeight`. */
 const DEFAULT_TILE_SIZE = 110;
 
 interface PhotoProps {
@@ -31,7 +31,7 @@ export function Photo({ url, placeholderIcon = 'image-outline', fallback, style,
   const [hasFailed, setHasFailed] = useState(false);
   // A new key loads a failed image once more, as soon as there is a connection.
   const attemptKey = hasFailed && isOnline ? 'retry' : 'initial';
-  const height = StyleSheet.flatten(style)?.height;
+  const { minHeight, height = minHeight } = StyleSheet.flatten(style) ?? {};
   const tileSize = typeof height === 'number' ? height : DEFAULT_TILE_SIZE;
 
   return (

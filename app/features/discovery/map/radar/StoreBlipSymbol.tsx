@@ -8,6 +8,8 @@ import { applyOpacity, createThemedStyles, radii, shadows } from '../../../../ui
 import { useCategoryAppearance } from '../../../common/categories/categories';
 import { BLIP_SIZE } from './dialLayout';
 
+const BADGE_OFFSET = BLIP_SIZE / 2 - 3;
+
 export function StoreBlipSymbol({ store }: { store: Schemas['NearbyStore'] }): ReactElement {
   const styles = useStyles();
   const { icon, color } = useCategoryAppearance(store.category);
@@ -39,5 +41,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   exactCircle: { borderColor: colors.surface, boxShadow: shadows.floating },
   approximateCircle: { borderStyle: 'dashed' },
-  promotedBadge: { position: 'absolute', top: -8, end: -8 },
+  // A transform does not mirror, so the badge is at the top right in both languages, as on a map pin.
+  promotedBadge: { position: 'absolute', transform: [{ translateX: BADGE_OFFSET }, { translateY: -BADGE_OFFSET }] },
 }));

@@ -29,7 +29,7 @@ export function NearbyIllustration(): ReactElement {
             {EXAMPLE_STORE.ratingAvg}
           </CanvasText>
           <CanvasText variant="caption" color="textSecondary">
-            {t('categories.restaurant')} · {formatDistance(EXAMPLE_STORE.distanceKm)}
+            · {t('categories.restaurant')} · {formatDistance(EXAMPLE_STORE.distanceKm)}
           </CanvasText>
         </View>
       </View>

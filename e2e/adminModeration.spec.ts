@@ -169,3 +169,17 @@ test('a list keeps its rows and shows the error when a reload fails', async ({ p
   await expect(page.getByText('The server cannot be reached')).toBeVisible({ timeout: 10_000 });
   await expect(getRow(page, store.name)).toBeVisible();
 });
+
+test('the error of a failed reload covers no control above the list', async ({ page }) => {
+  const store = await createPublishedStore(await createMember());
+  await searchStores(page, store.id);
+  await getButton(getRow(page, store.name), 'Hide store').click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Advertising');
+  await page.route('**/admin/api/stores?*', route => route.abort());
+
+  await getButton(page.getByRole('dialog'), 'Hide store').click();
+
+  const alertBox = await page.getByRole('alert').filter({ hasText: 'The server cannot be reached' }).boundingBox();
+  const searchBox = await page.getByRole('searchbox').boundingBox();
+  expect(alertBox.y).toBeGreaterThan(searchBox.y + searchBox.height);
+});

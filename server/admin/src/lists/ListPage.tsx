@@ -1,5 +1,5 @@
 import AddOutlined from '@mui/icons-material/AddOutlined';
-import { Box, Button, Card, Stack } from '@mui/material';
+import { Box, Button, Stack } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
 import {
   InfiniteListBase,
@@ -61,9 +61,7 @@ export function ListPage<Entry extends RaRecord>({
           {tabs && <FilterTabs {...tabs} />}
         </Stack>
       )}
-      <Card>
-        <ListRows resource={resource} row={row} />
-      </Card>
+      <ListRows resource={resource} row={row} />
       <LoadMoreButton />
     </InfiniteListBase>
   );

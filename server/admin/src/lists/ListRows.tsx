@@ -1,6 +1,6 @@
 import SearchOffOutlined from '@mui/icons-material/SearchOffOutlined';
 import TaskAltOutlined from '@mui/icons-material/TaskAltOutlined';
-import { Alert, Box, Button, Skeleton, Snackbar, Stack } from '@mui/material';
+import { Alert, Box, Button, Card, Skeleton, Stack } from '@mui/material';
 import type { ComponentType, ReactElement } from 'react';
 import { type RaRecord, useListContext, useTranslate } from 'react-admin';
 
@@ -45,20 +45,19 @@ function ReloadError({ error, onRetry }: { error: Error; onRetry: () => void }):
     </Button>
   );
   return (
-    <Snackbar open anchorOrigin={{ vertical: 'top', horizontal: 'center' }} sx={{ mt: 8 }}>
-      <Alert severity="error" variant="filled" action={retryButton}>
-        {error.message}
-      </Alert>
-    </Snackbar>
+    <Alert
+      severity="error"
+      variant="filled"
+      action={retryButton}
+      slotProps={{ action: { sx: { pt: 0 } } }}
+      sx={{ position: 'sticky', top: 8, zIndex: 'appBar', alignItems: 'center', mb: 2 }}
+    >
+      {error.message}
+    </Alert>
   );
 }
 
-/** The rows of the enclosing list, or its loading, error or empty state. */
-export function ListRows<Entry extends RaRecord>({
-  resource,
-  row: Row,
-  emptyState,
-}: ListRowsProps<Entry>): ReactElement {
+function ListContent<Entry extends RaRecord>({ resource, row: Row, emptyState }: ListRowsProps<Entry>): ReactElement {
   const translate = useTranslate();
   const { data, error, refetch, filterValues, setFilters } = useListContext<Entry>();
   const hasRows = Boolean(data?.length);
@@ -71,14 +70,11 @@ export function ListRows<Entry extends RaRecord>({
   }
   if (hasRows) {
     return (
-      <>
-        {error && <ReloadError error={error} onRetry={refetch} />}
-        <Box component="ul" sx={{ m: 0, p: 0 }}>
-          {data.map(entry => (
-            <Row key={entry.id} entry={entry} />
-          ))}
-        </Box>
-      </>
+      <Box component="ul" sx={{ m: 0, p: 0 }}>
+        {data.map(entry => (
+          <Row key={entry.id} entry={entry} />
+        ))}
+      </Box>
     );
   }
   if (emptyState) {
@@ -112,5 +108,20 @@ export function ListRows<Entry extends RaRecord>({
       title={translate(`${resource}.emptyTitle`)}
       message={translate(`${resource}.emptyMessage`)}
     />
+  );
+}
+
+/** A card with the rows of the enclosing list, or with its loading, error or empty state. */
+export function ListRows<Entry extends RaRecord>(props: ListRowsProps<Entry>): ReactElement {
+  const { data, error, refetch } = useListContext<Entry>();
+
+  return (
+    <div>
+      {/* Outside the card, whose hidden overflow would disable position: sticky. */}
+      {error && Boolean(data?.length) && <ReloadError error={error} onRetry={refetch} />}
+      <Card>
+        <ListContent {...props} />
+      </Card>
+    </div>
   );
 }

@@ -1,5 +1,5 @@
 import InboxOutlined from '@mui/icons-material/InboxOutlined';
-import { Card, Tab, Tabs } from '@mui/material';
+import { Tab, Tabs } from '@mui/material';
 import { type ReactElement, useState } from 'react';
 import { InfiniteListBase, type RaRecord, useTranslate } from 'react-admin';
 
@@ -38,9 +38,7 @@ function RecordList<Entry extends RaRecord>({ path, filter, row }: RecordListPro
       queryOptions={LIST_QUERY_OPTIONS}
       disableSyncWithLocation
     >
-      <Card>
-        <ListRows resource="users" row={row} emptyState={emptyState} />
-      </Card>
+      <ListRows resource="users" row={row} emptyState={emptyState} />
       <LoadMoreButton />
     </InfiniteListBase>
   );

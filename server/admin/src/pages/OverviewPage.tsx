@@ -32,9 +32,7 @@ function ListPreview<Entry extends RaRecord>({ resource, row }: ListRowsProps<En
           {translate('overview.seeAll')}
         </Button>
       </Stack>
-      <Card>
-        <ListRows resource={resource} row={row} />
-      </Card>
+      <ListRows resource={resource} row={row} />
     </ListBase>
   );
 }

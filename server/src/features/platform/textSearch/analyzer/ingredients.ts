@@ -8,14 +8,16 @@ const INGREDIENT_MARKER = '%';
 const INGREDIENT_CONCEPTS = parseConceptSet(`fruit, vegetable, nuts, spice, herb, dates, honey, milk, butter, cheese,
   ashta, cooking_cream, egg, chicken, tuna, chocolate, hot_chocolate, coffee, tea, caramel, vanilla, salt, sugar,
   vinegar, oil, olive, oats, rice, wheat, soy`);
-/** These say how a food is kept, and not what it is. */
-const PACKAGING_CONCEPTS = ['+canned_food', '+frozen'];
+/** These say how a food is kept or cut, or which maker of many foods it is from, and not what it is. */
+const QUALIFIER_CONCEPTS = parseConceptSet(`canned_food, frozen, meat, steak, liver, almarai, alpro, americana,
+  betty_crocker, heinz, kraft, nestle, oetker, president, puck, strauss, tnuva`);
 /** "With the". */
 const INGREDIENT_PREFIX = 'بال';
-const INGREDIENT_PREPOSITIONS = parseWordSet('with, in, mit, avec, à, au, aux');
+/** The name of a product ends at these, and its ingredients or its use follow. */
+const PREPOSITIONS = parseWordSet('with, in, for, mit, im, für, avec, à, au, aux, dans, pour');
 /** These are made of a food that their title names, and never describe that food: honey cake, but not sushi rice. */
-const PROCESSED_CONCEPTS = parseConceptSet(`biscuit, cake, candy, cereal, crisps, custard, ice_cream, instant_noodles,
-  jam, juice, lotion, sauce, shampoo, soap, soup, stock_cubes, syrup, yogurt`);
+const PROCESSED_CONCEPTS = parseConceptSet(`biscuit, bread, cake, candy, cereal, cracker, crisps, custard, ice_cream,
+  jam, juice, lotion, nougat, pasta, pastry, sauce, shampoo, soap, soup, stock_cubes, syrup, yogurt`);
 
 export function toIngredientTerm(term: string): string {
   return INGREDIENT_MARKER + term;
@@ -26,7 +28,7 @@ function isIngredient(group: Group): boolean {
 }
 
 function isProduct({ section, conceptTerm }: Group): boolean {
-  return !isSharedSection(section) && !PACKAGING_CONCEPTS.includes(conceptTerm);
+  return !isSharedSection(section) && !QUALIFIER_CONCEPTS.has(conceptTerm);
 }
 
 function isProcessedProduct({ conceptTerm }: Group): boolean {
@@ -76,7 +78,7 @@ function listArabicIngredientTerms(segments: SegmentAnalysis[]): string[] {
 function listLatinIngredientTerms(segments: SegmentAnalysis[]): string[] {
   const firstProductIndex = segments.findIndex(segment => segment.groups.some(isProduct));
   const prepositionIndex = segments.findIndex(
-    ({ words }, index) => index > firstProductIndex && words.every(word => INGREDIENT_PREPOSITIONS.has(word.text)),
+    ({ words }, index) => index > firstProductIndex && words.every(word => PREPOSITIONS.has(word.text)),
   );
   const nameSegments = prepositionIndex === -1 ? segments : segments.slice(0, prepositionIndex);
   const processedSegments = nameSegments.filter(segment => segment.groups.some(isProcessedProduct));

@@ -32,6 +32,9 @@ const CLITIC_PATTERN = /'s\b|\b[djl]'/g;
 const WORD_PATTERN = /[ا-ي]+|(?:(?![ا-ي])[\p{L}\p{N}])+/gu;
 const ELONGATION_PATTERN = /(\p{L})\1{2,}/gu;
 
+/** Without its accent, thé would be the English article. It takes the Dutch spelling instead. */
+const FRENCH_TEA_PATTERN = /\bthe\u0301s?(?!\p{L})/gu;
+
 const KURDISH_WORD_PATTERN = /(?<!\S)(?:ئ|\S*?[ەۆێڕڵ])\S*/g;
 
 /** Kurdish writes the short vowel ە, doubles a long و, and starts a word's first vowel with ئ: کەرکووک is كركوك. */
@@ -46,6 +49,7 @@ function respellKurdishWord(word: string): string {
 export function normalizeText(text: string): string {
   const respelledText = text.replace(KURDISH_WORD_PATTERN, respellKurdishWord);
   const bareText = convertToWesternDigits(respelledText.normalize('NFKD').toLowerCase())
+    .replace(FRENCH_TEA_PATTERN, 'thee')
     .replace(IGNORED_CHARACTER_PATTERN, '')
     .replaceAll(' & ', ' and ')
     .replace(APOSTROPHE_PATTERN, "'")

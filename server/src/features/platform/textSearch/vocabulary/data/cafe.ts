@@ -10,7 +10,7 @@ export const cafeGroups = `
     قهوة مختصة, قهوة مقطرة | specialty coffee, filter coffee, filterkaffee
     قهوة باردة, آيس كوفي, فرابيه | iced coffee, cold brew, eiskaffee, frappé
     موكا | mocha
-  شاي, شاهي, (جاي), تشاي, أتاي, (تاي), استكان, شاهى, (شايات) | tea, tee, chai, çay, thee, atay, shai, thé à la menthe
+  شاي, شاهي, (جاي), تشاي, أتاي, (تاي), استكان, شاهى, (شايات) | tea, tee, chai, çay, thee, atay, shai, thé à la menthe, the à la menthe
     كرك, شاي كرك, شاي عدني | karak
   متة | (mate), (matte), yerba
   زهورات, شاي أعشاب | herbal tea, kräutertee, tisane

@@ -50,7 +50,7 @@ export const groceryGroups = `
     شمام | melon
     صبار, تين شوكي | prickly pear, kaktusfeige
     تفاح | apples, äpfel
-    فراولة, فريز | strawberry, erdbeere, fraise
+    فراولة, فريز | strawberry, erdbeere, fraise, fraises
     أفوكادو | avocado, jus d'avocat
     جوافة | guava, goyave
     جارنك, جانرك | green plums
@@ -99,7 +99,7 @@ export const groceryGroups = `
     فول سوداني, كاوكاو, فستق عبيد | peanut, erdnuss, cacahuète
     بزر, (لب), حب شمسي, زريعة, فصفص | sunflower seeds, sonnenblumenkerne, graines de tournesol
     كستناء, كستنا, أبو فروة | chestnut, maronen, châtaigne
-  (بن), (قهوة), قهوة مطحونة, بن مطحون, بن محمص, حبوب قهوة, مطحنة بن | coffee beans, (coffee), (kaffee), kaffeebohnen
+  (بن), (قهوة), قهوة مطحونة, بن مطحون, بن محمص, حبوب قهوة, مطحنة بن | coffee beans, (coffee), (kaffee), (café), kaffeebohnen
   فواكه مجففة, ياميش | dried fruit, trockenfrüchte
     مشمش مجفف, مشمشية | dried apricots, getrocknete aprikosen, abricots secs
     زبيب, كشمش | raisins, rosinen
@@ -132,7 +132,7 @@ export const groceryGroups = `
   دبس, عسل أسود | molasses, mélasse, pekmez
     دبس رمان | pomegranate molasses, granatapfelsirup, nar ekşisi
     دبس تمر, رب تمر | date syrup, dattelsirup
-  عسل, عسل سدر, مناحل, منحل, عسل نحل, عسال, شهد العسل | honey, honig, miel, honing, honung, imker
+  عسل, عسل سدر, مناحل, منحل, عسل نحل, عسال, شهد العسل | honey, honig, miel, honing, honung, imker, bienenhonig, blütenhonig, akazienhonig, waldhonig
   أملو | amlou
   هريسة, شطة, دبس فليفلة | harissa, chili paste
   خل | vinegar, essig, vinaigre

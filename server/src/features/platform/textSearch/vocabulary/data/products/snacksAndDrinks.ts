@@ -17,7 +17,7 @@ export const snackAndDrinkGroups = `
   هيرشي, هيرشيز | hershey
   ريسيس, ريسز | reese, reeses
   ماكنتوش, مكنتوش, كواليتي ستريت | quality street, mackintosh
-بسكويت, بسكوته, بسكويتة, بسكت, بشكوطو, كوكي | biscuit, kekse, plätzchen, baskot, baskout
+بسكويت, بسكوته, بسكويتة, بسكت, بشكوطو, كوكي | biscuit, kekse, plätzchen, petit beurre, baskot, baskout
   ويفر, وايفر, ويفرز, قوفريط | wafer, gaufrette, (waffeln)
     لواكر, لوكر | loacker
   أوريو | oreo
@@ -61,7 +61,7 @@ export const snackAndDrinkGroups = `
     مياه غازية, ماء فوار, مياه فوارة, (صودا) | sparkling water, soda water, sprudel, eau gazeuse, eau pétillante
       بيرييه, بيريه | perrier
     إيفيان, افيان | evian
-  مبيض قهوة, مبيضة قهوة, كريمر, كوفي ميت, كوفيميت | coffee creamer, creamer, coffee mate, kaffeeweißer
+  مبيض قهوة, مبيضة قهوة, كريمر, كوفي ميت, كوفيميت | coffee creamer, creamer, coffee mate, kaffeeweißer, kaffeesahne
   نستله, نستلة, نستلي, نسله | nestle
   المراعي | almarai, al marai
   بوك | puck
@@ -84,9 +84,9 @@ export const snackAndDrinkGroups = `
   دولتشي غوستو, دولتشي جوستو, دولسي جوستو | dolce gusto
   ستاربكس, ستار بكس | starbucks
 شاي | tea, teebeutel, tea bags
-  شاي أخضر | green tea, grüner tee, grüntee, thé vert
-  شاي أسود, شاي أحمر, شاي سيلاني | black tea, schwarzer tee, schwarztee, thé noir, ceylon tee
-  آيس تي, ايستي, شاي مثلج, شاي بارد | iced tea, ice tea, eistee, thé glacé
+  شاي أخضر | green tea, grüner tee, grüntee, thé vert, the vert
+  شاي أسود, شاي أحمر, شاي سيلاني | black tea, schwarzer tee, schwarztee, thé noir, the noir, ceylon tee
+  آيس تي, ايستي, شاي مثلج, شاي بارد | iced tea, ice tea, eistee, thé glacé, the glacé
   ليبتون, لبتون | lipton
   تويننجز, توينينغز | twinings
 هوت شوكليت | hot chocolate, cacao, kakaopulver

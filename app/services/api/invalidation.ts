@@ -34,6 +34,7 @@ const ENTITIES_BY_PATH: Record<AppQueryPath, Entity[]> = {
   '/items': ['item', 'store', 'offer', 'promotion', 'block'],
   '/item-imports/{id}': ['itemImport'],
   '/item-imports/{id}/rows': ['itemImport'],
+  '/related-items': ['item', 'store', 'offer', 'promotion', 'block'],
   '/items/{id}': ['item', 'store', 'rating', 'promotion', 'staff'],
   '/items/{id}/same-product': ['item', 'store', 'promotion', 'block'],
   '/landmarks': [],

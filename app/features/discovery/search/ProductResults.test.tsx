@@ -6,7 +6,13 @@ import { buildNearbyStore, buildStore } from '../../../../test/fixtures/stores';
 import { pressControl } from '../../../../test/interactions';
 import { advanceTime } from '../../../../test/launch';
 import { mockMarkers } from '../../../../test/mapScreen';
-import { createPage, createPendingReply, getLastQueryParams, mockApi } from '../../../../test/mockApi';
+import {
+  countGetRequests,
+  createPage,
+  createPendingReply,
+  getLastQueryParams,
+  mockApi,
+} from '../../../../test/mockApi';
 import { renderScreen } from '../../../../test/renderScreen';
 import { SearchScreen } from './SearchScreen';
 
@@ -57,6 +63,21 @@ describe('the Products segment of SearchScreen', () => {
     await searchFreekeh(createPage(ITEMS, 'cursor-1'));
 
     expect(screen.getByRole('radio', { name: /Products.*2\+/ })).toBeOnTheScreen();
+  });
+
+  it('lists the related products under a heading', async () => {
+    mockApi.onGet('/related-items').reply(200, createPage(buildNearbyItems({ title: 'Freekeh soup' })));
+
+    await showProducts();
+
+    expect(screen.getByRole('heading', { name: 'Related products' })).toBeOnTheScreen();
+    expect(screen.getByText(/Freekeh soup/)).toBeOnTheScreen();
+  });
+
+  it('requests no related products while pages remain', async () => {
+    await showProducts(createPage(ITEMS, 'cursor-1'));
+
+    expect(countGetRequests('/related-items')).toBe(0);
   });
 
   it('requests the chosen sort', async () => {

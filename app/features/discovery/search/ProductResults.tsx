@@ -20,6 +20,7 @@ import { OtherCityOffer } from './OtherCityOffer';
 import { ProductMap } from './ProductMap';
 import { ProductResultRow } from './ProductResultRow';
 import { ProductSortButton } from './ProductSortButton';
+import { RelatedProductsSection } from './RelatedProductsSection';
 import type { ResultSegment } from './ResultSegments';
 import { TextFilterChips } from './TextFilterChips';
 import { UnknownHalalHeading } from './UnknownHalalSection';
@@ -113,6 +114,12 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
               searchText={searchText}
             />
           )}
+          footer={
+            currentItems.length > 0 &&
+            !itemsQuery.hasNextPage && (
+              <RelatedProductsSection searchQuery={searchQuery} searchText={searchText} sort={appliedSort} />
+            )
+          }
           rowGap={0}
           isCompact
           skeleton={<StoreRowSkeleton />}

@@ -27,11 +27,13 @@ export interface RankedItemPage extends Page<RankedItem> {
   firstGroup?: PriceGroup;
 }
 
+type RankingQuery = Omit<ItemCriteria, 'queryTime'> & Pick<ItemSearch, 'limit' | 'cursor'>;
+
 interface MatchedItemPage extends RankedItemPage {
   textResult: TextResult;
+  /** The query that ranked the page. Absent for an empty one. */
+  rankingQuery?: RankingQuery;
 }
-
-type RankingQuery = Omit<ItemCriteria, 'queryTime'> & Pick<ItemSearch, 'limit' | 'cursor'>;
 
 const EMPTY_PAGE: RankedItemPage = { data: [], nextCursor: null };
 
@@ -105,9 +107,20 @@ export async function rankItems(database: Database, search: ItemSearch, now: Dat
       const rankingQuery = { ...search, sort, storeTsquery, hasOffer, openingTimes, tsquery: match.tsquery, now };
       const page = await rankMatchingItems(database, rankingQuery, levelName);
       if (page.data.length > 0) {
-        return { ...page, textResult: { query, conditions, unmetConditions: conditionLevel.unmetConditions, match } };
+        const { unmetConditions } = conditionLevel;
+        return { ...page, rankingQuery, textResult: { query, conditions, unmetConditions, match } };
       }
     }
   }
   return { ...EMPTY_PAGE, textResult: { query, conditions, unmetConditions: [] } };
+}
+
+/** Ranks the items that `rankItems` omits as ingredients, under the conditions that its results meet. */
+export async function rankRelatedItems(database: Database, search: ItemSearch, now: Date): Promise<RankedItemPage> {
+  const { limit, cursor } = search;
+  const { rankingQuery, textResult } = await rankItems(database, { ...search, limit: 1, cursor: undefined }, now);
+  const tsquery = textResult.match?.relatedTsquery;
+  return rankingQuery && tsquery
+    ? rankMatchingItems(database, { ...rankingQuery, tsquery, limit, cursor })
+    : EMPTY_PAGE;
 }

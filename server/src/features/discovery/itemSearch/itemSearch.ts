@@ -13,7 +13,7 @@ import { listProductKeys } from '../../platform/textSearch/analyzer/productKeys.
 import { describeTextResult } from '../../platform/textSearch/interpretation.ts';
 import { matchAnyTerm } from '../../platform/textSearch/tsquery.ts';
 import { convertChordToKm } from '../storeSearch/distance.ts';
-import { type RankedItemPage, rankItems, rankMatchingItems } from './itemRanking.ts';
+import { type RankedItemPage, rankItems, rankMatchingItems, rankRelatedItems } from './itemRanking.ts';
 import type { ItemPage, ItemSearch, NearbyItem, SameProductSearch } from './schemas.ts';
 
 function selectItems(database: Database, itemIds: string[]): SelectQueryBuilder<DB, 'items', object> {
@@ -67,6 +67,10 @@ export async function searchItems(context: RequestContext, search: ItemSearch): 
     describeTextResult(context.database, rankedPage.textResult, { table: 'items', ids }),
   ]);
   return { ...page, interpretation };
+}
+
+export async function searchRelatedItems(context: RequestContext, search: ItemSearch): Promise<Page<NearbyItem>> {
+  return toNearbyItems(context, await rankRelatedItems(context.database, search, context.now), search.openAt);
 }
 
 export async function searchSameProduct(

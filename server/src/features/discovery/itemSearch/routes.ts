@@ -2,7 +2,7 @@ import { createPageSchema } from '../../../http/pagination.ts';
 import { defineRoute } from '../../../http/route.ts';
 import { idParamsSchema } from '../../../input/queryParameters.ts';
 import { excludeBlockedStores } from '../../marketplace/blocks/blockQueries.ts';
-import { searchItems, searchSameProduct } from './itemSearch.ts';
+import { searchItems, searchRelatedItems, searchSameProduct } from './itemSearch.ts';
 import { itemPageSchema, itemSearchSchema, nearbyItemSchema, sameProductSearchSchema } from './schemas.ts';
 
 export const itemSearchRoutes = [
@@ -15,6 +15,17 @@ export const itemSearchRoutes = [
     query: itemSearchSchema,
     response: { status: 200, schema: itemPageSchema },
     handleRequest: async (context, { query }) => searchItems(context, await excludeBlockedStores(context, query)),
+  }),
+  defineRoute({
+    operationId: 'searchRelatedItems',
+    summary: 'List the items that `GET /items` omits, because they seem to have `q` only as an ingredient',
+    method: 'get',
+    path: '/related-items',
+    access: 'public',
+    query: itemSearchSchema,
+    response: { status: 200, schema: createPageSchema(nearbyItemSchema) },
+    handleRequest: async (context, { query }) =>
+      searchRelatedItems(context, await excludeBlockedStores(context, query)),
   }),
   defineRoute({
     operationId: 'searchSameProduct',

@@ -18,6 +18,8 @@ export interface TextMatch {
   /** Over `stores.text_terms` or `items.text_terms`. */
   tsquery: string;
   products?: ProductQuery[];
+  /** Matches the items that the level omits, because they have the words only as an ingredient. */
+  relatedTsquery?: string;
   /** The words that the level leaves out. */
   ignoredWords?: Word[];
   /** The words that only some matches have. */

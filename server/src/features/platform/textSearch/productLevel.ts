@@ -9,7 +9,13 @@ export function excludeIngredients(tsquery: string): string {
 
 async function resolveProductMatch(level: TextLevel): Promise<TextMatch | null> {
   const match = await level.resolveMatch();
-  return match && { ...match, tsquery: excludeIngredients(match.tsquery) };
+  return (
+    match && {
+      ...match,
+      tsquery: excludeIngredients(match.tsquery),
+      relatedTsquery: `(${match.tsquery} & ${mapQueryTerms(match.tsquery, toIngredientTerm)})`,
+    }
+  );
 }
 
 /** Precedes `exact` with a level that excludes ingredients. */

@@ -74,6 +74,15 @@ describe('the Products segment of SearchScreen', () => {
     expect(screen.getByText(/Freekeh soup/)).toBeOnTheScreen();
   });
 
+  it('loads the related products again after a failure', async () => {
+    await showProducts();
+    mockApi.onGet('/related-items').reply(200, createPage(buildNearbyItems({ title: 'Freekeh soup' })));
+
+    await pressControl('Try again');
+
+    expect(screen.getByText(/Freekeh soup/)).toBeOnTheScreen();
+  });
+
   it('requests no related products while pages remain', async () => {
     await showProducts(createPage(ITEMS, 'cursor-1'));
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateText } from '../../../i18n/bidi';
+import { useRefreshScreen } from '../../../services/api/invalidation';
 import { useServices } from '../../../services/services';
 import { LimitedFontScale } from '../../../ui/fontScale';
 import { Notice } from '../../../ui/Notice';
@@ -41,6 +42,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
   const { t } = useTranslation();
   const styles = useStyles();
   const { MapView } = useServices();
+  const refreshScreen = useRefreshScreen();
   const [isMapVisible, setIsMapVisible] = useState(false);
   const searchQuery = useStoreSearchQuery(searchText);
   const { itemsQuery, filters, ignoredWords, halalFilter, cheapestFilter } = useProductSearch(searchText, sort);
@@ -120,6 +122,7 @@ export const ProductResults = memo((props: ProductResultsProps): ReactElement =>
               <RelatedProductsSection searchQuery={searchQuery} searchText={searchText} sort={appliedSort} />
             )
           }
+          onRefresh={refreshScreen}
           rowGap={0}
           isCompact
           skeleton={<StoreRowSkeleton />}

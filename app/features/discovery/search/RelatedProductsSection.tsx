@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePagedApiQuery } from '../../../services/api/queries';
+import { NextSectionStatus } from '../../../ui/states/NextPageStatus';
 import { ShowMoreButton } from '../../../ui/states/ShowMoreButton';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
@@ -18,17 +19,13 @@ interface RelatedProductsSectionProps {
 }
 
 /** The items that seem to have the searched product only as an ingredient. A title can mislead, so they stay in reach. */
-export function RelatedProductsSection({
-  searchQuery,
-  searchText,
-  sort,
-}: RelatedProductsSectionProps): ReactElement | null {
+export function RelatedProductsSection({ searchQuery, searchText, sort }: RelatedProductsSectionProps): ReactElement {
   const { t } = useTranslation();
   const itemsQuery = usePagedApiQuery('/related-items', { query: { ...searchQuery, q: searchText, sort } });
   const items = itemsQuery.data ?? [];
 
   if (items.length === 0) {
-    return null;
+    return <NextSectionStatus query={itemsQuery} />;
   }
   return (
     <>
@@ -40,6 +37,8 @@ export function RelatedProductsSection({
         {items.map(item => (
           <ProductResultRow key={item.id} item={item} sort={sort} isCheapest={false} searchText={searchText} />
         ))}
+      </View>
+      <View style={styles.footer}>
         <ShowMoreButton query={itemsQuery} />
       </View>
     </>
@@ -48,5 +47,6 @@ export function RelatedProductsSection({
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  items: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  items: { paddingHorizontal: spacing.lg },
+  footer: { padding: spacing.lg },
 });

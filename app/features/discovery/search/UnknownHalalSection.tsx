@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePagedApiQuery } from '../../../services/api/queries';
+import { NextSectionStatus } from '../../../ui/states/NextPageStatus';
 import { ShowMoreButton } from '../../../ui/states/ShowMoreButton';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
@@ -24,12 +25,12 @@ export function UnknownHalalHeading(): ReactElement {
 }
 
 /** The stores that match the rest of a search for halal, and say neither yes nor no. */
-export function UnknownHalalSection({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement | null {
+export function UnknownHalalSection({ searchQuery }: { searchQuery: StoreSearchQuery }): ReactElement {
   const storesQuery = usePagedApiQuery('/stores', { query: { ...searchQuery, halalUnknown: true } });
   const stores = storesQuery.data?.filter(store => !store.hasIgnoredWords) ?? [];
 
   if (stores.length === 0) {
-    return null;
+    return <NextSectionStatus query={storesQuery} />;
   }
   return (
     <>

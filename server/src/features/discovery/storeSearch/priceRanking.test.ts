@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { insertGrocery } from '../../../../test/factories/catalogues.ts';
 import { insertStores } from '../../../../test/factories/storeRows.ts';
 import { fetchNearby } from '../../../../test/nearbyRequests.ts';
-import { database } from '../../../../test/testServer.ts';
+import { database, setCurrentTime } from '../../../../test/testServer.ts';
 import { searchByText } from '../../../../test/textSearch.ts';
 import { COMPARED_STORE_COUNT } from './priceRanking.ts';
 
@@ -40,6 +40,33 @@ describe('a store search for the cheapest', () => {
     const { data } = await fetchNearby('/stores', { ...query, cursor: nextCursor });
 
     expect(data.map(store => store.matchedItem.price)).toEqual([3, 4]);
+  });
+
+  it('omits a store that has closed between two pages', async () => {
+    setCurrentTime('2027-02-12T17:59+01:00');
+    await insertGrocery([{ price: 1 }], { hours: { fri: '09:00-20:00' } });
+    await insertGrocery([{ price: 2 }], { hours: { fri: '09:00-18:00' } });
+    await insertGrocery([{ price: 3 }], { hours: { fri: '09:00-20:00' } });
+    const query = { q: 'أرخص فريكة', openNow: true, limit: 1 };
+    const { nextCursor } = await fetchNearby('/stores', query);
+    setCurrentTime('2027-02-12T18:01+01:00');
+
+    const { data } = await fetchNearby('/stores', { ...query, cursor: nextCursor });
+
+    expect(data.map(store => store.matchedItem.price)).toEqual([3]);
+  });
+
+  it('repeats no store whose promotion has ended between two pages', async () => {
+    setCurrentTime('2027-02-12T17:59+01:00');
+    await insertGrocery([{ price: 1 }], { promotedUntil: new Date('2027-02-12T18:00+01:00') });
+    await insertGrocery([{ price: 2 }]);
+    const query = { q: 'أرخص فريكة', limit: 1 };
+    const { nextCursor } = await fetchNearby('/stores', query);
+    setCurrentTime('2027-02-12T18:01+01:00');
+
+    const { data } = await fetchNearby('/stores', { ...query, cursor: nextCursor });
+
+    expect(data.map(store => store.matchedItem.price)).toEqual([2]);
   });
 
   it('lists the stores beyond the compared ones', async () => {

@@ -37,8 +37,8 @@ async function rankByPrice(
   const queryTime = cursor?.queryTime ?? now;
   const nearest = await rankByDistance(
     database,
-    { ...search, limit: COMPARED_STORE_COUNT, cursor: undefined },
-    queryTime,
+    { ...search, limit: COMPARED_STORE_COUNT, cursor: undefined, queryTime },
+    now,
   );
   const storeIds = nearest.data.map(store => store.id);
   const items = nearest.tsquery

@@ -112,7 +112,8 @@ export type StorePage = z.infer<typeof storePageSchema>;
 export type Tier = (typeof TIERS)[number];
 export type StoreFilters = z.infer<typeof storeFiltersSchema>;
 export type SearchCursor = z.infer<typeof searchCursorSchema>;
-export type StoreSearch = z.infer<typeof storeSearchSchema> & BlockedStoreFilter;
+/** Without a cursor, `queryTime` is the time that decides the tiers. It defaults to the current time. */
+export type StoreSearch = z.infer<typeof storeSearchSchema> & BlockedStoreFilter & { queryTime?: Date };
 export type StoreSummary = z.infer<typeof storeSummarySchema>;
 export type NearbyStore = z.infer<typeof nearbyStoreSchema>;
 export type NearestMatchQuery = z.infer<typeof nearestMatchQuerySchema> & BlockedStoreFilter;

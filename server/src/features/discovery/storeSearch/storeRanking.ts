@@ -84,7 +84,7 @@ export async function rankStores(
   { findMatches = findTierMatches, buildAreaCondition }: Partial<StoreFinder> = {},
 ): Promise<RankedPage> {
   const { q, cursor } = search;
-  const criteria = { ...search, now, queryTime: cursor?.queryTime ?? now };
+  const criteria = { ...search, now, queryTime: cursor?.queryTime ?? search.queryTime ?? now };
   if (!q?.trim()) {
     return rankStoresAtLevel(database, criteria, findMatches);
   }

@@ -12,10 +12,16 @@ async function listRelatedTitles(query) {
 }
 
 describe('GET /related-items', () => {
-  it('lists the items that GET /items omits as ingredients, in the chosen sort', async () => {
-    await insertGrocery([HONEY, BISCUITS, CAKE, { title: 'برغل' }]);
+  it('lists the items that GET /items omits as ingredients', async () => {
+    await insertGrocery([HONEY, BISCUITS, { title: 'برغل' }]);
 
-    expect(await listRelatedTitles({ q: 'عسل', sort: 'price' })).toEqual([CAKE.title, BISCUITS.title]);
+    expect(await listRelatedTitles({ q: 'عسل' })).toEqual([BISCUITS.title]);
+  });
+
+  it('applies the chosen sort', async () => {
+    await insertGrocery([HONEY, { ...BISCUITS, price: 0.5 }, CAKE]);
+
+    expect(await listRelatedTitles({ q: 'عسل', sort: 'price' })).toEqual([BISCUITS.title, CAKE.title]);
   });
 
   it('continues on the next page', async () => {

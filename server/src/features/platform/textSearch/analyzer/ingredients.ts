@@ -15,7 +15,7 @@ const QUALIFIER_CONCEPTS = parseConceptSet(`canned_food, frozen, meat, steak, li
 const INGREDIENT_PREFIX = 'بال';
 /** The name of a product ends at these, and its ingredients or its use follow. */
 const PREPOSITIONS = parseWordSet('with, in, for, mit, im, für, avec, à, au, aux, dans, pour');
-/** These are made of a food that their title names, and never describe that food: honey cake, but not sushi rice. */
+/** Beside one of these, a food is usually its ingredient: honey cake. Beside a dish it is often the product: sushi rice. */
 const PROCESSED_CONCEPTS = parseConceptSet(`biscuit, bread, cake, candy, cereal, cracker, crisps, custard, ice_cream,
   jam, juice, lotion, nougat, pasta, pastry, sauce, shampoo, soap, soup, stock_cubes, syrup, yogurt`);
 
